@@ -1,0 +1,40 @@
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/mobile';
+import {
+  convertToLatinDigits,
+  removeInvisibleCharacters,
+} from '../text/normalisation';
+
+export interface MobileNumber {
+  e164: string;
+  /** ISO 3166-1 alpha-2. Null for a non-geographic number. */
+  region: string | null;
+}
+
+/**
+ * Returns null unless `text` is a valid mobile number. When `defaultRegion` is
+ * null, `text` must have the international format.
+ */
+export function parseMobileNumber(
+  text: string,
+  defaultRegion: string | null,
+): MobileNumber | null {
+  const normalisedText = convertToLatinDigits(removeInvisibleCharacters(text))
+    .replace(/[\s()]/g, '')
+    .replace(/^00/, '+')
+    // A right-to-left field can put the plus sign after the digits.
+    .replace(/^([^+]+)\+$/, '+$1');
+  const phoneNumber = parsePhoneNumberFromString(normalisedText, {
+    defaultCountry:
+      defaultRegion && isSupportedCountry(defaultRegion)
+        ? defaultRegion
+        : undefined,
+    extract: false,
+  });
+  if (!phoneNumber?.isValid()) {
+    return null;
+  }
+  return { e164: phoneNumber.number, region: phoneNumber.country ?? null };
+}

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+
+export const DEPARTMENT_ICONS = [
+  'general',
+  'roads',
+  'water',
+  'lighting',
+  'waste',
+  'parks',
+  'health',
+  'buildings',
+  'transport',
+  'markets',
+] as const;
+export type DepartmentIcon = (typeof DEPARTMENT_ICONS)[number];
+
+export const DEFAULT_TARGET_WORKING_DAYS = 10;
+
+/** `departments/{id}`. */
+export const departmentSchema = z.object({
+  id: z.string(),
+  nameAr: z.string(),
+  nameEn: z.string(),
+  icon: z.enum(DEPARTMENT_ICONS).default('general'),
+  active: z.boolean(),
+});
+
+export type Department = z.infer<typeof departmentSchema>;
+
+/** `categories/{id}`. */
+export const categorySchema = z.object({
+  id: z.string(),
+  departmentId: z.string(),
+  nameAr: z.string(),
+  nameEn: z.string(),
+  /** Working days from submission to the due date. */
+  targetWorkingDays: z.number().default(DEFAULT_TARGET_WORKING_DAYS),
+  active: z.boolean().default(true),
+});
+
+export type Category = z.infer<typeof categorySchema>;

@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
+import { attachmentSchema } from '../media/attachment';
+import { complaintStatusSchema } from './complaintStatus';
+
+/** `complaints/{id}`. */
+export const complaintSchema = z.object({
+  id: z.string(),
+  refNo: z.string(),
+  /** Null after the owner deletes their account. */
+  userId: z.string().nullable(),
+  /** The owner's name, copied because officers cannot read `users`. */
+  displayName: z.string().nullable(),
+  departmentId: z.string(),
+  categoryId: z.string(),
+  title: z.string(),
+  description: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  addressNote: z.string().nullable(),
+  attachments: z.array(attachmentSchema),
+  isPublic: z.boolean(),
+  status: complaintStatusSchema,
+  /** Oldest first. */
+  statusHistory: z.array(
+    z.object({ status: complaintStatusSchema, changedAt: dateTimeSchema }),
+  ),
+  supportCount: z.number(),
+  hidden: z.boolean(),
+  moderationReason: z.string().nullable(),
+  /** Ids of the photos that an admin removed from the public projection. */
+  hiddenAttachmentIds: z.array(z.string()),
+  rating: z.number().nullable(),
+  /** True from the owner's reply until the department answers. */
+  hasUnansweredReply: z.boolean(),
+  resolutionNote: z.string().nullable(),
+  resolutionPhoto: attachmentSchema.nullable(),
+  /** The expected date in the governorate's time zone, as `YYYY-MM-DD`. */
+  dueLocalDate: z.string(),
+  /** The end of `dueLocalDate`. */
+  dueAt: dateTimeSchema,
+  resolvedAt: dateTimeSchema.nullable(),
+  /** Stored because an aggregation query cannot compare `resolvedAt` with `dueAt`. */
+  isResolvedOnTime: z.boolean().nullable(),
+  createdAt: dateTimeSchema,
+  updatedAt: dateTimeSchema,
+});
+
+export type Complaint = z.infer<typeof complaintSchema>;

@@ -1,0 +1,24 @@
+import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
+import { ROLES } from '../users/user';
+import { complaintStatusSchema } from './complaintStatus';
+
+/** `complaints/{complaintId}/events/{id}`. */
+export const complaintEventSchema = z.object({
+  id: z.string(),
+  complaintId: z.string(),
+  /** Null for the system and for a deleted account. */
+  authorId: z.string().nullable(),
+  authorRole: z.enum([...ROLES, 'system']),
+  /** The responsible department when the event was written; shown as an officer's name. */
+  departmentId: z.string(),
+  kind: z.enum(['status_change', 'reply', 'transfer']),
+  fromStatus: complaintStatusSchema.nullable(),
+  toStatus: complaintStatusSchema.nullable(),
+  /** The destination of a transfer. */
+  toDepartmentId: z.string().nullable(),
+  text: z.string().nullable(),
+  createdAt: dateTimeSchema,
+});
+
+export type ComplaintEvent = z.infer<typeof complaintEventSchema>;

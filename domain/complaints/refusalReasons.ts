@@ -1,0 +1,9 @@
+export const COMPLAINT_REFUSAL_REASONS = [
+  'complaint-quota-exceeded',
+  'invalid-transition',
+  'stale-status',
+  'reply-required',
+  'reopen-deadline-exceeded',
+  'complaint-closed',
+  'complaint-not-open',
+] as const;

@@ -1,0 +1,9 @@
+import * as z from 'zod';
+
+/** One Firestore path segment. Firestore reserves ids that start with `__`. */
+export const documentIdSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/);
+
+/** A client-generated id that makes a create idempotent for its caller. */
+export const requestIdSchema = z.string().min(1).max(128);

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+
+export const LANGUAGES = ['ar', 'en'] as const;
+export const languageSchema = z.enum(LANGUAGES);
+export type Language = z.infer<typeof languageSchema>;
+
+export const DEFAULT_LANGUAGE: Language = 'ar';
+
+export interface BilingualName {
+  nameAr: string;
+  nameEn: string;
+}
+
+export function getLocalisedName(
+  entity: BilingualName,
+  language: Language,
+): string {
+  return language === 'ar' ? entity.nameAr : entity.nameEn;
+}

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { AUTH_REFUSAL_REASONS } from './auth/refusalReasons';
+import { COMPLAINT_REFUSAL_REASONS } from './complaints/refusalReasons';
+
+export const COMMON_REFUSAL_REASONS = [
+  'unauthenticated',
+  'permission-denied',
+  'account-suspended',
+  'invalid-input',
+  'not-found',
+  'rate-limited',
+  'service-not-open',
+  'outside-service-area',
+  'department-unavailable',
+  'category-unavailable',
+  'invalid-attachment',
+  'upload-expired',
+  'upload-quota-exceeded',
+  'media-unavailable',
+] as const;
+
+export const refusalDetailsSchema = z.object({
+  reason: z.enum([
+    ...COMMON_REFUSAL_REASONS,
+    ...AUTH_REFUSAL_REASONS,
+    ...COMPLAINT_REFUSAL_REASONS,
+  ]),
+  /** The dotted path of the input field that caused the refusal. */
+  field: z.string().optional(),
+  /** For a rate limit or quota: when the call can succeed, in ISO 8601. */
+  retryAt: z.string().optional(),
+});
+
+export type RefusalDetails = z.infer<typeof refusalDetailsSchema>;
+export type RefusalReason = RefusalDetails['reason'];
+
+/**
+ * An expected, typed failure. Handlers throw it, and the app receives it again
+ * from `invokeCallable`. `message` never contains a phone number, a code or a
+ * user's text.
+ */
+export class RefusalError extends Error {
+  readonly details: RefusalDetails;
+
+  constructor(
+    reason: RefusalReason,
+    message: string,
+    details: Omit<RefusalDetails, 'reason'> = {},
+  ) {
+    super(message);
+    this.name = 'RefusalError';
+    this.details = { ...details, reason };
+  }
+}
+
+export function isRefusal(
+  error: unknown,
+  reason: RefusalReason,
+): error is RefusalError {
+  return error instanceof RefusalError && error.details.reason === reason;
+}

@@ -1,0 +1,30 @@
+import * as z from 'zod';
+import { coordinatesSchema } from '../geography/coordinates';
+
+/** `settings/public`: everything that is particular to one governorate. */
+export const publicSettingsSchema = z.object({
+  nameAr: z.string(),
+  nameEn: z.string(),
+  center: coordinatesSchema,
+  /** A GeoJSON Polygon or MultiPolygon as text, because Firestore cannot store nested arrays. */
+  serviceArea: z.string(),
+  /** An IANA name, such as `Asia/Muscat`. */
+  timeZone: z.string(),
+  /** Weekday indexes; 0 is Sunday. */
+  workingDays: z.array(z.number()),
+  /** ISO 3166-1 alpha-2. */
+  defaultPhoneRegion: z.string(),
+  contactPhone: z.string(),
+  contactEmail: z.string().nullable().default(null),
+  emergencyPhone: z.string(),
+});
+
+export type PublicSettings = z.infer<typeof publicSettingsSchema>;
+
+/** `settings/private`. The defaults apply while the document is absent. */
+export const privateSettingsSchema = z.object({
+  domesticSmsDailyBudget: z.number().default(2000),
+  foreignSmsDailyBudget: z.number().default(100),
+});
+
+export type PrivateSettings = z.infer<typeof privateSettingsSchema>;

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
+import { languageSchema } from '../language';
+import { notificationPreferencesSchema } from '../notifications/notificationPreferences';
+import {
+  createSingleLineTextSchema,
+  type LengthRange,
+} from '../text/textSchema';
+
+export const ROLES = ['citizen', 'officer', 'admin'] as const;
+export const roleSchema = z.enum(ROLES);
+export type Role = z.infer<typeof roleSchema>;
+
+/** firestore.rules repeats these bounds. */
+export const DISPLAY_NAME_LENGTH: LengthRange = { min: 2, max: 60 };
+export const displayNameSchema =
+  createSingleLineTextSchema(DISPLAY_NAME_LENGTH);
+
+/** `users/{id}`, where `id` is the auth uid. */
+export const userSchema = z.object({
+  id: z.string(),
+  /** Empty until a new account enters its name. */
+  displayName: z.string(),
+  /** E.164. */
+  phone: z.string(),
+  role: roleSchema,
+  departmentId: z.string().nullable().default(null),
+  language: languageSchema,
+  notificationPreferences: notificationPreferencesSchema.prefault({}),
+  pushToken: z.string().nullable().default(null),
+  suspended: z.boolean().default(false),
+  deleted: z.boolean().default(false),
+  createdAt: dateTimeSchema,
+});
+
+export type User = z.infer<typeof userSchema>;
+
+/** The fields that firestore.rules lets a user write in their own document. */
+export type ProfileChanges = Partial<
+  Pick<User, 'displayName' | 'language' | 'notificationPreferences'>
+>;

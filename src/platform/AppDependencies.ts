@@ -1,0 +1,47 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+import type { AudioPlayer, AudioRecorder } from './audio';
+import type {
+  CrashReporter,
+  DeepLinks,
+  Geolocation,
+  KeyValueStorage,
+  NetworkMonitor,
+  Permissions,
+} from './device';
+import type { FileSharing, FileSystem } from './files';
+import type { MediaPicker, MediaProcessor, MediaStore } from './media';
+import type { LocalNotifications, PushService } from './notifications';
+import type { PlatformViews } from './views';
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+/** Features that need a phone. `platform/native/` implements them. */
+export interface DeviceDependencies {
+  audioPlayer: AudioPlayer;
+  audioRecorder: AudioRecorder;
+  crashReporter: CrashReporter;
+  deepLinks: DeepLinks;
+  fileSharing: FileSharing;
+  fileSystem: FileSystem;
+  geolocation: Geolocation;
+  localNotifications: LocalNotifications;
+  mediaPicker: MediaPicker;
+  mediaProcessor: MediaProcessor;
+  networkMonitor: NetworkMonitor;
+  permissions: Permissions;
+  storage: KeyValueStorage;
+  views: PlatformViews;
+}
+
+/** The object that an entry point builds and passes to `App`. */
+export interface AppDependencies extends DeviceDependencies {
+  firebase: FirebaseClients;
+  mediaStore: MediaStore;
+  pushService: PushService;
+}

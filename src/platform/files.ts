@@ -1,0 +1,24 @@
+/**
+ * Files in the app's documents directory. iOS moves that directory on update,
+ * so callers persist `relativePath`, never a URI.
+ */
+export interface FileSystem {
+  getDocumentUri(relativePath: string): string;
+  /** Creates missing parent directories. */
+  copyToDocuments(sourceUri: string, relativePath: string): Promise<void>;
+  hasDocument(relativePath: string): Promise<boolean>;
+  /** Deletes a file, or a directory recursively. An absent path is not an error. */
+  deleteDocument(relativePath: string): Promise<void>;
+  getSizeBytes(uri: string): Promise<number>;
+}
+
+export interface TextFile {
+  fileName: string;
+  mimeType: string;
+  text: string;
+}
+
+export interface FileSharing {
+  /** Opens the system share sheet. Dismissing the sheet is not an error. */
+  shareTextFile(file: TextFile): Promise<void>;
+}

@@ -1,0 +1,93 @@
+import type { FileSystem } from '../../src/platform/files';
+import type { GetSampleUri, SampleName } from './samples/sampleNames';
+
+export interface FakeFile {
+  sampleName: SampleName;
+  sizeBytes: number;
+  /** Set for recordings. */
+  durationMs?: number;
+}
+
+export type DocumentEntry = [relativePath: string, file: FakeFile];
+
+/** Keeps documents across page reloads. */
+export interface DocumentPersistence {
+  loadDocuments(): DocumentEntry[];
+  saveDocuments(entries: DocumentEntry[]): void;
+}
+
+export interface FakeFileSystem extends FileSystem {
+  /** Returns the new file's URI. */
+  createTemporaryFile(file: FakeFile): string;
+  /** Throws if `uri` does not resolve. */
+  readFile(uri: string): FakeFile;
+  /** Invalidates every document URI returned so far, as an iOS update does. */
+  moveDocumentsDirectory(): void;
+  clearTemporaryFiles(): void;
+  /** Returns relative paths. */
+  listDocuments(): string[];
+}
+
+/** A file's URI is its sample's URI with the path as the fragment, so `Image` can load it. */
+export function createFakeFileSystem(
+  getSampleUri: GetSampleUri,
+  persistence?: DocumentPersistence,
+): FakeFileSystem {
+  const documents = new Map(persistence?.loadDocuments());
+  const temporaryFiles = new Map<string, FakeFile>();
+  let directoryVersion = 1;
+  let temporaryFileCount = 0;
+
+  function listDocuments(): string[] {
+    return [...documents.keys()];
+  }
+
+  function getDocumentUri(relativePath: string): string {
+    const file = documents.get(relativePath);
+    const contentUri = file ? getSampleUri(file.sampleName) : 'data:,';
+    return `${contentUri}#documents-${directoryVersion}/${relativePath}`;
+  }
+
+  function readFile(uri: string): FakeFile {
+    const relativePath = listDocuments().find(
+      path => getDocumentUri(path) === uri,
+    );
+    const file = relativePath
+      ? documents.get(relativePath)
+      : temporaryFiles.get(uri);
+    if (!file) {
+      throw new Error(`No file exists at uri=${uri}`);
+    }
+    return file;
+  }
+
+  return {
+    getDocumentUri,
+    listDocuments,
+    readFile,
+    hasDocument: async relativePath => documents.has(relativePath),
+    getSizeBytes: async uri => readFile(uri).sizeBytes,
+    async copyToDocuments(sourceUri, relativePath) {
+      documents.set(relativePath, readFile(sourceUri));
+      persistence?.saveDocuments([...documents]);
+    },
+    async deleteDocument(relativePath) {
+      listDocuments()
+        .filter(
+          path => path === relativePath || path.startsWith(`${relativePath}/`),
+        )
+        .forEach(path => documents.delete(path));
+      persistence?.saveDocuments([...documents]);
+    },
+    createTemporaryFile(file) {
+      temporaryFileCount += 1;
+      const uri = `${getSampleUri(file.sampleName)}#temporary/${temporaryFileCount}`;
+      temporaryFiles.set(uri, file);
+      return uri;
+    },
+    moveDocumentsDirectory() {
+      directoryVersion += 1;
+    },
+    clearTemporaryFiles: () => temporaryFiles.clear(),
+  };
+}

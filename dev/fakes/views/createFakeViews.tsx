@@ -1,0 +1,17 @@
+import type { PlatformViews } from '../../../src/platform/views';
+import FakeDatePicker from './FakeDatePicker';
+import FakeMapView from './FakeMapView';
+import FakePhotoGallery from './FakePhotoGallery';
+import FakeVideoPlayer from './FakeVideoPlayer';
+
+export function createFakeViews(videoPosterUri: string): PlatformViews {
+  return {
+    DatePicker: FakeDatePicker,
+    MapView: FakeMapView,
+    PhotoGallery: FakePhotoGallery,
+    Skeleton: ({ children }) => children,
+    VideoPlayer: props => (
+      <FakeVideoPlayer {...props} posterUri={videoPosterUri} />
+    ),
+  };
+}

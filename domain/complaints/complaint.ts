@@ -40,7 +40,8 @@ export const complaintSchema = z.object({
   /** The end of `dueLocalDate`. */
   dueAt: dateTimeSchema,
   resolvedAt: dateTimeSchema.nullable(),
-  /** Stored because an aggregation query cannot compare `resolvedAt` with `dueAt`. */
+  /** This field and the next derive from `resolvedAt`; aggregation queries need them stored. */
+  resolutionDays: z.number().nullable(),
   isResolvedOnTime: z.boolean().nullable(),
   createdAt: dateTimeSchema,
   updatedAt: dateTimeSchema,

@@ -22,3 +22,16 @@ export interface FileSharing {
   /** Opens the system share sheet. Dismissing the sheet is not an error. */
   shareTextFile(file: TextFile): Promise<void>;
 }
+
+export interface FileUploadRequest {
+  fileUri: string;
+  url: string;
+  headers: Record<string, string>;
+  onProgress(fraction: number): void;
+  abortSignal?: AbortSignal;
+}
+
+export interface FileUploader {
+  /** Streams a file as the body of a PUT request. Rejects on network failure or abort. */
+  putFile(request: FileUploadRequest): Promise<{ statusCode: number }>;
+}

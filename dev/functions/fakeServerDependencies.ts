@@ -1,0 +1,35 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { RefusalError } from '../../domain/refusal';
+import type { ServerDependencies } from '../../functions/src/runtime/serverDependencies';
+
+/** Senders that write to outbox collections, and storage that accepts the fake MediaStore's URLs. */
+export const fakeServerDependencies: ServerDependencies = {
+  smsGateway: {
+    async sendSms(phone, text) {
+      await getFirestore()
+        .doc(`devSmsOutbox/${phone}`)
+        .set({ text, sentAt: new Date() });
+    },
+  },
+  pushSender: {
+    async sendPush(token, message) {
+      await getFirestore()
+        .collection('devPushOutbox')
+        .add({ token, message, sentAt: new Date() });
+    },
+  },
+  mediaStorage: {
+    async verifyUpload({ url, declaredSizeBytes }) {
+      if (!url.startsWith('mem://')) {
+        throw new RefusalError(
+          'invalid-attachment',
+          'url does not have the mem scheme',
+        );
+      }
+      return { sizeBytes: declaredSizeBytes ?? 0 };
+    },
+    // The files are in the app's memory, so the server has nothing to delete.
+    async deleteObject() {},
+  },
+  getSignInCodeKey: () => 'emulator-sign-in-code-key',
+};

@@ -1,0 +1,34 @@
+import { EMULATOR_HOST, EMULATOR_PORTS } from '../emulators/emulatorConfig';
+
+async function deleteEmulatorResource(
+  port: number,
+  path: string,
+): Promise<void> {
+  const response = await fetch(
+    `http://${EMULATOR_HOST}:${port}/emulator/v1/${path}`,
+    {
+      method: 'DELETE',
+      headers: { Authorization: 'Bearer owner' },
+    },
+  );
+  const responseText = await response.text();
+  if (!response.ok) {
+    throw new Error(
+      `DELETE path=${path} returned status=${response.status}: ${responseText}`,
+    );
+  }
+}
+
+/** Deletes every document and auth user of `projectId` in the emulators. */
+export async function clearEmulators(projectId: string): Promise<void> {
+  await Promise.all([
+    deleteEmulatorResource(
+      EMULATOR_PORTS.firestore,
+      `projects/${projectId}/databases/(default)/documents`,
+    ),
+    deleteEmulatorResource(
+      EMULATOR_PORTS.auth,
+      `projects/${projectId}/accounts`,
+    ),
+  ]);
+}

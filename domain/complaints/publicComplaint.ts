@@ -1,0 +1,48 @@
+import { geohashForLocation } from 'geofire-common';
+import * as z from 'zod';
+import { attachmentSchema } from '../media/attachment';
+import { complaintSchema, type Complaint } from './complaint';
+
+/** `publicComplaints/{complaintId}`. Its keys are the allowlist of what a guest can read. */
+export const publicComplaintSchema = complaintSchema
+  .pick({
+    id: true,
+    refNo: true,
+    title: true,
+    description: true,
+    departmentId: true,
+    categoryId: true,
+    lat: true,
+    lng: true,
+    status: true,
+    statusHistory: true,
+    supportCount: true,
+    resolutionNote: true,
+    resolutionPhoto: true,
+    createdAt: true,
+  })
+  .extend({ geohash: z.string(), photos: z.array(attachmentSchema) });
+
+export type PublicComplaint = z.infer<typeof publicComplaintSchema>;
+
+export function isPubliclyVisible(complaint: Complaint): boolean {
+  return (
+    complaint.isPublic && !complaint.hidden && complaint.status !== 'withdrawn'
+  );
+}
+
+export function buildPublicComplaint(complaint: Complaint): PublicComplaint {
+  const { attachments, hiddenAttachmentIds, resolutionPhoto } = complaint;
+  // Parsing removes every key that is not in the allowlist.
+  return publicComplaintSchema.parse({
+    ...complaint,
+    geohash: geohashForLocation([complaint.lat, complaint.lng]),
+    photos: attachments.filter(
+      ({ id, kind }) => kind === 'photo' && !hiddenAttachmentIds.includes(id),
+    ),
+    resolutionPhoto:
+      resolutionPhoto && hiddenAttachmentIds.includes(resolutionPhoto.id)
+        ? null
+        : resolutionPhoto,
+  });
+}

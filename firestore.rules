@@ -1,0 +1,116 @@
+rules_version = '2';
+
+// Access is denied unless a rule allows it. A client writes only its own profile
+// and the read flag of its own notifications; every other write is a callable.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getCaller() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    // An ID token outlives a deletion or demotion by up to an hour, so these
+    // three functions also check the caller's document.
+    function isActiveUser(userId) {
+      return isUser(userId) && !getCaller().deleted;
+    }
+
+    function hasRole(role) {
+      return request.auth != null
+        && request.auth.token.get('role', null) == role
+        && getCaller().role == role
+        && !getCaller().deleted;
+    }
+
+    function isOfficerOf(departmentId) {
+      return hasRole('officer')
+        && request.auth.token.departmentId == departmentId
+        && getCaller().departmentId == departmentId;
+    }
+
+    function isAdmin() {
+      return hasRole('admin');
+    }
+
+    function isStaffOf(departmentId) {
+      return isAdmin() || isOfficerOf(departmentId);
+    }
+
+    function isOwnerOrStaff(data) {
+      return isActiveUser(data.userId) || isAdmin() || isOfficerOf(data.departmentId);
+    }
+
+    function isBoundedQuery() {
+      return request.query.limit <= 300;
+    }
+
+    function getChangedKeys() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
+    match /settings/public {
+      allow get: if true;
+    }
+
+    match /settings/private {
+      allow get: if isAdmin();
+    }
+
+    match /departments/{departmentId} {
+      allow read: if true;
+    }
+
+    match /categories/{categoryId} {
+      allow read: if true;
+    }
+
+    match /users/{userId} {
+      // 2 to 60 code points, not all blank, without control or direction override characters.
+      function isValidDisplayName(name) {
+        return name is string
+          && name.matches('[^\\p{Cc}\\x{202A}-\\x{202E}\\x{2066}-\\x{2069}]{2,60}')
+          && name.matches('.*[^\\p{Z}\\p{Cf}].*');
+      }
+
+      function isValidPreferences(preferences) {
+        return preferences is map
+          && preferences.keys().hasOnly(['complaints', 'appointments', 'lostFound', 'supportTickets'])
+          && preferences.values().hasOnly([true, false]);
+      }
+
+      function isValidProfileChange(profile, changedKeys) {
+        return changedKeys.hasOnly(['displayName', 'language', 'notificationPreferences'])
+          && profile.language in ['ar', 'en']
+          && (!('displayName' in changedKeys)
+            || (isValidDisplayName(profile.displayName) && !profile.get('suspended', false)))
+          && (!('notificationPreferences' in changedKeys)
+            || isValidPreferences(profile.notificationPreferences));
+      }
+
+      allow read: if isUser(userId) || isAdmin();
+      allow update: if isUser(userId)
+        && !resource.data.deleted
+        && isValidProfileChange(request.resource.data, getChangedKeys());
+    }
+
+    match /complaints/{complaintId} {
+      function getComplaint() {
+        return get(/databases/$(database)/documents/complaints/$(complaintId)).data;
+      }
+
+      allow read: if isOwnerOrStaff(resource.data);
+
+      match /events/{eventId} {
+        allow read: if isOwnerOrStaff(getComplaint());
+      }
+    }
+
+    match /publicComplaints/{complaintId} {
+      allow get: if true;
+      allow list: if isBoundedQuery();
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { MobileNumber } from '../../../domain/auth/phoneNumber';
+import { addDaysToLocalDate } from '../../../domain/localDate';
+import type { PublicSettings } from '../../../domain/settings/settings';
+import type { ServerContext } from '../runtime/context';
+import { loadPrivateSettings } from '../settings/loadSettings';
+import { formatLocalDate, getLocalDayStart } from '../settings/localTime';
+
+export interface SmsBudget {
+  /** Holds `sentCount` for one local day. */
+  reference: DocumentReference;
+  maxCount: number;
+  resetsAt: Date;
+}
+
+/** Before any settings exist there is no home region, so every number uses the foreign budget. */
+export async function loadSmsBudget(
+  context: ServerContext,
+  settings: PublicSettings | null,
+  mobileNumber: MobileNumber,
+): Promise<SmsBudget> {
+  const { domesticSmsDailyBudget, foreignSmsDailyBudget } =
+    await loadPrivateSettings(context);
+  const isDomestic = mobileNumber.region === settings?.defaultPhoneRegion;
+  const timeZone = settings?.timeZone ?? 'UTC';
+  const localDate = formatLocalDate(context.now, timeZone);
+  return {
+    reference: context.firestore.doc(
+      `rateLimits/sms-${isDomestic ? 'domestic' : 'foreign'}-${localDate}`,
+    ),
+    maxCount: isDomestic ? domesticSmsDailyBudget : foreignSmsDailyBudget,
+    resetsAt: getLocalDayStart(addDaysToLocalDate(localDate, 1), timeZone),
+  };
+}

@@ -1,0 +1,57 @@
+import {
+  GrpcStatus,
+  type DocumentData,
+  type DocumentSnapshot,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
+import { setTimeout as waitForDelay } from 'node:timers/promises';
+
+const MAX_ATTEMPT_COUNT = 40;
+const BASE_DELAY_MS = 100;
+const MAX_DELAY_MS = 1000;
+const CONFLICT_STATUSES: unknown[] = [
+  GrpcStatus.ABORTED,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+];
+
+/** Adds a write that fails the batch if the document changed after `snapshot` was read. */
+export function writeIfUnchanged(
+  batch: WriteBatch,
+  snapshot: DocumentSnapshot,
+  data: DocumentData,
+): void {
+  if (snapshot.exists) {
+    batch.update(snapshot.ref, data, { lastUpdateTime: snapshot.updateTime });
+  } else {
+    batch.create(snapshot.ref, data);
+  }
+}
+
+export function isWriteConflict(error: unknown): boolean {
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'code' in error &&
+    CONFLICT_STATUSES.includes(error.code)
+  );
+}
+
+/** Repeats `attemptWrite` after each write conflict, with exponential backoff and full jitter. */
+export async function retryOnWriteConflict<Result>(
+  attemptWrite: () => Promise<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await attemptWrite();
+    } catch (error) {
+      if (!isWriteConflict(error) || attemptCount === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
+      await waitForDelay(
+        Math.random() *
+          Math.min(MAX_DELAY_MS, BASE_DELAY_MS * 2 ** attemptCount),
+      );
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import type {
+  Attachment,
+  AttachmentInput,
+  AttachmentOwner,
+} from '../../../domain/media/attachment';
+import { RefusalError } from '../../../domain/refusal';
+import { deriveDocumentId } from '../database/documents';
+import type { CallerContext, ServerContext } from '../runtime/context';
+
+export async function verifyAttachment(
+  { mediaStorage, caller }: CallerContext,
+  input: AttachmentInput,
+  owner: AttachmentOwner,
+): Promise<Attachment> {
+  const { kind, url } = input;
+  const thumbnailUrl = kind === 'audio' ? null : (input.thumbnailUrl ?? null);
+  const [{ sizeBytes }] = await Promise.all([
+    mediaStorage.verifyUpload({
+      ...owner,
+      userId: caller.id,
+      url,
+      kind,
+      declaredSizeBytes: input.sizeBytes,
+    }),
+    thumbnailUrl &&
+      mediaStorage.verifyUpload({
+        ...owner,
+        userId: caller.id,
+        url: thumbnailUrl,
+        kind: 'photo',
+        declaredSizeBytes: null,
+      }),
+  ]);
+  return {
+    ...owner,
+    id: deriveDocumentId(url),
+    kind,
+    url,
+    thumbnailUrl,
+    sizeBytes,
+    durationSec: kind === 'photo' ? null : input.durationSec,
+  };
+}
+
+export async function verifyAttachments(
+  context: CallerContext,
+  inputs: AttachmentInput[],
+  owner: AttachmentOwner,
+): Promise<Attachment[]> {
+  if (new Set(inputs.map(input => input.url)).size < inputs.length) {
+    throw new RefusalError(
+      'invalid-attachment',
+      `ownerId=${owner.ownerId} has two attachments with the same url`,
+    );
+  }
+  return Promise.all(
+    inputs.map(input => verifyAttachment(context, input, owner)),
+  );
+}
+
+export async function deleteAttachmentObjects(
+  { mediaStorage }: ServerContext,
+  attachments: Attachment[],
+): Promise<void> {
+  const urls = attachments.flatMap(({ url, thumbnailUrl }) =>
+    thumbnailUrl ? [url, thumbnailUrl] : [url],
+  );
+  await Promise.all(urls.map(url => mediaStorage.deleteObject(url)));
+}

@@ -1,0 +1,79 @@
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
+import * as z from 'zod';
+import { dateTimeSchema } from '../../../domain/dateTime';
+import { RefusalError, type RefusalReason } from '../../../domain/refusal';
+import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
+import type { CallerContext } from '../runtime/context';
+
+/** At most `maxCount` uses in any window of `windowMs`. */
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowMs: number;
+  reason: RefusalReason;
+}
+
+/** `rateLimits/{id}`. A TTL policy deletes it after `expiresAt`. */
+const usageSchema = z.object({
+  usedAt: z.array(dateTimeSchema),
+  expiresAt: dateTimeSchema,
+});
+
+type Usage = z.infer<typeof usageSchema>;
+
+/** Returns the uses inside the window, oldest first. Refuses when the window is full. */
+export function checkRateLimit(
+  limit: RateLimit,
+  usedAt: Date[],
+  now: Date,
+): Date[] {
+  const recentUses = usedAt
+    .filter(useTime => now.getTime() - useTime.getTime() < limit.windowMs)
+    .sort((first, second) => first.getTime() - second.getTime());
+  if (recentUses.length >= limit.maxCount) {
+    throw new RefusalError(
+      limit.reason,
+      `limit=${limit.name} allows maxCount=${limit.maxCount} in windowMs=${limit.windowMs}`,
+      {
+        retryAt: new Date(
+          recentUses[0].getTime() + limit.windowMs,
+        ).toISOString(),
+      },
+    );
+  }
+  return recentUses;
+}
+
+export function getUsageReference(
+  { firestore, caller }: CallerContext,
+  limit: RateLimit,
+): DocumentReference {
+  return firestore.doc(`rateLimits/${deriveDocumentId(limit.name, caller.id)}`);
+}
+
+/** Returns the usage document with one more use, or refuses. */
+export function buildNextUsage(
+  limit: RateLimit,
+  snapshot: DocumentSnapshot,
+  now: Date,
+): Usage {
+  const usedAt = parseOptionalDocument(usageSchema, snapshot)?.usedAt ?? [];
+  return {
+    usedAt: [...checkRateLimit(limit, usedAt, now), now],
+    expiresAt: new Date(now.getTime() + limit.windowMs),
+  };
+}
+
+/** Reads and then writes, so call it after the transaction's other reads. */
+export async function consumeRateLimit(
+  context: CallerContext,
+  transaction: Transaction,
+  limit: RateLimit,
+): Promise<void> {
+  const snapshot = await transaction.get(getUsageReference(context, limit));
+  transaction.set(snapshot.ref, buildNextUsage(limit, snapshot, context.now));
+}

@@ -1,0 +1,42 @@
+import type {
+  AttachmentKind,
+  AttachmentOwner,
+} from '../../../domain/media/attachment';
+import type { PushMessage } from '../../../domain/notifications/notification';
+
+export interface SmsGateway {
+  /** `phone` is in E.164 format. Rejects when the gateway does not accept the message. */
+  sendSms(phone: string, text: string): Promise<void>;
+}
+
+export interface PushSender {
+  sendPush(token: string, message: PushMessage): Promise<void>;
+}
+
+/** An upload as the caller describes it. */
+export interface UploadClaim extends AttachmentOwner {
+  url: string;
+  userId: string;
+  kind: AttachmentKind;
+  /** Null for a thumbnail, whose size the caller does not send. */
+  declaredSizeBytes: number | null;
+}
+
+export interface MediaStorage {
+  /**
+   * Checks that `claim.url` is the caller's own finished upload, assigns it to the
+   * owner document and returns its real size. Throws a `RefusalError` otherwise.
+   */
+  verifyUpload(claim: UploadClaim): Promise<{ sizeBytes: number }>;
+  /** An absent object is not an error. */
+  deleteObject(url: string): Promise<void>;
+}
+
+/** The object that an entry point builds and passes to `createFunctions`. */
+export interface ServerDependencies {
+  smsGateway: SmsGateway;
+  pushSender: PushSender;
+  mediaStorage: MediaStorage;
+  /** The HMAC key for sign-in codes. Secrets are readable only during a request. */
+  getSignInCodeKey(): string;
+}

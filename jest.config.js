@@ -1,0 +1,44 @@
+/** Packages that publish ES modules, JSX or Flow, which Babel must transform. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  'p-timeout',
+  'supercluster',
+  'kdbush',
+];
+
+const commonConfig = {
+  modulePathIgnorePatterns: [
+    '<rootDir>/functions/lib',
+    '<rootDir>/dev/functions/lib',
+  ],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...commonConfig,
+      displayName: 'server',
+      testEnvironment: 'node',
+      testMatch: [
+        '<rootDir>/test/{domain,functions,rules,scripts}/**/*.test.ts',
+      ],
+    },
+    {
+      ...commonConfig,
+      displayName: 'app',
+      preset: 'react-native',
+      testEnvironmentOptions: {
+        customExportConditions: ['node', 'require', 'react-native'],
+      },
+      testMatch: [
+        '<rootDir>/test/{acceptance,app,platform,screens}/**/*.test.{ts,tsx}',
+      ],
+    },
+  ],
+};

@@ -7,6 +7,11 @@ const codedErrorSchema = z.object({
   code: z.string().regex(/^[a-z_/-]{1,64}$/i),
 });
 
+/** The stack parser also turns lines of a multi-line error message into frames. */
+function isScriptFrame({ filename = '', lineno }: StackFrame): boolean {
+  return lineno !== undefined && /\.(js|bundle|jsbundle)$/.test(filename);
+}
+
 function redactFrame(frame: StackFrame): StackFrame {
   return {
     filename: frame.filename,
@@ -29,7 +34,9 @@ function redactException(
       type: mechanism.type,
       handled: mechanism.handled,
     },
-    stacktrace: stacktrace && { frames: stacktrace.frames?.map(redactFrame) },
+    stacktrace: stacktrace && {
+      frames: stacktrace.frames?.filter(isScriptFrame).map(redactFrame),
+    },
   };
 }
 

@@ -1,0 +1,73 @@
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { mediaPicker } from '../../src/platform/native/mediaPicker';
+
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+
+const libraryMock = jest.mocked(launchImageLibrary);
+
+test('returns no photos when the user cancels', async () => {
+  libraryMock.mockResolvedValue({ didCancel: true });
+
+  await expect(mediaPicker.pickPhotos('library', 5)).resolves.toEqual([]);
+});
+
+test('returns no video when the user cancels', async () => {
+  libraryMock.mockResolvedValue({ didCancel: true });
+
+  await expect(mediaPicker.pickVideo('library', 60)).resolves.toBeNull();
+});
+
+test.each(['permission', 'camera_unavailable', 'others'] as const)(
+  'rejects when errorCode is %s',
+  async errorCode => {
+    jest.mocked(launchCamera).mockResolvedValue({ errorCode });
+
+    await expect(mediaPicker.pickPhotos('camera', 1)).rejects.toThrow(
+      errorCode,
+    );
+  },
+);
+
+test('limits the photos when the picker ignores selectionLimit', async () => {
+  libraryMock.mockResolvedValue({
+    assets: [
+      { uri: 'file:///a.png', type: 'image/png' },
+      { uri: 'file:///b.png' },
+    ],
+  });
+
+  await expect(mediaPicker.pickPhotos('library', 1)).resolves.toEqual([
+    { uri: 'file:///a.png', mimeType: 'image/png' },
+  ]);
+});
+
+test('rejects an asset without uri', async () => {
+  libraryMock.mockResolvedValue({ assets: [{}] });
+
+  await expect(mediaPicker.pickPhotos('library', 1)).rejects.toThrow(
+    'without uri',
+  );
+});
+
+test.each([
+  [59.6, 59.6],
+  [90, 90],
+  [0, null],
+  [undefined, null],
+])(
+  'maps a video duration of %s to %s',
+  async (duration, expectedDurationSec) => {
+    libraryMock.mockResolvedValue({
+      assets: [{ uri: 'file:///a.mp4', duration }],
+    });
+
+    await expect(mediaPicker.pickVideo('library', 60)).resolves.toEqual({
+      uri: 'file:///a.mp4',
+      mimeType: 'video/mp4',
+      durationSec: expectedDurationSec,
+    });
+  },
+);

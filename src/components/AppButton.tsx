@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, type ColorName } from '../theme/colors';
+import { radii, sizes, spacing } from '../theme/metrics';
+import AppIcon, { type IconName } from './AppIcon';
+import AppPressable from './AppPressable';
+import AppText from './AppText';
+
+const VARIANTS = {
+  primary: { fill: 'primary', border: 'primary', text: 'onPrimary' },
+  secondary: { fill: 'surface', border: 'inputBorder', text: 'textPrimary' },
+  destructive: { fill: 'danger', border: 'danger', text: 'textInverse' },
+  dangerTint: { fill: 'dangerSurface', border: 'danger', text: 'danger' },
+  successTint: { fill: 'successSurface', border: 'success', text: 'success' },
+  link: { fill: 'transparent', border: 'transparent', text: 'primaryText' },
+} as const satisfies Record<
+  string,
+  Record<'fill' | 'border' | 'text', ColorName>
+>;
+
+const DISABLED_COLORS = {
+  fill: 'border',
+  border: 'border',
+  text: 'textSecondary',
+} as const;
+const DISABLED_LINK_COLORS = { ...VARIANTS.link, text: 'textMuted' } as const;
+
+export type ButtonVariant = keyof typeof VARIANTS;
+
+export interface ButtonAction {
+  label: string;
+  onPress(): void;
+}
+
+interface AppButtonProps extends ButtonAction {
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isPending?: boolean;
+  isDisabled?: boolean;
+  isCompact?: boolean;
+}
+
+export default function AppButton({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isPending = false,
+  isDisabled = false,
+  isCompact = false,
+}: AppButtonProps): ReactNode {
+  const isLink = variant === 'link';
+  const disabledColors = isLink ? DISABLED_LINK_COLORS : DISABLED_COLORS;
+  const { fill, border, text } = isDisabled
+    ? disabledColors
+    : VARIANTS[variant];
+  return (
+    <AppPressable
+      aria-label={label}
+      aria-busy={isPending}
+      disabled={isDisabled || isPending}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isLink && styles.link,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+      ]}
+    >
+      {isPending ? (
+        <ActivityIndicator color={colors[text]} />
+      ) : (
+        icon && <AppIcon name={icon} color={text} />
+      )}
+      <AppText
+        variant={isCompact || isLink ? 'label' : 'title'}
+        color={text}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 1.5,
+  },
+  compact: { minHeight: sizes.touchTarget, borderWidth: 1 },
+  link: { minHeight: sizes.touchTarget, paddingHorizontal: 0 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface AppPressableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
+
+export default function AppPressable({
+  style,
+  onPress,
+  ...pressableProps
+}: AppPressableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

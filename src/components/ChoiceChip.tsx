@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors } from '../theme/colors';
+import { iconSizes, radii, sizes, spacing } from '../theme/metrics';
+import AppIcon from './AppIcon';
+import AppPressable from './AppPressable';
+import AppText from './AppText';
+import Row from './Row';
+
+interface ChoiceChipProps {
+  label: string;
+  isSelected: boolean;
+  /** A `button` chip opens a picker. */
+  role?: 'radio' | 'checkbox' | 'button';
+  onPress(): void;
+}
+
+export default function ChoiceChip({
+  label,
+  isSelected,
+  role = 'radio',
+  onPress,
+}: ChoiceChipProps): ReactNode {
+  return (
+    <AppPressable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row gap="xs" style={[styles.chip, isSelected && styles.selected]}>
+        {isSelected && (
+          <AppIcon
+            name="checkmark"
+            size={iconSizes.metadata}
+            color="onPrimary"
+          />
+        )}
+        <AppText
+          variant="label"
+          color={isSelected ? 'onPrimary' : 'textBody'}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        {role === 'button' && (
+          <AppIcon
+            name="chevron-down"
+            size={iconSizes.metadata}
+            color="textBody"
+          />
+        )}
+      </Row>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
+  chip: {
+    minHeight: 40,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,69 @@
+import { useMemo, type ReactNode } from 'react';
+import {
+  getLocalisedName,
+  type BilingualName,
+  type Language,
+} from '../../domain/language';
+import { GovernorateContext } from '../hooks/useGovernorate';
+import { useRemoteValue } from '../hooks/useRemoteValue';
+import { useLocale } from '../i18n/useLocale';
+import { useDependencies } from '../platform/DependenciesContext';
+import {
+  createCategoriesSource,
+  createDepartmentsSource,
+} from '../services/catalogueService';
+import { createPublicSettingsSource } from '../services/settingsService';
+
+interface GovernorateProviderProps {
+  children: ReactNode;
+}
+
+function sortByName<Entity extends BilingualName>(
+  entities: Entity[],
+  language: Language,
+): Entity[] {
+  const collator = new Intl.Collator(language);
+  return [...entities].sort((first, second) =>
+    collator.compare(
+      getLocalisedName(first, language),
+      getLocalisedName(second, language),
+    ),
+  );
+}
+
+/** Listens to the settings and catalogue for the life of the app, which also persists them for offline use. */
+export default function GovernorateProvider({
+  children,
+}: GovernorateProviderProps): ReactNode {
+  const { firebase } = useDependencies();
+  const { language } = useLocale();
+  const settings = useRemoteValue(createPublicSettingsSource(firebase));
+  const departments = useRemoteValue(createDepartmentsSource(firebase));
+  const categories = useRemoteValue(createCategoriesSource(firebase));
+
+  const value = useMemo(() => {
+    if (
+      settings.value === undefined ||
+      !departments.value ||
+      !categories.value
+    ) {
+      return undefined;
+    }
+    return {
+      settings: settings.value,
+      departments: sortByName(departments.value, language),
+      categories: sortByName(categories.value, language),
+    };
+  }, [settings.value, departments.value, categories.value, language]);
+
+  const parts = [settings, departments, categories];
+  const governorate = {
+    value,
+    error: settings.error ?? departments.error ?? categories.error,
+    isRefreshing: parts.some(part => part.isRefreshing),
+    refresh: () => parts.forEach(part => part.refresh()),
+  };
+  return (
+    <GovernorateContext value={governorate}>{children}</GovernorateContext>
+  );
+}

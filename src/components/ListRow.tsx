@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { colors, type Tone } from '../theme/colors';
+import { sizes, spacing } from '../theme/metrics';
+import AppIcon, { type IconName } from './AppIcon';
+import AppPressable from './AppPressable';
+import AppText from './AppText';
+import Column from './Column';
+import IconTile from './IconTile';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Selects the indicator at the end: a chevron, a radio mark or a switch. */
+  role?: 'button' | 'radio' | 'switch';
+  isChecked?: boolean;
+  isDestructive?: boolean;
+  onPress(): void;
+}
+
+export default function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  role = 'button',
+  isChecked,
+  isDestructive = false,
+  onPress,
+}: ListRowProps): ReactNode {
+  return (
+    <AppPressable
+      role={role}
+      aria-label={title}
+      accessibilityHint={subtitle}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
+      <Column isFlexible>
+        <AppText
+          variant="title"
+          color={isDestructive ? 'danger' : 'textPrimary'}
+        >
+          {title}
+        </AppText>
+        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+      </Column>
+      {role === 'button' && (
+        <AppIcon name="chevron-forward" color="textMuted" />
+      )}
+      {role === 'radio' && (
+        <AppIcon
+          name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isChecked ? 'primaryText' : 'inputBorder'}
+        />
+      )}
+      {role === 'switch' && (
+        <View aria-hidden style={styles.switch}>
+          <Switch
+            value={isChecked}
+            trackColor={{ false: colors.inputBorder, true: colors.primary }}
+            thumbColor={colors.surface}
+          />
+        </View>
+      )}
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.surfaceMuted,
+  },
+  switch: { pointerEvents: 'none' },
+});

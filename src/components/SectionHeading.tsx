@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../theme/colors';
+import { spacing } from '../theme/metrics';
+import AppButton, { type ButtonAction } from './AppButton';
+import AppText from './AppText';
+import Row from './Row';
+
+interface SectionHeadingProps {
+  title: string;
+  action?: ButtonAction;
+}
+
+export default function SectionHeading({
+  title,
+  action,
+}: SectionHeadingProps): ReactNode {
+  return (
+    <Row gap="md" style={!action && styles.withoutAction}>
+      <View style={styles.bar} />
+      <AppText role="heading" variant="title" style={styles.title}>
+        {title}
+      </AppText>
+      {action && <AppButton variant="link" {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  withoutAction: { marginTop: spacing.sm },
+  bar: { width: 3, height: 16, backgroundColor: colors.primary },
+  title: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../i18n/useLocale';
+import { colors } from '../theme/colors';
+import { radii } from '../theme/metrics';
+import AppText from './AppText';
+import Column from './Column';
+import Row from './Row';
+
+interface StepIndicatorProps {
+  stepIndex: number;
+  stepCount: number;
+}
+
+export default function StepIndicator({
+  stepIndex,
+  stepCount,
+}: StepIndicatorProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Column gap="sm">
+      <Row gap="xs">
+        {Array.from({ length: stepCount }, (_, index) => (
+          <Fragment key={index}>
+            {index > 0 && (
+              <View
+                style={[styles.line, index <= stepIndex && styles.reached]}
+              />
+            )}
+            <View style={[styles.dot, index <= stepIndex && styles.reached]} />
+          </Fragment>
+        ))}
+      </Row>
+      <AppText variant="caption" aria-live="polite">
+        {t('common.stepOf', { stepNumber: stepIndex + 1, stepCount })}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: {
+    width: 14,
+    height: 14,
+    borderRadius: radii.circle,
+    backgroundColor: colors.border,
+  },
+  line: { flex: 1, height: 3, backgroundColor: colors.border },
+  reached: { backgroundColor: colors.primary },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatInstant } from '../i18n/formatDates';
+import { useLocale } from '../i18n/useLocale';
+import { colors } from '../theme/colors';
+import { radii, spacing } from '../theme/metrics';
+import AppText from './AppText';
+import Column from './Column';
+import UserText from './UserText';
+
+export interface TimelineEntry {
+  id: string;
+  title: string;
+  author?: string;
+  text?: string | null;
+  createdAt: Date;
+}
+
+interface TimelineProps {
+  entries: TimelineEntry[];
+}
+
+export default function Timeline({ entries }: TimelineProps): ReactNode {
+  const { language } = useLocale();
+  return (
+    <View testID="timeline">
+      {entries.map((entry, index) => {
+        const isLast = index === entries.length - 1;
+        const dateText = formatInstant(entry.createdAt, 'dateTime', language);
+        return (
+          <View key={entry.id} accessible style={styles.entry}>
+            <View style={styles.rail}>
+              <View style={styles.dot} />
+              {!isLast && <View style={styles.line} />}
+            </View>
+            <Column isFlexible style={!isLast && styles.spaced}>
+              <AppText variant="label">{entry.title}</AppText>
+              <AppText variant="secondary">
+                {entry.author ? `${entry.author} · ${dateText}` : dateText}
+              </AppText>
+              {entry.text ? <UserText selectable>{entry.text}</UserText> : null}
+            </Column>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', gap: spacing.sm },
+  rail: { width: 24, alignItems: 'center', paddingTop: 3, gap: 3 },
+  dot: {
+    width: 16,
+    height: 16,
+    borderRadius: radii.circle,
+    borderWidth: 3,
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.primary,
+  },
+  line: { flex: 1, width: 2, backgroundColor: colors.border },
+  spaced: { paddingBottom: spacing.xxl },
+});

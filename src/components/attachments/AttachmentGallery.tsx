@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import type { Attachment } from '../../../domain/media/attachment';
+import { useLocale } from '../../i18n/useLocale';
+import Column from '../Column';
+import TwoColumnGrid from '../TwoColumnGrid';
+import AudioPlayerRow from './AudioPlayerRow';
+import AttachmentThumbnail from './AttachmentThumbnail';
+import { useStores } from '../../stores/StoresContext';
+
+interface AttachmentGalleryProps {
+  attachments: Attachment[];
+}
+
+/** The stored photos, video and voice recording of a document. */
+export default function AttachmentGallery({
+  attachments,
+}: AttachmentGalleryProps): ReactNode {
+  const { t } = useLocale();
+  const { mediaUriResolver } = useStores();
+  const photos = attachments.filter(attachment => attachment.kind === 'photo');
+  const video = attachments.find(attachment => attachment.kind === 'video');
+  const recording = attachments.find(attachment => attachment.kind === 'audio');
+  return (
+    <Column gap="md">
+      <TwoColumnGrid>
+        {photos.map((photo, index) => (
+          <AttachmentThumbnail
+            key={photo.id}
+            attachment={photo}
+            album={photos}
+            label={t('media.photoNumber', { photoNumber: index + 1 })}
+          />
+        ))}
+        {video && (
+          <AttachmentThumbnail
+            attachment={video}
+            label={t('media.playVideo')}
+          />
+        )}
+      </TwoColumnGrid>
+      {recording && (
+        <AudioPlayerRow
+          durationSec={recording.durationSec ?? 0}
+          loadUri={() => mediaUriResolver.resolveUri(recording.url)}
+        />
+      )}
+    </Column>
+  );
+}

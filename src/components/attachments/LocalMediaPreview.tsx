@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { useLocale } from '../../i18n/useLocale';
+import type { PreparedMedia } from '../../services/media/prepareMedia';
+import Column from '../Column';
+import IconButton from '../IconButton';
+import Row from '../Row';
+import AudioPlayerRow from './AudioPlayerRow';
+import MediaViewer from './MediaViewer';
+import RemoveMediaButton from './RemoveMediaButton';
+import ThumbnailButton from './ThumbnailButton';
+import UploadStatusStrip, { type UploadStatusProps } from './UploadStatusStrip';
+
+interface LocalMediaPreviewProps extends UploadStatusProps {
+  media: PreparedMedia;
+  label: string;
+  /** Omit it where the file can no longer be removed. */
+  onRemove?(): void;
+}
+
+/** A file on the device that is being attached, with the state of its upload. */
+export default function LocalMediaPreview({
+  media,
+  label,
+  onRemove,
+  ...uploadStatus
+}: LocalMediaPreviewProps): ReactNode {
+  const { t } = useLocale();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const { kind, file, thumbnail, durationSec } = media;
+  const removeLabel = t('media.remove', { name: label });
+
+  if (kind === 'audio') {
+    return (
+      <Column gap="xs">
+        <Row gap="xs">
+          <Column isFlexible>
+            <AudioPlayerRow
+              durationSec={durationSec ?? 0}
+              loadUri={async () => file.uri}
+            />
+          </Column>
+          {onRemove && (
+            <IconButton
+              icon="trash-outline"
+              color="danger"
+              label={removeLabel}
+              onPress={onRemove}
+            />
+          )}
+        </Row>
+        <UploadStatusStrip {...uploadStatus} />
+      </Column>
+    );
+  }
+  return (
+    <Column gap="xs">
+      <ThumbnailButton
+        label={label}
+        isVideo={kind === 'video'}
+        onPress={() => setIsViewerOpen(true)}
+      >
+        <Image
+          source={{ uri: (thumbnail ?? file).uri }}
+          style={StyleSheet.absoluteFill}
+        />
+      </ThumbnailButton>
+      {onRemove && <RemoveMediaButton label={removeLabel} onPress={onRemove} />}
+      <UploadStatusStrip {...uploadStatus} />
+      {isViewerOpen && (
+        <MediaViewer
+          media={
+            kind === 'video'
+              ? { kind, uri: file.uri }
+              : { kind, uris: [file.uri], initialIndex: 0 }
+          }
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}

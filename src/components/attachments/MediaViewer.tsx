@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { colors } from '../../theme/colors';
+import AppText from '../AppText';
+import DirectionalView from '../DirectionalView';
+import IconButton from '../IconButton';
+import LeftToRightView from '../LeftToRightView';
+import Row from '../Row';
+
+export type ViewedMedia =
+  | { kind: 'photo'; uris: string[]; initialIndex: number }
+  | { kind: 'video'; uri: string };
+
+interface MediaViewerProps {
+  media: ViewedMedia;
+  onClose(): void;
+}
+
+export default function MediaViewer({
+  media,
+  onClose,
+}: MediaViewerProps): ReactNode {
+  const { t } = useLocale();
+  const insets = useSafeAreaInsets();
+  const { PhotoGallery, VideoPlayer } = useDependencies().views;
+  const [photoIndex, setPhotoIndex] = useState(
+    media.kind === 'photo' ? media.initialIndex : 0,
+  );
+  const [hasVideoFailed, setHasVideoFailed] = useState(false);
+  const title =
+    media.kind === 'photo'
+      ? t('media.photoOf', {
+          photoNumber: photoIndex + 1,
+          photoCount: media.uris.length,
+        })
+      : t('media.video');
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <DirectionalView
+        testID="modal"
+        aria-modal
+        style={[
+          styles.viewer,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <Row>
+          <IconButton
+            icon="close"
+            color="textInverse"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+          <AppText variant="title" color="textInverse">
+            {title}
+          </AppText>
+        </Row>
+        <LeftToRightView style={styles.content}>
+          {media.kind === 'photo' ? (
+            <PhotoGallery
+              uris={media.uris}
+              initialIndex={media.initialIndex}
+              onIndexChange={setPhotoIndex}
+              onClose={onClose}
+            />
+          ) : (
+            <VideoPlayer
+              uri={media.uri}
+              accessibilityLabel={t('media.videoPlayer')}
+              onError={() => setHasVideoFailed(true)}
+            />
+          )}
+          {hasVideoFailed && (
+            <View style={styles.failure}>
+              <AppText color="textInverse" isCentered role="alert">
+                {t('media.loadFailed')}
+              </AppText>
+            </View>
+          )}
+        </LeftToRightView>
+      </DirectionalView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colors.mediaBackground },
+  content: { flex: 1, overflow: 'hidden' },
+  failure: {
+    ...StyleSheet.absoluteFillObject,
+    justifyContent: 'center',
+    backgroundColor: colors.mediaBackground,
+  },
+});

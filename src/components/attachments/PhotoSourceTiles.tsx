@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import type { MediaSource } from '../../platform/media';
+import {
+  preparePhoto,
+  type PreparedMedia,
+} from '../../services/media/prepareMedia';
+import AttachmentSourceTile from './AttachmentSourceTile';
+import type { CapturePermissions } from './useCapturePermissions';
+
+interface PhotoSourceTilesProps {
+  capturePermissions: CapturePermissions;
+  remainingCount: number;
+  /** Receives each picked photo after it is resized. */
+  onPhoto(photo: PreparedMedia): Promise<void> | void;
+}
+
+export default function PhotoSourceTiles({
+  capturePermissions,
+  remainingCount,
+  onPhoto,
+}: PhotoSourceTilesProps): ReactNode {
+  const { t } = useLocale();
+  const dependencies = useDependencies();
+  const picking = useAsyncAction(async (source: MediaSource) => {
+    if (
+      source === 'camera' &&
+      !(await capturePermissions.requestCapturePermission('camera'))
+    ) {
+      return;
+    }
+    const photos = await dependencies.mediaPicker.pickPhotos(
+      source,
+      remainingCount,
+    );
+    // The pickers of older Android versions ignore the limit.
+    for (const photo of photos.slice(0, remainingCount)) {
+      await onPhoto(await preparePhoto(dependencies, photo));
+    }
+  });
+  const tileState = {
+    isDisabled: remainingCount <= 0,
+    isPending: picking.isPending,
+  };
+  return (
+    <>
+      <AttachmentSourceTile
+        {...tileState}
+        icon="camera-outline"
+        label={t('media.camera')}
+        onPress={() => picking.execute('camera')}
+      />
+      <AttachmentSourceTile
+        {...tileState}
+        icon="images-outline"
+        label={t('media.gallery')}
+        onPress={() => picking.execute('library')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocale } from '../../i18n/useLocale';
+import Column from '../Column';
+import InlineNotice from '../feedback/InlineNotice';
+import FieldLayout from '../form/FieldLayout';
+import Row from '../Row';
+import TwoColumnGrid from '../TwoColumnGrid';
+import AttachmentThumbnail from './AttachmentThumbnail';
+import LocalMediaPreview from './LocalMediaPreview';
+import PermissionDeniedDialog from './PermissionDeniedDialog';
+import PhotoSourceTiles from './PhotoSourceTiles';
+import RemoveMediaButton from './RemoveMediaButton';
+import { useCapturePermissions } from './useCapturePermissions';
+import { useIsMediaAvailable } from './useIsMediaAvailable';
+import type { PhotoUploads } from './usePhotoUploads';
+
+interface PhotosFieldProps {
+  label: string;
+  hint?: string;
+  maxCount: number;
+  photoUploads: PhotoUploads;
+}
+
+export default function PhotosField({
+  label,
+  hint,
+  maxCount,
+  photoUploads,
+}: PhotosFieldProps): ReactNode {
+  const { t } = useLocale();
+  const capturePermissions = useCapturePermissions();
+  const isMediaAvailable = useIsMediaAvailable();
+  const { storedPhotos, newPhotos, addPhoto, retryPhoto, removePhoto } =
+    photoUploads;
+  const photoCount = storedPhotos.length + newPhotos.length;
+  const getPhotoLabel = (index: number): string =>
+    t('media.photoNumber', { photoNumber: index + 1 });
+
+  return (
+    <FieldLayout label={label} hint={hint}>
+      <Column gap="md">
+        {isMediaAvailable ? (
+          <Row gap="md">
+            <PhotoSourceTiles
+              capturePermissions={capturePermissions}
+              remainingCount={maxCount - photoCount}
+              onPhoto={addPhoto}
+            />
+          </Row>
+        ) : (
+          <InlineNotice text={t('refusals.media-unavailable')} />
+        )}
+        {photoCount > 0 && (
+          <TwoColumnGrid>
+            {storedPhotos.map((photo, index) => (
+              <View key={photo.id}>
+                <AttachmentThumbnail
+                  attachment={photo}
+                  label={getPhotoLabel(index)}
+                />
+                <RemoveMediaButton
+                  label={t('media.remove', { name: getPhotoLabel(index) })}
+                  onPress={() => removePhoto(photo.id)}
+                />
+              </View>
+            ))}
+            {newPhotos.map((photo, index) => (
+              <LocalMediaPreview
+                key={photo.id}
+                media={photo.media}
+                label={getPhotoLabel(storedPhotos.length + index)}
+                isUploaded={photo.isUploaded}
+                uploadState={photo}
+                onRetry={() => retryPhoto(photo)}
+                onRemove={() => removePhoto(photo.id)}
+              />
+            ))}
+          </TwoColumnGrid>
+        )}
+      </Column>
+      <PermissionDeniedDialog capturePermissions={capturePermissions} />
+    </FieldLayout>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import { isolateLeftToRight } from '../../../domain/text/bidi';
+import { useCatalogueNames, useGovernorate } from '../../hooks/useGovernorate';
+import AppText from '../AppText';
+import Column from '../Column';
+import { DEPARTMENT_APPEARANCE } from '../departmentAppearance';
+import IconTile from '../IconTile';
+import Panel from '../Panel';
+import Row from '../Row';
+import UserText from '../UserText';
+import ComplaintStatusChip from './ComplaintStatusChip';
+
+interface ComplaintSummaryProps {
+  complaint: Pick<
+    Complaint,
+    'status' | 'refNo' | 'title' | 'description' | 'departmentId' | 'categoryId'
+  >;
+  /** Facts shown below the department. */
+  children?: ReactNode;
+}
+
+/** The top of the owner's, the officer's and the public detail screen. */
+export default function ComplaintSummary({
+  complaint,
+  children,
+}: ComplaintSummaryProps): ReactNode {
+  const { getDepartmentName, getCategoryName } = useCatalogueNames();
+  const department = useGovernorate().departments.find(
+    ({ id }) => id === complaint.departmentId,
+  );
+  return (
+    <>
+      <Column gap="xs" style={styles.heading}>
+        <ComplaintStatusChip status={complaint.status} />
+        <AppText variant="label" color="textSecondary" selectable>
+          {isolateLeftToRight(complaint.refNo)}
+        </AppText>
+        <UserText role="heading" variant="headline" isCentered>
+          {complaint.title}
+        </UserText>
+      </Column>
+      <Panel color="background">
+        <Row gap="md">
+          <IconTile
+            {...DEPARTMENT_APPEARANCE[department?.icon ?? 'general']}
+            isRound
+          />
+          <Column isFlexible>
+            <AppText variant="label">
+              {getDepartmentName(complaint.departmentId)}
+            </AppText>
+            <AppText variant="secondary">
+              {getCategoryName(complaint.categoryId)}
+            </AppText>
+          </Column>
+        </Row>
+        {children}
+      </Panel>
+      <Panel color="primarySurface" hasAccentEdge>
+        <UserText selectable>{complaint.description}</UserText>
+      </Panel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { alignItems: 'center' } });

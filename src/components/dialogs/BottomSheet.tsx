@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../../i18n/useLocale';
+import { colors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/metrics';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+import Row from '../Row';
+import ModalOverlay from './ModalOverlay';
+
+interface BottomSheetProps {
+  title: string;
+  footer?: ReactNode;
+  children: ReactNode;
+  onClose(): void;
+}
+
+export default function BottomSheet({
+  title,
+  footer,
+  children,
+  onClose,
+}: BottomSheetProps): ReactNode {
+  const { t } = useLocale();
+  const insets = useSafeAreaInsets();
+  return (
+    <ModalOverlay alignment="flex-end" onClose={onClose}>
+      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <Row style={styles.header}>
+          <AppText role="heading" variant="screenTitle" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </ModalOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxHeight: '92%',
+    borderTopStartRadius: radii.panel,
+    borderTopEndRadius: radii.panel,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, padding: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});

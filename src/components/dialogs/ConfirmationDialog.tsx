@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useLocale } from '../../i18n/useLocale';
+import AppButton from '../AppButton';
+import ButtonRow from '../ButtonRow';
+import Dialog from './Dialog';
+
+export interface ConfirmationDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isPending?: boolean;
+  children?: ReactNode;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+export default function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isPending,
+  children,
+  onConfirm,
+  onClose,
+}: ConfirmationDialogProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Dialog title={title} message={message} onClose={onClose}>
+      {children}
+      <ButtonRow>
+        <AppButton
+          variant="secondary"
+          isCompact
+          label={cancelLabel ?? t('common.dismiss')}
+          onPress={onClose}
+        />
+        <AppButton
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isCompact
+          isPending={isPending}
+          label={confirmLabel}
+          onPress={onConfirm}
+        />
+      </ButtonRow>
+    </Dialog>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/metrics';
+import AppIcon from '../AppIcon';
+import AppText from '../AppText';
+import ModalOverlay from './ModalOverlay';
+
+const BADGE_SIZE = 80;
+
+interface DialogProps {
+  title: string;
+  message: string;
+  hasSuccessBadge?: boolean;
+  children: ReactNode;
+  onClose(): void;
+}
+
+export default function Dialog({
+  title,
+  message,
+  hasSuccessBadge = false,
+  children,
+  onClose,
+}: DialogProps): ReactNode {
+  return (
+    <ModalOverlay alignment="center" onClose={onClose}>
+      <View style={styles.dialog}>
+        {hasSuccessBadge && (
+          <View style={styles.badge}>
+            <AppIcon name="checkmark" size={40} color="textInverse" />
+          </View>
+        )}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="screenTitle" isCentered>
+            {title}
+          </AppText>
+          <AppText isCentered>{message}</AppText>
+          {children}
+        </ScrollView>
+      </View>
+    </ModalOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 340,
+    maxHeight: '85%',
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, padding: spacing.xxl },
+  badge: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    marginTop: -BADGE_SIZE / 2,
+    marginBottom: -spacing.md,
+    borderRadius: radii.circle,
+    borderWidth: 4,
+    borderColor: colors.surface,
+    backgroundColor: colors.success,
+  },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../theme/colors';
+import DirectionalView from '../DirectionalView';
+
+interface ModalOverlayProps {
+  alignment: 'center' | 'flex-end';
+  children: ReactNode;
+  /** Called for a tap on the backdrop and for Android's back button. */
+  onClose(): void;
+}
+
+export default function ModalOverlay({
+  alignment,
+  children,
+  onClose,
+}: ModalOverlayProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <DirectionalView
+          testID="modal"
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            { justifyContent: alignment, paddingTop: insets.top },
+          ]}
+        >
+          {children}
+        </DirectionalView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.overlay },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

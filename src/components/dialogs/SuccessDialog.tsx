@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { isolateLeftToRight } from '../../../domain/text/bidi';
+import AppButton, { type ButtonAction } from '../AppButton';
+import AppText from '../AppText';
+import Column from '../Column';
+import Panel from '../Panel';
+import Dialog from './Dialog';
+
+interface SuccessDialogProps {
+  title: string;
+  message: string;
+  codeLabel: string;
+  /** A reference number or a booking code. */
+  code: string;
+  action: ButtonAction;
+}
+
+export default function SuccessDialog({
+  title,
+  message,
+  codeLabel,
+  code,
+  action,
+}: SuccessDialogProps): ReactNode {
+  return (
+    <Dialog
+      hasSuccessBadge
+      title={title}
+      message={message}
+      onClose={action.onPress}
+    >
+      <Panel color="primarySurface">
+        <Column>
+          <AppText variant="secondary" isCentered>
+            {codeLabel}
+          </AppText>
+          <AppText variant="headline" isCentered selectable>
+            {isolateLeftToRight(code)}
+          </AppText>
+        </Column>
+      </Panel>
+      <AppButton {...action} />
+    </Dialog>
+  );
+}

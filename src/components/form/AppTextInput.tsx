@@ -1,0 +1,87 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useLocale } from '../../i18n/useLocale';
+import { colors } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/metrics';
+import { MAX_FONT_SCALE, typography } from '../../theme/typography';
+import AppIcon, { type IconName } from '../AppIcon';
+import { inputStyles } from './inputStyles';
+
+export interface AppTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  icon?: IconName;
+  /** For phone numbers, addresses and other text that is never right-to-left. */
+  isLeftToRight?: boolean;
+  isInvalid?: boolean;
+  trailing?: ReactNode;
+}
+
+export default function AppTextInput({
+  label,
+  icon,
+  isLeftToRight = false,
+  isInvalid = false,
+  trailing,
+  style,
+  onBlur,
+  ...inputProps
+}: AppTextInputProps): ReactNode {
+  const { direction } = useLocale();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        inputStyles.outline,
+        isFocused && inputStyles.focused,
+        isInvalid && inputStyles.invalid,
+      ]}
+    >
+      {icon && <AppIcon name={icon} color="textMuted" />}
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primaryText}
+        {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          styles[direction],
+          isLeftToRight && styles.leftToRight,
+          inputProps.multiline && styles.multiline,
+          style,
+        ]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingVertical: spacing.md,
+    paddingHorizontal: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.textPrimary,
+  },
+  // The alignment of a TextInput is physical on both platforms.
+  ltr: { textAlign: 'left' },
+  rtl: { textAlign: 'right' },
+  leftToRight: { textAlign: 'left', writingDirection: 'ltr' },
+  multiline: {
+    minHeight: sizes.multilineInput,
+    maxHeight: 2 * sizes.multilineInput,
+    textAlignVertical: 'top',
+  },
+});

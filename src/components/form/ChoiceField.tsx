@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import ChoiceChips, { type ChoiceOption } from '../ChoiceChips';
+import Row from '../Row';
+import FieldLayout from './FieldLayout';
+import type { ControlledFieldProps } from './TextField';
+
+interface ChoiceFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends ControlledFieldProps<Values, Output> {
+  options: ChoiceOption<string>[];
+}
+
+/** A single choice among a few options, shown as chips. */
+export default function ChoiceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+}: ChoiceFieldProps<Values, Output>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldLayout
+      label={label}
+      hint={hint}
+      errorText={fieldState.error?.message}
+    >
+      <Row role="radiogroup" isWrapping>
+        <ChoiceChips
+          options={options}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </Row>
+    </FieldLayout>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '../AppText';
+import Column from '../Column';
+import Row from '../Row';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  errorText?: string | null;
+}
+
+interface FieldLayoutProps extends FieldProps {
+  /** Shown opposite the label. */
+  counter?: ReactNode;
+  children: ReactNode;
+}
+
+export default function FieldLayout({
+  label,
+  hint,
+  errorText,
+  counter,
+  children,
+}: FieldLayoutProps): ReactNode {
+  return (
+    <Column gap="xs">
+      <Row>
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
+        {counter}
+      </Row>
+      {children}
+      {errorText ? (
+        <AppText
+          variant="secondary"
+          color="danger"
+          role="alert"
+          aria-live="polite"
+        >
+          {errorText}
+        </AppText>
+      ) : null}
+      {hint ? <AppText variant="secondary">{hint}</AppText> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flex: 1 } });

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import AppButton from '../AppButton';
+import UnsavedChangesGuard from '../dialogs/UnsavedChangesGuard';
+import InlineNotice from '../feedback/InlineNotice';
+import ScreenLayout from '../layout/ScreenLayout';
+import ScrollContent from '../layout/ScrollContent';
+
+export interface FormLayoutProps<Values extends FieldValues, Output> {
+  title: string;
+  submitLabel: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  children: ReactNode;
+  /** Receives the validated values. A rejection keeps the form and shows the cause. */
+  onSubmit(values: Output): Promise<unknown>;
+}
+
+interface FormScreenLayoutProps<
+  Values extends FieldValues,
+  Output,
+> extends FormLayoutProps<Values, Output> {
+  /** True when input outside `form`, such as a photo, would be lost by leaving. */
+  hasOtherChanges?: boolean;
+}
+
+export default function FormScreenLayout<Values extends FieldValues, Output>({
+  title,
+  submitLabel,
+  form,
+  hasOtherChanges = false,
+  children,
+  onSubmit,
+}: FormScreenLayoutProps<Values, Output>): ReactNode {
+  const { isDirty } = useFormState({ control: form.control });
+  const { submitForm, isPending, errorText } = useFormSubmission(
+    form,
+    onSubmit,
+  );
+  const footer = (
+    <>
+      {errorText !== null && <InlineNotice tone="danger" text={errorText} />}
+      <AppButton
+        label={submitLabel}
+        isPending={isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <ScreenLayout title={title} footer={footer}>
+      <ScrollContent>{children}</ScrollContent>
+      {/* `onSubmit` leaves the screen while the submission is still pending. */}
+      <UnsavedChangesGuard
+        hasUnsavedChanges={(isDirty || hasOtherChanges) && !isPending}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../i18n/useLocale';
+import AppIcon, { type IconName } from '../AppIcon';
+import AppPressable from '../AppPressable';
+import AppText from '../AppText';
+import FieldLayout, { type FieldProps } from './FieldLayout';
+import { inputStyles } from './inputStyles';
+
+interface PickerButtonProps extends FieldProps {
+  icon: IconName;
+  valueText: string | null;
+  onPress(): void;
+}
+
+/** A field whose value is chosen in a sheet. */
+export default function PickerButton({
+  icon,
+  valueText,
+  onPress,
+  ...fieldProps
+}: PickerButtonProps): ReactNode {
+  const { t } = useLocale();
+  const displayedText = valueText ?? t('common.choose');
+  return (
+    <FieldLayout {...fieldProps}>
+      <AppPressable
+        aria-label={fieldProps.label}
+        aria-valuetext={displayedText}
+        onPress={onPress}
+        style={[
+          inputStyles.outline,
+          Boolean(fieldProps.errorText) && inputStyles.invalid,
+        ]}
+      >
+        <AppText
+          color={valueText === null ? 'textMuted' : 'textPrimary'}
+          style={styles.value}
+        >
+          {displayedText}
+        </AppText>
+        <AppIcon name={icon} color="textMuted" />
+      </AppPressable>
+    </FieldLayout>
+  );
+}
+
+const styles = StyleSheet.create({ value: { flex: 1 } });

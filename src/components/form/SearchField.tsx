@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../i18n/useLocale';
+import { spacing } from '../../theme/metrics';
+import IconButton from '../IconButton';
+import AppTextInput from './AppTextInput';
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export default function SearchField({
+  label,
+  value,
+  onChangeText,
+}: SearchFieldProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    <AppTextInput
+      role="searchbox"
+      icon="search"
+      label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      maxLength={MAX_SEARCH_LENGTH}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon="close-circle"
+            color="textMuted"
+            label={t('common.clearSearch')}
+            onPress={() => onChangeText('')}
+            style={styles.clearButton}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ clearButton: { marginEnd: -spacing.md } });

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../../i18n/useLocale';
+import { colors } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/metrics';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+
+interface AppBarProps {
+  title: string;
+  action?: ReactNode;
+  onBack?(): void;
+}
+
+export default function AppBar({
+  title,
+  action,
+  onBack,
+}: AppBarProps): ReactNode {
+  const { t } = useLocale();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingTop: insets.top, minHeight: sizes.appBar + insets.top },
+      ]}
+    >
+      <View style={styles.side}>
+        {onBack && (
+          <IconButton
+            icon="arrow-back"
+            label={t('common.goBack')}
+            onPress={onBack}
+          />
+        )}
+      </View>
+      <AppText
+        role="heading"
+        variant="screenTitle"
+        isCentered
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <View style={[styles.side, styles.endSide]}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  side: { flex: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
+  endSide: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import type { PagedListState } from '../../hooks/usePagedList';
+import { useLocale } from '../../i18n/useLocale';
+import AppButton from '../AppButton';
+import RemoteContent from '../feedback/RemoteContent';
+import Timeline, { type TimelineEntry } from '../Timeline';
+
+interface PagedTimelineProps<Item> {
+  /** Newest first. The timeline shows it oldest first. */
+  list: PagedListState<Item>;
+  getEntry(item: Item): TimelineEntry;
+}
+
+export default function PagedTimeline<Item>({
+  list,
+  getEntry,
+}: PagedTimelineProps<Item>): ReactNode {
+  const { t } = useLocale();
+  return (
+    <RemoteContent remoteValue={list}>
+      {({ items, hasMore }) => (
+        <>
+          {hasMore && (
+            <AppButton
+              variant="link"
+              label={t('common.showEarlier')}
+              onPress={list.loadNextPage}
+            />
+          )}
+          {items.length > 0 && (
+            <Timeline entries={items.map(getEntry).reverse()} />
+          )}
+        </>
+      )}
+    </RemoteContent>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import type { Coordinates } from '../../../domain/geography/coordinates';
+import { parseStoredServiceArea } from '../../../domain/geography/serviceArea';
+import type { PublicSettings } from '../../../domain/settings/settings';
+import { useDevicePosition } from '../../hooks/useDevicePosition';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import Column from '../Column';
+import InlineNotice from '../feedback/InlineNotice';
+import LabelledValue from '../LabelledValue';
+import Panel from '../Panel';
+import LocateButton from './LocateButton';
+import MapFrame from './MapFrame';
+import { formatCoordinates, getRegionAround } from './mapRegions';
+
+interface LocationPickerProps {
+  settings: PublicSettings;
+  /** When null, the pin is at the governorate's centre and the picker asks for the device's position. */
+  value: Coordinates | null;
+  errorText?: string | null;
+  onChange(value: Coordinates): void;
+}
+
+export default function LocationPicker({
+  settings,
+  value,
+  errorText,
+  onChange,
+}: LocationPickerProps): ReactNode {
+  const { t } = useLocale();
+  const { MapView } = useDependencies().views;
+  const pin = value ?? settings.center;
+  const [region, setRegion] = useState(() =>
+    getRegionAround(pin, value ? 'street' : 'district'),
+  );
+  const serviceArea = useMemo(
+    () => parseStoredServiceArea(settings.serviceArea),
+    [settings.serviceArea],
+  );
+  // A position can arrive seconds late. It must not move a pin that the user has since placed or confirmed.
+  const isAwaitingPosition = useRef(false);
+
+  const { locateDevice, isLocating, failure } = useDevicePosition(position => {
+    if (isAwaitingPosition.current) {
+      setRegion(getRegionAround(position, 'street'));
+      onChange(position);
+    }
+  });
+
+  function movePinToDevice(): void {
+    isAwaitingPosition.current = true;
+    locateDevice();
+  }
+
+  function movePin(coordinates: Coordinates): void {
+    isAwaitingPosition.current = false;
+    onChange(coordinates);
+  }
+
+  const placeInitialPin = useEffectEvent(() => value ?? movePinToDevice());
+  useEffect(() => {
+    placeInitialPin();
+    return () => {
+      isAwaitingPosition.current = false;
+    };
+  }, []);
+
+  return (
+    <Column gap="md">
+      <MapFrame height={260}>
+        <MapView
+          accessibilityLabel={t('location.map')}
+          region={region}
+          serviceArea={serviceArea}
+          pin={pin}
+          isInteractive
+          onPinChange={movePin}
+        />
+        <LocateButton isLocating={isLocating} onPress={movePinToDevice} />
+      </MapFrame>
+      {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
+      {failure && <InlineNotice text={t(`location.${failure}`)} />}
+      <Panel color="background" hasAccentEdge>
+        <LabelledValue
+          label={t('location.dragHint')}
+          value={formatCoordinates(pin)}
+        />
+      </Panel>
+    </Column>
+  );
+}

@@ -1,0 +1,20 @@
+import type { account as english } from '../en/account';
+import type { ArabicTranslation } from '../translationTypes';
+
+export const account: ArabicTranslation<typeof english> = {
+  profile: 'الملف الشخصي',
+  account: 'الحساب',
+  language: 'اللغة',
+  guestMessage: 'بتسجيل الدخول يمكنك تقديم الشكاوى وحجز المواعيد ومتابعتها.',
+  signOut: 'تسجيل الخروج',
+  signOutTitle: 'تسجيل الخروج؟',
+  signOutMessage:
+    'ستُحذف بياناتك المحفوظة من هذا الهاتف، ويبقى ما أرسلته في حسابك.',
+  unsentDraftWarning_zero: 'لا توجد مسودات.',
+  unsentDraftWarning_one: 'ستُحذف مسودة واحدة لم تُرسل.',
+  unsentDraftWarning_two: 'ستُحذف مسودتان لم تُرسلا.',
+  unsentDraftWarning_few: 'ستُحذف {{count}} مسودات لم تُرسل.',
+  unsentDraftWarning_many: 'ستُحذف {{count}} مسودة لم تُرسل.',
+  unsentDraftWarning_other: 'ستُحذف {{count}} مسودة لم تُرسل.',
+  version: 'جِوار، الإصدار {{version}}',
+};

@@ -1,0 +1,18 @@
+import type { drafts as english } from '../en/drafts';
+import type { ArabicTranslation } from '../translationTypes';
+
+export const drafts: ArabicTranslation<typeof english> = {
+  status: {
+    unfinished: 'مسودة غير مكتملة',
+    waiting: 'مسودة بانتظار الإرسال',
+    sending: 'جارٍ الإرسال',
+    needsAttention: 'تحتاج إلى مراجعتك',
+  },
+  untitled: 'شكوى بلا عنوان',
+  open: 'فتح المسودة',
+  resume: 'إكمال المسودة',
+  delete: 'حذف المسودة',
+  deleteTitle: 'حذف المسودة؟',
+  deleteMessage: 'سيُحذف نصها ومرفقاتها من هذا الهاتف.',
+  sent: 'أُرسلت شكواك. الرقم المرجعي {{refNo}}',
+};

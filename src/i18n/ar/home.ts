@@ -1,0 +1,15 @@
+import type { home as english } from '../en/home';
+import type { ArabicTranslation } from '../translationTypes';
+
+export const home: ArabicTranslation<typeof english> = {
+  greeting: 'أهلًا، {{name}}',
+  guestGreeting: 'أهلًا بك في جِوار',
+  complaintPrompt: 'لاحظت مشكلة؟ يسعدنا إصلاحها',
+  openComplaints: 'الشكاوى المفتوحة',
+  unsentDrafts_zero: 'لا مسودات',
+  unsentDrafts_one: 'مسودة لم تُرسل',
+  unsentDrafts_two: 'مسودتان لم تُرسلا',
+  unsentDrafts_few: '{{count}} مسودات لم تُرسل',
+  unsentDrafts_many: '{{count}} مسودة لم تُرسل',
+  unsentDrafts_other: '{{count}} مسودة لم تُرسل',
+};

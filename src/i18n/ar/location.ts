@@ -1,0 +1,12 @@
+import type { location as english } from '../en/location';
+import type { ArabicTranslation } from '../translationTypes';
+
+export const location: ArabicTranslation<typeof english> = {
+  map: 'الخريطة. يتحرك الدبوس بالسحب أو بالنقر',
+  thumbnail: 'الموقع على الخريطة',
+  dragHint: 'يُحدَّد الموقع بدقة بسحب الدبوس أو بالنقر على الخريطة',
+  useMyPosition: 'استخدام موقعي',
+  locating: 'جارٍ تحديد موقعك',
+  denied: 'إذن الموقع غير مفعّل، لذا يرجى وضع الدبوس يدويًا.',
+  unavailable: 'تعذّر تحديد موقعك. يرجى وضع الدبوس يدويًا.',
+};

@@ -1,0 +1,36 @@
+import type { media as english } from '../en/media';
+import type { ArabicTranslation } from '../translationTypes';
+
+export const media: ArabicTranslation<typeof english> = {
+  attachments: 'المرفقات',
+  camera: 'الكاميرا',
+  gallery: 'المعرض',
+  video: 'فيديو',
+  voice: 'صوت',
+  recordVideo: 'تصوير فيديو',
+  chooseVideo: 'اختيار فيديو',
+  attachedVideo: 'الفيديو المرفق',
+  playVideo: 'تشغيل الفيديو',
+  videoPlayer: 'مشغّل الفيديو',
+  voiceRecording: 'تسجيل صوتي',
+  recording: 'جارٍ التسجيل {{progress}}',
+  stopRecording: 'إيقاف التسجيل',
+  playRecording: 'تشغيل التسجيل',
+  pauseRecording: 'إيقاف مؤقت',
+  seekBar: 'موضع التشغيل',
+  photoNumber: 'الصورة {{photoNumber}}',
+  photoOf: 'الصورة {{photoNumber}} من {{photoCount}}',
+  remove: 'إزالة: {{name}}',
+  waitingToUpload: 'بانتظار الرفع',
+  uploading: 'جارٍ الرفع {{percent}}%',
+  uploaded: 'تم الرفع',
+  retryUpload: 'إعادة الرفع',
+  loadFailed: 'تعذّر تشغيل الملف. يرجى التحقق من الاتصال وإعادة المحاولة.',
+  cameraDeniedTitle: 'إذن الكاميرا غير مفعّل',
+  cameraDeniedMessage:
+    'للتصوير يلزم السماح باستخدام الكاميرا من إعدادات الهاتف. ويبقى الاختيار من المعرض متاحًا.',
+  microphoneDeniedTitle: 'إذن الميكروفون غير مفعّل',
+  microphoneDeniedMessage:
+    'للتسجيل الصوتي يلزم السماح باستخدام الميكروفون من إعدادات الهاتف.',
+  openSettings: 'فتح الإعدادات',
+};

@@ -1,0 +1,15 @@
+export const drafts = {
+  status: {
+    unfinished: 'Unfinished draft',
+    waiting: 'Draft, waiting to send',
+    sending: 'Sending',
+    needsAttention: 'Needs attention',
+  },
+  untitled: 'Untitled complaint',
+  open: 'Open draft',
+  resume: 'Continue draft',
+  delete: 'Delete draft',
+  deleteTitle: 'Delete this draft?',
+  deleteMessage: 'Its text and attachments will be removed from this phone.',
+  sent: 'Your complaint was sent. Reference number {{refNo}}',
+};

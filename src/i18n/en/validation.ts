@@ -1,0 +1,10 @@
+export const validation = {
+  required: 'This is required',
+  invalid: 'This is not valid',
+  minLength_one: 'Enter at least {{count}} character',
+  minLength_other: 'Enter at least {{count}} characters',
+  maxLength_one: 'Use at most {{count}} character',
+  maxLength_other: 'Use at most {{count}} characters',
+  minValue: 'Enter {{minimum}} or more',
+  maxValue: 'Enter {{maximum}} or less',
+};

@@ -1,0 +1,86 @@
+import { format } from 'date-fns/format';
+import { ar } from 'date-fns/locale/ar';
+import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
+import { setDay } from 'date-fns/setDay';
+import type { TFunction } from 'i18next';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dateTime';
+import type { Language } from '../../domain/language';
+
+const DATE_LOCALES = { ar, en: enGB };
+
+const DATE_PATTERNS = {
+  date: 'd MMM yyyy',
+  dateTime: 'd MMM yyyy HH:mm',
+  fullDate: 'EEEE d MMMM yyyy',
+  dayAndMonth: 'd MMM',
+  monthAndYear: 'MMMM yyyy',
+  month: 'MMM',
+  weekday: 'EEE',
+  day: 'd',
+  time: 'HH:mm',
+};
+
+/** Arabic does not abbreviate month or weekday names. */
+const ARABIC_DATE_PATTERNS: typeof DATE_PATTERNS = {
+  ...DATE_PATTERNS,
+  date: 'd MMMM yyyy',
+  dateTime: 'd MMMM yyyy، HH:mm',
+  dayAndMonth: 'd MMMM',
+  month: 'MMMM',
+  weekday: 'EEEE',
+};
+
+type DateStyle = keyof typeof DATE_PATTERNS;
+
+/** Formats an instant in the device's time zone, with Latin digits. */
+export function formatInstant(
+  instant: Date,
+  style: DateStyle,
+  language: Language,
+): string {
+  const patterns = language === 'ar' ? ARABIC_DATE_PATTERNS : DATE_PATTERNS;
+  return format(instant, patterns[style], { locale: DATE_LOCALES[language] });
+}
+
+/** Formats `YYYY-MM-DD` as the same calendar date in every time zone. */
+export function formatCalendarDate(
+  localDate: string,
+  style: DateStyle,
+  language: Language,
+): string {
+  return formatInstant(parseISO(localDate), style, language);
+}
+
+/** `weekdayIndex` 0 is Sunday. */
+export function formatWeekday(
+  weekdayIndex: number,
+  language: Language,
+): string {
+  return formatInstant(setDay(new Date(), weekdayIndex), 'weekday', language);
+}
+
+/** Returns the device's calendar date at `instant`, as `YYYY-MM-DD`. */
+export function getDeviceLocalDate(instant: Date): string {
+  return format(instant, 'yyyy-MM-dd');
+}
+
+export function formatElapsedTime(instant: Date, t: TFunction): string {
+  const elapsedMs = Date.now() - instant.getTime();
+  if (elapsedMs < MINUTE_MS) {
+    return t('common.justNow');
+  }
+  if (elapsedMs < HOUR_MS) {
+    return t('common.minutesAgo', { count: Math.floor(elapsedMs / MINUTE_MS) });
+  }
+  if (elapsedMs < DAY_MS) {
+    return t('common.hoursAgo', { count: Math.floor(elapsedMs / HOUR_MS) });
+  }
+  return t('common.daysAgo', { count: Math.floor(elapsedMs / DAY_MS) });
+}
+
+/** Returns `m:ss`. */
+export function formatDuration(durationSec: number): string {
+  const wholeSeconds = Math.floor(durationSec);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}

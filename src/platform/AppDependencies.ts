@@ -10,7 +10,7 @@ import type {
   NetworkMonitor,
   Permissions,
 } from './device';
-import type { FileSharing, FileSystem } from './files';
+import type { FileSharing, FileSystem, FileUploader } from './files';
 import type { MediaPicker, MediaProcessor, MediaStore } from './media';
 import type { LocalNotifications, PushService } from './notifications';
 import type { PlatformViews } from './views';
@@ -37,6 +37,11 @@ export interface DeviceDependencies {
   permissions: Permissions;
   storage: KeyValueStorage;
   views: PlatformViews;
+}
+
+/** A phone's features, with the uploader that the production `MediaStore` needs. */
+export interface NativeDevice extends DeviceDependencies {
+  fileUploader: FileUploader;
 }
 
 /** The object that an entry point builds and passes to `App`. */

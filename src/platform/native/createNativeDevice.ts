@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { DeviceDependencies } from '../AppDependencies';
+import type { NativeDevice } from '../AppDependencies';
 import { audioRecorder } from './audioRecorder';
 import { createAudioPlayer } from './createAudioPlayer';
 import { createCrashReporter } from './createCrashReporter';
@@ -27,7 +27,7 @@ interface NativeDeviceOptions {
 /** Registers process-wide handlers. Call it once, at the top level of an entry module. */
 export function createNativeDevice({
   sentryDsn,
-}: NativeDeviceOptions): DeviceDependencies {
+}: NativeDeviceOptions): NativeDevice {
   const networkMonitor = createNetworkMonitor();
   const crashReporter = createCrashReporter(sentryDsn, networkMonitor);
   return {

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { RefusalError } from '../../domain/refusal';
+import { useServerAction } from './useAsyncAction';
+
+interface FormSubmission {
+  submitForm(): void;
+  isPending: boolean;
+  /** A failure that belongs to no field. */
+  errorText: string | null;
+}
+
+/** Validates and sends a form. A refusal that names one of its fields is shown at that field. */
+export function useFormSubmission<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  sendValues: (values: Output) => Promise<unknown>,
+): FormSubmission {
+  const [errorText, setErrorText] = useState<string | null>(null);
+
+  function showError(message: string, error: unknown): void {
+    const field =
+      error instanceof RefusalError ? error.details.field : undefined;
+    if (field && field in form.getValues()) {
+      form.setError(
+        field as FieldPath<Values>,
+        { message },
+        { shouldFocus: true },
+      );
+    } else {
+      setErrorText(message);
+    }
+  }
+
+  const { execute, isPending } = useServerAction(sendValues, showError);
+
+  function submitForm(): void {
+    setErrorText(null);
+    form.handleSubmit(values => execute(values))();
+  }
+
+  return { submitForm, isPending, errorText };
+}

@@ -1,0 +1,75 @@
+import { createContext, useContext } from 'react';
+import {
+  listComplaintDepartments,
+  type Category,
+  type Department,
+} from '../../domain/catalogue/catalogue';
+import { getLocalisedName, type BilingualName } from '../../domain/language';
+import type { PublicSettings } from '../../domain/settings/settings';
+import { useLocale } from '../i18n/useLocale';
+import type { RemoteValue } from './useRemoteValue';
+
+/** The reference data that most screens need. Inactive entries are included, for their names. */
+export interface Governorate {
+  /** Null until an admin saves the settings. */
+  settings: PublicSettings | null;
+  departments: Department[];
+  categories: Category[];
+}
+
+/** The service opens when it has settings and a department that can receive a complaint. */
+export function isServiceOpen({
+  settings,
+  departments,
+  categories,
+}: Governorate): boolean {
+  return (
+    settings !== null &&
+    listComplaintDepartments(departments, categories).length > 0
+  );
+}
+
+export const GovernorateContext =
+  createContext<RemoteValue<Governorate> | null>(null);
+
+export function useRemoteGovernorate(): RemoteValue<Governorate> {
+  const governorate = useContext(GovernorateContext);
+  if (!governorate) {
+    throw new Error('useRemoteGovernorate requires a GovernorateProvider');
+  }
+  return governorate;
+}
+
+const EMPTY_GOVERNORATE: Governorate = {
+  settings: null,
+  departments: [],
+  categories: [],
+};
+
+/** Empty while loading. Use `useRemoteGovernorate` where a screen cannot work without the data. */
+export function useGovernorate(): Governorate {
+  return useRemoteGovernorate().value ?? EMPTY_GOVERNORATE;
+}
+
+interface CatalogueNames {
+  getDepartmentName(departmentId: string | null): string;
+  getCategoryName(categoryId: string | null): string;
+}
+
+export function useCatalogueNames(): CatalogueNames {
+  const { language } = useLocale();
+  const { departments, categories } = useGovernorate();
+
+  function getName(
+    entities: (BilingualName & { id: string })[],
+    id: string | null,
+  ): string {
+    const entity = entities.find(candidate => candidate.id === id);
+    return entity ? getLocalisedName(entity, language) : '';
+  }
+
+  return {
+    getDepartmentName: id => getName(departments, id),
+    getCategoryName: id => getName(categories, id),
+  };
+}

@@ -1,0 +1,48 @@
+import { useCallback, useRef } from 'react';
+import * as z from 'zod';
+import {
+  LIST_PAGE_SIZE,
+  type ListItem,
+  type ListSource,
+} from '../services/sources/listSource';
+import {
+  subscribeToPages,
+  type ListContent,
+  type PagesSubscription,
+} from '../services/sources/subscribeToPages';
+import { useRemoteValue, type RemoteValue } from './useRemoteValue';
+
+export interface PagedListState<Item> extends RemoteValue<ListContent<Item>> {
+  loadNextPage(): void;
+}
+
+/** Serves every list: the persisted first page, then live pages from the server. */
+export function usePagedList<Item extends ListItem>(
+  source: ListSource<Item>,
+): PagedListState<Item> {
+  const subscriptionRef = useRef<PagesSubscription | null>(null);
+  const content = useRemoteValue<ListContent<Item>>({
+    cacheKey: source.cacheKey,
+    schema: z.object({
+      items: z.array(source.itemSchema),
+      hasMore: z.boolean(),
+    }),
+    subscribe(onContent, onError) {
+      subscriptionRef.current = subscribeToPages(
+        source.firstCursor,
+        onContent,
+        onError,
+      );
+      return subscriptionRef.current.unsubscribe;
+    },
+    selectPersistedValue: ({ items }) => ({
+      items: items.slice(0, LIST_PAGE_SIZE),
+      hasMore: false,
+    }),
+  });
+  const loadNextPage = useCallback(
+    () => subscriptionRef.current?.loadNextPage(),
+    [],
+  );
+  return { ...content, loadNextPage };
+}

@@ -1,0 +1,154 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { isRefusal } from '../../domain/refusal';
+import type { User } from '../../domain/users/user';
+import {
+  createTimeoutError,
+  NetworkError,
+  REQUEST_TIMEOUT_MS,
+} from '../services/errors';
+import type { ValueSource } from '../services/sources/valueSource';
+import { GUEST_CACHE_SCOPE, SHARED_CACHE_SCOPE } from '../stores/cacheStore';
+import { useStores } from '../stores/StoresContext';
+import { useIsOnline } from './useIsOnline';
+
+export interface RemoteValue<Value> {
+  /** The server's value, or the persisted one until it arrives. Undefined when there is neither. */
+  value: Value | undefined;
+  /** Null unless the latest attempt failed, or the device is offline with no value. */
+  error: unknown;
+  isRefreshing: boolean;
+  refresh(): void;
+}
+
+interface Response<Value> {
+  /** The scope and cache key that the response belongs to. */
+  sourceId: string;
+  value: Value | undefined;
+  error: unknown;
+}
+
+const OFFLINE_ERROR = new NetworkError('the device is offline');
+
+function getCacheScope(
+  source: { isSharedAcrossAccounts?: boolean } | null,
+  user: User | null,
+): string {
+  return source?.isSharedAcrossAccounts
+    ? SHARED_CACHE_SCOPE
+    : (user?.id ?? GUEST_CACHE_SCOPE);
+}
+
+/**
+ * Returns the persisted value on the first render, then the server's. It subscribes while
+ * `isActive` and online, and again when `source.cacheKey` changes. A null source loads nothing.
+ */
+export function useRemoteValue<Value>(
+  latestSource: ValueSource<Value> | null,
+  isActive = true,
+): RemoteValue<Value> {
+  const { cacheStore, sessionStore, reportError } = useStores();
+  const isOnline = useIsOnline();
+  const source = useStableSource(latestSource);
+  const scope = useStore(sessionStore, ({ user }) =>
+    getCacheScope(source, user),
+  );
+  const sourceId = `${scope}/${source?.cacheKey}`;
+  const [response, setResponse] = useState<Response<Value> | null>(null);
+  const [refreshCount, setRefreshCount] = useState(0);
+  const [answeredRefreshCount, setAnsweredRefreshCount] = useState(0);
+
+  const persistedValue = useMemo(
+    () =>
+      source
+        ? cacheStore.getState().readValue(scope, source.cacheKey, source.schema)
+        : undefined,
+    [cacheStore, scope, source],
+  );
+
+  useEffect(() => {
+    if (!source || !isOnline || !isActive) {
+      return undefined;
+    }
+    const { cacheKey, selectPersistedValue, subscribe } = source;
+    const timeoutTimer = setTimeout(
+      () => handleError(createTimeoutError()),
+      REQUEST_TIMEOUT_MS,
+    );
+
+    function handleValue(value: Value): void {
+      clearTimeout(timeoutTimer);
+      setAnsweredRefreshCount(refreshCount);
+      setResponse({ sourceId, value, error: null });
+      // A value can arrive between a sign-out and this effect's cleanup.
+      if (scope === getCacheScope(source, sessionStore.getState().user)) {
+        cacheStore
+          .getState()
+          .writeValue(
+            scope,
+            cacheKey,
+            selectPersistedValue ? selectPersistedValue(value) : value,
+          );
+      }
+    }
+
+    function handleError(error: unknown): void {
+      clearTimeout(timeoutTimer);
+      setAnsweredRefreshCount(refreshCount);
+      reportError(error);
+      if (isRefusal(error, 'permission-denied')) {
+        cacheStore.getState().removeValue(scope, cacheKey);
+        setResponse({ sourceId, value: undefined, error });
+      } else {
+        setResponse(previous => ({
+          sourceId,
+          value:
+            previous?.sourceId === sourceId ? previous.value : persistedValue,
+          error,
+        }));
+      }
+    }
+
+    const unsubscribe = subscribe(handleValue, handleError);
+    return () => {
+      clearTimeout(timeoutTimer);
+      unsubscribe();
+    };
+  }, [
+    source,
+    sourceId,
+    scope,
+    persistedValue,
+    isOnline,
+    isActive,
+    refreshCount,
+    cacheStore,
+    sessionStore,
+    reportError,
+  ]);
+
+  const { value, error } =
+    response?.sourceId === sourceId
+      ? response
+      : { value: persistedValue, error: null };
+  const offlineError = value === undefined ? OFFLINE_ERROR : null;
+  return {
+    value,
+    error: isOnline ? error : offlineError,
+    isRefreshing:
+      source !== null && isOnline && answeredRefreshCount < refreshCount,
+    refresh: () => setRefreshCount(count => count + 1),
+  };
+}
+
+/** Keeps the first source object of each `cacheKey`, so that callers need not memoise theirs. */
+function useStableSource<Value>(
+  latestSource: ValueSource<Value> | null,
+): ValueSource<Value> | null {
+  const [source, setSource] = useState(latestSource);
+  if (source?.cacheKey !== latestSource?.cacheKey) {
+    setSource(latestSource);
+    return latestSource;
+  }
+  return source;
+}

@@ -1,0 +1,97 @@
+import {
+  collection,
+  doc,
+  orderBy,
+  query,
+  where,
+  type Query,
+} from 'firebase/firestore';
+import * as z from 'zod';
+import {
+  complaintSchema,
+  type Complaint,
+} from '../../domain/complaints/complaint';
+import {
+  complaintEventSchema,
+  type ComplaintEvent,
+} from '../../domain/complaints/complaintEvent';
+import {
+  OPEN_COMPLAINT_STATUSES,
+  type ComplaintStatus,
+} from '../../domain/complaints/complaintStatus';
+import { submitComplaintContract } from '../../domain/complaints/contracts';
+import type { FirebaseClients } from '../platform/AppDependencies';
+import { createCallableClient } from './createCallableClient';
+import { fetchCount } from './sources/fetchQuery';
+import { createListSource, type ListSource } from './sources/listSource';
+import {
+  createDocumentSource,
+  createRequestSource,
+  type ValueSource,
+} from './sources/valueSource';
+
+export const submitComplaint = createCallableClient(submitComplaintContract);
+
+function queryOwnComplaints(
+  { firestore }: FirebaseClients,
+  userId: string,
+): Query {
+  return query(
+    collection(firestore, 'complaints'),
+    where('userId', '==', userId),
+  );
+}
+
+export function createOwnComplaintListSource(
+  firebase: FirebaseClients,
+  userId: string,
+  status: ComplaintStatus | null,
+): ListSource<Complaint> {
+  const filters = status ? [where('status', '==', status)] : [];
+  return createListSource(
+    `ownComplaints/${status}`,
+    complaintSchema,
+    query(
+      queryOwnComplaints(firebase, userId),
+      ...filters,
+      orderBy('updatedAt', 'desc'),
+    ),
+  );
+}
+
+export function createOpenComplaintCountSource(
+  firebase: FirebaseClients,
+  userId: string,
+): ValueSource<number> {
+  return createRequestSource('openComplaintCount', z.number(), () =>
+    fetchCount(
+      query(
+        queryOwnComplaints(firebase, userId),
+        where('status', 'in', OPEN_COMPLAINT_STATUSES),
+      ),
+    ),
+  );
+}
+
+export function createComplaintSource(
+  { firestore }: FirebaseClients,
+  complaintId: string,
+): ValueSource<Complaint | null> {
+  return createDocumentSource(
+    doc(firestore, 'complaints', complaintId),
+    complaintSchema,
+  );
+}
+
+/** Newest first. */
+export function createComplaintEventListSource(
+  { firestore }: FirebaseClients,
+  complaintId: string,
+): ListSource<ComplaintEvent> {
+  const events = collection(firestore, 'complaints', complaintId, 'events');
+  return createListSource(
+    events.path,
+    complaintEventSchema,
+    query(events, orderBy('createdAt', 'desc')),
+  );
+}

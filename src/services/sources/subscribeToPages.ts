@@ -1,0 +1,84 @@
+import type { Unsubscribe } from '../../platform/device';
+import type { ListItem, ListPage, PageCursor } from './listSource';
+
+export interface ListContent<Item> {
+  items: Item[];
+  hasMore: boolean;
+}
+
+export interface PagesSubscription {
+  loadNextPage(): void;
+  unsubscribe: Unsubscribe;
+}
+
+interface PageListener<Item> {
+  cursorKey: string;
+  /** Null until the first response. */
+  page: ListPage<Item> | null;
+  unsubscribe: Unsubscribe;
+}
+
+/**
+ * Listens to consecutive pages. When the end of a page moves, the next page is
+ * opened again from the new cursor, so that no item falls between two pages.
+ */
+export function subscribeToPages<Item extends ListItem>(
+  firstCursor: PageCursor<Item>,
+  onContent: (content: ListContent<Item>) => void,
+  onError: (error: unknown) => void,
+): PagesSubscription {
+  const listeners: PageListener<Item>[] = [];
+
+  function closePagesFrom(pageIndex: number): void {
+    listeners.splice(pageIndex).forEach(listener => listener.unsubscribe());
+  }
+
+  function emitContent(): void {
+    const items = listeners.flatMap(listener => listener.page?.items ?? []);
+    // An item that moves is in two pages until the later page has reloaded.
+    const uniqueItems = [
+      ...new Map(items.map(item => [item.id, item])).values(),
+    ];
+    const lastPage = listeners[listeners.length - 1].page;
+    onContent({
+      items: uniqueItems,
+      hasMore: lastPage === null || lastPage.nextCursor !== null,
+    });
+  }
+
+  function handlePage(pageIndex: number, page: ListPage<Item>): void {
+    listeners[pageIndex].page = page;
+    const nextListener = listeners[pageIndex + 1];
+    if (!page.nextCursor) {
+      closePagesFrom(pageIndex + 1);
+    } else if (nextListener && nextListener.cursorKey !== page.nextCursor.key) {
+      openPage(pageIndex + 1, page.nextCursor);
+    }
+    emitContent();
+  }
+
+  function openPage(pageIndex: number, cursor: PageCursor<Item>): void {
+    const replacedListener: PageListener<Item> | undefined =
+      listeners[pageIndex];
+    replacedListener?.unsubscribe();
+    listeners[pageIndex] = {
+      cursorKey: cursor.key,
+      page: replacedListener?.page ?? null,
+      unsubscribe: cursor.subscribe(
+        page => handlePage(pageIndex, page),
+        onError,
+      ),
+    };
+  }
+
+  openPage(0, firstCursor);
+  return {
+    loadNextPage() {
+      const nextCursor = listeners[listeners.length - 1]?.page?.nextCursor;
+      if (nextCursor) {
+        openPage(listeners.length, nextCursor);
+      }
+    },
+    unsubscribe: () => closePagesFrom(0),
+  };
+}

@@ -1,0 +1,100 @@
+import {
+  onSnapshot,
+  type DocumentReference,
+  type Query,
+} from 'firebase/firestore';
+import * as z from 'zod';
+import type { Unsubscribe } from '../../platform/device';
+import { classifyFirebaseError } from '../errors';
+import { parseSnapshot, subscribeToQuery } from './subscribeToQuery';
+
+export type Subscribe<Value> = (
+  onValue: (value: Value) => void,
+  onError: (error: unknown) => void,
+) => Unsubscribe;
+
+/** Describes server data for `useRemoteValue`. Sources with the same `cacheKey` are the same source. */
+export interface ValueSource<Value> {
+  cacheKey: string;
+  /** Validates the persisted copy. */
+  schema: z.ZodType<Value>;
+  /** Emits only values that the server confirmed. */
+  subscribe: Subscribe<Value>;
+  /** Reduces a value to the part that is persisted. */
+  selectPersistedValue?(value: Value): Value;
+  /** By default the persisted copy belongs to the signed-in user. */
+  isSharedAcrossAccounts?: boolean;
+}
+
+/** Emits null for an absent document. */
+export function subscribeToDocument<Value>(
+  reference: DocumentReference,
+  schema: z.ZodType<Value>,
+  onValue: (value: Value | null) => void,
+  onError: (error: unknown) => void,
+): Unsubscribe {
+  return onSnapshot(
+    reference,
+    { includeMetadataChanges: true },
+    snapshot => {
+      if (snapshot.metadata.fromCache) {
+        return;
+      }
+      try {
+        onValue(snapshot.exists() ? parseSnapshot(schema, snapshot) : null);
+      } catch (error) {
+        onError(error);
+      }
+    },
+    error => onError(classifyFirebaseError(error)),
+  );
+}
+
+/** A live document. */
+export function createDocumentSource<Value>(
+  reference: DocumentReference,
+  schema: z.ZodType<Value>,
+): ValueSource<Value | null> {
+  return {
+    cacheKey: reference.path,
+    schema: schema.nullable(),
+    subscribe: (onValue, onError) =>
+      subscribeToDocument(reference, schema, onValue, onError),
+  };
+}
+
+/** The whole live result of a small or limited query. */
+export function createQuerySource<Item>(
+  cacheKey: string,
+  itemSchema: z.ZodType<Item>,
+  query: Query,
+): ValueSource<Item[]> {
+  return {
+    cacheKey,
+    schema: z.array(itemSchema),
+    subscribe: (onValue, onError) =>
+      subscribeToQuery(query, itemSchema, items => onValue(items), onError),
+  };
+}
+
+/** A request that is sent once for each subscription. */
+export function createRequestSource<Value>(
+  cacheKey: string,
+  schema: z.ZodType<Value>,
+  sendRequest: () => Promise<Value>,
+): ValueSource<Value> {
+  return {
+    cacheKey,
+    schema,
+    subscribe(onValue, onError) {
+      let isSubscribed = true;
+      sendRequest().then(
+        value => isSubscribed && onValue(value),
+        (error: unknown) => isSubscribed && onError(error),
+      );
+      return () => {
+        isSubscribed = false;
+      };
+    },
+  };
+}

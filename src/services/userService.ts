@@ -1,0 +1,24 @@
+import { doc, updateDoc } from 'firebase/firestore';
+import {
+  userSchema,
+  type ProfileChanges,
+  type User,
+} from '../../domain/users/user';
+import type { FirebaseClients } from '../platform/AppDependencies';
+import { awaitResponse } from './errors';
+import { createDocumentSource, type ValueSource } from './sources/valueSource';
+
+export function createUserSource(
+  { firestore }: FirebaseClients,
+  userId: string,
+): ValueSource<User | null> {
+  return createDocumentSource(doc(firestore, 'users', userId), userSchema);
+}
+
+export function updateProfile(
+  { firestore }: FirebaseClients,
+  userId: string,
+  changes: ProfileChanges,
+): Promise<void> {
+  return awaitResponse(updateDoc(doc(firestore, 'users', userId), changes));
+}

@@ -1,0 +1,101 @@
+import type { i18n as I18n } from 'i18next';
+import { DEFAULT_LANGUAGE } from '../../domain/language';
+import { createI18n } from '../i18n/createI18n';
+import type { AppDependencies } from '../platform/AppDependencies';
+import { submitComplaint } from '../services/complaintService';
+import { isUnexpectedError } from '../services/errors';
+import {
+  createMediaUriResolver,
+  type MediaUriResolver,
+} from '../services/media/mediaUriResolver';
+import { createCacheStore, type CacheStore } from './cacheStore';
+import {
+  createDraftFileManager,
+  type DraftFileManager,
+} from './drafts/draftFileManager';
+import { createDraftQueue, type DraftQueue } from './drafts/draftQueue';
+import { createDraftStore, type DraftStore } from './drafts/draftStore';
+import {
+  createFlashMessageStore,
+  type FlashMessageStore,
+} from './flashMessageStore';
+import { createNetworkStore, type NetworkStore } from './networkStore';
+import {
+  createPreferencesStore,
+  type PreferencesStore,
+} from './preferencesStore';
+import { createSessionStore, type SessionStore } from './sessionStore';
+import {
+  createSignInPromptStore,
+  type SignInPromptStore,
+} from './signInPromptStore';
+
+/** The state and managers that live as long as the app. */
+export interface AppStores {
+  cacheStore: CacheStore;
+  draftFileManager: DraftFileManager;
+  draftQueue: DraftQueue;
+  draftStore: DraftStore;
+  flashMessageStore: FlashMessageStore;
+  i18n: I18n;
+  mediaUriResolver: MediaUriResolver;
+  networkStore: NetworkStore;
+  preferencesStore: PreferencesStore;
+  sessionStore: SessionStore;
+  signInPromptStore: SignInPromptStore;
+  /** Sends an error to the crash reporter, unless it is a network failure or a refusal. */
+  reportError(error: unknown): void;
+}
+
+export function createAppStores(dependencies: AppDependencies): AppStores {
+  const { crashReporter, fileSystem, firebase, mediaStore } = dependencies;
+
+  function reportError(error: unknown): void {
+    if (isUnexpectedError(error)) {
+      crashReporter.captureException(error);
+    }
+  }
+
+  const networkStore = createNetworkStore();
+  const sessionStore = createSessionStore(dependencies);
+  const draftStore = createDraftStore(dependencies);
+  const draftFileManager = createDraftFileManager({
+    draftStore,
+    networkStore,
+    fileSystem,
+    mediaStore,
+    reportError,
+  });
+  return {
+    cacheStore: createCacheStore(dependencies),
+    draftFileManager,
+    draftQueue: createDraftQueue({
+      draftStore,
+      draftFileManager,
+      networkStore,
+      sessionStore,
+      submitComplaint: request => submitComplaint(firebase, request),
+      reportError,
+    }),
+    draftStore,
+    flashMessageStore: createFlashMessageStore(),
+    i18n: createI18n(DEFAULT_LANGUAGE),
+    mediaUriResolver: createMediaUriResolver(mediaStore),
+    networkStore,
+    preferencesStore: createPreferencesStore(dependencies),
+    sessionStore,
+    signInPromptStore: createSignInPromptStore(),
+    reportError,
+  };
+}
+
+/** Loads persisted state. It reads only the device's storage. */
+export async function restoreAppStores(stores: AppStores): Promise<void> {
+  await Promise.all([
+    stores.preferencesStore.getState().restorePreferences(),
+    stores.sessionStore.getState().restoreUser(),
+    stores.cacheStore.getState().restoreEntries(),
+    stores.draftStore.getState().restoreDrafts(),
+  ]);
+  await stores.i18n.changeLanguage(stores.preferencesStore.getState().language);
+}

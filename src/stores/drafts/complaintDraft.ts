@@ -1,0 +1,131 @@
+import * as z from 'zod';
+import type { CallableRequest } from '../../../domain/callableContract';
+import type { submitComplaintContract } from '../../../domain/complaints/contracts';
+import { dateTimeSchema } from '../../../domain/dateTime';
+import { coordinatesSchema } from '../../../domain/geography/coordinates';
+import {
+  ATTACHMENT_KINDS,
+  attachmentInputSchema,
+} from '../../../domain/media/attachment';
+import {
+  refusalDetailsSchema,
+  RefusalError,
+  type RefusalReason,
+} from '../../../domain/refusal';
+
+export const WIZARD_STEPS = [
+  'category',
+  'details',
+  'location',
+  'attachments',
+  'visibility',
+  'review',
+] as const;
+export type WizardStep = (typeof WIZARD_STEPS)[number];
+
+const draftFileSchema = z.object({
+  relativePath: z.string(),
+  mimeType: z.string(),
+});
+
+export type DraftFile = z.infer<typeof draftFileSchema>;
+
+const draftAttachmentSchema = z.object({
+  id: z.string(),
+  kind: z.enum(ATTACHMENT_KINDS),
+  file: draftFileSchema,
+  thumbnail: draftFileSchema.nullable(),
+  durationSec: z.number().nullable(),
+  /** Null until the upload finishes. */
+  upload: attachmentInputSchema.nullable(),
+});
+
+export type DraftAttachment = z.infer<typeof draftAttachmentSchema>;
+
+export const complaintDraftSchema = z.object({
+  /** Sent as `draftId`, which makes the submission idempotent. */
+  id: z.string(),
+  userId: z.string(),
+  step: z.enum(WIZARD_STEPS).default('category'),
+  departmentId: z.string().nullable().default(null),
+  categoryId: z.string().nullable().default(null),
+  title: z.string().default(''),
+  description: z.string().default(''),
+  /** Null while the pin is at the default centre and unconfirmed. */
+  location: coordinatesSchema.nullable().default(null),
+  addressNote: z.string().default(''),
+  attachments: z.array(draftAttachmentSchema).default([]),
+  isPublic: z.boolean().default(false),
+  /** True from the user's Submit until the server accepts or refuses the draft. */
+  isQueued: z.boolean().default(false),
+  /** True after a request without a response. The server may have the complaint, so an edit could be lost. */
+  hasUnansweredRequest: z.boolean().default(false),
+  refusal: refusalDetailsSchema.nullable().catch(null).default(null),
+  createdAt: dateTimeSchema,
+});
+
+export type ComplaintDraft = z.infer<typeof complaintDraftSchema>;
+
+export type SubmissionRequest = CallableRequest<typeof submitComplaintContract>;
+
+const STEP_BY_REFUSAL_REASON: Partial<Record<RefusalReason, WizardStep>> = {
+  'department-unavailable': 'category',
+  'category-unavailable': 'category',
+  'invalid-input': 'details',
+  'outside-service-area': 'location',
+  'invalid-attachment': 'attachments',
+  'media-unavailable': 'attachments',
+};
+
+/** Returns the step at which the user can correct a refused draft. */
+export function getCorrectionStep(reason: RefusalReason): WizardStep {
+  return STEP_BY_REFUSAL_REASON[reason] ?? 'review';
+}
+
+export function hasDraftContent({
+  title,
+  description,
+  attachments,
+}: ComplaintDraft): boolean {
+  return (
+    title.trim() !== '' || description.trim() !== '' || attachments.length > 0
+  );
+}
+
+export function buildSubmissionRequest(
+  draft: ComplaintDraft,
+): SubmissionRequest {
+  const {
+    id,
+    departmentId,
+    categoryId,
+    title,
+    description,
+    location,
+    addressNote,
+    isPublic,
+  } = draft;
+  const attachments = draft.attachments.map(attachment => attachment.upload);
+  if (
+    !departmentId ||
+    !categoryId ||
+    !location ||
+    !attachments.every(upload => upload !== null)
+  ) {
+    throw new RefusalError(
+      'invalid-input',
+      `draftId=${id} lacks a category, a location or an upload`,
+    );
+  }
+  return {
+    draftId: id,
+    departmentId,
+    categoryId,
+    title,
+    description,
+    ...location,
+    addressNote,
+    isPublic,
+    attachments,
+  };
+}

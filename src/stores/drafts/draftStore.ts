@@ -1,0 +1,127 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { CallableResult } from '../../../domain/callableContract';
+import type { submitComplaintContract } from '../../../domain/complaints/contracts';
+import type { AppDependencies } from '../../platform/AppDependencies';
+import type { UploadState } from '../../services/media/uploadMedia';
+import { createUniqueId } from '../../utils/createUniqueId';
+import { loadPersistedValues, STORAGE_PREFIX } from '../persistence';
+import {
+  complaintDraftSchema,
+  hasDraftContent,
+  type ComplaintDraft,
+} from './complaintDraft';
+
+const KEY_PREFIX = `${STORAGE_PREFIX}/drafts/`;
+
+export interface DraftSubmission extends CallableResult<
+  typeof submitComplaintContract
+> {
+  draftId: string;
+}
+
+export interface DraftState {
+  /** The drafts of every account on the device, oldest first. Only this field is persisted. */
+  drafts: ComplaintDraft[];
+  /** By attachment id. */
+  uploadStates: Partial<Record<string, UploadState>>;
+  sendingDraftId: string | null;
+  /** The drafts that the server accepted since the app started. */
+  submissions: DraftSubmission[];
+  /** True while the latest write to the device's storage has failed. */
+  hasStorageFailure: boolean;
+  restoreDrafts(): Promise<void>;
+  findDraft(draftId: string): ComplaintDraft | undefined;
+  createDraft(
+    userId: string,
+    initialValues?: Partial<ComplaintDraft>,
+  ): ComplaintDraft;
+  /** Changes the state at once, and resolves after the write to storage. Ignores a removed draft. */
+  updateDraft(draftId: string, changes: Partial<ComplaintDraft>): Promise<void>;
+  removeDraft(draftId: string): Promise<void>;
+  updateUploadState(attachmentId: string, changes: Partial<UploadState>): void;
+}
+
+export type DraftStore = StoreApi<DraftState>;
+
+/** Each draft has its own storage entry, so a corrupt entry affects no other. */
+export function createDraftStore({
+  storage,
+  crashReporter,
+}: Pick<AppDependencies, 'storage' | 'crashReporter'>): DraftStore {
+  return createStore<DraftState>((set, get) => {
+    async function persistDraft(draftId: string): Promise<void> {
+      const draft = get().findDraft(draftId);
+      const key = KEY_PREFIX + draftId;
+      try {
+        await (draft && hasDraftContent(draft)
+          ? storage.setItem(key, JSON.stringify(draft))
+          : storage.removeItem(key));
+        set({ hasStorageFailure: false });
+      } catch (error) {
+        set({ hasStorageFailure: true });
+        crashReporter.captureException(error);
+      }
+    }
+
+    return {
+      drafts: [],
+      uploadStates: {},
+      sendingDraftId: null,
+      submissions: [],
+      hasStorageFailure: false,
+
+      async restoreDrafts() {
+        const drafts = await loadPersistedValues(
+          storage,
+          KEY_PREFIX,
+          complaintDraftSchema,
+        );
+        set({
+          drafts: drafts.sort(
+            (first, second) =>
+              first.createdAt.getTime() - second.createdAt.getTime(),
+          ),
+        });
+      },
+
+      findDraft: draftId => get().drafts.find(draft => draft.id === draftId),
+
+      createDraft(userId, initialValues = {}) {
+        const draft = complaintDraftSchema.parse({
+          ...initialValues,
+          id: createUniqueId(),
+          userId,
+          createdAt: new Date(),
+        });
+        set({ drafts: [...get().drafts, draft] });
+        persistDraft(draft.id);
+        return draft;
+      },
+
+      updateDraft(draftId, changes) {
+        set({
+          drafts: get().drafts.map(draft =>
+            draft.id === draftId ? { ...draft, ...changes } : draft,
+          ),
+        });
+        return persistDraft(draftId);
+      },
+
+      removeDraft(draftId) {
+        set({ drafts: get().drafts.filter(draft => draft.id !== draftId) });
+        return persistDraft(draftId);
+      },
+
+      updateUploadState(attachmentId, changes) {
+        const { uploadStates } = get();
+        const uploadState = {
+          progress: null,
+          hasFailed: false,
+          ...uploadStates[attachmentId],
+          ...changes,
+        };
+        set({ uploadStates: { ...uploadStates, [attachmentId]: uploadState } });
+      },
+    };
+  });
+}

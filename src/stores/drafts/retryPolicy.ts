@@ -1,0 +1,39 @@
+import { MINUTE_MS, SECOND_MS } from '../../../domain/dateTime';
+import type { RefusalDetails } from '../../../domain/refusal';
+import { getCorrectionStep, type ComplaintDraft } from './complaintDraft';
+
+const INITIAL_RETRY_DELAY_MS = 5 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+
+/** `retryCount` is the number of retries since the queue was last triggered. */
+export function getRetryDelayMs(retryCount: number): number {
+  return Math.min(MAX_RETRY_DELAY_MS, INITIAL_RETRY_DELAY_MS * 2 ** retryCount);
+}
+
+/** Keeps a draft in the queue when time or a new upload can fix the refusal, and returns it to the user otherwise. */
+export function getChangesAfterRefusal(
+  draft: ComplaintDraft,
+  refusal: RefusalDetails,
+): Partial<ComplaintDraft> {
+  if (refusal.reason === 'unauthenticated') {
+    return {};
+  }
+  if (refusal.reason === 'upload-expired') {
+    return {
+      hasUnansweredRequest: false,
+      attachments: draft.attachments.map(attachment => ({
+        ...attachment,
+        upload: null,
+      })),
+    };
+  }
+  if (refusal.retryAt) {
+    return { hasUnansweredRequest: false, refusal };
+  }
+  return {
+    hasUnansweredRequest: false,
+    refusal,
+    isQueued: false,
+    step: getCorrectionStep(refusal.reason),
+  };
+}

@@ -1,0 +1,113 @@
+import type { User } from '../../domain/users/user';
+import type { AppDependencies } from '../platform/AppDependencies';
+import type { Unsubscribe } from '../platform/device';
+import {
+  endAuthSession,
+  refreshOutdatedClaims,
+  subscribeToAuthUid,
+} from '../services/authService';
+import { awaitResponse } from '../services/errors';
+import { createUserSource } from '../services/userService';
+import type { AppStores } from './appStores';
+import type { SessionStore } from './sessionStore';
+
+/** Removes the user's profile, cached data and alerts from the device. Their drafts stay. */
+function closeSession(
+  { localNotifications }: AppDependencies,
+  stores: AppStores,
+): void {
+  const { user, setUser } = stores.sessionStore.getState();
+  if (user) {
+    setUser(null);
+    stores.cacheStore.getState().removeScope(user.id);
+    stores.mediaUriResolver.clearCache();
+    localNotifications.cancelAllAlerts().catch(stores.reportError);
+  }
+}
+
+/** Signs out and removes everything of `userId` from the device, drafts included. */
+export async function eraseSession(
+  dependencies: AppDependencies,
+  stores: AppStores,
+  userId: string,
+): Promise<void> {
+  closeSession(dependencies, stores);
+  await endAuthSession(dependencies.firebase);
+  await stores.draftFileManager.discardUserDrafts(userId);
+}
+
+/** Keeps `sessionStore` equal to the `users` document of the account that Firebase Auth has signed in. */
+export function observeSession(
+  dependencies: AppDependencies,
+  stores: AppStores,
+): Unsubscribe {
+  const { firebase } = dependencies;
+  const { sessionStore, cacheStore, flashMessageStore, i18n, reportError } =
+    stores;
+  let unsubscribeFromUser: Unsubscribe | null = null;
+  let latestUser: User | null = null;
+
+  async function applyUser(user: User): Promise<void> {
+    latestUser = user;
+    await refreshOutdatedClaims(firebase, user).catch(reportError);
+    if (latestUser !== user) {
+      return;
+    }
+    const previousUser = sessionStore.getState().user;
+    if (
+      previousUser &&
+      (previousUser.role !== user.role ||
+        previousUser.departmentId !== user.departmentId)
+    ) {
+      cacheStore.getState().removeScope(user.id);
+    }
+    sessionStore.getState().setUser(user);
+  }
+
+  function stopObservingUser(): void {
+    unsubscribeFromUser?.();
+    latestUser = null;
+  }
+
+  function handleAuthUid(uid: string | null): void {
+    stopObservingUser();
+    const sessionUser = sessionStore.getState().user;
+    if (sessionUser && uid === null) {
+      flashMessageStore
+        .getState()
+        .showMessage('info', i18n.t('refusals.unauthenticated'));
+    }
+    if (sessionUser?.id !== uid) {
+      closeSession(dependencies, stores);
+    }
+    if (uid !== null) {
+      unsubscribeFromUser = createUserSource(firebase, uid).subscribe(user => {
+        const sessionChange =
+          user && !user.deleted
+            ? applyUser(user)
+            : eraseSession(dependencies, stores, uid);
+        sessionChange.catch(reportError);
+      }, reportError);
+    }
+  }
+
+  const unsubscribeFromAuth = subscribeToAuthUid(firebase, handleAuthUid);
+  return () => {
+    unsubscribeFromAuth();
+    stopObservingUser();
+  };
+}
+
+/** Resolves when the profile of a newly signed-in account has loaded. */
+export async function waitForSessionUser(
+  sessionStore: SessionStore,
+): Promise<void> {
+  if (sessionStore.getState().user) {
+    return;
+  }
+  let unsubscribe: Unsubscribe | undefined;
+  const userLoaded = new Promise<void>(resolve => {
+    unsubscribe = sessionStore.subscribe(({ user }) => user && resolve());
+  });
+  await awaitResponse(userLoaded).finally(() => unsubscribe?.());
+}

@@ -1,0 +1,36 @@
+import { createStore, type StoreApi } from 'zustand';
+import { userSchema, type User } from '../../domain/users/user';
+import type { AppDependencies } from '../platform/AppDependencies';
+import { loadPersistedValue, STORAGE_PREFIX } from './persistence';
+
+const STORAGE_KEY = `${STORAGE_PREFIX}/session`;
+
+interface SessionState {
+  user: User | null;
+  restoreUser(): Promise<void>;
+  setUser(user: User | null): void;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+/** The signed-in user's profile. It is persisted, so that the app starts without waiting for Firebase Auth. */
+export function createSessionStore({
+  storage,
+  crashReporter,
+}: Pick<AppDependencies, 'storage' | 'crashReporter'>): SessionStore {
+  return createStore<SessionState>(set => ({
+    user: null,
+
+    async restoreUser() {
+      set({ user: await loadPersistedValue(storage, STORAGE_KEY, userSchema) });
+    },
+
+    setUser(user) {
+      set({ user });
+      const storageWrite = user
+        ? storage.setItem(STORAGE_KEY, JSON.stringify(user))
+        : storage.removeItem(STORAGE_KEY);
+      storageWrite.catch(crashReporter.captureException);
+    },
+  }));
+}

@@ -1,0 +1,63 @@
+import type { Scenario, ScenarioDriver } from '../scenario';
+
+const TEXTS = {
+  ar: {
+    department: 'دائرة الطرق',
+    category: 'حفرة في الطريق',
+    title: 'حفرة عند مدخل السوق',
+    description:
+      'تتسع الحفرة منذ أسبوعين، وتضطر السيارات إلى الانحراف لتفاديها.',
+  },
+  en: {
+    department: 'Roads',
+    category: 'Pothole',
+    title: 'Pothole at the market entrance',
+    description:
+      'It has been growing for two weeks, and cars swerve to avoid it.',
+  },
+};
+
+/** Starts on Home and ends on the dialog with the reference number. */
+export async function fileComplaint({
+  t,
+  language,
+  press,
+  fill,
+  waitForText,
+  capture,
+  evaluateFakes,
+}: ScenarioDriver): Promise<void> {
+  const texts = TEXTS[language];
+  await press(t('complaints.newComplaint'));
+  await capture('wizard-1-department');
+  await press(texts.department);
+  await capture('wizard-1-category');
+  await press(texts.category);
+  await fill(t('common.title'), texts.title);
+  await press(t('common.next'));
+  await capture('wizard-2-details');
+  await fill(t('common.description'), texts.description);
+  await press(t('common.next'));
+  await waitForText('23.59900, 58.43100');
+  await capture('wizard-3-location');
+  await press(t('common.next'));
+  await press(t('media.camera'));
+  await press(t('media.video'));
+  await press(t('media.chooseVideo'));
+  await press(t('media.voice'));
+  await waitForText(t('media.stopRecording'));
+  await evaluateFakes(fakes => fakes.audioRecorder.advance(14_000));
+  await press(t('media.stopRecording'));
+  await capture('wizard-4-attachments');
+  await press(t('common.next'));
+  await capture('wizard-5-visibility');
+  await press(t('common.next'));
+  await capture('wizard-6-review');
+  await press(t('wizard.submit'));
+  await waitForText(t('wizard.submittedTitle'));
+  await capture('wizard-7-submitted');
+}
+
+export const WIZARD_SCENARIOS: Scenario[] = [
+  { name: 'wizard', uid: 'citizen-b', run: fileComplaint },
+];

@@ -1,0 +1,89 @@
+import type {
+  BottomTabBarProps,
+  BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppIcon, { type IconName } from '../components/AppIcon';
+import AppPressable from '../components/AppPressable';
+import AppText from '../components/AppText';
+import { colors } from '../theme/colors';
+import { iconSizes, sizes } from '../theme/metrics';
+
+export function getTabOptions(
+  title: string,
+  activeIcon: IconName,
+  inactiveIcon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    headerShown: false,
+    tabBarIcon: ({ focused, size }) => (
+      <AppIcon
+        name={focused ? activeIcon : inactiveIcon}
+        size={size}
+        color={focused ? 'primaryText' : 'textMuted'}
+      />
+    ),
+  };
+}
+
+/** Unlike the library's bar, it gives a long label more width instead of truncating it. */
+export default function AppTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const { title, tabBarIcon: renderIcon } =
+          descriptors[route.key].options;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primaryText' : 'textMuted';
+        return (
+          <AppPressable
+            key={route.key}
+            role="tab"
+            aria-label={title}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name, route.params)}
+            style={styles.tab}
+          >
+            {renderIcon?.({
+              focused: isSelected,
+              color: colors[color],
+              size: iconSizes.header,
+            })}
+            <AppText
+              variant="caption"
+              color={color}
+              isCentered
+              maxFontSizeMultiplier={1.2}
+            >
+              {title}
+            </AppText>
+          </AppPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.tabBar,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

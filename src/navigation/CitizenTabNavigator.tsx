@@ -1,0 +1,37 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useLocale } from '../i18n/useLocale';
+import MoreScreen from '../screens/account/MoreScreen';
+import ComplaintsScreen from '../screens/complaints/ComplaintsScreen';
+import CitizenHomeScreen from '../screens/home/CitizenHomeScreen';
+import type { CitizenTabParams } from './AppRouteParams';
+import AppTabBar, { getTabOptions } from './AppTabBar';
+
+const Tabs = createBottomTabNavigator<CitizenTabParams>();
+
+export default function CitizenTabNavigator(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Tabs.Navigator tabBar={AppTabBar}>
+      <Tabs.Screen
+        name="CitizenHome"
+        component={CitizenHomeScreen}
+        options={getTabOptions(t('tabs.home'), 'home', 'home-outline')}
+      />
+      <Tabs.Screen
+        name="Complaints"
+        component={ComplaintsScreen}
+        options={getTabOptions(
+          t('tabs.complaints'),
+          'megaphone',
+          'megaphone-outline',
+        )}
+      />
+      <Tabs.Screen
+        name="More"
+        component={MoreScreen}
+        options={getTabOptions(t('tabs.more'), 'grid', 'grid-outline')}
+      />
+    </Tabs.Navigator>
+  );
+}

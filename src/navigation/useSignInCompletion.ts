@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useStore } from 'zustand';
+import { useOptionalUser } from '../hooks/useSession';
+import { useDependencies } from '../platform/DependenciesContext';
+import { useStores } from '../stores/StoresContext';
+
+/** Runs the steps after the code: the display name, the notification permission and the guest's pending action. */
+export function useSignInCompletion(): void {
+  const navigation = useNavigation();
+  const { permissions } = useDependencies();
+  const { preferencesStore, sessionStore, signInPromptStore, reportError } =
+    useStores();
+  const unnamedUserId = useStore(sessionStore, state =>
+    state.user?.displayName === '' ? state.user.id : null,
+  );
+  const user = useOptionalUser();
+  const previousUserId = useRef(user?.id);
+
+  useEffect(() => {
+    if (unnamedUserId) {
+      navigation.navigate('DisplayName', { userId: unnamedUserId });
+    }
+  }, [navigation, unnamedUserId]);
+
+  useEffect(() => {
+    const isNewSession = user !== null && user.id !== previousUserId.current;
+    previousUserId.current = user?.id;
+    if (!isNewSession) {
+      return;
+    }
+    const { pendingAction } = signInPromptStore.getState();
+    signInPromptStore.setState({ pendingAction: null });
+    preferencesStore.getState().updatePreferences({ hasOnboarded: true });
+    permissions
+      .requestPermission('notifications')
+      // A guest's actions are those of a citizen; staff have no routes for them.
+      .then(() => user.role === 'citizen' && pendingAction?.(user))
+      .catch(reportError);
+  }, [user, permissions, preferencesStore, signInPromptStore, reportError]);
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import ConfirmationDialog from '../../components/dialogs/ConfirmationDialog';
+import Row from '../../components/Row';
+import StatusChip, { type ChipAppearance } from '../../components/StatusChip';
+import UserText from '../../components/UserText';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useLocale } from '../../i18n/useLocale';
+import type { ComplaintDraft } from '../../stores/drafts/complaintDraft';
+import {
+  getDraftStatus,
+  type DraftStatus,
+} from '../../stores/drafts/draftStatus';
+import { useStores } from '../../stores/StoresContext';
+
+const DRAFT_STATUS_APPEARANCE: Record<DraftStatus, ChipAppearance> = {
+  unfinished: { tone: 'neutral', icon: 'create' },
+  waiting: { tone: 'primary', icon: 'time' },
+  sending: { tone: 'info', icon: 'cloud-upload' },
+  needsAttention: { tone: 'danger', icon: 'alert-circle' },
+};
+
+interface DraftCardProps {
+  draft: ComplaintDraft;
+}
+
+export default function DraftCard({ draft }: DraftCardProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { draftStore, draftFileManager } = useStores();
+  const { describeRefusal } = useErrorText();
+  const status = useStore(draftStore, state => getDraftStatus(state, draft));
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const deletion = useAsyncAction(() =>
+    draftFileManager.discardDraft(draft.id),
+  );
+  const openDraft = (): void =>
+    navigation.navigate('ComplaintWizard', { draftId: draft.id });
+
+  const actions = (
+    <Row isJustified isWrapping>
+      <AppButton
+        variant="link"
+        label={t(draft.isQueued ? 'drafts.open' : 'drafts.resume')}
+        onPress={openDraft}
+      />
+      <AppButton
+        variant="link"
+        icon="trash-outline"
+        label={t('drafts.delete')}
+        isDisabled={status === 'sending'}
+        onPress={() => setIsConfirmingDeletion(true)}
+      />
+    </Row>
+  );
+  return (
+    <>
+      <Card onPress={openDraft} actions={actions}>
+        <Row>
+          <StatusChip
+            {...DRAFT_STATUS_APPEARANCE[status]}
+            label={t(`drafts.status.${status}`)}
+          />
+        </Row>
+        <UserText variant="title" numberOfLines={2}>
+          {draft.title.trim() || t('drafts.untitled')}
+        </UserText>
+        {draft.refusal && (
+          <AppText variant="secondary">
+            {describeRefusal(draft.refusal)}
+          </AppText>
+        )}
+      </Card>
+      {isConfirmingDeletion && (
+        <ConfirmationDialog
+          isDestructive
+          title={t('drafts.deleteTitle')}
+          message={t('drafts.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={deletion.execute}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+    </>
+  );
+}

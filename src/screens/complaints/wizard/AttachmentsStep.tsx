@@ -1,0 +1,149 @@
+import { useState, type ReactNode } from 'react';
+import { MAX_COMPLAINT_ATTACHMENT_COUNT } from '../../../../domain/complaints/complaintLimits';
+import {
+  MAX_DURATION_SEC,
+  type AttachmentKind,
+} from '../../../../domain/media/attachment';
+import { isolateLeftToRight } from '../../../../domain/text/bidi';
+import AppButton from '../../../components/AppButton';
+import AppText from '../../../components/AppText';
+import AttachmentSourceTile from '../../../components/attachments/AttachmentSourceTile';
+import PermissionDeniedDialog from '../../../components/attachments/PermissionDeniedDialog';
+import PhotoSourceTiles from '../../../components/attachments/PhotoSourceTiles';
+import { useCapturePermissions } from '../../../components/attachments/useCapturePermissions';
+import { useIsMediaAvailable } from '../../../components/attachments/useIsMediaAvailable';
+import ButtonRow from '../../../components/ButtonRow';
+import InlineNotice from '../../../components/feedback/InlineNotice';
+import Row from '../../../components/Row';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { formatDuration } from '../../../i18n/formatDates';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import type { MediaSource } from '../../../platform/media';
+import {
+  prepareVideo,
+  type PreparedMedia,
+} from '../../../services/media/prepareMedia';
+import { useStores } from '../../../stores/StoresContext';
+import DraftAttachmentList from './DraftAttachmentList';
+import { useVoiceRecorder } from './useVoiceRecorder';
+import type { WizardStepProps } from './useWizard';
+import WizardStepLayout from './WizardStepLayout';
+
+export default function AttachmentsStep({
+  wizard,
+}: WizardStepProps): ReactNode {
+  const { t } = useLocale();
+  const dependencies = useDependencies();
+  const { draftFileManager } = useStores();
+  const isMediaAvailable = useIsMediaAvailable();
+  const capturePermissions = useCapturePermissions();
+  const [isChoosingVideoSource, setIsChoosingVideoSource] = useState(false);
+  const [videoErrorText, setVideoErrorText] = useState<string | null>(null);
+  const { draft, goToNextStep } = wizard;
+
+  function addAttachment(media: PreparedMedia): Promise<void> {
+    return draftFileManager.addAttachment(draft.id, media);
+  }
+
+  function countRemaining(kind: AttachmentKind): number {
+    return (
+      MAX_COMPLAINT_ATTACHMENT_COUNT[kind] -
+      draft.attachments.filter(attachment => attachment.kind === kind).length
+    );
+  }
+
+  const { elapsedSec, startRecording, stopRecording } = useVoiceRecorder(
+    capturePermissions,
+    addAttachment,
+  );
+  const videoPicking = useAsyncAction(async (source: MediaSource) => {
+    setIsChoosingVideoSource(false);
+    setVideoErrorText(null);
+    if (
+      source === 'camera' &&
+      !(await capturePermissions.requestCapturePermission('camera'))
+    ) {
+      return;
+    }
+    const video = await dependencies.mediaPicker.pickVideo(
+      source,
+      MAX_DURATION_SEC.video,
+    );
+    if (video) {
+      await addAttachment(await prepareVideo(dependencies, video));
+    }
+  }, setVideoErrorText);
+
+  return (
+    <WizardStepLayout
+      wizard={wizard}
+      heading={t('wizard.attachmentsHeading')}
+      isNextDisabled={videoPicking.isPending}
+      onNext={goToNextStep}
+    >
+      {isMediaAvailable ? (
+        <>
+          <Row>
+            <PhotoSourceTiles
+              capturePermissions={capturePermissions}
+              remainingCount={countRemaining('photo')}
+              onPhoto={addAttachment}
+            />
+            <AttachmentSourceTile
+              icon="videocam-outline"
+              label={t('media.video')}
+              isDisabled={countRemaining('video') === 0}
+              isPending={videoPicking.isPending}
+              onPress={() => setIsChoosingVideoSource(!isChoosingVideoSource)}
+            />
+            <AttachmentSourceTile
+              icon="mic-outline"
+              label={t('media.voice')}
+              isDisabled={countRemaining('audio') === 0 || elapsedSec !== null}
+              onPress={startRecording}
+            />
+          </Row>
+          <AppText variant="secondary">{t('wizard.attachmentLimits')}</AppText>
+        </>
+      ) : (
+        <InlineNotice text={t('refusals.media-unavailable')} />
+      )}
+      {isChoosingVideoSource && (
+        <ButtonRow>
+          <AppButton
+            variant="secondary"
+            isCompact
+            label={t('media.recordVideo')}
+            onPress={() => videoPicking.execute('camera')}
+          />
+          <AppButton
+            variant="secondary"
+            isCompact
+            label={t('media.chooseVideo')}
+            onPress={() => videoPicking.execute('library')}
+          />
+        </ButtonRow>
+      )}
+      {videoErrorText !== null && (
+        <InlineNotice tone="danger" text={videoErrorText} />
+      )}
+      {elapsedSec !== null && (
+        <InlineNotice
+          tone="primary"
+          icon="radio-button-on"
+          text={t('media.recording', {
+            progress: isolateLeftToRight(
+              `${formatDuration(elapsedSec)} / ${formatDuration(MAX_DURATION_SEC.audio)}`,
+            ),
+          })}
+          actions={[
+            { label: t('media.stopRecording'), onPress: stopRecording },
+          ]}
+        />
+      )}
+      <DraftAttachmentList draft={draft} />
+      <PermissionDeniedDialog capturePermissions={capturePermissions} />
+    </WizardStepLayout>
+  );
+}

@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import SuccessDialog from '../../../components/dialogs/SuccessDialog';
+import OpenServiceGate from '../../../components/layout/OpenServiceGate';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import { useLocale } from '../../../i18n/useLocale';
+import type { AppScreenProps } from '../../../navigation/AppRouteParams';
+import { useStores } from '../../../stores/StoresContext';
+import QueuedDraft from './QueuedDraft';
+import WizardSteps from './WizardSteps';
+
+export default function ComplaintWizardScreen({
+  navigation,
+  route,
+}: AppScreenProps<'ComplaintWizard'>): ReactNode {
+  const { t } = useLocale();
+  const { draftStore } = useStores();
+  const isFocused = useIsFocused();
+  const { draftId } = route.params;
+  const draft = useStore(draftStore, state => state.findDraft(draftId));
+  const submission = useStore(draftStore, state =>
+    state.submissions.find(candidate => candidate.draftId === draftId),
+  );
+
+  if (submission || !draft) {
+    return (
+      <ScreenLayout title={t('complaints.newComplaint')}>
+        {submission && isFocused && (
+          <SuccessDialog
+            title={t('wizard.submittedTitle')}
+            message={t('wizard.submittedMessage')}
+            codeLabel={t('complaints.refNo')}
+            code={submission.refNo}
+            action={{
+              label: t('wizard.viewComplaint'),
+              onPress: () =>
+                navigation.replace('ComplaintDetail', {
+                  complaintId: submission.complaintId,
+                }),
+            }}
+          />
+        )}
+      </ScreenLayout>
+    );
+  }
+  if (draft.isQueued) {
+    return <QueuedDraft draft={draft} />;
+  }
+  return (
+    <OpenServiceGate title={t('complaints.newComplaint')}>
+      {settings => <WizardSteps draft={draft} settings={settings} />}
+    </OpenServiceGate>
+  );
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import AppButton from '../../../components/AppButton';
+import ButtonRow from '../../../components/ButtonRow';
+import InlineNotice from '../../../components/feedback/InlineNotice';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useLocale } from '../../../i18n/useLocale';
+import type { ComplaintDraft } from '../../../stores/drafts/complaintDraft';
+import { listFailedAttachments } from '../../../stores/drafts/draftStatus';
+import { useStores } from '../../../stores/StoresContext';
+import DraftSummary from './DraftSummary';
+
+interface QueuedDraftProps {
+  draft: ComplaintDraft;
+}
+
+/** A submitted draft that the server has not accepted yet. Leaving the screen does not stop it. */
+export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { draftStore, draftFileManager, draftQueue } = useStores();
+  const { describeRefusal } = useErrorText();
+  const isOnline = useIsOnline();
+  const draftState = useStore(draftStore);
+  const failedAttachments = listFailedAttachments(draftState, draft);
+  const isSending = draftState.sendingDraftId === draft.id;
+  const retryActions =
+    isOnline && !isSending
+      ? [{ label: t('common.retry'), onPress: draftQueue.replayQueue }]
+      : [];
+
+  const omission = useAsyncAction(async () => {
+    await Promise.all(
+      failedAttachments.map(attachment =>
+        draftFileManager.removeAttachment(draft.id, attachment.id),
+      ),
+    );
+    draftQueue.replayQueue();
+  });
+
+  function renderNotice(): ReactNode {
+    if (failedAttachments.length > 0) {
+      const omitAction = {
+        label: t('wizard.submitWithoutFailedFiles'),
+        onPress: omission.execute,
+      };
+      return (
+        <InlineNotice
+          tone="danger"
+          text={t('wizard.uploadFailed')}
+          actions={[omitAction, ...retryActions]}
+        />
+      );
+    }
+    if (draft.refusal) {
+      return (
+        <InlineNotice
+          tone="primary"
+          icon="time"
+          text={describeRefusal(draft.refusal)}
+        />
+      );
+    }
+    if (isSending) {
+      return <InlineNotice icon="cloud-upload" text={t('wizard.sending')} />;
+    }
+    if (draftState.hasStorageFailure) {
+      return (
+        <InlineNotice
+          tone="danger"
+          text={t('wizard.storageFailure')}
+          actions={retryActions}
+        />
+      );
+    }
+    return (
+      <InlineNotice
+        tone="primary"
+        icon="time"
+        text={t('wizard.waiting')}
+        actions={retryActions}
+      />
+    );
+  }
+
+  const footer = isSending ? (
+    <AppButton
+      isPending
+      label={t('common.sending')}
+      onPress={navigation.goBack}
+    />
+  ) : (
+    <ButtonRow>
+      {!draft.hasUnansweredRequest && (
+        <AppButton
+          variant="secondary"
+          label={t('common.edit')}
+          onPress={() =>
+            draftState.updateDraft(draft.id, { isQueued: false, refusal: null })
+          }
+        />
+      )}
+      <AppButton label={t('common.done')} onPress={navigation.goBack} />
+    </ButtonRow>
+  );
+  return (
+    <ScreenLayout title={t('complaints.newComplaint')} footer={footer}>
+      <ScrollContent>
+        {renderNotice()}
+        <DraftSummary draft={draft} />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import AppButton from '../../../components/AppButton';
+import ButtonRow from '../../../components/ButtonRow';
+import InlineNotice from '../../../components/feedback/InlineNotice';
+import IconButton from '../../../components/IconButton';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import SectionHeading from '../../../components/SectionHeading';
+import StepIndicator from '../../../components/StepIndicator';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { useLocale } from '../../../i18n/useLocale';
+import { WIZARD_STEPS } from '../../../stores/drafts/complaintDraft';
+import type { Wizard } from './useWizard';
+
+interface WizardStepLayoutProps {
+  wizard: Wizard;
+  heading: string;
+  /** Shown above the buttons, where it is visible at any scroll position. */
+  errorText?: string | null;
+  nextLabel?: string;
+  isNextDisabled?: boolean;
+  children: ReactNode;
+  onNext(): void;
+}
+
+export default function WizardStepLayout({
+  wizard,
+  heading,
+  errorText,
+  nextLabel,
+  isNextDisabled,
+  children,
+  onNext,
+}: WizardStepLayoutProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { describeRefusal } = useErrorText();
+  const { draft, hasStorageFailure, closeWizard } = wizard;
+
+  const footer = (
+    <>
+      {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
+      <ButtonRow>
+        <AppButton
+          variant="secondary"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+        />
+        <AppButton
+          label={nextLabel ?? t('common.next')}
+          isDisabled={isNextDisabled}
+          onPress={onNext}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <ScreenLayout
+      title={t('complaints.newComplaint')}
+      action={
+        <IconButton
+          icon="close"
+          label={t('wizard.saveAndClose')}
+          onPress={closeWizard}
+        />
+      }
+      footer={footer}
+    >
+      <ScrollContent>
+        <StepIndicator
+          stepIndex={WIZARD_STEPS.indexOf(draft.step)}
+          stepCount={WIZARD_STEPS.length}
+        />
+        {draft.refusal && (
+          <InlineNotice tone="danger" text={describeRefusal(draft.refusal)} />
+        )}
+        {hasStorageFailure && (
+          <InlineNotice tone="danger" text={t('wizard.storageFailure')} />
+        )}
+        <SectionHeading title={heading} />
+        {children}
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useRef } from 'react';
+import { useStore } from 'zustand';
+import { useFlashMessage } from '../../../hooks/useFlashMessage';
+import { useLocale } from '../../../i18n/useLocale';
+import {
+  hasDraftContent,
+  WIZARD_STEPS,
+  type ComplaintDraft,
+} from '../../../stores/drafts/complaintDraft';
+import { useStores } from '../../../stores/StoresContext';
+
+export interface Wizard {
+  draft: ComplaintDraft;
+  hasStorageFailure: boolean;
+  changeDraft(changes: Partial<ComplaintDraft>): void;
+  goToNextStep(changes?: Partial<ComplaintDraft>): void;
+  /** Leaves the wizard from any step. The draft stays on the device. */
+  closeWizard(): void;
+}
+
+export interface WizardStepProps {
+  wizard: Wizard;
+}
+
+/** Edits a persisted draft. The back button and gesture go to the previous step. */
+export function useWizard(draft: ComplaintDraft): Wizard {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { draftStore } = useStores();
+  const showMessage = useFlashMessage();
+  const hasStorageFailure = useStore(
+    draftStore,
+    state => state.hasStorageFailure,
+  );
+  const isClosing = useRef(false);
+  const stepIndex = WIZARD_STEPS.indexOf(draft.step);
+
+  function changeDraft(changes: Partial<ComplaintDraft>): void {
+    draftStore.getState().updateDraft(draft.id, changes);
+  }
+
+  function handleBack(action: NavigationAction): void {
+    if (!isClosing.current && stepIndex > 0) {
+      changeDraft({ step: WIZARD_STEPS[stepIndex - 1] });
+      return;
+    }
+    if (hasDraftContent(draft) && !hasStorageFailure) {
+      showMessage('info', t('wizard.draftSaved'));
+    }
+    navigation.dispatch(action);
+  }
+
+  usePreventRemove(true, ({ data }) => handleBack(data.action));
+
+  return {
+    draft,
+    hasStorageFailure,
+    changeDraft,
+    goToNextStep: changes =>
+      changeDraft({
+        ...changes,
+        step: WIZARD_STEPS[stepIndex + 1],
+        refusal: null,
+      }),
+    closeWizard() {
+      isClosing.current = true;
+      navigation.goBack();
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Column from '../../components/Column';
+import InlineNotice from '../../components/feedback/InlineNotice';
+import OfflineBanner from '../../components/feedback/OfflineBanner';
+import Row from '../../components/Row';
+import {
+  isServiceOpen,
+  useRemoteGovernorate,
+} from '../../hooks/useGovernorate';
+import { useOptionalUser } from '../../hooks/useSession';
+import { useStartComplaint } from '../../hooks/useStartComplaint';
+import { useLocale } from '../../i18n/useLocale';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+import HomeBanner from './HomeBanner';
+import HomeShortcut from './HomeShortcut';
+import OpenComplaintsCard from './OpenComplaintsCard';
+
+export default function CitizenHomeScreen(): ReactNode {
+  const { t } = useLocale();
+  const insets = useSafeAreaInsets();
+  const user = useOptionalUser();
+  const governorate = useRemoteGovernorate().value;
+  const startComplaint = useStartComplaint();
+  return (
+    <View style={[styles.page, { paddingTop: insets.top }]}>
+      <OfflineBanner />
+      <ScrollView style={styles.scrollView} bounces={false}>
+        <HomeBanner />
+        <Column gap="lg" style={styles.content}>
+          {governorate && !isServiceOpen(governorate) && (
+            <InlineNotice
+              tone="primary"
+              icon="hourglass"
+              text={t('refusals.service-not-open')}
+            />
+          )}
+          {user?.suspended && (
+            <InlineNotice
+              tone="danger"
+              text={t('refusals.account-suspended')}
+            />
+          )}
+          <Row gap="xs">
+            <HomeShortcut
+              icon="megaphone"
+              color="primaryText"
+              label={t('complaints.newComplaint')}
+              onPress={startComplaint}
+            />
+          </Row>
+          {user && (
+            <Row gap="md">
+              <OpenComplaintsCard />
+            </Row>
+          )}
+        </Column>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.bannerSurface },
+  scrollView: { backgroundColor: colors.surface },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+});

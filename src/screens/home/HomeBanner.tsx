@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getLocalisedName } from '../../../domain/language';
+import { isolateUserText } from '../../../domain/text/bidi';
+import BannerArtwork from '../../assets/BannerArtwork';
+import AppIcon from '../../components/AppIcon';
+import AppPressable from '../../components/AppPressable';
+import AppText from '../../components/AppText';
+import Column from '../../components/Column';
+import Row from '../../components/Row';
+import { useGovernorate } from '../../hooks/useGovernorate';
+import { useOptionalUser } from '../../hooks/useSession';
+import { useStartComplaint } from '../../hooks/useStartComplaint';
+import { useLocale } from '../../i18n/useLocale';
+import { colors } from '../../theme/colors';
+import { radii, shadows, spacing } from '../../theme/metrics';
+
+const PILL_HEIGHT = 50;
+
+export default function HomeBanner(): ReactNode {
+  const { t, language } = useLocale();
+  const user = useOptionalUser();
+  const { settings } = useGovernorate();
+  const startComplaint = useStartComplaint();
+  return (
+    <View>
+      <View style={styles.banner}>
+        <Row style={styles.greeting}>
+          <Column isFlexible>
+            <AppText role="heading" variant="headline" numberOfLines={2}>
+              {user
+                ? t('home.greeting', {
+                    name: isolateUserText(user.displayName),
+                  })
+                : t('home.guestGreeting')}
+            </AppText>
+            <AppText variant="label" color="textBody">
+              {settings ? getLocalisedName(settings, language) : ' '}
+            </AppText>
+          </Column>
+        </Row>
+        <View style={styles.artwork}>
+          <BannerArtwork />
+        </View>
+      </View>
+      <AppPressable
+        aria-label={t('home.complaintPrompt')}
+        onPress={startComplaint}
+        style={styles.pill}
+      >
+        <AppIcon name="megaphone-outline" color="primaryText" />
+        <AppText style={styles.pillText}>{t('home.complaintPrompt')}</AppText>
+        <AppIcon name="arrow-forward" color="primaryText" />
+      </AppPressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { backgroundColor: colors.bannerSurface },
+  greeting: {
+    zIndex: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
+  artwork: { aspectRatio: 390 / 170, marginTop: -spacing.lg },
+  pill: {
+    minHeight: PILL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: -PILL_HEIGHT / 2,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.circle,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  pillText: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import MetadataItem from '../../components/MetadataItem';
+import { useOwnDrafts } from '../../hooks/useOwnDrafts';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useSignedInUser } from '../../hooks/useSession';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { createOpenComplaintCountSource } from '../../services/complaintService';
+import { useStores } from '../../stores/StoresContext';
+
+export default function OpenComplaintsCard(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { firebase } = useDependencies();
+  const user = useSignedInUser();
+  const draftCount = useOwnDrafts().length;
+  const isFocused = useIsFocused();
+  const isSendingDraft = useStore(
+    useStores().draftStore,
+    state => state.sendingDraftId !== null,
+  );
+  // A count is not live, so it is requested again on focus and after each draft is sent.
+  const openCount = useRemoteValue(
+    createOpenComplaintCountSource(firebase, user.id),
+    isFocused && !isSendingDraft,
+  );
+  return (
+    <Card
+      isFlexible
+      onPress={() =>
+        navigation.navigate('CitizenTabs', {
+          screen: 'Complaints',
+          params: { section: 'own' },
+        })
+      }
+    >
+      <AppText variant="caption">{t('home.openComplaints')}</AppText>
+      <AppText variant="headline">{openCount.value ?? '–'}</AppText>
+      {draftCount > 0 && (
+        <MetadataItem
+          icon="create-outline"
+          color="primaryText"
+          text={t('home.unsentDrafts', { count: draftCount })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -2,6 +2,7 @@
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
+  '@sentry',
   'standard-navigation',
   'p-timeout',
   'supercluster',
@@ -33,6 +34,7 @@ module.exports = {
       ...commonConfig,
       displayName: 'app',
       preset: 'react-native',
+      setupFilesAfterEnv: ['<rootDir>/test/fixtures/setUpScreenTests.ts'],
       testEnvironmentOptions: {
         customExportConditions: ['node', 'require', 'react-native'],
       },

@@ -1,6 +1,11 @@
 import * as z from 'zod';
+import { ADMINISTRATION_REFUSAL_REASONS } from './administration/refusalReasons';
+import { APPOINTMENT_REFUSAL_REASONS } from './appointments/refusalReasons';
 import { AUTH_REFUSAL_REASONS } from './auth/refusalReasons';
 import { COMPLAINT_REFUSAL_REASONS } from './complaints/refusalReasons';
+import { LOST_FOUND_REFUSAL_REASONS } from './lostFound/refusalReasons';
+import { SUPPORT_TICKET_REFUSAL_REASONS } from './supportTickets/refusalReasons';
+import { THREAD_REFUSAL_REASONS } from './threads/refusalReasons';
 
 export const COMMON_REFUSAL_REASONS = [
   'unauthenticated',
@@ -15,15 +20,24 @@ export const COMMON_REFUSAL_REASONS = [
   'category-unavailable',
   'invalid-attachment',
   'upload-expired',
+  'upload-failed',
   'upload-quota-exceeded',
   'media-unavailable',
+  'video-too-long',
+  'video-too-large',
+  'video-duration-unknown',
 ] as const;
 
 export const refusalDetailsSchema = z.object({
   reason: z.enum([
     ...COMMON_REFUSAL_REASONS,
+    ...ADMINISTRATION_REFUSAL_REASONS,
+    ...APPOINTMENT_REFUSAL_REASONS,
     ...AUTH_REFUSAL_REASONS,
     ...COMPLAINT_REFUSAL_REASONS,
+    ...LOST_FOUND_REFUSAL_REASONS,
+    ...SUPPORT_TICKET_REFUSAL_REASONS,
+    ...THREAD_REFUSAL_REASONS,
   ]),
   /** The dotted path of the input field that caused the refusal. */
   field: z.string().optional(),
@@ -36,7 +50,7 @@ export type RefusalReason = RefusalDetails['reason'];
 
 /**
  * An expected, typed failure. Handlers throw it, and the app receives it again
- * from `invokeCallable`. `message` never contains a phone number, a code or a
+ * from the callable's client. `message` never contains a phone number, a code or a
  * user's text.
  */
 export class RefusalError extends Error {

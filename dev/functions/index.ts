@@ -1,7 +1,7 @@
-import { initializeApp } from 'firebase-admin/app';
 import { createFunctions } from '../../functions/src/createFunctions';
+import { initialiseRuntime } from '../../functions/src/runtime/initialiseRuntime';
 import { fakeServerDependencies } from './fakeServerDependencies';
 
-initializeApp();
+initialiseRuntime([]);
 
 module.exports = createFunctions(fakeServerDependencies);

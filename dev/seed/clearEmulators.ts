@@ -8,7 +8,8 @@ async function deleteEmulatorResource(
     `http://${EMULATOR_HOST}:${port}/emulator/v1/${path}`,
     {
       method: 'DELETE',
-      headers: { Authorization: 'Bearer owner' },
+      // The Auth emulator closes an idle connection after 5 s, which fails a request that reuses it.
+      headers: { Authorization: 'Bearer owner', Connection: 'close' },
     },
   );
   const responseText = await response.text();

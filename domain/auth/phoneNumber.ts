@@ -2,6 +2,7 @@ import {
   isSupportedCountry,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/mobile';
+import * as z from 'zod';
 import {
   convertToLatinDigits,
   removeInvisibleCharacters,
@@ -37,4 +38,22 @@ export function parseMobileNumber(
     return null;
   }
   return { e164: phoneNumber.number, region: phoneNumber.country ?? null };
+}
+
+/** Parses a typed mobile number to E.164. */
+export function createMobileNumberSchema(
+  defaultRegion: string | null,
+): z.ZodType<string, string> {
+  return z.string().transform((input, context) => {
+    const mobileNumber = parseMobileNumber(input, defaultRegion);
+    if (!mobileNumber) {
+      context.issues.push({
+        code: 'custom',
+        params: { reason: 'invalid-phone' },
+        input,
+      });
+      return z.NEVER;
+    }
+    return mobileNumber.e164;
+  });
 }

@@ -39,3 +39,24 @@ export const categorySchema = z.object({
 });
 
 export type Category = z.infer<typeof categorySchema>;
+
+export function listActiveCategories(
+  categories: Category[],
+  departmentId: string,
+): Category[] {
+  return categories.filter(
+    category => category.active && category.departmentId === departmentId,
+  );
+}
+
+/** Returns the departments that can receive a complaint. */
+export function listComplaintDepartments(
+  departments: Department[],
+  categories: Category[],
+): Department[] {
+  return departments.filter(
+    department =>
+      department.active &&
+      listActiveCategories(categories, department.id).length > 0,
+  );
+}

@@ -1,4 +1,10 @@
 import * as z from 'zod';
+import { complaintStatusSchema } from '../complaints/complaintStatus';
+import { dateTimeSchema } from '../dateTime';
+import type {
+  NotificationPreferences,
+  NotificationTopic,
+} from './notificationPreferences';
 
 export const notificationTargetSchema = z.object({
   targetType: z.enum([
@@ -13,6 +19,71 @@ export const notificationTargetSchema = z.object({
 });
 
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+export type NotificationTargetType = NotificationTarget['targetType'];
+
+export const TARGET_TYPE_BY_KIND = {
+  complaint_status_changed: 'complaint',
+  complaint_replied: 'complaint',
+  complaint_transferred: 'complaint',
+  complaint_hidden: 'complaint',
+  complaint_reopened: 'complaint',
+  complaint_assigned: 'complaint',
+  supported_complaint_resolved: 'publicComplaint',
+  appointment_reminder: 'appointment',
+  appointment_cancelled: 'appointment',
+  lost_found_post_expired: 'lostFoundPost',
+  lost_found_post_hidden: 'lostFoundPost',
+  lost_found_message: 'thread',
+  support_ticket_opened: 'supportTicket',
+  support_ticket_replied: 'supportTicket',
+  support_ticket_closed: 'supportTicket',
+} as const satisfies Record<string, NotificationTargetType>;
+
+export type NotificationKind = keyof typeof TARGET_TYPE_BY_KIND;
+
+const TOPIC_BY_TARGET_TYPE: Record<NotificationTargetType, NotificationTopic> =
+  {
+    complaint: 'complaints',
+    publicComplaint: 'complaints',
+    appointment: 'appointments',
+    lostFoundPost: 'lostFound',
+    thread: 'lostFound',
+    supportTicket: 'supportTickets',
+  };
+
+const notificationParametersSchema = z
+  .object({
+    refNo: z.string(),
+    status: complaintStatusSchema,
+    localDate: z.string(),
+    localTime: z.string(),
+    /** A staff member's explanation. The inbox shows it; an alert never does. */
+    reason: z.string(),
+  })
+  .partial();
+
+export type NotificationParameters = z.infer<
+  typeof notificationParametersSchema
+>;
+
+/** `notifications/{id}`. A TTL policy deletes it after `expiresAt`. */
+export const inboxNotificationSchema = notificationTargetSchema.extend({
+  id: z.string(),
+  userId: z.string(),
+  /** A `NotificationKind`. An installed app can be older than the server, so it accepts any. */
+  kind: z.string(),
+  parameters: notificationParametersSchema,
+  /** The alert text, in the recipient's language when it was written. */
+  title: z.string(),
+  body: z.string(),
+  /** True for the recipient's own action, and for a reminder, whose alert the phone schedules. */
+  isSilent: z.boolean(),
+  read: z.boolean(),
+  createdAt: dateTimeSchema,
+  expiresAt: dateTimeSchema,
+});
+
+export type InboxNotification = z.infer<typeof inboxNotificationSchema>;
 
 /** The content of one system alert. It never contains a user's text. */
 export interface PushMessage extends NotificationTarget {
@@ -21,4 +92,26 @@ export interface PushMessage extends NotificationTarget {
   userId: string;
   title: string;
   body: string;
+}
+
+export function isNotificationKind(kind: string): kind is NotificationKind {
+  return kind in TARGET_TYPE_BY_KIND;
+}
+
+export function isAlertEnabled(
+  { targetType }: NotificationTarget,
+  preferences: NotificationPreferences,
+): boolean {
+  return preferences[TOPIC_BY_TARGET_TYPE[targetType]];
+}
+
+export function buildPushMessage({
+  id,
+  userId,
+  title,
+  body,
+  targetType,
+  targetId,
+}: InboxNotification): PushMessage {
+  return { notificationId: id, userId, title, body, targetType, targetId };
 }

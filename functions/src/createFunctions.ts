@@ -1,26 +1,18 @@
-import {
-  setGlobalOptions,
-  type GlobalOptions,
-} from 'firebase-functions/options';
-import { FUNCTIONS_REGION } from '../../domain/functionsRegion';
+import { createAnnouncementFunctions } from './announcements/createAnnouncementFunctions';
+import { createAppointmentFunctions } from './appointments/createAppointmentFunctions';
 import { createAuthFunctions } from './auth/createAuthFunctions';
 import { createComplaintFunctions } from './complaints/createComplaintFunctions';
+import { createLostFoundFunctions } from './lostFound/createLostFoundFunctions';
 import type { ServerDependencies } from './runtime/serverDependencies';
+import { createSupportTicketFunctions } from './supportTickets/createSupportTicketFunctions';
 
-const MAX_INSTANCE_COUNT = 10;
-
-/** `secrets` are the Secret Manager parameters that `dependencies` read. */
-export function createFunctions(
-  dependencies: ServerDependencies,
-  secrets: GlobalOptions['secrets'] = [],
-) {
-  setGlobalOptions({
-    region: FUNCTIONS_REGION,
-    maxInstances: MAX_INSTANCE_COUNT,
-    secrets,
-  });
+export function createFunctions(dependencies: ServerDependencies) {
   return {
+    ...createAnnouncementFunctions(dependencies),
+    ...createAppointmentFunctions(dependencies),
     ...createAuthFunctions(dependencies),
     ...createComplaintFunctions(dependencies),
+    ...createLostFoundFunctions(dependencies),
+    ...createSupportTicketFunctions(dependencies),
   };
 }

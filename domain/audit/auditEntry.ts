@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
+
+export const AUDIT_ACTIONS = [
+  'created',
+  'updated',
+  'deleted',
+  'hidden',
+  'restored',
+  'photo_hidden',
+  'photo_restored',
+  'role_changed',
+  'suspended',
+  'unsuspended',
+  'dismissed',
+  'transferred',
+  'exported',
+] as const;
+
+export const AUDIT_TARGET_TYPES = [
+  'settings',
+  'department',
+  'category',
+  'service',
+  'slotTemplate',
+  'officeClosure',
+  'user',
+  'complaint',
+  'complaintExport',
+  'lostFoundPost',
+  'message',
+  'abuseReport',
+  'announcement',
+] as const;
+
+/** `auditLog/{id}`. It holds ids and values, never a name, a phone number or a user's text. */
+export const auditEntrySchema = z.object({
+  id: z.string(),
+  /** Null for the operator script. */
+  actorId: z.string().nullable(),
+  action: z.enum(AUDIT_ACTIONS),
+  targetType: z.enum(AUDIT_TARGET_TYPES),
+  targetId: z.string(),
+  details: z.record(
+    z.string(),
+    z.union([z.string(), z.number(), z.boolean(), z.null()]),
+  ),
+  createdAt: dateTimeSchema,
+});
+
+export type AuditEntry = z.infer<typeof auditEntrySchema>;

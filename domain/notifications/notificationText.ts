@@ -1,0 +1,164 @@
+import { COMPLAINT_STATUS_NAMES } from '../complaints/complaintStatusNames';
+import type { Language } from '../language';
+import { isolateLeftToRight } from '../text/bidi';
+import type { NotificationKind, NotificationParameters } from './notification';
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+type TextValues = Record<'refNo' | 'status' | 'date' | 'time', string>;
+type TextsByKind = Record<NotificationKind, NotificationText>;
+
+function buildArabicTexts({
+  refNo,
+  status,
+  date,
+  time,
+}: TextValues): TextsByKind {
+  return {
+    complaint_status_changed: {
+      title: 'تحديث على شكواك',
+      body: `حالة الشكوى ${refNo}: ${status}`,
+    },
+    complaint_replied: {
+      title: 'رد جديد',
+      body: `ورد رد جديد على الشكوى ${refNo}`,
+    },
+    complaint_transferred: {
+      title: 'إحالة الشكوى',
+      body: `أُحيلت الشكوى ${refNo} إلى جهة أخرى`,
+    },
+    complaint_hidden: {
+      title: 'إخفاء الشكوى عن العامة',
+      body: `لم تعد الشكوى ${refNo} ظاهرة للعامة، وتستمر معالجتها`,
+    },
+    complaint_reopened: {
+      title: 'إعادة فتح شكوى',
+      body: `أُعيد فتح الشكوى ${refNo}`,
+    },
+    complaint_assigned: {
+      title: 'شكوى محالة',
+      body: `أُحيلت الشكوى ${refNo} إلى جهتك`,
+    },
+    supported_complaint_resolved: {
+      title: 'معالجة شكوى أيّدتها',
+      body: `تمت معالجة الشكوى ${refNo}`,
+    },
+    appointment_reminder: {
+      title: 'تذكير بموعدك',
+      body: `موعدك بتاريخ ${date} الساعة ${time}`,
+    },
+    appointment_cancelled: {
+      title: 'إلغاء موعدك',
+      body: `ألغت الجهة موعدك بتاريخ ${date} الساعة ${time}`,
+    },
+    lost_found_post_expired: {
+      title: 'انتهت مدة النشر',
+      body: 'أُغلق إعلانك تلقائيًا بعد 60 يومًا',
+    },
+    lost_found_post_hidden: {
+      title: 'إخفاء إعلانك',
+      body: 'لم يعد إعلانك ظاهرًا للعامة',
+    },
+    lost_found_message: {
+      title: 'رسالة جديدة',
+      body: 'وردت رسالة في المفقودات والمعثورات',
+    },
+    support_ticket_opened: {
+      title: 'طلب دعم جديد',
+      body: 'ورد طلب جديد للدعم الفني',
+    },
+    support_ticket_replied: {
+      title: 'الدعم الفني',
+      body: 'ورد رد جديد على طلب الدعم',
+    },
+    support_ticket_closed: { title: 'الدعم الفني', body: 'أُغلق طلب الدعم' },
+  };
+}
+
+function buildEnglishTexts({
+  refNo,
+  status,
+  date,
+  time,
+}: TextValues): TextsByKind {
+  return {
+    complaint_status_changed: {
+      title: 'Complaint update',
+      body: `${refNo} is now: ${status}`,
+    },
+    complaint_replied: { title: 'New reply', body: `${refNo} has a new reply` },
+    complaint_transferred: {
+      title: 'Complaint transferred',
+      body: `${refNo} was moved to another department`,
+    },
+    complaint_hidden: {
+      title: 'Complaint hidden from the public',
+      body: `${refNo} is no longer public. Work on it continues`,
+    },
+    complaint_reopened: {
+      title: 'Complaint reopened',
+      body: `${refNo} was reopened`,
+    },
+    complaint_assigned: {
+      title: 'Transferred complaint',
+      body: `${refNo} was moved to your department`,
+    },
+    supported_complaint_resolved: {
+      title: 'A complaint you supported',
+      body: `${refNo} has been resolved`,
+    },
+    appointment_reminder: {
+      title: 'Appointment reminder',
+      body: `Your appointment is on ${date} at ${time}`,
+    },
+    appointment_cancelled: {
+      title: 'Appointment cancelled',
+      body: `The office cancelled your appointment on ${date} at ${time}`,
+    },
+    lost_found_post_expired: {
+      title: 'Your post has expired',
+      body: 'It was closed automatically after 60 days',
+    },
+    lost_found_post_hidden: {
+      title: 'Your post was hidden',
+      body: 'It is no longer visible to the public',
+    },
+    lost_found_message: {
+      title: 'New message',
+      body: 'You have a message in Lost & found',
+    },
+    support_ticket_opened: {
+      title: 'New support ticket',
+      body: 'Someone has asked for technical support',
+    },
+    support_ticket_replied: {
+      title: 'Technical support',
+      body: 'The ticket has a new reply',
+    },
+    support_ticket_closed: {
+      title: 'Technical support',
+      body: 'The ticket was closed',
+    },
+  };
+}
+
+/** The text of an alert and of its inbox row. */
+export function formatNotificationText(
+  kind: NotificationKind,
+  parameters: NotificationParameters,
+  language: Language,
+): NotificationText {
+  const { refNo = '', status, localDate = '', localTime = '' } = parameters;
+  const values = {
+    refNo: isolateLeftToRight(refNo),
+    status: status ? COMPLAINT_STATUS_NAMES[language][status] : '',
+    date: isolateLeftToRight(localDate.split('-').reverse().join('/')),
+    time: isolateLeftToRight(localTime),
+  };
+  return (
+    language === 'ar' ? buildArabicTexts(values) : buildEnglishTexts(values)
+  )[kind];
+}

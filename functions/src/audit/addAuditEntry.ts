@@ -1,0 +1,29 @@
+import type { AuditEntry } from '../../../domain/audit/auditEntry';
+import type { User } from '../../../domain/users/user';
+import type { AtomicWriter } from '../database/documents';
+import type { ServerContext } from '../runtime/context';
+
+export interface AuditContext extends Pick<ServerContext, 'firestore' | 'now'> {
+  /** Null for the operator script. */
+  caller: User | null;
+}
+
+type NewAuditEntry = Pick<AuditEntry, 'action' | 'targetType' | 'targetId'> &
+  Partial<Pick<AuditEntry, 'details'>>;
+
+/** Adds an entry to the commit of the change that it records. */
+export function addAuditEntry(
+  { firestore, caller, now }: AuditContext,
+  writer: AtomicWriter,
+  newEntry: NewAuditEntry,
+): void {
+  const reference = firestore.collection('auditLog').doc();
+  const entry: AuditEntry = {
+    details: {},
+    ...newEntry,
+    id: reference.id,
+    actorId: caller?.id ?? null,
+    createdAt: now,
+  };
+  writer.create(reference, entry);
+}

@@ -1,0 +1,50 @@
+import { DAY_MS } from '../../../domain/dateTime';
+import {
+  TARGET_TYPE_BY_KIND,
+  type InboxNotification,
+  type NotificationKind,
+  type NotificationParameters,
+} from '../../../domain/notifications/notification';
+import { formatNotificationText } from '../../../domain/notifications/notificationText';
+import type { User } from '../../../domain/users/user';
+import type { AtomicWriter } from '../database/documents';
+import type { ServerContext } from '../runtime/context';
+
+const NOTIFICATION_LIFETIME_MS = 180 * DAY_MS;
+
+export interface NewNotification {
+  kind: NotificationKind;
+  targetId: string;
+  parameters?: NotificationParameters;
+  /** With a fixed id, a second write of the same notification fails its commit. */
+  id?: string;
+  isSilent?: boolean;
+  read?: boolean;
+}
+
+/** Adds a notification to the commit of its cause. A null `recipient`, a deleted account, gets none. */
+export function addNotification(
+  { firestore, now }: ServerContext,
+  writer: AtomicWriter,
+  recipient: User | null,
+  newNotification: NewNotification,
+): void {
+  if (!recipient) {
+    return;
+  }
+  const notifications = firestore.collection('notifications');
+  const { kind, parameters = {} } = newNotification;
+  const notification: InboxNotification = {
+    id: notifications.doc().id,
+    isSilent: false,
+    read: false,
+    ...newNotification,
+    ...formatNotificationText(kind, parameters, recipient.language),
+    parameters,
+    userId: recipient.id,
+    targetType: TARGET_TYPE_BY_KIND[kind],
+    createdAt: now,
+    expiresAt: new Date(now.getTime() + NOTIFICATION_LIFETIME_MS),
+  };
+  writer.create(notifications.doc(notification.id), notification);
+}

@@ -1,0 +1,28 @@
+import type { Query } from 'firebase-admin/firestore';
+import { userSchema, type User } from '../../../domain/users/user';
+import { parseDocument } from '../database/documents';
+import type { ServerContext } from '../runtime/context';
+
+/** Bounds the notifications that one action writes. */
+const MAX_STAFF_RECIPIENT_COUNT = 50;
+
+async function listUsers(query: Query): Promise<User[]> {
+  const { docs } = await query.limit(MAX_STAFF_RECIPIENT_COUNT).get();
+  return docs.map(snapshot => parseDocument(userSchema, snapshot));
+}
+
+export function listOfficers(
+  { firestore }: ServerContext,
+  departmentId: string,
+): Promise<User[]> {
+  return listUsers(
+    firestore
+      .collection('users')
+      .where('role', '==', 'officer')
+      .where('departmentId', '==', departmentId),
+  );
+}
+
+export function listAdmins({ firestore }: ServerContext): Promise<User[]> {
+  return listUsers(firestore.collection('users').where('role', '==', 'admin'));
+}

@@ -1,0 +1,41 @@
+import { createRoot } from 'react-dom/client';
+import App from '../../App';
+import type { AppDependencies } from '../../src/platform/AppDependencies';
+import { signInAsTestAccount } from '../emulators/signInAsTestAccount';
+import { createFakeDependencies } from '../fakes/createFakeDependencies';
+import { SAMPLE_ASSETS } from '../fakes/samples/sampleAssets';
+import { createDevControls } from '../toolbar/devControls';
+import { browserStorage, documentPersistence } from './browserStorage';
+import { createBrowserFirebaseClients } from './createBrowserFirebaseClients';
+import { createSheetMediaPicker } from './createSheetMediaPicker';
+
+const fakes = createFakeDependencies({
+  firebase: createBrowserFirebaseClients(),
+  storage: browserStorage,
+  documentPersistence,
+  getSampleUri: name => String(SAMPLE_ASSETS[name]),
+});
+window.jiwarFakes = fakes;
+window.jiwarControls = createDevControls(fakes);
+
+// Browser automation opens this page without the frame and queues picker results.
+const isFramed = window.parent !== window;
+const dependencies: AppDependencies = {
+  ...fakes,
+  crashReporter: { captureException: error => console.error(error) },
+  mediaPicker: isFramed
+    ? createSheetMediaPicker(fakes.fileSystem)
+    : fakes.mediaPicker,
+};
+
+async function renderApp(): Promise<void> {
+  const uid = new URLSearchParams(window.location.search).get('uid');
+  if (uid) {
+    await signInAsTestAccount(fakes.firebase.auth, uid);
+  }
+  createRoot(document.getElementById('root')!).render(
+    <App dependencies={dependencies} />,
+  );
+}
+
+renderApp();

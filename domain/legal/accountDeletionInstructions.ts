@@ -1,0 +1,81 @@
+import type { Language } from '../language';
+import type { LegalDocument, LegalSection } from './legalDocument';
+
+/** Also part of the privacy policy. */
+export const DELETION_EFFECT_SECTIONS: Record<Language, LegalSection[]> = {
+  ar: [
+    {
+      heading: 'ما يُحذف مع حسابك',
+      paragraphs: [
+        'يُحذف اسمك ورقم هاتفك وإشعاراتك، وإعلاناتك في المفقودات ورسائلك وتذاكر الدعم الفني مع صورها، وقائمة من حظرتهم.',
+        'تُحذف من شكاواك التسجيلات الصوتية ومقاطع الفيديو وملاحظات العنوان. وتُلغى مواعيدك القادمة، ويُزال تأييدك لشكاوى الآخرين.',
+      ],
+    },
+    {
+      heading: 'ما يبقى بعد حذف حسابك',
+      paragraphs: [
+        'تبقى شكاواك بنصها وموقعها وصورها وردودها ضمن سجلات المحافظة دون ربطها بك، لتتمكن الجهة المختصة من إكمال معالجتها. وتبقى الشكوى العامة عامة، فاجعلها خاصة قبل الحذف إن رغبت. لا يُزال ما كتبته عن نفسك داخل النص.',
+        'تبقى مواعيدك السابقة وبلاغاتك عن المحتوى المخالف دون اسمك أو رقم هاتفك. ويحتفظ سجل إجراءات الموظفين بمعرّفات داخلية للحسابات، دون أسماء أو أرقام هواتف. لا تُحذف هذه السجلات تلقائيًا.',
+        'قد تبقى البيانات المحذوفة في النسخ الاحتياطية إلى أن تنتهي مدة حفظها.',
+      ],
+    },
+  ],
+  en: [
+    {
+      heading: 'What is deleted with your account',
+      paragraphs: [
+        'Your name, mobile number and notifications are deleted, as are your lost and found posts, messages and technical support tickets with their photos, and the list of people you blocked.',
+        'Voice recordings, videos and address notes are deleted from your complaints. Your upcoming appointments are cancelled, and your support for other people’s complaints is removed.',
+      ],
+    },
+    {
+      heading: 'What is kept after you delete your account',
+      paragraphs: [
+        'Your complaints stay in the governorate’s records with their text, location, photos and replies, no longer linked to you, so that the department can finish its work. A public complaint stays public, so make it private first if you prefer. Anything you wrote about yourself in the text is not removed.',
+        'Your past appointments and your reports of abusive content are kept without your name or number. The log of staff actions keeps internal account identifiers, never names or numbers. These records are not deleted automatically.',
+        'Deleted data can remain in backups until those backups expire.',
+      ],
+    },
+  ],
+};
+
+export const ACCOUNT_DELETION_INSTRUCTIONS: Record<Language, LegalDocument> = {
+  ar: {
+    title: 'حذف حسابك في جوار',
+    sections: [
+      {
+        heading: 'من التطبيق',
+        paragraphs: [
+          'سجّل الدخول، وافتح «المزيد»، واختر «حذف الحساب»، ثم أكّد. يُغلق حسابك فورًا، ويبدأ حذف بياناتك مباشرة.',
+          'لا يمكن التراجع عن الحذف. إذا سجّلت الدخول بالرقم نفسه لاحقًا فستبدأ بحساب جديد فارغ.',
+        ],
+      },
+      {
+        heading: 'دون التطبيق',
+        paragraphs: [
+          'تواصل مع المحافظة واطلب حذف حسابك في جوار، واذكر رقم الهاتف النقال الذي تسجّل به الدخول. سيُطلب منك إثبات أن الرقم لك.',
+        ],
+      },
+      ...DELETION_EFFECT_SECTIONS.ar,
+    ],
+  },
+  en: {
+    title: 'Deleting your Jiwar account',
+    sections: [
+      {
+        heading: 'In the app',
+        paragraphs: [
+          'Sign in, open More, choose Delete account and confirm. Your account closes at once, and the deletion of your data starts straight away.',
+          'This cannot be undone. If you sign in with the same number later, you start with a new, empty account.',
+        ],
+      },
+      {
+        heading: 'Without the app',
+        paragraphs: [
+          'Contact the governorate, ask for your Jiwar account to be deleted, and give the mobile number that you sign in with. You will be asked to show that the number is yours.',
+        ],
+      },
+      ...DELETION_EFFECT_SECTIONS.en,
+    ],
+  },
+};

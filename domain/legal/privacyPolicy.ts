@@ -1,0 +1,118 @@
+import type { Language } from '../language';
+import { DELETION_EFFECT_SECTIONS } from './accountDeletionInstructions';
+import type { LegalDocument } from './legalDocument';
+
+export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
+  ar: {
+    title: 'سياسة الخصوصية',
+    sections: [
+      {
+        heading: 'المسؤول عن بياناتك',
+        paragraphs: [
+          'تدير المحافظة تطبيق جوار، وهي المسؤولة عن البيانات المحفوظة فيه. نستخدم بياناتك لتقديم خدمات التطبيق ومنع إساءة استخدامه وإعداد إحصاءات لا تكشف هويتك. لا نبيعها، وليس في التطبيق إعلانات تجارية أو تتبّع إعلاني.',
+        ],
+      },
+      {
+        heading: 'البيانات التي نحفظها',
+        paragraphs: [
+          'حسابك: رقم هاتفك النقال واسمك ولغتك وإعدادات التنبيهات وإشعاراتك، ومعرّف لهاتفك إذا استُخدمت خدمة لإيصال التنبيهات. يمكنك تصفح المحتوى العام دون حساب.',
+          'الشكاوى: النص والموقع على الخريطة وملاحظة العنوان والصور والفيديو والتسجيل الصوتي والردود والتقييم، والشكاوى التي أيّدتها.',
+          'الخدمات الأخرى: مواعيدك، وإعلاناتك في المفقودات بمواقعها وصورها، ورسائلك، وتذاكر الدعم الفني، وبلاغاتك عن المحتوى المخالف، ومن حظرتهم.',
+          'السجلات التقنية: أوقات طلباتك الأخيرة لتطبيق حدود الاستخدام، وسجلات الخوادم التي تتضمن عنوان الإنترنت (IP).',
+        ],
+      },
+      {
+        heading: 'من يطّلع عليها',
+        paragraphs: [
+          'يطّلع موظفو الجهة المختصة على اسمك وعلى شكاواك ومواعيدك لديها، دون رقم هاتفك. ويطّلع مسؤولو النظام على الحسابات وأرقام هواتفها، والشكاوى والمواعيد والإعلانات وتذاكر الدعم الفني والبلاغات.',
+          'إذا جعلت الشكوى عامة، يرى الجميع رقمها المرجعي ونصها وموقعها وصورها وحالتها ونتيجة معالجتها. ولا يُنشر اسمك أو رقم هاتفك أو ملاحظة العنوان أو الردود أو الفيديو أو التسجيل الصوتي.',
+          'إعلانات المفقودات عامة، وتظهر دون اسمك أو رقم هاتفك. ولا يقرأ المحادثة حول الإعلان في التطبيق إلا طرفاها، فإذا أُبلغ عن رسالة اطّلع مسؤولو النظام على تلك الرسالة وحدها.',
+        ],
+      },
+      {
+        heading: 'أذونات الهاتف',
+        paragraphs: [
+          'يُستخدم موقعك أثناء فتح التطبيق فقط، لوضع العلامة على الخريطة وعرض الشكاوى القريبة. وتُستخدم الكاميرا والميكروفون عند إضافة مرفق فقط. جميع الأذونات اختيارية.',
+          'تُزال من الصور بيانات الموقع والكاميرا قبل إرسالها. أما الفيديو فقد يتضمن مكان تصويره.',
+          'تُحفظ المسودات ونسخ من القوائم على هاتفك لاستخدامها دون اتصال، ويُزال ما يخص حسابك منها عند تسجيل الخروج.',
+        ],
+      },
+      {
+        heading: 'مزوّدو الخدمات',
+        paragraphs: [
+          'تُحفظ الحسابات والبيانات لدى Google Firebase، وقد يُعالَج بعضها خارج البلاد. وتُحفظ المرفقات في خدمة تخزين تختارها المحافظة. وتتلقى خرائط Google المنطقة التي تعرضها وبيانات تقنية عن جهازك.',
+          'يتلقى مزوّد الرسائل النصية رقم هاتفك ونص الرسالة لإيصال رموز التحقق وإشعارات إلغاء المواعيد. وقد يُرسل تقرير تقني إلى Sentry عند حدوث عطل، دون اسمك أو رقم هاتفك أو موقعك أو ما كتبته.',
+        ],
+      },
+      {
+        heading: 'مدة الحفظ',
+        paragraphs: [
+          'تنتهي صلاحية رمز التحقق بعد 5 دقائق. وتُحذف الإشعارات بعد 180 يومًا، والملفات التي رفعتها ولم ترسلها بعد نحو 7 أيام. وتبقى البيانات الأخرى إلى أن تحذفها أو تحذف حسابك، باستثناء ما هو مبيّن أدناه.',
+        ],
+      },
+      ...DELETION_EFFECT_SECTIONS.ar,
+      {
+        heading: 'خياراتك',
+        paragraphs: [
+          'يمكنك من «المزيد» تغيير اسمك ولغتك وتنبيهاتك أو حذف حسابك، ويمكنك جعل شكواك خاصة في أي وقت. للاستفسار عن بياناتك، تواصل مع الدعم الفني في التطبيق أو مع المحافظة.',
+        ],
+      },
+    ],
+  },
+  en: {
+    title: 'Privacy policy',
+    sections: [
+      {
+        heading: 'Who is responsible for your data',
+        paragraphs: [
+          'The governorate runs Jiwar and is responsible for the data in it. We use your data to provide the app’s services, prevent misuse and produce statistics that do not identify you. We do not sell it, and the app has no advertising or advertising trackers.',
+        ],
+      },
+      {
+        heading: 'What we store',
+        paragraphs: [
+          'Your account: your mobile number, name, language, alert settings and notifications, and an identifier for your phone if an alert delivery service is used. You can browse public content without an account.',
+          'Complaints: the text, map location, address note, photos, video, voice recording, replies and rating, and the complaints that you support.',
+          'Other services: your appointments, lost and found posts with their locations and photos, messages, technical support tickets, reports of abusive content, and the people you block.',
+          'Technical records: the times of your recent requests, to apply usage limits, and server logs, which include your internet (IP) address.',
+        ],
+      },
+      {
+        heading: 'Who can see it',
+        paragraphs: [
+          'A department’s officers see your name and your complaints and appointments with that department, but not your number. Administrators see accounts and their numbers, complaints, appointments, posts, technical support tickets and reports.',
+          'If you make a complaint public, everyone sees its reference number, text, location, photos, status and outcome. Your name, number, address note, replies, video and voice recording are never published.',
+          'Lost and found posts are public, without your name or number. In the app, only its two participants can read a conversation about a post. If a message is reported, administrators see that message alone.',
+        ],
+      },
+      {
+        heading: 'Phone permissions',
+        paragraphs: [
+          'Your location is used only while the app is open, to place the map pin and show nearby complaints. The camera and microphone are used only when you add an attachment. Every permission is optional.',
+          'Location and camera details are removed from photos before they are sent. A video can still include where it was filmed.',
+          'Drafts and copies of lists are saved on your phone for offline use. Signing out removes those of your account.',
+        ],
+      },
+      {
+        heading: 'Service providers',
+        paragraphs: [
+          'Accounts and data are held in Google Firebase, which may process some of them outside the country. Attachments are held in storage that the governorate chooses. Google Maps receives the area that you view and technical details of your device.',
+          'An SMS provider receives your number and the message text, to deliver verification codes and appointment cancellations. When the app fails, a technical report may go to Sentry, without your name, number, location or anything you wrote.',
+        ],
+      },
+      {
+        heading: 'How long we keep it',
+        paragraphs: [
+          'A verification code expires after 5 minutes. Notifications are deleted after 180 days, and files that you uploaded but never submitted after about 7 days. Other data stays until you delete it or your account, except as described below.',
+        ],
+      },
+      ...DELETION_EFFECT_SECTIONS.en,
+      {
+        heading: 'Your choices',
+        paragraphs: [
+          'In More, you can change your name, language and alerts, or delete your account. You can make a complaint private at any time. For questions about your data, contact technical support in the app, or the governorate.',
+        ],
+      },
+    ],
+  },
+};

@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
+
+export const APPOINTMENT_STATUSES = [
+  'booked',
+  'cancelled',
+  'attended',
+  'no_show',
+] as const;
+export const appointmentStatusSchema = z.enum(APPOINTMENT_STATUSES);
+export type AppointmentStatus = z.infer<typeof appointmentStatusSchema>;
+
+/** An Umm al-Qura date as text with Latin digits, by language. */
+export const hijriDateSchema = z.object({ ar: z.string(), en: z.string() });
+export type HijriDate = z.infer<typeof hijriDateSchema>;
+
+/** `appointments/{id}`. It holds everything that its screens show, so that they work offline. */
+export const appointmentSchema = z.object({
+  id: z.string(),
+  /** Null after account deletion, like `displayName`. */
+  userId: z.string().nullable(),
+  displayName: z.string().nullable(),
+  departmentId: z.string(),
+  serviceId: z.string(),
+  /** The service's names at the time of booking. */
+  serviceName: z.object({ nameAr: z.string(), nameEn: z.string() }),
+  slotId: z.string(),
+  start: dateTimeSchema,
+  end: dateTimeSchema,
+  /** `start` in the governorate's time zone, as `YYYY-MM-DD` and `HH:mm`. */
+  localDate: z.string(),
+  localTime: z.string(),
+  hijriDate: hijriDateSchema,
+  code: z.string(),
+  status: appointmentStatusSchema,
+  /** Null unless the office cancelled the appointment. */
+  cancellationReason: z.string().nullable(),
+  /** When the server writes the inbox reminder. Null when none is pending. */
+  reminderDueAt: dateTimeSchema.nullable(),
+  createdAt: dateTimeSchema,
+  updatedAt: dateTimeSchema,
+});
+
+export type Appointment = z.infer<typeof appointmentSchema>;

@@ -1,0 +1,15 @@
+export const APPOINTMENT_REFUSAL_REASONS = [
+  'slot-full',
+  'slot-unavailable',
+  'already-booked',
+  'service-unavailable',
+  'cancellation-deadline-exceeded',
+  'appointment-not-active',
+  'attendance-too-early',
+  'service-in-use',
+  'service-department-immutable',
+  'template-overlap',
+  'template-limit-exceeded',
+  'invalid-time-range',
+  'invalid-date-range',
+] as const;

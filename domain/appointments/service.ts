@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import type { Department } from '../catalogue/catalogue';
+import { documentIdSchema } from '../identifiers';
+import {
+  createSingleLineTextSchema,
+  type LengthRange,
+} from '../text/textSchema';
+
+export const SERVICE_NAME_LENGTH: LengthRange = { min: 2, max: 80 };
+export const SLOT_MINUTES_RANGE = { min: 5, max: 240 };
+export const SLOT_CAPACITY_RANGE = { min: 1, max: 100 };
+
+/** Shorter than other document ids, because a slot id contains it. */
+export const serviceIdSchema = documentIdSchema.max(100);
+
+/** `services/{id}`. */
+export const serviceSchema = z.object({
+  id: z.string(),
+  departmentId: z.string(),
+  nameAr: z.string(),
+  nameEn: z.string(),
+  slotMinutes: z.number(),
+  capacityPerSlot: z.number(),
+  active: z.boolean(),
+});
+
+export type Service = z.infer<typeof serviceSchema>;
+
+export const serviceFormSchema = z.object({
+  /** Immutable after the first save. */
+  departmentId: documentIdSchema,
+  nameAr: createSingleLineTextSchema(SERVICE_NAME_LENGTH),
+  nameEn: createSingleLineTextSchema(SERVICE_NAME_LENGTH),
+  slotMinutes: z.int().min(SLOT_MINUTES_RANGE.min).max(SLOT_MINUTES_RANGE.max),
+  capacityPerSlot: z
+    .int()
+    .min(SLOT_CAPACITY_RANGE.min)
+    .max(SLOT_CAPACITY_RANGE.max),
+  active: z.boolean(),
+});
+
+export function listActiveServices(
+  services: Service[],
+  departmentId: string,
+): Service[] {
+  return services.filter(
+    service => service.active && service.departmentId === departmentId,
+  );
+}
+
+/** Returns the departments that can receive a booking. */
+export function listBookableDepartments(
+  departments: Department[],
+  services: Service[],
+): Department[] {
+  return departments.filter(
+    department =>
+      department.active &&
+      listActiveServices(services, department.id).length > 0,
+  );
+}

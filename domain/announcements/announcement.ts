@@ -1,0 +1,64 @@
+import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
+import type { Language } from '../language';
+import { attachmentSchema } from '../media/attachment';
+import type { User } from '../users/user';
+
+export const ANNOUNCEMENT_TYPES = ['news', 'service'] as const;
+export const announcementTypeSchema = z.enum(ANNOUNCEMENT_TYPES);
+export type AnnouncementType = z.infer<typeof announcementTypeSchema>;
+
+/** `announcements/{id}`. */
+export const announcementSchema = z.object({
+  id: z.string(),
+  /** Null for the whole governorate. */
+  departmentId: z.string().nullable(),
+  type: announcementTypeSchema,
+  titleAr: z.string(),
+  bodyAr: z.string(),
+  /** `titleEn` and `bodyEn` are both null or both present. */
+  titleEn: z.string().nullable(),
+  bodyEn: z.string().nullable(),
+  /** The image, if there is one. */
+  attachments: z.array(attachmentSchema),
+  /** Null after the author deletes their account. */
+  authorId: z.string().nullable(),
+  publishedAt: dateTimeSchema,
+  updatedAt: dateTimeSchema,
+});
+
+export type Announcement = z.infer<typeof announcementSchema>;
+
+export interface LocalisedAnnouncementText {
+  title: string;
+  body: string;
+  /** The language of `title` and `body`, which can differ from the reader's. */
+  language: Language;
+}
+
+/** Returns the text in the reader's `language` where it exists, and otherwise in Arabic. */
+export function getAnnouncementText(
+  {
+    titleAr,
+    bodyAr,
+    titleEn,
+    bodyEn,
+  }: Pick<Announcement, 'titleAr' | 'bodyAr' | 'titleEn' | 'bodyEn'>,
+  language: Language,
+): LocalisedAnnouncementText {
+  return language === 'en' && titleEn && bodyEn
+    ? { title: titleEn, body: bodyEn, language: 'en' }
+    : { title: titleAr, body: bodyAr, language: 'ar' };
+}
+
+export function canManageAnnouncement(
+  user: Pick<User, 'role' | 'departmentId'>,
+  { departmentId }: Pick<Announcement, 'departmentId'>,
+): boolean {
+  return (
+    user.role === 'admin' ||
+    (user.role === 'officer' &&
+      departmentId !== null &&
+      departmentId === user.departmentId)
+  );
+}

@@ -1,0 +1,3 @@
+export const ANNOUNCEMENT_REFUSAL_REASONS = [
+  'english-text-incomplete',
+] as const;

@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
+import { attachmentSchema } from '../media/attachment';
+import { itemCategorySchema } from './itemCategory';
+
+export const POST_TYPES = ['lost', 'found'] as const;
+export const postTypeSchema = z.enum(POST_TYPES);
+export type PostType = z.infer<typeof postTypeSchema>;
+
+/**
+ * `lostFoundPosts/{id}`. The stored document also has `searchTokens`, which only
+ * queries use; omitting it here keeps it out of the device's cache.
+ */
+export const lostFoundPostSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  type: postTypeSchema,
+  category: itemCategorySchema.nullable(),
+  title: z.string(),
+  description: z.string(),
+  /** When the item was lost or found, as `YYYY-MM-DD`. */
+  itemDate: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  attachments: z.array(attachmentSchema),
+  status: z.enum(['open', 'resolved']),
+  /** True when the expiry job resolved the post. */
+  isExpired: z.boolean(),
+  hidden: z.boolean(),
+  /** Null unless `hidden`, so it is never publicly readable. */
+  moderationReason: z.string().nullable(),
+  createdAt: dateTimeSchema,
+  updatedAt: dateTimeSchema,
+});
+
+export type LostFoundPost = z.infer<typeof lostFoundPostSchema>;
+export type PostDisplayStatus = LostFoundPost['status'] | 'expired';
+
+export function getPostDisplayStatus({
+  status,
+  isExpired,
+}: Pick<LostFoundPost, 'status' | 'isExpired'>): PostDisplayStatus {
+  return isExpired ? 'expired' : status;
+}

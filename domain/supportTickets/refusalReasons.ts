@@ -1,0 +1,4 @@
+export const SUPPORT_TICKET_REFUSAL_REASONS = [
+  'ticket-quota-exceeded',
+  'ticket-closed',
+] as const;

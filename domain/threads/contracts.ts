@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import {
+  emptyResultSchema,
+  type AuthenticatedCallableContract,
+} from '../callableContract';
+import { documentIdSchema, requestIdSchema } from '../identifiers';
+import { createMultilineTextSchema } from '../text/textSchema';
+import { ROLES } from '../users/user';
+import { MESSAGE_TEXT_LENGTH } from './messageLimits';
+
+export const messageTextSchema = z.object({
+  text: createMultilineTextSchema(MESSAGE_TEXT_LENGTH),
+});
+
+/** The input fields of every callable that writes a message. */
+export const messageInputSchema = messageTextSchema.extend({
+  requestId: requestIdSchema,
+});
+
+export type MessageInput = z.output<typeof messageInputSchema>;
+
+export const markThreadReadContract = {
+  name: 'markThreadRead',
+  allowedRoles: ROLES,
+  isAllowedWhenSuspended: true,
+  inputSchema: z.object({ threadId: documentIdSchema }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const setUserBlockedContract = {
+  name: 'setUserBlocked',
+  allowedRoles: ['citizen'],
+  inputSchema: z.object({ threadId: documentIdSchema, isBlocked: z.boolean() }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;

@@ -1,0 +1,15 @@
+import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
+
+/** `threads/{threadId}/messages/{id}`. */
+export const messageSchema = z.object({
+  id: z.string(),
+  threadId: z.string(),
+  senderId: z.string(),
+  /** Lets the sender's app match a pending message, even if the callable's response is lost. */
+  requestId: z.string(),
+  text: z.string(),
+  createdAt: dateTimeSchema,
+});
+
+export type Message = z.infer<typeof messageSchema>;

@@ -1,0 +1,13 @@
+import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
+
+/** `userBlocks/{id}`. It stops lost-and-found messages between two users, in both directions. */
+export const userBlockSchema = z.object({
+  id: z.string(),
+  /** The blocker, who alone can read and remove the block. */
+  userId: z.string(),
+  blockedUserId: z.string(),
+  createdAt: dateTimeSchema,
+});
+
+export type UserBlock = z.infer<typeof userBlockSchema>;

@@ -31,7 +31,15 @@ async function findControl(
       .map(role => getActiveLayer(page).getByRole(role, { name, exact }))
       .reduce((union, locator) => union.or(locator)),
   );
-  await partialMatches.last().waitFor();
+  await partialMatches
+    .last()
+    .waitFor()
+    .catch(cause => {
+      throw new Error(
+        `No visible control has name=${name} and role=${roles.join('|')}`,
+        { cause },
+      );
+    });
   return (
     (await exactMatches.count()) > 0 ? exactMatches : partialMatches
   ).last();

@@ -7,6 +7,7 @@ import {
 import type { MapProjection, Size } from './mapProjection';
 
 const TILE_UNITS = 256;
+const MIN_TILE_SCALE = 0.6;
 
 interface MapBackgroundProps {
   size: Size;
@@ -32,7 +33,9 @@ export default function MapBackground({
   serviceArea,
 }: MapBackgroundProps): ReactElement {
   const patternId = useId();
-  const tileScale = 2 ** (Math.log2(projection.pixelsPerDegree) % 1);
+  // The pattern repeats at each zoom level, so blocks keep a similar size on screen.
+  const tileScale =
+    MIN_TILE_SCALE * 2 ** (Math.log2(projection.pixelsPerDegree) % 1);
   const tileSize = TILE_UNITS * tileScale;
   const origin = projection.toPoint({ lat: 0, lng: 0 });
   const boundaryPath = serviceArea

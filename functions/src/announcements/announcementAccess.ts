@@ -1,0 +1,27 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import {
+  canManageAnnouncement,
+  type Announcement,
+} from '../../../domain/announcements/announcement';
+import { RefusalError } from '../../../domain/refusal';
+import type { User } from '../../../domain/users/user';
+import type { ServerContext } from '../runtime/context';
+
+export function getAnnouncementReference(
+  { firestore }: ServerContext,
+  announcementId: string,
+): DocumentReference {
+  return firestore.doc(`announcements/${announcementId}`);
+}
+
+export function requireAnnouncementAccess(
+  caller: User,
+  announcement: Pick<Announcement, 'departmentId'>,
+): void {
+  if (!canManageAnnouncement(caller, announcement)) {
+    throw new RefusalError(
+      'permission-denied',
+      `uid=${caller.id} cannot manage announcements of departmentId=${announcement.departmentId}`,
+    );
+  }
+}

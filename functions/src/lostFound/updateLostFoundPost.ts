@@ -1,0 +1,69 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { CallableInput } from '../../../domain/callableContract';
+import type { updateLostFoundPostContract } from '../../../domain/lostFound/contracts';
+import type { Attachment } from '../../../domain/media/attachment';
+import { deleteAttachmentObjects } from '../media/attachments';
+import type { CallerContext } from '../runtime/context';
+import { loadPublicSettings } from '../settings/loadSettings';
+import {
+  buildPostThreadsQuery,
+  getPostReference,
+  requireOpenPost,
+  requireOwnPost,
+  savePost,
+} from './postDocuments';
+import { reconcileAttachments } from './reconcileAttachments';
+import { validatePostContent } from './validatePostContent';
+
+type Input = CallableInput<typeof updateLostFoundPostContract>;
+
+/** Resolves to the attachments that the update removes. */
+async function writePostUpdate(
+  context: CallerContext,
+  transaction: Transaction,
+  { postId, ...content }: Input,
+): Promise<Attachment[]> {
+  const [settings, postSnapshot] = await Promise.all([
+    loadPublicSettings(context),
+    transaction.get(getPostReference(context, postId)),
+  ]);
+  const post = requireOwnPost(context, postSnapshot);
+  requireOpenPost(post);
+  validatePostContent(content, settings, context.now);
+  const { attachments, removedAttachments } = await reconcileAttachments(
+    context,
+    post.attachments,
+    content.attachments,
+    {
+      ownerType: 'lostfound',
+      ownerId: postId,
+    },
+  );
+
+  if (content.title !== post.title) {
+    const threads = await transaction.get(
+      buildPostThreadsQuery(context, postId),
+    );
+    for (const threadSnapshot of threads.docs) {
+      transaction.update(threadSnapshot.ref, { contextTitle: content.title });
+    }
+  }
+  savePost(context, transaction, {
+    ...post,
+    ...content,
+    attachments,
+    updatedAt: context.now,
+  });
+  return removedAttachments;
+}
+
+/** A hidden post can be corrected, and stays hidden until an admin restores it. */
+export async function updateLostFoundPost(
+  context: CallerContext,
+  input: Input,
+): Promise<void> {
+  const removedAttachments = await context.firestore.runTransaction(
+    transaction => writePostUpdate(context, transaction, input),
+  );
+  await deleteAttachmentObjects(context, removedAttachments);
+}

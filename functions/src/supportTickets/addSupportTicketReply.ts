@@ -1,0 +1,67 @@
+import type { CallableInput } from '../../../domain/callableContract';
+import { RefusalError } from '../../../domain/refusal';
+import type { addSupportTicketReplyContract } from '../../../domain/supportTickets/contracts';
+import { threadSchema } from '../../../domain/threads/thread';
+import { parseDocument } from '../database/documents';
+import { addNotification } from '../notifications/addNotification';
+import { getUsageReference } from '../rateLimits/rateLimit';
+import type { CallerContext } from '../runtime/context';
+import { addMessage, MESSAGE_QUOTA } from '../threads/addMessage';
+import {
+  getMessageReference,
+  getThreadReference,
+} from '../threads/threadReferences';
+import { findActiveUser } from '../users/findActiveUser';
+import { listAdmins } from '../users/listStaff';
+import { getTicketReference, requireTicketAccess } from './ticketDocuments';
+
+export async function addSupportTicketReply(
+  context: CallerContext,
+  {
+    ticketId,
+    requestId,
+    text,
+  }: CallableInput<typeof addSupportTicketReplyContract>,
+): Promise<void> {
+  const { firestore, caller, now } = context;
+  await firestore.runTransaction(async transaction => {
+    const [ticketSnapshot, threadSnapshot, messageSnapshot, usageSnapshot] =
+      await transaction.getAll(
+        getTicketReference(context, ticketId),
+        getThreadReference(context, ticketId),
+        getMessageReference(context, ticketId, requestId),
+        getUsageReference(context, MESSAGE_QUOTA),
+      );
+    // Return before validating, so that a replayed requestId is never refused.
+    if (messageSnapshot.exists) {
+      return;
+    }
+
+    const ticket = requireTicketAccess(context, ticketSnapshot);
+    if (ticket.status === 'closed') {
+      throw new RefusalError('ticket-closed', `ticketId=${ticketId} is closed`);
+    }
+    const isOwner = ticket.userId === caller.id;
+    addMessage(context, transaction, {
+      thread: parseDocument(threadSchema, threadSnapshot),
+      recipient: isOwner ? null : await findActiveUser(context, ticket.userId),
+      usageSnapshot,
+      requestId,
+      text,
+    });
+    transaction.update(ticketSnapshot.ref, {
+      status: isOwner ? 'open' : 'answered',
+      updatedAt: now,
+    });
+
+    // The admins already have a notification for a ticket that is still open.
+    if (isOwner && ticket.status === 'answered') {
+      for (const admin of await listAdmins(context)) {
+        addNotification(context, transaction, admin, {
+          kind: 'support_ticket_replied',
+          targetId: ticketId,
+        });
+      }
+    }
+  });
+}

@@ -1,0 +1,121 @@
+import type {
+  CallableInput,
+  CallableResult,
+} from '../../../domain/callableContract';
+import type { createSupportTicketContract } from '../../../domain/supportTickets/contracts';
+import type { SupportTicket } from '../../../domain/supportTickets/supportTicket';
+import {
+  TICKET_QUOTA_COUNT,
+  TICKET_QUOTA_WINDOW_MS,
+} from '../../../domain/supportTickets/supportTicketLimits';
+import type { MessageInput } from '../../../domain/threads/contracts';
+import type { Thread } from '../../../domain/threads/thread';
+import type { User } from '../../../domain/users/user';
+import { deriveDocumentId } from '../database/documents';
+import { verifyAttachments } from '../media/attachments';
+import { addNotification } from '../notifications/addNotification';
+import {
+  buildNextUsage,
+  getUsageReference,
+  type RateLimit,
+} from '../rateLimits/rateLimit';
+import type { CallerContext } from '../runtime/context';
+import { addMessage, MESSAGE_QUOTA } from '../threads/addMessage';
+import { buildThread } from '../threads/buildThread';
+import { listAdmins } from '../users/listStaff';
+import { getTicketReference } from './ticketDocuments';
+
+type Input = CallableInput<typeof createSupportTicketContract>;
+type Result = CallableResult<typeof createSupportTicketContract>;
+
+const TICKET_QUOTA: RateLimit = {
+  name: 'supportTickets',
+  maxCount: TICKET_QUOTA_COUNT,
+  windowMs: TICKET_QUOTA_WINDOW_MS,
+  reason: 'ticket-quota-exceeded',
+};
+
+function buildTicketThread(ticket: SupportTicket): Thread {
+  return buildThread(
+    {
+      id: ticket.threadId,
+      contextType: 'ticket',
+      contextId: ticket.id,
+      contextTitle: ticket.subject,
+      ownerId: ticket.userId,
+      participantIds: [ticket.userId],
+    },
+    ticket.createdAt,
+  );
+}
+
+async function commitTicket(
+  context: CallerContext,
+  ticket: SupportTicket,
+  firstMessage: MessageInput,
+  admins: User[],
+): Promise<void> {
+  await context.firestore.runTransaction(async transaction => {
+    const [ticketSnapshot, ticketUsageSnapshot, messageUsageSnapshot] =
+      await transaction.getAll(
+        getTicketReference(context, ticket.id),
+        getUsageReference(context, TICKET_QUOTA),
+        getUsageReference(context, MESSAGE_QUOTA),
+      );
+    // A concurrent call with the same requestId can commit first.
+    if (ticketSnapshot.exists) {
+      return;
+    }
+
+    transaction.set(
+      ticketUsageSnapshot.ref,
+      buildNextUsage(TICKET_QUOTA, ticketUsageSnapshot, context.now),
+    );
+    transaction.create(ticketSnapshot.ref, ticket);
+    addMessage(context, transaction, {
+      ...firstMessage,
+      thread: buildTicketThread(ticket),
+      recipient: null,
+      usageSnapshot: messageUsageSnapshot,
+    });
+    for (const admin of admins) {
+      addNotification(context, transaction, admin, {
+        kind: 'support_ticket_opened',
+        targetId: ticket.id,
+      });
+    }
+  });
+}
+
+export async function createSupportTicket(
+  context: CallerContext,
+  { requestId, subject, text, attachments }: Input,
+): Promise<Result> {
+  const { caller, now } = context;
+  const ticketId = deriveDocumentId('supportTicket', caller.id, requestId);
+  const [ticketSnapshot, admins] = await Promise.all([
+    getTicketReference(context, ticketId).get(),
+    listAdmins(context),
+  ]);
+  // Return before verifying the screenshot, so that a replayed requestId is never refused.
+  if (ticketSnapshot.exists) {
+    return { ticketId };
+  }
+
+  const ticket: SupportTicket = {
+    id: ticketId,
+    userId: caller.id,
+    displayName: caller.displayName,
+    subject,
+    attachments: await verifyAttachments(context, attachments, {
+      ownerType: 'ticket',
+      ownerId: ticketId,
+    }),
+    status: 'open',
+    threadId: ticketId,
+    createdAt: now,
+    updatedAt: now,
+  };
+  await commitTicket(context, ticket, { requestId, text }, admins);
+  return { ticketId };
+}

@@ -1,0 +1,103 @@
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { MessageInput } from '../../../domain/threads/contracts';
+import type { Message } from '../../../domain/threads/message';
+import {
+  MESSAGE_QUOTA_COUNT,
+  MESSAGE_QUOTA_WINDOW_MS,
+} from '../../../domain/threads/messageLimits';
+import { isThreadUnread, type Thread } from '../../../domain/threads/thread';
+import type { User } from '../../../domain/users/user';
+import {
+  addNotification,
+  type NewNotification,
+} from '../notifications/addNotification';
+import { buildNextUsage, type RateLimit } from '../rateLimits/rateLimit';
+import type { CallerContext } from '../runtime/context';
+import { getMessageReference, getThreadReference } from './threadReferences';
+
+export const MESSAGE_QUOTA: RateLimit = {
+  name: 'messages',
+  maxCount: MESSAGE_QUOTA_COUNT,
+  windowMs: MESSAGE_QUOTA_WINDOW_MS,
+  reason: 'message-quota-exceeded',
+};
+
+interface NewMessage extends MessageInput {
+  /** New, or read in the same transaction. */
+  thread: Thread;
+  /** The other participant. Null for a ticket owner's message, and for a deleted account. */
+  recipient: User | null;
+  /** The caller's usage of `MESSAGE_QUOTA`. Handlers include it in their first read, which saves a round trip. */
+  usageSnapshot: DocumentSnapshot;
+}
+
+function buildMessageNotification(thread: Thread, id: string): NewNotification {
+  return thread.contextType === 'lostfound'
+    ? { id, kind: 'lost_found_message', targetId: thread.id }
+    : { id, kind: 'support_ticket_replied', targetId: thread.contextId };
+}
+
+/** Deletes the thread's previous notification, so that a conversation occupies one inbox row. */
+function replaceNotification(
+  context: CallerContext,
+  transaction: Transaction,
+  thread: Thread,
+  recipient: User,
+): Thread['notificationIds'] {
+  const notifications = context.firestore.collection('notifications');
+  const previousId = thread.notificationIds[recipient.id];
+  if (previousId) {
+    transaction.delete(notifications.doc(previousId));
+  }
+  const notificationId = notifications.doc().id;
+  addNotification(
+    context,
+    transaction,
+    recipient,
+    buildMessageNotification(thread, notificationId),
+  );
+  return { ...thread.notificationIds, [recipient.id]: notificationId };
+}
+
+/** Writes the caller's message and its thread. Only the recipient's first unread message notifies them. */
+export function addMessage(
+  context: CallerContext,
+  transaction: Transaction,
+  { thread, recipient, usageSnapshot, requestId, text }: NewMessage,
+): void {
+  const { caller, now } = context;
+  transaction.set(
+    usageSnapshot.ref,
+    buildNextUsage(MESSAGE_QUOTA, usageSnapshot, now),
+  );
+
+  const messageReference = getMessageReference(context, thread.id, requestId);
+  const message: Message = {
+    id: messageReference.id,
+    threadId: thread.id,
+    senderId: caller.id,
+    requestId,
+    text,
+    createdAt: now,
+  };
+  transaction.create(messageReference, message);
+
+  const notificationIds =
+    recipient && !isThreadUnread(thread, recipient.id)
+      ? replaceNotification(context, transaction, thread, recipient)
+      : thread.notificationIds;
+  const updatedThread: Thread = {
+    ...thread,
+    participantNames: {
+      ...thread.participantNames,
+      ...(thread.participantIds.includes(caller.id) && {
+        [caller.id]: caller.displayName,
+      }),
+      ...(recipient && { [recipient.id]: recipient.displayName }),
+    },
+    unreadUserIds: recipient ? [recipient.id] : [],
+    notificationIds,
+    lastMessageAt: now,
+  };
+  transaction.set(getThreadReference(context, thread.id), updatedThread);
+}

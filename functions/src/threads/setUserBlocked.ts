@@ -1,0 +1,48 @@
+import type { CallableInput } from '../../../domain/callableContract';
+import { RefusalError } from '../../../domain/refusal';
+import type { setUserBlockedContract } from '../../../domain/threads/contracts';
+import {
+  getOtherParticipantId,
+  threadSchema,
+} from '../../../domain/threads/thread';
+import type { UserBlock } from '../../../domain/threads/userBlock';
+import { parseDocument } from '../database/documents';
+import type { CallerContext } from '../runtime/context';
+import { requireLostFoundThreadAccess } from './threadAccess';
+import { getThreadReference, getUserBlockReference } from './threadReferences';
+
+export async function setUserBlocked(
+  context: CallerContext,
+  { threadId, isBlocked }: CallableInput<typeof setUserBlockedContract>,
+): Promise<void> {
+  const { caller, now } = context;
+  const thread = parseDocument(
+    threadSchema,
+    await getThreadReference(context, threadId).get(),
+  );
+  requireLostFoundThreadAccess(caller, thread);
+  const blockedUserId = getOtherParticipantId(thread, caller.id);
+  if (blockedUserId === null) {
+    throw new RefusalError(
+      'recipient-unavailable',
+      `threadId=${threadId} has no other participant`,
+    );
+  }
+
+  const blockReference = getUserBlockReference(
+    context,
+    caller.id,
+    blockedUserId,
+  );
+  if (isBlocked) {
+    const block: UserBlock = {
+      id: blockReference.id,
+      userId: caller.id,
+      blockedUserId,
+      createdAt: now,
+    };
+    await blockReference.set(block);
+  } else {
+    await blockReference.delete();
+  }
+}

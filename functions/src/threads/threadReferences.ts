@@ -1,0 +1,29 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { deriveDocumentId } from '../database/documents';
+import type { CallerContext, ServerContext } from '../runtime/context';
+
+export function getThreadReference(
+  { firestore }: ServerContext,
+  threadId: string,
+): DocumentReference {
+  return firestore.doc(`threads/${threadId}`);
+}
+
+/** The document exists if the caller has already sent `requestId` to this thread. */
+export function getMessageReference(
+  context: CallerContext,
+  threadId: string,
+  requestId: string,
+): DocumentReference {
+  return getThreadReference(context, threadId)
+    .collection('messages')
+    .doc(deriveDocumentId(threadId, context.caller.id, requestId));
+}
+
+export function getUserBlockReference(
+  { firestore }: ServerContext,
+  userId: string,
+  blockedUserId: string,
+): DocumentReference {
+  return firestore.doc(`userBlocks/${deriveDocumentId(userId, blockedUserId)}`);
+}

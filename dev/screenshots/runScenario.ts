@@ -10,6 +10,7 @@ import type { Scenario } from './scenario';
 const VIEWPORT_HEIGHT = 844;
 const ACTION_TIMEOUT_MS = 8000;
 const PREFERENCES_STORAGE_KEY = 'jiwar/v1/preferences';
+const SESSION_STORAGE_KEY = 'jiwar/v1/session';
 
 export interface ScenarioOptions extends Preview {
   language: Language;
@@ -60,6 +61,13 @@ export async function runScenario(
 
   try {
     await page.goto(`${origin}/app.html?uid=${scenario.uid ?? ''}`);
+    if (scenario.uid) {
+      // The app shows the guest's screens until it has loaded and stored the profile.
+      await page.waitForFunction(
+        key => localStorage.getItem(key),
+        SESSION_STORAGE_KEY,
+      );
+    }
     // The navigator subscribes to deep links when its first screen is mounted.
     await page.getByRole('button').first().waitFor();
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);

@@ -7,3 +7,9 @@ export function getMinuteOfDay(localTime: string): number {
   const [hours, minutes] = localTime.split(':').map(Number);
   return hours * 60 + minutes;
 }
+
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+}

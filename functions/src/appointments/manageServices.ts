@@ -1,0 +1,77 @@
+import type {
+  deleteServiceContract,
+  saveServiceContract,
+} from '../../../domain/appointments/scheduleContracts';
+import type { Service } from '../../../domain/appointments/service';
+import type { CallableInput } from '../../../domain/callableContract';
+import { RefusalError } from '../../../domain/refusal';
+import type { CallerContext } from '../runtime/context';
+import { deleteAuditedDocument, saveAuditedDocument } from './auditedWrites';
+import { requireExistingDepartment } from './requireExistingDepartment';
+import { buildTemplatesQuery } from './scheduleQueries';
+
+/** Never cancels a booking: a change applies to later bookings only. */
+export function saveService(
+  context: CallerContext,
+  { serviceId, ...fields }: CallableInput<typeof saveServiceContract>,
+): Promise<void> {
+  const { firestore } = context;
+  const service: Service = { ...fields, id: serviceId };
+  const { departmentId, slotMinutes, capacityPerSlot, active } = service;
+  return firestore.runTransaction(async transaction => {
+    await requireExistingDepartment(context, transaction, departmentId);
+    const serviceSnapshot = await transaction.get(
+      firestore.doc(`services/${serviceId}`),
+    );
+    // Appointments copy the department, which scopes their codes, closures and officers.
+    if (
+      serviceSnapshot.exists &&
+      serviceSnapshot.get('departmentId') !== departmentId
+    ) {
+      throw new RefusalError(
+        'service-department-immutable',
+        `serviceId=${serviceId} cannot move to departmentId=${departmentId}`,
+        { field: 'departmentId' },
+      );
+    }
+    saveAuditedDocument(context, transaction, serviceSnapshot, service, {
+      targetType: 'service',
+      details: { departmentId, slotMinutes, capacityPerSlot, active },
+    });
+  });
+}
+
+/** Deletes a service that was never booked, with its templates. */
+export function deleteService(
+  context: CallerContext,
+  { serviceId }: CallableInput<typeof deleteServiceContract>,
+): Promise<void> {
+  const { firestore } = context;
+  return firestore.runTransaction(async transaction => {
+    const [serviceSnapshot, templates, appointments] = await Promise.all([
+      transaction.get(firestore.doc(`services/${serviceId}`)),
+      transaction.get(buildTemplatesQuery(context, serviceId)),
+      transaction.get(
+        firestore
+          .collection('appointments')
+          .where('serviceId', '==', serviceId)
+          .limit(1),
+      ),
+    ]);
+    if (!appointments.empty) {
+      throw new RefusalError(
+        'service-in-use',
+        `serviceId=${serviceId} has appointments`,
+      );
+    }
+    deleteAuditedDocument(context, transaction, serviceSnapshot, {
+      targetType: 'service',
+    });
+    for (const templateSnapshot of templates.docs) {
+      deleteAuditedDocument(context, transaction, templateSnapshot, {
+        targetType: 'slotTemplate',
+        details: { serviceId },
+      });
+    }
+  });
+}

@@ -1,0 +1,65 @@
+import { appointmentSchema } from '../../../domain/appointments/appointment';
+import {
+  canMarkAttendance,
+  isAppointmentActive,
+} from '../../../domain/appointments/appointmentRules';
+import type { markAttendanceContract } from '../../../domain/appointments/contracts';
+import type { CallableInput } from '../../../domain/callableContract';
+import { RefusalError } from '../../../domain/refusal';
+import { parseDocument } from '../database/documents';
+import type { CallerContext } from '../runtime/context';
+import { loadPublicSettings } from '../settings/loadSettings';
+import { formatLocalDate } from '../settings/localTime';
+import {
+  getAppointmentReference,
+  updateAppointment,
+} from './appointmentDocuments';
+import {
+  createAlreadyBookedError,
+  hasActiveAppointment,
+} from './appointmentGuards';
+
+export async function markAttendance(
+  context: CallerContext,
+  { appointmentId, status }: CallableInput<typeof markAttendanceContract>,
+): Promise<void> {
+  const { firestore, caller, now } = context;
+  const { timeZone } = await loadPublicSettings(context);
+  const today = formatLocalDate(now, timeZone);
+  await firestore.runTransaction(async transaction => {
+    const appointment = parseDocument(
+      appointmentSchema,
+      await transaction.get(getAppointmentReference(context, appointmentId)),
+    );
+    const { departmentId, userId, serviceId, localDate, end } = appointment;
+    if (departmentId !== caller.departmentId) {
+      throw new RefusalError(
+        'permission-denied',
+        `appointmentId=${appointmentId} does not belong to departmentId=${caller.departmentId}`,
+      );
+    }
+    if (!canMarkAttendance(appointment, today)) {
+      throw new RefusalError(
+        appointment.status === 'cancelled'
+          ? 'appointment-not-active'
+          : 'attendance-too-early',
+        `appointmentId=${appointmentId} with status=${appointment.status} and localDate=${localDate} cannot be marked on today=${today}`,
+      );
+    }
+    if (appointment.status === status) {
+      return;
+    }
+    // Removing a mark makes the appointment active again, and its owner can have booked another since.
+    if (
+      userId !== null &&
+      isAppointmentActive({ status, end }, now) &&
+      (await hasActiveAppointment(context, transaction, userId, serviceId))
+    ) {
+      throw createAlreadyBookedError(userId, serviceId);
+    }
+    updateAppointment(context, transaction, appointmentId, {
+      status,
+      reminderDueAt: null,
+    });
+  });
+}

@@ -1,0 +1,30 @@
+import { Filter, type Query } from 'firebase-admin/firestore';
+import type { ServerContext } from '../runtime/context';
+
+export function buildTemplatesQuery(
+  { firestore }: ServerContext,
+  serviceId: string,
+): Query {
+  return firestore
+    .collection('slotTemplates')
+    .where('serviceId', '==', serviceId);
+}
+
+/** Selects the closures that apply to `departmentId` on any date from `firstDate` to `lastDate`. */
+export function buildClosuresQuery(
+  { firestore }: ServerContext,
+  departmentId: string,
+  firstDate: string,
+  lastDate: string,
+): Query {
+  return firestore
+    .collection('officeClosures')
+    .where(
+      Filter.or(
+        Filter.where('departmentId', '==', departmentId),
+        Filter.where('departmentId', '==', null),
+      ),
+    )
+    .where('endDate', '>=', firstDate)
+    .where('startDate', '<=', lastDate);
+}

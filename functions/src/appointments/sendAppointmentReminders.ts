@@ -1,0 +1,53 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { appointmentSchema } from '../../../domain/appointments/appointment';
+import { getReminderNotificationId } from '../../../domain/appointments/appointmentRules';
+import { parseDocument } from '../database/documents';
+import {
+  isWriteConflict,
+  writeIfUnchanged,
+} from '../database/optimisticWrites';
+import { processQueryInPages } from '../database/processQueryInPages';
+import { addNotification } from '../notifications/addNotification';
+import type { ServerContext } from '../runtime/context';
+import { findActiveUser } from '../users/findActiveUser';
+
+async function sendReminder(
+  context: ServerContext,
+  snapshot: QueryDocumentSnapshot,
+): Promise<void> {
+  const appointment = parseDocument(appointmentSchema, snapshot);
+  const { id, userId, start, localDate, localTime } = appointment;
+  const batch = context.firestore.batch();
+  writeIfUnchanged(batch, snapshot, { reminderDueAt: null });
+  if (start > context.now) {
+    addNotification(context, batch, await findActiveUser(context, userId), {
+      id: getReminderNotificationId(appointment),
+      kind: 'appointment_reminder',
+      targetId: id,
+      parameters: { localDate, localTime },
+      isSilent: true,
+    });
+  }
+  try {
+    await batch.commit();
+  } catch (error) {
+    // The appointment changed after the query. The next run finds it if a reminder is still due.
+    if (!isWriteConflict(error)) {
+      throw error;
+    }
+  }
+}
+
+/** Writes the inbox items only. The phone schedules the alert. */
+export function sendAppointmentReminders(
+  context: ServerContext,
+): Promise<void> {
+  return processQueryInPages(
+    context.firestore
+      .collection('appointments')
+      .where('reminderDueAt', '<=', context.now)
+      .orderBy('reminderDueAt'),
+    snapshots =>
+      Promise.all(snapshots.map(snapshot => sendReminder(context, snapshot))),
+  );
+}

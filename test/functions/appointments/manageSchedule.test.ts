@@ -1,0 +1,337 @@
+import { MAX_TEMPLATES_PER_SERVICE } from '../../../domain/appointments/slotTemplate';
+import {
+  deleteOfficeClosure,
+  saveOfficeClosure,
+} from '../../../functions/src/appointments/manageOfficeClosures';
+import {
+  deleteService,
+  saveService,
+} from '../../../functions/src/appointments/manageServices';
+import {
+  deleteSlotTemplate,
+  saveSlotTemplate,
+} from '../../../functions/src/appointments/manageSlotTemplates';
+import {
+  BOOKING_TIME,
+  buildOfficeClosure,
+  buildService,
+  buildSlotTemplate,
+  listAvailableTimes,
+  seedAppointment,
+  seedOfficeClosure,
+  seedSchedule,
+  seedService,
+  seedSlotTemplate,
+  SLOT_DATE,
+  SLOT_START,
+} from '../../fixtures/appointments';
+import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
+
+jest.mock('firebase-functions/logger');
+
+const server = setUpTestServer();
+
+beforeEach(() => seedSchedule(server));
+
+function createAdminContext(overrides = {}) {
+  return server.createContext('admin', { now: BOOKING_TIME, ...overrides });
+}
+
+function submitService(overrides = {}) {
+  const { id, ...fields } = buildService(overrides);
+  return saveService(createAdminContext(), { ...fields, serviceId: id });
+}
+
+function submitTemplate(overrides = {}) {
+  const { id, ...fields } = buildSlotTemplate({
+    startTime: '10:00',
+    ...overrides,
+  });
+  return saveSlotTemplate(createAdminContext(), { ...fields, templateId: id });
+}
+
+function submitClosure(overrides = {}, context = createAdminContext()) {
+  const { id, ...fields } = buildOfficeClosure(overrides);
+  return saveOfficeClosure(context, { ...fields, closureId: id });
+}
+
+function removeTemplate(overrides = {}) {
+  return deleteSlotTemplate(createAdminContext(), {
+    serviceId: 'roads-permit',
+    templateId: 'regular',
+    ...overrides,
+  });
+}
+
+function removeService() {
+  return deleteService(createAdminContext(), { serviceId: 'roads-permit' });
+}
+
+function readCollections(...paths) {
+  return Promise.all(paths.map(path => server.readCollection(path)));
+}
+
+async function readStatuses() {
+  return (await server.readCollection('appointments')).map(
+    ({ status }) => status,
+  );
+}
+
+describe.each([
+  [
+    'saving a closure',
+    submitClosure,
+    'Storm warning',
+    { action: 'created', targetType: 'officeClosure' },
+  ],
+  [
+    'saving a template',
+    submitTemplate,
+    'تغيّرت ساعات العمل',
+    { action: 'updated', targetType: 'slotTemplate' },
+  ],
+  [
+    'deleting a template',
+    removeTemplate,
+    'تغيّرت ساعات العمل',
+    { action: 'deleted', targetType: 'slotTemplate' },
+  ],
+])('%s that affects a booking', (_, submitChange, reason, expectedEntry) => {
+  beforeEach(() => seedAppointment(server));
+
+  test('returns the booking before confirmation', async () => {
+    expect(await submitChange()).toMatchObject({
+      isApplied: false,
+      affectedCount: 1,
+      affectedAppointments: [{ localDate: SLOT_DATE, localTime: '09:00' }],
+    });
+  });
+
+  test('writes nothing before confirmation', async () => {
+    const paths = [
+      'appointments',
+      'slotTemplates',
+      'officeClosures',
+      'auditLog',
+    ];
+    const expectedDocuments = await readCollections(...paths);
+
+    await submitChange();
+
+    expect(await readCollections(...paths)).toEqual(expectedDocuments);
+  });
+
+  test('cancels the booking on confirmation', async () => {
+    await submitChange({ isConfirmed: true });
+
+    expect(await server.readCollection('appointments')).toMatchObject([
+      { status: 'cancelled', cancellationReason: reason },
+    ]);
+  });
+
+  test('gives the owner the reason once by inbox and SMS', async () => {
+    await submitChange({ isConfirmed: true });
+
+    await submitChange({ isConfirmed: true });
+
+    expect({
+      inbox: await server.readCollection('notifications'),
+      sms: server.smsMessages,
+    }).toMatchObject({
+      inbox: [
+        {
+          userId: 'citizen-a',
+          kind: 'appointment_cancelled',
+          parameters: { reason },
+        },
+      ],
+      sms: [{ phone: '+96892000001', text: expect.stringContaining(reason) }],
+    });
+  });
+
+  test('is audited once when repeated', async () => {
+    await submitChange({ isConfirmed: true });
+
+    await submitChange({ isConfirmed: true });
+
+    expect(await server.readCollection('auditLog')).toMatchObject([
+      { ...expectedEntry, actorId: 'admin' },
+    ]);
+  });
+});
+
+describe('closures', () => {
+  beforeEach(() => seedAppointment(server));
+
+  test("another department's closure applies without confirmation", async () => {
+    expect(await submitClosure({ departmentId: 'water' })).toMatchObject({
+      isApplied: true,
+      affectedCount: 0,
+    });
+  });
+
+  test('an appointment that has started is not cancelled', async () => {
+    await submitClosure(
+      { isConfirmed: true },
+      createAdminContext({ now: SLOT_START }),
+    );
+
+    expect(await readStatuses()).toEqual(['booked']);
+  });
+
+  test('an SMS failure does not fail the change', async () => {
+    const smsGateway = {
+      sendSms: () => Promise.reject(new Error('status=503')),
+    };
+
+    await submitClosure(
+      { isConfirmed: true },
+      createAdminContext({ smsGateway }),
+    );
+
+    expect(await readStatuses()).toEqual(['cancelled']);
+  });
+
+  test('a retry cancels the bookings that an interrupted call left', async () => {
+    await seedOfficeClosure(server);
+
+    await submitClosure({ isConfirmed: true });
+
+    expect(await readStatuses()).toEqual(['cancelled']);
+  });
+
+  test('deleting a closure offers the slot of a booking that it cancelled', async () => {
+    await submitClosure({ isConfirmed: true });
+
+    await deleteOfficeClosure(createAdminContext(), { closureId: 'storm' });
+
+    expect(await listAvailableTimes(server)).toContain('09:00');
+  });
+});
+
+describe('templates', () => {
+  test('a dated template applies at once', async () => {
+    await submitTemplate({
+      id: 'ramadan',
+      endTime: '11:00',
+      validFrom: SLOT_DATE,
+      validTo: SLOT_DATE,
+    });
+
+    expect(await listAvailableTimes(server)).toEqual(['10:00', '10:30']);
+  });
+
+  test('an overlapping template is refused', async () => {
+    await expect(submitTemplate({ id: 'second' })).rejects.toMatchObject(
+      buildRefusal('template-overlap'),
+    );
+  });
+
+  test('a template of an absent service is refused', async () => {
+    await expect(
+      submitTemplate({ id: 'second', serviceId: 'absent' }),
+    ).rejects.toMatchObject(buildRefusal('not-found'));
+  });
+
+  test('a template beyond the limit is refused', async () => {
+    await Promise.all(
+      Array.from({ length: MAX_TEMPLATES_PER_SERVICE - 1 }, (_, index) =>
+        seedSlotTemplate(server, { id: `template-${index}` }),
+      ),
+    );
+
+    await expect(
+      submitTemplate({ id: 'saturday', weekdays: [6] }),
+    ).rejects.toMatchObject(buildRefusal('template-limit-exceeded'));
+  });
+});
+
+describe('services', () => {
+  test.each([{ slotMinutes: 20 }, { capacityPerSlot: 1 }, { active: false }])(
+    'the change %j cancels no booking',
+    async changes => {
+      await seedService(server, { capacityPerSlot: 2 });
+      await seedAppointment(server);
+      await seedAppointment(server, { owner: 'citizen-b' });
+
+      await submitService({ capacityPerSlot: 2, ...changes });
+
+      expect(await readStatuses()).toEqual(['booked', 'booked']);
+    },
+  );
+
+  test('a slot is full after its capacity is lowered below booked', async () => {
+    await seedService(server, { capacityPerSlot: 3 });
+    await seedAppointment(server);
+    await seedAppointment(server, { owner: 'citizen-b' });
+
+    await submitService({ capacityPerSlot: 1 });
+
+    expect(await listAvailableTimes(server)).not.toContain('09:00');
+  });
+
+  test('no slot that overlaps a booking is offered after slotMinutes changes', async () => {
+    await seedAppointment(server);
+
+    await submitService({ slotMinutes: 20 });
+
+    expect((await listAvailableTimes(server)).slice(0, 4)).toEqual([
+      '08:00',
+      '08:20',
+      '08:40',
+      '09:40',
+    ]);
+  });
+
+  test.each(['09:00', '09:20'])(
+    'the overlapping slot at %s is refused after slotMinutes changes',
+    async localTime => {
+      await seedAppointment(server);
+      await submitService({ slotMinutes: 20 });
+
+      const result = seedAppointment(server, {
+        owner: 'citizen-b',
+        localTime,
+        slotMinutes: 20,
+      });
+
+      await expect(result).rejects.toMatchObject(buildRefusal('slot-full'));
+    },
+  );
+
+  test.each([
+    ['water', 'service-department-immutable'],
+    ['absent', 'department-unavailable'],
+  ])('departmentId=%s is refused with %s', async (departmentId, reason) => {
+    await expect(submitService({ departmentId })).rejects.toMatchObject(
+      buildRefusal(reason),
+    );
+  });
+
+  test('a repeated save is audited once', async () => {
+    await submitService({ id: 'roads-parking' });
+
+    await submitService({ id: 'roads-parking' });
+
+    expect(await server.readCollection('auditLog')).toMatchObject([
+      { action: 'created', targetType: 'service' },
+    ]);
+  });
+
+  test('an unused service is deleted with its templates', async () => {
+    await removeService();
+
+    expect(await readCollections('services', 'slotTemplates')).toEqual([
+      [],
+      [],
+    ]);
+  });
+
+  test('a service with an appointment cannot be deleted', async () => {
+    await seedAppointment(server);
+
+    await expect(removeService()).rejects.toMatchObject(
+      buildRefusal('service-in-use'),
+    );
+  });
+});

@@ -1,6 +1,7 @@
 import { checkAutolinking, checkCodegen } from './bundles/nativeLinking';
 import { assertProductionModules } from './bundles/productionModules';
 import { buildReleaseBundle } from './bundles/releaseBundle';
+import { checkStandaloneFunctions } from './bundles/standaloneFunctions';
 import { buildFunctions } from './functionsBundle';
 import { runScript } from './runScript';
 
@@ -18,6 +19,9 @@ runScript(async () => {
   );
   assertProductionModules('functions/src/index.ts', functionModulePaths);
   console.log(`functions: ${functionModulePaths.length} modules`);
+
+  const functionCount = await checkStandaloneFunctions();
+  console.log(`standalone install: ${functionCount} functions`);
 
   for (const platform of ['android', 'ios'] as const) {
     const { bytecodeSizeBytes, modulePaths } =

@@ -4,12 +4,7 @@ import type { LegalDocument } from './legalDocument';
 import { PRIVACY_POLICY } from './privacyPolicy';
 import { TERMS_OF_USE } from './termsOfUse';
 
-export const LEGAL_DOCUMENT_NAMES = [
-  'privacy',
-  'terms',
-  'accountDeletion',
-] as const;
-export type LegalDocumentName = (typeof LEGAL_DOCUMENT_NAMES)[number];
+export type LegalDocumentName = 'privacy' | 'terms' | 'accountDeletion';
 
 export const LEGAL_DOCUMENTS: Record<
   LegalDocumentName,

@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileOptions } from 'node:child_process';
 import path from 'node:path';
 import { PROJECT_ROOT } from '../projectPaths';
 import { ScriptError } from '../runScript';
@@ -13,12 +13,13 @@ const REACT_NATIVE_CLI_PATH = path.join(
 export function runTool(
   executablePath: string,
   args: string[],
+  options: Pick<ExecFileOptions, 'cwd' | 'env'> = {},
 ): Promise<string> {
   return new Promise((resolve, reject) => {
     execFile(
       executablePath,
       args,
-      { cwd: PROJECT_ROOT, maxBuffer: MAX_OUTPUT_BYTES },
+      { cwd: PROJECT_ROOT, maxBuffer: MAX_OUTPUT_BYTES, ...options },
       (error, stdout) => {
         if (error) {
           reject(new ScriptError(`${stdout}\n${error.message}`));

@@ -1,0 +1,33 @@
+import { DEFAULT_LANGUAGE, languageSchema } from '../../../domain/language';
+import {
+  LEGAL_DOCUMENTS,
+  type LegalDocumentName,
+} from '../../../domain/legal/legalDocuments';
+import type { ServerContext } from '../runtime/context';
+import { findPublicSettings } from '../settings/loadSettings';
+import { renderLegalPage } from './renderLegalPage';
+
+const DOCUMENT_NAMES_BY_PATH = new Map<string, LegalDocumentName>([
+  ['/privacy', 'privacy'],
+  ['/terms', 'terms'],
+  ['/account-deletion', 'accountDeletion'],
+]);
+
+/** Resolves to the page's HTML, or null for an unknown `path`. */
+export async function getLegalPage(
+  context: ServerContext,
+  path: string,
+  requestedLanguage: unknown,
+): Promise<string | null> {
+  const documentName = DOCUMENT_NAMES_BY_PATH.get(path.replace(/\/$/, ''));
+  if (!documentName) {
+    return null;
+  }
+  const language =
+    languageSchema.safeParse(requestedLanguage).data ?? DEFAULT_LANGUAGE;
+  return renderLegalPage(
+    LEGAL_DOCUMENTS[documentName][language],
+    language,
+    await findPublicSettings(context),
+  );
+}

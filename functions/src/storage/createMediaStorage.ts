@@ -1,0 +1,17 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import type { MediaStorage } from '../runtime/serverDependencies';
+import type { FindBucket } from './bucket';
+import { deleteUpload } from './deleteUpload';
+import type { StorageContext } from './storageContext';
+import { verifyUpload } from './verifyUpload';
+
+export function createMediaStorage(findBucket: FindBucket): MediaStorage {
+  function createContext(): StorageContext {
+    return { firestore: getFirestore(), bucket: findBucket(), now: new Date() };
+  }
+
+  return {
+    verifyUpload: claim => verifyUpload(createContext(), claim),
+    deleteObject: url => deleteUpload(createContext(), url),
+  };
+}

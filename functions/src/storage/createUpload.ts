@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  CallableInput,
+  CallableResult,
+} from '../../../domain/callableContract';
+import { DAY_MS } from '../../../domain/dateTime';
+import {
+  MAX_SIZE_BYTES,
+  type AttachmentKind,
+} from '../../../domain/media/attachment';
+import { RefusalError } from '../../../domain/refusal';
+import type { createUploadContract } from '../../../domain/storage/contracts';
+import {
+  retryOnWriteConflict,
+  writeIfUnchanged,
+} from '../database/optimisticWrites';
+import {
+  buildNextUsage,
+  getUsageReference,
+  type RateLimit,
+} from '../rateLimits/rateLimit';
+import type { CallerContext } from '../runtime/context';
+import { requireBucket } from './bucket';
+import { findMediaFormat, type MediaFormat } from './mediaFormats';
+import type { StorageContext } from './storageContext';
+import {
+  computeCleanupTime,
+  computeUploaderHash,
+  formatMediaUrl,
+  getIncomingKey,
+  UPLOAD_COLLECTION,
+  type UploadRecord,
+} from './uploadRecord';
+
+type Input = CallableInput<typeof createUploadContract>;
+type Result = CallableResult<typeof createUploadContract>;
+
+/** Each attempt counts. A day's 10 complaints need 110 photos and thumbnails, 10 videos and 10 recordings. */
+export const MAX_DAILY_UPLOAD_COUNT: Record<AttachmentKind, number> = {
+  photo: 500,
+  video: 60,
+  audio: 60,
+};
+
+function requireMediaFormat({ mimeType, sizeBytes }: Input): MediaFormat {
+  const format = findMediaFormat(mimeType);
+  if (!format) {
+    throw new RefusalError(
+      'invalid-attachment',
+      'mimeType is not an accepted type',
+      { field: 'mimeType' },
+    );
+  }
+  if (sizeBytes > MAX_SIZE_BYTES[format.kind]) {
+    throw new RefusalError(
+      'invalid-attachment',
+      `sizeBytes=${sizeBytes} exceeds max=${MAX_SIZE_BYTES[format.kind]}`,
+      { field: 'sizeBytes' },
+    );
+  }
+  return format;
+}
+
+async function commitUpload(
+  context: CallerContext,
+  upload: UploadRecord,
+): Promise<void> {
+  const { firestore, now } = context;
+  const quota: RateLimit = {
+    name: `${upload.kind}Uploads`,
+    maxCount: MAX_DAILY_UPLOAD_COUNT[upload.kind],
+    windowMs: DAY_MS,
+    reason: 'upload-quota-exceeded',
+  };
+  const usageSnapshot = await getUsageReference(context, quota).get();
+  const batch = firestore.batch();
+  writeIfUnchanged(
+    batch,
+    usageSnapshot,
+    buildNextUsage(quota, usageSnapshot, now),
+  );
+  batch.create(firestore.collection(UPLOAD_COLLECTION).doc(upload.id), upload);
+  await batch.commit();
+}
+
+export async function createUpload(
+  context: CallerContext & StorageContext,
+  input: Input,
+): Promise<Result> {
+  const { caller, now } = context;
+  const bucket = requireBucket(context.bucket);
+  const id = randomUUID();
+  const upload: UploadRecord = {
+    ...requireMediaFormat(input),
+    id,
+    uploaderHash: computeUploaderHash(id, caller.id),
+    ownerType: input.ownerType,
+    ownerIds: [],
+    sizeBytes: input.sizeBytes,
+    verifiedEtag: null,
+    isDeleted: false,
+    cleanupAt: computeCleanupTime(now),
+  };
+  await retryOnWriteConflict(() => commitUpload(context, upload));
+  return {
+    url: formatMediaUrl(id),
+    uploadUrl: await bucket.signUploadUrl(getIncomingKey(upload), upload, now),
+    // The phone's HTTP client sets Content-Length from the file.
+    uploadHeaders: { 'Content-Type': upload.contentType },
+  };
+}

@@ -1,0 +1,55 @@
+import type {
+  AttachmentOwner,
+  AttachmentOwnerType,
+} from '../../../domain/media/attachment';
+import type { User } from '../../../domain/users/user';
+import {
+  findOwnerDocument,
+  getOwnerPath,
+  listReferencedUrls,
+  type OwnerDocument,
+} from './ownerDocuments';
+import type { StorageContext } from './storageContext';
+
+/** Repeats the read rule of each owner collection in firestore.rules. */
+function canReadDocument(
+  viewer: User | null,
+  ownerType: AttachmentOwnerType,
+  document: OwnerDocument,
+): boolean {
+  const isOwnerOrAdmin =
+    viewer !== null &&
+    (viewer.role === 'admin' || viewer.id === document.userId);
+  switch (ownerType) {
+    case 'announcement':
+      return true;
+    case 'lostfound':
+      return isOwnerOrAdmin || !document.hidden;
+    case 'ticket':
+      return isOwnerOrAdmin;
+    case 'complaint':
+      return (
+        isOwnerOrAdmin ||
+        (viewer?.role === 'officer' &&
+          viewer.departmentId === document.departmentId)
+      );
+  }
+}
+
+/** Returns the URLs of one document's attachments that `viewer` may download. A null `viewer` is a guest. */
+export async function listReadableUrls(
+  context: StorageContext,
+  viewer: User | null,
+  owner: AttachmentOwner,
+): Promise<string[]> {
+  const document = await findOwnerDocument(context, getOwnerPath(owner));
+  if (document && canReadDocument(viewer, owner.ownerType, document)) {
+    return listReferencedUrls(document);
+  }
+  if (owner.ownerType === 'complaint') {
+    return listReferencedUrls(
+      await findOwnerDocument(context, `publicComplaints/${owner.ownerId}`),
+    );
+  }
+  return [];
+}

@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import {
+  attachmentSchema,
+  type AttachmentOwner,
+  type AttachmentOwnerType,
+} from '../../../domain/media/attachment';
+import { parseOptionalDocument } from '../database/documents';
+import type { StorageContext } from './storageContext';
+import { formatMediaUrl, type UploadRecord } from './uploadRecord';
+
+const COLLECTION_BY_OWNER_TYPE: Record<AttachmentOwnerType, string> = {
+  complaint: 'complaints',
+  lostfound: 'lostFoundPosts',
+  ticket: 'supportTickets',
+  announcement: 'announcements',
+};
+
+const attachmentUrlsSchema = attachmentSchema.pick({
+  url: true,
+  thumbnailUrl: true,
+});
+
+/** The fields that hold attachments or decide who reads them, across all owner collections. */
+const ownerDocumentSchema = z.object({
+  userId: z.string().nullish(),
+  departmentId: z.string().nullish(),
+  hidden: z.boolean().default(false),
+  attachments: z.array(attachmentUrlsSchema).default([]),
+  photos: z.array(attachmentUrlsSchema).default([]),
+  resolutionPhoto: attachmentUrlsSchema.nullish(),
+});
+
+export type OwnerDocument = z.infer<typeof ownerDocumentSchema>;
+
+export function getOwnerPath({ ownerType, ownerId }: AttachmentOwner): string {
+  return `${COLLECTION_BY_OWNER_TYPE[ownerType]}/${ownerId}`;
+}
+
+export function listOwners({
+  ownerType,
+  ownerIds,
+}: UploadRecord): AttachmentOwner[] {
+  return ownerIds.map(ownerId => ({ ownerType, ownerId }));
+}
+
+export async function findOwnerDocument(
+  { firestore }: StorageContext,
+  path: string,
+): Promise<OwnerDocument | null> {
+  return parseOptionalDocument(
+    ownerDocumentSchema,
+    await firestore.doc(path).get(),
+  );
+}
+
+export function listReferencedUrls(document: OwnerDocument | null): string[] {
+  if (!document) {
+    return [];
+  }
+  return [...document.attachments, ...document.photos, document.resolutionPhoto]
+    .flatMap(attachment => [attachment?.url, attachment?.thumbnailUrl])
+    .filter(url => typeof url === 'string');
+}
+
+/** Returns those of `upload.ownerIds` whose document exists and references the upload. */
+export async function listReferencingOwnerIds(
+  context: StorageContext,
+  upload: UploadRecord,
+): Promise<string[]> {
+  const documents = await Promise.all(
+    listOwners(upload).map(owner =>
+      findOwnerDocument(context, getOwnerPath(owner)),
+    ),
+  );
+  return upload.ownerIds.filter((_, index) =>
+    listReferencedUrls(documents[index]).includes(formatMediaUrl(upload.id)),
+  );
+}

@@ -1,0 +1,108 @@
+import pTimeout from 'p-timeout';
+import { RefusalError } from '../../../domain/refusal';
+import {
+  createUploadContract,
+  getMediaAvailabilityContract,
+  MAX_URL_COUNT_PER_REQUEST,
+  removeUploadContract,
+  resolveMediaUrlsContract,
+} from '../../../domain/storage/contracts';
+import type { FirebaseClients } from '../../platform/AppDependencies';
+import type {
+  FileSystem,
+  FileUploader,
+  FileUploadRequest,
+} from '../../platform/files';
+import type { MediaStore, UploadResult } from '../../platform/media';
+import { createCallableClient } from '../createCallableClient';
+import { NetworkError } from '../errors';
+
+const createUpload = createCallableClient(createUploadContract);
+const removeUpload = createCallableClient(removeUploadContract);
+const resolveMediaUrls = createCallableClient(resolveMediaUrlsContract);
+const getMediaAvailability = createCallableClient(getMediaAvailabilityContract);
+
+interface S3MediaStoreDependencies {
+  firebase: FirebaseClients;
+  fileSystem: FileSystem;
+  fileUploader: FileUploader;
+}
+
+function isTransientStatus(statusCode: number): boolean {
+  return statusCode === 408 || statusCode === 429 || statusCode >= 500;
+}
+
+async function sendFile(
+  fileUploader: FileUploader,
+  request: FileUploadRequest,
+): Promise<void> {
+  // The native error is discarded, because it can contain the signed URL.
+  const { statusCode } = await fileUploader.putFile(request).catch(() => {
+    throw new NetworkError('upload ended without an HTTP response');
+  });
+  if (statusCode >= 300) {
+    const message = `upload returned statusCode=${statusCode}`;
+    throw isTransientStatus(statusCode)
+      ? new NetworkError(message)
+      : new RefusalError('upload-failed', message);
+  }
+}
+
+function splitIntoBatches(urls: string[]): string[][] {
+  const batches: string[][] = [];
+  for (let index = 0; index < urls.length; index += MAX_URL_COUNT_PER_REQUEST) {
+    batches.push(urls.slice(index, index + MAX_URL_COUNT_PER_REQUEST));
+  }
+  return batches;
+}
+
+/** Transfers files directly to and from S3-compatible storage, with URLs that the functions sign. */
+export function createS3MediaStore({
+  firebase,
+  fileSystem,
+  fileUploader,
+}: S3MediaStoreDependencies): MediaStore {
+  return {
+    async upload(
+      { uri, mimeType },
+      ownerType,
+      onProgress,
+      abortSignal,
+    ): Promise<UploadResult> {
+      const sizeBytes = await fileSystem.getSizeBytes(uri);
+      // The callable has its own timeout, but it cannot be aborted.
+      const { url, uploadUrl, uploadHeaders } = await pTimeout(
+        createUpload(firebase, { ownerType, mimeType, sizeBytes }),
+        { milliseconds: Infinity, signal: abortSignal },
+      );
+      await sendFile(fileUploader, {
+        fileUri: uri,
+        url: uploadUrl,
+        headers: uploadHeaders,
+        onProgress,
+        abortSignal,
+      });
+      onProgress(1);
+      return { url, sizeBytes };
+    },
+
+    remove(url): Promise<void> {
+      return removeUpload(firebase, { url });
+    },
+
+    async resolveUrls(urls): Promise<Record<string, string>> {
+      const results = await Promise.all(
+        splitIntoBatches(urls).map(batch =>
+          resolveMediaUrls(firebase, { urls: batch }),
+        ),
+      );
+      return Object.fromEntries(
+        results.flatMap(({ downloadUrls }) => Object.entries(downloadUrls)),
+      );
+    },
+
+    async checkAvailability(): Promise<boolean> {
+      return (await getMediaAvailability(firebase, {})).isAvailable;
+    },
+  };
+}

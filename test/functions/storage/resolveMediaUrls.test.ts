@@ -1,0 +1,91 @@
+import { resolveMediaUrls } from '../../../functions/src/storage/resolveMediaUrls';
+import { setUpTestStorage } from './setUpTestStorage';
+
+const storage = setUpTestStorage();
+const { firestore } = storage.server;
+const ALL_VIEWERS = [
+  null,
+  'citizen-a',
+  'citizen-b',
+  'officer-roads',
+  'officer-water',
+  'admin',
+];
+const COMPLAINT_VIEWERS = ['citizen-a', 'officer-roads', 'admin'];
+const OWNER_FIELDS = { userId: 'citizen-a', departmentId: 'roads' };
+
+async function listAuthorisedViewers(url) {
+  const results = await Promise.all(
+    ALL_VIEWERS.map(uid =>
+      resolveMediaUrls(storage.createContext(uid), { urls: [url] }),
+    ),
+  );
+  return ALL_VIEWERS.filter((_, index) => url in results[index].downloadUrls);
+}
+
+test.each([
+  ['complaint', 'complaints', {}, COMPLAINT_VIEWERS],
+  ['complaint', 'complaints', { userId: null }, ['officer-roads', 'admin']],
+  ['lostfound', 'lostFoundPosts', { hidden: false }, ALL_VIEWERS],
+  ['lostfound', 'lostFoundPosts', { hidden: true }, ['citizen-a', 'admin']],
+  ['ticket', 'supportTickets', {}, ['citizen-a', 'admin']],
+  ['announcement', 'announcements', {}, ALL_VIEWERS],
+])(
+  'a %s photo in %s with %j is readable by %j',
+  async (ownerType, collection, fields, expectedViewers) => {
+    const url = await storage.createVerifiedUpload(ownerType);
+    await firestore
+      .doc(`${collection}/first`)
+      .set({ ...OWNER_FIELDS, ...fields, attachments: [{ url }] });
+
+    expect(await listAuthorisedViewers(url)).toEqual(expectedViewers);
+  },
+);
+
+test.each([
+  ['photo', url => ({ photos: [{ url }] })],
+  [
+    'thumbnail',
+    url => ({ photos: [{ url: 'media://other', thumbnailUrl: url }] }),
+  ],
+  ['resolution photo', url => ({ resolutionPhoto: { url } })],
+])(
+  'everyone reads a %s of the public projection',
+  async (_, buildProjection) => {
+    const url = await storage.createReferencedUpload();
+    await firestore.doc('publicComplaints/first').set(buildProjection(url));
+
+    expect(await listAuthorisedViewers(url)).toEqual(ALL_VIEWERS);
+  },
+);
+
+test('an attachment that the public projection omits stays private', async () => {
+  const url = await storage.createReferencedUpload();
+  await firestore
+    .doc('complaints/first')
+    .update({ ...OWNER_FIELDS, isPublic: true });
+  await firestore.doc('publicComplaints/first').set({ photos: [] });
+
+  expect(await listAuthorisedViewers(url)).toEqual(COMPLAINT_VIEWERS);
+});
+
+test('a deleted account loses access', async () => {
+  const url = await storage.createReferencedUpload();
+  await firestore.doc('users/citizen-a').update({ deleted: true });
+
+  expect(await listAuthorisedViewers(url)).toEqual(['admin']);
+});
+
+test('nobody reads an upload that its document does not reference', async () => {
+  const url = await storage.createVerifiedUpload('announcement');
+  await firestore.doc('announcements/first').set({ attachments: [] });
+
+  expect(await listAuthorisedViewers(url)).toEqual([]);
+});
+
+test.each(['media://unknown', 'media://a/b', 'mem://photo'])(
+  'omits url=%s',
+  async url => {
+    expect(await listAuthorisedViewers(url)).toEqual([]);
+  },
+);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
-import { attachmentSchema } from '../media/attachment';
+import { attachmentSchema, type Attachment } from '../media/attachment';
 import { complaintStatusSchema } from './complaintStatus';
 
 /** `complaints/{id}`. */
@@ -48,3 +48,12 @@ export const complaintSchema = z.object({
 });
 
 export type Complaint = z.infer<typeof complaintSchema>;
+
+/** Returns the owner's photos and the officer's resolution photo. */
+export function listComplaintPhotos({
+  attachments,
+  resolutionPhoto,
+}: Complaint): Attachment[] {
+  const photos = attachments.filter(attachment => attachment.kind === 'photo');
+  return resolutionPhoto ? [...photos, resolutionPhoto] : photos;
+}

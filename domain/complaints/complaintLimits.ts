@@ -14,3 +14,8 @@ export const MAX_COMPLAINT_ATTACHMENT_COUNT: Record<AttachmentKind, number> = {
 
 export const COMPLAINT_QUOTA_COUNT = 10;
 export const COMPLAINT_QUOTA_WINDOW_MS = DAY_MS;
+
+export const REPLY_LENGTH: LengthRange = { min: 1, max: 2000 };
+export const MAX_RATING = 5;
+export const MAX_REPLY_TEMPLATE_COUNT = 30;
+export const MAX_EXPORT_ROW_COUNT = 5000;

@@ -1,10 +1,14 @@
 import * as z from 'zod';
-import type { AuthenticatedCallableContract } from '../callableContract';
+import {
+  emptyResultSchema,
+  type AuthenticatedCallableContract,
+} from '../callableContract';
 import { coordinatesSchema } from '../geography/coordinates';
 import { documentIdSchema, requestIdSchema } from '../identifiers';
 import {
   ATTACHMENT_KINDS,
   attachmentInputSchema,
+  photoInputSchema,
   type AttachmentInput,
 } from '../media/attachment';
 import {
@@ -17,7 +21,12 @@ import {
   COMPLAINT_DESCRIPTION_LENGTH,
   COMPLAINT_TITLE_LENGTH,
   MAX_COMPLAINT_ATTACHMENT_COUNT,
+  MAX_RATING,
+  REPLY_LENGTH,
 } from './complaintLimits';
+import { complaintStatusSchema } from './complaintStatus';
+
+export const replyTextSchema = createMultilineTextSchema(REPLY_LENGTH);
 
 function isWithinAttachmentLimits(attachments: AttachmentInput[]): boolean {
   return ATTACHMENT_KINDS.every(
@@ -44,4 +53,63 @@ export const submitComplaintContract = {
       .refine(isWithinAttachmentLimits),
   }),
   resultSchema: z.object({ complaintId: z.string(), refNo: z.string() }),
+} satisfies AuthenticatedCallableContract;
+
+export const changeComplaintStatusContract = {
+  name: 'changeComplaintStatus',
+  allowedRoles: ['citizen', 'officer'],
+  inputSchema: z.object({
+    complaintId: documentIdSchema,
+    fromStatus: complaintStatusSchema,
+    toStatus: complaintStatusSchema,
+    text: createOptionalTextSchema(REPLY_LENGTH.max),
+    /** Applies when the owner closes. */
+    rating: z.int().min(1).max(MAX_RATING).nullish(),
+    /** This field and the next apply when an officer resolves. They are public on a public complaint. */
+    resolutionNote: createOptionalTextSchema(REPLY_LENGTH.max),
+    resolutionPhoto: photoInputSchema.nullish(),
+  }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const addComplaintReplyContract = {
+  name: 'addComplaintReply',
+  allowedRoles: ['citizen', 'officer'],
+  inputSchema: z.object({
+    requestId: requestIdSchema,
+    complaintId: documentIdSchema,
+    text: replyTextSchema,
+  }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const makeComplaintPrivateContract = {
+  name: 'makeComplaintPrivate',
+  allowedRoles: ['citizen'],
+  // The owner can stop publishing their complaint at any time.
+  isAllowedWhenSuspended: true,
+  inputSchema: z.object({ complaintId: documentIdSchema }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const transferComplaintContract = {
+  name: 'transferComplaint',
+  allowedRoles: ['officer', 'admin'],
+  inputSchema: z.object({
+    complaintId: documentIdSchema,
+    departmentId: documentIdSchema,
+    categoryId: documentIdSchema,
+    text: replyTextSchema,
+  }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const setComplaintSupportContract = {
+  name: 'setComplaintSupport',
+  allowedRoles: ['citizen'],
+  inputSchema: z.object({
+    complaintId: documentIdSchema,
+    hasComplaintSupport: z.boolean(),
+  }),
+  resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

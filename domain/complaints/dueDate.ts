@@ -1,4 +1,10 @@
 import { addDaysToLocalDate, getWeekdayIndex } from '../localDate';
+import type { Complaint } from './complaint';
+import { isOpenComplaintStatus } from './complaintStatus';
+
+export function isOverdue({ status, dueAt }: Complaint, now: Date): boolean {
+  return isOpenComplaintStatus(status) && dueAt <= now;
+}
 
 /** Counts from the day after `submittedLocalDate`. */
 export function computeDueLocalDate(

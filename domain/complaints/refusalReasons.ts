@@ -6,4 +6,8 @@ export const COMPLAINT_REFUSAL_REASONS = [
   'reopen-deadline-exceeded',
   'complaint-closed',
   'complaint-not-open',
+  'same-department',
+  'own-complaint',
+  'too-many-templates',
+  'export-too-large',
 ] as const;

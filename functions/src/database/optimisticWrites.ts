@@ -9,7 +9,7 @@ import { setTimeout as waitForDelay } from 'node:timers/promises';
 const MAX_ATTEMPT_COUNT = 40;
 const BASE_DELAY_MS = 100;
 const MAX_DELAY_MS = 1000;
-const CONFLICT_STATUSES: unknown[] = [
+const CONFLICT_STATUSES = [
   GrpcStatus.ABORTED,
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
@@ -28,13 +28,17 @@ export function writeIfUnchanged(
   }
 }
 
-export function isWriteConflict(error: unknown): boolean {
+export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
   return (
     typeof error === 'object' &&
     error !== null &&
     'code' in error &&
-    CONFLICT_STATUSES.includes(error.code)
+    error.code === status
   );
+}
+
+export function isWriteConflict(error: unknown): boolean {
+  return CONFLICT_STATUSES.some(status => hasGrpcStatus(error, status));
 }
 
 /** Repeats `attemptWrite` after each write conflict, with exponential backoff and full jitter. */

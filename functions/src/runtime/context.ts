@@ -9,6 +9,11 @@ export interface ServerContext extends ServerDependencies {
   now: Date;
 }
 
+export interface PublicContext extends ServerContext {
+  /** The uid of the caller's token, or null for a guest. The account can be deleted. */
+  callerId: string | null;
+}
+
 export interface CallerContext extends ServerContext {
   /** The caller's current `users` document, not the claims of their token. */
   caller: User;

@@ -16,7 +16,7 @@ import { authoriseCaller } from './authoriseCaller';
 import {
   createServerContext,
   type CallerContext,
-  type ServerContext,
+  type PublicContext,
 } from './context';
 import type { ServerDependencies } from './serverDependencies';
 
@@ -74,10 +74,13 @@ function createHttpsCallable(
 export function createPublicCallable<Contract extends PublicCallableContract>(
   dependencies: ServerDependencies,
   contract: Contract,
-  handler: Handler<ServerContext, Contract>,
+  handler: Handler<PublicContext, Contract>,
 ): Callable {
-  return createHttpsCallable(data =>
-    handler(createServerContext(dependencies), parseInput(contract, data)),
+  return createHttpsCallable((data, callerId) =>
+    handler(
+      { ...createServerContext(dependencies), callerId },
+      parseInput(contract, data),
+    ),
   );
 }
 

@@ -1,0 +1,206 @@
+import type { ComplaintStatus } from '../../domain/complaints/complaintStatus';
+import { DAY_MS } from '../../domain/dateTime';
+import type { AttachmentInput } from '../../domain/media/attachment';
+import type { User } from '../../domain/users/user';
+import { addComplaintReply } from '../../functions/src/complaints/addComplaintReply';
+import { changeComplaintStatus } from '../../functions/src/complaints/changeComplaintStatus';
+import { setComplaintSupport } from '../../functions/src/complaints/setComplaintSupport';
+import { submitComplaint } from '../../functions/src/complaints/submitComplaint';
+import { reportAbuse } from '../../functions/src/moderation/abuseReports';
+import { addInternalNote } from '../../functions/src/officerTools/addInternalNote';
+import { saveReplyTemplate } from '../../functions/src/officerTools/replyTemplates';
+import type {
+  CallerContext,
+  ServerContext,
+} from '../../functions/src/runtime/context';
+import { computeDepartmentStatistics } from '../../functions/src/statistics/computeDepartmentStatistics';
+import { RESIDENTS } from './residents';
+import {
+  CLOSED_SAMPLE_COMPLAINTS,
+  SAMPLE_COMPLAINTS,
+  type SampleComplaint,
+} from './sampleComplaints';
+import { getTestUser } from './seedGovernorate';
+
+/** The statuses that a complaint passes through to reach each status. */
+export const STATUS_PATHS: Record<ComplaintStatus, ComplaintStatus[]> = {
+  submitted: [],
+  received: ['received'],
+  in_progress: ['received', 'in_progress'],
+  resolved: ['received', 'in_progress', 'resolved'],
+  closed: ['received', 'in_progress', 'resolved', 'closed'],
+  rejected: ['rejected'],
+  withdrawn: ['withdrawn'],
+};
+
+const OFFICER_TEXTS = {
+  ar: {
+    in_progress: 'عاين الفريق الموقع وأُدرج العمل في جدول الصيانة.',
+    rejected: 'الموقع داخل ملكية خاصة، ويرجى التواصل مع إدارتها.',
+    resolved: 'اكتمل الإصلاح وتمت معاينة الموقع.',
+  },
+  en: {
+    in_progress: 'A crew has inspected the site and scheduled the repair.',
+    rejected: 'The site is private property.',
+    resolved: 'The repair is complete and has been inspected.',
+  },
+};
+
+function buildSampleAttachment(sampleName: string): AttachmentInput {
+  const file = { url: `mem://samples/${sampleName}`, sizeBytes: 240_000 };
+  if (sampleName === 'video') {
+    return {
+      ...file,
+      kind: 'video',
+      durationSec: 20,
+      thumbnailUrl: 'mem://samples/pothole',
+    };
+  }
+  return sampleName === 'recording'
+    ? { ...file, kind: 'audio', durationSec: 12 }
+    : { ...file, kind: 'photo' };
+}
+
+/** `progress` is the fraction of the complaint's age that has passed at the returned context's time. */
+function createContextAt(
+  context: ServerContext,
+  sample: SampleComplaint,
+  caller: User,
+  progress: number,
+): CallerContext {
+  return {
+    ...context,
+    caller,
+    now: new Date(
+      context.now.getTime() - sample.ageDays * (1 - progress) * DAY_MS,
+    ),
+  };
+}
+
+function getOwner({ ownerId }: SampleComplaint): User {
+  return (
+    RESIDENTS.find(resident => resident.id === ownerId) ?? getTestUser(ownerId)
+  );
+}
+
+function getDepartmentId({ categoryId }: SampleComplaint): string {
+  return categoryId.split('-')[0];
+}
+
+async function submitSample(
+  context: ServerContext,
+  sample: SampleComplaint,
+  index: number,
+): Promise<string> {
+  const { complaintId } = await submitComplaint(
+    createContextAt(context, sample, getOwner(sample), 0),
+    {
+      draftId: `sample-${index}`,
+      departmentId: getDepartmentId(sample),
+      categoryId: sample.categoryId,
+      title: sample.title,
+      description: sample.description,
+      lat: 23.58 + 0.03 * Math.sin(index * 2.4),
+      lng: 58.41 + 0.04 * Math.cos(index * 1.7),
+      addressNote: null,
+      isPublic: sample.supportCount !== undefined,
+      attachments: (sample.sampleNames ?? []).map(buildSampleAttachment),
+    },
+  );
+  return complaintId;
+}
+
+async function advanceSample(
+  context: ServerContext,
+  sample: SampleComplaint,
+  complaintId: string,
+): Promise<void> {
+  const owner = getOwner(sample);
+  const officer = {
+    ...getTestUser('officer-roads'),
+    departmentId: getDepartmentId(sample),
+  };
+  const texts = OFFICER_TEXTS[/^[A-Z]/.test(sample.title) ? 'en' : 'ar'];
+  for (const supporter of RESIDENTS.slice(0, sample.supportCount ?? 0)) {
+    await setComplaintSupport(
+      { ...context, caller: supporter },
+      { complaintId, hasComplaintSupport: true },
+    );
+  }
+  const statusPath = STATUS_PATHS[sample.status];
+  for (const [index, toStatus] of statusPath.entries()) {
+    const caller =
+      toStatus === 'closed' || toStatus === 'withdrawn' ? owner : officer;
+    await changeComplaintStatus(
+      createContextAt(context, sample, caller, (index + 1) * 0.06),
+      {
+        complaintId,
+        fromStatus: statusPath[index - 1] ?? 'submitted',
+        toStatus,
+        text:
+          toStatus === 'in_progress' || toStatus === 'rejected'
+            ? texts[toStatus]
+            : null,
+        rating: 3 + (sample.title.length % 3),
+        resolutionNote: texts.resolved,
+        resolutionPhoto: sample.sampleNames?.includes('pothole')
+          ? {
+              kind: 'photo',
+              url: 'mem://samples/repaired-road',
+              sizeBytes: 240_000,
+            }
+          : null,
+      },
+    );
+  }
+  if (sample.ownerReply) {
+    await addComplaintReply(createContextAt(context, sample, owner, 0.95), {
+      requestId: 'sample',
+      complaintId,
+      text: sample.ownerReply,
+    });
+    await addInternalNote(createContextAt(context, sample, officer, 0.97), {
+      requestId: 'sample',
+      complaintId,
+      text: 'بانتظار توريد الإسفلت من المقاول.',
+    });
+  }
+}
+
+export async function seedComplaints(context: ServerContext): Promise<void> {
+  const samples = [...CLOSED_SAMPLE_COMPLAINTS, ...SAMPLE_COMPLAINTS].sort(
+    (first, second) => second.ageDays - first.ageDays,
+  );
+  const complaintIds: string[] = [];
+  // One at a time, so that the reference numbers follow the dates.
+  for (const [index, sample] of samples.entries()) {
+    complaintIds.push(await submitSample(context, sample, index));
+  }
+  await Promise.all(
+    samples.map((sample, index) =>
+      advanceSample(context, sample, complaintIds[index]),
+    ),
+  );
+
+  for (const text of [
+    OFFICER_TEXTS.ar.in_progress,
+    OFFICER_TEXTS.en.in_progress,
+  ]) {
+    await saveReplyTemplate(
+      { ...context, caller: getTestUser('officer-roads') },
+      { text },
+    );
+  }
+  const reportedId =
+    complaintIds[
+      samples.findIndex(sample => sample.categoryId === 'waste-dumping')
+    ];
+  await reportAbuse(
+    { ...context, caller: RESIDENTS[0] },
+    {
+      target: { type: 'complaint', id: reportedId },
+      category: 'personal_data',
+    },
+  );
+  await computeDepartmentStatistics(context);
+}

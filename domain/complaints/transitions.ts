@@ -1,0 +1,113 @@
+import { DAY_MS } from '../dateTime';
+import type { User } from '../users/user';
+import type { Complaint } from './complaint';
+import type { ComplaintStatus } from './complaintStatus';
+
+export const REOPEN_WINDOW_MS = 14 * DAY_MS;
+
+export type ComplaintActor = 'owner' | 'officer' | 'system';
+
+export interface ComplaintTransition {
+  name:
+    | 'receive'
+    | 'start'
+    | 'resolve'
+    | 'reject'
+    | 'withdraw'
+    | 'close'
+    | 'reopen';
+  fromStatus: ComplaintStatus;
+  toStatus: ComplaintStatus;
+  actor: ComplaintActor;
+  isTextRequired?: true;
+}
+
+/** The only definition of the lifecycle. The server enforces it and the screens build their buttons from it. */
+export const COMPLAINT_TRANSITIONS: ComplaintTransition[] = [
+  {
+    name: 'receive',
+    fromStatus: 'submitted',
+    toStatus: 'received',
+    actor: 'officer',
+  },
+  {
+    name: 'reject',
+    fromStatus: 'submitted',
+    toStatus: 'rejected',
+    actor: 'officer',
+    isTextRequired: true,
+  },
+  {
+    name: 'withdraw',
+    fromStatus: 'submitted',
+    toStatus: 'withdrawn',
+    actor: 'owner',
+  },
+  {
+    name: 'start',
+    fromStatus: 'received',
+    toStatus: 'in_progress',
+    actor: 'officer',
+  },
+  {
+    name: 'reject',
+    fromStatus: 'received',
+    toStatus: 'rejected',
+    actor: 'officer',
+    isTextRequired: true,
+  },
+  {
+    name: 'resolve',
+    fromStatus: 'in_progress',
+    toStatus: 'resolved',
+    actor: 'officer',
+  },
+  { name: 'close', fromStatus: 'resolved', toStatus: 'closed', actor: 'owner' },
+  {
+    name: 'close',
+    fromStatus: 'resolved',
+    toStatus: 'closed',
+    actor: 'system',
+  },
+  {
+    name: 'reopen',
+    fromStatus: 'resolved',
+    toStatus: 'in_progress',
+    actor: 'owner',
+    isTextRequired: true,
+  },
+];
+
+/** Returns null for a user who can neither change the complaint's status nor reply to it. */
+export function getComplaintActor(
+  complaint: Complaint,
+  user: User,
+): 'owner' | 'officer' | null {
+  if (user.role === 'officer') {
+    return user.departmentId === complaint.departmentId ? 'officer' : null;
+  }
+  return user.role === 'citizen' && user.id === complaint.userId
+    ? 'owner'
+    : null;
+}
+
+export function listTransitions(
+  status: ComplaintStatus,
+  actor: ComplaintActor,
+): ComplaintTransition[] {
+  return COMPLAINT_TRANSITIONS.filter(
+    transition =>
+      transition.fromStatus === status && transition.actor === actor,
+  );
+}
+
+export function getReopenDeadline(resolvedAt: Date): Date {
+  return new Date(resolvedAt.getTime() + REOPEN_WINDOW_MS);
+}
+
+export function isWithinReopenWindow(
+  { resolvedAt }: Complaint,
+  now: Date,
+): boolean {
+  return resolvedAt !== null && now < getReopenDeadline(resolvedAt);
+}

@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import {
+  emptyResultSchema,
+  type AuthenticatedCallableContract,
+} from '../callableContract';
+import { replyTextSchema } from '../complaints/contracts';
+import { documentIdSchema, requestIdSchema } from '../identifiers';
+import { localDateSchema } from '../localDate';
+
+export const addInternalNoteContract = {
+  name: 'addInternalNote',
+  allowedRoles: ['officer', 'admin'],
+  inputSchema: z.object({
+    requestId: requestIdSchema,
+    complaintId: documentIdSchema,
+    text: replyTextSchema,
+  }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const saveReplyTemplateContract = {
+  name: 'saveReplyTemplate',
+  allowedRoles: ['officer'],
+  inputSchema: z.object({ text: replyTextSchema }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const deleteReplyTemplateContract = {
+  name: 'deleteReplyTemplate',
+  allowedRoles: ['officer'],
+  inputSchema: z.object({ templateId: documentIdSchema }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const exportComplaintsContract = {
+  name: 'exportComplaints',
+  allowedRoles: ['officer', 'admin'],
+  inputSchema: z
+    .object({ fromDate: localDateSchema, toDate: localDateSchema })
+    .refine(({ fromDate, toDate }) => fromDate <= toDate, {
+      path: ['toDate'],
+      params: { reason: 'invalid-date-range' },
+    }),
+  resultSchema: z.object({ csv: z.string(), rowCount: z.number() }),
+} satisfies AuthenticatedCallableContract;

@@ -1,0 +1,130 @@
+import type { CallableInput } from '../../../domain/callableContract';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import type { changeComplaintStatusContract } from '../../../domain/complaints/contracts';
+import {
+  isWithinReopenWindow,
+  listTransitions,
+  type ComplaintTransition,
+} from '../../../domain/complaints/transitions';
+import { DAY_MS } from '../../../domain/dateTime';
+import { RefusalError } from '../../../domain/refusal';
+import { verifyAttachment } from '../media/attachments';
+import type { CallerContext } from '../runtime/context';
+import { readComplaint, requireComplaintActor } from './complaintAccess';
+import { notifyOfficers } from './notifyOfficers';
+import { writeStatusChange } from './writeStatusChange';
+
+type Input = CallableInput<typeof changeComplaintStatusContract>;
+
+function requireTransition(
+  { caller, now }: CallerContext,
+  complaint: Complaint,
+  { fromStatus, toStatus, text }: Input,
+): ComplaintTransition {
+  const actor = requireComplaintActor(complaint, caller);
+  if (complaint.status !== fromStatus) {
+    throw new RefusalError(
+      'stale-status',
+      `fromStatus=${fromStatus} differs from status=${complaint.status}`,
+    );
+  }
+  const transition = listTransitions(fromStatus, actor).find(
+    candidate => candidate.toStatus === toStatus,
+  );
+  if (!transition) {
+    throw new RefusalError(
+      'invalid-transition',
+      `actor=${actor} cannot change fromStatus=${fromStatus} to toStatus=${toStatus}`,
+    );
+  }
+  if (transition.name === 'reopen' && !isWithinReopenWindow(complaint, now)) {
+    throw new RefusalError(
+      'reopen-deadline-exceeded',
+      `complaintId=${complaint.id} is past its reopen deadline`,
+    );
+  }
+  if (transition.isTextRequired && !text) {
+    throw new RefusalError(
+      'reply-required',
+      `transition=${transition.name} requires text`,
+      { field: 'text' },
+    );
+  }
+  return transition;
+}
+
+/** Returns the fields, other than the status, that a transition changes. */
+async function buildFieldChanges(
+  context: CallerContext,
+  complaint: Complaint,
+  transition: ComplaintTransition,
+  input: Input,
+): Promise<Partial<Complaint>> {
+  const { now } = context;
+  switch (transition.name) {
+    case 'resolve':
+      return {
+        hasUnansweredReply: false,
+        resolvedAt: now,
+        resolutionDays:
+          (now.getTime() - complaint.createdAt.getTime()) / DAY_MS,
+        isResolvedOnTime: now < complaint.dueAt,
+        resolutionNote: input.resolutionNote,
+        resolutionPhoto: input.resolutionPhoto
+          ? await verifyAttachment(context, input.resolutionPhoto, {
+              ownerType: 'complaint',
+              ownerId: complaint.id,
+            })
+          : null,
+      };
+    case 'reopen':
+      return {
+        hasUnansweredReply: true,
+        resolvedAt: null,
+        resolutionDays: null,
+        isResolvedOnTime: null,
+        resolutionNote: null,
+        resolutionPhoto: null,
+      };
+    case 'close':
+      return { hasUnansweredReply: false, rating: input.rating ?? null };
+    default:
+      return {
+        hasUnansweredReply: complaint.hasUnansweredReply && !input.text,
+      };
+  }
+}
+
+export async function changeComplaintStatus(
+  context: CallerContext,
+  input: Input,
+): Promise<void> {
+  await context.firestore.runTransaction(async transaction => {
+    const complaint = await readComplaint(
+      context,
+      transaction,
+      input.complaintId,
+    );
+    const transition = requireTransition(context, complaint, input);
+    const changes = await buildFieldChanges(
+      context,
+      complaint,
+      transition,
+      input,
+    );
+    await writeStatusChange(
+      context,
+      transaction,
+      { ...complaint, ...changes },
+      { toStatus: input.toStatus, author: context.caller, text: input.text },
+    );
+    if (transition.name === 'reopen') {
+      await notifyOfficers(
+        context,
+        transaction,
+        complaint,
+        'complaint_reopened',
+      );
+    }
+  });
+}

@@ -1,0 +1,46 @@
+import {
+  isWithinReopenWindow,
+  listTransitions,
+  REOPEN_WINDOW_MS,
+} from '../../../domain/complaints/transitions';
+import { processQueryInPages } from '../database/processQueryInPages';
+import type { ServerContext } from '../runtime/context';
+import { readComplaint } from './complaintAccess';
+import { writeStatusChange } from './writeStatusChange';
+
+function closeComplaint(
+  context: ServerContext,
+  complaintId: string,
+): Promise<void> {
+  return context.firestore.runTransaction(async transaction => {
+    // The owner can act between the query and this transaction.
+    const complaint = await readComplaint(context, transaction, complaintId);
+    const [transition] = listTransitions(complaint.status, 'system');
+    if (transition && !isWithinReopenWindow(complaint, context.now)) {
+      await writeStatusChange(
+        context,
+        transaction,
+        { ...complaint, hasUnansweredReply: false },
+        { toStatus: transition.toStatus, author: null, text: null },
+      );
+    }
+  });
+}
+
+export async function closeResolvedComplaints(
+  context: ServerContext,
+): Promise<void> {
+  const query = context.firestore
+    .collection('complaints')
+    .where('status', '==', 'resolved')
+    .where(
+      'resolvedAt',
+      '<=',
+      new Date(context.now.getTime() - REOPEN_WINDOW_MS),
+    );
+  await processQueryInPages(query, snapshots =>
+    Promise.all(
+      snapshots.map(snapshot => closeComplaint(context, snapshot.id)),
+    ),
+  );
+}

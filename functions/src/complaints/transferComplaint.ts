@@ -1,0 +1,79 @@
+import type { CallableInput } from '../../../domain/callableContract';
+import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
+import type { transferComplaintContract } from '../../../domain/complaints/contracts';
+import { RefusalError } from '../../../domain/refusal';
+import { addAuditEntry } from '../audit/addAuditEntry';
+import type { CallerContext } from '../runtime/context';
+import { readComplaint, requireComplaintStaff } from './complaintAccess';
+import { addComplaintEvent, saveComplaint } from './complaintWrites';
+import { notifyOfficers } from './notifyOfficers';
+import { notifyOwner } from './notifyOwner';
+import { requireActiveCategory } from './requireActiveCategory';
+
+/** The due date stays, so that passing a complaint on cannot postpone the date that its owner was given. */
+export async function transferComplaint(
+  context: CallerContext,
+  {
+    complaintId,
+    departmentId,
+    categoryId,
+    text,
+  }: CallableInput<typeof transferComplaintContract>,
+): Promise<void> {
+  const { firestore, caller, now } = context;
+  await firestore.runTransaction(async transaction => {
+    const [complaint, [departmentSnapshot, categorySnapshot]] =
+      await Promise.all([
+        readComplaint(context, transaction, complaintId),
+        firestore.getAll(
+          firestore.doc(`departments/${departmentId}`),
+          firestore.doc(`categories/${categoryId}`),
+        ),
+      ]);
+    requireComplaintStaff(complaint, caller);
+    if (!isOpenComplaintStatus(complaint.status)) {
+      throw new RefusalError(
+        'complaint-not-open',
+        `complaintId=${complaintId} has status=${complaint.status}`,
+      );
+    }
+    if (complaint.departmentId === departmentId) {
+      throw new RefusalError(
+        'same-department',
+        `complaintId=${complaintId} already has departmentId=${departmentId}`,
+        { field: 'departmentId' },
+      );
+    }
+    requireActiveCategory(departmentSnapshot, categorySnapshot);
+
+    const transferredComplaint = {
+      ...complaint,
+      departmentId,
+      categoryId,
+      updatedAt: now,
+    };
+    saveComplaint(context, transaction, transferredComplaint);
+    addComplaintEvent(context, transaction, complaint, {
+      kind: 'transfer',
+      authorId: caller.id,
+      authorRole: caller.role,
+      toDepartmentId: departmentId,
+      text,
+    });
+    addAuditEntry(context, transaction, {
+      action: 'transferred',
+      targetType: 'complaint',
+      targetId: complaintId,
+      details: { refNo: complaint.refNo, departmentId },
+    });
+    await Promise.all([
+      notifyOwner(context, transaction, complaint, 'complaint_transferred'),
+      notifyOfficers(
+        context,
+        transaction,
+        transferredComplaint,
+        'complaint_assigned',
+      ),
+    ]);
+  });
+}

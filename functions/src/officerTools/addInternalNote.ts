@@ -1,0 +1,44 @@
+import type { CallableInput } from '../../../domain/callableContract';
+import { complaintSchema } from '../../../domain/complaints/complaint';
+import type { addInternalNoteContract } from '../../../domain/officerTools/contracts';
+import type { InternalNote } from '../../../domain/officerTools/officerTools';
+import { requireComplaintStaff } from '../complaints/complaintAccess';
+import { getComplaintReference } from '../complaints/complaintWrites';
+import { deriveDocumentId, parseDocument } from '../database/documents';
+import type { CallerContext } from '../runtime/context';
+
+export async function addInternalNote(
+  context: CallerContext,
+  {
+    requestId,
+    complaintId,
+    text,
+  }: CallableInput<typeof addInternalNoteContract>,
+): Promise<void> {
+  const { firestore, caller, now } = context;
+  const complaintReference = getComplaintReference(context, complaintId);
+  const noteReference = complaintReference
+    .collection('internalNotes')
+    .doc(deriveDocumentId(caller.id, requestId));
+  await firestore.runTransaction(async transaction => {
+    const [complaintSnapshot, noteSnapshot] = await transaction.getAll(
+      complaintReference,
+      noteReference,
+    );
+    requireComplaintStaff(
+      parseDocument(complaintSchema, complaintSnapshot),
+      caller,
+    );
+    if (!noteSnapshot.exists) {
+      const note: InternalNote = {
+        id: noteReference.id,
+        authorId: caller.id,
+        authorName: caller.displayName,
+        authorRole: caller.role,
+        text,
+        createdAt: now,
+      };
+      transaction.create(noteReference, note);
+    }
+  });
+}

@@ -1,0 +1,155 @@
+import type { Query } from 'firebase-admin/firestore';
+import Papa from 'papaparse';
+import type {
+  CallableInput,
+  CallableResult,
+} from '../../../domain/callableContract';
+import {
+  complaintSchema,
+  type Complaint,
+} from '../../../domain/complaints/complaint';
+import { MAX_EXPORT_ROW_COUNT } from '../../../domain/complaints/complaintLimits';
+import { COMPLAINT_STATUS_NAMES } from '../../../domain/complaints/complaintStatusNames';
+import {
+  getLocalisedName,
+  type BilingualName,
+  type Language,
+} from '../../../domain/language';
+import { addDaysToLocalDate } from '../../../domain/localDate';
+import type { exportComplaintsContract } from '../../../domain/officerTools/contracts';
+import { RefusalError } from '../../../domain/refusal';
+import { addAuditEntry } from '../audit/addAuditEntry';
+import { parseDocument } from '../database/documents';
+import { processQueryInPages } from '../database/processQueryInPages';
+import type { CallerContext } from '../runtime/context';
+import { loadPublicSettings } from '../settings/loadSettings';
+import { formatLocalDate, getLocalDayStart } from '../settings/localTime';
+
+type Input = CallableInput<typeof exportComplaintsContract>;
+type CsvRow = (string | number | null | undefined)[];
+
+/** Without it, Excel reads the file in a legacy code page and garbles Arabic. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** Text that a spreadsheet would evaluate, including the full-width forms of the operators. */
+const FORMULA_START = /^[=+\-@\t\r\uFF1D\uFF0B\uFF0D\uFF20]/;
+
+const COLUMN_TITLES: Record<Language, string[]> = {
+  ar: [
+    'الرقم المرجعي',
+    'الجهة',
+    'التصنيف',
+    'العنوان',
+    'الحالة',
+    'عدد المؤيدين',
+    'تاريخ التقديم',
+    'تاريخ الاستحقاق',
+    'تاريخ المعالجة',
+    'التقييم',
+  ],
+  en: [
+    'Reference',
+    'Department',
+    'Category',
+    'Title',
+    'Status',
+    'Supporters',
+    'Submitted',
+    'Due',
+    'Resolved',
+    'Rating',
+  ],
+};
+
+function queryComplaintsInScope(
+  { firestore, caller }: CallerContext,
+  { fromDate, toDate }: Input,
+  timeZone: string,
+): Query {
+  const complaints = firestore
+    .collection('complaints')
+    .where('createdAt', '>=', getLocalDayStart(fromDate, timeZone))
+    .where(
+      'createdAt',
+      '<',
+      getLocalDayStart(addDaysToLocalDate(toDate, 1), timeZone),
+    );
+  return caller.role === 'admin'
+    ? complaints
+    : complaints.where('departmentId', '==', caller.departmentId);
+}
+
+async function loadNames(
+  { firestore, caller }: CallerContext,
+  collectionId: string,
+): Promise<Map<string, string>> {
+  const { docs } = await firestore.collection(collectionId).get();
+  return new Map(
+    docs.map(snapshot => [
+      snapshot.id,
+      getLocalisedName(snapshot.data() as BilingualName, caller.language),
+    ]),
+  );
+}
+
+export async function exportComplaints(
+  context: CallerContext,
+  input: Input,
+): Promise<CallableResult<typeof exportComplaintsContract>> {
+  const { firestore, caller } = context;
+  const [{ timeZone }, departmentNames, categoryNames] = await Promise.all([
+    loadPublicSettings(context),
+    loadNames(context, 'departments'),
+    loadNames(context, 'categories'),
+  ]);
+  const query = queryComplaintsInScope(context, input, timeZone);
+  const countSnapshot = await query
+    .limit(MAX_EXPORT_ROW_COUNT + 1)
+    .count()
+    .get();
+  if (countSnapshot.data().count > MAX_EXPORT_ROW_COUNT) {
+    throw new RefusalError(
+      'export-too-large',
+      `fromDate=${input.fromDate} to toDate=${input.toDate} exceeds maxRowCount=${MAX_EXPORT_ROW_COUNT}`,
+    );
+  }
+
+  function buildRow(complaint: Complaint): CsvRow {
+    return [
+      complaint.refNo,
+      departmentNames.get(complaint.departmentId),
+      categoryNames.get(complaint.categoryId),
+      complaint.title,
+      COMPLAINT_STATUS_NAMES[caller.language][complaint.status],
+      complaint.supportCount,
+      formatLocalDate(complaint.createdAt, timeZone),
+      complaint.dueLocalDate,
+      complaint.resolvedAt && formatLocalDate(complaint.resolvedAt, timeZone),
+      complaint.rating,
+    ];
+  }
+
+  const rows: CsvRow[] = [];
+  await processQueryInPages(query, async snapshots =>
+    rows.push(
+      ...snapshots.map(snapshot =>
+        buildRow(parseDocument(complaintSchema, snapshot)),
+      ),
+    ),
+  );
+
+  const batch = firestore.batch();
+  addAuditEntry(context, batch, {
+    action: 'exported',
+    targetType: 'complaintExport',
+    targetId: caller.departmentId ?? 'all',
+    details: { ...input, rowCount: rows.length },
+  });
+  await batch.commit();
+
+  const csv = Papa.unparse([COLUMN_TITLES[caller.language], ...rows], {
+    quotes: true,
+    escapeFormulae: FORMULA_START,
+  });
+  return { csv: BYTE_ORDER_MARK + csv, rowCount: rows.length };
+}

@@ -43,10 +43,21 @@ export const refusalDetailsSchema = z.object({
   field: z.string().optional(),
   /** For a rate limit or quota: when the call can succeed, in ISO 8601. */
   retryAt: z.string().optional(),
+  /** For `invalid-service-area`: what is wrong with it. */
+  defect: z
+    .enum([
+      'malformed',
+      'no-polygon',
+      'projected',
+      'too-large',
+      'center-outside',
+    ])
+    .optional(),
 });
 
 export type RefusalDetails = z.infer<typeof refusalDetailsSchema>;
 export type RefusalReason = RefusalDetails['reason'];
+export type ServiceAreaDefect = NonNullable<RefusalDetails['defect']>;
 
 /**
  * An expected, typed failure. Handlers throw it, and the app receives it again

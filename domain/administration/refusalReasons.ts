@@ -1,1 +1,16 @@
-export const ADMINISTRATION_REFUSAL_REASONS = [] as const;
+export const ADMINISTRATION_REFUSAL_REASONS = [
+  'has-complaints',
+  'has-categories',
+  'has-services',
+  'has-officers',
+  'has-announcements',
+  'has-closures',
+  'invalid-service-area',
+  'invalid-time-zone',
+  'invalid-phone-region',
+  'department-required',
+  'last-admin',
+  'cannot-suspend-admin',
+  'own-content',
+  'report-quota-exceeded',
+] as const;

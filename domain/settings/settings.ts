@@ -21,6 +21,11 @@ export const publicSettingsSchema = z.object({
 
 export type PublicSettings = z.infer<typeof publicSettingsSchema>;
 
+/** `updateSettings` can store a subset. The settings count as absent until they are complete. */
+export const completeSettingsSchema = publicSettingsSchema
+  .nullable()
+  .catch(null);
+
 /** `settings/private`. The defaults apply while the document is absent. */
 export const privateSettingsSchema = z.object({
   domesticSmsDailyBudget: z.number().default(2000),

@@ -39,3 +39,12 @@ export type User = z.infer<typeof userSchema>;
 export type ProfileChanges = Partial<
   Pick<User, 'displayName' | 'language' | 'notificationPreferences'>
 >;
+
+export function getOfficerDepartmentId(officer: User): string {
+  if (officer.departmentId === null) {
+    throw new Error(
+      `uid=${officer.id} with role=${officer.role} has no departmentId`,
+    );
+  }
+  return officer.departmentId;
+}

@@ -1,10 +1,16 @@
 import { doc } from 'firebase/firestore';
+import { updateSettingsContract } from '../../domain/settings/contracts';
 import {
-  publicSettingsSchema,
+  completeSettingsSchema,
+  privateSettingsSchema,
+  type PrivateSettings,
   type PublicSettings,
 } from '../../domain/settings/settings';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import { createCallableClient } from './createCallableClient';
 import { createDocumentSource, type ValueSource } from './sources/valueSource';
+
+export const updateSettings = createCallableClient(updateSettingsContract);
 
 export function createPublicSettingsSource({
   firestore,
@@ -12,8 +18,27 @@ export function createPublicSettingsSource({
   return {
     ...createDocumentSource(
       doc(firestore, 'settings/public'),
-      publicSettingsSchema,
+      completeSettingsSchema,
     ),
     isSharedAcrossAccounts: true,
+  };
+}
+
+/** Emits the default budgets while the document is absent. */
+export function createPrivateSettingsSource({
+  firestore,
+}: FirebaseClients): ValueSource<PrivateSettings> {
+  const { cacheKey, subscribe } = createDocumentSource(
+    doc(firestore, 'settings/private'),
+    privateSettingsSchema,
+  );
+  return {
+    cacheKey,
+    schema: privateSettingsSchema,
+    subscribe: (onValue, onError) =>
+      subscribe(
+        settings => onValue(settings ?? privateSettingsSchema.parse({})),
+        onError,
+      ),
   };
 }

@@ -1,7 +1,7 @@
 import { RefusalError } from '../../../domain/refusal';
 import {
+  completeSettingsSchema,
   privateSettingsSchema,
-  publicSettingsSchema,
   type PrivateSettings,
   type PublicSettings,
 } from '../../../domain/settings/settings';
@@ -13,7 +13,7 @@ export async function findPublicSettings({
   firestore,
 }: ServerContext): Promise<PublicSettings | null> {
   return parseOptionalDocument(
-    publicSettingsSchema,
+    completeSettingsSchema,
     await firestore.doc('settings/public').get(),
   );
 }

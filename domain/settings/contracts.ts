@@ -1,0 +1,58 @@
+import { isSupportedCountry } from 'libphonenumber-js/mobile';
+import * as z from 'zod';
+import {
+  emptyResultSchema,
+  type AuthenticatedCallableContract,
+} from '../callableContract';
+import { bilingualNameShape } from '../catalogue/contracts';
+import { coordinatesSchema } from '../geography/coordinates';
+import {
+  convertToLatinDigits,
+  removeInvisibleCharacters,
+} from '../text/normalisation';
+
+const MAX_SMS_DAILY_BUDGET = 1_000_000;
+
+const trimmedTextSchema = z
+  .string()
+  .max(254)
+  .transform(text =>
+    convertToLatinDigits(removeInvisibleCharacters(text)).trim(),
+  );
+
+/** A number to dial. It can be a landline or a short code. */
+const dialStringSchema = trimmedTextSchema
+  .transform(text => text.replace(/[\s().\p{Pd}]/gu, ''))
+  .pipe(z.string().regex(/^\+?\d{2,17}$/));
+
+export const settingsInputSchema = z.object({
+  ...bilingualNameShape,
+  center: coordinatesSchema,
+  /** GeoJSON text. `importServiceArea` validates it. */
+  serviceArea: z.string(),
+  /** Only the server can validate it, because Hermes has no time zone data. */
+  timeZone: trimmedTextSchema.pipe(z.string().min(1)),
+  workingDays: z.array(z.int().min(0).max(6)).min(1).max(7),
+  defaultPhoneRegion: trimmedTextSchema
+    .transform(text => text.toUpperCase())
+    .refine((region): boolean => isSupportedCountry(region), {
+      params: { reason: 'invalid-phone-region' },
+    }),
+  contactPhone: dialStringSchema,
+  contactEmail: trimmedTextSchema
+    .transform(text => text || null)
+    .pipe(z.email().nullable())
+    .nullable(),
+  emergencyPhone: dialStringSchema,
+  domesticSmsDailyBudget: z.int().min(1).max(MAX_SMS_DAILY_BUDGET),
+  foreignSmsDailyBudget: z.int().min(0).max(MAX_SMS_DAILY_BUDGET),
+});
+
+export const updateSettingsContract = {
+  name: 'updateSettings',
+  allowedRoles: ['admin'],
+  inputSchema: settingsInputSchema
+    .partial()
+    .refine(changes => Object.keys(changes).length > 0),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;

@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import {
+  emptyInputSchema,
+  emptyResultSchema,
+  type AuthenticatedCallableContract,
+} from '../callableContract';
+import { documentIdSchema } from '../identifiers';
+import { ROLES, roleSchema } from './user';
+
+/** `role: 'citizen'` revokes a staff role. */
+export const setStaffRoleContract = {
+  name: 'setStaffRole',
+  allowedRoles: ['admin'],
+  inputSchema: z
+    .object({
+      phone: z.string().min(1).max(64),
+      role: roleSchema,
+      departmentId: documentIdSchema.nullish(),
+    })
+    .refine(({ role, departmentId }) => role !== 'officer' || departmentId, {
+      path: ['departmentId'],
+      params: { reason: 'department-required' },
+    }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const deleteAccountContract = {
+  name: 'deleteAccount',
+  allowedRoles: ROLES,
+  isAllowedWhenSuspended: true,
+  inputSchema: emptyInputSchema,
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;

@@ -1,0 +1,69 @@
+import type { CallableInput } from '../../../domain/callableContract';
+import type { Category } from '../../../domain/catalogue/catalogue';
+import type {
+  deleteCategoryContract,
+  saveCategoryContract,
+} from '../../../domain/catalogue/contracts';
+import { RefusalError } from '../../../domain/refusal';
+import { addAuditEntry } from '../audit/addAuditEntry';
+import type { CallerContext } from '../runtime/context';
+import { deleteUnusedDocument } from './deleteUnusedDocument';
+
+export async function saveCategory(
+  context: CallerContext,
+  { categoryId, ...fields }: CallableInput<typeof saveCategoryContract>,
+): Promise<void> {
+  const { firestore } = context;
+  const { departmentId, active, targetWorkingDays } = fields;
+  await firestore.runTransaction(async transaction => {
+    const [categorySnapshot, departmentSnapshot] = await transaction.getAll(
+      firestore.doc(`categories/${categoryId}`),
+      firestore.doc(`departments/${departmentId}`),
+    );
+    if (!departmentSnapshot.exists) {
+      throw new RefusalError(
+        'department-unavailable',
+        `departmentId=${departmentId} does not exist`,
+      );
+    }
+    // Complaints store both ids, so a category cannot move to another department.
+    if (
+      categorySnapshot.exists &&
+      categorySnapshot.get('departmentId') !== departmentId
+    ) {
+      throw new RefusalError(
+        'invalid-input',
+        `categoryId=${categoryId} does not belong to departmentId=${departmentId}`,
+        { field: 'departmentId' },
+      );
+    }
+    const category: Category = { id: categoryId, ...fields };
+    transaction.set(categorySnapshot.ref, category);
+    addAuditEntry(context, transaction, {
+      action: categorySnapshot.exists ? 'updated' : 'created',
+      targetType: 'category',
+      targetId: categoryId,
+      details: { active, targetWorkingDays },
+    });
+  });
+}
+
+export function deleteCategory(
+  context: CallerContext,
+  { categoryId }: CallableInput<typeof deleteCategoryContract>,
+): Promise<void> {
+  const { firestore } = context;
+  return deleteUnusedDocument(
+    context,
+    'category',
+    firestore.doc(`categories/${categoryId}`),
+    [
+      {
+        query: firestore
+          .collection('complaints')
+          .where('categoryId', '==', categoryId),
+        reason: 'has-complaints',
+      },
+    ],
+  );
+}

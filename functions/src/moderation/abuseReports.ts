@@ -1,0 +1,130 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { CallableInput } from '../../../domain/callableContract';
+import { DAY_MS } from '../../../domain/dateTime';
+import {
+  MAX_REPORTS_PER_DAY,
+  type AbuseReport,
+} from '../../../domain/moderation/abuseReport';
+import type {
+  dismissAbuseReportsContract,
+  reportAbuseContract,
+  ReportTarget,
+} from '../../../domain/moderation/contracts';
+import { RefusalError } from '../../../domain/refusal';
+import { addAuditEntry } from '../audit/addAuditEntry';
+import { deriveDocumentId } from '../database/documents';
+import { processQueryInPages } from '../database/processQueryInPages';
+import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit';
+import type { CallerContext } from '../runtime/context';
+
+const REPORT_LIMIT: RateLimit = {
+  name: 'abuseReports',
+  maxCount: MAX_REPORTS_PER_DAY,
+  windowMs: DAY_MS,
+  reason: 'report-quota-exceeded',
+};
+
+/** Resolves to null unless the caller may read the target. */
+async function findReportedContent(
+  { firestore, caller }: CallerContext,
+  target: ReportTarget,
+): Promise<Pick<AbuseReport, 'authorId' | 'excerpt'> | null> {
+  function readDocuments(...paths: string[]): Promise<DocumentSnapshot[]> {
+    return firestore.getAll(...paths.map(path => firestore.doc(path)));
+  }
+
+  switch (target.type) {
+    case 'complaint': {
+      const [complaint, projection] = await readDocuments(
+        `complaints/${target.id}`,
+        `publicComplaints/${target.id}`,
+      );
+      return projection.exists
+        ? { authorId: complaint.get('userId'), excerpt: complaint.get('title') }
+        : null;
+    }
+    case 'lostFoundPost': {
+      const [post] = await readDocuments(`lostFoundPosts/${target.id}`);
+      return post.exists && !post.get('hidden')
+        ? { authorId: post.get('userId'), excerpt: post.get('title') }
+        : null;
+    }
+    case 'message': {
+      const [thread, message] = await readDocuments(
+        `threads/${target.threadId}`,
+        `threads/${target.threadId}/messages/${target.id}`,
+      );
+      const participantIds: string[] = thread.get('participantIds') ?? [];
+      return message.exists && participantIds.includes(caller.id)
+        ? { authorId: message.get('senderId'), excerpt: message.get('text') }
+        : null;
+    }
+  }
+}
+
+export async function reportAbuse(
+  context: CallerContext,
+  { target, category }: CallableInput<typeof reportAbuseContract>,
+): Promise<void> {
+  const { firestore, caller, now } = context;
+  const content = await findReportedContent(context, target);
+  if (!content) {
+    throw new RefusalError(
+      'not-found',
+      `type=${target.type} id=${target.id} is not readable`,
+    );
+  }
+  if (content.authorId === caller.id) {
+    throw new RefusalError(
+      'own-content',
+      `the caller wrote type=${target.type} id=${target.id}`,
+    );
+  }
+  const reference = firestore.doc(
+    `abuseReports/${deriveDocumentId(caller.id, target.type, target.id)}`,
+  );
+  await firestore.runTransaction(async transaction => {
+    if ((await transaction.get(reference)).exists) {
+      return;
+    }
+    await consumeRateLimit(context, transaction, REPORT_LIMIT);
+    const report: AbuseReport = {
+      ...content,
+      id: reference.id,
+      reporterId: caller.id,
+      targetType: target.type,
+      targetId: target.id,
+      category,
+      status: 'open',
+      createdAt: now,
+    };
+    transaction.create(reference, report);
+  });
+}
+
+/** Marks every open report of one target as reviewed. */
+export async function dismissAbuseReports(
+  context: CallerContext,
+  { targetId }: CallableInput<typeof dismissAbuseReportsContract>,
+): Promise<void> {
+  const { firestore } = context;
+  await processQueryInPages(
+    firestore
+      .collection('abuseReports')
+      .where('targetId', '==', targetId)
+      .where('status', '==', 'open'),
+    snapshots => {
+      const batch = firestore.batch();
+      snapshots.forEach(snapshot =>
+        batch.update(snapshot.ref, { status: 'reviewed' }),
+      );
+      addAuditEntry(context, batch, {
+        action: 'dismissed',
+        targetType: 'abuseReport',
+        targetId,
+        details: { reportCount: snapshots.length },
+      });
+      return batch.commit();
+    },
+  );
+}

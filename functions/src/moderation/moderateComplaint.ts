@@ -1,0 +1,79 @@
+import type { CallableInput } from '../../../domain/callableContract';
+import { listComplaintPhotos } from '../../../domain/complaints/complaint';
+import type {
+  setComplaintHiddenContract,
+  setComplaintPhotoHiddenContract,
+} from '../../../domain/moderation/contracts';
+import { RefusalError } from '../../../domain/refusal';
+import { addAuditEntry } from '../audit/addAuditEntry';
+import { readComplaint } from '../complaints/complaintAccess';
+import { saveComplaint } from '../complaints/complaintWrites';
+import { notifyOwner } from '../complaints/notifyOwner';
+import type { CallerContext } from '../runtime/context';
+
+export async function setComplaintHidden(
+  context: CallerContext,
+  {
+    complaintId,
+    hidden,
+    moderationReason,
+  }: CallableInput<typeof setComplaintHiddenContract>,
+): Promise<void> {
+  await context.firestore.runTransaction(async transaction => {
+    const complaint = await readComplaint(context, transaction, complaintId);
+    if (complaint.hidden === hidden) {
+      return;
+    }
+    saveComplaint(context, transaction, {
+      ...complaint,
+      hidden,
+      moderationReason: hidden ? moderationReason : null,
+    });
+    addAuditEntry(context, transaction, {
+      action: hidden ? 'hidden' : 'restored',
+      targetType: 'complaint',
+      targetId: complaintId,
+      details: { refNo: complaint.refNo },
+    });
+    if (hidden) {
+      await notifyOwner(context, transaction, complaint, 'complaint_hidden');
+    }
+  });
+}
+
+export async function setComplaintPhotoHidden(
+  context: CallerContext,
+  {
+    complaintId,
+    attachmentId,
+    hidden,
+  }: CallableInput<typeof setComplaintPhotoHiddenContract>,
+): Promise<void> {
+  await context.firestore.runTransaction(async transaction => {
+    const complaint = await readComplaint(context, transaction, complaintId);
+    if (
+      !listComplaintPhotos(complaint).some(photo => photo.id === attachmentId)
+    ) {
+      throw new RefusalError(
+        'not-found',
+        `attachmentId=${attachmentId} is not a photo of complaintId=${complaintId}`,
+      );
+    }
+    if (complaint.hiddenAttachmentIds.includes(attachmentId) === hidden) {
+      return;
+    }
+    const otherIds = complaint.hiddenAttachmentIds.filter(
+      id => id !== attachmentId,
+    );
+    saveComplaint(context, transaction, {
+      ...complaint,
+      hiddenAttachmentIds: hidden ? [...otherIds, attachmentId] : otherIds,
+    });
+    addAuditEntry(context, transaction, {
+      action: hidden ? 'photo_hidden' : 'photo_restored',
+      targetType: 'complaint',
+      targetId: complaintId,
+      details: { refNo: complaint.refNo, attachmentId },
+    });
+  });
+}

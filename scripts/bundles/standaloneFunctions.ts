@@ -27,6 +27,7 @@ export function checkStandaloneFunctions(): Promise<number> {
         'install',
         `--prefix=${directory}`,
         '--omit=dev',
+        '--engine-strict',
         '--ignore-scripts',
         '--no-audit',
         '--no-fund',

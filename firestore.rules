@@ -106,11 +106,96 @@ service cloud.firestore {
       match /events/{eventId} {
         allow read: if isOwnerOrStaff(getComplaint());
       }
+
+      match /internalNotes/{noteId} {
+        allow read: if isStaffOf(getComplaint().departmentId);
+      }
     }
 
     match /publicComplaints/{complaintId} {
       allow get: if true;
       allow list: if isBoundedQuery();
+    }
+
+    match /complaintSupports/{supportId} {
+      allow read: if isActiveUser(resource.data.userId);
+    }
+
+    match /replyTemplates/{templateId} {
+      allow read: if isAdmin() || isOfficerOf(resource.data.departmentId);
+    }
+
+    match /departmentStatistics/{statisticsId} {
+      allow get: if true;
+      allow list: if isBoundedQuery();
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isActiveUser(resource.data.userId);
+      allow update: if isActiveUser(resource.data.userId)
+        && getChangedKeys().hasOnly(['read'])
+        && request.resource.data.read is bool;
+    }
+
+    match /services/{serviceId} {
+      allow read: if true;
+    }
+
+    match /slotTemplates/{templateId} {
+      allow read: if isAdmin();
+    }
+
+    match /slots/{slotId} {
+      allow read: if isAdmin();
+    }
+
+    match /officeClosures/{closureId} {
+      allow read: if isAdmin();
+    }
+
+    match /appointments/{appointmentId} {
+      allow read: if isOwnerOrStaff(resource.data);
+    }
+
+    match /announcements/{announcementId} {
+      allow get: if true;
+      allow list: if isBoundedQuery();
+    }
+
+    match /lostFoundPosts/{postId} {
+      allow get: if resource.data.hidden == false;
+      allow list: if resource.data.hidden == false && isBoundedQuery();
+      allow read: if isAdmin() || isActiveUser(resource.data.userId);
+    }
+
+    match /threads/{threadId} {
+      function canReadThread(thread) {
+        return request.auth != null
+          && ((request.auth.uid in thread.participantIds && !getCaller().deleted)
+            || (thread.contextType == 'ticket' && isAdmin()));
+      }
+
+      allow read: if canReadThread(resource.data);
+
+      match /messages/{messageId} {
+        allow read: if canReadThread(get(/databases/$(database)/documents/threads/$(threadId)).data);
+      }
+    }
+
+    match /userBlocks/{blockId} {
+      allow read: if isActiveUser(resource.data.userId);
+    }
+
+    match /supportTickets/{ticketId} {
+      allow read: if isAdmin() || isActiveUser(resource.data.userId);
+    }
+
+    match /abuseReports/{reportId} {
+      allow read: if isAdmin();
+    }
+
+    match /auditLog/{entryId} {
+      allow read: if isAdmin();
     }
   }
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ADMINISTRATION_REFUSAL_REASONS } from './administration/refusalReasons';
+import { ANNOUNCEMENT_REFUSAL_REASONS } from './announcements/refusalReasons';
 import { APPOINTMENT_REFUSAL_REASONS } from './appointments/refusalReasons';
 import { AUTH_REFUSAL_REASONS } from './auth/refusalReasons';
 import { COMPLAINT_REFUSAL_REASONS } from './complaints/refusalReasons';
@@ -32,6 +33,7 @@ export const refusalDetailsSchema = z.object({
   reason: z.enum([
     ...COMMON_REFUSAL_REASONS,
     ...ADMINISTRATION_REFUSAL_REASONS,
+    ...ANNOUNCEMENT_REFUSAL_REASONS,
     ...APPOINTMENT_REFUSAL_REASONS,
     ...AUTH_REFUSAL_REASONS,
     ...COMPLAINT_REFUSAL_REASONS,

@@ -53,7 +53,7 @@ function buildSampleAttachment(sampleName: string): AttachmentInput {
       ...file,
       kind: 'video',
       durationSec: 20,
-      thumbnailUrl: 'mem://samples/pothole',
+      thumbnailUrl: 'mem://samples/water-leak',
     };
   }
   return sampleName === 'recording'

@@ -2,8 +2,12 @@ import { DEMO_PROJECT_ID } from '../emulators/emulatorConfig';
 import { clearEmulators } from './clearEmulators';
 import { createEmulatorContext } from './createEmulatorContext';
 import { seedResidents } from './residents';
+import { seedAnnouncements } from './seedAnnouncements';
+import { seedAppointments } from './seedAppointments';
 import { seedComplaints } from './seedComplaints';
 import { seedGovernorate } from './seedGovernorate';
+import { seedLostFound } from './seedLostFound';
+import { seedSupportTickets } from './seedSupportTickets';
 
 /** Replaces the contents of the running emulators with the demo governorate. */
 export async function seedDemoData(): Promise<void> {
@@ -12,4 +16,8 @@ export async function seedDemoData(): Promise<void> {
   await seedGovernorate(context);
   await seedResidents(context);
   await seedComplaints(context);
+  await seedAppointments(context);
+  await seedAnnouncements(context);
+  await seedLostFound(context);
+  await seedSupportTickets(context);
 }

@@ -3,7 +3,7 @@ import {
   removeInvisibleCharacters,
 } from '../text/normalisation';
 
-const TYPED_REFERENCE = /^c?[\s\p{Pd}/_.]*(\d{4})[\s\p{Pd}/_.]*(\d{1,9})$/u;
+const TYPED_REFERENCE = /^c?[\s\p{Pd}/_.]*(2\d{3})[\s\p{Pd}/_.]*(\d{1,9})$/u;
 
 export function formatRefNo(year: number, sequenceNumber: number): string {
   return `C-${year}-${String(sequenceNumber).padStart(6, '0')}`;

@@ -24,3 +24,11 @@ export function normaliseSearchText(text: string): string {
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }
+
+/** True if `text` contains each word of `searchText`, in any order. */
+export function includesSearchText(text: string, searchText: string): boolean {
+  const normalisedText = normaliseSearchText(text);
+  return normaliseSearchText(searchText)
+    .split(' ')
+    .every(word => normalisedText.includes(word));
+}

@@ -5,7 +5,7 @@ import type { CallableInput } from '../../../domain/callableContract';
 import type { Attachment } from '../../../domain/media/attachment';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { parseDocument } from '../database/documents';
-import { reconcileAttachments } from '../lostFound/reconcileAttachments';
+import { reconcileAttachments } from '../media/reconcileAttachments';
 import { deleteAttachmentObjects } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
 import {

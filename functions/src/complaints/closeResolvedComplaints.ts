@@ -3,7 +3,7 @@ import {
   listTransitions,
   REOPEN_WINDOW_MS,
 } from '../../../domain/complaints/transitions';
-import { processQueryInPages } from '../database/processQueryInPages';
+import { processEachDocument } from '../database/bulkWrites';
 import type { ServerContext } from '../runtime/context';
 import { readComplaint } from './complaintAccess';
 import { writeStatusChange } from './writeStatusChange';
@@ -38,9 +38,7 @@ export async function closeResolvedComplaints(
       '<=',
       new Date(context.now.getTime() - REOPEN_WINDOW_MS),
     );
-  await processQueryInPages(query, snapshots =>
-    Promise.all(
-      snapshots.map(snapshot => closeComplaint(context, snapshot.id)),
-    ),
+  await processEachDocument(query, snapshot =>
+    closeComplaint(context, snapshot.id),
   );
 }

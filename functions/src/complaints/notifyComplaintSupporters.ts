@@ -1,6 +1,6 @@
 import type { ComplaintEvent } from '../../../domain/complaints/complaintEvent';
+import { processEachDocument } from '../database/bulkWrites';
 import { deriveDocumentId } from '../database/documents';
-import { processQueryInPages } from '../database/processQueryInPages';
 import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
@@ -40,13 +40,10 @@ export async function notifyComplaintSupporters(
     }
   }
 
-  await processQueryInPages(
+  await processEachDocument(
     firestore
       .collection('complaintSupports')
       .where('complaintId', '==', complaintId),
-    snapshots =>
-      Promise.all(
-        snapshots.map(snapshot => notifySupporter(snapshot.get('userId'))),
-      ),
+    snapshot => notifySupporter(snapshot.get('userId')),
   );
 }

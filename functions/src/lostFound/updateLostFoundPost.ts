@@ -12,7 +12,7 @@ import {
   requireOwnPost,
   savePost,
 } from './postDocuments';
-import { reconcileAttachments } from './reconcileAttachments';
+import { reconcileAttachments } from '../media/reconcileAttachments';
 import { validatePostContent } from './validatePostContent';
 
 type Input = CallableInput<typeof updateLostFoundPostContract>;

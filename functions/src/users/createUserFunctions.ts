@@ -1,5 +1,12 @@
-import { setStaffRoleContract } from '../../../domain/users/contracts';
+import * as z from 'zod';
+import {
+  deleteAccountContract,
+  setStaffRoleContract,
+} from '../../../domain/users/contracts';
+import { deleteAccount } from '../accountDeletion/deleteAccount';
+import { eraseAccountData } from '../accountDeletion/eraseAccountData';
 import { createCallable } from '../runtime/createCallable';
+import { createDocumentTrigger } from '../runtime/createDocumentTrigger';
 import type { ServerDependencies } from '../runtime/serverDependencies';
 import { setStaffRole } from './staffRoles';
 
@@ -9,6 +16,17 @@ export function createUserFunctions(dependencies: ServerDependencies) {
       dependencies,
       setStaffRoleContract,
       setStaffRole,
+    ),
+    deleteAccount: createCallable(
+      dependencies,
+      deleteAccountContract,
+      deleteAccount,
+    ),
+    eraseAccountData: createDocumentTrigger(
+      dependencies,
+      'accountDeletions/{userId}',
+      z.object({ id: z.string() }),
+      eraseAccountData,
     ),
   };
 }

@@ -3,7 +3,7 @@ import type {
   AttachmentInput,
   AttachmentOwner,
 } from '../../../domain/media/attachment';
-import { verifyAttachments } from '../media/attachments';
+import { verifyAttachments } from './attachments';
 import type { CallerContext } from '../runtime/context';
 
 interface AttachmentChanges {

@@ -1,0 +1,51 @@
+import { FirebaseAuthError } from 'firebase-admin/auth';
+import { userSchema } from '../../../domain/users/user';
+import { parseDocument } from '../database/documents';
+import type { CallerContext } from '../runtime/context';
+import { requireAnotherAdmin } from '../users/requireAnotherAdmin';
+
+/** Refuses the account's live tokens and releases its number. `eraseAccountData` does the rest. */
+export async function deleteAccount({
+  auth,
+  firestore,
+  caller,
+  now,
+}: CallerContext): Promise<void> {
+  const userReference = firestore.doc(`users/${caller.id}`);
+  await firestore.runTransaction(async transaction => {
+    const { role, language, createdAt } = parseDocument(
+      userSchema,
+      await transaction.get(userReference),
+    );
+    if (role === 'admin') {
+      await requireAnotherAdmin(firestore, transaction, caller.id);
+    }
+    // The document stays without personal fields, because the rules read `deleted` from it.
+    transaction.set(
+      userReference,
+      userSchema.parse({
+        id: caller.id,
+        displayName: '',
+        phone: '',
+        role: 'citizen',
+        language,
+        createdAt,
+        deleted: true,
+      }),
+    );
+    transaction.set(firestore.doc(`accountDeletions/${caller.id}`), {
+      requestedAt: now,
+    });
+  });
+
+  try {
+    await auth.updateUser(caller.id, { phoneNumber: null });
+  } catch (error) {
+    // The trigger can finish first, and it deletes the auth user.
+    if (!(
+      error instanceof FirebaseAuthError && error.code === 'auth/user-not-found'
+    )) {
+      throw error;
+    }
+  }
+}

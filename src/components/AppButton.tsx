@@ -32,7 +32,7 @@ export interface ButtonAction {
   onPress(): void;
 }
 
-interface AppButtonProps extends ButtonAction {
+export interface AppButtonProps extends ButtonAction {
   variant?: ButtonVariant;
   icon?: IconName;
   isPending?: boolean;

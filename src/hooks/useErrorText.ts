@@ -17,7 +17,14 @@ function roundUpToMinute(isoInstant: string): Date {
 export function useErrorText(): ErrorText {
   const { t, language } = useLocale();
 
-  function describeRefusal({ reason, retryAt }: RefusalDetails): string {
+  function describeRefusal({
+    reason,
+    retryAt,
+    defect,
+  }: RefusalDetails): string {
+    if (defect) {
+      return t(`settings.defect.${defect}`);
+    }
     return t(`refusals.${reason}`, {
       retryAt:
         retryAt &&

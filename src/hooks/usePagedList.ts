@@ -46,3 +46,19 @@ export function usePagedList<Item extends ListItem>(
   );
   return { ...content, loadNextPage };
 }
+
+/** Presents data that is loaded whole as a list with one page. */
+export function getSinglePageList<Value, Item>(
+  remoteValue: RemoteValue<Value>,
+  selectItems: (value: Value) => Item[],
+): PagedListState<Item> {
+  const { value } = remoteValue;
+  return {
+    ...remoteValue,
+    value:
+      value === undefined
+        ? undefined
+        : { items: selectItems(value), hasMore: false },
+    loadNextPage() {},
+  };
+}

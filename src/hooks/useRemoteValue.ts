@@ -70,7 +70,12 @@ export function useRemoteValue<Value>(
     if (!source || !isOnline || !isActive) {
       return undefined;
     }
-    const { cacheKey, selectPersistedValue, subscribe } = source;
+    const {
+      cacheKey,
+      isPersisted = true,
+      selectPersistedValue,
+      subscribe,
+    } = source;
     const timeoutTimer = setTimeout(
       () => handleError(createTimeoutError()),
       REQUEST_TIMEOUT_MS,
@@ -81,7 +86,10 @@ export function useRemoteValue<Value>(
       setAnsweredRefreshCount(refreshCount);
       setResponse({ sourceId, value, error: null });
       // A value can arrive between a sign-out and this effect's cleanup.
-      if (scope === getCacheScope(source, sessionStore.getState().user)) {
+      if (
+        isPersisted &&
+        scope === getCacheScope(source, sessionStore.getState().user)
+      ) {
         cacheStore
           .getState()
           .writeValue(

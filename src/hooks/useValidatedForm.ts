@@ -43,7 +43,7 @@ export function useValidatedForm<
   Output extends FieldValues,
 >(
   schema: z.ZodType<Output, Input>,
-  defaultValues: DefaultValues<Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
   const { t } = useLocale();
   return useForm<Input, unknown, Output>({

@@ -52,6 +52,18 @@ export function formatCalendarDate(
   return formatInstant(parseISO(localDate), style, language);
 }
 
+/** A null date leaves that end of the range open. */
+export function formatDateRange(
+  startDate: string | null,
+  endDate: string | null,
+  language: Language,
+): string {
+  const dates = startDate === endDate ? [startDate] : [startDate, endDate];
+  return dates
+    .map(date => (date ? formatCalendarDate(date, 'date', language) : '…'))
+    .join(' – ');
+}
+
 /** `weekdayIndex` 0 is Sunday. */
 export function formatWeekday(
   weekdayIndex: number,

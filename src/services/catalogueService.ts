@@ -5,8 +5,20 @@ import {
   type Category,
   type Department,
 } from '../../domain/catalogue/catalogue';
+import {
+  deleteCategoryContract,
+  deleteDepartmentContract,
+  saveCategoryContract,
+  saveDepartmentContract,
+} from '../../domain/catalogue/contracts';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import { createCallableClient } from './createCallableClient';
 import { createQuerySource, type ValueSource } from './sources/valueSource';
+
+export const saveDepartment = createCallableClient(saveDepartmentContract);
+export const deleteDepartment = createCallableClient(deleteDepartmentContract);
+export const saveCategory = createCallableClient(saveCategoryContract);
+export const deleteCategory = createCallableClient(deleteCategoryContract);
 
 export function createDepartmentsSource({
   firestore,

@@ -19,7 +19,13 @@ import {
   OPEN_COMPLAINT_STATUSES,
   type ComplaintStatus,
 } from '../../domain/complaints/complaintStatus';
-import { submitComplaintContract } from '../../domain/complaints/contracts';
+import {
+  addComplaintReplyContract,
+  changeComplaintStatusContract,
+  makeComplaintPrivateContract,
+  submitComplaintContract,
+  transferComplaintContract,
+} from '../../domain/complaints/contracts';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { fetchCount } from './sources/fetchQuery';
@@ -31,6 +37,18 @@ import {
 } from './sources/valueSource';
 
 export const submitComplaint = createCallableClient(submitComplaintContract);
+export const changeComplaintStatus = createCallableClient(
+  changeComplaintStatusContract,
+);
+export const addComplaintReply = createCallableClient(
+  addComplaintReplyContract,
+);
+export const makeComplaintPrivate = createCallableClient(
+  makeComplaintPrivateContract,
+);
+export const transferComplaint = createCallableClient(
+  transferComplaintContract,
+);
 
 function queryOwnComplaints(
   { firestore }: FirebaseClients,

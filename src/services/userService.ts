@@ -1,12 +1,16 @@
 import { doc, updateDoc } from 'firebase/firestore';
+import { deleteAccountContract } from '../../domain/users/contracts';
 import {
   userSchema,
   type ProfileChanges,
   type User,
 } from '../../domain/users/user';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import { createCallableClient } from './createCallableClient';
 import { awaitResponse } from './errors';
 import { createDocumentSource, type ValueSource } from './sources/valueSource';
+
+export const deleteAccount = createCallableClient(deleteAccountContract);
 
 export function createUserSource(
   { firestore }: FirebaseClients,

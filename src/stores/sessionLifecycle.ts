@@ -7,6 +7,7 @@ import {
   subscribeToAuthUid,
 } from '../services/authService';
 import { awaitResponse } from '../services/errors';
+import { removePushToken } from '../services/notificationService';
 import { createUserSource } from '../services/userService';
 import type { AppStores } from './appStores';
 import type { SessionStore } from './sessionStore';
@@ -34,6 +35,21 @@ export async function eraseSession(
   closeSession(dependencies, stores);
   await endAuthSession(dependencies.firebase);
   await stores.draftFileManager.discardUserDrafts(userId);
+}
+
+/** If the token cannot be removed now, the server removes it when another account registers it. */
+export async function signOutUser(
+  dependencies: AppDependencies,
+  stores: AppStores,
+  userId: string,
+): Promise<void> {
+  const token = stores.sessionStore.getState().devicePushToken;
+  if (token && stores.networkStore.getState().isOnline) {
+    await removePushToken(dependencies.firebase, { token }).catch(
+      stores.reportError,
+    );
+  }
+  await eraseSession(dependencies, stores, userId);
 }
 
 /** Keeps `sessionStore` equal to the `users` document of the account that Firebase Auth has signed in. */

@@ -7,6 +7,8 @@ const STORAGE_KEY = `${STORAGE_PREFIX}/session`;
 
 interface SessionState {
   user: User | null;
+  /** The latest token from `PushService`. It is not persisted. */
+  devicePushToken: string | null;
   restoreUser(): Promise<void>;
   setUser(user: User | null): void;
 }
@@ -20,6 +22,7 @@ export function createSessionStore({
 }: Pick<AppDependencies, 'storage' | 'crashReporter'>): SessionStore {
   return createStore<SessionState>(set => ({
     user: null,
+    devicePushToken: null,
 
     async restoreUser() {
       set({ user: await loadPersistedValue(storage, STORAGE_KEY, userSchema) });

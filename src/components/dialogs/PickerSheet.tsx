@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { normaliseSearchText } from '../../../domain/text/searchText';
+import { includesSearchText } from '../../../domain/text/searchText';
 import { useLocale } from '../../i18n/useLocale';
 import AppText from '../AppText';
 import type { SingleChoiceProps } from '../ChoiceChips';
@@ -25,7 +25,7 @@ export default function PickerSheet<Value>({
   const { t } = useLocale();
   const [searchText, setSearchText] = useState('');
   const matchingOptions = options.filter(option =>
-    normaliseSearchText(option.label).includes(normaliseSearchText(searchText)),
+    includesSearchText(option.label, searchText),
   );
 
   function selectValue(selectedValue: Value): void {

@@ -4,6 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { isBackAction } from '../../hooks/useCloseForm';
 import { useLocale } from '../../i18n/useLocale';
 import ConfirmationDialog from './ConfirmationDialog';
 
@@ -20,8 +21,10 @@ export default function UnsavedChangesGuard({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    setBlockedAction(data.action),
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) =>
+    isBackAction(action)
+      ? setBlockedAction(action)
+      : navigation.dispatch(action),
   );
 
   function discardChanges(action: NavigationAction): void {

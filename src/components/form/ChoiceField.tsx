@@ -10,6 +10,7 @@ interface ChoiceFieldProps<
   Output,
 > extends ControlledFieldProps<Values, Output> {
   options: ChoiceOption<string>[];
+  onChange?(): void;
 }
 
 /** A single choice among a few options, shown as chips. */
@@ -19,6 +20,7 @@ export default function ChoiceField<Values extends FieldValues, Output>({
   label,
   hint,
   options,
+  onChange,
 }: ChoiceFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
@@ -31,7 +33,10 @@ export default function ChoiceField<Values extends FieldValues, Output>({
         <ChoiceChips
           options={options}
           value={field.value}
-          onChange={field.onChange}
+          onChange={value => {
+            field.onChange(value);
+            onChange?.();
+          }}
         />
       </Row>
     </FieldLayout>

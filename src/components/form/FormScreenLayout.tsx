@@ -5,11 +5,13 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
 import UnsavedChangesGuard from '../dialogs/UnsavedChangesGuard';
 import InlineNotice from '../feedback/InlineNotice';
 import ScreenLayout from '../layout/ScreenLayout';
 import ScrollContent from '../layout/ScrollContent';
+import MetadataItem from '../MetadataItem';
 
 export interface FormLayoutProps<Values extends FieldValues, Output> {
   title: string;
@@ -36,7 +38,8 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   children,
   onSubmit,
 }: FormScreenLayoutProps<Values, Output>): ReactNode {
-  const { isDirty } = useFormState({ control: form.control });
+  const { t } = useLocale();
+  const { isDirty, errors } = useFormState({ control: form.control });
   const { submitForm, isPending, errorText } = useFormSubmission(
     form,
     onSubmit,
@@ -44,6 +47,14 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   const footer = (
     <>
       {errorText !== null && <InlineNotice tone="danger" text={errorText} />}
+      {/* The invalid field can be scrolled out of view. */}
+      {Object.keys(errors).length > 0 && (
+        <MetadataItem
+          icon="alert-circle"
+          color="danger"
+          text={t('validation.checkFields')}
+        />
+      )}
       <AppButton
         label={submitLabel}
         isPending={isPending}
@@ -54,10 +65,8 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   return (
     <ScreenLayout title={title} footer={footer}>
       <ScrollContent>{children}</ScrollContent>
-      {/* `onSubmit` leaves the screen while the submission is still pending. */}
-      <UnsavedChangesGuard
-        hasUnsavedChanges={(isDirty || hasOtherChanges) && !isPending}
-      />
+
+      <UnsavedChangesGuard hasUnsavedChanges={isDirty || hasOtherChanges} />
     </ScreenLayout>
   );
 }

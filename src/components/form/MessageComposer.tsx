@@ -15,10 +15,15 @@ import IconButton from '../IconButton';
 import Row from '../Row';
 import AppTextInput from './AppTextInput';
 
+export interface ComposedMessage {
+  requestId: string;
+  text: string;
+}
+
 interface MessageComposerProps {
   label: string;
   textSchema: z.ZodType<string, string>;
-  onSend(message: { requestId: string; text: string }): Promise<unknown>;
+  onSend(message: ComposedMessage): Promise<unknown>;
 }
 
 /** A pinned text field. A failed message keeps its text, and its retry reuses the `requestId`. */

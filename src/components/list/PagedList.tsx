@@ -6,6 +6,7 @@ import { useLocale } from '../../i18n/useLocale';
 import type { ListItem } from '../../services/sources/listSource';
 import { sizes, spacing } from '../../theme/metrics';
 import AppButton from '../AppButton';
+import AppText from '../AppText';
 import EmptyState, { type EmptyStateProps } from '../feedback/EmptyState';
 import RemoteContent from '../feedback/RemoteContent';
 
@@ -17,28 +18,53 @@ interface PagedListProps<Item> {
   list: PagedListState<Item>;
   /** A component, not a closure, so that only a changed item renders again. */
   ItemComponent: ComponentType<ListItemProps<Item>>;
+  /** Gives the first item a more prominent layout. */
+  FirstItemComponent?: ComponentType<ListItemProps<Item>>;
   emptyState: EmptyStateProps;
   header?: ReactNode;
+  /** Consecutive items with the same title form a section. */
+  getSectionTitle?(item: Item): string;
 }
 
 export default function PagedList<Item extends ListItem>({
   list,
   ItemComponent,
+  FirstItemComponent,
   emptyState,
   header,
+  getSectionTitle,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useLocale();
   const isOnline = useIsOnline();
   const MemoisedItem = useMemo(() => memo(ItemComponent), [ItemComponent]);
   const items = list.value?.items ?? [];
   const hasMore = isOnline && list.value?.hasMore === true;
+  function renderSectionTitle(index: number): ReactNode {
+    const title = getSectionTitle?.(items[index]);
+    const isSectionStart =
+      title !== undefined &&
+      (index === 0 || title !== getSectionTitle?.(items[index - 1]));
+    return (
+      isSectionStart && (
+        <AppText role="heading" variant="caption">
+          {title}
+        </AppText>
+      )
+    );
+  }
+
   return (
     <FlatList
       data={items}
       keyExtractor={item => item.id}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <View style={styles.item}>
-          <MemoisedItem item={item} />
+          {renderSectionTitle(index)}
+          {index === 0 && FirstItemComponent ? (
+            <FirstItemComponent item={item} />
+          ) : (
+            <MemoisedItem item={item} />
+          )}
         </View>
       )}
       ListHeaderComponent={
@@ -78,6 +104,10 @@ export default function PagedList<Item extends ListItem>({
 const styles = StyleSheet.create({
   // The bottom padding keeps the last item clear of a floating button.
   content: { flexGrow: 1, paddingBottom: sizes.button + 2 * spacing.lg },
-  item: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  item: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
   emptyState: { flexGrow: 1 },
 });

@@ -1,7 +1,15 @@
+import type { Circle } from '../../../domain/geography/circle';
 import type { Coordinates } from '../../../domain/geography/coordinates';
+import {
+  listPolygons,
+  type ServiceArea,
+} from '../../../domain/geography/serviceArea';
 import type { MapRegion } from '../../platform/views';
 
-/** The visible span in degrees. One degree of latitude is about 111 km. */
+const METRES_PER_LATITUDE_DEGREE = 111_320;
+const MARGIN_FACTOR = 1.2;
+
+/** The visible span in degrees. */
 const SPAN_BY_ZOOM = { street: 0.008, district: 0.1 };
 
 export function getRegionAround(
@@ -13,6 +21,37 @@ export function getRegionAround(
     lng,
     latDelta: SPAN_BY_ZOOM[zoom],
     lngDelta: SPAN_BY_ZOOM[zoom],
+  };
+}
+
+/** Returns the bounding box of `serviceArea` with a margin. */
+export function getRegionContaining(serviceArea: ServiceArea): MapRegion {
+  const positions = listPolygons(serviceArea).flat(2);
+  const longitudes = positions.map(([lng]) => lng);
+  const latitudes = positions.map(([, lat]) => lat);
+  const [west, east] = [Math.min(...longitudes), Math.max(...longitudes)];
+  const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
+  return {
+    lat: (south + north) / 2,
+    lng: (west + east) / 2,
+    latDelta: (north - south) * MARGIN_FACTOR,
+    lngDelta: (east - west) * MARGIN_FACTOR,
+  };
+}
+
+export function getEnclosingCircle({
+  lat,
+  lng,
+  latDelta,
+  lngDelta,
+}: MapRegion): Circle {
+  const diagonalDegrees = Math.hypot(
+    latDelta,
+    lngDelta * Math.cos((lat * Math.PI) / 180),
+  );
+  return {
+    center: { lat, lng },
+    radiusMetres: Math.ceil((diagonalDegrees * METRES_PER_LATITUDE_DEGREE) / 2),
   };
 }
 

@@ -107,4 +107,12 @@ export const common: ArabicTranslation<typeof english> = {
     'video-duration-unknown':
       'تعذّرت قراءة مدة الفيديو. يرجى اختيار مقطع آخر أو تصوير مقطع جديد.',
   },
+  confirm: 'تأكيد',
+  publish: 'نشر',
+  published: 'تم النشر',
+  type: 'النوع',
+  fromDate: 'من تاريخ',
+  toDate: 'إلى تاريخ',
+  deleteTitle: 'تأكيد الحذف؟',
+  wholeGovernorate: 'المحافظة كلها',
 };

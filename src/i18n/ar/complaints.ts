@@ -1,3 +1,4 @@
+import { COMPLAINT_STATUS_NAMES } from '../../../domain/complaints/complaintStatusNames';
 import type { complaints as english } from '../en/complaints';
 import type { ArabicTranslation } from '../translationTypes';
 
@@ -16,15 +17,7 @@ export const complaints: ArabicTranslation<typeof english> = {
   emptyTitle: 'لا توجد شكاوى حتى الآن',
   emptyMessage: 'تظهر هنا شكاواك لمتابعتها حتى تُعالج.',
   guestMessage: 'تظهر هنا شكاواك والردود عليها.',
-  status: {
-    submitted: 'تم التقديم',
-    received: 'تم الاستلام',
-    in_progress: 'قيد المعالجة',
-    resolved: 'تمت المعالجة',
-    rejected: 'مرفوضة',
-    closed: 'مغلقة',
-    withdrawn: 'مسحوبة',
-  },
+  status: COMPLAINT_STATUS_NAMES.ar,
   author: {
     citizen: 'مقدّم الشكوى',
     admin: 'مسؤول النظام',
@@ -39,5 +32,45 @@ export const complaints: ArabicTranslation<typeof english> = {
     'reopen-deadline-exceeded': 'انتهت مهلة إعادة فتح الشكوى، وهي 14 يومًا.',
     'complaint-closed': 'الشكوى مغلقة ولا تقبل ردودًا جديدة.',
     'complaint-not-open': 'لم تعد هذه الشكوى مفتوحة.',
+    'same-department': 'الشكوى لدى هذه الجهة بالفعل.',
+    'own-complaint': 'لا يمكنك تأييد شكواك.',
+  },
+  section: {
+    own: 'شكاواي',
+    public: 'الشكاوى العامة',
+  },
+  expectedBy: 'المعالجة متوقعة بحلول {{date}}',
+  overdueSince: 'متأخرة: كانت متوقعة بحلول {{date}}',
+  supporterCount_zero: 'لا مؤيدين',
+  supporterCount_one: 'مؤيد واحد',
+  supporterCount_two: 'مؤيدان',
+  supporterCount_few: '{{count}} مؤيدين',
+  supporterCount_many: '{{count}} مؤيدًا',
+  supporterCount_other: '{{count}} مؤيد',
+  ratingOf: '{{rating}} من 5',
+  ratingPrompt: 'ما تقييمك للمعالجة؟',
+  proofOfFix: 'إثبات المعالجة',
+  before: 'قبل',
+  after: 'بعد',
+  writeReply: 'كتابة رد',
+  replySent: 'تم إرسال الرد',
+  submitAgain: 'إعادة التقديم',
+  reopenHint: 'ما الذي لم يُعالج بعد؟',
+  reopenUntil: 'يمكن إعادة فتحها حتى {{deadline}}، وبعدها تُغلق تلقائيًا.',
+  withdrawTitle: 'سحب الشكوى؟',
+  withdrawMessage:
+    'لن تعمل الجهة المختصة على معالجتها، ويمكن إعادة تقديمها لاحقًا.',
+  makePrivate: 'تحويلها إلى خاصة',
+  makePrivateTitle: 'تحويل الشكوى إلى خاصة؟',
+  makePrivateMessage:
+    'ستُزال من القائمة العامة والخريطة، ولا يمكن إعادتها عامة. وتستمر الجهة المختصة في معالجتها.',
+  transition: {
+    receive: 'استلام الشكوى',
+    start: 'بدء المعالجة',
+    resolve: 'إنهاء المعالجة',
+    reject: 'رفض الشكوى',
+    withdraw: 'سحب الشكوى',
+    close: 'التقييم والإغلاق',
+    reopen: 'إعادة فتح الشكوى',
   },
 };

@@ -12,4 +12,8 @@ export const home: ArabicTranslation<typeof english> = {
   unsentDrafts_few: '{{count}} مسودات لم تُرسل',
   unsentDrafts_many: '{{count}} مسودة لم تُرسل',
   unsentDrafts_other: '{{count}} مسودة لم تُرسل',
+  book: 'حجز موعد',
+  technicalSupport: 'الدعم الفني',
+  nextAppointment: 'الموعد القادم',
+  noAppointment: 'لا يوجد موعد',
 };

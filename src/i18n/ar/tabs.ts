@@ -5,4 +5,10 @@ export const tabs: ArabicTranslation<typeof english> = {
   home: 'الرئيسية',
   complaints: 'الشكاوى',
   more: 'المزيد',
+  appointments: 'المواعيد',
+  lostFound: 'المفقودات',
+  announcements: 'الأخبار',
+  overview: 'نظرة عامة',
+  moderation: 'الإشراف',
+  tickets: 'الدعم',
 };

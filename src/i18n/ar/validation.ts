@@ -18,4 +18,5 @@ export const validation: ArabicTranslation<typeof english> = {
   maxLength_other: 'الحد الأقصى {{count}} حرف',
   minValue: 'يجب ألا تقل القيمة عن {{minimum}}',
   maxValue: 'يجب ألا تزيد القيمة على {{maximum}}',
+  checkFields: 'يرجى مراجعة الحقول المحددة بالأحمر',
 };

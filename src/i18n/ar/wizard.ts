@@ -39,4 +39,8 @@ export const wizard: ArabicTranslation<typeof english> = {
   submittedTitle: 'تم تقديم الشكوى',
   submittedMessage: 'سيصلك إشعار عند كل تغيير في حالتها.',
   viewComplaint: 'عرض الشكوى',
+  duplicatesHeading: 'شكاوى مشابهة بالقرب من الموقع',
+  supportInstead: 'تأييدها بدل تقديم شكوى جديدة',
+  supportInsteadMessage:
+    'يرفع تأييدك أولويتها لدى الجهة المختصة، وسيصلك إشعار عند معالجتها. وستُحذف مسودتك.',
 };

@@ -11,4 +11,22 @@ export const account = {
   unsentDraftWarning_one: '{{count}} unsent draft will be deleted.',
   unsentDraftWarning_other: '{{count}} unsent drafts will be deleted.',
   version: 'Jiwar {{version}}',
+  editName: 'Change your name',
+  alerts: 'Phone alerts (the inbox keeps everything)',
+  topic: {
+    complaints: 'Complaint updates',
+    appointments: 'Appointment alerts',
+    lostFound: 'Lost & found alerts',
+    supportTickets: 'Ticket replies',
+  },
+  help: 'Help and information',
+  privacy: 'Privacy policy',
+  terms: 'Terms of use',
+  delete: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteMessage:
+    'Your name, number, posts, messages, tickets, drafts and support for other complaints are deleted, and upcoming appointments are cancelled. This cannot be undone.',
+  keptData:
+    'Your complaints are kept with their text, photos and replies, and so are past appointments, with no link to you. Their videos, voice recordings and address notes are deleted.',
+  wasDeleted: 'Your account has been deleted',
 };

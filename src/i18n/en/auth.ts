@@ -30,4 +30,5 @@ export const auth = {
     'sms-unavailable':
       'Sign-in is unavailable because text messages cannot be sent. Try again later.',
   },
+  guestTitle: 'You are not signed in',
 };

@@ -99,4 +99,12 @@ export const common = {
     'video-duration-unknown':
       "Couldn't read the length of this video. Choose another, or record one.",
   },
+  confirm: 'Confirm',
+  publish: 'Publish',
+  published: 'Published',
+  type: 'Type',
+  fromDate: 'From date',
+  toDate: 'To date',
+  deleteTitle: 'Delete this?',
+  wholeGovernorate: 'Whole governorate',
 };

@@ -1,3 +1,5 @@
+import { COMPLAINT_STATUS_NAMES } from '../../../domain/complaints/complaintStatusNames';
+
 export const complaints = {
   newComplaint: 'New complaint',
   detailTitle: 'Complaint',
@@ -13,15 +15,7 @@ export const complaints = {
   emptyTitle: 'No complaints yet',
   emptyMessage: 'Report a problem and follow it here until it is fixed.',
   guestMessage: 'Your complaints and their replies appear here.',
-  status: {
-    submitted: 'Submitted',
-    received: 'Received',
-    in_progress: 'In progress',
-    resolved: 'Resolved',
-    rejected: 'Rejected',
-    closed: 'Closed',
-    withdrawn: 'Withdrawn',
-  },
+  status: COMPLAINT_STATUS_NAMES.en,
   author: {
     citizen: 'Complainant',
     admin: 'Administrator',
@@ -38,5 +32,42 @@ export const complaints = {
       'The 14 days for reopening this complaint have passed.',
     'complaint-closed': 'This complaint is closed and takes no more replies.',
     'complaint-not-open': 'This complaint is no longer open.',
+    'same-department': 'The complaint is already with this department.',
+    'own-complaint': 'You cannot support your own complaint.',
+  },
+  section: {
+    own: 'My complaints',
+    public: 'Public complaints',
+  },
+  expectedBy: 'Expected by {{date}}',
+  overdueSince: 'Overdue: was expected by {{date}}',
+  supporterCount_one: '{{count}} supporter',
+  supporterCount_other: '{{count}} supporters',
+  ratingOf: '{{rating}} out of 5',
+  ratingPrompt: 'How well was it handled?',
+  proofOfFix: 'Proof of fix',
+  before: 'Before',
+  after: 'After',
+  writeReply: 'Write a reply',
+  replySent: 'Reply sent',
+  submitAgain: 'Submit again',
+  reopenHint: 'Tell the department what is still wrong.',
+  reopenUntil:
+    'You can reopen it until {{deadline}}. After that it closes automatically.',
+  withdrawTitle: 'Withdraw this complaint?',
+  withdrawMessage:
+    'The department will not work on it. You can submit it again later.',
+  makePrivate: 'Make private',
+  makePrivateTitle: 'Make this complaint private?',
+  makePrivateMessage:
+    'It leaves the public list and map, and cannot be made public again. The department keeps working on it.',
+  transition: {
+    receive: 'Mark received',
+    start: 'Start work',
+    resolve: 'Mark resolved',
+    reject: 'Reject',
+    withdraw: 'Withdraw complaint',
+    close: 'Rate and close',
+    reopen: 'Reopen complaint',
   },
 };

@@ -5,4 +5,8 @@ export const home = {
   openComplaints: 'Open complaints',
   unsentDrafts_one: '{{count}} unsent draft',
   unsentDrafts_other: '{{count}} unsent drafts',
+  book: 'Book',
+  technicalSupport: 'Support',
+  nextAppointment: 'Next appointment',
+  noAppointment: 'None booked',
 };

@@ -1,31 +1,74 @@
 import type { RefusalReason } from '../../../domain/refusal';
 import { account } from './account';
+import { admin } from './admin';
+import { announcements } from './announcements';
+import { appointments } from './appointments';
+import { audit } from './audit';
 import { auth } from './auth';
+import { catalogue } from './catalogue';
 import { common } from './common';
 import { complaints } from './complaints';
 import { drafts } from './drafts';
 import { home } from './home';
+import { inbox } from './inbox';
 import { location } from './location';
+import { lostFound } from './lostFound';
 import { media } from './media';
+import { moderation } from './moderation';
+import { officer } from './officer';
+import { publicComplaints } from './publicComplaints';
+import { schedule } from './schedule';
+import { settings } from './settings';
+import { staff } from './staff';
+import { statistics } from './statistics';
+import { supportTickets } from './supportTickets';
 import { tabs } from './tabs';
+import { threads } from './threads';
 import { validation } from './validation';
 import { wizard } from './wizard';
 
 export const englishTranslation = {
   account,
+  admin,
+  announcements,
+  appointments,
+  audit,
   auth,
+  catalogue,
   common,
   complaints,
   drafts,
   home,
+  inbox,
   location,
+  lostFound,
   media,
+  moderation,
+  officer,
+  publicComplaints,
+  schedule,
+  settings,
+  staff,
+  statistics,
+  supportTickets,
   tabs,
+  threads,
   validation,
   wizard,
   refusals: {
+    ...announcements.refusals,
+    ...appointments.refusals,
     ...auth.refusals,
+    ...catalogue.refusals,
     ...common.refusals,
     ...complaints.refusals,
+    ...lostFound.refusals,
+    ...moderation.refusals,
+    ...officer.refusals,
+    ...schedule.refusals,
+    ...settings.refusals,
+    ...staff.refusals,
+    ...supportTickets.refusals,
+    ...threads.refusals,
   } satisfies Record<RefusalReason, string>,
 };

@@ -7,4 +7,5 @@ export const validation = {
   maxLength_other: 'Use at most {{count}} characters',
   minValue: 'Enter {{minimum}} or more',
   maxValue: 'Enter {{maximum}} or less',
+  checkFields: 'Check the fields marked in red',
 };

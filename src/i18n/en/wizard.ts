@@ -38,4 +38,8 @@ export const wizard = {
   submittedTitle: 'Complaint submitted',
   submittedMessage: 'We will notify you each time its status changes.',
   viewComplaint: 'View complaint',
+  duplicatesHeading: 'Already reported nearby',
+  supportInstead: 'Support this instead',
+  supportInsteadMessage:
+    "Your support moves it up the department's queue, and you will be told when it is resolved. Your own draft will be deleted.",
 };

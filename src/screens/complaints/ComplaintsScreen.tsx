@@ -1,26 +1,60 @@
-import type { ReactNode } from 'react';
-import EmptyState from '../../components/feedback/EmptyState';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactNode } from 'react';
+import GuestState from '../../components/feedback/GuestState';
+import IconButton from '../../components/IconButton';
 import ScreenLayout from '../../components/layout/ScreenLayout';
-import { useOptionalUser, useStartSignIn } from '../../hooks/useSession';
+import TopTabs from '../../components/TopTabs';
+import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
+import type { CitizenTabParams } from '../../navigation/AppRouteParams';
+import PublicComplaints from '../publicComplaints/PublicComplaints';
 import OwnComplaintList from './OwnComplaintList';
 
-export default function ComplaintsScreen(): ReactNode {
+const SECTIONS = ['own', 'public'] as const;
+
+export default function ComplaintsScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<CitizenTabParams, 'Complaints'>): ReactNode {
   const { t } = useLocale();
   const user = useOptionalUser();
-  const startSignIn = useStartSignIn();
-  return (
-    <ScreenLayout title={t('tabs.complaints')} color="background">
-      {user ? (
-        <OwnComplaintList />
-      ) : (
-        <EmptyState
-          icon="person-circle-outline"
-          title={t('auth.promptTitle')}
-          message={t('complaints.guestMessage')}
-          action={{ label: t('auth.signIn'), onPress: startSignIn }}
-        />
+  // Fixed at mount, so that a guest who signs in to support a complaint stays on the public list.
+  const [initialSection] = useState<(typeof SECTIONS)[number]>(
+    user ? 'own' : 'public',
+  );
+  const [isMapVisible, setIsMapVisible] = useState(false);
+  const section = route.params?.section ?? initialSection;
+
+  const viewSwitch = (
+    <IconButton
+      icon={isMapVisible ? 'list' : 'map-outline'}
+      label={t(
+        isMapVisible ? 'publicComplaints.showList' : 'publicComplaints.showMap',
       )}
+      onPress={() => setIsMapVisible(!isMapVisible)}
+    />
+  );
+  return (
+    <ScreenLayout
+      title={t('tabs.complaints')}
+      color="background"
+      action={section === 'public' && viewSwitch}
+    >
+      <TopTabs
+        options={SECTIONS.map(value => ({
+          value,
+          label: t(`complaints.section.${value}`),
+        }))}
+        value={section}
+        onChange={value => navigation.setParams({ section: value })}
+      />
+      {section === 'public' && <PublicComplaints isMapVisible={isMapVisible} />}
+      {section === 'own' &&
+        (user ? (
+          <OwnComplaintList />
+        ) : (
+          <GuestState message={t('complaints.guestMessage')} />
+        ))}
     </ScreenLayout>
   );
 }

@@ -1,6 +1,9 @@
 import type { Unsubscribe } from '../../platform/device';
 import type { ListItem, ListPage, PageCursor } from './listSource';
 
+/** A client-side filter can empty a page. This many are read before the user has to ask for more. */
+const MAX_AUTOMATIC_PAGE_COUNT = 15;
+
 export interface ListContent<Item> {
   items: Item[];
   hasMore: boolean;
@@ -52,6 +55,12 @@ export function subscribeToPages<Item extends ListItem>(
     if (!page.nextCursor) {
       closePagesFrom(pageIndex + 1);
     } else if (nextListener && nextListener.cursorKey !== page.nextCursor.key) {
+      openPage(pageIndex + 1, page.nextCursor);
+    } else if (
+      !nextListener &&
+      page.items.length === 0 &&
+      listeners.length % MAX_AUTOMATIC_PAGE_COUNT !== 0
+    ) {
       openPage(pageIndex + 1, page.nextCursor);
     }
     emitContent();

@@ -22,6 +22,8 @@ export interface ValueSource<Value> {
   subscribe: Subscribe<Value>;
   /** Reduces a value to the part that is persisted. */
   selectPersistedValue?(value: Value): Value;
+  /** Defaults to true. */
+  isPersisted?: boolean;
   /** By default the persisted copy belongs to the signed-in user. */
   isSharedAcrossAccounts?: boolean;
 }

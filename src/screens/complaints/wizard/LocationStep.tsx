@@ -12,6 +12,7 @@ import TextField from '../../../components/form/TextField';
 import LocationPicker from '../../../components/map/LocationPicker';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
+import DuplicateSuggestions from './DuplicateSuggestions';
 import type { WizardStepProps } from './useWizard';
 import WizardStepLayout from './WizardStepLayout';
 
@@ -80,6 +81,7 @@ export default function LocationStep({
         returnKeyType="done"
         onChangeText={addressNote => changeDraft({ addressNote })}
       />
+      <DuplicateSuggestions wizard={wizard} />
       {pinIssue === 'unconfirmed' && (
         <ConfirmationDialog
           title={t('wizard.defaultPinTitle')}

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useStore } from 'zustand';
+import { isBackAction } from '../../../hooks/useCloseForm';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
 import { useLocale } from '../../../i18n/useLocale';
 import {
@@ -45,6 +46,10 @@ export function useWizard(draft: ComplaintDraft): Wizard {
   }
 
   function handleBack(action: NavigationAction): void {
+    if (!isBackAction(action)) {
+      navigation.dispatch(action);
+      return;
+    }
     if (!isClosing.current && stepIndex > 0) {
       changeDraft({ step: WIZARD_STEPS[stepIndex - 1] });
       return;

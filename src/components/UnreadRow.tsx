@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../i18n/useLocale';
+import { colors } from '../theme/colors';
+import { radii, sizes, spacing } from '../theme/metrics';
+import AppPressable from './AppPressable';
+import AppText from './AppText';
+import Column from './Column';
+import IconTile from './IconTile';
+import Row from './Row';
+import type { ChipAppearance } from './StatusChip';
+import UserText from './UserText';
+
+interface UnreadRowProps extends ChipAppearance {
+  title: string;
+  timeText: string;
+  isUnread: boolean;
+  children: ReactNode;
+  onPress(): void;
+}
+
+/** A row that has a read and an unread state: a notification or a conversation. */
+export default function UnreadRow({
+  icon,
+  tone,
+  title,
+  timeText,
+  isUnread,
+  children,
+  onPress,
+}: UnreadRowProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    <AppPressable
+      onPress={onPress}
+      style={[styles.row, isUnread && styles.unread]}
+    >
+      <View>
+        <IconTile icon={icon} tone={tone} size={sizes.touchTarget} />
+        {isUnread && <View aria-label={t('inbox.unread')} style={styles.dot} />}
+      </View>
+      <Column isFlexible>
+        <Row>
+          <Column isFlexible>
+            <UserText variant="label" numberOfLines={2}>
+              {title}
+            </UserText>
+          </Column>
+          <AppText variant="secondary">{timeText}</AppText>
+        </Row>
+        {children}
+      </Column>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  unread: {
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.primarySurface,
+  },
+  dot: {
+    position: 'absolute',
+    top: -2,
+    end: -2,
+    width: 10,
+    height: 10,
+    borderRadius: radii.circle,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import type { Attachment } from '../../../domain/media/attachment';
+import { useLocale } from '../../i18n/useLocale';
+import AppText from '../AppText';
+import AttachmentThumbnail from '../attachments/AttachmentThumbnail';
+import Column from '../Column';
+import Panel from '../Panel';
+import TwoColumnGrid from '../TwoColumnGrid';
+import UserText from '../UserText';
+
+interface ProofOfFixProps {
+  resolution: Pick<Complaint, 'resolutionNote' | 'resolutionPhoto'>;
+  attachments: Attachment[];
+}
+
+export default function ProofOfFix({
+  resolution: { resolutionNote, resolutionPhoto },
+  attachments,
+}: ProofOfFixProps): ReactNode {
+  const { t } = useLocale();
+  if (!resolutionNote && !resolutionPhoto) {
+    return null;
+  }
+  const comparedPhotos = [
+    {
+      label: t('complaints.before'),
+      photo: attachments.find(attachment => attachment.kind === 'photo'),
+    },
+    { label: t('complaints.after'), photo: resolutionPhoto },
+  ];
+  return (
+    <Panel color="successSurface">
+      <AppText role="heading" variant="title" color="success">
+        {t('complaints.proofOfFix')}
+      </AppText>
+      {resolutionNote ? <UserText>{resolutionNote}</UserText> : null}
+      {resolutionPhoto && (
+        <TwoColumnGrid>
+          {comparedPhotos.map(
+            ({ label, photo }) =>
+              photo && (
+                <Column key={label} gap="xs">
+                  <AttachmentThumbnail attachment={photo} label={label} />
+                  <AppText variant="caption" isCentered>
+                    {label}
+                  </AppText>
+                </Column>
+              ),
+          )}
+        </TwoColumnGrid>
+      )}
+    </Panel>
+  );
+}

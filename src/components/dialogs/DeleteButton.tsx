@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useCloseForm } from '../../hooks/useCloseForm';
+import { useFlashMessage } from '../../hooks/useFlashMessage';
+import { useLocale } from '../../i18n/useLocale';
+import ModalButton from './ModalButton';
+import ServerActionDialog from './ServerActionDialog';
+
+interface DeleteButtonProps {
+  /** Says what the deletion removes. */
+  message: string;
+  /** True when the screen shows only the deleted item. */
+  isClosingScreen?: boolean;
+  onDelete(): Promise<unknown>;
+}
+
+export default function DeleteButton({
+  message,
+  isClosingScreen = false,
+  onDelete,
+}: DeleteButtonProps): ReactNode {
+  const { t } = useLocale();
+  const showMessage = useFlashMessage();
+  const closeForm = useCloseForm();
+
+  async function confirmDeletion(): Promise<void> {
+    await onDelete();
+    if (isClosingScreen) {
+      closeForm(t('common.deleted'));
+    } else {
+      showMessage('success', t('common.deleted'));
+    }
+  }
+
+  return (
+    <ModalButton
+      variant="dangerTint"
+      icon="trash-outline"
+      label={t('common.delete')}
+    >
+      {closeModal => (
+        <ServerActionDialog
+          isDestructive
+          title={t('common.deleteTitle')}
+          message={message}
+          confirmLabel={t('common.delete')}
+          onConfirm={confirmDeletion}
+          onClose={closeModal}
+        />
+      )}
+    </ModalButton>
+  );
+}

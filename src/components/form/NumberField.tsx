@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { parseTypedNumber } from '../../../domain/text/parseTypedNumber';
+import AppTextInput from './AppTextInput';
+import FieldLayout from './FieldLayout';
+import type { ControlledFieldProps } from './TextField';
+
+interface NumberFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends ControlledFieldProps<Values, Output> {
+  format?: 'integer' | 'decimal';
+}
+
+export default function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  format = 'integer',
+}: NumberFieldProps<Values, Output>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const [typedText, setTypedText] = useState('');
+  // Show the text as typed while it still describes the form's value.
+  const text = Object.is(parseTypedNumber(typedText, format), field.value)
+    ? typedText
+    : String(field.value ?? '');
+
+  function changeText(changedText: string): void {
+    setTypedText(changedText);
+    field.onChange(parseTypedNumber(changedText, format));
+  }
+
+  return (
+    <FieldLayout
+      label={label}
+      hint={hint}
+      errorText={fieldState.error?.message}
+    >
+      <AppTextInput
+        ref={field.ref}
+        label={label}
+        value={text}
+        isLeftToRight={format === 'decimal'}
+        isInvalid={fieldState.invalid}
+        // The iOS decimal pad has no minus sign.
+        keyboardType={
+          format === 'integer' ? 'number-pad' : 'numbers-and-punctuation'
+        }
+        returnKeyType="done"
+        onChangeText={changeText}
+        onBlur={field.onBlur}
+      />
+    </FieldLayout>
+  );
+}

@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { isAlertEnabled } from '../../domain/notifications/notification';
+import { useLocale } from '../i18n/useLocale';
+import { useDependencies } from '../platform/DependenciesContext';
+import { registerPushToken } from '../services/notificationService';
+import { useStores } from '../stores/StoresContext';
+import { useIsOnline } from './useIsOnline';
+import { useOptionalUser } from './useSession';
+
+/** Registers this phone for the signed-in user, and shows their pushes as system alerts. */
+export function usePushAlerts(): void {
+  const { t } = useLocale();
+  const { firebase, localNotifications, pushService } = useDependencies();
+  const { sessionStore, reportError } = useStores();
+  const userId = useOptionalUser()?.id;
+  const token = useStore(sessionStore, state => state.devicePushToken);
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    localNotifications.setChannelName(t('inbox.title')).catch(reportError);
+  }, [localNotifications, reportError, t]);
+
+  useEffect(() => {
+    if (!userId) {
+      return undefined;
+    }
+    const subscriptions = [
+      pushService.onToken(devicePushToken =>
+        sessionStore.setState({ devicePushToken }),
+      ),
+      pushService.onMessage(message => {
+        const { user } = sessionStore.getState();
+        if (
+          user?.id === message.userId &&
+          isAlertEnabled(message, user.notificationPreferences)
+        ) {
+          localNotifications.showAlert(message).catch(reportError);
+        }
+      }),
+    ];
+    pushService.register().catch(reportError);
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [userId, pushService, localNotifications, sessionStore, reportError]);
+
+  // The profile's token is not a dependency: two phones would overwrite each other without end.
+  useEffect(() => {
+    if (
+      userId &&
+      token &&
+      isOnline &&
+      sessionStore.getState().user?.pushToken !== token
+    ) {
+      registerPushToken(firebase, { token }).catch(reportError);
+    }
+  }, [userId, token, isOnline, firebase, sessionStore, reportError]);
+}

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import type { Appointment } from '../../domain/appointments/appointment';
+import { isAppointmentActive } from '../../domain/appointments/appointmentRules';
+import { MINUTE_MS } from '../../domain/dateTime';
+import { useDependencies } from '../platform/DependenciesContext';
+import { createUpcomingAppointmentsSource } from '../services/appointmentService';
+import { useCurrentTime } from './useCurrentTime';
+import { useRemoteValue, type RemoteValue } from './useRemoteValue';
+import { useOptionalUser } from './useSession';
+
+/** The signed-in citizen's active appointments, earliest first. */
+export function useUpcomingAppointments(): RemoteValue<Appointment[]> {
+  const { firebase } = useDependencies();
+  const user = useOptionalUser();
+  const now = useCurrentTime(MINUTE_MS);
+  const appointments = useRemoteValue(
+    user?.role === 'citizen'
+      ? createUpcomingAppointmentsSource(firebase, user.id)
+      : null,
+  );
+  const value = useMemo(
+    () =>
+      appointments.value?.filter(appointment =>
+        isAppointmentActive(appointment, now),
+      ),
+    [appointments.value, now],
+  );
+  return { ...appointments, value };
+}

@@ -1,0 +1,11 @@
+import type { inbox as english } from '../en/inbox';
+import type { ArabicTranslation } from '../translationTypes';
+
+export const inbox: ArabicTranslation<typeof english> = {
+  title: 'الإشعارات',
+  titleWithUnread: 'الإشعارات، غير المقروءة: {{badge}}',
+  unread: 'غير مقروء',
+  markAllRead: 'تحديد الكل كمقروء',
+  emptyTitle: 'لا توجد إشعارات',
+  emptyMessage: 'تظهر هنا التحديثات والردود والتذكيرات.',
+};

@@ -1,0 +1,49 @@
+import type { officer as english } from '../en/officer';
+import type { ArabicTranslation } from '../translationTypes';
+
+export const officer: ArabicTranslation<typeof english> = {
+  filter: {
+    open: 'المفتوحة',
+    submitted: 'الجديدة',
+    overdue: 'متأخرة',
+  },
+  newestFirst: 'الأحدث أولًا',
+  unansweredReply: 'رد بانتظار الإجابة',
+  emptyQueueTitle: 'لا توجد شكاوى هنا',
+  emptyQueueMessage: 'لا توجد شكاوى تطابق التصفية، وتظهر الجديدة فور ورودها.',
+  searchByRefNo: 'بحث بالرقم المرجعي',
+  refNoFormat:
+    'يُكتب الرقم المرجعي كاملًا، أو أرقامه الأخيرة فقط لشكاوى هذا العام.',
+  refNoNotFound: 'لا توجد شكوى بالرقم {{refNo}} ضمن صلاحياتك.',
+  reply: 'رد',
+  optionalReply: 'رد (اختياري)',
+  replyHint: 'لا يراه إلا مقدّم الشكوى والموظفون، ويظهر باسم الجهة.',
+  rejectionReason: 'سبب الرفض',
+  rejectionReasonRequired: 'يرجى كتابة سبب الرفض',
+  resolutionNote: 'ملاحظة المعالجة (اختياري)',
+  resolutionPhoto: 'صورة بعد المعالجة (اختياري)',
+  proofIsPublic: 'هذه الشكوى عامة، وستظهر ملاحظة المعالجة والصورة للجميع.',
+  proofIsPrivate:
+    'هذه الشكوى خاصة، ولن تظهر الملاحظة والصورة إلا لمقدّمها وللموظفين.',
+  transfer: 'إحالة',
+  transferTitle: 'إحالة إلى جهة أخرى',
+  transferHint: 'يظهر السبب لمقدّم الشكوى وللجهة الجديدة.',
+  internalNotes: 'ملاحظات داخلية',
+  internalNotesHint: 'لا تظهر لمقدّم الشكوى.',
+  addNote: 'إضافة ملاحظة',
+  templates: 'قوالب الردود',
+  saveTemplate: 'حفظ كقالب',
+  noTemplatesTitle: 'لا توجد قوالب بعد',
+  noTemplatesMessage: 'عند كتابة رد يمكن حفظه قالبًا يستخدمه جميع موظفي جهتك.',
+  deleteTemplateMessage: 'سيُحذف القالب لدى جميع موظفي جهتك.',
+  export: 'تصدير الشكاوى',
+  exportCsv: 'تصدير ملف CSV',
+  exportExplanation:
+    'تُصدَّر الشكاوى المقدّمة خلال هذه الفترة بحد أقصى 5000 صف. لا يحتوي الملف على أسماء أو أرقام هواتف أو أوصاف أو مواقع.',
+  exportEmpty: 'لم تُقدَّم أي شكوى خلال هذه الفترة.',
+  refusals: {
+    'too-many-templates': 'الحد الأقصى 30 قالبًا لكل جهة. يرجى حذف أحدها أولًا.',
+    'export-too-large':
+      'في هذه الفترة أكثر من 5000 شكوى. يرجى اختيار فترة أقصر.',
+  },
+};

@@ -1,0 +1,31 @@
+import type { staff as english } from '../en/staff';
+import type { ArabicTranslation } from '../translationTypes';
+
+export const staff: ArabicTranslation<typeof english> = {
+  title: 'الموظفون والحسابات',
+  group: {
+    officer: 'الموظفون',
+    admin: 'المسؤولون',
+    suspended: 'الموقوفون',
+  },
+  role: {
+    citizen: 'مستخدم',
+    officer: 'الموظف المختص',
+    admin: 'مسؤول النظام',
+  },
+  roleLabel: 'الصلاحية',
+  add: 'إضافة موظف',
+  changeRole: 'تعديل أو نقل',
+  revoke: 'سحب الصلاحية',
+  revokeTitle: 'سحب الصلاحية؟',
+  revokeMessage: 'تُسحب صلاحيات الموظف فورًا، ويبقى له حساب عادي.',
+  liftSuspension: 'رفع الإيقاف',
+  notSignedIn: 'لم يسجّل الدخول بعد',
+  phoneHint: 'يُضاف الموظف برقم هاتفه النقال، ولو لم يسجّل الدخول من قبل.',
+  emptyTitle: 'لا توجد حسابات',
+  noSuspendedMessage: 'تظهر هنا الحسابات الموقوفة.',
+  refusals: {
+    'department-required': 'يرجى اختيار جهة الموظف',
+    'last-admin': 'هذا مسؤول النظام الوحيد. يلزم إضافة مسؤول آخر أولًا.',
+  },
+};

@@ -1,0 +1,23 @@
+import type { threads as english } from '../en/threads';
+import type { ArabicTranslation } from '../translationTypes';
+
+export const threads: ArabicTranslation<typeof english> = {
+  title: 'الرسائل',
+  write: 'كتابة رسالة',
+  open: 'فتح المحادثة',
+  deletedPost: 'إعلان محذوف',
+  block: 'حظر المستخدم',
+  blockTitle: 'حظر هذا المستخدم؟',
+  blockMessage:
+    'لن يتمكن أي منكما من مراسلة الآخر بشأن أي إعلان حتى إلغاء الحظر.',
+  unblock: 'إلغاء الحظر',
+  emptyTitle: 'لا توجد رسائل حتى الآن',
+  emptyMessage: 'تظهر هنا محادثاتك الخاصة بشأن إعلانات المفقودات والمعثورات.',
+  refusals: {
+    'message-quota-exceeded':
+      'الحد الأقصى 200 رسالة في اليوم. يمكن إعادة المحاولة بعد {{retryAt}}.',
+    'thread-closed': 'انتهت هذه المحادثة.',
+    'recipient-blocked': 'هذا المستخدم محظور لديك.',
+    'recipient-unavailable': 'يتعذّر إيصال رسائلك إلى هذا المستخدم.',
+  },
+};

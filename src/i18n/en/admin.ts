@@ -1,0 +1,13 @@
+export const admin = {
+  tools: 'Tools',
+  openComplaints: 'Open complaints',
+  openReports: 'Reports to review',
+  openTickets: 'Open tickets',
+  checklist: 'Finish setting up',
+  notOpenNotice:
+    'Citizens see that the service is not open until it has settings and a department with a category.',
+  missingSettings: "Enter the governorate's settings",
+  missingDepartment: 'Add the first department',
+  missingCategory: 'Add a category to {{department}}',
+  missingOfficer: 'Add an officer to {{department}}',
+};

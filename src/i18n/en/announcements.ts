@@ -1,0 +1,25 @@
+export const announcements = {
+  title: 'Announcements',
+  detailTitle: 'Announcement',
+  type: {
+    news: 'News',
+    service: 'Service notice',
+  },
+  compose: 'New announcement',
+  edit: 'Edit announcement',
+  preview: 'Preview',
+  arabicText: 'Arabic',
+  englishText: 'English (optional)',
+  titleAr: 'Title in Arabic',
+  bodyAr: 'Text in Arabic',
+  titleEn: 'Title in English',
+  bodyEn: 'Text in English',
+  image: 'Image (optional)',
+  deleteMessage: 'The announcement is removed for everyone.',
+  emptyTitle: 'No announcements',
+  emptyMessage: 'News and service notices appear here when they are published.',
+  refusals: {
+    'english-text-incomplete':
+      'Enter both the English title and text, or neither',
+  },
+};

@@ -1,0 +1,8 @@
+export const inbox = {
+  title: 'Notifications',
+  titleWithUnread: 'Notifications, {{badge}} unread',
+  unread: 'Unread',
+  markAllRead: 'Mark all as read',
+  emptyTitle: 'No notifications',
+  emptyMessage: 'Updates, replies and reminders appear here.',
+};

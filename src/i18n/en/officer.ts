@@ -1,0 +1,52 @@
+export const officer = {
+  filter: {
+    open: 'Open',
+    submitted: 'New',
+    overdue: 'Overdue',
+  },
+  newestFirst: 'Newest first',
+  unansweredReply: 'Reply awaiting an answer',
+  emptyQueueTitle: 'Nothing here',
+  emptyQueueMessage:
+    'No complaint matches these filters. New ones appear as they arrive.',
+  searchByRefNo: 'Search by reference number',
+  refNoFormat:
+    'Enter a whole reference number, or only its last digits for this year.',
+  refNoNotFound: 'There is no complaint {{refNo}} that you can open.',
+  reply: 'Reply',
+  optionalReply: 'Reply (optional)',
+  replyHint:
+    "Only the complainant and staff see it, under the department's name.",
+  rejectionReason: 'Reason for rejection',
+  rejectionReasonRequired: 'Enter the reason for rejection',
+  resolutionNote: 'Resolution note (optional)',
+  resolutionPhoto: 'Photo of the fix (optional)',
+  proofIsPublic:
+    'This complaint is public, so everyone will see the resolution note and the photo.',
+  proofIsPrivate:
+    'This complaint is private, so only its owner and staff will see the note and the photo.',
+  transfer: 'Transfer',
+  transferTitle: 'Transfer to another department',
+  transferHint: 'The complainant and the new department see this reason.',
+  internalNotes: 'Internal notes',
+  internalNotesHint: 'The complainant never sees these.',
+  addNote: 'Add a note',
+  templates: 'Reply templates',
+  saveTemplate: 'Save as a template',
+  noTemplatesTitle: 'No templates yet',
+  noTemplatesMessage:
+    'While writing a reply, save it as a template for everyone in your department.',
+  deleteTemplateMessage:
+    'The template is removed for everyone in your department.',
+  export: 'Export complaints',
+  exportCsv: 'Export as CSV',
+  exportExplanation:
+    'Exports the complaints submitted in this period, up to 5,000 rows. The file has no names, phone numbers, descriptions or locations.',
+  exportEmpty: 'No complaints were submitted in this period.',
+  refusals: {
+    'too-many-templates':
+      'A department can keep up to 30 templates. Delete one first.',
+    'export-too-large':
+      'This period has more than 5,000 complaints. Choose a shorter one.',
+  },
+};

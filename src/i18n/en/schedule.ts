@@ -1,0 +1,49 @@
+export const schedule = {
+  services: 'Services and hours',
+  addService: 'Add service',
+  editService: 'Edit service',
+  slotMinutes: 'Minutes per slot',
+  capacity: 'People per slot',
+  openingHours: 'Opening hours',
+  addHours: 'Add opening hours',
+  editHours: 'Edit opening hours',
+  regular: 'Every week',
+  dated: 'Special period',
+  weekdays: 'Days',
+  startTime: 'Opens',
+  endTime: 'Closes',
+  datesHeading: 'Special period (optional)',
+  datesHint:
+    'Hours with dates replace the regular hours on those dates, for example in Ramadan.',
+  noHoursTitle: 'No opening hours',
+  noHoursMessage: 'Citizens can book this service once it has opening hours.',
+  deleteHoursMessage:
+    'These hours will no longer be offered. If they have bookings, you will see those first.',
+  closures: 'Office closures',
+  addClosure: 'Add closure',
+  editClosure: 'Edit closure',
+  closureReasonHint: 'Sent to everyone whose booking it cancels.',
+  noClosuresTitle: 'No closures',
+  noClosuresMessage:
+    'Add public holidays and other days on which nobody can book.',
+  deleteClosureMessage:
+    'These days can be booked again. Cancelled bookings are not restored.',
+  affectedTitle_one: 'This cancels {{count}} booking',
+  affectedTitle_other: 'This cancels {{count}} bookings',
+  affectedMessage: 'Each person gets the reason in their inbox and by SMS.',
+  affectedTruncated: 'Only the first {{listedCount}} are listed.',
+  cancelBookings: 'Save and cancel them',
+  savedAndNotified:
+    'Saved. The bookings were cancelled and their owners notified.',
+  refusals: {
+    'service-in-use': 'It cannot be deleted because it has been booked.',
+    'service-department-immutable':
+      'A service cannot move to another department.',
+    'template-overlap':
+      'These hours overlap other opening hours of this service.',
+    'template-limit-exceeded':
+      'A service can have up to 20 sets of opening hours. Delete one first.',
+    'invalid-time-range': 'The closing time must be after the opening time',
+    'invalid-date-range': 'The end date cannot be before the start date',
+  },
+};

@@ -1,0 +1,20 @@
+export const threads = {
+  title: 'Messages',
+  write: 'Write a message',
+  open: 'Open conversation',
+  deletedPost: 'Deleted post',
+  block: 'Block user',
+  blockTitle: 'Block this person?',
+  blockMessage:
+    'Neither of you can message the other about any post until you unblock them.',
+  unblock: 'Unblock',
+  emptyTitle: 'No messages yet',
+  emptyMessage: 'Private conversations about lost and found posts appear here.',
+  refusals: {
+    'message-quota-exceeded':
+      'You can send up to 200 messages a day. Try again after {{retryAt}}.',
+    'thread-closed': 'This conversation has ended.',
+    'recipient-blocked': 'You have blocked this person.',
+    'recipient-unavailable': 'This person cannot receive your messages.',
+  },
+};

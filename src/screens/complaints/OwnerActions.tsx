@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import { listTransitions } from '../../../domain/complaints/transitions';
+import AppButton from '../../components/AppButton';
+import ModalButton from '../../components/dialogs/ModalButton';
+import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
+import { useStartComplaint } from '../../hooks/useStartComplaint';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { makeComplaintPrivate } from '../../services/complaintService';
+import OwnerTransition from './OwnerTransition';
+
+interface OwnerActionsProps {
+  complaint: Complaint;
+}
+
+export default function OwnerActions({
+  complaint,
+}: OwnerActionsProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const startComplaint = useStartComplaint();
+  const {
+    id,
+    status,
+    departmentId,
+    categoryId,
+    title,
+    description,
+    lat,
+    lng,
+    addressNote,
+    isPublic,
+  } = complaint;
+
+  function submitAgain(): void {
+    startComplaint({
+      departmentId,
+      categoryId,
+      title,
+      description,
+      location: { lat, lng },
+      addressNote: addressNote ?? '',
+      isPublic,
+    });
+  }
+
+  return (
+    <>
+      {listTransitions(status, 'owner').map(transition => (
+        <OwnerTransition
+          key={transition.name}
+          complaint={complaint}
+          transition={transition}
+        />
+      ))}
+      {(status === 'rejected' || status === 'withdrawn') && (
+        <AppButton
+          icon="refresh"
+          label={t('complaints.submitAgain')}
+          onPress={submitAgain}
+        />
+      )}
+      {isPublic && (
+        <ModalButton
+          variant="link"
+          icon="lock-closed-outline"
+          label={t('complaints.makePrivate')}
+        >
+          {closeModal => (
+            <ServerActionDialog
+              title={t('complaints.makePrivateTitle')}
+              message={t('complaints.makePrivateMessage')}
+              confirmLabel={t('common.confirm')}
+              onConfirm={() =>
+                makeComplaintPrivate(firebase, { complaintId: id })
+              }
+              onClose={closeModal}
+            />
+          )}
+        </ModalButton>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { useState, type ReactNode } from 'react';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
+import {
+  getReopenDeadline,
+  isWithinReopenWindow,
+  type ComplaintTransition,
+} from '../../../domain/complaints/transitions';
+import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
+import Column from '../../components/Column';
+import RatingStars from '../../components/complaints/RatingStars';
+import ModalButton from '../../components/dialogs/ModalButton';
+import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
+import ReasonSheet from '../../components/form/ReasonSheet';
+import Panel from '../../components/Panel';
+import { useServerAction } from '../../hooks/useAsyncAction';
+import { formatInstant } from '../../i18n/formatDates';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { changeComplaintStatus } from '../../services/complaintService';
+
+interface OwnerTransitionProps {
+  complaint: Complaint;
+  transition: ComplaintTransition;
+}
+
+/** The controls of one of the owner's transitions: close, reopen or withdraw. */
+export default function OwnerTransition({
+  complaint,
+  transition: { name, fromStatus, toStatus },
+}: OwnerTransitionProps): ReactNode {
+  const { t, language } = useLocale();
+  const { firebase } = useDependencies();
+  const [rating, setRating] = useState<number | null>(null);
+  const label = t(`complaints.transition.${name}`);
+
+  function changeStatus(text?: string): Promise<void> {
+    return changeComplaintStatus(firebase, {
+      complaintId: complaint.id,
+      fromStatus,
+      toStatus,
+      rating,
+      text,
+    });
+  }
+
+  const closing = useServerAction(() => changeStatus());
+
+  if (name === 'close') {
+    return (
+      <Panel color="surfaceMuted">
+        <AppText variant="title" isCentered>
+          {t('complaints.ratingPrompt')}
+        </AppText>
+        <RatingStars value={rating} onChange={setRating} />
+        <AppButton
+          label={label}
+          isDisabled={rating === null}
+          isPending={closing.isPending}
+          onPress={closing.execute}
+        />
+      </Panel>
+    );
+  }
+  if (name === 'reopen') {
+    if (!complaint.resolvedAt || !isWithinReopenWindow(complaint, new Date())) {
+      return (
+        <AppText variant="secondary" isCentered>
+          {t('refusals.reopen-deadline-exceeded')}
+        </AppText>
+      );
+    }
+    return (
+      <Column gap="xs">
+        <ModalButton label={label}>
+          {closeModal => (
+            <ReasonSheet
+              title={label}
+              hint={t('complaints.reopenHint')}
+              length={REPLY_LENGTH}
+              onSubmit={changeStatus}
+              onClose={closeModal}
+            />
+          )}
+        </ModalButton>
+        <AppText variant="secondary" isCentered>
+          {t('complaints.reopenUntil', {
+            deadline: formatInstant(
+              getReopenDeadline(complaint.resolvedAt),
+              'dateTime',
+              language,
+            ),
+          })}
+        </AppText>
+      </Column>
+    );
+  }
+  return (
+    <ModalButton label={label}>
+      {closeModal => (
+        <ServerActionDialog
+          isDestructive
+          title={t('complaints.withdrawTitle')}
+          message={t('complaints.withdrawMessage')}
+          confirmLabel={label}
+          onConfirm={() => changeStatus()}
+          onClose={closeModal}
+        />
+      )}
+    </ModalButton>
+  );
+}

@@ -1,0 +1,88 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import AppText from '../../../components/AppText';
+import ModalButton from '../../../components/dialogs/ModalButton';
+import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
+import SectionHeading from '../../../components/SectionHeading';
+import { useRemoteValue } from '../../../hooks/useRemoteValue';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { createDuplicateComplaintsSource } from '../../../services/nearbyComplaintService';
+import {
+  createOwnPublicComplaintsSource,
+  setComplaintSupport,
+} from '../../../services/publicComplaintService';
+import { useStores } from '../../../stores/StoresContext';
+import PublicComplaintCard from '../../publicComplaints/PublicComplaintCard';
+import type { WizardStepProps } from './useWizard';
+
+const MAX_SUGGESTION_COUNT = 3;
+
+/** Renders nothing while loading, offline or failed, so it never blocks the wizard. */
+export default function DuplicateSuggestions({
+  wizard: { draft },
+}: WizardStepProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { firebase } = useDependencies();
+  const { draftFileManager } = useStores();
+  const { location, categoryId } = draft;
+  const duplicates =
+    useRemoteValue(
+      location && categoryId
+        ? createDuplicateComplaintsSource(firebase, location, categoryId)
+        : null,
+    ).value?.items ?? [];
+  const ownComplaints =
+    useRemoteValue(
+      duplicates.length > 0
+        ? createOwnPublicComplaintsSource(firebase, draft.userId)
+        : null,
+    ).value ?? [];
+
+  async function supportInstead(complaintId: string): Promise<void> {
+    await setComplaintSupport(firebase, {
+      complaintId,
+      hasComplaintSupport: true,
+    });
+    navigation.dispatch(
+      StackActions.replace('PublicComplaint', { complaintId }),
+    );
+    await draftFileManager.discardDraft(draft.id);
+  }
+
+  function renderAction(complaintId: string): ReactNode {
+    if (ownComplaints.some(({ id }) => id === complaintId)) {
+      return <AppText variant="label">{t('publicComplaints.yours')}</AppText>;
+    }
+    return (
+      <ModalButton icon="thumbs-up-outline" label={t('wizard.supportInstead')}>
+        {closeModal => (
+          <ServerActionDialog
+            title={t('wizard.supportInstead')}
+            message={t('wizard.supportInsteadMessage')}
+            confirmLabel={t('publicComplaints.support')}
+            onConfirm={() => supportInstead(complaintId)}
+            onClose={closeModal}
+          />
+        )}
+      </ModalButton>
+    );
+  }
+
+  return (
+    duplicates.length > 0 && (
+      <>
+        <SectionHeading title={t('wizard.duplicatesHeading')} />
+        {duplicates.slice(0, MAX_SUGGESTION_COUNT).map(complaint => (
+          <PublicComplaintCard
+            key={complaint.id}
+            item={complaint}
+            hasPhoto={false}
+            actions={renderAction(complaint.id)}
+          />
+        ))}
+      </>
+    )
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import {
+  isNotificationKind,
+  type InboxNotification,
+  type NotificationTargetType,
+} from '../../../domain/notifications/notification';
+import { formatNotificationText } from '../../../domain/notifications/notificationText';
+import AppText from '../../components/AppText';
+import type { ListItemProps } from '../../components/list/PagedList';
+import type { ChipAppearance } from '../../components/StatusChip';
+import UnreadRow from '../../components/UnreadRow';
+import UserText from '../../components/UserText';
+import { useOpenTarget } from '../../hooks/useOpenTarget';
+import { formatInstant } from '../../i18n/formatDates';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { markNotificationRead } from '../../services/notificationService';
+import { useStores } from '../../stores/StoresContext';
+
+const APPEARANCE_BY_TARGET_TYPE: Record<
+  NotificationTargetType,
+  ChipAppearance
+> = {
+  complaint: { icon: 'megaphone-outline', tone: 'info' },
+  publicComplaint: { icon: 'thumbs-up-outline', tone: 'success' },
+  appointment: { icon: 'calendar-outline', tone: 'info' },
+  lostFoundPost: { icon: 'search-outline', tone: 'accent' },
+  thread: { icon: 'chatbubbles-outline', tone: 'accent' },
+  supportTicket: { icon: 'headset-outline', tone: 'success' },
+};
+
+export default function InboxRow({
+  item: notification,
+}: ListItemProps<InboxNotification>): ReactNode {
+  const { language } = useLocale();
+  const { firebase } = useDependencies();
+  const { reportError } = useStores();
+  const openTarget = useOpenTarget();
+  const { id, kind, parameters, read } = notification;
+  const { title, body } = isNotificationKind(kind)
+    ? formatNotificationText(kind, parameters, language)
+    : notification;
+
+  function openNotification(): void {
+    if (!read) {
+      markNotificationRead(firebase, id).catch(reportError);
+    }
+    openTarget(notification);
+  }
+
+  return (
+    <UnreadRow
+      {...APPEARANCE_BY_TARGET_TYPE[notification.targetType]}
+      title={title}
+      timeText={formatInstant(notification.createdAt, 'time', language)}
+      isUnread={!read}
+      onPress={openNotification}
+    >
+      <AppText variant="secondary">{body}</AppText>
+      {parameters.reason ? (
+        <UserText variant="secondary">{parameters.reason}</UserText>
+      ) : null}
+    </UnreadRow>
+  );
+}

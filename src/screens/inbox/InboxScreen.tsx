@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import IconButton from '../../components/IconButton';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import PagedList from '../../components/list/PagedList';
+import { useServerAction } from '../../hooks/useAsyncAction';
+import { usePagedList } from '../../hooks/usePagedList';
+import { useSignedInUser } from '../../hooks/useSession';
+import { useUnreadBadge } from '../../hooks/useUnreadBadge';
+import { formatInstant } from '../../i18n/formatDates';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import {
+  createInboxListSource,
+  markAllNotificationsRead,
+} from '../../services/notificationService';
+import InboxRow from './InboxRow';
+
+export default function InboxScreen(): ReactNode {
+  const { t, language } = useLocale();
+  const { firebase } = useDependencies();
+  const user = useSignedInUser();
+  const list = usePagedList(createInboxListSource(firebase, user.id));
+  const hasUnread = useUnreadBadge() !== null;
+  const marking = useServerAction(() =>
+    markAllNotificationsRead(firebase, user.id),
+  );
+  return (
+    <ScreenLayout
+      title={t('inbox.title')}
+      color="background"
+      action={
+        <IconButton
+          icon="checkmark-done"
+          label={t('inbox.markAllRead')}
+          isDisabled={!hasUnread}
+          onPress={marking.execute}
+        />
+      }
+    >
+      <PagedList
+        list={list}
+        ItemComponent={InboxRow}
+        getSectionTitle={({ createdAt }) =>
+          formatInstant(createdAt, 'fullDate', language)
+        }
+        emptyState={{
+          icon: 'notifications-outline',
+          title: t('inbox.emptyTitle'),
+          message: t('inbox.emptyMessage'),
+        }}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,60 @@
+import { startOfMonth } from 'date-fns/startOfMonth';
+import type { ReactNode } from 'react';
+import type { CallableRequest } from '../../../domain/callableContract';
+import { exportComplaintsContract } from '../../../domain/officerTools/contracts';
+import InlineNotice from '../../components/feedback/InlineNotice';
+import DateField from '../../components/form/DateField';
+import FormScreenLayout from '../../components/form/FormScreenLayout';
+import { useFlashMessage } from '../../hooks/useFlashMessage';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { getDeviceLocalDate } from '../../i18n/formatDates';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { exportComplaints } from '../../services/officerToolService';
+
+export default function ComplaintExportScreen(): ReactNode {
+  const { t } = useLocale();
+  const { fileSharing, firebase } = useDependencies();
+  const showMessage = useFlashMessage();
+  const form = useValidatedForm(exportComplaintsContract.inputSchema, {
+    fromDate: getDeviceLocalDate(startOfMonth(new Date())),
+    toDate: getDeviceLocalDate(new Date()),
+  });
+
+  async function shareExport(
+    dateRange: CallableRequest<typeof exportComplaintsContract>,
+  ): Promise<void> {
+    const { csv, rowCount } = await exportComplaints(firebase, dateRange);
+    form.reset(dateRange);
+    if (rowCount === 0) {
+      showMessage('info', t('officer.exportEmpty'));
+    } else {
+      await fileSharing.shareTextFile({
+        fileName: `complaints_${dateRange.fromDate}_${dateRange.toDate}.csv`,
+        mimeType: 'text/csv',
+        text: csv,
+      });
+    }
+  }
+
+  return (
+    <FormScreenLayout
+      title={t('officer.export')}
+      submitLabel={t('officer.exportCsv')}
+      form={form}
+      onSubmit={shareExport}
+    >
+      <InlineNotice text={t('officer.exportExplanation')} />
+      <DateField
+        control={form.control}
+        name="fromDate"
+        label={t('common.fromDate')}
+      />
+      <DateField
+        control={form.control}
+        name="toDate"
+        label={t('common.toDate')}
+      />
+    </FormScreenLayout>
+  );
+}

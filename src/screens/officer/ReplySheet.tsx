@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
+import { addComplaintReplyContract } from '../../../domain/complaints/contracts';
+import FormSheet from '../../components/form/FormSheet';
+import TextField from '../../components/form/TextField';
+import { useFlashMessage } from '../../hooks/useFlashMessage';
+import { useRequestId } from '../../hooks/useRequestId';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { addComplaintReply } from '../../services/complaintService';
+import ReplyTemplatePicker from './ReplyTemplatePicker';
+
+const replyFormSchema = addComplaintReplyContract.inputSchema.pick({
+  text: true,
+});
+
+interface ReplySheetProps {
+  complaintId: string;
+  onClose(): void;
+}
+
+export default function ReplySheet({
+  complaintId,
+  onClose,
+}: ReplySheetProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const { getRequestId } = useRequestId();
+  const showMessage = useFlashMessage();
+  const form = useValidatedForm(replyFormSchema, { text: '' });
+
+  async function sendReply({ text }: { text: string }): Promise<void> {
+    await addComplaintReply(firebase, {
+      requestId: getRequestId(text),
+      complaintId,
+      text,
+    });
+    showMessage('success', t('complaints.replySent'));
+  }
+
+  return (
+    <FormSheet
+      title={t('officer.reply')}
+      submitLabel={t('common.send')}
+      form={form}
+      onSubmit={sendReply}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="text"
+        label={t('complaints.writeReply')}
+        hint={t('officer.replyHint')}
+        maxCodePoints={REPLY_LENGTH.max}
+        multiline
+      />
+      <ReplyTemplatePicker
+        text={form.watch('text')}
+        onChangeText={text =>
+          form.setValue('text', text, {
+            shouldDirty: true,
+            shouldValidate: true,
+          })
+        }
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type * as z from 'zod';
+import {
+  listActiveCategories,
+  listComplaintDepartments,
+} from '../../../domain/catalogue/catalogue';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
+import { transferComplaintContract } from '../../../domain/complaints/contracts';
+import ChoiceField from '../../components/form/ChoiceField';
+import FormSheet from '../../components/form/FormSheet';
+import TextField from '../../components/form/TextField';
+import { getNameOptions } from '../../components/getNameOptions';
+import { useFlashMessage } from '../../hooks/useFlashMessage';
+import { useCatalogueNames, useGovernorate } from '../../hooks/useGovernorate';
+import { useViewerRole } from '../../hooks/useSession';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { transferComplaint } from '../../services/complaintService';
+
+const transferFormSchema = transferComplaintContract.inputSchema.omit({
+  complaintId: true,
+});
+
+interface TransferSheetProps {
+  complaint: Complaint;
+  onClose(): void;
+}
+
+export default function TransferSheet({
+  complaint,
+  onClose,
+}: TransferSheetProps): ReactNode {
+  const { t, language } = useLocale();
+  const navigation = useNavigation();
+  const { firebase } = useDependencies();
+  const { departments, categories } = useGovernorate();
+  const { getDepartmentName } = useCatalogueNames();
+  const role = useViewerRole();
+  const showMessage = useFlashMessage();
+  const form = useValidatedForm(transferFormSchema, {
+    departmentId: '',
+    categoryId: '',
+    text: '',
+  });
+  const departmentId = form.watch('departmentId');
+  const otherDepartments = listComplaintDepartments(
+    departments,
+    categories,
+  ).filter(({ id }) => id !== complaint.departmentId);
+
+  async function sendTransfer(
+    values: z.output<typeof transferFormSchema>,
+  ): Promise<void> {
+    await transferComplaint(firebase, { ...values, complaintId: complaint.id });
+    showMessage(
+      'success',
+      t('complaints.transferredTo', {
+        department: getDepartmentName(values.departmentId),
+      }),
+    );
+    // An officer can no longer read the complaint.
+    if (role === 'officer') {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormSheet
+      title={t('officer.transferTitle')}
+      submitLabel={t('common.confirm')}
+      form={form}
+      onSubmit={sendTransfer}
+      onClose={onClose}
+    >
+      <ChoiceField
+        control={form.control}
+        name="departmentId"
+        label={t('common.department')}
+        options={getNameOptions(otherDepartments, language)}
+        onChange={() => form.setValue('categoryId', '')}
+      />
+      {departmentId !== '' && (
+        <ChoiceField
+          control={form.control}
+          name="categoryId"
+          label={t('common.category')}
+          options={getNameOptions(
+            listActiveCategories(categories, departmentId),
+            language,
+          )}
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="text"
+        label={t('common.reason')}
+        hint={t('officer.transferHint')}
+        maxCodePoints={REPLY_LENGTH.max}
+        multiline
+      />
+    </FormSheet>
+  );
+}

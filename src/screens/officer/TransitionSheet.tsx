@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import type * as z from 'zod';
+import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
+import { changeComplaintStatusContract } from '../../../domain/complaints/contracts';
+import type { ComplaintTransition } from '../../../domain/complaints/transitions';
+import PhotosField from '../../components/attachments/PhotosField';
+import { usePhotoUploads } from '../../components/attachments/usePhotoUploads';
+import InlineNotice from '../../components/feedback/InlineNotice';
+import FormSheet from '../../components/form/FormSheet';
+import TextField from '../../components/form/TextField';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { changeComplaintStatus } from '../../services/complaintService';
+import ReplyTemplatePicker from './ReplyTemplatePicker';
+
+const transitionFormSchema = changeComplaintStatusContract.inputSchema.pick({
+  text: true,
+  resolutionNote: true,
+});
+
+interface TransitionSheetProps {
+  complaintId: string;
+  isPublic: boolean;
+  transition: ComplaintTransition;
+  onClose(): void;
+}
+
+export default function TransitionSheet({
+  complaintId,
+  isPublic,
+  transition,
+  onClose,
+}: TransitionSheetProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const { name, fromStatus, toStatus, isTextRequired } = transition;
+  const photoUploads = usePhotoUploads('complaint');
+  const form = useValidatedForm(
+    transitionFormSchema.refine(({ text }) => text || !isTextRequired, {
+      path: ['text'],
+      message: t('officer.rejectionReasonRequired'),
+    }),
+    { text: '', resolutionNote: '' },
+  );
+
+  async function changeStatus(
+    texts: z.output<typeof transitionFormSchema>,
+  ): Promise<void> {
+    const [resolutionPhoto] = await photoUploads.finishUploads();
+    await changeComplaintStatus(firebase, {
+      ...texts,
+      complaintId,
+      fromStatus,
+      toStatus,
+      resolutionPhoto,
+    });
+  }
+
+  return (
+    <FormSheet
+      title={t(`complaints.transition.${name}`)}
+      submitLabel={t('common.confirm')}
+      form={form}
+      onSubmit={changeStatus}
+      onClose={onClose}
+    >
+      {name === 'resolve' && (
+        <>
+          <InlineNotice
+            icon={isPublic ? 'people' : 'lock-closed'}
+            text={t(
+              isPublic ? 'officer.proofIsPublic' : 'officer.proofIsPrivate',
+            )}
+          />
+          <TextField
+            control={form.control}
+            name="resolutionNote"
+            label={t('officer.resolutionNote')}
+            maxCodePoints={REPLY_LENGTH.max}
+            multiline
+          />
+          <PhotosField
+            label={t('officer.resolutionPhoto')}
+            maxCount={1}
+            photoUploads={photoUploads}
+          />
+        </>
+      )}
+      <TextField
+        control={form.control}
+        name="text"
+        label={t(
+          isTextRequired ? 'officer.rejectionReason' : 'officer.optionalReply',
+        )}
+        hint={t('officer.replyHint')}
+        maxCodePoints={REPLY_LENGTH.max}
+        multiline
+      />
+      <ReplyTemplatePicker
+        text={form.watch('text') ?? ''}
+        onChangeText={text =>
+          form.setValue('text', text, {
+            shouldDirty: true,
+            shouldValidate: true,
+          })
+        }
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,153 @@
+import { startOfHour } from 'date-fns/startOfHour';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  where,
+  type Query,
+} from 'firebase/firestore';
+import {
+  appointmentSchema,
+  type Appointment,
+} from '../../domain/appointments/appointment';
+import { isAppointmentActive } from '../../domain/appointments/appointmentRules';
+import { normaliseBookingCode } from '../../domain/appointments/bookingCode';
+import {
+  bookAppointmentContract,
+  cancelAppointmentContract,
+  getOfficeTodayContract,
+  listAvailableSlotsContract,
+  markAttendanceContract,
+  rescheduleAppointmentContract,
+  type CalendarDay,
+} from '../../domain/appointments/contracts';
+import type { CallableResult } from '../../domain/callableContract';
+import { includesSearchText } from '../../domain/text/searchText';
+import type { FirebaseClients } from '../platform/AppDependencies';
+import { createCallableClient } from './createCallableClient';
+import { getEqualityConstraints } from './sources/getEqualityConstraints';
+import { createListSource, type ListSource } from './sources/listSource';
+import {
+  createDocumentSource,
+  createQuerySource,
+  createRequestSource,
+  type ValueSource,
+} from './sources/valueSource';
+
+/** A user holds at most one booking for each service. */
+const MAX_UPCOMING_COUNT = 50;
+
+export type SlotAvailability = CallableResult<
+  typeof listAvailableSlotsContract
+>;
+
+export const bookAppointment = createCallableClient(bookAppointmentContract);
+export const cancelAppointment = createCallableClient(
+  cancelAppointmentContract,
+);
+export const rescheduleAppointment = createCallableClient(
+  rescheduleAppointmentContract,
+);
+export const markAttendance = createCallableClient(markAttendanceContract);
+const listAvailableSlots = createCallableClient(listAvailableSlotsContract);
+const getOfficeToday = createCallableClient(getOfficeTodayContract);
+
+function queryAppointments(
+  { firestore }: FirebaseClients,
+  filters: Record<string, string>,
+): Query {
+  return query(
+    collection(firestore, 'appointments'),
+    ...getEqualityConstraints(filters),
+  );
+}
+
+/** Not persisted, because outdated availability would offer slots that are gone. */
+export function createAvailabilitySource(
+  firebase: FirebaseClients,
+  serviceId: string,
+): ValueSource<SlotAvailability> {
+  return {
+    ...createRequestSource(
+      `availability/${serviceId}`,
+      listAvailableSlotsContract.resultSchema,
+      () => listAvailableSlots(firebase, { serviceId }),
+    ),
+    isPersisted: false,
+  };
+}
+
+export function createOfficeTodaySource(
+  firebase: FirebaseClients,
+): ValueSource<CalendarDay> {
+  return createRequestSource(
+    'officeToday',
+    getOfficeTodayContract.resultSchema,
+    () => getOfficeToday(firebase, null),
+  );
+}
+
+export function createAppointmentSource(
+  { firestore }: FirebaseClients,
+  appointmentId: string,
+): ValueSource<Appointment | null> {
+  return createDocumentSource(
+    doc(firestore, 'appointments', appointmentId),
+    appointmentSchema,
+  );
+}
+
+/** Earliest first. An element can have ended: the bound is rounded, so that Home, the list and the reminders share one listener. */
+export function createUpcomingAppointmentsSource(
+  firebase: FirebaseClients,
+  userId: string,
+): ValueSource<Appointment[]> {
+  return createQuerySource(
+    'upcomingAppointments',
+    appointmentSchema,
+    query(
+      queryAppointments(firebase, { userId, status: 'booked' }),
+      where('end', '>', startOfHour(new Date())),
+      orderBy('end'),
+      limit(MAX_UPCOMING_COUNT),
+    ),
+  );
+}
+
+export function createPastAppointmentListSource(
+  firebase: FirebaseClients,
+  userId: string,
+): ListSource<Appointment> {
+  return createListSource(
+    'pastAppointments',
+    appointmentSchema,
+    query(queryAppointments(firebase, { userId }), orderBy('start', 'desc')),
+    appointment => !isAppointmentActive(appointment, new Date()),
+  );
+}
+
+/** `searchText` is part of a booking code or of a name. Blank text matches every appointment. */
+export function createDayListSource(
+  firebase: FirebaseClients,
+  departmentId: string,
+  localDate: string,
+  searchText: string,
+): ListSource<Appointment> {
+  const code = normaliseBookingCode(searchText);
+  return createListSource(
+    searchText === ''
+      ? `dayList/${localDate}`
+      : `daySearch/${localDate}/${searchText}`,
+    appointmentSchema,
+    query(
+      queryAppointments(firebase, { departmentId, localDate }),
+      orderBy('start'),
+    ),
+    appointment =>
+      code === null
+        ? includesSearchText(appointment.displayName ?? '', searchText)
+        : appointment.code.includes(code),
+  );
+}

@@ -1,0 +1,128 @@
+import {
+  collection,
+  orderBy,
+  query,
+  where,
+  type Query,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import * as z from 'zod';
+import {
+  complaintSchema,
+  type Complaint,
+} from '../../domain/complaints/complaint';
+import {
+  OPEN_COMPLAINT_STATUSES,
+  type ComplaintStatus,
+} from '../../domain/complaints/complaintStatus';
+import type { FirebaseClients } from '../platform/AppDependencies';
+import { fetchCount } from './sources/fetchQuery';
+import { getEqualityConstraints } from './sources/getEqualityConstraints';
+import { createListSource, type ListSource } from './sources/listSource';
+import { createRequestSource, type ValueSource } from './sources/valueSource';
+
+export type QueueStatusFilter = 'open' | 'overdue' | ComplaintStatus;
+
+export interface QueueFilter {
+  status: QueueStatusFilter;
+  categoryId: string | null;
+  /** Overdue complaints always sort by due date, because Firestore orders a range filter by its field. */
+  sort: 'priority' | 'newest';
+}
+
+const queueCountsSchema = z.object({
+  open: z.number(),
+  submitted: z.number(),
+  overdue: z.number(),
+});
+
+export type QueueCounts = z.infer<typeof queueCountsSchema>;
+
+/** A null `departmentId` selects every department, which only an admin can read. */
+function queryComplaints(
+  { firestore }: FirebaseClients,
+  departmentId: string | null,
+): Query {
+  const complaints = collection(firestore, 'complaints');
+  return departmentId === null
+    ? complaints
+    : query(complaints, where('departmentId', '==', departmentId));
+}
+
+function getStatusConstraints(status: QueueStatusFilter): QueryConstraint[] {
+  const isOpen = where('status', 'in', OPEN_COMPLAINT_STATUSES);
+  if (status === 'overdue') {
+    return [isOpen, where('dueAt', '<=', new Date())];
+  }
+  return [status === 'open' ? isOpen : where('status', '==', status)];
+}
+
+function getOrderConstraints({ status, sort }: QueueFilter): QueryConstraint[] {
+  if (status === 'overdue') {
+    return [orderBy('dueAt')];
+  }
+  return sort === 'priority'
+    ? [orderBy('supportCount', 'desc'), orderBy('createdAt')]
+    : [orderBy('createdAt', 'desc')];
+}
+
+export function createQueueListSource(
+  firebase: FirebaseClients,
+  departmentId: string,
+  filter: QueueFilter,
+): ListSource<Complaint> {
+  const { status, categoryId, sort } = filter;
+  return createListSource(
+    `complaintQueue/${departmentId}/${status}/${categoryId}/${sort}`,
+    complaintSchema,
+    query(
+      queryComplaints(firebase, departmentId),
+      ...getEqualityConstraints({ categoryId }),
+      ...getStatusConstraints(status),
+      ...getOrderConstraints(filter),
+    ),
+  );
+}
+
+export function createRefNoListSource(
+  firebase: FirebaseClients,
+  departmentId: string | null,
+  refNo: string,
+): ListSource<Complaint> {
+  return createListSource(
+    `complaintSearch/${refNo}`,
+    complaintSchema,
+    query(queryComplaints(firebase, departmentId), where('refNo', '==', refNo)),
+  );
+}
+
+export function fetchComplaintCount(
+  firebase: FirebaseClients,
+  departmentId: string | null,
+  status: QueueStatusFilter,
+): Promise<number> {
+  return fetchCount(
+    query(
+      queryComplaints(firebase, departmentId),
+      ...getStatusConstraints(status),
+    ),
+  );
+}
+
+export function createQueueCountsSource(
+  firebase: FirebaseClients,
+  departmentId: string,
+): ValueSource<QueueCounts> {
+  return createRequestSource(
+    `complaintQueueCounts/${departmentId}`,
+    queueCountsSchema,
+    async () => {
+      const [open, submitted, overdue] = await Promise.all([
+        fetchComplaintCount(firebase, departmentId, 'open'),
+        fetchComplaintCount(firebase, departmentId, 'submitted'),
+        fetchComplaintCount(firebase, departmentId, 'overdue'),
+      ]);
+      return { open, submitted, overdue };
+    },
+  );
+}

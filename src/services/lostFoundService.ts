@@ -1,0 +1,99 @@
+import {
+  collection,
+  doc,
+  orderBy,
+  query,
+  where,
+  type Query,
+} from 'firebase/firestore';
+import {
+  createLostFoundPostContract,
+  deleteLostFoundPostContract,
+  resolveLostFoundPostContract,
+  updateLostFoundPostContract,
+} from '../../domain/lostFound/contracts';
+import {
+  lostFoundPostSchema,
+  type LostFoundPost,
+  type PostType,
+} from '../../domain/lostFound/lostFoundPost';
+import {
+  getQueryToken,
+  matchesSearchText,
+} from '../../domain/lostFound/postSearch';
+import type { FirebaseClients } from '../platform/AppDependencies';
+import { createCallableClient } from './createCallableClient';
+import { getEqualityConstraints } from './sources/getEqualityConstraints';
+import { createListSource, type ListSource } from './sources/listSource';
+import { createDocumentSource, type ValueSource } from './sources/valueSource';
+
+export const createLostFoundPost = createCallableClient(
+  createLostFoundPostContract,
+);
+export const updateLostFoundPost = createCallableClient(
+  updateLostFoundPostContract,
+);
+export const resolveLostFoundPost = createCallableClient(
+  resolveLostFoundPostContract,
+);
+export const deleteLostFoundPost = createCallableClient(
+  deleteLostFoundPostContract,
+);
+
+function queryPosts(
+  { firestore }: FirebaseClients,
+  filters: Record<string, string | boolean>,
+): Query {
+  return query(
+    collection(firestore, 'lostFoundPosts'),
+    ...getEqualityConstraints(filters),
+    orderBy('createdAt', 'desc'),
+  );
+}
+
+export function createOpenPostListSource(
+  firebase: FirebaseClients,
+  type: PostType,
+  searchText: string,
+): ListSource<LostFoundPost> {
+  const openPosts = queryPosts(firebase, {
+    type,
+    status: 'open',
+    hidden: false,
+  });
+  const queryToken = getQueryToken(searchText);
+  if (queryToken === null) {
+    return createListSource(
+      `openPosts/${type}`,
+      lostFoundPostSchema,
+      openPosts,
+    );
+  }
+  return createListSource(
+    `postSearch/${type}/${searchText}`,
+    lostFoundPostSchema,
+    query(openPosts, where('searchTokens', 'array-contains', queryToken)),
+    post => matchesSearchText(post, searchText),
+  );
+}
+
+export function createOwnPostListSource(
+  firebase: FirebaseClients,
+  userId: string,
+): ListSource<LostFoundPost> {
+  return createListSource(
+    'ownPosts',
+    lostFoundPostSchema,
+    queryPosts(firebase, { userId }),
+  );
+}
+
+export function createPostSource(
+  { firestore }: FirebaseClients,
+  postId: string,
+): ValueSource<LostFoundPost | null> {
+  return createDocumentSource(
+    doc(firestore, 'lostFoundPosts', postId),
+    lostFoundPostSchema,
+  );
+}

@@ -1,0 +1,108 @@
+import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import {
+  officeClosureSchema,
+  type OfficeClosure,
+} from '../../domain/appointments/officeClosure';
+import {
+  deleteOfficeClosureContract,
+  deleteServiceContract,
+  deleteSlotTemplateContract,
+  saveOfficeClosureContract,
+  saveServiceContract,
+  saveSlotTemplateContract,
+} from '../../domain/appointments/scheduleContracts';
+import { serviceSchema, type Service } from '../../domain/appointments/service';
+import {
+  slotTemplateSchema,
+  type SlotTemplate,
+} from '../../domain/appointments/slotTemplate';
+import type { FirebaseClients } from '../platform/AppDependencies';
+import { createCallableClient } from './createCallableClient';
+import { createListSource, type ListSource } from './sources/listSource';
+import {
+  createDocumentSource,
+  createQuerySource,
+  type ValueSource,
+} from './sources/valueSource';
+
+export const saveService = createCallableClient(saveServiceContract);
+export const deleteService = createCallableClient(deleteServiceContract);
+export const saveSlotTemplate = createCallableClient(saveSlotTemplateContract);
+export const deleteSlotTemplate = createCallableClient(
+  deleteSlotTemplateContract,
+);
+export const saveOfficeClosure = createCallableClient(
+  saveOfficeClosureContract,
+);
+export const deleteOfficeClosure = createCallableClient(
+  deleteOfficeClosureContract,
+);
+
+export function createServicesSource({
+  firestore,
+}: FirebaseClients): ValueSource<Service[]> {
+  return createQuerySource(
+    'serviceList',
+    serviceSchema,
+    collection(firestore, 'services'),
+  );
+}
+
+export function createServiceSource(
+  { firestore }: FirebaseClients,
+  serviceId: string,
+): ValueSource<Service | null> {
+  return createDocumentSource(
+    doc(firestore, 'services', serviceId),
+    serviceSchema,
+  );
+}
+
+export function createSlotTemplateListSource(
+  { firestore }: FirebaseClients,
+  serviceId: string,
+): ListSource<SlotTemplate> {
+  return createListSource(
+    `slotTemplateList/${serviceId}`,
+    slotTemplateSchema,
+    query(
+      collection(firestore, 'slotTemplates'),
+      where('serviceId', '==', serviceId),
+      orderBy('validFrom'),
+      orderBy('startTime'),
+    ),
+  );
+}
+
+export function createSlotTemplateSource(
+  { firestore }: FirebaseClients,
+  templateId: string,
+): ValueSource<SlotTemplate | null> {
+  return createDocumentSource(
+    doc(firestore, 'slotTemplates', templateId),
+    slotTemplateSchema,
+  );
+}
+
+export function createClosureListSource({
+  firestore,
+}: FirebaseClients): ListSource<OfficeClosure> {
+  return createListSource(
+    'closureList',
+    officeClosureSchema,
+    query(
+      collection(firestore, 'officeClosures'),
+      orderBy('startDate', 'desc'),
+    ),
+  );
+}
+
+export function createClosureSource(
+  { firestore }: FirebaseClients,
+  closureId: string,
+): ValueSource<OfficeClosure | null> {
+  return createDocumentSource(
+    doc(firestore, 'officeClosures', closureId),
+    officeClosureSchema,
+  );
+}

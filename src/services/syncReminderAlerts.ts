@@ -1,0 +1,44 @@
+import type { Appointment } from '../../domain/appointments/appointment';
+import {
+  getReminderNotificationId,
+  getReminderTime,
+} from '../../domain/appointments/appointmentRules';
+import type { Language } from '../../domain/language';
+import { formatNotificationText } from '../../domain/notifications/notificationText';
+import type { LocalNotifications } from '../platform/notifications';
+
+/** Makes the phone's scheduled alerts equal to the reminders of `appointments`. Reminders are its only scheduled alerts. */
+export async function syncReminderAlerts(
+  localNotifications: LocalNotifications,
+  userId: string,
+  appointments: Appointment[],
+  language: Language,
+): Promise<void> {
+  const expectedIds = appointments.map(getReminderNotificationId);
+  for (const scheduledId of await localNotifications.listScheduledAlertIds()) {
+    if (!expectedIds.includes(scheduledId)) {
+      await localNotifications.cancelAlert(scheduledId);
+    }
+  }
+  for (const appointment of appointments) {
+    const triggerAt = getReminderTime(appointment);
+    if (triggerAt > new Date()) {
+      const { id, localDate, localTime } = appointment;
+      const text = formatNotificationText(
+        'appointment_reminder',
+        { localDate, localTime },
+        language,
+      );
+      await localNotifications.scheduleAlert(
+        {
+          ...text,
+          notificationId: getReminderNotificationId(appointment),
+          userId,
+          targetType: 'appointment',
+          targetId: id,
+        },
+        triggerAt,
+      );
+    }
+  }
+}

@@ -1,0 +1,120 @@
+import {
+  collection,
+  doc,
+  orderBy,
+  query,
+  where,
+  type Query,
+} from 'firebase/firestore';
+import {
+  sendLostFoundMessageContract,
+  startLostFoundThreadContract,
+} from '../../domain/lostFound/contracts';
+import {
+  markThreadReadContract,
+  setUserBlockedContract,
+} from '../../domain/threads/contracts';
+import { messageSchema, type Message } from '../../domain/threads/message';
+import { threadSchema, type Thread } from '../../domain/threads/thread';
+import {
+  userBlockSchema,
+  type UserBlock,
+} from '../../domain/threads/userBlock';
+import type { FirebaseClients } from '../platform/AppDependencies';
+import { createCallableClient } from './createCallableClient';
+import { getEqualityConstraints } from './sources/getEqualityConstraints';
+import { createListSource, type ListSource } from './sources/listSource';
+import {
+  createDocumentSource,
+  createQuerySource,
+  type ValueSource,
+} from './sources/valueSource';
+
+export const startLostFoundThread = createCallableClient(
+  startLostFoundThreadContract,
+);
+export const sendLostFoundMessage = createCallableClient(
+  sendLostFoundMessageContract,
+);
+export const markThreadRead = createCallableClient(markThreadReadContract);
+export const setUserBlocked = createCallableClient(setUserBlockedContract);
+
+function queryThreads(
+  { firestore }: FirebaseClients,
+  userId: string,
+  postId: string | null,
+): Query {
+  return query(
+    collection(firestore, 'threads'),
+    where('participantIds', 'array-contains', userId),
+    ...getEqualityConstraints({ contextType: 'lostfound', contextId: postId }),
+    orderBy('lastMessageAt', 'desc'),
+  );
+}
+
+/** Has one element if the user has already written to the owner of `postId`. */
+export function createEnquiryThreadSource(
+  firebase: FirebaseClients,
+  userId: string,
+  postId: string,
+): ValueSource<Thread[]> {
+  return createQuerySource(
+    `enquiryThreads/${postId}`,
+    threadSchema,
+    queryThreads(firebase, userId, postId),
+  );
+}
+
+/** The user's lost-and-found threads, or with a `postId` those of one post. */
+export function createThreadListSource(
+  firebase: FirebaseClients,
+  userId: string,
+  postId: string | null,
+): ListSource<Thread> {
+  return createListSource(
+    postId === null ? 'threadList' : `postThreads/${postId}`,
+    threadSchema,
+    queryThreads(firebase, userId, postId),
+  );
+}
+
+export function createThreadSource(
+  { firestore }: FirebaseClients,
+  threadId: string,
+): ValueSource<Thread | null> {
+  return createDocumentSource(
+    doc(firestore, 'threads', threadId),
+    threadSchema,
+  );
+}
+
+/** Newest first. */
+export function createMessageListSource(
+  { firestore }: FirebaseClients,
+  threadId: string,
+): ListSource<Message> {
+  return createListSource(
+    `messages/${threadId}`,
+    messageSchema,
+    query(
+      collection(firestore, 'threads', threadId, 'messages'),
+      orderBy('createdAt', 'desc'),
+    ),
+  );
+}
+
+/** Has one element if `userId` has blocked `blockedUserId`. */
+export function createUserBlockSource(
+  { firestore }: FirebaseClients,
+  userId: string,
+  blockedUserId: string,
+): ValueSource<UserBlock[]> {
+  return createQuerySource(
+    `userBlocks/${blockedUserId}`,
+    userBlockSchema,
+    query(
+      collection(firestore, 'userBlocks'),
+      ...getEqualityConstraints({ userId, blockedUserId }),
+    ),
+  );
+}

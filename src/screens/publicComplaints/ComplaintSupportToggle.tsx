@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
+import type { PublicComplaint } from '../../../domain/complaints/publicComplaint';
+import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
+import Column from '../../components/Column';
+import Row from '../../components/Row';
+import { useServerAction } from '../../hooks/useAsyncAction';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useOptionalUser, useRequireSignIn } from '../../hooks/useSession';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import {
+  createComplaintSupportSource,
+  createOwnPublicComplaintsSource,
+  setComplaintSupport,
+} from '../../services/publicComplaintService';
+
+interface ComplaintSupportToggleProps {
+  complaint: PublicComplaint;
+}
+
+export default function ComplaintSupportToggle({
+  complaint,
+}: ComplaintSupportToggleProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const user = useOptionalUser();
+  const requireSignIn = useRequireSignIn();
+  const isOpen = isOpenComplaintStatus(complaint.status);
+  // Every toggle has the same own-complaints query, for which the SDK keeps one listener.
+  const ownComplaints = useRemoteValue(
+    user && isOpen ? createOwnPublicComplaintsSource(firebase, user.id) : null,
+  ).value;
+  const supports = useRemoteValue(
+    user && isOpen
+      ? createComplaintSupportSource(firebase, user.id, complaint.id)
+      : null,
+  ).value;
+  const isOwn = ownComplaints?.some(({ id }) => id === complaint.id) ?? false;
+  const isSupported = supports?.length === 1;
+  const toggling = useServerAction(() =>
+    setComplaintSupport(firebase, {
+      complaintId: complaint.id,
+      hasComplaintSupport: !isSupported,
+    }),
+  );
+
+  return (
+    <Row isJustified isWrapping>
+      <Column>
+        <AppText variant="label" aria-live="polite">
+          {t('complaints.supporterCount', { count: complaint.supportCount })}
+        </AppText>
+        {isOwn && (
+          <AppText variant="secondary">{t('publicComplaints.yours')}</AppText>
+        )}
+        {!isOpen && (
+          <AppText variant="secondary">{t('publicComplaints.notOpen')}</AppText>
+        )}
+      </Column>
+      <AppButton
+        isCompact
+        variant={isSupported ? 'primary' : 'secondary'}
+        icon={isSupported ? 'thumbs-up' : 'thumbs-up-outline'}
+        label={t(
+          isSupported
+            ? 'publicComplaints.removeSupport'
+            : 'publicComplaints.support',
+        )}
+        isDisabled={isOwn || !isOpen}
+        isPending={toggling.isPending}
+        onPress={() => requireSignIn(() => toggling.execute())}
+      />
+    </Row>
+  );
+}

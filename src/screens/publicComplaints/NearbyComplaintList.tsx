@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import type { Circle } from '../../../domain/geography/circle';
+import InlineNotice from '../../components/feedback/InlineNotice';
+import ListHeader from '../../components/list/ListHeader';
+import PagedList from '../../components/list/PagedList';
+import { getSinglePageList } from '../../hooks/usePagedList';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { createNearbyComplaintsSource } from '../../services/nearbyComplaintService';
+import type { PublicComplaintFilter } from '../../services/publicComplaintService';
+import PublicComplaintCard from './PublicComplaintCard';
+
+interface NearbyComplaintListProps {
+  filter: PublicComplaintFilter;
+  circle: Circle;
+}
+
+export default function NearbyComplaintList({
+  filter,
+  circle,
+}: NearbyComplaintListProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const nearby = useRemoteValue(
+    createNearbyComplaintsSource(firebase, circle, filter),
+  );
+  return (
+    <PagedList
+      list={getSinglePageList(nearby, ({ items }) => items)}
+      ItemComponent={PublicComplaintCard}
+      header={
+        nearby.value?.isTruncated && (
+          <ListHeader>
+            <InlineNotice text={t('publicComplaints.truncatedList')} />
+          </ListHeader>
+        )
+      }
+      emptyState={{
+        icon: 'location-outline',
+        title: t('publicComplaints.noneNearby'),
+        message: t('common.changeFilters'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import ComplaintEvidence from '../../components/complaints/ComplaintEvidence';
+import ComplaintSummary from '../../components/complaints/ComplaintSummary';
+import ProofOfFix from '../../components/complaints/ProofOfFix';
+import RemoteContent from '../../components/feedback/RemoteContent';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import ScrollContent from '../../components/layout/ScrollContent';
+import ReportButton from '../../components/moderation/ReportButton';
+import SectionHeading from '../../components/SectionHeading';
+import Timeline from '../../components/Timeline';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useLocale } from '../../i18n/useLocale';
+import type { AppScreenProps } from '../../navigation/AppRouteParams';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { createPublicComplaintSource } from '../../services/publicComplaintService';
+import ComplaintSupportToggle from './ComplaintSupportToggle';
+
+export default function PublicComplaintScreen({
+  route,
+}: AppScreenProps<'PublicComplaint'>): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const { complaintId } = route.params;
+  const remoteComplaint = useRemoteValue(
+    createPublicComplaintSource(firebase, complaintId),
+  );
+  return (
+    <ScreenLayout
+      title={t('publicComplaints.detailTitle')}
+      action={
+        remoteComplaint.value !== null && (
+          <ReportButton target={{ type: 'complaint', id: complaintId }} />
+        )
+      }
+      footer={
+        remoteComplaint.value && (
+          <ComplaintSupportToggle complaint={remoteComplaint.value} />
+        )
+      }
+    >
+      <RemoteContent remoteValue={remoteComplaint}>
+        {complaint => (
+          <ScrollContent>
+            <ComplaintSummary complaint={complaint} />
+            <ProofOfFix resolution={complaint} attachments={complaint.photos} />
+            <ComplaintEvidence
+              location={complaint}
+              attachments={complaint.photos}
+            />
+            <SectionHeading title={t('publicComplaints.statusHistory')} />
+            <Timeline
+              entries={complaint.statusHistory.map(
+                ({ status, changedAt }, index) => ({
+                  id: String(index),
+                  title: t(`complaints.status.${status}`),
+                  createdAt: changedAt,
+                }),
+              )}
+            />
+          </ScrollContent>
+        )}
+      </RemoteContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,115 @@
+import { useState, type ReactNode } from 'react';
+import { COMPLAINT_STATUSES } from '../../../domain/complaints/complaintStatus';
+import { NEARBY_RADIUS_METRES } from '../../../domain/geography/circle';
+import type { Coordinates } from '../../../domain/geography/coordinates';
+import ChoiceChip from '../../components/ChoiceChip';
+import DepartmentFilterChip from '../../components/DepartmentFilterChip';
+import InlineNotice from '../../components/feedback/InlineNotice';
+import ListSkeleton from '../../components/feedback/ListSkeleton';
+import FilterBar from '../../components/FilterBar';
+import ListHeader from '../../components/list/ListHeader';
+import { getRegionAround } from '../../components/map/mapRegions';
+import PickerChip from '../../components/PickerChip';
+import { useDevicePosition } from '../../hooks/useDevicePosition';
+import { useGovernorate } from '../../hooks/useGovernorate';
+import { useLocale } from '../../i18n/useLocale';
+import type { MapRegion } from '../../platform/views';
+import type { PublicComplaintFilter } from '../../services/publicComplaintService';
+import NearbyComplaintList from './NearbyComplaintList';
+import PublicComplaintList from './PublicComplaintList';
+import PublicComplaintMap from './PublicComplaintMap';
+
+const PUBLIC_STATUSES = COMPLAINT_STATUSES.filter(
+  status => status !== 'withdrawn',
+);
+
+interface PublicComplaintsProps {
+  isMapVisible: boolean;
+}
+
+export default function PublicComplaints({
+  isMapVisible,
+}: PublicComplaintsProps): ReactNode {
+  const { t } = useLocale();
+  const { settings } = useGovernorate();
+  const [filter, setFilter] = useState<PublicComplaintFilter>({
+    departmentId: null,
+    status: null,
+  });
+  const [isNearbyOnly, setIsNearbyOnly] = useState(false);
+  const [devicePosition, setDevicePosition] = useState<Coordinates | null>(
+    null,
+  );
+  const [pannedRegion, setPannedRegion] = useState<MapRegion | null>(null);
+  const { locateDevice, isLocating } = useDevicePosition(position => {
+    setDevicePosition(position);
+    setPannedRegion(getRegionAround(position, 'district'));
+  });
+  const region =
+    pannedRegion ?? (settings && getRegionAround(settings.center, 'district'));
+  const center = devicePosition ?? region;
+  const nearbyCircle =
+    isNearbyOnly && center
+      ? { center, radiusMetres: NEARBY_RADIUS_METRES }
+      : null;
+
+  function toggleNearby(): void {
+    setIsNearbyOnly(!isNearbyOnly);
+    if (!isNearbyOnly) {
+      locateDevice();
+    }
+  }
+
+  function renderResults(): ReactNode {
+    if (isNearbyOnly && isLocating) {
+      return <ListSkeleton />;
+    }
+    if (isMapVisible && region) {
+      return (
+        <PublicComplaintMap
+          filter={filter}
+          nearbyCircle={nearbyCircle}
+          visibleRegion={region}
+          onRegionChange={setPannedRegion}
+        />
+      );
+    }
+    return nearbyCircle ? (
+      <NearbyComplaintList filter={filter} circle={nearbyCircle} />
+    ) : (
+      <PublicComplaintList filter={filter} />
+    );
+  }
+
+  return (
+    <>
+      <FilterBar>
+        <DepartmentFilterChip
+          value={filter.departmentId}
+          onChange={departmentId => setFilter({ ...filter, departmentId })}
+        />
+        <PickerChip
+          title={t('common.status')}
+          options={PUBLIC_STATUSES.map(value => ({
+            value,
+            label: t(`complaints.status.${value}`),
+          }))}
+          value={filter.status}
+          onChange={status => setFilter({ ...filter, status })}
+        />
+        <ChoiceChip
+          role="checkbox"
+          label={t('publicComplaints.nearby')}
+          isSelected={isNearbyOnly}
+          onPress={toggleNearby}
+        />
+      </FilterBar>
+      {isNearbyOnly && !isLocating && !devicePosition && (
+        <ListHeader>
+          <InlineNotice text={t('publicComplaints.usingMapCentre')} />
+        </ListHeader>
+      )}
+      {renderResults()}
+    </>
+  );
+}

@@ -1,11 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { version } from '../../../package.json';
 import AppText from '../../components/AppText';
 import ScreenLayout from '../../components/layout/ScreenLayout';
+import ListRow from '../../components/ListRow';
 import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { spacing } from '../../theme/metrics';
+import AlertToggles from './AlertToggles';
+import DeleteAccountRow from './DeleteAccountRow';
+import DisplayNameRow from './DisplayNameRow';
 import LanguageRow from './LanguageRow';
 import ProfileSummary from './ProfileSummary';
 import RowGroup from './RowGroup';
@@ -13,17 +18,87 @@ import SignOutRow from './SignOutRow';
 
 export default function MoreScreen(): ReactNode {
   const { t } = useLocale();
+  const navigation = useNavigation();
   const user = useOptionalUser();
   return (
     <ScreenLayout title={t('tabs.more')}>
       <ScrollView keyboardShouldPersistTaps="handled">
         <ProfileSummary />
         <RowGroup title={t('account.profile')}>
+          {user && <DisplayNameRow />}
           <LanguageRow />
+        </RowGroup>
+        {user?.role === 'citizen' && (
+          <RowGroup title={t('lostFound.title')}>
+            <ListRow
+              icon="search-outline"
+              tone="accent"
+              title={t('lostFound.myPosts')}
+              onPress={() => navigation.navigate('OwnPostList')}
+            />
+            <ListRow
+              icon="chatbubbles-outline"
+              tone="accent"
+              title={t('threads.title')}
+              onPress={() => navigation.navigate('ThreadList', {})}
+            />
+          </RowGroup>
+        )}
+        {user?.role === 'officer' && (
+          <RowGroup title={t('admin.tools')}>
+            <ListRow
+              icon="bookmark-outline"
+              title={t('officer.templates')}
+              onPress={() => navigation.navigate('ReplyTemplateList')}
+            />
+            <ListRow
+              icon="download-outline"
+              title={t('officer.export')}
+              onPress={() => navigation.navigate('ComplaintExport')}
+            />
+          </RowGroup>
+        )}
+        {user && (
+          <RowGroup title={t('account.alerts')}>
+            <AlertToggles />
+          </RowGroup>
+        )}
+        <RowGroup title={t('account.help')}>
+          {user?.role !== 'admin' && (
+            <ListRow
+              icon="headset-outline"
+              tone="success"
+              title={t('supportTickets.title')}
+              onPress={() => navigation.navigate('TechnicalSupport')}
+            />
+          )}
+          <ListRow
+            icon="stats-chart-outline"
+            tone="info"
+            title={t('statistics.title')}
+            onPress={() => navigation.navigate('Statistics')}
+          />
+          <ListRow
+            icon="shield-checkmark-outline"
+            tone="neutral"
+            title={t('account.privacy')}
+            onPress={() =>
+              navigation.navigate('LegalDocument', { name: 'privacy' })
+            }
+          />
+          <ListRow
+            icon="document-text-outline"
+            tone="neutral"
+            title={t('account.terms')}
+            onPress={() =>
+              navigation.navigate('LegalDocument', { name: 'terms' })
+            }
+          />
         </RowGroup>
         {user && (
           <RowGroup title={t('account.account')}>
             <SignOutRow />
+            <DeleteAccountRow />
           </RowGroup>
         )}
         <AppText variant="secondary" isCentered style={styles.version}>

@@ -7,7 +7,7 @@ import { useOwnDrafts } from '../../hooks/useOwnDrafts';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import { eraseSession } from '../../stores/sessionLifecycle';
+import { signOutUser } from '../../stores/sessionLifecycle';
 import { useStores } from '../../stores/StoresContext';
 
 export default function SignOutRow(): ReactNode {
@@ -18,7 +18,7 @@ export default function SignOutRow(): ReactNode {
   const draftCount = useOwnDrafts().length;
   const [isConfirming, setIsConfirming] = useState(false);
   const signingOut = useAsyncAction(() =>
-    eraseSession(dependencies, stores, user.id),
+    signOutUser(dependencies, stores, user.id),
   );
   return (
     <>

@@ -14,6 +14,7 @@ import type {
 } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { requestCode } from '../../services/authService';
+import LegalLinks from './LegalLinks';
 import SignInLayout from './SignInLayout';
 
 export default function PhoneSignInScreen({
@@ -86,6 +87,7 @@ export default function PhoneSignInScreen({
           onPress={enterExistingCode}
         />
       )}
+      <LegalLinks />
     </SignInLayout>
   );
 }

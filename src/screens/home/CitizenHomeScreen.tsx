@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,12 +11,15 @@ import {
   useRemoteGovernorate,
 } from '../../hooks/useGovernorate';
 import { useOptionalUser } from '../../hooks/useSession';
+import { useStartBooking } from '../../hooks/useStartBooking';
 import { useStartComplaint } from '../../hooks/useStartComplaint';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import HomeBanner from './HomeBanner';
 import HomeShortcut from './HomeShortcut';
+import LatestAnnouncements from './LatestAnnouncements';
+import NextAppointmentCard from './NextAppointmentCard';
 import OpenComplaintsCard from './OpenComplaintsCard';
 
 export default function CitizenHomeScreen(): ReactNode {
@@ -23,7 +27,9 @@ export default function CitizenHomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const user = useOptionalUser();
   const governorate = useRemoteGovernorate().value;
+  const navigation = useNavigation();
   const startComplaint = useStartComplaint();
+  const startBooking = useStartBooking();
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <OfflineBanner />
@@ -50,12 +56,34 @@ export default function CitizenHomeScreen(): ReactNode {
               label={t('complaints.newComplaint')}
               onPress={startComplaint}
             />
+            <HomeShortcut
+              icon="calendar"
+              color="info"
+              label={t('home.book')}
+              onPress={startBooking}
+            />
+            <HomeShortcut
+              icon="search"
+              color="accent"
+              label={t('tabs.lostFound')}
+              onPress={() =>
+                navigation.navigate('CitizenTabs', { screen: 'LostFound' })
+              }
+            />
+            <HomeShortcut
+              icon="headset"
+              color="success"
+              label={t('home.technicalSupport')}
+              onPress={() => navigation.navigate('TechnicalSupport')}
+            />
           </Row>
           {user && (
             <Row gap="md">
               <OpenComplaintsCard />
+              <NextAppointmentCard />
             </Row>
           )}
+          <LatestAnnouncements />
         </Column>
       </ScrollView>
     </View>

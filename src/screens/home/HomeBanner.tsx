@@ -7,6 +7,7 @@ import AppIcon from '../../components/AppIcon';
 import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
+import InboxButton from '../../components/InboxButton';
 import Row from '../../components/Row';
 import { useGovernorate } from '../../hooks/useGovernorate';
 import { useOptionalUser } from '../../hooks/useSession';
@@ -38,6 +39,7 @@ export default function HomeBanner(): ReactNode {
               {settings ? getLocalisedName(settings, language) : ' '}
             </AppText>
           </Column>
+          {user && <InboxButton />}
         </Row>
         <View style={styles.artwork}>
           <BannerArtwork />

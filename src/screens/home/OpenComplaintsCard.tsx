@@ -1,11 +1,11 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import MetadataItem from '../../components/MetadataItem';
+import { useFocusedRemoteValue } from '../../hooks/useFocusedRemoteValue';
 import { useOwnDrafts } from '../../hooks/useOwnDrafts';
-import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -18,15 +18,15 @@ export default function OpenComplaintsCard(): ReactNode {
   const { firebase } = useDependencies();
   const user = useSignedInUser();
   const draftCount = useOwnDrafts().length;
-  const isFocused = useIsFocused();
+
   const isSendingDraft = useStore(
     useStores().draftStore,
     state => state.sendingDraftId !== null,
   );
   // A count is not live, so it is requested again on focus and after each draft is sent.
-  const openCount = useRemoteValue(
+  const openCount = useFocusedRemoteValue(
     createOpenComplaintCountSource(firebase, user.id),
-    isFocused && !isSendingDraft,
+    !isSendingDraft,
   );
   return (
     <Card

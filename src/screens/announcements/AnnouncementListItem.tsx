@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import {
+  getAnnouncementText,
+  type Announcement,
+} from '../../../domain/announcements/announcement';
+import ListThumbnail from '../../components/attachments/ListThumbnail';
+import Card from '../../components/Card';
+import Column from '../../components/Column';
+import type { ListItemProps } from '../../components/list/PagedList';
+import Row from '../../components/Row';
+import UserText from '../../components/UserText';
+import { useLocale } from '../../i18n/useLocale';
+import AnnouncementTags from './AnnouncementTags';
+
+export default function AnnouncementListItem({
+  item: announcement,
+}: ListItemProps<Announcement>): ReactNode {
+  const { language } = useLocale();
+  const navigation = useNavigation();
+  const { title, body } = getAnnouncementText(announcement, language);
+  const [image] = announcement.attachments;
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('Announcement', { announcementId: announcement.id })
+      }
+    >
+      <Row gap="md">
+        <Column isFlexible>
+          <UserText variant="title" numberOfLines={2}>
+            {title}
+          </UserText>
+          <UserText variant="secondary" numberOfLines={2}>
+            {body}
+          </UserText>
+        </Column>
+        {image && <ListThumbnail photo={image} />}
+      </Row>
+      <AnnouncementTags announcement={announcement} />
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import type { Announcement } from '../../../domain/announcements/announcement';
+import AppButton from '../../components/AppButton';
+import MediaImage from '../../components/attachments/MediaImage';
+import type { PhotoUploads } from '../../components/attachments/usePhotoUploads';
+import BottomSheet from '../../components/dialogs/BottomSheet';
+import Divider from '../../components/Divider';
+import InlineNotice from '../../components/feedback/InlineNotice';
+import UserText from '../../components/UserText';
+import { useServerAction } from '../../hooks/useAsyncAction';
+import { useLocale } from '../../i18n/useLocale';
+import { radii } from '../../theme/metrics';
+import AnnouncementTags from './AnnouncementTags';
+
+export type AnnouncementContent = Pick<
+  Announcement,
+  'type' | 'departmentId' | 'titleAr' | 'bodyAr' | 'titleEn' | 'bodyEn'
+>;
+
+interface AnnouncementPreviewSheetProps {
+  content: AnnouncementContent;
+  photoUploads: PhotoUploads;
+  onPublish(): Promise<void>;
+  onClose(): void;
+}
+
+export default function AnnouncementPreviewSheet({
+  content,
+  photoUploads,
+  onPublish,
+  onClose,
+}: AnnouncementPreviewSheetProps): ReactNode {
+  const { t } = useLocale();
+  const [errorText, setErrorText] = useState<string | null>(null);
+  const publishing = useServerAction(onPublish, setErrorText);
+  const footer = (
+    <>
+      {errorText !== null && !publishing.isPending && (
+        <InlineNotice tone="danger" text={errorText} />
+      )}
+      <AppButton
+        label={t('common.publish')}
+        isPending={publishing.isPending}
+        onPress={publishing.execute}
+      />
+    </>
+  );
+  return (
+    <BottomSheet
+      title={t('announcements.preview')}
+      footer={footer}
+      onClose={onClose}
+    >
+      {photoUploads.storedPhotos.map(photo => (
+        <MediaImage key={photo.id} url={photo.url} style={styles.image} />
+      ))}
+      {photoUploads.newPhotos.map(photo => (
+        <Image
+          key={photo.id}
+          source={{ uri: photo.media.file.uri }}
+          style={styles.image}
+        />
+      ))}
+      <AnnouncementTags
+        announcement={{ ...content, publishedAt: new Date() }}
+      />
+      <UserText variant="headline">{content.titleAr}</UserText>
+      <UserText>{content.bodyAr}</UserText>
+      {content.titleEn !== null && (
+        <>
+          <Divider />
+          <UserText variant="headline">{content.titleEn}</UserText>
+          <UserText>{content.bodyEn}</UserText>
+        </>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { height: 180, borderRadius: radii.tile },
+});

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { getLocalisedName } from '../../../domain/language';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import { useStartBooking } from '../../hooks/useStartBooking';
+import { useUpcomingAppointments } from '../../hooks/useUpcomingAppointments';
+import { formatCalendarDate } from '../../i18n/formatDates';
+import { useLocale } from '../../i18n/useLocale';
+
+export default function NextAppointmentCard(): ReactNode {
+  const { t, language } = useLocale();
+  const navigation = useNavigation();
+  const startBooking = useStartBooking();
+  const appointments = useUpcomingAppointments().value;
+  const appointment = appointments?.[0];
+  return (
+    <Card
+      isFlexible
+      onPress={
+        appointment
+          ? () =>
+              navigation.navigate('AppointmentDetail', {
+                appointmentId: appointment.id,
+              })
+          : startBooking
+      }
+    >
+      <AppText variant="caption">{t('home.nextAppointment')}</AppText>
+      {appointment ? (
+        <>
+          <AppText variant="title">{`${formatCalendarDate(appointment.localDate, 'dayAndMonth', language)} · ${appointment.localTime}`}</AppText>
+          <AppText variant="secondary" numberOfLines={1}>
+            {getLocalisedName(appointment.serviceName, language)}
+          </AppText>
+        </>
+      ) : (
+        <AppText variant="title">
+          {appointments ? t('home.noAppointment') : '–'}
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { messageTextSchema } from '../../../domain/threads/contracts';
+import { MESSAGE_TEXT_LENGTH } from '../../../domain/threads/messageLimits';
+import FormSheet from '../../components/form/FormSheet';
+import TextField from '../../components/form/TextField';
+import { useRequestId } from '../../hooks/useRequestId';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { startLostFoundThread } from '../../services/threadService';
+
+interface EnquirySheetProps {
+  postId: string;
+  onClose(): void;
+}
+
+/** The first message to a post's owner, which creates the thread. */
+export default function EnquirySheet({
+  postId,
+  onClose,
+}: EnquirySheetProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { firebase } = useDependencies();
+  const { getRequestId } = useRequestId();
+  const form = useValidatedForm(messageTextSchema, { text: '' });
+
+  async function sendEnquiry({ text }: { text: string }): Promise<void> {
+    navigation.navigate(
+      'Thread',
+      await startLostFoundThread(firebase, {
+        requestId: getRequestId(text),
+        postId,
+        text,
+      }),
+    );
+  }
+
+  return (
+    <FormSheet
+      title={t('lostFound.messageOwner')}
+      submitLabel={t('common.send')}
+      form={form}
+      onSubmit={sendEnquiry}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="text"
+        label={t('threads.write')}
+        hint={t('lostFound.enquiryHint')}
+        maxCodePoints={MESSAGE_TEXT_LENGTH.max}
+        multiline
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import {
+  POST_TYPES,
+  type PostType,
+} from '../../../domain/lostFound/lostFoundPost';
+import FloatingAddButton from '../../components/FloatingAddButton';
+import SearchField from '../../components/form/SearchField';
+import IconButton from '../../components/IconButton';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import ListHeader from '../../components/list/ListHeader';
+import PagedList from '../../components/list/PagedList';
+import TopTabs from '../../components/TopTabs';
+import { usePagedList } from '../../hooks/usePagedList';
+import { useSearchText } from '../../hooks/useSearchText';
+import { useRequireSignIn } from '../../hooks/useSession';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { createOpenPostListSource } from '../../services/lostFoundService';
+import PostCard from './PostCard';
+
+export default function LostFoundScreen(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { firebase } = useDependencies();
+  const requireSignIn = useRequireSignIn();
+  const [type, setType] = useState<PostType>('lost');
+  const { typedText, setTypedText, searchText } = useSearchText();
+  const list = usePagedList(
+    createOpenPostListSource(firebase, type, searchText),
+  );
+  const action = {
+    label: t('lostFound.newPost'),
+    onPress: () =>
+      requireSignIn(() => navigation.navigate('LostFoundForm', { type })),
+  };
+  return (
+    <ScreenLayout
+      title={t('lostFound.title')}
+      color="background"
+      action={
+        <IconButton
+          icon="chatbubbles-outline"
+          label={t('threads.title')}
+          onPress={() =>
+            requireSignIn(() => navigation.navigate('ThreadList', {}))
+          }
+        />
+      }
+    >
+      <TopTabs
+        options={POST_TYPES.map(value => ({
+          value,
+          label: t(`lostFound.tab.${value}`),
+        }))}
+        value={type}
+        onChange={setType}
+      />
+      <ListHeader>
+        <SearchField
+          label={t('lostFound.search')}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
+      </ListHeader>
+      <PagedList
+        list={list}
+        ItemComponent={PostCard}
+        emptyState={{
+          icon: 'search-outline',
+          title: t(searchText ? 'common.noMatches' : 'lostFound.emptyTitle'),
+          message: t(
+            searchText
+              ? 'lostFound.noMatchesMessage'
+              : 'lostFound.emptyMessage',
+          ),
+          action,
+        }}
+      />
+      <FloatingAddButton {...action} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { LostFoundPost } from '../../../domain/lostFound/lostFoundPost';
+import AppButton from '../../components/AppButton';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useOptionalUser, useRequireSignIn } from '../../hooks/useSession';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { createEnquiryThreadSource } from '../../services/threadService';
+
+interface MessageOwnerButtonProps {
+  post: LostFoundPost;
+  onStartEnquiry(): void;
+}
+
+export default function MessageOwnerButton({
+  post,
+  onStartEnquiry,
+}: MessageOwnerButtonProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { firebase } = useDependencies();
+  const user = useOptionalUser();
+  const requireSignIn = useRequireSignIn();
+  const thread = useRemoteValue(
+    user && createEnquiryThreadSource(firebase, user.id, post.id),
+  ).value?.[0];
+  if (thread) {
+    return (
+      <AppButton
+        icon="chatbubbles-outline"
+        label={t('threads.open')}
+        onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+      />
+    );
+  }
+  return (
+    <AppButton
+      icon="chatbubble-outline"
+      label={t('lostFound.messageOwner')}
+      isDisabled={post.status !== 'open'}
+      onPress={() => requireSignIn(onStartEnquiry)}
+    />
+  );
+}

@@ -1,0 +1,194 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import type * as z from 'zod';
+import { coordinatesSchema } from '../../../domain/geography/coordinates';
+import {
+  isInsideServiceArea,
+  parseStoredServiceArea,
+} from '../../../domain/geography/serviceArea';
+import {
+  createItemDateSchema,
+  postContentSchema,
+} from '../../../domain/lostFound/contracts';
+import { ITEM_CATEGORIES } from '../../../domain/lostFound/itemCategory';
+import {
+  MAX_POST_PHOTO_COUNT,
+  POST_DESCRIPTION_LENGTH,
+  POST_TITLE_LENGTH,
+} from '../../../domain/lostFound/lostFoundLimits';
+import {
+  POST_TYPES,
+  type LostFoundPost,
+  type PostType,
+} from '../../../domain/lostFound/lostFoundPost';
+import type { PublicSettings } from '../../../domain/settings/settings';
+import PhotosField from '../../components/attachments/PhotosField';
+import { usePhotoUploads } from '../../components/attachments/usePhotoUploads';
+import InlineNotice from '../../components/feedback/InlineNotice';
+import ChoiceField from '../../components/form/ChoiceField';
+import DateField from '../../components/form/DateField';
+import FormScreenLayout from '../../components/form/FormScreenLayout';
+import SelectField from '../../components/form/SelectField';
+import TextField from '../../components/form/TextField';
+import LocationPicker from '../../components/map/LocationPicker';
+import SectionHeading from '../../components/SectionHeading';
+import { useCloseForm } from '../../hooks/useCloseForm';
+import { useRequestId } from '../../hooks/useRequestId';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { getDeviceLocalDate } from '../../i18n/formatDates';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import {
+  createLostFoundPost,
+  updateLostFoundPost,
+} from '../../services/lostFoundService';
+
+interface PostFormProps {
+  title: string;
+  settings: PublicSettings;
+  type: PostType;
+  post?: LostFoundPost;
+}
+
+export default function PostForm({
+  title,
+  settings,
+  type,
+  post,
+}: PostFormProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { firebase } = useDependencies();
+  const { getRequestId } = useRequestId();
+  const closeForm = useCloseForm();
+  const photoUploads = usePhotoUploads('lostfound', post?.attachments);
+  const today = getDeviceLocalDate(new Date());
+  const schema = postContentSchema
+    .omit({ lat: true, lng: true, attachments: true })
+    .extend({
+      itemDate: createItemDateSchema(today),
+      location: coordinatesSchema
+        .nullable()
+        .refine(location => location !== null, {
+          message: t('lostFound.pinRequired'),
+          abort: true,
+        })
+        .refine(
+          location =>
+            isInsideServiceArea(
+              location,
+              parseStoredServiceArea(settings.serviceArea),
+            ),
+          { params: { reason: 'outside-service-area' } },
+        ),
+    });
+  const form = useValidatedForm(
+    schema,
+    post
+      ? { ...post, location: { lat: post.lat, lng: post.lng } }
+      : {
+          type,
+          category: null,
+          title: '',
+          description: '',
+          itemDate: today,
+          location: null,
+        },
+  );
+  const { control } = form;
+
+  async function savePost({
+    location,
+    ...values
+  }: z.output<typeof schema>): Promise<void> {
+    const request = {
+      ...values,
+      ...location,
+      attachments: await photoUploads.finishUploads(),
+    };
+    if (post) {
+      await updateLostFoundPost(firebase, { ...request, postId: post.id });
+      closeForm(t('common.saved'));
+    } else {
+      const { postId } = await createLostFoundPost(firebase, {
+        ...request,
+        requestId: getRequestId(JSON.stringify(request)),
+      });
+      navigation.dispatch(StackActions.replace('LostFoundPost', { postId }));
+    }
+  }
+
+  return (
+    <FormScreenLayout
+      title={title}
+      submitLabel={t(post ? 'common.save' : 'common.publish')}
+      form={form}
+      hasOtherChanges={photoUploads.hasChanges}
+      onSubmit={savePost}
+    >
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('common.type')}
+        options={POST_TYPES.map(value => ({
+          value,
+          label: t(`lostFound.choice.${value}`),
+        }))}
+      />
+      <TextField
+        control={control}
+        name="title"
+        label={t('common.title')}
+        placeholder={t('lostFound.titlePlaceholder')}
+        maxCodePoints={POST_TITLE_LENGTH.max}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('description')}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label={t('common.description')}
+        hint={t('lostFound.descriptionHint')}
+        maxCodePoints={POST_DESCRIPTION_LENGTH.max}
+        multiline
+      />
+      <SelectField
+        control={control}
+        name="category"
+        label={t('lostFound.itemCategory')}
+        hint={t('lostFound.itemCategoryHint')}
+        options={ITEM_CATEGORIES.map(value => ({
+          value,
+          label: t(`lostFound.category.${value}`),
+        }))}
+      />
+      <DateField
+        control={control}
+        name="itemDate"
+        label={t('lostFound.itemDate')}
+        maximumDate={new Date()}
+      />
+      <SectionHeading title={t('common.location')} />
+      <Controller
+        control={control}
+        name="location"
+        render={({ field, fieldState }) => (
+          <LocationPicker
+            settings={settings}
+            value={field.value}
+            errorText={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <PhotosField
+        label={t('lostFound.photos')}
+        hint={t('lostFound.photoWarning')}
+        maxCount={MAX_POST_PHOTO_COUNT}
+        photoUploads={photoUploads}
+      />
+      <InlineNotice icon="shield-checkmark" text={t('lostFound.contactNote')} />
+    </FormScreenLayout>
+  );
+}

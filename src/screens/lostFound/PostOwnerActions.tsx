@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { LostFoundPost } from '../../../domain/lostFound/lostFoundPost';
+import AppButton from '../../components/AppButton';
+import ButtonRow from '../../components/ButtonRow';
+import DeleteButton from '../../components/dialogs/DeleteButton';
+import ModalButton from '../../components/dialogs/ModalButton';
+import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import {
+  deleteLostFoundPost,
+  resolveLostFoundPost,
+} from '../../services/lostFoundService';
+
+interface PostOwnerActionsProps {
+  post: LostFoundPost;
+}
+
+export default function PostOwnerActions({
+  post: { id: postId, status },
+}: PostOwnerActionsProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { firebase } = useDependencies();
+  return (
+    <ButtonRow>
+      {status === 'open' && (
+        <ModalButton variant="primary" label={t('lostFound.resolve')}>
+          {closeModal => (
+            <ServerActionDialog
+              title={t('lostFound.resolveTitle')}
+              message={t('lostFound.resolveMessage')}
+              confirmLabel={t('common.confirm')}
+              onConfirm={() => resolveLostFoundPost(firebase, { postId })}
+              onClose={closeModal}
+            />
+          )}
+        </ModalButton>
+      )}
+      <AppButton
+        variant="secondary"
+        isCompact
+        icon="chatbubbles-outline"
+        label={t('threads.title')}
+        onPress={() => navigation.navigate('ThreadList', { postId })}
+      />
+      {status === 'open' && (
+        <AppButton
+          variant="secondary"
+          isCompact
+          icon="create-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('LostFoundForm', { postId })}
+        />
+      )}
+      <DeleteButton
+        isClosingScreen
+        message={t('lostFound.deleteMessage')}
+        onDelete={() => deleteLostFoundPost(firebase, { postId })}
+      />
+    </ButtonRow>
+  );
+}

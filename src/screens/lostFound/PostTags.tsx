@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import {
+  getPostDisplayStatus,
+  type LostFoundPost,
+} from '../../../domain/lostFound/lostFoundPost';
+import MetadataItem from '../../components/MetadataItem';
+import Row from '../../components/Row';
+import StatusChip from '../../components/StatusChip';
+import { formatCalendarDate } from '../../i18n/formatDates';
+import { useLocale } from '../../i18n/useLocale';
+
+interface PostTagsProps {
+  post: LostFoundPost;
+}
+
+export default function PostTags({ post }: PostTagsProps): ReactNode {
+  const { t, language } = useLocale();
+  const status = getPostDisplayStatus(post);
+  return (
+    <Row isWrapping>
+      <StatusChip
+        tone={post.type === 'lost' ? 'primary' : 'success'}
+        label={t(`lostFound.tag.${post.type}`)}
+      />
+      {status !== 'open' && (
+        <StatusChip
+          tone="neutralStrong"
+          label={t(`lostFound.status.${status}`)}
+        />
+      )}
+      {post.hidden && (
+        <StatusChip
+          tone="neutral"
+          icon="eye-off"
+          label={t('moderation.hidden')}
+        />
+      )}
+      <MetadataItem
+        icon="calendar-outline"
+        text={formatCalendarDate(post.itemDate, 'date', language)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,132 @@
+import { useState, type ReactNode } from 'react';
+import { messageTextSchema } from '../../../domain/threads/contracts';
+import {
+  getOtherParticipantId,
+  getOtherParticipantName,
+} from '../../../domain/threads/thread';
+import Card from '../../components/Card';
+import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
+import InlineNotice from '../../components/feedback/InlineNotice';
+import RemoteContent from '../../components/feedback/RemoteContent';
+import MessageComposer from '../../components/form/MessageComposer';
+import IconButton from '../../components/IconButton';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import ListHeader from '../../components/list/ListHeader';
+import MessageList from '../../components/threads/MessageList';
+import { useThread } from '../../components/threads/useThread';
+import UserText from '../../components/UserText';
+import { useServerAction } from '../../hooks/useAsyncAction';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useSignedInUser } from '../../hooks/useSession';
+import { useLocale } from '../../i18n/useLocale';
+import type { AppScreenProps } from '../../navigation/AppRouteParams';
+import { useDependencies } from '../../platform/DependenciesContext';
+import {
+  createUserBlockSource,
+  sendLostFoundMessage,
+  setUserBlocked,
+} from '../../services/threadService';
+
+export default function ThreadScreen({
+  navigation,
+  route,
+}: AppScreenProps<'Thread'>): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const userId = useSignedInUser().id;
+  const { threadId } = route.params;
+  const remoteThread = useThread(threadId);
+  const thread = remoteThread.value;
+  const otherUserId = thread && getOtherParticipantId(thread, userId);
+  const isBlocked =
+    useRemoteValue(
+      otherUserId ? createUserBlockSource(firebase, userId, otherUserId) : null,
+    ).value?.length === 1;
+  const [isConfirmingBlock, setIsConfirmingBlock] = useState(false);
+  const unblocking = useServerAction(() =>
+    setUserBlocked(firebase, { threadId, isBlocked: false }),
+  );
+
+  function renderFooter(): ReactNode {
+    if (isBlocked) {
+      return (
+        <InlineNotice
+          tone="neutral"
+          icon="ban"
+          text={t('refusals.recipient-blocked')}
+          actions={[
+            { label: t('threads.unblock'), onPress: unblocking.execute },
+          ]}
+        />
+      );
+    }
+    if (thread?.isClosed) {
+      return <InlineNotice tone="neutral" text={t('refusals.thread-closed')} />;
+    }
+    return (
+      <MessageComposer
+        label={t('threads.write')}
+        textSchema={messageTextSchema.shape.text}
+        onSend={message =>
+          sendLostFoundMessage(firebase, { ...message, threadId })
+        }
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={
+        thread
+          ? (getOtherParticipantName(thread, userId) ?? t('common.deletedUser'))
+          : t('threads.title')
+      }
+      action={
+        thread &&
+        !thread.isClosed &&
+        !isBlocked && (
+          <IconButton
+            icon="ban-outline"
+            label={t('threads.block')}
+            onPress={() => setIsConfirmingBlock(true)}
+          />
+        )
+      }
+      footer={thread && renderFooter()}
+      color="background"
+    >
+      <RemoteContent remoteValue={remoteThread}>
+        {loadedThread => (
+          <>
+            <ListHeader>
+              <Card
+                onPress={() =>
+                  navigation.navigate('LostFoundPost', {
+                    postId: loadedThread.contextId,
+                  })
+                }
+              >
+                <UserText variant="label" numberOfLines={1}>
+                  {loadedThread.contextTitle ?? t('threads.deletedPost')}
+                </UserText>
+              </Card>
+            </ListHeader>
+            <MessageList thread={loadedThread} />
+          </>
+        )}
+      </RemoteContent>
+      {isConfirmingBlock && (
+        <ServerActionDialog
+          isDestructive
+          title={t('threads.blockTitle')}
+          message={t('threads.blockMessage')}
+          confirmLabel={t('threads.block')}
+          onConfirm={() =>
+            setUserBlocked(firebase, { threadId, isBlocked: true })
+          }
+          onClose={() => setIsConfirmingBlock(false)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

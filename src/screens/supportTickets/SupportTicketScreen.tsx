@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { messageTextSchema } from '../../../domain/threads/contracts';
+import ModalButton from '../../components/dialogs/ModalButton';
+import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
+import InlineNotice from '../../components/feedback/InlineNotice';
+import RemoteContent from '../../components/feedback/RemoteContent';
+import MessageComposer from '../../components/form/MessageComposer';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import ListHeader from '../../components/list/ListHeader';
+import MessageList from '../../components/threads/MessageList';
+import { useThread } from '../../components/threads/useThread';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useLocale } from '../../i18n/useLocale';
+import type { AppScreenProps } from '../../navigation/AppRouteParams';
+import { useDependencies } from '../../platform/DependenciesContext';
+import {
+  addSupportTicketReply,
+  closeSupportTicket,
+  createTicketSource,
+} from '../../services/supportTicketService';
+import TicketSummary from './TicketSummary';
+
+export default function SupportTicketScreen({
+  route,
+}: AppScreenProps<'SupportTicket'>): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const { ticketId } = route.params;
+  const ticket = useRemoteValue(createTicketSource(firebase, ticketId)).value;
+  // A ticket and its thread have the same id.
+  const remoteThread = useThread(ticketId);
+
+  const closeButton = (
+    <ModalButton variant="link" label={t('common.close')}>
+      {closeModal => (
+        <ServerActionDialog
+          title={t('supportTickets.closeTitle')}
+          message={t('supportTickets.closeMessage')}
+          confirmLabel={t('supportTickets.close')}
+          onConfirm={() => closeSupportTicket(firebase, { ticketId })}
+          onClose={closeModal}
+        />
+      )}
+    </ModalButton>
+  );
+  const footer =
+    ticket?.status === 'closed' ? (
+      <InlineNotice tone="neutral" text={t('refusals.ticket-closed')} />
+    ) : (
+      <MessageComposer
+        label={t('threads.write')}
+        textSchema={messageTextSchema.shape.text}
+        onSend={message =>
+          addSupportTicketReply(firebase, { ...message, ticketId })
+        }
+      />
+    );
+  return (
+    <ScreenLayout
+      title={t('supportTickets.detailTitle')}
+      action={ticket && ticket.status !== 'closed' && closeButton}
+      footer={ticket && footer}
+      color="background"
+    >
+      {ticket && (
+        <ListHeader>
+          <TicketSummary ticket={ticket} />
+        </ListHeader>
+      )}
+      <RemoteContent remoteValue={remoteThread}>
+        {thread => <MessageList thread={thread} />}
+      </RemoteContent>
+    </ScreenLayout>
+  );
+}

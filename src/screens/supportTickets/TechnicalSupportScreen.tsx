@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import GuestState from '../../components/feedback/GuestState';
+import FloatingAddButton from '../../components/FloatingAddButton';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import ScrollContent from '../../components/layout/ScrollContent';
+import { useOptionalUser, useRequireSignIn } from '../../hooks/useSession';
+import { useLocale } from '../../i18n/useLocale';
+import type { AppScreenProps } from '../../navigation/AppRouteParams';
+import ContactDetails from './ContactDetails';
+import OwnTicketList from './OwnTicketList';
+
+export default function TechnicalSupportScreen({
+  navigation,
+}: AppScreenProps<'TechnicalSupport'>): ReactNode {
+  const { t } = useLocale();
+  const user = useOptionalUser();
+  const requireSignIn = useRequireSignIn();
+  return (
+    <ScreenLayout title={t('supportTickets.title')} color="background">
+      {user ? (
+        <OwnTicketList />
+      ) : (
+        <ScrollContent>
+          <ContactDetails />
+          <GuestState message={t('supportTickets.guestMessage')} />
+        </ScrollContent>
+      )}
+      <FloatingAddButton
+        label={t('supportTickets.newTicket')}
+        onPress={() =>
+          requireSignIn(() => navigation.navigate('SupportTicketForm'))
+        }
+      />
+    </ScreenLayout>
+  );
+}

@@ -5,18 +5,22 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useViewerRole } from '../hooks/useSession';
+import { useOptionalUser } from '../hooks/useSession';
 import { useLocale } from '../i18n/useLocale';
-import CodeEntryScreen from '../screens/auth/CodeEntryScreen';
-import DisplayNameScreen from '../screens/auth/DisplayNameScreen';
 import OnboardingScreen from '../screens/auth/OnboardingScreen';
-import PhoneSignInScreen from '../screens/auth/PhoneSignInScreen';
 import SignInPrompt from '../screens/auth/SignInPrompt';
 import { useStores } from '../stores/StoresContext';
 import { colors } from '../theme/colors';
+import AdminTabNavigator from './AdminTabNavigator';
 import { AppStack } from './AppStack';
 import CitizenTabNavigator from './CitizenTabNavigator';
-import { renderComplaintRoutes } from './routes/complaintRoutes';
+import OfficerTabNavigator from './OfficerTabNavigator';
+import { ADMIN_ROUTES } from './routes/adminRoutes';
+import { CITIZEN_ROUTES } from './routes/citizenRoutes';
+import { PUBLIC_ROUTES } from './routes/publicRoutes';
+import { SIGNED_IN_ROUTES } from './routes/signedInRoutes';
+import { renderSignInRoutes } from './routes/signInRoutes';
+import { OFFICER_ROUTES, STAFF_ROUTES } from './routes/staffRoutes';
 import SessionEffects from './SessionEffects';
 
 const NAVIGATION_THEME: Theme = {
@@ -30,9 +34,9 @@ export default function AppNavigator(): ReactNode {
   const { preferencesStore, sessionStore } = useStores();
   const hasOnboarded = useStore(preferencesStore, state => state.hasOnboarded);
   const hasAccount = useStore(sessionStore, state => state.user !== null);
-  const role = useViewerRole();
+  const user = useOptionalUser();
   const [isReady, setIsReady] = useState(false);
-  const isGuest = role === 'guest';
+  const isStaff = user !== null && user.role !== 'citizen';
 
   return (
     <NavigationContainer
@@ -41,20 +45,38 @@ export default function AppNavigator(): ReactNode {
       onReady={() => setIsReady(true)}
     >
       <AppStack.Navigator screenOptions={{ headerShown: false }}>
-        {isGuest && !hasOnboarded && (
+        {!user && !hasOnboarded && (
           <AppStack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
-        <AppStack.Screen name="CitizenTabs" component={CitizenTabNavigator} />
-        {isGuest && (
-          <AppStack.Screen name="PhoneSignIn" component={PhoneSignInScreen} />
+        {!isStaff && (
+          <AppStack.Screen name="CitizenTabs" component={CitizenTabNavigator} />
         )}
-        {isGuest && !hasAccount && (
-          <AppStack.Screen name="CodeEntry" component={CodeEntryScreen} />
-        )}
-        {isGuest && hasAccount && (
-          <AppStack.Screen name="DisplayName" component={DisplayNameScreen} />
-        )}
-        {renderComplaintRoutes(role)}
+        {/* The key closes the previous department's screens when an officer is moved. */}
+        <AppStack.Group navigationKey={`${user?.role}/${user?.departmentId}`}>
+          {user?.role === 'officer' && (
+            <AppStack.Screen
+              name="OfficerTabs"
+              component={OfficerTabNavigator}
+            />
+          )}
+          {user?.role === 'admin' && (
+            <AppStack.Screen name="AdminTabs" component={AdminTabNavigator} />
+          )}
+          {user?.role === 'officer' && OFFICER_ROUTES}
+          {user?.role === 'admin' && ADMIN_ROUTES}
+          {user?.role === 'citizen' && CITIZEN_ROUTES}
+          {isStaff && STAFF_ROUTES}
+          {user && SIGNED_IN_ROUTES}
+        </AppStack.Group>
+        {/* Public screens stay open when a guest signs in, and close when the tabs below them are replaced. */}
+        <AppStack.Group
+          navigationKey={
+            isStaff ? `${user.role}/${user.departmentId}` : 'citizen'
+          }
+        >
+          {PUBLIC_ROUTES}
+        </AppStack.Group>
+        {!user && renderSignInRoutes(hasAccount)}
       </AppStack.Navigator>
       {isReady && <SessionEffects />}
       <SignInPrompt />

@@ -1,21 +1,85 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LegalDocumentName } from '../../domain/legal/legalDocuments';
+import type { PostType } from '../../domain/lostFound/lostFoundPost';
 
 export type CitizenTabParams = {
   CitizenHome: undefined;
   Complaints: { section: 'own' | 'public' } | undefined;
+  Appointments: undefined;
+  LostFound: undefined;
   More: undefined;
 };
 
-/** Routes carry ids, never documents. */
+export type OfficerTabParams = Record<
+  'Queue' | 'Day' | 'Announcements' | 'More',
+  undefined
+>;
+
+export type AdminTabParams = Record<
+  'Overview' | 'Moderation' | 'Tickets' | 'Announcements' | 'More',
+  undefined
+>;
+
+/** Routes carry ids, never documents. A form without its id creates a new document. */
 export type AppRouteParams = {
+  // Sign-in
   Onboarding: undefined;
   PhoneSignIn: undefined;
   CodeEntry: { phone: string; sentAtMs: number };
   DisplayName: { userId: string };
+
+  // Tabs
   CitizenTabs: NavigatorScreenParams<CitizenTabParams> | undefined;
-  ComplaintWizard: { draftId: string };
+  OfficerTabs: undefined;
+  AdminTabs: undefined;
+
+  // Public
+  Announcement: { announcementId: string };
+  AnnouncementList: undefined;
+  LegalDocument: { name: LegalDocumentName };
+  LostFoundPost: { postId: string };
+  PublicComplaint: { complaintId: string };
+  Statistics: undefined;
+  TechnicalSupport: undefined;
+
+  // Any signed-in user
+  Inbox: undefined;
+  SupportTicket: { ticketId: string };
+  SupportTicketForm: undefined;
+
+  // Citizen
+  AppointmentDetail: { appointmentId: string };
   ComplaintDetail: { complaintId: string };
+  ComplaintWizard: { draftId: string };
+  LostFoundForm: { postId: string } | { type: PostType };
+  OwnPostList: undefined;
+  ServicePicker: { departmentId?: string };
+  SlotPicker: { serviceId: string; appointmentId?: string };
+  Thread: { threadId: string };
+  ThreadList: { postId?: string };
+
+  // Staff
+  AnnouncementForm: { announcementId?: string };
+  ComplaintExport: undefined;
+  ReplyTemplateList: undefined;
+  StaffComplaint: { complaintId: string };
+
+  // Admin
+  AccountList: undefined;
+  AuditLog: undefined;
+  CategoryForm: { categoryId?: string; departmentId?: string };
+  CategoryList: undefined;
+  ClosureForm: { closureId?: string };
+  ClosureList: undefined;
+  DepartmentForm: { departmentId?: string };
+  DepartmentList: undefined;
+  ServiceForm: { serviceId?: string };
+  ServiceList: undefined;
+  Settings: undefined;
+  SlotTemplateForm: { serviceId: string; templateId?: string };
+  SlotTemplateList: { serviceId: string };
+  StaffForm: { userId?: string; departmentId?: string };
 };
 
 export type AppScreenProps<Name extends keyof AppRouteParams> =

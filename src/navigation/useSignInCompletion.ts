@@ -30,7 +30,7 @@ export function useSignInCompletion(): void {
       return;
     }
     const { pendingAction } = signInPromptStore.getState();
-    signInPromptStore.setState({ pendingAction: null });
+    signInPromptStore.setState({ isPromptVisible: false, pendingAction: null });
     preferencesStore.getState().updatePreferences({ hasOnboarded: true });
     permissions
       .requestPermission('notifications')

@@ -1,0 +1,40 @@
+import AuditLogScreen from '../../screens/admin/audit/AuditLogScreen';
+import CategoryFormScreen from '../../screens/admin/catalogue/CategoryFormScreen';
+import CategoryListScreen from '../../screens/admin/catalogue/CategoryListScreen';
+import DepartmentFormScreen from '../../screens/admin/catalogue/DepartmentFormScreen';
+import DepartmentListScreen from '../../screens/admin/catalogue/DepartmentListScreen';
+import ClosureFormScreen from '../../screens/admin/schedule/ClosureFormScreen';
+import ClosureListScreen from '../../screens/admin/schedule/ClosureListScreen';
+import ServiceFormScreen from '../../screens/admin/schedule/ServiceFormScreen';
+import ServiceListScreen from '../../screens/admin/schedule/ServiceListScreen';
+import SlotTemplateFormScreen from '../../screens/admin/schedule/SlotTemplateFormScreen';
+import SlotTemplateListScreen from '../../screens/admin/schedule/SlotTemplateListScreen';
+import SettingsScreen from '../../screens/admin/settings/SettingsScreen';
+import AccountListScreen from '../../screens/admin/staff/AccountListScreen';
+import StaffFormScreen from '../../screens/admin/staff/StaffFormScreen';
+import { AppStack } from '../AppStack';
+
+export const ADMIN_ROUTES = (
+  <>
+    <AppStack.Screen name="AccountList" component={AccountListScreen} />
+    <AppStack.Screen name="AuditLog" component={AuditLogScreen} />
+    <AppStack.Screen name="CategoryForm" component={CategoryFormScreen} />
+    <AppStack.Screen name="CategoryList" component={CategoryListScreen} />
+    <AppStack.Screen name="ClosureForm" component={ClosureFormScreen} />
+    <AppStack.Screen name="ClosureList" component={ClosureListScreen} />
+    <AppStack.Screen name="DepartmentForm" component={DepartmentFormScreen} />
+    <AppStack.Screen name="DepartmentList" component={DepartmentListScreen} />
+    <AppStack.Screen name="ServiceForm" component={ServiceFormScreen} />
+    <AppStack.Screen name="ServiceList" component={ServiceListScreen} />
+    <AppStack.Screen name="Settings" component={SettingsScreen} />
+    <AppStack.Screen
+      name="SlotTemplateForm"
+      component={SlotTemplateFormScreen}
+    />
+    <AppStack.Screen
+      name="SlotTemplateList"
+      component={SlotTemplateListScreen}
+    />
+    <AppStack.Screen name="StaffForm" component={StaffFormScreen} />
+  </>
+);

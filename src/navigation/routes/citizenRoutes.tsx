@@ -1,0 +1,40 @@
+import AppointmentDetailScreen from '../../screens/appointments/AppointmentDetailScreen';
+import ServicePickerScreen from '../../screens/appointments/booking/ServicePickerScreen';
+import SlotPickerScreen from '../../screens/appointments/booking/SlotPickerScreen';
+import ComplaintDetailScreen from '../../screens/complaints/ComplaintDetailScreen';
+import ComplaintWizardScreen from '../../screens/complaints/wizard/ComplaintWizardScreen';
+import LostFoundFormScreen from '../../screens/lostFound/LostFoundFormScreen';
+import OwnPostListScreen from '../../screens/lostFound/OwnPostListScreen';
+import ThreadListScreen from '../../screens/lostFound/ThreadListScreen';
+import ThreadScreen from '../../screens/lostFound/ThreadScreen';
+import { AppStack, getRouteId } from '../AppStack';
+
+export const CITIZEN_ROUTES = (
+  <>
+    <AppStack.Screen
+      name="AppointmentDetail"
+      component={AppointmentDetailScreen}
+      getId={getRouteId}
+    />
+    <AppStack.Screen
+      name="ComplaintDetail"
+      component={ComplaintDetailScreen}
+      getId={getRouteId}
+    />
+    <AppStack.Screen
+      name="ComplaintWizard"
+      component={ComplaintWizardScreen}
+      getId={getRouteId}
+    />
+    <AppStack.Screen name="LostFoundForm" component={LostFoundFormScreen} />
+    <AppStack.Screen name="OwnPostList" component={OwnPostListScreen} />
+    <AppStack.Screen name="ServicePicker" component={ServicePickerScreen} />
+    <AppStack.Screen name="SlotPicker" component={SlotPickerScreen} />
+    <AppStack.Screen
+      name="Thread"
+      component={ThreadScreen}
+      getId={getRouteId}
+    />
+    <AppStack.Screen name="ThreadList" component={ThreadListScreen} />
+  </>
+);

@@ -1,0 +1,19 @@
+import InboxScreen from '../../screens/inbox/InboxScreen';
+import SupportTicketFormScreen from '../../screens/supportTickets/SupportTicketFormScreen';
+import SupportTicketScreen from '../../screens/supportTickets/SupportTicketScreen';
+import { AppStack, getRouteId } from '../AppStack';
+
+export const SIGNED_IN_ROUTES = (
+  <>
+    <AppStack.Screen name="Inbox" component={InboxScreen} />
+    <AppStack.Screen
+      name="SupportTicket"
+      component={SupportTicketScreen}
+      getId={getRouteId}
+    />
+    <AppStack.Screen
+      name="SupportTicketForm"
+      component={SupportTicketFormScreen}
+    />
+  </>
+);

@@ -1,0 +1,27 @@
+import AnnouncementFormScreen from '../../screens/announcements/AnnouncementFormScreen';
+import ComplaintExportScreen from '../../screens/officer/ComplaintExportScreen';
+import ReplyTemplateListScreen from '../../screens/officer/ReplyTemplateListScreen';
+import StaffComplaintScreen from '../../screens/officer/StaffComplaintScreen';
+import { AppStack, getRouteId } from '../AppStack';
+
+export const STAFF_ROUTES = (
+  <>
+    <AppStack.Screen
+      name="AnnouncementForm"
+      component={AnnouncementFormScreen}
+    />
+    <AppStack.Screen name="ComplaintExport" component={ComplaintExportScreen} />
+    <AppStack.Screen
+      name="StaffComplaint"
+      component={StaffComplaintScreen}
+      getId={getRouteId}
+    />
+  </>
+);
+
+export const OFFICER_ROUTES = (
+  <AppStack.Screen
+    name="ReplyTemplateList"
+    component={ReplyTemplateListScreen}
+  />
+);

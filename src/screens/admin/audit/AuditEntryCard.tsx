@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import type { AuditEntry } from '../../../../domain/audit/auditEntry';
+import { roleSchema } from '../../../../domain/users/user';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import type { ListItemProps } from '../../../components/list/PagedList';
+import MetadataItem from '../../../components/MetadataItem';
+import Row from '../../../components/Row';
+import StatusChip from '../../../components/StatusChip';
+import UserText from '../../../components/UserText';
+import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import { useRemoteValue } from '../../../hooks/useRemoteValue';
+import { formatInstant } from '../../../i18n/formatDates';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { createUserSource } from '../../../services/userService';
+
+/** An entry holds only uids, so the card reads the account's current name. */
+function useAccountName(userId: string | null): string {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const account = useRemoteValue(
+    userId === null ? null : createUserSource(firebase, userId),
+  ).value;
+  return account?.deleted
+    ? t('common.deletedUser')
+    : account?.displayName || (account?.phone ?? '');
+}
+
+export default function AuditEntryCard({
+  item,
+}: ListItemProps<AuditEntry>): ReactNode {
+  const { t, language } = useLocale();
+  const { getCategoryName, getDepartmentName } = useCatalogueNames();
+  const { actorId, targetType, targetId, details } = item;
+  const actorName = useAccountName(actorId);
+  const targetAccountName = useAccountName(
+    targetType === 'user' ? targetId : null,
+  );
+  const role = roleSchema.safeParse(details.role).data;
+  const descriptionParts = [
+    targetAccountName ||
+      getDepartmentName(targetId) ||
+      getCategoryName(targetId) ||
+      details.refNo,
+    role && t(`staff.role.${role}`),
+    getDepartmentName(String(details.departmentId)),
+    typeof details.rowCount === 'number' &&
+      t('publicComplaints.complaintCount', { count: details.rowCount }),
+  ].filter(Boolean);
+
+  return (
+    <Card>
+      <Row isJustified isWrapping>
+        <AppText variant="title">{t(`audit.action.${item.action}`)}</AppText>
+        <StatusChip
+          tone="neutral"
+          label={t(`audit.targetType.${targetType}`)}
+        />
+      </Row>
+      {targetType !== 'settings' && (
+        <UserText selectable>
+          {descriptionParts.join(' · ') || targetId}
+        </UserText>
+      )}
+      <Row isJustified isWrapping>
+        <MetadataItem
+          icon="person-outline"
+          text={actorId === null ? t('audit.operator') : actorName}
+        />
+        <MetadataItem
+          icon="time-outline"
+          text={formatInstant(item.createdAt, 'time', language)}
+        />
+      </Row>
+    </Card>
+  );
+}

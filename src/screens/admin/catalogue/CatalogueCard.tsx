@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import {
+  getLocalisedName,
+  type BilingualName,
+} from '../../../../domain/language';
+import Card from '../../../components/Card';
+import Column from '../../../components/Column';
+import Row from '../../../components/Row';
+import StatusChip from '../../../components/StatusChip';
+import UserText from '../../../components/UserText';
+import { useLocale } from '../../../i18n/useLocale';
+
+export interface CatalogueEntry extends BilingualName {
+  id: string;
+  active: boolean;
+}
+
+interface CatalogueCardProps {
+  entry: CatalogueEntry;
+  actions?: ReactNode;
+  children?: ReactNode;
+  onPress(): void;
+}
+
+/** A department, category or service in the admin's lists. */
+export default function CatalogueCard({
+  entry,
+  actions,
+  children,
+  onPress,
+}: CatalogueCardProps): ReactNode {
+  const { t, language } = useLocale();
+  return (
+    <Card actions={actions} onPress={onPress}>
+      <Row>
+        <Column isFlexible>
+          <UserText variant="title">
+            {getLocalisedName(entry, language)}
+          </UserText>
+          <UserText variant="secondary">
+            {getLocalisedName(entry, language === 'ar' ? 'en' : 'ar')}
+          </UserText>
+        </Column>
+        <StatusChip
+          tone={entry.active ? 'success' : 'neutral'}
+          label={t(entry.active ? 'common.active' : 'common.inactive')}
+        />
+      </Row>
+      {children ? (
+        <Row gap="md" isWrapping>
+          {children}
+        </Row>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from 'react';
+import type * as z from 'zod';
+import { DEFAULT_TARGET_WORKING_DAYS } from '../../../../domain/catalogue/catalogue';
+import { saveCategoryContract } from '../../../../domain/catalogue/contracts';
+import DepartmentField from '../../../components/form/DepartmentField';
+import FormScreenLayout from '../../../components/form/FormScreenLayout';
+import NumberField from '../../../components/form/NumberField';
+import SwitchField from '../../../components/form/SwitchField';
+import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useGovernorate } from '../../../hooks/useGovernorate';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { useLocale } from '../../../i18n/useLocale';
+import type { AppScreenProps } from '../../../navigation/AppRouteParams';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import {
+  deleteCategory,
+  saveCategory,
+} from '../../../services/catalogueService';
+import { createUniqueId } from '../../../utils/createUniqueId';
+import BilingualNameFields from './BilingualNameFields';
+import DeleteEntryButton from './DeleteEntryButton';
+
+const categoryFormSchema = saveCategoryContract.inputSchema.omit({
+  categoryId: true,
+});
+
+export default function CategoryFormScreen({
+  route,
+}: AppScreenProps<'CategoryForm'>): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const closeForm = useCloseForm();
+  const [categoryId] = useState(
+    () => route.params.categoryId ?? createUniqueId(),
+  );
+  const category = useGovernorate().categories.find(
+    ({ id }) => id === route.params.categoryId,
+  );
+  const form = useValidatedForm(
+    categoryFormSchema,
+    category ?? {
+      departmentId: route.params.departmentId ?? '',
+      nameAr: '',
+      nameEn: '',
+      targetWorkingDays: DEFAULT_TARGET_WORKING_DAYS,
+      active: true,
+    },
+  );
+
+  async function saveValues(
+    values: z.output<typeof categoryFormSchema>,
+  ): Promise<void> {
+    await saveCategory(firebase, { ...values, categoryId });
+    closeForm(t('common.saved'));
+  }
+
+  return (
+    <FormScreenLayout
+      title={t(category ? 'catalogue.editCategory' : 'catalogue.addCategory')}
+      submitLabel={t('common.save')}
+      form={form}
+      onSubmit={saveValues}
+    >
+      <DepartmentField
+        control={form.control}
+        name="departmentId"
+        isFixed={category !== undefined}
+      />
+      <BilingualNameFields control={form.control} />
+      <NumberField
+        control={form.control}
+        name="targetWorkingDays"
+        label={t('catalogue.targetWorkingDays')}
+        hint={t('catalogue.targetHint')}
+      />
+      <SwitchField
+        control={form.control}
+        name="active"
+        label={t('common.active')}
+        hint={t('catalogue.activeHint')}
+      />
+      {category && (
+        <DeleteEntryButton
+          onDelete={() => deleteCategory(firebase, { categoryId })}
+          onDeactivate={() =>
+            saveCategory(firebase, { ...category, categoryId, active: false })
+          }
+        />
+      )}
+    </FormScreenLayout>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { RefusalError } from '../../../../domain/refusal';
+import AppButton from '../../../components/AppButton';
+import ConfirmationDialog from '../../../components/dialogs/ConfirmationDialog';
+import InlineNotice from '../../../components/feedback/InlineNotice';
+import { useServerAction } from '../../../hooks/useAsyncAction';
+import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useLocale } from '../../../i18n/useLocale';
+
+interface DeleteEntryButtonProps {
+  onDelete(): Promise<unknown>;
+  onDeactivate(): Promise<unknown>;
+}
+
+/** When the server refuses to delete an entry that is in use, the dialog says why and offers deactivation. */
+export default function DeleteEntryButton({
+  onDelete,
+  onDeactivate,
+}: DeleteEntryButtonProps): ReactNode {
+  const { t } = useLocale();
+  const closeForm = useCloseForm();
+  const [isOpen, setIsOpen] = useState(false);
+  const [failure, setFailure] = useState<{
+    text: string;
+    isInUse: boolean;
+  } | null>(null);
+  const isInUse = failure?.isInUse ?? false;
+
+  function closeDialog(): void {
+    setIsOpen(false);
+    setFailure(null);
+  }
+
+  const confirmation = useServerAction(
+    async () => {
+      await (isInUse ? onDeactivate() : onDelete());
+      closeDialog();
+      closeForm(t(isInUse ? 'common.saved' : 'common.deleted'));
+    },
+    (text, error) =>
+      setFailure({ text, isInUse: isInUse || error instanceof RefusalError }),
+  );
+
+  return (
+    <>
+      <AppButton
+        variant="dangerTint"
+        isCompact
+        icon="trash-outline"
+        label={t('common.delete')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ConfirmationDialog
+          isDestructive={!isInUse}
+          title={t(
+            isInUse ? 'catalogue.deactivateTitle' : 'common.deleteTitle',
+          )}
+          message={t(
+            isInUse ? 'catalogue.activeHint' : 'catalogue.deleteMessage',
+          )}
+          confirmLabel={t(isInUse ? 'catalogue.deactivate' : 'common.delete')}
+          isPending={confirmation.isPending}
+          onConfirm={confirmation.execute}
+          onClose={closeDialog}
+        >
+          {failure && <InlineNotice tone="danger" text={failure.text} />}
+        </ConfirmationDialog>
+      )}
+    </>
+  );
+}

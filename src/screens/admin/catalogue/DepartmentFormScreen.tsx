@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from 'react';
+import type * as z from 'zod';
+import { DEPARTMENT_ICONS } from '../../../../domain/catalogue/catalogue';
+import { saveDepartmentContract } from '../../../../domain/catalogue/contracts';
+import FormScreenLayout from '../../../components/form/FormScreenLayout';
+import SelectField from '../../../components/form/SelectField';
+import SwitchField from '../../../components/form/SwitchField';
+import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useGovernorate } from '../../../hooks/useGovernorate';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { useLocale } from '../../../i18n/useLocale';
+import type { AppScreenProps } from '../../../navigation/AppRouteParams';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import {
+  deleteDepartment,
+  saveDepartment,
+} from '../../../services/catalogueService';
+import { createUniqueId } from '../../../utils/createUniqueId';
+import BilingualNameFields from './BilingualNameFields';
+import DeleteEntryButton from './DeleteEntryButton';
+
+const departmentFormSchema = saveDepartmentContract.inputSchema.omit({
+  departmentId: true,
+});
+
+export default function DepartmentFormScreen({
+  route,
+}: AppScreenProps<'DepartmentForm'>): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const closeForm = useCloseForm();
+  const [departmentId] = useState(
+    () => route.params.departmentId ?? createUniqueId(),
+  );
+  const department = useGovernorate().departments.find(
+    ({ id }) => id === route.params.departmentId,
+  );
+  const form = useValidatedForm(
+    departmentFormSchema,
+    department ?? { nameAr: '', nameEn: '', icon: 'general', active: true },
+  );
+
+  async function saveValues(
+    values: z.output<typeof departmentFormSchema>,
+  ): Promise<void> {
+    await saveDepartment(firebase, { ...values, departmentId });
+    closeForm(t('common.saved'));
+  }
+
+  return (
+    <FormScreenLayout
+      title={t(
+        department ? 'catalogue.editDepartment' : 'catalogue.addDepartment',
+      )}
+      submitLabel={t('common.save')}
+      form={form}
+      onSubmit={saveValues}
+    >
+      <BilingualNameFields control={form.control} />
+      <SelectField
+        control={form.control}
+        name="icon"
+        label={t('catalogue.icon')}
+        options={DEPARTMENT_ICONS.map(value => ({
+          value,
+          label: t(`catalogue.icons.${value}`),
+        }))}
+      />
+      <SwitchField
+        control={form.control}
+        name="active"
+        label={t('common.active')}
+        hint={t('catalogue.activeHint')}
+      />
+      {department && (
+        <DeleteEntryButton
+          onDelete={() => deleteDepartment(firebase, { departmentId })}
+          onDeactivate={() =>
+            saveDepartment(firebase, {
+              ...department,
+              departmentId,
+              active: false,
+            })
+          }
+        />
+      )}
+    </FormScreenLayout>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { getLocalisedName } from '../../../../domain/language';
+import RemoteContent from '../../../components/feedback/RemoteContent';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import StaffHomeLayout from '../../../components/layout/StaffHomeLayout';
+import SectionHeading from '../../../components/SectionHeading';
+import {
+  isServiceOpen,
+  useRemoteGovernorate,
+} from '../../../hooks/useGovernorate';
+import { useLocale } from '../../../i18n/useLocale';
+import RefNoSearch from '../../officer/RefNoSearch';
+import AdminToolGrid from './AdminToolGrid';
+import QueueSizesPanel from './QueueSizesPanel';
+import SetupChecklist from './SetupChecklist';
+
+export default function AdminOverviewScreen(): ReactNode {
+  const { t, language } = useLocale();
+  const remoteGovernorate = useRemoteGovernorate();
+  const settings = remoteGovernorate.value?.settings;
+  return (
+    <StaffHomeLayout
+      scopeName={settings ? getLocalisedName(settings, language) : ''}
+    >
+      <RefNoSearch>
+        <RemoteContent remoteValue={remoteGovernorate}>
+          {governorate => (
+            <ScrollContent>
+              {!isServiceOpen(governorate) && (
+                <SetupChecklist governorate={governorate} />
+              )}
+              <QueueSizesPanel />
+              <SectionHeading title={t('admin.tools')} />
+              <AdminToolGrid />
+              {isServiceOpen(governorate) && (
+                <SetupChecklist governorate={governorate} />
+              )}
+            </ScrollContent>
+          )}
+        </RemoteContent>
+      </RefNoSearch>
+    </StaffHomeLayout>
+  );
+}

@@ -1,0 +1,133 @@
+import type { ReactNode } from 'react';
+import type * as z from 'zod';
+import { importServiceArea } from '../../../../domain/geography/importServiceArea';
+import { settingsInputSchema } from '../../../../domain/settings/contracts';
+import type { PrivateSettings } from '../../../../domain/settings/settings';
+import FormScreenLayout from '../../../components/form/FormScreenLayout';
+import NumberField from '../../../components/form/NumberField';
+import TextField from '../../../components/form/TextField';
+import WeekdaysField from '../../../components/form/WeekdaysField';
+import SectionHeading from '../../../components/SectionHeading';
+import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useGovernorate } from '../../../hooks/useGovernorate';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { updateSettings } from '../../../services/settingsService';
+import BilingualNameFields from '../catalogue/BilingualNameFields';
+import ServiceAreaFields from './ServiceAreaFields';
+
+const BLANK_SETTINGS = {
+  nameAr: '',
+  nameEn: '',
+  serviceArea: '',
+  timeZone: '',
+  workingDays: [],
+  defaultPhoneRegion: '',
+  contactPhone: '',
+  contactEmail: '',
+  emergencyPhone: '',
+};
+
+const CODE_INPUT_PROPS = {
+  isLeftToRight: true,
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  returnKeyType: 'done',
+} as const;
+
+interface SettingsFormProps {
+  privateSettings: PrivateSettings;
+}
+
+export default function SettingsForm({
+  privateSettings,
+}: SettingsFormProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const closeForm = useCloseForm();
+  const { settings } = useGovernorate();
+  const form = useValidatedForm(settingsInputSchema, {
+    ...(settings ?? BLANK_SETTINGS),
+    ...privateSettings,
+  });
+  const { control } = form;
+
+  async function saveSettings(
+    values: z.output<typeof settingsInputSchema>,
+  ): Promise<void> {
+    await updateSettings(firebase, {
+      ...values,
+      serviceArea: JSON.stringify(importServiceArea(values.serviceArea)),
+    });
+    closeForm(t('common.saved'));
+  }
+
+  return (
+    <FormScreenLayout
+      title={t('settings.title')}
+      submitLabel={t('common.save')}
+      form={form}
+      onSubmit={saveSettings}
+    >
+      <SectionHeading title={t('settings.governorate')} />
+      <BilingualNameFields control={control} />
+      <TextField
+        {...CODE_INPUT_PROPS}
+        control={control}
+        name="timeZone"
+        label={t('settings.timeZone')}
+        hint={t('settings.timeZoneHint')}
+      />
+      <WeekdaysField
+        control={control}
+        name="workingDays"
+        label={t('settings.workingDays')}
+        hint={t('settings.workingDaysHint')}
+      />
+      <SectionHeading title={t('settings.serviceArea')} />
+      <ServiceAreaFields form={form} />
+      <SectionHeading title={t('settings.contact')} />
+      <TextField
+        {...CODE_INPUT_PROPS}
+        control={control}
+        name="contactPhone"
+        label={t('settings.contactPhone')}
+        keyboardType="phone-pad"
+      />
+      <TextField
+        {...CODE_INPUT_PROPS}
+        control={control}
+        name="contactEmail"
+        label={t('settings.contactEmail')}
+        keyboardType="email-address"
+      />
+      <TextField
+        {...CODE_INPUT_PROPS}
+        control={control}
+        name="emergencyPhone"
+        label={t('settings.emergencyPhone')}
+        keyboardType="phone-pad"
+      />
+      <SectionHeading title={t('settings.signIn')} />
+      <TextField
+        {...CODE_INPUT_PROPS}
+        control={control}
+        name="defaultPhoneRegion"
+        label={t('settings.phoneRegion')}
+        hint={t('settings.phoneRegionHint')}
+        autoCapitalize="characters"
+      />
+      <NumberField
+        control={control}
+        name="domesticSmsDailyBudget"
+        label={t('settings.domesticBudget')}
+      />
+      <NumberField
+        control={control}
+        name="foreignSmsDailyBudget"
+        label={t('settings.foreignBudget')}
+      />
+    </FormScreenLayout>
+  );
+}

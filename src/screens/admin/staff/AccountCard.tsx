@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { isolateLeftToRight } from '../../../../domain/text/bidi';
+import type { User } from '../../../../domain/users/user';
+import AppButton from '../../../components/AppButton';
+import ButtonRow from '../../../components/ButtonRow';
+import Card from '../../../components/Card';
+import ModalButton from '../../../components/dialogs/ModalButton';
+import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
+import type { ListItemProps } from '../../../components/list/PagedList';
+import MetadataItem from '../../../components/MetadataItem';
+import Row from '../../../components/Row';
+import UserText from '../../../components/UserText';
+import { useServerAction } from '../../../hooks/useAsyncAction';
+import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { setStaffRole } from '../../../services/administrationService';
+import { setUserSuspended } from '../../../services/moderationService';
+
+export default function AccountCard({
+  item: account,
+}: ListItemProps<User>): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { firebase } = useDependencies();
+  const { getDepartmentName } = useCatalogueNames();
+  const reinstatement = useServerAction(() =>
+    setUserSuspended(firebase, { userId: account.id, suspended: false }),
+  );
+  const isStaff = account.role !== 'citizen';
+
+  const actions = (
+    <ButtonRow>
+      {account.suspended && (
+        <AppButton
+          isCompact
+          variant="successTint"
+          label={t('staff.liftSuspension')}
+          isPending={reinstatement.isPending}
+          onPress={reinstatement.execute}
+        />
+      )}
+      {isStaff && (
+        <AppButton
+          isCompact
+          variant="secondary"
+          label={t('staff.changeRole')}
+          onPress={() =>
+            navigation.navigate('StaffForm', { userId: account.id })
+          }
+        />
+      )}
+      {isStaff && (
+        <ModalButton variant="dangerTint" label={t('staff.revoke')}>
+          {closeModal => (
+            <ServerActionDialog
+              isDestructive
+              title={t('staff.revokeTitle')}
+              message={t('staff.revokeMessage')}
+              confirmLabel={t('staff.revoke')}
+              onConfirm={() =>
+                setStaffRole(firebase, {
+                  phone: account.phone,
+                  role: 'citizen',
+                })
+              }
+              onClose={closeModal}
+            />
+          )}
+        </ModalButton>
+      )}
+    </ButtonRow>
+  );
+  return (
+    <Card actions={actions}>
+      <UserText variant="title">
+        {account.displayName || t('staff.notSignedIn')}
+      </UserText>
+      <Row gap="md" isWrapping>
+        <MetadataItem
+          icon="call-outline"
+          text={isolateLeftToRight(account.phone)}
+        />
+        {account.departmentId !== null && (
+          <MetadataItem
+            icon="business-outline"
+            text={getDepartmentName(account.departmentId)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import type { CallableRequest } from '../../../../domain/callableContract';
+import { setStaffRoleContract } from '../../../../domain/users/contracts';
+import ChoiceField from '../../../components/form/ChoiceField';
+import DepartmentField from '../../../components/form/DepartmentField';
+import FormScreenLayout from '../../../components/form/FormScreenLayout';
+import TextField from '../../../components/form/TextField';
+import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { setStaffRole } from '../../../services/administrationService';
+
+type Assignment = CallableRequest<typeof setStaffRoleContract>;
+
+const STAFF_ROLES = ['officer', 'admin'] as const;
+
+interface StaffFormProps {
+  title: string;
+  initialValues: Assignment;
+}
+
+export default function StaffForm({
+  title,
+  initialValues,
+}: StaffFormProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const closeForm = useCloseForm();
+  const form = useValidatedForm(
+    setStaffRoleContract.inputSchema,
+    initialValues,
+  );
+  const isNewMember = initialValues.phone === '';
+
+  async function saveAssignment(assignment: Assignment): Promise<void> {
+    await setStaffRole(firebase, assignment);
+    closeForm(t('common.saved'));
+  }
+
+  return (
+    <FormScreenLayout
+      title={title}
+      submitLabel={t('common.save')}
+      form={form}
+      onSubmit={saveAssignment}
+    >
+      <TextField
+        control={form.control}
+        name="phone"
+        label={t('auth.phone')}
+        hint={isNewMember ? t('staff.phoneHint') : undefined}
+        icon="call-outline"
+        isLeftToRight
+        readOnly={!isNewMember}
+        keyboardType="phone-pad"
+        returnKeyType="done"
+      />
+      <ChoiceField
+        control={form.control}
+        name="role"
+        label={t('staff.roleLabel')}
+        options={STAFF_ROLES.map(value => ({
+          value,
+          label: t(`staff.role.${value}`),
+        }))}
+      />
+      {form.watch('role') === 'officer' && (
+        <DepartmentField control={form.control} name="departmentId" />
+      )}
+    </FormScreenLayout>
+  );
+}

@@ -15,7 +15,7 @@ export const DELETION_EFFECT_SECTIONS: Record<Language, LegalSection[]> = {
       heading: 'ما يبقى بعد حذف حسابك',
       paragraphs: [
         'تبقى شكاواك بنصها وموقعها وصورها وردودها ضمن سجلات المحافظة دون ربطها بك، لتتمكن الجهة المختصة من إكمال معالجتها. وتبقى الشكوى العامة عامة، فاجعلها خاصة قبل الحذف إن رغبت. لا يُزال ما كتبته عن نفسك داخل النص.',
-        'تبقى مواعيدك السابقة وبلاغاتك عن المحتوى المخالف دون اسمك أو رقم هاتفك. ويحتفظ سجل إجراءات الموظفين بمعرّفات داخلية للحسابات، دون أسماء أو أرقام هواتف. لا تُحذف هذه السجلات تلقائيًا.',
+        'تبقى مواعيدك السابقة وبلاغاتك عن المحتوى المخالف دون اسمك أو رقم هاتفك. ويبقى معرّف داخلي لحسابك، دون اسم أو رقم هاتف، في سجلات مثل سجل إجراءات الموظفين ومحادثات الآخرين. لا تُحذف هذه السجلات تلقائيًا.',
         'قد تبقى البيانات المحذوفة في النسخ الاحتياطية إلى أن تنتهي مدة حفظها.',
       ],
     },
@@ -32,7 +32,7 @@ export const DELETION_EFFECT_SECTIONS: Record<Language, LegalSection[]> = {
       heading: 'What is kept after you delete your account',
       paragraphs: [
         'Your complaints stay in the governorate’s records with their text, location, photos and replies, no longer linked to you, so that the department can finish its work. A public complaint stays public, so make it private first if you prefer. Anything you wrote about yourself in the text is not removed.',
-        'Your past appointments and your reports of abusive content are kept without your name or number. The log of staff actions keeps internal account identifiers, never names or numbers. These records are not deleted automatically.',
+        'Your past appointments and your reports of abusive content are kept without your name or number. An internal identifier of your account, with no name or number, stays in records such as the log of staff actions and other people’s conversations. These records are not deleted automatically.',
         'Deleted data can remain in backups until those backups expire.',
       ],
     },

@@ -9,11 +9,6 @@ import { setTimeout as waitForDelay } from 'node:timers/promises';
 const MAX_ATTEMPT_COUNT = 40;
 const BASE_DELAY_MS = 100;
 const MAX_DELAY_MS = 1000;
-const CONFLICT_STATUSES = [
-  GrpcStatus.ABORTED,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-];
 
 /** Adds a write that fails the batch if the document changed after `snapshot` was read. */
 export function writeIfUnchanged(
@@ -38,7 +33,13 @@ export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
 }
 
 export function isWriteConflict(error: unknown): boolean {
-  return CONFLICT_STATUSES.some(status => hasGrpcStatus(error, status));
+  // Reading `GrpcStatus` loads the gRPC client, so doing it at module scope doubles the cold start.
+  const conflictStatuses = [
+    GrpcStatus.ABORTED,
+    GrpcStatus.ALREADY_EXISTS,
+    GrpcStatus.FAILED_PRECONDITION,
+  ];
+  return conflictStatuses.some(status => hasGrpcStatus(error, status));
 }
 
 /** Repeats `attemptWrite` after each write conflict, with exponential backoff and full jitter. */

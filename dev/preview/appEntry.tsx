@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
-import App from '../../App';
+
 import type { AppDependencies } from '../../src/platform/AppDependencies';
+import { PREFERENCES_STORAGE_KEY } from '../../src/stores/preferencesStore';
 import { signInAsTestAccount } from '../emulators/signInAsTestAccount';
 import { createFakeDependencies } from '../fakes/createFakeDependencies';
 import { SAMPLE_ASSETS } from '../fakes/samples/sampleAssets';
@@ -8,6 +9,7 @@ import { createDevControls } from '../toolbar/devControls';
 import { browserStorage, documentPersistence } from './browserStorage';
 import { createBrowserFirebaseClients } from './createBrowserFirebaseClients';
 import { createSheetMediaPicker } from './createSheetMediaPicker';
+import PreviewRoot from './PreviewRoot';
 
 const fakes = createFakeDependencies({
   firebase: createBrowserFirebaseClients(),
@@ -34,7 +36,12 @@ async function renderApp(): Promise<void> {
     await signInAsTestAccount(fakes.firebase.auth, uid);
   }
   createRoot(document.getElementById('root')!).render(
-    <App dependencies={dependencies} />,
+    <PreviewRoot
+      dependencies={dependencies}
+      initialPreferencesJson={await browserStorage.getItem(
+        PREFERENCES_STORAGE_KEY,
+      )}
+    />,
   );
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isolateLeftToRight } from '../../domain/text/bidi';
 import { useUnreadBadge } from '../hooks/useUnreadBadge';
 import { useLocale } from '../i18n/useLocale';
 import { colors } from '../theme/colors';
@@ -28,7 +29,7 @@ export default function InboxButton(): ReactNode {
             isCentered
             maxFontSizeMultiplier={1}
           >
-            {badge}
+            {isolateLeftToRight(badge)}
           </AppText>
         </View>
       )}

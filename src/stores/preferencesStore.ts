@@ -4,7 +4,7 @@ import { DEFAULT_LANGUAGE, languageSchema } from '../../domain/language';
 import type { AppDependencies } from '../platform/AppDependencies';
 import { loadPersistedValue, STORAGE_PREFIX } from './persistence';
 
-const STORAGE_KEY = `${STORAGE_PREFIX}/preferences`;
+export const PREFERENCES_STORAGE_KEY = `${STORAGE_PREFIX}/preferences`;
 
 const preferencesSchema = z.object({
   language: languageSchema.default(DEFAULT_LANGUAGE),
@@ -30,15 +30,21 @@ export function createPreferencesStore({
 
     async restorePreferences() {
       set(
-        (await loadPersistedValue(storage, STORAGE_KEY, preferencesSchema)) ??
-          {},
+        (await loadPersistedValue(
+          storage,
+          PREFERENCES_STORAGE_KEY,
+          preferencesSchema,
+        )) ?? {},
       );
     },
 
     updatePreferences(changes) {
       set(changes);
       storage
-        .setItem(STORAGE_KEY, JSON.stringify(preferencesSchema.parse(get())))
+        .setItem(
+          PREFERENCES_STORAGE_KEY,
+          JSON.stringify(preferencesSchema.parse(get())),
+        )
         .catch(crashReporter.captureException);
     },
   }));

@@ -1,8 +1,14 @@
 import type { Scenario } from '../scenario';
+import { ADMIN_SCENARIOS } from './adminScenarios';
+import { CITIZEN_SCENARIOS } from './citizenScenarios';
+import { OFFICER_SCENARIOS } from './officerScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
 import { WIZARD_SCENARIOS } from './wizardScenarios';
 
 export const SCENARIOS: Scenario[] = [
   ...SIGN_IN_SCENARIOS,
   ...WIZARD_SCENARIOS,
+  ...CITIZEN_SCENARIOS,
+  ...OFFICER_SCENARIOS,
+  ...ADMIN_SCENARIOS,
 ];

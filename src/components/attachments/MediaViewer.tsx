@@ -80,7 +80,7 @@ export default function MediaViewer({
             />
           )}
           {hasVideoFailed && (
-            <View style={styles.failure}>
+            <View style={[StyleSheet.absoluteFill, styles.failure]}>
               <AppText color="textInverse" isCentered role="alert">
                 {t('media.loadFailed')}
               </AppText>
@@ -96,7 +96,6 @@ const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.mediaBackground },
   content: { flex: 1, overflow: 'hidden' },
   failure: {
-    ...StyleSheet.absoluteFillObject,
     justifyContent: 'center',
     backgroundColor: colors.mediaBackground,
   },

@@ -4,13 +4,12 @@ import { StyleSheet } from 'react-native';
 import AppButton from '../../components/AppButton';
 import Row from '../../components/Row';
 import { useLocale } from '../../i18n/useLocale';
-import { spacing } from '../../theme/metrics';
 
 export default function LegalLinks(): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
   return (
-    <Row isWrapping style={styles.links}>
+    <Row gap="xl" isWrapping style={styles.links}>
       {(['privacy', 'terms'] as const).map(name => (
         <AppButton
           key={name}
@@ -24,5 +23,5 @@ export default function LegalLinks(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: 'center', columnGap: spacing.xxl },
+  links: { justifyContent: 'center' },
 });

@@ -116,7 +116,7 @@ export default function PublicComplaintMap({
         onRegionChange={onRegionChange}
       />
       <LocateButton isLocating={isLocating} onPress={locateDevice} />
-      <View style={styles.overlay}>
+      <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         {failure && (
           <InlineNotice text={t('publicComplaints.positionUnavailable')} />
         )}
@@ -151,7 +151,6 @@ export default function PublicComplaintMap({
 const styles = StyleSheet.create({
   container: { flex: 1, marginTop: spacing.sm },
   overlay: {
-    ...StyleSheet.absoluteFillObject,
     justifyContent: 'flex-end',
     gap: spacing.sm,
     padding: spacing.md,

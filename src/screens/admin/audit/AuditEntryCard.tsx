@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { AuditEntry } from '../../../../domain/audit/auditEntry';
+import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import { roleSchema } from '../../../../domain/users/user';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -58,10 +59,14 @@ export default function AuditEntryCard({
           label={t(`audit.targetType.${targetType}`)}
         />
       </Row>
-      {targetType !== 'settings' && (
-        <UserText selectable>
-          {descriptionParts.join(' · ') || targetId}
-        </UserText>
+      {descriptionParts.length > 0 && (
+        <UserText selectable>{descriptionParts.join(' · ')}</UserText>
+      )}
+      {descriptionParts.length === 0 && targetType !== 'settings' && (
+        <MetadataItem
+          icon="finger-print-outline"
+          text={isolateLeftToRight(targetId)}
+        />
       )}
       <Row isJustified isWrapping>
         <MetadataItem

@@ -40,7 +40,7 @@ service cloud.firestore {
     }
 
     function isOwnerOrStaff(data) {
-      return isActiveUser(data.userId) || isAdmin() || isOfficerOf(data.departmentId);
+      return isActiveUser(data.userId) || isStaffOf(data.departmentId);
     }
 
     function isBoundedQuery() {
@@ -68,11 +68,11 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      // 2 to 60 code points, not all blank, without control or direction override characters.
+      // 2 to 60 code points, not all blank, without control, line break or direction override characters.
       function isValidDisplayName(name) {
         return name is string
-          && name.matches('[^\\p{Cc}\\x{202A}-\\x{202E}\\x{2066}-\\x{2069}]{2,60}')
-          && name.matches('.*[^\\p{Z}\\p{Cf}].*');
+          && name.matches('[^\\p{Cc}\\x{2028}-\\x{202E}\\x{2066}-\\x{2069}]{2,60}')
+          && name.matches('.*[^\\p{Z}\\p{Cf}\\x{2800}\\x{3164}].*');
       }
 
       function isValidPreferences(preferences) {
@@ -122,7 +122,7 @@ service cloud.firestore {
     }
 
     match /replyTemplates/{templateId} {
-      allow read: if isAdmin() || isOfficerOf(resource.data.departmentId);
+      allow read: if isStaffOf(resource.data.departmentId);
     }
 
     match /departmentStatistics/{statisticsId} {

@@ -17,8 +17,6 @@ const availableSlotSchema = z.object({
   localTime: z.string(),
 });
 
-export type AvailableSlot = z.infer<typeof availableSlotSchema>;
-
 const calendarDaySchema = z.object({
   localDate: z.string(),
   hijriDate: hijriDateSchema,

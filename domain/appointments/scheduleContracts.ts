@@ -19,8 +19,6 @@ export const affectedAppointmentSchema = appointmentSchema.pick({
   localTime: true,
 });
 
-export type AffectedAppointment = z.infer<typeof affectedAppointmentSchema>;
-
 const scheduleChangeResultSchema = z.object({
   /** False when the change affects bookings and `isConfirmed` was not sent. Nothing was written. */
   isApplied: z.boolean(),

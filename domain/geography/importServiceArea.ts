@@ -11,7 +11,7 @@ export const MAX_SERVICE_AREA_POINT_COUNT = 5000;
 /** About 10 cm. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
-const polygonSchema = z.array(z.array(z.array(z.number()).min(2))).min(1);
+const polygonSchema = z.array(z.array(z.array(z.number()).min(2)));
 
 /** The members that lead from any GeoJSON object to its geometries. */
 const geoJsonObjectSchema = z.object({
@@ -46,20 +46,25 @@ function collectPolygons(value: unknown): Position[][][] {
   }
 }
 
-function parsePolygons(text: string): Position[][][] {
-  // Phone keyboards and word processors substitute curly quotes and no-break spaces.
-  const json = removeInvisibleCharacters(text)
-    .replace(/[“”]/g, '"')
-    .replace(/\u00A0/g, ' ');
+function parseJson(text: string): unknown {
   try {
-    return collectPolygons(JSON.parse(json));
+    return JSON.parse(text);
+  } catch {
+    // Phone keyboards and word processors substitute curly quotes and no-break spaces.
+    return JSON.parse(text.replace(/[“”]/g, '"').replace(/\u00A0/g, ' '));
+  }
+}
+
+function parsePolygons(text: string): Position[][][] {
+  try {
+    return collectPolygons(parseJson(removeInvisibleCharacters(text)));
   } catch {
     throw createDefectError('malformed');
   }
 }
 
-/** Returns a closed ring without altitude values. */
-function normaliseRing(ring: Position[]): Position[] {
+/** Returns a closed ring without altitude values, or null if it has fewer than 3 distinct positions. */
+function normaliseRing(ring: Position[]): Position[] | null {
   if (ring.some(([lng, lat]) => Math.abs(lng) > 180 || Math.abs(lat) > 90)) {
     throw createDefectError('projected');
   }
@@ -69,11 +74,19 @@ function normaliseRing(ring: Position[]): Position[] {
       .map(degrees => Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT))),
   );
   if (new Set(positions.map(String)).size < 3) {
-    throw createDefectError('no-polygon');
+    return null;
   }
   const isClosed =
     String(positions[0]) === String(positions[positions.length - 1]);
   return isClosed ? positions : [...positions, positions[0]];
+}
+
+/** Omits empty and collapsed rings, which a dissolve or a simplification leaves in a boundary. */
+function normalisePolygons(polygons: Position[][][]): Position[][][] {
+  return polygons
+    .map(rings => rings.map(normaliseRing))
+    .filter(([outerRing]) => outerRing)
+    .map(rings => rings.filter(ring => ring !== null));
 }
 
 /** Reads a geometry, Feature or FeatureCollection as GIS tools export it. A refusal names the defect. */
@@ -81,7 +94,7 @@ export function importServiceArea(text: string): ServiceArea {
   if (text.length > MAX_SERVICE_AREA_TEXT_LENGTH) {
     throw createDefectError('too-large');
   }
-  const polygons = parsePolygons(text).map(rings => rings.map(normaliseRing));
+  const polygons = normalisePolygons(parsePolygons(text));
   if (polygons.length === 0) {
     throw createDefectError('no-polygon');
   }

@@ -95,14 +95,6 @@ export const setLostFoundPostHiddenContract = {
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 
-/** The form that hides a post. */
-export const postModerationTextSchema = z.object({
-  moderationReason: createMultilineTextSchema({
-    min: 1,
-    max: POST_MODERATION_REASON_MAX_LENGTH,
-  }),
-});
-
 /** Sends an enquirer's message to a post's owner, and creates their thread if it is absent. */
 export const startLostFoundThreadContract = {
   name: 'startLostFoundThread',

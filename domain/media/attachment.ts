@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { opaqueStringSchema } from '../identifiers';
 
 export const ATTACHMENT_KINDS = ['photo', 'video', 'audio'] as const;
 export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
@@ -23,7 +24,7 @@ export const MAX_SIZE_BYTES: Record<AttachmentKind, number> = {
 
 export const MAX_DURATION_SEC = { video: 60, audio: 120 } as const;
 
-const mediaUrlSchema = z.string().min(1).max(512);
+const mediaUrlSchema = opaqueStringSchema.max(512);
 
 function createSizeSchema(kind: AttachmentKind): z.ZodInt {
   return z.int().positive().max(MAX_SIZE_BYTES[kind]);

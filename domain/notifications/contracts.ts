@@ -3,9 +3,10 @@ import {
   emptyResultSchema,
   type AuthenticatedCallableContract,
 } from '../callableContract';
+import { opaqueStringSchema } from '../identifiers';
 import { ROLES } from '../users/user';
 
-const pushTokenInputSchema = z.object({ token: z.string().min(1).max(1024) });
+const pushTokenInputSchema = z.object({ token: opaqueStringSchema.max(1024) });
 
 export const registerPushTokenContract = {
   name: 'registerPushToken',

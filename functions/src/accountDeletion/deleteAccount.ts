@@ -1,16 +1,13 @@
-import { FirebaseAuthError } from 'firebase-admin/auth';
+import * as logger from 'firebase-functions/logger';
 import { userSchema } from '../../../domain/users/user';
 import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
+import { releasePhoneNumber } from '../users/accounts';
 import { requireAnotherAdmin } from '../users/requireAnotherAdmin';
 
 /** Refuses the account's live tokens and releases its number. `eraseAccountData` does the rest. */
-export async function deleteAccount({
-  auth,
-  firestore,
-  caller,
-  now,
-}: CallerContext): Promise<void> {
+export async function deleteAccount(context: CallerContext): Promise<void> {
+  const { firestore, caller, now } = context;
   const userReference = firestore.doc(`users/${caller.id}`);
   await firestore.runTransaction(async transaction => {
     const { role, language, createdAt } = parseDocument(
@@ -39,13 +36,9 @@ export async function deleteAccount({
   });
 
   try {
-    await auth.updateUser(caller.id, { phoneNumber: null });
-  } catch (error) {
-    // The trigger can finish first, and it deletes the auth user.
-    if (!(
-      error instanceof FirebaseAuthError && error.code === 'auth/user-not-found'
-    )) {
-      throw error;
-    }
+    await releasePhoneNumber(context, caller.id);
+  } catch {
+    // The deletion is committed, so the call succeeds. The trigger or the next sign-in releases the number.
+    logger.warn('phone number release was deferred', { uid: caller.id });
   }
 }

@@ -1,9 +1,6 @@
 import { forceCancelAppointment } from '../appointments/forceCancelAppointment';
-import {
-  deleteEachDocument,
-  processEachDocument,
-  updateEachDocument,
-} from '../database/bulkWrites';
+import { deleteEachDocument, updateEachDocument } from '../database/bulkWrites';
+import { processEachDocument } from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
 import { eraseComplaintData } from './eraseComplaintData';
 import { eraseConversationData } from './eraseConversationData';

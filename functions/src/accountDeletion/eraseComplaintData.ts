@@ -8,10 +8,8 @@ import {
   getComplaintReference,
   saveComplaint,
 } from '../complaints/complaintWrites';
-import {
-  processEachDocument,
-  updateEachDocument,
-} from '../database/bulkWrites';
+import { updateEachDocument } from '../database/bulkWrites';
+import { processEachDocument } from '../database/processQueryInPages';
 import { parseDocument } from '../database/documents';
 import { deleteAttachmentObjects } from '../media/attachments';
 import type { ServerContext } from '../runtime/context';

@@ -1,8 +1,6 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import {
-  deleteEachDocument,
-  processEachDocument,
-} from '../database/bulkWrites';
+import { deleteEachDocument } from '../database/bulkWrites';
+import { processEachDocument } from '../database/processQueryInPages';
 import { deleteAttachmentObjects } from '../media/attachments';
 import type { ServerContext } from '../runtime/context';
 

@@ -1,5 +1,5 @@
-import { RefusalError } from '../../../domain/refusal';
 import type { User } from '../../../domain/users/user';
+import { requireActiveDepartment } from '../catalogue/departmentGuards';
 import type { ServerContext } from '../runtime/context';
 import { requireAnnouncementAccess } from './announcementAccess';
 
@@ -16,21 +16,13 @@ export function resolveDepartmentId(
 }
 
 /** Accepts a null `departmentId`, which is the whole governorate. */
-export async function requireActiveDepartment(
+export async function requireActivePublisher(
   { firestore }: ServerContext,
   departmentId: string | null,
 ): Promise<void> {
-  if (departmentId === null) {
-    return;
-  }
-  const snapshot = await firestore.doc(`departments/${departmentId}`).get();
-  if (!snapshot.get('active')) {
-    throw new RefusalError(
-      'department-unavailable',
-      `departmentId=${departmentId} is absent or inactive`,
-      {
-        field: 'departmentId',
-      },
+  if (departmentId !== null) {
+    requireActiveDepartment(
+      await firestore.doc(`departments/${departmentId}`).get(),
     );
   }
 }

@@ -11,7 +11,7 @@ import { verifyAttachments } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
 import { getAnnouncementReference } from './announcementAccess';
 import {
-  requireActiveDepartment,
+  requireActivePublisher,
   resolveDepartmentId,
 } from './announcementDepartment';
 
@@ -34,7 +34,7 @@ async function createAnnouncementIfAbsent(
   }
 
   const departmentId = resolveDepartmentId(caller, content.departmentId);
-  await requireActiveDepartment(context, departmentId);
+  await requireActivePublisher(context, departmentId);
   const announcement: Announcement = {
     ...content,
     id: announcementId,

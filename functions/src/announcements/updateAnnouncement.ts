@@ -13,7 +13,7 @@ import {
   requireAnnouncementAccess,
 } from './announcementAccess';
 import {
-  requireActiveDepartment,
+  requireActivePublisher,
   resolveDepartmentId,
 } from './announcementDepartment';
 
@@ -34,7 +34,7 @@ async function writeAnnouncementUpdate(
   requireAnnouncementAccess(caller, announcement);
   const departmentId = resolveDepartmentId(caller, content.departmentId);
   if (departmentId !== announcement.departmentId) {
-    await requireActiveDepartment(context, departmentId);
+    await requireActivePublisher(context, departmentId);
   }
   const { attachments, removedAttachments } = await reconcileAttachments(
     context,

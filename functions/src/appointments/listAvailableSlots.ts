@@ -9,7 +9,7 @@ import type {
   CallableInput,
   CallableResult,
 } from '../../../domain/callableContract';
-import { parseDocument } from '../database/documents';
+import { parseDocuments } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
@@ -47,12 +47,8 @@ export async function listAvailableSlots(
   const schedule: Schedule = {
     service,
     timeZone,
-    templates: templates.docs.map(snapshot =>
-      parseDocument(slotTemplateSchema, snapshot),
-    ),
-    closures: closures.docs.map(snapshot =>
-      parseDocument(officeClosureSchema, snapshot),
-    ),
+    templates: parseDocuments(slotTemplateSchema, templates),
+    closures: parseDocuments(officeClosureSchema, closures),
   };
   return {
     slots: localDates

@@ -10,11 +10,14 @@ import type {
   ScheduleChangeResult,
 } from '../../../domain/appointments/scheduleContracts';
 import type { CallableInput } from '../../../domain/callableContract';
-import { parseDocument } from '../database/documents';
+import {
+  deleteAuditedDocument,
+  saveAuditedDocument,
+} from '../audit/auditedWrites';
+import { requireExistingDepartment } from '../catalogue/departmentGuards';
+import { parseDocuments } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 import { applyScheduleChange } from './applyScheduleChange';
-import { deleteAuditedDocument, saveAuditedDocument } from './auditedWrites';
-import { requireExistingDepartment } from './requireExistingDepartment';
 
 async function findAppointmentsDuringClosure(
   { firestore, now }: CallerContext,
@@ -31,8 +34,7 @@ async function findAppointmentsDuringClosure(
       ? query
       : query.where('departmentId', '==', departmentId),
   );
-  return appointments.docs
-    .map(snapshot => parseDocument(appointmentSchema, snapshot))
+  return parseDocuments(appointmentSchema, appointments)
     .filter(({ start }) => start > now)
     .sort((first, second) => first.start.getTime() - second.start.getTime());
 }
@@ -46,7 +48,11 @@ export function saveOfficeClosure(
   const closure: OfficeClosure = { ...details, id: closureId, reason };
   return applyScheduleChange(context, input.isConfirmed, async transaction => {
     if (departmentId !== null) {
-      await requireExistingDepartment(context, transaction, departmentId);
+      requireExistingDepartment(
+        await transaction.get(
+          context.firestore.doc(`departments/${departmentId}`),
+        ),
+      );
     }
     const snapshot = await transaction.get(
       context.firestore.doc(`officeClosures/${closureId}`),

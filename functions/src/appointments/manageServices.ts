@@ -5,9 +5,12 @@ import type {
 import type { Service } from '../../../domain/appointments/service';
 import type { CallableInput } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
+import {
+  deleteAuditedDocument,
+  saveAuditedDocument,
+} from '../audit/auditedWrites';
+import { requireExistingDepartment } from '../catalogue/departmentGuards';
 import type { CallerContext } from '../runtime/context';
-import { deleteAuditedDocument, saveAuditedDocument } from './auditedWrites';
-import { requireExistingDepartment } from './requireExistingDepartment';
 import { buildTemplatesQuery } from './scheduleQueries';
 
 /** Never cancels a booking: a change applies to later bookings only. */
@@ -19,10 +22,11 @@ export function saveService(
   const service: Service = { ...fields, id: serviceId };
   const { departmentId, slotMinutes, capacityPerSlot, active } = service;
   return firestore.runTransaction(async transaction => {
-    await requireExistingDepartment(context, transaction, departmentId);
-    const serviceSnapshot = await transaction.get(
+    const [serviceSnapshot, departmentSnapshot] = await transaction.getAll(
       firestore.doc(`services/${serviceId}`),
+      firestore.doc(`departments/${departmentId}`),
     );
+    requireExistingDepartment(departmentSnapshot);
     // Appointments copy the department, which scopes their codes, closures and officers.
     if (
       serviceSnapshot.exists &&

@@ -17,10 +17,13 @@ import {
 } from '../../../domain/appointments/slotTemplate';
 import type { CallableInput } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
-import { parseDocument } from '../database/documents';
+import {
+  deleteAuditedDocument,
+  saveAuditedDocument,
+} from '../audit/auditedWrites';
+import { parseDocuments } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 import { applyScheduleChange } from './applyScheduleChange';
-import { deleteAuditedDocument, saveAuditedDocument } from './auditedWrites';
 import { OPENING_HOURS_CHANGED_REASON } from './cancellationText';
 import { buildTemplatesQuery } from './scheduleQueries';
 
@@ -57,9 +60,9 @@ async function loadTemplates(
   }
   return {
     templateSnapshot,
-    otherTemplates: templates.docs
-      .filter(snapshot => snapshot.id !== templateId)
-      .map(snapshot => parseDocument(slotTemplateSchema, snapshot)),
+    otherTemplates: parseDocuments(slotTemplateSchema, templates).filter(
+      ({ id }) => id !== templateId,
+    ),
   };
 }
 
@@ -77,9 +80,9 @@ async function findAppointmentsOutsideHours(
       .where('start', '>', now)
       .orderBy('start'),
   );
-  return futureAppointments.docs
-    .map(snapshot => parseDocument(appointmentSchema, snapshot))
-    .filter(appointment => !isWithinOpeningHours(templates, appointment));
+  return parseDocuments(appointmentSchema, futureAppointments).filter(
+    appointment => !isWithinOpeningHours(templates, appointment),
+  );
 }
 
 function requireCompatibleTemplate(

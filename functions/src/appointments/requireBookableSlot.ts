@@ -8,7 +8,7 @@ import {
 } from '../../../domain/appointments/slot';
 import { slotTemplateSchema } from '../../../domain/appointments/slotTemplate';
 import { RefusalError } from '../../../domain/refusal';
-import { parseDocument } from '../database/documents';
+import { parseDocuments } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 import { formatLocalDate } from '../settings/localTime';
 import {
@@ -101,17 +101,11 @@ export async function requireBookableSlot(
   const schedule: Schedule = {
     service,
     timeZone,
-    templates: templates.docs.map(snapshot =>
-      parseDocument(slotTemplateSchema, snapshot),
-    ),
-    closures: closures.docs.map(snapshot =>
-      parseDocument(officeClosureSchema, snapshot),
-    ),
+    templates: parseDocuments(slotTemplateSchema, templates),
+    closures: parseDocuments(officeClosureSchema, closures),
   };
   const slot = requireScheduledSlot(schedule, slotId, localDate, now);
-  const bookedIntervals = overlappingSlots.docs.map(snapshot =>
-    parseDocument(slotSchema, snapshot),
-  );
+  const bookedIntervals = parseDocuments(slotSchema, overlappingSlots);
   if (isSlotFull(slot, bookedIntervals, service.capacityPerSlot)) {
     throw createSlotFullError(slotId, service);
   }

@@ -6,7 +6,7 @@ import {
   isWriteConflict,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
-import { processQueryInPages } from '../database/processQueryInPages';
+import { processEachDocument } from '../database/processQueryInPages';
 import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
@@ -42,12 +42,11 @@ async function sendReminder(
 export function sendAppointmentReminders(
   context: ServerContext,
 ): Promise<void> {
-  return processQueryInPages(
+  return processEachDocument(
     context.firestore
       .collection('appointments')
       .where('reminderDueAt', '<=', context.now)
       .orderBy('reminderDueAt'),
-    snapshots =>
-      Promise.all(snapshots.map(snapshot => sendReminder(context, snapshot))),
+    snapshot => sendReminder(context, snapshot),
   );
 }

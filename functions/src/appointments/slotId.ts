@@ -2,7 +2,7 @@ import type { SlotInterval } from '../../../domain/appointments/slot';
 import { MINUTE_MS } from '../../../domain/dateTime';
 import { RefusalError } from '../../../domain/refusal';
 
-const SLOT_ID_PATTERN = /^(.+)_(\d{4}-\d{2}-\d{2})T(\d{2})(\d{2})Z_(\d{1,3})$/;
+const SLOT_ID_PATTERN = /^(.+)_(2\d{3}-\d{2}-\d{2})T(\d{2})(\d{2})Z_(\d{1,3})$/;
 
 interface SlotIdParts extends SlotInterval {
   serviceId: string;

@@ -5,9 +5,10 @@ import type {
   saveCategoryContract,
 } from '../../../domain/catalogue/contracts';
 import { RefusalError } from '../../../domain/refusal';
-import { addAuditEntry } from '../audit/addAuditEntry';
+import { saveAuditedDocument } from '../audit/auditedWrites';
 import type { CallerContext } from '../runtime/context';
 import { deleteUnusedDocument } from './deleteUnusedDocument';
+import { requireExistingDepartment } from './departmentGuards';
 
 export async function saveCategory(
   context: CallerContext,
@@ -20,12 +21,7 @@ export async function saveCategory(
       firestore.doc(`categories/${categoryId}`),
       firestore.doc(`departments/${departmentId}`),
     );
-    if (!departmentSnapshot.exists) {
-      throw new RefusalError(
-        'department-unavailable',
-        `departmentId=${departmentId} does not exist`,
-      );
-    }
+    requireExistingDepartment(departmentSnapshot);
     // Complaints store both ids, so a category cannot move to another department.
     if (
       categorySnapshot.exists &&
@@ -38,11 +34,8 @@ export async function saveCategory(
       );
     }
     const category: Category = { id: categoryId, ...fields };
-    transaction.set(categorySnapshot.ref, category);
-    addAuditEntry(context, transaction, {
-      action: categorySnapshot.exists ? 'updated' : 'created',
+    saveAuditedDocument(context, transaction, categorySnapshot, category, {
       targetType: 'category',
-      targetId: categoryId,
       details: { active, targetWorkingDays },
     });
   });

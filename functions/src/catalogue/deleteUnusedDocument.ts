@@ -1,11 +1,11 @@
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import type { AuditEntry } from '../../../domain/audit/auditEntry';
 import { RefusalError, type RefusalReason } from '../../../domain/refusal';
-import { addAuditEntry } from '../audit/addAuditEntry';
+import { deleteAuditedDocument } from '../audit/auditedWrites';
 import type { CallerContext } from '../runtime/context';
 
 /** Documents that refer to the one being deleted, and the refusal that they cause. */
-export interface DependentQuery {
+interface DependentQuery {
   query: Query;
   reason: RefusalReason;
 }
@@ -17,19 +17,12 @@ export async function deleteUnusedDocument(
   dependents: DependentQuery[],
 ): Promise<void> {
   await context.firestore.runTransaction(async transaction => {
-    if (!(await transaction.get(reference)).exists) {
-      return;
-    }
+    const snapshot = await transaction.get(reference);
     for (const { query, reason } of dependents) {
       if (!(await transaction.get(query.limit(1))).empty) {
         throw new RefusalError(reason, `path=${reference.path} is in use`);
       }
     }
-    transaction.delete(reference);
-    addAuditEntry(context, transaction, {
-      action: 'deleted',
-      targetType,
-      targetId: reference.id,
-    });
+    deleteAuditedDocument(context, transaction, snapshot, { targetType });
   });
 }

@@ -5,7 +5,8 @@ import type {
   saveDepartmentContract,
 } from '../../../domain/catalogue/contracts';
 import type { RefusalReason } from '../../../domain/refusal';
-import { addAuditEntry } from '../audit/addAuditEntry';
+import { saveAuditedDocument } from '../audit/auditedWrites';
+import { deleteEachDocument } from '../database/bulkWrites';
 import type { CallerContext } from '../runtime/context';
 import { deleteUnusedDocument } from './deleteUnusedDocument';
 
@@ -28,17 +29,14 @@ export async function saveDepartment(
       firestore.doc(`departments/${departmentId}`),
     );
     const department: Department = { id: departmentId, ...fields };
-    transaction.set(snapshot.ref, department);
-    addAuditEntry(context, transaction, {
-      action: snapshot.exists ? 'updated' : 'created',
+    saveAuditedDocument(context, transaction, snapshot, department, {
       targetType: 'department',
-      targetId: departmentId,
       details: { active: fields.active },
     });
   });
 }
 
-export function deleteDepartment(
+export async function deleteDepartment(
   context: CallerContext,
   { departmentId }: CallableInput<typeof deleteDepartmentContract>,
 ): Promise<void> {
@@ -51,10 +49,17 @@ export function deleteDepartment(
       reason,
     }),
   );
-  return deleteUnusedDocument(
+  await deleteUnusedDocument(
     context,
     'department',
     firestore.doc(`departments/${departmentId}`),
     dependents,
   );
+  for (const collectionId of ['departmentStatistics', 'replyTemplates']) {
+    await deleteEachDocument(
+      firestore
+        .collection(collectionId)
+        .where('departmentId', '==', departmentId),
+    );
+  }
 }

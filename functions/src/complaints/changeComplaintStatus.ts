@@ -1,3 +1,4 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import type { changeComplaintStatusContract } from '../../../domain/complaints/contracts';
@@ -7,8 +8,12 @@ import {
   type ComplaintTransition,
 } from '../../../domain/complaints/transitions';
 import { DAY_MS } from '../../../domain/dateTime';
+import type { Attachment } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
-import { verifyAttachment } from '../media/attachments';
+import {
+  deleteAttachmentObjects,
+  verifyAttachment,
+} from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
 import { readComplaint, requireComplaintActor } from './complaintAccess';
 import { notifyOfficers } from './notifyOfficers';
@@ -95,36 +100,43 @@ async function buildFieldChanges(
   }
 }
 
+/** Resolves to the attachments that the transition removes. */
+async function writeTransition(
+  context: CallerContext,
+  transaction: Transaction,
+  input: Input,
+): Promise<Attachment[]> {
+  const complaint = await readComplaint(
+    context,
+    transaction,
+    input.complaintId,
+  );
+  const transition = requireTransition(context, complaint, input);
+  const changes = await buildFieldChanges(
+    context,
+    complaint,
+    transition,
+    input,
+  );
+  await writeStatusChange(
+    context,
+    transaction,
+    { ...complaint, ...changes },
+    { toStatus: input.toStatus, author: context.caller, text: input.text },
+  );
+  if (transition.name !== 'reopen') {
+    return [];
+  }
+  await notifyOfficers(context, transaction, complaint, 'complaint_reopened');
+  return complaint.resolutionPhoto ? [complaint.resolutionPhoto] : [];
+}
+
 export async function changeComplaintStatus(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
-  await context.firestore.runTransaction(async transaction => {
-    const complaint = await readComplaint(
-      context,
-      transaction,
-      input.complaintId,
-    );
-    const transition = requireTransition(context, complaint, input);
-    const changes = await buildFieldChanges(
-      context,
-      complaint,
-      transition,
-      input,
-    );
-    await writeStatusChange(
-      context,
-      transaction,
-      { ...complaint, ...changes },
-      { toStatus: input.toStatus, author: context.caller, text: input.text },
-    );
-    if (transition.name === 'reopen') {
-      await notifyOfficers(
-        context,
-        transaction,
-        complaint,
-        'complaint_reopened',
-      );
-    }
-  });
+  const removedAttachments = await context.firestore.runTransaction(
+    transaction => writeTransition(context, transaction, input),
+  );
+  await deleteAttachmentObjects(context, removedAttachments);
 }

@@ -3,7 +3,7 @@ import {
   listTransitions,
   REOPEN_WINDOW_MS,
 } from '../../../domain/complaints/transitions';
-import { processEachDocument } from '../database/bulkWrites';
+import { processEachDocument } from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
 import { readComplaint } from './complaintAccess';
 import { writeStatusChange } from './writeStatusChange';

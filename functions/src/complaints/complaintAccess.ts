@@ -3,6 +3,7 @@ import {
   complaintSchema,
   type Complaint,
 } from '../../../domain/complaints/complaint';
+import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
 import { getComplaintActor } from '../../../domain/complaints/transitions';
 import { RefusalError } from '../../../domain/refusal';
 import type { User } from '../../../domain/users/user';
@@ -33,6 +34,15 @@ export function requireComplaintActor(
     );
   }
   return actor;
+}
+
+export function requireOpenComplaint({ id, status }: Complaint): void {
+  if (!isOpenComplaintStatus(status)) {
+    throw new RefusalError(
+      'complaint-not-open',
+      `complaintId=${id} has status=${status}`,
+    );
+  }
 }
 
 export function requireComplaintStaff(

@@ -1,5 +1,5 @@
 import type { ComplaintEvent } from '../../../domain/complaints/complaintEvent';
-import { processEachDocument } from '../database/bulkWrites';
+import { processEachDocument } from '../database/processQueryInPages';
 import { deriveDocumentId } from '../database/documents';
 import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';

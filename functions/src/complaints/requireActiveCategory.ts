@@ -1,10 +1,10 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import {
   categorySchema,
-  departmentSchema,
   type Category,
 } from '../../../domain/catalogue/catalogue';
 import { RefusalError } from '../../../domain/refusal';
+import { requireActiveDepartment } from '../catalogue/departmentGuards';
 import { parseOptionalDocument } from '../database/documents';
 
 /** Refuses unless the department and the category are active and belong together. */
@@ -12,22 +12,12 @@ export function requireActiveCategory(
   departmentSnapshot: DocumentSnapshot,
   categorySnapshot: DocumentSnapshot,
 ): Category {
-  const department = parseOptionalDocument(
-    departmentSchema,
-    departmentSnapshot,
-  );
-  if (!department?.active) {
-    throw new RefusalError(
-      'department-unavailable',
-      `departmentId=${departmentSnapshot.id} is absent or inactive`,
-      { field: 'departmentId' },
-    );
-  }
+  requireActiveDepartment(departmentSnapshot);
   const category = parseOptionalDocument(categorySchema, categorySnapshot);
-  if (!category?.active || category.departmentId !== department.id) {
+  if (!category?.active || category.departmentId !== departmentSnapshot.id) {
     throw new RefusalError(
       'category-unavailable',
-      `categoryId=${categorySnapshot.id} is not an active category of departmentId=${department.id}`,
+      `categoryId=${categorySnapshot.id} is not an active category of departmentId=${departmentSnapshot.id}`,
       { field: 'categoryId' },
     );
   }

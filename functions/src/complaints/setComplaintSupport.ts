@@ -1,13 +1,13 @@
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import { complaintSchema } from '../../../domain/complaints/complaint';
-import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
 import type { setComplaintSupportContract } from '../../../domain/complaints/contracts';
 import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
 import { RefusalError } from '../../../domain/refusal';
 import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
 import { hasGrpcStatus } from '../database/optimisticWrites';
 import type { CallerContext } from '../runtime/context';
+import { requireOpenComplaint } from './complaintAccess';
 import { getComplaintReference } from './complaintWrites';
 
 export async function setComplaintSupport(
@@ -39,12 +39,7 @@ export async function setComplaintSupport(
       `the caller owns complaintId=${complaintId}`,
     );
   }
-  if (!isOpenComplaintStatus(complaint.status)) {
-    throw new RefusalError(
-      'complaint-not-open',
-      `complaintId=${complaintId} has status=${complaint.status}`,
-    );
-  }
+  requireOpenComplaint(complaint);
 
   const supportReference = firestore.doc(
     `complaintSupports/${deriveDocumentId(complaintId, caller.id)}`,

@@ -1,10 +1,13 @@
 import type { CallableInput } from '../../../domain/callableContract';
-import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
 import type { transferComplaintContract } from '../../../domain/complaints/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import type { CallerContext } from '../runtime/context';
-import { readComplaint, requireComplaintStaff } from './complaintAccess';
+import {
+  readComplaint,
+  requireComplaintStaff,
+  requireOpenComplaint,
+} from './complaintAccess';
 import { addComplaintEvent, saveComplaint } from './complaintWrites';
 import { notifyOfficers } from './notifyOfficers';
 import { notifyOwner } from './notifyOwner';
@@ -25,18 +28,13 @@ export async function transferComplaint(
     const [complaint, [departmentSnapshot, categorySnapshot]] =
       await Promise.all([
         readComplaint(context, transaction, complaintId),
-        firestore.getAll(
+        transaction.getAll(
           firestore.doc(`departments/${departmentId}`),
           firestore.doc(`categories/${categoryId}`),
         ),
       ]);
     requireComplaintStaff(complaint, caller);
-    if (!isOpenComplaintStatus(complaint.status)) {
-      throw new RefusalError(
-        'complaint-not-open',
-        `complaintId=${complaintId} has status=${complaint.status}`,
-      );
-    }
+    requireOpenComplaint(complaint);
     if (complaint.departmentId === departmentId) {
       throw new RefusalError(
         'same-department',

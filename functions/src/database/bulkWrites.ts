@@ -1,19 +1,5 @@
-import type {
-  DocumentData,
-  Query,
-  QueryDocumentSnapshot,
-} from 'firebase-admin/firestore';
+import type { DocumentData, Query } from 'firebase-admin/firestore';
 import { processQueryInPages } from './processQueryInPages';
-
-/** Calls `processDocument` for each document of `query`, concurrently within a page. */
-export function processEachDocument(
-  query: Query,
-  processDocument: (snapshot: QueryDocumentSnapshot) => Promise<unknown>,
-): Promise<void> {
-  return processQueryInPages(query, snapshots =>
-    Promise.all(snapshots.map(processDocument)),
-  );
-}
 
 export function updateEachDocument(
   query: Query,

@@ -2,6 +2,7 @@ import type {
   DocumentData,
   DocumentReference,
   DocumentSnapshot,
+  QuerySnapshot,
 } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import type { ZodType } from 'zod';
@@ -36,6 +37,13 @@ export function parseDocument<Value>(
     );
   }
   return value;
+}
+
+export function parseDocuments<Value>(
+  schema: ZodType<Value>,
+  { docs }: QuerySnapshot,
+): Value[] {
+  return docs.map(snapshot => parseDocument(schema, snapshot));
 }
 
 /**

@@ -16,3 +16,13 @@ export async function processQueryInPages(
     page = await query.startAfter(page.docs.at(-1)).limit(JOB_PAGE_SIZE).get();
   }
 }
+
+/** Calls `processDocument` for each document of `query`, concurrently within a page. */
+export function processEachDocument(
+  query: Query,
+  processDocument: (snapshot: QueryDocumentSnapshot) => Promise<unknown>,
+): Promise<void> {
+  return processQueryInPages(query, snapshots =>
+    Promise.all(snapshots.map(processDocument)),
+  );
+}

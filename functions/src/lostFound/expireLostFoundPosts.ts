@@ -1,6 +1,6 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { POST_LIFETIME_MS } from '../../../domain/lostFound/lostFoundLimits';
-import { processQueryInPages } from '../database/processQueryInPages';
+import { processEachDocument } from '../database/processQueryInPages';
 import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
@@ -32,13 +32,12 @@ export async function expireLostFoundPosts(
   context: ServerContext,
 ): Promise<void> {
   const { firestore, now } = context;
-  await processQueryInPages(
+  await processEachDocument(
     firestore
       .collection('lostFoundPosts')
       .where('status', '==', 'open')
       .where('createdAt', '<=', new Date(now.getTime() - POST_LIFETIME_MS))
       .orderBy('createdAt'),
-    snapshots =>
-      Promise.all(snapshots.map(snapshot => expirePost(context, snapshot))),
+    snapshot => expirePost(context, snapshot),
   );
 }

@@ -84,7 +84,8 @@ export async function reportAbuse(
     `abuseReports/${deriveDocumentId(caller.id, target.type, target.id)}`,
   );
   await firestore.runTransaction(async transaction => {
-    if ((await transaction.get(reference)).exists) {
+    // A reviewed report opens again, because the content can have changed since the review.
+    if ((await transaction.get(reference)).get('status') === 'open') {
       return;
     }
     await consumeRateLimit(context, transaction, REPORT_LIMIT);
@@ -98,7 +99,7 @@ export async function reportAbuse(
       status: 'open',
       createdAt: now,
     };
-    transaction.create(reference, report);
+    transaction.set(reference, report);
   });
 }
 

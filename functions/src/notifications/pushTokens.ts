@@ -12,15 +12,20 @@ export async function registerPushToken(
 ): Promise<void> {
   const users = firestore.collection('users');
   await firestore.runTransaction(async transaction => {
-    const { docs } = await transaction.get(
-      users.where('pushToken', '==', token),
-    );
+    const [callerSnapshot, { docs }] = await Promise.all([
+      transaction.get(users.doc(caller.id)),
+      transaction.get(users.where('pushToken', '==', token)),
+    ]);
+    // The account can be deleted after this call was authorised.
+    if (callerSnapshot.get('deleted')) {
+      return;
+    }
     for (const previousHolder of docs.filter(
       snapshot => snapshot.id !== caller.id,
     )) {
       transaction.update(previousHolder.ref, { pushToken: null });
     }
-    transaction.update(users.doc(caller.id), { pushToken: token });
+    transaction.update(callerSnapshot.ref, { pushToken: token });
   });
 }
 

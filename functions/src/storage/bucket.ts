@@ -1,6 +1,6 @@
 import { RefusalError } from '../../../domain/refusal';
 
-export interface ObjectDescription {
+interface ObjectDescription {
   contentType: string;
   sizeBytes: number;
 }
@@ -11,7 +11,7 @@ export interface InspectedObject extends ObjectDescription {
   leadingBytes: Buffer;
 }
 
-export interface CopyRequest {
+interface CopyRequest {
   sourceKey: string;
   sourceEtag: string;
   targetKey: string;

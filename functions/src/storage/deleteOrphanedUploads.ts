@@ -2,7 +2,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { parseDocument } from '../database/documents';
 import { isWriteConflict } from '../database/optimisticWrites';
-import { processQueryInPages } from '../database/processQueryInPages';
+import { processEachDocument } from '../database/processQueryInPages';
 import type { Bucket } from './bucket';
 import { deleteUploadObjects } from './deleteUpload';
 import { listReferencingOwnerIds } from './ownerDocuments';
@@ -42,23 +42,19 @@ export async function deleteOrphanedUploads(
   if (!bucket) {
     return;
   }
-  await processQueryInPages(
+  await processEachDocument(
     firestore
       .collection(UPLOAD_COLLECTION)
       .where('cleanupAt', '<=', now)
       .orderBy('cleanupAt'),
-    snapshots =>
-      Promise.all(
-        snapshots.map(snapshot =>
-          cleanUpUpload(context, bucket, snapshot).catch((error: unknown) => {
-            if (!isWriteConflict(error)) {
-              logger.error('upload cleanup failed', {
-                uploadId: snapshot.id,
-                cause: String(error),
-              });
-            }
-          }),
-        ),
-      ),
+    snapshot =>
+      cleanUpUpload(context, bucket, snapshot).catch((error: unknown) => {
+        if (!isWriteConflict(error)) {
+          logger.error('upload cleanup failed', {
+            uploadId: snapshot.id,
+            cause: String(error),
+          });
+        }
+      }),
   );
 }

@@ -11,7 +11,7 @@ import type { StorageContext } from './storageContext';
 
 export const UPLOAD_COLLECTION = 'mediaUploads';
 /** The privacy policy states this period. */
-export const UPLOAD_RETENTION_MS = 7 * DAY_MS;
+const UPLOAD_RETENTION_MS = 7 * DAY_MS;
 
 const URL_SCHEME = 'media://';
 

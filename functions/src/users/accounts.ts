@@ -1,3 +1,4 @@
+import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { Language } from '../../../domain/language';
 import { userSchema, type User } from '../../../domain/users/user';
 import { parseOptionalDocument } from '../database/documents';
@@ -5,13 +6,54 @@ import type { ServerContext } from '../runtime/context';
 
 export type AccountContext = Pick<ServerContext, 'auth' | 'firestore' | 'now'>;
 
-async function findOrCreateAuthUid(
+function hasAuthErrorCode(error: unknown, code: string): boolean {
+  return error instanceof FirebaseAuthError && error.code === code;
+}
+
+/** Accepts an absent auth user, because `eraseAccountData` can delete it first. */
+export async function releasePhoneNumber(
+  { auth }: AccountContext,
+  uid: string,
+): Promise<void> {
+  try {
+    await auth.updateUser(uid, { phoneNumber: null });
+  } catch (error) {
+    if (!hasAuthErrorCode(error, 'auth/user-not-found')) {
+      throw error;
+    }
+  }
+}
+
+/** A deleted account that still holds `phoneNumber` releases it, and counts as absent. */
+export async function findAuthUid(
+  context: AccountContext,
+  phoneNumber: string,
+): Promise<string | null> {
+  const { users } = await context.auth.getUsers([{ phoneNumber }]);
+  if (users.length === 0) {
+    return null;
+  }
+  const [{ uid }] = users;
+  if ((await context.firestore.doc(`users/${uid}`).get()).get('deleted')) {
+    await releasePhoneNumber(context, uid);
+    return null;
+  }
+  return uid;
+}
+
+async function createAuthUid(
   { auth }: AccountContext,
   phoneNumber: string,
 ): Promise<string> {
-  const { users } = await auth.getUsers([{ phoneNumber }]);
-  const authUser = users[0] ?? (await auth.createUser({ phoneNumber }));
-  return authUser.uid;
+  try {
+    return (await auth.createUser({ phoneNumber })).uid;
+  } catch (error) {
+    // A concurrent call for the same number can create the auth user first.
+    if (hasAuthErrorCode(error, 'auth/phone-number-already-exists')) {
+      return (await auth.getUserByPhoneNumber(phoneNumber)).uid;
+    }
+    throw error;
+  }
 }
 
 /** `phone` is in E.164 format. `language` applies only to a new account. */
@@ -21,7 +63,9 @@ export async function findOrCreateUser(
   language: Language,
 ): Promise<User> {
   const { firestore, now } = context;
-  const uid = await findOrCreateAuthUid(context, phone);
+  const uid =
+    (await findAuthUid(context, phone)) ??
+    (await createAuthUid(context, phone));
   return firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(firestore.doc(`users/${uid}`));
     const existingUser = parseOptionalDocument(userSchema, snapshot);

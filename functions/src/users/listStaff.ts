@@ -1,14 +1,16 @@
 import type { Query } from 'firebase-admin/firestore';
 import { userSchema, type User } from '../../../domain/users/user';
-import { parseDocument } from '../database/documents';
+import { parseDocuments } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
 /** Bounds the notifications that one action writes. */
 const MAX_STAFF_RECIPIENT_COUNT = 50;
 
 async function listUsers(query: Query): Promise<User[]> {
-  const { docs } = await query.limit(MAX_STAFF_RECIPIENT_COUNT).get();
-  return docs.map(snapshot => parseDocument(userSchema, snapshot));
+  return parseDocuments(
+    userSchema,
+    await query.limit(MAX_STAFF_RECIPIENT_COUNT).get(),
+  );
 }
 
 export function listOfficers(

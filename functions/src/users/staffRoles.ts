@@ -1,3 +1,4 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import { DEFAULT_LANGUAGE } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
@@ -5,52 +6,72 @@ import type { setStaffRoleContract } from '../../../domain/users/contracts';
 import { userSchema, type User } from '../../../domain/users/user';
 import { addAuditEntry, type AuditContext } from '../audit/addAuditEntry';
 import { requireMobileNumber } from '../auth/requireMobileNumber';
+import { requireExistingDepartment } from '../catalogue/departmentGuards';
 import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 import { findPublicSettings } from '../settings/loadSettings';
 import {
+  findAuthUid,
   findOrCreateUser,
   setRoleClaims,
   type AccountContext,
 } from './accounts';
+import { findActiveUser } from './findActiveUser';
 import { requireAnotherAdmin } from './requireAnotherAdmin';
+
+type RoleAssignment = Pick<User, 'role' | 'departmentId'>;
+
+async function writeRoleAssignment(
+  context: AccountContext & AuditContext,
+  transaction: Transaction,
+  userId: string,
+  { role, departmentId }: RoleAssignment,
+): Promise<void> {
+  const { firestore } = context;
+  const userReference = firestore.doc(`users/${userId}`);
+  const user = parseDocument(userSchema, await transaction.get(userReference));
+  if (user.deleted) {
+    throw new RefusalError('not-found', `userId=${userId} is deleted`);
+  }
+  if (user.role === role && user.departmentId === departmentId) {
+    return;
+  }
+  if (user.role === 'admin') {
+    await requireAnotherAdmin(firestore, transaction, userId);
+  }
+  // Before the commit, because an open app refreshes its token as soon as it sees the new role.
+  // The rules require both, so the claims alone grant nothing.
+  await setRoleClaims(context, { id: userId, role, departmentId });
+  transaction.update(userReference, {
+    role,
+    departmentId,
+    suspended: user.suspended && role !== 'admin',
+  });
+  addAuditEntry(context, transaction, {
+    action: 'role_changed',
+    targetType: 'user',
+    targetId: userId,
+    details: { role, departmentId },
+  });
+}
 
 /** Creates the account if its owner has not signed in yet. */
 async function assignRole(
   context: AccountContext & AuditContext,
   phone: string,
-  assignment: Pick<User, 'role' | 'departmentId'>,
+  assignment: RoleAssignment,
 ): Promise<void> {
-  const { firestore } = context;
   const { id } = await findOrCreateUser(context, phone, DEFAULT_LANGUAGE);
-  const userReference = firestore.doc(`users/${id}`);
-  await firestore.runTransaction(async transaction => {
-    const user = parseDocument(
-      userSchema,
-      await transaction.get(userReference),
+  try {
+    await context.firestore.runTransaction(transaction =>
+      writeRoleAssignment(context, transaction, id, assignment),
     );
-    if (user.role === 'admin' && assignment.role !== 'admin') {
-      await requireAnotherAdmin(firestore, transaction, id);
+  } finally {
+    // An attempt that did not commit can have changed the claims.
+    const user = await findActiveUser(context, id);
+    if (user) {
+      await setRoleClaims(context, user);
     }
-    // Before the commit, because an open app refreshes its token as soon as it sees the new role.
-    // The rules require both, so the claims alone grant nothing.
-    if (assignment.role !== 'citizen') {
-      await setRoleClaims(context, { id, ...assignment });
-    }
-    transaction.update(userReference, {
-      ...assignment,
-      suspended: user.suspended && assignment.role !== 'admin',
-    });
-    addAuditEntry(context, transaction, {
-      action: 'role_changed',
-      targetType: 'user',
-      targetId: id,
-      details: assignment,
-    });
-  });
-  // After the commit, so that a refused revocation leaves the claims as they were.
-  if (assignment.role === 'citizen') {
-    await setRoleClaims(context, { id, ...assignment });
   }
 }
 
@@ -63,15 +84,14 @@ export async function setStaffRole(
     await findPublicSettings(context),
   );
   const departmentId = role === 'officer' ? (input.departmentId ?? null) : null;
-  if (
-    departmentId &&
-    !(await context.firestore.doc(`departments/${departmentId}`).get()).exists
-  ) {
-    throw new RefusalError(
-      'department-unavailable',
-      `departmentId=${departmentId} does not exist`,
-      { field: 'departmentId' },
+  if (departmentId) {
+    requireExistingDepartment(
+      await context.firestore.doc(`departments/${departmentId}`).get(),
     );
+  }
+  // A revocation must not store a number that has no account.
+  if (role === 'citizen' && (await findAuthUid(context, e164)) === null) {
+    return;
   }
   await assignRole(context, e164, { role, departmentId });
 }

@@ -5,7 +5,7 @@ import type {
 } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { AuditEntry } from '../../../domain/audit/auditEntry';
-import { addAuditEntry } from '../audit/addAuditEntry';
+import { addAuditEntry } from './addAuditEntry';
 import type { CallerContext } from '../runtime/context';
 
 type AuditDescription = Pick<AuditEntry, 'targetType'> &

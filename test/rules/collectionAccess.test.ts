@@ -1,0 +1,128 @@
+import {
+  collectionGroup,
+  getDocsFromServer,
+  limit,
+  query,
+} from 'firebase/firestore';
+import { basename, dirname } from 'node:path/posix';
+import {
+  ACCESS_BY_PATH,
+  DOCUMENT_DATA,
+  DOCUMENT_FILTERS,
+  EVERYONE,
+} from './accessTable';
+import {
+  ALLOWED,
+  DENIED,
+  getOutcome,
+  RULES_SOURCE,
+  setUpRulesTest,
+} from './setUpRulesTest';
+
+const { server, getClient } = setUpRulesTest();
+
+const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'];
+
+async function seedDocumentWithParent(path) {
+  const parentPath = path.split('/').slice(0, 2).join('/');
+  for (const documentPath of new Set([parentPath, path])) {
+    await server.firestore
+      .doc(documentPath)
+      .set(DOCUMENT_DATA, { merge: true });
+  }
+}
+
+async function attemptOperations(uid, path, changes = { read: true }) {
+  const client = getClient(uid);
+  return {
+    uid,
+    get: await client.getDocument(path),
+    list: await client.listDocuments(
+      dirname(path),
+      ...DOCUMENT_FILTERS,
+      limit(20),
+    ),
+    create: await client.setDocument(`${dirname(path)}/second`, DOCUMENT_DATA),
+    update: await client.updateDocument(path, changes),
+    delete: await client.deleteDocument(path),
+  };
+}
+
+function buildExpectedOutcomes(uid, access) {
+  const outcomes = OPERATIONS.map(operation => [
+    operation,
+    access[operation]?.includes(uid) ? ALLOWED : DENIED,
+  ]);
+  return { uid, ...Object.fromEntries(outcomes) };
+}
+
+test('the table has a row for every collection in firestore.rules', () => {
+  const testedIds = Object.keys(ACCESS_BY_PATH).map(path =>
+    basename(dirname(path)),
+  );
+
+  const untestedIds = [...RULES_SOURCE.matchAll(/match (\/\S+)/g)]
+    .map(([, pattern]) => basename(dirname(pattern)))
+    .filter(collectionId => !testedIds.includes(collectionId));
+
+  expect(untestedIds).toEqual(['{database}']);
+});
+
+test.each(Object.entries(ACCESS_BY_PATH))(
+  '%s allows only the operations in its row',
+  async (path, access) => {
+    await seedDocumentWithParent(path);
+
+    const outcomes = await Promise.all(
+      EVERYONE.map(uid => attemptOperations(uid, path, access.changes)),
+    );
+
+    expect(outcomes).toEqual(
+      EVERYONE.map(uid => buildExpectedOutcomes(uid, access)),
+    );
+  },
+);
+
+test.each([
+  ['citizen-a', 'complaints'],
+  ['citizen-a', 'appointments'],
+  ['citizen-a', 'complaintSupports'],
+  ['citizen-a', 'notifications'],
+  ['citizen-a', 'supportTickets'],
+  ['citizen-a', 'userBlocks'],
+  ['officer-roads', 'complaints'],
+  ['officer-roads', 'appointments'],
+  ['officer-roads', 'replyTemplates'],
+  ['admin', 'threads'],
+  ['guest', 'lostFoundPosts'],
+])('%s cannot list %s without a filter', async (uid, path) => {
+  expect(await getClient(uid).listDocuments(path, limit(20))).toBe(DENIED);
+});
+
+test.each(['events', 'internalNotes', 'messages'])(
+  'an admin cannot query the collection group %s',
+  async collectionId => {
+    const group = collectionGroup(getClient('admin').firestore, collectionId);
+
+    expect(await getOutcome(getDocsFromServer(query(group, limit(20))))).toBe(
+      DENIED,
+    );
+  },
+);
+
+test.each([
+  'publicComplaints',
+  'departmentStatistics',
+  'announcements',
+  'lostFoundPosts',
+])('a guest lists %s only with a limit of at most 300', async path => {
+  const { listDocuments } = getClient('guest');
+
+  const outcomes = await Promise.all([
+    listDocuments(path, ...DOCUMENT_FILTERS, limit(300)),
+    listDocuments(path, ...DOCUMENT_FILTERS, limit(301)),
+    listDocuments(path, ...DOCUMENT_FILTERS),
+  ]);
+
+  expect(outcomes).toEqual([ALLOWED, DENIED, DENIED]);
+});

@@ -1,7 +1,9 @@
 import uuid from 'react-native-uuid';
 import type { AttachmentOwnerType } from '../../domain/media/attachment';
+import { RefusalError } from '../../domain/refusal';
 import type { FileSystem } from '../../src/platform/files';
 import type { LocalFile, MediaStore } from '../../src/platform/media';
+import { NetworkError } from '../../src/services/errors';
 import { SAMPLE_NAMES, type GetSampleUri } from './samples/sampleNames';
 
 const URL_SCHEME = 'mem://';
@@ -78,9 +80,12 @@ export function createFakeMediaStore({
     async upload(file, ownerType, onProgress, abortSignal) {
       const mode = queuedModes.shift() ?? defaultMode;
       const sizeBytes = await fileSystem.getSizeBytes(file.uri);
-      if (mode === 'fail' || !isOnline() || !isAvailable) {
-        throw new Error(
-          `Upload failed: mode=${mode}, isOnline=${isOnline()}, isAvailable=${isAvailable}`,
+      if (!isAvailable) {
+        throw new RefusalError('media-unavailable', 'isAvailable=false');
+      }
+      if (mode === 'fail' || !isOnline()) {
+        throw new NetworkError(
+          `Upload failed: mode=${mode}, isOnline=${isOnline()}`,
         );
       }
       onProgress(PARTIAL_PROGRESS);

@@ -1,3 +1,4 @@
+import { RefusalError } from '../../../domain/refusal';
 import type { FileSystem } from '../../platform/files';
 import type { LocalFile, MediaStore } from '../../platform/media';
 import type { PreparedMedia } from '../../services/media/prepareMedia';
@@ -90,6 +91,22 @@ export function createDraftFileManager({
     return { relativePath, mimeType: source.mimeType };
   }
 
+  /** No retry can upload a missing file, so the refusal returns the draft to the user. */
+  async function requireLocalFiles({
+    id,
+    file,
+    thumbnail,
+  }: DraftAttachment): Promise<void> {
+    for (const { relativePath } of thumbnail ? [file, thumbnail] : [file]) {
+      if (!(await fileSystem.hasDocument(relativePath))) {
+        throw new RefusalError(
+          'invalid-attachment',
+          `attachmentId=${id} has no file at relativePath=${relativePath}`,
+        );
+      }
+    }
+  }
+
   function startUpload(
     draftId: string,
     draftAttachment: DraftAttachment,
@@ -120,6 +137,7 @@ export function createDraftFileManager({
           hasFailed: networkStore.getState().isOnline,
         });
         if (findAttachment(draftId, id)) {
+          await requireLocalFiles(draftAttachment);
           throw error;
         }
       } finally {
@@ -158,6 +176,11 @@ export function createDraftFileManager({
     const thumbnail =
       media.thumbnail &&
       (await copyFile(media.thumbnail, `${directory}/thumbnail`));
+    // The user can delete the draft, or sign out, while the files are prepared.
+    if (!findDraft(draftId)) {
+      await fileSystem.deleteDocument(getDraftDirectory(draftId));
+      return;
+    }
     await updateDraft(draftId, {
       attachments: [
         ...listAttachments(draftId),

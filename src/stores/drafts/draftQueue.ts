@@ -70,13 +70,19 @@ export function createDraftQueue({
     const request = buildSubmissionRequest(draft);
     await updateDraft(draftId, { hasUnansweredRequest: true });
     const result = await submitComplaint(request);
-    draftStore.setState(({ submissions }) => ({
-      submissions: [...submissions, { ...result, draftId }],
-    }));
+    // A response that arrives after a sign-out is not shown to the phone's next user.
+    if (sessionStore.getState().user?.id === draft.userId) {
+      draftStore.setState(({ submissions }) => ({
+        submissions: [...submissions, { ...result, draftId }],
+      }));
+    }
     await draftFileManager.deleteLocalDraft(draftId);
   }
 
-  async function attemptDraft(draftId: string): Promise<void> {
+  async function attemptDraft({
+    id: draftId,
+    hasUnansweredRequest,
+  }: ComplaintDraft): Promise<void> {
     draftStore.setState({ sendingDraftId: draftId });
     try {
       await submitDraft(draftId);
@@ -86,7 +92,7 @@ export function createDraftQueue({
       if (draft && error instanceof RefusalError) {
         await updateDraft(
           draftId,
-          getChangesAfterRefusal(draft, error.details),
+          getChangesAfterRefusal(draft, error.details, hasUnansweredRequest),
         );
       }
     } finally {
@@ -97,8 +103,9 @@ export function createDraftQueue({
   async function runPass(retryCount: number): Promise<void> {
     clearTimeout(retryTimer);
     for (const { id } of draftStore.getState().drafts) {
-      if (isSendable(findDraft(id))) {
-        await attemptDraft(id);
+      const draft = findDraft(id);
+      if (isSendable(draft)) {
+        await attemptDraft(draft);
       }
     }
     if (draftStore.getState().drafts.some(isSendable)) {

@@ -24,6 +24,8 @@ export interface DraftState {
   drafts: ComplaintDraft[];
   /** By attachment id. */
   uploadStates: Partial<Record<string, UploadState>>;
+  /** By draft id: the number of picks and recordings whose files are not in the draft yet. */
+  pendingAdditionCounts: Partial<Record<string, number>>;
   sendingDraftId: string | null;
   /** The drafts that the server accepted since the app started. */
   submissions: DraftSubmission[];
@@ -39,6 +41,8 @@ export interface DraftState {
   updateDraft(draftId: string, changes: Partial<ComplaintDraft>): Promise<void>;
   removeDraft(draftId: string): Promise<void>;
   updateUploadState(attachmentId: string, changes: Partial<UploadState>): void;
+  /** Counts `addition` in `pendingAdditionCounts` until it settles, and has the same outcome. */
+  trackAddition(draftId: string, addition: Promise<void>): Promise<void>;
 }
 
 export type DraftStore = StoreApi<DraftState>;
@@ -63,9 +67,20 @@ export function createDraftStore({
       }
     }
 
+    function changeAdditionCount(draftId: string, delta: number): void {
+      const counts = get().pendingAdditionCounts;
+      set({
+        pendingAdditionCounts: {
+          ...counts,
+          [draftId]: (counts[draftId] ?? 0) + delta,
+        },
+      });
+    }
+
     return {
       drafts: [],
       uploadStates: {},
+      pendingAdditionCounts: {},
       sendingDraftId: null,
       submissions: [],
       hasStorageFailure: false,
@@ -121,6 +136,11 @@ export function createDraftStore({
           ...changes,
         };
         set({ uploadStates: { ...uploadStates, [attachmentId]: uploadState } });
+      },
+
+      trackAddition(draftId, addition) {
+        changeAdditionCount(draftId, 1);
+        return addition.finally(() => changeAdditionCount(draftId, -1));
       },
     };
   });

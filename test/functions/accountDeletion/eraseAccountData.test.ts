@@ -1,0 +1,153 @@
+import { getTestUser } from '../../../dev/seed/seedGovernorate';
+import { eraseAccountData } from '../../../functions/src/accountDeletion/eraseAccountData';
+import {
+  BOOKING_TIME,
+  readBookedCount,
+  SLOT_DATE,
+} from '../../fixtures/appointments';
+import { changeStatusAs } from '../../fixtures/complaints';
+import { findPathsContaining } from '../../fixtures/databaseScan';
+import { setUpTestServer } from '../../fixtures/testServer';
+import {
+  PERSONAL_TEXT,
+  PERSONAL_URLS,
+  seedAccountActivity,
+} from './seedAccountActivity';
+
+const server = setUpTestServer();
+
+/** The privacy policy states that the uid stays in these documents. */
+const UID_RETAINING_PATH = /^(users|auditLog|threads)\/[^/]+$/;
+let complaintId;
+let threadId;
+
+function runTrigger(id, overrides = {}) {
+  return eraseAccountData(
+    server.createContext(null, { now: BOOKING_TIME, ...overrides }),
+    { id },
+  );
+}
+
+async function deleteAndErase(uid) {
+  await server.callFunction(uid, 'deleteAccount');
+  await runTrigger(uid);
+}
+
+async function findIdentifyingPaths(uid) {
+  const { phone, displayName } = getTestUser(uid);
+  const pathsWithUid = await findPathsContaining(
+    server,
+    `Id":"${uid}"`,
+    `/${uid}`,
+  );
+  return [
+    ...(await findPathsContaining(
+      server,
+      phone.replace('+968', ''),
+      displayName,
+    )),
+    ...pathsWithUid.filter(path => !UID_RETAINING_PATH.test(path)),
+  ];
+}
+
+beforeEach(async () => {
+  ({ complaintId, threadId } = await seedAccountActivity(server));
+});
+
+test.each(['citizen-a', 'officer-roads', 'admin'])(
+  'no document identifies %s after the deletion',
+  async uid => {
+    await server.firestore
+      .doc('users/officer-water')
+      .update({ role: 'admin', departmentId: null });
+
+    await deleteAndErase(uid);
+
+    expect(await findIdentifyingPaths(uid)).toEqual([]);
+  },
+);
+
+test.each(['video', 'ticket'])(
+  'a run that fails at the %s object completes on retry',
+  async objectName => {
+    await server.callFunction('citizen-a', 'deleteAccount');
+    const mediaStorage = {
+      deleteObject: url =>
+        url.endsWith(objectName)
+          ? Promise.reject(new Error('storage is unavailable'))
+          : server.dependencies.mediaStorage.deleteObject(url),
+    };
+    await expect(runTrigger('citizen-a', { mediaStorage })).rejects.toThrow(
+      'storage is unavailable',
+    );
+
+    await runTrigger('citizen-a');
+
+    expect(await findIdentifyingPaths('citizen-a')).toEqual([]);
+    expect(new Set(server.deletedUrls)).toEqual(new Set(PERSONAL_URLS));
+  },
+);
+
+describe('after a citizen is deleted', () => {
+  beforeEach(() => deleteAndErase('citizen-a'));
+
+  test('their personal text and media are gone', async () => {
+    expect(await findPathsContaining(server, PERSONAL_TEXT)).toEqual([]);
+    expect(server.deletedUrls.sort()).toEqual(PERSONAL_URLS);
+  });
+
+  test('their auth user is gone', async () => {
+    await expect(server.auth.getUser('citizen-a')).rejects.toMatchObject({
+      code: 'auth/user-not-found',
+    });
+  });
+
+  test('their complaint keeps its photo and can change status', async () => {
+    await changeStatusAs(server, 'officer-roads', {
+      complaintId,
+      fromStatus: 'received',
+      toStatus: 'in_progress',
+    });
+
+    expect(
+      await server.readDocument(`complaints/${complaintId}`),
+    ).toMatchObject({
+      status: 'in_progress',
+      attachments: [{ kind: 'photo' }],
+    });
+  });
+
+  test('only their future appointment is cancelled', async () => {
+    const appointments = await server.readCollection('appointments');
+
+    expect(
+      appointments.map(({ localDate, status }) => [localDate, status]).sort(),
+    ).toEqual([
+      ['2027-03-03', 'booked'],
+      [SLOT_DATE, 'cancelled'],
+    ]);
+  });
+
+  test('a second run leaves each count decremented once', async () => {
+    await runTrigger('citizen-a');
+
+    const complaints = [
+      ...(await server.readCollection('complaints')),
+      ...(await server.readCollection('publicComplaints')),
+    ];
+    // Three complaints and two projections: the hidden complaint has none.
+    expect(complaints.map(complaint => complaint.supportCount)).toEqual([
+      0, 0, 0, 0, 0,
+    ]);
+    expect(await readBookedCount(server)).toBe(0);
+  });
+
+  test("a thread keeps the other person's messages and shows a deleted user", async () => {
+    expect(await server.readDocument(`threads/${threadId}`)).toMatchObject({
+      participantNames: { 'citizen-a': null },
+    });
+    expect(
+      await server.readCollection(`threads/${threadId}/messages`),
+    ).toMatchObject([{ senderId: 'citizen-b' }]);
+  });
+});

@@ -1,0 +1,92 @@
+import { TEST_ACCOUNTS } from '../../../dev/testAccounts';
+import { setUpCallables } from './setUpCallables';
+import { seedValidCalls } from './validCalls';
+
+const { server, getCallOutcome } = setUpCallables();
+
+const ENTRY_BY_CALLABLE = {
+  updateSettings: 'admin updated settings',
+  setStaffRole: 'admin role_changed user',
+  setUserSuspended: 'admin suspended user',
+  saveDepartment: 'admin created department',
+  deleteDepartment: 'admin deleted department',
+  saveCategory: 'admin created category',
+  deleteCategory: 'admin deleted category',
+  saveService: 'admin created service',
+  deleteService: 'admin deleted service',
+  saveSlotTemplate: 'admin created slotTemplate',
+  deleteSlotTemplate: 'admin deleted slotTemplate',
+  saveOfficeClosure: 'admin created officeClosure',
+  deleteOfficeClosure: 'admin deleted officeClosure',
+  setComplaintHidden: 'admin hidden complaint',
+  setComplaintPhotoHidden: 'admin photo_hidden complaint',
+  setLostFoundPostHidden: 'admin hidden lostFoundPost',
+  dismissAbuseReports: 'admin dismissed abuseReport',
+  transferComplaint: 'officer-roads transferred complaint',
+  exportComplaints: 'officer-roads exported complaintExport',
+  publishAnnouncement: 'officer-roads created announcement',
+  updateAnnouncement: 'officer-roads updated announcement',
+  deleteAnnouncement: 'officer-roads deleted announcement',
+};
+
+test('each audited callable writes one entry, and no other callable writes any', async () => {
+  const calls = await seedValidCalls(server);
+  const knownIds = (await server.readCollection('auditLog')).map(
+    entry => entry.id,
+  );
+  const recordedEntries = [];
+
+  for (const [uid, name, request] of calls) {
+    await getCallOutcome(uid, name, request);
+    for (const {
+      id,
+      actorId,
+      action,
+      targetType,
+    } of await server.readCollection('auditLog')) {
+      if (!knownIds.includes(id)) {
+        knownIds.push(id);
+        recordedEntries.push([name, `${actorId} ${action} ${targetType}`]);
+      }
+    }
+  }
+
+  expect(recordedEntries.sort()).toEqual(
+    Object.entries(ENTRY_BY_CALLABLE).sort(),
+  );
+});
+
+test('no entry holds a name or a phone number', async () => {
+  for (const call of await seedValidCalls(server)) {
+    await getCallOutcome(...call);
+  }
+
+  const logText = JSON.stringify(await server.readCollection('auditLog'));
+
+  const personalValues = [
+    '+968',
+    ...TEST_ACCOUNTS.map(account => account.displayName),
+  ];
+  expect(personalValues.filter(value => logText.includes(value))).toEqual([]);
+});
+
+test.each([
+  ['saveDepartment', { nameAr: 'الطرق', nameEn: 'Roads', active: false }],
+  [
+    'saveCategory',
+    {
+      categoryId: 'roads-bridge',
+      nameAr: 'جسر',
+      nameEn: 'Bridge',
+      active: true,
+    },
+  ],
+  ['setStaffRole', { phone: '92000001', role: 'officer' }],
+])('a retried %s writes no second entry', async (name, fields) => {
+  const request = { ...fields, departmentId: 'roads' };
+  await server.callFunction('admin', name, request);
+
+  await server.callFunction('admin', name, request);
+
+  expect(await server.readCollection('auditLog')).toHaveLength(1);
+});

@@ -1,0 +1,158 @@
+import { setUpCallables } from './setUpCallables';
+
+const { server, callableNames, getCallOutcome } = setUpCallables();
+
+const UID_BY_ROLE = {
+  guest: null,
+  citizen: 'citizen-a',
+  officer: 'officer-roads',
+  admin: 'admin',
+};
+const SIGNED_IN = ['citizen', 'officer', 'admin'];
+const EVERYONE = ['guest', ...SIGNED_IN];
+
+const ROLES_BY_CALLABLE = {
+  requestCode: EVERYONE,
+  verifyCode: EVERYONE,
+  listAvailableSlots: EVERYONE,
+  getOfficeToday: EVERYONE,
+  resolveMediaUrls: EVERYONE,
+  getMediaAvailability: EVERYONE,
+  deleteAccount: SIGNED_IN,
+  registerPushToken: SIGNED_IN,
+  removePushToken: SIGNED_IN,
+  createUpload: SIGNED_IN,
+  removeUpload: SIGNED_IN,
+  markThreadRead: SIGNED_IN,
+  addSupportTicketReply: SIGNED_IN,
+  closeSupportTicket: SIGNED_IN,
+  submitComplaint: ['citizen'],
+  makeComplaintPrivate: ['citizen'],
+  setComplaintSupport: ['citizen'],
+  bookAppointment: ['citizen'],
+  cancelAppointment: ['citizen'],
+  rescheduleAppointment: ['citizen'],
+  createLostFoundPost: ['citizen'],
+  updateLostFoundPost: ['citizen'],
+  resolveLostFoundPost: ['citizen'],
+  deleteLostFoundPost: ['citizen'],
+  startLostFoundThread: ['citizen'],
+  sendLostFoundMessage: ['citizen'],
+  setUserBlocked: ['citizen'],
+  reportAbuse: ['citizen'],
+  changeComplaintStatus: ['citizen', 'officer'],
+  addComplaintReply: ['citizen', 'officer'],
+  createSupportTicket: ['citizen', 'officer'],
+  markAttendance: ['officer'],
+  saveReplyTemplate: ['officer'],
+  deleteReplyTemplate: ['officer'],
+  transferComplaint: ['officer', 'admin'],
+  addInternalNote: ['officer', 'admin'],
+  exportComplaints: ['officer', 'admin'],
+  publishAnnouncement: ['officer', 'admin'],
+  updateAnnouncement: ['officer', 'admin'],
+  deleteAnnouncement: ['officer', 'admin'],
+  updateSettings: ['admin'],
+  setStaffRole: ['admin'],
+  saveDepartment: ['admin'],
+  deleteDepartment: ['admin'],
+  saveCategory: ['admin'],
+  deleteCategory: ['admin'],
+  saveService: ['admin'],
+  deleteService: ['admin'],
+  saveSlotTemplate: ['admin'],
+  deleteSlotTemplate: ['admin'],
+  saveOfficeClosure: ['admin'],
+  deleteOfficeClosure: ['admin'],
+  setComplaintHidden: ['admin'],
+  setComplaintPhotoHidden: ['admin'],
+  setLostFoundPostHidden: ['admin'],
+  dismissAbuseReports: ['admin'],
+  setUserSuspended: ['admin'],
+};
+
+const ALLOWED_WHEN_SUSPENDED = [
+  'deleteAccount',
+  'makeComplaintPrivate',
+  'markThreadRead',
+  'registerPushToken',
+  'removePushToken',
+  'removeUpload',
+];
+
+/** An authorised call reaches input validation, which refuses the text that `callEach` sends. */
+const AUTHORISED = 'invalid-input';
+
+async function callEach(role) {
+  return Object.fromEntries(
+    await Promise.all(
+      callableNames.map(async name => [
+        name,
+        await getCallOutcome(UID_BY_ROLE[role], name, 'text'),
+      ]),
+    ),
+  );
+}
+
+function getExpectedOutcome(name, role, isSuspended) {
+  const roles = ROLES_BY_CALLABLE[name];
+  if (!roles.includes(role)) {
+    return role === 'guest' ? 'unauthenticated' : 'permission-denied';
+  }
+  const isAllowedWhenSuspended =
+    roles.includes('guest') || ALLOWED_WHEN_SUSPENDED.includes(name);
+  return isSuspended && !isAllowedWhenSuspended
+    ? 'account-suspended'
+    : AUTHORISED;
+}
+
+function buildExpectedOutcomes(role, { isSuspended = false } = {}) {
+  return Object.fromEntries(
+    Object.keys(ROLES_BY_CALLABLE).map(name => [
+      name,
+      getExpectedOutcome(name, role, isSuspended),
+    ]),
+  );
+}
+
+test('the table has a row for every callable', () => {
+  expect(Object.keys(ROLES_BY_CALLABLE).sort()).toEqual(callableNames);
+});
+
+test.each(EVERYONE)(
+  'the role %s can use only its own callables',
+  async role => {
+    expect(await callEach(role)).toEqual(buildExpectedOutcomes(role));
+  },
+);
+
+test.each(SIGNED_IN)('a deleted %s is refused like a guest', async role => {
+  await server.firestore
+    .doc(`users/${UID_BY_ROLE[role]}`)
+    .update({ deleted: true });
+
+  expect(await callEach(role)).toEqual(buildExpectedOutcomes('guest'));
+});
+
+test.each(['citizen', 'officer'])(
+  'a suspended %s is refused every callable that adds content',
+  async role => {
+    await server.callFunction('admin', 'setUserSuspended', {
+      userId: UID_BY_ROLE[role],
+      suspended: true,
+    });
+
+    expect(await callEach(role)).toEqual(
+      buildExpectedOutcomes(role, { isSuspended: true }),
+    );
+  },
+);
+
+test('a demoted officer has the callables of a citizen', async () => {
+  await server.callFunction('admin', 'setStaffRole', {
+    phone: '92000011',
+    role: 'citizen',
+  });
+
+  expect(await callEach('officer')).toEqual(buildExpectedOutcomes('citizen'));
+});

@@ -1,0 +1,134 @@
+import { seedComplaint } from '../../fixtures/complaints';
+import {
+  hidePost,
+  seedPost,
+  seedPostWithThread,
+  sendMessage,
+} from '../../fixtures/lostFound';
+import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
+
+const server = setUpTestServer();
+
+function reportTarget(target, uid = 'citizen-b') {
+  return server.callFunction(uid, 'reportAbuse', { target, category: 'spam' });
+}
+
+function reportPost(id, uid) {
+  return reportTarget({ type: 'lostFoundPost', id }, uid);
+}
+
+function dismissReports(targetId) {
+  return server.callFunction('admin', 'dismissAbuseReports', { targetId });
+}
+
+async function seedMessageTarget() {
+  const { threadId } = await seedPostWithThread(server);
+  const [{ id }] = await server.readCollection(`threads/${threadId}/messages`);
+  return { type: 'message', id, threadId };
+}
+
+test('reporting a complaint twice stores one report', async () => {
+  const { complaintId: id } = await seedComplaint(server, { isPublic: true });
+  await reportTarget({ type: 'complaint', id });
+
+  await reportTarget({ type: 'complaint', id });
+
+  expect(await server.readCollection('abuseReports')).toMatchObject([
+    {
+      reporterId: 'citizen-b',
+      authorId: 'citizen-a',
+      targetId: id,
+      status: 'open',
+    },
+  ]);
+});
+
+test('a report of a message copies that message alone', async () => {
+  const target = await seedMessageTarget();
+  await sendMessage(server, 'citizen-b', target.threadId, {
+    text: 'Another message.',
+  });
+
+  await reportTarget(target, 'citizen-a');
+
+  expect(await server.readCollection('abuseReports')).toMatchObject([
+    { excerpt: 'I think I found it.' },
+  ]);
+});
+
+test('a message cannot be reported from outside its thread', async () => {
+  const target = await seedMessageTarget();
+  const [citizen] = await server.seedCitizens(1);
+
+  await expect(reportTarget(target, citizen.id)).rejects.toMatchObject(
+    buildRefusal('not-found'),
+  );
+});
+
+test('a private complaint cannot be reported', async () => {
+  const { complaintId: id } = await seedComplaint(server);
+
+  await expect(reportTarget({ type: 'complaint', id })).rejects.toMatchObject(
+    buildRefusal('not-found'),
+  );
+});
+
+test('a hidden post cannot be reported', async () => {
+  const { postId } = await seedPost(server);
+  await hidePost(server, postId);
+
+  await expect(reportPost(postId)).rejects.toMatchObject(
+    buildRefusal('not-found'),
+  );
+});
+
+test('an author cannot report their own content', async () => {
+  const { postId } = await seedPost(server);
+
+  await expect(reportPost(postId, 'citizen-a')).rejects.toMatchObject(
+    buildRefusal('own-content'),
+  );
+});
+
+test('refuses the 21st report in a day', async () => {
+  for (let index = 0; index < 20; index += 1) {
+    const { id } = await server.firestore
+      .collection('lostFoundPosts')
+      .add({ userId: 'citizen-a', title: 'Cheap phones' });
+    await reportPost(id);
+  }
+  const { postId } = await seedPost(server);
+
+  await expect(reportPost(postId)).rejects.toMatchObject(
+    buildRefusal('report-quota-exceeded'),
+  );
+});
+
+test('dismissing reviews the reports of that target only', async () => {
+  const first = await seedPost(server);
+  const second = await seedPost(server);
+  await reportPost(first.postId);
+  await reportPost(second.postId);
+
+  await dismissReports(first.postId);
+
+  const reports = await server.readCollection('abuseReports');
+  expect(reports.filter(report => report.status === 'open')).toMatchObject([
+    { targetId: second.postId },
+  ]);
+});
+
+test('a post that is edited after a dismissal can be reported again', async () => {
+  const { postId } = await seedPost(server);
+  await reportPost(postId);
+  await dismissReports(postId);
+  await server.firestore
+    .doc(`lostFoundPosts/${postId}`)
+    .update({ title: 'Cheap phones' });
+
+  await reportPost(postId);
+
+  expect(await server.readCollection('abuseReports')).toMatchObject([
+    { status: 'open', excerpt: 'Cheap phones' },
+  ]);
+});

@@ -1,0 +1,99 @@
+import Papa from 'papaparse';
+import { MAX_EXPORT_ROW_COUNT } from '../../../domain/complaints/complaintLimits';
+import { seedComplaint } from '../../fixtures/complaints';
+import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
+
+const server = setUpTestServer();
+
+const SUBMITTED_AT = new Date('2027-03-10T08:00:00Z');
+
+function exportMarch(uid = 'admin') {
+  return server.callFunction(uid, 'exportComplaints', {
+    fromDate: '2027-03-01',
+    toDate: '2027-03-31',
+  });
+}
+
+async function exportRows() {
+  return Papa.parse((await exportMarch()).csv, { header: true }).data;
+}
+
+beforeEach(() =>
+  server.firestore.doc('users/admin').update({ language: 'en' }),
+);
+
+test('a row has no personal field', async () => {
+  await seedComplaint(server, { now: SUBMITTED_AT, addressNote: 'Villa 12' });
+
+  expect(await exportRows()).toEqual([
+    {
+      Reference: 'C-2027-000001',
+      Department: 'Roads',
+      Category: 'Pothole',
+      Title: 'Deep pothole by the market',
+      Status: 'Submitted',
+      Supporters: '0',
+      Submitted: '2027-03-10',
+      Due: '2027-03-17',
+      Resolved: '',
+      Rating: '',
+    },
+  ]);
+});
+
+test('an Arabic file starts with the byte order mark that Excel needs', async () => {
+  expect((await exportMarch('officer-roads')).csv).toMatch(
+    /^\uFEFF"الرقم المرجعي"/,
+  );
+});
+
+test.each([
+  ['=1+1+1', "'=1+1+1"],
+  ['@SUM(A1)', "'@SUM(A1)"],
+  ['＝1+1+1', "'＝1+1+1"],
+  ['حفرة "عميقة", جدًا', 'حفرة "عميقة", جدًا'],
+])('the title %s is exported as the text %s', async (title, expected) => {
+  await seedComplaint(server, { now: SUBMITTED_AT, title });
+
+  expect(await exportRows()).toMatchObject([{ Title: expected }]);
+});
+
+test.each([
+  ['officer-roads', 1],
+  ['officer-water', 0],
+  ['admin', 1],
+])('%s exports %i rows for a roads complaint', async (uid, expected) => {
+  await seedComplaint(server, { now: SUBMITTED_AT });
+
+  expect((await exportMarch(uid)).rowCount).toBe(expected);
+});
+
+test('the range includes both of its dates in local time', async () => {
+  for (const localTime of [
+    '02-28T23:59',
+    '03-01T00:00',
+    '03-31T23:59',
+    '04-01T00:00',
+  ]) {
+    await seedComplaint(server, { now: new Date(`2027-${localTime}+04:00`) });
+  }
+
+  expect(await exportRows()).toMatchObject([
+    { Submitted: '2027-03-01' },
+    { Submitted: '2027-03-31' },
+  ]);
+});
+
+test('refuses a range beyond the row limit', async () => {
+  const batch = server.firestore.batch();
+  for (let index = 0; index <= MAX_EXPORT_ROW_COUNT; index += 1) {
+    batch.set(server.firestore.doc(`complaints/${index}`), {
+      createdAt: SUBMITTED_AT,
+    });
+  }
+  await batch.commit();
+
+  await expect(exportMarch()).rejects.toMatchObject(
+    buildRefusal('export-too-large'),
+  );
+});

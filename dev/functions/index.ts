@@ -1,7 +1,11 @@
 import { createFunctions } from '../../functions/src/createFunctions';
 import { initialiseRuntime } from '../../functions/src/runtime/initialiseRuntime';
+import { createBenchmarkFunctions } from './createBenchmarkFunctions';
 import { fakeServerDependencies } from './fakeServerDependencies';
 
 initialiseRuntime([]);
 
-module.exports = createFunctions(fakeServerDependencies);
+module.exports = {
+  ...createFunctions(fakeServerDependencies),
+  ...createBenchmarkFunctions(),
+};

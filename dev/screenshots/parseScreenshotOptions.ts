@@ -6,6 +6,7 @@ import { ScriptError } from '../../scripts/runScript';
 const optionsSchema = z.object({
   attach: z.boolean().default(false),
   concurrency: z.coerce.number().int().positive().default(3),
+  data: z.enum(['demo', 'empty', 'longest']).default('demo'),
   language: languageSchema.optional(),
   only: z.string().default(''),
   width: z.coerce.number().int().positive().default(390),
@@ -19,6 +20,7 @@ export function parseScreenshotOptions(args: string[]): ScreenshotOptions {
     options: {
       attach: { type: 'boolean' },
       concurrency: { type: 'string' },
+      data: { type: 'string' },
       language: { type: 'string' },
       only: { type: 'string' },
       width: { type: 'string' },

@@ -8,7 +8,7 @@ import {
   EMULATOR_ENVIRONMENT,
   EMULATOR_PORTS,
 } from '../emulators/emulatorConfig';
-import { seedDemoData } from '../seed/seedDemoData';
+import { DATA_SETS } from './dataSets';
 import {
   parseScreenshotOptions,
   type ScreenshotOptions,
@@ -16,7 +16,6 @@ import {
 import { runScenario, type ScenarioOptions } from './runScenario';
 import { runWithPreview } from './runWithPreview';
 import type { Scenario } from './scenario';
-import { SCENARIOS } from './scenarios/allScenarios';
 
 /** Runs scenarios from a queue that workers share, and returns this worker's failure count. */
 async function drainQueue(
@@ -40,15 +39,16 @@ function captureScenarios(
   scenarios: Scenario[],
   options: ScreenshotOptions,
 ): Promise<void> {
-  const { concurrency, width } = options;
+  const { concurrency, data, width } = options;
   return runWithPreview(async preview => {
     let failureCount = 0;
     for (const language of options.language ? [options.language] : LANGUAGES) {
-      await seedDemoData();
+      await DATA_SETS[data].seedData();
       const outputDirectory = path.join(
         PROJECT_ROOT,
         'screenshots',
         `${language}-${width}`,
+        data === 'demo' ? '' : data,
       );
       const queue = [...scenarios];
       const workers = Array.from({ length: concurrency }, () =>
@@ -69,7 +69,7 @@ function captureScenarios(
 runScript(async () => {
   const options = parseScreenshotOptions(process.argv.slice(2));
   const substrings = options.only.split(',');
-  const scenarios = SCENARIOS.filter(({ name }) =>
+  const scenarios = DATA_SETS[options.data].scenarios.filter(({ name }) =>
     substrings.some(substring => name.includes(substring)),
   );
   if (scenarios.length === 0) {

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     minHeight: 40,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,

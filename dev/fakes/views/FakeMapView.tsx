@@ -136,5 +136,5 @@ export default function FakeMapView({
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden', userSelect: 'none' },
   pin: { position: 'absolute' },
-  zoomButtons: { position: 'absolute', top: 8, left: 8, gap: 6 },
+  zoomButtons: { position: 'absolute', top: 72, left: 14, gap: 6 },
 });

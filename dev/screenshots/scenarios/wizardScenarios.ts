@@ -1,6 +1,6 @@
 import type { Scenario, ScenarioDriver } from '../scenario';
 
-const TEXTS = {
+export const COMPLAINT_TEXTS = {
   ar: {
     department: 'دائرة الطرق',
     category: 'حفرة في الطريق',
@@ -17,8 +17,8 @@ const TEXTS = {
   },
 };
 
-/** Starts on Home and ends on the dialog with the reference number. */
-export async function fileComplaint({
+/** Starts on Home and ends by pressing Submit. */
+async function completeWizard({
   t,
   language,
   press,
@@ -27,7 +27,7 @@ export async function fileComplaint({
   capture,
   evaluateFakes,
 }: ScenarioDriver): Promise<void> {
-  const texts = TEXTS[language];
+  const texts = COMPLAINT_TEXTS[language];
   await press(t('complaints.newComplaint'));
   await capture('wizard-1-department');
   await press(texts.department);
@@ -54,10 +54,35 @@ export async function fileComplaint({
   await press(t('common.next'));
   await capture('wizard-6-review');
   await press(t('wizard.submit'));
-  await waitForText(t('wizard.submittedTitle'));
-  await capture('wizard-7-submitted');
 }
 
+export const SUBMISSION_SCENARIO: Scenario = {
+  name: 'wizard',
+  uid: 'citizen-b',
+  async run(driver) {
+    await completeWizard(driver);
+    await driver.waitForText(driver.t('wizard.submittedTitle'));
+    await driver.capture('wizard-7-submitted');
+  },
+};
+
+const UNSENT_DRAFT_SCENARIO: Scenario = {
+  name: 'draft',
+  uid: 'citizen-a',
+  async run(driver) {
+    const { t, press, waitForText, capture, evaluateFakes } = driver;
+    await press(t('tabs.complaints'));
+    await evaluateFakes(fakes => fakes.mediaStore.setUploadMode('fail'));
+    await completeWizard({ ...driver, capture: async () => {} });
+    await waitForText(t('common.retry'));
+    await capture('draft-upload-failed');
+    await evaluateFakes(fakes => fakes.networkMonitor.setOnline(false));
+    await press(t('common.goBack'));
+    await capture('draft-offline');
+  },
+};
+
 export const WIZARD_SCENARIOS: Scenario[] = [
-  { name: 'wizard', uid: 'citizen-b', run: fileComplaint },
+  SUBMISSION_SCENARIO,
+  UNSENT_DRAFT_SCENARIO,
 ];

@@ -1,0 +1,53 @@
+import type { ParseKeys } from 'i18next';
+import type { Scenario } from '../scenario';
+
+/** Captures the first screen, and the screen after each press. */
+function buildTour(uid: string, labelKeys: ParseKeys[]): Scenario {
+  return {
+    name: uid,
+    uid,
+    async run({ t, press, capture }) {
+      await capture(uid);
+      for (const labelKey of labelKeys) {
+        await press(t(labelKey));
+        if (labelKey !== 'common.goBack' && labelKey !== 'tabs.more') {
+          await capture(`${uid}-${labelKey}`);
+        }
+      }
+    },
+  };
+}
+
+export const EMPTY_STATE_SCENARIOS: Scenario[] = [
+  buildTour('citizen-a', [
+    'inbox.title',
+    'common.goBack',
+    'home.technicalSupport',
+    'common.goBack',
+    'home.book',
+    'common.goBack',
+    'tabs.appointments',
+    'tabs.lostFound',
+    'threads.title',
+    'common.goBack',
+    'tabs.complaints',
+    'complaints.section.public',
+    'statistics.title',
+  ]),
+  buildTour('officer-roads', [
+    'tabs.appointments',
+    'tabs.announcements',
+    'tabs.more',
+    'officer.templates',
+  ]),
+  buildTour('admin', [
+    'schedule.services',
+    'common.goBack',
+    'schedule.closures',
+    'common.goBack',
+    'audit.title',
+    'common.goBack',
+    'tabs.moderation',
+    'tabs.tickets',
+  ]),
+];

@@ -1,0 +1,153 @@
+import { signInAsTestAccount } from '../../dev/emulators/signInAsTestAccount';
+import * as administration from '../../src/services/administrationService';
+import * as announcements from '../../src/services/announcementService';
+import * as appointments from '../../src/services/appointmentService';
+import * as queue from '../../src/services/complaintQueueService';
+import * as complaints from '../../src/services/complaintService';
+import * as posts from '../../src/services/lostFoundService';
+import * as moderation from '../../src/services/moderationService';
+import * as nearby from '../../src/services/nearbyComplaintService';
+import * as notifications from '../../src/services/notificationService';
+import * as publicComplaints from '../../src/services/publicComplaintService';
+import * as schedule from '../../src/services/scheduleService';
+import * as tickets from '../../src/services/supportTicketService';
+import * as threads from '../../src/services/threadService';
+import { INSIDE_SERVICE_AREA } from '../fixtures/complaints';
+import { setUpTestApp } from '../fixtures/testApp';
+
+// Each combination of filters runs here, so `npm run check:indexes` sees every index that the app needs.
+
+const { createDevice } = setUpTestApp();
+const CITIZEN = 'citizen-a';
+
+/** Returns one object for each combination of the listed values. */
+function listCombinations(valuesByKey) {
+  return Object.entries(valuesByKey).reduce(
+    (combinations, [key, values]) =>
+      combinations.flatMap(combination =>
+        values.map(value => ({ ...combination, [key]: value })),
+      ),
+    [{}],
+  );
+}
+
+function listGuestSources(firebase) {
+  return [
+    ...listCombinations({
+      departmentId: [null, 'roads'],
+      status: [null, 'received'],
+    }).flatMap(filter => [
+      publicComplaints.createPublicComplaintListSource(firebase, filter),
+      nearby.createNearbyComplaintsSource(
+        firebase,
+        { center: INSIDE_SERVICE_AREA, radiusMetres: 5000 },
+        filter,
+      ),
+    ]),
+    ...listCombinations({
+      departmentId: [null, 'roads'],
+      type: [null, 'news'],
+    }).map(filter =>
+      announcements.createAnnouncementListSource(firebase, filter),
+    ),
+    ...['', 'wallet'].map(searchText =>
+      posts.createOpenPostListSource(firebase, 'lost', searchText),
+    ),
+    announcements.createLatestAnnouncementsSource(firebase),
+    publicComplaints.createStatisticsListSource(firebase, '2027-03'),
+  ];
+}
+
+function listCitizenSources(firebase) {
+  return [
+    ...[null, 'received'].map(status =>
+      complaints.createOwnComplaintListSource(firebase, CITIZEN, status),
+    ),
+    ...[null, 'post'].map(postId =>
+      threads.createThreadListSource(firebase, CITIZEN, postId),
+    ),
+    appointments.createPastAppointmentListSource(firebase, CITIZEN),
+    appointments.createUpcomingAppointmentsSource(firebase, CITIZEN),
+    complaints.createOpenComplaintCountSource(firebase, CITIZEN),
+    nearby.createDuplicateComplaintsSource(
+      firebase,
+      INSIDE_SERVICE_AREA,
+      'roads-pothole',
+    ),
+    notifications.createInboxListSource(firebase, CITIZEN),
+    notifications.createUnreadNotificationsSource(firebase, CITIZEN),
+    posts.createOwnPostListSource(firebase, CITIZEN),
+    publicComplaints.createComplaintSupportSource(
+      firebase,
+      CITIZEN,
+      'complaint',
+    ),
+    publicComplaints.createOwnPublicComplaintsSource(firebase, CITIZEN),
+    threads.createUserBlockSource(firebase, CITIZEN, 'citizen-b'),
+    tickets.createOwnTicketListSource(firebase, CITIZEN),
+  ];
+}
+
+function listOfficerSources(firebase) {
+  const filters = listCombinations({
+    status: ['open', 'overdue', 'resolved'],
+    categoryId: [null, 'roads-pothole'],
+    sort: ['priority', 'newest'],
+  });
+  return [
+    ...filters.map(filter =>
+      queue.createQueueListSource(firebase, 'roads', filter),
+    ),
+    appointments.createDayListSource(firebase, 'roads', '2027-03-10', ''),
+    queue.createQueueCountsSource(firebase, 'roads'),
+    queue.createRefNoListSource(firebase, 'roads', 'C-2027-000001'),
+  ];
+}
+
+function listAdminSources(firebase) {
+  return [
+    ...['officer', 'suspended'].map(group =>
+      administration.createAccountListSource(firebase, group),
+    ),
+    ...['open', 'closed'].map(status =>
+      tickets.createTicketQueueSource(firebase, status),
+    ),
+    administration.createAuditListSource(firebase),
+    administration.createQueueSizesSource(firebase),
+    moderation.createAbuseReportListSource(firebase),
+    moderation.createModeratedComplaintListSource(firebase, true),
+    moderation.createModeratedPostListSource(firebase, true),
+    queue.createRefNoListSource(firebase, null, 'C-2027-000001'),
+    schedule.createClosureListSource(firebase),
+    schedule.createSlotTemplateListSource(firebase, 'roads-permit'),
+  ];
+}
+
+/** Resolves to null when the server answers with data, and otherwise to the source's key and error. */
+function findLoadFailure(source) {
+  const { subscribe } = source.firstCursor ?? source;
+  return new Promise(resolve =>
+    subscribe(
+      () => resolve(null),
+      error => resolve(`${source.cacheKey}: ${error}`),
+    ),
+  );
+}
+
+test.each([
+  ['a guest', null, listGuestSources],
+  ['a citizen', CITIZEN, listCitizenSources],
+  ['an officer', 'officer-roads', listOfficerSources],
+  ['an admin', 'admin', listAdminSources],
+])('the rules allow every query of %s', async (_, uid, listSources) => {
+  const { firebase } = createDevice();
+  if (uid) {
+    await signInAsTestAccount(firebase.auth, uid);
+  }
+
+  const failures = await Promise.all(
+    listSources(firebase).map(findLoadFailure),
+  );
+
+  expect(failures.filter(Boolean)).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import type { ValueSource } from '../../services/sources/valueSource';
 import RemoteContent from '../feedback/RemoteContent';
@@ -21,8 +21,13 @@ export default function RemoteScreen<Value>({
     cacheKey: `editor/${source.cacheKey}`,
     isPersisted: false,
   });
-  if (remoteValue.value) {
-    return renderScreen(remoteValue.value);
+  // The form keeps its first value, so that deleting the document does not unmount it.
+  const [initialValue, setInitialValue] = useState<Value | null>(null);
+  if (initialValue === null && remoteValue.value) {
+    setInitialValue(remoteValue.value);
+  }
+  if (initialValue !== null) {
+    return renderScreen(initialValue);
   }
   return (
     <ScreenLayout title={title}>

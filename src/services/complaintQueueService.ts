@@ -72,16 +72,27 @@ export function createQueueListSource(
   filter: QueueFilter,
 ): ListSource<Complaint> {
   const { status, categoryId, sort } = filter;
-  return createListSource(
-    `complaintQueue/${departmentId}/${status}/${categoryId}/${sort}`,
-    complaintSchema,
-    query(
-      queryComplaints(firebase, departmentId),
-      ...getEqualityConstraints({ categoryId }),
-      ...getStatusConstraints(status),
-      ...getOrderConstraints(filter),
-    ),
-  );
+  const createSource = (): ListSource<Complaint> =>
+    createListSource(
+      `complaintQueue/${departmentId}/${status}/${categoryId}/${sort}`,
+      complaintSchema,
+      query(
+        queryComplaints(firebase, departmentId),
+        ...getEqualityConstraints({ categoryId }),
+        ...getStatusConstraints(status),
+        ...getOrderConstraints(filter),
+      ),
+    );
+  const source = createSource();
+  return {
+    ...source,
+    firstCursor: {
+      ...source.firstCursor,
+      // The overdue query contains the current time, so each refresh builds it again.
+      subscribe: (onPage, onError) =>
+        createSource().firstCursor.subscribe(onPage, onError),
+    },
+  };
 }
 
 export function createRefNoListSource(

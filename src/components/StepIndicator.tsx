@@ -1,5 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenReaderMessage } from '../hooks/useScreenReaderMessage';
 import { useLocale } from '../i18n/useLocale';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/metrics';
@@ -17,6 +18,8 @@ export default function StepIndicator({
   stepCount,
 }: StepIndicatorProps): ReactNode {
   const { t } = useLocale();
+  const stepText = t('common.stepOf', { stepNumber: stepIndex + 1, stepCount });
+  useScreenReaderMessage(stepText);
   return (
     <Column gap="sm">
       <Row gap="xs">
@@ -31,9 +34,7 @@ export default function StepIndicator({
           </Fragment>
         ))}
       </Row>
-      <AppText variant="caption" aria-live="polite">
-        {t('common.stepOf', { stepNumber: stepIndex + 1, stepCount })}
-      </AppText>
+      <AppText variant="caption">{stepText}</AppText>
     </Column>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
+import ScrollContent from '../layout/ScrollContent';
 import Row from '../Row';
 import ModalOverlay from './ModalOverlay';
 
@@ -37,12 +38,7 @@ export default function BottomSheet({
             onPress={onClose}
           />
         </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <ScrollContent>{children}</ScrollContent>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </ModalOverlay>
@@ -64,7 +60,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   title: { flex: 1 },
-  content: { gap: spacing.lg, padding: spacing.lg },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

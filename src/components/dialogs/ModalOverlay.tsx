@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import DirectionalView from '../DirectionalView';
+import KeyboardPaddedView from '../layout/KeyboardPaddedView';
 
 interface ModalOverlayProps {
   alignment: 'center' | 'flex-end';
@@ -29,7 +25,7 @@ export default function ModalOverlay({
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardPaddedView style={styles.backdrop}>
         <Pressable
           aria-hidden
           accessible={false}
@@ -38,7 +34,7 @@ export default function ModalOverlay({
         />
         <DirectionalView
           testID="modal"
-          aria-modal
+          accessibilityViewIsModal
           onAccessibilityEscape={onClose}
           style={[
             styles.content,
@@ -47,7 +43,7 @@ export default function ModalOverlay({
         >
           {children}
         </DirectionalView>
-      </KeyboardAvoidingView>
+      </KeyboardPaddedView>
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { colors, tones, type Tone } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import AppButton, { type ButtonAction } from '../AppButton';
@@ -22,6 +23,7 @@ export default function InlineNotice({
   actions = [],
 }: InlineNoticeProps): ReactNode {
   const isError = tone === 'danger';
+  useScreenReaderMessage(isError ? text : null);
   return (
     <View
       style={[styles.notice, { backgroundColor: colors[tones[tone].surface] }]}
@@ -35,7 +37,6 @@ export default function InlineNotice({
           variant="secondary"
           color={isError ? 'danger' : 'textBody'}
           role={isError ? 'alert' : undefined}
-          aria-live="polite"
           style={styles.text}
         >
           {text}

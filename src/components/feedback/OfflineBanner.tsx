@@ -12,7 +12,7 @@ export default function OfflineBanner(): ReactNode {
     return null;
   }
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View accessible aria-live="polite" style={styles.banner}>
       <MetadataItem
         icon="cloud-offline-outline"
         text={t('common.offlineBanner')}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import AppText from '../AppText';
 import Column from '../Column';
 import Row from '../Row';
@@ -23,6 +24,7 @@ export default function FieldLayout({
   counter,
   children,
 }: FieldLayoutProps): ReactNode {
+  useScreenReaderMessage(errorText);
   return (
     <Column gap="xs">
       <Row>
@@ -33,12 +35,7 @@ export default function FieldLayout({
       </Row>
       {children}
       {errorText ? (
-        <AppText
-          variant="secondary"
-          color="danger"
-          role="alert"
-          aria-live="polite"
-        >
+        <AppText variant="secondary" color="danger" role="alert">
           {errorText}
         </AppText>
       ) : null}

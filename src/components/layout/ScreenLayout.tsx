@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import OfflineBanner from '../feedback/OfflineBanner';
 import AppBar from './AppBar';
+import KeyboardPaddedView from './KeyboardPaddedView';
 
 interface ScreenLayoutProps {
   title: string;
@@ -40,8 +41,7 @@ export default function ScreenLayout({
         },
       ]}
     >
-      {/* Android draws edge to edge, so the window does not resize for the keyboard on either platform. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardPaddedView style={styles.fill}>
         <AppBar
           title={title}
           action={action}
@@ -52,7 +52,7 @@ export default function ScreenLayout({
           {children}
         </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </KeyboardPaddedView>
     </View>
   );
 }

@@ -1,24 +1,63 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useKeyboardTop } from '../../hooks/useKeyboardTop';
 import { spacing } from '../../theme/metrics';
 
 interface ScrollContentProps {
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 export default function ScrollContent({
+  style,
   children,
 }: ScrollContentProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const isKeyboardVisible = useKeyboardTop() !== undefined;
+
+  // When the keyboard shrinks the viewport, iOS does not scroll a multiline field into view.
+  function revealFocusedInput({
+    nativeEvent: { layout: viewport },
+  }: LayoutChangeEvent): void {
+    if (isKeyboardVisible && contentRef.current) {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        contentRef.current,
+        (_left, top, _width, height) =>
+          scrollViewRef.current?.scrollTo({
+            y: Math.max(0, top + height + spacing.section - viewport.height),
+          }),
+      );
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      onLayout={revealFocusedInput}
+      contentContainerStyle={styles.container}
     >
-      {children}
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, style]}
+      >
+        {children}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
 });

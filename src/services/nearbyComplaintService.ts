@@ -6,7 +6,9 @@ import {
   query,
   startAt,
   where,
+  type Query,
   type QueryConstraint,
+  type Unsubscribe,
 } from 'firebase/firestore';
 import * as z from 'zod';
 import { OPEN_COMPLAINT_STATUSES } from '../../domain/complaints/complaintStatus';
@@ -36,7 +38,69 @@ const nearbyComplaintsSchema = z.object({
 
 export type NearbyComplaints = z.infer<typeof nearbyComplaintsSchema>;
 
-/** Listens to one query for each geohash range, and emits once all of them have responded. */
+interface RangeListener {
+  rangeQuery: Query;
+  /** Null until the query with the current limit responds. */
+  result: NearbyComplaints | null;
+  unsubscribe?: Unsubscribe;
+}
+
+/**
+ * Listens to each query, and emits once all of them have responded. They share `maxReadCount`
+ * equally; because complaints cluster, the truncated ones then get the reads that remain.
+ */
+function subscribeToRanges(
+  rangeQueries: Query[],
+  maxReadCount: number,
+  onResult: (result: NearbyComplaints) => void,
+  onError: (error: unknown) => void,
+): Unsubscribe {
+  const listeners = rangeQueries.map<RangeListener>(rangeQuery => ({
+    rangeQuery,
+    result: null,
+  }));
+  const initialLimit = Math.floor(maxReadCount / listeners.length);
+  let hasRaisedLimits = false;
+
+  function openListener(listener: RangeListener, rangeLimit: number): void {
+    listener.unsubscribe?.();
+    listener.result = null;
+    listener.unsubscribe = subscribeToQuery(
+      query(listener.rangeQuery, limit(rangeLimit)),
+      publicComplaintSchema,
+      items => {
+        listener.result = { items, isTruncated: items.length === rangeLimit };
+        if (listeners.every(({ result }) => result !== null)) {
+          handleResults();
+        }
+      },
+      onError,
+    );
+  }
+
+  function handleResults(): void {
+    const items = listeners.flatMap(({ result }) => result?.items ?? []);
+    const truncatedListeners = listeners.filter(
+      ({ result }) => result?.isTruncated,
+    );
+    const isTruncated = truncatedListeners.length > 0;
+    const raisedLimit = isTruncated
+      ? Math.floor((maxReadCount - items.length) / truncatedListeners.length)
+      : 0;
+    if (!hasRaisedLimits && raisedLimit > initialLimit) {
+      hasRaisedLimits = true;
+      truncatedListeners.forEach(listener =>
+        openListener(listener, raisedLimit),
+      );
+    } else {
+      onResult({ items, isTruncated });
+    }
+  }
+
+  listeners.forEach(listener => openListener(listener, initialLimit));
+  return () => listeners.forEach(listener => listener.unsubscribe?.());
+}
+
 function createCircleSource(
   { firestore }: FirebaseClients,
   cacheKeyPrefix: string,
@@ -49,44 +113,22 @@ function createCircleSource(
     schema: nearbyComplaintsSchema,
     // The key holds the user's position, and no later search would have the same one.
     isPersisted: false,
-    subscribe(onValue, onError) {
-      const ranges = listGeohashRanges(circle);
-      const rangeLimit = Math.floor(maxReadCount / ranges.length);
-      const itemsByRangeIndex = new Map<number, NearbyComplaints['items']>();
-
-      function handleItems(
-        rangeIndex: number,
-        items: NearbyComplaints['items'],
-      ): void {
-        itemsByRangeIndex.set(rangeIndex, items);
-        const rangeResults = [...itemsByRangeIndex.values()];
-        if (rangeResults.length === ranges.length) {
-          onValue({
-            items: selectInsideCircle(rangeResults.flat(), circle),
-            isTruncated: rangeResults.some(
-              result => result.length === rangeLimit,
-            ),
-          });
-        }
-      }
-
-      const subscriptions = ranges.map(([start, end], rangeIndex) =>
-        subscribeToQuery(
+    subscribe: (onValue, onError) =>
+      subscribeToRanges(
+        listGeohashRanges(circle).map(([start, end]) =>
           query(
             collection(firestore, 'publicComplaints'),
             ...constraints,
             orderBy('geohash'),
             startAt(start),
             endAt(end),
-            limit(rangeLimit),
           ),
-          publicComplaintSchema,
-          items => handleItems(rangeIndex, items),
-          onError,
         ),
-      );
-      return () => subscriptions.forEach(unsubscribe => unsubscribe());
-    },
+        maxReadCount,
+        ({ items, isTruncated }) =>
+          onValue({ items: selectInsideCircle(items, circle), isTruncated }),
+        onError,
+      ),
   };
 }
 

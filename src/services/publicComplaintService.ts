@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  documentId,
   limit,
   orderBy,
   query,
@@ -22,6 +23,7 @@ import {
 } from '../../domain/statistics/departmentStatistics';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
+import { fetchCount, fetchItems } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import {
   createListSource,
@@ -34,10 +36,21 @@ import {
   type ValueSource,
 } from './sources/valueSource';
 
-/** Beyond this many, the server's `own-complaint` refusal applies instead of a disabled toggle. */
-const MAX_OWN_COMPLAINT_COUNT = 20;
+export const MAX_OWN_COMPLAINT_COUNT = 20;
+/** The limit of Firestore's `in` operator. */
+const MAX_IN_VALUE_COUNT = 30;
+
+const LIST_CACHE_KEY_PREFIX = 'publicComplaintList/';
+export const PUBLIC_COMPLAINT_CACHE_KEY_PREFIXES = [
+  LIST_CACHE_KEY_PREFIX,
+  'publicComplaints/',
+];
 
 const documentIdOnlySchema = z.object({ id: z.string() });
+const ownComplaintSchema = publicComplaintSchema.pick({
+  id: true,
+  createdAt: true,
+});
 
 export type PublicComplaintFilter = {
   departmentId: string | null;
@@ -53,7 +66,7 @@ export function createPublicComplaintListSource(
   filter: PublicComplaintFilter,
 ): ListSource<PublicComplaint> {
   return createListSource(
-    `publicComplaintList/${filter.departmentId}/${filter.status}`,
+    `${LIST_CACHE_KEY_PREFIX}${filter.departmentId}/${filter.status}`,
     publicComplaintSchema,
     query(
       collection(firestore, 'publicComplaints'),
@@ -73,6 +86,34 @@ export function createPublicComplaintSource(
   );
 }
 
+/** Resolves to those of `complaintIds` that have no public projection. */
+export async function fetchRemovedComplaintIds(
+  { firestore }: FirebaseClients,
+  complaintIds: string[],
+): Promise<string[]> {
+  const removedIds: string[] = [];
+  for (
+    let index = 0;
+    index < complaintIds.length;
+    index += MAX_IN_VALUE_COUNT
+  ) {
+    const batchIds = complaintIds.slice(index, index + MAX_IN_VALUE_COUNT);
+    const batchQuery = query(
+      collection(firestore, 'publicComplaints'),
+      where(documentId(), 'in', batchIds),
+      limit(MAX_IN_VALUE_COUNT),
+    );
+    // A count costs one read, so the documents are read only when one is absent.
+    if ((await fetchCount(batchQuery)) < batchIds.length) {
+      const items = await fetchItems(batchQuery, documentIdOnlySchema);
+      removedIds.push(
+        ...batchIds.filter(id => items.every(item => item.id !== id)),
+      );
+    }
+  }
+  return removedIds;
+}
+
 /** Has one element if the user supports the complaint. It is a query because the rules deny a get of an absent support. */
 export function createComplaintSupportSource(
   { firestore }: FirebaseClients,
@@ -89,19 +130,36 @@ export function createComplaintSupportSource(
   );
 }
 
-/** The projection has no uid, so the user's own open public complaints come from `complaints`. */
+/** The projection has no uid, so the user's own open public complaints come from `complaints`. Newest first. */
 export function createOwnPublicComplaintsSource(
   { firestore }: FirebaseClients,
   userId: string,
-): ValueSource<ListItem[]> {
+): ValueSource<z.infer<typeof ownComplaintSchema>[]> {
   return createQuerySource(
     'ownPublicComplaints',
-    documentIdOnlySchema,
+    ownComplaintSchema,
     query(
       collection(firestore, 'complaints'),
       ...getEqualityConstraints({ userId, isPublic: true }),
       where('status', 'in', OPEN_COMPLAINT_STATUSES),
+      orderBy('createdAt', 'desc'),
       limit(MAX_OWN_COMPLAINT_COUNT),
+    ),
+  );
+}
+
+/** Has one element if the user owns the complaint with `refNo`. */
+export function createOwnComplaintByRefNoSource(
+  { firestore }: FirebaseClients,
+  userId: string,
+  refNo: string,
+): ValueSource<ListItem[]> {
+  return createQuerySource(
+    `ownComplaintByRefNo/${refNo}`,
+    documentIdOnlySchema,
+    query(
+      collection(firestore, 'complaints'),
+      ...getEqualityConstraints({ userId, refNo }),
     ),
   );
 }

@@ -25,6 +25,7 @@ export const publicComplaints: ArabicTranslation<typeof english> = {
     'الشكاوى القريبة أكثر مما يمكن عرضه. يمكن اختيار جهة أو حالة لعرض البقية.',
   truncatedMap:
     'يظهر جزء من شكاوى هذه المنطقة فقط. يمكن تكبير الخريطة لعرض البقية.',
+  incompleteSearch: 'لم يشمل البحث المنطقة كلها',
   noneNearby: 'لا توجد شكاوى ضمن 5 كم',
   noneInArea: 'لا توجد شكاوى عامة في هذه المنطقة.',
   emptyTitle: 'لا توجد شكاوى عامة',

@@ -19,6 +19,7 @@ export const publicComplaints = {
     'There are more complaints nearby than can be shown. Choose a department or status to see the rest.',
   truncatedMap:
     'Only some of the complaints here are shown. Zoom in to see the rest.',
+  incompleteSearch: 'The search did not cover the whole area',
   noneNearby: 'No complaints within 5 km',
   noneInArea: 'No public complaints in this area.',
   emptyTitle: 'No public complaints',

@@ -12,9 +12,9 @@ import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import {
   createComplaintSupportSource,
-  createOwnPublicComplaintsSource,
   setComplaintSupport,
 } from '../../services/publicComplaintService';
+import { useIsOwnComplaint } from './useIsOwnComplaint';
 
 interface ComplaintSupportToggleProps {
   complaint: PublicComplaint;
@@ -28,16 +28,12 @@ export default function ComplaintSupportToggle({
   const user = useOptionalUser();
   const requireSignIn = useRequireSignIn();
   const isOpen = isOpenComplaintStatus(complaint.status);
-  // Every toggle has the same own-complaints query, for which the SDK keeps one listener.
-  const ownComplaints = useRemoteValue(
-    user && isOpen ? createOwnPublicComplaintsSource(firebase, user.id) : null,
-  ).value;
+  const isOwn = useIsOwnComplaint(complaint, user && isOpen ? user.id : null);
   const supports = useRemoteValue(
     user && isOpen
       ? createComplaintSupportSource(firebase, user.id, complaint.id)
       : null,
   ).value;
-  const isOwn = ownComplaints?.some(({ id }) => id === complaint.id) ?? false;
   const isSupported = supports?.length === 1;
   const toggling = useServerAction(() =>
     setComplaintSupport(firebase, {

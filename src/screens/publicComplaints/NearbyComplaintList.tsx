@@ -10,6 +10,7 @@ import { useDependencies } from '../../platform/DependenciesContext';
 import { createNearbyComplaintsSource } from '../../services/nearbyComplaintService';
 import type { PublicComplaintFilter } from '../../services/publicComplaintService';
 import PublicComplaintCard from './PublicComplaintCard';
+import { useCacheRevalidation } from './useCacheRevalidation';
 
 interface NearbyComplaintListProps {
   filter: PublicComplaintFilter;
@@ -25,12 +26,21 @@ export default function NearbyComplaintList({
   const nearby = useRemoteValue(
     createNearbyComplaintsSource(firebase, circle, filter),
   );
+  const list = getSinglePageList(nearby, ({ items }) => items);
+  const isTruncated = nearby.value?.isTruncated ?? false;
+  const revalidateCache = useCacheRevalidation();
+
+  function refreshList(): void {
+    list.refresh();
+    revalidateCache();
+  }
+
   return (
     <PagedList
-      list={getSinglePageList(nearby, ({ items }) => items)}
+      list={{ ...list, refresh: refreshList }}
       ItemComponent={PublicComplaintCard}
       header={
-        nearby.value?.isTruncated && (
+        isTruncated && (
           <ListHeader>
             <InlineNotice text={t('publicComplaints.truncatedList')} />
           </ListHeader>
@@ -38,7 +48,11 @@ export default function NearbyComplaintList({
       }
       emptyState={{
         icon: 'location-outline',
-        title: t('publicComplaints.noneNearby'),
+        title: t(
+          isTruncated
+            ? 'publicComplaints.incompleteSearch'
+            : 'publicComplaints.noneNearby',
+        ),
         message: t('common.changeFilters'),
       }}
     />

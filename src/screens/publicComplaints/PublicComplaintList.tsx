@@ -10,6 +10,7 @@ import {
   type PublicComplaintFilter,
 } from '../../services/publicComplaintService';
 import PublicComplaintCard from './PublicComplaintCard';
+import { useCacheRevalidation } from './useCacheRevalidation';
 
 interface PublicComplaintListProps {
   filter: PublicComplaintFilter;
@@ -23,9 +24,16 @@ export default function PublicComplaintList({
   const { firebase } = useDependencies();
   const list = usePagedList(createPublicComplaintListSource(firebase, filter));
   const isFiltered = filter.departmentId !== null || filter.status !== null;
+  const revalidateCache = useCacheRevalidation();
+
+  function refreshList(): void {
+    list.refresh();
+    revalidateCache();
+  }
+
   return (
     <PagedList
-      list={list}
+      list={{ ...list, refresh: refreshList }}
       ItemComponent={PublicComplaintCard}
       header={
         <AppButton

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import ComplaintEvidence from '../../components/complaints/ComplaintEvidence';
 import ComplaintSummary from '../../components/complaints/ComplaintSummary';
 import ProofOfFix from '../../components/complaints/ProofOfFix';
@@ -14,6 +14,7 @@ import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createPublicComplaintSource } from '../../services/publicComplaintService';
 import ComplaintSupportToggle from './ComplaintSupportToggle';
+import { useCacheRevalidation } from './useCacheRevalidation';
 
 export default function PublicComplaintScreen({
   route,
@@ -24,11 +25,19 @@ export default function PublicComplaintScreen({
   const remoteComplaint = useRemoteValue(
     createPublicComplaintSource(firebase, complaintId),
   );
+  const isRemoved = remoteComplaint.value === null;
+  const revalidateCache = useCacheRevalidation();
+  useEffect(() => {
+    if (isRemoved) {
+      revalidateCache();
+    }
+  }, [isRemoved, revalidateCache]);
+
   return (
     <ScreenLayout
       title={t('publicComplaints.detailTitle')}
       action={
-        remoteComplaint.value !== null && (
+        !isRemoved && (
           <ReportButton target={{ type: 'complaint', id: complaintId }} />
         )
       }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { COMPLAINT_STATUSES } from '../../../domain/complaints/complaintStatus';
 import { NEARBY_RADIUS_METRES } from '../../../domain/geography/circle';
 import type { Coordinates } from '../../../domain/geography/coordinates';
@@ -12,12 +12,14 @@ import { getRegionAround } from '../../components/map/mapRegions';
 import PickerChip from '../../components/PickerChip';
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useGovernorate } from '../../hooks/useGovernorate';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../i18n/useLocale';
 import type { MapRegion } from '../../platform/views';
 import type { PublicComplaintFilter } from '../../services/publicComplaintService';
 import NearbyComplaintList from './NearbyComplaintList';
 import PublicComplaintList from './PublicComplaintList';
 import PublicComplaintMap from './PublicComplaintMap';
+import { useCacheRevalidation } from './useCacheRevalidation';
 
 const PUBLIC_STATUSES = COMPLAINT_STATUSES.filter(
   status => status !== 'withdrawn',
@@ -53,9 +55,19 @@ export default function PublicComplaints({
       ? { center, radiusMetres: NEARBY_RADIUS_METRES }
       : null;
 
+  const isOnline = useIsOnline();
+  const revalidateCache = useCacheRevalidation();
+  useEffect(() => {
+    if (isOnline) {
+      revalidateCache();
+    }
+  }, [isOnline, revalidateCache]);
+
   function toggleNearby(): void {
     setIsNearbyOnly(!isNearbyOnly);
     if (!isNearbyOnly) {
+      // An earlier position must not stand in for a request that fails.
+      setDevicePosition(null);
       locateDevice();
     }
   }

@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildStoredPhoto,
+  writeComplaint,
+  writeComplaints,
+} from '../../fixtures/complaintDocuments';
+import { waitForComplaints } from '../../fixtures/complaintScreens';
+import { findControl, pressControls } from '../../fixtures/interactions';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+
+test('a guest lists the public complaints, newest first', async () => {
+  await writeComplaints(server, [
+    {},
+    { isPublic: false },
+    { hidden: true },
+    { status: 'withdrawn' },
+    { status: 'closed' },
+  ]);
+  await launchApp();
+
+  await pressControls('Complaints');
+
+  await waitForComplaints([5, 1]);
+});
+
+test("a guest reads the photos and status history, without the owner's details", async () => {
+  await writeComplaint(server, {
+    addressNote: 'Behind my house',
+    attachments: [buildStoredPhoto('photo-1')],
+    status: 'received',
+    statusHistory: [
+      { status: 'submitted', changedAt: new Date() },
+      { status: 'received', changedAt: new Date() },
+    ],
+  });
+  await launchApp();
+
+  await pressControls('Complaints', 'Complaint 1');
+
+  expect(await screen.findByTestId('timeline')).toHaveTextContent(
+    /Submitted.*Received/,
+  );
+  expect(await findControl('Photo 1')).toBeOnTheScreen();
+  expect(screen.queryByText(/Salim|Behind my house/)).toBeNull();
+});
+
+test('the department, status and nearby filters combine', async () => {
+  await writeComplaints(server, [
+    { status: 'received' },
+    { status: 'received', lng: 58.2 },
+    { status: 'submitted' },
+    { status: 'received', departmentId: 'water', categoryId: 'water-leak' },
+  ]);
+  await launchApp();
+
+  await pressControls('Complaints', 'Department', 'Roads');
+  await waitForComplaints([3, 2, 1]);
+  await pressControls('Status', 'Received');
+  await waitForComplaints([2, 1]);
+  await pressControls('Within 5 km');
+  await waitForComplaints([1]);
+});

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import {
+  writeComplaint,
+  writeComplaints,
+} from '../../fixtures/complaintDocuments';
+import { openPublicComplaint } from '../../fixtures/complaintScreens';
+import {
+  findControl,
+  pressControls,
+  setOnline,
+  signInWithCode,
+} from '../../fixtures/interactions';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+
+test('Support fails offline and is not queued', async () => {
+  await writeComplaint(server);
+  const device = await launchApp('citizen-b');
+  await openPublicComplaint(device);
+  await screen.findByText('0 supporters');
+  await setOnline(device, false);
+
+  await pressControls('Support');
+
+  expect(
+    await screen.findByText(/^Couldn't reach the server/),
+  ).toBeOnTheScreen();
+  await server.firestore
+    .doc('publicComplaints/complaint-1')
+    .update({ title: 'Changed while offline' });
+  await setOnline(device, true);
+  await screen.findByText('Changed while offline');
+  expect(await server.readCollection('complaintSupports')).toEqual([]);
+});
+
+test("a guest's Support is applied after they sign in", async () => {
+  await writeComplaint(server);
+  await launchApp();
+  await pressControls('Complaints');
+  await screen.findByText('0 supporters');
+
+  await pressControls('Support', 'Sign in');
+  await signInWithCode('+96892000002');
+
+  expect(await findControl('Remove support')).toBeOnTheScreen();
+  expect(await screen.findByText('1 supporter')).toBeOnTheScreen();
+});
+
+test('Support is disabled on a complaint that is no longer open', async () => {
+  await writeComplaint(server, { status: 'resolved' });
+
+  await openPublicComplaint(await launchApp('citizen-b'));
+
+  expect(await screen.findByText('No longer open')).toBeOnTheScreen();
+  expect(await findControl('Support')).toBeDisabled();
+});
+
+test("Support is disabled on the oldest of a user's 25 open complaints", async () => {
+  await writeComplaints(server, Array(25).fill({}));
+
+  await openPublicComplaint(await launchApp('citizen-a'));
+
+  expect(await screen.findByText('This is your complaint')).toBeOnTheScreen();
+  expect(await findControl('Support')).toBeDisabled();
+});

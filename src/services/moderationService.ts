@@ -9,6 +9,7 @@ import {
   complaintSchema,
   type Complaint,
 } from '../../domain/complaints/complaint';
+import { isPubliclyVisible } from '../../domain/complaints/publicComplaint';
 import { setLostFoundPostHiddenContract } from '../../domain/lostFound/contracts';
 import {
   lostFoundPostSchema,
@@ -74,6 +75,7 @@ export function createModeratedComplaintListSource(
       ...getEqualityConstraints({ isPublic: true, hidden }),
       orderBy('createdAt', 'desc'),
     ),
+    complaint => hidden || isPubliclyVisible(complaint),
   );
 }
 

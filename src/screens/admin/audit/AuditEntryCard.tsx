@@ -23,9 +23,12 @@ function useAccountName(userId: string | null): string {
   const account = useRemoteValue(
     userId === null ? null : createUserSource(firebase, userId),
   ).value;
-  return account?.deleted
+  if (!account) {
+    return '';
+  }
+  return account.deleted
     ? t('common.deletedUser')
-    : account?.displayName || (account?.phone ?? '');
+    : account.displayName || isolateLeftToRight(account.phone);
 }
 
 export default function AuditEntryCard({

@@ -1,11 +1,21 @@
 import { useState, type ReactNode } from 'react';
-import { RefusalError } from '../../../../domain/refusal';
+import { isRefusal, type RefusalReason } from '../../../../domain/refusal';
 import AppButton from '../../../components/AppButton';
 import ConfirmationDialog from '../../../components/dialogs/ConfirmationDialog';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useLocale } from '../../../i18n/useLocale';
+
+const IN_USE_REASONS: RefusalReason[] = [
+  'has-announcements',
+  'has-categories',
+  'has-closures',
+  'has-complaints',
+  'has-officers',
+  'has-services',
+  'service-in-use',
+];
 
 interface DeleteEntryButtonProps {
   onDelete(): Promise<unknown>;
@@ -38,7 +48,11 @@ export default function DeleteEntryButton({
       closeForm(t(isInUse ? 'common.saved' : 'common.deleted'));
     },
     (text, error) =>
-      setFailure({ text, isInUse: isInUse || error instanceof RefusalError }),
+      setFailure({
+        text,
+        isInUse:
+          isInUse || IN_USE_REASONS.some(reason => isRefusal(error, reason)),
+      }),
   );
 
   return (

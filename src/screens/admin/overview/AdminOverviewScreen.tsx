@@ -4,10 +4,7 @@ import RemoteContent from '../../../components/feedback/RemoteContent';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import StaffHomeLayout from '../../../components/layout/StaffHomeLayout';
 import SectionHeading from '../../../components/SectionHeading';
-import {
-  isServiceOpen,
-  useRemoteGovernorate,
-} from '../../../hooks/useGovernorate';
+import { useRemoteGovernorate } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
 import RefNoSearch from '../../officer/RefNoSearch';
 import AdminToolGrid from './AdminToolGrid';
@@ -26,15 +23,10 @@ export default function AdminOverviewScreen(): ReactNode {
         <RemoteContent remoteValue={remoteGovernorate}>
           {governorate => (
             <ScrollContent>
-              {!isServiceOpen(governorate) && (
-                <SetupChecklist governorate={governorate} />
-              )}
               <QueueSizesPanel />
+              <SetupChecklist governorate={governorate} />
               <SectionHeading title={t('admin.tools')} />
               <AdminToolGrid />
-              {isServiceOpen(governorate) && (
-                <SetupChecklist governorate={governorate} />
-              )}
             </ScrollContent>
           )}
         </RemoteContent>

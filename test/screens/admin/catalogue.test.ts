@@ -1,0 +1,90 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { writeComplaint } from '../../fixtures/complaintDocuments';
+import {
+  fillFields,
+  findControl,
+  pressControls,
+} from '../../fixtures/interactions';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+
+async function openPotholeCategory(): Promise<void> {
+  await pressControls('Categories');
+  await fillFields({ Search: 'pothole' });
+  await pressControls('Pothole');
+}
+
+function waitForCard(name: string, expectedText: RegExp): Promise<void> {
+  return waitFor(() =>
+    expect(screen.getByRole('button', { name })).toHaveTextContent(
+      expectedText,
+    ),
+  );
+}
+
+beforeEach(() => launchApp('admin'));
+
+test('a new department can be deleted while nothing uses it', async () => {
+  await pressControls('Departments', 'Add department');
+  await fillFields({ 'Name in Arabic': 'الأسواق', 'Name in English': 'Souqs' });
+  await pressControls('Save');
+  expect(await findControl('Souqs')).toHaveTextContent(/الأسواق.*Active/);
+
+  await pressControls('Souqs', 'Delete', 'Delete');
+
+  await screen.findByText('Deleted');
+  await waitFor(() => expect(screen.queryByText('Souqs')).toBeNull());
+});
+
+test('a department without a name is refused at the field', async () => {
+  await pressControls('Departments', 'Add department');
+  await fillFields({ 'Name in English': 'Souqs' });
+
+  await pressControls('Save');
+
+  expect(
+    await screen.findByText(/^(Enter at least 2 characters|This is required)$/),
+  ).toBeOnTheScreen();
+});
+
+test('a department in use is not deleted, and can be deactivated instead', async () => {
+  await pressControls('Departments', 'Roads', 'Delete', 'Delete');
+  await screen.findByText('It cannot be deleted because it has categories.');
+
+  await pressControls('Deactivate');
+
+  await screen.findByText('Saved');
+  await waitForCard('Roads', /Inactive/);
+});
+
+test('the list shows an edited category', async () => {
+  await openPotholeCategory();
+
+  await fillFields({
+    'Name in English': 'Potholes',
+    'Target in working days': '١٢',
+  });
+  await pressControls('Save');
+
+  await waitForCard('Potholes', /12 working days/);
+});
+
+test('an unused category is deleted', async () => {
+  await openPotholeCategory();
+
+  await pressControls('Delete', 'Delete');
+
+  expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+});
+
+test('a category with complaints is not deleted', async () => {
+  await writeComplaint(server);
+  await openPotholeCategory();
+
+  await pressControls('Delete', 'Delete');
+
+  expect(
+    await screen.findByText('It cannot be deleted because it has complaints.'),
+  ).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import { useDependencies } from '../platform/DependenciesContext';
 import { syncReminderAlerts } from '../services/syncReminderAlerts';
 import { useStores } from '../stores/StoresContext';
 import { useOptionalUser } from './useSession';
-import { useUpcomingAppointments } from './useUpcomingAppointments';
+import { useBookedAppointments } from './useUpcomingAppointments';
 
 /** Schedules the reminders on the phone, so that they fire while the app is closed. */
 export function useReminderAlerts(): void {
@@ -12,31 +12,24 @@ export function useReminderAlerts(): void {
   const { localNotifications } = useDependencies();
   const { reportError } = useStores();
   const user = useOptionalUser();
-  const appointments = useUpcomingAppointments().value;
-  const userId = user?.id;
-  const isEnabled = user?.notificationPreferences.appointments;
-  // Each sync starts after the previous one, which could otherwise restore a cancelled alert.
+  const appointments = useBookedAppointments().value;
+  const isEnabled =
+    user?.role === 'citizen' && user.notificationPreferences.appointments;
+  // Each sync starts after the previous one, which could otherwise restore an alert after a cancellation or a sign-out.
   const latestSync = useRef(Promise.resolve());
 
   useEffect(() => {
-    if (userId && appointments) {
+    const remindedAppointments = isEnabled ? appointments : [];
+    if (remindedAppointments) {
       latestSync.current = latestSync.current
         .then(() =>
           syncReminderAlerts(
             localNotifications,
-            userId,
-            isEnabled ? appointments : [],
+            remindedAppointments,
             language,
           ),
         )
         .catch(reportError);
     }
-  }, [
-    userId,
-    appointments,
-    isEnabled,
-    language,
-    localNotifications,
-    reportError,
-  ]);
+  }, [appointments, isEnabled, language, localNotifications, reportError]);
 }

@@ -8,16 +8,21 @@ import { useCurrentTime } from './useCurrentTime';
 import { useRemoteValue, type RemoteValue } from './useRemoteValue';
 import { useOptionalUser } from './useSession';
 
-/** The signed-in citizen's active appointments, earliest first. */
-export function useUpcomingAppointments(): RemoteValue<Appointment[]> {
+/** The signed-in citizen's bookings, earliest first. It changes only with the data, so an element can have ended. */
+export function useBookedAppointments(): RemoteValue<Appointment[]> {
   const { firebase } = useDependencies();
   const user = useOptionalUser();
-  const now = useCurrentTime(MINUTE_MS);
-  const appointments = useRemoteValue(
+  return useRemoteValue(
     user?.role === 'citizen'
       ? createUpcomingAppointmentsSource(firebase, user.id)
       : null,
   );
+}
+
+/** The signed-in citizen's active appointments, earliest first. */
+export function useUpcomingAppointments(): RemoteValue<Appointment[]> {
+  const now = useCurrentTime(MINUTE_MS);
+  const appointments = useBookedAppointments();
   const value = useMemo(
     () =>
       appointments.value?.filter(appointment =>

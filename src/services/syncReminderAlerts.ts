@@ -10,7 +10,6 @@ import type { LocalNotifications } from '../platform/notifications';
 /** Makes the phone's scheduled alerts equal to the reminders of `appointments`. Reminders are its only scheduled alerts. */
 export async function syncReminderAlerts(
   localNotifications: LocalNotifications,
-  userId: string,
   appointments: Appointment[],
   language: Language,
 ): Promise<void> {
@@ -22,8 +21,8 @@ export async function syncReminderAlerts(
   }
   for (const appointment of appointments) {
     const triggerAt = getReminderTime(appointment);
-    if (triggerAt > new Date()) {
-      const { id, localDate, localTime } = appointment;
+    const { id, userId, localDate, localTime } = appointment;
+    if (userId !== null && triggerAt > new Date()) {
       const text = formatNotificationText(
         'appointment_reminder',
         { localDate, localTime },

@@ -25,6 +25,8 @@ export const appointments: ArabicTranslation<typeof english> = {
   confirmBooking: 'تأكيد الحجز',
   confirmReschedule: 'تأكيد الموعد الجديد',
   bookedTitle: 'تم حجز الموعد',
+  rescheduledTitle: 'تم تغيير الموعد',
+  activeBooking: 'لديك موعد لهذه الخدمة يوم {{date}} الساعة {{time}}.',
   bookedMessage: 'يُرجى ذكر هذا الرمز عند الوصول.',
   view: 'عرض الموعد',
   reschedule: 'تغيير الموعد',

@@ -39,8 +39,14 @@ export const schedule: ArabicTranslation<typeof english> = {
   affectedTitle_other: 'سيُلغى {{count}} حجز',
   affectedMessage: 'يصل السبب إلى كل صاحب حجز في الإشعارات وبرسالة نصية.',
   affectedTruncated: 'تُعرض أول {{listedCount}} منها فقط.',
-  cancelBookings: 'الحفظ وإلغاء الحجوزات',
-  savedAndNotified: 'تم الحفظ، وأُلغيت الحجوزات وأُشعر أصحابها.',
+  cancelBookings: {
+    save: 'الحفظ وإلغاء الحجوزات',
+    delete: 'الحذف وإلغاء الحجوزات',
+  },
+  bookingsCancelled: {
+    save: 'تم الحفظ، وأُلغيت الحجوزات وأُشعر أصحابها.',
+    delete: 'تم الحذف، وأُلغيت الحجوزات وأُشعر أصحابها.',
+  },
   refusals: {
     'service-in-use': 'يتعذّر الحذف لوجود حجوزات مرتبطة.',
     'service-department-immutable': 'لا يمكن نقل الخدمة إلى جهة أخرى.',

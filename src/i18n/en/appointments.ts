@@ -18,6 +18,9 @@ export const appointments = {
   confirmBooking: 'Confirm booking',
   confirmReschedule: 'Confirm new time',
   bookedTitle: 'Appointment booked',
+  rescheduledTitle: 'Appointment rescheduled',
+  activeBooking:
+    'You have an appointment for this service on {{date}} at {{time}}.',
   bookedMessage: 'Give this code when you arrive.',
   view: 'View appointment',
   reschedule: 'Reschedule',

@@ -32,9 +32,14 @@ export const schedule = {
   affectedTitle_other: 'This cancels {{count}} bookings',
   affectedMessage: 'Each person gets the reason in their inbox and by SMS.',
   affectedTruncated: 'Only the first {{listedCount}} are listed.',
-  cancelBookings: 'Save and cancel them',
-  savedAndNotified:
-    'Saved. The bookings were cancelled and their owners notified.',
+  cancelBookings: {
+    save: 'Save and cancel them',
+    delete: 'Delete and cancel them',
+  },
+  bookingsCancelled: {
+    save: 'Saved. The bookings were cancelled and their owners notified.',
+    delete: 'Deleted. The bookings were cancelled and their owners notified.',
+  },
   refusals: {
     'service-in-use': 'It cannot be deleted because it has been booked.',
     'service-department-immutable':

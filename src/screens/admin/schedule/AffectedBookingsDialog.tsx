@@ -13,22 +13,23 @@ interface AffectedBookingsDialogProps {
 }
 
 export default function AffectedBookingsDialog({
-  scheduleChange: { preview, confirmChange, dismissPreview },
+  scheduleChange: { pendingChange, dismissChange },
 }: AffectedBookingsDialogProps): ReactNode {
   const { t, language } = useLocale();
-  if (!preview) {
+  if (!pendingChange) {
     return null;
   }
+  const { operation, preview, confirmChange } = pendingChange;
   const { affectedCount, affectedAppointments } = preview;
   return (
     <ServerActionDialog
       isDestructive
       title={t('schedule.affectedTitle', { count: affectedCount })}
       message={t('schedule.affectedMessage')}
-      confirmLabel={t('schedule.cancelBookings')}
+      confirmLabel={t(`schedule.cancelBookings.${operation}`)}
       cancelLabel={t('common.keepEditing')}
       onConfirm={confirmChange}
-      onClose={dismissPreview}
+      onClose={dismissChange}
     >
       <Panel color="background">
         {affectedAppointments.map(

@@ -42,7 +42,7 @@ function ClosureForm({ closure }: ClosureFormProps): ReactNode {
       submitLabel={t('common.save')}
       form={form}
       onSubmit={values =>
-        scheduleChange.requestChange(isConfirmed =>
+        scheduleChange.requestChange('save', isConfirmed =>
           saveOfficeClosure(firebase, { ...values, closureId, isConfirmed }),
         )
       }

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type * as z from 'zod';
 import {
@@ -12,6 +11,7 @@ import SwitchField from '../../../components/form/SwitchField';
 import RemoteScreen from '../../../components/layout/RemoteScreen';
 import TwoColumnGrid from '../../../components/TwoColumnGrid';
 import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useReplaceScreen } from '../../../hooks/useReplaceScreen';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
@@ -40,7 +40,7 @@ interface ServiceFormProps {
 
 function ServiceForm({ service }: ServiceFormProps): ReactNode {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
   const [serviceId] = useState(() => service?.id ?? createUniqueId());
@@ -54,9 +54,7 @@ function ServiceForm({ service }: ServiceFormProps): ReactNode {
       closeForm(t('common.saved'));
     } else {
       // A new service has no slots until it has opening hours.
-      navigation.dispatch(
-        StackActions.replace('SlotTemplateList', { serviceId }),
-      );
+      replaceScreen('SlotTemplateList', { serviceId });
     }
   }
 

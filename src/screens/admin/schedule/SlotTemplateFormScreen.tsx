@@ -53,7 +53,7 @@ function SlotTemplateForm({
     },
   );
   const deletion = useServerAction(() =>
-    scheduleChange.requestChange(isConfirmed =>
+    scheduleChange.requestChange('delete', isConfirmed =>
       deleteSlotTemplate(firebase, { templateId, serviceId, isConfirmed }),
     ),
   );
@@ -64,7 +64,7 @@ function SlotTemplateForm({
       submitLabel={t('common.save')}
       form={form}
       onSubmit={values =>
-        scheduleChange.requestChange(isConfirmed =>
+        scheduleChange.requestChange('save', isConfirmed =>
           saveSlotTemplate(firebase, {
             ...values,
             templateId,

@@ -3,42 +3,51 @@ import type { ScheduleChangeResult } from '../../../../domain/appointments/sched
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useLocale } from '../../../i18n/useLocale';
 
+type Operation = 'save' | 'delete';
 type SendChange = (isConfirmed: boolean) => Promise<ScheduleChangeResult>;
 
-export interface ScheduleChange {
-  /** Sends a change. If it would cancel bookings, nothing is saved and `preview` lists them. */
-  requestChange(sendChange: SendChange): Promise<void>;
-  preview: ScheduleChangeResult | null;
+interface PendingChange {
+  operation: Operation;
+  preview: ScheduleChangeResult;
   confirmChange(): Promise<void>;
-  dismissPreview(): void;
+}
+
+export interface ScheduleChange {
+  /** Sends a change. If it would cancel bookings, nothing is saved and `pendingChange` lists them. */
+  requestChange(operation: Operation, sendChange: SendChange): Promise<void>;
+  pendingChange: PendingChange | null;
+  dismissChange(): void;
 }
 
 export function useScheduleChange(): ScheduleChange {
   const { t } = useLocale();
   const closeForm = useCloseForm();
-  const [pendingChange, setPendingChange] = useState<{
-    preview: ScheduleChangeResult;
-    sendChange: SendChange;
-  } | null>(null);
+  const [pendingChange, setPendingChange] = useState<PendingChange | null>(
+    null,
+  );
 
-  async function requestChange(sendChange: SendChange): Promise<void> {
+  async function requestChange(
+    operation: Operation,
+    sendChange: SendChange,
+  ): Promise<void> {
     const result = await sendChange(false);
     if (result.isApplied) {
-      closeForm(t('common.saved'));
-    } else {
-      setPendingChange({ preview: result, sendChange });
+      closeForm(t(operation === 'save' ? 'common.saved' : 'common.deleted'));
+      return;
     }
-  }
-
-  async function confirmChange(): Promise<void> {
-    await pendingChange?.sendChange(true);
-    closeForm(t('schedule.savedAndNotified'));
+    setPendingChange({
+      operation,
+      preview: result,
+      async confirmChange() {
+        await sendChange(true);
+        closeForm(t(`schedule.bookingsCancelled.${operation}`));
+      },
+    });
   }
 
   return {
     requestChange,
-    preview: pendingChange?.preview ?? null,
-    confirmChange,
-    dismissPreview: () => setPendingChange(null),
+    pendingChange,
+    dismissChange: () => setPendingChange(null),
   };
 }

@@ -47,7 +47,11 @@ export default function ServicePickerScreen({
   function renderRows(services: Service[]): ReactNode[] {
     if (!departmentId) {
       return listBookableDepartments(departments, services)
-        .filter(isMatch)
+        .filter(
+          department =>
+            isMatch(department) ||
+            listActiveServices(services, department.id).some(isMatch),
+        )
         .map(department => (
           <ListRow
             key={department.id}
@@ -61,6 +65,12 @@ export default function ServicePickerScreen({
     }
     return listActiveServices(services, departmentId)
       .filter(isMatch)
+      .sort((first, second) =>
+        getLocalisedName(first, language).localeCompare(
+          getLocalisedName(second, language),
+          language,
+        ),
+      )
       .map(service => (
         <ListRow
           key={service.id}

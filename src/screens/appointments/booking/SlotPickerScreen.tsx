@@ -1,130 +1,108 @@
-import { useState, type ReactNode } from 'react';
-import type { BookingResult } from '../../../../domain/appointments/contracts';
-import { getLocalisedName } from '../../../../domain/language';
-import { RefusalError } from '../../../../domain/refusal';
+import type { ReactNode } from 'react';
 import AppButton from '../../../components/AppButton';
-import AppText from '../../../components/AppText';
 import SuccessDialog from '../../../components/dialogs/SuccessDialog';
 import EmptyState from '../../../components/feedback/EmptyState';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import RemoteContent from '../../../components/feedback/RemoteContent';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../components/layout/ScrollContent';
-import MetadataItem from '../../../components/MetadataItem';
-import Panel from '../../../components/Panel';
-import Row from '../../../components/Row';
-import { useServerAction } from '../../../hooks/useAsyncAction';
-import { useCatalogueNames } from '../../../hooks/useGovernorate';
-import { useRemoteValue } from '../../../hooks/useRemoteValue';
-import { useRequestId } from '../../../hooks/useRequestId';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useUpcomingAppointments } from '../../../hooks/useUpcomingAppointments';
+import { formatCalendarDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
-import { useDependencies } from '../../../platform/DependenciesContext';
-import {
-  bookAppointment,
-  createAvailabilitySource,
-  rescheduleAppointment,
-} from '../../../services/appointmentService';
-import { createServiceSource } from '../../../services/scheduleService';
 import BookingStepIndicator from './BookingStepIndicator';
+import ServiceSummary from './ServiceSummary';
 import SlotChooser from './SlotChooser';
+import { useSlotBooking } from './useSlotBooking';
 
-/** Books a slot, or with an `appointmentId` moves that appointment to it. */
 export default function SlotPickerScreen({
   navigation,
   route,
 }: AppScreenProps<'SlotPicker'>): ReactNode {
   const { t, language } = useLocale();
-  const { firebase } = useDependencies();
-  const { getDepartmentName } = useCatalogueNames();
-  const { getRequestId } = useRequestId();
+  const isOnline = useIsOnline();
   const { serviceId, appointmentId } = route.params;
-  const service = useRemoteValue(
-    createServiceSource(firebase, serviceId),
-  ).value;
-  const remoteAvailability = useRemoteValue(
-    createAvailabilitySource(firebase, serviceId),
+  const isRescheduling = appointmentId !== undefined;
+  const booking = useSlotBooking(serviceId, appointmentId);
+  const { result, isPending, errorText, selectedSlotId } = booking;
+  const activeAppointment = useUpcomingAppointments().value?.find(
+    appointment => appointment.serviceId === serviceId,
   );
-  const [selectedSlotId, setSelectedSlotId] = useState<string | null>(null);
-  const [errorText, setErrorText] = useState<string | null>(null);
-  const [booking, setBooking] = useState<BookingResult | null>(null);
 
-  function showFailure(text: string, error: unknown): void {
-    setErrorText(text);
-    if (error instanceof RefusalError) {
-      setSelectedSlotId(null);
-      remoteAvailability.refresh();
+  function openAppointment(openedId: string): void {
+    const params = { appointmentId: openedId };
+    if (isRescheduling) {
+      navigation.popTo('AppointmentDetail', params);
+    } else {
+      navigation.popToTop();
+      navigation.navigate('AppointmentDetail', params);
     }
-  }
-
-  const confirmation = useServerAction(async (slotId: string) => {
-    setErrorText(null);
-    setBooking(
-      await (appointmentId
-        ? rescheduleAppointment(firebase, { appointmentId, slotId })
-        : bookAppointment(firebase, {
-            requestId: getRequestId(slotId),
-            slotId,
-          })),
-    );
-  }, showFailure);
-
-  function openAppointment(result: BookingResult): void {
-    setBooking(null);
-    navigation.popToTop();
-    navigation.navigate('AppointmentDetail', {
-      appointmentId: result.appointmentId,
-    });
   }
 
   const footer = (
     <>
-      {errorText !== null && <InlineNotice tone="danger" text={errorText} />}
+      {!isOnline && (
+        <InlineNotice
+          icon="cloud-offline-outline"
+          text={t('appointments.needsConnection')}
+        />
+      )}
+      {isOnline && errorText !== null && (
+        <InlineNotice tone="danger" text={errorText} />
+      )}
       <AppButton
         label={t(
-          appointmentId
+          isRescheduling
             ? 'appointments.confirmReschedule'
             : 'appointments.confirmBooking',
         )}
-        isDisabled={selectedSlotId === null}
-        isPending={confirmation.isPending}
-        onPress={() => selectedSlotId && confirmation.execute(selectedSlotId)}
+        isDisabled={selectedSlotId === null || !isOnline}
+        isPending={isPending}
+        onPress={booking.confirmSlot}
       />
     </>
   );
   return (
     <ScreenLayout
-      title={t(appointmentId ? 'appointments.reschedule' : 'appointments.book')}
+      title={t(
+        isRescheduling ? 'appointments.reschedule' : 'appointments.book',
+      )}
       footer={footer}
     >
       <ScrollContent>
-        {!appointmentId && <BookingStepIndicator step="slot" />}
-        {service && (
-          <Panel color="background">
-            <AppText variant="screenTitle">
-              {getLocalisedName(service, language)}
-            </AppText>
-            <Row gap="lg" isWrapping>
-              <MetadataItem
-                icon="business-outline"
-                text={getDepartmentName(service.departmentId)}
-              />
-              <MetadataItem
-                icon="time-outline"
-                text={t('appointments.minuteCount', {
-                  count: service.slotMinutes,
-                })}
-              />
-            </Row>
-          </Panel>
+        {!isRescheduling && <BookingStepIndicator step="slot" />}
+        <ServiceSummary serviceId={serviceId} />
+        {/* The listener can deliver this screen's own booking before the response does. */}
+        {activeAppointment && (isRescheduling || (!isPending && !result)) && (
+          <InlineNotice
+            text={t('appointments.activeBooking', {
+              date: formatCalendarDate(
+                activeAppointment.localDate,
+                'fullDate',
+                language,
+              ),
+              time: activeAppointment.localTime,
+            })}
+            actions={
+              isRescheduling
+                ? []
+                : [
+                    {
+                      label: t('appointments.view'),
+                      onPress: () => openAppointment(activeAppointment.id),
+                    },
+                  ]
+            }
+          />
         )}
-        <RemoteContent remoteValue={remoteAvailability}>
+        <RemoteContent remoteValue={booking.remoteAvailability}>
           {availability =>
             availability.slots.length > 0 ? (
               <SlotChooser
                 availability={availability}
                 slotId={selectedSlotId}
-                onChange={setSelectedSlotId}
+                onChange={booking.selectSlot}
               />
             ) : (
               <EmptyState
@@ -136,15 +114,19 @@ export default function SlotPickerScreen({
           }
         </RemoteContent>
       </ScrollContent>
-      {booking && (
+      {result && (
         <SuccessDialog
-          title={t('appointments.bookedTitle')}
+          title={t(
+            isRescheduling
+              ? 'appointments.rescheduledTitle'
+              : 'appointments.bookedTitle',
+          )}
           message={t('appointments.bookedMessage')}
           codeLabel={t('appointments.code')}
-          code={booking.code}
+          code={result.code}
           action={{
             label: t('appointments.view'),
-            onPress: () => openAppointment(booking),
+            onPress: () => openAppointment(result.appointmentId),
           }}
         />
       )}

@@ -1,0 +1,161 @@
+import { screen } from '@testing-library/react-native';
+import { seedOfficeClosure } from '../../fixtures/appointments';
+import { setUpCallableFaults } from '../../fixtures/callableFaults';
+import { pickDate, pickTime } from '../../fixtures/datePicker';
+import {
+  fillFields,
+  findControl,
+  pressControls,
+} from '../../fixtures/interactions';
+import { seedOffice, SERVICE_NAME } from '../../fixtures/office';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+const { dropNextResponse } = setUpCallableFaults();
+
+async function readStatuses() {
+  return (await server.readCollection('appointments')).map(
+    ({ status }) => status,
+  );
+}
+
+describe('services', () => {
+  test('a new service continues to its opening hours', async () => {
+    await launchApp('admin');
+    await pressControls(
+      'Services and hours',
+      'Add service',
+      'Department',
+      'Roads',
+    );
+    await fillFields({
+      'Name in Arabic': 'تصريح مواقف',
+      'Name in English': 'Parking permit',
+      'Minutes per slot': '٢٠',
+    });
+
+    await pressControls('Save', 'Add opening hours', 'Save');
+
+    expect(await findControl(/08:00 – 14:00/)).toHaveTextContent(/Every week/);
+    expect(await server.readCollection('services')).toMatchObject([
+      { departmentId: 'roads', slotMinutes: 20 },
+    ]);
+  });
+
+  test('a service that has been booked is deactivated instead of deleted', async () => {
+    await (await seedOffice(server)).seedBooking();
+    await launchApp('admin');
+    await pressControls('Services and hours', SERVICE_NAME);
+
+    await pressControls('Delete', 'Delete', 'Deactivate');
+
+    expect(await screen.findByText('Inactive')).toBeOnTheScreen();
+    expect(await readStatuses()).toEqual(['booked']);
+  });
+});
+
+describe('opening hours', () => {
+  let office;
+
+  beforeEach(async () => {
+    office = await seedOffice(server);
+    await office.seedBooking({ owner: 'citizen-b' });
+    await launchApp('admin');
+    await pressControls('Services and hours', 'Opening hours');
+  });
+
+  test('overlapping hours are refused', async () => {
+    await pressControls('Add opening hours');
+    await pickDate('From date', office.firstDate);
+
+    await pressControls('Save');
+
+    expect(await screen.findByText(/These hours overlap/)).toBeOnTheScreen();
+  });
+
+  test('shorter hours list the affected booking, and cancel it on confirmation', async () => {
+    await pressControls(/08:00 – 12:00/);
+    await pickTime('Opens', '10:00');
+    await pressControls('Save');
+    await screen.findByText('This cancels 1 booking');
+    expect(screen.getByText('Maryam Al Harthy')).toBeOnTheScreen();
+
+    await pressControls('Save and cancel them');
+
+    expect(await findControl(/10:00 – 12:00/)).toBeOnTheScreen();
+    expect(await readStatuses()).toEqual(['cancelled']);
+  });
+
+  test('deleting hours shows one dialog at a time, and cancels their bookings', async () => {
+    await pressControls(/08:00 – 12:00/, 'Delete', 'Delete');
+    await screen.findByText('This cancels 1 booking');
+    expect(
+      screen.getAllByTestId('modal', { includeHiddenElements: true }),
+    ).toHaveLength(1);
+
+    await pressControls('Delete and cancel them');
+
+    expect(await screen.findByText('No opening hours')).toBeOnTheScreen();
+    expect(await readStatuses()).toEqual(['cancelled']);
+  });
+
+  test('a deletion whose response is lost can be repeated', async () => {
+    await pressControls(/08:00 – 12:00/, 'Delete', 'Delete');
+    await screen.findByText('This cancels 1 booking');
+    dropNextResponse('deleteSlotTemplate');
+    await pressControls('Delete and cancel them');
+    await screen.findByText(/Couldn't reach the server/);
+
+    await pressControls('Delete and cancel them');
+
+    expect(await screen.findByText('No opening hours')).toBeOnTheScreen();
+  });
+});
+
+describe('closures', () => {
+  async function requestClosureOverBooking() {
+    const office = await seedOffice(server);
+    await office.seedBooking();
+    await launchApp('admin');
+    await pressControls('Office closures', 'Add closure');
+    await pickDate('From date', office.firstDate);
+    await pickDate('To date', office.firstDate);
+    await fillFields({ Reason: 'Storm warning' });
+    await pressControls('Save');
+    await screen.findByText('This cancels 1 booking');
+  }
+
+  test('nothing is saved when the admin declines the cancellations', async () => {
+    await requestClosureOverBooking();
+
+    await pressControls('Keep editing');
+
+    expect(screen.getByDisplayValue('Storm warning')).toBeOnTheScreen();
+    expect(await server.readCollection('officeClosures')).toEqual([]);
+    expect(await readStatuses()).toEqual(['booked']);
+  });
+
+  test("the owner's notification opens the cancelled appointment with the reason", async () => {
+    await requestClosureOverBooking();
+
+    await pressControls('Save and cancel them');
+
+    await screen.findByText(/their owners notified/);
+    await launchApp('citizen-a');
+    await pressControls(/^Notifications, /, 'Appointment cancelled');
+    expect(
+      await screen.findByText(
+        /The office cancelled this appointment: .Storm warning/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test('a deleted closure leaves the list', async () => {
+    await seedOfficeClosure(server);
+    await launchApp('admin');
+
+    await pressControls('Office closures', 'Storm warning', 'Delete', 'Delete');
+
+    expect(await screen.findByText('No closures')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,102 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { subHours } from 'date-fns/subHours';
+import { sendAppointmentReminders } from '../../../functions/src/appointments/sendAppointmentReminders';
+import { pressControls } from '../../fixtures/interactions';
+import { seedOffice } from '../../fixtures/office';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp, restartApp } = setUpTestApp();
+
+let office;
+let booking;
+let device;
+
+/** `localTimes` are the start times of the appointments that have a reminder. */
+function waitForReminders(localTimes) {
+  return waitFor(() =>
+    expect(
+      device.localNotifications.scheduledAlerts.map(alert => alert.triggerAt),
+    ).toEqual(
+      localTimes.map(localTime => subHours(office.getInstant(localTime), 24)),
+    ),
+  );
+}
+
+beforeEach(async () => {
+  office = await seedOffice(server);
+  booking = await office.seedBooking();
+  device = await launchApp('citizen-a');
+  await waitForReminders(['09:00']);
+});
+
+test('the alert that is scheduled 24 hours before the start opens the appointment in a closed app', async () => {
+  const [{ message }] = device.localNotifications.scheduledAlerts;
+  device.localNotifications.setInitialTarget(message);
+
+  await restartApp(device);
+
+  expect(await screen.findByText(new RegExp(booking.code))).toBeOnTheScreen();
+});
+
+test('cancelling removes the reminder', async () => {
+  await pressControls(
+    'Appointments',
+    'Cancel appointment',
+    'Cancel appointment',
+  );
+
+  await waitForReminders([]);
+});
+
+test('rescheduling replaces the reminder', async () => {
+  await pressControls(
+    'Appointments',
+    'Reschedule',
+    '10:30',
+    'Confirm new time',
+  );
+
+  await waitForReminders(['10:30']);
+});
+
+test('the reminder follows the appointment alerts toggle', async () => {
+  await pressControls('More', 'Appointment alerts');
+  await waitForReminders([]);
+  await waitFor(async () =>
+    expect(await server.readDocument('users/citizen-a')).toMatchObject({
+      notificationPreferences: { appointments: false },
+    }),
+  );
+  await restartApp(device);
+
+  await pressControls('More', 'Appointment alerts');
+
+  await waitForReminders(['09:00']);
+});
+
+test('signing out removes the reminder', async () => {
+  await pressControls('More', 'Sign out', 'Sign out');
+
+  await waitForReminders([]);
+});
+
+test('a staff role, which cannot open the appointment, removes the reminder', async () => {
+  await server.callFunction('admin', 'setStaffRole', {
+    phone: '+96892000001',
+    role: 'officer',
+    departmentId: 'water',
+  });
+
+  await waitForReminders([]);
+});
+
+test("the server's reminder opens the appointment from the inbox, and raises no second alert", async () => {
+  const now = subHours(office.getInstant('09:00'), 24);
+
+  await sendAppointmentReminders(server.createContext(null, { now }));
+
+  await pressControls(/^Notifications, /, 'Appointment reminder');
+  expect(await screen.findByText(new RegExp(booking.code))).toBeOnTheScreen();
+  expect(await server.readCollection('devPushOutbox')).toEqual([]);
+  expect(device.localNotifications.shownAlerts).toEqual([]);
+});

@@ -83,7 +83,7 @@ function AnnouncementForm({ announcement }: AnnouncementFormProps): ReactNode {
           ...request,
           requestId: getRequestId(JSON.stringify(request)),
         }));
-    closeForm(t('common.published'));
+    closeForm(t(announcement ? 'common.saved' : 'common.published'));
   }
 
   return (

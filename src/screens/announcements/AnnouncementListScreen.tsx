@@ -32,6 +32,11 @@ export default function AnnouncementListScreen(): ReactNode {
     value,
     label: t(`announcements.type.${value}`),
   }));
+  const isFiltered = filter.departmentId !== null || filter.type !== null;
+  const clearAction = {
+    label: t('common.clearFilters'),
+    onPress: () => setFilter({ departmentId: null, type: null }),
+  };
   return (
     <ScreenLayout title={t('announcements.title')} color="background">
       <FilterBar>
@@ -52,7 +57,10 @@ export default function AnnouncementListScreen(): ReactNode {
         emptyState={{
           icon: 'newspaper-outline',
           title: t('announcements.emptyTitle'),
-          message: t('announcements.emptyMessage'),
+          message: t(
+            isFiltered ? 'common.changeFilters' : 'announcements.emptyMessage',
+          ),
+          action: isFiltered ? clearAction : undefined,
         }}
       />
       {user && user.role !== 'citizen' && (

@@ -30,6 +30,9 @@ export default function NextAppointmentCard(): ReactNode {
       {appointment ? (
         <>
           <AppText variant="title">{`${formatCalendarDate(appointment.localDate, 'dayAndMonth', language)} · ${appointment.localTime}`}</AppText>
+          <AppText variant="secondary">
+            {appointment.hijriDate[language]}
+          </AppText>
           <AppText variant="secondary" numberOfLines={1}>
             {getLocalisedName(appointment.serviceName, language)}
           </AppText>

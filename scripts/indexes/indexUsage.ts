@@ -11,12 +11,8 @@ import type { IndexDefinition } from './findMissingIndexes';
 
 const INDEX_USAGE_PATH = path.join(OUTPUT_DIRECTORY, 'indexUsage.json');
 
-/** The projects of the screen, handler and rules tests. */
-const TEST_PROJECT_IDS = [
-  DEMO_PROJECT_ID,
-  `${DEMO_PROJECT_ID}-functions`,
-  `${DEMO_PROJECT_ID}-rules`,
-];
+/** The projects of the screen and handler tests. The rules tests run queries that the product does not. */
+const TEST_PROJECT_IDS = [DEMO_PROJECT_ID, `${DEMO_PROJECT_ID}-functions`];
 
 interface IndexUsageResponse {
   /** `name` ends with `collectionGroups/<collectionGroup>/indexes/_`. */

@@ -3,6 +3,7 @@ import {
   getDocsFromServer,
   limit,
   query,
+  where,
 } from 'firebase/firestore';
 import { basename, dirname } from 'node:path/posix';
 import {
@@ -32,16 +33,22 @@ async function seedDocumentWithParent(path) {
   }
 }
 
+/** Uses one filter a query, because the index check requires an index for every combination that a test runs. */
+async function attemptList(client, path) {
+  const outcomes = await Promise.all(
+    DOCUMENT_FILTERS.map(filter =>
+      client.listDocuments(path, filter, limit(20)),
+    ),
+  );
+  return outcomes.find(outcome => outcome !== DENIED) ?? DENIED;
+}
+
 async function attemptOperations(uid, path, changes = { read: true }) {
   const client = getClient(uid);
   return {
     uid,
     get: await client.getDocument(path),
-    list: await client.listDocuments(
-      dirname(path),
-      ...DOCUMENT_FILTERS,
-      limit(20),
-    ),
+    list: await attemptList(client, dirname(path)),
     create: await client.setDocument(`${dirname(path)}/second`, DOCUMENT_DATA),
     update: await client.updateDocument(path, changes),
     delete: await client.deleteDocument(path),
@@ -117,11 +124,12 @@ test.each([
   'lostFoundPosts',
 ])('a guest lists %s only with a limit of at most 300', async path => {
   const { listDocuments } = getClient('guest');
+  const isVisible = where('hidden', '==', false);
 
   const outcomes = await Promise.all([
-    listDocuments(path, ...DOCUMENT_FILTERS, limit(300)),
-    listDocuments(path, ...DOCUMENT_FILTERS, limit(301)),
-    listDocuments(path, ...DOCUMENT_FILTERS),
+    listDocuments(path, isVisible, limit(300)),
+    listDocuments(path, isVisible, limit(301)),
+    listDocuments(path, isVisible),
   ]);
 
   expect(outcomes).toEqual([ALLOWED, DENIED, DENIED]);

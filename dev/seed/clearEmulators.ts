@@ -1,22 +1,30 @@
 import { EMULATOR_HOST, EMULATOR_PORTS } from '../emulators/emulatorConfig';
 
+/** The Firestore emulator can fail a deletion that overlaps a closing listener or a trigger's transaction. */
+const MAX_ATTEMPT_COUNT = 4;
+
 async function deleteEmulatorResource(
   port: number,
   path: string,
 ): Promise<void> {
-  const response = await fetch(
-    `http://${EMULATOR_HOST}:${port}/emulator/v1/${path}`,
-    {
-      method: 'DELETE',
-      // The Auth emulator closes an idle connection after 5 s, which fails a request that reuses it.
-      headers: { Authorization: 'Bearer owner', Connection: 'close' },
-    },
-  );
-  const responseText = await response.text();
-  if (!response.ok) {
-    throw new Error(
-      `DELETE path=${path} returned status=${response.status}: ${responseText}`,
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    const response = await fetch(
+      `http://${EMULATOR_HOST}:${port}/emulator/v1/${path}`,
+      {
+        method: 'DELETE',
+        // The Auth emulator closes an idle connection after 5 s, which fails a request that reuses it.
+        headers: { Authorization: 'Bearer owner', Connection: 'close' },
+      },
     );
+    const responseText = await response.text();
+    if (response.ok) {
+      return;
+    }
+    if (attemptCount === MAX_ATTEMPT_COUNT) {
+      throw new Error(
+        `DELETE path=${path} returned status=${response.status}: ${responseText}`,
+      );
+    }
   }
 }
 

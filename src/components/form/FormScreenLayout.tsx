@@ -21,12 +21,6 @@ export interface FormLayoutProps<Values extends FieldValues, Output> {
   children: ReactNode;
   /** Receives the validated values. A rejection keeps the form and shows the cause. */
   onSubmit(values: Output): Promise<unknown>;
-}
-
-interface FormScreenLayoutProps<
-  Values extends FieldValues,
-  Output,
-> extends FormLayoutProps<Values, Output> {
   /** True when input outside `form`, such as a photo, would be lost by leaving. */
   hasOtherChanges?: boolean;
 }
@@ -38,7 +32,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   hasOtherChanges = false,
   children,
   onSubmit,
-}: FormScreenLayoutProps<Values, Output>): ReactNode {
+}: FormLayoutProps<Values, Output>): ReactNode {
   const { t } = useLocale();
   const { isDirty, errors } = useFormState({ control: form.control });
   const { submitForm, isPending, errorText } = useFormSubmission(

@@ -19,6 +19,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
   title,
   submitLabel,
   form,
+  hasOtherChanges = false,
   children,
   onSubmit,
   onClose,
@@ -60,7 +61,11 @@ export default function FormSheet<Values extends FieldValues, Output>({
     <BottomSheet
       title={title}
       footer={footer}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={
+        isDirty || hasOtherChanges
+          ? () => setIsConfirmingDiscard(true)
+          : onClose
+      }
     >
       {children}
     </BottomSheet>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import * as z from 'zod';
@@ -39,6 +39,7 @@ export default function MessageComposer({
     control: form.control,
     name: 'text',
   });
+  const [hasAttemptedSend, setHasAttemptedSend] = useState(false);
   const { submitForm, isPending, errorText } = useFormSubmission(
     form,
     async ({ text }) => {
@@ -50,16 +51,30 @@ export default function MessageComposer({
     },
   );
 
+  function sendMessage(): void {
+    setHasAttemptedSend(true);
+    submitForm();
+  }
+
+  function changeText(text: string): void {
+    field.onChange(text);
+    // Clearing the field abandons a failed message. It may have been delivered, so its `requestId` is not reused.
+    if (text === '') {
+      resetRequestId();
+      setHasAttemptedSend(isPending);
+    }
+  }
+
   return (
     <Column gap="sm">
       {fieldState.error?.message ? (
         <InlineNotice tone="danger" text={fieldState.error.message} />
       ) : null}
-      {errorText !== null && (
+      {hasAttemptedSend && errorText !== null && (
         <InlineNotice
           tone="danger"
           text={errorText}
-          actions={[{ label: t('common.retry'), onPress: submitForm }]}
+          actions={[{ label: t('common.retry'), onPress: sendMessage }]}
         />
       )}
       <Row style={styles.row}>
@@ -69,7 +84,7 @@ export default function MessageComposer({
             label={label}
             placeholder={label}
             value={field.value}
-            onChangeText={field.onChange}
+            onChangeText={changeText}
             style={[styles.input, field.value === '' && styles.emptyInput]}
           />
         </Column>
@@ -84,7 +99,7 @@ export default function MessageComposer({
               icon="send"
               color="onPrimary"
               label={t('common.send')}
-              onPress={submitForm}
+              onPress={sendMessage}
             />
           )}
         </View>

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { isThreadUnread, type Thread } from '../../../domain/threads/thread';
+import { useFocusedRemoteValue } from '../../hooks/useFocusedRemoteValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRemoteValue, type RemoteValue } from '../../hooks/useRemoteValue';
+import type { RemoteValue } from '../../hooks/useRemoteValue';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useDependencies } from '../../platform/DependenciesContext';
 import {
@@ -11,14 +12,16 @@ import {
 } from '../../services/threadService';
 import { useStores } from '../../stores/StoresContext';
 
-/** Listens to a thread, and marks it read while its screen is focused. */
+/** Listens to a thread and marks it read, while its screen is focused and the app is in the foreground. */
 export function useThread(threadId: string): RemoteValue<Thread | null> {
   const { firebase } = useDependencies();
   const { reportError } = useStores();
   const userId = useSignedInUser().id;
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const remoteThread = useRemoteValue(createThreadSource(firebase, threadId));
+  const remoteThread = useFocusedRemoteValue(
+    createThreadSource(firebase, threadId),
+  );
   const thread = remoteThread.value;
 
   useEffect(() => {

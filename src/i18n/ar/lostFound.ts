@@ -28,6 +28,7 @@ export const lostFound: ArabicTranslation<typeof english> = {
   descriptionHint: 'يُستحسن إخفاء تفصيل لا يعرفه إلا صاحب الغرض.',
   itemCategory: 'نوع الغرض (اختياري)',
   itemCategoryHint: 'يسهّل العثور عليه بالبحث بالعربية والإنجليزية.',
+  noCategory: 'غير محدد',
   itemDate: 'تاريخ الفقد أو العثور',
   pinRequired: 'يرجى تحريك الدبوس إلى مكان الفقد أو العثور',
   photos: 'الصور (حتى 3)',

@@ -25,6 +25,7 @@ export const lostFound = {
   descriptionHint: 'Leave out one detail that only the owner would know.',
   itemCategory: 'Kind of item (optional)',
   itemCategoryHint: 'Helps people find it in both Arabic and English.',
+  noCategory: 'Not specified',
   itemDate: 'Date lost or found',
   pinRequired: 'Move the pin to where it was lost or found',
   photos: 'Photos (up to 3)',

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { isRefusal } from '../../../domain/refusal';
 import AttachmentGallery from '../../components/attachments/AttachmentGallery';
 import AttachmentThumbnail from '../../components/attachments/AttachmentThumbnail';
 import ButtonRow from '../../components/ButtonRow';
@@ -37,6 +38,9 @@ export default function LostFoundPostScreen({
   const isEnquirer =
     role === 'guest' ||
     (role === 'citizen' && remotePost.value?.userId !== userId);
+  const isMissing =
+    remotePost.value === null ||
+    isRefusal(remotePost.error, 'permission-denied');
 
   function renderFooter(): ReactNode {
     const post = remotePost.value;
@@ -66,7 +70,7 @@ export default function LostFoundPostScreen({
       title={t('lostFound.detailTitle')}
       action={
         isEnquirer &&
-        remotePost.value !== null && (
+        !isMissing && (
           <ReportButton target={{ type: 'lostFoundPost', id: postId }} />
         )
       }

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import type * as z from 'zod';
@@ -34,6 +33,7 @@ import TextField from '../../components/form/TextField';
 import LocationPicker from '../../components/map/LocationPicker';
 import SectionHeading from '../../components/SectionHeading';
 import { useCloseForm } from '../../hooks/useCloseForm';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useRequestId } from '../../hooks/useRequestId';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { getDeviceLocalDate } from '../../i18n/formatDates';
@@ -58,7 +58,7 @@ export default function PostForm({
   post,
 }: PostFormProps): ReactNode {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const { firebase } = useDependencies();
   const { getRequestId } = useRequestId();
   const closeForm = useCloseForm();
@@ -115,7 +115,7 @@ export default function PostForm({
         ...request,
         requestId: getRequestId(JSON.stringify(request)),
       });
-      navigation.dispatch(StackActions.replace('LostFoundPost', { postId }));
+      replaceScreen('LostFoundPost', { postId });
     }
   }
 
@@ -158,10 +158,13 @@ export default function PostForm({
         name="category"
         label={t('lostFound.itemCategory')}
         hint={t('lostFound.itemCategoryHint')}
-        options={ITEM_CATEGORIES.map(value => ({
-          value,
-          label: t(`lostFound.category.${value}`),
-        }))}
+        options={[
+          { value: null, label: t('lostFound.noCategory') },
+          ...ITEM_CATEGORIES.map(value => ({
+            value,
+            label: t(`lostFound.category.${value}`),
+          })),
+        ]}
       />
       <DateField
         control={control}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
   getOtherParticipantName,
@@ -16,10 +15,11 @@ import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createThreadListSource } from '../../services/threadService';
+import { useOpenLinkedScreen } from './useOpenLinkedScreen';
 
 function ThreadRow({ item: thread }: ListItemProps<Thread>): ReactNode {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const openLinkedScreen = useOpenLinkedScreen();
   const userId = useSignedInUser().id;
   return (
     <UnreadRow
@@ -28,7 +28,7 @@ function ThreadRow({ item: thread }: ListItemProps<Thread>): ReactNode {
       title={getOtherParticipantName(thread, userId) ?? t('common.deletedUser')}
       timeText={formatElapsedTime(thread.lastMessageAt, t)}
       isUnread={isThreadUnread(thread, userId)}
-      onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+      onPress={() => openLinkedScreen('Thread', { threadId: thread.id })}
     >
       <UserText variant="secondary" numberOfLines={2}>
         {thread.contextTitle ?? t('threads.deletedPost')}

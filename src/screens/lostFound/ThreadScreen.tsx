@@ -26,18 +26,20 @@ import {
   sendLostFoundMessage,
   setUserBlocked,
 } from '../../services/threadService';
+import { useOpenLinkedScreen } from './useOpenLinkedScreen';
 
 export default function ThreadScreen({
-  navigation,
   route,
 }: AppScreenProps<'Thread'>): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const userId = useSignedInUser().id;
+  const openLinkedScreen = useOpenLinkedScreen();
   const { threadId } = route.params;
   const remoteThread = useThread(threadId);
   const thread = remoteThread.value;
   const otherUserId = thread && getOtherParticipantId(thread, userId);
+  const otherUserName = thread && getOtherParticipantName(thread, userId);
   const isBlocked =
     useRemoteValue(
       otherUserId ? createUserBlockSource(firebase, userId, otherUserId) : null,
@@ -77,13 +79,11 @@ export default function ThreadScreen({
   return (
     <ScreenLayout
       title={
-        thread
-          ? (getOtherParticipantName(thread, userId) ?? t('common.deletedUser'))
-          : t('threads.title')
+        thread ? (otherUserName ?? t('common.deletedUser')) : t('threads.title')
       }
       action={
-        thread &&
-        !thread.isClosed &&
+        // A block covers every post, so it is offered after this thread has closed too.
+        Boolean(otherUserName) &&
         !isBlocked && (
           <IconButton
             icon="ban-outline"
@@ -101,7 +101,7 @@ export default function ThreadScreen({
             <ListHeader>
               <Card
                 onPress={() =>
-                  navigation.navigate('LostFoundPost', {
+                  openLinkedScreen('LostFoundPost', {
                     postId: loadedThread.contextId,
                   })
                 }

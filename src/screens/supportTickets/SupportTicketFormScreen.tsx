@@ -10,19 +10,18 @@ import PhotosField from '../../components/attachments/PhotosField';
 import { usePhotoUploads } from '../../components/attachments/usePhotoUploads';
 import FormScreenLayout from '../../components/form/FormScreenLayout';
 import TextField from '../../components/form/TextField';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useRequestId } from '../../hooks/useRequestId';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
-import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createSupportTicket } from '../../services/supportTicketService';
 
-export default function SupportTicketFormScreen({
-  navigation,
-}: AppScreenProps<'SupportTicketForm'>): ReactNode {
+export default function SupportTicketFormScreen(): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const { getRequestId } = useRequestId();
+  const replaceScreen = useReplaceScreen();
   const photoUploads = usePhotoUploads('ticket');
   const form = useValidatedForm(supportTicketTextSchema, {
     subject: '',
@@ -36,7 +35,7 @@ export default function SupportTicketFormScreen({
       ...values,
       attachments: await photoUploads.finishUploads(),
     };
-    navigation.replace(
+    replaceScreen(
       'SupportTicket',
       await createSupportTicket(firebase, {
         ...request,

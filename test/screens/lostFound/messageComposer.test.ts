@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+import { getUsageReference } from '../../../functions/src/rateLimits/rateLimit';
+import { MESSAGE_QUOTA } from '../../../functions/src/threads/addMessage';
+import { setUpCallableFaults } from '../../fixtures/callableFaults';
+import {
+  fillFields,
+  openLink,
+  pressControls,
+  setOnline,
+} from '../../fixtures/interactions';
+import { seedPostWithThread } from '../../fixtures/lostFound';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+const { dropNextResponse, holdRequests } = setUpCallableFaults();
+
+const REPLY = 'Where was it?';
+
+let threadId;
+let device;
+
+const typeMessage = text => fillFields({ 'Write a message': text });
+
+async function countReplies() {
+  const messages = await server.readCollection(`threads/${threadId}/messages`);
+  return messages.filter(({ text }) => text === REPLY).length;
+}
+
+async function sendWithLostResponse() {
+  dropNextResponse('sendLostFoundMessage');
+  await pressControls('Send');
+  await screen.findByText(/Couldn't reach the server/);
+}
+
+beforeEach(async () => {
+  ({ threadId } = await seedPostWithThread(server));
+  device = await launchApp('citizen-a');
+  await openLink(device, `jiwar://threads/${threadId}`);
+  await typeMessage(REPLY);
+});
+
+test('a message that fails offline keeps its text and offers a retry', async () => {
+  await setOnline(device, false);
+
+  await pressControls('Send');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
+  expect(screen.getByDisplayValue(REPLY)).toBeOnTheScreen();
+});
+
+test('a retry after a lost response does not duplicate the message', async () => {
+  await sendWithLostResponse();
+
+  await pressControls('Retry');
+
+  await screen.findByDisplayValue('');
+  expect(await countReplies()).toBe(1);
+});
+
+test('the same text is a new message once the failed one has been cleared', async () => {
+  await sendWithLostResponse();
+  await typeMessage('');
+  await typeMessage(REPLY);
+  expect(screen.queryByText('Retry')).toBeNull();
+
+  await pressControls('Send');
+
+  await screen.findByDisplayValue('');
+  expect(await countReplies()).toBe(2);
+});
+
+test('text that is typed while a message is pending stays in the field', async () => {
+  const releaseRequests = holdRequests('sendLostFoundMessage');
+  await pressControls('Send');
+  await screen.findByLabelText('Sending');
+  await typeMessage(`${REPLY}And when?`);
+
+  await releaseRequests();
+
+  expect(await screen.findByDisplayValue('And when?')).toBeOnTheScreen();
+});
+
+test('a message of more than 2,000 characters is refused', async () => {
+  await typeMessage('x'.repeat(2001));
+
+  await pressControls('Send');
+
+  expect(
+    await screen.findByText('Use at most 2000 characters'),
+  ).toBeOnTheScreen();
+});
+
+test('the daily limit is explained, and the text stays', async () => {
+  const context = server.createContext('citizen-a');
+  await getUsageReference(context, MESSAGE_QUOTA).set({
+    usedAt: Array(200).fill(context.now),
+    expiresAt: context.now,
+  });
+
+  await pressControls('Send');
+
+  expect(
+    await screen.findByText(/You can send up to 200 messages a day/),
+  ).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(REPLY)).toBeOnTheScreen();
+});
+
+test('going back asks before it discards a typed message', async () => {
+  await pressControls('Go back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ import UploadStatusStrip, { type UploadStatusProps } from './UploadStatusStrip';
 interface LocalMediaPreviewProps extends UploadStatusProps {
   media: PreparedMedia;
   label: string;
+  isViewerDisabled?: boolean;
   /** Omit it where the file can no longer be removed. */
   onRemove?(): void;
 }
@@ -22,6 +23,7 @@ interface LocalMediaPreviewProps extends UploadStatusProps {
 export default function LocalMediaPreview({
   media,
   label,
+  isViewerDisabled,
   onRemove,
   ...uploadStatus
 }: LocalMediaPreviewProps): ReactNode {
@@ -58,6 +60,7 @@ export default function LocalMediaPreview({
       <ThumbnailButton
         label={label}
         isVideo={kind === 'video'}
+        isDisabled={isViewerDisabled}
         onPress={() => setIsViewerOpen(true)}
       >
         <Image

@@ -13,6 +13,9 @@ import type { CapturePermissions } from './useCapturePermissions';
 interface PhotoSourceTilesProps {
   capturePermissions: CapturePermissions;
   remainingCount: number;
+  isDisabled?: boolean;
+  /** Receives each pick as it starts. `addition` settles after the last `onPhoto`. */
+  trackAddition(addition: Promise<void>): Promise<void>;
   /** Receives each picked photo after it is resized. */
   onPhoto(photo: PreparedMedia): Promise<void> | void;
 }
@@ -20,11 +23,14 @@ interface PhotoSourceTilesProps {
 export default function PhotoSourceTiles({
   capturePermissions,
   remainingCount,
+  isDisabled = false,
+  trackAddition,
   onPhoto,
 }: PhotoSourceTilesProps): ReactNode {
   const { t } = useLocale();
   const dependencies = useDependencies();
-  const picking = useAsyncAction(async (source: MediaSource) => {
+
+  async function addPhotos(source: MediaSource): Promise<void> {
     if (
       source === 'camera' &&
       !(await capturePermissions.requestCapturePermission('camera'))
@@ -39,9 +45,13 @@ export default function PhotoSourceTiles({
     for (const photo of photos.slice(0, remainingCount)) {
       await onPhoto(await preparePhoto(dependencies, photo));
     }
-  });
+  }
+
+  const picking = useAsyncAction((source: MediaSource) =>
+    trackAddition(addPhotos(source)),
+  );
   const tileState = {
-    isDisabled: remainingCount <= 0,
+    isDisabled: isDisabled || remainingCount <= 0,
     isPending: picking.isPending,
   };
   return (

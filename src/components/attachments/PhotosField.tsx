@@ -45,6 +45,7 @@ export default function PhotosField({
             <PhotoSourceTiles
               capturePermissions={capturePermissions}
               remainingCount={maxCount - photoCount}
+              trackAddition={photoUploads.trackAddition}
               onPhoto={addPhoto}
             />
           </Row>

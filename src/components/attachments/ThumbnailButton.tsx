@@ -8,6 +8,7 @@ import AppPressable from '../AppPressable';
 interface ThumbnailButtonProps {
   label: string;
   isVideo: boolean;
+  isDisabled?: boolean;
   /** An image that fills the button. */
   children: ReactNode;
   onPress(): void;
@@ -16,11 +17,17 @@ interface ThumbnailButtonProps {
 export default function ThumbnailButton({
   label,
   isVideo,
+  isDisabled = false,
   children,
   onPress,
 }: ThumbnailButtonProps): ReactNode {
   return (
-    <AppPressable aria-label={label} onPress={onPress} style={styles.button}>
+    <AppPressable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.button}
+    >
       {children}
       {isVideo && (
         <View style={styles.playBadge}>

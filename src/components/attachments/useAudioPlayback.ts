@@ -23,15 +23,17 @@ export function useAudioPlayback(
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
   const isLoaded = useRef(false);
+  const isMounted = useRef(false);
 
-  useEffect(
-    () => () => {
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
       if (isLoaded.current) {
         audioPlayer.stopPlayback().catch(reportError);
       }
-    },
-    [audioPlayer, reportError],
-  );
+    };
+  }, [audioPlayer, reportError]);
 
   function resetPlayback(): void {
     isLoaded.current = false;
@@ -46,6 +48,9 @@ export function useAudioPlayback(
 
   async function startPlayback(): Promise<void> {
     const uri = await loadUri();
+    if (!isMounted.current) {
+      return;
+    }
     isLoaded.current = true;
     await audioPlayer.startPlayback(uri, {
       onProgress: setPositionMs,

@@ -28,6 +28,8 @@ export interface PhotoUploads {
   storedPhotos: Attachment[];
   newPhotos: NewPhoto[];
   hasChanges: boolean;
+  /** Makes `finishUploads` wait for a pick whose photos are still being resized. */
+  trackAddition(addition: Promise<void>): Promise<void>;
   addPhoto(media: PreparedMedia): void;
   retryPhoto(photo: NewPhoto): void;
   removePhoto(photoId: string): void;
@@ -45,6 +47,16 @@ export function usePhotoUploads(
   const [storedPhotos, setStoredPhotos] = useState(initialPhotos);
   const [newPhotos, setNewPhotos] = useState<NewPhoto[]>([]);
   const uploadsById = useRef(new Map<string, MediaUpload>()).current;
+  // `finishUploads` also needs the photos that are added after the render that called it.
+  const photosById = useRef(new Map<string, NewPhoto>()).current;
+  const latestAddition = useRef<Promise<void> | null>(null);
+
+  function trackAddition(addition: Promise<void>): Promise<void> {
+    latestAddition.current = addition.finally(() => {
+      latestAddition.current = null;
+    });
+    return latestAddition.current;
+  }
 
   function updatePhoto(photoId: string, changes: Partial<NewPhoto>): void {
     setNewPhotos(photos =>
@@ -80,20 +92,23 @@ export function usePhotoUploads(
       progress: null,
       hasFailed: false,
     };
+    photosById.set(photo.id, photo);
     setNewPhotos(photos => [...photos, photo]);
     startUpload(photo);
   }
 
   function removePhoto(photoId: string): void {
     uploadsById.get(photoId)?.cancelUpload();
+    photosById.delete(photoId);
     setNewPhotos(photos => photos.filter(photo => photo.id !== photoId));
     setStoredPhotos(photos => photos.filter(photo => photo.id !== photoId));
   }
 
   async function finishUploads(): Promise<PhotoInput[]> {
     try {
+      await latestAddition.current;
       const uploads = await Promise.all(
-        newPhotos.map(
+        [...photosById.values()].map(
           photo => uploadsById.get(photo.id)?.result ?? startUpload(photo),
         ),
       );
@@ -116,6 +131,7 @@ export function usePhotoUploads(
     storedPhotos,
     newPhotos,
     hasChanges,
+    trackAddition,
     addPhoto,
     retryPhoto: startUpload,
     removePhoto,

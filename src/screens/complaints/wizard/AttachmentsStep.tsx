@@ -40,7 +40,7 @@ export default function AttachmentsStep({
   const capturePermissions = useCapturePermissions();
   const [isChoosingVideoSource, setIsChoosingVideoSource] = useState(false);
   const [videoErrorText, setVideoErrorText] = useState<string | null>(null);
-  const { draft, goToNextStep } = wizard;
+  const { draft, isAddingFiles, trackAddition, goToNextStep } = wizard;
 
   function addAttachment(media: PreparedMedia): Promise<void> {
     return draftFileManager.addAttachment(draft.id, media);
@@ -56,8 +56,12 @@ export default function AttachmentsStep({
   const { elapsedSec, startRecording, stopRecording } = useVoiceRecorder(
     capturePermissions,
     addAttachment,
+    trackAddition,
   );
-  const videoPicking = useAsyncAction(async (source: MediaSource) => {
+  // One source at a time: the camera would take the microphone, and the limits count only added files.
+  const isBusy = isAddingFiles || elapsedSec !== null;
+
+  async function addVideo(source: MediaSource): Promise<void> {
     setIsChoosingVideoSource(false);
     setVideoErrorText(null);
     if (
@@ -73,13 +77,18 @@ export default function AttachmentsStep({
     if (video) {
       await addAttachment(await prepareVideo(dependencies, video));
     }
-  }, setVideoErrorText);
+  }
+
+  const videoPicking = useAsyncAction(
+    (source: MediaSource) => trackAddition(addVideo(source)),
+    setVideoErrorText,
+  );
 
   return (
     <WizardStepLayout
       wizard={wizard}
       heading={t('wizard.attachmentsHeading')}
-      isNextDisabled={videoPicking.isPending}
+      isNextDisabled={isAddingFiles}
       onNext={goToNextStep}
     >
       {isMediaAvailable ? (
@@ -88,19 +97,21 @@ export default function AttachmentsStep({
             <PhotoSourceTiles
               capturePermissions={capturePermissions}
               remainingCount={countRemaining('photo')}
+              isDisabled={isBusy}
+              trackAddition={trackAddition}
               onPhoto={addAttachment}
             />
             <AttachmentSourceTile
               icon="videocam-outline"
               label={t('media.video')}
-              isDisabled={countRemaining('video') === 0}
+              isDisabled={isBusy || countRemaining('video') === 0}
               isPending={videoPicking.isPending}
               onPress={() => setIsChoosingVideoSource(!isChoosingVideoSource)}
             />
             <AttachmentSourceTile
               icon="mic-outline"
               label={t('media.voice')}
-              isDisabled={countRemaining('audio') === 0 || elapsedSec !== null}
+              isDisabled={isBusy || countRemaining('audio') === 0}
               onPress={startRecording}
             />
           </Row>
@@ -109,7 +120,7 @@ export default function AttachmentsStep({
       ) : (
         <InlineNotice text={t('refusals.media-unavailable')} />
       )}
-      {isChoosingVideoSource && (
+      {isChoosingVideoSource && !isBusy && (
         <ButtonRow>
           <AppButton
             variant="secondary"

@@ -43,6 +43,8 @@ export default function DraftAttachmentList({
           key={attachment.id}
           media={locateDraftMedia(fileSystem, attachment)}
           label={label}
+          // The success dialog can open at any time, and iOS presents no modal while another closes.
+          isViewerDisabled={draft.isQueued}
           isUploaded={attachment.upload !== null}
           uploadState={uploadStates[attachment.id]}
           onRetry={retrying.execute}

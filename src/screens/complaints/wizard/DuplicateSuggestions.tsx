@@ -1,10 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import AppText from '../../../components/AppText';
 import ModalButton from '../../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
 import SectionHeading from '../../../components/SectionHeading';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
+import { useReplaceScreen } from '../../../hooks/useReplaceScreen';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createDuplicateComplaintsSource } from '../../../services/nearbyComplaintService';
@@ -23,7 +23,7 @@ export default function DuplicateSuggestions({
   wizard: { draft },
 }: WizardStepProps): ReactNode {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const { firebase } = useDependencies();
   const { draftFileManager } = useStores();
   const { location, categoryId } = draft;
@@ -45,9 +45,7 @@ export default function DuplicateSuggestions({
       complaintId,
       hasComplaintSupport: true,
     });
-    navigation.dispatch(
-      StackActions.replace('PublicComplaint', { complaintId }),
-    );
+    replaceScreen('PublicComplaint', { complaintId });
     await draftFileManager.discardDraft(draft.id);
   }
 

@@ -52,7 +52,11 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
       return (
         <InlineNotice
           tone="danger"
-          text={t('wizard.uploadFailed')}
+          text={
+            draft.refusal?.reason === 'upload-quota-exceeded'
+              ? describeRefusal(draft.refusal)
+              : t('wizard.uploadFailed')
+          }
           actions={[omitAction, ...retryActions]}
         />
       );

@@ -13,6 +13,7 @@ export default function ReviewStep({ wizard }: WizardStepProps): ReactNode {
       wizard={wizard}
       heading={t('wizard.reviewHeading')}
       nextLabel={t('wizard.submit')}
+      isNextDisabled={wizard.isAddingFiles}
       onNext={() => draftQueue.enqueueDraft(wizard.draft.id)}
     >
       <DraftSummary draft={wizard.draft} />

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { SECOND_MS } from '../../../../domain/dateTime';
 import { MAX_DURATION_SEC } from '../../../../domain/media/attachment';
@@ -14,27 +15,34 @@ interface VoiceRecorder {
   stopRecording(): void;
 }
 
-/** A recording also ends, and is kept, at the duration limit, in the background and when the step closes. */
+/** A recording also ends, and is kept, at the duration limit, in the background and when the step is left. */
 export function useVoiceRecorder(
   { requestCapturePermission }: CapturePermissions,
   onRecorded: (recording: PreparedMedia) => Promise<void>,
+  trackAddition: (addition: Promise<void>) => Promise<void>,
 ): VoiceRecorder {
   const { audioRecorder } = useDependencies();
   const [elapsedSec, setElapsedSec] = useState<number | null>(null);
+  const isFocused = useIsFocused();
+  const isStepVisible = useRef(false);
 
   const starting = useAsyncAction(async () => {
-    if (await requestCapturePermission('microphone')) {
-      await audioRecorder.startRecording(elapsedMs =>
-        setElapsedSec(Math.floor(elapsedMs / SECOND_MS)),
-      );
+    if (!(await requestCapturePermission('microphone'))) {
+      return;
+    }
+    await audioRecorder.startRecording(elapsedMs =>
+      setElapsedSec(Math.floor(elapsedMs / SECOND_MS)),
+    );
+    if (isStepVisible.current) {
       setElapsedSec(0);
+    } else {
+      // The user left while the recorder was starting, so no control could stop it.
+      await audioRecorder.stopRecording();
+      setElapsedSec(null);
     }
   });
 
-  const stopping = useAsyncAction(async () => {
-    if (elapsedSec === null) {
-      return;
-    }
+  async function saveRecording(durationSec: number): Promise<void> {
     const file = await audioRecorder
       .stopRecording()
       .finally(() => setElapsedSec(null));
@@ -42,8 +50,14 @@ export function useVoiceRecorder(
       kind: 'audio',
       file,
       thumbnail: null,
-      durationSec: Math.min(Math.max(elapsedSec, 1), MAX_DURATION_SEC.audio),
+      durationSec: Math.min(Math.max(durationSec, 1), MAX_DURATION_SEC.audio),
     });
+  }
+
+  const stopping = useAsyncAction(async () => {
+    if (elapsedSec !== null) {
+      await trackAddition(saveRecording(elapsedSec));
+    }
   });
 
   const finishRecording = useEffectEvent(stopping.execute);
@@ -57,15 +71,20 @@ export function useVoiceRecorder(
   }, [hasReachedLimit]);
 
   useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    isStepVisible.current = true;
     const subscription = AppState.addEventListener(
       'change',
       appState => appState === 'background' && finishRecording(),
     );
     return () => {
+      isStepVisible.current = false;
       subscription.remove();
       finishRecording();
     };
-  }, []);
+  }, [isFocused]);
 
   return {
     elapsedSec,

@@ -18,6 +18,9 @@ import { useStores } from '../../../stores/StoresContext';
 export interface Wizard {
   draft: ComplaintDraft;
   hasStorageFailure: boolean;
+  /** True while a picked or recorded file is not in the draft yet. */
+  isAddingFiles: boolean;
+  trackAddition(addition: Promise<void>): Promise<void>;
   changeDraft(changes: Partial<ComplaintDraft>): void;
   goToNextStep(changes?: Partial<ComplaintDraft>): void;
   /** Leaves the wizard from any step. The draft stays on the device. */
@@ -38,6 +41,10 @@ export function useWizard(draft: ComplaintDraft): Wizard {
     draftStore,
     state => state.hasStorageFailure,
   );
+  const isAddingFiles = useStore(
+    draftStore,
+    state => (state.pendingAdditionCounts[draft.id] ?? 0) > 0,
+  );
   const isClosing = useRef(false);
   const stepIndex = WIZARD_STEPS.indexOf(draft.step);
 
@@ -46,7 +53,8 @@ export function useWizard(draft: ComplaintDraft): Wizard {
   }
 
   function handleBack(action: NavigationAction): void {
-    if (!isBackAction(action)) {
+    // A link to a screen below pops without a `source`; the back gesture has one.
+    if (!isBackAction(action) || (action.type === 'POP' && !action.source)) {
       navigation.dispatch(action);
       return;
     }
@@ -65,6 +73,9 @@ export function useWizard(draft: ComplaintDraft): Wizard {
   return {
     draft,
     hasStorageFailure,
+    isAddingFiles,
+    trackAddition: addition =>
+      draftStore.getState().trackAddition(draft.id, addition),
     changeDraft,
     goToNextStep: changes =>
       changeDraft({

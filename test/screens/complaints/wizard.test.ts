@@ -1,0 +1,138 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { seedComplaint } from '../../fixtures/complaints';
+import { listStorageKeysContaining } from '../../fixtures/drafts';
+import {
+  dropPin,
+  fillFields,
+  findField,
+  pressControls,
+  tapCounter,
+} from '../../fixtures/interactions';
+import { suspendNextCall } from '../../fixtures/suspendNextCall';
+import { setUpTestApp } from '../../fixtures/testApp';
+import {
+  advanceToAttachmentsStep,
+  advanceToDetailsStep,
+  advanceToLocationStep,
+  attachPhotos,
+  DRAFT_TITLE,
+  REF_NO_PATTERN,
+  submitFromAttachmentsStep,
+} from '../../fixtures/wizard';
+
+const CENTER_TEXT = '23.58413, 58.40778';
+
+const { server, launchApp } = setUpTestApp();
+
+/** Returns a function that presses Android's back button. */
+function captureBackButton() {
+  const listeners = new Set();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_eventName, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+  return () =>
+    act(async () => [...listeners].reverse().some(listener => listener()));
+}
+
+test('a private complaint with one photo takes at most 10 taps from Home', async () => {
+  const device = await launchApp('citizen-a');
+  tapCounter.count = 0;
+
+  await advanceToAttachmentsStep();
+  await attachPhotos(device, 1);
+  await submitFromAttachmentsStep();
+
+  expect(await screen.findByText(REF_NO_PATTERN)).toBeOnTheScreen();
+  expect(tapCounter.count).toBeLessThanOrEqual(10);
+  expect(await server.readCollection('publicComplaints')).toEqual([]);
+});
+
+test('a short title and description get errors at their fields', async () => {
+  await launchApp('citizen-a');
+  await advanceToDetailsStep();
+
+  await fillFields({ Title: 'Hole', Description: 'Too short' });
+  await pressControls('Next');
+
+  expect(await screen.findAllByRole('alert')).toHaveLength(2);
+});
+
+test("Android's back button returns to the previous step with its text", async () => {
+  const pressBackButton = captureBackButton();
+  await launchApp('citizen-a');
+  await advanceToLocationStep();
+
+  await pressBackButton();
+
+  expect(await findField('Title')).toHaveDisplayValue(DRAFT_TITLE);
+});
+
+describe('with location denied', () => {
+  beforeEach(async () => {
+    const device = await launchApp('citizen-a');
+    device.permissions.setDenied('location', true);
+    await advanceToLocationStep();
+    await screen.findByText(
+      'Location access is off, so place the pin yourself.',
+    );
+  });
+
+  test('a pin at the default centre is used after a confirmation', async () => {
+    await pressControls('Next', 'Yes, it is here', 'Next', 'Next');
+
+    expect(await screen.findByText('Review and submit')).toBeOnTheScreen();
+    expect(screen.getByText(CENTER_TEXT)).toBeOnTheScreen();
+  });
+
+  test('a pin that the user moved needs no confirmation', async () => {
+    await dropPin({ lat: 23.57, lng: 58.39 });
+
+    await pressControls('Next');
+
+    expect(await screen.findByText('Step 4 of 6')).toBeOnTheScreen();
+  });
+});
+
+test("a late device position does not move the user's pin", async () => {
+  const device = await launchApp('citizen-a');
+  const resumeLocating = suspendNextCall(
+    device.geolocation,
+    'getCurrentPosition',
+  );
+  await advanceToLocationStep();
+  await dropPin({ lat: 23.57, lng: 58.39 });
+
+  await act(async () => resumeLocating());
+
+  expect(screen.getByText('23.57000, 58.39000')).toBeOnTheScreen();
+});
+
+test('"Support this instead" supports the nearby complaint and deletes the draft', async () => {
+  await seedComplaint(server, { owner: 'citizen-b', isPublic: true });
+  const device = await launchApp('citizen-a');
+  await advanceToLocationStep();
+
+  await pressControls('Support this instead', 'Support');
+
+  expect(await screen.findByText('Public complaint')).toBeOnTheScreen();
+  expect(await server.readCollection('complaints')).toMatchObject([
+    { supportCount: 1 },
+  ]);
+  await waitFor(async () =>
+    expect(await listStorageKeysContaining(device, DRAFT_TITLE)).toEqual([]),
+  );
+});
+
+test("the user's own nearby complaint is suggested without a support button", async () => {
+  await seedComplaint(server, { isPublic: true });
+  await launchApp('citizen-a');
+
+  await advanceToLocationStep();
+
+  expect(await screen.findByText('This is your complaint')).toBeOnTheScreen();
+  expect(screen.queryByText('Support this instead')).toBeNull();
+});

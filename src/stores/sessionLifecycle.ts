@@ -32,9 +32,13 @@ export async function eraseSession(
   stores: AppStores,
   userId: string,
 ): Promise<void> {
+  const { sessionStore, draftFileManager } = stores;
+  sessionStore.setState({ isSigningOut: true });
   closeSession(dependencies, stores);
-  await endAuthSession(dependencies.firebase);
-  await stores.draftFileManager.discardUserDrafts(userId);
+  await endAuthSession(dependencies.firebase).finally(() =>
+    sessionStore.setState({ isSigningOut: false }),
+  );
+  await draftFileManager.discardUserDrafts(userId);
 }
 
 /** If the token cannot be removed now, the server removes it when another account registers it. */
@@ -66,7 +70,8 @@ export function observeSession(
   async function applyUser(user: User): Promise<void> {
     latestUser = user;
     await refreshOutdatedClaims(firebase, user).catch(reportError);
-    if (latestUser !== user) {
+    // Removing the push token changes the profile, so a snapshot can arrive during the sign-out.
+    if (latestUser !== user || sessionStore.getState().isSigningOut) {
       return;
     }
     const previousUser = sessionStore.getState().user;

@@ -9,6 +9,8 @@ interface SessionState {
   user: User | null;
   /** The latest token from `PushService`. It is not persisted. */
   devicePushToken: string | null;
+  /** True from the removal of the profile until Firebase Auth has signed out. */
+  isSigningOut: boolean;
   restoreUser(): Promise<void>;
   setUser(user: User | null): void;
 }
@@ -23,6 +25,7 @@ export function createSessionStore({
   return createStore<SessionState>(set => ({
     user: null,
     devicePushToken: null,
+    isSigningOut: false,
 
     async restoreUser() {
       set({ user: await loadPersistedValue(storage, STORAGE_KEY, userSchema) });

@@ -25,6 +25,17 @@ import { useStores } from '../../stores/StoresContext';
 import CodeInput from './CodeInput';
 import SignInLayout from './SignInLayout';
 
+/** A pasted or autofilled code is appended to the field's text, and replaces `currentCode`. */
+function extractCode(text: string, currentCode: string): string {
+  const digits = normaliseSignInCode(text);
+  const startIndex =
+    digits.startsWith(currentCode) &&
+    digits.length >= currentCode.length + SIGN_IN_CODE_LENGTH
+      ? currentCode.length
+      : 0;
+  return digits.slice(startIndex, startIndex + SIGN_IN_CODE_LENGTH);
+}
+
 export default function CodeEntryScreen({
   navigation,
   route,
@@ -67,7 +78,7 @@ export default function CodeEntryScreen({
   }, showFailure);
 
   function changeCode(text: string): void {
-    const digits = normaliseSignInCode(text).slice(0, SIGN_IN_CODE_LENGTH);
+    const digits = extractCode(text, code);
     if (digits === code) {
       return;
     }

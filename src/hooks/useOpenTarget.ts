@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { NotificationTarget } from '../../domain/notifications/notification';
 import { useLocale } from '../i18n/useLocale';
 import { useFlashMessage } from './useFlashMessage';
+import { useOpenScreen } from './useOpenScreen';
 import { useRequireSignIn, useViewerRole } from './useSession';
 
 /** Returns a function that opens the screen of a notification or link. A guest signs in first for a private one. */
 export function useOpenTarget(): (target: NotificationTarget) => void {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
   const role = useViewerRole();
   const requireSignIn = useRequireSignIn();
   const showMessage = useFlashMessage();
@@ -26,28 +26,28 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
     }
     switch (targetType) {
       case 'publicComplaint':
-        return navigation.navigate('PublicComplaint', {
+        return openScreen('PublicComplaint', {
           complaintId: targetId,
         });
       case 'lostFoundPost':
-        return navigation.navigate('LostFoundPost', { postId: targetId });
+        return openScreen('LostFoundPost', { postId: targetId });
       case 'complaint':
         return requireSignIn(() =>
-          navigation.navigate(isStaff ? 'StaffComplaint' : 'ComplaintDetail', {
+          openScreen(isStaff ? 'StaffComplaint' : 'ComplaintDetail', {
             complaintId: targetId,
           }),
         );
       case 'appointment':
         return requireSignIn(() =>
-          navigation.navigate('AppointmentDetail', { appointmentId: targetId }),
+          openScreen('AppointmentDetail', { appointmentId: targetId }),
         );
       case 'thread':
         return requireSignIn(() =>
-          navigation.navigate('Thread', { threadId: targetId }),
+          openScreen('Thread', { threadId: targetId }),
         );
       case 'supportTicket':
         return requireSignIn(() =>
-          navigation.navigate('SupportTicket', { ticketId: targetId }),
+          openScreen('SupportTicket', { ticketId: targetId }),
         );
     }
   };

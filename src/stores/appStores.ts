@@ -19,6 +19,7 @@ import {
   createFlashMessageStore,
   type FlashMessageStore,
 } from './flashMessageStore';
+import { createLaunchStore, type LaunchStore } from './launchStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
 import {
   createPreferencesStore,
@@ -38,6 +39,7 @@ export interface AppStores {
   draftStore: DraftStore;
   flashMessageStore: FlashMessageStore;
   i18n: I18n;
+  launchStore: LaunchStore;
   mediaUriResolver: MediaUriResolver;
   networkStore: NetworkStore;
   preferencesStore: PreferencesStore;
@@ -80,6 +82,7 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
     draftStore,
     flashMessageStore: createFlashMessageStore(),
     i18n: createI18n(DEFAULT_LANGUAGE),
+    launchStore: createLaunchStore(),
     mediaUriResolver: createMediaUriResolver(mediaStore),
     networkStore,
     preferencesStore: createPreferencesStore(dependencies),

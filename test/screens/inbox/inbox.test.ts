@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getTestUser } from '../../../dev/seed/seedGovernorate';
+import { addNotification } from '../../../functions/src/notifications/addNotification';
+import { seedComplaintWithStatus } from '../../fixtures/complaints';
+import { findControl, pressControls } from '../../fixtures/interactions';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, createDevice, launchApp } = setUpTestApp();
+
+function waitForProfile(expectedFields) {
+  return waitFor(async () =>
+    expect(await server.readDocument('users/citizen-a')).toMatchObject(
+      expectedFields,
+    ),
+  );
+}
+
+test('a notification opens its complaint and becomes read', async () => {
+  await seedComplaintWithStatus(server, 'in_progress');
+  await launchApp('citizen-a');
+
+  await pressControls('Notifications, 2 unread', /is now: In progress/);
+  await screen.findByText('Timeline');
+  await pressControls('Go back', 'Go back');
+
+  expect(await findControl('Notifications, 1 unread')).toBeOnTheScreen();
+});
+
+test('"Mark all as read" clears every unread marker', async () => {
+  await seedComplaintWithStatus(server, 'in_progress');
+  await launchApp('citizen-a');
+  await pressControls('Notifications, 2 unread');
+  await screen.findAllByLabelText('Unread');
+
+  await pressControls('Mark all as read');
+
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Unread').length).toBe(0),
+  );
+  await waitFor(async () =>
+    expect(await server.readCollection('notifications')).toMatchObject([
+      { read: true },
+      { read: true },
+    ]),
+  );
+});
+
+test('the inbox updates live with the notification permission denied', async () => {
+  const device = createDevice();
+  device.permissions.setDenied('notifications', true);
+  await launchApp('citizen-a', device);
+  await pressControls('Notifications');
+  await screen.findByText('No notifications');
+
+  await seedComplaintWithStatus(server, 'received');
+
+  expect(await screen.findByText(/is now: Received/)).toBeOnTheScreen();
+});
+
+test('a muted kind reaches the inbox without an alert', async () => {
+  const device = await launchApp('citizen-a');
+  await pressControls('More', 'Complaint updates', 'Home');
+  await waitForProfile({
+    pushToken: expect.any(String),
+    notificationPreferences: { complaints: false },
+  });
+
+  await seedComplaintWithStatus(server, 'received');
+  // A later alert of another kind shows that the muted one has had time to arrive.
+  const batch = server.firestore.batch();
+  addNotification(server.createContext(), batch, getTestUser('citizen-a'), {
+    kind: 'support_ticket_replied',
+    targetId: 'ticket',
+  });
+  await batch.commit();
+
+  await findControl('Notifications, 2 unread');
+  await waitFor(() =>
+    expect(device.localNotifications.shownAlerts).toMatchObject([
+      { targetType: 'supportTicket' },
+    ]),
+  );
+});

@@ -1,5 +1,6 @@
 import {
   collection,
+  limit,
   orderBy,
   query,
   where,
@@ -19,7 +20,11 @@ import type { FirebaseClients } from '../platform/AppDependencies';
 import { fetchCount } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import { createListSource, type ListSource } from './sources/listSource';
-import { createRequestSource, type ValueSource } from './sources/valueSource';
+import {
+  createQuerySource,
+  createRequestSource,
+  type ValueSource,
+} from './sources/valueSource';
 
 export type QueueStatusFilter = 'open' | 'overdue' | ComplaintStatus;
 
@@ -104,6 +109,22 @@ export function createRefNoListSource(
     `complaintSearch/${refNo}`,
     complaintSchema,
     query(queryComplaints(firebase, departmentId), where('refNo', '==', refNo)),
+  );
+}
+
+/** Has at most one element, and emits whenever a complaint of the department arrives or changes. */
+export function createLatestUpdateSource(
+  firebase: FirebaseClients,
+  departmentId: string,
+): ValueSource<Pick<Complaint, 'id' | 'updatedAt'>[]> {
+  return createQuerySource(
+    `latestComplaintUpdate/${departmentId}`,
+    complaintSchema.pick({ id: true, updatedAt: true }),
+    query(
+      queryComplaints(firebase, departmentId),
+      orderBy('updatedAt', 'desc'),
+      limit(1),
+    ),
   );
 }
 

@@ -13,6 +13,7 @@ import { usePagedList } from '../../hooks/usePagedList';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import {
+  createLatestUpdateSource,
   createQueueCountsSource,
   createQueueListSource,
   type QueueFilter,
@@ -44,14 +45,17 @@ export default function ComplaintQueue({
   const counts = useFocusedRemoteValue(
     createQueueCountsSource(firebase, departmentId),
   );
+  const latestUpdate = useFocusedRemoteValue(
+    createLatestUpdateSource(firebase, departmentId),
+  ).value;
 
-  // Counts are not live, so they are requested again when the live list changes.
+  // Counts are not live, so they are requested again after a change, which can be beyond the loaded pages.
   const refreshCounts = useEffectEvent(counts.refresh);
   useEffect(() => {
     if (list.value) {
       refreshCounts();
     }
-  }, [list.value]);
+  }, [list.value, latestUpdate]);
 
   const selectStatus = (status: QueueStatusFilter): void =>
     setFilter({ ...filter, status });

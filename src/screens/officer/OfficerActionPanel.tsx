@@ -59,8 +59,7 @@ export default function OfficerActionPanel({
       </ButtonRow>
       {openTransition && (
         <TransitionSheet
-          complaintId={complaint.id}
-          isPublic={complaint.isPublic}
+          complaint={complaint}
           transition={openTransition}
           onClose={() => setOpenTransition(null)}
         />

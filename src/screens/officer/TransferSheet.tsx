@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type * as z from 'zod';
 import {
@@ -12,6 +11,7 @@ import ChoiceField from '../../components/form/ChoiceField';
 import FormSheet from '../../components/form/FormSheet';
 import TextField from '../../components/form/TextField';
 import { getNameOptions } from '../../components/getNameOptions';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useCatalogueNames, useGovernorate } from '../../hooks/useGovernorate';
 import { useViewerRole } from '../../hooks/useSession';
@@ -34,7 +34,7 @@ export default function TransferSheet({
   onClose,
 }: TransferSheetProps): ReactNode {
   const { t, language } = useLocale();
-  const navigation = useNavigation();
+  const closeScreen = useCloseForm();
   const { firebase } = useDependencies();
   const { departments, categories } = useGovernorate();
   const { getDepartmentName } = useCatalogueNames();
@@ -55,15 +55,14 @@ export default function TransferSheet({
     values: z.output<typeof transferFormSchema>,
   ): Promise<void> {
     await transferComplaint(firebase, { ...values, complaintId: complaint.id });
-    showMessage(
-      'success',
-      t('complaints.transferredTo', {
-        department: getDepartmentName(values.departmentId),
-      }),
-    );
+    const successText = t('complaints.transferredTo', {
+      department: getDepartmentName(values.departmentId),
+    });
     // An officer can no longer read the complaint.
     if (role === 'officer') {
-      navigation.goBack();
+      closeScreen(successText);
+    } else {
+      showMessage('success', successText);
     }
   }
 

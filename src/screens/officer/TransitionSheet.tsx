@@ -1,8 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type * as z from 'zod';
+import type { Complaint } from '../../../domain/complaints/complaint';
 import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
 import { changeComplaintStatusContract } from '../../../domain/complaints/contracts';
-import type { ComplaintTransition } from '../../../domain/complaints/transitions';
+import {
+  listTransitions,
+  type ComplaintTransition,
+} from '../../../domain/complaints/transitions';
+import { isRefusal } from '../../../domain/refusal';
 import PhotosField from '../../components/attachments/PhotosField';
 import { usePhotoUploads } from '../../components/attachments/usePhotoUploads';
 import InlineNotice from '../../components/feedback/InlineNotice';
@@ -20,21 +25,26 @@ const transitionFormSchema = changeComplaintStatusContract.inputSchema.pick({
 });
 
 interface TransitionSheetProps {
-  complaintId: string;
-  isPublic: boolean;
+  complaint: Complaint;
   transition: ComplaintTransition;
   onClose(): void;
 }
 
 export default function TransitionSheet({
-  complaintId,
-  isPublic,
+  complaint: { id: complaintId, isPublic, status },
   transition,
   onClose,
 }: TransitionSheetProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const { name, fromStatus, toStatus, isTextRequired } = transition;
+  const { name, toStatus, isTextRequired } = transition;
+  // After a `stale-status` refusal, the officer can confirm again if the new status permits the same change.
+  const [hasSeenConflict, setHasSeenConflict] = useState(false);
+  const isStillPermitted = listTransitions(status, 'officer').some(
+    candidate => candidate.name === name,
+  );
+  const fromStatus =
+    hasSeenConflict && isStillPermitted ? status : transition.fromStatus;
   const photoUploads = usePhotoUploads('complaint');
   const form = useValidatedForm(
     transitionFormSchema.refine(({ text }) => text || !isTextRequired, {
@@ -48,13 +58,20 @@ export default function TransitionSheet({
     texts: z.output<typeof transitionFormSchema>,
   ): Promise<void> {
     const [resolutionPhoto] = await photoUploads.finishUploads();
-    await changeComplaintStatus(firebase, {
-      ...texts,
-      complaintId,
-      fromStatus,
-      toStatus,
-      resolutionPhoto,
-    });
+    try {
+      await changeComplaintStatus(firebase, {
+        ...texts,
+        complaintId,
+        fromStatus,
+        toStatus,
+        resolutionPhoto,
+      });
+    } catch (error) {
+      if (isRefusal(error, 'stale-status')) {
+        setHasSeenConflict(true);
+      }
+      throw error;
+    }
   }
 
   return (
@@ -62,6 +79,7 @@ export default function TransitionSheet({
       title={t(`complaints.transition.${name}`)}
       submitLabel={t('common.confirm')}
       form={form}
+      hasOtherChanges={photoUploads.hasChanges}
       onSubmit={changeStatus}
       onClose={onClose}
     >

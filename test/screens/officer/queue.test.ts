@@ -5,6 +5,7 @@ import {
   writeComplaint,
   writeComplaints,
 } from '../../fixtures/complaintDocuments';
+import { seedComplaint } from '../../fixtures/complaints';
 import {
   refreshList,
   reportListLayout,
@@ -69,6 +70,14 @@ describe('with 300 open complaints', () => {
     expect(screen.getByRole('button', { name: '2' })).toHaveTextContent(
       /Overdue$/,
     );
+  });
+
+  test('the counts include a complaint that arrives beyond the loaded pages', async () => {
+    await screen.findByText('300');
+
+    await seedComplaint(server);
+
+    expect(await screen.findByText('301')).toBeOnTheScreen();
   });
 
   test('cards mark overdue complaints and unanswered replies', async () => {

@@ -17,10 +17,14 @@ type ReplaceScreen = <Name extends keyof AppRouteParams>(
 export function useReplaceScreen(): ReplaceScreen {
   const navigation = useNavigation();
   const { key } = useRoute();
-  return (name, params) =>
-    navigation.dispatch(state => ({
-      ...StackActions.replace(name, params),
-      source: key,
-      target: state.key,
-    }));
+  return (name, params) => {
+    const state = navigation.getState();
+    if (state?.routes.some(route => route.key === key)) {
+      navigation.dispatch({
+        ...StackActions.replace(name, params),
+        source: key,
+        target: state.key,
+      });
+    }
+  };
 }

@@ -79,6 +79,17 @@ export function createCacheStore({
       }
     }
 
+    /** A corrupt entry is not in `entries`, so `removeScope` would leave it on the device. */
+    async function removeCorruptEntries(): Promise<void> {
+      const storedKeys = await storage.getAllKeys();
+      const validKeys = new Set(get().entries.map(getStorageKey));
+      await Promise.all(
+        storedKeys
+          .filter(key => key.startsWith(KEY_PREFIX) && !validKeys.has(key))
+          .map(key => storage.removeItem(key)),
+      );
+    }
+
     return {
       entries: [],
 
@@ -93,6 +104,7 @@ export function createCacheStore({
             (first, second) => second.savedAtMs - first.savedAtMs,
           ),
         });
+        removeCorruptEntries().catch(crashReporter.captureException);
       },
 
       readValue(scope, cacheKey, schema) {

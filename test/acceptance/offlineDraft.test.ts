@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import {
+  findControl,
+  pressControls,
+  setOnline,
+} from '../fixtures/interactions';
+import { setUpTestApp } from '../fixtures/testApp';
+import {
+  advanceToAttachmentsStep,
+  attachPhotos,
+  DRAFT_TITLE,
+  REF_NO_PATTERN,
+  submitFromAttachmentsStep,
+  waitForPersistedCatalogue,
+} from '../fixtures/wizard';
+
+const { server, launchApp, restartApp } = setUpTestApp();
+
+test('acceptance 10: a complaint submitted offline is saved, and sent when the connection returns', async () => {
+  const device = await launchApp('citizen-a');
+  await waitForPersistedCatalogue(device);
+  await setOnline(device, false);
+  await restartApp(device);
+  await advanceToAttachmentsStep();
+  await attachPhotos(device, 1);
+  await submitFromAttachmentsStep();
+  await pressControls('Done', 'Complaints');
+  expect(await screen.findByText('Draft, waiting to send')).toBeOnTheScreen();
+  expect(await server.readCollection('complaints')).toEqual([]);
+
+  await setOnline(device, true);
+
+  expect(await screen.findByText(/^Your complaint was sent/)).toHaveTextContent(
+    REF_NO_PATTERN,
+  );
+  expect(await findControl(REF_NO_PATTERN)).toHaveTextContent(/Submitted/);
+  expect(await server.readCollection('complaints')).toMatchObject([
+    { title: DRAFT_TITLE, attachments: [{ kind: 'photo' }] },
+  ]);
+  expect(device.fileSystem.listDocuments()).toEqual([]);
+});

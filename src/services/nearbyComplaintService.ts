@@ -22,12 +22,16 @@ import {
 import type { Coordinates } from '../../domain/geography/coordinates';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import type { PublicComplaintFilter } from './publicComplaintService';
+import { fetchCount } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import { subscribeToQuery } from './sources/subscribeToQuery';
 import type { ValueSource } from './sources/valueSource';
 
 const MAX_NEARBY_READ_COUNT = 250;
 const MAX_DUPLICATE_READ_COUNT = 45;
+const RADIUS_DIVISOR = 3;
+/** Each radius adds one count read for each of its at most 9 geohash ranges. */
+const MAX_NARROWING_STEP_COUNT = 4;
 
 const nearbyComplaintsSchema = z.object({
   /** Nearest first. */
@@ -38,67 +42,140 @@ const nearbyComplaintsSchema = z.object({
 
 export type NearbyComplaints = z.infer<typeof nearbyComplaintsSchema>;
 
-interface RangeListener {
+interface CountedRange {
   rangeQuery: Query;
-  /** Null until the query with the current limit responds. */
-  result: NearbyComplaints | null;
-  unsubscribe?: Unsubscribe;
+  /** At most the search's `maxReadCount`. */
+  documentCount: number;
+}
+
+interface LimitedRange {
+  rangeQuery: Query;
+  rangeLimit: number;
+}
+
+interface SearchPlan {
+  ranges: LimitedRange[];
+  /** True when the whole circle has more documents than can be read. */
+  isNarrowed: boolean;
+}
+
+function sumLimits(ranges: LimitedRange[]): number {
+  return ranges.reduce((sum, { rangeLimit }) => sum + rangeLimit, 0);
+}
+
+/** Shares `readCount`, smallest range first. A limit above `documentCount` shows that a result is complete. */
+function allocateReads(
+  ranges: CountedRange[],
+  readCount: number,
+): LimitedRange[] {
+  let remainingCount = readCount;
+  return [...ranges]
+    .sort((first, second) => first.documentCount - second.documentCount)
+    .map(({ rangeQuery, documentCount }, index) => {
+      const equalShare = Math.floor(remainingCount / (ranges.length - index));
+      const rangeLimit = Math.min(documentCount + 1, equalShare);
+      remainingCount -= rangeLimit;
+      return { rangeQuery, rangeLimit };
+    })
+    .filter(({ rangeLimit }) => rangeLimit > 0);
 }
 
 /**
- * Listens to each query, and emits once all of them have responded. They share `maxReadCount`
- * equally; because complaints cluster, the truncated ones then get the reads that remain.
+ * A limited range returns its lowest geohashes, not the nearest complaints. So the radius shrinks
+ * until its ranges can be read whole, and the previous radius gets the reads that remain.
  */
-function subscribeToRanges(
-  rangeQueries: Query[],
+async function planSearch(
+  orderedQuery: Query,
+  { center, radiusMetres }: Circle,
   maxReadCount: number,
-  onResult: (result: NearbyComplaints) => void,
+): Promise<SearchPlan> {
+  function countRanges(step: number): Promise<CountedRange[]> {
+    const circle = {
+      center,
+      radiusMetres: radiusMetres / RADIUS_DIVISOR ** step,
+    };
+    return Promise.all(
+      listGeohashRanges(circle).map(async ([start, end]) => {
+        const rangeQuery = query(orderedQuery, startAt(start), endAt(end));
+        const documentCount = await fetchCount(
+          query(rangeQuery, limit(maxReadCount)),
+        );
+        return { rangeQuery, documentCount };
+      }),
+    );
+  }
+
+  function exceedsReadLimit(ranges: CountedRange[]): boolean {
+    return (
+      ranges.reduce((sum, { documentCount }) => sum + documentCount + 1, 0) >
+      maxReadCount
+    );
+  }
+
+  let outerRanges: CountedRange[] = [];
+  let innerRanges = await countRanges(0);
+  for (
+    let step = 1;
+    step <= MAX_NARROWING_STEP_COUNT && exceedsReadLimit(innerRanges);
+    step += 1
+  ) {
+    outerRanges = innerRanges;
+    innerRanges = await countRanges(step);
+  }
+
+  const ranges = allocateReads(innerRanges, maxReadCount);
+  ranges.push(...allocateReads(outerRanges, maxReadCount - sumLimits(ranges)));
+  // The spare reads are for complaints that arrive while the listeners are open.
+  const spareCount = Math.floor(
+    (maxReadCount - sumLimits(ranges)) / ranges.length,
+  );
+  return {
+    ranges: ranges.map(range => ({
+      ...range,
+      rangeLimit: range.rangeLimit + spareCount,
+    })),
+    isNarrowed: outerRanges.length > 0,
+  };
+}
+
+/** Listens to each range, and emits once all of them have responded. */
+function subscribeToRanges(
+  { ranges, isNarrowed }: SearchPlan,
+  circle: Circle,
+  onValue: (value: NearbyComplaints) => void,
   onError: (error: unknown) => void,
 ): Unsubscribe {
-  const listeners = rangeQueries.map<RangeListener>(rangeQuery => ({
-    rangeQuery,
-    result: null,
-  }));
-  const initialLimit = Math.floor(maxReadCount / listeners.length);
-  let hasRaisedLimits = false;
+  const resultsByIndex = new Map<number, NearbyComplaints>();
 
-  function openListener(listener: RangeListener, rangeLimit: number): void {
-    listener.unsubscribe?.();
-    listener.result = null;
-    listener.unsubscribe = subscribeToQuery(
-      query(listener.rangeQuery, limit(rangeLimit)),
+  function emitResults(): void {
+    const results = [...resultsByIndex.values()];
+    // The ranges of two radii overlap.
+    const itemsById = new Map(
+      results.flatMap(({ items }) => items).map(item => [item.id, item]),
+    );
+    onValue({
+      items: selectInsideCircle([...itemsById.values()], circle),
+      isTruncated: isNarrowed || results.some(result => result.isTruncated),
+    });
+  }
+
+  const subscriptions = ranges.map(({ rangeQuery, rangeLimit }, index) =>
+    subscribeToQuery(
+      query(rangeQuery, limit(rangeLimit)),
       publicComplaintSchema,
       items => {
-        listener.result = { items, isTruncated: items.length === rangeLimit };
-        if (listeners.every(({ result }) => result !== null)) {
-          handleResults();
+        resultsByIndex.set(index, {
+          items,
+          isTruncated: items.length === rangeLimit,
+        });
+        if (resultsByIndex.size === ranges.length) {
+          emitResults();
         }
       },
       onError,
-    );
-  }
-
-  function handleResults(): void {
-    const items = listeners.flatMap(({ result }) => result?.items ?? []);
-    const truncatedListeners = listeners.filter(
-      ({ result }) => result?.isTruncated,
-    );
-    const isTruncated = truncatedListeners.length > 0;
-    const raisedLimit = isTruncated
-      ? Math.floor((maxReadCount - items.length) / truncatedListeners.length)
-      : 0;
-    if (!hasRaisedLimits && raisedLimit > initialLimit) {
-      hasRaisedLimits = true;
-      truncatedListeners.forEach(listener =>
-        openListener(listener, raisedLimit),
-      );
-    } else {
-      onResult({ items, isTruncated });
-    }
-  }
-
-  listeners.forEach(listener => openListener(listener, initialLimit));
-  return () => listeners.forEach(listener => listener.unsubscribe?.());
+    ),
+  );
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }
 
 function createCircleSource(
@@ -113,22 +190,26 @@ function createCircleSource(
     schema: nearbyComplaintsSchema,
     // The key holds the user's position, and no later search would have the same one.
     isPersisted: false,
-    subscribe: (onValue, onError) =>
-      subscribeToRanges(
-        listGeohashRanges(circle).map(([start, end]) =>
-          query(
-            collection(firestore, 'publicComplaints'),
-            ...constraints,
-            orderBy('geohash'),
-            startAt(start),
-            endAt(end),
-          ),
-        ),
-        maxReadCount,
-        ({ items, isTruncated }) =>
-          onValue({ items: selectInsideCircle(items, circle), isTruncated }),
-        onError,
-      ),
+    subscribe(onValue, onError) {
+      const orderedQuery = query(
+        collection(firestore, 'publicComplaints'),
+        ...constraints,
+        orderBy('geohash'),
+      );
+      let isSubscribed = true;
+      let unsubscribe: Unsubscribe | undefined;
+      planSearch(orderedQuery, circle, maxReadCount)
+        .then(plan => {
+          if (isSubscribed) {
+            unsubscribe = subscribeToRanges(plan, circle, onValue, onError);
+          }
+        })
+        .catch((error: unknown) => isSubscribed && onError(error));
+      return () => {
+        isSubscribed = false;
+        unsubscribe?.();
+      };
+    },
   };
 }
 

@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { geohashForLocation } from 'geofire-common';
+import { DEFAULT_POSITION } from '../../../dev/fakes/fakeGeolocation';
 import { DEMO_SETTINGS } from '../../../dev/seed/governorate';
 import type { Coordinates } from '../../../domain/geography/coordinates';
 import { writeComplaints } from '../../fixtures/complaintDocuments';
-import { waitForComplaints } from '../../fixtures/complaintScreens';
+import {
+  listDisplayedComplaints,
+  waitForComplaints,
+} from '../../fixtures/complaintScreens';
 import { pressControls } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
@@ -78,4 +82,22 @@ test('a dense geohash range uses the reads that the empty ranges leave', async (
 
   await screen.findByText('Complaint 1');
   expect(screen.queryByText(TRUNCATION_NOTICE)).toBeNull();
+});
+
+test('a result that is cut off still starts with the nearest complaint', async () => {
+  // The south-west has the lower geohashes, so a limited query returns it first.
+  const distantPosition = offsetPosition(DEFAULT_POSITION, {
+    northMetres: -1500,
+    eastMetres: -1500,
+  });
+  await writeComplaints(server, [
+    ...Array(260).fill(distantPosition),
+    DEFAULT_POSITION,
+  ]);
+  await launchApp();
+
+  await pressControls('Complaints', 'Within 5 km');
+
+  await screen.findByText(TRUNCATION_NOTICE);
+  expect(listDisplayedComplaints().slice(0, 2)).toEqual([261, 1]);
 });

@@ -23,6 +23,14 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['lib/', 'android/', 'ios/', 'coverage/', '!.*.js'],
   rules: {
+    'import/order': [
+      'error',
+      {
+        groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+        alphabetize: { order: 'asc', caseInsensitive: true },
+        'newlines-between': 'never',
+      },
+    ],
     'import/no-restricted-paths': [
       'error',
       {

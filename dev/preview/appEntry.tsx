@@ -1,5 +1,4 @@
 import { createRoot } from 'react-dom/client';
-
 import type { AppDependencies } from '../../src/platform/AppDependencies';
 import { PREFERENCES_STORAGE_KEY } from '../../src/stores/preferencesStore';
 import { signInAsTestAccount } from '../emulators/signInAsTestAccount';

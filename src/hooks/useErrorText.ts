@@ -1,5 +1,5 @@
-import { RefusalError, type RefusalDetails } from '../../domain/refusal';
 import { MINUTE_MS } from '../../domain/dateTime';
+import { RefusalError, type RefusalDetails } from '../../domain/refusal';
 import { formatInstant } from '../i18n/formatDates';
 import { useLocale } from '../i18n/useLocale';
 import { NetworkError } from '../services/errors';

@@ -9,6 +9,7 @@ import AppPressable from '../components/AppPressable';
 import AppText from '../components/AppText';
 import { colors } from '../theme/colors';
 import { iconSizes, sizes } from '../theme/metrics';
+import { fontFamilies } from '../theme/typography';
 
 export function getTabOptions(
   title: string,
@@ -61,6 +62,9 @@ export default function AppTabBar({
               color={color}
               isCentered
               maxFontSizeMultiplier={1.2}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.label}
             >
               {title}
             </AppText>
@@ -72,6 +76,7 @@ export default function AppTabBar({
 }
 
 const styles = StyleSheet.create({
+  label: { fontFamily: fontFamilies.regular },
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,

@@ -9,8 +9,8 @@ import {
   saveComplaint,
 } from '../complaints/complaintWrites';
 import { updateEachDocument } from '../database/bulkWrites';
-import { processEachDocument } from '../database/processQueryInPages';
 import { parseDocument } from '../database/documents';
+import { processEachDocument } from '../database/processQueryInPages';
 import { deleteAttachmentObjects } from '../media/attachments';
 import type { ServerContext } from '../runtime/context';
 

@@ -5,8 +5,8 @@ import type { CallableInput } from '../../../domain/callableContract';
 import type { Attachment } from '../../../domain/media/attachment';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { parseDocument } from '../database/documents';
-import { reconcileAttachments } from '../media/reconcileAttachments';
 import { deleteAttachmentObjects } from '../media/attachments';
+import { reconcileAttachments } from '../media/reconcileAttachments';
 import type { CallerContext } from '../runtime/context';
 import {
   getAnnouncementReference,

@@ -5,8 +5,8 @@ import type {
 } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { AuditEntry } from '../../../domain/audit/auditEntry';
-import { addAuditEntry } from './addAuditEntry';
 import type { CallerContext } from '../runtime/context';
+import { addAuditEntry } from './addAuditEntry';
 
 type AuditDescription = Pick<AuditEntry, 'targetType'> &
   Partial<Pick<AuditEntry, 'details'>>;

@@ -1,6 +1,6 @@
 import type { ComplaintEvent } from '../../../domain/complaints/complaintEvent';
-import { processEachDocument } from '../database/processQueryInPages';
 import { deriveDocumentId } from '../database/documents';
+import { processEachDocument } from '../database/processQueryInPages';
 import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';

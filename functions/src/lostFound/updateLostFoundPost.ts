@@ -3,6 +3,7 @@ import type { CallableInput } from '../../../domain/callableContract';
 import type { updateLostFoundPostContract } from '../../../domain/lostFound/contracts';
 import type { Attachment } from '../../../domain/media/attachment';
 import { deleteAttachmentObjects } from '../media/attachments';
+import { reconcileAttachments } from '../media/reconcileAttachments';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import {
@@ -12,7 +13,6 @@ import {
   requireOwnPost,
   savePost,
 } from './postDocuments';
-import { reconcileAttachments } from '../media/reconcileAttachments';
 import { validatePostContent } from './validatePostContent';
 
 type Input = CallableInput<typeof updateLostFoundPostContract>;

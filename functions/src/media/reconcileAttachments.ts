@@ -3,8 +3,8 @@ import type {
   AttachmentInput,
   AttachmentOwner,
 } from '../../../domain/media/attachment';
-import { verifyAttachments } from './attachments';
 import type { CallerContext } from '../runtime/context';
+import { verifyAttachments } from './attachments';
 
 interface AttachmentChanges {
   /** The list to store, in the order of the input. */

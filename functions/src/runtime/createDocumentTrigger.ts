@@ -19,7 +19,8 @@ export function createDocumentTrigger<Value>(
       timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS,
     },
     async ({ data: snapshot }) => {
-      if (snapshot) {
+      // The emulator also sends this event for the deletion of an absent document.
+      if (snapshot?.exists) {
         await handleDocument(
           createServerContext(dependencies),
           parseDocument(schema, snapshot),

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import type { Attachment } from '../../../domain/media/attachment';
 import { useLocale } from '../../i18n/useLocale';
+import { useStores } from '../../stores/StoresContext';
 import Column from '../Column';
 import TwoColumnGrid from '../TwoColumnGrid';
-import AudioPlayerRow from './AudioPlayerRow';
 import AttachmentThumbnail from './AttachmentThumbnail';
-import { useStores } from '../../stores/StoresContext';
+import AudioPlayerRow from './AudioPlayerRow';
 
 interface AttachmentGalleryProps {
   attachments: Attachment[];

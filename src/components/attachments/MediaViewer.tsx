@@ -47,7 +47,7 @@ export default function MediaViewer({
     >
       <DirectionalView
         testID="modal"
-        aria-modal
+        accessibilityViewIsModal
         style={[
           styles.viewer,
           { paddingTop: insets.top, paddingBottom: insets.bottom },

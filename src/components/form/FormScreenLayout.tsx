@@ -4,7 +4,6 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
@@ -59,14 +58,9 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   );
   return (
     <ScreenLayout title={title} footer={footer}>
-      {/* iOS cannot show a dialog for the response over a picker that was opened meanwhile. */}
-      <ScrollContent style={isPending && styles.inactive}>
-        {children}
-      </ScrollContent>
+      <ScrollContent isIgnoringTouches={isPending}>{children}</ScrollContent>
 
       <UnsavedChangesGuard hasUnsavedChanges={isDirty || hasOtherChanges} />
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ inactive: { pointerEvents: 'none' } });

@@ -91,7 +91,8 @@ export default function MessageComposer({
         <View style={styles.sendButton}>
           {isPending ? (
             <ActivityIndicator
-              aria-label={t('common.sending')}
+              accessible
+              accessibilityLabel={t('common.sending')}
               color={colors.onPrimary}
             />
           ) : (

@@ -13,11 +13,14 @@ import { spacing } from '../../theme/metrics';
 
 interface ScrollContentProps {
   style?: StyleProp<ViewStyle>;
+  /** Set it during a request: iOS cannot show the response's dialog over a picker that was opened meanwhile. */
+  isIgnoringTouches?: boolean;
   children: ReactNode;
 }
 
 export default function ScrollContent({
   style,
+  isIgnoringTouches = false,
   children,
 }: ScrollContentProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -49,7 +52,11 @@ export default function ScrollContent({
       <View
         ref={contentRef}
         collapsable={false}
-        style={[styles.content, style]}
+        style={[
+          styles.content,
+          isIgnoringTouches && styles.ignoringTouches,
+          style,
+        ]}
       >
         {children}
       </View>
@@ -59,5 +66,6 @@ export default function ScrollContent({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
+  ignoringTouches: { pointerEvents: 'none' },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
 });

@@ -19,7 +19,8 @@ export default function LocateButton({
     <View style={styles.button}>
       {isLocating ? (
         <ActivityIndicator
-          aria-label={t('location.locating')}
+          accessible
+          accessibilityLabel={t('location.locating')}
           color={colors.primaryText}
         />
       ) : (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import type { Coordinates } from '../../../domain/geography/coordinates';
-import { isolateLeftToRight } from '../../../domain/text/bidi';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import AppText from '../AppText';
@@ -23,7 +22,7 @@ export default function MapThumbnail({ lat, lng }: Coordinates): ReactNode {
         />
       </MapFrame>
       <AppText variant="secondary" selectable>
-        {isolateLeftToRight(formatCoordinates(pin))}
+        {formatCoordinates(pin)}
       </AppText>
     </Column>
   );

@@ -4,6 +4,7 @@ import {
   listPolygons,
   type ServiceArea,
 } from '../../../domain/geography/serviceArea';
+import { isolateLeftToRight } from '../../../domain/text/bidi';
 import type { MapRegion } from '../../platform/views';
 
 const METRES_PER_LATITUDE_DEGREE = 111_320;
@@ -56,5 +57,5 @@ export function getEnclosingCircle({
 }
 
 export function formatCoordinates({ lat, lng }: Coordinates): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  return isolateLeftToRight(`${lat.toFixed(5)}, ${lng.toFixed(5)}`);
 }

@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppIcon, { type IconName } from '../../components/AppIcon';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import IconButton from '../../components/IconButton';
+import KeyboardPaddedView from '../../components/layout/KeyboardPaddedView';
+import ScrollContent from '../../components/layout/ScrollContent';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -40,10 +37,7 @@ export default function SignInLayout({
   const insets = useSafeAreaInsets();
   return (
     <Column isFlexible>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.page, { paddingTop: insets.top }]}
-      >
+      <KeyboardPaddedView style={[styles.page, { paddingTop: insets.top }]}>
         <View style={styles.header}>
           {onBack && (
             <IconButton
@@ -53,10 +47,7 @@ export default function SignInLayout({
             />
           )}
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <ScrollContent style={styles.content}>
           <View style={styles.iconFrame}>
             <AppIcon name={icon} size={32} color="primaryText" />
           </View>
@@ -67,14 +58,14 @@ export default function SignInLayout({
             <AppText isCentered>{explanation}</AppText>
           </Column>
           {children}
-        </ScrollView>
+        </ScrollContent>
         <Column gap="sm" style={styles.footer}>
           {errorText !== null && (
             <InlineNotice tone="danger" text={errorText} />
           )}
           {submitButton}
         </Column>
-      </KeyboardAvoidingView>
+      </KeyboardPaddedView>
       <AmberBar />
     </Column>
   );

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import type { LostFoundPost } from '../../../domain/lostFound/lostFoundPost';
 import AppButton from '../../components/AppButton';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useOptionalUser, useRequireSignIn } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createEnquiryThreadSource } from '../../services/threadService';
-import { useOpenLinkedScreen } from './useOpenLinkedScreen';
 
 interface MessageOwnerButtonProps {
   post: LostFoundPost;
@@ -18,7 +18,7 @@ export default function MessageOwnerButton({
   onStartEnquiry,
 }: MessageOwnerButtonProps): ReactNode {
   const { t } = useLocale();
-  const openLinkedScreen = useOpenLinkedScreen();
+  const openScreen = useOpenScreen();
   const { firebase } = useDependencies();
   const user = useOptionalUser();
   const requireSignIn = useRequireSignIn();
@@ -30,7 +30,7 @@ export default function MessageOwnerButton({
       <AppButton
         icon="chatbubbles-outline"
         label={t('threads.open')}
-        onPress={() => openLinkedScreen('Thread', { threadId: thread.id })}
+        onPress={() => openScreen('Thread', { threadId: thread.id })}
       />
     );
   }

@@ -8,6 +8,7 @@ import ScreenLayout from '../../components/layout/ScreenLayout';
 import PagedList, { type ListItemProps } from '../../components/list/PagedList';
 import UnreadRow from '../../components/UnreadRow';
 import UserText from '../../components/UserText';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useSignedInUser } from '../../hooks/useSession';
 import { formatElapsedTime } from '../../i18n/formatDates';
@@ -15,11 +16,10 @@ import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createThreadListSource } from '../../services/threadService';
-import { useOpenLinkedScreen } from './useOpenLinkedScreen';
 
 function ThreadRow({ item: thread }: ListItemProps<Thread>): ReactNode {
   const { t } = useLocale();
-  const openLinkedScreen = useOpenLinkedScreen();
+  const openScreen = useOpenScreen();
   const userId = useSignedInUser().id;
   return (
     <UnreadRow
@@ -28,7 +28,7 @@ function ThreadRow({ item: thread }: ListItemProps<Thread>): ReactNode {
       title={getOtherParticipantName(thread, userId) ?? t('common.deletedUser')}
       timeText={formatElapsedTime(thread.lastMessageAt, t)}
       isUnread={isThreadUnread(thread, userId)}
-      onPress={() => openLinkedScreen('Thread', { threadId: thread.id })}
+      onPress={() => openScreen('Thread', { threadId: thread.id })}
     >
       <UserText variant="secondary" numberOfLines={2}>
         {thread.contextTitle ?? t('threads.deletedPost')}

@@ -16,6 +16,7 @@ import MessageList from '../../components/threads/MessageList';
 import { useThread } from '../../components/threads/useThread';
 import UserText from '../../components/UserText';
 import { useServerAction } from '../../hooks/useAsyncAction';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
@@ -26,7 +27,6 @@ import {
   sendLostFoundMessage,
   setUserBlocked,
 } from '../../services/threadService';
-import { useOpenLinkedScreen } from './useOpenLinkedScreen';
 
 export default function ThreadScreen({
   route,
@@ -34,7 +34,7 @@ export default function ThreadScreen({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const userId = useSignedInUser().id;
-  const openLinkedScreen = useOpenLinkedScreen();
+  const openScreen = useOpenScreen();
   const { threadId } = route.params;
   const remoteThread = useThread(threadId);
   const thread = remoteThread.value;
@@ -101,7 +101,7 @@ export default function ThreadScreen({
             <ListHeader>
               <Card
                 onPress={() =>
-                  openLinkedScreen('LostFoundPost', {
+                  openScreen('LostFoundPost', {
                     postId: loadedThread.contextId,
                   })
                 }

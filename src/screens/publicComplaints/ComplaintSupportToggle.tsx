@@ -45,7 +45,7 @@ export default function ComplaintSupportToggle({
   return (
     <Row isJustified isWrapping>
       <Column>
-        <AppText variant="label" aria-live="polite">
+        <AppText variant="label">
           {t('complaints.supporterCount', { count: complaint.supportCount })}
         </AppText>
         {isOwn && (

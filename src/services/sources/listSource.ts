@@ -1,4 +1,10 @@
-import { limit, query, startAfter, type Query } from 'firebase/firestore';
+import {
+  limit,
+  query,
+  queryEqual,
+  startAfter,
+  type Query,
+} from 'firebase/firestore';
 import type { ZodType } from 'zod';
 import { subscribeToQuery } from './subscribeToQuery';
 import type { Subscribe } from './valueSource';
@@ -10,8 +16,7 @@ export interface ListItem {
 }
 
 export interface PageCursor<Item> {
-  /** Changes when the start of the page moves. */
-  key: string;
+  pageQuery: Query;
   subscribe: Subscribe<ListPage<Item>>;
 }
 
@@ -27,6 +32,13 @@ export interface ListSource<Item extends ListItem> {
   firstCursor: PageCursor<Item>;
 }
 
+export function isSameCursor<Item>(
+  first: PageCursor<Item>,
+  second: PageCursor<Item>,
+): boolean {
+  return queryEqual(first.pageQuery, second.pageQuery);
+}
+
 /** A live, cursor-paginated query. `isIncluded` applies a condition that Firestore cannot. */
 export function createListSource<Item extends ListItem>(
   cacheKey: string,
@@ -34,22 +46,22 @@ export function createListSource<Item extends ListItem>(
   orderedQuery: Query,
   isIncluded: (item: Item) => boolean = () => true,
 ): ListSource<Item> {
-  function createCursor(key: string, pageQuery: Query): PageCursor<Item> {
+  const firstPageQuery = query(orderedQuery, limit(LIST_PAGE_SIZE));
+
+  function createCursor(pageQuery: Query): PageCursor<Item> {
     return {
-      key,
+      pageQuery,
       subscribe: (onPage, onError) =>
         subscribeToQuery(
-          query(pageQuery, limit(LIST_PAGE_SIZE)),
+          pageQuery,
           itemSchema,
-          (items, snapshot) => {
-            const lastIndex = LIST_PAGE_SIZE - 1;
-            const nextCursor =
-              items.length === LIST_PAGE_SIZE
-                ? createCursor(
-                    JSON.stringify(items[lastIndex]),
-                    query(orderedQuery, startAfter(snapshot.docs[lastIndex])),
-                  )
-                : null;
+          (items, { docs }) => {
+            const isFullPage = docs.length === LIST_PAGE_SIZE;
+            const nextCursor = isFullPage
+              ? createCursor(
+                  query(firstPageQuery, startAfter(docs[docs.length - 1])),
+                )
+              : null;
             onPage({ items: items.filter(isIncluded), nextCursor });
           },
           onError,
@@ -57,9 +69,5 @@ export function createListSource<Item extends ListItem>(
     };
   }
 
-  return {
-    cacheKey,
-    itemSchema,
-    firstCursor: createCursor('first', orderedQuery),
-  };
+  return { cacheKey, itemSchema, firstCursor: createCursor(firstPageQuery) };
 }

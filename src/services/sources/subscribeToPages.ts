@@ -1,5 +1,10 @@
 import type { Unsubscribe } from '../../platform/device';
-import type { ListItem, ListPage, PageCursor } from './listSource';
+import {
+  isSameCursor,
+  type ListItem,
+  type ListPage,
+  type PageCursor,
+} from './listSource';
 
 /** A client-side filter can empty a page. This many are read before the user has to ask for more. */
 const MAX_AUTOMATIC_PAGE_COUNT = 15;
@@ -15,7 +20,7 @@ export interface PagesSubscription {
 }
 
 interface PageListener<Item> {
-  cursorKey: string;
+  cursor: PageCursor<Item>;
   /** Null until the first response. */
   page: ListPage<Item> | null;
   unsubscribe: Unsubscribe;
@@ -54,7 +59,10 @@ export function subscribeToPages<Item extends ListItem>(
     const nextListener = listeners[pageIndex + 1];
     if (!page.nextCursor) {
       closePagesFrom(pageIndex + 1);
-    } else if (nextListener && nextListener.cursorKey !== page.nextCursor.key) {
+    } else if (
+      nextListener &&
+      !isSameCursor(nextListener.cursor, page.nextCursor)
+    ) {
       openPage(pageIndex + 1, page.nextCursor);
     } else if (
       !nextListener &&
@@ -71,7 +79,7 @@ export function subscribeToPages<Item extends ListItem>(
       listeners[pageIndex];
     replacedListener?.unsubscribe();
     listeners[pageIndex] = {
-      cursorKey: cursor.key,
+      cursor,
       page: replacedListener?.page ?? null,
       unsubscribe: cursor.subscribe(
         page => handlePage(pageIndex, page),

@@ -1,6 +1,6 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { screen, waitFor } from '@testing-library/react-native';
 import {
   DEMO_PROJECT_ID,
   EMULATOR_ENVIRONMENT,

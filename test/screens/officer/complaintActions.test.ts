@@ -5,8 +5,8 @@ import {
   OWNER_NAME,
   writeComplaint,
 } from '../../fixtures/complaintDocuments';
-import { openComplaint } from '../../fixtures/complaintScreens';
 import { changeStatusAs } from '../../fixtures/complaints';
+import { openComplaint } from '../../fixtures/complaintScreens';
 import {
   fillFields,
   findControl,

@@ -1,12 +1,16 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, type FlatList } from 'react-native';
 import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
+import HorizontalList from '../../../components/list/HorizontalList';
 import { formatCalendarDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import type { SlotAvailability } from '../../../services/appointmentService';
 import { colors } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
+
+/** At the default font scale, with the margins. */
+const DAY_WIDTH = 72;
 
 interface DayStripProps {
   availability: SlotAvailability;
@@ -20,61 +24,78 @@ export default function DayStrip({
   onSelect,
 }: DayStripProps): ReactNode {
   const { language } = useLocale();
+  const { width, fontScale } = useWindowDimensions();
+  const listRef = useRef<FlatList<string>>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const dates = availability.days.map(day => day.localDate);
   const availableDates = new Set(
     availability.slots.map(slot => slot.localDate),
   );
+  const dayWidth = DAY_WIDTH * fontScale;
+  const centeredOffset = Math.max(
+    0,
+    (dates.indexOf(selectedDate) + 0.5) * dayWidth - width / 2,
+  );
+
+  useEffect(() => {
+    if (contentWidth > 0) {
+      listRef.current?.scrollToOffset({ offset: centeredOffset });
+    }
+  }, [centeredOffset, contentWidth]);
+
+  function renderDay(localDate: string): ReactNode {
+    const isAvailable = availableDates.has(localDate);
+    const isSelected = localDate === selectedDate;
+    const color = isAvailable || isSelected ? 'textPrimary' : 'textMuted';
+    return (
+      <AppPressable
+        role="radio"
+        aria-label={formatCalendarDate(localDate, 'fullDate', language)}
+        aria-checked={isSelected}
+        disabled={!isAvailable}
+        onPress={() => onSelect(localDate)}
+        style={[
+          styles.day,
+          !isAvailable && styles.unavailable,
+          isSelected && styles.selected,
+        ]}
+      >
+        <AppText variant="caption" color={color}>
+          {formatCalendarDate(localDate, 'weekday', language)}
+        </AppText>
+        <AppText
+          variant="screenTitle"
+          color={color}
+          style={!isAvailable && styles.struckThrough}
+        >
+          {formatCalendarDate(localDate, 'day', language)}
+        </AppText>
+        <AppText variant="caption" color={color}>
+          {formatCalendarDate(localDate, 'month', language)}
+        </AppText>
+      </AppPressable>
+    );
+  }
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
+    <HorizontalList
+      ref={listRef}
+      items={dates}
+      itemWidth={dayWidth}
+      keyExtractor={localDate => localDate}
+      renderItem={renderDay}
+      onContentSizeChange={setContentWidth}
       contentContainerStyle={styles.days}
-    >
-      {availability.days.map(({ localDate }) => {
-        const isAvailable = availableDates.has(localDate);
-        const isSelected = localDate === selectedDate;
-        const color = isAvailable || isSelected ? 'textPrimary' : 'textMuted';
-        return (
-          <AppPressable
-            key={localDate}
-            role="radio"
-            aria-label={formatCalendarDate(localDate, 'fullDate', language)}
-            aria-checked={isSelected}
-            disabled={!isAvailable}
-            onPress={() => onSelect(localDate)}
-            style={[
-              styles.day,
-              !isAvailable && styles.unavailable,
-              isSelected && styles.selected,
-            ]}
-          >
-            <AppText variant="caption" color={color}>
-              {formatCalendarDate(localDate, 'weekday', language)}
-            </AppText>
-            <AppText
-              variant="screenTitle"
-              color={color}
-              style={!isAvailable && styles.struckThrough}
-            >
-              {formatCalendarDate(localDate, 'day', language)}
-            </AppText>
-            <AppText variant="caption" color={color}>
-              {formatCalendarDate(localDate, 'month', language)}
-            </AppText>
-          </AppPressable>
-        );
-      })}
-    </ScrollView>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  days: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  days: { paddingHorizontal: spacing.md },
   day: {
-    minWidth: 64,
     alignItems: 'center',
-    padding: spacing.sm,
+    marginHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.tile,
     borderWidth: 1,
     borderColor: colors.inputBorder,

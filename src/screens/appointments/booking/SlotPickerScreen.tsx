@@ -70,7 +70,7 @@ export default function SlotPickerScreen({
       )}
       footer={footer}
     >
-      <ScrollContent>
+      <ScrollContent isIgnoringTouches={isPending}>
         {!isRescheduling && <BookingStepIndicator step="slot" />}
         <ServiceSummary serviceId={serviceId} />
         {/* The listener can deliver this screen's own booking before the response does. */}

@@ -8,7 +8,7 @@ import { LOST_FOUND_REFUSAL_REASONS } from './lostFound/refusalReasons';
 import { SUPPORT_TICKET_REFUSAL_REASONS } from './supportTickets/refusalReasons';
 import { THREAD_REFUSAL_REASONS } from './threads/refusalReasons';
 
-export const COMMON_REFUSAL_REASONS = [
+const COMMON_REFUSAL_REASONS = [
   'unauthenticated',
   'permission-denied',
   'account-suspended',

@@ -13,7 +13,7 @@ interface Recording {
 
 export interface FakeAudioRecorder extends AudioRecorder {
   /** Adds `durationMs` to the active recording. */
-  advance(durationMs: number): void;
+  advanceTime(durationMs: number): void;
 }
 
 export function createFakeAudioRecorder(
@@ -21,7 +21,7 @@ export function createFakeAudioRecorder(
 ): FakeAudioRecorder {
   let recording: Recording | null = null;
 
-  function advance(durationMs: number): void {
+  function advanceTime(durationMs: number): void {
     if (recording) {
       recording.elapsedMs += durationMs;
       recording.onProgress(recording.elapsedMs);
@@ -29,13 +29,13 @@ export function createFakeAudioRecorder(
   }
 
   return {
-    advance,
+    advanceTime,
     async startRecording(onProgress) {
       if (recording) {
         throw new Error('startRecording was called during a recording');
       }
       const timer = setInterval(
-        () => advance(PROGRESS_INTERVAL_MS),
+        () => advanceTime(PROGRESS_INTERVAL_MS),
         PROGRESS_INTERVAL_MS,
       );
       recording = { elapsedMs: 0, timer, onProgress };

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 
-export const APPOINTMENT_STATUSES = [
+const APPOINTMENT_STATUSES = [
   'booked',
   'cancelled',
   'attended',

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '../dateTime';
 import type { Appointment } from './appointment';
 
-export const CANCELLATION_NOTICE_MS = 2 * HOUR_MS;
-export const REMINDER_LEAD_TIME_MS = 24 * HOUR_MS;
+const CANCELLATION_NOTICE_MS = 2 * HOUR_MS;
+const REMINDER_LEAD_TIME_MS = 24 * HOUR_MS;
 
 /** Booked and not yet ended, so an unmarked past appointment is not active. */
 export function isAppointmentActive(

@@ -1,14 +1,10 @@
 import * as z from 'zod';
 import type { Department } from '../catalogue/catalogue';
+import { bilingualNameShape } from '../catalogue/contracts';
 import { documentIdSchema } from '../identifiers';
-import {
-  createSingleLineTextSchema,
-  type LengthRange,
-} from '../text/textSchema';
 
-export const SERVICE_NAME_LENGTH: LengthRange = { min: 2, max: 80 };
-export const SLOT_MINUTES_RANGE = { min: 5, max: 240 };
-export const SLOT_CAPACITY_RANGE = { min: 1, max: 100 };
+const SLOT_MINUTES_RANGE = { min: 5, max: 240 };
+const SLOT_CAPACITY_RANGE = { min: 1, max: 100 };
 
 /** Shorter than other document ids, because a slot id contains it. */
 export const serviceIdSchema = documentIdSchema.max(100);
@@ -29,8 +25,7 @@ export type Service = z.infer<typeof serviceSchema>;
 export const serviceFormSchema = z.object({
   /** Immutable after the first save. */
   departmentId: documentIdSchema,
-  nameAr: createSingleLineTextSchema(SERVICE_NAME_LENGTH),
-  nameEn: createSingleLineTextSchema(SERVICE_NAME_LENGTH),
+  ...bilingualNameShape,
   slotMinutes: z.int().min(SLOT_MINUTES_RANGE.min).max(SLOT_MINUTES_RANGE.max),
   capacityPerSlot: z
     .int()

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 import { addDaysToLocalDate } from '../localDate';
 
-export const BOOKING_WINDOW_DAYS = 30;
+const BOOKING_WINDOW_DAYS = 30;
 
 /** `slots/{id}`. Its first booking creates it. */
 export const slotSchema = z.object({

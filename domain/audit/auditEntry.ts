@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 
-export const AUDIT_ACTIONS = [
+const AUDIT_ACTIONS = [
   'created',
   'updated',
   'deleted',
@@ -17,7 +17,7 @@ export const AUDIT_ACTIONS = [
   'exported',
 ] as const;
 
-export const AUDIT_TARGET_TYPES = [
+const AUDIT_TARGET_TYPES = [
   'settings',
   'department',
   'category',

@@ -23,7 +23,7 @@ export interface ComplaintTransition {
 }
 
 /** The only definition of the lifecycle. The server enforces it and the screens build their buttons from it. */
-export const COMPLAINT_TRANSITIONS: ComplaintTransition[] = [
+const COMPLAINT_TRANSITIONS: ComplaintTransition[] = [
   {
     name: 'receive',
     fromStatus: 'submitted',

@@ -9,7 +9,7 @@ export interface Circle {
   radiusMetres: number;
 }
 
-export function getDistanceMetres(from: Coordinates, to: Coordinates): number {
+function getDistanceMetres(from: Coordinates, to: Coordinates): number {
   return distanceBetween([from.lat, from.lng], [to.lat, to.lng]) * 1000;
 }
 

@@ -22,7 +22,7 @@ import {
 } from './lostFoundLimits';
 import { postTypeSchema } from './lostFoundPost';
 
-export const postTextSchema = z.object({
+const postTextSchema = z.object({
   title: createSingleLineTextSchema(POST_TITLE_LENGTH),
   description: createMultilineTextSchema(POST_DESCRIPTION_LENGTH),
 });

@@ -3,7 +3,7 @@ import { dateTimeSchema } from '../dateTime';
 
 /** A mean of fewer cases could reveal one person's complaint or rating. */
 export const MIN_SAMPLE_SIZE = 5;
-export const STATISTICS_MONTH_COUNT = 6;
+const STATISTICS_MONTH_COUNT = 6;
 
 /** `departmentStatistics/{departmentId}_{month}`. A mean below `MIN_SAMPLE_SIZE` is null. */
 export const departmentStatisticsSchema = z.object({

@@ -12,7 +12,7 @@ export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
 /** firestore.rules repeats these bounds. */
-export const DISPLAY_NAME_LENGTH: LengthRange = { min: 2, max: 60 };
+const DISPLAY_NAME_LENGTH: LengthRange = { min: 2, max: 60 };
 export const displayNameSchema =
   createSingleLineTextSchema(DISPLAY_NAME_LENGTH);
 

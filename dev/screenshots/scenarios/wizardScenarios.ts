@@ -46,7 +46,7 @@ async function completeWizard({
   await press(t('media.chooseVideo'));
   await press(t('media.voice'));
   await waitForText(t('media.stopRecording'));
-  await evaluateFakes(fakes => fakes.audioRecorder.advance(14_000));
+  await evaluateFakes(fakes => fakes.audioRecorder.advanceTime(14_000));
   await press(t('media.stopRecording'));
   await capture('wizard-4-attachments');
   await press(t('common.next'));

@@ -8,6 +8,7 @@ import type { CallableInput } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
 import { deriveDocumentId } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
+import { runSerially } from '../database/runSerially';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import {
@@ -26,7 +27,6 @@ import {
   requireBookableSlot,
   type SlotRequest,
 } from './requireBookableSlot';
-import { runSerially } from './runSerially';
 import { parseSlotId } from './slotId';
 
 function getFirstResult(appointmentSnapshot: DocumentSnapshot): BookingResult {

@@ -7,8 +7,10 @@ import type {
 import type { CallableInput } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
+import { runSerially } from '../database/runSerially';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
+import { formatLocalDate } from '../settings/localTime';
 import {
   buildSlotFields,
   getAppointmentReference,
@@ -26,25 +28,22 @@ import {
 } from './bookingCodes';
 import { incrementBookedCount } from './bookingCounts';
 import { requireBookableSlot } from './requireBookableSlot';
-import { runSerially } from './runSerially';
 import { parseSlotId } from './slotId';
 
 type Input = CallableInput<typeof rescheduleAppointmentContract>;
 
-/** Keeps the appointment's code if it is free on `localDate`. Reads and then writes. */
-async function moveBookingCode(
+/** Keeps the appointment's code unless `isCodeReserved` on `localDate`. */
+function moveBookingCode(
   context: CallerContext,
   transaction: Transaction,
   appointment: Appointment,
   localDate: string,
-): Promise<string> {
+  isCodeReserved: boolean,
+): string {
   if (localDate === appointment.localDate) {
     return appointment.code;
   }
-  const reservation = await transaction.get(
-    getBookingCodeReference(context, { ...appointment, localDate }),
-  );
-  const code = reservation.exists ? generateBookingCode() : appointment.code;
+  const code = isCodeReserved ? generateBookingCode() : appointment.code;
   transaction.delete(getBookingCodeReference(context, appointment));
   reserveBookingCode(context, transaction, { ...appointment, localDate, code });
   return code;
@@ -54,12 +53,12 @@ async function moveAppointment(
   context: CallerContext,
   transaction: Transaction,
   { appointmentId, slotId }: Input,
-  timeZone: string,
 ): Promise<BookingResult> {
-  const appointment = requireOwnAppointment(
-    context,
-    await transaction.get(getAppointmentReference(context, appointmentId)),
-  );
+  const [{ timeZone }, appointmentSnapshot] = await Promise.all([
+    loadPublicSettings(context),
+    transaction.get(getAppointmentReference(context, appointmentId)),
+  ]);
+  const appointment = requireOwnAppointment(context, appointmentSnapshot);
   // Return before validating, so that a repeated call is never refused.
   if (appointment.status === 'booked' && appointment.slotId === slotId) {
     return { appointmentId, code: appointment.code };
@@ -73,17 +72,23 @@ async function moveAppointment(
       { field: 'slotId' },
     );
   }
-  const { slot } = await requireBookableSlot(context, transaction, {
-    slotId,
-    departmentId,
-    timeZone,
-  });
-
-  const code = await moveBookingCode(
+  const localDate = formatLocalDate(parseSlotId(slotId).start, timeZone);
+  const [{ slot }, codeReservation] = await Promise.all([
+    requireBookableSlot(context, transaction, {
+      slotId,
+      departmentId,
+      timeZone,
+    }),
+    transaction.get(
+      getBookingCodeReference(context, { ...appointment, localDate }),
+    ),
+  ]);
+  const code = moveBookingCode(
     context,
     transaction,
     appointment,
-    slot.localDate,
+    localDate,
+    codeReservation.exists,
   );
   const changes = { ...buildSlotFields(slot, context.now), code };
   releaseSlot(context, transaction, appointment);
@@ -92,15 +97,14 @@ async function moveAppointment(
   return { appointmentId, code };
 }
 
-export async function rescheduleAppointment(
+export function rescheduleAppointment(
   context: CallerContext,
   input: Input,
 ): Promise<BookingResult> {
-  const { timeZone } = await loadPublicSettings(context);
   return runSerially(input.slotId, () =>
     retryOnWriteConflict(() =>
       context.firestore.runTransaction(
-        transaction => moveAppointment(context, transaction, input, timeZone),
+        transaction => moveAppointment(context, transaction, input),
         { maxAttempts: 1 },
       ),
     ),

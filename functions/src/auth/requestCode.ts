@@ -15,7 +15,10 @@ import { RefusalError } from '../../../domain/refusal';
 import { parseOptionalDocument } from '../database/documents';
 import { checkRateLimit, type RateLimit } from '../rateLimits/rateLimit';
 import type { ServerContext } from '../runtime/context';
-import { findPublicSettings } from '../settings/loadSettings';
+import {
+  findPublicSettings,
+  loadPrivateSettings,
+} from '../settings/loadSettings';
 import { requireMobileNumber } from './requireMobileNumber';
 import {
   computeCodeHmac,
@@ -23,7 +26,7 @@ import {
   signInCodeRecordSchema,
   type SignInCodeRecord,
 } from './signInCodeRecord';
-import { loadSmsBudget, type SmsBudget } from './smsBudget';
+import { getSmsBudget, type SmsBudget } from './smsBudget';
 
 const HOURLY_LIMIT: RateLimit = {
   name: 'signInCodesPerHour',
@@ -122,9 +125,12 @@ export async function requestCode(
   context: ServerContext,
   input: CallableInput<typeof requestCodeContract>,
 ): Promise<void> {
-  const settings = await findPublicSettings(context);
+  const [settings, privateSettings] = await Promise.all([
+    findPublicSettings(context),
+    loadPrivateSettings(context),
+  ]);
   const mobileNumber = requireMobileNumber(input.phone, settings);
-  const budget = await loadSmsBudget(context, settings, mobileNumber);
+  const budget = getSmsBudget(context, settings, privateSettings, mobileNumber);
   const code = generateCode();
 
   // Reserve before sending, so that concurrent requests send one message.

@@ -1,9 +1,11 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { MobileNumber } from '../../../domain/auth/phoneNumber';
 import { addDaysToLocalDate } from '../../../domain/localDate';
-import type { PublicSettings } from '../../../domain/settings/settings';
+import type {
+  PrivateSettings,
+  PublicSettings,
+} from '../../../domain/settings/settings';
 import type { ServerContext } from '../runtime/context';
-import { loadPrivateSettings } from '../settings/loadSettings';
 import { formatLocalDate, getLocalDayStart } from '../settings/localTime';
 
 export interface SmsBudget {
@@ -14,13 +16,12 @@ export interface SmsBudget {
 }
 
 /** Before any settings exist there is no home region, so every number uses the foreign budget. */
-export async function loadSmsBudget(
+export function getSmsBudget(
   context: ServerContext,
   settings: PublicSettings | null,
+  { domesticSmsDailyBudget, foreignSmsDailyBudget }: PrivateSettings,
   mobileNumber: MobileNumber,
-): Promise<SmsBudget> {
-  const { domesticSmsDailyBudget, foreignSmsDailyBudget } =
-    await loadPrivateSettings(context);
+): SmsBudget {
   const isDomestic = mobileNumber.region === settings?.defaultPhoneRegion;
   const timeZone = settings?.timeZone ?? 'UTC';
   const localDate = formatLocalDate(context.now, timeZone);

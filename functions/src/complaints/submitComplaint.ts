@@ -15,6 +15,7 @@ import {
   retryOnWriteConflict,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
+import { runSerially } from '../database/runSerially';
 import { verifyAttachments } from '../media/attachments';
 import {
   buildNextUsage,
@@ -147,7 +148,9 @@ export async function submitComplaint(
     createdAt: now,
     updatedAt: now,
   };
-  return retryOnWriteConflict(() =>
-    commitComplaint(context, complaint, getLocalYear(now, settings.timeZone)),
+  const year = getLocalYear(now, settings.timeZone);
+  // Calls in one instance take turns, so only those of different instances conflict.
+  return runSerially('complaintCounter', () =>
+    retryOnWriteConflict(() => commitComplaint(context, complaint, year)),
   );
 }

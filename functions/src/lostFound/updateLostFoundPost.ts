@@ -23,9 +23,10 @@ async function writePostUpdate(
   transaction: Transaction,
   { postId, ...content }: Input,
 ): Promise<Attachment[]> {
-  const [settings, postSnapshot] = await Promise.all([
+  const [settings, postSnapshot, threads] = await Promise.all([
     loadPublicSettings(context),
     transaction.get(getPostReference(context, postId)),
+    transaction.get(buildPostThreadsQuery(context, postId)),
   ]);
   const post = requireOwnPost(context, postSnapshot);
   requireOpenPost(post);
@@ -41,9 +42,6 @@ async function writePostUpdate(
   );
 
   if (content.title !== post.title) {
-    const threads = await transaction.get(
-      buildPostThreadsQuery(context, postId),
-    );
     for (const threadSnapshot of threads.docs) {
       transaction.update(threadSnapshot.ref, { contextTitle: content.title });
     }

@@ -2,6 +2,7 @@ import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { Language } from '../../../domain/language';
 import { userSchema, type User } from '../../../domain/users/user';
 import { parseOptionalDocument } from '../database/documents';
+import { retryOnWriteConflict } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
 
 export type AccountContext = Pick<ServerContext, 'auth' | 'firestore' | 'now'>;
@@ -66,8 +67,8 @@ export async function findOrCreateUser(
   const uid =
     (await findAuthUid(context, phone)) ??
     (await createAuthUid(context, phone));
-  return firestore.runTransaction(async transaction => {
-    const snapshot = await transaction.get(firestore.doc(`users/${uid}`));
+  return retryOnWriteConflict(async () => {
+    const snapshot = await firestore.doc(`users/${uid}`).get();
     const existingUser = parseOptionalDocument(userSchema, snapshot);
     if (existingUser) {
       return existingUser;
@@ -80,7 +81,7 @@ export async function findOrCreateUser(
       language,
       createdAt: now,
     });
-    transaction.create(snapshot.ref, user);
+    await snapshot.ref.create(user);
     return user;
   });
 }

@@ -29,7 +29,7 @@ export interface ValueSource<Value> {
 }
 
 /** Emits null for an absent document. */
-export function subscribeToDocument<Value>(
+function subscribeToDocument<Value>(
   reference: DocumentReference,
   schema: z.ZodType<Value>,
   onValue: (value: Value | null) => void,

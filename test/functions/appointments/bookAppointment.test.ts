@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns';
 import * as bookingCodes from '../../../functions/src/appointments/bookingCodes';
-import * as serialExecution from '../../../functions/src/appointments/runSerially';
+import * as serialExecution from '../../../functions/src/database/runSerially';
 import {
   readBookedCount,
   seedAppointment,

@@ -26,7 +26,7 @@ beforeEach(async () => {
 
 async function recordVoice(durationMs) {
   await pressControls('Voice');
-  await act(async () => device.audioRecorder.advance(durationMs));
+  await act(async () => device.audioRecorder.advanceTime(durationMs));
 }
 
 async function listSubmittedKinds() {

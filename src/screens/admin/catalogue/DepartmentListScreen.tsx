@@ -1,26 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { Department } from '../../../../domain/catalogue/catalogue';
-import type { ListItemProps } from '../../../components/list/PagedList';
 import { useRemoteGovernorate } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
-import CatalogueCard from './CatalogueCard';
 import CatalogueListLayout from './CatalogueListLayout';
-
-function DepartmentCard({
-  item: department,
-}: ListItemProps<Department>): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <CatalogueCard
-      entry={department}
-      onPress={() =>
-        navigation.navigate('DepartmentForm', { departmentId: department.id })
-      }
-    />
-  );
-}
+import DepartmentCard from './DepartmentCard';
 
 export default function DepartmentListScreen({
   navigation,

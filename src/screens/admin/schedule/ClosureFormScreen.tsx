@@ -1,86 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import {
-  CLOSURE_REASON_LENGTH,
-  officeClosureFormSchema,
-  type OfficeClosure,
-} from '../../../../domain/appointments/officeClosure';
-import DeleteButton from '../../../components/dialogs/DeleteButton';
-import DateField from '../../../components/form/DateField';
-import DepartmentField from '../../../components/form/DepartmentField';
-import FormScreenLayout from '../../../components/form/FormScreenLayout';
-import TextField from '../../../components/form/TextField';
+import { type ReactNode } from 'react';
 import RemoteScreen from '../../../components/layout/RemoteScreen';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import {
-  createClosureSource,
-  deleteOfficeClosure,
-  saveOfficeClosure,
-} from '../../../services/scheduleService';
-import { createUniqueId } from '../../../utils/createUniqueId';
-import AffectedBookingsDialog from './AffectedBookingsDialog';
-import { useScheduleChange } from './useScheduleChange';
-
-interface ClosureFormProps {
-  closure?: OfficeClosure;
-}
-
-function ClosureForm({ closure }: ClosureFormProps): ReactNode {
-  const { t } = useLocale();
-  const { firebase } = useDependencies();
-  const scheduleChange = useScheduleChange();
-  const [closureId] = useState(() => closure?.id ?? createUniqueId());
-  const form = useValidatedForm(
-    officeClosureFormSchema,
-    closure ?? { departmentId: null, startDate: '', endDate: '', reason: '' },
-  );
-  return (
-    <FormScreenLayout
-      title={t(closure ? 'schedule.editClosure' : 'schedule.addClosure')}
-      submitLabel={t('common.save')}
-      form={form}
-      onSubmit={values =>
-        scheduleChange.requestChange('save', isConfirmed =>
-          saveOfficeClosure(firebase, { ...values, closureId, isConfirmed }),
-        )
-      }
-    >
-      <DepartmentField
-        control={form.control}
-        name="departmentId"
-        hasGovernorateOption
-      />
-      <DateField
-        control={form.control}
-        name="startDate"
-        label={t('common.fromDate')}
-      />
-      <DateField
-        control={form.control}
-        name="endDate"
-        label={t('common.toDate')}
-      />
-      <TextField
-        control={form.control}
-        name="reason"
-        label={t('common.reason')}
-        hint={t('schedule.closureReasonHint')}
-        maxCodePoints={CLOSURE_REASON_LENGTH.max}
-        returnKeyType="done"
-      />
-      {closure && (
-        <DeleteButton
-          isClosingScreen
-          message={t('schedule.deleteClosureMessage')}
-          onDelete={() => deleteOfficeClosure(firebase, { closureId })}
-        />
-      )}
-      <AffectedBookingsDialog scheduleChange={scheduleChange} />
-    </FormScreenLayout>
-  );
-}
+import { createClosureSource } from '../../../services/scheduleService';
+import ClosureForm from './ClosureForm';
 
 export default function ClosureFormScreen({
   route,

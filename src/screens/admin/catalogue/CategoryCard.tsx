@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { Category } from '../../../../domain/catalogue/catalogue';
+import type { ListItemProps } from '../../../components/list/PagedList';
+import MetadataItem from '../../../components/MetadataItem';
+import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import { useLocale } from '../../../i18n/useLocale';
+import CatalogueCard from './CatalogueCard';
+
+export default function CategoryCard({
+  item: category,
+}: ListItemProps<Category>): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { getDepartmentName } = useCatalogueNames();
+  return (
+    <CatalogueCard
+      entry={category}
+      onPress={() =>
+        navigation.navigate('CategoryForm', { categoryId: category.id })
+      }
+    >
+      <MetadataItem
+        icon="business-outline"
+        text={getDepartmentName(category.departmentId)}
+      />
+      <MetadataItem
+        icon="time-outline"
+        text={t('catalogue.workingDayCount', {
+          count: category.targetWorkingDays,
+        })}
+      />
+    </CatalogueCard>
+  );
+}

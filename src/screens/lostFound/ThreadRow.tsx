@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import {
+  getOtherParticipantName,
+  isThreadUnread,
+  type Thread,
+} from '../../../domain/threads/thread';
+import { type ListItemProps } from '../../components/list/PagedList';
+import UnreadRow from '../../components/UnreadRow';
+import UserText from '../../components/UserText';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useSignedInUser } from '../../hooks/useSession';
+import { formatElapsedTime } from '../../i18n/formatDates';
+import { useLocale } from '../../i18n/useLocale';
+
+export default function ThreadRow({
+  item: thread,
+}: ListItemProps<Thread>): ReactNode {
+  const { t } = useLocale();
+  const openScreen = useOpenScreen();
+  const userId = useSignedInUser().id;
+  return (
+    <UnreadRow
+      icon="person-outline"
+      tone="accent"
+      title={getOtherParticipantName(thread, userId) ?? t('common.deletedUser')}
+      timeText={formatElapsedTime(thread.lastMessageAt, t)}
+      isUnread={isThreadUnread(thread, userId)}
+      onPress={() => openScreen('Thread', { threadId: thread.id })}
+    >
+      <UserText variant="secondary" numberOfLines={2}>
+        {thread.contextTitle ?? t('threads.deletedPost')}
+      </UserText>
+    </UnreadRow>
+  );
+}

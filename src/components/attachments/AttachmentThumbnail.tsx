@@ -26,7 +26,7 @@ export default function AttachmentThumbnail({
   const isVideo = attachment.kind === 'video';
   const imageUrl = attachment.thumbnailUrl ?? (isVideo ? null : attachment.url);
 
-  const opening = useAsyncAction(async () => {
+  const openViewerAction = useAsyncAction(async () => {
     const uris = await Promise.all(
       album.map(({ url }) => mediaUriResolver.resolveUri(url)),
     );
@@ -42,12 +42,12 @@ export default function AttachmentThumbnail({
       <ThumbnailButton
         label={label}
         isVideo={isVideo}
-        onPress={opening.execute}
+        onPress={openViewerAction.execute}
       >
         {imageUrl !== null && (
           <MediaImage url={imageUrl} style={StyleSheet.absoluteFill} />
         )}
-        {opening.isPending && (
+        {openViewerAction.isPending && (
           <ActivityIndicator
             color={colors.primary}
             style={StyleSheet.absoluteFill}

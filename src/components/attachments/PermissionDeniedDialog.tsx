@@ -15,7 +15,7 @@ export default function PermissionDeniedDialog({
   const { t } = useLocale();
   const { permissions } = useDependencies();
   const { deniedPermission, dismissDenial } = capturePermissions;
-  const opening = useAsyncAction(async () => {
+  const openSettingsAction = useAsyncAction(async () => {
     dismissDenial();
     await permissions.openSystemSettings();
   });
@@ -26,7 +26,7 @@ export default function PermissionDeniedDialog({
         message={t(`media.${deniedPermission}DeniedMessage`)}
         confirmLabel={t('media.openSettings')}
         cancelLabel={t('common.notNow')}
-        onConfirm={opening.execute}
+        onConfirm={openSettingsAction.execute}
         onClose={dismissDenial}
       />
     )

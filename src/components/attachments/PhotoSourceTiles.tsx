@@ -47,12 +47,12 @@ export default function PhotoSourceTiles({
     }
   }
 
-  const picking = useAsyncAction((source: MediaSource) =>
+  const pickPhotosAction = useAsyncAction((source: MediaSource) =>
     trackAddition(addPhotos(source)),
   );
   const tileState = {
     isDisabled: isDisabled || remainingCount <= 0,
-    isPending: picking.isPending,
+    isPending: pickPhotosAction.isPending,
   };
   return (
     <>
@@ -60,13 +60,13 @@ export default function PhotoSourceTiles({
         {...tileState}
         icon="camera-outline"
         label={t('media.camera')}
-        onPress={() => picking.execute('camera')}
+        onPress={() => pickPhotosAction.execute('camera')}
       />
       <AttachmentSourceTile
         {...tileState}
         icon="images-outline"
         label={t('media.gallery')}
-        onPress={() => picking.execute('library')}
+        onPress={() => pickPhotosAction.execute('library')}
       />
     </>
   );

@@ -19,7 +19,7 @@ export default function ServerActionDialog({
   ...dialogProps
 }: ServerActionDialogProps): ReactNode {
   const [errorText, setErrorText] = useState<string | null>(null);
-  const confirmation = useServerAction(async () => {
+  const confirmAction = useServerAction(async () => {
     setErrorText(null);
     await onConfirm();
     dialogProps.onClose();
@@ -27,8 +27,8 @@ export default function ServerActionDialog({
   return (
     <ConfirmationDialog
       {...dialogProps}
-      isPending={confirmation.isPending}
-      onConfirm={confirmation.execute}
+      isPending={confirmAction.isPending}
+      onConfirm={confirmAction.execute}
     >
       {children}
       {errorText !== null && <InlineNotice tone="danger" text={errorText} />}

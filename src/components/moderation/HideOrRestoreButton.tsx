@@ -46,7 +46,7 @@ export default function HideOrRestoreButton({
     );
   }
 
-  const restoration = useServerAction(() => setHidden(false, null));
+  const restoreAction = useServerAction(() => setHidden(false, null));
   if (content.hidden) {
     return (
       <AppButton
@@ -54,8 +54,8 @@ export default function HideOrRestoreButton({
         isCompact
         icon="eye-outline"
         label={t('moderation.restore')}
-        isPending={restoration.isPending}
-        onPress={restoration.execute}
+        isPending={restoreAction.isPending}
+        onPress={restoreAction.execute}
       />
     );
   }

@@ -16,7 +16,7 @@ export default function AlertToggle({ topic }: AlertToggleProps): ReactNode {
   const { firebase } = useDependencies();
   const { id, notificationPreferences } = useSignedInUser();
   const isEnabled = notificationPreferences[topic];
-  const toggling = useServerAction(() =>
+  const toggleAlertAction = useServerAction(() =>
     updateProfile(firebase, id, {
       notificationPreferences: {
         ...notificationPreferences,
@@ -31,7 +31,7 @@ export default function AlertToggle({ topic }: AlertToggleProps): ReactNode {
       tone="neutral"
       title={t(`account.topic.${topic}`)}
       isChecked={isEnabled}
-      onPress={toggling.execute}
+      onPress={toggleAlertAction.execute}
     />
   );
 }

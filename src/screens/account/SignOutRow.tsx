@@ -17,7 +17,7 @@ export default function SignOutRow(): ReactNode {
   const user = useSignedInUser();
   const draftCount = useOwnDrafts().length;
   const [isConfirming, setIsConfirming] = useState(false);
-  const signingOut = useAsyncAction(() =>
+  const signOutAction = useAsyncAction(() =>
     signOutUser(dependencies, stores, user.id),
   );
   return (
@@ -34,8 +34,8 @@ export default function SignOutRow(): ReactNode {
           title={t('account.signOutTitle')}
           message={t('account.signOutMessage')}
           confirmLabel={t('account.signOut')}
-          isPending={signingOut.isPending}
-          onConfirm={signingOut.execute}
+          isPending={signOutAction.isPending}
+          onConfirm={signOutAction.execute}
           onClose={() => setIsConfirming(false)}
         >
           {draftCount > 0 && (

@@ -33,16 +33,16 @@ export default function AnnouncementPreviewSheet({
 }: AnnouncementPreviewSheetProps): ReactNode {
   const { t } = useLocale();
   const [errorText, setErrorText] = useState<string | null>(null);
-  const publishing = useServerAction(onPublish, setErrorText);
+  const publishAction = useServerAction(onPublish, setErrorText);
   const footer = (
     <>
-      {errorText !== null && !publishing.isPending && (
+      {errorText !== null && !publishAction.isPending && (
         <InlineNotice tone="danger" text={errorText} />
       )}
       <AppButton
         label={t('common.publish')}
-        isPending={publishing.isPending}
-        onPress={publishing.execute}
+        isPending={publishAction.isPending}
+        onPress={publishAction.execute}
       />
     </>
   );

@@ -60,7 +60,7 @@ export default function CodeEntryScreen({
     setFailure({ text, isCodeInvalid: isRefusal(error, 'invalid-code') });
   }
 
-  const verification = useServerAction(async (enteredCode: string) => {
+  const verifyCodeAction = useServerAction(async (enteredCode: string) => {
     setFailure(null);
     token.current ??= (
       await verifyCode(firebase, { phone, code: enteredCode, language })
@@ -69,7 +69,7 @@ export default function CodeEntryScreen({
     await waitForSessionUser(sessionStore);
   }, showFailure);
 
-  const resending = useServerAction(async () => {
+  const resendCodeAction = useServerAction(async () => {
     await requestCode(firebase, { phone, language });
     navigation.setParams({ sentAtMs: Date.now() });
     token.current = null;
@@ -85,7 +85,7 @@ export default function CodeEntryScreen({
     setCode(digits);
     setFailure(null);
     if (digits.length === SIGN_IN_CODE_LENGTH) {
-      verification.execute(digits);
+      verifyCodeAction.execute(digits);
     }
   }
 
@@ -101,8 +101,8 @@ export default function CodeEntryScreen({
         <AppButton
           label={t(requestErrorText ? 'common.retry' : 'auth.verify')}
           isDisabled={code.length < SIGN_IN_CODE_LENGTH}
-          isPending={verification.isPending}
-          onPress={() => verification.execute(code)}
+          isPending={verifyCodeAction.isPending}
+          onPress={() => verifyCodeAction.execute(code)}
         />
       }
       onBack={navigation.goBack}
@@ -128,8 +128,8 @@ export default function CodeEntryScreen({
             : t('auth.resend')
         }
         isDisabled={cooldownSec > 0}
-        isPending={resending.isPending}
-        onPress={resending.execute}
+        isPending={resendCodeAction.isPending}
+        onPress={resendCodeAction.execute}
       />
     </SignInLayout>
   );

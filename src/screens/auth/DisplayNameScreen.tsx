@@ -28,10 +28,10 @@ export default function DisplayNameScreen({
   );
 
   // An account without a name cannot be used, so going back abandons the sign-in.
-  const abandonment = useAsyncAction(() =>
+  const cancelSignInAction = useAsyncAction(() =>
     eraseSession(dependencies, stores, userId),
   );
-  usePreventRemove(true, abandonment.execute);
+  usePreventRemove(true, cancelSignInAction.execute);
 
   return (
     <SignInLayout

@@ -36,7 +36,7 @@ export default function DraftCard({ draft }: DraftCardProps): ReactNode {
   const { describeRefusal } = useErrorText();
   const status = useStore(draftStore, state => getDraftStatus(state, draft));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const deletion = useAsyncAction(() =>
+  const deleteDraftAction = useAsyncAction(() =>
     draftFileManager.discardDraft(draft.id),
   );
   const openDraft = (): void =>
@@ -82,7 +82,7 @@ export default function DraftCard({ draft }: DraftCardProps): ReactNode {
           title={t('drafts.deleteTitle')}
           message={t('drafts.deleteMessage')}
           confirmLabel={t('common.delete')}
-          onConfirm={deletion.execute}
+          onConfirm={deleteDraftAction.execute}
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}

@@ -45,7 +45,7 @@ export default function OwnerTransition({
     });
   }
 
-  const closing = useServerAction(() => changeStatus());
+  const closeComplaintAction = useServerAction(() => changeStatus());
 
   if (name === 'close') {
     return (
@@ -57,8 +57,8 @@ export default function OwnerTransition({
         <AppButton
           label={label}
           isDisabled={rating === null}
-          isPending={closing.isPending}
-          onPress={closing.execute}
+          isPending={closeComplaintAction.isPending}
+          onPress={closeComplaintAction.execute}
         />
       </Panel>
     );

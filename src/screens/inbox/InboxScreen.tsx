@@ -21,7 +21,7 @@ export default function InboxScreen(): ReactNode {
   const user = useSignedInUser();
   const list = usePagedList(createInboxListSource(firebase, user.id));
   const hasUnread = useUnreadBadge() !== null;
-  const marking = useServerAction(() =>
+  const markAllReadAction = useServerAction(() =>
     markAllNotificationsRead(firebase, user.id),
   );
   return (
@@ -33,7 +33,7 @@ export default function InboxScreen(): ReactNode {
           icon="checkmark-done"
           label={t('inbox.markAllRead')}
           isDisabled={!hasUnread}
-          onPress={marking.execute}
+          onPress={markAllReadAction.execute}
         />
       }
     >

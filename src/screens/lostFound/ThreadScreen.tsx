@@ -45,7 +45,7 @@ export default function ThreadScreen({
       otherUserId ? createUserBlockSource(firebase, userId, otherUserId) : null,
     ).value?.length === 1;
   const [isConfirmingBlock, setIsConfirmingBlock] = useState(false);
-  const unblocking = useServerAction(() =>
+  const unblockAction = useServerAction(() =>
     setUserBlocked(firebase, { threadId, isBlocked: false }),
   );
 
@@ -57,7 +57,7 @@ export default function ThreadScreen({
           icon="ban"
           text={t('refusals.recipient-blocked')}
           actions={[
-            { label: t('threads.unblock'), onPress: unblocking.execute },
+            { label: t('threads.unblock'), onPress: unblockAction.execute },
           ]}
         />
       );

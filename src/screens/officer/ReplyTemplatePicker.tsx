@@ -40,7 +40,7 @@ export default function ReplyTemplatePicker({
   const isNewText =
     trimmedText !== '' &&
     templates.every(template => template.text !== trimmedText);
-  const saving = useServerAction(async () => {
+  const saveTemplateAction = useServerAction(async () => {
     setErrorText(null);
     await saveReplyTemplate(firebase, { text });
   }, setErrorText);
@@ -52,8 +52,8 @@ export default function ReplyTemplatePicker({
           variant="link"
           icon="bookmark-outline"
           label={t('officer.saveTemplate')}
-          isPending={saving.isPending}
-          onPress={saving.execute}
+          isPending={saveTemplateAction.isPending}
+          onPress={saveTemplateAction.execute}
         />
       )}
       {errorText !== null && <InlineNotice tone="danger" text={errorText} />}

@@ -29,16 +29,16 @@ export default function ComplaintSupportToggle({
   const requireSignIn = useRequireSignIn();
   const isOpen = isOpenComplaintStatus(complaint.status);
   const isOwn = useIsOwnComplaint(complaint, user && isOpen ? user.id : null);
-  const supports = useRemoteValue(
+  const complaintSupports = useRemoteValue(
     user && isOpen
       ? createComplaintSupportSource(firebase, user.id, complaint.id)
       : null,
   ).value;
-  const isSupported = supports?.length === 1;
-  const toggling = useServerAction(() =>
+  const hasComplaintSupport = complaintSupports?.length === 1;
+  const toggleComplaintSupportAction = useServerAction(() =>
     setComplaintSupport(firebase, {
       complaintId: complaint.id,
-      hasComplaintSupport: !isSupported,
+      hasComplaintSupport: !hasComplaintSupport,
     }),
   );
 
@@ -57,16 +57,18 @@ export default function ComplaintSupportToggle({
       </Column>
       <AppButton
         isCompact
-        variant={isSupported ? 'primary' : 'secondary'}
-        icon={isSupported ? 'thumbs-up' : 'thumbs-up-outline'}
+        variant={hasComplaintSupport ? 'primary' : 'secondary'}
+        icon={hasComplaintSupport ? 'thumbs-up' : 'thumbs-up-outline'}
         label={t(
-          isSupported
+          hasComplaintSupport
             ? 'publicComplaints.removeSupport'
             : 'publicComplaints.support',
         )}
         isDisabled={isOwn || !isOpen}
-        isPending={toggling.isPending}
-        onPress={() => requireSignIn(() => toggling.execute())}
+        isPending={toggleComplaintSupportAction.isPending}
+        onPress={() =>
+          requireSignIn(() => toggleComplaintSupportAction.execute())
+        }
       />
     </Row>
   );

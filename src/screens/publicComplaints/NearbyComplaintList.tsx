@@ -23,11 +23,11 @@ export default function NearbyComplaintList({
 }: NearbyComplaintListProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const nearby = useRemoteValue(
+  const nearbyComplaints = useRemoteValue(
     createNearbyComplaintsSource(firebase, circle, filter),
   );
-  const list = getSinglePageList(nearby, ({ items }) => items);
-  const isTruncated = nearby.value?.isTruncated ?? false;
+  const list = getSinglePageList(nearbyComplaints, ({ items }) => items);
+  const isTruncated = nearbyComplaints.value?.isTruncated ?? false;
   const revalidateCache = useCacheRevalidation();
 
   function refreshList(): void {

@@ -22,10 +22,10 @@ export function useIsOwnComplaint(
   const isBeyondLimit =
     ownComplaints.length === MAX_OWN_COMPLAINT_COUNT &&
     ownComplaints.every(({ createdAt }) => createdAt >= complaint.createdAt);
-  const matches = useRemoteValue(
+  const refNoMatches = useRemoteValue(
     userId && isBeyondLimit && !isListed
       ? createOwnComplaintByRefNoSource(firebase, userId, complaint.refNo)
       : null,
   ).value;
-  return isListed || matches?.length === 1;
+  return isListed || refNoMatches?.length === 1;
 }

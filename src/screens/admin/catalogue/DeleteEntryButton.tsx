@@ -41,7 +41,7 @@ export default function DeleteEntryButton({
     setFailure(null);
   }
 
-  const confirmation = useServerAction(
+  const confirmAction = useServerAction(
     async () => {
       await (isInUse ? onDeactivate() : onDelete());
       closeDialog();
@@ -74,8 +74,8 @@ export default function DeleteEntryButton({
             isInUse ? 'catalogue.activeHint' : 'catalogue.deleteMessage',
           )}
           confirmLabel={t(isInUse ? 'catalogue.deactivate' : 'common.delete')}
-          isPending={confirmation.isPending}
-          onConfirm={confirmation.execute}
+          isPending={confirmAction.isPending}
+          onConfirm={confirmAction.execute}
           onClose={closeDialog}
         >
           {failure && <InlineNotice tone="danger" text={failure.text} />}

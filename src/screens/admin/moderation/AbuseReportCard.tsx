@@ -23,7 +23,7 @@ export default function AbuseReportCard({
   const { firebase } = useDependencies();
   const openTarget = useOpenTarget();
   const { targetType, targetId, authorId } = report;
-  const dismissal = useServerAction(() =>
+  const dismissReportsAction = useServerAction(() =>
     dismissAbuseReports(firebase, { targetId }),
   );
 
@@ -43,8 +43,8 @@ export default function AbuseReportCard({
         isCompact
         variant="secondary"
         label={t('moderation.dismiss')}
-        isPending={dismissal.isPending}
-        onPress={dismissal.execute}
+        isPending={dismissReportsAction.isPending}
+        onPress={dismissReportsAction.execute}
       />
     </ButtonRow>
   );

@@ -23,7 +23,7 @@ export default function ModeratedPhoto({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const isHidden = complaint.hiddenAttachmentIds.includes(photo.id);
-  const toggling = useServerAction(() =>
+  const toggleHiddenAction = useServerAction(() =>
     setComplaintPhotoHidden(firebase, {
       complaintId: complaint.id,
       attachmentId: photo.id,
@@ -40,8 +40,8 @@ export default function ModeratedPhoto({
         isCompact
         variant={isHidden ? 'successTint' : 'secondary'}
         label={t(isHidden ? 'moderation.restorePhoto' : 'moderation.hidePhoto')}
-        isPending={toggling.isPending}
-        onPress={toggling.execute}
+        isPending={toggleHiddenAction.isPending}
+        onPress={toggleHiddenAction.execute}
       />
     </Column>
   );

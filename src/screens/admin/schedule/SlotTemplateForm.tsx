@@ -49,7 +49,7 @@ export default function SlotTemplateForm({
       validTo: null,
     },
   );
-  const deletion = useServerAction(() =>
+  const deleteTemplateAction = useServerAction(() =>
     scheduleChange.requestChange('delete', isConfirmed =>
       deleteSlotTemplate(firebase, { templateId, serviceId, isConfirmed }),
     ),
@@ -107,7 +107,7 @@ export default function SlotTemplateForm({
           variant="dangerTint"
           icon="trash-outline"
           label={t('common.delete')}
-          isPending={deletion.isPending}
+          isPending={deleteTemplateAction.isPending}
         >
           {closeModal => (
             <ConfirmationDialog
@@ -118,7 +118,7 @@ export default function SlotTemplateForm({
               onConfirm={() => {
                 // Close first: iOS cannot present the affected bookings over this dialog.
                 closeModal();
-                deletion.execute();
+                deleteTemplateAction.execute();
               }}
               onClose={closeModal}
             />

@@ -25,7 +25,7 @@ export default function AccountCard({
   const navigation = useNavigation();
   const { firebase } = useDependencies();
   const { getDepartmentName } = useCatalogueNames();
-  const reinstatement = useServerAction(() =>
+  const unsuspendAction = useServerAction(() =>
     setUserSuspended(firebase, { userId: account.id, suspended: false }),
   );
   const isStaff = account.role !== 'citizen';
@@ -37,8 +37,8 @@ export default function AccountCard({
           isCompact
           variant="successTint"
           label={t('staff.liftSuspension')}
-          isPending={reinstatement.isPending}
-          onPress={reinstatement.execute}
+          isPending={unsuspendAction.isPending}
+          onPress={unsuspendAction.execute}
         />
       )}
       {isStaff && (

@@ -79,7 +79,7 @@ export default function AttachmentsStep({
     }
   }
 
-  const videoPicking = useAsyncAction(
+  const pickVideoAction = useAsyncAction(
     (source: MediaSource) => trackAddition(addVideo(source)),
     setVideoErrorText,
   );
@@ -105,7 +105,7 @@ export default function AttachmentsStep({
               icon="videocam-outline"
               label={t('media.video')}
               isDisabled={isBusy || countRemaining('video') === 0}
-              isPending={videoPicking.isPending}
+              isPending={pickVideoAction.isPending}
               onPress={() => setIsChoosingVideoSource(!isChoosingVideoSource)}
             />
             <AttachmentSourceTile
@@ -126,13 +126,13 @@ export default function AttachmentsStep({
             variant="secondary"
             isCompact
             label={t('media.recordVideo')}
-            onPress={() => videoPicking.execute('camera')}
+            onPress={() => pickVideoAction.execute('camera')}
           />
           <AppButton
             variant="secondary"
             isCompact
             label={t('media.chooseVideo')}
-            onPress={() => videoPicking.execute('library')}
+            onPress={() => pickVideoAction.execute('library')}
           />
         </ButtonRow>
       )}

@@ -24,10 +24,10 @@ export default function DraftAttachmentList({
   const { fileSystem } = useDependencies();
   const { draftStore, draftFileManager, draftQueue } = useStores();
   const uploadStates = useStore(draftStore, state => state.uploadStates);
-  const removal = useAsyncAction((attachmentId: string) =>
+  const removeAttachmentAction = useAsyncAction((attachmentId: string) =>
     draftFileManager.removeAttachment(draft.id, attachmentId),
   );
-  const retrying = useServerAction(() =>
+  const retryUploadsAction = useServerAction(() =>
     draft.isQueued
       ? draftQueue.replayQueue()
       : draftFileManager.uploadAttachments(draft.id),
@@ -47,9 +47,11 @@ export default function DraftAttachmentList({
           isViewerDisabled={draft.isQueued}
           isUploaded={attachment.upload !== null}
           uploadState={uploadStates[attachment.id]}
-          onRetry={retrying.execute}
+          onRetry={retryUploadsAction.execute}
           onRemove={
-            draft.isQueued ? undefined : () => removal.execute(attachment.id)
+            draft.isQueued
+              ? undefined
+              : () => removeAttachmentAction.execute(attachment.id)
           }
         />
       )

@@ -40,7 +40,7 @@ export default function DuplicateSuggestions({
         : null,
     ).value ?? [];
 
-  async function supportInstead(complaintId: string): Promise<void> {
+  async function supportDuplicateComplaint(complaintId: string): Promise<void> {
     await setComplaintSupport(firebase, {
       complaintId,
       hasComplaintSupport: true,
@@ -60,7 +60,7 @@ export default function DuplicateSuggestions({
             title={t('wizard.supportInstead')}
             message={t('wizard.supportInsteadMessage')}
             confirmLabel={t('publicComplaints.support')}
-            onConfirm={() => supportInstead(complaintId)}
+            onConfirm={() => supportDuplicateComplaint(complaintId)}
             onClose={closeModal}
           />
         )}

@@ -34,7 +34,7 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
       ? [{ label: t('common.retry'), onPress: draftQueue.replayQueue }]
       : [];
 
-  const omission = useAsyncAction(async () => {
+  const omitFailedFilesAction = useAsyncAction(async () => {
     await Promise.all(
       failedAttachments.map(attachment =>
         draftFileManager.removeAttachment(draft.id, attachment.id),
@@ -45,9 +45,9 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
 
   function renderNotice(): ReactNode {
     if (failedAttachments.length > 0) {
-      const omitAction = {
+      const omitButtonAction = {
         label: t('wizard.submitWithoutFailedFiles'),
-        onPress: omission.execute,
+        onPress: omitFailedFilesAction.execute,
       };
       return (
         <InlineNotice
@@ -57,7 +57,7 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
               ? describeRefusal(draft.refusal)
               : t('wizard.uploadFailed')
           }
-          actions={[omitAction, ...retryActions]}
+          actions={[omitButtonAction, ...retryActions]}
         />
       );
     }

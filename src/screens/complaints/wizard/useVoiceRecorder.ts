@@ -26,7 +26,7 @@ export function useVoiceRecorder(
   const isFocused = useIsFocused();
   const isStepVisible = useRef(false);
 
-  const starting = useAsyncAction(async () => {
+  const startRecordingAction = useAsyncAction(async () => {
     if (!(await requestCapturePermission('microphone'))) {
       return;
     }
@@ -54,13 +54,13 @@ export function useVoiceRecorder(
     });
   }
 
-  const stopping = useAsyncAction(async () => {
+  const stopRecordingAction = useAsyncAction(async () => {
     if (elapsedSec !== null) {
       await trackAddition(saveRecording(elapsedSec));
     }
   });
 
-  const finishRecording = useEffectEvent(stopping.execute);
+  const finishRecording = useEffectEvent(stopRecordingAction.execute);
   const hasReachedLimit =
     elapsedSec !== null && elapsedSec >= MAX_DURATION_SEC.audio;
 
@@ -88,7 +88,7 @@ export function useVoiceRecorder(
 
   return {
     elapsedSec,
-    startRecording: starting.execute,
-    stopRecording: stopping.execute,
+    startRecording: startRecordingAction.execute,
+    stopRecording: stopRecordingAction.execute,
   };
 }

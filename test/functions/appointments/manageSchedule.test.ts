@@ -4,23 +4,18 @@ import {
   saveOfficeClosure,
 } from '../../../functions/src/appointments/manageOfficeClosures';
 import {
-  deleteService,
-  saveService,
-} from '../../../functions/src/appointments/manageServices';
-import {
   deleteSlotTemplate,
   saveSlotTemplate,
 } from '../../../functions/src/appointments/manageSlotTemplates';
 import {
   BOOKING_TIME,
   buildOfficeClosure,
-  buildService,
   buildSlotTemplate,
   listAvailableTimes,
+  readAppointmentStatuses,
   seedAppointment,
   seedOfficeClosure,
   seedSchedule,
-  seedService,
   seedSlotTemplate,
   SLOT_DATE,
   SLOT_START,
@@ -35,11 +30,6 @@ beforeEach(() => seedSchedule(server));
 
 function createAdminContext(overrides = {}) {
   return server.createContext('admin', { now: BOOKING_TIME, ...overrides });
-}
-
-function submitService(overrides = {}) {
-  const { id, ...fields } = buildService(overrides);
-  return saveService(createAdminContext(), { ...fields, serviceId: id });
 }
 
 function submitTemplate(overrides = {}) {
@@ -63,18 +53,8 @@ function removeTemplate(overrides = {}) {
   });
 }
 
-function removeService() {
-  return deleteService(createAdminContext(), { serviceId: 'roads-permit' });
-}
-
 function readCollections(...paths) {
   return Promise.all(paths.map(path => server.readCollection(path)));
-}
-
-async function readStatuses() {
-  return (await server.readCollection('appointments')).map(
-    ({ status }) => status,
-  );
 }
 
 describe.each([
@@ -176,7 +156,7 @@ describe('closures', () => {
       createAdminContext({ now: SLOT_START }),
     );
 
-    expect(await readStatuses()).toEqual(['booked']);
+    expect(await readAppointmentStatuses(server)).toEqual(['booked']);
   });
 
   test('an SMS failure does not fail the change', async () => {
@@ -189,7 +169,7 @@ describe('closures', () => {
       createAdminContext({ smsGateway }),
     );
 
-    expect(await readStatuses()).toEqual(['cancelled']);
+    expect(await readAppointmentStatuses(server)).toEqual(['cancelled']);
   });
 
   test('a retry cancels the bookings that an interrupted call left', async () => {
@@ -197,7 +177,7 @@ describe('closures', () => {
 
     await submitClosure({ isConfirmed: true });
 
-    expect(await readStatuses()).toEqual(['cancelled']);
+    expect(await readAppointmentStatuses(server)).toEqual(['cancelled']);
   });
 
   test('deleting a closure offers the slot of a booking that it cancelled', async () => {
@@ -243,95 +223,5 @@ describe('templates', () => {
     await expect(
       submitTemplate({ id: 'saturday', weekdays: [6] }),
     ).rejects.toMatchObject(buildRefusal('template-limit-exceeded'));
-  });
-});
-
-describe('services', () => {
-  test.each([{ slotMinutes: 20 }, { capacityPerSlot: 1 }, { active: false }])(
-    'the change %j cancels no booking',
-    async changes => {
-      await seedService(server, { capacityPerSlot: 2 });
-      await seedAppointment(server);
-      await seedAppointment(server, { owner: 'citizen-b' });
-
-      await submitService({ capacityPerSlot: 2, ...changes });
-
-      expect(await readStatuses()).toEqual(['booked', 'booked']);
-    },
-  );
-
-  test('a slot is full after its capacity is lowered below booked', async () => {
-    await seedService(server, { capacityPerSlot: 3 });
-    await seedAppointment(server);
-    await seedAppointment(server, { owner: 'citizen-b' });
-
-    await submitService({ capacityPerSlot: 1 });
-
-    expect(await listAvailableTimes(server)).not.toContain('09:00');
-  });
-
-  test('no slot that overlaps a booking is offered after slotMinutes changes', async () => {
-    await seedAppointment(server);
-
-    await submitService({ slotMinutes: 20 });
-
-    expect((await listAvailableTimes(server)).slice(0, 4)).toEqual([
-      '08:00',
-      '08:20',
-      '08:40',
-      '09:40',
-    ]);
-  });
-
-  test.each(['09:00', '09:20'])(
-    'the overlapping slot at %s is refused after slotMinutes changes',
-    async localTime => {
-      await seedAppointment(server);
-      await submitService({ slotMinutes: 20 });
-
-      const result = seedAppointment(server, {
-        owner: 'citizen-b',
-        localTime,
-        slotMinutes: 20,
-      });
-
-      await expect(result).rejects.toMatchObject(buildRefusal('slot-full'));
-    },
-  );
-
-  test.each([
-    ['water', 'service-department-immutable'],
-    ['absent', 'department-unavailable'],
-  ])('departmentId=%s is refused with %s', async (departmentId, reason) => {
-    await expect(submitService({ departmentId })).rejects.toMatchObject(
-      buildRefusal(reason),
-    );
-  });
-
-  test('a repeated save is audited once', async () => {
-    await submitService({ id: 'roads-parking' });
-
-    await submitService({ id: 'roads-parking' });
-
-    expect(await server.readCollection('auditLog')).toMatchObject([
-      { action: 'created', targetType: 'service' },
-    ]);
-  });
-
-  test('an unused service is deleted with its templates', async () => {
-    await removeService();
-
-    expect(await readCollections('services', 'slotTemplates')).toEqual([
-      [],
-      [],
-    ]);
-  });
-
-  test('a service with an appointment cannot be deleted', async () => {
-    await seedAppointment(server);
-
-    await expect(removeService()).rejects.toMatchObject(
-      buildRefusal('service-in-use'),
-    );
   });
 });

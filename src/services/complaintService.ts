@@ -29,6 +29,7 @@ import {
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { fetchCount } from './sources/fetchQuery';
+import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import { createListSource, type ListSource } from './sources/listSource';
 import {
   createDocumentSource,
@@ -65,13 +66,12 @@ export function createOwnComplaintListSource(
   userId: string,
   status: ComplaintStatus | null,
 ): ListSource<Complaint> {
-  const filters = status ? [where('status', '==', status)] : [];
   return createListSource(
     `ownComplaints/${status}`,
     complaintSchema,
     query(
       queryOwnComplaints(firebase, userId),
-      ...filters,
+      ...getEqualityConstraints({ status }),
       orderBy('updatedAt', 'desc'),
     ),
   );

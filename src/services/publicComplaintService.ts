@@ -22,6 +22,7 @@ import {
   type DepartmentStatistics,
 } from '../../domain/statistics/departmentStatistics';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { createCallableClient } from './createCallableClient';
 import { fetchCount, fetchItems } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
@@ -92,12 +93,7 @@ export async function fetchRemovedComplaintIds(
   complaintIds: string[],
 ): Promise<string[]> {
   const removedIds: string[] = [];
-  for (
-    let index = 0;
-    index < complaintIds.length;
-    index += MAX_IN_VALUE_COUNT
-  ) {
-    const batchIds = complaintIds.slice(index, index + MAX_IN_VALUE_COUNT);
+  for (const batchIds of splitIntoBatches(complaintIds, MAX_IN_VALUE_COUNT)) {
     const batchQuery = query(
       collection(firestore, 'publicComplaints'),
       where(documentId(), 'in', batchIds),

@@ -14,6 +14,7 @@ import type {
   FileUploadRequest,
 } from '../../platform/files';
 import type { MediaStore, UploadResult } from '../../platform/media';
+import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { createCallableClient } from '../createCallableClient';
 import { NetworkError } from '../errors';
 
@@ -46,14 +47,6 @@ async function sendFile(
       ? new NetworkError(message)
       : new RefusalError('upload-failed', message);
   }
-}
-
-function splitIntoBatches(urls: string[]): string[][] {
-  const batches: string[][] = [];
-  for (let index = 0; index < urls.length; index += MAX_URL_COUNT_PER_REQUEST) {
-    batches.push(urls.slice(index, index + MAX_URL_COUNT_PER_REQUEST));
-  }
-  return batches;
 }
 
 /** Transfers files directly to and from S3-compatible storage, with URLs that the functions sign. */
@@ -92,7 +85,7 @@ export function createS3MediaStore({
 
     async resolveUrls(urls): Promise<Record<string, string>> {
       const results = await Promise.all(
-        splitIntoBatches(urls).map(batch =>
+        splitIntoBatches(urls, MAX_URL_COUNT_PER_REQUEST).map(batch =>
           resolveMediaUrls(firebase, { urls: batch }),
         ),
       );

@@ -17,10 +17,6 @@ import {
   publicComplaintSchema,
   type PublicComplaint,
 } from '../../domain/complaints/publicComplaint';
-import {
-  departmentStatisticsSchema,
-  type DepartmentStatistics,
-} from '../../domain/statistics/departmentStatistics';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { createCallableClient } from './createCallableClient';
@@ -156,21 +152,6 @@ export function createOwnComplaintByRefNoSource(
     query(
       collection(firestore, 'complaints'),
       ...getEqualityConstraints({ userId, refNo }),
-    ),
-  );
-}
-
-export function createStatisticsListSource(
-  { firestore }: FirebaseClients,
-  month: string,
-): ListSource<DepartmentStatistics> {
-  return createListSource(
-    `departmentStatistics/${month}`,
-    departmentStatisticsSchema,
-    query(
-      collection(firestore, 'departmentStatistics'),
-      where('month', '==', month),
-      orderBy('receivedCount', 'desc'),
     ),
   );
 }

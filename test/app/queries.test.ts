@@ -10,6 +10,7 @@ import * as nearby from '../../src/services/nearbyComplaintService';
 import * as notifications from '../../src/services/notificationService';
 import * as publicComplaints from '../../src/services/publicComplaintService';
 import * as schedule from '../../src/services/scheduleService';
+import * as statistics from '../../src/services/statisticsService';
 import * as tickets from '../../src/services/supportTicketService';
 import * as threads from '../../src/services/threadService';
 import { INSIDE_SERVICE_AREA } from '../fixtures/complaints';
@@ -54,7 +55,7 @@ function listGuestSources(firebase) {
       posts.createOpenPostListSource(firebase, 'lost', searchText),
     ),
     announcements.createLatestAnnouncementsSource(firebase),
-    publicComplaints.createStatisticsListSource(firebase, '2027-03'),
+    statistics.createStatisticsListSource(firebase, '2027-03'),
   ];
 }
 

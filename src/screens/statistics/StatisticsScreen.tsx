@@ -14,7 +14,7 @@ import {
 } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import { createStatisticsListSource } from '../../services/publicComplaintService';
+import { createStatisticsListSource } from '../../services/statisticsService';
 import DepartmentStatisticsCard from './DepartmentStatisticsCard';
 
 export default function StatisticsScreen(): ReactNode {

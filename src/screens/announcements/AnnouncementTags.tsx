@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Announcement } from '../../../domain/announcements/announcement';
+import DepartmentMetadataItem from '../../components/DepartmentMetadataItem';
 import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
 import StatusChip from '../../components/StatusChip';
-import { useCatalogueNames } from '../../hooks/useGovernorate';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 
@@ -15,7 +15,6 @@ export default function AnnouncementTags({
   announcement: { type, departmentId, publishedAt },
 }: AnnouncementTagsProps): ReactNode {
   const { t, language } = useLocale();
-  const { getDepartmentName } = useCatalogueNames();
   return (
     <Row isWrapping>
       <StatusChip
@@ -26,14 +25,7 @@ export default function AnnouncementTags({
         icon="calendar-outline"
         text={formatInstant(publishedAt, 'date', language)}
       />
-      <MetadataItem
-        icon="business-outline"
-        text={
-          departmentId
-            ? getDepartmentName(departmentId)
-            : t('common.wholeGovernorate')
-        }
-      />
+      <DepartmentMetadataItem departmentId={departmentId} />
     </Row>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Category } from '../../../../domain/catalogue/catalogue';
+import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
-import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
 import CatalogueCard from './CatalogueCard';
 
@@ -12,7 +12,6 @@ export default function CategoryCard({
 }: ListItemProps<Category>): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { getDepartmentName } = useCatalogueNames();
   return (
     <CatalogueCard
       entry={category}
@@ -20,10 +19,7 @@ export default function CategoryCard({
         navigation.navigate('CategoryForm', { categoryId: category.id })
       }
     >
-      <MetadataItem
-        icon="business-outline"
-        text={getDepartmentName(category.departmentId)}
-      />
+      <DepartmentMetadataItem departmentId={category.departmentId} />
       <MetadataItem
         icon="time-outline"
         text={t('catalogue.workingDayCount', {

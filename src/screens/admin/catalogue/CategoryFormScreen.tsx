@@ -5,7 +5,6 @@ import { saveCategoryContract } from '../../../../domain/catalogue/contracts';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import NumberField from '../../../components/form/NumberField';
-import SwitchField from '../../../components/form/SwitchField';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useGovernorate } from '../../../hooks/useGovernorate';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -17,6 +16,7 @@ import {
   saveCategory,
 } from '../../../services/catalogueService';
 import { createUniqueId } from '../../../utils/createUniqueId';
+import ActiveField from './ActiveField';
 import BilingualNameFields from './BilingualNameFields';
 import DeleteEntryButton from './DeleteEntryButton';
 
@@ -73,12 +73,7 @@ export default function CategoryFormScreen({
         label={t('catalogue.targetWorkingDays')}
         hint={t('catalogue.targetHint')}
       />
-      <SwitchField
-        control={form.control}
-        name="active"
-        label={t('common.active')}
-        hint={t('catalogue.activeHint')}
-      />
+      <ActiveField control={form.control} />
       {category && (
         <DeleteEntryButton
           onDelete={() => deleteCategory(firebase, { categoryId })}

@@ -4,7 +4,6 @@ import { DEPARTMENT_ICONS } from '../../../../domain/catalogue/catalogue';
 import { saveDepartmentContract } from '../../../../domain/catalogue/contracts';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import SelectField from '../../../components/form/SelectField';
-import SwitchField from '../../../components/form/SwitchField';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useGovernorate } from '../../../hooks/useGovernorate';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -16,6 +15,7 @@ import {
   saveDepartment,
 } from '../../../services/catalogueService';
 import { createUniqueId } from '../../../utils/createUniqueId';
+import ActiveField from './ActiveField';
 import BilingualNameFields from './BilingualNameFields';
 import DeleteEntryButton from './DeleteEntryButton';
 
@@ -66,12 +66,7 @@ export default function DepartmentFormScreen({
           label: t(`catalogue.icons.${value}`),
         }))}
       />
-      <SwitchField
-        control={form.control}
-        name="active"
-        label={t('common.active')}
-        hint={t('catalogue.activeHint')}
-      />
+      <ActiveField control={form.control} />
       {department && (
         <DeleteEntryButton
           onDelete={() => deleteDepartment(firebase, { departmentId })}

@@ -2,19 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { OfficeClosure } from '../../../../domain/appointments/officeClosure';
 import Card from '../../../components/Card';
+import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
 import { type ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
 import UserText from '../../../components/UserText';
-import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { formatDateRange } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function ClosureCard({
   item: closure,
 }: ListItemProps<OfficeClosure>): ReactNode {
-  const { t, language } = useLocale();
+  const { language } = useLocale();
   const navigation = useNavigation();
-  const { getDepartmentName } = useCatalogueNames();
   return (
     <Card
       onPress={() =>
@@ -26,14 +25,7 @@ export default function ClosureCard({
         icon="calendar-outline"
         text={formatDateRange(closure.startDate, closure.endDate, language)}
       />
-      <MetadataItem
-        icon="business-outline"
-        text={
-          closure.departmentId
-            ? getDepartmentName(closure.departmentId)
-            : t('common.wholeGovernorate')
-        }
-      />
+      <DepartmentMetadataItem departmentId={closure.departmentId} />
     </Card>
   );
 }

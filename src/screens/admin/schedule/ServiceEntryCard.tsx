@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Service } from '../../../../domain/appointments/service';
 import AppButton from '../../../components/AppButton';
+import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
-import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
 import CatalogueCard from '../catalogue/CatalogueCard';
 
@@ -13,7 +13,6 @@ export default function ServiceEntryCard({
 }: ListItemProps<Service>): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { getDepartmentName } = useCatalogueNames();
   const params = { serviceId: service.id };
   return (
     <CatalogueCard
@@ -28,10 +27,7 @@ export default function ServiceEntryCard({
       }
       onPress={() => navigation.navigate('ServiceForm', params)}
     >
-      <MetadataItem
-        icon="business-outline"
-        text={getDepartmentName(service.departmentId)}
-      />
+      <DepartmentMetadataItem departmentId={service.departmentId} />
       <MetadataItem
         icon="time-outline"
         text={t('appointments.minuteCount', { count: service.slotMinutes })}

@@ -7,7 +7,6 @@ import {
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import NumberField from '../../../components/form/NumberField';
-import SwitchField from '../../../components/form/SwitchField';
 import TwoColumnGrid from '../../../components/TwoColumnGrid';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useReplaceScreen } from '../../../hooks/useReplaceScreen';
@@ -16,6 +15,7 @@ import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { deleteService, saveService } from '../../../services/scheduleService';
 import { createUniqueId } from '../../../utils/createUniqueId';
+import ActiveField from '../catalogue/ActiveField';
 import BilingualNameFields from '../catalogue/BilingualNameFields';
 import DeleteEntryButton from '../catalogue/DeleteEntryButton';
 
@@ -77,12 +77,7 @@ export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
           label={t('schedule.capacity')}
         />
       </TwoColumnGrid>
-      <SwitchField
-        control={form.control}
-        name="active"
-        label={t('common.active')}
-        hint={t('catalogue.activeHint')}
-      />
+      <ActiveField control={form.control} />
       {service && (
         <DeleteEntryButton
           onDelete={() => deleteService(firebase, { serviceId })}

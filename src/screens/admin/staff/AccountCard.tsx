@@ -5,6 +5,7 @@ import type { User } from '../../../../domain/users/user';
 import AppButton from '../../../components/AppButton';
 import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
+import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
 import ModalButton from '../../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
 import type { ListItemProps } from '../../../components/list/PagedList';
@@ -12,7 +13,6 @@ import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import UserText from '../../../components/UserText';
 import { useServerAction } from '../../../hooks/useAsyncAction';
-import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { setStaffRole } from '../../../services/administrationService';
@@ -24,7 +24,6 @@ export default function AccountCard({
   const { t } = useLocale();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
-  const { getDepartmentName } = useCatalogueNames();
   const unsuspendAction = useServerAction(() =>
     setUserSuspended(firebase, { userId: account.id, suspended: false }),
   );
@@ -83,10 +82,7 @@ export default function AccountCard({
           text={isolateLeftToRight(account.phone)}
         />
         {account.departmentId !== null && (
-          <MetadataItem
-            icon="business-outline"
-            text={getDepartmentName(account.departmentId)}
-          />
+          <DepartmentMetadataItem departmentId={account.departmentId} />
         )}
       </Row>
     </Card>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { getLocalisedName } from '../../../../domain/language';
 import AppText from '../../../components/AppText';
+import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
 import MetadataItem from '../../../components/MetadataItem';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
-import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -19,7 +19,6 @@ export default function ServiceSummary({
 }: ServiceSummaryProps): ReactNode {
   const { t, language } = useLocale();
   const { firebase } = useDependencies();
-  const { getDepartmentName } = useCatalogueNames();
   const service = useRemoteValue(
     createServiceSource(firebase, serviceId),
   ).value;
@@ -32,10 +31,7 @@ export default function ServiceSummary({
         {getLocalisedName(service, language)}
       </AppText>
       <Row gap="lg" isWrapping>
-        <MetadataItem
-          icon="business-outline"
-          text={getDepartmentName(service.departmentId)}
-        />
+        <DepartmentMetadataItem departmentId={service.departmentId} />
         <MetadataItem
           icon="time-outline"
           text={t('appointments.minuteCount', { count: service.slotMinutes })}

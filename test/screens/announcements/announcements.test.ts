@@ -67,7 +67,7 @@ describe('composing', () => {
     await fillFields({ 'Title in Arabic': titleAr, 'Text in Arabic': bodyAr });
   }
 
-  test('the preview shows both languages, and publishes nothing', async () => {
+  test('the preview shows both languages', async () => {
     await composeAs('officer-roads');
     await fillFields({
       'Title in English': titleEn,
@@ -78,6 +78,14 @@ describe('composing', () => {
 
     expect(await screen.findByText(bodyAr)).toBeOnTheScreen();
     expect(screen.getByText(bodyEn)).toBeOnTheScreen();
+  });
+
+  test('the preview publishes nothing', async () => {
+    await composeAs('officer-roads');
+
+    await pressControls('Preview');
+
+    await findControl('Publish');
     expect(await server.readCollection('announcements')).toEqual([]);
   });
 

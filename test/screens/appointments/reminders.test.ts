@@ -84,13 +84,21 @@ test('a staff role, which cannot open the appointment, removes the reminder', as
   await waitForReminders([]);
 });
 
-test("the server's reminder opens the appointment from the inbox, and raises no second alert", async () => {
-  const now = subHours(office.getInstant('09:00'), 24);
+describe("the server's reminder", () => {
+  beforeEach(async () => {
+    const now = subHours(office.getInstant('09:00'), 24);
+    await sendAppointmentReminders(server.createContext(null, { now }));
+    await pressControls(/^Notifications, /, 'Appointment reminder');
+  });
 
-  await sendAppointmentReminders(server.createContext(null, { now }));
+  test('opens the appointment from the inbox', async () => {
+    expect(await screen.findByText(new RegExp(booking.code))).toBeOnTheScreen();
+  });
 
-  await pressControls(/^Notifications, /, 'Appointment reminder');
-  expect(await screen.findByText(new RegExp(booking.code))).toBeOnTheScreen();
-  expect(await server.readCollection('devPushOutbox')).toEqual([]);
-  expect(device.localNotifications.shownAlerts).toEqual([]);
+  test('raises no second alert', async () => {
+    await screen.findByText(new RegExp(booking.code));
+
+    expect(await server.readCollection('devPushOutbox')).toEqual([]);
+    expect(device.localNotifications.shownAlerts).toEqual([]);
+  });
 });

@@ -7,7 +7,8 @@ import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
 
-test('a guest sees the figures with their sample sizes, and no mean of fewer than 5 cases', async () => {
+/** Roads has 5 resolved complaints, and water has 1. */
+async function openComputedStatistics() {
   const now = new Date(`${lightFormat(new Date(), 'yyyy-MM')}-15T12:00Z`);
   const resolution = {
     status: 'closed',
@@ -27,11 +28,21 @@ test('a guest sees the figures with their sample sizes, and no mean of fewer tha
   await launchApp();
 
   await pressControls('Complaints', 'Department statistics');
+}
+
+test('a guest sees the figures with their sample sizes', async () => {
+  await openComputedStatistics();
 
   expect(await screen.findByText('Resolved on time (of 5)')).toBeOnTheScreen();
   for (const expectedText of ['6', '5', /80%/, '4.2 out of 5', '2.5']) {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   }
+});
+
+test('no mean of fewer than 5 cases is shown', async () => {
+  await openComputedStatistics();
+
+  await screen.findByText('Resolved on time (of 5)');
   expect(screen.queryByText(/\(of 1\)/)).toBeNull();
 });
 

@@ -23,7 +23,7 @@ test('reports an undeclared index once', () => {
 });
 
 test('accepts a declaration without the implicit __name__ field', () => {
-  const required = buildIndex({
+  const requiredIndex = buildIndex({
     fields: [
       USER_ID,
       CREATED_AT,
@@ -31,11 +31,11 @@ test('accepts a declaration without the implicit __name__ field', () => {
     ],
   });
 
-  expect(findMissingIndexes([required], [buildIndex()])).toEqual([]);
+  expect(findMissingIndexes([requiredIndex], [buildIndex()])).toEqual([]);
 });
 
 test('requires a __name__ field whose direction is not the implicit one', () => {
-  const required = buildIndex({
+  const requiredIndex = buildIndex({
     fields: [
       USER_ID,
       CREATED_AT,
@@ -43,7 +43,9 @@ test('requires a __name__ field whose direction is not the implicit one', () => 
     ],
   });
 
-  expect(findMissingIndexes([required], [buildIndex()])).toEqual([required]);
+  expect(findMissingIndexes([requiredIndex], [buildIndex()])).toEqual([
+    requiredIndex,
+  ]);
 });
 
 test('ignores a single-field index', () => {

@@ -105,16 +105,16 @@ test('refuses the 21st report in a day', async () => {
 });
 
 test('dismissing reviews the reports of that target only', async () => {
-  const first = await seedPost(server);
-  const second = await seedPost(server);
-  await reportPost(first.postId);
-  await reportPost(second.postId);
+  const firstPost = await seedPost(server);
+  const secondPost = await seedPost(server);
+  await reportPost(firstPost.postId);
+  await reportPost(secondPost.postId);
 
-  await dismissReports(first.postId);
+  await dismissReports(firstPost.postId);
 
   const reports = await server.readCollection('abuseReports');
   expect(reports.filter(report => report.status === 'open')).toMatchObject([
-    { targetId: second.postId },
+    { targetId: secondPost.postId },
   ]);
 });
 

@@ -1,4 +1,5 @@
 import { buildPhotoInput } from '../../fixtures/media';
+import { listRecipientIds } from '../../fixtures/notificationRecipients';
 import {
   buildTicketInput,
   seedTicket,
@@ -28,13 +29,6 @@ function readMessages(ticketId) {
   return server.readCollection(`threads/${ticketId}/messages`);
 }
 
-async function readRecipientIds(kind) {
-  const notifications = await server.readCollection('notifications');
-  return notifications
-    .filter(notification => notification.kind === kind)
-    .map(({ userId }) => userId);
-}
-
 describe('createSupportTicket', () => {
   test.each(['citizen-a', 'officer-roads'])(
     '%s opens a ticket with a screenshot',
@@ -56,7 +50,9 @@ describe('createSupportTicket', () => {
   test('notifies the admins', async () => {
     await createTicket('citizen-a');
 
-    expect(await readRecipientIds('support_ticket_opened')).toEqual(['admin']);
+    expect(await listRecipientIds(server, 'support_ticket_opened')).toEqual([
+      'admin',
+    ]);
   });
 
   test('a replayed requestId keeps only the first message', async () => {
@@ -117,7 +113,7 @@ describe('addSupportTicketReply', () => {
       await sendTicketReply(server, senderId, ticketId);
     }
 
-    expect((await readRecipientIds('support_ticket_replied')).sort()).toEqual([
+    expect(await listRecipientIds(server, 'support_ticket_replied')).toEqual([
       'admin',
       'citizen-a',
     ]);
@@ -177,7 +173,7 @@ describe('closeSupportTicket', () => {
 
     await closeTicket('admin', ticketId);
 
-    expect(await readRecipientIds('support_ticket_closed')).toEqual([
+    expect(await listRecipientIds(server, 'support_ticket_closed')).toEqual([
       'citizen-a',
     ]);
   });

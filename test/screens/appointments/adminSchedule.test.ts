@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { seedOfficeClosure } from '../../fixtures/appointments';
+import {
+  readAppointmentStatuses,
+  seedOfficeClosure,
+} from '../../fixtures/appointments';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import { pickDate, pickTime } from '../../fixtures/datePicker';
 import {
@@ -12,12 +15,6 @@ import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
 const { dropNextResponse } = setUpCallableFaults();
-
-async function readStatuses() {
-  return (await server.readCollection('appointments')).map(
-    ({ status }) => status,
-  );
-}
 
 describe('services', () => {
   test('a new service continues to its opening hours', async () => {
@@ -50,7 +47,7 @@ describe('services', () => {
     await pressControls('Delete', 'Delete', 'Deactivate');
 
     expect(await screen.findByText('Inactive')).toBeOnTheScreen();
-    expect(await readStatuses()).toEqual(['booked']);
+    expect(await readAppointmentStatuses(server)).toEqual(['booked']);
   });
 });
 
@@ -83,7 +80,7 @@ describe('opening hours', () => {
     await pressControls('Save and cancel them');
 
     expect(await findControl(/10:00 – 12:00/)).toBeOnTheScreen();
-    expect(await readStatuses()).toEqual(['cancelled']);
+    expect(await readAppointmentStatuses(server)).toEqual(['cancelled']);
   });
 
   test('deleting hours shows one dialog at a time, and cancels their bookings', async () => {
@@ -96,7 +93,7 @@ describe('opening hours', () => {
     await pressControls('Delete and cancel them');
 
     expect(await screen.findByText('No opening hours')).toBeOnTheScreen();
-    expect(await readStatuses()).toEqual(['cancelled']);
+    expect(await readAppointmentStatuses(server)).toEqual(['cancelled']);
   });
 
   test('a deletion whose response is lost can be repeated', async () => {
@@ -132,7 +129,7 @@ describe('closures', () => {
 
     expect(screen.getByDisplayValue('Storm warning')).toBeOnTheScreen();
     expect(await server.readCollection('officeClosures')).toEqual([]);
-    expect(await readStatuses()).toEqual(['booked']);
+    expect(await readAppointmentStatuses(server)).toEqual(['booked']);
   });
 
   test("the owner's notification opens the cancelled appointment with the reason", async () => {

@@ -1,3 +1,6 @@
+// The phone's time zone in every test. It differs from UTC in summer, and from each governorate's.
+process.env.TZ = 'Europe/London';
+
 /** Packages that publish ES modules, JSX or Flow, which Babel must transform. */
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
@@ -21,6 +24,9 @@ const commonConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The tests share the emulators, so they run in one worker, which restarts before its heap is exhausted.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       ...commonConfig,

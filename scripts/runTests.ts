@@ -5,10 +5,9 @@ import { runWithEmulators } from './runWithEmulators';
 
 runScript(() =>
   runWithEmulators(async () => {
-    const jestArgs = ['--runInBand', ...process.argv.slice(2)];
     const exitCode = await startProcess(process.execPath, [
       require.resolve('jest/bin/jest'),
-      ...jestArgs,
+      ...process.argv.slice(2),
     ]).exitCode;
     await saveIndexUsage();
     return exitCode;

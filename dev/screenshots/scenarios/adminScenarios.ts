@@ -15,6 +15,8 @@ export const ADMIN_SCENARIOS: Scenario[] = [
       await capture('admin-tickets');
       await press(t('tabs.moderation'));
       await capture('admin-reports');
+      await press(t('moderation.section.posts'));
+      await capture('admin-moderation-posts');
       await press(t('moderation.section.complaints'));
       await capture('admin-moderation');
       await press('مخلفات متراكمة');

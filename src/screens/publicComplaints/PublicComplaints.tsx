@@ -79,6 +79,7 @@ export default function PublicComplaints({
     if (isMapVisible && region) {
       return (
         <PublicComplaintMap
+          key={`${filter.departmentId}/${filter.status}`}
           filter={filter}
           nearbyCircle={nearbyCircle}
           visibleRegion={region}

@@ -14,7 +14,12 @@ import {
   findControl,
   pressControls,
 } from '../../fixtures/interactions';
-import { seedPostWithThread, sendMessage } from '../../fixtures/lostFound';
+import {
+  hidePost,
+  seedPost,
+  seedPostWithThread,
+  sendMessage,
+} from '../../fixtures/lostFound';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -126,4 +131,30 @@ test('a suspension is lifted', async () => {
   await pressControls('Staff and accounts', 'Suspended', 'Lift suspension');
 
   expect(await screen.findByText('Nobody here')).toBeOnTheScreen();
+});
+
+test('an admin hides a post with a reason', async () => {
+  await seedPost(server);
+  await launchApp('admin');
+
+  await pressControls('Moderation', 'Lost & found', 'Hide');
+  await fillFields({ Reason: 'It shows a passport.' });
+  await pressControls('Confirm');
+
+  await screen.findByText('Nothing here');
+  expect(await server.readCollection('lostFoundPosts')).toMatchObject([
+    { hidden: true, moderationReason: 'It shows a passport.' },
+  ]);
+});
+
+test('an admin restores a hidden post', async () => {
+  await hidePost(server, (await seedPost(server)).postId);
+  await launchApp('admin');
+
+  await pressControls('Moderation', 'Lost & found', 'Hidden', 'Restore');
+
+  await screen.findByText('Nothing here');
+  expect(await server.readCollection('lostFoundPosts')).toMatchObject([
+    { hidden: false },
+  ]);
 });

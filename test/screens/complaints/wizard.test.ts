@@ -136,3 +136,14 @@ test("the user's own nearby complaint is suggested without a support button", as
   expect(await screen.findByText('This is your complaint')).toBeOnTheScreen();
   expect(screen.queryByText('Support this instead')).toBeNull();
 });
+
+test('without media storage, step 4 says so and the complaint is still submitted', async () => {
+  const device = await launchApp('citizen-a');
+  device.mediaStore.setAvailable(false);
+  await advanceToAttachmentsStep();
+  await screen.findByText(/^Attachments are unavailable/);
+
+  await submitFromAttachmentsStep();
+
+  expect(await screen.findByText(REF_NO_PATTERN)).toBeOnTheScreen();
+});

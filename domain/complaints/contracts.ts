@@ -72,14 +72,16 @@ export const changeComplaintStatusContract = {
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 
+export const complaintTextInputSchema = z.object({
+  requestId: requestIdSchema,
+  complaintId: documentIdSchema,
+  text: replyTextSchema,
+});
+
 export const addComplaintReplyContract = {
   name: 'addComplaintReply',
   allowedRoles: ['citizen', 'officer'],
-  inputSchema: z.object({
-    requestId: requestIdSchema,
-    complaintId: documentIdSchema,
-    text: replyTextSchema,
-  }),
+  inputSchema: complaintTextInputSchema,
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 

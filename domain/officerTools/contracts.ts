@@ -3,18 +3,17 @@ import {
   emptyResultSchema,
   type AuthenticatedCallableContract,
 } from '../callableContract';
-import { replyTextSchema } from '../complaints/contracts';
-import { documentIdSchema, requestIdSchema } from '../identifiers';
+import {
+  complaintTextInputSchema,
+  replyTextSchema,
+} from '../complaints/contracts';
+import { documentIdSchema } from '../identifiers';
 import { localDateSchema } from '../localDate';
 
 export const addInternalNoteContract = {
   name: 'addInternalNote',
   allowedRoles: ['officer', 'admin'],
-  inputSchema: z.object({
-    requestId: requestIdSchema,
-    complaintId: documentIdSchema,
-    text: replyTextSchema,
-  }),
+  inputSchema: complaintTextInputSchema,
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 

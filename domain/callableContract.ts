@@ -38,3 +38,19 @@ export const emptyInputSchema = z.object({}).nullish();
 
 /** The callable protocol sends an absent result as null. */
 export const emptyResultSchema = z.unknown().transform((): void => undefined);
+
+const OWN_FUNCTION_CALLABLE_NAMES = ['requestCode', 'verifyCode'];
+
+/** Every other callable is served by the function `api`. */
+export function hasOwnFunction({
+  name,
+}: Pick<CallableContract, 'name'>): boolean {
+  return OWN_FUNCTION_CALLABLE_NAMES.includes(name);
+}
+
+/** Returns the name to pass to `httpsCallable`. */
+export function getCallablePath(
+  contract: Pick<CallableContract, 'name'>,
+): string {
+  return hasOwnFunction(contract) ? contract.name : `api/${contract.name}`;
+}

@@ -15,6 +15,7 @@ const COMMON_REFUSAL_REASONS = [
   'invalid-input',
   'not-found',
   'rate-limited',
+  'server-error',
   'service-not-open',
   'outside-service-area',
   'department-unavailable',

@@ -1,9 +1,12 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
-import type { Callable } from '../../functions/src/runtime/createCallable';
+import type { HttpsCallableFunction } from '../../functions/src/runtime/callableFunctions';
 
 /** The baseline of `npm run bench`: a callable with one write and nothing else. */
-export function createBenchmarkFunctions(): Record<string, Callable> {
+export function createBenchmarkFunctions(): Record<
+  string,
+  HttpsCallableFunction
+> {
   return {
     writeBaselineDocument: onCall(async () => {
       await getFirestore()

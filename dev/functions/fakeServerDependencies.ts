@@ -1,5 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { RefusalError } from '../../domain/refusal';
+import { cloudLogger } from '../../functions/src/runtime/logger';
 import type { ServerDependencies } from '../../functions/src/runtime/serverDependencies';
 
 /** Senders that write to outbox collections, and storage that accepts the fake MediaStore's URLs. */
@@ -31,5 +32,8 @@ export const fakeServerDependencies: ServerDependencies = {
     // The files are in the app's memory, so the server has nothing to delete.
     async deleteObject() {},
   },
+  findBucket: () => null,
+  logger: cloudLogger,
+  getCurrentTime: () => new Date(),
   getSignInCodeKey: () => 'emulator-sign-in-code-key',
 };

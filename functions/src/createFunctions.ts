@@ -1,34 +1,25 @@
-import { createAnnouncementFunctions } from './announcements/createAnnouncementFunctions';
-import { createAppointmentFunctions } from './appointments/createAppointmentFunctions';
-import { createAuthFunctions } from './auth/createAuthFunctions';
-import { createCatalogueFunctions } from './catalogue/createCatalogueFunctions';
-import { createComplaintFunctions } from './complaints/createComplaintFunctions';
-import { createLostFoundFunctions } from './lostFound/createLostFoundFunctions';
-import { createModerationFunctions } from './moderation/createModerationFunctions';
-import { createNotificationFunctions } from './notifications/createNotificationFunctions';
-import { createOfficerToolFunctions } from './officerTools/createOfficerToolFunctions';
+import type { CallableOptions } from 'firebase-functions/https';
+import { callables, jobs, triggers } from './features';
+import { createLegalPageFunction } from './legal/createLegalPageFunction';
+import { createCallableFunctions } from './runtime/callableFunctions';
+import { createTriggerFunction } from './runtime/documentTrigger';
+import { createJobFunction } from './runtime/scheduledJob';
 import type { ServerDependencies } from './runtime/serverDependencies';
-import { createSettingsFunctions } from './settings/createSettingsFunctions';
-import { createStatisticsFunctions } from './statistics/createStatisticsFunctions';
-import { createSupportTicketFunctions } from './supportTickets/createSupportTicketFunctions';
-import { createThreadFunctions } from './threads/createThreadFunctions';
-import { createUserFunctions } from './users/createUserFunctions';
 
-export function createFunctions(dependencies: ServerDependencies) {
-  return {
-    ...createAnnouncementFunctions(dependencies),
-    ...createAppointmentFunctions(dependencies),
-    ...createAuthFunctions(dependencies),
-    ...createCatalogueFunctions(dependencies),
-    ...createComplaintFunctions(dependencies),
-    ...createLostFoundFunctions(dependencies),
-    ...createModerationFunctions(dependencies),
-    ...createNotificationFunctions(dependencies),
-    ...createOfficerToolFunctions(dependencies),
-    ...createSettingsFunctions(dependencies),
-    ...createStatisticsFunctions(dependencies),
-    ...createSupportTicketFunctions(dependencies),
-    ...createThreadFunctions(dependencies),
-    ...createUserFunctions(dependencies),
+/** Returns the deployed functions by name. */
+export function createFunctions(
+  dependencies: ServerDependencies,
+  apiOptions: CallableOptions = {},
+): Record<string, unknown> {
+  const functions: Record<string, unknown> = {
+    ...createCallableFunctions(dependencies, callables, apiOptions),
+    getLegalPage: createLegalPageFunction(dependencies),
   };
+  for (const [name, trigger] of Object.entries(triggers)) {
+    functions[name] = createTriggerFunction(dependencies, trigger);
+  }
+  for (const [name, job] of Object.entries(jobs)) {
+    functions[name] = createJobFunction(dependencies, job);
+  }
+  return functions;
 }

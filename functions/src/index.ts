@@ -1,7 +1,7 @@
-import { defineSecret } from 'firebase-functions/params';
+import { defineInt, defineSecret } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
-import { createLegalFunctions } from './legal/createLegalFunctions';
 import { initialiseRuntime } from './runtime/initialiseRuntime';
+import { cloudLogger } from './runtime/logger';
 import type { ServerDependencies } from './runtime/serverDependencies';
 import { createSmsGateway } from './sms/createSmsGateway';
 import {
@@ -9,12 +9,12 @@ import {
   SMS_GATEWAY_AUTHORIZATION,
 } from './sms/smsParameters';
 import { createMediaStorage } from './storage/createMediaStorage';
-import { createStorageFunctions } from './storage/createStorageFunctions';
 import {
   findConfiguredBucket,
   STORAGE_SECRET_ACCESS_KEY,
 } from './storage/storageParameters';
 
+const API_MIN_INSTANCES = defineInt('API_MIN_INSTANCES', { default: 1 });
 const SIGN_IN_CODE_KEY = defineSecret('SIGN_IN_CODE_KEY');
 
 initialiseRuntime([
@@ -23,16 +23,21 @@ initialiseRuntime([
   STORAGE_SECRET_ACCESS_KEY,
 ]);
 
+const getCurrentTime = (): Date => new Date();
+
 const dependencies: ServerDependencies = {
   smsGateway: createSmsGateway(findSmsConfiguration),
   // There is no push vendor: the running app raises alerts from its inbox listener.
   pushSender: { sendPush: () => Promise.resolve() },
-  mediaStorage: createMediaStorage(findConfiguredBucket),
+  mediaStorage: createMediaStorage(findConfiguredBucket, getCurrentTime),
+  findBucket: findConfiguredBucket,
+  logger: cloudLogger,
+  getCurrentTime,
   getSignInCodeKey: () => SIGN_IN_CODE_KEY.value(),
 };
 
-module.exports = {
-  ...createFunctions(dependencies),
-  ...createLegalFunctions(dependencies),
-  ...createStorageFunctions(dependencies, findConfiguredBucket),
-};
+module.exports = createFunctions(dependencies, {
+  minInstances: API_MIN_INSTANCES,
+  maxInstances: 30,
+  memory: '512MiB',
+});

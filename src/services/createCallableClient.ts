@@ -1,8 +1,9 @@
 import { httpsCallable } from 'firebase/functions';
-import type {
-  CallableContract,
-  CallableRequest,
-  CallableResult,
+import {
+  getCallablePath,
+  type CallableContract,
+  type CallableRequest,
+  type CallableResult,
 } from '../../domain/callableContract';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { awaitResponse, REQUEST_TIMEOUT_MS } from './errors';
@@ -17,9 +18,13 @@ export function createCallableClient<Contract extends CallableContract>(
   contract: Contract,
 ): CallableClient<Contract> {
   return async (firebase, request) => {
-    const sendRequest = httpsCallable(firebase.functions, contract.name, {
-      timeout: REQUEST_TIMEOUT_MS,
-    });
+    const sendRequest = httpsCallable(
+      firebase.functions,
+      getCallablePath(contract),
+      {
+        timeout: REQUEST_TIMEOUT_MS,
+      },
+    );
     const response = await awaitResponse(sendRequest(request));
     return contract.resultSchema.parse(
       response.data,

@@ -5,23 +5,23 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { DEMO_FIREBASE_OPTIONS } from '../../dev/emulators/emulatorConfig';
 import { createMediaStorage } from '../../functions/src/storage/createMediaStorage';
-import { createStorageFunctions } from '../../functions/src/storage/createStorageFunctions';
 import { createS3MediaStore } from '../../src/services/production/createS3MediaStore';
 import { seedComplaint } from '../fixtures/complaints';
 import { setUpTestServer } from '../fixtures/testServer';
 import { putContent, setUpTestBucket } from './testBucket';
 
-/** Serves callables at `/{uid}/{name}`, because the emulator's entry has no storage functions. */
-function createCallableServer(functions) {
+/** Serves callables at `/{uid}/api/{name}`, because the emulator's entry has no bucket. */
+function createCallableServer(server) {
   return createServer(async (request, response) => {
-    const [, uid, name] = request.url.split('/');
+    const [, uid, , name] = request.url.split('/');
     const { data } = await json(request);
     response.setHeader('Connection', 'close');
     try {
-      const result = await functions[name].run({
+      const result = await server.callFunction(
+        uid === 'guest' ? null : uid,
+        name,
         data,
-        auth: uid === 'guest' ? undefined : { uid },
-      });
+      );
       response.end(JSON.stringify({ result: result ?? null }));
     } catch (error) {
       if (!error.httpErrorCode) {
@@ -42,9 +42,7 @@ export function setUpS3MediaStore() {
   const contentByUri = new Map();
   let isAvailable = true;
   const findBucket = () => (isAvailable ? bucket : null);
-  const callableServer = createCallableServer(
-    createStorageFunctions(server.dependencies, findBucket),
-  );
+  const callableServer = createCallableServer(server);
 
   async function putFile({ fileUri, url, headers, abortSignal }) {
     return {
@@ -61,7 +59,11 @@ export function setUpS3MediaStore() {
 
   beforeEach(() => {
     isAvailable = true;
-    server.dependencies.mediaStorage = createMediaStorage(findBucket);
+    server.dependencies.findBucket = findBucket;
+    server.dependencies.mediaStorage = createMediaStorage(
+      findBucket,
+      server.dependencies.getCurrentTime,
+    );
   });
 
   afterAll(async () => {

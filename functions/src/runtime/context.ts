@@ -1,11 +1,13 @@
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { User } from '../../../domain/users/user';
+import { addLogFields, type LogFields } from './logger';
 import type { ServerDependencies } from './serverDependencies';
 
 export interface ServerContext extends ServerDependencies {
   auth: Auth;
   firestore: Firestore;
+  /** The start of the request, trigger or job. */
   now: Date;
 }
 
@@ -21,11 +23,13 @@ export interface CallerContext extends ServerContext {
 
 export function createServerContext(
   dependencies: ServerDependencies,
+  logFields: LogFields = {},
 ): ServerContext {
   return {
     ...dependencies,
     auth: getAuth(),
     firestore: getFirestore(),
-    now: new Date(),
+    logger: addLogFields(dependencies.logger, logFields),
+    now: dependencies.getCurrentTime(),
   };
 }

@@ -3,6 +3,8 @@ import type {
   AttachmentOwner,
 } from '../../../domain/media/attachment';
 import type { PushMessage } from '../../../domain/notifications/notification';
+import type { FindBucket } from '../storage/bucket';
+import type { Logger } from './logger';
 
 export interface SmsGateway {
   /** `phone` is in E.164 format. Rejects when the gateway does not accept the message. */
@@ -37,6 +39,9 @@ export interface ServerDependencies {
   smsGateway: SmsGateway;
   pushSender: PushSender;
   mediaStorage: MediaStorage;
+  findBucket: FindBucket;
+  logger: Logger;
+  getCurrentTime(): Date;
   /** The HMAC key for sign-in codes. Secrets are readable only during a request. */
   getSignInCodeKey(): string;
 }

@@ -5,9 +5,16 @@ import { deleteUpload } from './deleteUpload';
 import type { StorageContext } from './storageContext';
 import { verifyUpload } from './verifyUpload';
 
-export function createMediaStorage(findBucket: FindBucket): MediaStorage {
+export function createMediaStorage(
+  findBucket: FindBucket,
+  getCurrentTime: () => Date,
+): MediaStorage {
   function createContext(): StorageContext {
-    return { firestore: getFirestore(), bucket: findBucket(), now: new Date() };
+    return {
+      firestore: getFirestore(),
+      bucket: findBucket(),
+      now: getCurrentTime(),
+    };
   }
 
   return {

@@ -91,6 +91,7 @@ export const common: ArabicTranslation<typeof english> = {
     'invalid-input': 'بعض البيانات غير صحيحة. يرجى مراجعتها وإعادة المحاولة.',
     'not-found': 'لم يعد هذا المحتوى متاحًا.',
     'rate-limited': 'طلبات كثيرة. يمكن إعادة المحاولة بعد {{retryAt}}.',
+    'server-error': 'حدث خلل من جانبنا. يرجى إعادة المحاولة بعد قليل.',
     'service-not-open': 'لم تبدأ الخدمة بعد، وتعمل المحافظة على تجهيزها.',
     'outside-service-area': 'الموقع خارج نطاق الخدمة',
     'department-unavailable': 'لم تعد هذه الجهة متاحة. يرجى اختيار جهة أخرى.',

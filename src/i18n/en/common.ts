@@ -78,6 +78,8 @@ export const common = {
       'Some of the details are not valid. Check them and try again.',
     'not-found': 'This is no longer available.',
     'rate-limited': 'Too many requests. Try again after {{retryAt}}.',
+    'server-error':
+      'Something went wrong on our side. Please try again shortly.',
     'service-not-open':
       'The service is not open yet. The governorate is still setting it up.',
     'outside-service-area': 'Location outside the service area',

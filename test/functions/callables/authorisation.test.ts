@@ -80,10 +80,10 @@ const ALLOWED_WHEN_SUSPENDED = [
   'removeUpload',
 ];
 
-/** An authorised call reaches input validation, which refuses the text that `callEach` sends. */
+/** An authorised call reaches input validation, which refuses the text that `collectCallableOutcomes` sends. */
 const AUTHORISED = 'invalid-input';
 
-async function callEach(role) {
+async function collectCallableOutcomes(role) {
   return Object.fromEntries(
     await Promise.all(
       callableNames.map(async name => [
@@ -122,7 +122,9 @@ test('the table has a row for every callable', () => {
 test.each(EVERYONE)(
   'the role %s can use only its own callables',
   async role => {
-    expect(await callEach(role)).toEqual(buildExpectedOutcomes(role));
+    expect(await collectCallableOutcomes(role)).toEqual(
+      buildExpectedOutcomes(role),
+    );
   },
 );
 
@@ -131,7 +133,9 @@ test.each(SIGNED_IN)('a deleted %s is refused like a guest', async role => {
     .doc(`users/${UID_BY_ROLE[role]}`)
     .update({ deleted: true });
 
-  expect(await callEach(role)).toEqual(buildExpectedOutcomes('guest'));
+  expect(await collectCallableOutcomes(role)).toEqual(
+    buildExpectedOutcomes('guest'),
+  );
 });
 
 test.each(['citizen', 'officer'])(
@@ -142,7 +146,7 @@ test.each(['citizen', 'officer'])(
       suspended: true,
     });
 
-    expect(await callEach(role)).toEqual(
+    expect(await collectCallableOutcomes(role)).toEqual(
       buildExpectedOutcomes(role, { isSuspended: true }),
     );
   },
@@ -154,5 +158,7 @@ test('a demoted officer has the callables of a citizen', async () => {
     role: 'citizen',
   });
 
-  expect(await callEach('officer')).toEqual(buildExpectedOutcomes('citizen'));
+  expect(await collectCallableOutcomes('officer')).toEqual(
+    buildExpectedOutcomes('citizen'),
+  );
 });

@@ -1,32 +1,29 @@
-import { createFunctions } from '../../../functions/src/createFunctions';
-import { createStorageFunctions } from '../../../functions/src/storage/createStorageFunctions';
+import { callables } from '../../../functions/src/features';
 import { setUpTestServer } from '../../fixtures/testServer';
 import { createMemoryBucket } from '../storage/memoryBucket';
 
-/** The test server with every production callable, including those of storage. */
+/** The test server with a bucket, so that the storage callables work too. */
 export function setUpCallables() {
   const server = setUpTestServer();
-  const functions = {
-    ...createFunctions(server.dependencies),
-    ...createStorageFunctions(server.dependencies, createMemoryBucket),
-  };
 
-  /** Resolves to `fulfilled` or the refusal reason. Any other error rejects. */
+  beforeEach(() => {
+    server.dependencies.findBucket = createMemoryBucket;
+  });
+
+  /** Resolves to `fulfilled` or the refusal reason. A server error rejects with its logged cause. */
   async function getCallOutcome(uid, name, data) {
     try {
-      await functions[name].run({ data, auth: uid ? { uid } : undefined });
+      await server.callFunction(uid, name, data);
       return 'fulfilled';
     } catch (error) {
-      if (!error.details?.reason) {
-        throw error;
+      if (error.details.reason === 'server-error') {
+        throw server.logEntries.findLast(entry => entry.error).error;
       }
       return error.details.reason;
     }
   }
 
-  const callableNames = Object.keys(functions)
-    .filter(name => functions[name].__endpoint.callableTrigger)
-    .sort();
+  const callableNames = callables.map(callable => callable.name).sort();
 
   return { server, callableNames, getCallOutcome };
 }

@@ -1,7 +1,6 @@
 import { DAY_MS } from '../../../domain/dateTime';
 import { MAX_SIZE_BYTES } from '../../../domain/media/attachment';
 import { getUsageReference } from '../../../functions/src/rateLimits/rateLimit';
-import { createStorageFunctions } from '../../../functions/src/storage/createStorageFunctions';
 import { MAX_DAILY_UPLOAD_COUNT } from '../../../functions/src/storage/createUpload';
 import { findConfiguredBucket } from '../../../functions/src/storage/storageParameters';
 import { buildRefusal, countOutcomes } from '../../fixtures/testServer';
@@ -100,12 +99,11 @@ test.each([
     STORAGE_BUCKET_URL: url,
     STORAGE_SECRET_ACCESS_KEY: 'test-secret-key',
   });
-  const { getMediaAvailability } = createStorageFunctions(
-    storage.server.dependencies,
-    findConfiguredBucket,
-  );
+  storage.server.dependencies.findBucket = findConfiguredBucket;
 
-  expect(await getMediaAvailability.run({ data: null })).toEqual({
+  expect(
+    await storage.server.callFunction(null, 'getMediaAvailability', null),
+  ).toEqual({
     isAvailable,
   });
 });

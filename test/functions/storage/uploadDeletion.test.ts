@@ -9,7 +9,10 @@ import { setUpTestStorage } from './setUpTestStorage';
 jest.mock('firebase-functions/logger');
 
 const storage = setUpTestStorage();
-const mediaStorage = createMediaStorage(() => storage.bucket);
+const mediaStorage = createMediaStorage(
+  () => storage.bucket,
+  () => new Date(),
+);
 
 function listKeyPrefixes() {
   return [...storage.bucket.objects.keys()].map(key => key.split('/')[0]);

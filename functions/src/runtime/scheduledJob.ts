@@ -7,11 +7,15 @@ import type { ServerDependencies } from './serverDependencies';
 
 export const BACKGROUND_TIMEOUT_SECONDS = 540;
 
-/** `runJob` must be safe to run twice, because the scheduler delivers at least once. */
-export function createScheduledJob(
+export interface ScheduledJob {
+  schedule: string;
+  /** Must be safe to run twice, because the scheduler delivers at least once. */
+  runJob(context: ServerContext): Promise<void>;
+}
+
+export function createJobFunction(
   dependencies: ServerDependencies,
-  schedule: string,
-  runJob: (context: ServerContext) => Promise<void>,
+  { schedule, runJob }: ScheduledJob,
 ): ScheduleFunction {
   return onSchedule(
     { schedule, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },

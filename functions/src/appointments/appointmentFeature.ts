@@ -1,0 +1,51 @@
+import {
+  bookAppointmentContract,
+  cancelAppointmentContract,
+  getOfficeTodayContract,
+  listAvailableSlotsContract,
+  markAttendanceContract,
+  rescheduleAppointmentContract,
+} from '../../../domain/appointments/contracts';
+import {
+  deleteOfficeClosureContract,
+  deleteServiceContract,
+  deleteSlotTemplateContract,
+  saveOfficeClosureContract,
+  saveServiceContract,
+  saveSlotTemplateContract,
+} from '../../../domain/appointments/scheduleContracts';
+import { defineCallable, definePublicCallable } from '../runtime/callable';
+import type { ServerFeature } from '../runtime/serverFeature';
+import { bookAppointment } from './bookAppointment';
+import { cancelAppointment } from './cancelAppointment';
+import { getOfficeToday } from './getOfficeToday';
+import { listAvailableSlots } from './listAvailableSlots';
+import { deleteOfficeClosure, saveOfficeClosure } from './manageOfficeClosures';
+import { deleteService, saveService } from './manageServices';
+import { deleteSlotTemplate, saveSlotTemplate } from './manageSlotTemplates';
+import { markAttendance } from './markAttendance';
+import { rescheduleAppointment } from './rescheduleAppointment';
+import { sendAppointmentReminders } from './sendAppointmentReminders';
+
+export const appointmentFeature: ServerFeature = {
+  callables: [
+    definePublicCallable(listAvailableSlotsContract, listAvailableSlots),
+    definePublicCallable(getOfficeTodayContract, getOfficeToday),
+    defineCallable(bookAppointmentContract, bookAppointment),
+    defineCallable(cancelAppointmentContract, cancelAppointment),
+    defineCallable(rescheduleAppointmentContract, rescheduleAppointment),
+    defineCallable(markAttendanceContract, markAttendance),
+    defineCallable(saveServiceContract, saveService),
+    defineCallable(deleteServiceContract, deleteService),
+    defineCallable(saveSlotTemplateContract, saveSlotTemplate),
+    defineCallable(deleteSlotTemplateContract, deleteSlotTemplate),
+    defineCallable(saveOfficeClosureContract, saveOfficeClosure),
+    defineCallable(deleteOfficeClosureContract, deleteOfficeClosure),
+  ],
+  jobs: {
+    sendAppointmentReminders: {
+      schedule: 'every 5 minutes',
+      runJob: sendAppointmentReminders,
+    },
+  },
+};

@@ -1,0 +1,44 @@
+import { complaintEventSchema } from '../../../domain/complaints/complaintEvent';
+import {
+  addComplaintReplyContract,
+  changeComplaintStatusContract,
+  makeComplaintPrivateContract,
+  setComplaintSupportContract,
+  submitComplaintContract,
+  transferComplaintContract,
+} from '../../../domain/complaints/contracts';
+import { defineCallable } from '../runtime/callable';
+import { defineDocumentTrigger } from '../runtime/documentTrigger';
+import type { ServerFeature } from '../runtime/serverFeature';
+import { addComplaintReply } from './addComplaintReply';
+import { changeComplaintStatus } from './changeComplaintStatus';
+import { closeResolvedComplaints } from './closeResolvedComplaints';
+import { makeComplaintPrivate } from './makeComplaintPrivate';
+import { notifyComplaintSupporters } from './notifyComplaintSupporters';
+import { setComplaintSupport } from './setComplaintSupport';
+import { submitComplaint } from './submitComplaint';
+import { transferComplaint } from './transferComplaint';
+
+export const complaintFeature: ServerFeature = {
+  callables: [
+    defineCallable(submitComplaintContract, submitComplaint),
+    defineCallable(changeComplaintStatusContract, changeComplaintStatus),
+    defineCallable(addComplaintReplyContract, addComplaintReply),
+    defineCallable(makeComplaintPrivateContract, makeComplaintPrivate),
+    defineCallable(transferComplaintContract, transferComplaint),
+    defineCallable(setComplaintSupportContract, setComplaintSupport),
+  ],
+  triggers: {
+    notifyComplaintSupporters: defineDocumentTrigger(
+      'complaints/{complaintId}/events/{eventId}',
+      complaintEventSchema,
+      notifyComplaintSupporters,
+    ),
+  },
+  jobs: {
+    closeResolvedComplaints: {
+      schedule: 'every 1 hours',
+      runJob: closeResolvedComplaints,
+    },
+  },
+};

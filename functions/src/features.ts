@@ -1,0 +1,35 @@
+import { announcementFeature } from './announcements/announcementFeature';
+import { appointmentFeature } from './appointments/appointmentFeature';
+import { authFeature } from './auth/authFeature';
+import { catalogueFeature } from './catalogue/catalogueFeature';
+import { complaintFeature } from './complaints/complaintFeature';
+import { lostFoundFeature } from './lostFound/lostFoundFeature';
+import { moderationFeature } from './moderation/moderationFeature';
+import { notificationFeature } from './notifications/notificationFeature';
+import { officerToolFeature } from './officerTools/officerToolFeature';
+import { mergeFeatures } from './runtime/serverFeature';
+import { settingsFeature } from './settings/settingsFeature';
+import { statisticsFeature } from './statistics/statisticsFeature';
+import { storageFeature } from './storage/storageFeature';
+import { supportTicketFeature } from './supportTickets/supportTicketFeature';
+import { threadFeature } from './threads/threadFeature';
+import { userFeature } from './users/userFeature';
+
+/** Every callable, trigger and scheduled job. */
+export const { callables, triggers, jobs } = mergeFeatures([
+  announcementFeature,
+  appointmentFeature,
+  authFeature,
+  catalogueFeature,
+  complaintFeature,
+  lostFoundFeature,
+  moderationFeature,
+  notificationFeature,
+  officerToolFeature,
+  settingsFeature,
+  statisticsFeature,
+  storageFeature,
+  supportTicketFeature,
+  threadFeature,
+  userFeature,
+]);

@@ -1,0 +1,73 @@
+import type { CallableRequest as HttpsRequest } from 'firebase-functions/https';
+import type {
+  AuthenticatedCallableContract,
+  CallableContract,
+  CallableInput,
+  CallableResult,
+  PublicCallableContract,
+} from '../../../domain/callableContract';
+import { RefusalError } from '../../../domain/refusal';
+import { authoriseCaller } from './authoriseCaller';
+import type { CallerContext, PublicContext, ServerContext } from './context';
+
+/** A contract with its handler. */
+export interface Callable {
+  name: string;
+  handleRequest(
+    context: ServerContext,
+    request: HttpsRequest,
+  ): Promise<unknown>;
+}
+
+type Handler<Context, Contract extends CallableContract> = (
+  context: Context,
+  input: CallableInput<Contract>,
+) => Promise<CallableResult<Contract>>;
+
+function parseInput<Contract extends CallableContract>(
+  contract: Contract,
+  data: unknown,
+): CallableInput<Contract> {
+  const result = contract.inputSchema.safeParse(data);
+  if (!result.success) {
+    const [issue] = result.error.issues;
+    const field = issue.path.join('.');
+    throw new RefusalError(
+      'invalid-input',
+      `field=${field} is invalid: ${issue.code}`,
+      { field },
+    );
+  }
+  return result.data as CallableInput<Contract>;
+}
+
+export function definePublicCallable<Contract extends PublicCallableContract>(
+  contract: Contract,
+  handler: Handler<PublicContext, Contract>,
+): Callable {
+  return {
+    name: contract.name,
+    handleRequest: (context, { auth, data }) =>
+      handler(
+        { ...context, callerId: auth?.uid ?? null },
+        parseInput(contract, data),
+      ),
+  };
+}
+
+export function defineCallable<Contract extends AuthenticatedCallableContract>(
+  contract: Contract,
+  handler: Handler<CallerContext, Contract>,
+): Callable {
+  return {
+    name: contract.name,
+    async handleRequest(context, { auth, data }) {
+      const caller = await authoriseCaller(
+        context,
+        contract,
+        auth?.uid ?? null,
+      );
+      return handler({ ...context, caller }, parseInput(contract, data));
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import {
+  deleteAccountContract,
+  setStaffRoleContract,
+} from '../../../domain/users/contracts';
+import { deleteAccount } from '../accountDeletion/deleteAccount';
+import { eraseAccountData } from '../accountDeletion/eraseAccountData';
+import { defineCallable } from '../runtime/callable';
+import { defineDocumentTrigger } from '../runtime/documentTrigger';
+import type { ServerFeature } from '../runtime/serverFeature';
+import { setStaffRole } from './staffRoles';
+
+export const userFeature: ServerFeature = {
+  callables: [
+    defineCallable(setStaffRoleContract, setStaffRole),
+    defineCallable(deleteAccountContract, deleteAccount),
+  ],
+  triggers: {
+    eraseAccountData: defineDocumentTrigger(
+      'accountDeletions/{userId}',
+      z.object({ id: z.string() }),
+      eraseAccountData,
+    ),
+  },
+};

@@ -194,6 +194,11 @@ service cloud.firestore {
       allow read: if isAdmin();
     }
 
+    // A failed message no longer holds its recipient or text.
+    match /queuedSms/{messageId} {
+      allow read: if isAdmin() && resource.data.status == 'failed';
+    }
+
     match /auditLog/{entryId} {
       allow read: if isAdmin();
     }

@@ -30,6 +30,8 @@ export const completeSettingsSchema = publicSettingsSchema
 export const privateSettingsSchema = z.object({
   domesticSmsDailyBudget: z.number().default(2000),
   foreignSmsDailyBudget: z.number().default(100),
+  /** Every SMS but a sign-in code. */
+  queuedSmsDailyBudget: z.number().default(5000),
 });
 
 export type PrivateSettings = z.infer<typeof privateSettingsSchema>;

@@ -9,6 +9,7 @@ import { notificationFeature } from './notifications/notificationFeature';
 import { officerToolFeature } from './officerTools/officerToolFeature';
 import { mergeFeatures } from './runtime/serverFeature';
 import { settingsFeature } from './settings/settingsFeature';
+import { smsFeature } from './sms/smsFeature';
 import { statisticsFeature } from './statistics/statisticsFeature';
 import { storageFeature } from './storage/storageFeature';
 import { supportTicketFeature } from './supportTickets/supportTicketFeature';
@@ -27,6 +28,7 @@ export const { callables, triggers, jobs } = mergeFeatures([
   notificationFeature,
   officerToolFeature,
   settingsFeature,
+  smsFeature,
   statisticsFeature,
   storageFeature,
   supportTicketFeature,

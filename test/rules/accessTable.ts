@@ -71,6 +71,7 @@ export const ACCESS_BY_PATH = {
   'bookingCounts/first': {},
   'counters/first': {},
   'mediaUploads/first': {},
+  'queuedSms/first': {},
   'rateLimits/first': {},
   'signInCodes/first': {},
   'devPushOutbox/first': {},

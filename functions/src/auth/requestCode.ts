@@ -19,6 +19,7 @@ import {
   findPublicSettings,
   loadPrivateSettings,
 } from '../settings/loadSettings';
+import { getSmsBudget, type SmsBudget } from '../sms/smsBudget';
 import { requireMobileNumber } from './requireMobileNumber';
 import {
   computeCodeHmac,
@@ -26,7 +27,6 @@ import {
   signInCodeRecordSchema,
   type SignInCodeRecord,
 } from './signInCodeRecord';
-import { getSmsBudget, type SmsBudget } from './smsBudget';
 
 const HOURLY_LIMIT: RateLimit = {
   name: 'signInCodesPerHour',
@@ -130,7 +130,14 @@ export async function requestCode(
     loadPrivateSettings(context),
   ]);
   const mobileNumber = requireMobileNumber(input.phone, settings);
-  const budget = getSmsBudget(context, settings, privateSettings, mobileNumber);
+  const budget = getSmsBudget(
+    context,
+    settings,
+    privateSettings,
+    mobileNumber.region === settings?.defaultPhoneRegion
+      ? 'domestic'
+      : 'foreign',
+  );
   const code = generateCode();
 
   // Reserve before sending, so that concurrent requests send one message.

@@ -35,6 +35,7 @@ test('a change of one SMS budget keeps the other', async () => {
   expect(await server.readDocument('settings/private')).toEqual({
     domesticSmsDailyBudget: 500,
     foreignSmsDailyBudget: 0,
+    queuedSmsDailyBudget: 5000,
   });
 });
 

@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 // The phone's time zone in every test. It differs from UTC in summer, and from each governorate's.
 process.env.TZ = 'Europe/London';
 
@@ -22,10 +24,20 @@ const commonConfig = {
   ],
 };
 
+/** The peak of one worker with its emulators, and a margin. */
+const WORKER_MEMORY_BYTES = 4 * 1024 ** 3;
+
+/** Leaves one core for the emulators. */
+function getDefaultWorkerCount() {
+  const coreLimit = os.availableParallelism() - 1;
+  const memoryLimit = Math.floor(os.totalmem() / WORKER_MEMORY_BYTES);
+  return Math.max(1, Math.min(coreLimit, memoryLimit));
+}
+
 module.exports = {
   testTimeout: 60_000,
-  // The tests share the emulators, so they run in one worker, which restarts before its heap is exhausted.
-  maxWorkers: 1,
+  maxWorkers: getDefaultWorkerCount(),
+  // A worker retains memory after each test file, so it restarts before its heap is exhausted.
   workerIdleMemoryLimit: '800MB',
   projects: [
     {
@@ -41,6 +53,7 @@ module.exports = {
       displayName: 'app',
       preset: 'react-native',
       setupFilesAfterEnv: ['<rootDir>/test/fixtures/setUpScreenTests.ts'],
+      testEnvironment: '<rootDir>/test/fixtures/AppTestEnvironment.js',
       testEnvironmentOptions: {
         customExportConditions: ['node', 'require', 'react-native'],
       },

@@ -1,4 +1,5 @@
 import { build, type Metafile } from 'esbuild';
+import path from 'node:path';
 import { PROJECT_ROOT } from './projectPaths';
 
 const BUNDLE_PATHS = {
@@ -12,11 +13,15 @@ const BUNDLE_PATHS = {
   },
 };
 
+/** Writes the bundle to its `outfile` under `outputRoot`. */
 export async function buildFunctions(
   variant: keyof typeof BUNDLE_PATHS,
+  outputRoot = PROJECT_ROOT,
 ): Promise<Metafile> {
+  const { entryPoints, outfile } = BUNDLE_PATHS[variant];
   const { metafile } = await build({
-    ...BUNDLE_PATHS[variant],
+    entryPoints,
+    outfile: path.join(outputRoot, outfile),
     absWorkingDir: PROJECT_ROOT,
     bundle: true,
     external: ['firebase-admin', 'firebase-functions'],

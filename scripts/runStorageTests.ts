@@ -1,6 +1,5 @@
-import { startProcess } from './processes/childProcesses';
+import { runJest } from './jest/runJest';
 import { runScript, ScriptError } from './runScript';
-import { runWithEmulators } from './runWithEmulators';
 
 const USAGE =
   'Usage: STORAGE_ACCESS_KEY_ID=<id> STORAGE_SECRET_ACCESS_KEY=<key> [STORAGE_REGION=<region>] npm run test:storage -- <bucket URL> [Jest arguments]';
@@ -15,17 +14,6 @@ runScript(async () => {
   ) {
     throw new ScriptError(USAGE);
   }
-  return runWithEmulators(
-    () =>
-      startProcess(
-        process.execPath,
-        [
-          require.resolve('jest/bin/jest'),
-          '--config=jest.storage.config.js',
-          '--runInBand',
-          ...jestArgs,
-        ],
-        { env: { ...process.env, STORAGE_BUCKET_URL: bucketUrl } },
-      ).exitCode,
-  );
+  process.env.STORAGE_BUCKET_URL = bucketUrl;
+  return runJest('jest.storage.config.js', ['--runInBand', ...jestArgs]);
 });

@@ -1,15 +1,4 @@
-import { saveIndexUsage } from './indexes/indexUsage';
-import { startProcess } from './processes/childProcesses';
+import { runJest } from './jest/runJest';
 import { runScript } from './runScript';
-import { runWithEmulators } from './runWithEmulators';
 
-runScript(() =>
-  runWithEmulators(async () => {
-    const exitCode = await startProcess(process.execPath, [
-      require.resolve('jest/bin/jest'),
-      ...process.argv.slice(2),
-    ]).exitCode;
-    await saveIndexUsage();
-    return exitCode;
-  }),
-);
+runScript(() => runJest('jest.config.js', process.argv.slice(2)));

@@ -3,11 +3,31 @@ import firebaseConfig from '../../firebase.dev.json';
 export const DEMO_PROJECT_ID = 'demo-jiwar';
 export const EMULATOR_HOST = '127.0.0.1';
 
-export const EMULATOR_PORTS = {
-  auth: firebaseConfig.emulators.auth.port,
-  firestore: firebaseConfig.emulators.firestore.port,
-  functions: firebaseConfig.emulators.functions.port,
-};
+/** The project of a Jest worker's handler tests. The Functions emulator runs no trigger for it. */
+export function getHandlerProjectId(workerId: number): string {
+  return `${DEMO_PROJECT_ID}-handlers-${workerId}`;
+}
+
+export type EmulatorName = 'auth' | 'firestore' | 'functions';
+export type EmulatorPorts = Record<EmulatorName, number>;
+
+/** Under `npm test`, the ports of this Jest worker's emulators. Otherwise those of firebase.dev.json. */
+function getEmulatorPorts(): EmulatorPorts {
+  // The browser preview has no `process`.
+  const { TEST_EMULATOR_PORTS, JEST_WORKER_ID } = globalThis.process?.env ?? {};
+  if (TEST_EMULATOR_PORTS) {
+    const portsByWorker = JSON.parse(TEST_EMULATOR_PORTS) as EmulatorPorts[];
+    return portsByWorker[Number(JEST_WORKER_ID) - 1];
+  }
+  const { auth, firestore, functions } = firebaseConfig.emulators;
+  return {
+    auth: auth.port,
+    firestore: firestore.port,
+    functions: functions.port,
+  };
+}
+
+export const EMULATOR_PORTS = getEmulatorPorts();
 
 /** Options for `initializeApp`. The emulators accept any `apiKey`. */
 export const DEMO_FIREBASE_OPTIONS = {

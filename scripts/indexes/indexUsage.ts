@@ -1,18 +1,16 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import {
-  DEMO_PROJECT_ID,
-  EMULATOR_HOST,
-  EMULATOR_PORTS,
-} from '../../dev/emulators/emulatorConfig';
+import { EMULATOR_HOST } from '../../dev/emulators/emulatorConfig';
 import { OUTPUT_DIRECTORY } from '../projectPaths';
 import { ScriptError } from '../runScript';
 import type { IndexDefinition } from './findMissingIndexes';
 
 const INDEX_USAGE_PATH = path.join(OUTPUT_DIRECTORY, 'indexUsage.json');
 
-/** The projects of the screen and handler tests. The rules tests run queries that the product does not. */
-const TEST_PROJECT_IDS = [DEMO_PROJECT_ID, `${DEMO_PROJECT_ID}-functions`];
+export interface EmulatedProject {
+  projectId: string;
+  firestorePort: number;
+}
 
 interface IndexUsageResponse {
   /** `name` ends with `collectionGroups/<collectionGroup>/indexes/_`. */
@@ -21,9 +19,12 @@ interface IndexUsageResponse {
   }[];
 }
 
-async function fetchIndexUsage(projectId: string): Promise<IndexDefinition[]> {
+async function fetchIndexUsage({
+  projectId,
+  firestorePort,
+}: EmulatedProject): Promise<IndexDefinition[]> {
   const response = await fetch(
-    `http://${EMULATOR_HOST}:${EMULATOR_PORTS.firestore}/emulator/v1/projects/${projectId}:indexUsage?database=projects/${projectId}/databases/(default)`,
+    `http://${EMULATOR_HOST}:${firestorePort}/emulator/v1/projects/${projectId}:indexUsage?database=projects/${projectId}/databases/(default)`,
   );
   if (!response.ok) {
     throw new ScriptError(
@@ -38,8 +39,10 @@ async function fetchIndexUsage(projectId: string): Promise<IndexDefinition[]> {
 }
 
 /** Saves the indexes that the queries since the emulator's start would need in production. */
-export async function saveIndexUsage(): Promise<void> {
-  const usages = await Promise.all(TEST_PROJECT_IDS.map(fetchIndexUsage));
+export async function saveIndexUsage(
+  projects: EmulatedProject[],
+): Promise<void> {
+  const usages = await Promise.all(projects.map(fetchIndexUsage));
   writeFileSync(INDEX_USAGE_PATH, JSON.stringify(usages.flat(), null, 2));
 }
 

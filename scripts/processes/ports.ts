@@ -1,4 +1,5 @@
-import { connect } from 'node:net';
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo } from 'node:net';
 import { ScriptError } from '../runScript';
 
 export function isPortListening(port: number): Promise<boolean> {
@@ -22,4 +23,19 @@ export async function requireFreePorts(
       );
     }
   }
+}
+
+const allocatedPorts = new Set<number>();
+
+/** Returns a free port that no earlier call has returned. */
+export async function allocatePort(): Promise<number> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  if (allocatedPorts.has(port)) {
+    return allocatePort();
+  }
+  allocatedPorts.add(port);
+  return port;
 }

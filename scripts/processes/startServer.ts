@@ -1,7 +1,7 @@
 import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { OUTPUT_DIRECTORY } from '../projectPaths';
+import { OUTPUT_DIRECTORY, PROJECT_ROOT } from '../projectPaths';
 import { ScriptError } from '../runScript';
 import { startProcess, type ManagedProcess } from './childProcesses';
 
@@ -14,6 +14,7 @@ interface ServerOptions {
   command: string;
   args: string[];
   environment?: Record<string, string>;
+  workingDirectory?: string;
   isReady(log: string): boolean | Promise<boolean>;
 }
 
@@ -23,12 +24,14 @@ export async function startServer({
   command,
   args,
   environment,
+  workingDirectory = PROJECT_ROOT,
   isReady,
 }: ServerOptions): Promise<ManagedProcess> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const logPath = path.join(OUTPUT_DIRECTORY, `${name}.log`);
   const logDescriptor = openSync(logPath, 'w');
   const server = startProcess(command, args, {
+    cwd: workingDirectory,
     env: { ...process.env, ...environment },
     stdio: ['ignore', logDescriptor, logDescriptor],
   });

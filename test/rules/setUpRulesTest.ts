@@ -19,7 +19,7 @@ import {
 import { TEST_ACCOUNTS } from '../../dev/testAccounts';
 import { setUpTestServer } from '../fixtures/testServer';
 
-const PROJECT_ID = 'demo-jiwar-rules';
+const PROJECT_ID = `demo-jiwar-rules-${process.env.JEST_WORKER_ID}`;
 
 export const ALLOWED = 'allowed';
 export const DENIED = 'permission-denied';

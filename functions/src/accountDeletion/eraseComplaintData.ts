@@ -1,13 +1,12 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
 import {
   complaintSchema,
   type Complaint,
 } from '../../../domain/complaints/complaint';
-import { readComplaint } from '../complaints/complaintAccess';
 import {
   getComplaintReference,
-  saveComplaint,
-} from '../complaints/complaintWrites';
+  getPublicComplaintReference,
+} from '../complaints/complaintAccess';
 import { updateEachDocument } from '../database/bulkWrites';
 import { parseDocument } from '../database/documents';
 import { processEachDocument } from '../database/processQueryInPages';
@@ -39,18 +38,20 @@ function removeComplaintSupport(
 ): Promise<void> {
   return context.firestore.runTransaction(async transaction => {
     const support = await transaction.get(supportReference);
-    if (support.exists) {
-      const complaint = await readComplaint(
-        context,
-        transaction,
-        support.get('complaintId'),
-      );
-      saveComplaint(context, transaction, {
-        ...complaint,
-        supportCount: complaint.supportCount - 1,
-      });
-      transaction.delete(supportReference);
+    if (!support.exists) {
+      return;
     }
+    // The complaint is not parsed, so that a malformed one cannot block the erasure.
+    const snapshots = await transaction.getAll(
+      getComplaintReference(context, support.get('complaintId')),
+      getPublicComplaintReference(context, support.get('complaintId')),
+    );
+    for (const snapshot of snapshots.filter(({ exists }) => exists)) {
+      transaction.update(snapshot.ref, {
+        supportCount: FieldValue.increment(-1),
+      });
+    }
+    transaction.delete(supportReference);
   });
 }
 

@@ -5,7 +5,7 @@ import type {
   CallableResult,
 } from '../../../domain/callableContract';
 import { addAuditEntry } from '../audit/addAuditEntry';
-import { deriveDocumentId } from '../database/documents';
+import { getIdempotentReference } from '../database/getIdempotentReference';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import { verifyAttachments } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
@@ -62,8 +62,8 @@ export async function publishAnnouncement(
   context: CallerContext,
   { requestId, ...content }: Input,
 ): Promise<Result> {
-  const announcementId = deriveDocumentId(
-    'announcement',
+  const { id: announcementId } = getIdempotentReference(
+    context.firestore.collection('announcements'),
     context.caller.id,
     requestId,
   );

@@ -6,7 +6,7 @@ import type {
 } from '../../../domain/appointments/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
-import { deriveDocumentId } from '../database/documents';
+import { getIdempotentReference } from '../database/getIdempotentReference';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import { runSerially } from '../database/runSerially';
 import type { CallerContext } from '../runtime/context';
@@ -130,7 +130,11 @@ export function bookAppointment(
   context: CallerContext,
   { requestId, slotId }: CallableInput<typeof bookAppointmentContract>,
 ): Promise<BookingResult> {
-  const appointmentId = deriveDocumentId(context.caller.id, requestId);
+  const { id: appointmentId } = getIdempotentReference(
+    context.firestore.collection('appointments'),
+    context.caller.id,
+    requestId,
+  );
   return runSerially(slotId, () =>
     retryOnWriteConflict(() => attemptBooking(context, appointmentId, slotId)),
   );

@@ -3,8 +3,8 @@ import type {
   DocumentSnapshot,
   Transaction,
 } from 'firebase-admin/firestore';
-import { isDeepStrictEqual } from 'node:util';
 import type { AuditEntry } from '../../../domain/audit/auditEntry';
+import { saveDocument } from '../database/changedFields';
 import type { CallerContext } from '../runtime/context';
 import { addAuditEntry } from './addAuditEntry';
 
@@ -19,10 +19,9 @@ export function saveAuditedDocument(
   data: DocumentData,
   description: AuditDescription,
 ): void {
-  if (isDeepStrictEqual(snapshot.data(), data)) {
+  if (!saveDocument(transaction, snapshot, data)) {
     return;
   }
-  transaction.set(snapshot.ref, data);
   addAuditEntry(context, transaction, {
     ...description,
     action: snapshot.exists ? 'updated' : 'created',

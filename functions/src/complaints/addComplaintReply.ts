@@ -3,21 +3,19 @@ import { complaintSchema } from '../../../domain/complaints/complaint';
 import type { addComplaintReplyContract } from '../../../domain/complaints/contracts';
 import { DAY_MS } from '../../../domain/dateTime';
 import { RefusalError } from '../../../domain/refusal';
-import { deriveDocumentId, parseDocument } from '../database/documents';
+import { parseDocument } from '../database/documents';
+import { getIdempotentReference } from '../database/getIdempotentReference';
 import {
-  buildNextUsage,
+  consumeRateLimit,
   getUsageReference,
   type RateLimit,
 } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
-import { requireComplaintActor } from './complaintAccess';
+import { changeComplaint } from './changeComplaint';
 import {
-  addComplaintEvent,
   getComplaintReference,
-  saveComplaint,
-} from './complaintWrites';
-import { notifyOfficers } from './notifyOfficers';
-import { notifyOwner } from './notifyOwner';
+  requireComplaintActor,
+} from './complaintAccess';
 
 const OWNER_REPLY_LIMIT: RateLimit = {
   name: 'complaintReplies',
@@ -34,11 +32,13 @@ export async function addComplaintReply(
     text,
   }: CallableInput<typeof addComplaintReplyContract>,
 ): Promise<void> {
-  const { firestore, caller, now } = context;
+  const { firestore, caller } = context;
   const complaintReference = getComplaintReference(context, complaintId);
-  const eventReference = complaintReference
-    .collection('events')
-    .doc(deriveDocumentId(caller.id, requestId));
+  const eventReference = getIdempotentReference(
+    complaintReference.collection('events'),
+    caller.id,
+    requestId,
+  );
 
   await firestore.runTransaction(async transaction => {
     const [complaintSnapshot, eventSnapshot, usageSnapshot] =
@@ -59,34 +59,20 @@ export async function addComplaintReply(
       );
     }
 
-    saveComplaint(context, transaction, {
-      ...complaint,
-      hasUnansweredReply: actor === 'owner',
-      updatedAt: now,
-    });
-    addComplaintEvent(context, transaction, complaint, {
-      id: eventReference.id,
-      kind: 'reply',
-      authorId: caller.id,
-      authorRole: caller.role,
-      text,
-    });
-    if (actor === 'officer') {
-      await notifyOwner(context, transaction, complaint, 'complaint_replied');
-      return;
+    const isOwner = actor === 'owner';
+    if (isOwner) {
+      consumeRateLimit(context, transaction, OWNER_REPLY_LIMIT, usageSnapshot);
     }
-    transaction.set(
-      usageSnapshot.ref,
-      buildNextUsage(OWNER_REPLY_LIMIT, usageSnapshot, now),
-    );
-    // Consecutive replies of the owner notify the department once.
-    if (!complaint.hasUnansweredReply) {
-      await notifyOfficers(
-        context,
-        transaction,
-        complaint,
-        'complaint_replied',
-      );
-    }
+    await changeComplaint(context, transaction, complaint, {
+      author: caller,
+      fields: { hasUnansweredReply: isOwner },
+      event: { id: eventReference.id, kind: 'reply', text },
+      ownerNotificationKind: isOwner ? undefined : 'complaint_replied',
+      // Consecutive replies of the owner notify the department once.
+      officerNotificationKind:
+        isOwner && !complaint.hasUnansweredReply
+          ? 'complaint_replied'
+          : undefined,
+    });
   });
 }

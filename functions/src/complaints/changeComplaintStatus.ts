@@ -15,9 +15,8 @@ import {
   verifyAttachment,
 } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
+import { buildStatusChange, changeComplaint } from './changeComplaint';
 import { readComplaint, requireComplaintActor } from './complaintAccess';
-import { notifyOfficers } from './notifyOfficers';
-import { writeStatusChange } from './writeStatusChange';
 
 type Input = CallableInput<typeof changeComplaintStatusContract>;
 
@@ -118,17 +117,18 @@ async function writeTransition(
     transition,
     input,
   );
-  await writeStatusChange(
-    context,
-    transaction,
-    { ...complaint, ...changes },
-    { toStatus: input.toStatus, author: context.caller, text: input.text },
-  );
-  if (transition.name !== 'reopen') {
-    return [];
-  }
-  await notifyOfficers(context, transaction, complaint, 'complaint_reopened');
-  return complaint.resolutionPhoto ? [complaint.resolutionPhoto] : [];
+  const isReopening = transition.name === 'reopen';
+  await changeComplaint(context, transaction, complaint, {
+    ...buildStatusChange(
+      context.caller,
+      { ...changes, status: input.toStatus },
+      input.text,
+    ),
+    officerNotificationKind: isReopening ? 'complaint_reopened' : undefined,
+  });
+  return isReopening && complaint.resolutionPhoto
+    ? [complaint.resolutionPhoto]
+    : [];
 }
 
 export async function changeComplaintStatus(

@@ -5,8 +5,8 @@ import {
 } from '../../../domain/complaints/transitions';
 import { processEachDocument } from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
+import { buildStatusChange, changeComplaint } from './changeComplaint';
 import { readComplaint } from './complaintAccess';
-import { writeStatusChange } from './writeStatusChange';
 
 function closeComplaint(
   context: ServerContext,
@@ -17,11 +17,12 @@ function closeComplaint(
     const complaint = await readComplaint(context, transaction, complaintId);
     const [transition] = listTransitions(complaint.status, 'system');
     if (transition && !isWithinReopenWindow(complaint, context.now)) {
-      await writeStatusChange(
+      const fields = { status: transition.toStatus, hasUnansweredReply: false };
+      await changeComplaint(
         context,
         transaction,
-        { ...complaint, hasUnansweredReply: false },
-        { toStatus: transition.toStatus, author: null, text: null },
+        complaint,
+        buildStatusChange(null, fields, null),
       );
     }
   });

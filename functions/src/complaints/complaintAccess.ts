@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import {
   complaintSchema,
   type Complaint,
@@ -9,7 +9,20 @@ import { RefusalError } from '../../../domain/refusal';
 import type { User } from '../../../domain/users/user';
 import { parseDocument } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
-import { getComplaintReference } from './complaintWrites';
+
+export function getComplaintReference(
+  { firestore }: ServerContext,
+  complaintId: string,
+): DocumentReference {
+  return firestore.doc(`complaints/${complaintId}`);
+}
+
+export function getPublicComplaintReference(
+  { firestore }: ServerContext,
+  complaintId: string,
+): DocumentReference {
+  return firestore.doc(`publicComplaints/${complaintId}`);
+}
 
 export async function readComplaint(
   context: ServerContext,

@@ -1,45 +1,39 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import type { ComplaintEvent } from '../../../domain/complaints/complaintEvent';
 import {
   buildPublicComplaint,
   isPubliclyVisible,
 } from '../../../domain/complaints/publicComplaint';
+import type { User } from '../../../domain/users/user';
+import { upsertFields } from '../database/changedFields';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
+import {
+  getComplaintReference,
+  getPublicComplaintReference,
+} from './complaintAccess';
 
-type NewComplaintEvent = Pick<
-  ComplaintEvent,
-  'kind' | 'authorId' | 'authorRole'
-> &
-  Partial<
-    Pick<
-      ComplaintEvent,
-      'id' | 'fromStatus' | 'toStatus' | 'toDepartmentId' | 'text'
-    >
-  >;
-
-export function getComplaintReference(
-  { firestore }: ServerContext,
-  complaintId: string,
-): DocumentReference {
-  return firestore.doc(`complaints/${complaintId}`);
+export interface NewComplaintEvent extends Partial<
+  Pick<
+    ComplaintEvent,
+    'id' | 'fromStatus' | 'toStatus' | 'toDepartmentId' | 'text'
+  >
+> {
+  kind: ComplaintEvent['kind'];
+  /** Null for the system. */
+  author: Pick<User, 'id' | 'role'> | null;
 }
 
-/** Writes the whole complaint and its public projection. `complaint` is new, or was read in the same transaction. */
-export function saveComplaint(
+export function writePublicProjection(
   context: ServerContext,
   writer: AtomicWriter,
   complaint: Complaint,
 ): void {
-  writer.set(getComplaintReference(context, complaint.id), complaint);
-  const projectionReference = context.firestore.doc(
-    `publicComplaints/${complaint.id}`,
-  );
+  const reference = getPublicComplaintReference(context, complaint.id);
   if (isPubliclyVisible(complaint)) {
-    writer.set(projectionReference, buildPublicComplaint(complaint));
+    upsertFields(writer, reference, buildPublicComplaint(complaint));
   } else {
-    writer.delete(projectionReference);
+    writer.delete(reference);
   }
 }
 
@@ -47,7 +41,7 @@ export function addComplaintEvent(
   context: ServerContext,
   writer: AtomicWriter,
   complaint: Complaint,
-  newEvent: NewComplaintEvent,
+  { author, ...newEvent }: NewComplaintEvent,
 ): void {
   const events = getComplaintReference(context, complaint.id).collection(
     'events',
@@ -56,6 +50,8 @@ export function addComplaintEvent(
     id: events.doc().id,
     complaintId: complaint.id,
     departmentId: complaint.departmentId,
+    authorId: author?.id ?? null,
+    authorRole: author?.role ?? 'system',
     fromStatus: null,
     toStatus: null,
     toDepartmentId: null,

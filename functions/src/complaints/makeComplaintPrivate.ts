@@ -1,8 +1,8 @@
 import type { CallableInput } from '../../../domain/callableContract';
 import type { makeComplaintPrivateContract } from '../../../domain/complaints/contracts';
 import type { CallerContext } from '../runtime/context';
+import { changeComplaint } from './changeComplaint';
 import { readComplaint, requireComplaintActor } from './complaintAccess';
-import { saveComplaint } from './complaintWrites';
 
 export async function makeComplaintPrivate(
   context: CallerContext,
@@ -12,10 +12,9 @@ export async function makeComplaintPrivate(
     const complaint = await readComplaint(context, transaction, complaintId);
     // The contract admits only citizens, so the actor is the owner.
     requireComplaintActor(complaint, context.caller);
-    saveComplaint(context, transaction, {
-      ...complaint,
-      isPublic: false,
-      updatedAt: context.now,
+    await changeComplaint(context, transaction, complaint, {
+      author: context.caller,
+      fields: { isPublic: false, updatedAt: context.now },
     });
   });
 }

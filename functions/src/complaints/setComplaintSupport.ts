@@ -7,8 +7,11 @@ import { RefusalError } from '../../../domain/refusal';
 import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
 import { hasGrpcStatus } from '../database/optimisticWrites';
 import type { CallerContext } from '../runtime/context';
-import { requireOpenComplaint } from './complaintAccess';
-import { getComplaintReference } from './complaintWrites';
+import {
+  getComplaintReference,
+  getPublicComplaintReference,
+  requireOpenComplaint,
+} from './complaintAccess';
 
 export async function setComplaintSupport(
   context: CallerContext,
@@ -66,7 +69,7 @@ export async function setComplaintSupport(
       transaction.update(complaintReference, countChange);
       // `update` fails, and so cannot recreate the projection, if the complaint has just been hidden.
       transaction.update(
-        firestore.doc(`publicComplaints/${complaintId}`),
+        getPublicComplaintReference(context, complaintId),
         countChange,
       );
     });

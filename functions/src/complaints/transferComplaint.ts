@@ -3,14 +3,12 @@ import type { transferComplaintContract } from '../../../domain/complaints/contr
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import type { CallerContext } from '../runtime/context';
+import { changeComplaint } from './changeComplaint';
 import {
   readComplaint,
   requireComplaintStaff,
   requireOpenComplaint,
 } from './complaintAccess';
-import { addComplaintEvent, saveComplaint } from './complaintWrites';
-import { notifyOfficers } from './notifyOfficers';
-import { notifyOwner } from './notifyOwner';
 import { requireActiveCategory } from './requireActiveCategory';
 
 /** The due date stays, so that passing a complaint on cannot postpone the date that its owner was given. */
@@ -23,7 +21,7 @@ export async function transferComplaint(
     text,
   }: CallableInput<typeof transferComplaintContract>,
 ): Promise<void> {
-  const { firestore, caller, now } = context;
+  const { firestore, caller } = context;
   await firestore.runTransaction(async transaction => {
     const [complaint, [departmentSnapshot, categorySnapshot]] =
       await Promise.all([
@@ -44,19 +42,12 @@ export async function transferComplaint(
     }
     requireActiveCategory(departmentSnapshot, categorySnapshot);
 
-    const transferredComplaint = {
-      ...complaint,
-      departmentId,
-      categoryId,
-      updatedAt: now,
-    };
-    saveComplaint(context, transaction, transferredComplaint);
-    addComplaintEvent(context, transaction, complaint, {
-      kind: 'transfer',
-      authorId: caller.id,
-      authorRole: caller.role,
-      toDepartmentId: departmentId,
-      text,
+    await changeComplaint(context, transaction, complaint, {
+      author: caller,
+      fields: { departmentId, categoryId },
+      event: { kind: 'transfer', text },
+      ownerNotificationKind: 'complaint_transferred',
+      officerNotificationKind: 'complaint_assigned',
     });
     addAuditEntry(context, transaction, {
       action: 'transferred',
@@ -64,14 +55,5 @@ export async function transferComplaint(
       targetId: complaintId,
       details: { refNo: complaint.refNo, departmentId },
     });
-    await Promise.all([
-      notifyOwner(context, transaction, complaint, 'complaint_transferred'),
-      notifyOfficers(
-        context,
-        transaction,
-        transferredComplaint,
-        'complaint_assigned',
-      ),
-    ]);
   });
 }

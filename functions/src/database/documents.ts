@@ -2,16 +2,27 @@ import type {
   DocumentData,
   DocumentReference,
   DocumentSnapshot,
+  Precondition,
   QuerySnapshot,
+  SetOptions,
 } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import type { ZodType } from 'zod';
 import { RefusalError } from '../../../domain/refusal';
 
-/** The writes that a `Transaction` and a `WriteBatch` have in common. */
+/** The writes that a `Transaction` and a `WriteBatch` have in common, except a `set` that replaces a document. */
 export interface AtomicWriter {
   create(reference: DocumentReference, data: DocumentData): unknown;
-  set(reference: DocumentReference, data: DocumentData): unknown;
+  set(
+    reference: DocumentReference,
+    data: DocumentData,
+    options: SetOptions,
+  ): unknown;
+  update(
+    reference: DocumentReference,
+    data: DocumentData,
+    precondition?: Precondition,
+  ): unknown;
   delete(reference: DocumentReference): unknown;
 }
 
@@ -46,10 +57,7 @@ export function parseDocuments<Value>(
   return docs.map(snapshot => parseDocument(schema, snapshot));
 }
 
-/**
- * Returns the same id for the same `parts`, without revealing them. Deriving an id
- * from the caller's uid and `requestId` makes a create idempotent for that caller.
- */
+/** Returns the same id for the same `parts`, without revealing them. */
 export function deriveDocumentId(...parts: string[]): string {
   return createHash('sha256')
     .update(JSON.stringify(parts))

@@ -2,24 +2,24 @@ import {
   GrpcStatus,
   type DocumentData,
   type DocumentSnapshot,
-  type WriteBatch,
 } from 'firebase-admin/firestore';
 import { setTimeout as waitForDelay } from 'node:timers/promises';
+import type { AtomicWriter } from './documents';
 
 const MAX_ATTEMPT_COUNT = 40;
 const BASE_DELAY_MS = 100;
 const MAX_DELAY_MS = 1000;
 
-/** Adds a write that fails the batch if the document changed after `snapshot` was read. */
+/** Adds a write that fails the commit if the document changed after `snapshot` was read. */
 export function writeIfUnchanged(
-  batch: WriteBatch,
+  writer: AtomicWriter,
   snapshot: DocumentSnapshot,
   data: DocumentData,
 ): void {
   if (snapshot.exists) {
-    batch.update(snapshot.ref, data, { lastUpdateTime: snapshot.updateTime });
+    writer.update(snapshot.ref, data, { lastUpdateTime: snapshot.updateTime });
   } else {
-    batch.create(snapshot.ref, data);
+    writer.create(snapshot.ref, data);
   }
 }
 
@@ -32,6 +32,14 @@ export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
   );
 }
 
+/** A missing or building index has the same status as a failed `lastUpdateTime` precondition. */
+function isIndexError(error: unknown): boolean {
+  return (
+    hasGrpcStatus(error, GrpcStatus.FAILED_PRECONDITION) &&
+    /\bindex(es)?\b/i.test(String(error))
+  );
+}
+
 export function isWriteConflict(error: unknown): boolean {
   // Reading `GrpcStatus` loads the gRPC client, so doing it at module scope doubles the cold start.
   const conflictStatuses = [
@@ -39,7 +47,10 @@ export function isWriteConflict(error: unknown): boolean {
     GrpcStatus.ALREADY_EXISTS,
     GrpcStatus.FAILED_PRECONDITION,
   ];
-  return conflictStatuses.some(status => hasGrpcStatus(error, status));
+  return (
+    conflictStatuses.some(status => hasGrpcStatus(error, status)) &&
+    !isIndexError(error)
+  );
 }
 
 /** Repeats `attemptWrite` after each write conflict, with exponential backoff and full jitter. */

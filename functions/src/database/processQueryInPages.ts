@@ -1,6 +1,7 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 export const JOB_PAGE_SIZE = 100;
+const MAX_REPORTED_FAILURE_COUNT = 10;
 
 /** Calls `processPage` for each page of `query`, holding one page in memory at a time. */
 export async function processQueryInPages(
@@ -17,12 +18,40 @@ export async function processQueryInPages(
   }
 }
 
-/** Calls `processDocument` for each document of `query`, concurrently within a page. */
-export function processEachDocument(
+/**
+ * Calls `processDocument` for each document of `query`, concurrently within a page. A failure
+ * does not stop the others: the call rejects at the end, naming the first failed documents.
+ */
+export async function processEachDocument(
   query: Query,
   processDocument: (snapshot: QueryDocumentSnapshot) => Promise<unknown>,
 ): Promise<void> {
-  return processQueryInPages(query, snapshots =>
-    Promise.all(snapshots.map(processDocument)),
+  const errorsByPath = new Map<string, unknown>();
+  let failureCount = 0;
+
+  async function attemptDocument(
+    snapshot: QueryDocumentSnapshot,
+  ): Promise<void> {
+    try {
+      await processDocument(snapshot);
+    } catch (error) {
+      failureCount += 1;
+      if (errorsByPath.size < MAX_REPORTED_FAILURE_COUNT) {
+        errorsByPath.set(snapshot.ref.path, error);
+      }
+    }
+  }
+
+  await processQueryInPages(query, snapshots =>
+    Promise.all(snapshots.map(attemptDocument)),
   );
+  if (failureCount > 0) {
+    const causes = [...errorsByPath].map(
+      ([path, error]) => `path=${path}: ${error}`,
+    );
+    throw new AggregateError(
+      errorsByPath.values(),
+      `failureCount=${failureCount} documents failed, starting with\n${causes.join('\n')}`,
+    );
+  }
 }

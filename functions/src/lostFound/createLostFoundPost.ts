@@ -7,16 +7,16 @@ import {
   POST_QUOTA_COUNT,
   POST_QUOTA_WINDOW_MS,
 } from '../../../domain/lostFound/lostFoundLimits';
-import { deriveDocumentId } from '../database/documents';
+import { getIdempotentReference } from '../database/getIdempotentReference';
 import { verifyAttachments } from '../media/attachments';
 import {
-  buildNextUsage,
+  consumeRateLimit,
   getUsageReference,
   type RateLimit,
 } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
-import { getPostReference, savePost } from './postDocuments';
+import { addPost } from './postDocuments';
 import { validatePostContent } from './validatePostContent';
 
 type Input = CallableInput<typeof createLostFoundPostContract>;
@@ -34,14 +34,16 @@ export async function createLostFoundPost(
   { requestId, ...content }: Input,
 ): Promise<Result> {
   const { firestore, caller, now } = context;
-  const postId = deriveDocumentId('lostFoundPost', caller.id, requestId);
+  const postReference = getIdempotentReference(
+    firestore.collection('lostFoundPosts'),
+    caller.id,
+    requestId,
+  );
+  const postId = postReference.id;
   await firestore.runTransaction(async transaction => {
     const [settings, [postSnapshot, usageSnapshot]] = await Promise.all([
       loadPublicSettings(context),
-      transaction.getAll(
-        getPostReference(context, postId),
-        getUsageReference(context, POST_QUOTA),
-      ),
+      transaction.getAll(postReference, getUsageReference(context, POST_QUOTA)),
     ]);
     // Return before validating, so that a replayed requestId is never refused.
     if (postSnapshot.exists) {
@@ -49,11 +51,8 @@ export async function createLostFoundPost(
     }
 
     validatePostContent(content, settings, now);
-    transaction.set(
-      usageSnapshot.ref,
-      buildNextUsage(POST_QUOTA, usageSnapshot, now),
-    );
-    savePost(context, transaction, {
+    consumeRateLimit(context, transaction, POST_QUOTA, usageSnapshot);
+    addPost(context, transaction, {
       ...content,
       id: postId,
       userId: caller.id,

@@ -1,4 +1,5 @@
 import type {
+  DocumentData,
   DocumentReference,
   DocumentSnapshot,
   Query,
@@ -9,6 +10,7 @@ import {
 } from '../../../domain/lostFound/lostFoundPost';
 import { buildSearchTokens } from '../../../domain/lostFound/postSearch';
 import { RefusalError } from '../../../domain/refusal';
+import { updateChangedFields } from '../database/changedFields';
 import { parseDocument, type AtomicWriter } from '../database/documents';
 import type { CallerContext, ServerContext } from '../runtime/context';
 
@@ -29,16 +31,31 @@ export function buildPostThreadsQuery(
     .where('contextId', '==', postId);
 }
 
-/** Writes the whole post with its search tokens. `post` is new, or was read in the same transaction. */
-export function savePost(
+function addSearchTokens(post: LostFoundPost): DocumentData {
+  return { ...post, searchTokens: buildSearchTokens(post) };
+}
+
+export function addPost(
   context: ServerContext,
   writer: AtomicWriter,
   post: LostFoundPost,
 ): void {
-  writer.set(getPostReference(context, post.id), {
-    ...post,
-    searchTokens: buildSearchTokens(post),
-  });
+  writer.create(getPostReference(context, post.id), addSearchTokens(post));
+}
+
+/** Keeps the search tokens current. `post` was read in the same transaction. */
+export function updatePost(
+  context: ServerContext,
+  writer: AtomicWriter,
+  post: LostFoundPost,
+  fields: Partial<LostFoundPost>,
+): void {
+  updateChangedFields(
+    writer,
+    getPostReference(context, post.id),
+    addSearchTokens(post),
+    addSearchTokens({ ...post, ...fields }),
+  );
 }
 
 export function requireOwnPost(

@@ -11,7 +11,7 @@ import {
   getPostReference,
   requireOpenPost,
   requireOwnPost,
-  savePost,
+  updatePost,
 } from './postDocuments';
 import { validatePostContent } from './validatePostContent';
 
@@ -46,8 +46,7 @@ async function writePostUpdate(
       transaction.update(threadSnapshot.ref, { contextTitle: content.title });
     }
   }
-  savePost(context, transaction, {
-    ...post,
+  updatePost(context, transaction, post, {
     ...content,
     attachments,
     updatedAt: context.now,

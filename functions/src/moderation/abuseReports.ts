@@ -12,9 +12,14 @@ import type {
 } from '../../../domain/moderation/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { saveDocument } from '../database/changedFields';
 import { deriveDocumentId } from '../database/documents';
 import { processQueryInPages } from '../database/processQueryInPages';
-import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit';
+import {
+  consumeRateLimit,
+  getUsageReference,
+  type RateLimit,
+} from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 
 const REPORT_LIMIT: RateLimit = {
@@ -84,11 +89,15 @@ export async function reportAbuse(
     `abuseReports/${deriveDocumentId(caller.id, target.type, target.id)}`,
   );
   await firestore.runTransaction(async transaction => {
+    const [reportSnapshot, usageSnapshot] = await transaction.getAll(
+      reference,
+      getUsageReference(context, REPORT_LIMIT),
+    );
     // A reviewed report opens again, because the content can have changed since the review.
-    if ((await transaction.get(reference)).get('status') === 'open') {
+    if (reportSnapshot.get('status') === 'open') {
       return;
     }
-    await consumeRateLimit(context, transaction, REPORT_LIMIT);
+    consumeRateLimit(context, transaction, REPORT_LIMIT, usageSnapshot);
     const report: AbuseReport = {
       ...content,
       id: reference.id,
@@ -99,7 +108,7 @@ export async function reportAbuse(
       status: 'open',
       createdAt: now,
     };
-    transaction.set(reference, report);
+    saveDocument(transaction, reportSnapshot, report);
   });
 }
 

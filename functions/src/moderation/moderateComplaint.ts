@@ -6,9 +6,8 @@ import type {
 } from '../../../domain/moderation/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { changeComplaint } from '../complaints/changeComplaint';
 import { readComplaint } from '../complaints/complaintAccess';
-import { saveComplaint } from '../complaints/complaintWrites';
-import { notifyOwner } from '../complaints/notifyOwner';
 import type { CallerContext } from '../runtime/context';
 
 export async function setComplaintHidden(
@@ -24,10 +23,10 @@ export async function setComplaintHidden(
     if (complaint.hidden === hidden) {
       return;
     }
-    saveComplaint(context, transaction, {
-      ...complaint,
-      hidden,
-      moderationReason: hidden ? moderationReason : null,
+    await changeComplaint(context, transaction, complaint, {
+      author: context.caller,
+      fields: { hidden, moderationReason: hidden ? moderationReason : null },
+      ownerNotificationKind: hidden ? 'complaint_hidden' : undefined,
     });
     addAuditEntry(context, transaction, {
       action: hidden ? 'hidden' : 'restored',
@@ -35,9 +34,6 @@ export async function setComplaintHidden(
       targetId: complaintId,
       details: { refNo: complaint.refNo },
     });
-    if (hidden) {
-      await notifyOwner(context, transaction, complaint, 'complaint_hidden');
-    }
   });
 }
 
@@ -65,9 +61,11 @@ export async function setComplaintPhotoHidden(
     const otherIds = complaint.hiddenAttachmentIds.filter(
       id => id !== attachmentId,
     );
-    saveComplaint(context, transaction, {
-      ...complaint,
-      hiddenAttachmentIds: hidden ? [...otherIds, attachmentId] : otherIds,
+    await changeComplaint(context, transaction, complaint, {
+      author: context.caller,
+      fields: {
+        hiddenAttachmentIds: hidden ? [...otherIds, attachmentId] : otherIds,
+      },
     });
     addAuditEntry(context, transaction, {
       action: hidden ? 'photo_hidden' : 'photo_restored',

@@ -2,9 +2,12 @@ import type { CallableInput } from '../../../domain/callableContract';
 import { complaintSchema } from '../../../domain/complaints/complaint';
 import type { addInternalNoteContract } from '../../../domain/officerTools/contracts';
 import type { InternalNote } from '../../../domain/officerTools/officerTools';
-import { requireComplaintStaff } from '../complaints/complaintAccess';
-import { getComplaintReference } from '../complaints/complaintWrites';
-import { deriveDocumentId, parseDocument } from '../database/documents';
+import {
+  getComplaintReference,
+  requireComplaintStaff,
+} from '../complaints/complaintAccess';
+import { parseDocument } from '../database/documents';
+import { getIdempotentReference } from '../database/getIdempotentReference';
 import type { CallerContext } from '../runtime/context';
 
 export async function addInternalNote(
@@ -17,9 +20,11 @@ export async function addInternalNote(
 ): Promise<void> {
   const { firestore, caller, now } = context;
   const complaintReference = getComplaintReference(context, complaintId);
-  const noteReference = complaintReference
-    .collection('internalNotes')
-    .doc(deriveDocumentId(caller.id, requestId));
+  const noteReference = getIdempotentReference(
+    complaintReference.collection('internalNotes'),
+    caller.id,
+    requestId,
+  );
   await firestore.runTransaction(async transaction => {
     const [complaintSnapshot, noteSnapshot] = await transaction.getAll(
       complaintReference,

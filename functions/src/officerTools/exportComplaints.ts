@@ -1,4 +1,4 @@
-import type { Query } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import Papa from 'papaparse';
 import type {
   CallableInput,
@@ -59,6 +59,11 @@ const COLUMN_TITLES: Record<Language, string[]> = {
     'Resolved',
     'Rating',
   ],
+};
+
+const UNREADABLE_ROW_TITLE: Record<Language, string> = {
+  ar: 'تعذّرت قراءة بيانات هذه الشكوى',
+  en: 'This complaint could not be read',
 };
 
 function queryComplaintsInScope(
@@ -129,13 +134,25 @@ export async function exportComplaints(
     ];
   }
 
+  /** A malformed complaint keeps a row, so that the export does not omit it silently. */
+  function readRow(snapshot: QueryDocumentSnapshot): CsvRow {
+    try {
+      return buildRow(parseDocument(complaintSchema, snapshot));
+    } catch (error) {
+      context.logger.logError(error, { path: snapshot.ref.path });
+      const cells = [
+        String(snapshot.get('refNo') ?? snapshot.id),
+        null,
+        null,
+        UNREADABLE_ROW_TITLE[caller.language],
+      ];
+      return COLUMN_TITLES[caller.language].map((_, index) => cells[index]);
+    }
+  }
+
   const rows: CsvRow[] = [];
   await processQueryInPages(query, async snapshots =>
-    rows.push(
-      ...snapshots.map(snapshot =>
-        buildRow(parseDocument(complaintSchema, snapshot)),
-      ),
-    ),
+    rows.push(...snapshots.map(readRow)),
   );
 
   const batch = firestore.batch();

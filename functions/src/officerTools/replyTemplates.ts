@@ -7,6 +7,7 @@ import type {
 import type { ReplyTemplate } from '../../../domain/officerTools/officerTools';
 import { RefusalError } from '../../../domain/refusal';
 import { getOfficerDepartmentId } from '../../../domain/users/user';
+import { upsertFields } from '../database/changedFields';
 import { deriveDocumentId } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 
@@ -35,7 +36,7 @@ export async function saveReplyTemplate(
         `departmentId=${departmentId} has maxCount=${MAX_REPLY_TEMPLATE_COUNT} templates`,
       );
     }
-    transaction.set(templates.doc(template.id), template);
+    upsertFields(transaction, templates.doc(template.id), template);
   });
 }
 

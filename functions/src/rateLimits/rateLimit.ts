@@ -1,12 +1,16 @@
 import type {
   DocumentReference,
   DocumentSnapshot,
-  Transaction,
 } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { dateTimeSchema } from '../../../domain/dateTime';
 import { RefusalError, type RefusalReason } from '../../../domain/refusal';
-import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
+import {
+  deriveDocumentId,
+  parseOptionalDocument,
+  type AtomicWriter,
+} from '../database/documents';
+import { writeIfUnchanged } from '../database/optimisticWrites';
 import type { CallerContext } from '../runtime/context';
 
 /** At most `maxCount` uses in any window of `windowMs`. */
@@ -55,25 +59,21 @@ export function getUsageReference(
   return firestore.doc(`rateLimits/${deriveDocumentId(limit.name, caller.id)}`);
 }
 
-/** Returns the usage document with one more use, or refuses. */
-export function buildNextUsage(
+/**
+ * Adds one use to the commit, or refuses. Handlers include `usageSnapshot`, the document
+ * at `getUsageReference`, in their first read, which saves a round trip.
+ */
+export function consumeRateLimit(
+  { now }: Pick<CallerContext, 'now'>,
+  writer: AtomicWriter,
   limit: RateLimit,
-  snapshot: DocumentSnapshot,
-  now: Date,
-): Usage {
-  const usedAt = parseOptionalDocument(usageSchema, snapshot)?.usedAt ?? [];
-  return {
+  usageSnapshot: DocumentSnapshot,
+): void {
+  const usedAt =
+    parseOptionalDocument(usageSchema, usageSnapshot)?.usedAt ?? [];
+  const usage: Usage = {
     usedAt: [...checkRateLimit(limit, usedAt, now), now],
     expiresAt: new Date(now.getTime() + limit.windowMs),
   };
-}
-
-/** Reads and then writes, so call it after the transaction's other reads. */
-export async function consumeRateLimit(
-  context: CallerContext,
-  transaction: Transaction,
-  limit: RateLimit,
-): Promise<void> {
-  const snapshot = await transaction.get(getUsageReference(context, limit));
-  transaction.set(snapshot.ref, buildNextUsage(limit, snapshot, context.now));
+  writeIfUnchanged(writer, usageSnapshot, usage);
 }

@@ -11,6 +11,7 @@ import {
   publicSettingsSchema,
 } from '../../../domain/settings/settings';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { saveDocument } from '../database/changedFields';
 import type { CallerContext } from '../runtime/context';
 
 function getCanonicalTimeZone(timeZone: string): string {
@@ -54,9 +55,10 @@ export async function updateSettings(
         parseStoredServiceArea(publicSettings.serviceArea),
       );
     }
-    transaction.set(publicSnapshot.ref, publicSettings);
-    transaction.set(
-      privateSnapshot.ref,
+    saveDocument(transaction, publicSnapshot, publicSettings);
+    saveDocument(
+      transaction,
+      privateSnapshot,
       privateSettingsSchema.parse({ ...privateSnapshot.data(), ...changes }),
     );
     addAuditEntry(context, transaction, {

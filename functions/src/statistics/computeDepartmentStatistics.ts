@@ -5,7 +5,7 @@ import {
   MIN_SAMPLE_SIZE,
   type DepartmentStatistics,
 } from '../../../domain/statistics/departmentStatistics';
-import { processQueryInPages } from '../database/processQueryInPages';
+import { processEachDocument } from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
 import { findPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate, getLocalDayStart } from '../settings/localTime';
@@ -66,7 +66,9 @@ async function saveMonthStatistics(
     meanRating: omitSmallSample(rated.data().mean, rated.data().count),
     computedAt: now,
   };
-  await firestore.doc(`departmentStatistics/${statistics.id}`).set(statistics);
+  await firestore
+    .doc(`departmentStatistics/${statistics.id}`)
+    .set(statistics, { merge: true });
 }
 
 /** Recomputes past months too, because transfers, ratings and reopenings change them. */
@@ -77,22 +79,13 @@ export async function computeDepartmentStatistics(
   if (!settings) {
     return;
   }
-  await processQueryInPages(
+  const { timeZone } = settings;
+  const months = listStatisticsMonths(formatLocalDate(context.now, timeZone));
+  await processEachDocument(
     context.firestore.collection('departments'),
-    async departments => {
-      for (const month of listStatisticsMonths(
-        formatLocalDate(context.now, settings.timeZone),
-      )) {
-        await Promise.all(
-          departments.map(department =>
-            saveMonthStatistics(
-              context,
-              department.id,
-              month,
-              settings.timeZone,
-            ),
-          ),
-        );
+    async department => {
+      for (const month of months) {
+        await saveMonthStatistics(context, department.id, month, timeZone);
       }
     },
   );

@@ -10,12 +10,9 @@ import {
 } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
 import type { createUploadContract } from '../../../domain/storage/contracts';
+import { retryOnWriteConflict } from '../database/optimisticWrites';
 import {
-  retryOnWriteConflict,
-  writeIfUnchanged,
-} from '../database/optimisticWrites';
-import {
-  buildNextUsage,
+  consumeRateLimit,
   getUsageReference,
   type RateLimit,
 } from '../rateLimits/rateLimit';
@@ -65,7 +62,7 @@ async function commitUpload(
   context: CallerContext,
   upload: UploadRecord,
 ): Promise<void> {
-  const { firestore, now } = context;
+  const { firestore } = context;
   const quota: RateLimit = {
     name: `${upload.kind}Uploads`,
     maxCount: MAX_DAILY_UPLOAD_COUNT[upload.kind],
@@ -74,11 +71,7 @@ async function commitUpload(
   };
   const usageSnapshot = await getUsageReference(context, quota).get();
   const batch = firestore.batch();
-  writeIfUnchanged(
-    batch,
-    usageSnapshot,
-    buildNextUsage(quota, usageSnapshot, now),
-  );
+  consumeRateLimit(context, batch, quota, usageSnapshot);
   batch.create(firestore.collection(UPLOAD_COLLECTION).doc(upload.id), upload);
   await batch.commit();
 }

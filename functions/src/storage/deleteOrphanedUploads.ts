@@ -1,5 +1,4 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import { parseDocument } from '../database/documents';
 import { isWriteConflict } from '../database/optimisticWrites';
 import { processEachDocument } from '../database/processQueryInPages';
@@ -50,10 +49,7 @@ export async function deleteOrphanedUploads(
     snapshot =>
       cleanUpUpload(context, bucket, snapshot).catch((error: unknown) => {
         if (!isWriteConflict(error)) {
-          logger.error('upload cleanup failed', {
-            uploadId: snapshot.id,
-            cause: String(error),
-          });
+          throw error;
         }
       }),
   );

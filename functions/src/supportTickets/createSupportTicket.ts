@@ -11,11 +11,11 @@ import {
 import type { MessageInput } from '../../../domain/threads/contracts';
 import type { Thread } from '../../../domain/threads/thread';
 import type { User } from '../../../domain/users/user';
-import { deriveDocumentId } from '../database/documents';
+import { getIdempotentReference } from '../database/getIdempotentReference';
 import { verifyAttachments } from '../media/attachments';
 import { addNotification } from '../notifications/addNotification';
 import {
-  buildNextUsage,
+  consumeRateLimit,
   getUsageReference,
   type RateLimit,
 } from '../rateLimits/rateLimit';
@@ -67,10 +67,7 @@ async function commitTicket(
       return;
     }
 
-    transaction.set(
-      ticketUsageSnapshot.ref,
-      buildNextUsage(TICKET_QUOTA, ticketUsageSnapshot, context.now),
-    );
+    consumeRateLimit(context, transaction, TICKET_QUOTA, ticketUsageSnapshot);
     transaction.create(ticketSnapshot.ref, ticket);
     addMessage(context, transaction, {
       ...firstMessage,
@@ -91,8 +88,12 @@ export async function createSupportTicket(
   context: CallerContext,
   { requestId, subject, text, attachments }: Input,
 ): Promise<Result> {
-  const { caller, now } = context;
-  const ticketId = deriveDocumentId('supportTicket', caller.id, requestId);
+  const { firestore, caller, now } = context;
+  const { id: ticketId } = getIdempotentReference(
+    firestore.collection('supportTickets'),
+    caller.id,
+    requestId,
+  );
   const [ticketSnapshot, admins] = await Promise.all([
     getTicketReference(context, ticketId).get(),
     listAdmins(context),

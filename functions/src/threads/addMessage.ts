@@ -7,11 +7,12 @@ import {
 } from '../../../domain/threads/messageLimits';
 import { isThreadUnread, type Thread } from '../../../domain/threads/thread';
 import type { User } from '../../../domain/users/user';
+import { upsertFields } from '../database/changedFields';
 import {
   addNotification,
   type NewNotification,
 } from '../notifications/addNotification';
-import { buildNextUsage, type RateLimit } from '../rateLimits/rateLimit';
+import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { getMessageReference, getThreadReference } from './threadReferences';
 
@@ -66,10 +67,7 @@ export function addMessage(
   { thread, recipient, usageSnapshot, requestId, text }: NewMessage,
 ): void {
   const { caller, now } = context;
-  transaction.set(
-    usageSnapshot.ref,
-    buildNextUsage(MESSAGE_QUOTA, usageSnapshot, now),
-  );
+  consumeRateLimit(context, transaction, MESSAGE_QUOTA, usageSnapshot);
 
   const messageReference = getMessageReference(context, thread.id, requestId);
   const message: Message = {
@@ -99,5 +97,9 @@ export function addMessage(
     notificationIds,
     lastMessageAt: now,
   };
-  transaction.set(getThreadReference(context, thread.id), updatedThread);
+  upsertFields(
+    transaction,
+    getThreadReference(context, thread.id),
+    updatedThread,
+  );
 }

@@ -1,5 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { deriveDocumentId } from '../database/documents';
+import { getIdempotentReference } from '../database/getIdempotentReference';
 import type { CallerContext, ServerContext } from '../runtime/context';
 
 export function getThreadReference(
@@ -15,9 +16,11 @@ export function getMessageReference(
   threadId: string,
   requestId: string,
 ): DocumentReference {
-  return getThreadReference(context, threadId)
-    .collection('messages')
-    .doc(deriveDocumentId(threadId, context.caller.id, requestId));
+  return getIdempotentReference(
+    getThreadReference(context, threadId).collection('messages'),
+    context.caller.id,
+    requestId,
+  );
 }
 
 export function getUserBlockReference(

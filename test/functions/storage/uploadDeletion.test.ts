@@ -159,7 +159,7 @@ describe('deleteOrphanedUploads', () => {
   test('retries a failed cleanup in the next run', async () => {
     await storage.uploadFile();
     failNextDeletion();
-    await runCleanupAfterDays(7);
+    await expect(runCleanupAfterDays(7)).rejects.toThrow('failureCount=1');
 
     await runCleanupAfterDays(7);
 

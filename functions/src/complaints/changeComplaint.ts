@@ -1,0 +1,129 @@
+import type { Complaint } from '../../../domain/complaints/complaint';
+import type { NotificationKind } from '../../../domain/notifications/notification';
+import type { User } from '../../../domain/users/user';
+import { updateChangedFields } from '../database/changedFields';
+import type { AtomicWriter } from '../database/documents';
+import { addNotification } from '../notifications/addNotification';
+import type { ServerContext } from '../runtime/context';
+import { findActiveUser } from '../users/findActiveUser';
+import { listOfficers } from '../users/listStaff';
+import { getComplaintReference } from './complaintAccess';
+import {
+  addComplaintEvent,
+  writePublicProjection,
+  type NewComplaintEvent,
+} from './complaintWrites';
+
+export interface ComplaintChange {
+  /** Null for a job. */
+  author: User | null;
+  fields: Partial<Complaint>;
+  /** The timeline's entry. Its statuses and destination are derived from `fields`. */
+  event?: Pick<NewComplaintEvent, 'id' | 'kind' | 'text'>;
+  ownerNotificationKind?: NotificationKind;
+  /** For the officers of the department that has the complaint after the change. */
+  officerNotificationKind?: NotificationKind;
+}
+
+function applyChange(
+  complaint: Complaint,
+  { fields, event }: ComplaintChange,
+  now: Date,
+): Complaint {
+  const { status } = fields;
+  return {
+    ...complaint,
+    ...fields,
+    ...(event && { updatedAt: now }),
+    ...(status && {
+      statusHistory: [...complaint.statusHistory, { status, changedAt: now }],
+    }),
+  };
+}
+
+async function notifyOwner(
+  context: ServerContext,
+  writer: AtomicWriter,
+  { id, refNo, userId }: Complaint,
+  { author, fields: { status }, ownerNotificationKind: kind }: ComplaintChange,
+): Promise<void> {
+  if (!kind) {
+    return;
+  }
+  const isOwnAction = author?.id === userId;
+  const owner = isOwnAction ? author : await findActiveUser(context, userId);
+  addNotification(context, writer, owner, {
+    kind,
+    targetId: id,
+    parameters: { refNo, ...(status && { status }) },
+    isSilent: isOwnAction,
+    read: isOwnAction,
+  });
+}
+
+async function notifyOfficers(
+  context: ServerContext,
+  writer: AtomicWriter,
+  { id, refNo, departmentId }: Complaint,
+  { officerNotificationKind: kind }: ComplaintChange,
+): Promise<void> {
+  if (!kind) {
+    return;
+  }
+  for (const officer of await listOfficers(context, departmentId)) {
+    addNotification(context, writer, officer, {
+      kind,
+      targetId: id,
+      parameters: { refNo },
+    });
+  }
+}
+
+/**
+ * Adds the changed fields, the public projection, the event and the notifications to one
+ * commit. `complaint` was read in the same transaction. Resolves to the changed complaint.
+ */
+export async function changeComplaint(
+  context: ServerContext,
+  writer: AtomicWriter,
+  complaint: Complaint,
+  change: ComplaintChange,
+): Promise<Complaint> {
+  const { author, event, fields } = change;
+  const changedComplaint = applyChange(complaint, change, context.now);
+  updateChangedFields(
+    writer,
+    getComplaintReference(context, complaint.id),
+    complaint,
+    changedComplaint,
+  );
+  writePublicProjection(context, writer, changedComplaint);
+  if (event) {
+    addComplaintEvent(context, writer, complaint, {
+      ...event,
+      author,
+      fromStatus: fields.status ? complaint.status : null,
+      toStatus: fields.status ?? null,
+      toDepartmentId: fields.departmentId ?? null,
+    });
+  }
+  await Promise.all([
+    notifyOwner(context, writer, changedComplaint, change),
+    notifyOfficers(context, writer, changedComplaint, change),
+  ]);
+  return changedComplaint;
+}
+
+/** Every transition has an event and notifies the owner. */
+export function buildStatusChange(
+  author: User | null,
+  fields: Partial<Complaint> & Pick<Complaint, 'status'>,
+  text: string | null,
+): ComplaintChange {
+  return {
+    author,
+    fields,
+    event: { kind: 'status_change', text },
+    ownerNotificationKind: 'complaint_status_changed',
+  };
+}

@@ -1,0 +1,159 @@
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  WriteBatch,
+} from 'firebase-admin/firestore';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import { formatRefNo } from '../../../domain/complaints/referenceNumber';
+import type { Attachment } from '../../../domain/media/attachment';
+import type { User } from '../../../domain/users/user';
+import {
+  retryOnWriteConflict,
+  writeIfUnchanged,
+} from '../database/optimisticWrites';
+import { runSerially } from '../database/runSerially';
+import type { ServerContext } from '../runtime/context';
+import { loadPublicSettings } from '../settings/loadSettings';
+import { getLocalYear } from '../settings/localTime';
+import { requireInsideServiceArea } from '../settings/requireInsideServiceArea';
+import { getComplaintReference } from './complaintAccess';
+import { addComplaintEvent, writePublicProjection } from './complaintWrites';
+import { computeDeadline } from './computeDeadline';
+import { requireActiveCategory } from './requireActiveCategory';
+
+export interface NewComplaint {
+  /** The submission event's author, who need not be the owner. Null for the system. */
+  author: User | null;
+  /** A complaint that already has this `id` makes the call a replay. */
+  fields: Pick<
+    Complaint,
+    | 'id'
+    | 'userId'
+    | 'displayName'
+    | 'departmentId'
+    | 'categoryId'
+    | 'title'
+    | 'description'
+    | 'lat'
+    | 'lng'
+    | 'addressNote'
+    | 'isPublic'
+  >;
+  /** Called after validation, and not for a replay. */
+  loadAttachments(): Promise<Attachment[]>;
+  /** The caller's own part of the commit, such as a quota. `addWrites` can refuse. */
+  relatedWrites?: {
+    references: DocumentReference[];
+    addWrites(batch: WriteBatch, snapshots: DocumentSnapshot[]): void;
+  };
+}
+
+interface CreationResult {
+  complaintId: string;
+  refNo: string;
+}
+
+const INITIAL_FIELDS = {
+  status: 'submitted',
+  supportCount: 0,
+  hidden: false,
+  moderationReason: null,
+  hiddenAttachmentIds: [],
+  rating: null,
+  hasUnansweredReply: false,
+  resolutionNote: null,
+  resolutionPhoto: null,
+  resolvedAt: null,
+  resolutionDays: null,
+  isResolvedOnTime: null,
+} satisfies Partial<Complaint>;
+
+function buildReplayResult(snapshot: DocumentSnapshot): CreationResult {
+  return { complaintId: snapshot.id, refNo: snapshot.get('refNo') };
+}
+
+/**
+ * Every submission writes the yearly counter. A batch with a precondition holds no
+ * lock between its read and its commit, so it outperforms a transaction under contention.
+ */
+async function commitComplaint(
+  context: ServerContext,
+  { author, relatedWrites }: NewComplaint,
+  unnumberedComplaint: Omit<Complaint, 'refNo'>,
+  year: number,
+): Promise<CreationResult> {
+  const { firestore } = context;
+  const [complaintSnapshot, counterSnapshot, ...relatedSnapshots] =
+    await firestore.getAll(
+      getComplaintReference(context, unnumberedComplaint.id),
+      firestore.doc(`counters/complaints-${year}`),
+      ...(relatedWrites?.references ?? []),
+    );
+  // A concurrent call with the same id can commit first.
+  if (complaintSnapshot.exists) {
+    return buildReplayResult(complaintSnapshot);
+  }
+
+  const sequenceNumber: number =
+    (counterSnapshot.get('lastSequenceNumber') ?? 0) + 1;
+  const complaint = {
+    ...unnumberedComplaint,
+    refNo: formatRefNo(year, sequenceNumber),
+  };
+  const batch = firestore.batch();
+  writeIfUnchanged(batch, counterSnapshot, {
+    lastSequenceNumber: sequenceNumber,
+  });
+  relatedWrites?.addWrites(batch, relatedSnapshots);
+  batch.create(complaintSnapshot.ref, complaint);
+  writePublicProjection(context, batch, complaint);
+  addComplaintEvent(context, batch, complaint, {
+    id: 'submission',
+    kind: 'status_change',
+    author,
+    toStatus: 'submitted',
+  });
+  await batch.commit();
+  return { complaintId: complaint.id, refNo: complaint.refNo };
+}
+
+/** Validates and numbers a complaint, and commits it with its projection and first event. */
+export async function createComplaint(
+  context: ServerContext,
+  newComplaint: NewComplaint,
+): Promise<CreationResult> {
+  const { firestore, now } = context;
+  const { fields, loadAttachments } = newComplaint;
+  const [settings, [complaintSnapshot, departmentSnapshot, categorySnapshot]] =
+    await Promise.all([
+      loadPublicSettings(context),
+      firestore.getAll(
+        getComplaintReference(context, fields.id),
+        firestore.doc(`departments/${fields.departmentId}`),
+        firestore.doc(`categories/${fields.categoryId}`),
+      ),
+    ]);
+  // Return before validating, so that a replay is never refused.
+  if (complaintSnapshot.exists) {
+    return buildReplayResult(complaintSnapshot);
+  }
+
+  const category = requireActiveCategory(departmentSnapshot, categorySnapshot);
+  requireInsideServiceArea(fields, settings);
+  const complaint: Omit<Complaint, 'refNo'> = {
+    ...fields,
+    ...INITIAL_FIELDS,
+    ...computeDeadline(now, category, settings),
+    attachments: await loadAttachments(),
+    statusHistory: [{ status: 'submitted', changedAt: now }],
+    createdAt: now,
+    updatedAt: now,
+  };
+  const year = getLocalYear(now, settings.timeZone);
+  // Calls in one instance are serialised, so only those of different instances conflict.
+  return runSerially('complaintCounter', () =>
+    retryOnWriteConflict(() =>
+      commitComplaint(context, newComplaint, complaint, year),
+    ),
+  );
+}

@@ -4,10 +4,6 @@ import { initialiseRuntime } from './runtime/initialiseRuntime';
 import { cloudLogger } from './runtime/logger';
 import type { ServerDependencies } from './runtime/serverDependencies';
 import { createSmsGateway } from './sms/createSmsGateway';
-import {
-  findSmsConfiguration,
-  SMS_GATEWAY_AUTHORIZATION,
-} from './sms/smsParameters';
 import { createMediaStorage } from './storage/createMediaStorage';
 import {
   findConfiguredBucket,
@@ -16,17 +12,14 @@ import {
 
 const API_MIN_INSTANCES = defineInt('API_MIN_INSTANCES', { default: 1 });
 const SIGN_IN_CODE_KEY = defineSecret('SIGN_IN_CODE_KEY');
+const SMS_GATEWAY = defineSecret('SMS_GATEWAY');
 
-initialiseRuntime([
-  SIGN_IN_CODE_KEY,
-  SMS_GATEWAY_AUTHORIZATION,
-  STORAGE_SECRET_ACCESS_KEY,
-]);
+initialiseRuntime([SIGN_IN_CODE_KEY, SMS_GATEWAY, STORAGE_SECRET_ACCESS_KEY]);
 
 const getCurrentTime = (): Date => new Date();
 
 const dependencies: ServerDependencies = {
-  smsGateway: createSmsGateway(findSmsConfiguration),
+  smsGateway: createSmsGateway(() => SMS_GATEWAY.value(), cloudLogger),
   // There is no push vendor: the running app raises alerts from its inbox listener.
   pushSender: { sendPush: () => Promise.resolve() },
   mediaStorage: createMediaStorage(findConfiguredBucket, getCurrentTime),

@@ -7,7 +7,7 @@ import type { FindBucket } from '../storage/bucket';
 import type { Logger } from './logger';
 
 export interface SmsGateway {
-  /** `phone` is in E.164 format. Rejects when the gateway does not accept the message. */
+  /** `phone` is in E.164 format. Rejects unless the gateway confirms the message: with an `SmsRejectedError` if it was certainly not sent. */
   sendSms(phone: string, text: string): Promise<void>;
 }
 

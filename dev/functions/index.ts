@@ -2,10 +2,12 @@ import { createFunctions } from '../../functions/src/createFunctions';
 import { initialiseRuntime } from '../../functions/src/runtime/initialiseRuntime';
 import { createBenchmarkFunctions } from './createBenchmarkFunctions';
 import { fakeServerDependencies } from './fakeServerDependencies';
+import { createRunAllJobsFunction } from './runJobs';
 
 initialiseRuntime([]);
 
 module.exports = {
   ...createFunctions(fakeServerDependencies),
   ...createBenchmarkFunctions(),
+  runAllJobs: createRunAllJobsFunction(),
 };

@@ -4,6 +4,7 @@ import type { PermissionName } from '../../src/platform/device';
 import { UPLOAD_MODES, type UploadMode } from '../fakes/fakeMediaStore';
 import { TEST_ACCOUNTS } from '../testAccounts';
 import type { DevControls } from './devControls';
+import JobControls from './JobControls';
 import ToolbarChip from './ToolbarChip';
 import ToolbarSection from './ToolbarSection';
 import { useLatestSmsCode } from './useLatestSmsCode';
@@ -27,6 +28,7 @@ export default function DevToolbar({
   const smsCode = useLatestSmsCode();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [isOnline, setIsOnline] = useState(true);
+  const [isDroppingResponse, setIsDroppingResponse] = useState(false);
   const [denials, setDenials] = useState<
     Partial<Record<PermissionName, boolean>>
   >({});
@@ -41,6 +43,14 @@ export default function DevToolbar({
   function toggleNetwork(): void {
     controls.setOnline(!isOnline);
     setIsOnline(!isOnline);
+  }
+
+  async function dropNextResponse(): Promise<void> {
+    if (!isDroppingResponse) {
+      setIsDroppingResponse(true);
+      await controls.dropNextResponse();
+      setIsDroppingResponse(false);
+    }
   }
 
   function toggleDenial(name: PermissionName): void {
@@ -84,6 +94,11 @@ export default function DevToolbar({
           isChecked={!isOnline}
           onPress={toggleNetwork}
         />
+        <ToolbarChip
+          label="drop next response"
+          isChecked={isDroppingResponse}
+          onPress={dropNextResponse}
+        />
       </ToolbarSection>
       <ToolbarSection title="Deny permission">
         {PERMISSION_NAMES.map(name => (
@@ -105,6 +120,7 @@ export default function DevToolbar({
           />
         ))}
       </ToolbarSection>
+      <JobControls controls={controls} />
       <ToolbarChip label="Hide" onPress={() => setIsExpanded(false)} />
     </View>
   );

@@ -2,6 +2,7 @@ import { announcementFeature } from './announcements/announcementFeature';
 import { appointmentFeature } from './appointments/appointmentFeature';
 import { authFeature } from './auth/authFeature';
 import { catalogueFeature } from './catalogue/catalogueFeature';
+import { clockFeature } from './clock/clockFeature';
 import { complaintFeature } from './complaints/complaintFeature';
 import { lostFoundFeature } from './lostFound/lostFoundFeature';
 import { moderationFeature } from './moderation/moderationFeature';
@@ -22,6 +23,7 @@ export const { callables, triggers, jobs } = mergeFeatures([
   appointmentFeature,
   authFeature,
   catalogueFeature,
+  clockFeature,
   complaintFeature,
   lostFoundFeature,
   moderationFeature,

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../domain/dateTime';
 import { RefusalError, type RefusalDetails } from '../../domain/refusal';
 import { formatInstant } from '../i18n/formatDates';
 import { useLocale } from '../i18n/useLocale';
-import { NetworkError } from '../services/errors';
+import { NetworkError, ServerError } from '../services/errors';
 
 interface ErrorText {
   describeRefusal(refusal: RefusalDetails): string;
@@ -35,6 +35,9 @@ export function useErrorText(): ErrorText {
   function describeError(error: unknown): string {
     if (error instanceof RefusalError) {
       return describeRefusal(error.details);
+    }
+    if (error instanceof ServerError) {
+      return t('refusals.server-error');
     }
     return t(
       error instanceof NetworkError

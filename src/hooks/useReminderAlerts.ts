@@ -3,6 +3,7 @@ import { useLocale } from '../i18n/useLocale';
 import { useDependencies } from '../platform/DependenciesContext';
 import { syncReminderAlerts } from '../services/syncReminderAlerts';
 import { useStores } from '../stores/StoresContext';
+import { useClockOffsetMs } from './useServerTime';
 import { useOptionalUser } from './useSession';
 import { useBookedAppointments } from './useUpcomingAppointments';
 
@@ -13,6 +14,7 @@ export function useReminderAlerts(): void {
   const { reportError } = useStores();
   const user = useOptionalUser();
   const appointments = useBookedAppointments().value;
+  const clockOffsetMs = useClockOffsetMs();
   const isEnabled =
     user?.role === 'citizen' && user.notificationPreferences.appointments;
   // Each sync starts after the previous one, which could otherwise restore an alert after a cancellation or a sign-out.
@@ -27,9 +29,17 @@ export function useReminderAlerts(): void {
             localNotifications,
             remindedAppointments,
             language,
+            clockOffsetMs,
           ),
         )
         .catch(reportError);
     }
-  }, [appointments, isEnabled, language, localNotifications, reportError]);
+  }, [
+    appointments,
+    clockOffsetMs,
+    isEnabled,
+    language,
+    localNotifications,
+    reportError,
+  ]);
 }

@@ -6,6 +6,7 @@ import { useDependencies } from '../platform/DependenciesContext';
 import { createUpcomingAppointmentsSource } from '../services/appointmentService';
 import { useCurrentTime } from './useCurrentTime';
 import { useRemoteValue, type RemoteValue } from './useRemoteValue';
+import { useClockOffsetMs } from './useServerTime';
 import { useOptionalUser } from './useSession';
 
 /** The signed-in citizen's bookings, earliest first. It changes only with the data, so an element can have ended. */
@@ -21,14 +22,14 @@ export function useBookedAppointments(): RemoteValue<Appointment[]> {
 
 /** The signed-in citizen's active appointments, earliest first. */
 export function useUpcomingAppointments(): RemoteValue<Appointment[]> {
-  const now = useCurrentTime(MINUTE_MS);
+  const nowMs = useCurrentTime(MINUTE_MS).getTime() + useClockOffsetMs();
   const appointments = useBookedAppointments();
   const value = useMemo(
     () =>
       appointments.value?.filter(appointment =>
-        isAppointmentActive(appointment, now),
+        isAppointmentActive(appointment, new Date(nowMs)),
       ),
-    [appointments.value, now],
+    [appointments.value, nowMs],
   );
   return { ...appointments, value };
 }

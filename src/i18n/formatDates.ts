@@ -6,6 +6,7 @@ import { setDay } from 'date-fns/setDay';
 import type { TFunction } from 'i18next';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dateTime';
 import type { Language } from '../../domain/language';
+import { getServerTime } from '../utils/serverClock';
 
 const DATE_LOCALES = { ar, en: enGB };
 
@@ -69,7 +70,11 @@ export function formatWeekday(
   weekdayIndex: number,
   language: Language,
 ): string {
-  return formatInstant(setDay(new Date(), weekdayIndex), 'weekday', language);
+  return formatInstant(
+    setDay(getServerTime(), weekdayIndex),
+    'weekday',
+    language,
+  );
 }
 
 /** Returns the device's calendar date at `instant`, as `YYYY-MM-DD`. */
@@ -78,7 +83,7 @@ export function getDeviceLocalDate(instant: Date): string {
 }
 
 export function formatElapsedTime(instant: Date, t: TFunction): string {
-  const elapsedMs = Date.now() - instant.getTime();
+  const elapsedMs = getServerTime().getTime() - instant.getTime();
   if (elapsedMs < MINUTE_MS) {
     return t('common.justNow');
   }

@@ -5,33 +5,45 @@ import { useFlashMessage } from '../hooks/useFlashMessage';
 import { useLocale } from '../i18n/useLocale';
 import { useStores } from '../stores/StoresContext';
 
-/** Announces the reference number of a draft that is sent while its wizard is closed. */
+/** Announces that a draft was sent, or returned to the user, while its wizard is closed. */
 export function useSubmissionMessages(): void {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { draftStore } = useStores();
   const showMessage = useFlashMessage();
 
-  useEffect(
-    () =>
-      draftStore.subscribe(({ submissions }, previousState) => {
-        for (const { draftId, refNo } of submissions.slice(
-          previousState.submissions.length,
-        )) {
-          const isWizardOpen = navigation
-            .getState()
-            ?.routes.some(
-              ({ params }) =>
-                params && 'draftId' in params && params.draftId === draftId,
-            );
-          if (!isWizardOpen) {
-            showMessage(
-              'success',
-              t('drafts.sent', { refNo: isolateLeftToRight(refNo) }),
-            );
-          }
+  useEffect(() => {
+    function isWizardClosed(draftId: string): boolean {
+      return !navigation
+        .getState()
+        ?.routes.some(
+          ({ params }) =>
+            params && 'draftId' in params && params.draftId === draftId,
+        );
+    }
+
+    return draftStore.subscribe(({ submissions, findDraft }, previousState) => {
+      for (const { draftId, refNo } of submissions.slice(
+        previousState.submissions.length,
+      )) {
+        if (isWizardClosed(draftId)) {
+          showMessage(
+            'success',
+            t('drafts.sent', { refNo: isolateLeftToRight(refNo) }),
+          );
         }
-      }),
-    [draftStore, navigation, showMessage, t],
-  );
+      }
+      for (const { id, isQueued: wasQueued } of previousState.drafts) {
+        const draft = findDraft(id);
+        if (
+          wasQueued &&
+          draft?.refusal &&
+          !draft.isQueued &&
+          isWizardClosed(id)
+        ) {
+          showMessage('danger', t('drafts.notSent'));
+        }
+      }
+    });
+  }, [draftStore, navigation, showMessage, t]);
 }

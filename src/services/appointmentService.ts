@@ -26,6 +26,7 @@ import {
 import type { CallableResult } from '../../domain/callableContract';
 import { includesSearchText } from '../../domain/text/searchText';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import { getServerTime } from '../utils/serverClock';
 import { createCallableClient } from './createCallableClient';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import { createListSource, type ListSource } from './sources/listSource';
@@ -104,16 +105,22 @@ export function createUpcomingAppointmentsSource(
   firebase: FirebaseClients,
   userId: string,
 ): ValueSource<Appointment[]> {
-  return createQuerySource(
-    'upcomingAppointments',
-    appointmentSchema,
-    query(
-      queryAppointments(firebase, { userId, status: 'booked' }),
-      where('end', '>', startOfHour(new Date())),
-      orderBy('end'),
-      limit(MAX_UPCOMING_COUNT),
-    ),
-  );
+  const createSource = (): ValueSource<Appointment[]> =>
+    createQuerySource(
+      'upcomingAppointments',
+      appointmentSchema,
+      query(
+        queryAppointments(firebase, { userId, status: 'booked' }),
+        where('end', '>', startOfHour(getServerTime())),
+        orderBy('end'),
+        limit(MAX_UPCOMING_COUNT),
+      ),
+    );
+  return {
+    ...createSource(),
+    // The query contains the current time, so each subscription builds it again.
+    subscribe: (...observers) => createSource().subscribe(...observers),
+  };
 }
 
 export function createPastAppointmentListSource(
@@ -124,7 +131,7 @@ export function createPastAppointmentListSource(
     'pastAppointments',
     appointmentSchema,
     query(queryAppointments(firebase, { userId }), orderBy('start', 'desc')),
-    appointment => !isAppointmentActive(appointment, new Date()),
+    appointment => !isAppointmentActive(appointment, getServerTime()),
   );
 }
 

@@ -11,7 +11,6 @@ const NETWORK_ERROR_CODES = [
   'deadline-exceeded',
   'functions/deadline-exceeded',
   'functions/internal',
-  'functions/unavailable',
   'unavailable',
 ];
 
@@ -20,11 +19,19 @@ export class NetworkError extends Error {
   name = 'NetworkError';
 }
 
+/** The server answered with a fault of its own. It is unexpected, so it reaches the crash reporter. */
+export class ServerError extends Error {
+  name = 'ServerError';
+}
+
+/** The SDK gives a 5xx or 429 response the same codes as a lost connection, and ends the message with its status. */
+const SERVER_FAULT_MESSAGE = /\[(5\d\d|429)\]$/;
+
 export function isUnexpectedError(error: unknown): boolean {
   return !(error instanceof NetworkError || error instanceof RefusalError);
 }
 
-/** Returns a `RefusalError` or a `NetworkError` for the SDK errors that are one, and others unchanged. */
+/** Returns a `RefusalError`, `ServerError` or `NetworkError` for the SDK errors that are one, and others unchanged. */
 export function classifyFirebaseError(error: unknown): unknown {
   if (!(error instanceof FirebaseError)) {
     return error;
@@ -32,8 +39,11 @@ export function classifyFirebaseError(error: unknown): unknown {
   const { data: details } = refusalDetailsSchema.safeParse(
     'details' in error ? error.details : null,
   );
-  if (details) {
+  if (details && details.reason !== 'server-error') {
     return new RefusalError(details.reason, error.message, details);
+  }
+  if (SERVER_FAULT_MESSAGE.test(error.message)) {
+    return new ServerError(error.message);
   }
   if (error.code === 'permission-denied') {
     return new RefusalError('permission-denied', error.message);

@@ -1,3 +1,4 @@
+import { subMilliseconds } from 'date-fns';
 import type { Appointment } from '../../domain/appointments/appointment';
 import {
   getReminderNotificationId,
@@ -12,6 +13,7 @@ export async function syncReminderAlerts(
   localNotifications: LocalNotifications,
   appointments: Appointment[],
   language: Language,
+  clockOffsetMs: number,
 ): Promise<void> {
   const expectedIds = appointments.map(getReminderNotificationId);
   for (const scheduledId of await localNotifications.listScheduledAlertIds()) {
@@ -20,7 +22,11 @@ export async function syncReminderAlerts(
     }
   }
   for (const appointment of appointments) {
-    const triggerAt = getReminderTime(appointment);
+    // The system fires an alert by the device's clock.
+    const triggerAt = subMilliseconds(
+      getReminderTime(appointment),
+      clockOffsetMs,
+    );
     const { id, userId, localDate, localTime } = appointment;
     if (userId !== null && triggerAt > new Date()) {
       const text = formatNotificationText(

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
 import { isOverdue } from '../../../domain/complaints/dueDate';
+import { useServerTime } from '../../hooks/useServerTime';
 import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import Column from '../Column';
@@ -17,7 +18,7 @@ export default function ComplaintFacts({
 }: ComplaintFactsProps): ReactNode {
   const { t, language } = useLocale();
   const { status, isPublic, supportCount, rating } = complaint;
-  const isLate = isOverdue(complaint, new Date());
+  const isLate = isOverdue(complaint, useServerTime());
   const date = formatCalendarDate(complaint.dueLocalDate, 'date', language);
   return (
     <Column gap="xs">

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { formatCalendarDate, getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
+import { getServerTime } from '../../utils/serverClock';
 import DatePickerSheet from '../dialogs/DatePickerSheet';
 import PickerButton from './PickerButton';
 import type { ControlledFieldProps } from './TextField';
@@ -44,7 +45,7 @@ export default function DateField<Values extends FieldValues, Output>({
           {...dateRange}
           title={label}
           mode="date"
-          initialValue={localDate ? parseISO(localDate) : new Date()}
+          initialValue={localDate ? parseISO(localDate) : getServerTime()}
           onConfirm={date => field.onChange(getDeviceLocalDate(date))}
           onClear={isOptional ? () => field.onChange(null) : undefined}
           onClose={() => setIsOpen(false)}

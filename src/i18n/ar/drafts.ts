@@ -14,5 +14,6 @@ export const drafts: ArabicTranslation<typeof english> = {
   delete: 'حذف المسودة',
   deleteTitle: 'حذف المسودة؟',
   deleteMessage: 'سيُحذف نصها ومرفقاتها من هذا الهاتف.',
+  notSent: 'لم تُرسل شكواك. يرجى فتح مسودتها في الشكاوى لمراجعتها.',
   sent: 'أُرسلت شكواك. الرقم المرجعي {{refNo}}',
 };

@@ -11,5 +11,7 @@ export const drafts = {
   delete: 'Delete draft',
   deleteTitle: 'Delete this draft?',
   deleteMessage: 'Its text and attachments will be removed from this phone.',
+  notSent:
+    'Your complaint was not sent. Open its draft in Complaints to review it.',
   sent: 'Your complaint was sent. Reference number {{refNo}}',
 };

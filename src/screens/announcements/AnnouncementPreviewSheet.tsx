@@ -11,6 +11,7 @@ import UserText from '../../components/UserText';
 import { useServerAction } from '../../hooks/useAsyncAction';
 import { useLocale } from '../../i18n/useLocale';
 import { radii } from '../../theme/metrics';
+import { getServerTime } from '../../utils/serverClock';
 import AnnouncementTags from './AnnouncementTags';
 
 export type AnnouncementContent = Pick<
@@ -63,7 +64,7 @@ export default function AnnouncementPreviewSheet({
         />
       ))}
       <AnnouncementTags
-        announcement={{ ...content, publishedAt: new Date() }}
+        announcement={{ ...content, publishedAt: getServerTime() }}
       />
       <UserText variant="headline">{content.titleAr}</UserText>
       <UserText>{content.bodyAr}</UserText>

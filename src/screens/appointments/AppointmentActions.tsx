@@ -7,6 +7,7 @@ import ButtonRow from '../../components/ButtonRow';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { cancelAppointment } from '../../services/appointmentService';
@@ -20,6 +21,7 @@ export default function AppointmentActions({
   appointment,
 }: AppointmentActionsProps): ReactNode {
   const { t } = useLocale();
+  const now = useServerTime();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
   const showMessage = useFlashMessage();
@@ -32,7 +34,7 @@ export default function AppointmentActions({
 
   return (
     <ButtonRow>
-      {canCancelOrReschedule(appointment, new Date()) && (
+      {canCancelOrReschedule(appointment, now) && (
         <AppButton
           variant="secondary"
           isCompact

@@ -12,6 +12,7 @@ import type { ListItemProps } from '../../components/list/PagedList';
 import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
 import { useCatalogueNames } from '../../hooks/useGovernorate';
+import { useServerTime } from '../../hooks/useServerTime';
 import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
@@ -23,13 +24,14 @@ export default function AppointmentCard({
   item: appointment,
 }: ListItemProps<Appointment>): ReactNode {
   const { language } = useLocale();
+  const now = useServerTime();
   const navigation = useNavigation();
   const { getDepartmentName } = useCatalogueNames();
   const { localDate } = appointment;
   return (
     <Card
       actions={
-        isAppointmentActive(appointment, new Date()) && (
+        isAppointmentActive(appointment, now) && (
           <AppointmentActions appointment={appointment} />
         )
       }

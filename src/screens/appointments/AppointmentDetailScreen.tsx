@@ -13,6 +13,7 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import Panel from '../../components/Panel';
 import { useCatalogueNames } from '../../hooks/useGovernorate';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useUpcomingAppointments } from '../../hooks/useUpcomingAppointments';
 import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
@@ -26,6 +27,7 @@ export default function AppointmentDetailScreen({
   route,
 }: AppScreenProps<'AppointmentDetail'>): ReactNode {
   const { t, language } = useLocale();
+  const now = useServerTime();
   const { firebase } = useDependencies();
   const { getDepartmentName } = useCatalogueNames();
   const { appointmentId } = route.params;
@@ -40,7 +42,7 @@ export default function AppointmentDetailScreen({
     remoteAppointment.value === undefined
       ? listedAppointment
       : remoteAppointment.value;
-  const isActive = value && isAppointmentActive(value, new Date());
+  const isActive = value && isAppointmentActive(value, now);
 
   return (
     <ScreenLayout

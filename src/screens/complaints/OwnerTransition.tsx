@@ -15,6 +15,7 @@ import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import ReasonSheet from '../../components/form/ReasonSheet';
 import Panel from '../../components/Panel';
 import { useServerAction } from '../../hooks/useAsyncAction';
+import { useServerTime } from '../../hooks/useServerTime';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -31,6 +32,7 @@ export default function OwnerTransition({
   transition: { name, fromStatus, toStatus },
 }: OwnerTransitionProps): ReactNode {
   const { t, language } = useLocale();
+  const now = useServerTime();
   const { firebase } = useDependencies();
   const [rating, setRating] = useState<number | null>(null);
   const label = t(`complaints.transition.${name}`);
@@ -64,7 +66,7 @@ export default function OwnerTransition({
     );
   }
   if (name === 'reopen') {
-    if (!complaint.resolvedAt || !isWithinReopenWindow(complaint, new Date())) {
+    if (!complaint.resolvedAt || !isWithinReopenWindow(complaint, now)) {
       return (
         <AppText variant="secondary" isCentered>
           {t('refusals.reopen-deadline-exceeded')}

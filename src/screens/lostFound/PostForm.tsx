@@ -43,6 +43,7 @@ import {
   createLostFoundPost,
   updateLostFoundPost,
 } from '../../services/lostFoundService';
+import { getServerTime } from '../../utils/serverClock';
 
 interface PostFormProps {
   title: string;
@@ -63,7 +64,7 @@ export default function PostForm({
   const { getRequestId } = useRequestId();
   const closeForm = useCloseForm();
   const photoUploads = usePhotoUploads('lostfound', post?.attachments);
-  const today = getDeviceLocalDate(new Date());
+  const today = getDeviceLocalDate(getServerTime());
   const schema = postContentSchema
     .omit({ lat: true, lng: true, attachments: true })
     .extend({
@@ -170,7 +171,7 @@ export default function PostForm({
         control={control}
         name="itemDate"
         label={t('lostFound.itemDate')}
-        maximumDate={new Date()}
+        maximumDate={getServerTime()}
       />
       <SectionHeading title={t('common.location')} />
       <Controller

@@ -11,14 +11,15 @@ import { getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { exportComplaints } from '../../services/officerToolService';
+import { getServerTime } from '../../utils/serverClock';
 
 export default function ComplaintExportScreen(): ReactNode {
   const { t } = useLocale();
   const { fileSharing, firebase } = useDependencies();
   const showMessage = useFlashMessage();
   const form = useValidatedForm(exportComplaintsContract.inputSchema, {
-    fromDate: getDeviceLocalDate(startOfMonth(new Date())),
-    toDate: getDeviceLocalDate(new Date()),
+    fromDate: getDeviceLocalDate(startOfMonth(getServerTime())),
+    toDate: getDeviceLocalDate(getServerTime()),
   });
 
   async function shareExport(

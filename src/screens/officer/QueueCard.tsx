@@ -12,6 +12,7 @@ import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
 import StatusChip from '../../components/StatusChip';
 import { useCatalogueNames } from '../../hooks/useGovernorate';
+import { useServerTime } from '../../hooks/useServerTime';
 import { formatElapsedTime } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 
@@ -21,7 +22,7 @@ export default function QueueCard({
   const { t } = useLocale();
   const navigation = useNavigation();
   const { getCategoryName } = useCatalogueNames();
-  const isLate = isOverdue(complaint, new Date());
+  const isLate = isOverdue(complaint, useServerTime());
   return (
     <Card
       onPress={() =>

@@ -6,6 +6,7 @@ import SearchField from '../../components/form/SearchField';
 import ListHeader from '../../components/list/ListHeader';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useLocale } from '../../i18n/useLocale';
+import { getServerTime } from '../../utils/serverClock';
 import RefNoResults from './RefNoResults';
 
 const SEQUENCE_NUMBER_LENGTH = 6;
@@ -14,7 +15,7 @@ const SEQUENCE_NUMBER_LENGTH = 6;
 function parseSearchText(text: string): string | null {
   const currentYearRefNo =
     text.length <= SEQUENCE_NUMBER_LENGTH
-      ? parseRefNo(`${new Date().getFullYear()} ${text}`)
+      ? parseRefNo(`${getServerTime().getFullYear()} ${text}`)
       : null;
   return currentYearRefNo ?? parseRefNo(text);
 }

@@ -15,12 +15,13 @@ import {
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createStatisticsListSource } from '../../services/statisticsService';
+import { getServerTime } from '../../utils/serverClock';
 import DepartmentStatisticsCard from './DepartmentStatisticsCard';
 
 export default function StatisticsScreen(): ReactNode {
   const { t, language } = useLocale();
   const { firebase } = useDependencies();
-  const months = listStatisticsMonths(getDeviceLocalDate(new Date()));
+  const months = listStatisticsMonths(getDeviceLocalDate(getServerTime()));
   const [month, setMonth] = useState(months[0]);
   const list = usePagedList(createStatisticsListSource(firebase, month));
   const computedAt = list.value?.items[0]?.computedAt;

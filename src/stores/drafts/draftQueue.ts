@@ -3,6 +3,7 @@ import type { CallableResult } from '../../../domain/callableContract';
 import type { submitComplaintContract } from '../../../domain/complaints/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import type { Unsubscribe } from '../../platform/device';
+import { isUnexpectedError } from '../../services/errors';
 import type { NetworkStore } from '../networkStore';
 import type { SessionStore } from '../sessionStore';
 import {
@@ -12,7 +13,11 @@ import {
 } from './complaintDraft';
 import type { DraftFileManager } from './draftFileManager';
 import type { DraftStore } from './draftStore';
-import { getChangesAfterRefusal, getRetryDelayMs } from './retryPolicy';
+import {
+  getChangesAfterFault,
+  getChangesAfterRefusal,
+  getRetryDelayMs,
+} from './retryPolicy';
 
 /** Submits the signed-in user's queued drafts, oldest first, independently of any screen. */
 export interface DraftQueue {
@@ -43,6 +48,8 @@ export function createDraftQueue({
   reportError,
 }: DraftQueueDependencies): DraftQueue {
   const { findDraft, updateDraft } = draftStore.getState();
+  /** By draft id: the unexpected errors since the user's Submit. */
+  const faultCounts = new Map<string, number>();
   let isStarted = false;
   let latestPass: Promise<void> = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -94,6 +101,13 @@ export function createDraftQueue({
           draftId,
           getChangesAfterRefusal(draft, error.details, hasUnansweredRequest),
         );
+      } else if (isUnexpectedError(error)) {
+        const faultCount = (faultCounts.get(draftId) ?? 0) + 1;
+        faultCounts.set(draftId, faultCount);
+        await updateDraft(
+          draftId,
+          getChangesAfterFault(faultCount, hasUnansweredRequest),
+        );
       }
     } finally {
       draftStore.setState({ sendingDraftId: null });
@@ -127,6 +141,7 @@ export function createDraftQueue({
   }
 
   async function enqueueDraft(draftId: string): Promise<void> {
+    faultCounts.delete(draftId);
     await Promise.all([
       updateDraft(draftId, { isQueued: true, refusal: null }),
       replayQueue(),

@@ -4,6 +4,7 @@ import { getCorrectionStep, type ComplaintDraft } from './complaintDraft';
 
 const INITIAL_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+export const MAX_FAULT_COUNT = 6;
 
 /** The server checks these before it looks up `draftId`, so they do not answer an earlier request. */
 const AUTHORISATION_REASONS: RefusalReason[] = [
@@ -52,5 +53,17 @@ export function getChangesAfterRefusal(
     refusal,
     isQueued: false,
     step: getCorrectionStep(refusal.reason),
+  };
+}
+
+/** After an unexpected error the draft stays editable. It returns to the user at `MAX_FAULT_COUNT` of them. */
+export function getChangesAfterFault(
+  faultCount: number,
+  hadUnansweredRequest: boolean,
+): Partial<ComplaintDraft> {
+  return {
+    hasUnansweredRequest: hadUnansweredRequest,
+    refusal: { reason: 'server-error' },
+    ...(faultCount >= MAX_FAULT_COUNT && { isQueued: false, step: 'review' }),
   };
 }

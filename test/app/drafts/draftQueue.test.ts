@@ -1,7 +1,8 @@
 import { AppState } from 'react-native';
 import { getTestUser } from '../../../dev/seed/seedGovernorate';
 import { RefusalError } from '../../../domain/refusal';
-import { NetworkError } from '../../../src/services/errors';
+import { NetworkError, ServerError } from '../../../src/services/errors';
+import { MAX_FAULT_COUNT } from '../../../src/stores/drafts/retryPolicy';
 import { createPhone, startProcess } from './simulatedPhone';
 
 const RESULT = { complaintId: 'complaint', refNo: 'C-2027-000001' };
@@ -135,4 +136,37 @@ test('a photo that is added after its draft was deleted leaves no file', async (
   await appProcess.addPhoto(draftId);
 
   expect(phone.fileSystem.listDocuments()).toEqual([]);
+});
+
+describe('after a server error', () => {
+  const serverError = new ServerError('callableName=submitComplaint failed');
+
+  test('a later attempt sends the draft', async () => {
+    submitComplaint.mockRejectedValueOnce(serverError);
+    await submitDraft();
+
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(listDrafts()).toEqual([]);
+  });
+
+  test('the attempts stop at their limit', async () => {
+    submitComplaint.mockRejectedValue(serverError);
+    await submitDraft();
+
+    await jest.advanceTimersByTimeAsync(3_600_000);
+
+    expect(submitComplaint).toHaveBeenCalledTimes(MAX_FAULT_COUNT);
+  });
+
+  test('the last attempt returns the draft to the user', async () => {
+    submitComplaint.mockRejectedValue(serverError);
+    await submitDraft();
+
+    await jest.advanceTimersByTimeAsync(3_600_000);
+
+    expect(listDrafts()).toMatchObject([
+      { isQueued: false, step: 'review', refusal: { reason: 'server-error' } },
+    ]);
+  });
 });

@@ -15,6 +15,7 @@ const ROLES_BY_CALLABLE = {
   requestCode: EVERYONE,
   verifyCode: EVERYONE,
   listAvailableSlots: EVERYONE,
+  getServerTime: EVERYONE,
   getOfficeToday: EVERYONE,
   resolveMediaUrls: EVERYONE,
   getMediaAvailability: EVERYONE,

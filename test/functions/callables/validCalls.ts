@@ -94,6 +94,7 @@ async function seedAppointmentCalls(server) {
     slotId: slotIds[0],
   });
   return [
+    [null, 'getServerTime', {}],
     [null, 'getOfficeToday', {}],
     [null, 'listAvailableSlots', { serviceId }],
     [

@@ -1,0 +1,12 @@
+import * as z from 'zod';
+import {
+  emptyInputSchema,
+  type PublicCallableContract,
+} from '../callableContract';
+
+export const getServerTimeContract = {
+  name: 'getServerTime',
+  allowedRoles: 'everyone',
+  inputSchema: emptyInputSchema,
+  resultSchema: z.object({ timeMs: z.number() }),
+} satisfies PublicCallableContract;

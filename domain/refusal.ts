@@ -5,6 +5,7 @@ import { APPOINTMENT_REFUSAL_REASONS } from './appointments/refusalReasons';
 import { AUTH_REFUSAL_REASONS } from './auth/refusalReasons';
 import { COMPLAINT_REFUSAL_REASONS } from './complaints/refusalReasons';
 import { LOST_FOUND_REFUSAL_REASONS } from './lostFound/refusalReasons';
+import { createOpenEnumSchema } from './openEnum';
 import { SUPPORT_TICKET_REFUSAL_REASONS } from './supportTickets/refusalReasons';
 import { THREAD_REFUSAL_REASONS } from './threads/refusalReasons';
 
@@ -31,7 +32,7 @@ const COMMON_REFUSAL_REASONS = [
 ] as const;
 
 export const refusalDetailsSchema = z.object({
-  reason: z.enum([
+  reason: createOpenEnumSchema([
     ...COMMON_REFUSAL_REASONS,
     ...ADMINISTRATION_REFUSAL_REASONS,
     ...ANNOUNCEMENT_REFUSAL_REASONS,
@@ -55,7 +56,8 @@ export const refusalDetailsSchema = z.object({
       'too-large',
       'center-outside',
     ])
-    .optional(),
+    .optional()
+    .catch(undefined),
 });
 
 export type RefusalDetails = z.infer<typeof refusalDetailsSchema>;

@@ -13,7 +13,7 @@ export const announcementSchema = z.object({
   id: z.string(),
   /** Null for the whole governorate. */
   departmentId: z.string().nullable(),
-  type: announcementTypeSchema,
+  type: announcementTypeSchema.catch('news'),
   titleAr: z.string(),
   bodyAr: z.string(),
   /** `titleEn` and `bodyEn` are both null or both present. */

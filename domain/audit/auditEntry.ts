@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
+import { createOpenEnumSchema } from '../openEnum';
 
 const AUDIT_ACTIONS = [
   'created',
@@ -38,12 +39,12 @@ export const auditEntrySchema = z.object({
   id: z.string(),
   /** Null for the operator script. */
   actorId: z.string().nullable(),
-  action: z.enum(AUDIT_ACTIONS),
-  targetType: z.enum(AUDIT_TARGET_TYPES),
+  action: createOpenEnumSchema(AUDIT_ACTIONS),
+  targetType: createOpenEnumSchema(AUDIT_TARGET_TYPES),
   targetId: z.string(),
   details: z.record(
     z.string(),
-    z.union([z.string(), z.number(), z.boolean(), z.null()]),
+    z.union([z.string(), z.number(), z.boolean(), z.null()]).catch(null),
   ),
   createdAt: dateTimeSchema,
 });

@@ -21,7 +21,7 @@ export const departmentSchema = z.object({
   id: z.string(),
   nameAr: z.string(),
   nameEn: z.string(),
-  icon: z.enum(DEPARTMENT_ICONS).default('general'),
+  icon: z.enum(DEPARTMENT_ICONS).catch('general'),
   active: z.boolean(),
 });
 

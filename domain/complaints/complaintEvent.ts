@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
+import { createOpenEnumSchema } from '../openEnum';
 import { ROLES } from '../users/user';
 import { complaintStatusSchema } from './complaintStatus';
 
@@ -9,10 +10,10 @@ export const complaintEventSchema = z.object({
   complaintId: z.string(),
   /** Null for the system and for a deleted account. */
   authorId: z.string().nullable(),
-  authorRole: z.enum([...ROLES, 'system']),
+  authorRole: z.enum([...ROLES, 'system']).catch('system'),
   /** The responsible department when the event was written; shown as an officer's name. */
   departmentId: z.string(),
-  kind: z.enum(['status_change', 'reply', 'transfer']),
+  kind: createOpenEnumSchema(['status_change', 'reply', 'transfer']),
   fromStatus: complaintStatusSchema.nullable(),
   toStatus: complaintStatusSchema.nullable(),
   /** The destination of a transfer. */

@@ -15,7 +15,7 @@ export const lostFoundPostSchema = z.object({
   id: z.string(),
   userId: z.string(),
   type: postTypeSchema,
-  category: itemCategorySchema.nullable(),
+  category: itemCategorySchema.catch('other').nullable(),
   title: z.string(),
   description: z.string(),
   /** When the item was lost or found, as `YYYY-MM-DD`. */

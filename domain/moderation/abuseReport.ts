@@ -21,7 +21,7 @@ export const abuseReportSchema = z.object({
   targetId: z.string(),
   /** A title, or the text of the one reported message, because admins cannot read the thread. */
   excerpt: z.string().nullable(),
-  category: z.enum(ABUSE_CATEGORIES),
+  category: z.enum(ABUSE_CATEGORIES).catch('other'),
   status: z.enum(['open', 'reviewed']),
   createdAt: dateTimeSchema,
 });

@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import { complaintStatusSchema } from '../complaints/complaintStatus';
 import { dateTimeSchema } from '../dateTime';
+import { createOpenEnumSchema } from '../openEnum';
 import type {
   NotificationPreferences,
   NotificationTopic,
 } from './notificationPreferences';
 
 export const notificationTargetSchema = z.object({
-  targetType: z.enum([
+  targetType: createOpenEnumSchema([
     'complaint',
     'publicComplaint',
     'appointment',
@@ -20,6 +21,7 @@ export const notificationTargetSchema = z.object({
 
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 export type NotificationTargetType = NotificationTarget['targetType'];
+type KnownTargetType = Exclude<NotificationTargetType, 'unknown'>;
 
 export const TARGET_TYPE_BY_KIND = {
   complaint_status_changed: 'complaint',
@@ -37,19 +39,18 @@ export const TARGET_TYPE_BY_KIND = {
   support_ticket_opened: 'supportTicket',
   support_ticket_replied: 'supportTicket',
   support_ticket_closed: 'supportTicket',
-} as const satisfies Record<string, NotificationTargetType>;
+} as const satisfies Record<string, KnownTargetType>;
 
 export type NotificationKind = keyof typeof TARGET_TYPE_BY_KIND;
 
-const TOPIC_BY_TARGET_TYPE: Record<NotificationTargetType, NotificationTopic> =
-  {
-    complaint: 'complaints',
-    publicComplaint: 'complaints',
-    appointment: 'appointments',
-    lostFoundPost: 'lostFound',
-    thread: 'lostFound',
-    supportTicket: 'supportTickets',
-  };
+const TOPIC_BY_TARGET_TYPE: Record<KnownTargetType, NotificationTopic> = {
+  complaint: 'complaints',
+  publicComplaint: 'complaints',
+  appointment: 'appointments',
+  lostFoundPost: 'lostFound',
+  thread: 'lostFound',
+  supportTicket: 'supportTickets',
+};
 
 const notificationParametersSchema = z
   .object({
@@ -72,7 +73,8 @@ export const inboxNotificationSchema = notificationTargetSchema.extend({
   userId: z.string(),
   /** A `NotificationKind`. An installed app can be older than the server, so it accepts any. */
   kind: z.string(),
-  parameters: notificationParametersSchema,
+  /** Null when they have a value that this version does not know. */
+  parameters: notificationParametersSchema.nullable().catch(null),
   /** The alert text, in the recipient's language when it was written. */
   title: z.string(),
   body: z.string(),
@@ -102,7 +104,9 @@ export function isAlertEnabled(
   { targetType }: NotificationTarget,
   preferences: NotificationPreferences,
 ): boolean {
-  return preferences[TOPIC_BY_TARGET_TYPE[targetType]];
+  return (
+    targetType === 'unknown' || preferences[TOPIC_BY_TARGET_TYPE[targetType]]
+  );
 }
 
 export function buildPushMessage({

@@ -49,6 +49,8 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
         return requireSignIn(() =>
           openScreen('SupportTicket', { ticketId: targetId }),
         );
+      case 'unknown':
+        return showMessage('info', t('inbox.unknownTarget'));
     }
   };
 }

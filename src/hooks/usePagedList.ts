@@ -1,5 +1,6 @@
 import { useCallback, useRef } from 'react';
 import * as z from 'zod';
+import { createCachedItemsSchema } from '../services/sources/cachedValues';
 import {
   LIST_PAGE_SIZE,
   type ListItem,
@@ -23,15 +24,21 @@ export function usePagedList<Item extends ListItem>(
   const subscriptionRef = useRef<PagesSubscription | null>(null);
   const content = useRemoteValue<ListContent<Item>>({
     cacheKey: source.cacheKey,
-    schema: z.object({
-      items: z.array(source.itemSchema),
-      hasMore: z.boolean(),
-    }),
-    subscribe(onContent, onError) {
+    getSchema: onParseError =>
+      z.object({
+        items: createCachedItemsSchema(
+          source.cacheKey,
+          source.itemSchema,
+          onParseError,
+        ),
+        hasMore: z.boolean(),
+      }),
+    subscribe(onContent, onError, onParseError) {
       subscriptionRef.current = subscribeToPages(
         source.firstCursor,
         onContent,
         onError,
+        onParseError,
       );
       return subscriptionRef.current.unsubscribe;
     },

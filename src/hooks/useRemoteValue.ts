@@ -61,9 +61,16 @@ export function useRemoteValue<Value>(
   const persistedValue = useMemo(
     () =>
       source
-        ? cacheStore.getState().readValue(scope, source.cacheKey, source.schema)
+        ? cacheStore
+            .getState()
+            .readValue(
+              scope,
+              source.cacheKey,
+              source.getSchema(reportError),
+              reportError,
+            )
         : undefined,
-    [cacheStore, scope, source],
+    [cacheStore, scope, source, reportError],
   );
 
   useEffect(() => {
@@ -117,7 +124,7 @@ export function useRemoteValue<Value>(
       }
     }
 
-    const unsubscribe = subscribe(handleValue, handleError);
+    const unsubscribe = subscribe(handleValue, handleError, reportError);
     return () => {
       clearTimeout(timeoutTimer);
       unsubscribe();

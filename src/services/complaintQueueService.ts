@@ -94,8 +94,8 @@ export function createQueueListSource(
     firstCursor: {
       ...source.firstCursor,
       // The overdue query contains the current time, so each refresh builds it again.
-      subscribe: (onPage, onError) =>
-        createSource().firstCursor.subscribe(onPage, onError),
+      subscribe: (...handlers) =>
+        createSource().firstCursor.subscribe(...handlers),
     },
   };
 }

@@ -17,6 +17,7 @@ import {
 } from '../../domain/geography/circle';
 import type { Coordinates } from '../../domain/geography/coordinates';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import type { ParseErrorHandler } from './parseError';
 import type { PublicComplaintFilter } from './publicComplaintService';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import { planCircleSearch, type SearchPlan } from './sources/planCircleSearch';
@@ -41,6 +42,7 @@ function subscribeToRanges(
   circle: Circle,
   onValue: (value: NearbyComplaints) => void,
   onError: (error: unknown) => void,
+  onParseError: ParseErrorHandler,
 ): Unsubscribe {
   const resultsByIndex = new Map<number, NearbyComplaints>();
 
@@ -60,16 +62,17 @@ function subscribeToRanges(
     subscribeToQuery(
       query(rangeQuery, limit(rangeLimit)),
       publicComplaintSchema,
-      items => {
+      (items, snapshot) => {
         resultsByIndex.set(index, {
           items,
-          isTruncated: items.length === rangeLimit,
+          isTruncated: snapshot.size === rangeLimit,
         });
         if (resultsByIndex.size === ranges.length) {
           emitResults();
         }
       },
       onError,
+      onParseError,
     ),
   );
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
@@ -84,10 +87,10 @@ function createCircleSource(
 ): ValueSource<NearbyComplaints> {
   return {
     cacheKey: `${cacheKeyPrefix}/${circle.center.lat},${circle.center.lng},${circle.radiusMetres}`,
-    schema: nearbyComplaintsSchema,
+    getSchema: () => nearbyComplaintsSchema,
     // The key holds the user's position, and no later search would have the same one.
     isPersisted: false,
-    subscribe(onValue, onError) {
+    subscribe(onValue, onError, onParseError) {
       const orderedQuery = query(
         collection(firestore, 'publicComplaints'),
         ...constraints,
@@ -98,7 +101,13 @@ function createCircleSource(
       planCircleSearch(orderedQuery, circle, maxReadCount)
         .then(plan => {
           if (isSubscribed) {
-            unsubscribe = subscribeToRanges(plan, circle, onValue, onError);
+            unsubscribe = subscribeToRanges(
+              plan,
+              circle,
+              onValue,
+              onError,
+              onParseError,
+            );
           }
         })
         .catch((error: unknown) => isSubscribed && onError(error));

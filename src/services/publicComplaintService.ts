@@ -20,6 +20,7 @@ import {
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { createCallableClient } from './createCallableClient';
+import type { ParseErrorHandler } from './parseError';
 import { fetchCount, fetchItems } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import {
@@ -87,6 +88,7 @@ export function createPublicComplaintSource(
 export async function fetchRemovedComplaintIds(
   { firestore }: FirebaseClients,
   complaintIds: string[],
+  onParseError: ParseErrorHandler,
 ): Promise<string[]> {
   const removedIds: string[] = [];
   for (const batchIds of splitIntoBatches(complaintIds, MAX_IN_VALUE_COUNT)) {
@@ -97,7 +99,11 @@ export async function fetchRemovedComplaintIds(
     );
     // A count costs one read, so the documents are read only when one is absent.
     if ((await fetchCount(batchQuery)) < batchIds.length) {
-      const items = await fetchItems(batchQuery, documentIdOnlySchema);
+      const items = await fetchItems(
+        batchQuery,
+        documentIdOnlySchema,
+        onParseError,
+      );
       removedIds.push(
         ...batchIds.filter(id => items.every(item => item.id !== id)),
       );

@@ -34,11 +34,12 @@ export function createPrivateSettingsSource({
   );
   return {
     cacheKey,
-    schema: privateSettingsSchema,
-    subscribe: (onValue, onError) =>
+    getSchema: () => privateSettingsSchema,
+    subscribe: (onValue, onError, onParseError) =>
       subscribe(
         settings => onValue(settings ?? privateSettingsSchema.parse({})),
         onError,
+        onParseError,
       ),
   };
 }

@@ -3,7 +3,7 @@ import { DEFAULT_LANGUAGE } from '../../domain/language';
 import { createI18n } from '../i18n/createI18n';
 import type { AppDependencies } from '../platform/AppDependencies';
 import { submitComplaint } from '../services/complaintService';
-import { isUnexpectedError } from '../services/errors';
+import { createErrorReporter } from '../services/createErrorReporter';
 import {
   createMediaUriResolver,
   type MediaUriResolver,
@@ -51,13 +51,7 @@ export interface AppStores {
 
 export function createAppStores(dependencies: AppDependencies): AppStores {
   const { crashReporter, fileSystem, firebase, mediaStore } = dependencies;
-
-  function reportError(error: unknown): void {
-    if (isUnexpectedError(error)) {
-      crashReporter.captureException(error);
-    }
-  }
-
+  const reportError = createErrorReporter(crashReporter);
   const networkStore = createNetworkStore();
   const sessionStore = createSessionStore(dependencies);
   const draftStore = createDraftStore(dependencies);

@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { AppDependencies } from '../platform/AppDependencies';
+import type { ParseErrorHandler } from '../services/parseError';
+import {
+  getCacheGroup,
+  parseCachedValue,
+} from '../services/sources/cachedValues';
 import { loadPersistedValues, STORAGE_PREFIX } from './persistence';
 
 const KEY_PREFIX = `${STORAGE_PREFIX}/cache/`;
@@ -34,6 +39,7 @@ interface CacheState {
     scope: string,
     cacheKey: string,
     schema: z.ZodType<Value>,
+    onParseError: ParseErrorHandler,
   ): Value | undefined;
   writeValue(scope: string, cacheKey: string, value: unknown): void;
   removeValue(scope: string, cacheKey: string): void;
@@ -49,7 +55,7 @@ function getStorageKey({ scope, cacheKey }: CacheEntry): string {
 function isSameGroup(first: CacheEntry, second: CacheEntry): boolean {
   return (
     first.scope === second.scope &&
-    first.cacheKey.split('/')[0] === second.cacheKey.split('/')[0]
+    getCacheGroup(first.cacheKey) === getCacheGroup(second.cacheKey)
   );
 }
 
@@ -107,9 +113,11 @@ export function createCacheStore({
         removeCorruptEntries().catch(crashReporter.captureException);
       },
 
-      readValue(scope, cacheKey, schema) {
+      readValue(scope, cacheKey, schema, onParseError) {
         const entry = findEntry(scope, cacheKey);
-        return entry && schema.safeParse(entry.value).data;
+        return (
+          entry && parseCachedValue(cacheKey, schema, entry.value, onParseError)
+        );
       },
 
       writeValue(scope, cacheKey, value) {

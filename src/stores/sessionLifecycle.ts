@@ -102,13 +102,17 @@ export function observeSession(
       closeSession(dependencies, stores);
     }
     if (uid !== null) {
-      unsubscribeFromUser = createUserSource(firebase, uid).subscribe(user => {
-        const sessionChange =
-          user && !user.deleted
-            ? applyUser(user)
-            : eraseSession(dependencies, stores, uid);
-        sessionChange.catch(reportError);
-      }, reportError);
+      unsubscribeFromUser = createUserSource(firebase, uid).subscribe(
+        user => {
+          const sessionChange =
+            user && !user.deleted
+              ? applyUser(user)
+              : eraseSession(dependencies, stores, uid);
+          sessionChange.catch(reportError);
+        },
+        reportError,
+        reportError,
+      );
     }
   }
 

@@ -44,11 +44,17 @@ test("does not return another user's value", async () => {
   expect(cache.readValue('user-b', 'count', z.number())).toBeUndefined();
 });
 
-test('ignores a value that does not match its schema', async () => {
+test('ignores and reports a value that does not match its schema', async () => {
   const cache = await openCache();
   cache.writeValue('user-a', 'count', 'one');
+  const onParseError = jest.fn();
 
-  expect(cache.readValue('user-a', 'count', z.number())).toBeUndefined();
+  const value = cache.readValue('user-a', 'count', z.number(), onParseError);
+
+  expect(value).toBeUndefined();
+  expect(onParseError.mock.calls).toMatchObject([
+    [{ code: 'cache/count/root' }],
+  ]);
 });
 
 test('bounds the stored entries of a group', async () => {

@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { collection, orderBy, query } from 'firebase/firestore';
 import * as z from 'zod';
+import { fetchItems } from '../../src/services/sources/fetchQuery';
 import { createListSource } from '../../src/services/sources/listSource';
 import { subscribeToPages } from '../../src/services/sources/subscribeToPages';
 import { setUpTestApp } from '../fixtures/testApp';
@@ -37,11 +38,12 @@ async function openList(isIncluded) {
     ),
     isIncluded,
   );
-  const list = { items: [], hasMore: false, error: null };
+  const list = { items: [], hasMore: false, error: null, parseErrors: [] };
   const { loadNextPage } = subscribeToPages(
     source.firstCursor,
     content => Object.assign(list, content),
     error => Object.assign(list, { error }),
+    error => list.parseErrors.push(error),
   );
   await waitFor(() => expect(list.items).not.toEqual([]));
   return Object.assign(list, { loadNextPage });
@@ -82,6 +84,29 @@ test('loses no item when an insertion moves the page boundary', async () => {
     .set({ rank: -1, title: '' });
 
   await waitForRanks(list, listRanks(-1, 39));
+});
+
+test('continues after a page whose last document is invalid', async () => {
+  const list = await openList();
+  await server.firestore.doc('announcements/item-19').update({ title: null });
+  await waitForRanks(list, listRanks(0, 19));
+
+  list.loadNextPage();
+
+  await waitForRanks(list, [...listRanks(0, 19), ...listRanks(20, 40)]);
+  expect(list.parseErrors).toMatchObject([{ code: 'announcements/title' }]);
+});
+
+test('fetchItems omits and reports an invalid document', async () => {
+  await server.firestore.doc('services/invalid').set({ rank: 0 });
+  await server.firestore.doc('services/valid').set({ rank: 1, title: '' });
+  const services = collection(createDevice().firebase.firestore, 'services');
+  const onParseError = jest.fn();
+
+  const items = await fetchItems(services, itemSchema, onParseError);
+
+  expect(items).toEqual([{ id: 'valid', rank: 1, title: '' }]);
+  expect(onParseError.mock.calls).toMatchObject([[{ code: 'services/title' }]]);
 });
 
 test('replaces only the object of a changed item', async () => {

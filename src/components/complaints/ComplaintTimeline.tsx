@@ -30,6 +30,9 @@ export default function ComplaintTimeline({
     toStatus,
     toDepartmentId,
   }: ComplaintEvent): string {
+    if (kind === 'unknown') {
+      return t('complaints.unknownEvent');
+    }
     if (kind === 'transfer') {
       return t('complaints.transferredTo', {
         department: getDepartmentName(toDepartmentId),

@@ -21,6 +21,7 @@ export const audit: ArabicTranslation<typeof english> = {
     dismissed: 'إغلاق بلاغ',
     transferred: 'إحالة',
     exported: 'تصدير',
+    unknown: 'إجراء آخر',
   },
   targetType: {
     settings: 'الإعدادات',
@@ -36,5 +37,6 @@ export const audit: ArabicTranslation<typeof english> = {
     message: 'رسالة',
     abuseReport: 'بلاغ',
     announcement: 'إعلان',
+    unknown: 'عنصر آخر',
   },
 };

@@ -85,6 +85,7 @@ export const common: ArabicTranslation<typeof english> = {
   daysAgo_many: 'قبل {{count}} يومًا',
   daysAgo_other: 'قبل {{count}} يوم',
   refusals: {
+    unknown: 'لم يُقبل الطلب. يرجى تحديث التطبيق لمعرفة السبب.',
     unauthenticated: 'انتهت الجلسة. يرجى تسجيل الدخول من جديد.',
     'permission-denied': 'لا يملك حسابك صلاحية هذا الإجراء.',
     'account-suspended': 'حسابك موقوف. يمكنك التصفح دون إرسال أو تعديل.',

@@ -12,6 +12,7 @@ export const complaints: ArabicTranslation<typeof english> = {
   private: 'خاصة',
   timeline: 'سجل المتابعة',
   reply: 'رد',
+  unknownEvent: 'تحديث على الشكوى',
   reopened: 'أُعيد فتحها',
   transferredTo: 'أُحيلت إلى {{department}}',
   emptyTitle: 'لا توجد شكاوى حتى الآن',

@@ -6,6 +6,7 @@ export const inbox: ArabicTranslation<typeof english> = {
   titleWithUnread: 'الإشعارات، غير المقروءة: {{badge}}',
   unread: 'غير مقروء',
   markAllRead: 'تحديد الكل كمقروء',
+  unknownTarget: 'يلزم تحديث التطبيق لفتح هذا الإشعار.',
   emptyTitle: 'لا توجد إشعارات',
   emptyMessage: 'تظهر هنا التحديثات والردود والتذكيرات.',
 };

@@ -18,6 +18,7 @@ export const audit = {
     dismissed: 'Reviewed',
     transferred: 'Transferred',
     exported: 'Exported',
+    unknown: 'Other action',
   },
   targetType: {
     settings: 'Settings',
@@ -33,5 +34,6 @@ export const audit = {
     message: 'Message',
     abuseReport: 'Report',
     announcement: 'Announcement',
+    unknown: 'Other item',
   },
 };

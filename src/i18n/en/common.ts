@@ -70,6 +70,7 @@ export const common = {
   daysAgo_one: '{{count}} day ago',
   daysAgo_other: '{{count}} days ago',
   refusals: {
+    unknown: 'The request was not accepted. Update the app to see why.',
     unauthenticated: 'Your session has ended. Please sign in again.',
     'permission-denied': 'Your account is not allowed to do this.',
     'account-suspended':

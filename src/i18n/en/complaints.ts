@@ -10,6 +10,7 @@ export const complaints = {
   private: 'Private',
   timeline: 'Timeline',
   reply: 'Reply',
+  unknownEvent: 'Complaint updated',
   reopened: 'Reopened',
   transferredTo: 'Transferred to {{department}}',
   emptyTitle: 'No complaints yet',

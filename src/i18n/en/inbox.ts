@@ -3,6 +3,7 @@ export const inbox = {
   titleWithUnread: 'Notifications, {{badge}} unread',
   unread: 'Unread',
   markAllRead: 'Mark all as read',
+  unknownTarget: 'Update the app to open this notification.',
   emptyTitle: 'No notifications',
   emptyMessage: 'Updates, replies and reminders appear here.',
 };

@@ -27,6 +27,7 @@ const APPEARANCE_BY_TARGET_TYPE: Record<
   lostFoundPost: { icon: 'search-outline', tone: 'accent' },
   thread: { icon: 'chatbubbles-outline', tone: 'accent' },
   supportTicket: { icon: 'headset-outline', tone: 'success' },
+  unknown: { icon: 'notifications-outline', tone: 'neutral' },
 };
 
 export default function InboxRow({
@@ -37,9 +38,10 @@ export default function InboxRow({
   const { reportError } = useStores();
   const openTarget = useOpenTarget();
   const { id, kind, parameters, read } = notification;
-  const { title, body } = isNotificationKind(kind)
-    ? formatNotificationText(kind, parameters, language)
-    : notification;
+  const { title, body } =
+    isNotificationKind(kind) && parameters
+      ? formatNotificationText(kind, parameters, language)
+      : notification;
 
   function openNotification(): void {
     if (!read) {
@@ -57,7 +59,7 @@ export default function InboxRow({
       onPress={openNotification}
     >
       <AppText variant="secondary">{body}</AppText>
-      {parameters.reason ? (
+      {parameters?.reason ? (
         <UserText variant="secondary">{parameters.reason}</UserText>
       ) : null}
     </UnreadRow>

@@ -65,7 +65,7 @@ export function useCacheRevalidation(): () => void {
     const cachedIds = listPublicComplaintEntries(cacheStore).flatMap(
       ({ value }) => listComplaintIds(value),
     );
-    fetchRemovedComplaintIds(firebase, [...new Set(cachedIds)])
+    fetchRemovedComplaintIds(firebase, [...new Set(cachedIds)], reportError)
       .then(removedIds => evictComplaints(cacheStore, removedIds))
       .catch(reportError);
   }, [firebase, cacheStore, networkStore, reportError]);

@@ -7,7 +7,7 @@ import type { FirebaseClients } from '../../platform/AppDependencies';
 import type { CrashReporter, Unsubscribe } from '../../platform/device';
 import type { PushService } from '../../platform/notifications';
 import { subscribeToAuthUid } from '../authService';
-import { isUnexpectedError } from '../errors';
+import { createErrorReporter } from '../createErrorReporter';
 import { subscribeToNewNotifications } from './subscribeToNewNotifications';
 
 /** A `PushService` without a vendor: it delivers new inbox notifications while the app runs, and has no token. */
@@ -15,6 +15,7 @@ export function createInboxPushService(
   firebase: FirebaseClients,
   crashReporter: CrashReporter,
 ): PushService {
+  const reportError = createErrorReporter(crashReporter);
   const messageListeners = new Set<(message: PushMessage) => void>();
   let isRegistered = false;
   let subscription: { userId: string; unsubscribe: Unsubscribe } | null = null;
@@ -35,9 +36,7 @@ export function createInboxPushService(
   /** The next `register` or sign-in subscribes again. */
   function handleError(error: unknown): void {
     stopSubscription();
-    if (isUnexpectedError(error)) {
-      crashReporter.captureException(error);
-    }
+    reportError(error);
   }
 
   function updateSubscription(userId: string | null): void {
@@ -53,6 +52,7 @@ export function createInboxPushService(
           userId,
           emitMessage,
           handleError,
+          reportError,
         ),
       };
     }

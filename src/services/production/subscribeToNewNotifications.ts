@@ -1,10 +1,18 @@
-import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+import {
+  collection,
+  limit,
+  orderBy,
+  query,
+  where,
+  type QuerySnapshot,
+} from 'firebase/firestore';
 import {
   inboxNotificationSchema,
   type InboxNotification,
 } from '../../../domain/notifications/notification';
 import type { FirebaseClients } from '../../platform/AppDependencies';
 import type { Unsubscribe } from '../../platform/device';
+import type { ParseErrorHandler } from '../parseError';
 import { subscribeToQuery } from '../sources/subscribeToQuery';
 
 export const NOTIFICATION_QUERY_LIMIT = 10;
@@ -15,12 +23,16 @@ export function subscribeToNewNotifications(
   userId: string,
   onNotification: (notification: InboxNotification) => void,
   onError: (error: unknown) => void,
+  onParseError: ParseErrorHandler,
 ): Unsubscribe {
   const knownIds = new Set<string>();
   // A deletion moves an older notification into the limited result, so an unknown id is not always new.
   let cutoffTime: Date | null = null;
 
-  function handleNotifications(notifications: InboxNotification[]): void {
+  function handleNotifications(
+    notifications: InboxNotification[],
+    snapshot: QuerySnapshot,
+  ): void {
     for (const notification of [...notifications].reverse()) {
       if (
         cutoffTime &&
@@ -31,8 +43,9 @@ export function subscribeToNewNotifications(
       }
       knownIds.add(notification.id);
     }
-    cutoffTime ??=
-      notifications[NOTIFICATION_QUERY_LIMIT - 1]?.createdAt ?? new Date(0);
+    const isFullPage = snapshot.size === NOTIFICATION_QUERY_LIMIT;
+    const oldestTime = notifications[notifications.length - 1]?.createdAt;
+    cutoffTime ??= isFullPage && oldestTime ? oldestTime : new Date(0);
   }
 
   return subscribeToQuery(
@@ -45,5 +58,6 @@ export function subscribeToNewNotifications(
     inboxNotificationSchema,
     handleNotifications,
     onError,
+    onParseError,
   );
 }

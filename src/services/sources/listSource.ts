@@ -51,7 +51,7 @@ export function createListSource<Item extends ListItem>(
   function createCursor(pageQuery: Query): PageCursor<Item> {
     return {
       pageQuery,
-      subscribe: (onPage, onError) =>
+      subscribe: (onPage, onError, onParseError) =>
         subscribeToQuery(
           pageQuery,
           itemSchema,
@@ -65,6 +65,7 @@ export function createListSource<Item extends ListItem>(
             onPage({ items: items.filter(isIncluded), nextCursor });
           },
           onError,
+          onParseError,
         ),
     };
   }

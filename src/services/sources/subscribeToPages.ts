@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../platform/device';
+import type { ParseErrorHandler } from '../parseError';
 import {
   isSameCursor,
   type ListItem,
@@ -34,6 +35,7 @@ export function subscribeToPages<Item extends ListItem>(
   firstCursor: PageCursor<Item>,
   onContent: (content: ListContent<Item>) => void,
   onError: (error: unknown) => void,
+  onParseError: ParseErrorHandler,
 ): PagesSubscription {
   const listeners: PageListener<Item>[] = [];
 
@@ -84,6 +86,7 @@ export function subscribeToPages<Item extends ListItem>(
       unsubscribe: cursor.subscribe(
         page => handlePage(pageIndex, page),
         onError,
+        onParseError,
       ),
     };
   }

@@ -7,28 +7,39 @@ import {
 import type { ZodType } from 'zod';
 import type { Unsubscribe } from '../../platform/device';
 import { classifyFirebaseError } from '../errors';
+import { parseOrReport, type ParseErrorHandler } from '../parseError';
 
+/** Returns undefined for an invalid document. */
 export function parseSnapshot<Value>(
   schema: ZodType<Value>,
   snapshot: DocumentSnapshot,
-): Value {
-  return schema.parse({ ...snapshot.data(), id: snapshot.id });
+  onParseError: ParseErrorHandler,
+): Value | undefined {
+  const data = { ...snapshot.data(), id: snapshot.id };
+  return parseOrReport(snapshot.ref.parent.id, schema, data, onParseError);
 }
 
-/** An unchanged document keeps its object identity between emissions, so its row does not render again. */
+/**
+ * Emits the valid documents. An unchanged one keeps its object identity between
+ * emissions, so its row does not render again.
+ */
 export function subscribeToQuery<Item>(
   query: Query,
   itemSchema: ZodType<Item>,
   onItems: (items: Item[], snapshot: QuerySnapshot) => void,
   onError: (error: unknown) => void,
+  onParseError: ParseErrorHandler,
 ): Unsubscribe {
-  const itemsById = new Map<string, Item>();
+  const itemsById = new Map<string, Item | undefined>();
 
-  function getItem(document: DocumentSnapshot): Item {
-    const item =
-      itemsById.get(document.id) ?? parseSnapshot(itemSchema, document);
-    itemsById.set(document.id, item);
-    return item;
+  function getItem(document: DocumentSnapshot): Item | undefined {
+    if (!itemsById.has(document.id)) {
+      itemsById.set(
+        document.id,
+        parseSnapshot(itemSchema, document, onParseError),
+      );
+    }
+    return itemsById.get(document.id);
   }
 
   function handleSnapshot(snapshot: QuerySnapshot): void {
@@ -37,8 +48,9 @@ export function subscribeToQuery<Item>(
     if (snapshot.metadata.fromCache) {
       return;
     }
+    const items = snapshot.docs.map(getItem).filter(item => item !== undefined);
     try {
-      onItems(snapshot.docs.map(getItem), snapshot);
+      onItems(items, snapshot);
     } catch (error) {
       onError(error);
     }

@@ -3,21 +3,25 @@ import {
   type DocumentReference,
   type Query,
 } from 'firebase/firestore';
-import * as z from 'zod';
+import type * as z from 'zod';
 import type { Unsubscribe } from '../../platform/device';
 import { classifyFirebaseError } from '../errors';
+import type { ParseErrorHandler } from '../parseError';
+import { createCachedItemsSchema } from './cachedValues';
 import { parseSnapshot, subscribeToQuery } from './subscribeToQuery';
 
+/** `onError` means that the load failed. `onParseError` means that an item was omitted from a list. */
 export type Subscribe<Value> = (
   onValue: (value: Value) => void,
   onError: (error: unknown) => void,
+  onParseError: ParseErrorHandler,
 ) => Unsubscribe;
 
 /** Describes server data for `useRemoteValue`. Sources with the same `cacheKey` are the same source. */
 export interface ValueSource<Value> {
   cacheKey: string;
-  /** Validates the persisted copy. */
-  schema: z.ZodType<Value>;
+  /** Returns the schema of the persisted copy. */
+  getSchema(onParseError: ParseErrorHandler): z.ZodType<Value>;
   /** Emits only values that the server confirmed. */
   subscribe: Subscribe<Value>;
   /** Reduces a value to the part that is persisted. */
@@ -28,7 +32,7 @@ export interface ValueSource<Value> {
   isSharedAcrossAccounts?: boolean;
 }
 
-/** Emits null for an absent document. */
+/** Emits null for an absent document, and fails for an invalid one. */
 function subscribeToDocument<Value>(
   reference: DocumentReference,
   schema: z.ZodType<Value>,
@@ -42,10 +46,11 @@ function subscribeToDocument<Value>(
       if (snapshot.metadata.fromCache) {
         return;
       }
-      try {
-        onValue(snapshot.exists() ? parseSnapshot(schema, snapshot) : null);
-      } catch (error) {
-        onError(error);
+      const value = snapshot.exists()
+        ? parseSnapshot(schema, snapshot, onError)
+        : null;
+      if (value !== undefined) {
+        onValue(value);
       }
     },
     error => onError(classifyFirebaseError(error)),
@@ -59,7 +64,7 @@ export function createDocumentSource<Value>(
 ): ValueSource<Value | null> {
   return {
     cacheKey: reference.path,
-    schema: schema.nullable(),
+    getSchema: () => schema.nullable(),
     subscribe: (onValue, onError) =>
       subscribeToDocument(reference, schema, onValue, onError),
   };
@@ -73,9 +78,16 @@ export function createQuerySource<Item>(
 ): ValueSource<Item[]> {
   return {
     cacheKey,
-    schema: z.array(itemSchema),
-    subscribe: (onValue, onError) =>
-      subscribeToQuery(query, itemSchema, items => onValue(items), onError),
+    getSchema: onParseError =>
+      createCachedItemsSchema(cacheKey, itemSchema, onParseError),
+    subscribe: (onValue, onError, onParseError) =>
+      subscribeToQuery(
+        query,
+        itemSchema,
+        items => onValue(items),
+        onError,
+        onParseError,
+      ),
   };
 }
 
@@ -87,7 +99,7 @@ export function createRequestSource<Value>(
 ): ValueSource<Value> {
   return {
     cacheKey,
-    schema,
+    getSchema: () => schema,
     subscribe(onValue, onError) {
       let isSubscribed = true;
       sendRequest().then(

@@ -6,12 +6,14 @@ import { buildPushMessage } from '../../../domain/notifications/notification';
 import { addNotification } from '../../../functions/src/notifications/addNotification';
 import { createInboxPushService } from '../../../src/services/production/createInboxPushService';
 import { NOTIFICATION_QUERY_LIMIT } from '../../../src/services/production/subscribeToNewNotifications';
+import { takeReportedCodes } from '../../fixtures/crashReports';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, createDevice } = setUpTestApp();
 const SENTINEL_ID = 'sentinel';
 
 let auth;
+let device;
 let pushService;
 let messages;
 
@@ -53,7 +55,8 @@ async function startDelivery() {
 }
 
 beforeEach(async () => {
-  const { firebase, crashReporter } = createDevice();
+  device = createDevice();
+  const { firebase, crashReporter } = device;
   auth = firebase.auth;
   messages = [];
   pushService = createInboxPushService(firebase, crashReporter);
@@ -90,6 +93,17 @@ test.each([{ isSilent: true }, { read: true }, { uid: 'citizen-b' }])(
     expect(await listDeliveredTargetIds()).toEqual([]);
   },
 );
+
+test('reports an invalid notification once and emits the later ones', async () => {
+  await seedNotification('invalid', { id: 'invalid' });
+  await server.firestore.doc('notifications/invalid').update({ title: null });
+  await startDelivery();
+
+  await seedNotification('new');
+
+  expect(await listDeliveredTargetIds()).toEqual(['new']);
+  expect(takeReportedCodes(device)).toEqual(['notifications/title']);
+});
 
 test('emits once after a repeated register', async () => {
   await startDelivery();

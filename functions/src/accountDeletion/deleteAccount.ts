@@ -1,4 +1,3 @@
-import * as logger from 'firebase-functions/logger';
 import { userSchema } from '../../../domain/users/user';
 import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
@@ -37,8 +36,8 @@ export async function deleteAccount(context: CallerContext): Promise<void> {
 
   try {
     await releasePhoneNumber(context, caller.id);
-  } catch {
+  } catch (error) {
     // The deletion is committed, so the call succeeds. The trigger or the next sign-in releases the number.
-    logger.warn('phone number release was deferred', { uid: caller.id });
+    context.logger.logError(error, { uid: caller.id });
   }
 }

@@ -1,16 +1,5 @@
-import type { DocumentData, Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 import { processQueryInPages } from './processQueryInPages';
-
-export function updateEachDocument(
-  query: Query,
-  changes: DocumentData,
-): Promise<void> {
-  return processQueryInPages(query, snapshots => {
-    const batch = query.firestore.batch();
-    snapshots.forEach(snapshot => batch.update(snapshot.ref, changes));
-    return batch.commit();
-  });
-}
 
 export function deleteEachDocument(query: Query): Promise<void> {
   return processQueryInPages(query, snapshots => {

@@ -14,6 +14,10 @@ import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { saveDocument } from '../database/changedFields';
 import { deriveDocumentId } from '../database/documents';
+import {
+  retryOnWriteConflict,
+  writeIfUnchanged,
+} from '../database/optimisticWrites';
 import { processQueryInPages } from '../database/processQueryInPages';
 import {
   consumeRateLimit,
@@ -112,29 +116,40 @@ export async function reportAbuse(
   });
 }
 
+function commitReviews(
+  context: CallerContext,
+  targetId: string,
+  snapshots: DocumentSnapshot[],
+): Promise<unknown> {
+  const batch = context.firestore.batch();
+  for (const snapshot of snapshots) {
+    writeIfUnchanged(batch, snapshot, {
+      status: 'reviewed',
+      // The text of a deleted account is kept only as evidence for this review.
+      ...(snapshot.get('authorId') === null && { excerpt: null }),
+    });
+  }
+  addAuditEntry(context, batch, {
+    action: 'dismissed',
+    targetType: 'abuseReport',
+    targetId,
+    details: { reportCount: snapshots.length },
+  });
+  return batch.commit();
+}
+
 /** Marks every open report of one target as reviewed. */
-export async function dismissAbuseReports(
+export function dismissAbuseReports(
   context: CallerContext,
   { targetId }: CallableInput<typeof dismissAbuseReportsContract>,
 ): Promise<void> {
-  const { firestore } = context;
-  await processQueryInPages(
-    firestore
-      .collection('abuseReports')
-      .where('targetId', '==', targetId)
-      .where('status', '==', 'open'),
-    snapshots => {
-      const batch = firestore.batch();
-      snapshots.forEach(snapshot =>
-        batch.update(snapshot.ref, { status: 'reviewed' }),
-      );
-      addAuditEntry(context, batch, {
-        action: 'dismissed',
-        targetType: 'abuseReport',
-        targetId,
-        details: { reportCount: snapshots.length },
-      });
-      return batch.commit();
-    },
+  const openReports = context.firestore
+    .collection('abuseReports')
+    .where('targetId', '==', targetId)
+    .where('status', '==', 'open');
+  return retryOnWriteConflict(() =>
+    processQueryInPages(openReports, snapshots =>
+      commitReviews(context, targetId, snapshots),
+    ),
   );
 }

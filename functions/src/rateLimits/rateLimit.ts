@@ -5,6 +5,7 @@ import type {
 import * as z from 'zod';
 import { dateTimeSchema } from '../../../domain/dateTime';
 import { RefusalError, type RefusalReason } from '../../../domain/refusal';
+import type { User } from '../../../domain/users/user';
 import {
   deriveDocumentId,
   parseOptionalDocument,
@@ -23,6 +24,9 @@ export interface RateLimit {
 
 /** `rateLimits/{id}`. A TTL policy deletes it after `expiresAt`. */
 const usageSchema = z.object({
+  /** Null for a limit on guests. */
+  userId: z.string().nullable().default(null),
+  limitName: z.string().nullable().default(null),
   usedAt: z.array(dateTimeSchema),
   expiresAt: dateTimeSchema,
 });
@@ -64,7 +68,7 @@ export function getUsageReference(
  * at `getUsageReference`, in their first read, which saves a round trip.
  */
 export function consumeRateLimit(
-  { now }: Pick<CallerContext, 'now'>,
+  { now, caller }: { now: Date; caller?: User },
   writer: AtomicWriter,
   limit: RateLimit,
   usageSnapshot: DocumentSnapshot,
@@ -72,6 +76,8 @@ export function consumeRateLimit(
   const usedAt =
     parseOptionalDocument(usageSchema, usageSnapshot)?.usedAt ?? [];
   const usage: Usage = {
+    userId: caller?.id ?? null,
+    limitName: limit.name,
     usedAt: [...checkRateLimit(limit, usedAt, now), now],
     expiresAt: new Date(now.getTime() + limit.windowMs),
   };

@@ -87,6 +87,7 @@ export async function createUpload(
     ...requireMediaFormat(input),
     id,
     uploaderHash: computeUploaderHash(id, caller.id),
+    uploaderId: caller.id,
     ownerType: input.ownerType,
     ownerIds: [],
     sizeBytes: input.sizeBytes,

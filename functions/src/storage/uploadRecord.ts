@@ -18,8 +18,10 @@ const URL_SCHEME = 'media://';
 /** `mediaUploads/{id}`, readable only by the server. */
 export const uploadRecordSchema = z.object({
   id: z.string(),
-  /** Not the uid, because the record of a complaint's photo outlives the uploader's account. */
+  /** Proves ownership without the uid, because the record of a complaint's photo outlives the account. */
   uploaderHash: z.string(),
+  /** Lets account deletion find the record, and is null after it. */
+  uploaderId: z.string().nullish(),
   ownerType: z.enum(ATTACHMENT_OWNER_TYPES),
   /** Every document that the upload was verified for. Its commit may have failed. */
   ownerIds: z.array(z.string()),

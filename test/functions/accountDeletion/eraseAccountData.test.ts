@@ -88,15 +88,39 @@ test.each(['video', 'ticket'])(
   },
 );
 
+test("erases the user's own complaint although it is malformed", async () => {
+  await server.firestore
+    .doc(`complaints/${complaintId}`)
+    .update({ statusHistory: 'malformed' });
+
+  await deleteAndErase('citizen-a');
+
+  expect(await findIdentifyingPaths('citizen-a')).toEqual([]);
+});
+
+test('a document that cannot be erased blocks no other, and the error names it', async () => {
+  const path = 'complaints/0';
+  await server.firestore
+    .doc(path)
+    .set({ userId: 'citizen-a', attachments: 'malformed' });
+
+  await expect(deleteAndErase('citizen-a')).rejects.toThrow(`path=${path}`);
+
+  expect(await findIdentifyingPaths('citizen-a')).toEqual([
+    'accountDeletions/citizen-a',
+    path,
+  ]);
+});
+
 describe('after a citizen is deleted', () => {
   beforeEach(() => deleteAndErase('citizen-a'));
 
-  test('their personal text and media are gone', async () => {
+  test('their personal text, its derived copies and their media are deleted', async () => {
     expect(await findPathsContaining(server, PERSONAL_TEXT)).toEqual([]);
     expect(server.deletedUrls.sort()).toEqual(PERSONAL_URLS);
   });
 
-  test('their auth user is gone', async () => {
+  test('their auth user is deleted', async () => {
     await expect(server.auth.getUser('citizen-a')).rejects.toMatchObject({
       code: 'auth/user-not-found',
     });

@@ -1,3 +1,4 @@
+import { addQueuedSms } from '../../../functions/src/sms/addQueuedSms';
 import { seedAnnouncement } from '../../fixtures/announcements';
 import { seedAppointment, seedSchedule } from '../../fixtures/appointments';
 import {
@@ -91,12 +92,22 @@ async function seedConversations(server) {
       isBlocked: true,
     });
   }
+  await server.callFunction('admin', 'dismissAbuseReports', {
+    targetId: ownPost.postId,
+  });
   const { ticketId } = await seedTicket(server, {
     subject: PERSONAL_TEXT,
     attachments: [buildPhotoInput({ url: buildPersonalUrl('ticket') })],
   });
   await sendTicketReply(server, 'admin', ticketId, { text: PERSONAL_TEXT });
   return ownPost.threadId;
+}
+
+function seedQueuedSms(server) {
+  const context = server.createContext('citizen-a');
+  const batch = server.firestore.batch();
+  addQueuedSms(context, batch, context.caller, { text: PERSONAL_TEXT });
+  return batch.commit();
 }
 
 /** Uses every feature as citizen-a, officer-roads and admin. Resolves to the ids of citizen-a's complaint and post thread. */
@@ -107,6 +118,7 @@ export async function seedAccountActivity(server) {
   });
   await seedSupportedComplaint(server, { hidden: false });
   await seedSupportedComplaint(server, { hidden: true });
+  await seedQueuedSms(server);
   await seedSchedule(server);
   await seedAppointment(server, {
     now: new Date('2027-03-01'),

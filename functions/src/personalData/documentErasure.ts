@@ -1,0 +1,134 @@
+// Each function reads only the fields that it needs, so that a malformed document is erased too.
+import {
+  FieldValue,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+import * as z from 'zod';
+import { attachmentSchema } from '../../../domain/media/attachment';
+import { forceCancelAppointment } from '../appointments/forceCancelAppointment';
+import {
+  getComplaintReference,
+  getPublicComplaintReference,
+} from '../complaints/complaintAccess';
+import { deleteEachDocument } from '../database/bulkWrites';
+import { parseDocument } from '../database/documents';
+import { deleteAttachmentObjects } from '../media/attachments';
+import type { ServerContext } from '../runtime/context';
+import { listReferencingOwnerIds } from '../storage/ownerDocuments';
+import { formatMediaUrl, uploadRecordSchema } from '../storage/uploadRecord';
+
+const attachmentsSchema = z.array(attachmentSchema.loose()).default([]);
+
+export async function deleteDocument(
+  snapshot: QueryDocumentSnapshot,
+): Promise<void> {
+  await snapshot.ref.delete();
+}
+
+export async function deleteWithAttachments(
+  snapshot: QueryDocumentSnapshot,
+  context: ServerContext,
+): Promise<void> {
+  await deleteAttachmentObjects(
+    context,
+    attachmentsSchema.parse(snapshot.get('attachments')),
+  );
+  await snapshot.ref.delete();
+}
+
+/** Clears `userId` last, so that a retry finds the complaint. */
+export async function anonymiseComplaint(
+  snapshot: QueryDocumentSnapshot,
+  context: ServerContext,
+): Promise<void> {
+  await snapshot.ref.update({ displayName: null, addressNote: null });
+  const attachments = attachmentsSchema.parse(snapshot.get('attachments'));
+  await deleteAttachmentObjects(
+    context,
+    attachments.filter(({ kind }) => kind !== 'photo'),
+  );
+  await snapshot.ref.update({
+    userId: null,
+    attachments: attachments.filter(({ kind }) => kind === 'photo'),
+  });
+}
+
+export function removeComplaintSupport(
+  { ref: supportReference }: QueryDocumentSnapshot,
+  context: ServerContext,
+): Promise<void> {
+  return context.firestore.runTransaction(async transaction => {
+    const support = await transaction.get(supportReference);
+    if (!support.exists) {
+      return;
+    }
+    const snapshots = await transaction.getAll(
+      getComplaintReference(context, support.get('complaintId')),
+      getPublicComplaintReference(context, support.get('complaintId')),
+    );
+    for (const snapshot of snapshots.filter(({ exists }) => exists)) {
+      transaction.update(snapshot.ref, {
+        supportCount: FieldValue.increment(-1),
+      });
+    }
+    transaction.delete(supportReference);
+  });
+}
+
+/** Clears `userId` last, so that a retry finds the appointment. */
+export async function anonymiseAppointment(
+  snapshot: QueryDocumentSnapshot,
+  context: ServerContext,
+): Promise<void> {
+  await snapshot.ref.update({ displayName: null });
+  await forceCancelAppointment(context, snapshot.id);
+  await snapshot.ref.update({ userId: null });
+}
+
+/** A ticket's thread is the user's alone. A post's thread stays readable for the other person. */
+export async function eraseThread(
+  thread: QueryDocumentSnapshot,
+  _context: ServerContext,
+  userId: string,
+): Promise<void> {
+  if (thread.get('contextType') === 'ticket') {
+    await deleteEachDocument(thread.ref.collection('messages'));
+    await thread.ref.delete();
+  } else {
+    await thread.ref.update({
+      [`participantNames.${userId}`]: null,
+      ...(thread.get('ownerId') === userId && { contextTitle: null }),
+      isClosed: true,
+    });
+  }
+}
+
+/** An open report keeps its excerpt until `dismissAbuseReports` removes it. */
+export function anonymiseReportedAuthor(
+  { ref: reportReference }: QueryDocumentSnapshot,
+  { firestore }: ServerContext,
+): Promise<void> {
+  return firestore.runTransaction(async transaction => {
+    const report = await transaction.get(reportReference);
+    transaction.update(reportReference, {
+      authorId: null,
+      ...(report.get('status') !== 'open' && { excerpt: null }),
+    });
+  });
+}
+
+/** Deletes the upload unless a retained document, such as a complaint, references it. */
+export async function eraseUpload(
+  snapshot: QueryDocumentSnapshot,
+  context: ServerContext,
+): Promise<void> {
+  const upload = parseDocument(uploadRecordSchema, snapshot);
+  const ownerIds = await listReferencingOwnerIds(
+    { ...context, bucket: context.findBucket() },
+    upload,
+  );
+  if (ownerIds.length === 0) {
+    await context.mediaStorage.deleteObject(formatMediaUrl(upload.id));
+  }
+  await snapshot.ref.update({ uploaderId: null });
+}

@@ -1,0 +1,166 @@
+import type {
+  Firestore,
+  Query,
+  QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+import type { ServerContext } from '../runtime/context';
+import {
+  anonymiseAppointment,
+  anonymiseComplaint,
+  anonymiseReportedAuthor,
+  deleteDocument,
+  deleteWithAttachments,
+  eraseThread,
+  eraseUpload,
+  removeComplaintSupport,
+} from './documentErasure';
+
+/** The documents of one collection that hold data of one user. */
+export interface PersonalDataEntry {
+  collectionId: string;
+  /** A subcollection needs a collection group index on `userField`. */
+  isSubcollection?: true;
+  /** The field that holds the uid. */
+  userField: string;
+  userOperator?: 'array-contains';
+  /** Must be safe to run twice. */
+  eraseDocument(
+    snapshot: QueryDocumentSnapshot,
+    context: ServerContext,
+    userId: string,
+  ): Promise<unknown>;
+}
+
+/** In the order of erasure. A test fails for a collection that is neither here nor in `EXEMPTION_BY_COLLECTION_ID`. */
+export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
+  {
+    collectionId: 'queuedSms',
+    userField: 'userId',
+    eraseDocument: deleteDocument,
+  },
+  {
+    collectionId: 'complaints',
+    userField: 'userId',
+    eraseDocument: anonymiseComplaint,
+  },
+  {
+    collectionId: 'events',
+    isSubcollection: true,
+    userField: 'authorId',
+    eraseDocument: ({ ref }) => ref.update({ authorId: null }),
+  },
+  {
+    collectionId: 'internalNotes',
+    isSubcollection: true,
+    userField: 'authorId',
+    eraseDocument: ({ ref }) =>
+      ref.update({ authorId: null, authorName: null }),
+  },
+  {
+    collectionId: 'complaintSupports',
+    userField: 'userId',
+    eraseDocument: removeComplaintSupport,
+  },
+  {
+    collectionId: 'appointments',
+    userField: 'userId',
+    eraseDocument: anonymiseAppointment,
+  },
+  {
+    collectionId: 'announcements',
+    userField: 'authorId',
+    eraseDocument: ({ ref }) => ref.update({ authorId: null }),
+  },
+  {
+    collectionId: 'lostFoundPosts',
+    userField: 'userId',
+    eraseDocument: deleteWithAttachments,
+  },
+  {
+    collectionId: 'supportTickets',
+    userField: 'userId',
+    eraseDocument: deleteWithAttachments,
+  },
+  {
+    collectionId: 'threads',
+    userField: 'participantIds',
+    userOperator: 'array-contains',
+    eraseDocument: eraseThread,
+  },
+  {
+    collectionId: 'messages',
+    isSubcollection: true,
+    userField: 'senderId',
+    eraseDocument: deleteDocument,
+  },
+  {
+    collectionId: 'userBlocks',
+    userField: 'userId',
+    eraseDocument: deleteDocument,
+  },
+  {
+    collectionId: 'userBlocks',
+    userField: 'blockedUserId',
+    eraseDocument: deleteDocument,
+  },
+  {
+    collectionId: 'abuseReports',
+    userField: 'reporterId',
+    eraseDocument: ({ ref }) => ref.update({ reporterId: null }),
+  },
+  {
+    collectionId: 'abuseReports',
+    userField: 'authorId',
+    eraseDocument: anonymiseReportedAuthor,
+  },
+  {
+    collectionId: 'notifications',
+    userField: 'userId',
+    eraseDocument: deleteDocument,
+  },
+  {
+    collectionId: 'rateLimits',
+    userField: 'userId',
+    eraseDocument: deleteDocument,
+  },
+  // After every collection with attachments, because an upload that a document references is kept.
+  {
+    collectionId: 'mediaUploads',
+    userField: 'uploaderId',
+    eraseDocument: eraseUpload,
+  },
+];
+
+const NO_PERSONAL_DATA = 'It holds no personal data.';
+
+/** Why each other collection needs no entry. */
+export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
+  users: 'The commit that deletes an account removes its personal fields.',
+  accountDeletions: 'A completed erasure deletes its own document.',
+  auditLog: 'It holds uids only, and the privacy policy says that they stay.',
+  publicComplaints: 'It copies only fields that a complaint keeps.',
+  signInCodes: 'Its id is a keyed hash, and a TTL policy deletes it.',
+  bookingCodes: NO_PERSONAL_DATA,
+  bookingCounts: NO_PERSONAL_DATA,
+  categories: NO_PERSONAL_DATA,
+  counters: NO_PERSONAL_DATA,
+  departments: NO_PERSONAL_DATA,
+  departmentStatistics: NO_PERSONAL_DATA,
+  officeClosures: NO_PERSONAL_DATA,
+  replyTemplates: NO_PERSONAL_DATA,
+  services: NO_PERSONAL_DATA,
+  settings: NO_PERSONAL_DATA,
+  slots: NO_PERSONAL_DATA,
+  slotTemplates: NO_PERSONAL_DATA,
+};
+
+export function buildPersonalDataQuery(
+  firestore: Firestore,
+  { collectionId, isSubcollection, userField, userOperator }: PersonalDataEntry,
+  userId: string,
+): Query {
+  const documents = isSubcollection
+    ? firestore.collectionGroup(collectionId)
+    : firestore.collection(collectionId);
+  return documents.where(userField, userOperator ?? '==', userId);
+}

@@ -111,3 +111,27 @@ test.each([
     ).resolves.toEqual(expectedTarget);
   },
 );
+
+describe('without an initial notification', () => {
+  beforeEach(() => {
+    jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
+  });
+
+  test('returns a press that had no listener as the initial target, once', async () => {
+    const notifications = createLocalNotifications();
+
+    emitEvent('onForegroundEvent', PRESS_EVENT);
+
+    expect(await notifications.getInitialTarget()).toEqual(TARGET);
+    expect(await notifications.getInitialTarget()).toBeNull();
+  });
+
+  test('does not repeat a delivered press as the initial target', async () => {
+    const notifications = createLocalNotifications();
+    notifications.onAlertPress(jest.fn());
+
+    emitEvent('onForegroundEvent', PRESS_EVENT);
+
+    expect(await notifications.getInitialTarget()).toBeNull();
+  });
+});

@@ -31,6 +31,20 @@ describe('Android', () => {
     );
   });
 
+  test('leaves the app on Back without disabling the back callback', () => {
+    expect(
+      readText('android/app/src/main/java/com/jiwar/app/MainActivity.kt'),
+    ).toMatch(
+      /override fun invokeDefaultOnBackPressed\(\) \{\s*moveTaskToBack\(true\)\s*\}/,
+    );
+  });
+
+  test('uses a foojay resolver that supports Gradle 9', () => {
+    expect(
+      readText('node_modules/@react-native/gradle-plugin/settings.gradle.kts'),
+    ).toMatch(/foojay-resolver-convention"\)\.version\("[1-9]/);
+  });
+
   test('disables backups', () => {
     expect(manifest).toContain('android:allowBackup="false"');
   });
@@ -61,6 +75,38 @@ describe('Android', () => {
 describe('iOS', () => {
   const infoPlist = readText('ios/Jiwar/Info.plist');
   const project = readText('ios/Jiwar.xcodeproj/project.pbxproj');
+  const sceneDelegate = readText('ios/Jiwar/SceneDelegate.swift');
+
+  test("raises the pods' deployment targets after React Native's hook", () => {
+    expect(readText('ios/Podfile')).toMatch(
+      /react_native_post_install\(.*\s+raise_deployment_targets\(installer\)/,
+    );
+  });
+
+  test.each(readdirSync('ios/Jiwar').filter(name => name.endsWith('.swift')))(
+    'compiles %s',
+    fileName => {
+      expect(project).toContain(`/* ${fileName} in Sources */,`);
+    },
+  );
+
+  test('names the scene delegate in the scene manifest', () => {
+    const className = infoPlist.match(
+      /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/,
+    )?.[1];
+
+    expect(sceneDelegate).toContain(
+      `class ${className}: UIResponder, UIWindowSceneDelegate`,
+    );
+  });
+
+  test.each([
+    ['a link that starts the app', /launchOptions\[\.url\] = url/],
+    ['a link to the running app', /openURLContexts.*\s+openLinks\(/],
+    ['the window that libraries read', /appDelegate\.window = window/],
+  ])('forwards %s from the scene', (_description, pattern) => {
+    expect(sceneDelegate).toMatch(pattern);
+  });
 
   test.each(['ar', 'en'])(
     'translates every usage description into %s',
@@ -75,6 +121,14 @@ describe('iOS', () => {
       );
     },
   );
+
+  test("exposes the Google map's markers to VoiceOver", () => {
+    expect(
+      readText(
+        'node_modules/react-native-maps/ios/AirGoogleMaps/AIRGoogleMap.mm',
+      ),
+    ).toContain('self.accessibilityElementsHidden = NO;');
+  });
 
   test('allows no cleartext traffic in a release', () => {
     expect(infoPlist).not.toMatch(/NSAllows\w+<\/key>\s*<true/);

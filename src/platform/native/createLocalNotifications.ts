@@ -43,10 +43,14 @@ function parseTarget(
 /** Call this while the entry module loads: notifee needs its background handler before any component mounts. */
 export function createLocalNotifications(): LocalNotifications {
   const pressListeners = new Set<(target: NotificationTarget) => void>();
+  // With the scene life cycle, iOS reports the press that started the app only as an event,
+  // which arrives before the first listener subscribes.
+  let undeliveredTarget: NotificationTarget | null = null;
 
   function handleEvent({ type, detail }: Event): void {
     const target = parseTarget(detail.notification);
     if (type === EventType.PRESS && target) {
+      undeliveredTarget = pressListeners.size === 0 ? target : null;
       pressListeners.forEach(listener => listener(target));
     }
   }
@@ -91,7 +95,10 @@ export function createLocalNotifications(): LocalNotifications {
 
     async getInitialTarget(): Promise<NotificationTarget | null> {
       const initialNotification = await notifee.getInitialNotification();
-      return parseTarget(initialNotification?.notification);
+      const target =
+        undeliveredTarget ?? parseTarget(initialNotification?.notification);
+      undeliveredTarget = null;
+      return target;
     },
 
     onAlertPress(listener): Unsubscribe {

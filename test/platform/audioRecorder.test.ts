@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Sound from 'react-native-nitro-sound';
 import { audioRecorder } from '../../src/platform/native/audioRecorder';
 
@@ -19,6 +20,22 @@ test('records to an M4A path in the cache', async () => {
     /^\/cache\/.+\.m4a$/,
   );
 });
+
+test.each([
+  ['android', expect.objectContaining({ AudioEncodingBitRate: 64_000 })],
+  ['ios', undefined],
+])(
+  'passes recorder settings on Android only: %s',
+  async (os, expectedSettings) => {
+    jest.replaceProperty(Platform, 'OS', os);
+
+    await audioRecorder.startRecording(jest.fn());
+
+    expect(jest.mocked(Sound.startRecorder).mock.lastCall?.[1]).toEqual(
+      expectedSettings,
+    );
+  },
+);
 
 test('reports the elapsed milliseconds', async () => {
   const onProgress = jest.fn();

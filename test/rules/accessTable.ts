@@ -72,6 +72,7 @@ export const ACCESS_BY_PATH = {
   'counters/first': {},
   'mediaUploads/first': {},
   'queuedSms/first': {},
+  'migrations/1': {},
   'rateLimits/first': {},
   'signInCodes/first': {},
   'devPushOutbox/first': {},

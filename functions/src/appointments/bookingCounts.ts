@@ -16,7 +16,7 @@ const COUNTS_RETENTION_DAYS = 14;
  * `bookingCounts/{serviceId}_{Sunday}` repeats `booked` for one week's slots, so that
  * 30 days need at most 6 reads. A TTL policy deletes it after `expiresAt`.
  */
-const bookingCountsSchema = z.object({
+export const bookingCountsSchema = z.object({
   bookedBySlotId: z.record(z.string(), z.number()).default({}),
 });
 

@@ -23,7 +23,7 @@ export interface RateLimit {
 }
 
 /** `rateLimits/{id}`. A TTL policy deletes it after `expiresAt`. */
-const usageSchema = z.object({
+export const usageSchema = z.object({
   /** Null for a limit on guests. */
   userId: z.string().nullable().default(null),
   limitName: z.string().nullable().default(null),

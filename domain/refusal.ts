@@ -47,6 +47,10 @@ export const refusalDetailsSchema = z.object({
   field: z.string().optional(),
   /** For a rate limit or quota: when the call can succeed, in ISO 8601. */
   retryAt: z.string().optional(),
+  /** For `requestCode` within its cooldown: the age of the caller's code, if it is still valid. */
+  codeAgeMs: z.number().optional(),
+  /** For `invalid-code`. After 0, only a new code can succeed. */
+  remainingAttemptCount: z.number().optional(),
   /** For `invalid-service-area`: what is wrong with it. */
   defect: z
     .enum([

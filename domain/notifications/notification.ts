@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { complaintStatusSchema } from '../complaints/complaintStatus';
 import { dateTimeSchema } from '../dateTime';
 import { createOpenEnumSchema } from '../openEnum';
+import { smsBudgetKindSchema } from '../sms/smsBudgetKind';
 import type {
   NotificationPreferences,
   NotificationTopic,
@@ -15,6 +16,8 @@ export const notificationTargetSchema = z.object({
     'lostFoundPost',
     'thread',
     'supportTicket',
+    'settings',
+    'staffAccount',
   ]),
   targetId: z.string(),
 });
@@ -39,17 +42,27 @@ export const TARGET_TYPE_BY_KIND = {
   support_ticket_opened: 'supportTicket',
   support_ticket_replied: 'supportTicket',
   support_ticket_closed: 'supportTicket',
+  sms_budget_low: 'settings',
+  sms_budget_exhausted: 'settings',
+  staff_signed_in: 'staffAccount',
 } as const satisfies Record<string, KnownTargetType>;
 
 export type NotificationKind = keyof typeof TARGET_TYPE_BY_KIND;
 
-const TOPIC_BY_TARGET_TYPE: Record<KnownTargetType, NotificationTopic> = {
+/** An alert without a topic cannot be turned off. */
+const TOPIC_BY_TARGET_TYPE: Record<
+  NotificationTargetType,
+  NotificationTopic | null
+> = {
   complaint: 'complaints',
   publicComplaint: 'complaints',
   appointment: 'appointments',
   lostFoundPost: 'lostFound',
   thread: 'lostFound',
   supportTicket: 'supportTickets',
+  settings: null,
+  staffAccount: null,
+  unknown: null,
 };
 
 const notificationParametersSchema = z
@@ -58,6 +71,7 @@ const notificationParametersSchema = z
     status: complaintStatusSchema,
     localDate: z.string(),
     localTime: z.string(),
+    budgetKind: smsBudgetKindSchema,
     /** A staff member's explanation. The inbox shows it; an alert never does. */
     reason: z.string(),
   })
@@ -104,9 +118,8 @@ export function isAlertEnabled(
   { targetType }: NotificationTarget,
   preferences: NotificationPreferences,
 ): boolean {
-  return (
-    targetType === 'unknown' || preferences[TOPIC_BY_TARGET_TYPE[targetType]]
-  );
+  const topic = TOPIC_BY_TARGET_TYPE[targetType];
+  return topic === null || preferences[topic];
 }
 
 export function buildPushMessage({

@@ -1,5 +1,6 @@
 import { COMPLAINT_STATUS_NAMES } from '../complaints/complaintStatusNames';
 import type { Language } from '../language';
+import { SMS_BUDGET_NAMES } from '../sms/smsBudgetKind';
 import { isolateLeftToRight } from '../text/bidi';
 import type { NotificationKind, NotificationParameters } from './notification';
 
@@ -8,7 +9,10 @@ export interface NotificationText {
   body: string;
 }
 
-type TextValues = Record<'refNo' | 'status' | 'date' | 'time', string>;
+type TextValues = Record<
+  'refNo' | 'status' | 'date' | 'time' | 'budget',
+  string
+>;
 type TextsByKind = Record<NotificationKind, NotificationText>;
 
 function buildArabicTexts({
@@ -16,6 +20,7 @@ function buildArabicTexts({
   status,
   date,
   time,
+  budget,
 }: TextValues): TextsByKind {
   return {
     complaint_status_changed: {
@@ -75,6 +80,18 @@ function buildArabicTexts({
       body: 'ورد رد جديد على طلب الدعم',
     },
     support_ticket_closed: { title: 'الدعم الفني', body: 'أُغلق طلب الدعم' },
+    sms_budget_low: {
+      title: 'اقتراب حد الرسائل النصية',
+      body: `استُهلك ${isolateLeftToRight('80%')} من الحد اليومي ${budget}`,
+    },
+    sms_budget_exhausted: {
+      title: 'بلوغ حد الرسائل النصية',
+      body: `استُنفد الحد اليومي ${budget}. يُستأنف الإرسال عند رفع الحد أو في اليوم التالي`,
+    },
+    staff_signed_in: {
+      title: 'دخول من جهاز جديد',
+      body: 'سُجّل الدخول إلى حساب موظف من جهاز جديد',
+    },
   };
 }
 
@@ -83,6 +100,7 @@ function buildEnglishTexts({
   status,
   date,
   time,
+  budget,
 }: TextValues): TextsByKind {
   return {
     complaint_status_changed: {
@@ -142,6 +160,18 @@ function buildEnglishTexts({
       title: 'Technical support',
       body: 'The ticket was closed',
     },
+    sms_budget_low: {
+      title: 'SMS limit almost reached',
+      body: `80% of the daily limit for ${budget} is used`,
+    },
+    sms_budget_exhausted: {
+      title: 'SMS limit reached',
+      body: `The daily limit for ${budget} is used up. Sending resumes when you raise it, or the next day`,
+    },
+    staff_signed_in: {
+      title: 'Sign-in on a new device',
+      body: 'A staff account signed in on a new device',
+    },
   };
 }
 
@@ -151,12 +181,19 @@ export function formatNotificationText(
   parameters: NotificationParameters,
   language: Language,
 ): NotificationText {
-  const { refNo = '', status, localDate = '', localTime = '' } = parameters;
+  const {
+    refNo = '',
+    status,
+    localDate = '',
+    localTime = '',
+    budgetKind,
+  } = parameters;
   const values = {
     refNo: isolateLeftToRight(refNo),
     status: status ? COMPLAINT_STATUS_NAMES[language][status] : '',
     date: isolateLeftToRight(localDate.split('-').reverse().join('/')),
     time: isolateLeftToRight(localTime),
+    budget: budgetKind ? SMS_BUDGET_NAMES[language][budgetKind] : '',
   };
   return (
     language === 'ar' ? buildArabicTexts(values) : buildEnglishTexts(values)

@@ -46,6 +46,9 @@ export const settingsInputSchema = z.object({
   emergencyPhone: dialStringSchema,
   domesticSmsDailyBudget: z.int().min(1).max(MAX_SMS_DAILY_BUDGET),
   foreignSmsDailyBudget: z.int().min(0).max(MAX_SMS_DAILY_BUDGET),
+  reservedSmsDailyBudget: z.int().min(1).max(MAX_SMS_DAILY_BUDGET),
+  queuedSmsDailyBudget: z.int().min(1).max(MAX_SMS_DAILY_BUDGET),
+  hourlyCodesPerAddress: z.int().min(1).max(MAX_SMS_DAILY_BUDGET),
 });
 
 export const updateSettingsContract = {

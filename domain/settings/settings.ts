@@ -30,8 +30,12 @@ export const completeSettingsSchema = publicSettingsSchema
 export const privateSettingsSchema = z.object({
   domesticSmsDailyBudget: z.number().default(2000),
   foreignSmsDailyBudget: z.number().default(100),
+  /** Codes for known installations, after one of the budgets above is exhausted. */
+  reservedSmsDailyBudget: z.number().default(500),
   /** Every SMS but a sign-in code. */
   queuedSmsDailyBudget: z.number().default(5000),
+  /** Generous, because a carrier puts many phones behind one address. */
+  hourlyCodesPerAddress: z.number().default(200),
 });
 
 export type PrivateSettings = z.infer<typeof privateSettingsSchema>;

@@ -1,8 +1,21 @@
-import type { NotificationTarget } from '../../domain/notifications/notification';
+import type {
+  NotificationTarget,
+  NotificationTargetType,
+} from '../../domain/notifications/notification';
 import { useLocale } from '../i18n/useLocale';
 import { useFlashMessage } from './useFlashMessage';
 import { useOpenScreen } from './useOpenScreen';
 import { useRequireSignIn, useViewerRole } from './useSession';
+
+const CITIZEN_TARGET_TYPES: NotificationTargetType[] = [
+  'publicComplaint',
+  'appointment',
+  'thread',
+];
+const ADMIN_TARGET_TYPES: NotificationTargetType[] = [
+  'settings',
+  'staffAccount',
+];
 
 /** Returns a function that opens the screen of a notification or link. A guest signs in first for a private one. */
 export function useOpenTarget(): (target: NotificationTarget) => void {
@@ -14,12 +27,10 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
   const isStaff = role === 'officer' || role === 'admin';
 
   return ({ targetType, targetId }) => {
-    // A staff member can have notifications from their time as a citizen.
+    // An account can have notifications from its time in another role.
     if (
-      isStaff &&
-      (targetType === 'publicComplaint' ||
-        targetType === 'appointment' ||
-        targetType === 'thread')
+      (isStaff && CITIZEN_TARGET_TYPES.includes(targetType)) ||
+      (role !== 'admin' && ADMIN_TARGET_TYPES.includes(targetType))
     ) {
       showMessage('info', t('common.missingMessage'));
       return;
@@ -49,6 +60,10 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
         return requireSignIn(() =>
           openScreen('SupportTicket', { ticketId: targetId }),
         );
+      case 'settings':
+        return openScreen('Settings', undefined);
+      case 'staffAccount':
+        return openScreen('StaffForm', { userId: targetId });
       case 'unknown':
         return showMessage('info', t('inbox.unknownTarget'));
     }

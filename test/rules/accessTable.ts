@@ -70,6 +70,7 @@ export const ACCESS_BY_PATH = {
   'bookingCodes/first': {},
   'bookingCounts/first': {},
   'counters/first': {},
+  'knownInstallations/first': {},
   'mediaUploads/first': {},
   'queuedSms/first': {},
   'migrations/1': {},

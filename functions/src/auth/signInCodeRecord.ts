@@ -1,39 +1,55 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { createHmac } from 'node:crypto';
 import * as z from 'zod';
+import { SIGN_IN_CODE_MAX_ATTEMPTS } from '../../../domain/auth/signInCode';
 import { dateTimeSchema } from '../../../domain/dateTime';
 import type { ServerContext } from '../runtime/context';
+import { computeHmac } from './computeHmac';
 
-/** `signInCodes/{HMAC of the phone number}`. A TTL policy deletes it after `expiresAt`. */
+/** One installation that signs in to one number. */
+export interface SignInClient {
+  /** E.164. */
+  phone: string;
+  /** All callers without an id count as one installation. */
+  installationId: string | null;
+}
+
+/** `signInCodes/{client key}`. A TTL policy deletes it after `expiresAt`. */
 export const signInCodeRecordSchema = z.object({
-  /** Null after the code is used. */
+  /** Null after a caller without an `installationId` has used the code. */
   codeHmac: z.string().nullable(),
   codeExpiresAt: dateTimeSchema,
   failedAttemptCount: z.number(),
-  /** The sends of the last hour. */
+  isVerified: z.boolean().default(false),
+  /** The sends of the last hour, oldest first. */
   sentAt: z.array(dateTimeSchema),
   expiresAt: dateTimeSchema,
 });
 
 export type SignInCodeRecord = z.infer<typeof signInCodeRecordSchema>;
 
-function computeHmac(context: ServerContext, text: string): string {
-  return createHmac('sha256', context.getSignInCodeKey())
-    .update(text)
-    .digest('hex');
-}
-
-export function computeCodeHmac(
+export function computeClientKey(
   context: ServerContext,
-  phone: string,
-  code: string,
+  { phone, installationId }: SignInClient,
 ): string {
-  return computeHmac(context, `${phone}:${code}`);
+  return installationId === null
+    ? computeHmac(context, phone)
+    : computeHmac(context, 'installation', phone, installationId);
 }
 
 export function getSignInCodeReference(
   context: ServerContext,
-  phone: string,
+  client: SignInClient,
 ): DocumentReference {
-  return context.firestore.doc(`signInCodes/${computeHmac(context, phone)}`);
+  return context.firestore.doc(
+    `signInCodes/${computeClientKey(context, client)}`,
+  );
+}
+
+export function getRemainingAttemptCount(
+  { codeHmac, codeExpiresAt, failedAttemptCount }: SignInCodeRecord,
+  now: Date,
+): number {
+  return codeHmac !== null && now < codeExpiresAt
+    ? SIGN_IN_CODE_MAX_ATTEMPTS - failedAttemptCount
+    : 0;
 }

@@ -1,13 +1,11 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { verifyCodeContract } from '../../../domain/auth/contracts';
-import {
-  normaliseSignInCode,
-  SIGN_IN_CODE_MAX_ATTEMPTS,
-} from '../../../domain/auth/signInCode';
+import { normaliseSignInCode } from '../../../domain/auth/signInCode';
 import type {
   CallableInput,
   CallableResult,
 } from '../../../domain/callableContract';
+import { SECOND_MS } from '../../../domain/dateTime';
 import { DEFAULT_LANGUAGE } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
 import { parseOptionalDocument } from '../database/documents';
@@ -15,62 +13,90 @@ import { retryOnWriteConflict } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
 import { findPublicSettings } from '../settings/loadSettings';
 import { findOrCreateUser, setRoleClaims } from '../users/accounts';
+import { computeHmac } from './computeHmac';
+import { recordSignIn } from './knownInstallations';
 import { requireMobileNumber } from './requireMobileNumber';
 import {
-  computeCodeHmac,
+  getRemainingAttemptCount,
   getSignInCodeReference,
   signInCodeRecordSchema,
+  type SignInClient,
 } from './signInCodeRecord';
 
-/** Marks a correct code as used, or counts a failed attempt. A concurrent attempt fails the precondition. */
+/** How long an installation can repeat a successful call, whose response may be lost. */
+const REPLAY_WINDOW_MS = 60 * SECOND_MS;
+
+function createCodeRefusal(remainingAttemptCount: number): RefusalError {
+  return new RefusalError(
+    'invalid-code',
+    'code is incorrect, expired or used',
+    {
+      field: 'code',
+      remainingAttemptCount,
+    },
+  );
+}
+
+/** Marks a correct code as verified, or counts a failed attempt and refuses. A concurrent attempt fails the precondition. */
 async function consumeCode(
   context: ServerContext,
-  phone: string,
+  client: SignInClient,
   code: string,
-): Promise<boolean> {
-  const snapshot = await getSignInCodeReference(context, phone).get();
+): Promise<void> {
+  const { now } = context;
+  const snapshot = await getSignInCodeReference(context, client).get();
   const record = parseOptionalDocument(signInCodeRecordSchema, snapshot);
-  if (
-    !record?.codeHmac ||
-    record.codeExpiresAt <= context.now ||
-    record.failedAttemptCount >= SIGN_IN_CODE_MAX_ATTEMPTS
-  ) {
-    return false;
+  const remainingAttemptCount = record
+    ? getRemainingAttemptCount(record, now)
+    : 0;
+  if (!record?.codeHmac || remainingAttemptCount === 0) {
+    throw createCodeRefusal(0);
   }
+  const precondition = { lastUpdateTime: snapshot.updateTime };
   const isCorrect = timingSafeEqual(
     Buffer.from(record.codeHmac),
-    Buffer.from(computeCodeHmac(context, phone, code)),
+    Buffer.from(computeHmac(context, client.phone, code)),
   );
-  const changes = isCorrect
-    ? { codeHmac: null }
-    : { failedAttemptCount: record.failedAttemptCount + 1 };
-  await snapshot.ref.update(changes, { lastUpdateTime: snapshot.updateTime });
-  return isCorrect;
+  if (!isCorrect) {
+    await snapshot.ref.update(
+      { failedAttemptCount: record.failedAttemptCount + 1 },
+      precondition,
+    );
+    throw createCodeRefusal(remainingAttemptCount - 1);
+  }
+  // A replay writes too, so that the precondition bounds concurrent guesses within the window.
+  await snapshot.ref.update(
+    {
+      isVerified: true,
+      codeHmac: client.installationId === null ? null : record.codeHmac,
+      codeExpiresAt: record.isVerified
+        ? record.codeExpiresAt
+        : new Date(now.getTime() + REPLAY_WINDOW_MS),
+    },
+    precondition,
+  );
 }
 
 export async function verifyCode(
   context: ServerContext,
   input: CallableInput<typeof verifyCodeContract>,
 ): Promise<CallableResult<typeof verifyCodeContract>> {
-  const phone = requireMobileNumber(
-    input.phone,
-    await findPublicSettings(context),
-  ).e164;
-  const isCorrect = await retryOnWriteConflict(() =>
-    consumeCode(context, phone, normaliseSignInCode(input.code)),
+  const client = {
+    phone: requireMobileNumber(input.phone, await findPublicSettings(context))
+      .e164,
+    installationId: input.installationId ?? null,
+  };
+  await retryOnWriteConflict(() =>
+    consumeCode(context, client, normaliseSignInCode(input.code)),
   );
-  if (!isCorrect) {
-    throw new RefusalError(
-      'invalid-code',
-      'code is incorrect, expired or used',
-      { field: 'code' },
-    );
-  }
   const user = await findOrCreateUser(
     context,
-    phone,
+    client.phone,
     input.language ?? DEFAULT_LANGUAGE,
   );
-  await setRoleClaims(context, user);
+  await Promise.all([
+    setRoleClaims(context, user),
+    recordSignIn(context, client, user),
+  ]);
   return { token: await context.auth.createCustomToken(user.id) };
 }

@@ -119,6 +119,11 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
     eraseDocument: deleteDocument,
   },
   {
+    collectionId: 'knownInstallations',
+    userField: 'userId',
+    eraseDocument: deleteDocument,
+  },
+  {
     collectionId: 'rateLimits',
     userField: 'userId',
     eraseDocument: deleteDocument,

@@ -18,12 +18,9 @@ import {
   loadPrivateSettings,
 } from '../settings/loadSettings';
 import { attemptSms } from './attemptSms';
-import {
-  getSmsBudget,
-  incrementSentCount,
-  readSentCount,
-  type SmsBudget,
-} from './smsBudget';
+import { reportBudgetUse } from './reportBudgetUse';
+import { incrementSentCount, readSentCount } from './sendCounter';
+import { getSmsBudget, type SmsBudget } from './smsBudget';
 
 const MAX_CONCURRENT_SEND_COUNT = 10;
 /** The delay doubles from one minute, so the attempts span about four hours. */
@@ -136,5 +133,6 @@ export async function sendQueuedSms(context: ServerContext): Promise<void> {
         sendMessage(context, budget, snapshot).catch(ignoreConcurrentChange),
       { concurrency: MAX_CONCURRENT_SEND_COUNT, stopOnError: false },
     );
+    await reportBudgetUse(context, budget);
   }
 }

@@ -1,8 +1,3 @@
-import {
-  FieldValue,
-  type DocumentReference,
-  type WriteBatch,
-} from 'firebase-admin/firestore';
 import { addDaysToLocalDate } from '../../../domain/localDate';
 import type {
   PrivateSettings,
@@ -11,13 +6,10 @@ import type {
 import type { SmsBudgetKind } from '../../../domain/sms/smsBudgetKind';
 import type { ServerContext } from '../runtime/context';
 import { formatLocalDate, getLocalDayStart } from '../settings/localTime';
+import type { SendCounter } from './sendCounter';
 
-export interface SmsBudget {
+export interface SmsBudget extends SendCounter {
   kind: SmsBudgetKind;
-  /** Holds `sentCount` for one local day. */
-  reference: DocumentReference;
-  maxCount: number;
-  resetsAt: Date;
 }
 
 export function getSmsBudget(
@@ -34,21 +26,4 @@ export function getSmsBudget(
     maxCount: privateSettings[`${kind}SmsDailyBudget`],
     resetsAt: getLocalDayStart(addDaysToLocalDate(localDate, 1), timeZone),
   };
-}
-
-/** Takes no lock, because every sender writes the document. Concurrent senders can therefore exceed `maxCount`. */
-export async function readSentCount(budget: SmsBudget): Promise<number> {
-  return (await budget.reference.get()).get('sentCount') ?? 0;
-}
-
-export function incrementSentCount(
-  batch: WriteBatch,
-  budget: SmsBudget,
-  increment: 1 | -1,
-): void {
-  batch.set(
-    budget.reference,
-    { sentCount: FieldValue.increment(increment), expiresAt: budget.resetsAt },
-    { merge: true },
-  );
 }

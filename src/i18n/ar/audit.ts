@@ -16,6 +16,7 @@ export const audit: ArabicTranslation<typeof english> = {
     photo_hidden: 'إخفاء صورة',
     photo_restored: 'إظهار صورة',
     role_changed: 'تغيير صلاحية',
+    signed_in: 'دخول من جهاز جديد',
     suspended: 'إيقاف حساب',
     unsuspended: 'رفع إيقاف',
     dismissed: 'إغلاق بلاغ',

@@ -13,6 +13,7 @@ export const audit = {
     photo_hidden: 'Photo hidden',
     photo_restored: 'Photo restored',
     role_changed: 'Role changed',
+    signed_in: 'Signed in on a new device',
     suspended: 'Suspended',
     unsuspended: 'Suspension lifted',
     dismissed: 'Reviewed',

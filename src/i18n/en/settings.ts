@@ -23,6 +23,16 @@ export const settings = {
     'Two letters (ISO 3166). Numbers without + belong to this country.',
   domesticBudget: 'Daily SMS limit, domestic numbers',
   foreignBudget: 'Daily SMS limit, foreign numbers',
+  reservedBudget: 'Daily reserve for known devices',
+  reservedBudgetHint:
+    'When a limit above is reached, phones that have signed in before still get codes from this reserve.',
+  addressLimit: 'Codes per hour from one internet address',
+  addressLimitHint:
+    'Keep it high: a mobile network puts many phones behind one address.',
+  otherMessages: 'Other text messages',
+  queuedBudget: 'Daily SMS limit, other messages',
+  queuedBudgetHint:
+    'Such as appointment cancellations. Messages over the limit wait for the next day.',
   defect: {
     malformed:
       'This is not valid GeoJSON. Check that the whole text was pasted.',

@@ -10,6 +10,7 @@ import type { ListItemProps } from '../../components/list/PagedList';
 import type { ChipAppearance } from '../../components/StatusChip';
 import UnreadRow from '../../components/UnreadRow';
 import UserText from '../../components/UserText';
+import { useAccountName } from '../../hooks/useAccountName';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
@@ -27,6 +28,8 @@ const APPEARANCE_BY_TARGET_TYPE: Record<
   lostFoundPost: { icon: 'search-outline', tone: 'accent' },
   thread: { icon: 'chatbubbles-outline', tone: 'accent' },
   supportTicket: { icon: 'headset-outline', tone: 'success' },
+  settings: { icon: 'speedometer-outline', tone: 'danger' },
+  staffAccount: { icon: 'phone-portrait-outline', tone: 'accent' },
   unknown: { icon: 'notifications-outline', tone: 'neutral' },
 };
 
@@ -37,7 +40,11 @@ export default function InboxRow({
   const { firebase } = useDependencies();
   const { reportError } = useStores();
   const openTarget = useOpenTarget();
-  const { id, kind, parameters, read } = notification;
+  const { id, kind, parameters, read, targetType, targetId } = notification;
+  const accountName = useAccountName(
+    targetType === 'staffAccount' ? targetId : null,
+  );
+  const detail = parameters?.reason || accountName;
   const { title, body } =
     isNotificationKind(kind) && parameters
       ? formatNotificationText(kind, parameters, language)
@@ -52,16 +59,14 @@ export default function InboxRow({
 
   return (
     <UnreadRow
-      {...APPEARANCE_BY_TARGET_TYPE[notification.targetType]}
+      {...APPEARANCE_BY_TARGET_TYPE[targetType]}
       title={title}
       timeText={formatInstant(notification.createdAt, 'time', language)}
       isUnread={!read}
       onPress={openNotification}
     >
       <AppText variant="secondary">{body}</AppText>
-      {parameters?.reason ? (
-        <UserText variant="secondary">{parameters.reason}</UserText>
-      ) : null}
+      {detail ? <UserText variant="secondary">{detail}</UserText> : null}
     </UnreadRow>
   );
 }

@@ -1,6 +1,11 @@
 import { addMinutes } from 'date-fns';
-import { requestCode } from '../../../functions/src/auth/requestCode';
-import { verifyCode } from '../../../functions/src/auth/verifyCode';
+import { createHmac } from 'node:crypto';
+import {
+  createSignInCalls,
+  getIncorrectCode,
+  PHONE,
+  START_TIME,
+} from '../../fixtures/signInCodes';
 import {
   buildRefusal,
   countOutcomes,
@@ -8,24 +13,8 @@ import {
 } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
-const PHONE = '+96892123456';
-const NOW = new Date('2027-03-10T08:00:00Z');
-
-async function receiveCode(phone = PHONE) {
-  await requestCode(server.createContext(null, { now: NOW }), { phone });
-  return server.smsMessages.at(-1).text.match(/\d{6}/)[0];
-}
-
-function enterCode(code, { phone = PHONE, now = NOW } = {}) {
-  return verifyCode(server.createContext(null, { now }), { phone, code });
-}
-
-function enterIncorrectCodes(correctCode, attemptCount) {
-  const incorrectCode = correctCode === '000000' ? '000001' : '000000';
-  return countOutcomes(
-    Array.from({ length: attemptCount }, () => enterCode(incorrectCode)),
-  );
-}
+const { receiveCode, enterCode, enterIncorrectCodes } =
+  createSignInCalls(server);
 
 function decodeTokenPayload(token) {
   return JSON.parse(Buffer.from(token.split('.')[1], 'base64url').toString());
@@ -40,9 +29,12 @@ test('creates a citizen without a name for a new number', async () => {
 });
 
 test('finds the existing account however the number is typed', async () => {
-  const { token } = await enterCode(await receiveCode('+96892000001'), {
-    phone: '٠٠٩٦٨ 9200-0001',
-  });
+  const { token } = await enterCode(
+    await receiveCode({ phone: '+96892000001' }),
+    {
+      phone: '٠٠٩٦٨ 9200-0001',
+    },
+  );
 
   expect(decodeTokenPayload(token).uid).toBe('citizen-a');
 });
@@ -50,7 +42,9 @@ test('finds the existing account however the number is typed', async () => {
 test('sets the claims from the users document', async () => {
   await server.auth.setCustomUserClaims('officer-roads', { role: 'admin' });
 
-  await enterCode(await receiveCode('+96892000011'), { phone: '+96892000011' });
+  await enterCode(await receiveCode({ phone: '+96892000011' }), {
+    phone: '+96892000011',
+  });
 
   expect((await server.auth.getUser('officer-roads')).customClaims).toEqual({
     role: 'officer',
@@ -59,9 +53,12 @@ test('sets the claims from the users document', async () => {
 });
 
 test('puts no claim in the custom token', async () => {
-  const { token } = await enterCode(await receiveCode('+96892000021'), {
-    phone: '+96892000021',
-  });
+  const { token } = await enterCode(
+    await receiveCode({ phone: '+96892000021' }),
+    {
+      phone: '+96892000021',
+    },
+  );
 
   expect(decodeTokenPayload(token).claims).toBeUndefined();
 });
@@ -83,8 +80,10 @@ test('refuses a code that was never requested', async () => {
 
 test('refuses a code after 5 minutes', async () => {
   await expect(
-    enterCode(await receiveCode(), { now: addMinutes(NOW, 5) }),
-  ).rejects.toMatchObject(buildRefusal('invalid-code'));
+    enterCode(await receiveCode(), { second: 300 }),
+  ).rejects.toMatchObject(
+    buildRefusal('invalid-code', { remainingAttemptCount: 0 }),
+  );
 });
 
 test('accepts one of three concurrent uses of a code', async () => {
@@ -109,4 +108,91 @@ test('refuses the code after 5 concurrent failed attempts', async () => {
   await expect(enterCode(code)).rejects.toMatchObject(
     buildRefusal('invalid-code'),
   );
+});
+
+test.each([
+  [0, 4],
+  [4, 0],
+])(
+  'an incorrect code after %i failed attempts reports %i remaining',
+  async (attemptCount, remainingAttemptCount) => {
+    const code = await receiveCode();
+    await enterIncorrectCodes(code, attemptCount);
+
+    await expect(enterCode(getIncorrectCode(code))).rejects.toMatchObject(
+      buildRefusal('invalid-code', { remainingAttemptCount }),
+    );
+  },
+);
+
+test('accepts a code that version 0.1.0 stored', async () => {
+  const [id, codeHmac] = [PHONE, `${PHONE}:012345`].map(text =>
+    createHmac('sha256', server.dependencies.getSignInCodeKey())
+      .update(text)
+      .digest('hex'),
+  );
+  await server.firestore.doc(`signInCodes/${id}`).set({
+    codeHmac,
+    codeExpiresAt: addMinutes(START_TIME, 5),
+    failedAttemptCount: 0,
+    sentAt: [START_TIME],
+    expiresAt: addMinutes(START_TIME, 60),
+  });
+
+  expect(await enterCode('012345')).toHaveProperty('token');
+});
+
+describe("an installation's code", () => {
+  const installationId = 'first';
+  let code;
+
+  beforeEach(async () => {
+    code = await receiveCode({ installationId });
+  });
+
+  test.each(['second', undefined])(
+    'is refused for installationId=%s',
+    async otherId => {
+      await expect(
+        enterCode(code, { installationId: otherId }),
+      ).rejects.toMatchObject(buildRefusal('invalid-code'));
+    },
+  );
+
+  test.each(['second', undefined])(
+    'stays valid after a request and 5 failed attempts by installationId=%s',
+    async otherId => {
+      const options = { installationId: otherId, second: 60 };
+      await enterIncorrectCodes(await receiveCode(options), 5, options);
+
+      expect(
+        await enterCode(code, { installationId, second: 61 }),
+      ).toHaveProperty('token');
+    },
+  );
+
+  test('can be replayed 59 seconds after its verification, beyond its own expiry', async () => {
+    await enterCode(code, { installationId, second: 299 });
+
+    expect(
+      await enterCode(code, { installationId, second: 358 }),
+    ).toHaveProperty('token');
+  });
+
+  test('is refused 60 seconds after its verification, despite a replay', async () => {
+    await enterCode(code, { installationId });
+    await enterCode(code, { installationId, second: 59 });
+
+    await expect(
+      enterCode(code, { installationId, second: 60 }),
+    ).rejects.toMatchObject(buildRefusal('invalid-code'));
+  });
+
+  test('is required for a replay', async () => {
+    await enterCode(code, { installationId });
+
+    await expect(
+      enterCode(getIncorrectCode(code), { installationId }),
+    ).rejects.toMatchObject(buildRefusal('invalid-code'));
+  });
 });

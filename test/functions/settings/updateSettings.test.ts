@@ -35,7 +35,9 @@ test('a change of one SMS budget keeps the other', async () => {
   expect(await server.readDocument('settings/private')).toEqual({
     domesticSmsDailyBudget: 500,
     foreignSmsDailyBudget: 0,
+    reservedSmsDailyBudget: 500,
     queuedSmsDailyBudget: 5000,
+    hourlyCodesPerAddress: 200,
   });
 });
 

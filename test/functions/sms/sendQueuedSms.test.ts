@@ -180,6 +180,16 @@ describe('with more messages than the budget', () => {
     expect(server.smsMessages).toHaveLength(2);
   });
 
+  test('notifies the admin', async () => {
+    expect(await server.readCollection('notifications')).toMatchObject([
+      {
+        userId: 'admin',
+        kind: 'sms_budget_exhausted',
+        parameters: { budgetKind: 'queued' },
+      },
+    ]);
+  });
+
   test('sends the rest after local midnight', async () => {
     await runJob({ now: new Date('2027-03-10T20:00:00Z') });
 

@@ -9,27 +9,10 @@ import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import StatusChip from '../../../components/StatusChip';
 import UserText from '../../../components/UserText';
+import { useAccountName } from '../../../hooks/useAccountName';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
-import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { formatInstant } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
-import { useDependencies } from '../../../platform/DependenciesContext';
-import { createUserSource } from '../../../services/userService';
-
-/** An entry holds only uids, so the card reads the account's current name. */
-function useAccountName(userId: string | null): string {
-  const { t } = useLocale();
-  const { firebase } = useDependencies();
-  const account = useRemoteValue(
-    userId === null ? null : createUserSource(firebase, userId),
-  ).value;
-  if (!account) {
-    return '';
-  }
-  return account.deleted
-    ? t('common.deletedUser')
-    : account.displayName || isolateLeftToRight(account.phone);
-}
 
 export default function AuditEntryCard({
   item,

@@ -128,6 +128,25 @@ export default function SettingsForm({
         name="foreignSmsDailyBudget"
         label={t('settings.foreignBudget')}
       />
+      <NumberField
+        control={control}
+        name="reservedSmsDailyBudget"
+        label={t('settings.reservedBudget')}
+        hint={t('settings.reservedBudgetHint')}
+      />
+      <NumberField
+        control={control}
+        name="hourlyCodesPerAddress"
+        label={t('settings.addressLimit')}
+        hint={t('settings.addressLimitHint')}
+      />
+      <SectionHeading title={t('settings.otherMessages')} />
+      <NumberField
+        control={control}
+        name="queuedSmsDailyBudget"
+        label={t('settings.queuedBudget')}
+        hint={t('settings.queuedBudgetHint')}
+      />
     </FormScreenLayout>
   );
 }

@@ -1,0 +1,173 @@
+import type { MobileNumber } from '../../../domain/auth/phoneNumber';
+import {
+  SIGN_IN_CODE_COOLDOWN_MS,
+  SIGN_IN_CODE_MAX_SENDS_PER_HOUR,
+} from '../../../domain/auth/signInCode';
+import { DAY_MS, HOUR_MS } from '../../../domain/dateTime';
+import { RefusalError } from '../../../domain/refusal';
+import type {
+  PrivateSettings,
+  PublicSettings,
+} from '../../../domain/settings/settings';
+import { checkRateLimit, type RateLimit } from '../rateLimits/rateLimit';
+import type { PublicContext } from '../runtime/context';
+import { reportBudgetUse } from '../sms/reportBudgetUse';
+import { readSentCount, type SendCounter } from '../sms/sendCounter';
+import { getSmsBudget, type SmsBudget } from '../sms/smsBudget';
+import { computeHmac } from './computeHmac';
+import {
+  getRemainingAttemptCount,
+  type SignInCodeRecord,
+} from './signInCodeRecord';
+
+function defineLimit(
+  name: string,
+  maxCount: number,
+  windowMs: number,
+): RateLimit {
+  return { name, maxCount, windowMs, reason: 'rate-limited' };
+}
+
+const INSTALLATION_LIMIT = defineLimit(
+  'codesPerInstallation',
+  SIGN_IN_CODE_MAX_SENDS_PER_HOUR,
+  HOUR_MS,
+);
+
+// The rest apply to a number. Known installations have their own, so that a stranger cannot exhaust them.
+const UNKNOWN_INSTALLATION_LIMITS = [
+  defineLimit('unknownInstallationCodes', 10, HOUR_MS),
+  defineLimit('unknownInstallationCooldown', 1, SIGN_IN_CODE_COOLDOWN_MS),
+];
+const KNOWN_INSTALLATION_LIMIT = defineLimit(
+  'knownInstallationCodes',
+  10,
+  HOUR_MS,
+);
+/** Prevents the owner of one number from exhausting the reserved budget. */
+const RESERVED_BUDGET_LIMIT = defineLimit('reservedBudgetCodes', 5, DAY_MS);
+
+/** What one send counts against, besides the installation's own limits. */
+export interface SendLimits {
+  numberLimits: RateLimit[];
+  budget: SmsBudget;
+  addressCounter: SendCounter | null;
+}
+
+interface CodeRequest {
+  mobileNumber: MobileNumber;
+  isKnown: boolean;
+  settings: PublicSettings | null;
+  privateSettings: PrivateSettings;
+}
+
+export function createExhaustedRefusal(
+  limitName: string,
+  { maxCount, resetsAt }: SendCounter,
+): RefusalError {
+  return new RefusalError(
+    'rate-limited',
+    `limit=${limitName} allows maxCount=${maxCount}`,
+    { retryAt: resetsAt.toISOString() },
+  );
+}
+
+async function isExhausted(counter: SendCounter): Promise<boolean> {
+  return (await readSentCount(counter)) >= counter.maxCount;
+}
+
+async function requireBudget(
+  context: PublicContext,
+  budget: SmsBudget,
+): Promise<void> {
+  if (await isExhausted(budget)) {
+    // An admin can lower a budget below its count, and then no send reports it.
+    await reportBudgetUse(context, budget);
+    throw createExhaustedRefusal(`${budget.kind}SmsDailyBudget`, budget);
+  }
+}
+
+function getAddressCounter(
+  context: PublicContext & { sourceAddress?: string },
+  { hourlyCodesPerAddress }: PrivateSettings,
+): SendCounter | null {
+  const { firestore, now, sourceAddress } = context;
+  if (!sourceAddress) {
+    return null;
+  }
+  const hourIndex = Math.floor(now.getTime() / HOUR_MS);
+  const id = computeHmac(context, 'address', String(hourIndex), sourceAddress);
+  return {
+    reference: firestore.doc(`rateLimits/${id}`),
+    maxCount: hourlyCodesPerAddress,
+    resetsAt: new Date((hourIndex + 1) * HOUR_MS),
+  };
+}
+
+/** Refuses when the request's budget or source address has no send left. */
+export async function selectSendLimits(
+  context: PublicContext,
+  { mobileNumber, isKnown, settings, privateSettings }: CodeRequest,
+): Promise<SendLimits> {
+  // Before any settings exist there is no home region, so every number uses the foreign budget.
+  const isDomestic = mobileNumber.region === settings?.defaultPhoneRegion;
+  const budget = getSmsBudget(
+    context,
+    settings,
+    privateSettings,
+    isDomestic ? 'domestic' : 'foreign',
+  );
+  if (!isKnown) {
+    await requireBudget(context, budget);
+    const addressCounter = getAddressCounter(context, privateSettings);
+    if (addressCounter && (await isExhausted(addressCounter))) {
+      throw createExhaustedRefusal('hourlyCodesPerAddress', addressCounter);
+    }
+    return {
+      numberLimits: UNKNOWN_INSTALLATION_LIMITS,
+      budget,
+      addressCounter,
+    };
+  }
+  if (!(await isExhausted(budget))) {
+    return {
+      numberLimits: [KNOWN_INSTALLATION_LIMIT],
+      budget,
+      addressCounter: null,
+    };
+  }
+  const reservedBudget = getSmsBudget(
+    context,
+    settings,
+    privateSettings,
+    'reserved',
+  );
+  await requireBudget(context, reservedBudget);
+  return {
+    numberLimits: [RESERVED_BUDGET_LIMIT, KNOWN_INSTALLATION_LIMIT],
+    budget: reservedBudget,
+    addressCounter: null,
+  };
+}
+
+/** Returns the installation's sends of the last hour, or refuses. A verified code ends its cooldown. */
+export function checkInstallationLimits(
+  record: SignInCodeRecord,
+  now: Date,
+): Date[] {
+  const lastSentAtMs = Math.max(...record.sentAt.map(Number));
+  const codeAgeMs = now.getTime() - lastSentAtMs;
+  if (!record.isVerified && codeAgeMs < SIGN_IN_CODE_COOLDOWN_MS) {
+    throw new RefusalError(
+      'rate-limited',
+      `codeAgeMs=${codeAgeMs} is within cooldownMs=${SIGN_IN_CODE_COOLDOWN_MS}`,
+      {
+        retryAt: new Date(
+          lastSentAtMs + SIGN_IN_CODE_COOLDOWN_MS,
+        ).toISOString(),
+        ...(getRemainingAttemptCount(record, now) > 0 && { codeAgeMs }),
+      },
+    );
+  }
+  return checkRateLimit(INSTALLATION_LIMIT, record.sentAt, now);
+}

@@ -18,6 +18,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
           'حسابك: رقم هاتفك النقال واسمك ولغتك وإعدادات التنبيهات وإشعاراتك، ومعرّف لهاتفك إذا استُخدمت خدمة لإيصال التنبيهات. يمكنك تصفح المحتوى العام دون حساب.',
           'الشكاوى: النص والموقع على الخريطة وملاحظة العنوان والصور والفيديو والتسجيل الصوتي والردود والتقييم، والشكاوى التي أيّدتها.',
           'الخدمات الأخرى: مواعيدك، وإعلاناتك في المفقودات بمواقعها وصورها، ورسائلك، وتذاكر الدعم الفني، وبلاغاتك عن المحتوى المخالف، ومن حظرتهم.',
+          'تسجيل الدخول: نسخة مرمّزة من معرّف عشوائي يُنشئه التطبيق على هاتفك، حتى لا يستطيع غيرك تعطيل دخولك من هاتف سبق أن استخدمته. وعند دخول موظف من هاتف جديد يُسجَّل ذلك ويُبلَّغ مسؤولو النظام.',
           'السجلات التقنية: أوقات طلباتك الأخيرة لتطبيق حدود الاستخدام، وسجلات الخوادم التي تتضمن عنوان الإنترنت (IP).',
         ],
       },
@@ -47,7 +48,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
       {
         heading: 'مدة الحفظ',
         paragraphs: [
-          'تنتهي صلاحية رمز التحقق بعد 5 دقائق. وتُحذف الإشعارات بعد 180 يومًا، والملفات التي رفعتها ولم ترسلها بعد نحو 7 أيام. وتبقى البيانات الأخرى إلى أن تحذفها أو تحذف حسابك، باستثناء ما هو مبيّن أدناه.',
+          'تنتهي صلاحية رمز التحقق بعد 5 دقائق. ويُحذف سجل الهاتف بعد سنة من آخر دخول منه. ويُحذف رقمك ونص الرسالة النصية من قائمة الإرسال فور إرسالها أو تعذّره. وتُحذف الإشعارات بعد 180 يومًا، والملفات التي رفعتها ولم ترسلها بعد نحو 7 أيام. وتبقى البيانات الأخرى إلى أن تحذفها أو تحذف حسابك، باستثناء ما هو مبيّن أدناه.',
         ],
       },
       ...DELETION_EFFECT_SECTIONS.ar,
@@ -74,6 +75,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
           'Your account: your mobile number, name, language, alert settings and notifications, and an identifier for your phone if an alert delivery service is used. You can browse public content without an account.',
           'Complaints: the text, map location, address note, photos, video, voice recording, replies and rating, and the complaints that you support.',
           'Other services: your appointments, lost and found posts with their locations and photos, messages, technical support tickets, reports of abusive content, and the people you block.',
+          'Sign-in: a one-way hash of a random identifier that the app creates on your phone, so that nobody else can block your sign-in on a phone you have used before. When a staff member signs in on a new phone, this is recorded and administrators are told.',
           'Technical records: the times of your recent requests, to apply usage limits, and server logs, which include your internet (IP) address.',
         ],
       },
@@ -103,7 +105,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
       {
         heading: 'How long we keep it',
         paragraphs: [
-          'A verification code expires after 5 minutes. Notifications are deleted after 180 days, and files that you uploaded but never submitted after about 7 days. Other data stays until you delete it or your account, except as described below.',
+          'A verification code expires after 5 minutes. The record of a phone is deleted a year after you last signed in on it. Your number and a text message’s content leave the sending queue as soon as it is sent or has failed. Notifications are deleted after 180 days, and files that you uploaded but never submitted after about 7 days. Other data stays until you delete it or your account, except as described below.',
         ],
       },
       ...DELETION_EFFECT_SECTIONS.en,

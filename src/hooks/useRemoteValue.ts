@@ -11,6 +11,7 @@ import type { ValueSource } from '../services/sources/valueSource';
 import { GUEST_CACHE_SCOPE, SHARED_CACHE_SCOPE } from '../stores/cacheStore';
 import { useStores } from '../stores/StoresContext';
 import { useIsOnline } from './useIsOnline';
+import { useClockOffsetMs } from './useServerTime';
 
 export interface RemoteValue<Value> {
   /** The server's value, or the persisted one until it arrives. Undefined when there is neither. */
@@ -49,6 +50,8 @@ export function useRemoteValue<Value>(
 ): RemoteValue<Value> {
   const { cacheStore, sessionStore, reportError } = useStores();
   const isOnline = useIsOnline();
+  // A query can contain the server's time, so a new offset subscribes again.
+  const clockOffsetMs = useClockOffsetMs();
   const source = useStableSource(latestSource);
   const scope = useStore(sessionStore, ({ user }) =>
     getCacheScope(source, user),
@@ -56,7 +59,7 @@ export function useRemoteValue<Value>(
   const sourceId = `${scope}/${source?.cacheKey}`;
   const [response, setResponse] = useState<Response<Value> | null>(null);
   const [refreshCount, setRefreshCount] = useState(0);
-  const [answeredRefreshCount, setAnsweredRefreshCount] = useState(0);
+  const [settledRefreshCount, setSettledRefreshCount] = useState(0);
 
   const persistedValue = useMemo(
     () =>
@@ -90,7 +93,7 @@ export function useRemoteValue<Value>(
 
     function handleValue(value: Value): void {
       clearTimeout(timeoutTimer);
-      setAnsweredRefreshCount(refreshCount);
+      setSettledRefreshCount(refreshCount);
       setResponse({ sourceId, value, error: null });
       // A value can arrive between a sign-out and this effect's cleanup.
       if (
@@ -109,7 +112,7 @@ export function useRemoteValue<Value>(
 
     function handleError(error: unknown): void {
       clearTimeout(timeoutTimer);
-      setAnsweredRefreshCount(refreshCount);
+      setSettledRefreshCount(refreshCount);
       reportError(error);
       if (isRefusal(error, 'permission-denied')) {
         cacheStore.getState().removeValue(scope, cacheKey);
@@ -136,6 +139,7 @@ export function useRemoteValue<Value>(
     persistedValue,
     isOnline,
     isActive,
+    clockOffsetMs,
     refreshCount,
     cacheStore,
     sessionStore,
@@ -151,7 +155,7 @@ export function useRemoteValue<Value>(
     value,
     error: isOnline ? error : offlineError,
     isRefreshing:
-      source !== null && isOnline && answeredRefreshCount < refreshCount,
+      source !== null && isOnline && settledRefreshCount < refreshCount,
     refresh: () => setRefreshCount(count => count + 1),
   };
 }

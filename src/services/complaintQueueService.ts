@@ -17,6 +17,7 @@ import {
   type ComplaintStatus,
 } from '../../domain/complaints/complaintStatus';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import { getServerTime } from '../utils/serverClock';
 import { fetchCount } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import { createListSource, type ListSource } from './sources/listSource';
@@ -57,7 +58,7 @@ function queryComplaints(
 function getStatusConstraints(status: QueueStatusFilter): QueryConstraint[] {
   const isOpen = where('status', 'in', OPEN_COMPLAINT_STATUSES);
   if (status === 'overdue') {
-    return [isOpen, where('dueAt', '<=', new Date())];
+    return [isOpen, where('dueAt', '<=', getServerTime())];
   }
   return [status === 'open' ? isOpen : where('status', '==', status)];
 }

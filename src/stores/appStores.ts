@@ -25,6 +25,7 @@ import {
   createPreferencesStore,
   type PreferencesStore,
 } from './preferencesStore';
+import { createServerClockSync, type ServerClockSync } from './serverClockSync';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import {
   createSignInPromptStore,
@@ -43,6 +44,7 @@ export interface AppStores {
   mediaUriResolver: MediaUriResolver;
   networkStore: NetworkStore;
   preferencesStore: PreferencesStore;
+  serverClockSync: ServerClockSync;
   sessionStore: SessionStore;
   signInPromptStore: SignInPromptStore;
   /** Sends an error to the crash reporter, unless it is a network failure or a refusal. */
@@ -80,6 +82,11 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
     mediaUriResolver: createMediaUriResolver(mediaStore),
     networkStore,
     preferencesStore: createPreferencesStore(dependencies),
+    serverClockSync: createServerClockSync(
+      dependencies,
+      networkStore,
+      reportError,
+    ),
     sessionStore,
     signInPromptStore: createSignInPromptStore(),
     reportError,
@@ -90,6 +97,7 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
 export async function restoreAppStores(stores: AppStores): Promise<void> {
   await Promise.all([
     stores.preferencesStore.getState().restorePreferences(),
+    stores.serverClockSync.restoreOffset(),
     stores.sessionStore.getState().restoreUser(),
     stores.cacheStore.getState().restoreEntries(),
     stores.draftStore.getState().restoreDrafts(),

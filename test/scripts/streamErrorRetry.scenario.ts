@@ -8,7 +8,7 @@ import {
 } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:http2';
+import { constants, createServer } from 'node:http2';
 import { setUpStreamErrorRetry } from '../fixtures/streamErrorRetry';
 
 /** A gRPC frame header whose length field is 2 GB. */
@@ -53,6 +53,9 @@ function defineAttempts(title, ...attempts) {
 
 defineAttempts('no failure');
 defineAttempts('a stream error', readCorruptStream);
+defineAttempts('a reset stream', () =>
+  readFromServer(stream => stream.close(constants.NGHTTP2_CANCEL)),
+);
 defineAttempts('a failed assertion', failAssertion);
 defineAttempts('a missing assertion', () => expect.hasAssertions());
 defineAttempts('another gRPC error', () =>

@@ -32,6 +32,7 @@ test.each([
   ['a failed hook', 'failed', 1],
   ['another gRPC error', 'failed', 1],
   ['a stream error', 'passed', 2],
+  ['a reset stream', 'passed', 2],
   ['a stream error, then a failed assertion', 'failed', 2],
   ['three stream errors', 'failed', 3],
 ])('a test with %s has %s after %i attempts', (title, status, invocations) => {

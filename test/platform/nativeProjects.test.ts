@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { dependencies } from '../../package.json';
+import { VERSION_PATTERN } from '../../domain/settings/updatePolicy';
+import { dependencies, version } from '../../package.json';
 import { fontFamilies } from '../../src/theme/typography';
 
 function readText(filePath: string): string {
@@ -9,6 +10,17 @@ function readText(filePath: string): string {
 function listMatches(text: string, pattern: RegExp): string[] {
   return [...new Set(text.match(pattern))].sort();
 }
+
+test('the version in package.json can be compared with minimumAppVersion', () => {
+  expect(version).toMatch(VERSION_PATTERN);
+});
+
+test.each([
+  ['android/app/build.gradle', /(?<=versionName ")[^"]+/g],
+  ['ios/Jiwar.xcodeproj/project.pbxproj', /(?<=MARKETING_VERSION = )[^;]+/g],
+])('%s has the version in package.json', (filePath, pattern) => {
+  expect(listMatches(readText(filePath), pattern)).toEqual([version]);
+});
 
 describe('Android', () => {
   const manifest = readText('android/app/src/main/AndroidManifest.xml');

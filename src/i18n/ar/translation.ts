@@ -4,6 +4,7 @@ import { account } from './account';
 import { admin } from './admin';
 import { announcements } from './announcements';
 import { appointments } from './appointments';
+import { appUpdate } from './appUpdate';
 import { audit } from './audit';
 import { auth } from './auth';
 import { catalogue } from './catalogue';
@@ -33,6 +34,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   admin,
   announcements,
   appointments,
+  appUpdate,
   audit,
   auth,
   catalogue,
@@ -59,6 +61,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   refusals: {
     ...announcements.refusals,
     ...appointments.refusals,
+    ...appUpdate.refusals,
     ...auth.refusals,
     ...catalogue.refusals,
     ...common.refusals,

@@ -3,6 +3,7 @@ import { account } from './account';
 import { admin } from './admin';
 import { announcements } from './announcements';
 import { appointments } from './appointments';
+import { appUpdate } from './appUpdate';
 import { audit } from './audit';
 import { auth } from './auth';
 import { catalogue } from './catalogue';
@@ -32,6 +33,7 @@ export const englishTranslation = {
   admin,
   announcements,
   appointments,
+  appUpdate,
   audit,
   auth,
   catalogue,
@@ -58,6 +60,7 @@ export const englishTranslation = {
   refusals: {
     ...announcements.refusals,
     ...appointments.refusals,
+    ...appUpdate.refusals,
     ...auth.refusals,
     ...catalogue.refusals,
     ...common.refusals,

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { version } from '../../../package.json';
 import AppText from '../../components/AppText';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ListRow from '../../components/ListRow';
 import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { spacing } from '../../theme/metrics';
+import { APP_VERSION } from '../../utils/appVersion';
 import AlertToggles from './AlertToggles';
 import DeleteAccountRow from './DeleteAccountRow';
 import DisplayNameRow from './DisplayNameRow';
@@ -102,7 +102,7 @@ export default function MoreScreen(): ReactNode {
           </RowGroup>
         )}
         <AppText variant="secondary" isCentered style={styles.version}>
-          {t('account.version', { version })}
+          {t('account.version', { version: APP_VERSION })}
         </AppText>
       </ScrollView>
     </ScreenLayout>

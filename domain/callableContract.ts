@@ -17,6 +17,8 @@ export interface AuthenticatedCallableContract extends CallableContract {
   allowedRoles: readonly Role[];
   /** Suspended accounts are refused unless this is true. */
   isAllowedWhenSuspended?: true;
+  /** Required if a transaction of the handler can write the caller's own `users` document. */
+  canChangeCaller?: true;
 }
 
 /** The input as the app sends it. */

@@ -11,6 +11,7 @@ import { ROLES, roleSchema } from './user';
 export const setStaffRoleContract = {
   name: 'setStaffRole',
   allowedRoles: ['admin'],
+  canChangeCaller: true,
   inputSchema: z
     .object({
       phone: z.string().min(1).max(64),
@@ -28,6 +29,7 @@ export const deleteAccountContract = {
   name: 'deleteAccount',
   allowedRoles: ROLES,
   isAllowedWhenSuspended: true,
+  canChangeCaller: true,
   inputSchema: emptyInputSchema,
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

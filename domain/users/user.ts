@@ -35,6 +35,8 @@ export const userSchema = z.object({
 
 export type User = z.infer<typeof userSchema>;
 
+export type RoleAssignment = Pick<User, 'role' | 'departmentId'>;
+
 /** The fields that firestore.rules lets a user write in their own document. */
 export type ProfileChanges = Partial<
   Pick<User, 'displayName' | 'language' | 'notificationPreferences'>
@@ -47,4 +49,14 @@ export function getOfficerDepartmentId(officer: User): string {
     );
   }
   return officer.departmentId;
+}
+
+/** Compares the fields that decide what a user may read and write. */
+export function hasSameAccess(
+  first: RoleAssignment,
+  second: RoleAssignment,
+): boolean {
+  return (
+    first.role === second.role && first.departmentId === second.departmentId
+  );
 }

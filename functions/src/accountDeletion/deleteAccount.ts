@@ -1,10 +1,9 @@
 import { userSchema } from '../../../domain/users/user';
 import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
-import { releasePhoneNumber } from '../users/accounts';
 import { requireAnotherAdmin } from '../users/requireAnotherAdmin';
 
-/** Refuses the account's live tokens and releases its number. `eraseAccountData` does the rest. */
+/** Refuses the account's live tokens. `eraseAccountData` does the rest. */
 export async function deleteAccount(context: CallerContext): Promise<void> {
   const { firestore, caller, now } = context;
   const userReference = firestore.doc(`users/${caller.id}`);
@@ -33,11 +32,4 @@ export async function deleteAccount(context: CallerContext): Promise<void> {
       requestedAt: now,
     });
   });
-
-  try {
-    await releasePhoneNumber(context, caller.id);
-  } catch (error) {
-    // The deletion is committed, so the call succeeds. The trigger or the next sign-in releases the number.
-    context.logger.logError(error, { uid: caller.id });
-  }
 }

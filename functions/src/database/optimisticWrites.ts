@@ -23,6 +23,17 @@ export function writeIfUnchanged(
   }
 }
 
+/**
+ * Fails the commit if the document changed after `snapshot` was read. The document already
+ * stores its `id`, so the write keeps its update time and fails no concurrent commit.
+ */
+export function requireUnchanged(
+  writer: AtomicWriter,
+  snapshot: DocumentSnapshot,
+): void {
+  writeIfUnchanged(writer, snapshot, { id: snapshot.id });
+}
+
 export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
   return (
     typeof error === 'object' &&

@@ -3,6 +3,10 @@ import type {
   registerPushTokenContract,
   removePushTokenContract,
 } from '../../../domain/notifications/contracts';
+import {
+  retryOnWriteConflict,
+  writeIfUnchanged,
+} from '../database/optimisticWrites';
 import type { CallerContext } from '../runtime/context';
 
 /** Also takes the token from an account that signed out on this phone while offline. */
@@ -11,21 +15,13 @@ export async function registerPushToken(
   { token }: CallableInput<typeof registerPushTokenContract>,
 ): Promise<void> {
   const users = firestore.collection('users');
-  await firestore.runTransaction(async transaction => {
-    const [callerSnapshot, { docs }] = await Promise.all([
-      transaction.get(users.doc(caller.id)),
-      transaction.get(users.where('pushToken', '==', token)),
-    ]);
-    // The account can be deleted after this call was authorised.
-    if (callerSnapshot.get('deleted')) {
-      return;
+  await retryOnWriteConflict(async () => {
+    const { docs } = await users.where('pushToken', '==', token).get();
+    const batch = firestore.batch();
+    for (const previousHolder of docs.filter(({ id }) => id !== caller.id)) {
+      writeIfUnchanged(batch, previousHolder, { pushToken: null });
     }
-    for (const previousHolder of docs.filter(
-      snapshot => snapshot.id !== caller.id,
-    )) {
-      transaction.update(previousHolder.ref, { pushToken: null });
-    }
-    transaction.update(callerSnapshot.ref, { pushToken: token });
+    await batch.update(users.doc(caller.id), { pushToken: token }).commit();
   });
 }
 
@@ -35,6 +31,9 @@ export async function removePushToken(
   { token }: CallableInput<typeof removePushTokenContract>,
 ): Promise<void> {
   if (caller.pushToken === token) {
-    await firestore.doc(`users/${caller.id}`).update({ pushToken: null });
+    await firestore
+      .batch()
+      .update(firestore.doc(`users/${caller.id}`), { pushToken: null })
+      .commit();
   }
 }

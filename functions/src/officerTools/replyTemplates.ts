@@ -51,5 +51,5 @@ export async function deleteReplyTemplate(
       `templateId=${templateId} does not belong to departmentId=${caller.departmentId}`,
     );
   }
-  await snapshot.ref.delete();
+  await firestore.batch().delete(snapshot.ref).commit();
 }

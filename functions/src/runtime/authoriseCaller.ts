@@ -1,21 +1,27 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { AuthenticatedCallableContract } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
-import type { User } from '../../../domain/users/user';
-import { findActiveUser } from '../users/findActiveUser';
-import type { ServerContext } from './context';
+import { hasSameAccess, type User } from '../../../domain/users/user';
+import { parseActiveUser } from '../users/findActiveUser';
+import type { CallerContext, ServerContext } from './context';
+import { guardCommits } from './guardCommits';
 
-/** Reads `users/{uid}`, because an ID token outlives a demotion or deletion by up to an hour. */
-export async function authoriseCaller(
-  context: ServerContext,
+function createUnauthenticatedError({
+  name,
+}: AuthenticatedCallableContract): RefusalError {
+  return new RefusalError(
+    'unauthenticated',
+    `callable=${name} requires an active account`,
+  );
+}
+
+function requireAuthorisedUser(
   contract: AuthenticatedCallableContract,
-  uid: string | null,
-): Promise<User> {
-  const caller = await findActiveUser(context, uid);
+  snapshot: DocumentSnapshot,
+): User {
+  const caller = parseActiveUser(snapshot);
   if (!caller) {
-    throw new RefusalError(
-      'unauthenticated',
-      `callable=${contract.name} requires an active account`,
-    );
+    throw createUnauthenticatedError(contract);
   }
   if (!contract.allowedRoles.includes(caller.role)) {
     throw new RefusalError(
@@ -30,4 +36,33 @@ export async function authoriseCaller(
     );
   }
   return caller;
+}
+
+/**
+ * Reads `users/{uid}`, because an ID token outlives a demotion or deletion by up to an hour.
+ * Each commit through the returned context checks the caller again.
+ */
+export async function authoriseCaller(
+  context: ServerContext,
+  contract: AuthenticatedCallableContract,
+  auth: { uid: string } | undefined,
+): Promise<CallerContext> {
+  if (!auth) {
+    throw createUnauthenticatedError(contract);
+  }
+  const callerSnapshot = await context.firestore.doc(`users/${auth.uid}`).get();
+  const caller = requireAuthorisedUser(contract, callerSnapshot);
+  const firestore = guardCommits(context.firestore, {
+    callerSnapshot,
+    canChangeCaller: contract.canChangeCaller ?? false,
+    reauthoriseCaller(snapshot) {
+      if (!hasSameAccess(caller, requireAuthorisedUser(contract, snapshot))) {
+        throw new RefusalError(
+          'permission-denied',
+          `the role or department of uid=${caller.id} changed during the call`,
+        );
+      }
+    },
+  });
+  return { ...context, firestore, caller };
 }

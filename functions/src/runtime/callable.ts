@@ -62,12 +62,8 @@ export function defineCallable<Contract extends AuthenticatedCallableContract>(
   return {
     name: contract.name,
     async handleRequest(context, { auth, data }) {
-      const caller = await authoriseCaller(
-        context,
-        contract,
-        auth?.uid ?? null,
-      );
-      return handler({ ...context, caller }, parseInput(contract, data));
+      const callerContext = await authoriseCaller(context, contract, auth);
+      return handler(callerContext, parseInput(contract, data));
     },
   };
 }

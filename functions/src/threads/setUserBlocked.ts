@@ -34,6 +34,7 @@ export async function setUserBlocked(
     caller.id,
     blockedUserId,
   );
+  const batch = context.firestore.batch();
   if (isBlocked) {
     const block: UserBlock = {
       id: blockReference.id,
@@ -41,8 +42,9 @@ export async function setUserBlocked(
       blockedUserId,
       createdAt: now,
     };
-    await blockReference.set(block);
+    batch.set(blockReference, block);
   } else {
-    await blockReference.delete();
+    batch.delete(blockReference);
   }
+  await batch.commit();
 }

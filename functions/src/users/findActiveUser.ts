@@ -1,17 +1,21 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { userSchema, type User } from '../../../domain/users/user';
-import { parseDocument } from '../database/documents';
+import { parseOptionalDocument } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
+
+/** Returns null for an absent or deleted account. */
+export function parseActiveUser(snapshot: DocumentSnapshot): User | null {
+  return snapshot.get('deleted')
+    ? null
+    : parseOptionalDocument(userSchema, snapshot);
+}
 
 /** Resolves to null when `userId` is null, unknown or deleted. */
 export async function findActiveUser(
   { firestore }: Pick<ServerContext, 'firestore'>,
   userId: string | null,
 ): Promise<User | null> {
-  if (userId === null) {
-    return null;
-  }
-  const snapshot = await firestore.doc(`users/${userId}`).get();
-  return snapshot.exists && !snapshot.get('deleted')
-    ? parseDocument(userSchema, snapshot)
-    : null;
+  return userId === null
+    ? null
+    : parseActiveUser(await firestore.doc(`users/${userId}`).get());
 }

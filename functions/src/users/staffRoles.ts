@@ -3,7 +3,11 @@ import type { CallableInput } from '../../../domain/callableContract';
 import { DEFAULT_LANGUAGE } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
 import type { setStaffRoleContract } from '../../../domain/users/contracts';
-import { userSchema, type User } from '../../../domain/users/user';
+import {
+  hasSameAccess,
+  userSchema,
+  type RoleAssignment,
+} from '../../../domain/users/user';
 import { addAuditEntry, type AuditContext } from '../audit/addAuditEntry';
 import { requireMobileNumber } from '../auth/requireMobileNumber';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
@@ -19,8 +23,6 @@ import {
 import { findActiveUser } from './findActiveUser';
 import { requireAnotherAdmin } from './requireAnotherAdmin';
 
-type RoleAssignment = Pick<User, 'role' | 'departmentId'>;
-
 async function writeRoleAssignment(
   context: AccountContext & AuditContext,
   transaction: Transaction,
@@ -33,7 +35,7 @@ async function writeRoleAssignment(
   if (user.deleted) {
     throw new RefusalError('not-found', `userId=${userId} is deleted`);
   }
-  if (user.role === role && user.departmentId === departmentId) {
+  if (hasSameAccess(user, { role, departmentId })) {
     return;
   }
   if (user.role === 'admin') {

@@ -1,78 +1,47 @@
-import { normaliseSearchText } from '../text/searchText';
+import {
+  buildWordAndPrefixTokens,
+  buildWordTokens,
+  hasSearchTerm,
+  parseSearchTerms,
+} from '../text/searchText';
 import { ITEM_CATEGORY_KEYWORDS } from './itemCategory';
 import type { LostFoundPost } from './lostFoundPost';
 
-export const MAX_SEARCH_TOKEN_COUNT = 400;
-const MAX_WORD_LENGTH = 24;
+/** Above the count that prose of the maximum length yields. */
+export const MAX_SEARCH_TOKEN_COUNT = 1200;
 
-const ARTICLE = 'ال';
-
-/**
- * The Arabic article, with an attached conjunction or preposition, before at least
- * two letters. It repeats because a word can start with the article's letters:
- * «ألعاب» and «الألعاب» must produce the same token.
- */
-const LEADING_ARTICLES = /^(?:[وف]?(?:[بك]?ال|لل)(?=..))+/;
-
-/** The attached conjunction of «ومفاتيح». It can also be a word's first letter, so both forms are indexed. */
-const LEADING_CONJUNCTION = /^و(?=...)/;
+/** Firestore allows 100 filters and orders in a query's disjunctive normal form, and each token adds 4. */
+const MAX_QUERY_TOKEN_COUNT = 24;
+const MAX_QUERY_TERM_COUNT = 4;
 
 type SearchablePost = Pick<LostFoundPost, 'title' | 'description' | 'category'>;
 
-/** Separates digits from letters, so that "iPhone15" and "iPhone 15" have the same words. */
-function splitWords(text: string): string[] {
-  const words = normaliseSearchText(text).match(/\p{L}+|\p{N}+/gu) ?? [];
-  return words.map(word => Array.from(word).slice(0, MAX_WORD_LENGTH).join(''));
-}
-
-function removeArticles(word: string): string {
-  return word.replace(LEADING_ARTICLES, '');
-}
-
-function listIndexedWords(text: string): string[] {
-  return splitWords(text).flatMap(word => [
-    word,
-    word.replace(LEADING_CONJUNCTION, ''),
-  ]);
-}
-
-/** Includes the prefixes of the definite form, so that «الج» finds «جواز» while it is being typed. */
-function listPrefixes(word: string): string[] {
-  const forms = /^[ء-ي]/.test(word)
-    ? [word, ARTICLE + removeArticles(word)]
-    : [word];
-  return forms.flatMap(form =>
-    Array.from(form).map((_, index, letters) =>
-      letters.slice(0, index + 1).join(''),
-    ),
-  );
-}
-
-function listQueryTokens(searchText: string): string[] {
-  return splitWords(searchText).map(removeArticles);
-}
-
-/** Returns the category's keywords, the title's prefixes and the description's whole words. */
+/** Indexes the words of the category's keywords, the title and the description, and the title's prefixes. */
 export function buildSearchTokens({
   title,
   description,
   category,
 }: SearchablePost): string[] {
-  const keywords = Object.values(ITEM_CATEGORY_KEYWORDS[category ?? 'other']);
+  const keywords = Object.values(
+    ITEM_CATEGORY_KEYWORDS[category ?? 'other'],
+  ).flatMap(text => text.split(' '));
   const tokens = [
-    ...keywords.flatMap(splitWords),
-    ...listIndexedWords(title).flatMap(listPrefixes),
-    ...listIndexedWords(description),
-  ].map(removeArticles);
+    ...keywords.flatMap(buildWordTokens),
+    ...buildWordAndPrefixTokens(title),
+    ...buildWordTokens(description),
+  ];
   return [...new Set(tokens)].slice(0, MAX_SEARCH_TOKEN_COUNT);
 }
 
-/** Returns the value for `array-contains` on `searchTokens`: the longest word, or null if `searchText` has none. */
-export function getQueryToken(searchText: string): string | null {
-  const tokens = listQueryTokens(searchText).sort(
-    (first, second) => second.length - first.length,
-  );
-  return tokens[0] ?? null;
+/**
+ * Returns values for `array-contains-any` on `searchTokens`, one for each of the longest
+ * words of `searchText`, longest first. Any one of them selects every matching post.
+ */
+export function listQueryTokenGroups(searchText: string): string[][] {
+  return parseSearchTerms(searchText)
+    .sort((first, second) => second.word.length - first.word.length)
+    .slice(0, MAX_QUERY_TERM_COUNT)
+    .map(({ tokens }) => tokens.slice(0, MAX_QUERY_TOKEN_COUNT));
 }
 
 /** True if `post` has every word of `searchText`. Firestore can check only one. */
@@ -81,5 +50,7 @@ export function matchesSearchText(
   searchText: string,
 ): boolean {
   const postTokens = new Set(buildSearchTokens(post));
-  return listQueryTokens(searchText).every(token => postTokens.has(token));
+  return parseSearchTerms(searchText).every(term =>
+    hasSearchTerm(postTokens, term),
+  );
 }

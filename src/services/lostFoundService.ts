@@ -18,11 +18,12 @@ import {
   type PostType,
 } from '../../domain/lostFound/lostFoundPost';
 import {
-  getQueryToken,
+  listQueryTokenGroups,
   matchesSearchText,
 } from '../../domain/lostFound/postSearch';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
+import { createNarrowestListSource } from './sources/createNarrowestListSource';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import { createListSource, type ListSource } from './sources/listSource';
 import { createDocumentSource, type ValueSource } from './sources/valueSource';
@@ -61,19 +62,25 @@ export function createOpenPostListSource(
     status: 'open',
     hidden: false,
   });
-  const queryToken = getQueryToken(searchText);
-  if (queryToken === null) {
+  const tokenGroups = listQueryTokenGroups(searchText);
+  if (tokenGroups.length === 0) {
     return createListSource(
       `openPosts/${type}`,
       lostFoundPostSchema,
       openPosts,
     );
   }
-  return createListSource(
-    `postSearch/${type}/${searchText}`,
-    lostFoundPostSchema,
-    query(openPosts, where('searchTokens', 'array-contains', queryToken)),
-    post => matchesSearchText(post, searchText),
+  return createNarrowestListSource(
+    tokenGroups.map(tokens =>
+      query(openPosts, where('searchTokens', 'array-contains-any', tokens)),
+    ),
+    wordQuery =>
+      createListSource(
+        `postSearch/${type}/${searchText}`,
+        lostFoundPostSchema,
+        wordQuery,
+        post => matchesSearchText(post, searchText),
+      ),
   );
 }
 

@@ -1,4 +1,4 @@
-import { getQueryToken } from '../../../domain/lostFound/postSearch';
+import { listQueryTokenGroups } from '../../../domain/lostFound/postSearch';
 import { OUTSIDE_SERVICE_AREA } from '../../fixtures/complaints';
 import {
   buildPostInput,
@@ -24,7 +24,11 @@ function updatePost(postId, overrides = {}) {
 async function searchPostIds(searchText) {
   const { docs } = await server.firestore
     .collection('lostFoundPosts')
-    .where('searchTokens', 'array-contains', getQueryToken(searchText))
+    .where(
+      'searchTokens',
+      'array-contains-any',
+      listQueryTokenGroups(searchText)[0],
+    )
     .get();
   return docs.map(snapshot => snapshot.id);
 }

@@ -64,6 +64,15 @@ test('several words find a post behind pages that match only the longest word', 
   expect(await screen.findByText(POST_TITLE)).toBeOnTheScreen();
 });
 
+test('a definite noun finds a post that has it with a possessive', async () => {
+  await seedPost(server);
+  await seedPost(server, { title: 'ضاعت نظارتي بمطرح' });
+
+  await searchPosts('النظارة مطرح', POST_TITLE);
+
+  expect(await screen.findByText('ضاعت نظارتي بمطرح')).toBeOnTheScreen();
+});
+
 test('"passport" finds a post written in Arabic through its category', async () => {
   await seedPost(server);
   await seedPost(server, {

@@ -1,0 +1,57 @@
+/*
+ * Without a dictionary, an affix cannot be told from a word's own letters: «بمطرح» has
+ * a particle and «بطاقة» has none. So a word yields every candidate, itself included.
+ * The rules expect the output of `splitSearchWords`, in which «ة» is «ه».
+ */
+
+/** The lookaheads set the minimum length of the remainder. */
+const LEADING_PARTICLES = [
+  // The article, alone or after a conjunction or preposition: «وبالسوق».
+  /^[وف]?(?:[بك]?ال|لل)(?=.{2})/,
+  // A conjunction: «وبطاقة».
+  /^و(?=.{3})/,
+  // A preposition, alone or after a conjunction: «لسيارة».
+  /^و?[بلف](?=.{3})/,
+  // The transliterated article: "AlHarthy".
+  /^al(?=.{4})/,
+];
+
+const POSSESSIVE = '(?:ي|نا|ك|كم|ه|ها|هم|هن|هما)';
+
+const SUFFIX_RULES: [pattern: RegExp, replacement: string][] = [
+  // A possessive, or the feminine ending: «جوازي», «محفظة».
+  [new RegExp(`^(.{3,})${POSSESSIVE}$`), '$1'],
+  // The feminine ending before a possessive: «محفظتي».
+  [new RegExp(`^(.{3,})ت${POSSESSIVE}$`), '$1'],
+  // The same in a noun that is too short to lose its ending: «قطتي».
+  [new RegExp(`^(.{2})ت${POSSESSIVE}$`), '$1ه'],
+  // A final hamza before a possessive: «حذائي».
+  [new RegExp(`^(.{2,}ا)[يو]${POSSESSIVE}$`), '$1'],
+  // The feminine plural: «نظارات», «نظاراتي».
+  [new RegExp(`^(.{3,})ات${POSSESSIVE}?$`), '$1'],
+  // The dual, and the feminine relative adjective: «بطاقتين», «ذهبية».
+  [/^(.{3,}?)(?:تين|تان|ين|يه)$/, '$1'],
+  // A feminine colour yields the masculine: «سوداء», «أسود».
+  [/^(.{3})ا$/, 'ا$1'],
+  // English plurals.
+  [/^(.{2,}[^s])s$/, '$1'],
+  [/^(.+(?:ch|sh|s|x))es$/, '$1'],
+  [/^(.{2,})ies$/, '$1y'],
+];
+
+/** Returns `word`, and `word` without each sequence of particles that it can start with. */
+export function listWordForms(word: string): string[] {
+  const forms = LEADING_PARTICLES.map(pattern => word.replace(pattern, ''));
+  return [...new Set([word, ...forms])];
+}
+
+/** Two words count as the same word when they share one of these stems. */
+export function listStems(word: string): string[] {
+  const stems = listWordForms(word).flatMap(form => [
+    form,
+    ...SUFFIX_RULES.map(([pattern, replacement]) =>
+      form.replace(pattern, replacement),
+    ),
+  ]);
+  return [...new Set(stems)];
+}

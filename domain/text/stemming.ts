@@ -33,6 +33,13 @@ const SUFFIX_RULES: [pattern: RegExp, replacement: string][] = [
   [/^(.{3,}?)(?:تين|تان|ين|يه)$/, '$1'],
   // A feminine colour yields the masculine: «سوداء», «أسود».
   [/^(.{3})ا$/, 'ا$1'],
+  // The accusative, or alef typed for another final letter: «هاتفًا», «نزوا».
+  [/^(.{3,})ا$/, '$1'],
+  // The regular broken plurals: «مفاتيح», «حقائب», «خواتم», «محافظ».
+  [/^(.{2})ا(.)ي(.)$/, '$1$2ا$3'],
+  [/^(.{2})اي([^هي])$/, '$1ي$2'],
+  [/^(.)وا(.[^هي])$/, '$1ا$2'],
+  [/^(م.)ا(.[^هي])$/, '$1$2'],
   // English plurals.
   [/^(.{2,}[^s])s$/, '$1'],
   [/^(.+(?:ch|sh|s|x))es$/, '$1'],

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   countCodePoints,
+  hasLetterOrDigit,
   normaliseMultilineText,
   normaliseSingleLineText,
 } from './normalisation';
@@ -10,6 +11,9 @@ export interface LengthRange {
   min: number;
   max: number;
 }
+
+/** The `format` of the issue for required text that has no letter or digit. */
+export const LETTER_OR_DIGIT_FORMAT = 'letter-or-digit';
 
 /** Longer input is refused before normalisation reads it. */
 const MAX_RAW_TEXT_LENGTH = 50_000;
@@ -26,6 +30,14 @@ function createTextSchema(
         code: 'too_big',
         origin: 'string',
         maximum: max,
+        input,
+      });
+      return z.NEVER;
+    }
+    if (min > 0 && text !== '' && !hasLetterOrDigit(text)) {
+      context.issues.push({
+        code: 'invalid_format',
+        format: LETTER_OR_DIGIT_FORMAT,
         input,
       });
       return z.NEVER;

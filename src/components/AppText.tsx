@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { preventRefNoLineBreaks } from '../../domain/text/lineBreaks';
 import { useLocale } from '../i18n/useLocale';
 import { colors, type ColorName } from '../theme/colors';
 import {
@@ -25,6 +26,7 @@ export default function AppText({
   color,
   isCentered = false,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const { direction } = useLocale();
@@ -39,7 +41,11 @@ export default function AppText({
         isCentered ? styles.centered : styles.startAligned,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string'
+        ? preventRefNoLineBreaks(children)
+        : children}
+    </Text>
   );
 }
 

@@ -8,10 +8,17 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 import type { RefusalReason } from '../../domain/refusal';
+import { LETTER_OR_DIGIT_FORMAT } from '../../domain/text/textSchema';
 import { useLocale } from '../i18n/useLocale';
 
 /** A refinement names its message with `params: { reason }`. */
 function describeIssue(issue: z.core.$ZodRawIssue, t: TFunction): string {
+  if (
+    issue.code === 'invalid_format' &&
+    issue.format === LETTER_OR_DIGIT_FORMAT
+  ) {
+    return t('validation.letterOrDigitRequired');
+  }
   switch (issue.code) {
     case 'too_small':
       if (issue.origin === 'number') {

@@ -10,6 +10,7 @@ import {
 import { DAY_MS } from '../../../domain/dateTime';
 import type { Attachment } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
+import { hasLetterOrDigit } from '../../../domain/text/normalisation';
 import {
   deleteAttachmentObjects,
   verifyAttachment,
@@ -47,7 +48,7 @@ function requireTransition(
       `complaintId=${complaint.id} is past its reopen deadline`,
     );
   }
-  if (transition.isTextRequired && !text) {
+  if (transition.isTextRequired && !hasLetterOrDigit(text ?? '')) {
     throw new RefusalError(
       'reply-required',
       `transition=${transition.name} requires text`,

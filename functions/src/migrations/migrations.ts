@@ -1,4 +1,5 @@
 import type { Migration } from './migration';
+import { rebuildPostSearchTokens } from './rebuildPostSearchTokens';
 
 /** In the order of their numbers, starting at 1. docs/stored-data.md describes how to add one. */
-export const MIGRATIONS: Migration[] = [];
+export const MIGRATIONS: Migration[] = [rebuildPostSearchTokens];

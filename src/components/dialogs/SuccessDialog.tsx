@@ -34,7 +34,13 @@ export default function SuccessDialog({
           <AppText variant="secondary" isCentered>
             {codeLabel}
           </AppText>
-          <AppText variant="headline" isCentered selectable>
+          <AppText
+            variant="headline"
+            isCentered
+            selectable
+            adjustsFontSizeToFit
+            numberOfLines={1}
+          >
             {isolateLeftToRight(code)}
           </AppText>
         </Column>

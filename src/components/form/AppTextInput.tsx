@@ -1,11 +1,15 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { convertToLatinDigits } from '../../../domain/text/normalisation';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
 import { MAX_FONT_SCALE, typography } from '../../theme/typography';
 import AppIcon, { type IconName } from '../AppIcon';
 import { inputStyles } from './inputStyles';
+
+/** Android ignores `writingDirection`, and orders text without letters by the view's direction. */
+const LEFT_TO_RIGHT_LAYOUT = { direction: 'ltr' } as const;
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -25,10 +29,18 @@ export default function AppTextInput({
   trailing,
   style,
   onBlur,
+  onChangeText,
   ...inputProps
 }: AppTextInputProps): ReactNode {
   const { direction } = useLocale();
   const [isFocused, setIsFocused] = useState(false);
+  const isPhoneNumber = inputProps.keyboardType === 'phone-pad';
+
+  function changeText(text: string): void {
+    // Groups of Arabic-Indic digits display in reverse order, even in a left-to-right field.
+    onChangeText?.(isPhoneNumber ? convertToLatinDigits(text) : text);
+  }
+
   return (
     <View
       style={[
@@ -44,6 +56,7 @@ export default function AppTextInput({
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primaryText}
         {...inputProps}
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={event => {
           setIsFocused(false);
@@ -52,7 +65,10 @@ export default function AppTextInput({
         style={[
           styles.input,
           styles[direction],
-          isLeftToRight && styles.leftToRight,
+          (isLeftToRight || isPhoneNumber) && [
+            styles.leftToRight,
+            LEFT_TO_RIGHT_LAYOUT,
+          ],
           inputProps.multiline && styles.multiline,
           style,
         ]}

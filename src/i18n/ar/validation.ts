@@ -3,6 +3,7 @@ import type { ArabicTranslation } from '../translationTypes';
 
 export const validation: ArabicTranslation<typeof english> = {
   required: 'هذا الحقل مطلوب',
+  letterOrDigitRequired: 'يجب أن يتضمن النص حرفًا أو رقمًا على الأقل',
   invalid: 'القيمة غير صحيحة',
   minLength_zero: 'هذا الحقل مطلوب',
   minLength_one: 'يلزم حرف واحد على الأقل',

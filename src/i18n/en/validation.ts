@@ -1,5 +1,6 @@
 export const validation = {
   required: 'This is required',
+  letterOrDigitRequired: 'Include at least one letter or digit',
   invalid: 'This is not valid',
   minLength_one: 'Enter at least {{count}} character',
   minLength_other: 'Enter at least {{count}} characters',

@@ -156,6 +156,7 @@ test('of two concurrent transitions, the second is stale', async () => {
 test.each([
   ['officer-roads', 'submitted', 'rejected', undefined],
   ['officer-roads', 'received', 'rejected', '\u200F\u200B'],
+  ['officer-roads', 'received', 'rejected', '\uFE0F'],
   ['citizen-a', 'resolved', 'in_progress', '   '],
 ])(
   '%s needs a reason to change %s to %s',

@@ -1,0 +1,21 @@
+import { listQueryTokenGroups } from '../../../domain/lostFound/postSearch';
+import { seedMigratedDatabase } from '../../fixtures/releasedData';
+import { setUpTestServer } from '../../fixtures/testServer';
+
+const server = setUpTestServer();
+
+test.each([
+  ['مفاتيحي', 'مفاتيح على الشاطئ'],
+  ['بمقعد', 'مفاتيح على الشاطئ'],
+  ['wallets', 'Brown leather wallet'],
+])('%j finds the post %j of version 0.1.0', async (searchText, title) => {
+  await seedMigratedDatabase(server);
+  const [tokens] = listQueryTokenGroups(searchText);
+
+  const { docs } = await server.firestore
+    .collection('lostFoundPosts')
+    .where('searchTokens', 'array-contains-any', tokens)
+    .get();
+
+  expect(docs.map(document => document.get('title'))).toEqual([title]);
+});

@@ -84,8 +84,6 @@ async function startSuite(
     environment: {
       // The hub's locator file is in TMPDIR, and named only by the project id.
       TMPDIR: projectDirectory,
-      // Invocations run in their order of arrival, with one process for each function.
-      FUNCTIONS_EMULATOR_PARALLEL: '1',
       JAVA_TOOL_OPTIONS: `${JAVA_OPTIONS} ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
     },
   });

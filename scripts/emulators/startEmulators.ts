@@ -59,8 +59,9 @@ export async function startEmulators({
     workingDirectory: projectDirectory,
     environment: {
       METADATA_SERVER_DETECTION: EMULATOR_ENVIRONMENT.METADATA_SERVER_DETECTION,
-      // Each concurrent invocation takes a process of about 130 MB. The default is 50.
-      FUNCTIONS_EMULATOR_PARALLEL: '3',
+      // Each concurrent invocation would take a process of about 130 MB. Tests and
+      // benchmarks also rely on invocations finishing in their order of arrival.
+      FUNCTIONS_EMULATOR_PARALLEL: '1',
       // In seconds. The default of 10 is too short on a loaded machine.
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       // Discovery uses a file instead of a port, which two CLI processes could both select.

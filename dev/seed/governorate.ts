@@ -32,6 +32,9 @@ export const DEMO_SETTINGS: PublicSettings = {
   contactPhone: '+96824000000',
   contactEmail: 'help@governorate.example',
   emergencyPhone: '9999',
+  minimumAppVersion: null,
+  androidStoreUrl: 'https://governorate.example/jiwar/android',
+  iosStoreUrl: 'https://governorate.example/jiwar/ios',
 };
 
 export const DEMO_DEPARTMENTS: Department[] = [

@@ -1,5 +1,6 @@
 export const COMPLAINT_REFUSAL_REASONS = [
   'complaint-quota-exceeded',
+  'draft-recovered',
   'invalid-transition',
   'stale-status',
   'reply-required',

@@ -10,6 +10,11 @@ import {
   convertToLatinDigits,
   removeInvisibleCharacters,
 } from '../text/normalisation';
+import {
+  normaliseVersion,
+  STORE_URL_PATTERN,
+  VERSION_PATTERN,
+} from './updatePolicy';
 
 const MAX_SMS_DAILY_BUDGET = 1_000_000;
 
@@ -24,6 +29,26 @@ const trimmedTextSchema = z
 const dialStringSchema = trimmedTextSchema
   .transform(text => text.replace(/[\s().\p{Pd}]/gu, ''))
   .pipe(z.string().regex(/^\+?\d{2,17}$/));
+
+const minimumVersionSchema = trimmedTextSchema
+  .nullable()
+  .transform(text => (text ? normaliseVersion(text) : null))
+  .refine(version => version === null || VERSION_PATTERN.test(version), {
+    params: { reason: 'invalid-app-version' },
+  });
+
+/** The scheme can be omitted, as a browser's address bar does. */
+const storeUrlSchema = z
+  .string()
+  .max(2000)
+  .transform(text => removeInvisibleCharacters(text).trim())
+  .nullable()
+  .transform(text =>
+    text ? text.replace(/^(https:\/\/)?/i, 'https://') : null,
+  )
+  .refine(url => url === null || STORE_URL_PATTERN.test(url), {
+    params: { reason: 'invalid-store-url' },
+  });
 
 export const settingsInputSchema = z.object({
   ...bilingualNameShape,
@@ -44,6 +69,9 @@ export const settingsInputSchema = z.object({
     .pipe(z.email().nullable())
     .nullable(),
   emergencyPhone: dialStringSchema,
+  minimumAppVersion: minimumVersionSchema,
+  androidStoreUrl: storeUrlSchema,
+  iosStoreUrl: storeUrlSchema,
   domesticSmsDailyBudget: z.int().min(1).max(MAX_SMS_DAILY_BUDGET),
   foreignSmsDailyBudget: z.int().min(0).max(MAX_SMS_DAILY_BUDGET),
   reservedSmsDailyBudget: z.int().min(1).max(MAX_SMS_DAILY_BUDGET),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { coordinatesSchema } from '../geography/coordinates';
+import { updatePolicySchema } from './updatePolicy';
 
 /** `settings/public`: everything that is particular to one governorate. */
 export const publicSettingsSchema = z.object({
@@ -17,6 +18,7 @@ export const publicSettingsSchema = z.object({
   contactPhone: z.string(),
   contactEmail: z.string().nullable().default(null),
   emergencyPhone: z.string(),
+  ...updatePolicySchema.shape,
 });
 
 export type PublicSettings = z.infer<typeof publicSettingsSchema>;

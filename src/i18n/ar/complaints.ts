@@ -25,6 +25,8 @@ export const complaints: ArabicTranslation<typeof english> = {
     system: 'تلقائيًا',
   },
   refusals: {
+    'draft-recovered':
+      'تعذّرت قراءة جزء من هذه المسودة. يرجى مراجعة كل خطوة قبل إرسالها.',
     'complaint-quota-exceeded':
       'لا يمكن تقديم أكثر من 10 شكاوى خلال 24 ساعة. حُفظت هذه الشكوى وستُرسل بعد {{retryAt}}.',
     'invalid-transition': 'لا يمكن إجراء هذا التغيير على الحالة.',

@@ -23,6 +23,8 @@ export const complaints = {
     system: 'Automatic',
   },
   refusals: {
+    'draft-recovered':
+      'Part of this draft could not be read. Check each step before you send it.',
     'complaint-quota-exceeded':
       'You can submit up to 10 complaints in 24 hours. This one is saved and will be sent after {{retryAt}}.',
     'invalid-transition': 'This status change is not allowed.',

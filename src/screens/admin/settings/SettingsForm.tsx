@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type * as z from 'zod';
 import { importServiceArea } from '../../../../domain/geography/importServiceArea';
-import { settingsInputSchema } from '../../../../domain/settings/contracts';
+import type { settingsInputSchema } from '../../../../domain/settings/contracts';
 import type { PrivateSettings } from '../../../../domain/settings/settings';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import NumberField from '../../../components/form/NumberField';
@@ -14,8 +14,10 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { updateSettings } from '../../../services/settingsService';
+import { APP_VERSION } from '../../../utils/appVersion';
 import BilingualNameFields from '../catalogue/BilingualNameFields';
 import ServiceAreaFields from './ServiceAreaFields';
+import { createSettingsFormSchema } from './settingsFormSchema';
 
 const BLANK_SETTINGS = {
   nameAr: '',
@@ -27,6 +29,9 @@ const BLANK_SETTINGS = {
   contactPhone: '',
   contactEmail: '',
   emergencyPhone: '',
+  minimumAppVersion: '',
+  androidStoreUrl: '',
+  iosStoreUrl: '',
 };
 
 const CODE_INPUT_PROPS = {
@@ -47,7 +52,8 @@ export default function SettingsForm({
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
   const { settings } = useGovernorate();
-  const form = useValidatedForm(settingsInputSchema, {
+  const schema = createSettingsFormSchema(settings?.minimumAppVersion ?? null);
+  const form = useValidatedForm(schema, {
     ...(settings ?? BLANK_SETTINGS),
     ...privateSettings,
   });
@@ -146,6 +152,29 @@ export default function SettingsForm({
         name="queuedSmsDailyBudget"
         label={t('settings.queuedBudget')}
         hint={t('settings.queuedBudgetHint')}
+      />
+      <SectionHeading title={t('appUpdate.settingsHeading')} />
+      <TextField
+        {...CODE_INPUT_PROPS}
+        control={control}
+        name="minimumAppVersion"
+        label={t('appUpdate.minimumVersion')}
+        hint={t('appUpdate.minimumVersionHint', { version: APP_VERSION })}
+        keyboardType="numbers-and-punctuation"
+      />
+      <TextField
+        {...CODE_INPUT_PROPS}
+        control={control}
+        name="androidStoreUrl"
+        label={t('appUpdate.androidStoreUrl')}
+        keyboardType="url"
+      />
+      <TextField
+        {...CODE_INPUT_PROPS}
+        control={control}
+        name="iosStoreUrl"
+        label={t('appUpdate.iosStoreUrl')}
+        keyboardType="url"
       />
     </FormScreenLayout>
   );

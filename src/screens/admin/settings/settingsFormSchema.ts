@@ -1,0 +1,23 @@
+import { settingsInputSchema } from '../../../../domain/settings/contracts';
+import { isAppOutdated } from '../../../utils/appVersion';
+
+/** Adds the checks that need the admin's own app version, or all of the fields. */
+export function createSettingsFormSchema(
+  storedMinimumAppVersion: string | null,
+): typeof settingsInputSchema {
+  return settingsInputSchema
+    .refine(
+      ({ minimumAppVersion }) =>
+        minimumAppVersion === storedMinimumAppVersion ||
+        !isAppOutdated(minimumAppVersion),
+      {
+        path: ['minimumAppVersion'],
+        params: { reason: 'app-version-too-new' },
+      },
+    )
+    .refine(
+      ({ minimumAppVersion, androidStoreUrl, iosStoreUrl }) =>
+        !minimumAppVersion || androidStoreUrl || iosStoreUrl,
+      { path: ['androidStoreUrl'], params: { reason: 'store-url-required' } },
+    );
+}

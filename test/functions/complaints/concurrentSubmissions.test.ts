@@ -1,17 +1,23 @@
-import { seedComplaint } from '../../fixtures/complaints';
+import { buildSubmission } from '../../fixtures/complaints';
+import { setUpHandlerProcesses } from '../../fixtures/handlerProcesses';
 import { countOutcomes, setUpTestServer } from '../../fixtures/testServer';
 
-// Without the in-process queue, each call behaves as if it ran in its own instance.
-jest.mock('../../../functions/src/database/runSerially', () => ({
-  runSerially: (_key, runTask) => runTask(),
-}));
-
 const server = setUpTestServer();
+const processes = setUpHandlerProcesses(server);
 const NOW = new Date('2027-03-10T08:00:00Z');
 
-function submitConcurrently(callCount, overrides = {}) {
+function submitComplaintAs(uid, overrides) {
+  return processes.callFunction(
+    uid,
+    'submitComplaint',
+    buildSubmission(overrides),
+    { now: NOW },
+  );
+}
+
+function submitConcurrently(callCount, overrides) {
   return Array.from({ length: callCount }, () =>
-    seedComplaint(server, { now: NOW, ...overrides }),
+    submitComplaintAs('citizen-a', overrides),
   );
 }
 
@@ -19,7 +25,7 @@ test('gives 50 concurrent submissions 50 references without a gap', async () => 
   const citizens = await server.seedCitizens(50);
 
   const results = await Promise.all(
-    citizens.map(owner => seedComplaint(server, { owner, now: NOW })),
+    citizens.map(({ id }) => submitComplaintAs(id)),
   );
 
   expect(results.map(({ refNo }) => refNo).sort()).toEqual(
@@ -28,9 +34,9 @@ test('gives 50 concurrent submissions 50 references without a gap', async () => 
 });
 
 test('uses one reference and one unit of quota for a draft that is sent 10 times at once', async () => {
-  await Promise.all(submitConcurrently(10, { draftId: 'draft' }));
+  await Promise.all(submitConcurrently(10, { draftId: 'draft-0001' }));
 
-  expect(await seedComplaint(server, { now: NOW })).toMatchObject({
+  expect(await submitComplaintAs('citizen-a')).toMatchObject({
     refNo: 'C-2027-000002',
   });
 });

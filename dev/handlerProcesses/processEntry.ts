@@ -1,0 +1,4 @@
+import { callables } from '../../functions/src/features';
+import { serveCalls } from './serveCalls';
+
+serveCalls(callables);

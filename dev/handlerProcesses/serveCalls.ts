@@ -1,0 +1,37 @@
+import type { Callable } from '../../functions/src/runtime/callable';
+import { createCallableFunctions } from '../../functions/src/runtime/callableFunctions';
+import { fakeServerDependencies } from '../functions/fakeServerDependencies';
+import { runCallable } from '../functions/runCallable';
+import { createEmulatorContext } from '../seed/createEmulatorContext';
+import type { CallMessage, ResponseMessage } from './messages';
+
+function handleCall(
+  callables: Callable[],
+  { callId, now, ...call }: CallMessage,
+): Promise<ResponseMessage> {
+  const functions = createCallableFunctions(
+    {
+      ...fakeServerDependencies,
+      logger: { logInfo() {}, logError: console.error },
+      getCurrentTime: () => new Date(now ?? Date.now()),
+    },
+    callables,
+    {},
+  );
+  return runCallable(functions, call).then(
+    result => ({ callId, result }),
+    ({ message, details }) => ({ callId, error: { message, details } }),
+  );
+}
+
+/** The body of a process that `startHandlerProcesses` forks. */
+export async function serveCalls(callables: Callable[]): Promise<void> {
+  process.once('disconnect', () => process.exit());
+  const [projectId] = process.argv.slice(2);
+  // Opens the connection, so that no call's duration includes it.
+  await createEmulatorContext(projectId).firestore.doc('settings/public').get();
+  process.on('message', async (message: CallMessage) =>
+    process.send?.(await handleCall(callables, message)),
+  );
+  process.send?.('ready');
+}

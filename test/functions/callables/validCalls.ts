@@ -154,6 +154,7 @@ function listConfigurationCalls() {
   const requestsByName = {
     updateSettings: {
       ...DEMO_SETTINGS,
+      minimumAppVersion: '0.1.0',
       domesticSmsDailyBudget: 500,
       foreignSmsDailyBudget: 50,
     },

@@ -88,7 +88,7 @@ async function requireBudget(
 }
 
 function getAddressCounter(
-  context: PublicContext & { sourceAddress?: string },
+  context: PublicContext,
   { hourlyCodesPerAddress }: PrivateSettings,
 ): SendCounter | null {
   const { firestore, now, sourceAddress } = context;

@@ -9,6 +9,7 @@ import type {
 import { RefusalError } from '../../../domain/refusal';
 import { authoriseCaller } from './authoriseCaller';
 import type { CallerContext, PublicContext, ServerContext } from './context';
+import { getSourceAddress } from './getSourceAddress';
 
 /** A contract with its handler. */
 export interface Callable {
@@ -47,9 +48,13 @@ export function definePublicCallable<Contract extends PublicCallableContract>(
 ): Callable {
   return {
     name: contract.name,
-    handleRequest: (context, { auth, data }) =>
+    handleRequest: (context, { auth, data, rawRequest }) =>
       handler(
-        { ...context, callerId: auth?.uid ?? null },
+        {
+          ...context,
+          callerId: auth?.uid ?? null,
+          sourceAddress: getSourceAddress(rawRequest.headers),
+        },
         parseInput(contract, data),
       ),
   };

@@ -14,6 +14,8 @@ export interface ServerContext extends ServerDependencies {
 export interface PublicContext extends ServerContext {
   /** The uid of the caller's token, or null for a guest. The account can be deleted. */
   callerId: string | null;
+  /** Null in the emulator, which has no front end to report it. */
+  sourceAddress: string | null;
 }
 
 export interface CallerContext extends ServerContext {

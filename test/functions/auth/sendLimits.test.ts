@@ -1,3 +1,4 @@
+import { createFunctions } from '../../../functions/src/createFunctions';
 import { buildPhone, createSignInCalls } from '../../fixtures/signInCodes';
 import {
   buildRefusal,
@@ -184,4 +185,20 @@ test('a burst from one source address does not exceed its limit', async () => {
 
   expect(server.smsMessages.length).toBeLessThanOrEqual(5);
   expect(outcomes['rate-limited']).toBe(20 - server.smsMessages.length);
+});
+
+test("the caller's own X-Forwarded-For entries do not lift the address limit", async () => {
+  await setLimits({ hourlyCodesPerAddress: 1 });
+  const callFunction = index =>
+    createFunctions(server.dependencies).requestCode.run({
+      data: { phone: buildPhone(index) },
+      rawRequest: {
+        headers: { 'x-forwarded-for': `198.51.100.${index},${sourceAddress}` },
+      },
+    });
+  await callFunction(1);
+
+  await expect(callFunction(2)).rejects.toMatchObject(
+    buildRefusal('rate-limited'),
+  );
 });

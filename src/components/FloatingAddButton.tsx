@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../theme/colors';
 import { radii, shadows, sizes, spacing } from '../theme/metrics';
 import type { ButtonAction } from './AppButton';
+import FlashMessageInset from './feedback/FlashMessageInset';
 import IconButton from './IconButton';
 
 export default function FloatingAddButton({
@@ -10,21 +11,27 @@ export default function FloatingAddButton({
   onPress,
 }: ButtonAction): ReactNode {
   return (
-    <IconButton
-      icon="add"
-      label={label}
-      color="onPrimary"
-      onPress={onPress}
-      style={styles.button}
-    />
+    <FlashMessageInset style={styles.corner}>
+      <IconButton
+        icon="add"
+        label={label}
+        color="onPrimary"
+        onPress={onPress}
+        style={styles.button}
+      />
+    </FlashMessageInset>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
+  corner: {
     position: 'absolute',
-    bottom: spacing.lg,
+    bottom: 0,
     end: spacing.lg,
+    paddingBottom: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  button: {
     width: sizes.button,
     height: sizes.button,
     borderRadius: radii.circle,

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import AppIcon, { type IconName } from '../components/AppIcon';
 import AppPressable from '../components/AppPressable';
 import AppText from '../components/AppText';
+import FlashMessageInset from '../components/feedback/FlashMessageInset';
 import { colors } from '../theme/colors';
 import { iconSizes, sizes } from '../theme/metrics';
 import { fontFamilies } from '../theme/typography';
@@ -37,40 +38,42 @@ export default function AppTabBar({
   insets,
 }: BottomTabBarProps): ReactNode {
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const { title, tabBarIcon: renderIcon } =
-          descriptors[route.key].options;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primaryText' : 'textMuted';
-        return (
-          <AppPressable
-            key={route.key}
-            role="tab"
-            aria-label={title}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name, route.params)}
-            style={styles.tab}
-          >
-            {renderIcon?.({
-              focused: isSelected,
-              color: colors[color],
-              size: iconSizes.header,
-            })}
-            <AppText
-              variant="caption"
-              color={color}
-              isCentered
-              maxFontSizeMultiplier={1.2}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.label}
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <FlashMessageInset role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const { title, tabBarIcon: renderIcon } =
+            descriptors[route.key].options;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primaryText' : 'textMuted';
+          return (
+            <AppPressable
+              key={route.key}
+              role="tab"
+              aria-label={title}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route.name, route.params)}
+              style={styles.tab}
             >
-              {title}
-            </AppText>
-          </AppPressable>
-        );
-      })}
+              {renderIcon?.({
+                focused: isSelected,
+                color: colors[color],
+                size: iconSizes.header,
+              })}
+              <AppText
+                variant="caption"
+                color={color}
+                isCentered
+                maxFontSizeMultiplier={1.2}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
+                {title}
+              </AppText>
+            </AppPressable>
+          );
+        })}
+      </FlashMessageInset>
     </View>
   );
 }
@@ -78,11 +81,11 @@ export default function AppTabBar({
 const styles = StyleSheet.create({
   label: { fontFamily: fontFamilies.regular },
   bar: {
-    flexDirection: 'row',
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  tabs: { flexDirection: 'row' },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -37,9 +37,9 @@ const FORMULA_START = /^[=+\-@\t\r\uFF1D\uFF0B\uFF0D\uFF20]/;
 const COLUMN_TITLES: Record<Language, string[]> = {
   ar: [
     'الرقم المرجعي',
-    'الجهة',
+    'الجهة المختصة',
     'التصنيف',
-    'العنوان',
+    'موضوع الشكوى',
     'الحالة',
     'عدد المؤيدين',
     'تاريخ التقديم',

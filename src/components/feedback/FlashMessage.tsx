@@ -4,10 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useStores } from '../../stores/StoresContext';
 import { colors } from '../../theme/colors';
-import { iconSizes, sizes, spacing } from '../../theme/metrics';
+import { iconSizes, radii, shadows, sizes, spacing } from '../../theme/metrics';
 import AppIcon from '../AppIcon';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
+import KeyboardPaddedView from '../layout/KeyboardPaddedView';
 
 const MIN_DURATION_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;
@@ -18,7 +19,10 @@ const ICON_BY_TONE = {
 } as const;
 
 export default function FlashMessage(): ReactNode {
-  const { message, dismissMessage } = useStore(useStores().flashMessageStore);
+  const { messages, bottomInset, dismissMessage } = useStore(
+    useStores().flashMessageStore,
+  );
+  const [message] = messages;
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -37,38 +41,49 @@ export default function FlashMessage(): ReactNode {
     return null;
   }
   return (
-    <AppPressable
-      role="alert"
-      aria-label={message.text}
-      onPress={dismissMessage}
-      style={[
-        styles.bar,
-        { top: insets.top, backgroundColor: colors[message.tone] },
-      ]}
-    >
-      <AppIcon
-        name={ICON_BY_TONE[message.tone]}
-        size={iconSizes.header}
-        color="textInverse"
-      />
-      <AppText variant="label" color="textInverse" style={styles.text}>
-        {message.text}
-      </AppText>
-    </AppPressable>
+    <KeyboardPaddedView style={styles.overlay}>
+      {' '}
+      <AppPressable
+        role="alert"
+        aria-label={message.text}
+        onPress={dismissMessage}
+        style={[
+          styles.bar,
+          {
+            marginBottom: insets.bottom + bottomInset + spacing.md,
+            backgroundColor: colors[message.tone],
+          },
+        ]}
+      >
+        <AppIcon
+          name={ICON_BY_TONE[message.tone]}
+          size={iconSizes.header}
+          color="textInverse"
+        />
+        <AppText variant="label" color="textInverse" style={styles.text}>
+          {message.text}
+        </AppText>
+      </AppPressable>
+    </KeyboardPaddedView>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: {
+    ...StyleSheet.absoluteFillObject,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   bar: {
-    position: 'absolute',
-    start: 0,
-    end: 0,
-    minHeight: sizes.appBar,
+    minHeight: sizes.touchTarget,
+    marginHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    boxShadow: shadows.floating,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   text: { flex: 1 },
 });

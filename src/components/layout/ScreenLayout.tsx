@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import FlashMessageInset from '../feedback/FlashMessageInset';
 import OfflineBanner from '../feedback/OfflineBanner';
 import AppBar from './AppBar';
 import KeyboardPaddedView from './KeyboardPaddedView';
@@ -51,7 +52,9 @@ export default function ScreenLayout({
         <View style={[styles.fill, { backgroundColor: colors[color] }]}>
           {children}
         </View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <FlashMessageInset style={styles.footer}>{footer}</FlashMessageInset>
+        ) : null}
       </KeyboardPaddedView>
     </View>
   );

@@ -3,7 +3,7 @@ import type { ArabicTranslation } from '../translationTypes';
 
 export const announcements: ArabicTranslation<typeof english> = {
   title: 'الأخبار والإعلانات',
-  detailTitle: 'تفاصيل الخبر',
+  detailTitle: 'تفاصيل الإعلان',
   type: {
     news: 'خبر',
     service: 'تنويه خدمي',
@@ -19,6 +19,7 @@ export const announcements: ArabicTranslation<typeof english> = {
   bodyEn: 'النص بالإنجليزية',
   image: 'صورة (اختياري)',
   deleteMessage: 'سيُحذف الإعلان لدى الجميع.',
+  openImage: 'تكبير الصورة',
   emptyTitle: 'لا توجد إعلانات',
   emptyMessage: 'تظهر هنا الأخبار والتنويهات الخدمية فور نشرها.',
   refusals: {

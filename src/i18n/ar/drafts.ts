@@ -8,7 +8,7 @@ export const drafts: ArabicTranslation<typeof english> = {
     sending: 'جارٍ الإرسال',
     needsAttention: 'تحتاج إلى مراجعتك',
   },
-  untitled: 'شكوى بلا عنوان',
+  untitled: 'شكوى بلا موضوع',
   open: 'فتح المسودة',
   resume: 'إكمال المسودة',
   delete: 'حذف المسودة',

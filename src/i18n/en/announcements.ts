@@ -16,6 +16,7 @@ export const announcements = {
   bodyEn: 'Text in English',
   image: 'Image (optional)',
   deleteMessage: 'The announcement is removed for everyone.',
+  openImage: 'Enlarge image',
   emptyTitle: 'No announcements',
   emptyMessage: 'News and service notices appear here when they are published.',
   refusals: {

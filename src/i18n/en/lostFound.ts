@@ -21,6 +21,7 @@ export const lostFound = {
     resolved: 'Resolved',
     expired: 'Expired',
   },
+  postTitle: 'Title',
   titlePlaceholder: 'Brown leather wallet',
   descriptionHint: 'Leave out one detail that only the owner would know.',
   itemCategory: 'Kind of item (optional)',

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppIcon, { type IconName } from '../../components/AppIcon';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
+import FlashMessageInset from '../../components/feedback/FlashMessageInset';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import IconButton from '../../components/IconButton';
 import KeyboardPaddedView from '../../components/layout/KeyboardPaddedView';
@@ -59,12 +60,12 @@ export default function SignInLayout({
           </Column>
           {children}
         </ScrollContent>
-        <Column gap="sm" style={styles.footer}>
+        <FlashMessageInset style={styles.footer}>
           {errorText !== null && (
             <InlineNotice tone="danger" text={errorText} />
           )}
           {submitButton}
-        </Column>
+        </FlashMessageInset>
       </KeyboardPaddedView>
       <AmberBar />
     </Column>
@@ -89,5 +90,9 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     borderRadius: radii.control,
   },
-  footer: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.lg,
+  },
 });

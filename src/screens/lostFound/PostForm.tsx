@@ -140,7 +140,7 @@ export default function PostForm({
       <TextField
         control={control}
         name="title"
-        label={t('common.title')}
+        label={t('lostFound.postTitle')}
         placeholder={t('lostFound.titlePlaceholder')}
         maxCodePoints={POST_TITLE_LENGTH.max}
         returnKeyType="next"

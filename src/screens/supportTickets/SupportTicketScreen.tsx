@@ -31,7 +31,7 @@ export default function SupportTicketScreen({
   const remoteThread = useThread(ticketId);
 
   const closeButton = (
-    <ModalButton variant="link" label={t('common.close')}>
+    <ModalButton variant="link" label={t('supportTickets.close')}>
       {closeModal => (
         <ServerActionDialog
           title={t('supportTickets.closeTitle')}

@@ -149,7 +149,7 @@ test.each(['citizen-a', 'admin'])(
     const { ticketId } = await seedTicket(server);
     await openLink(await launchApp(uid), `jiwar://tickets/${ticketId}`);
 
-    await pressControls('Close', 'Close ticket');
+    await pressControls('Close ticket', 'Close ticket');
 
     expect(await screen.findByText('This ticket is closed.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Write a message')).toBeNull();

@@ -8,9 +8,10 @@ const DIGIT_GROUP = `(?:${DIGITS}|\\(\\+?${DIGITS}\\))`;
 const GROUP_SEPARATOR = '(?:[-–.:/]| [-–] |[ \u00A0]{0,2})';
 /** From a Latin letter to the next Arabic character. Its numbers are already in order. */
 const LATIN_RUN = '[A-Za-z][^\u0600-\u06FF\uFB50-\uFDFF\uFE70-\uFEFC\\n]*';
+const ISOLATED_RUN = `${LEFT_TO_RIGHT_ISOLATE}[^${POP_DIRECTIONAL_ISOLATE}]*`;
 
-const LATIN_RUN_OR_NUMBER = new RegExp(
-  `${LATIN_RUN}|(\\+?${DIGIT_GROUP}(?:${GROUP_SEPARATOR}${DIGIT_GROUP})*)`,
+const ORDERED_RUN_OR_NUMBER = new RegExp(
+  `${LATIN_RUN}|${ISOLATED_RUN}|(\\+?${DIGIT_GROUP}(?:${GROUP_SEPARATOR}${DIGIT_GROUP})*)`,
   'g',
 );
 const SINGLE_DIGIT_GROUP = new RegExp(`^${DIGITS}$`);
@@ -24,7 +25,7 @@ export function isolateLeftToRight(text: string): string {
 
 /** Keeps the digit groups of each phone number, date and range in a user's text in order. */
 export function isolateNumbers(text: string): string {
-  return text.replace(LATIN_RUN_OR_NUMBER, (match, numberText?: string) =>
+  return text.replace(ORDERED_RUN_OR_NUMBER, (match, numberText?: string) =>
     numberText === undefined || SINGLE_DIGIT_GROUP.test(numberText)
       ? match
       : isolateLeftToRight(

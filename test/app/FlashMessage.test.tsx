@@ -4,10 +4,12 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { createFakeDependencies } from '../../dev/fakes/createFakeDependencies';
 import FlashMessage from '../../src/components/feedback/FlashMessage';
 import FlashMessageInset from '../../src/components/feedback/FlashMessageInset';
+import { createI18n } from '../../src/i18n/createI18n';
 import { DependenciesContext } from '../../src/platform/DependenciesContext';
 import { createFlashMessageStore } from '../../src/stores/flashMessageStore';
 import { StoresContext } from '../../src/stores/StoresContext';
@@ -33,7 +35,9 @@ function renderMessages(...texts) {
             <Stack.Screen name="Detail" component={View} />
           </Stack.Navigator>
         </NavigationContainer>
-        <FlashMessage />
+        <I18nextProvider i18n={createI18n('en')}>
+          <FlashMessage />
+        </I18nextProvider>
       </StoresContext>
     </DependenciesContext>,
   );

@@ -1,5 +1,7 @@
 import type { User } from '../../../domain/users/user';
 import { requireActiveDepartment } from '../catalogue/departmentGuards';
+import type { AtomicWriter } from '../database/documents';
+import { requireUnchanged } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
 import { requireAnnouncementAccess } from './announcementAccess';
 
@@ -15,14 +17,15 @@ export function resolveDepartmentId(
   return departmentId;
 }
 
-/** Accepts a null `departmentId`, which is the whole governorate. */
+/** A change of the department before `writer` commits is a write conflict. A null `departmentId` is the whole governorate. */
 export async function requireActivePublisher(
   { firestore }: ServerContext,
+  writer: AtomicWriter,
   departmentId: string | null,
 ): Promise<void> {
   if (departmentId !== null) {
-    requireActiveDepartment(
-      await firestore.doc(`departments/${departmentId}`).get(),
-    );
+    const snapshot = await firestore.doc(`departments/${departmentId}`).get();
+    requireActiveDepartment(snapshot);
+    requireUnchanged(writer, snapshot);
   }
 }

@@ -34,7 +34,8 @@ async function createAnnouncementIfAbsent(
   }
 
   const departmentId = resolveDepartmentId(caller, content.departmentId);
-  await requireActivePublisher(context, departmentId);
+  const batch = firestore.batch();
+  await requireActivePublisher(context, batch, departmentId);
   const announcement: Announcement = {
     ...content,
     id: announcementId,
@@ -47,7 +48,6 @@ async function createAnnouncementIfAbsent(
     publishedAt: now,
     updatedAt: now,
   };
-  const batch = firestore.batch();
   batch.create(snapshot.ref, announcement);
   addAuditEntry(context, batch, {
     action: 'created',

@@ -5,6 +5,7 @@ import type { CallableInput } from '../../../domain/callableContract';
 import type { Attachment } from '../../../domain/media/attachment';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { parseDocument } from '../database/documents';
+import { retryOnWriteConflict } from '../database/optimisticWrites';
 import { deleteAttachmentObjects } from '../media/attachments';
 import { reconcileAttachments } from '../media/reconcileAttachments';
 import type { CallerContext } from '../runtime/context';
@@ -34,7 +35,7 @@ async function writeAnnouncementUpdate(
   requireAnnouncementAccess(caller, announcement);
   const departmentId = resolveDepartmentId(caller, content.departmentId);
   if (departmentId !== announcement.departmentId) {
-    await requireActivePublisher(context, departmentId);
+    await requireActivePublisher(context, transaction, departmentId);
   }
   const { attachments, removedAttachments } = await reconcileAttachments(
     context,
@@ -62,8 +63,10 @@ export async function updateAnnouncement(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
-  const removedAttachments = await context.firestore.runTransaction(
-    transaction => writeAnnouncementUpdate(context, transaction, input),
+  const removedAttachments = await retryOnWriteConflict(() =>
+    context.firestore.runTransaction(transaction =>
+      writeAnnouncementUpdate(context, transaction, input),
+    ),
   );
   await deleteAttachmentObjects(context, removedAttachments);
 }

@@ -8,6 +8,7 @@ import { formatRefNo } from '../../../domain/complaints/referenceNumber';
 import type { Attachment } from '../../../domain/media/attachment';
 import type { User } from '../../../domain/users/user';
 import {
+  requireUnchanged,
   retryOnWriteConflict,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
@@ -19,7 +20,10 @@ import { requireInsideServiceArea } from '../settings/requireInsideServiceArea';
 import { getComplaintReference } from './complaintAccess';
 import { addComplaintEvent, writePublicProjection } from './complaintWrites';
 import { computeDeadline } from './computeDeadline';
-import { requireActiveCategory } from './requireActiveCategory';
+import {
+  requireActiveCategory,
+  requireCategoryOfDepartment,
+} from './requireActiveCategory';
 
 export interface NewComplaint {
   /** The submission event's author, who need not be the owner. Null for the system. */
@@ -83,16 +87,26 @@ async function commitComplaint(
   year: number,
 ): Promise<CreationResult> {
   const { firestore } = context;
-  const [complaintSnapshot, counterSnapshot, ...relatedSnapshots] =
-    await firestore.getAll(
-      getComplaintReference(context, unnumberedComplaint.id),
-      firestore.doc(`counters/complaints-${year}`),
-      ...(relatedWrites?.references ?? []),
-    );
+  const [
+    complaintSnapshot,
+    categorySnapshot,
+    counterSnapshot,
+    ...relatedSnapshots
+  ] = await firestore.getAll(
+    getComplaintReference(context, unnumberedComplaint.id),
+    firestore.doc(`categories/${unnumberedComplaint.categoryId}`),
+    firestore.doc(`counters/complaints-${year}`),
+    ...(relatedWrites?.references ?? []),
+  );
   // A concurrent call with the same id can commit first.
   if (complaintSnapshot.exists) {
     return buildReplayResult(complaintSnapshot);
   }
+  // The category can be deleted while the attachments are verified. Its department is deleted only after it.
+  requireCategoryOfDepartment(
+    unnumberedComplaint.departmentId,
+    categorySnapshot,
+  );
 
   const sequenceNumber: number =
     (counterSnapshot.get('lastSequenceNumber') ?? 0) + 1;
@@ -101,6 +115,7 @@ async function commitComplaint(
     refNo: formatRefNo(year, sequenceNumber),
   };
   const batch = firestore.batch();
+  requireUnchanged(batch, categorySnapshot);
   writeIfUnchanged(batch, counterSnapshot, {
     lastSequenceNumber: sequenceNumber,
   });

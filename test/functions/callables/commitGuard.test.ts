@@ -1,6 +1,6 @@
 import { buildSubmission, seedComplaint } from '../../fixtures/complaints';
 import { readDatabase } from '../../fixtures/databaseScan';
-import { runAfterNextRead } from '../../fixtures/runAfterNextRead';
+import { runAfterNextRead } from '../../fixtures/interleaving';
 import { countOutcomes } from '../../fixtures/testServer';
 import { setUpCallables } from './setUpCallables';
 import { seedValidCalls } from './validCalls';

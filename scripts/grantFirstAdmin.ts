@@ -1,9 +1,7 @@
-import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { parseArgs } from 'node:util';
 import { parseMobileNumber } from '../domain/auth/phoneNumber';
 import { grantAdminRole } from '../functions/src/users/staffRoles';
+import { connectToProject } from './connectToProject';
 
 const USAGE =
   'Usage: npm run grant-admin -- --project <project id> --phone <mobile number in international format>';
@@ -15,11 +13,7 @@ async function grantFirstAdmin(): Promise<void> {
   if (!project || !parseMobileNumber(phone, null)) {
     throw new Error(USAGE);
   }
-  initializeApp({ projectId: project });
-  await grantAdminRole(
-    { auth: getAuth(), firestore: getFirestore(), now: new Date() },
-    phone,
-  );
+  await grantAdminRole(await connectToProject(project), phone);
   console.log(
     `Granted role=admin in project=${project}. Sign in to the app with that number.`,
   );

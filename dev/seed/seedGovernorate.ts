@@ -1,8 +1,6 @@
 import { userSchema, type User } from '../../domain/users/user';
-import {
-  setRoleClaims,
-  type AccountContext,
-} from '../../functions/src/users/accounts';
+import type { AccountContext } from '../../functions/src/users/accountContext';
+import { setRoleClaims } from '../../functions/src/users/accounts';
 import { TEST_ACCOUNTS, type TestAccount } from '../testAccounts';
 import {
   DEMO_CATEGORIES,

@@ -8,6 +8,8 @@ export const userBlockSchema = z.object({
   userId: z.string(),
   blockedUserId: z.string(),
   createdAt: dateTimeSchema,
+  /** Set only for a block inherited from the number's deleted account. A TTL policy deletes it then. */
+  expiresAt: dateTimeSchema.optional(),
 });
 
 export type UserBlock = z.infer<typeof userBlockSchema>;

@@ -29,7 +29,10 @@ export const userSchema = z.object({
   notificationPreferences: notificationPreferencesSchema.prefault({}),
   pushToken: z.string().nullable().default(null),
   suspended: z.boolean().default(false),
+  /** Set only for a suspension inherited from the number's deleted account. */
+  suspensionEndsAt: dateTimeSchema.nullable().default(null),
   deleted: z.boolean().default(false),
+  deletedAt: dateTimeSchema.nullable().default(null),
   createdAt: dateTimeSchema,
 });
 

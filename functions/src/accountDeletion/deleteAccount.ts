@@ -1,35 +1,52 @@
 import { userSchema } from '../../../domain/users/user';
+import { addAuditEntry, type AuditContext } from '../audit/addAuditEntry';
 import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 import { requireAnotherAdmin } from '../users/requireAnotherAdmin';
 
-/** Refuses the account's live tokens. `eraseAccountData` does the rest. */
-export async function deleteAccount(context: CallerContext): Promise<void> {
+/** Ends the account's access and removes its profile. `eraseAccountData` does the rest. */
+export function commitAccountDeletion(
+  context: AuditContext,
+  userId: string,
+): Promise<void> {
   const { firestore, caller, now } = context;
-  const userReference = firestore.doc(`users/${caller.id}`);
-  await firestore.runTransaction(async transaction => {
-    const { role, language, createdAt } = parseDocument(
+  const userReference = firestore.doc(`users/${userId}`);
+  return firestore.runTransaction(async transaction => {
+    const { role, language, suspended, createdAt } = parseDocument(
       userSchema,
       await transaction.get(userReference),
     );
     if (role === 'admin') {
-      await requireAnotherAdmin(firestore, transaction, caller.id);
+      await requireAnotherAdmin(firestore, transaction, userId);
     }
     // The document stays without personal fields, because the rules read `deleted` from it.
     transaction.set(
       userReference,
       userSchema.parse({
-        id: caller.id,
+        id: userId,
         displayName: '',
         phone: '',
         role: 'citizen',
         language,
         createdAt,
         deleted: true,
+        deletedAt: now,
       }),
     );
-    transaction.set(firestore.doc(`accountDeletions/${caller.id}`), {
+    transaction.set(firestore.doc(`accountDeletions/${userId}`), {
       requestedAt: now,
+      wasSuspended: suspended,
     });
+    if (caller?.id !== userId) {
+      addAuditEntry(context, transaction, {
+        action: 'deleted',
+        targetType: 'user',
+        targetId: userId,
+      });
+    }
   });
+}
+
+export function deleteAccount(context: CallerContext): Promise<void> {
+  return commitAccountDeletion(context, context.caller.id);
 }

@@ -26,8 +26,8 @@ export async function setUserSuspended(
         `userId=${userId} has role=admin`,
       );
     }
-    if (user.suspended !== suspended) {
-      transaction.update(userReference, { suspended });
+    if (user.suspended !== suspended || user.suspensionEndsAt !== null) {
+      transaction.update(userReference, { suspended, suspensionEndsAt: null });
       addAuditEntry(context, transaction, {
         action: suspended ? 'suspended' : 'unsuspended',
         targetType: 'user',

@@ -1,7 +1,8 @@
-import type {
-  Firestore,
-  Query,
-  QueryDocumentSnapshot,
+import {
+  FieldValue,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 import type { ServerContext } from '../runtime/context';
 import {
@@ -104,6 +105,13 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
     eraseDocument: deleteDocument,
   },
   {
+    collectionId: 'phoneRestrictions',
+    userField: 'blockerIds',
+    userOperator: 'array-contains',
+    eraseDocument: ({ ref }, _context, userId) =>
+      ref.update({ blockerIds: FieldValue.arrayRemove(userId) }),
+  },
+  {
     collectionId: 'abuseReports',
     userField: 'reporterId',
     eraseDocument: ({ ref }) => ref.update({ reporterId: null }),
@@ -151,6 +159,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   counters: NO_PERSONAL_DATA,
   departments: NO_PERSONAL_DATA,
   departmentStatistics: NO_PERSONAL_DATA,
+  migrations: NO_PERSONAL_DATA,
   officeClosures: NO_PERSONAL_DATA,
   replyTemplates: NO_PERSONAL_DATA,
   services: NO_PERSONAL_DATA,

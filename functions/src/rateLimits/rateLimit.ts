@@ -57,8 +57,8 @@ export function checkRateLimit(
 }
 
 export function getUsageReference(
-  { firestore, caller }: CallerContext,
-  limit: RateLimit,
+  { firestore, caller }: Pick<CallerContext, 'firestore' | 'caller'>,
+  limit: Pick<RateLimit, 'name'>,
 ): DocumentReference {
   return firestore.doc(`rateLimits/${deriveDocumentId(limit.name, caller.id)}`);
 }

@@ -24,7 +24,7 @@ export function getMessageReference(
 }
 
 export function getUserBlockReference(
-  { firestore }: ServerContext,
+  { firestore }: Pick<ServerContext, 'firestore'>,
   userId: string,
   blockedUserId: string,
 ): DocumentReference {

@@ -1,29 +1,11 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { Language } from '../../../domain/language';
 import { userSchema, type User } from '../../../domain/users/user';
+import { deleteAuthUser } from '../accountDeletion/deleteAuthUser';
+import { inheritPhoneRestrictions } from '../accountDeletion/phoneRestrictions';
 import { parseOptionalDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
-import type { ServerContext } from '../runtime/context';
-
-export type AccountContext = Pick<ServerContext, 'auth' | 'firestore' | 'now'>;
-
-function hasAuthErrorCode(error: unknown, code: string): boolean {
-  return error instanceof FirebaseAuthError && error.code === code;
-}
-
-/** Accepts an absent auth user, because `eraseAccountData` can delete it first. */
-export async function releasePhoneNumber(
-  { auth }: AccountContext,
-  uid: string,
-): Promise<void> {
-  try {
-    await auth.updateUser(uid, { phoneNumber: null });
-  } catch (error) {
-    if (!hasAuthErrorCode(error, 'auth/user-not-found')) {
-      throw error;
-    }
-  }
-}
+import type { AccountContext } from './accountContext';
 
 /** A deleted account that still holds `phoneNumber` releases it, and counts as absent. */
 export async function findAuthUid(
@@ -36,7 +18,7 @@ export async function findAuthUid(
   }
   const [{ uid }] = users;
   if ((await context.firestore.doc(`users/${uid}`).get()).get('deleted')) {
-    await releasePhoneNumber(context, uid);
+    await deleteAuthUser(context, uid);
     return null;
   }
   return uid;
@@ -50,7 +32,10 @@ async function createAuthUid(
     return (await auth.createUser({ phoneNumber })).uid;
   } catch (error) {
     // A concurrent call for the same number can create the auth user first.
-    if (hasAuthErrorCode(error, 'auth/phone-number-already-exists')) {
+    if (
+      error instanceof FirebaseAuthError &&
+      error.code === 'auth/phone-number-already-exists'
+    ) {
       return (await auth.getUserByPhoneNumber(phoneNumber)).uid;
     }
     throw error;
@@ -73,7 +58,7 @@ export async function findOrCreateUser(
     if (existingUser) {
       return existingUser;
     }
-    const user = userSchema.parse({
+    const newUser = userSchema.parse({
       id: uid,
       displayName: '',
       phone,
@@ -81,7 +66,9 @@ export async function findOrCreateUser(
       language,
       createdAt: now,
     });
-    await snapshot.ref.create(user);
+    const batch = firestore.batch();
+    const user = await inheritPhoneRestrictions(context, batch, newUser);
+    await batch.create(snapshot.ref, user).commit();
     return user;
   });
 }

@@ -14,12 +14,8 @@ import { requireExistingDepartment } from '../catalogue/departmentGuards';
 import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 import { findPublicSettings } from '../settings/loadSettings';
-import {
-  findAuthUid,
-  findOrCreateUser,
-  setRoleClaims,
-  type AccountContext,
-} from './accounts';
+import type { AccountContext } from './accountContext';
+import { findAuthUid, findOrCreateUser, setRoleClaims } from './accounts';
 import { findActiveUser } from './findActiveUser';
 import { requireAnotherAdmin } from './requireAnotherAdmin';
 
@@ -37,6 +33,12 @@ async function writeRoleAssignment(
   }
   if (hasSameAccess(user, { role, departmentId })) {
     return;
+  }
+  // Read again inside the transaction, so that the department cannot be deleted before the commit.
+  if (departmentId) {
+    requireExistingDepartment(
+      await transaction.get(firestore.doc(`departments/${departmentId}`)),
+    );
   }
   if (user.role === 'admin') {
     await requireAnotherAdmin(firestore, transaction, userId);

@@ -3,6 +3,7 @@ import {
   deleteAccountContract,
   setStaffRoleContract,
 } from '../../../domain/users/contracts';
+import { completeAccountDeletions } from '../accountDeletion/completeAccountDeletions';
 import { deleteAccount } from '../accountDeletion/deleteAccount';
 import { eraseAccountData } from '../accountDeletion/eraseAccountData';
 import { defineCallable } from '../runtime/callable';
@@ -21,5 +22,11 @@ export const userFeature: ServerFeature = {
       z.object({ id: z.string() }),
       eraseAccountData,
     ),
+  },
+  jobs: {
+    completeAccountDeletions: {
+      schedule: 'every 24 hours',
+      runJob: completeAccountDeletions,
+    },
   },
 };

@@ -48,13 +48,15 @@ export function createFakeFileSystem(
     return `${contentUri}#documents-${directoryVersion}/${relativePath}`;
   }
 
-  function readFile(uri: string): FakeFile {
+  function findFile(uri: string): FakeFile | undefined {
     const relativePath = listDocuments().find(
       path => getDocumentUri(path) === uri,
     );
-    const file = relativePath
-      ? documents.get(relativePath)
-      : temporaryFiles.get(uri);
+    return relativePath ? documents.get(relativePath) : temporaryFiles.get(uri);
+  }
+
+  function readFile(uri: string): FakeFile {
+    const file = findFile(uri);
     if (!file) {
       throw new Error(`No file exists at uri=${uri}`);
     }
@@ -65,7 +67,7 @@ export function createFakeFileSystem(
     getDocumentUri,
     listDocuments,
     readFile,
-    hasDocument: async relativePath => documents.has(relativePath),
+    hasFile: async uri => findFile(uri) !== undefined,
     getSizeBytes: async uri => readFile(uri).sizeBytes,
     async copyToDocuments(sourceUri, relativePath) {
       documents.set(relativePath, readFile(sourceUri));

@@ -68,10 +68,8 @@ export function createFakeMediaStore({
     if (sampleName) {
       return getSampleUri(sampleName);
     }
-    const path = url.slice(URL_SCHEME.length);
-    return (await fileSystem.hasDocument(path))
-      ? fileSystem.getDocumentUri(path)
-      : null;
+    const uri = fileSystem.getDocumentUri(url.slice(URL_SCHEME.length));
+    return (await fileSystem.hasFile(uri)) ? uri : null;
   }
 
   return {

@@ -6,9 +6,9 @@ export interface FileSystem {
   getDocumentUri(relativePath: string): string;
   /** Creates missing parent directories. */
   copyToDocuments(sourceUri: string, relativePath: string): Promise<void>;
-  hasDocument(relativePath: string): Promise<boolean>;
   /** Deletes a file, or a directory recursively. An absent path is not an error. */
   deleteDocument(relativePath: string): Promise<void>;
+  hasFile(uri: string): Promise<boolean>;
   getSizeBytes(uri: string): Promise<number>;
 }
 

@@ -20,6 +20,7 @@ import {
   type FlashMessageStore,
 } from './flashMessageStore';
 import { createLaunchStore, type LaunchStore } from './launchStore';
+import { createUploadManager, type UploadManager } from './media/uploadManager';
 import { createNetworkStore, type NetworkStore } from './networkStore';
 import {
   createPreferencesStore,
@@ -47,6 +48,7 @@ export interface AppStores {
   serverClockSync: ServerClockSync;
   sessionStore: SessionStore;
   signInPromptStore: SignInPromptStore;
+  uploadManager: UploadManager;
   /** Sends an error to the crash reporter, unless it is a network failure or a refusal. */
   reportError(error: unknown): void;
 }
@@ -57,11 +59,16 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
   const networkStore = createNetworkStore();
   const sessionStore = createSessionStore(dependencies);
   const draftStore = createDraftStore(dependencies);
+  const uploadManager = createUploadManager({
+    fileSystem,
+    mediaStore,
+    networkStore,
+  });
   const draftFileManager = createDraftFileManager({
     draftStore,
     networkStore,
     fileSystem,
-    mediaStore,
+    uploadManager,
     reportError,
   });
   return {
@@ -89,6 +96,7 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
     ),
     sessionStore,
     signInPromptStore: createSignInPromptStore(),
+    uploadManager,
     reportError,
   };
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useLocale } from '../../i18n/useLocale';
+import { useStores } from '../../stores/StoresContext';
 import Column from '../Column';
 import InlineNotice from '../feedback/InlineNotice';
 import FieldLayout from '../form/FieldLayout';
@@ -29,9 +31,10 @@ export default function PhotosField({
   photoUploads,
 }: PhotosFieldProps): ReactNode {
   const { t } = useLocale();
+  const uploadStates = useStore(useStores().uploadManager.stateStore);
   const capturePermissions = useCapturePermissions();
   const isMediaAvailable = useIsMediaAvailable();
-  const { storedPhotos, newPhotos, addPhoto, retryPhoto, removePhoto } =
+  const { storedPhotos, newPhotos, addPhoto, retryUploads, removePhoto } =
     photoUploads;
   const photoCount = storedPhotos.length + newPhotos.length;
   const getPhotoLabel = (index: number): string =>
@@ -71,9 +74,9 @@ export default function PhotosField({
                 key={photo.id}
                 media={photo.media}
                 label={getPhotoLabel(storedPhotos.length + index)}
-                isUploaded={photo.isUploaded}
-                uploadState={photo}
-                onRetry={() => retryPhoto(photo)}
+                isUploaded={photo.upload !== null}
+                uploadState={uploadStates[photo.id]}
+                onRetry={retryUploads}
                 onRemove={() => removePhoto(photo.id)}
               />
             ))}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/useLocale';
-import type { UploadState } from '../../services/media/uploadMedia';
+import type { UploadState } from '../../stores/media/uploadManager';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import AppButton from '../AppButton';

@@ -1,37 +1,26 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import {
   photoInputSchema,
   type Attachment,
-  type AttachmentInput,
   type AttachmentOwnerType,
   type PhotoInput,
 } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
-import { useDependencies } from '../../platform/DependenciesContext';
 import type { PreparedMedia } from '../../services/media/prepareMedia';
-import {
-  uploadMedia,
-  type MediaUpload,
-  type UploadState,
-} from '../../services/media/uploadMedia';
+import type { LocalAttachment } from '../../stores/media/uploadManager';
 import { useStores } from '../../stores/StoresContext';
 import { createUniqueId } from '../../utils/createUniqueId';
-
-export interface NewPhoto extends UploadState {
-  id: string;
-  media: PreparedMedia;
-  isUploaded: boolean;
-}
 
 export interface PhotoUploads {
   /** The photos that the edited document already has. */
   storedPhotos: Attachment[];
-  newPhotos: NewPhoto[];
+  newPhotos: LocalAttachment[];
   hasChanges: boolean;
   /** Makes `finishUploads` wait for a pick whose photos are still being resized. */
   trackAddition(addition: Promise<void>): Promise<void>;
   addPhoto(media: PreparedMedia): void;
-  retryPhoto(photo: NewPhoto): void;
+  retryUploads(): void;
   removePhoto(photoId: string): void;
   /** Waits for the uploads and retries failed ones. Rejects if a photo still fails. */
   finishUploads(): Promise<PhotoInput[]>;
@@ -42,14 +31,31 @@ export function usePhotoUploads(
   ownerType: AttachmentOwnerType,
   initialPhotos: Attachment[] = [],
 ): PhotoUploads {
-  const { mediaStore } = useDependencies();
-  const { reportError } = useStores();
+  const { uploadManager, reportError } = useStores();
   const [storedPhotos, setStoredPhotos] = useState(initialPhotos);
-  const [newPhotos, setNewPhotos] = useState<NewPhoto[]>([]);
-  const uploadsById = useRef(new Map<string, MediaUpload>()).current;
-  // `finishUploads` also needs the photos that are added after the render that called it.
-  const photosById = useRef(new Map<string, NewPhoto>()).current;
+  // A store, because an upload also needs the changes that follow the render that started it.
+  const [photoStore] = useState(() =>
+    createStore(() => ({ photos: [] as LocalAttachment[] })),
+  );
+  const newPhotos = useStore(photoStore, state => state.photos);
   const latestAddition = useRef<Promise<void> | null>(null);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      const { photos } = photoStore.getState();
+      photoStore.setState({ photos: [] });
+      for (const { id } of photos) {
+        uploadManager.cancelUpload(id);
+      }
+    };
+  }, [photoStore, uploadManager]);
+
+  function listPhotos(): LocalAttachment[] {
+    return photoStore.getState().photos;
+  }
 
   function trackAddition(addition: Promise<void>): Promise<void> {
     latestAddition.current = addition.finally(() => {
@@ -58,60 +64,58 @@ export function usePhotoUploads(
     return latestAddition.current;
   }
 
-  function updatePhoto(photoId: string, changes: Partial<NewPhoto>): void {
-    setNewPhotos(photos =>
-      photos.map(photo =>
-        photo.id === photoId ? { ...photo, ...changes } : photo,
-      ),
-    );
+  function uploadPhotos(): Promise<void> {
+    return uploadManager.uploadAttachments({
+      ownerType,
+      listAttachments: listPhotos,
+      saveUpload: (photoId, upload) =>
+        photoStore.setState({
+          photos: listPhotos().map(photo =>
+            photo.id === photoId ? { ...photo, upload } : photo,
+          ),
+        }),
+    });
   }
 
-  function startUpload({ id, media }: NewPhoto): Promise<AttachmentInput> {
-    updatePhoto(id, { progress: 0 });
-    const upload = uploadMedia(mediaStore, media, ownerType, progress =>
-      updatePhoto(id, { progress }),
-    );
-    uploadsById.set(id, upload);
-    upload.result.then(
-      () =>
-        updatePhoto(id, { isUploaded: true, progress: null, hasFailed: false }),
-      (error: unknown) => {
-        reportError(error);
-        uploadsById.delete(id);
-        updatePhoto(id, { progress: null, hasFailed: true });
-      },
-    );
-    return upload.result;
+  function startUploads(): void {
+    uploadPhotos().catch(reportError);
   }
 
   function addPhoto(media: PreparedMedia): void {
-    const photo = {
-      id: createUniqueId(),
-      media,
-      isUploaded: false,
-      progress: null,
-      hasFailed: false,
-    };
-    photosById.set(photo.id, photo);
-    setNewPhotos(photos => [...photos, photo]);
-    startUpload(photo);
+    if (!isMounted.current) {
+      return;
+    }
+    const photo = { id: createUniqueId(), media, upload: null };
+    photoStore.setState({ photos: [...listPhotos(), photo] });
+    startUploads();
   }
 
   function removePhoto(photoId: string): void {
-    uploadsById.get(photoId)?.cancelUpload();
-    photosById.delete(photoId);
-    setNewPhotos(photos => photos.filter(photo => photo.id !== photoId));
-    setStoredPhotos(photos => photos.filter(photo => photo.id !== photoId));
+    const newPhoto = listPhotos().find(({ id }) => id === photoId);
+    if (!newPhoto) {
+      setStoredPhotos(photos => photos.filter(({ id }) => id !== photoId));
+      return;
+    }
+    photoStore.setState({
+      photos: listPhotos().filter(photo => photo !== newPhoto),
+    });
+    uploadManager.abandonUpload(newPhoto);
   }
 
   async function finishUploads(): Promise<PhotoInput[]> {
     try {
       await latestAddition.current;
-      const uploads = await Promise.all(
-        [...photosById.values()].map(
-          photo => uploadsById.get(photo.id)?.result ?? startUpload(photo),
-        ),
-      );
+      // The user can add a photo while the others upload.
+      while (listPhotos().some(({ upload }) => upload === null)) {
+        await uploadPhotos();
+      }
+      if (!isMounted.current) {
+        throw new RefusalError(
+          'upload-failed',
+          `the form of ownerType=${ownerType} was discarded during its uploads`,
+        );
+      }
+      const uploads = listPhotos().map(({ upload }) => upload);
       return [...storedPhotos, ...uploads].map(photo =>
         photoInputSchema.parse(photo),
       );
@@ -133,7 +137,7 @@ export function usePhotoUploads(
     hasChanges,
     trackAddition,
     addPhoto,
-    retryPhoto: startUpload,
+    retryUploads: startUploads,
     removePhoto,
     finishUploads,
   };

@@ -36,8 +36,8 @@ export const fileSystem: FileSystem = {
     await copyFile(convertUriToPath(sourceUri), path);
   },
 
-  hasDocument(relativePath): Promise<boolean> {
-    return exists(getDocumentPath(relativePath));
+  hasFile(uri): Promise<boolean> {
+    return exists(convertUriToPath(uri));
   },
 
   async getSizeBytes(uri): Promise<number> {

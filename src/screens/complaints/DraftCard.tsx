@@ -32,9 +32,12 @@ interface DraftCardProps {
 export default function DraftCard({ draft }: DraftCardProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { draftStore, draftFileManager } = useStores();
+  const { draftStore, draftFileManager, uploadManager } = useStores();
   const { describeRefusal } = useErrorText();
-  const status = useStore(draftStore, state => getDraftStatus(state, draft));
+  const sendingDraftId = useStore(draftStore, state => state.sendingDraftId);
+  const status = useStore(uploadManager.stateStore, uploadStates =>
+    getDraftStatus(draft, sendingDraftId, uploadStates),
+  );
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const deleteDraftAction = useAsyncAction(() =>
     draftFileManager.discardDraft(draft.id),

@@ -19,6 +19,13 @@ export interface PreparedMedia {
   durationSec: number | null;
 }
 
+export function listMediaFiles({
+  file,
+  thumbnail,
+}: PreparedMedia): LocalFile[] {
+  return thumbnail ? [file, thumbnail] : [file];
+}
+
 /** Resizing also removes EXIF, which can hold the position of the user's home. */
 export async function preparePhoto(
   { mediaProcessor }: MediaDependencies,

@@ -10,14 +10,7 @@ import type { PreparedMedia } from './prepareMedia';
 
 export const UPLOAD_STALL_TIMEOUT_MS = 20 * SECOND_MS;
 
-export interface UploadState {
-  /** From 0 to 1. Null while no attempt is running. */
-  progress: number | null;
-  /** Stays true during a retry, so that the user can still submit without the file. */
-  hasFailed: boolean;
-}
-
-export interface MediaUpload {
+interface MediaUpload {
   result: Promise<AttachmentInput>;
   cancelUpload(): void;
 }

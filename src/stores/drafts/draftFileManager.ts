@@ -1,9 +1,8 @@
-import { RefusalError } from '../../../domain/refusal';
 import type { FileSystem } from '../../platform/files';
-import type { LocalFile, MediaStore } from '../../platform/media';
+import type { LocalFile } from '../../platform/media';
 import type { PreparedMedia } from '../../services/media/prepareMedia';
-import { discardUpload, uploadMedia } from '../../services/media/uploadMedia';
 import { createUniqueId } from '../../utils/createUniqueId';
+import type { UploadManager } from '../media/uploadManager';
 import type { NetworkStore } from '../networkStore';
 import type { DraftAttachment, DraftFile } from './complaintDraft';
 import type { DraftStore } from './draftStore';
@@ -26,13 +25,8 @@ interface DraftFileManagerDependencies {
   draftStore: DraftStore;
   networkStore: NetworkStore;
   fileSystem: FileSystem;
-  mediaStore: MediaStore;
+  uploadManager: UploadManager;
   reportError(error: unknown): void;
-}
-
-interface RunningUpload {
-  completion: Promise<void>;
-  cancelUpload(): void;
 }
 
 function getDraftDirectory(draftId: string): string {
@@ -60,24 +54,13 @@ export function createDraftFileManager({
   draftStore,
   networkStore,
   fileSystem,
-  mediaStore,
+  uploadManager,
   reportError,
 }: DraftFileManagerDependencies): DraftFileManager {
-  const { findDraft, updateDraft, removeDraft, updateUploadState } =
-    draftStore.getState();
-  const runningUploads = new Map<string, RunningUpload>();
+  const { findDraft, updateDraft, removeDraft } = draftStore.getState();
 
   function listAttachments(draftId: string): DraftAttachment[] {
     return findDraft(draftId)?.attachments ?? [];
-  }
-
-  function findAttachment(
-    draftId: string,
-    attachmentId: string,
-  ): DraftAttachment | undefined {
-    return listAttachments(draftId).find(
-      attachment => attachment.id === attachmentId,
-    );
   }
 
   /** Keeps the extension, because the iOS players select the format by it. */
@@ -91,79 +74,24 @@ export function createDraftFileManager({
     return { relativePath, mimeType: source.mimeType };
   }
 
-  /** No retry can upload a missing file, so the refusal returns the draft to the user. */
-  async function requireLocalFiles({
-    id,
-    file,
-    thumbnail,
-  }: DraftAttachment): Promise<void> {
-    for (const { relativePath } of thumbnail ? [file, thumbnail] : [file]) {
-      if (!(await fileSystem.hasDocument(relativePath))) {
-        throw new RefusalError(
-          'invalid-attachment',
-          `attachmentId=${id} has no file at relativePath=${relativePath}`,
-        );
-      }
-    }
-  }
-
-  function startUpload(
-    draftId: string,
-    draftAttachment: DraftAttachment,
-  ): RunningUpload {
-    const { id } = draftAttachment;
-    updateUploadState(id, { progress: 0 });
-    const media = locateDraftMedia(fileSystem, draftAttachment);
-    const { result, cancelUpload } = uploadMedia(
-      mediaStore,
-      media,
-      'complaint',
-      progress => updateUploadState(id, { progress }),
-    );
-
-    async function recordResult(): Promise<void> {
-      try {
-        const upload = await result;
-        await updateDraft(draftId, {
+  function uploadAttachments(draftId: string): Promise<void> {
+    return uploadManager.uploadAttachments({
+      ownerType: 'complaint',
+      listAttachments: () =>
+        listAttachments(draftId).map(attachment => ({
+          id: attachment.id,
+          media: locateDraftMedia(fileSystem, attachment),
+          upload: attachment.upload,
+        })),
+      saveUpload: (attachmentId, upload) =>
+        updateDraft(draftId, {
           attachments: listAttachments(draftId).map(attachment =>
-            attachment.id === id ? { ...attachment, upload } : attachment,
+            attachment.id === attachmentId
+              ? { ...attachment, upload }
+              : attachment,
           ),
-        });
-        updateUploadState(id, { progress: null, hasFailed: false });
-      } catch (error) {
-        // A lost connection needs nothing from the user: the upload resumes with it.
-        updateUploadState(id, {
-          progress: null,
-          hasFailed: networkStore.getState().isOnline,
-        });
-        if (findAttachment(draftId, id)) {
-          await requireLocalFiles(draftAttachment);
-          throw error;
-        }
-      } finally {
-        runningUploads.delete(id);
-      }
-    }
-
-    const runningUpload = { completion: recordResult(), cancelUpload };
-    runningUploads.set(id, runningUpload);
-    return runningUpload;
-  }
-
-  /** One file at a time, so that a weak connection finishes some files instead of none. */
-  async function uploadAttachments(draftId: string): Promise<void> {
-    const errors: unknown[] = [];
-    for (const { id } of listAttachments(draftId)) {
-      const attachment = findAttachment(draftId, id);
-      if (attachment && !attachment.upload) {
-        const { completion } =
-          runningUploads.get(id) ?? startUpload(draftId, attachment);
-        await completion.catch((error: unknown) => errors.push(error));
-      }
-    }
-    if (errors.length > 0) {
-      throw errors[0];
-    }
+        }),
+    });
   }
 
   async function addAttachment(
@@ -192,13 +120,6 @@ export function createDraftFileManager({
     }
   }
 
-  function abandonUpload({ id, upload }: DraftAttachment): void {
-    runningUploads.get(id)?.cancelUpload();
-    if (upload && networkStore.getState().isOnline) {
-      discardUpload(mediaStore, upload);
-    }
-  }
-
   async function removeAttachment(
     draftId: string,
     attachmentId: string,
@@ -207,7 +128,9 @@ export function createDraftFileManager({
     await updateDraft(draftId, {
       attachments: attachments.filter(({ id }) => id !== attachmentId),
     });
-    attachments.filter(({ id }) => id === attachmentId).forEach(abandonUpload);
+    attachments
+      .filter(({ id }) => id === attachmentId)
+      .forEach(uploadManager.abandonUpload);
     await fileSystem.deleteDocument(
       `${getDraftDirectory(draftId)}/${attachmentId}`,
     );
@@ -224,7 +147,7 @@ export function createDraftFileManager({
       ? []
       : listAttachments(draftId);
     await deleteLocalDraft(draftId);
-    attachments.forEach(abandonUpload);
+    attachments.forEach(uploadManager.abandonUpload);
   }
 
   async function discardUserDrafts(userId: string): Promise<void> {
@@ -234,15 +157,11 @@ export function createDraftFileManager({
     await Promise.all(userDrafts.map(draft => discardDraft(draft.id)));
   }
 
-  function cancelUploads(): void {
-    runningUploads.forEach(runningUpload => runningUpload.cancelUpload());
-  }
-
   return {
     addAttachment,
     removeAttachment,
     uploadAttachments,
-    cancelUploads,
+    cancelUploads: uploadManager.cancelAllUploads,
     deleteLocalDraft,
     discardDraft,
     discardUserDrafts,

@@ -1,11 +1,11 @@
+import type { UploadStates } from '../media/uploadManager';
 import type { ComplaintDraft, DraftAttachment } from './complaintDraft';
-import type { DraftState } from './draftStore';
 
 export type DraftStatus =
   'unfinished' | 'waiting' | 'sending' | 'needsAttention';
 
 export function listFailedAttachments(
-  { uploadStates }: Pick<DraftState, 'uploadStates'>,
+  uploadStates: UploadStates,
   draft: ComplaintDraft,
 ): DraftAttachment[] {
   return draft.attachments.filter(
@@ -14,16 +14,17 @@ export function listFailedAttachments(
 }
 
 export function getDraftStatus(
-  state: DraftState,
   draft: ComplaintDraft,
+  sendingDraftId: string | null,
+  uploadStates: UploadStates,
 ): DraftStatus {
   if (!draft.isQueued) {
     return draft.refusal ? 'needsAttention' : 'unfinished';
   }
-  if (state.sendingDraftId === draft.id) {
+  if (sendingDraftId === draft.id) {
     return 'sending';
   }
-  return listFailedAttachments(state, draft).length > 0
+  return listFailedAttachments(uploadStates, draft).length > 0
     ? 'needsAttention'
     : 'waiting';
 }

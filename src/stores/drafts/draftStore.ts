@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand';
 import type { CallableResult } from '../../../domain/callableContract';
 import type { submitComplaintContract } from '../../../domain/complaints/contracts';
 import type { AppDependencies } from '../../platform/AppDependencies';
-import type { UploadState } from '../../services/media/uploadMedia';
 import { createUniqueId } from '../../utils/createUniqueId';
 import { loadPersistedValues, STORAGE_PREFIX } from '../persistence';
 import {
@@ -22,8 +21,6 @@ export interface DraftSubmission extends CallableResult<
 export interface DraftState {
   /** The drafts of every account on the device, oldest first. Only this field is persisted. */
   drafts: ComplaintDraft[];
-  /** By attachment id. */
-  uploadStates: Partial<Record<string, UploadState>>;
   /** By draft id: the number of picks and recordings whose files are not in the draft yet. */
   pendingAdditionCounts: Partial<Record<string, number>>;
   sendingDraftId: string | null;
@@ -40,7 +37,6 @@ export interface DraftState {
   /** Changes the state at once, and resolves after the write to storage. Ignores a removed draft. */
   updateDraft(draftId: string, changes: Partial<ComplaintDraft>): Promise<void>;
   removeDraft(draftId: string): Promise<void>;
-  updateUploadState(attachmentId: string, changes: Partial<UploadState>): void;
   /** Counts `addition` in `pendingAdditionCounts` until it settles, and has the same outcome. */
   trackAddition(draftId: string, addition: Promise<void>): Promise<void>;
 }
@@ -79,7 +75,6 @@ export function createDraftStore({
 
     return {
       drafts: [],
-      uploadStates: {},
       pendingAdditionCounts: {},
       sendingDraftId: null,
       submissions: [],
@@ -125,17 +120,6 @@ export function createDraftStore({
       removeDraft(draftId) {
         set({ drafts: get().drafts.filter(draft => draft.id !== draftId) });
         return persistDraft(draftId);
-      },
-
-      updateUploadState(attachmentId, changes) {
-        const { uploadStates } = get();
-        const uploadState = {
-          progress: null,
-          hasFailed: false,
-          ...uploadStates[attachmentId],
-          ...changes,
-        };
-        set({ uploadStates: { ...uploadStates, [attachmentId]: uploadState } });
       },
 
       trackAddition(draftId, addition) {

@@ -7,6 +7,7 @@ import { isUnexpectedError } from '../../../src/services/errors';
 import { createDraftFileManager } from '../../../src/stores/drafts/draftFileManager';
 import { createDraftQueue } from '../../../src/stores/drafts/draftQueue';
 import { createDraftStore } from '../../../src/stores/drafts/draftStore';
+import { createUploadManager } from '../../../src/stores/media/uploadManager';
 import { createNetworkStore } from '../../../src/stores/networkStore';
 import { createSessionStore } from '../../../src/stores/sessionStore';
 import { buildDraftValues } from '../../fixtures/drafts';
@@ -85,7 +86,11 @@ export async function startProcess(phone, onOperation = () => {}) {
       'copyToDocuments',
       'deleteDocument',
     ]),
-    mediaStore: wrapMethods(phone.mediaStore, ['upload']),
+    uploadManager: createUploadManager({
+      fileSystem: phone.fileSystem,
+      mediaStore: wrapMethods(phone.mediaStore, ['upload']),
+      networkStore,
+    }),
   });
   const draftQueue = createDraftQueue({
     ...sharedDependencies,

@@ -22,8 +22,8 @@ export default function DraftAttachmentList({
 }: DraftAttachmentListProps): ReactNode {
   const { t } = useLocale();
   const { fileSystem } = useDependencies();
-  const { draftStore, draftFileManager, draftQueue } = useStores();
-  const uploadStates = useStore(draftStore, state => state.uploadStates);
+  const { draftFileManager, draftQueue, uploadManager } = useStores();
+  const uploadStates = useStore(uploadManager.stateStore);
   const removeAttachmentAction = useAsyncAction((attachmentId: string) =>
     draftFileManager.removeAttachment(draft.id, attachmentId),
   );

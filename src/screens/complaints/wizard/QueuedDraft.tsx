@@ -23,11 +23,13 @@ interface QueuedDraftProps {
 export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { draftStore, draftFileManager, draftQueue } = useStores();
+  const { draftStore, draftFileManager, draftQueue, uploadManager } =
+    useStores();
   const { describeRefusal } = useErrorText();
   const isOnline = useIsOnline();
   const draftState = useStore(draftStore);
-  const failedAttachments = listFailedAttachments(draftState, draft);
+  const uploadStates = useStore(uploadManager.stateStore);
+  const failedAttachments = listFailedAttachments(uploadStates, draft);
   const isSending = draftState.sendingDraftId === draft.id;
   const retryActions =
     isOnline && !isSending

@@ -18,15 +18,20 @@ export async function loadPersistedValue<Value>(
   }
 }
 
+export async function listStorageKeys(
+  storage: KeyValueStorage,
+  keyPrefix: string,
+): Promise<string[]> {
+  return (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
+}
+
 /** Loads each valid entry whose key starts with `keyPrefix`. */
 export async function loadPersistedValues<Value>(
   storage: KeyValueStorage,
   keyPrefix: string,
   schema: ZodType<Value>,
 ): Promise<Value[]> {
-  const keys = (await storage.getAllKeys()).filter(key =>
-    key.startsWith(keyPrefix),
-  );
+  const keys = await listStorageKeys(storage, keyPrefix);
   const values = await Promise.all(
     keys.map(key => loadPersistedValue(storage, key, schema)),
   );

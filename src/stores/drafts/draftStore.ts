@@ -3,12 +3,13 @@ import type { CallableResult } from '../../../domain/callableContract';
 import type { submitComplaintContract } from '../../../domain/complaints/contracts';
 import type { AppDependencies } from '../../platform/AppDependencies';
 import { createUniqueId } from '../../utils/createUniqueId';
-import { loadPersistedValues, STORAGE_PREFIX } from '../persistence';
+import { listStorageKeys, STORAGE_PREFIX } from '../persistence';
 import {
   complaintDraftSchema,
   hasDraftContent,
   type ComplaintDraft,
 } from './complaintDraft';
+import { parseStoredDraft } from './parseStoredDraft';
 
 const KEY_PREFIX = `${STORAGE_PREFIX}/drafts/`;
 
@@ -49,6 +50,16 @@ export function createDraftStore({
   crashReporter,
 }: Pick<AppDependencies, 'storage' | 'crashReporter'>): DraftStore {
   return createStore<DraftState>((set, get) => {
+    async function loadDraft(key: string): Promise<ComplaintDraft> {
+      // A failed read counts as an empty entry, so that the other drafts still load.
+      const json = await storage.getItem(key).catch(() => null);
+      return parseStoredDraft(
+        key.slice(KEY_PREFIX.length),
+        json ?? '',
+        crashReporter.captureException,
+      );
+    }
+
     async function persistDraft(draftId: string): Promise<void> {
       const draft = get().findDraft(draftId);
       const key = KEY_PREFIX + draftId;
@@ -81,11 +92,8 @@ export function createDraftStore({
       hasStorageFailure: false,
 
       async restoreDrafts() {
-        const drafts = await loadPersistedValues(
-          storage,
-          KEY_PREFIX,
-          complaintDraftSchema,
-        );
+        const keys = await listStorageKeys(storage, KEY_PREFIX);
+        const drafts = await Promise.all(keys.map(loadDraft));
         set({
           drafts: drafts.sort(
             (first, second) =>

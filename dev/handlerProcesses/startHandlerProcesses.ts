@@ -31,7 +31,8 @@ async function startHandlerProcess(
     execArgv: ['--require', 'tsx/cjs'],
   });
   const exit = once(child, 'exit');
-  const responses = new EventEmitter();
+  // Each pending call adds an `error` listener.
+  const responses = new EventEmitter().setMaxListeners(0);
 
   function rejectOnExit<Value>(promise: Promise<Value>): Promise<Value> {
     const failure = exit.then(([exitCode]) => {

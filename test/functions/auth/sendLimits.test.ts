@@ -1,4 +1,3 @@
-import { createFunctions } from '../../../functions/src/createFunctions';
 import { buildPhone, createSignInCalls } from '../../fixtures/signInCodes';
 import {
   buildRefusal,
@@ -190,12 +189,14 @@ test('a burst from one source address does not exceed its limit', async () => {
 test("the caller's own X-Forwarded-For entries do not lift the address limit", async () => {
   await setLimits({ hourlyCodesPerAddress: 1 });
   const callFunction = index =>
-    createFunctions(server.dependencies).requestCode.run({
-      data: { phone: buildPhone(index) },
-      rawRequest: {
+    server.callFunction(
+      null,
+      'requestCode',
+      { phone: buildPhone(index) },
+      {
         headers: { 'x-forwarded-for': `198.51.100.${index},${sourceAddress}` },
       },
-    });
+    );
   await callFunction(1);
 
   await expect(callFunction(2)).rejects.toMatchObject(

@@ -1,4 +1,5 @@
 import { signInWithCustomToken, type Auth } from 'firebase/auth';
+import type { SessionClaims } from '../../domain/users/session';
 
 const CUSTOM_TOKEN_AUDIENCE =
   'https://identitytoolkit.googleapis.com/google.identity.identitytoolkit.v1.IdentityToolkit';
@@ -16,6 +17,11 @@ export async function signInAsTestAccount(
   uid: string,
 ): Promise<void> {
   const header = encodeTokenSegment({ alg: 'none', typ: 'JWT' });
-  const payload = encodeTokenSegment({ aud: CUSTOM_TOKEN_AUDIENCE, uid });
+  const claims: SessionClaims = { sessionStartedAtMs: Date.now() };
+  const payload = encodeTokenSegment({
+    aud: CUSTOM_TOKEN_AUDIENCE,
+    uid,
+    claims,
+  });
   await signInWithCustomToken(auth, `${header}.${payload}.`);
 }

@@ -5,7 +5,7 @@ import type { HttpsCallableFunction } from '../../functions/src/runtime/callable
 export interface RequestOptions {
   /** Lower-case names. */
   headers?: Record<string, string>;
-  /** Claims of the caller's ID token. */
+  /** Claims of the caller's ID token. By default, those of a session that starts now. */
   token?: Record<string, unknown>;
 }
 
@@ -23,7 +23,7 @@ export function runCallable(
 ): Promise<unknown> {
   const path = getCallablePath({ name });
   const [functionName] = path.split('/');
-  const claims = { auth_time: Math.floor(Date.now() / 1000), ...token };
+  const claims = token ?? { sessionStartedAtMs: Date.now() };
   return functions[functionName].run({
     data,
     rawRequest: { path, headers },

@@ -11,6 +11,7 @@ const AUDIT_ACTIONS = [
   'photo_hidden',
   'photo_restored',
   'role_changed',
+  'sessions_revoked',
   'signed_in',
   'suspended',
   'unsuspended',

@@ -4,7 +4,7 @@ import {
   emptyResultSchema,
   type AuthenticatedCallableContract,
 } from '../callableContract';
-import { documentIdSchema } from '../identifiers';
+import { documentIdSchema, requestIdSchema } from '../identifiers';
 import { ROLES, roleSchema } from './user';
 
 /** `role: 'citizen'` revokes a staff role. */
@@ -22,6 +22,18 @@ export const setStaffRoleContract = {
       path: ['departmentId'],
       params: { reason: 'department-required' },
     }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+/** Ends every session of `userId` except the caller's. Only an admin can name another user. */
+export const revokeSessionsContract = {
+  name: 'revokeSessions',
+  allowedRoles: ROLES,
+  isAllowedWhenSuspended: true,
+  inputSchema: z.object({
+    userId: documentIdSchema,
+    requestId: requestIdSchema.nullish(),
+  }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 

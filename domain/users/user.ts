@@ -33,6 +33,11 @@ export const userSchema = z.object({
   suspensionEndsAt: dateTimeSchema.nullable().default(null),
   deleted: z.boolean().default(false),
   deletedAt: dateTimeSchema.nullable().default(null),
+  /** Sessions that started earlier have ended, except the one that revoked the others. */
+  sessionsRevokedAtMs: z.number().default(0),
+  exemptSessionStartedAtMs: z.number().nullable().default(null),
+  /** Sessions that started earlier last only while the user is a citizen. */
+  staffRoleRevokedAtMs: z.number().default(0),
   createdAt: dateTimeSchema,
 });
 

@@ -13,7 +13,7 @@ export function usePushAlerts(): void {
   const { t } = useLocale();
   const { firebase, localNotifications, pushService } = useDependencies();
   const { sessionStore, reportError } = useStores();
-  const userId = useOptionalUser()?.id;
+  const { id: userId, sessionsRevokedAtMs } = useOptionalUser() ?? {};
   const token = useStore(sessionStore, state => state.devicePushToken);
   const isOnline = useIsOnline();
 
@@ -43,7 +43,8 @@ export function usePushAlerts(): void {
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [userId, pushService, localNotifications, sessionStore, reportError]);
 
-  // The profile's token is not a dependency: two phones would overwrite each other without end.
+  // The profile's token is not a dependency: two phones would overwrite each other in an infinite loop.
+  // A revocation removes that token, so the phone that stays signed in registers again.
   useEffect(() => {
     if (
       userId &&
@@ -53,5 +54,13 @@ export function usePushAlerts(): void {
     ) {
       registerPushToken(firebase, { token }).catch(reportError);
     }
-  }, [userId, token, isOnline, firebase, sessionStore, reportError]);
+  }, [
+    userId,
+    sessionsRevokedAtMs,
+    token,
+    isOnline,
+    firebase,
+    sessionStore,
+    reportError,
+  ]);
 }

@@ -1,5 +1,8 @@
 import { doc, updateDoc } from 'firebase/firestore';
-import { deleteAccountContract } from '../../domain/users/contracts';
+import {
+  deleteAccountContract,
+  revokeSessionsContract,
+} from '../../domain/users/contracts';
 import {
   userSchema,
   type ProfileChanges,
@@ -11,6 +14,7 @@ import { awaitResponse } from './errors';
 import { createDocumentSource, type ValueSource } from './sources/valueSource';
 
 export const deleteAccount = createCallableClient(deleteAccountContract);
+export const revokeSessions = createCallableClient(revokeSessionsContract);
 
 export function createUserSource(
   { firestore }: FirebaseClients,

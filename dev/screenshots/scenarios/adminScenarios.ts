@@ -61,6 +61,23 @@ export const ADMIN_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'admin-sessions',
+    uid: 'admin',
+    async run({ t, press, scrollToEnd, capture }) {
+      await press(t('staff.title'));
+      await capture('admin-staff-actions');
+      await press(t('staff.signOutDevices'));
+      await capture('admin-staff-sign-out');
+      await press(t('common.dismiss'));
+      await press(t('common.goBack'));
+      await press(t('tabs.more'));
+      await scrollToEnd();
+      await capture('admin-more');
+      await press(t('account.signOutOtherDevices'));
+      await capture('more-sign-out-other-devices');
+    },
+  },
+  {
     name: 'admin-settings',
     uid: 'admin',
     async run({ t, page, press, capture }) {

@@ -9,7 +9,7 @@ export interface AuditContext extends Pick<ServerContext, 'firestore' | 'now'> {
 }
 
 type NewAuditEntry = Pick<AuditEntry, 'action' | 'targetType' | 'targetId'> &
-  Partial<Pick<AuditEntry, 'details'>>;
+  Partial<Pick<AuditEntry, 'id' | 'details'>>;
 
 /** Adds an entry to the commit of the change that it records. */
 export function addAuditEntry(
@@ -17,13 +17,13 @@ export function addAuditEntry(
   writer: AtomicWriter,
   newEntry: NewAuditEntry,
 ): void {
-  const reference = firestore.collection('auditLog').doc();
+  const auditLog = firestore.collection('auditLog');
   const entry: AuditEntry = {
+    id: auditLog.doc().id,
     details: {},
     ...newEntry,
-    id: reference.id,
     actorId: caller?.id ?? null,
     createdAt: now,
   };
-  writer.create(reference, entry);
+  writer.create(auditLog.doc(entry.id), entry);
 }

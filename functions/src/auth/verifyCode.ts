@@ -8,6 +8,7 @@ import type {
 import { SECOND_MS } from '../../../domain/dateTime';
 import { DEFAULT_LANGUAGE } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
+import type { SessionClaims } from '../../../domain/users/session';
 import { parseOptionalDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
@@ -98,5 +99,6 @@ export async function verifyCode(
     setRoleClaims(context, user),
     recordSignIn(context, client, user),
   ]);
-  return { token: await context.auth.createCustomToken(user.id) };
+  const claims: SessionClaims = { sessionStartedAtMs: context.now.getTime() };
+  return { token: await context.auth.createCustomToken(user.id, claims) };
 }

@@ -1,9 +1,10 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { AuthenticatedCallableContract } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
+import type { Session } from '../../../domain/users/session';
 import { hasSameAccess, type User } from '../../../domain/users/user';
-import { parseActiveUser } from '../users/findActiveUser';
-import type { CallerContext, ServerContext } from './context';
+import { parseSessionUser } from '../users/findActiveUser';
+import type { ServerContext, SessionContext } from './context';
 import { guardCommits } from './guardCommits';
 
 function createUnauthenticatedError({
@@ -11,15 +12,16 @@ function createUnauthenticatedError({
 }: AuthenticatedCallableContract): RefusalError {
   return new RefusalError(
     'unauthenticated',
-    `callable=${name} requires an active account`,
+    `callable=${name} requires an active account and session`,
   );
 }
 
 function requireAuthorisedUser(
   contract: AuthenticatedCallableContract,
+  session: Session,
   snapshot: DocumentSnapshot,
 ): User {
-  const caller = parseActiveUser(snapshot);
+  const caller = parseSessionUser(snapshot, session);
   if (!caller) {
     throw createUnauthenticatedError(contract);
   }
@@ -45,18 +47,21 @@ function requireAuthorisedUser(
 export async function authoriseCaller(
   context: ServerContext,
   contract: AuthenticatedCallableContract,
-  auth: { uid: string } | undefined,
-): Promise<CallerContext> {
-  if (!auth) {
+  session: Session | null,
+): Promise<SessionContext> {
+  if (!session) {
     throw createUnauthenticatedError(contract);
   }
-  const callerSnapshot = await context.firestore.doc(`users/${auth.uid}`).get();
-  const caller = requireAuthorisedUser(contract, callerSnapshot);
+  const callerSnapshot = await context.firestore
+    .doc(`users/${session.uid}`)
+    .get();
+  const caller = requireAuthorisedUser(contract, session, callerSnapshot);
   const firestore = guardCommits(context.firestore, {
     callerSnapshot,
     canChangeCaller: contract.canChangeCaller ?? false,
     reauthoriseCaller(snapshot) {
-      if (!hasSameAccess(caller, requireAuthorisedUser(contract, snapshot))) {
+      const latestCaller = requireAuthorisedUser(contract, session, snapshot);
+      if (!hasSameAccess(caller, latestCaller)) {
         throw new RefusalError(
           'permission-denied',
           `the role or department of uid=${caller.id} changed during the call`,
@@ -64,5 +69,5 @@ export async function authoriseCaller(
       }
     },
   });
-  return { ...context, firestore, caller };
+  return { ...context, firestore, caller, session };
 }

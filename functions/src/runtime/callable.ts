@@ -7,8 +7,9 @@ import type {
   PublicCallableContract,
 } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
+import { parseSession, type Session } from '../../../domain/users/session';
 import { authoriseCaller } from './authoriseCaller';
-import type { CallerContext, PublicContext, ServerContext } from './context';
+import type { PublicContext, ServerContext, SessionContext } from './context';
 import { getSourceAddress } from './getSourceAddress';
 
 /** A contract with its handler. */
@@ -42,6 +43,10 @@ function parseInput<Contract extends CallableContract>(
   return result.data as CallableInput<Contract>;
 }
 
+function findSession(auth: HttpsRequest['auth']): Session | null {
+  return auth ? parseSession(auth.uid, auth.token) : null;
+}
+
 export function definePublicCallable<Contract extends PublicCallableContract>(
   contract: Contract,
   handler: Handler<PublicContext, Contract>,
@@ -53,6 +58,7 @@ export function definePublicCallable<Contract extends PublicCallableContract>(
         {
           ...context,
           callerId: auth?.uid ?? null,
+          session: findSession(auth),
           sourceAddress: getSourceAddress(rawRequest.headers),
         },
         parseInput(contract, data),
@@ -62,12 +68,16 @@ export function definePublicCallable<Contract extends PublicCallableContract>(
 
 export function defineCallable<Contract extends AuthenticatedCallableContract>(
   contract: Contract,
-  handler: Handler<CallerContext, Contract>,
+  handler: Handler<SessionContext, Contract>,
 ): Callable {
   return {
     name: contract.name,
     async handleRequest(context, { auth, data }) {
-      const callerContext = await authoriseCaller(context, contract, auth);
+      const callerContext = await authoriseCaller(
+        context,
+        contract,
+        findSession(auth),
+      );
       return handler(callerContext, parseInput(contract, data));
     },
   };

@@ -1,5 +1,6 @@
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import type { Session } from '../../../domain/users/session';
 import type { User } from '../../../domain/users/user';
 import { addLogFields, type LogFields } from './logger';
 import type { ServerDependencies } from './serverDependencies';
@@ -14,6 +15,8 @@ export interface ServerContext extends ServerDependencies {
 export interface PublicContext extends ServerContext {
   /** The uid of the caller's token, or null for a guest. The account can be deleted. */
   callerId: string | null;
+  /** Null for a guest. It can be revoked, so a handler passes it to `findSessionUser`. */
+  session: Session | null;
   /** Null in the emulator, which has no front end to report it. */
   sourceAddress: string | null;
 }
@@ -21,6 +24,10 @@ export interface PublicContext extends ServerContext {
 export interface CallerContext extends ServerContext {
   /** The caller's current `users` document, not the claims of their token. */
   caller: User;
+}
+
+export interface SessionContext extends CallerContext {
+  session: Session;
 }
 
 export function createServerContext(

@@ -1,7 +1,8 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { isSessionActive, type Session } from '../../../domain/users/session';
 import { userSchema, type User } from '../../../domain/users/user';
 import { parseOptionalDocument } from '../database/documents';
-import type { ServerContext } from '../runtime/context';
+import type { PublicContext, ServerContext } from '../runtime/context';
 
 /** Returns null for an absent or deleted account. */
 export function parseActiveUser(snapshot: DocumentSnapshot): User | null {
@@ -18,4 +19,24 @@ export async function findActiveUser(
   return userId === null
     ? null
     : parseActiveUser(await firestore.doc(`users/${userId}`).get());
+}
+
+/** Also returns null if `session` is revoked. */
+export function parseSessionUser(
+  snapshot: DocumentSnapshot,
+  session: Session,
+): User | null {
+  const user = parseActiveUser(snapshot);
+  return user && isSessionActive(session, user) ? user : null;
+}
+
+/** The caller of a public callable. A deleted account and a revoked session count as a guest. */
+export async function findSessionUser({
+  firestore,
+  session,
+}: PublicContext): Promise<User | null> {
+  return (
+    session &&
+    parseSessionUser(await firestore.doc(`users/${session.uid}`).get(), session)
+  );
 }

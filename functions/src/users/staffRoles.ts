@@ -50,6 +50,7 @@ async function writeRoleAssignment(
     role,
     departmentId,
     suspended: user.suspended && role !== 'admin',
+    ...(role === 'citizen' && { staffRoleRevokedAtMs: context.now.getTime() }),
   });
   addAuditEntry(context, transaction, {
     action: 'role_changed',

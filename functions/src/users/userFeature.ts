@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   deleteAccountContract,
+  revokeSessionsContract,
   setStaffRoleContract,
 } from '../../../domain/users/contracts';
 import { completeAccountDeletions } from '../accountDeletion/completeAccountDeletions';
@@ -9,11 +10,13 @@ import { eraseAccountData } from '../accountDeletion/eraseAccountData';
 import { defineCallable } from '../runtime/callable';
 import { defineDocumentTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
+import { revokeSessions } from './revokeSessions';
 import { setStaffRole } from './staffRoles';
 
 export const userFeature: ServerFeature = {
   callables: [
     defineCallable(setStaffRoleContract, setStaffRole),
+    defineCallable(revokeSessionsContract, revokeSessions),
     defineCallable(deleteAccountContract, deleteAccount),
   ],
   triggers: {

@@ -17,6 +17,7 @@ export const audit: ArabicTranslation<typeof english> = {
     photo_restored: 'إظهار صورة',
     role_changed: 'تغيير صلاحية',
     signed_in: 'دخول من جهاز جديد',
+    sessions_revoked: 'تسجيل خروج الأجهزة',
     suspended: 'إيقاف حساب',
     unsuspended: 'رفع إيقاف',
     dismissed: 'إغلاق بلاغ',

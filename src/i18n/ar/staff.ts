@@ -17,8 +17,14 @@ export const staff: ArabicTranslation<typeof english> = {
   add: 'إضافة موظف',
   changeRole: 'تعديل أو نقل',
   revoke: 'سحب الصلاحية',
-  revokeTitle: 'سحب الصلاحية؟',
-  revokeMessage: 'تُسحب صلاحيات الموظف فورًا، ويبقى له حساب عادي.',
+  revokeTitle: 'سحب صلاحية {{name}}؟',
+  revokeMessage:
+    'تُسحب صلاحيات الموظف فورًا، ويبقى له حساب عادي. وإذا مُنح صلاحية لاحقًا فعليه تسجيل الدخول من جديد.',
+  signOutDevices: 'تسجيل خروج الأجهزة',
+  signOutDevicesTitle: 'تسجيل خروج كل أجهزة {{name}}؟',
+  signOutDevicesMessage:
+    'ينتهي دخول كل الأجهزة فورًا، ويلزم رمز تحقق جديد للدخول. إذا فُقد الهاتف فيجب إيقاف شريحته أيضًا.',
+  devicesSignedOut: 'تم تسجيل خروج كل أجهزة هذا الحساب',
   liftSuspension: 'رفع الإيقاف',
   notSignedIn: 'لم يسجّل الدخول بعد',
   phoneHint: 'يُضاف الموظف برقم هاتفه النقال، ولو لم يسجّل الدخول من قبل.',

@@ -14,6 +14,7 @@ export const audit = {
     photo_restored: 'Photo restored',
     role_changed: 'Role changed',
     signed_in: 'Signed in on a new device',
+    sessions_revoked: 'Devices signed out',
     suspended: 'Suspended',
     unsuspended: 'Suspension lifted',
     dismissed: 'Reviewed',

@@ -14,8 +14,14 @@ export const staff = {
   add: 'Add staff member',
   changeRole: 'Change or move',
   revoke: 'Revoke',
-  revokeTitle: 'Revoke this role?',
-  revokeMessage: 'They lose staff access at once and keep an ordinary account.',
+  revokeTitle: 'Revoke the role of {{name}}?',
+  revokeMessage:
+    'They lose staff access at once and keep an ordinary account. If you grant a role again, they must sign in again.',
+  signOutDevices: 'Sign out devices',
+  signOutDevicesTitle: 'Sign out every device of {{name}}?',
+  signOutDevicesMessage:
+    'Each device loses access at once, and signing in needs a new code. If a phone was lost, its SIM card must be blocked too.',
+  devicesSignedOut: 'Every device of this account was signed out',
   liftSuspension: 'Lift suspension',
   notSignedIn: 'Has not signed in yet',
   phoneHint:

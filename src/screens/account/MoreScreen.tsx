@@ -14,6 +14,7 @@ import DisplayNameRow from './DisplayNameRow';
 import LanguageRow from './LanguageRow';
 import ProfileSummary from './ProfileSummary';
 import RowGroup from './RowGroup';
+import SignOutOtherDevicesRow from './SignOutOtherDevicesRow';
 import SignOutRow from './SignOutRow';
 
 export default function MoreScreen(): ReactNode {
@@ -97,6 +98,7 @@ export default function MoreScreen(): ReactNode {
         </RowGroup>
         {user && (
           <RowGroup title={t('account.account')}>
+            <SignOutOtherDevicesRow />
             <SignOutRow />
             <DeleteAccountRow />
           </RowGroup>

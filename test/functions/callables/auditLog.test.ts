@@ -7,6 +7,7 @@ const { server, getCallOutcome } = setUpCallables();
 const ENTRY_BY_CALLABLE = {
   updateSettings: 'admin updated settings',
   setStaffRole: 'admin role_changed user',
+  revokeSessions: 'admin sessions_revoked user',
   setUserSuspended: 'admin suspended user',
   saveDepartment: 'admin created department',
   deleteDepartment: 'admin deleted department',
@@ -82,6 +83,7 @@ test.each([
     },
   ],
   ['setStaffRole', { phone: '92000001', role: 'officer' }],
+  ['revokeSessions', { userId: 'citizen-a', requestId: 'first' }],
 ])('a retried %s writes no second entry', async (name, fields) => {
   const request = { ...fields, departmentId: 'roads' };
   await server.callFunction('admin', name, request);

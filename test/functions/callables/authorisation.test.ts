@@ -20,6 +20,7 @@ const ROLES_BY_CALLABLE = {
   resolveMediaUrls: EVERYONE,
   getMediaAvailability: EVERYONE,
   deleteAccount: SIGNED_IN,
+  revokeSessions: SIGNED_IN,
   registerPushToken: SIGNED_IN,
   removePushToken: SIGNED_IN,
   createUpload: SIGNED_IN,
@@ -79,6 +80,7 @@ const ALLOWED_WHEN_SUSPENDED = [
   'registerPushToken',
   'removePushToken',
   'removeUpload',
+  'revokeSessions',
 ];
 
 /** An authorised call reaches input validation, which refuses the text that `collectCallableOutcomes` sends. */
@@ -138,6 +140,19 @@ test.each(SIGNED_IN)('a deleted %s is refused like a guest', async role => {
     buildExpectedOutcomes('guest'),
   );
 });
+
+test.each(SIGNED_IN)(
+  'a revoked session of a %s is refused like a guest',
+  async role => {
+    await server.firestore
+      .doc(`users/${UID_BY_ROLE[role]}`)
+      .update({ sessionsRevokedAtMs: Number.MAX_SAFE_INTEGER });
+
+    expect(await collectCallableOutcomes(role)).toEqual(
+      buildExpectedOutcomes('guest'),
+    );
+  },
+);
 
 test.each(['citizen', 'officer'])(
   'a suspended %s is refused every callable that adds content',

@@ -68,6 +68,7 @@ describe.each([
     [{ role: 'citizen', departmentId: null }, 'permission-denied'],
     [{ departmentId: 'water' }, 'permission-denied'],
     [{ suspended: true }, 'account-suspended'],
+    [{ sessionsRevokedAtMs: Number.MAX_SAFE_INTEGER }, 'unauthenticated'],
   ])('writes nothing after the change %j', async (changes, reason) => {
     const uid = 'officer-roads';
     const documents = await readOtherDocuments(uid);

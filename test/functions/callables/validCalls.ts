@@ -205,6 +205,11 @@ async function seedAccountCalls(server) {
       'setStaffRole',
       { phone, role: 'officer', departmentId: 'roads' },
     ],
+    [
+      'admin',
+      'revokeSessions',
+      { userId: 'officer-water', requestId: 'first' },
+    ],
     ['admin', 'setUserSuspended', { userId: OWNER, suspended: true }],
     [OWNER, 'deleteAccount', {}],
   ];

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { isolateLeftToRight } from '../../../../domain/text/bidi';
+import {
+  isolateLeftToRight,
+  isolateUserText,
+} from '../../../../domain/text/bidi';
 import type { User } from '../../../../domain/users/user';
 import AppButton from '../../../components/AppButton';
 import ButtonRow from '../../../components/ButtonRow';
@@ -13,10 +16,12 @@ import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import UserText from '../../../components/UserText';
 import { useServerAction } from '../../../hooks/useAsyncAction';
+import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { setStaffRole } from '../../../services/administrationService';
 import { setUserSuspended } from '../../../services/moderationService';
+import RevokeSessionsDialog from './RevokeSessionsDialog';
 
 export default function AccountCard({
   item: account,
@@ -28,6 +33,11 @@ export default function AccountCard({
     setUserSuspended(firebase, { userId: account.id, suspended: false }),
   );
   const isStaff = account.role !== 'citizen';
+  const isOwnAccount = useSignedInUser().id === account.id;
+  const phoneText = isolateLeftToRight(account.phone);
+  const name = account.displayName
+    ? isolateUserText(account.displayName)
+    : phoneText;
 
   const actions = (
     <ButtonRow>
@@ -55,7 +65,7 @@ export default function AccountCard({
           {closeModal => (
             <ServerActionDialog
               isDestructive
-              title={t('staff.revokeTitle')}
+              title={t('staff.revokeTitle', { name })}
               message={t('staff.revokeMessage')}
               confirmLabel={t('staff.revoke')}
               onConfirm={() =>
@@ -69,6 +79,17 @@ export default function AccountCard({
           )}
         </ModalButton>
       )}
+      {!isOwnAccount && (
+        <ModalButton label={t('staff.signOutDevices')}>
+          {closeModal => (
+            <RevokeSessionsDialog
+              userId={account.id}
+              name={name}
+              onClose={closeModal}
+            />
+          )}
+        </ModalButton>
+      )}
     </ButtonRow>
   );
   return (
@@ -77,10 +98,7 @@ export default function AccountCard({
         {account.displayName || t('staff.notSignedIn')}
       </UserText>
       <Row gap="md" isWrapping>
-        <MetadataItem
-          icon="call-outline"
-          text={isolateLeftToRight(account.phone)}
-        />
+        <MetadataItem icon="call-outline" text={phoneText} />
         {account.departmentId !== null && (
           <DepartmentMetadataItem departmentId={account.departmentId} />
         )}

@@ -3,6 +3,8 @@ import type { Coordinates } from '../../domain/geography/coordinates';
 import { useDependencies } from '../platform/DependenciesContext';
 import { useAsyncAction } from './useAsyncAction';
 
+const MAX_EXACT_ACCURACY_METRES = 100;
+
 interface DevicePosition {
   /** Asks for the permission if necessary. */
   locateDevice(): Promise<void>;
@@ -11,7 +13,7 @@ interface DevicePosition {
 }
 
 export function useDevicePosition(
-  onPosition: (position: Coordinates) => void,
+  onPosition: (position: Coordinates, isApproximate: boolean) => void,
 ): DevicePosition {
   const { geolocation, permissions } = useDependencies();
   const [failure, setFailure] = useState<DevicePosition['failure']>(null);
@@ -23,7 +25,10 @@ export function useDevicePosition(
     const position = await geolocation.getCurrentPosition();
     setFailure(position ? null : 'unavailable');
     if (position) {
-      onPosition(position);
+      onPosition(
+        position.coordinates,
+        position.accuracyMetres > MAX_EXACT_ACCURACY_METRES,
+      );
     }
   });
   return { locateDevice: execute, isLocating: isPending, failure };

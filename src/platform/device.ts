@@ -23,9 +23,15 @@ export interface Permissions {
   openSystemSettings(): Promise<void>;
 }
 
+export interface MeasuredPosition {
+  coordinates: Coordinates;
+  /** The radius of uncertainty. */
+  accuracyMetres: number;
+}
+
 export interface Geolocation {
   /** Resolves to null when no position is available before the timeout. */
-  getCurrentPosition(): Promise<Coordinates | null>;
+  getCurrentPosition(): Promise<MeasuredPosition | null>;
 }
 
 export interface DeepLinks {

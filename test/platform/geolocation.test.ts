@@ -6,7 +6,7 @@ jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
 }));
 
-const POSITION = { coords: { latitude: 23.58, longitude: 58.4 } };
+const POSITION = { coords: { latitude: 23.58, longitude: 58.4, accuracy: 35 } };
 const ERROR_CODES = {
   PERMISSION_DENIED: 1,
   POSITION_UNAVAILABLE: 2,
@@ -24,8 +24,8 @@ test.each([true, false])(
     );
 
     await expect(createGeolocation().getCurrentPosition()).resolves.toEqual({
-      lat: 23.58,
-      lng: 58.4,
+      coordinates: { lat: 23.58, lng: 58.4 },
+      accuracyMetres: 35,
     });
   },
 );

@@ -1,8 +1,7 @@
 import NativeGeolocation, {
   type GeolocationOptions,
 } from '@react-native-community/geolocation';
-import type { Coordinates } from '../../../domain/geography/coordinates';
-import type { Geolocation } from '../device';
+import type { Geolocation, MeasuredPosition } from '../device';
 
 const PRECISE_TIMEOUT_MS = 6_000;
 const APPROXIMATE_TIMEOUT_MS = 4_000;
@@ -10,10 +9,14 @@ const MAX_POSITION_AGE_MS = 30_000;
 
 function requestPosition(
   options: GeolocationOptions,
-): Promise<Coordinates | null> {
+): Promise<MeasuredPosition | null> {
   return new Promise(resolve => {
     NativeGeolocation.getCurrentPosition(
-      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+      ({ coords }) =>
+        resolve({
+          coordinates: { lat: coords.latitude, lng: coords.longitude },
+          accuracyMetres: coords.accuracy,
+        }),
       () => resolve(null),
       { maximumAge: MAX_POSITION_AGE_MS, ...options },
     );
@@ -29,7 +32,7 @@ export function createGeolocation(): Geolocation {
   });
 
   return {
-    async getCurrentPosition(): Promise<Coordinates | null> {
+    async getCurrentPosition(): Promise<MeasuredPosition | null> {
       const precisePosition = await requestPosition({
         enableHighAccuracy: true,
         timeout: PRECISE_TIMEOUT_MS,

@@ -20,25 +20,28 @@ interface AppProps {
 }
 
 export default function App({ dependencies }: AppProps): ReactNode {
+  const { KeyboardProvider } = dependencies.views;
   return (
     <DependenciesContext value={dependencies}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="dark-content" />
-        <StoresProvider>
-          <DirectionalView style={styles.root}>
-            <ErrorBoundary
-              FallbackComponent={CrashRecovery}
-              onError={error =>
-                dependencies.crashReporter.captureException(error)
-              }
-            >
-              <GovernorateProvider>
-                <AppNavigator />
-              </GovernorateProvider>
-            </ErrorBoundary>
-            <FlashMessage />
-          </DirectionalView>
-        </StoresProvider>
+        <KeyboardProvider>
+          <StoresProvider>
+            <DirectionalView style={styles.root}>
+              <ErrorBoundary
+                FallbackComponent={CrashRecovery}
+                onError={error =>
+                  dependencies.crashReporter.captureException(error)
+                }
+              >
+                <GovernorateProvider>
+                  <AppNavigator />
+                </GovernorateProvider>
+              </ErrorBoundary>
+              <FlashMessage />
+            </DirectionalView>
+          </StoresProvider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </DependenciesContext>
   );

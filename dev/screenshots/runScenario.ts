@@ -35,6 +35,7 @@ export async function runScenario(
   const context = await browser.newContext({
     viewport: { width, height: VIEWPORT_HEIGHT },
     timezoneId: 'Asia/Muscat',
+    reducedMotion: 'reduce',
     storageState: {
       cookies: [],
       origins: [

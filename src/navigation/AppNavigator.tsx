@@ -3,6 +3,7 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useOptionalUser } from '../hooks/useSession';
@@ -28,6 +29,12 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DefaultTheme.colors, background: colors.surface },
 };
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // Since iOS 26, the default back gesture starts anywhere and captures map and slider drags.
+  fullScreenGestureEnabled: false,
+};
+
 /** Registers only the routes of the viewer's role. A route that is unregistered closes. */
 export default function AppNavigator(): ReactNode {
   const { direction } = useLocale();
@@ -44,7 +51,7 @@ export default function AppNavigator(): ReactNode {
       theme={NAVIGATION_THEME}
       onReady={() => setIsReady(true)}
     >
-      <AppStack.Navigator screenOptions={{ headerShown: false }}>
+      <AppStack.Navigator screenOptions={SCREEN_OPTIONS}>
         {!user && !hasOnboarded && (
           <AppStack.Screen name="Onboarding" component={OnboardingScreen} />
         )}

@@ -1,6 +1,8 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 import type { Coordinates } from '../../domain/geography/coordinates';
 import type { ServiceArea } from '../../domain/geography/serviceArea';
+import type { MapMarkerSymbol } from '../assets/MapMarkerArtwork';
 
 /** The centre of a map and its visible span in degrees. */
 export interface MapRegion extends Coordinates {
@@ -9,12 +11,14 @@ export interface MapRegion extends Coordinates {
 }
 
 export interface MapMarker {
+  /** It must change with the marker's appearance, because Android keeps the first bitmap. */
   id: string;
   coordinates: Coordinates;
   accessibilityLabel: string;
+  /** Announced after the label. */
+  description?: string;
   color: string;
-  /** When set, the marker is drawn as a circle with this number. */
-  clusterSize?: number;
+  symbol: MapMarkerSymbol;
   onPress(): void;
 }
 
@@ -27,6 +31,7 @@ export interface MapViewProps {
   isInteractive: boolean;
   serviceArea?: ServiceArea;
   pin?: Coordinates;
+  pinAccessibilityLabel?: string;
   markers?: MapMarker[];
   /** When set, dragging the pin or tapping the map moves the pin. */
   onPinChange?(coordinates: Coordinates): void;
@@ -67,9 +72,24 @@ export interface SkeletonProps {
   children: ReactElement;
 }
 
+/**
+ * A transparent layer over the app. It appears while its screen is focused, once the modals
+ * mounted before it have closed, except for those that contain it.
+ */
+export interface ModalProps {
+  children: ReactNode;
+  /** Called for Android's back button. */
+  onRequestClose(): void;
+}
+
 export interface PlatformViews {
   DatePicker: ComponentType<DatePickerProps>;
+  /** Pads its bottom by the height that the keyboard covers. */
+  KeyboardAvoidingView: ComponentType<ViewProps>;
+  /** Encloses the app, and tracks the keyboard for every `KeyboardAvoidingView`. */
+  KeyboardProvider: ComponentType<{ children: ReactNode }>;
   MapView: ComponentType<MapViewProps>;
+  Modal: ComponentType<ModalProps>;
   PhotoGallery: ComponentType<PhotoGalleryProps>;
   Skeleton: ComponentType<SkeletonProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;

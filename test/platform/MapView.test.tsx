@@ -1,3 +1,4 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import MapView from '../../src/platform/native/views/MapView';
 import type { MapViewProps } from '../../src/platform/views';
@@ -93,17 +94,42 @@ test('draws the inner rings of the service area as holes', () => {
   });
 });
 
-test('shows the size of a cluster', () => {
-  const cluster = {
-    id: 'cluster-1',
-    accessibilityLabel: 'Cluster',
-    clusterSize: 12,
-    color: 'red',
-    coordinates: REGION,
-    onPress: jest.fn(),
-  };
+test('gives the pin a title, which screen readers announce', () => {
+  render(<MapView {...PROPS} pinAccessibilityLabel="Chosen location" />);
 
-  render(<MapView {...PROPS} markers={[cluster]} />);
+  expect(screen.root.findByType('Marker').props.title).toBe('Chosen location');
+});
 
-  expect(screen.getByLabelText('Cluster')).toHaveTextContent('12');
+describe('a marker', () => {
+  function renderMarker(symbol) {
+    const marker = {
+      id: 'marker-1',
+      accessibilityLabel: 'Pothole',
+      description: 'Closed',
+      symbol,
+      color: '#334155',
+      coordinates: REGION,
+      onPress: jest.fn(),
+    };
+    render(<MapView {...PROPS} pin={undefined} markers={[marker]} />);
+    return screen.root.findByType('Marker');
+  }
+
+  test('shows the size of a cluster', () => {
+    expect(renderMarker({ clusterSize: 12 })).toHaveTextContent('12');
+  });
+
+  test('draws its icon on its exact colour', () => {
+    const disc = renderMarker({ icon: 'lock-closed' }).findByType('View');
+
+    expect(disc).toHaveStyle({ backgroundColor: '#334155' });
+    expect(disc.findByType(Ionicons).props.name).toBe('lock-closed');
+  });
+
+  test('has a title and a description, which screen readers announce', () => {
+    expect(renderMarker({ icon: 'lock-closed' }).props).toMatchObject({
+      title: 'Pothole',
+      description: 'Closed',
+    });
+  });
 });

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import MapMarkerArtwork, {
+  MAP_MARKER_DIAMETER,
+} from '../../../src/assets/MapMarkerArtwork';
 import type { MapMarker } from '../../../src/platform/views';
-import MapPinIcon, { PIN_SIZE } from './MapPinIcon';
 import type { Point } from './mapProjection';
 
 interface MapMarkerButtonProps {
@@ -13,43 +15,21 @@ export default function MapMarkerButton({
   marker,
   point,
 }: MapMarkerButtonProps): ReactElement {
-  const isCluster = marker.clusterSize !== undefined;
   const position = {
-    left: point.x - PIN_SIZE / 2,
-    top: point.y - (isCluster ? PIN_SIZE / 2 : PIN_SIZE),
+    left: point.x - MAP_MARKER_DIAMETER / 2,
+    top: point.y - MAP_MARKER_DIAMETER / 2,
   };
   return (
     <Pressable
       role="button"
       accessibilityLabel={marker.accessibilityLabel}
+      accessibilityHint={marker.description}
       onPress={() => marker.onPress()}
       style={[styles.marker, position]}
     >
-      {isCluster ? (
-        <View style={[styles.cluster, { backgroundColor: marker.color }]}>
-          <Text style={styles.clusterSize}>{marker.clusterSize}</Text>
-        </View>
-      ) : (
-        <MapPinIcon color={marker.color} />
-      )}
+      <MapMarkerArtwork color={marker.color} symbol={marker.symbol} />
     </Pressable>
   );
 }
 
-const styles = StyleSheet.create({
-  marker: { position: 'absolute' },
-  cluster: {
-    width: PIN_SIZE,
-    height: PIN_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: PIN_SIZE / 2,
-    borderWidth: 3,
-    borderColor: '#FFFFFF',
-  },
-  clusterSize: {
-    color: '#FFFFFF',
-    fontFamily: 'IBMPlexSansArabic-Bold',
-    fontSize: 15,
-  },
-});
+const styles = StyleSheet.create({ marker: { position: 'absolute' } });

@@ -1,3 +1,4 @@
+import { Modal, View } from 'react-native';
 import type { PlatformViews } from '../../../src/platform/views';
 import FakeDatePicker from './FakeDatePicker';
 import FakeMapView from './FakeMapView';
@@ -7,7 +8,10 @@ import FakeVideoPlayer from './FakeVideoPlayer';
 export function createFakeViews(videoPosterUri: string): PlatformViews {
   return {
     DatePicker: FakeDatePicker,
+    KeyboardAvoidingView: View,
+    KeyboardProvider: ({ children }) => children,
     MapView: FakeMapView,
+    Modal: props => <Modal {...props} transparent />,
     PhotoGallery: FakePhotoGallery,
     Skeleton: ({ children }) => children,
     VideoPlayer: props => (

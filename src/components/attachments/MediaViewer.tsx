@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -25,7 +25,7 @@ export default function MediaViewer({
 }: MediaViewerProps): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
-  const { PhotoGallery, VideoPlayer } = useDependencies().views;
+  const { Modal, PhotoGallery, VideoPlayer } = useDependencies().views;
   const [photoIndex, setPhotoIndex] = useState(
     media.kind === 'photo' ? media.initialIndex : 0,
   );
@@ -39,12 +39,7 @@ export default function MediaViewer({
       : t('media.video');
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <Modal onRequestClose={onClose}>
       <DirectionalView
         testID="modal"
         accessibilityViewIsModal

@@ -9,6 +9,7 @@ import IconButton from '../IconButton';
 import ScrollContent from '../layout/ScrollContent';
 import Row from '../Row';
 import ModalOverlay from './ModalOverlay';
+import SlideInView from './SlideInView';
 
 interface BottomSheetProps {
   title: string;
@@ -27,7 +28,7 @@ export default function BottomSheet({
   const insets = useSafeAreaInsets();
   return (
     <ModalOverlay alignment="flex-end" onClose={onClose}>
-      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+      <SlideInView style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <Row style={styles.header}>
           <AppText role="heading" variant="screenTitle" style={styles.title}>
             {title}
@@ -40,7 +41,7 @@ export default function BottomSheet({
         </Row>
         <ScrollContent>{children}</ScrollContent>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+      </SlideInView>
     </ModalOverlay>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDependencies } from '../../platform/DependenciesContext';
 import { colors } from '../../theme/colors';
 import DirectionalView from '../DirectionalView';
 import KeyboardPaddedView from '../layout/KeyboardPaddedView';
@@ -18,13 +19,9 @@ export default function ModalOverlay({
   onClose,
 }: ModalOverlayProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { Modal } = useDependencies().views;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <Modal onRequestClose={onClose}>
       <KeyboardPaddedView style={styles.backdrop}>
         <Pressable
           aria-hidden
@@ -49,6 +46,6 @@ export default function ModalOverlay({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.overlay },
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.overlay },
   content: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -1,19 +1,17 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
-  TextInput,
   View,
-  type LayoutChangeEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useKeyboardTop } from '../../hooks/useKeyboardTop';
 import { spacing } from '../../theme/metrics';
+import { useFocusedFieldReveal } from './useFocusedFieldReveal';
 
 interface ScrollContentProps {
   style?: StyleProp<ViewStyle>;
-  /** Set it during a request: iOS cannot show the response's dialog over a picker that was opened meanwhile. */
+  /** Set it during a request, so that no picker opens and delays the response's dialog. */
   isIgnoringTouches?: boolean;
   children: ReactNode;
 }
@@ -23,35 +21,15 @@ export default function ScrollContent({
   isIgnoringTouches = false,
   children,
 }: ScrollContentProps): ReactNode {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const isKeyboardVisible = useKeyboardTop() !== undefined;
-
-  // When the keyboard shrinks the viewport, iOS does not scroll a multiline field into view.
-  function revealFocusedInput({
-    nativeEvent: { layout: viewport },
-  }: LayoutChangeEvent): void {
-    if (isKeyboardVisible && contentRef.current) {
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        contentRef.current,
-        (_left, top, _width, height) =>
-          scrollViewRef.current?.scrollTo({
-            y: Math.max(0, top + height + spacing.section - viewport.height),
-          }),
-      );
-    }
-  }
-
+  const { scrollViewProps, contentProps } = useFocusedFieldReveal();
   return (
     <ScrollView
-      ref={scrollViewRef}
+      {...scrollViewProps}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedInput}
       contentContainerStyle={styles.container}
     >
       <View
-        ref={contentRef}
-        collapsable={false}
+        {...contentProps}
         style={[
           styles.content,
           isIgnoringTouches && styles.ignoringTouches,

@@ -38,6 +38,7 @@ export default function HorizontalList<Item>({
         inverted={direction === 'rtl'}
         showsHorizontalScrollIndicator={false}
         data={items}
+        removeClippedSubviews={false}
         initialNumToRender={items.length}
         renderItem={({ item }) => (
           <DirectionalView style={{ width: itemWidth }}>

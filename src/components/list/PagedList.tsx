@@ -56,6 +56,7 @@ export default function PagedList<Item extends ListItem>({
   return (
     <FlatList
       data={items}
+      removeClippedSubviews={false}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
         <View style={styles.item}>

@@ -25,7 +25,8 @@ interface LocationPickerProps {
   /** When null, the pin is at the governorate's centre and the picker asks for the device's position. */
   value: Coordinates | null;
   errorText?: string | null;
-  onChange(value: Coordinates): void;
+  /** `isApproximate` is true for a device position that is too uncertain to use unchecked. */
+  onChange(value: Coordinates, isApproximate: boolean): void;
 }
 
 export default function LocationPicker({
@@ -40,6 +41,7 @@ export default function LocationPicker({
   const [region, setRegion] = useState(() =>
     getRegionAround(pin, value ? 'street' : 'district'),
   );
+  const [isPinApproximate, setIsPinApproximate] = useState(false);
   const serviceArea = useMemo(
     () => parseStoredServiceArea(settings.serviceArea),
     [settings.serviceArea],
@@ -47,12 +49,17 @@ export default function LocationPicker({
   // A position can arrive seconds late. It must not move a pin that the user has since placed or confirmed.
   const isAwaitingPosition = useRef(false);
 
-  const { locateDevice, isLocating, failure } = useDevicePosition(position => {
-    if (isAwaitingPosition.current) {
-      setRegion(getRegionAround(position, 'street'));
-      onChange(position);
-    }
-  });
+  const { locateDevice, isLocating, failure } = useDevicePosition(
+    (position, isApproximate) => {
+      if (isAwaitingPosition.current) {
+        setRegion(
+          getRegionAround(position, isApproximate ? 'district' : 'street'),
+        );
+        setIsPinApproximate(isApproximate);
+        onChange(position, isApproximate);
+      }
+    },
+  );
 
   function movePinToDevice(): void {
     isAwaitingPosition.current = true;
@@ -61,7 +68,8 @@ export default function LocationPicker({
 
   function movePin(coordinates: Coordinates): void {
     isAwaitingPosition.current = false;
-    onChange(coordinates);
+    setIsPinApproximate(false);
+    onChange(coordinates, false);
   }
 
   const placeInitialPin = useEffectEvent(() => value ?? movePinToDevice());
@@ -80,6 +88,7 @@ export default function LocationPicker({
           region={region}
           serviceArea={serviceArea}
           pin={pin}
+          pinAccessibilityLabel={t('location.pin')}
           isInteractive
           onPinChange={movePin}
         />
@@ -87,6 +96,9 @@ export default function LocationPicker({
       </MapFrame>
       {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
       {failure && <InlineNotice text={t(`location.${failure}`)} />}
+      {isPinApproximate && (
+        <InlineNotice tone="primary" text={t('location.approximate')} />
+      )}
       <Panel color="background" hasAccentEdge>
         <LabelledValue
           label={t('location.dragHint')}

@@ -37,6 +37,7 @@ export default function MessageList({ thread }: MessageListProps): ReactNode {
         <FlatList
           inverted
           data={items}
+          removeClippedSubviews={false}
           renderItem={renderMessage}
           onEndReached={list.loadNextPage}
           keyboardShouldPersistTaps="handled"

@@ -3,10 +3,13 @@ import type { ArabicTranslation } from '../translationTypes';
 
 export const location: ArabicTranslation<typeof english> = {
   map: 'الخريطة. يتحرك الدبوس بالسحب أو بالنقر',
+  pin: 'الموقع المحدد',
   thumbnail: 'الموقع على الخريطة',
   dragHint: 'يُحدَّد الموقع بدقة بسحب الدبوس أو بالنقر على الخريطة',
   useMyPosition: 'استخدام موقعي',
   locating: 'جارٍ تحديد موقعك',
+  approximate:
+    'حدّد هاتفك موقعًا تقريبيًا فقط. يرجى التحقق من الدبوس وتحريكه إلى المكان الصحيح.',
   denied: 'إذن الموقع غير مفعّل، لذا يرجى وضع الدبوس يدويًا.',
   unavailable: 'تعذّر تحديد موقعك. يرجى وضع الدبوس يدويًا.',
 };

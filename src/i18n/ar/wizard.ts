@@ -19,6 +19,8 @@ export const wizard: ArabicTranslation<typeof english> = {
   defaultPinTitle: 'هل الدبوس في المكان الصحيح؟',
   defaultPinMessage:
     'ما زال الدبوس في مركز المحافظة، وسيتوجه الفريق إلى موضعه.',
+  approximatePinMessage:
+    'حدّد هاتفك موقعًا تقريبيًا فقط، وسيتوجه الفريق إلى موضع الدبوس.',
   keepPin: 'نعم، هنا',
   movePin: 'تحريك الدبوس',
   attachmentsHeading: 'إضافة مرفقات (اختياري)',

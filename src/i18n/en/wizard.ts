@@ -16,6 +16,8 @@ export const wizard = {
   defaultPinTitle: 'Is the pin in the right place?',
   defaultPinMessage:
     'It is still at the centre of the governorate. The crew will go where the pin is.',
+  approximatePinMessage:
+    'Your phone gave only an approximate location. The crew will go where the pin is.',
   keepPin: 'Yes, it is here',
   movePin: 'Move the pin',
   attachmentsHeading: 'Add evidence (optional)',

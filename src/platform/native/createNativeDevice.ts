@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import type { NativeDevice } from '../AppDependencies';
 import { audioRecorder } from './audioRecorder';
 import { createAudioPlayer } from './createAudioPlayer';
@@ -14,7 +15,9 @@ import { mediaPicker } from './mediaPicker';
 import { mediaProcessor } from './mediaProcessor';
 import { permissions } from './permissions';
 import DatePicker from './views/DatePicker';
+import KeyboardAvoidingView from './views/KeyboardAvoidingView';
 import MapView from './views/MapView';
+import Modal from './views/Modal';
 import PhotoGallery from './views/PhotoGallery';
 import Skeleton from './views/Skeleton';
 import VideoPlayer from './views/VideoPlayer';
@@ -46,6 +49,15 @@ export function createNativeDevice({
     permissions,
     // The library excludes its default instance from iOS backups.
     storage: AsyncStorage,
-    views: { DatePicker, MapView, PhotoGallery, Skeleton, VideoPlayer },
+    views: {
+      DatePicker,
+      KeyboardAvoidingView,
+      KeyboardProvider,
+      MapView,
+      Modal,
+      PhotoGallery,
+      Skeleton,
+      VideoPlayer,
+    },
   };
 }

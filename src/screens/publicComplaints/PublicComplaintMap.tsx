@@ -87,8 +87,9 @@ export default function PublicComplaintMap({
   function buildMarker(cluster: ComplaintCluster): MapMarker {
     const [{ id, title, status }] = cluster.complaints;
     const count = cluster.complaints.length;
+    const { icon, tone } = COMPLAINT_STATUS_APPEARANCE[status];
     const marker = {
-      id: `${id}-${count}`,
+      id: `${id}-${status}-${count}`,
       coordinates: cluster.coordinates,
       onPress: () => openCluster(cluster),
     };
@@ -96,13 +97,15 @@ export default function PublicComplaintMap({
       ? {
           ...marker,
           accessibilityLabel: title,
-          color: colors[tones[COMPLAINT_STATUS_APPEARANCE[status].tone].text],
+          description: t(`complaints.status.${status}`),
+          color: colors[tones[tone].text],
+          symbol: { icon },
         }
       : {
           ...marker,
           accessibilityLabel: t('publicComplaints.complaintCount', { count }),
           color: colors.surfaceInverse,
-          clusterSize: count,
+          symbol: { clusterSize: count },
         };
   }
 

@@ -28,6 +28,7 @@ export default function SelectedComplaintsPanel({
         />
         <FlatList
           data={complaints}
+          removeClippedSubviews={false}
           renderItem={({ item }) => (
             <PublicComplaintCard item={item} hasPhoto={false} />
           )}

@@ -1,13 +1,20 @@
 import notifee from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { getTestUser } from '../../../dev/seed/seedGovernorate';
 import { addNotification } from '../../../functions/src/notifications/addNotification';
 import { createNativeDevice } from '../../../src/platform/native/createNativeDevice';
 import { createReleaseDependencies } from '../../../src/services/createReleaseDependencies';
 import { seedComplaint } from '../../fixtures/complaints';
-import { findControl, pressControls } from '../../fixtures/interactions';
+import {
+  findControl,
+  findField,
+  pressControls,
+} from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
+import { advanceToDetailsStep } from '../../fixtures/wizard';
 
 jest.mock('@bam.tech/react-native-image-resizer', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
@@ -43,6 +50,9 @@ jest.mock('react-native-awesome-gallery', () => 'NativeGallery');
 jest.mock('react-native-create-thumbnail', () => ({}));
 jest.mock('react-native-date-picker', () => 'NativeDatePicker');
 jest.mock('react-native-image-picker', () => ({}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('react-native-maps', () => 'NativeMap');
 jest.mock('react-native-nitro-sound', () => ({}));
 jest.mock('react-native-permissions', () =>
@@ -103,4 +113,55 @@ test('shows a new notification as a system alert', async () => {
     },
     { interval: 500 },
   );
+});
+
+describe('the keyboard library', () => {
+  /** The library's mock renders its `KeyboardAvoidingView` as a plain view with the same props. */
+  function getPaddedView() {
+    return within(screen.UNSAFE_getAllByProps({ behavior: 'padding' }).at(-1));
+  }
+
+  test("pads a sheet's field and button inside its modal", async () => {
+    await launchReleaseApp('citizen-a');
+
+    await pressControls('More', 'Name');
+
+    const paddedView = within(
+      screen.UNSAFE_getByType(Modal).findByProps({ behavior: 'padding' }),
+    );
+    expect(paddedView.getByLabelText('Name')).toBeOnTheScreen();
+    expect(paddedView.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+
+  test("pads a screen's pinned footer", async () => {
+    await launchReleaseApp('citizen-a');
+
+    await advanceToDetailsStep();
+    await findField('Title');
+
+    expect(
+      getPaddedView().getByRole('button', { name: 'Next' }),
+    ).toBeOnTheScreen();
+  });
+
+  test("pads a tab's screen, and leaves the tab bar under the keyboard", async () => {
+    await launchReleaseApp('citizen-a');
+
+    await pressControls('Lost & found');
+
+    expect(getPaddedView().getByLabelText(/^Search/)).toBeOnTheScreen();
+    expect(getPaddedView().queryByRole('tab', { name: 'Home' })).toBeNull();
+  });
+});
+
+test('limits the back gesture to the edge of every screen', async () => {
+  await launchReleaseApp('citizen-a');
+
+  await advanceToDetailsStep();
+
+  expect(
+    screen
+      .UNSAFE_getAllByType(ScreenStackItem)
+      .map(stackItem => stackItem.props.fullScreenSwipeEnabled),
+  ).toEqual([false, false]);
 });

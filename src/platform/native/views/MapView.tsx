@@ -26,6 +26,7 @@ export default function MapView({
   isInteractive,
   serviceArea,
   pin,
+  pinAccessibilityLabel,
   markers,
   onPinChange,
   onRegionChange,
@@ -84,6 +85,7 @@ export default function MapView({
             draggable={onPinChange !== undefined}
             onDragEnd={movePin}
             pinColor={colors.mapMarker}
+            title={pinAccessibilityLabel}
           />
         )}
       </NativeMapView>

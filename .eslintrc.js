@@ -17,6 +17,92 @@ const layerZones = LAYERS.slice(0, -1).flatMap((directories, layerIndex) =>
   })),
 );
 
+/** Node.js has these, so tests pass with them, and the app then throws on a phone. */
+const MISSING_FROM_HERMES = {
+  globals: [
+    'AggregateError',
+    'Atomics',
+    'document',
+    'Event',
+    'EventTarget',
+    'FinalizationRegistry',
+    'Iterator',
+    'process',
+    'SharedArrayBuffer',
+    // These would reach a missing global indirectly.
+    'global',
+    'globalThis',
+    'window',
+  ],
+  staticMembers: {
+    AbortSignal: ['abort', 'any', 'timeout'],
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    Promise: ['try', 'withResolvers'],
+    URL: ['canParse', 'parse'],
+  },
+  methods: [
+    'formatRange',
+    'formatRangeToParts',
+    'isWellFormed',
+    'throwIfAborted',
+    'toSorted',
+    'toWellFormed',
+  ],
+};
+const HERMES_MESSAGE = 'React Native with Hermes does not provide this API.';
+
+const hermesRules = {
+  // Refuses every other Node.js and browser global, such as crypto, TextDecoder and structuredClone.
+  'no-undef': 'error',
+  'no-restricted-globals': [
+    'error',
+    ...MISSING_FROM_HERMES.globals.map(name => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(MISSING_FROM_HERMES.staticMembers).flatMap(
+      ([object, properties]) =>
+        properties.map(property => ({
+          object,
+          property,
+          message: HERMES_MESSAGE,
+        })),
+    ),
+    ...MISSING_FROM_HERMES.methods.map(property => ({
+      property,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+};
+
+const RESTRICTED_VIEW_SYNTAX = [
+  {
+    selector:
+      'ImportDeclaration[source.value="react-native"] > ImportSpecifier[imported.name=/^(KeyboardAvoidingView|Modal)$/]',
+    message: 'Use the component in useDependencies().views.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name="FlatList"]:not(:has(JSXAttribute[name.name="removeClippedSubviews"][value.expression.value=false]))',
+    message:
+      'Set removeClippedSubviews={false}: Android closes a sheet when the keyboard clips the row that contains it.',
+  },
+];
+
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
@@ -77,6 +163,21 @@ module.exports = {
           { patterns: ['firebase', 'firebase-*'] },
         ],
       },
+    },
+    {
+      files: ['App.tsx', 'domain/**', 'src/**'],
+      globals: {
+        AbortSignal: 'readonly',
+        atob: 'readonly',
+        btoa: 'readonly',
+        TextEncoder: 'readonly',
+      },
+      rules: hermesRules,
+    },
+    {
+      files: ['App.tsx', 'src/**'],
+      excludedFiles: ['src/platform/native/views/Modal.tsx'],
+      rules: { 'no-restricted-syntax': ['error', ...RESTRICTED_VIEW_SYNTAX] },
     },
     { files: ['test/**'], env: { jest: true, node: true } },
   ],

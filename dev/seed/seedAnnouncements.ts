@@ -35,10 +35,10 @@ const DEMO_ANNOUNCEMENTS: DemoAnnouncement[] = [
     photoUrls: ['mem://samples/water-leak'],
     titleAr: 'انقطاع مجدول للمياه في الخوير يوم الثلاثاء',
     bodyAr:
-      'تنقطع المياه عن الخوير 33 يوم الثلاثاء من التاسعة صباحًا حتى الثالثة عصرًا لاستبدال خط رئيسي.\n\nيرجى تعبئة الخزانات مسبقًا. قد تتعكر المياه لدقائق بعد عودة الخدمة.',
+      'تنقطع المياه عن الخوير 33 يوم الثلاثاء من التاسعة صباحًا حتى الثالثة عصرًا لاستبدال خط رئيسي.\n\nيرجى تعبئة الخزانات مسبقًا. قد تتعكر المياه لدقائق بعد عودة الخدمة.\n\nلطلب صهريج: 2400 1234، وللتفاصيل: www.example.com/water',
     titleEn: 'Planned water outage in Al Khuwair on Tuesday',
     bodyEn:
-      'Water will be off in Al Khuwair 33 on Tuesday from 9 am to 3 pm while we replace a main.\n\nPlease fill your tanks beforehand. The water may be cloudy for a few minutes when the supply returns.',
+      'Water will be off in Al Khuwair 33 on Tuesday from 9 am to 3 pm while we replace a main.\n\nPlease fill your tanks beforehand. The water may be cloudy for a few minutes when the supply returns.\n\nTo order a tanker, call 2400 1234. Details: www.example.com/water',
   },
   {
     authorId: 'officer-roads',

@@ -1,12 +1,16 @@
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js/mobile';
+  type NumberType,
+} from 'libphonenumber-js/max';
 import * as z from 'zod';
 import {
   convertToLatinDigits,
   removeInvisibleCharacters,
 } from '../text/normalisation';
+
+/** Some numbering plans, such as North America's, do not tell mobile numbers from landlines. */
+const MOBILE_NUMBER_TYPES: NumberType[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 
 export interface MobileNumber {
   e164: string;
@@ -34,7 +38,7 @@ export function parseMobileNumber(
         : undefined,
     extract: false,
   });
-  if (!phoneNumber?.isValid()) {
+  if (!phoneNumber || !MOBILE_NUMBER_TYPES.includes(phoneNumber.getType())) {
     return null;
   }
   return { e164: phoneNumber.number, region: phoneNumber.country ?? null };

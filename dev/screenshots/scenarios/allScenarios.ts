@@ -3,12 +3,14 @@ import { ADMIN_SCENARIOS } from './adminScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
+import { TEXT_SCENARIOS } from './textScenarios';
 import { WIZARD_SCENARIOS } from './wizardScenarios';
 
 export const SCENARIOS: Scenario[] = [
   ...SIGN_IN_SCENARIOS,
   ...WIZARD_SCENARIOS,
   ...CITIZEN_SCENARIOS,
+  ...TEXT_SCENARIOS,
   ...OFFICER_SCENARIOS,
   ...ADMIN_SCENARIOS,
 ];

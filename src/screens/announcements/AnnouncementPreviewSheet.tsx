@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { Announcement } from '../../../domain/announcements/announcement';
 import AppButton from '../../components/AppButton';
-import MediaImage from '../../components/attachments/MediaImage';
 import type { PhotoUploads } from '../../components/attachments/usePhotoUploads';
 import BottomSheet from '../../components/dialogs/BottomSheet';
 import Divider from '../../components/Divider';
@@ -12,6 +11,8 @@ import { useServerAction } from '../../hooks/useAsyncAction';
 import { useLocale } from '../../i18n/useLocale';
 import { radii } from '../../theme/metrics';
 import { getServerTime } from '../../utils/serverClock';
+import AnnouncementBody from './AnnouncementBody';
+import AnnouncementImage from './AnnouncementImage';
 import AnnouncementTags from './AnnouncementTags';
 
 export type AnnouncementContent = Pick<
@@ -54,12 +55,13 @@ export default function AnnouncementPreviewSheet({
       onClose={onClose}
     >
       {photoUploads.storedPhotos.map(photo => (
-        <MediaImage key={photo.id} url={photo.url} style={styles.image} />
+        <AnnouncementImage key={photo.id} url={photo.url} />
       ))}
       {photoUploads.newPhotos.map(photo => (
         <Image
           key={photo.id}
           source={{ uri: photo.media.file.uri }}
+          resizeMode="contain"
           style={styles.image}
         />
       ))}
@@ -67,12 +69,12 @@ export default function AnnouncementPreviewSheet({
         announcement={{ ...content, publishedAt: getServerTime() }}
       />
       <UserText variant="headline">{content.titleAr}</UserText>
-      <UserText>{content.bodyAr}</UserText>
-      {content.titleEn !== null && (
+      <AnnouncementBody body={content.bodyAr} />
+      {content.bodyEn !== null && (
         <>
           <Divider />
           <UserText variant="headline">{content.titleEn}</UserText>
-          <UserText>{content.bodyEn}</UserText>
+          <AnnouncementBody body={content.bodyEn} />
         </>
       )}
     </BottomSheet>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   canManageAnnouncement,
   getAnnouncementText,
 } from '../../../domain/announcements/announcement';
 import AppButton from '../../components/AppButton';
-import MediaImage from '../../components/attachments/MediaImage';
 import ButtonRow from '../../components/ButtonRow';
 import DeleteButton from '../../components/dialogs/DeleteButton';
 import RemoteContent from '../../components/feedback/RemoteContent';
@@ -22,6 +21,8 @@ import {
   deleteAnnouncement,
 } from '../../services/announcementService';
 import { spacing } from '../../theme/metrics';
+import AnnouncementBody from './AnnouncementBody';
+import AnnouncementImage from './AnnouncementImage';
 import AnnouncementTags from './AnnouncementTags';
 
 export default function AnnouncementScreen({
@@ -63,19 +64,15 @@ export default function AnnouncementScreen({
           return (
             <ScrollContent>
               {announcement.attachments.map(image => (
-                <MediaImage
-                  key={image.id}
-                  url={image.url}
-                  style={styles.image}
-                />
+                <View key={image.id} style={styles.image}>
+                  <AnnouncementImage url={image.url} />
+                </View>
               ))}
               <AnnouncementTags announcement={announcement} />
               <UserText role="heading" variant="headline">
                 {title}
               </UserText>
-              <UserText selectable style={styles.body}>
-                {body}
-              </UserText>
+              <AnnouncementBody body={body} />
             </ScrollContent>
           );
         }}
@@ -85,6 +82,5 @@ export default function AnnouncementScreen({
 }
 
 const styles = StyleSheet.create({
-  image: { height: 240, marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
-  body: { lineHeight: 26 },
+  image: { marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
 });

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image, Linking } from 'react-native';
+import MediaImage from '../../../src/components/attachments/MediaImage';
 import {
   buildAnnouncementInput,
   seedAnnouncement,
@@ -57,6 +59,53 @@ describe('reading', () => {
     await pressControls(title);
 
     expect(await screen.findByText(expectedBody)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [/2400 1234/, 'tel:+96824001234'],
+    [/www.example.com/, 'https://www.example.com'],
+  ])('the link %s opens %s', async (name, expectedUrl) => {
+    await seedAnnouncement(server, {
+      bodyEn: 'Call 2400 1234 or see www.example.com.',
+    });
+    await launchApp();
+    await pressControls(titleEn);
+    const link = await screen.findByRole('link', { name });
+
+    await act(async () => fireEvent.press(link));
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+  });
+});
+
+describe('a portrait image', () => {
+  beforeEach(async () => {
+    jest
+      .spyOn(Image, 'getSize')
+      .mockImplementation((_uri, onSize) => onSize(600, 800));
+    await seedAnnouncement(server, {
+      attachments: [
+        buildPhotoInput({ url: 'mem://samples/park', thumbnailUrl: null }),
+      ],
+    });
+    await launchApp();
+    await pressControls(titleEn);
+  });
+
+  test('keeps its proportions', async () => {
+    const button = await findControl('Enlarge image');
+
+    await waitFor(() =>
+      expect(button.findByType(MediaImage).props.style).toEqual({
+        aspectRatio: 0.75,
+      }),
+    );
+  });
+
+  test('opens in the viewer', async () => {
+    await pressControls('Enlarge image');
+
+    expect(await screen.findByText('Photo 1 of 1')).toBeOnTheScreen();
   });
 });
 

@@ -8,15 +8,15 @@ import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
 
-/** Seeds the default post, and two pages of newer posts that have `title`. */
-async function seedPostOnThirdPage(title) {
+/** Seeds the default post, and `pageCount` pages of newer posts that have `title`. */
+async function seedPostAfterPages(title, pageCount = 2) {
   const { postId } = await seedPost(server);
   const post = {
     ...(await server.readDocument(`lostFoundPosts/${postId}`)),
     title,
   };
   const batch = server.firestore.batch();
-  for (let index = 1; index <= 2 * LIST_PAGE_SIZE; index += 1) {
+  for (let index = 1; index <= pageCount * LIST_PAGE_SIZE; index += 1) {
     batch.set(server.firestore.doc(`lostFoundPosts/newer-${index}`), {
       ...post,
       id: `newer-${index}`,
@@ -49,15 +49,15 @@ test('each tab lists the posts of its type', async () => {
 });
 
 test('a prefix finds a post beyond the first page', async () => {
-  await seedPostOnThirdPage('Silver ring');
+  await seedPostAfterPages('Silver ring');
 
   await searchPosts('WALL', 'Silver ring');
 
   expect(await screen.findByText(POST_TITLE)).toBeOnTheScreen();
 });
 
-test('several words find a post behind pages that match only the longest word', async () => {
-  await seedPostOnThirdPage('Black leather bag');
+test('several words find a post behind 400 that match only the longest word', async () => {
+  await seedPostAfterPages('Black leather bag', 20);
 
   await searchPosts('brown leather', 'Black leather bag');
 

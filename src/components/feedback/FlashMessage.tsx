@@ -42,7 +42,6 @@ export default function FlashMessage(): ReactNode {
   }
   return (
     <KeyboardPaddedView style={styles.overlay}>
-      {' '}
       <AppPressable
         role="alert"
         aria-label={message.text}

@@ -1,3 +1,4 @@
+import { checkFunctionsLockfile } from './bundles/functionsLockfile';
 import { checkAutolinking, checkCodegen } from './bundles/nativeLinking';
 import { assertProductionModules } from './bundles/productionModules';
 import { buildReleaseBundle } from './bundles/releaseBundle';
@@ -20,6 +21,7 @@ runScript(async () => {
   assertProductionModules('functions/src/index.ts', functionModulePaths);
   console.log(`functions: ${functionModulePaths.length} modules`);
 
+  await checkFunctionsLockfile();
   const functionCount = await checkStandaloneFunctions();
   console.log(`standalone install: ${functionCount} functions`);
 

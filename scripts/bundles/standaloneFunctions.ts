@@ -3,10 +3,11 @@ import path from 'node:path';
 import { EMULATOR_ENVIRONMENT } from '../../dev/emulators/emulatorConfig';
 import { PROJECT_ROOT } from '../projectPaths';
 import { ScriptError } from '../runScript';
+import { runNpm } from './runNpm';
 import { runTool } from './runTool';
 import { runInTemporaryDirectory } from './temporaryDirectory';
 
-const DEPLOYED_PATHS = ['package.json', 'lib'];
+const DEPLOYED_PATHS = ['package.json', 'package-lock.json', 'lib'];
 
 /**
  * Installs and loads the built functions outside the repository, as a deployment does,
@@ -21,20 +22,7 @@ export function checkStandaloneFunctions(): Promise<number> {
         { recursive: true },
       );
     }
-    await runTool(
-      'npm',
-      [
-        'install',
-        `--prefix=${directory}`,
-        '--omit=dev',
-        '--engine-strict',
-        '--ignore-scripts',
-        '--no-audit',
-        '--no-fund',
-        '--prefer-offline',
-      ],
-      { cwd: directory },
-    );
+    await runNpm(directory, ['ci', '--omit=dev']);
     const output = await runTool(
       process.execPath,
       ['--print', "String(Object.keys(require('./')).length)"],

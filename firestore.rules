@@ -43,8 +43,13 @@ service cloud.firestore {
       return isActiveUser(data.userId) || isStaffOf(data.departmentId);
     }
 
+    // The documents that an offset skips are billed, and the app pages with cursors.
+    function hasNoOffset() {
+      return request.method == 'get' || request.query.get('offset', 0) in [0, null];
+    }
+
     function isBoundedQuery() {
-      return request.query.limit <= 300;
+      return hasNoOffset() && request.query.limit <= 300;
     }
 
     function getChangedKeys() {
@@ -60,11 +65,11 @@ service cloud.firestore {
     }
 
     match /departments/{departmentId} {
-      allow read: if true;
+      allow read: if hasNoOffset();
     }
 
     match /categories/{categoryId} {
-      allow read: if true;
+      allow read: if hasNoOffset();
     }
 
     match /users/{userId} {
@@ -90,7 +95,7 @@ service cloud.firestore {
             || isValidPreferences(profile.notificationPreferences));
       }
 
-      allow read: if isUser(userId) || isAdmin();
+      allow read: if hasNoOffset() && (isUser(userId) || isAdmin());
       allow update: if isUser(userId)
         && !resource.data.deleted
         && isValidProfileChange(request.resource.data, getChangedKeys());
@@ -101,14 +106,14 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/complaints/$(complaintId)).data;
       }
 
-      allow read: if isOwnerOrStaff(resource.data);
+      allow read: if hasNoOffset() && isOwnerOrStaff(resource.data);
 
       match /events/{eventId} {
-        allow read: if isOwnerOrStaff(getComplaint());
+        allow read: if hasNoOffset() && isOwnerOrStaff(getComplaint());
       }
 
       match /internalNotes/{noteId} {
-        allow read: if isStaffOf(getComplaint().departmentId);
+        allow read: if hasNoOffset() && isStaffOf(getComplaint().departmentId);
       }
     }
 
@@ -118,11 +123,11 @@ service cloud.firestore {
     }
 
     match /complaintSupports/{supportId} {
-      allow read: if isActiveUser(resource.data.userId);
+      allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
     }
 
     match /replyTemplates/{templateId} {
-      allow read: if isStaffOf(resource.data.departmentId);
+      allow read: if hasNoOffset() && isStaffOf(resource.data.departmentId);
     }
 
     match /departmentStatistics/{statisticsId} {
@@ -131,30 +136,34 @@ service cloud.firestore {
     }
 
     match /notifications/{notificationId} {
-      allow read: if isActiveUser(resource.data.userId);
+      allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
       allow update: if isActiveUser(resource.data.userId)
         && getChangedKeys().hasOnly(['read'])
         && request.resource.data.read is bool;
     }
 
     match /services/{serviceId} {
-      allow read: if true;
+      allow read: if hasNoOffset();
     }
 
     match /slotTemplates/{templateId} {
-      allow read: if isAdmin();
+      allow read: if hasNoOffset() && isAdmin();
     }
 
     match /slots/{slotId} {
-      allow read: if isAdmin();
+      allow read: if hasNoOffset() && isAdmin();
     }
 
     match /officeClosures/{closureId} {
-      allow read: if isAdmin();
+      allow read: if hasNoOffset() && isAdmin();
+    }
+
+    match /bulkCancellations/{cancellationId} {
+      allow read: if hasNoOffset() && isAdmin();
     }
 
     match /appointments/{appointmentId} {
-      allow read: if isOwnerOrStaff(resource.data);
+      allow read: if hasNoOffset() && isOwnerOrStaff(resource.data);
     }
 
     match /announcements/{announcementId} {
@@ -165,7 +174,7 @@ service cloud.firestore {
     match /lostFoundPosts/{postId} {
       allow get: if resource.data.hidden == false;
       allow list: if resource.data.hidden == false && isBoundedQuery();
-      allow read: if isAdmin() || isActiveUser(resource.data.userId);
+      allow read: if hasNoOffset() && (isAdmin() || isActiveUser(resource.data.userId));
     }
 
     match /threads/{threadId} {
@@ -175,32 +184,32 @@ service cloud.firestore {
             || (thread.contextType == 'ticket' && isAdmin()));
       }
 
-      allow read: if canReadThread(resource.data);
+      allow read: if hasNoOffset() && canReadThread(resource.data);
 
       match /messages/{messageId} {
-        allow read: if canReadThread(get(/databases/$(database)/documents/threads/$(threadId)).data);
+        allow read: if hasNoOffset() && canReadThread(get(/databases/$(database)/documents/threads/$(threadId)).data);
       }
     }
 
     match /userBlocks/{blockId} {
-      allow read: if isActiveUser(resource.data.userId);
+      allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
     }
 
     match /supportTickets/{ticketId} {
-      allow read: if isAdmin() || isActiveUser(resource.data.userId);
+      allow read: if hasNoOffset() && (isAdmin() || isActiveUser(resource.data.userId));
     }
 
     match /abuseReports/{reportId} {
-      allow read: if isAdmin();
+      allow read: if hasNoOffset() && isAdmin();
     }
 
     // A failed message no longer holds its recipient or text.
     match /queuedSms/{messageId} {
-      allow read: if isAdmin() && resource.data.status == 'failed';
+      allow read: if hasNoOffset() && isAdmin() && resource.data.status == 'failed';
     }
 
     match /auditLog/{entryId} {
-      allow read: if isAdmin();
+      allow read: if hasNoOffset() && isAdmin();
     }
   }
 }

@@ -21,6 +21,7 @@ import { getTestUser } from './seedGovernorate';
 
 const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 const MAX_TODAY_BOOKING_COUNT = 6;
+const CLOSED_DAY_BOOKING_COUNT = 3;
 
 /** The part of `id` before the hyphen is the department id. */
 function buildService(
@@ -168,6 +169,18 @@ function listDemoBookings(): DemoBooking[] {
       status: 'no_show',
     },
     { owner: citizenB, service: ROADS_PARKING, dayOffset: 3, slotIndex: 6 },
+    {
+      owner: RESIDENTS[0],
+      service: WATER_CONNECTION,
+      dayOffset: 21,
+      slotIndex: 0,
+    },
+    ...RESIDENTS.slice(0, CLOSED_DAY_BOOKING_COUNT).map((owner, slotIndex) => ({
+      owner,
+      service: HEALTH_CARD,
+      dayOffset: 14,
+      slotIndex,
+    })),
     ...RESIDENTS.slice(0, MAX_TODAY_BOOKING_COUNT).map(
       (owner, index): DemoBooking => ({
         owner,
@@ -217,11 +230,14 @@ export async function seedServices({
   await batch.commit();
 }
 
-/** Seeds the services, a dated template, a closure and the bookings. */
+/** Seeds the services and bookings, then a dated template and a closure that each cancel some. */
 export async function seedAppointments(context: ServerContext): Promise<void> {
   const { now } = context;
   const adminContext = { ...context, caller: getTestUser('admin') };
   await seedServices(context);
+  for (const booking of listDemoBookings()) {
+    await seedBooking(context, booking);
+  }
   await saveSlotTemplate(adminContext, {
     templateId: 'water-connection-reduced',
     serviceId: WATER_CONNECTION.id,
@@ -230,14 +246,13 @@ export async function seedAppointments(context: ServerContext): Promise<void> {
     endTime: '12:00',
     validFrom: getRelativeLocalDate(now, 20),
     validTo: getRelativeLocalDate(now, 49),
+    isConfirmed: true,
   });
   await saveOfficeClosure(adminContext, {
     closureId: 'public-holiday',
     startDate: getRelativeLocalDate(now, 14),
     endDate: getRelativeLocalDate(now, 16),
     reason: 'إجازة رسمية',
+    isConfirmed: true,
   });
-  for (const booking of listDemoBookings()) {
-    await seedBooking(context, booking);
-  }
 }

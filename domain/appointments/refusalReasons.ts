@@ -2,6 +2,7 @@ export const APPOINTMENT_REFUSAL_REASONS = [
   'slot-full',
   'slot-unavailable',
   'already-booked',
+  'booking-quota-exceeded',
   'service-unavailable',
   'cancellation-deadline-exceeded',
   'appointment-not-active',

@@ -61,7 +61,7 @@ export const deleteSlotTemplateContract = {
   allowedRoles: ['admin'],
   inputSchema: z.object({
     templateId: documentIdSchema,
-    /** Lets a retry finish the cancellations after the template is deleted. */
+    /** Lets a retry find the affected bookings after the template is deleted. */
     serviceId: serviceIdSchema,
     isConfirmed: isConfirmedSchema,
   }),

@@ -9,6 +9,7 @@ export const COMPLAINT_REFUSAL_REASONS = [
   'complaint-not-open',
   'same-department',
   'own-complaint',
+  'complaint-support-quota-exceeded',
   'too-many-templates',
   'export-too-large',
 ] as const;

@@ -71,6 +71,7 @@ export type AppRouteParams = {
   CategoryForm: { categoryId?: string; departmentId?: string };
   CategoryList: undefined;
   ClosureForm: { closureId?: string };
+  BulkCancellationList: undefined;
   ClosureList: undefined;
   DepartmentForm: { departmentId?: string };
   DepartmentList: undefined;

@@ -1,5 +1,9 @@
 import { collection, doc, orderBy, query, where } from 'firebase/firestore';
 import {
+  bulkCancellationSchema,
+  type BulkCancellation,
+} from '../../domain/appointments/bulkCancellation';
+import {
   officeClosureSchema,
   type OfficeClosure,
 } from '../../domain/appointments/officeClosure';
@@ -16,6 +20,7 @@ import {
   slotTemplateSchema,
   type SlotTemplate,
 } from '../../domain/appointments/slotTemplate';
+import { queuedSmsSchema, type QueuedSms } from '../../domain/sms/queuedSms';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { createListSource, type ListSource } from './sources/listSource';
@@ -105,4 +110,34 @@ export function createClosureSource(
     doc(firestore, 'officeClosures', closureId),
     officeClosureSchema,
   );
+}
+
+export function createBulkCancellationListSource({
+  firestore,
+}: FirebaseClients): ListSource<BulkCancellation> {
+  return createListSource(
+    'bulkCancellationList',
+    bulkCancellationSchema,
+    query(
+      collection(firestore, 'bulkCancellations'),
+      orderBy('createdAt', 'desc'),
+    ),
+  );
+}
+
+/** Not persisted, because a gateway outage can fail thousands of messages. */
+export function createFailedSmsSource(
+  { firestore }: FirebaseClients,
+  causeId: string,
+): ValueSource<QueuedSms[]> {
+  const source = createQuerySource(
+    `failedSms/${causeId}`,
+    queuedSmsSchema,
+    query(
+      collection(firestore, 'queuedSms'),
+      where('causeId', '==', causeId),
+      where('status', '==', 'failed'),
+    ),
+  );
+  return { ...source, isPersisted: false };
 }

@@ -120,6 +120,8 @@ function listAdminSources(firebase) {
     moderation.createModeratedPostListSource(firebase, true),
     queue.createRefNoListSource(firebase, null, 'C-2027-000001'),
     schedule.createClosureListSource(firebase),
+    schedule.createBulkCancellationListSource(firebase),
+    schedule.createFailedSmsSource(firebase, 'first'),
     schedule.createSlotTemplateListSource(firebase, 'roads-permit'),
   ];
 }

@@ -1,5 +1,3 @@
-import { where } from 'firebase/firestore';
-
 const OWNER = 'citizen-a';
 const STAFF = ['officer-roads', 'admin'];
 
@@ -23,10 +21,10 @@ export const DOCUMENT_DATA = {
 
 /** Each matches `DOCUMENT_DATA`. A list is allowed only if its filter proves the rule. */
 export const DOCUMENT_FILTERS = [
-  where('userId', '==', OWNER),
-  where('departmentId', '==', 'roads'),
-  where('participantIds', 'array-contains', OWNER),
-  where('hidden', '==', false),
+  ['userId', '==', OWNER],
+  ['departmentId', '==', 'roads'],
+  ['participantIds', 'array-contains', OWNER],
+  ['hidden', '==', false],
 ];
 
 function allowRead(uids) {
@@ -64,11 +62,13 @@ export const ACCESS_BY_PATH = {
   'slotTemplates/first': allowRead(['admin']),
   'slots/first': allowRead(['admin']),
   'officeClosures/first': allowRead(['admin']),
+  'bulkCancellations/first': allowRead(['admin']),
   'auditLog/first': allowRead(['admin']),
   'abuseReports/first': allowRead(['admin']),
   'accountDeletions/citizen-a': {},
   'bookingCodes/first': {},
   'bookingCounts/first': {},
+  'bookingVersions/first': {},
   'counters/first': {},
   'knownInstallations/first': {},
   'mediaUploads/first': {},

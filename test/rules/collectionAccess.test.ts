@@ -20,7 +20,7 @@ import {
   setUpRulesTest,
 } from './setUpRulesTest';
 
-const { server, getClient } = setUpRulesTest();
+const { server, getClient, listWithOffset } = setUpRulesTest();
 
 const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'];
 
@@ -34,12 +34,8 @@ async function seedDocumentWithParent(path) {
 }
 
 /** Uses one filter a query, because the index check requires an index for every combination that a test runs. */
-async function attemptList(client, path) {
-  const outcomes = await Promise.all(
-    DOCUMENT_FILTERS.map(filter =>
-      client.listDocuments(path, filter, limit(20)),
-    ),
-  );
+async function attemptList(listWithFilter) {
+  const outcomes = await Promise.all(DOCUMENT_FILTERS.map(listWithFilter));
   return outcomes.find(outcome => outcome !== DENIED) ?? DENIED;
 }
 
@@ -48,7 +44,9 @@ async function attemptOperations(uid, path, changes = { read: true }) {
   return {
     uid,
     get: await client.getDocument(path),
-    list: await attemptList(client, dirname(path)),
+    list: await attemptList(filter =>
+      client.listDocuments(dirname(path), where(...filter), limit(20)),
+    ),
     create: await client.setDocument(`${dirname(path)}/second`, DOCUMENT_DATA),
     update: await client.updateDocument(path, changes),
     delete: await client.deleteDocument(path),
@@ -134,3 +132,22 @@ test.each([
 
   expect(outcomes).toEqual([ALLOWED, DENIED, DENIED]);
 });
+
+test.each(Object.entries(ACCESS_BY_PATH).filter(([, access]) => access.list))(
+  'the collection of %s is listed only without an offset',
+  async (path, access) => {
+    await seedDocumentWithParent(path);
+
+    const outcomes = await Promise.all(
+      access.list.flatMap(uid =>
+        [0, 1].map(offset =>
+          attemptList(filter =>
+            listWithOffset(uid, dirname(path), filter, offset),
+          ),
+        ),
+      ),
+    );
+
+    expect(outcomes).toEqual(access.list.flatMap(() => [ALLOWED, DENIED]));
+  },
+);

@@ -11,7 +11,7 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import {
   EMULATOR_HOST,
   EMULATOR_PORTS,
@@ -40,6 +40,24 @@ function buildClaims(uid) {
   const { role = 'citizen', departmentId } =
     TEST_ACCOUNTS.find(account => account.uid === uid) ?? {};
   return role === 'officer' ? { role, departmentId } : { role };
+}
+
+function buildUnsignedToken(uid) {
+  const segments = [
+    { alg: 'none', type: 'JWT' },
+    { sub: uid, user_id: uid, auth_time: 0, ...buildClaims(uid) },
+  ].map(segment => Buffer.from(JSON.stringify(segment)).toString('base64url'));
+  return `${segments.join('.')}.`;
+}
+
+function buildRestFilter([fieldPath, operator, value]) {
+  return {
+    fieldFilter: {
+      field: { fieldPath },
+      op: operator === '==' ? 'EQUAL' : 'ARRAY_CONTAINS',
+      value: { [`${typeof value}Value`]: value },
+    },
+  };
 }
 
 function createClient(firestore) {
@@ -92,5 +110,30 @@ export function setUpRulesTest() {
     return clientsByUid.get(uid);
   }
 
-  return { server, getClient };
+  /** Uses the REST API, because the client SDK cannot send an offset. */
+  async function listWithOffset(uid, path, filter, offset) {
+    const parentPath = join('documents', path, '..');
+    const response = await fetch(
+      `http://${EMULATOR_HOST}:${EMULATOR_PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/${parentPath}:runQuery`,
+      {
+        method: 'POST',
+        headers:
+          uid === 'guest'
+            ? {}
+            : { Authorization: `Bearer ${buildUnsignedToken(uid)}` },
+        body: JSON.stringify({
+          structuredQuery: {
+            from: [{ collectionId: basename(path) }],
+            where: buildRestFilter(filter),
+            limit: 20,
+            offset,
+          },
+        }),
+      },
+    );
+    const body = await response.text();
+    return { 200: ALLOWED, 403: DENIED }[response.status] ?? body;
+  }
+
+  return { server, getClient, listWithOffset };
 }

@@ -1,53 +1,82 @@
-import type { Transaction } from 'firebase-admin/firestore';
-import type { Appointment } from '../../../domain/appointments/appointment';
+import {
+  FieldValue,
+  type DocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import type { CancellationCause } from '../../../domain/appointments/bulkCancellation';
 import {
   affectedAppointmentSchema,
   MAX_LISTED_AFFECTED_APPOINTMENTS,
   type ScheduleChangeResult,
 } from '../../../domain/appointments/scheduleContracts';
+import { writeIfUnchanged } from '../database/optimisticWrites';
+import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import type { ServerContext } from '../runtime/context';
-import { cancelAffectedAppointments } from './cancelAffectedAppointments';
-import type { CancellationReason } from './cancellationText';
+import {
+  findAffectedAppointments,
+  type AppointmentPredicate,
+} from './affectedAppointments';
+import {
+  addBulkCancellation,
+  resumeBulkCancellation,
+} from './bulkCancellations';
 
 export interface ScheduleChange {
-  /** The future bookings that are outside opening hours after the change, earliest first. */
-  affectedAppointments: Appointment[];
-  cancellationReason: CancellationReason;
-  /** Adds the change and its audit entry to the transaction that prepared it. */
-  writeChange(): void;
+  cause: CancellationCause;
+  isAffected: AppointmentPredicate;
+  /** The services whose slots change, read outside the transaction. */
+  serviceSnapshots: DocumentSnapshot[];
+  /** Adds the change and its audit entry to the transaction that prepared it. Returns whether it wrote. */
+  writeChange(): boolean;
+}
+
+async function writeScheduleChange(
+  context: ServerContext,
+  transaction: Transaction,
+  { cause, serviceSnapshots, writeChange }: ScheduleChange,
+  affectedCount: number,
+): Promise<void> {
+  if (writeChange()) {
+    // Fails the commit of each booking that has read the previous schedule.
+    for (const snapshot of serviceSnapshots) {
+      writeIfUnchanged(transaction, snapshot, {
+        scheduleVersion: FieldValue.increment(1),
+      });
+    }
+    // Also with affectedCount=0, because a booking can commit between the count and this commit.
+    addBulkCancellation(context, transaction, cause, affectedCount);
+  } else {
+    await resumeBulkCancellation(context, transaction, cause, affectedCount);
+  }
 }
 
 /**
- * Writes nothing while a change that affects bookings is unconfirmed. The change
- * commits before the cancellations, so that a freed slot cannot be booked again,
- * and repeating an interrupted call cancels the remaining bookings.
+ * Writes nothing while a change that affects bookings is unconfirmed. A trigger cancels
+ * the bookings after the change has committed, so a freed slot cannot be booked again.
  */
-export async function applyScheduleChange(
+export function applyScheduleChange(
   context: ServerContext,
   isConfirmed: boolean | null | undefined,
   prepareChange: (transaction: Transaction) => Promise<ScheduleChange>,
 ): Promise<ScheduleChangeResult> {
-  const { isApplied, affectedAppointments, cancellationReason } =
-    await context.firestore.runTransaction(async transaction => {
-      const change = await prepareChange(transaction);
-      if (!isConfirmed && change.affectedAppointments.length > 0) {
-        return { ...change, isApplied: false };
-      }
-      change.writeChange();
-      return { ...change, isApplied: true };
-    });
-  if (isApplied) {
-    await cancelAffectedAppointments(
+  return runOptimisticTransaction(context.firestore, async transaction => {
+    const change = await prepareChange(transaction);
+    const appointments = await findAffectedAppointments(
       context,
-      affectedAppointments,
-      cancellationReason,
+      change.cause,
+      change.isAffected,
     );
-  }
-  return {
-    isApplied,
-    affectedCount: affectedAppointments.length,
-    affectedAppointments: affectedAppointments
-      .slice(0, MAX_LISTED_AFFECTED_APPOINTMENTS)
-      .map(appointment => affectedAppointmentSchema.parse(appointment)),
-  };
+    const affectedCount = appointments.length;
+    const isApplied = isConfirmed === true || affectedCount === 0;
+    if (isApplied) {
+      await writeScheduleChange(context, transaction, change, affectedCount);
+    }
+    return {
+      isApplied,
+      affectedCount,
+      affectedAppointments: appointments
+        .slice(0, MAX_LISTED_AFFECTED_APPOINTMENTS)
+        .map(appointment => affectedAppointmentSchema.parse(appointment)),
+    };
+  });
 }

@@ -1,11 +1,19 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-import type { Appointment } from '../../../domain/appointments/appointment';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+} from 'firebase-admin/firestore';
+import {
+  appointmentSchema,
+  type Appointment,
+} from '../../../domain/appointments/appointment';
 import {
   getReminderNotificationId,
   getReminderTime,
 } from '../../../domain/appointments/appointmentRules';
+import { parseDocument, type AtomicWriter } from '../database/documents';
+import { writeIfUnchanged } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
-import { incrementBookedCount } from './bookingCounts';
+import { decrementBookedCount } from './bookingCounts';
 import type { ScheduledSlot } from './computeSlots';
 import { formatHijriDate } from './formatHijriDate';
 
@@ -41,41 +49,39 @@ export function buildSlotFields(slot: ScheduledSlot, now: Date): SlotFields {
   };
 }
 
+/** Fails the commit if the appointment changed after `snapshot` was read. */
 export function updateAppointment(
-  context: ServerContext,
-  transaction: Transaction,
-  appointmentId: string,
+  { now }: ServerContext,
+  writer: AtomicWriter,
+  snapshot: DocumentSnapshot,
   changes: Partial<Appointment>,
 ): void {
-  transaction.update(getAppointmentReference(context, appointmentId), {
-    ...changes,
-    updatedAt: context.now,
-  });
+  writeIfUnchanged(writer, snapshot, { ...changes, updatedAt: now });
 }
 
 /** Decrements the slot's count and deletes the inbox reminder that names its time. */
 export function releaseSlot(
   context: ServerContext,
-  transaction: Transaction,
+  writer: AtomicWriter,
   appointment: Appointment,
 ): void {
-  incrementBookedCount(context, transaction, appointment, -1);
-  transaction.delete(
+  decrementBookedCount(context, writer, appointment);
+  writer.delete(
     context.firestore.doc(
       `notifications/${getReminderNotificationId(appointment)}`,
     ),
   );
 }
 
-/** `transaction` must have read `appointment` with the status `booked`. */
+/** `snapshot` must hold an appointment with the status `booked`. */
 export function writeCancellation(
   context: ServerContext,
-  transaction: Transaction,
-  appointment: Appointment,
+  writer: AtomicWriter,
+  snapshot: DocumentSnapshot,
   cancellationReason: string | null = null,
 ): void {
-  releaseSlot(context, transaction, appointment);
-  updateAppointment(context, transaction, appointment.id, {
+  releaseSlot(context, writer, parseDocument(appointmentSchema, snapshot));
+  updateAppointment(context, writer, snapshot, {
     status: 'cancelled',
     cancellationReason,
     reminderDueAt: null,

@@ -1,3 +1,4 @@
+import { bulkCancellationSchema } from '../../../domain/appointments/bulkCancellation';
 import {
   bookAppointmentContract,
   cancelAppointmentContract,
@@ -15,8 +16,10 @@ import {
   saveSlotTemplateContract,
 } from '../../../domain/appointments/scheduleContracts';
 import { defineCallable, definePublicCallable } from '../runtime/callable';
+import { defineDocumentTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { bookAppointment } from './bookAppointment';
+import { cancelAffectedAppointments } from './cancelAffectedAppointments';
 import { cancelAppointment } from './cancelAppointment';
 import { getOfficeToday } from './getOfficeToday';
 import { listAvailableSlots } from './listAvailableSlots';
@@ -42,6 +45,13 @@ export const appointmentFeature: ServerFeature = {
     defineCallable(saveOfficeClosureContract, saveOfficeClosure),
     defineCallable(deleteOfficeClosureContract, deleteOfficeClosure),
   ],
+  triggers: {
+    cancelAffectedAppointments: defineDocumentTrigger(
+      'bulkCancellations/{cancellationId}',
+      bulkCancellationSchema,
+      cancelAffectedAppointments,
+    ),
+  },
   jobs: {
     sendAppointmentReminders: {
       schedule: 'every 5 minutes',

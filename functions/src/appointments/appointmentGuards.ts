@@ -1,4 +1,4 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import {
   appointmentSchema,
   type Appointment,
@@ -9,7 +9,7 @@ import {
 } from '../../../domain/appointments/appointmentRules';
 import { RefusalError } from '../../../domain/refusal';
 import { parseOptionalDocument } from '../database/documents';
-import type { CallerContext, ServerContext } from '../runtime/context';
+import type { CallerContext } from '../runtime/context';
 
 /** Another user's appointment is refused like an absent one. */
 export function requireOwnAppointment(
@@ -43,32 +43,4 @@ export function requireChangeableAppointment(
       `appointmentId=${appointment.id} is past deadline=${deadline}`,
     );
   }
-}
-
-export async function hasActiveAppointment(
-  { firestore, now }: ServerContext,
-  transaction: Transaction,
-  userId: string,
-  serviceId: string,
-): Promise<boolean> {
-  const activeAppointments = await transaction.get(
-    firestore
-      .collection('appointments')
-      .where('userId', '==', userId)
-      .where('serviceId', '==', serviceId)
-      .where('status', '==', 'booked')
-      .where('end', '>', now)
-      .limit(1),
-  );
-  return !activeAppointments.empty;
-}
-
-export function createAlreadyBookedError(
-  userId: string,
-  serviceId: string,
-): RefusalError {
-  return new RefusalError(
-    'already-booked',
-    `uid=${userId} has an active appointment for serviceId=${serviceId}`,
-  );
 }

@@ -1,64 +1,86 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { Appointment } from '../../../domain/appointments/appointment';
 import type {
   bookAppointmentContract,
   BookingResult,
 } from '../../../domain/appointments/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
-import { RefusalError } from '../../../domain/refusal';
 import { getIdempotentReference } from '../database/getIdempotentReference';
-import { retryOnWriteConflict } from '../database/optimisticWrites';
+import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import { runSerially } from '../database/runSerially';
+import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
-import {
-  buildSlotFields,
-  getAppointmentReference,
-} from './appointmentDocuments';
-import {
-  createAlreadyBookedError,
-  hasActiveAppointment,
-} from './appointmentGuards';
+import { buildSlotFields } from './appointmentDocuments';
 import { generateBookingCode, reserveBookingCode } from './bookingCodes';
-import { incrementBookedCount } from './bookingCounts';
-import { requireActiveService } from './requireActiveService';
+import { BOOKING_QUOTA } from './bookingQuota';
 import {
-  createSlotFullError,
-  requireBookableSlot,
-  type SlotRequest,
-} from './requireBookableSlot';
+  getBookingVersionReference,
+  requireNoOtherActiveAppointment,
+} from './bookingVersions';
+import { getSlotReferences, reserveSlot } from './reserveSlot';
 import { parseSlotId } from './slotId';
 
-function getFirstResult(appointmentSnapshot: DocumentSnapshot): BookingResult {
-  return {
-    appointmentId: appointmentSnapshot.id,
-    code: appointmentSnapshot.get('code'),
-  };
-}
+type Input = CallableInput<typeof bookAppointmentContract>;
 
 async function createAppointment(
   context: CallerContext,
   transaction: Transaction,
-  appointmentId: string,
-  slotRequest: SlotRequest,
+  { requestId, slotId }: Input,
 ): Promise<BookingResult> {
-  const { caller, now } = context;
-  const { serviceId } = parseSlotId(slotRequest.slotId);
-  const [{ service, slot }, isAlreadyBooked] = await Promise.all([
-    requireBookableSlot(context, transaction, slotRequest),
-    hasActiveAppointment(context, transaction, caller.id, serviceId),
+  const { firestore, caller, now } = context;
+  const { serviceId } = parseSlotId(slotId);
+  const [
+    { timeZone },
+    [
+      serviceSnapshot,
+      slotSnapshot,
+      versionSnapshot,
+      usageSnapshot,
+      appointmentSnapshot,
+    ],
+  ] = await Promise.all([
+    loadPublicSettings(context),
+    firestore.getAll(
+      ...getSlotReferences(context, slotId),
+      getBookingVersionReference(context, caller.id, serviceId),
+      getUsageReference(context, BOOKING_QUOTA),
+      getIdempotentReference(
+        firestore.collection('appointments'),
+        caller.id,
+        requestId,
+      ),
+    ),
   ]);
-  if (isAlreadyBooked) {
-    throw createAlreadyBookedError(caller.id, serviceId);
+  const appointmentId = appointmentSnapshot.id;
+  // Return before validating, so that a replayed requestId is never refused.
+  if (appointmentSnapshot.exists) {
+    return { appointmentId, code: appointmentSnapshot.get('code') };
   }
 
+  consumeRateLimit(context, transaction, BOOKING_QUOTA, usageSnapshot);
+  const identifiers = { id: appointmentId, userId: caller.id, serviceId };
+  const reservation = reserveSlot(context, transaction, {
+    serviceSnapshot,
+    slotSnapshot,
+    timeZone,
+  });
+  const uniquenessCheck = requireNoOtherActiveAppointment(
+    context,
+    transaction,
+    versionSnapshot,
+    identifiers,
+  );
+  // Both can refuse, and the reason must not depend on which finishes first.
+  await Promise.allSettled([reservation, uniquenessCheck]);
+  const { service, slot } = await reservation;
+  await uniquenessCheck;
+
   const appointment: Appointment = {
+    ...identifiers,
     ...buildSlotFields(slot, now),
-    id: appointmentId,
-    userId: caller.id,
     displayName: caller.displayName,
     departmentId: service.departmentId,
-    serviceId,
     serviceName: { nameAr: service.nameAr, nameEn: service.nameEn },
     code: generateBookingCode(),
     status: 'booked',
@@ -66,76 +88,22 @@ async function createAppointment(
     createdAt: now,
     updatedAt: now,
   };
-  transaction.create(
-    getAppointmentReference(context, appointmentId),
-    appointment,
-  );
+  transaction.create(appointmentSnapshot.ref, appointment);
   reserveBookingCode(context, transaction, appointment);
-  incrementBookedCount(context, transaction, appointment, 1);
   return { appointmentId, code: appointment.code };
 }
 
-/** Answers a replay and refuses a full slot without taking a lock. */
-async function attemptBooking(
-  context: CallerContext,
-  appointmentId: string,
-  slotId: string,
-): Promise<BookingResult> {
-  const { firestore } = context;
-  const appointmentReference = getAppointmentReference(context, appointmentId);
-  const { serviceId } = parseSlotId(slotId);
-  const [{ timeZone }, [appointmentSnapshot, serviceSnapshot, slotSnapshot]] =
-    await Promise.all([
-      loadPublicSettings(context),
-      firestore.getAll(
-        appointmentReference,
-        firestore.doc(`services/${serviceId}`),
-        firestore.doc(`slots/${slotId}`),
-      ),
-    ]);
-  // Return before validating, so that a replayed requestId is never refused.
-  if (appointmentSnapshot.exists) {
-    return getFirstResult(appointmentSnapshot);
-  }
-  const service = requireActiveService(serviceSnapshot);
-  if ((slotSnapshot.get('booked') ?? 0) >= service.capacityPerSlot) {
-    throw createSlotFullError(slotId, service);
-  }
-
-  const slotRequest = { slotId, timeZone, departmentId: service.departmentId };
-  try {
-    // One attempt, so that a retry repeats the checks above before it takes locks again.
-    return await firestore.runTransaction(
-      transaction =>
-        createAppointment(context, transaction, appointmentId, slotRequest),
-      { maxAttempts: 1 },
-    );
-  } catch (error) {
-    if (error instanceof RefusalError) {
-      // A concurrent call with the same requestId can commit first and cause the refusal.
-      const latestSnapshot = await appointmentReference.get();
-      if (latestSnapshot.exists) {
-        return getFirstResult(latestSnapshot);
-      }
-    }
-    throw error;
-  }
-}
-
 /**
- * Concurrent transactions on one slot abort each other, so each instance runs them
- * one at a time. That only saves time: the transaction enforces the capacity.
+ * Concurrent commits on one slot conflict, so each instance runs them one at
+ * a time. That only saves retries: the preconditions enforce the capacity.
  */
 export function bookAppointment(
   context: CallerContext,
-  { requestId, slotId }: CallableInput<typeof bookAppointmentContract>,
+  input: Input,
 ): Promise<BookingResult> {
-  const { id: appointmentId } = getIdempotentReference(
-    context.firestore.collection('appointments'),
-    context.caller.id,
-    requestId,
-  );
-  return runSerially(slotId, () =>
-    retryOnWriteConflict(() => attemptBooking(context, appointmentId, slotId)),
+  return runSerially(input.slotId, () =>
+    runOptimisticTransaction(context.firestore, transaction =>
+      createAppointment(context, transaction, input),
+    ),
   );
 }

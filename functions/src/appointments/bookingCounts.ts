@@ -1,13 +1,16 @@
 import {
   FieldValue,
   type DocumentReference,
-  type Transaction,
+  type DocumentSnapshot,
 } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import type { Appointment } from '../../../domain/appointments/appointment';
 import type { BookedInterval } from '../../../domain/appointments/slot';
 import { addDaysToLocalDate, getWeekdayIndex } from '../../../domain/localDate';
+import type { AtomicWriter } from '../database/documents';
+import { writeIfUnchanged } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
+import type { ScheduledSlot } from './computeSlots';
 import { parseSlotId } from './slotId';
 
 const COUNTS_RETENTION_DAYS = 14;
@@ -32,27 +35,59 @@ function getCountsReference(
   return firestore.doc(`bookingCounts/${serviceId}_${weekStartDate}`);
 }
 
-/** Adds `delta` to the slot of `appointment` and to its weekly counts, without reading either. */
-export function incrementBookedCount(
+function changeWeeklyCount(
   context: ServerContext,
-  transaction: Transaction,
-  { slotId, serviceId, localDate, start, end }: Appointment,
+  writer: AtomicWriter,
+  {
+    slotId,
+    serviceId,
+    localDate,
+  }: Pick<Appointment, 'slotId' | 'serviceId' | 'localDate'>,
   delta: 1 | -1,
 ): void {
-  const booked = FieldValue.increment(delta);
-  transaction.set(
-    context.firestore.doc(`slots/${slotId}`),
-    { id: slotId, serviceId, localDate, start, end, booked },
-    { merge: true },
-  );
-  transaction.set(
+  writer.set(
     getCountsReference(context, serviceId, getWeekStartDate(localDate)),
     {
-      bookedBySlotId: { [slotId]: booked },
+      bookedBySlotId: { [slotId]: FieldValue.increment(delta) },
       expiresAt: new Date(addDaysToLocalDate(localDate, COUNTS_RETENTION_DAYS)),
     },
     { merge: true },
   );
+}
+
+/** Fails the commit if the slot changed after `slotSnapshot` was read. */
+export function incrementBookedCount(
+  context: ServerContext,
+  writer: AtomicWriter,
+  slotSnapshot: DocumentSnapshot,
+  { id, serviceId, localDate, start, end }: ScheduledSlot,
+): void {
+  const booked = FieldValue.increment(1);
+  writeIfUnchanged(writer, slotSnapshot, {
+    id,
+    serviceId,
+    localDate,
+    start,
+    end,
+    booked,
+  });
+  changeWeeklyCount(context, writer, { slotId: id, serviceId, localDate }, 1);
+}
+
+/** Reads neither the slot nor its weekly counts. */
+export function decrementBookedCount(
+  context: ServerContext,
+  writer: AtomicWriter,
+  appointment: Appointment,
+): void {
+  const { slotId, serviceId, localDate, start, end } = appointment;
+  const booked = FieldValue.increment(-1);
+  writer.set(
+    context.firestore.doc(`slots/${slotId}`),
+    { id: slotId, serviceId, localDate, start, end, booked },
+    { merge: true },
+  );
+  changeWeeklyCount(context, writer, appointment, -1);
 }
 
 export async function loadBookedIntervals(

@@ -1,101 +1,155 @@
-import type { Transaction } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import {
+  FieldValue,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
 import {
   appointmentSchema,
   type Appointment,
 } from '../../../domain/appointments/appointment';
+import type { BulkCancellation } from '../../../domain/appointments/bulkCancellation';
 import { DEFAULT_LANGUAGE } from '../../../domain/language';
 import type { User } from '../../../domain/users/user';
-import { parseDocument } from '../database/documents';
-import { JOB_PAGE_SIZE } from '../database/processQueryInPages';
+import { parseDocument, type AtomicWriter } from '../database/documents';
+import { retryOnWriteConflict } from '../database/optimisticWrites';
+import { processQueryInPages } from '../database/processQueryInPages';
 import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
+import { addQueuedSms } from '../sms/addQueuedSms';
 import { findActiveUser } from '../users/findActiveUser';
 import {
-  getAppointmentReference,
-  writeCancellation,
-} from './appointmentDocuments';
+  buildCandidateQuery,
+  loadCurrentPredicate,
+} from './affectedAppointments';
+import { writeCancellation } from './appointmentDocuments';
 import {
   formatCancellationSms,
-  type CancellationReason,
+  getCancellationReason,
 } from './cancellationText';
 
-interface Cancellation {
-  appointment: Appointment;
-  owner: User | null;
+function getBulkCancellationReference(
+  { firestore }: ServerContext,
+  { id }: BulkCancellation,
+): DocumentReference {
+  return firestore.doc(`bulkCancellations/${id}`);
 }
 
-/** Skips an appointment that was cancelled, marked or rescheduled after `appointments` was read. */
-async function cancelUnchangedAppointments(
+function addOfficeCancellation(
   context: ServerContext,
-  transaction: Transaction,
-  appointments: Appointment[],
-  reason: CancellationReason,
-): Promise<Cancellation[]> {
-  const snapshots = await transaction.getAll(
-    ...appointments.map(({ id }) => getAppointmentReference(context, id)),
-  );
-  const cancellations = await Promise.all(
-    snapshots
-      .map(snapshot => parseDocument(appointmentSchema, snapshot))
-      .filter(
-        ({ status, slotId }, index) =>
-          status === 'booked' && slotId === appointments[index].slotId,
-      )
-      .map(async appointment => ({
-        appointment,
-        owner: await findActiveUser(context, appointment.userId),
-      })),
-  );
-  for (const { appointment, owner } of cancellations) {
-    const { id, localDate, localTime } = appointment;
-    const reasonText = reason[owner?.language ?? DEFAULT_LANGUAGE];
-    writeCancellation(context, transaction, appointment, reasonText);
-    addNotification(context, transaction, owner, {
-      kind: 'appointment_cancelled',
-      targetId: id,
-      parameters: { localDate, localTime, reason: reasonText },
-    });
-  }
-  return cancellations;
+  writer: AtomicWriter,
+  { id: causeId, cause }: BulkCancellation,
+  {
+    snapshot,
+    appointment,
+    owner,
+  }: {
+    snapshot: DocumentSnapshot;
+    appointment: Appointment;
+    owner: User | null;
+  },
+): void {
+  const { id, localDate, localTime, end } = appointment;
+  const language = owner?.language ?? DEFAULT_LANGUAGE;
+  const reason = getCancellationReason(cause, language);
+  writeCancellation(context, writer, snapshot, reason);
+  addNotification(context, writer, owner, {
+    kind: 'appointment_cancelled',
+    targetId: id,
+    parameters: { localDate, localTime, reason },
+  });
+  addQueuedSms(context, writer, owner, {
+    text: formatCancellationSms(appointment, reason, language),
+    causeId,
+    sendBefore: end,
+  });
 }
 
-async function sendCancellationSms(
-  { smsGateway }: ServerContext,
-  { appointment, owner }: Cancellation,
-  reason: CancellationReason,
+/**
+ * Uses one commit, because the cancellations share their counters. Resolves to the
+ * errors of the appointments that it had to leave out.
+ */
+async function cancelPage(
+  context: ServerContext,
+  bulkCancellation: BulkCancellation,
+  snapshots: DocumentSnapshot[],
+): Promise<Error[]> {
+  const { cause, createdAt } = bulkCancellation;
+  // Read after the page, so that a booking made after the change was reverted is never cancelled.
+  const isAffected = await loadCurrentPredicate(context, cause);
+  const batch = context.firestore.batch();
+  const errors: Error[] = [];
+  let cancelledCount = 0;
+
+  async function addIfAffected(snapshot: DocumentSnapshot): Promise<void> {
+    try {
+      const appointment = parseDocument(appointmentSchema, snapshot);
+      if (appointment.start > createdAt && isAffected(appointment)) {
+        const owner = await findActiveUser(context, appointment.userId);
+        addOfficeCancellation(context, batch, bulkCancellation, {
+          snapshot,
+          appointment,
+          owner,
+        });
+        cancelledCount += 1;
+      }
+    } catch (error) {
+      errors.push(new Error(`path=${snapshot.ref.path}: ${error}`));
+    }
+  }
+
+  await Promise.all(snapshots.map(addIfAffected));
+  if (cancelledCount > 0) {
+    batch.update(getBulkCancellationReference(context, bulkCancellation), {
+      cancelledCount: FieldValue.increment(cancelledCount),
+    });
+    await batch.commit();
+  }
+  return errors;
+}
+
+/** Deletes the record of a change that affected no booking, so that admins do not see it. */
+function completeBulkCancellation(
+  context: ServerContext,
+  bulkCancellation: BulkCancellation,
 ): Promise<void> {
-  if (!owner) {
-    return;
-  }
-  try {
-    await smsGateway.sendSms(
-      owner.phone,
-      formatCancellationSms(appointment, reason, owner.language),
-    );
-  } catch {
-    // The error is not logged, because a gateway can echo the phone number in it.
-    logger.error('cancellation SMS was not sent', {
-      appointmentId: appointment.id,
-    });
-  }
+  const reference = getBulkCancellationReference(context, bulkCancellation);
+  return context.firestore.runTransaction(async transaction => {
+    const snapshot = await transaction.get(reference);
+    if (
+      snapshot.get('expectedCount') > 0 ||
+      snapshot.get('cancelledCount') > 0
+    ) {
+      transaction.update(reference, { isComplete: true });
+    } else {
+      transaction.delete(reference);
+    }
+  });
 }
 
-/** Cancels on behalf of the office, and gives each owner `reason` by inbox and SMS. */
+/**
+ * Cancels on behalf of the office, and gives each owner the reason by inbox and SMS.
+ * A cancelled booking leaves the query, so a retry continues with the remaining ones.
+ */
 export async function cancelAffectedAppointments(
   context: ServerContext,
-  appointments: Appointment[],
-  reason: CancellationReason,
+  bulkCancellation: BulkCancellation,
 ): Promise<void> {
-  for (let offset = 0; offset < appointments.length; offset += JOB_PAGE_SIZE) {
-    const page = appointments.slice(offset, offset + JOB_PAGE_SIZE);
-    const cancellations = await context.firestore.runTransaction(transaction =>
-      cancelUnchangedAppointments(context, transaction, page, reason),
+  const { cause, createdAt } = bulkCancellation;
+  await retryOnWriteConflict(async () => {
+    const errors: Error[] = [];
+    await processQueryInPages(
+      buildCandidateQuery(context, cause, createdAt),
+      async snapshots =>
+        errors.push(
+          ...(await cancelPage(context, bulkCancellation, snapshots)),
+        ),
     );
-    await Promise.all(
-      cancellations.map(cancellation =>
-        sendCancellationSms(context, cancellation, reason),
-      ),
-    );
-  }
+    if (errors.length > 0) {
+      throw new AggregateError(
+        errors,
+        `failureCount=${errors.length} appointments were not cancelled, starting with ${errors[0].message}`,
+      );
+    }
+  });
+  await completeBulkCancellation(context, bulkCancellation);
 }

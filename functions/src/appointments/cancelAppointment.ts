@@ -15,15 +15,15 @@ export function cancelAppointment(
   { appointmentId }: CallableInput<typeof cancelAppointmentContract>,
 ): Promise<void> {
   return context.firestore.runTransaction(async transaction => {
-    const appointment = requireOwnAppointment(
-      context,
-      await transaction.get(getAppointmentReference(context, appointmentId)),
+    const snapshot = await transaction.get(
+      getAppointmentReference(context, appointmentId),
     );
+    const appointment = requireOwnAppointment(context, snapshot);
     // A repeated call succeeds, and decrements nothing.
     if (appointment.status === 'cancelled') {
       return;
     }
     requireChangeableAppointment(appointment, context.now);
-    writeCancellation(context, transaction, appointment);
+    writeCancellation(context, transaction, snapshot);
   });
 }

@@ -1,18 +1,26 @@
 import type { Appointment } from '../../../domain/appointments/appointment';
+import type { CancellationCause } from '../../../domain/appointments/bulkCancellation';
 import type { Language } from '../../../domain/language';
 import { formatNotificationText } from '../../../domain/notifications/notificationText';
 import { removeInvisibleCharacters } from '../../../domain/text/normalisation';
 
-export type CancellationReason = Record<Language, string>;
-
-export const OPENING_HOURS_CHANGED_REASON: CancellationReason = {
+const OPENING_HOURS_CHANGED_REASON: Record<Language, string> = {
   ar: 'تغيّرت ساعات العمل',
   en: 'The opening hours have changed',
 };
 
+export function getCancellationReason(
+  cause: CancellationCause,
+  language: Language,
+): string {
+  return cause.type === 'closure'
+    ? cause.closure.reason
+    : OPENING_HOURS_CHANGED_REASON[language];
+}
+
 export function formatCancellationSms(
   { localDate, localTime }: Appointment,
-  reason: CancellationReason,
+  reason: string,
   language: Language,
 ): string {
   const { body } = formatNotificationText(
@@ -21,8 +29,8 @@ export function formatCancellationSms(
     language,
   );
   if (language === 'ar') {
-    return `جوار: ${body}\nالسبب: ${reason.ar}`;
+    return `جوار: ${body}\nالسبب: ${reason}`;
   }
   // Direction isolates would force UCS-2, which has 70 characters a segment instead of 160.
-  return `Jiwar: ${removeInvisibleCharacters(body)}.\nReason: ${reason.en}`;
+  return `Jiwar: ${removeInvisibleCharacters(body)}.\nReason: ${reason}`;
 }

@@ -16,12 +16,12 @@ export function forceCancelAppointment(
   appointmentId: string,
 ): Promise<void> {
   return context.firestore.runTransaction(async transaction => {
-    const appointment = parseOptionalDocument(
-      appointmentSchema,
-      await transaction.get(getAppointmentReference(context, appointmentId)),
+    const snapshot = await transaction.get(
+      getAppointmentReference(context, appointmentId),
     );
+    const appointment = parseOptionalDocument(appointmentSchema, snapshot);
     if (appointment && isAppointmentActive(appointment, context.now)) {
-      writeCancellation(context, transaction, appointment);
+      writeCancellation(context, transaction, snapshot);
     }
   });
 }

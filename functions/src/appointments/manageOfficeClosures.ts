@@ -1,8 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
-import {
-  appointmentSchema,
-  type Appointment,
-} from '../../../domain/appointments/appointment';
+import type { Query } from 'firebase-admin/firestore';
 import type { OfficeClosure } from '../../../domain/appointments/officeClosure';
 import type {
   deleteOfficeClosureContract,
@@ -15,28 +11,18 @@ import {
   saveAuditedDocument,
 } from '../audit/auditedWrites';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
-import { parseDocuments } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
+import { createClosurePredicate } from './affectedAppointments';
 import { applyScheduleChange } from './applyScheduleChange';
 
-async function findAppointmentsDuringClosure(
-  { firestore, now }: CallerContext,
-  transaction: Transaction,
-  { departmentId, startDate, endDate }: OfficeClosure,
-): Promise<Appointment[]> {
-  const query = firestore
-    .collection('appointments')
-    .where('status', '==', 'booked')
-    .where('localDate', '>=', startDate)
-    .where('localDate', '<=', endDate);
-  const appointments = await transaction.get(
-    departmentId === null
-      ? query
-      : query.where('departmentId', '==', departmentId),
-  );
-  return parseDocuments(appointmentSchema, appointments)
-    .filter(({ start }) => start > now)
-    .sort((first, second) => first.start.getTime() - second.start.getTime());
+function buildClosedServicesQuery(
+  { firestore }: CallerContext,
+  { departmentId }: OfficeClosure,
+): Query {
+  const services = firestore.collection('services');
+  return departmentId === null
+    ? services
+    : services.where('departmentId', '==', departmentId);
 }
 
 export function saveOfficeClosure(
@@ -57,13 +43,11 @@ export function saveOfficeClosure(
     const snapshot = await transaction.get(
       context.firestore.doc(`officeClosures/${closureId}`),
     );
+    const services = await buildClosedServicesQuery(context, closure).get();
     return {
-      affectedAppointments: await findAppointmentsDuringClosure(
-        context,
-        transaction,
-        closure,
-      ),
-      cancellationReason: { ar: reason, en: reason },
+      cause: { type: 'closure', closure },
+      isAffected: createClosurePredicate(closure),
+      serviceSnapshots: services.docs,
       writeChange: () =>
         saveAuditedDocument(context, transaction, snapshot, closure, {
           targetType: 'officeClosure',

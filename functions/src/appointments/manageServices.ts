@@ -10,6 +10,8 @@ import {
   saveAuditedDocument,
 } from '../audit/auditedWrites';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
+import { requireUnchanged } from '../database/optimisticWrites';
+import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import type { CallerContext } from '../runtime/context';
 import { buildTemplatesQuery } from './scheduleQueries';
 
@@ -21,11 +23,12 @@ export function saveService(
   const { firestore } = context;
   const service: Service = { ...fields, id: serviceId };
   const { departmentId, slotMinutes, capacityPerSlot, active } = service;
-  return firestore.runTransaction(async transaction => {
-    const [serviceSnapshot, departmentSnapshot] = await transaction.getAll(
-      firestore.doc(`services/${serviceId}`),
-      firestore.doc(`departments/${departmentId}`),
-    );
+  return runOptimisticTransaction(firestore, async transaction => {
+    const [serviceSnapshot, departmentSnapshot] = await Promise.all([
+      // A lock on the service would block the commit of each of its bookings.
+      firestore.doc(`services/${serviceId}`).get(),
+      transaction.get(firestore.doc(`departments/${departmentId}`)),
+    ]);
     requireExistingDepartment(departmentSnapshot);
     // Appointments copy the department, which scopes their codes, closures and officers.
     if (
@@ -38,6 +41,9 @@ export function saveService(
         { field: 'departmentId' },
       );
     }
+    if (serviceSnapshot.exists) {
+      requireUnchanged(transaction, serviceSnapshot);
+    }
     saveAuditedDocument(context, transaction, serviceSnapshot, service, {
       targetType: 'service',
       details: { departmentId, slotMinutes, capacityPerSlot, active },
@@ -45,29 +51,38 @@ export function saveService(
   });
 }
 
+async function requireNeverBooked(
+  { firestore }: CallerContext,
+  serviceId: string,
+): Promise<void> {
+  const appointments = await firestore
+    .collection('appointments')
+    .where('serviceId', '==', serviceId)
+    .limit(1)
+    .get();
+  if (!appointments.empty) {
+    throw new RefusalError(
+      'service-in-use',
+      `serviceId=${serviceId} has appointments`,
+    );
+  }
+}
+
 /** Deletes a service that was never booked, with its templates. */
-export function deleteService(
+export async function deleteService(
   context: CallerContext,
   { serviceId }: CallableInput<typeof deleteServiceContract>,
 ): Promise<void> {
   const { firestore } = context;
-  return firestore.runTransaction(async transaction => {
-    const [serviceSnapshot, templates, appointments] = await Promise.all([
+  // Refuses without locking a service that is being booked.
+  await requireNeverBooked(context, serviceId);
+  await firestore.runTransaction(async transaction => {
+    const [serviceSnapshot, templates] = await Promise.all([
       transaction.get(firestore.doc(`services/${serviceId}`)),
       transaction.get(buildTemplatesQuery(context, serviceId)),
-      transaction.get(
-        firestore
-          .collection('appointments')
-          .where('serviceId', '==', serviceId)
-          .limit(1),
-      ),
     ]);
-    if (!appointments.empty) {
-      throw new RefusalError(
-        'service-in-use',
-        `serviceId=${serviceId} has appointments`,
-      );
-    }
+    // No booking can commit while the transaction holds the lock on the service.
+    await requireNeverBooked(context, serviceId);
     deleteAuditedDocument(context, transaction, serviceSnapshot, {
       targetType: 'service',
     });

@@ -1,14 +1,10 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
-import {
-  appointmentSchema,
-  type Appointment,
-} from '../../../domain/appointments/appointment';
-import { isWithinOpeningHours } from '../../../domain/appointments/openingHours';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type {
   deleteSlotTemplateContract,
   saveSlotTemplateContract,
   ScheduleChangeResult,
 } from '../../../domain/appointments/scheduleContracts';
+import { serviceSchema } from '../../../domain/appointments/service';
 import {
   areTemplatesOverlapping,
   MAX_TEMPLATES_PER_SERVICE,
@@ -21,34 +17,34 @@ import {
   deleteAuditedDocument,
   saveAuditedDocument,
 } from '../audit/auditedWrites';
-import { parseDocuments } from '../database/documents';
+import { parseDocument, parseDocuments } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
-import { applyScheduleChange } from './applyScheduleChange';
-import { OPENING_HOURS_CHANGED_REASON } from './cancellationText';
+import {
+  buildOpeningHoursCause,
+  createOpeningHoursPredicate,
+} from './affectedAppointments';
+import {
+  applyScheduleChange,
+  type ScheduleChange,
+} from './applyScheduleChange';
 import { buildTemplatesQuery } from './scheduleQueries';
 
 async function loadTemplates(
   context: CallerContext,
-  transaction: Transaction,
   { serviceId, templateId }: { serviceId: string; templateId: string },
 ): Promise<{
+  scope: Pick<ScheduleChange, 'cause' | 'serviceSnapshots'>;
   templateSnapshot: DocumentSnapshot;
   otherTemplates: SlotTemplate[];
 }> {
   const { firestore } = context;
-  const [[serviceSnapshot, templateSnapshot], templates] = await Promise.all([
-    transaction.getAll(
-      firestore.doc(`services/${serviceId}`),
-      firestore.doc(`slotTemplates/${templateId}`),
-    ),
-    transaction.get(buildTemplatesQuery(context, serviceId)),
+  // Read first, so that the commit's precondition on the service also covers its templates.
+  const serviceSnapshot = await firestore.doc(`services/${serviceId}`).get();
+  const service = parseDocument(serviceSchema, serviceSnapshot);
+  const [templateSnapshot, templates] = await Promise.all([
+    firestore.doc(`slotTemplates/${templateId}`).get(),
+    buildTemplatesQuery(context, serviceId).get(),
   ]);
-  if (!serviceSnapshot.exists) {
-    throw new RefusalError(
-      'not-found',
-      `serviceId=${serviceId} does not exist`,
-    );
-  }
   if (
     templateSnapshot.exists &&
     templateSnapshot.get('serviceId') !== serviceId
@@ -59,30 +55,15 @@ async function loadTemplates(
     );
   }
   return {
+    scope: {
+      cause: buildOpeningHoursCause(service),
+      serviceSnapshots: [serviceSnapshot],
+    },
     templateSnapshot,
     otherTemplates: parseDocuments(slotTemplateSchema, templates).filter(
       ({ id }) => id !== templateId,
     ),
   };
-}
-
-async function findAppointmentsOutsideHours(
-  { firestore, now }: CallerContext,
-  transaction: Transaction,
-  serviceId: string,
-  templates: SlotTemplate[],
-): Promise<Appointment[]> {
-  const futureAppointments = await transaction.get(
-    firestore
-      .collection('appointments')
-      .where('serviceId', '==', serviceId)
-      .where('status', '==', 'booked')
-      .where('start', '>', now)
-      .orderBy('start'),
-  );
-  return parseDocuments(appointmentSchema, futureAppointments).filter(
-    appointment => !isWithinOpeningHours(templates, appointment),
-  );
 }
 
 function requireCompatibleTemplate(
@@ -122,20 +103,14 @@ export function saveSlotTemplate(
   const weekdays = [...new Set(input.weekdays)].sort();
   const template: SlotTemplate = { ...fields, id: input.templateId, weekdays };
   return applyScheduleChange(context, input.isConfirmed, async transaction => {
-    const { templateSnapshot, otherTemplates } = await loadTemplates(
+    const { scope, templateSnapshot, otherTemplates } = await loadTemplates(
       context,
-      transaction,
       input,
     );
     requireCompatibleTemplate(template, otherTemplates);
     return {
-      affectedAppointments: await findAppointmentsOutsideHours(
-        context,
-        transaction,
-        serviceId,
-        [...otherTemplates, template],
-      ),
-      cancellationReason: OPENING_HOURS_CHANGED_REASON,
+      ...scope,
+      isAffected: createOpeningHoursPredicate([...otherTemplates, template]),
       writeChange: () =>
         saveAuditedDocument(context, transaction, templateSnapshot, template, {
           targetType: 'slotTemplate',
@@ -151,19 +126,13 @@ export function deleteSlotTemplate(
 ): Promise<ScheduleChangeResult> {
   const { serviceId } = input;
   return applyScheduleChange(context, input.isConfirmed, async transaction => {
-    const { templateSnapshot, otherTemplates } = await loadTemplates(
+    const { scope, templateSnapshot, otherTemplates } = await loadTemplates(
       context,
-      transaction,
       input,
     );
     return {
-      affectedAppointments: await findAppointmentsOutsideHours(
-        context,
-        transaction,
-        serviceId,
-        otherTemplates,
-      ),
-      cancellationReason: OPENING_HOURS_CHANGED_REASON,
+      ...scope,
+      isAffected: createOpeningHoursPredicate(otherTemplates),
       writeChange: () =>
         deleteAuditedDocument(context, transaction, templateSnapshot, {
           targetType: 'slotTemplate',

@@ -7,6 +7,7 @@ import type { markAttendanceContract } from '../../../domain/appointments/contra
 import type { CallableInput } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
 import { parseDocument } from '../database/documents';
+import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
@@ -15,9 +16,9 @@ import {
   updateAppointment,
 } from './appointmentDocuments';
 import {
-  createAlreadyBookedError,
-  hasActiveAppointment,
-} from './appointmentGuards';
+  getBookingVersionReference,
+  requireNoOtherActiveAppointment,
+} from './bookingVersions';
 
 export async function markAttendance(
   context: CallerContext,
@@ -26,11 +27,12 @@ export async function markAttendance(
   const { firestore, caller, now } = context;
   const { timeZone } = await loadPublicSettings(context);
   const today = formatLocalDate(now, timeZone);
-  await firestore.runTransaction(async transaction => {
-    const appointment = parseDocument(
-      appointmentSchema,
-      await transaction.get(getAppointmentReference(context, appointmentId)),
-    );
+  await runOptimisticTransaction(firestore, async transaction => {
+    const snapshot = await getAppointmentReference(
+      context,
+      appointmentId,
+    ).get();
+    const appointment = parseDocument(appointmentSchema, snapshot);
     const { departmentId, userId, serviceId, localDate, end } = appointment;
     if (departmentId !== caller.departmentId) {
       throw new RefusalError(
@@ -50,14 +52,20 @@ export async function markAttendance(
       return;
     }
     // Removing a mark makes the appointment active again, and its owner can have booked another since.
-    if (
-      userId !== null &&
-      isAppointmentActive({ status, end }, now) &&
-      (await hasActiveAppointment(context, transaction, userId, serviceId))
-    ) {
-      throw createAlreadyBookedError(userId, serviceId);
+    if (userId !== null && isAppointmentActive({ status, end }, now)) {
+      const versionSnapshot = await getBookingVersionReference(
+        context,
+        userId,
+        serviceId,
+      ).get();
+      await requireNoOtherActiveAppointment(
+        context,
+        transaction,
+        versionSnapshot,
+        appointment,
+      );
     }
-    updateAppointment(context, transaction, appointmentId, {
+    updateAppointment(context, transaction, snapshot, {
       status,
       reminderDueAt: null,
     });

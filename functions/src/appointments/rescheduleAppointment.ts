@@ -6,8 +6,9 @@ import type {
 } from '../../../domain/appointments/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
-import { retryOnWriteConflict } from '../database/optimisticWrites';
+import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import { runSerially } from '../database/runSerially';
+import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
@@ -26,8 +27,8 @@ import {
   getBookingCodeReference,
   reserveBookingCode,
 } from './bookingCodes';
-import { incrementBookedCount } from './bookingCounts';
-import { requireBookableSlot } from './requireBookableSlot';
+import { BOOKING_QUOTA } from './bookingQuota';
+import { getSlotReferences, reserveSlot } from './reserveSlot';
 import { parseSlotId } from './slotId';
 
 type Input = CallableInput<typeof rescheduleAppointmentContract>;
@@ -54,9 +55,16 @@ async function moveAppointment(
   transaction: Transaction,
   { appointmentId, slotId }: Input,
 ): Promise<BookingResult> {
-  const [{ timeZone }, appointmentSnapshot] = await Promise.all([
+  const [
+    { timeZone },
+    [serviceSnapshot, slotSnapshot, usageSnapshot, appointmentSnapshot],
+  ] = await Promise.all([
     loadPublicSettings(context),
-    transaction.get(getAppointmentReference(context, appointmentId)),
+    context.firestore.getAll(
+      ...getSlotReferences(context, slotId),
+      getUsageReference(context, BOOKING_QUOTA),
+      getAppointmentReference(context, appointmentId),
+    ),
   ]);
   const appointment = requireOwnAppointment(context, appointmentSnapshot);
   // Return before validating, so that a repeated call is never refused.
@@ -64,24 +72,23 @@ async function moveAppointment(
     return { appointmentId, code: appointment.code };
   }
   requireChangeableAppointment(appointment, context.now);
-  const { serviceId, departmentId } = appointment;
-  if (parseSlotId(slotId).serviceId !== serviceId) {
+  const { serviceId } = appointment;
+  if (serviceSnapshot.id !== serviceId) {
     throw new RefusalError(
       'slot-unavailable',
       `slotId=${slotId} does not belong to serviceId=${serviceId}`,
       { field: 'slotId' },
     );
   }
+  consumeRateLimit(context, transaction, BOOKING_QUOTA, usageSnapshot);
   const localDate = formatLocalDate(parseSlotId(slotId).start, timeZone);
   const [{ slot }, codeReservation] = await Promise.all([
-    requireBookableSlot(context, transaction, {
-      slotId,
-      departmentId,
+    reserveSlot(context, transaction, {
+      serviceSnapshot,
+      slotSnapshot,
       timeZone,
     }),
-    transaction.get(
-      getBookingCodeReference(context, { ...appointment, localDate }),
-    ),
+    getBookingCodeReference(context, { ...appointment, localDate }).get(),
   ]);
   const code = moveBookingCode(
     context,
@@ -92,8 +99,7 @@ async function moveAppointment(
   );
   const changes = { ...buildSlotFields(slot, context.now), code };
   releaseSlot(context, transaction, appointment);
-  incrementBookedCount(context, transaction, { ...appointment, ...changes }, 1);
-  updateAppointment(context, transaction, appointmentId, changes);
+  updateAppointment(context, transaction, appointmentSnapshot, changes);
   return { appointmentId, code };
 }
 
@@ -102,11 +108,8 @@ export function rescheduleAppointment(
   input: Input,
 ): Promise<BookingResult> {
   return runSerially(input.slotId, () =>
-    retryOnWriteConflict(() =>
-      context.firestore.runTransaction(
-        transaction => moveAppointment(context, transaction, input),
-        { maxAttempts: 1 },
-      ),
+    runOptimisticTransaction(context.firestore, transaction =>
+      moveAppointment(context, transaction, input),
     ),
   );
 }

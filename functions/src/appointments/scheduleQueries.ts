@@ -2,7 +2,7 @@ import { Filter, type Query } from 'firebase-admin/firestore';
 import type { ServerContext } from '../runtime/context';
 
 export function buildTemplatesQuery(
-  { firestore }: ServerContext,
+  { firestore }: Pick<ServerContext, 'firestore'>,
   serviceId: string,
 ): Query {
   return firestore

@@ -10,12 +10,32 @@ import { processEachDocument } from '../database/processQueryInPages';
 import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
+import {
+  loadCurrentPredicate,
+  type AppointmentPredicate,
+} from './affectedAppointments';
+import { listIncompleteCancellations } from './bulkCancellations';
+
+async function loadPendingCancellationPredicate(
+  context: ServerContext,
+): Promise<AppointmentPredicate> {
+  const cancellations = await listIncompleteCancellations(context);
+  const predicates = await Promise.all(
+    cancellations.map(({ cause }) => loadCurrentPredicate(context, cause)),
+  );
+  return appointment => predicates.some(isAffected => isAffected(appointment));
+}
 
 async function sendReminder(
   context: ServerContext,
+  isCancellationPending: AppointmentPredicate,
   snapshot: QueryDocumentSnapshot,
 ): Promise<void> {
   const appointment = parseDocument(appointmentSchema, snapshot);
+  // The reminder stays due, in case the schedule change is reverted.
+  if (isCancellationPending(appointment)) {
+    return;
+  }
   const { id, userId, start, localDate, localTime } = appointment;
   const batch = context.firestore.batch();
   writeIfUnchanged(batch, snapshot, { reminderDueAt: null });
@@ -39,14 +59,15 @@ async function sendReminder(
 }
 
 /** Writes the inbox items only. The phone schedules the alert. */
-export function sendAppointmentReminders(
+export async function sendAppointmentReminders(
   context: ServerContext,
 ): Promise<void> {
-  return processEachDocument(
+  const isCancellationPending = await loadPendingCancellationPredicate(context);
+  await processEachDocument(
     context.firestore
       .collection('appointments')
       .where('reminderDueAt', '<=', context.now)
       .orderBy('reminderDueAt'),
-    snapshot => sendReminder(context, snapshot),
+    snapshot => sendReminder(context, isCancellationPending, snapshot),
   );
 }

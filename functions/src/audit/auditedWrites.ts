@@ -11,33 +11,34 @@ import { addAuditEntry } from './addAuditEntry';
 type AuditDescription = Pick<AuditEntry, 'targetType'> &
   Partial<Pick<AuditEntry, 'details'>>;
 
-/** Writes nothing when `snapshot` already holds `data`, so that a repeated call adds no audit entry. */
+/** Writes nothing and returns false when `snapshot` already holds `data`, so that a repeated call adds no audit entry. */
 export function saveAuditedDocument(
   context: CallerContext,
   transaction: Transaction,
   snapshot: DocumentSnapshot,
   data: DocumentData,
   description: AuditDescription,
-): void {
+): boolean {
   if (!saveDocument(transaction, snapshot, data)) {
-    return;
+    return false;
   }
   addAuditEntry(context, transaction, {
     ...description,
     action: snapshot.exists ? 'updated' : 'created',
     targetId: snapshot.id,
   });
+  return true;
 }
 
-/** Writes nothing when the document is absent. */
+/** Writes nothing and returns false when the document is absent. */
 export function deleteAuditedDocument(
   context: CallerContext,
   transaction: Transaction,
   snapshot: DocumentSnapshot,
   description: AuditDescription,
-): void {
+): boolean {
   if (!snapshot.exists) {
-    return;
+    return false;
   }
   transaction.delete(snapshot.ref);
   addAuditEntry(context, transaction, {
@@ -45,4 +46,5 @@ export function deleteAuditedDocument(
     action: 'deleted',
     targetId: snapshot.id,
   });
+  return true;
 }

@@ -3,15 +3,29 @@ import type { CallableInput } from '../../../domain/callableContract';
 import { complaintSchema } from '../../../domain/complaints/complaint';
 import type { setComplaintSupportContract } from '../../../domain/complaints/contracts';
 import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
+import { DAY_MS } from '../../../domain/dateTime';
 import { RefusalError } from '../../../domain/refusal';
 import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
 import { hasGrpcStatus } from '../database/optimisticWrites';
+import {
+  consumeRateLimit,
+  getUsageReference,
+  type RateLimit,
+} from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import {
   getComplaintReference,
   getPublicComplaintReference,
   requireOpenComplaint,
 } from './complaintAccess';
+
+/** Counts additions only. Each removal needs one, so removals are bounded without being refused. */
+export const COMPLAINT_SUPPORT_QUOTA: RateLimit = {
+  name: 'complaintSupports',
+  maxCount: 50,
+  windowMs: DAY_MS,
+  reason: 'complaint-support-quota-exceeded',
+};
 
 export async function setComplaintSupport(
   context: CallerContext,
@@ -49,12 +63,20 @@ export async function setComplaintSupport(
   );
   try {
     await firestore.runTransaction(async transaction => {
-      if (
-        (await transaction.get(supportReference)).exists === hasComplaintSupport
-      ) {
+      const [supportSnapshot, usageSnapshot] = await transaction.getAll(
+        supportReference,
+        getUsageReference(context, COMPLAINT_SUPPORT_QUOTA),
+      );
+      if (supportSnapshot.exists === hasComplaintSupport) {
         return;
       }
       if (hasComplaintSupport) {
+        consumeRateLimit(
+          context,
+          transaction,
+          COMPLAINT_SUPPORT_QUOTA,
+          usageSnapshot,
+        );
         transaction.create(supportReference, {
           complaintId,
           userId: caller.id,

@@ -1,5 +1,13 @@
 import type { Migration } from './migration';
 import { rebuildPostSearchTokens } from './rebuildPostSearchTokens';
+import {
+  resumeClosureCancellations,
+  resumeOpeningHoursCancellations,
+} from './resumeCancellations';
 
 /** In the order of their numbers, starting at 1. docs/stored-data.md describes how to add one. */
-export const MIGRATIONS: Migration[] = [rebuildPostSearchTokens];
+export const MIGRATIONS: Migration[] = [
+  rebuildPostSearchTokens,
+  resumeClosureCancellations,
+  resumeOpeningHoursCancellations,
+];

@@ -68,6 +68,11 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
     eraseDocument: anonymiseAppointment,
   },
   {
+    collectionId: 'bookingVersions',
+    userField: 'userId',
+    eraseDocument: deleteDocument,
+  },
+  {
     collectionId: 'announcements',
     userField: 'authorId',
     eraseDocument: ({ ref }) => ref.update({ authorId: null }),
@@ -155,6 +160,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   signInCodes: 'Its id is a keyed hash, and a TTL policy deletes it.',
   bookingCodes: NO_PERSONAL_DATA,
   bookingCounts: NO_PERSONAL_DATA,
+  bulkCancellations: NO_PERSONAL_DATA,
   categories: NO_PERSONAL_DATA,
   counters: NO_PERSONAL_DATA,
   departments: NO_PERSONAL_DATA,

@@ -5,7 +5,7 @@ import type { ServerContext } from '../runtime/context';
 
 /** Longer than a day, so that a message outlasts an exhausted budget. */
 const DEFAULT_SEND_WINDOW_MS = 2 * DAY_MS;
-const QUEUED_SMS_LIFETIME_MS = 30 * DAY_MS;
+export const QUEUED_SMS_LIFETIME_MS = 30 * DAY_MS;
 
 /** A `User`, or a number without an account. */
 export interface SmsRecipient {

@@ -67,7 +67,10 @@ export function addMessage(
   { thread, recipient, usageSnapshot, requestId, text }: NewMessage,
 ): void {
   const { caller, now } = context;
-  consumeRateLimit(context, transaction, MESSAGE_QUOTA, usageSnapshot);
+  // One admin can have to answer every ticket of the day.
+  if (caller.role !== 'admin' || thread.contextType !== 'ticket') {
+    consumeRateLimit(context, transaction, MESSAGE_QUOTA, usageSnapshot);
+  }
 
   const messageReference = getMessageReference(context, thread.id, requestId);
   const message: Message = {

@@ -66,6 +66,8 @@ export const appointments: ArabicTranslation<typeof english> = {
     'slot-full': 'عذرًا، حُجز هذا الموعد للتو',
     'slot-unavailable': 'لم يعد هذا الوقت متاحًا. يرجى اختيار وقت آخر.',
     'already-booked': 'لديك موعد قائم لهذه الخدمة، ويمكن تغييره من «مواعيدي».',
+    'booking-quota-exceeded':
+      'الحد الأقصى لحجز المواعيد وتغييرها 20 مرة في اليوم. يمكن إعادة المحاولة بعد {{retryAt}}.',
     'service-unavailable': 'هذه الخدمة غير متاحة للحجز حاليًا.',
     'cancellation-deadline-exceeded':
       'لا يمكن إلغاء الموعد إذا بقي على بدئه أقل من ساعتين',

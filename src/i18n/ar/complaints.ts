@@ -36,6 +36,8 @@ export const complaints: ArabicTranslation<typeof english> = {
     'complaint-closed': 'الشكوى مغلقة ولا تقبل ردودًا جديدة.',
     'complaint-not-open': 'لم تعد هذه الشكوى مفتوحة.',
     'same-department': 'الشكوى لدى هذه الجهة بالفعل.',
+    'complaint-support-quota-exceeded':
+      'الحد الأقصى 50 تأييدًا في اليوم. يمكن إعادة المحاولة بعد {{retryAt}}.',
     'own-complaint': 'لا يمكنك تأييد شكواك.',
   },
   section: {

@@ -43,10 +43,32 @@ export const schedule: ArabicTranslation<typeof english> = {
     save: 'الحفظ وإلغاء الحجوزات',
     delete: 'الحذف وإلغاء الحجوزات',
   },
-  bookingsCancelled: {
-    save: 'تم الحفظ، وأُلغيت الحجوزات وأُشعر أصحابها.',
-    delete: 'تم الحذف، وأُلغيت الحجوزات وأُشعر أصحابها.',
-  },
+  cancellations: 'الحجوزات الملغاة',
+  noCancellationsTitle: 'لا توجد حجوزات ملغاة',
+  noCancellationsMessage:
+    'إذا أُلغيت حجوزات بسبب إغلاق أو تغيير في ساعات العمل، تبقى النتيجة هنا 30 يومًا.',
+  hoursChanged: 'تغيّرت ساعات العمل',
+  cancellationRunning: 'جارٍ الإلغاء',
+  cancellationComplete: 'اكتمل الإلغاء',
+  cancellationProgress: 'أُلغي {{cancelledCount}} من أصل {{totalCount}}',
+  cancelledCount_zero: 'لم يُلغَ أي حجز',
+  cancelledCount_one: 'أُلغي حجز واحد',
+  cancelledCount_two: 'أُلغي حجزان',
+  cancelledCount_few: 'أُلغيت {{count}} حجوزات',
+  cancelledCount_many: 'أُلغي {{count}} حجزًا',
+  cancelledCount_other: 'أُلغي {{count}} حجز',
+  loadingSmsStatus: 'جارٍ التحقق من الرسائل النصية…',
+  smsStatusUnavailable: 'تعذّر التحقق من حالة الرسائل النصية.',
+  noFailedSms: 'لم يتعذّر إرسال أي رسالة نصية حتى الآن',
+  failedSms_zero: 'لم يتعذّر إرسال أي رسالة نصية.',
+  failedSms_one: 'تعذّر إرسال رسالة نصية واحدة. يجد صاحبها السبب في الإشعارات.',
+  failedSms_two: 'تعذّر إرسال رسالتين نصيتين. يجد صاحباهما السبب في الإشعارات.',
+  failedSms_few:
+    'تعذّر إرسال {{count}} رسائل نصية. يجد أصحابها السبب في الإشعارات.',
+  failedSms_many:
+    'تعذّر إرسال {{count}} رسالة نصية. يجد أصحابها السبب في الإشعارات.',
+  failedSms_other:
+    'تعذّر إرسال {{count}} رسالة نصية. يجد أصحابها السبب في الإشعارات.',
   refusals: {
     'service-in-use': 'يتعذّر الحذف لوجود حجوزات مرتبطة.',
     'service-department-immutable': 'لا يمكن نقل الخدمة إلى جهة أخرى.',

@@ -61,6 +61,8 @@ export const appointments = {
     'slot-unavailable': 'This time is no longer available. Choose another.',
     'already-booked':
       'You already have an appointment for this service. You can reschedule it in My appointments.',
+    'booking-quota-exceeded':
+      'You can book or reschedule up to 20 times a day. Try again after {{retryAt}}.',
     'service-unavailable': 'This service cannot be booked at the moment.',
     'cancellation-deadline-exceeded':
       "You can't cancel less than 2 hours before the start",

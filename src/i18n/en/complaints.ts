@@ -36,6 +36,8 @@ export const complaints = {
     'complaint-closed': 'This complaint is closed and takes no more replies.',
     'complaint-not-open': 'This complaint is no longer open.',
     'same-department': 'The complaint is already with this department.',
+    'complaint-support-quota-exceeded':
+      'You can add your support up to 50 times a day. Try again after {{retryAt}}.',
     'own-complaint': 'You cannot support your own complaint.',
   },
   section: {

@@ -36,10 +36,23 @@ export const schedule = {
     save: 'Save and cancel them',
     delete: 'Delete and cancel them',
   },
-  bookingsCancelled: {
-    save: 'Saved. The bookings were cancelled and their owners notified.',
-    delete: 'Deleted. The bookings were cancelled and their owners notified.',
-  },
+  cancellations: 'Cancelled bookings',
+  noCancellationsTitle: 'No cancelled bookings',
+  noCancellationsMessage:
+    'When a closure or new opening hours cancel bookings, the result stays here for 30 days.',
+  hoursChanged: 'Opening hours changed',
+  cancellationRunning: 'Cancelling',
+  cancellationComplete: 'Complete',
+  cancellationProgress: '{{cancelledCount}} of {{totalCount}} cancelled',
+  cancelledCount_one: '{{count}} booking cancelled',
+  cancelledCount_other: '{{count}} bookings cancelled',
+  loadingSmsStatus: 'Checking the text messages…',
+  smsStatusUnavailable: "Couldn't check whether any text message failed.",
+  noFailedSms: 'No text message has failed so far',
+  failedSms_one:
+    '{{count}} text message failed. Its recipient has the reason in their inbox.',
+  failedSms_other:
+    '{{count}} text messages failed. Their recipients have the reason in their inbox.',
   refusals: {
     'service-in-use': 'It cannot be deleted because it has been booked.',
     'service-department-immutable':

@@ -3,6 +3,7 @@ import CategoryFormScreen from '../../screens/admin/catalogue/CategoryFormScreen
 import CategoryListScreen from '../../screens/admin/catalogue/CategoryListScreen';
 import DepartmentFormScreen from '../../screens/admin/catalogue/DepartmentFormScreen';
 import DepartmentListScreen from '../../screens/admin/catalogue/DepartmentListScreen';
+import BulkCancellationListScreen from '../../screens/admin/schedule/BulkCancellationListScreen';
 import ClosureFormScreen from '../../screens/admin/schedule/ClosureFormScreen';
 import ClosureListScreen from '../../screens/admin/schedule/ClosureListScreen';
 import ServiceFormScreen from '../../screens/admin/schedule/ServiceFormScreen';
@@ -21,6 +22,10 @@ export const ADMIN_ROUTES = (
     <AppStack.Screen name="CategoryForm" component={CategoryFormScreen} />
     <AppStack.Screen name="CategoryList" component={CategoryListScreen} />
     <AppStack.Screen name="ClosureForm" component={ClosureFormScreen} />
+    <AppStack.Screen
+      name="BulkCancellationList"
+      component={BulkCancellationListScreen}
+    />
     <AppStack.Screen name="ClosureList" component={ClosureListScreen} />
     <AppStack.Screen name="DepartmentForm" component={DepartmentFormScreen} />
     <AppStack.Screen name="DepartmentList" component={DepartmentListScreen} />

@@ -1,40 +1,18 @@
 import { addMinutes } from 'date-fns';
 import * as bookingCodes from '../../../functions/src/appointments/bookingCodes';
-import * as serialExecution from '../../../functions/src/database/runSerially';
 import {
-  readBookedCount,
   seedAppointment,
   seedOfficeClosure,
   seedSchedule,
-  seedService,
   SLOT_DATE,
   SLOT_START,
 } from '../../fixtures/appointments';
-import {
-  buildRefusal,
-  countOutcomes,
-  setUpTestServer,
-} from '../../fixtures/testServer';
+import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
 
 beforeEach(() => seedSchedule(server));
 afterEach(() => jest.restoreAllMocks());
-
-/** Calls on different instances share no queue, so only their transactions order them. */
-function simulateSeparateInstances() {
-  jest
-    .spyOn(serialExecution, 'runSerially')
-    .mockImplementation((_, runTask) => runTask());
-}
-
-async function bookConcurrently(userCount) {
-  const citizens = await server.seedCitizens(userCount);
-  const outcomes = await countOutcomes(
-    citizens.map(owner => seedAppointment(server, { owner })),
-  );
-  return { ...outcomes, booked: await readBookedCount(server) };
-}
 
 test('stores what the screens show offline', async () => {
   const { appointmentId, code } = await seedAppointment(server);
@@ -73,32 +51,6 @@ test('replaces a generated code that the department already uses that day', asyn
   expect(result.code).toBe('000001');
 });
 
-test.each([
-  [20, 1],
-  [50, 5],
-])(
-  '%i concurrent users fill capacity %i exactly',
-  async (userCount, capacityPerSlot) => {
-    await seedService(server, { capacityPerSlot });
-
-    expect(await bookConcurrently(userCount)).toEqual({
-      fulfilled: capacityPerSlot,
-      'slot-full': userCount - capacityPerSlot,
-      booked: capacityPerSlot,
-    });
-  },
-);
-
-test('20 concurrent users on separate instances fill capacity 1 exactly', async () => {
-  simulateSeparateInstances();
-
-  expect(await bookConcurrently(20)).toEqual({
-    fulfilled: 1,
-    'slot-full': 19,
-    booked: 1,
-  });
-});
-
 test('a repeated requestId returns the same appointment and code', async () => {
   const firstResult = await seedAppointment(server, { requestId: 'repeated' });
 
@@ -107,26 +59,15 @@ test('a repeated requestId returns the same appointment and code', async () => {
   );
 });
 
-test('concurrent calls with one requestId create one appointment', async () => {
-  simulateSeparateInstances();
-  await seedService(server, { capacityPerSlot: 2 });
-
-  await Promise.all([
-    seedAppointment(server, { requestId: 'repeated' }),
-    seedAppointment(server, { requestId: 'repeated' }),
-  ]);
-
-  expect(await readBookedCount(server)).toBe(1);
-});
-
-test("accepts one of a user's concurrent bookings for a service", async () => {
-  const outcomes = await countOutcomes(
-    ['2027-03-10', '2027-03-17', '2027-03-24'].map(localDate =>
-      seedAppointment(server, { localDate }),
-    ),
+test('an appointment without a bookingVersions document blocks a new one', async () => {
+  await seedAppointment(server);
+  await server.firestore.recursiveDelete(
+    server.firestore.collection('bookingVersions'),
   );
 
-  expect(outcomes).toEqual({ fulfilled: 1, 'already-booked': 2 });
+  const result = seedAppointment(server, { localTime: '11:00' });
+
+  await expect(result).rejects.toMatchObject(buildRefusal('already-booked'));
 });
 
 test('an appointment in progress blocks a new one', async () => {

@@ -102,16 +102,18 @@ test.each(['services/roads-permit', 'departments/roads'])(
 
 test('reads 10 documents for a fully booked service', async () => {
   const { slots } = await listSlots();
-  await server.firestore.runTransaction(async transaction =>
-    slots.forEach(slot =>
-      incrementBookedCount(
-        server.createContext(),
-        transaction,
-        { ...slot, ...parseSlotId(slot.slotId) },
-        1,
-      ),
-    ),
+  const snapshots = await server.firestore.getAll(
+    ...slots.map(({ slotId }) => server.firestore.doc(`slots/${slotId}`)),
   );
+  const batch = server.firestore.batch();
+  slots.forEach(({ slotId, localDate }, index) =>
+    incrementBookedCount(server.createContext(), batch, snapshots[index], {
+      ...parseSlotId(slotId),
+      id: slotId,
+      localDate,
+    }),
+  );
+  await batch.commit();
 
   expect(await countDocumentReads(listSlots)).toBe(10);
 });

@@ -1,10 +1,12 @@
 import { notifyComplaintSupporters } from '../../../functions/src/complaints/notifyComplaintSupporters';
+import { COMPLAINT_SUPPORT_QUOTA } from '../../../functions/src/complaints/setComplaintSupport';
 import {
   changeStatusAs,
   seedComplaint,
   seedComplaintWithStatus,
 } from '../../fixtures/complaints';
 import { listRecipientIds } from '../../fixtures/notificationRecipients';
+import { seedQuotaUsage } from '../../fixtures/seedQuotaUsage';
 import {
   buildRefusal,
   countOutcomes,
@@ -146,5 +148,36 @@ describe('after a supported complaint is resolved', () => {
     await deliverEvents();
 
     expect(await listRecipientIds(server, KIND)).toEqual([]);
+  });
+});
+
+describe('after the 50th support in 24 hours', () => {
+  let complaintId;
+
+  beforeEach(async () => {
+    ({ complaintId } = await seedComplaint(server, { isPublic: true }));
+    await seedQuotaUsage(
+      server.createContext('citizen-b'),
+      COMPLAINT_SUPPORT_QUOTA,
+      49,
+    );
+    await setComplaintSupportAs('citizen-b', complaintId);
+  });
+
+  test('refuses another addition', async () => {
+    await setComplaintSupportAs('citizen-b', complaintId, false);
+
+    await expect(
+      setComplaintSupportAs('citizen-b', complaintId),
+    ).rejects.toMatchObject(buildRefusal('complaint-support-quota-exceeded'));
+  });
+
+  test.each([
+    ['a replay', true, 1],
+    ['a removal', false, 0],
+  ])('accepts %s', async (_, hasComplaintSupport, expectedCount) => {
+    await setComplaintSupportAs('citizen-b', complaintId, hasComplaintSupport);
+
+    await expectSupportCount(expectedCount);
   });
 });

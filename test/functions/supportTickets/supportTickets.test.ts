@@ -1,5 +1,7 @@
+import { MESSAGE_QUOTA } from '../../../functions/src/threads/addMessage';
 import { buildPhotoInput } from '../../fixtures/media';
 import { listRecipientIds } from '../../fixtures/notificationRecipients';
+import { seedQuotaUsage } from '../../fixtures/seedQuotaUsage';
 import {
   buildTicketInput,
   seedTicket,
@@ -183,6 +185,27 @@ describe('closeSupportTicket', () => {
 
     await expect(closeTicket('citizen-b', ticketId)).rejects.toMatchObject(
       buildRefusal('permission-denied'),
+    );
+  });
+});
+
+describe('after 200 messages in 24 hours', () => {
+  async function sendReplyBeyondQuota(uid) {
+    const { ticketId } = await seedTicket(server);
+    await seedQuotaUsage(server.createContext(uid), MESSAGE_QUOTA, 200);
+    await sendTicketReply(server, uid, ticketId);
+    return ticketId;
+  }
+
+  test("accepts an admin's reply", async () => {
+    expect(await readStatus(await sendReplyBeyondQuota('admin'))).toBe(
+      'answered',
+    );
+  });
+
+  test("refuses the owner's reply", async () => {
+    await expect(sendReplyBeyondQuota('citizen-a')).rejects.toMatchObject(
+      buildRefusal('message-quota-exceeded'),
     );
   });
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { sendQueuedSms } from '../../../functions/src/sms/sendQueuedSms';
 import {
   readAppointmentStatuses,
   seedOfficeClosure,
@@ -79,6 +80,8 @@ describe('opening hours', () => {
 
     await pressControls('Save and cancel them');
 
+    await screen.findByText('1 booking cancelled');
+    await pressControls('Go back');
     expect(await findControl(/10:00 – 12:00/)).toBeOnTheScreen();
     expect(await readAppointmentStatuses(server)).toEqual(['cancelled']);
   });
@@ -92,6 +95,8 @@ describe('opening hours', () => {
 
     await pressControls('Delete and cancel them');
 
+    await screen.findByText('1 booking cancelled');
+    await pressControls('Go back');
     expect(await screen.findByText('No opening hours')).toBeOnTheScreen();
     expect(await readAppointmentStatuses(server)).toEqual(['cancelled']);
   });
@@ -105,6 +110,8 @@ describe('opening hours', () => {
 
     await pressControls('Delete and cancel them');
 
+    await screen.findByText('1 booking cancelled');
+    await pressControls('Go back');
     expect(await screen.findByText('No opening hours')).toBeOnTheScreen();
   });
 });
@@ -122,6 +129,12 @@ describe('closures', () => {
     await screen.findByText('This cancels 1 booking');
   }
 
+  async function confirmClosure() {
+    await requestClosureOverBooking();
+    await pressControls('Save and cancel them');
+    await screen.findByText('1 booking cancelled');
+  }
+
   test('nothing is saved when the admin declines the cancellations', async () => {
     await requestClosureOverBooking();
 
@@ -133,11 +146,8 @@ describe('closures', () => {
   });
 
   test("the owner's notification opens the cancelled appointment with the reason", async () => {
-    await requestClosureOverBooking();
+    await confirmClosure();
 
-    await pressControls('Save and cancel them');
-
-    await screen.findByText(/their owners notified/);
     await launchApp('citizen-a');
     await pressControls(/^Notifications, /, 'Appointment cancelled');
     expect(
@@ -145,6 +155,33 @@ describe('closures', () => {
         /The office cancelled this appointment: .Storm warning/,
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('a running cancellation shows its progress', async () => {
+    await confirmClosure();
+    const [{ id }] = await server.readCollection('bulkCancellations');
+
+    await server.firestore
+      .doc(`bulkCancellations/${id}`)
+      .update({ expectedCount: 1000, cancelledCount: 600, isComplete: false });
+
+    expect(
+      await screen.findByRole('progressbar', {
+        name: /600.? of .?1000.? cancelled/,
+      }),
+    ).toHaveAccessibilityValue({ now: 60 });
+  });
+
+  test('the number of failed messages appears while the screen is open', async () => {
+    await confirmClosure();
+    await screen.findByText('No text message has failed so far');
+    const [{ sendBefore }] = await server.readCollection('queuedSms');
+
+    await sendQueuedSms(
+      server.createContext(null, { now: sendBefore.toDate() }),
+    );
+
+    expect(await screen.findByText(/^1 text message failed/)).toBeOnTheScreen();
   });
 
   test('a deleted closure leaves the list', async () => {

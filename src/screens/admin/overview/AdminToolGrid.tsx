@@ -25,6 +25,11 @@ const TOOLS = [
     icon: 'calendar-clear-outline',
     labelKey: 'schedule.closures',
   },
+  {
+    route: 'BulkCancellationList',
+    icon: 'close-circle-outline',
+    labelKey: 'schedule.cancellations',
+  },
   { route: 'AccountList', icon: 'people-outline', labelKey: 'staff.title' },
   { route: 'Settings', icon: 'settings-outline', labelKey: 'settings.title' },
   {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ScheduleChangeResult } from '../../../../domain/appointments/scheduleContracts';
 import { useCloseForm } from '../../../hooks/useCloseForm';
@@ -21,6 +22,7 @@ export interface ScheduleChange {
 
 export function useScheduleChange(): ScheduleChange {
   const { t } = useLocale();
+  const navigation = useNavigation();
   const closeForm = useCloseForm();
   const [pendingChange, setPendingChange] = useState<PendingChange | null>(
     null,
@@ -30,9 +32,12 @@ export function useScheduleChange(): ScheduleChange {
     operation: Operation,
     sendChange: SendChange,
   ): Promise<void> {
+    const successText = t(
+      operation === 'save' ? 'common.saved' : 'common.deleted',
+    );
     const result = await sendChange(false);
     if (result.isApplied) {
-      closeForm(t(operation === 'save' ? 'common.saved' : 'common.deleted'));
+      closeForm(successText);
       return;
     }
     setPendingChange({
@@ -40,7 +45,8 @@ export function useScheduleChange(): ScheduleChange {
       preview: result,
       async confirmChange() {
         await sendChange(true);
-        closeForm(t(`schedule.bookingsCancelled.${operation}`));
+        navigation.navigate('BulkCancellationList');
+        closeForm(successText);
       },
     });
   }

@@ -1,0 +1,52 @@
+import {
+  FieldValue,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
+import type { Appointment } from '../../../domain/appointments/appointment';
+import { RefusalError } from '../../../domain/refusal';
+import { deriveDocumentId, type AtomicWriter } from '../database/documents';
+import { writeIfUnchanged } from '../database/optimisticWrites';
+import type { ServerContext } from '../runtime/context';
+
+/** `bookingVersions/{id}` changes whenever the user gains an active appointment for the service. It can be absent. */
+export function getBookingVersionReference(
+  { firestore }: ServerContext,
+  userId: string,
+  serviceId: string,
+): DocumentReference {
+  return firestore.doc(
+    `bookingVersions/${deriveDocumentId(userId, serviceId)}`,
+  );
+}
+
+/**
+ * Refuses if the owner has another active appointment for the service, and fails the
+ * commit if they gain one after `versionSnapshot` was read. The query takes no lock.
+ */
+export async function requireNoOtherActiveAppointment(
+  { firestore, now }: ServerContext,
+  writer: AtomicWriter,
+  versionSnapshot: DocumentSnapshot,
+  { id, userId, serviceId }: Pick<Appointment, 'id' | 'userId' | 'serviceId'>,
+): Promise<void> {
+  const { docs } = await firestore
+    .collection('appointments')
+    .where('userId', '==', userId)
+    .where('serviceId', '==', serviceId)
+    .where('status', '==', 'booked')
+    .where('end', '>', now)
+    .limit(1)
+    .get();
+  // A concurrent replay can create the appointment itself. The commit then conflicts, and its retry finds it.
+  if (docs.some(snapshot => snapshot.id !== id)) {
+    throw new RefusalError(
+      'already-booked',
+      `uid=${userId} has an active appointment for serviceId=${serviceId}`,
+    );
+  }
+  writeIfUnchanged(writer, versionSnapshot, {
+    userId,
+    version: FieldValue.increment(1),
+  });
+}

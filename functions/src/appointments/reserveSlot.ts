@@ -1,0 +1,125 @@
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+} from 'firebase-admin/firestore';
+import { officeClosureSchema } from '../../../domain/appointments/officeClosure';
+import type { Service } from '../../../domain/appointments/service';
+import {
+  isSlotFull,
+  listBookableDates,
+  slotSchema,
+} from '../../../domain/appointments/slot';
+import { slotTemplateSchema } from '../../../domain/appointments/slotTemplate';
+import { RefusalError } from '../../../domain/refusal';
+import { parseDocuments, type AtomicWriter } from '../database/documents';
+import { requireUnchanged } from '../database/optimisticWrites';
+import type { ServerContext } from '../runtime/context';
+import { formatLocalDate } from '../settings/localTime';
+import { incrementBookedCount } from './bookingCounts';
+import {
+  computeSlots,
+  type Schedule,
+  type ScheduledSlot,
+} from './computeSlots';
+import {
+  requireActiveService,
+  requireActiveServiceDepartment,
+} from './requireActiveService';
+import { buildClosuresQuery, buildTemplatesQuery } from './scheduleQueries';
+import { parseSlotId } from './slotId';
+
+/** The snapshots are those of `getSlotReferences`. */
+interface SlotRequest {
+  serviceSnapshot: DocumentSnapshot;
+  slotSnapshot: DocumentSnapshot;
+  timeZone: string;
+}
+
+/** Handlers include these in their first read, which saves a round trip. */
+export function getSlotReferences(
+  { firestore }: ServerContext,
+  slotId: string,
+): [service: DocumentReference, slot: DocumentReference] {
+  return [
+    firestore.doc(`services/${parseSlotId(slotId).serviceId}`),
+    firestore.doc(`slots/${slotId}`),
+  ];
+}
+
+function requireScheduledSlot(
+  schedule: Schedule,
+  slotId: string,
+  localDate: string,
+  now: Date,
+): ScheduledSlot {
+  const bookableDates = listBookableDates(
+    formatLocalDate(now, schedule.timeZone),
+  );
+  const slots = bookableDates.includes(localDate)
+    ? computeSlots(schedule, localDate)
+    : [];
+  const slot = slots.find(({ id, start }) => id === slotId && start > now);
+  if (!slot) {
+    throw new RefusalError(
+      'slot-unavailable',
+      `slotId=${slotId} is not a scheduled slot in the booking window`,
+      { field: 'slotId' },
+    );
+  }
+  return slot;
+}
+
+/**
+ * Adds one booking of the slot to the commit, or refuses. The commit fails if the slot or its
+ * service has changed. Every schedule change updates the service, and the slots of one schedule
+ * do not overlap, so no overlapping slot can gain a booking in the meantime.
+ */
+export async function reserveSlot(
+  context: ServerContext,
+  writer: AtomicWriter,
+  { serviceSnapshot, slotSnapshot, timeZone }: SlotRequest,
+): Promise<{ service: Service; slot: ScheduledSlot }> {
+  const { firestore, now } = context;
+  const service = requireActiveService(serviceSnapshot);
+  const { departmentId, capacityPerSlot } = service;
+  const { start, end } = parseSlotId(slotSnapshot.id);
+  const localDate = formatLocalDate(start, timeZone);
+  const [departmentSnapshot, templates, closures, overlappingSlots] =
+    await Promise.all([
+      firestore.doc(`departments/${departmentId}`).get(),
+      buildTemplatesQuery(context, service.id).get(),
+      buildClosuresQuery(context, departmentId, localDate, localDate).get(),
+      firestore
+        .collection('slots')
+        .where('serviceId', '==', service.id)
+        .where('localDate', '==', localDate)
+        .where('end', '>', start)
+        .where('start', '<', end)
+        .get(),
+    ]);
+  requireActiveServiceDepartment(departmentSnapshot);
+
+  const schedule: Schedule = {
+    service,
+    timeZone,
+    templates: parseDocuments(slotTemplateSchema, templates),
+    closures: parseDocuments(officeClosureSchema, closures),
+  };
+  const slot = requireScheduledSlot(schedule, slotSnapshot.id, localDate, now);
+  // The slot's own count comes from the first read, so that a concurrent replay does not fill it.
+  const bookedIntervals = [
+    { ...slot, booked: slotSnapshot.get('booked') ?? 0 },
+    ...parseDocuments(slotSchema, overlappingSlots).filter(
+      ({ id }) => id !== slot.id,
+    ),
+  ];
+  if (isSlotFull(slot, bookedIntervals, capacityPerSlot)) {
+    throw new RefusalError(
+      'slot-full',
+      `slotId=${slot.id} has reached capacityPerSlot=${capacityPerSlot}`,
+    );
+  }
+  requireUnchanged(writer, serviceSnapshot);
+  incrementBookedCount(context, writer, slotSnapshot, slot);
+  return { service, slot };
+}

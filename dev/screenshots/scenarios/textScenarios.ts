@@ -22,7 +22,7 @@ export const TEXT_SCENARIOS: Scenario[] = [
   {
     name: 'text-reply',
     uid: 'citizen-a',
-    async run({ t, press, fill, waitForText, scrollToEnd, capture }) {
+    async run({ page, t, press, fill, waitForText, capture }) {
       await press(t('tabs.complaints'));
       await press('حفرة عميقة أمام مدرسة الخوير');
       await fill(
@@ -32,10 +32,7 @@ export const TEXT_SCENARIOS: Scenario[] = [
       await press(t('common.send'));
       await waitForText(t('complaints.replySent'));
       await capture('text-flash-footer', { waitForIdle: false });
-      await press(t('common.goBack'));
-      await press('حفرة عميقة أمام مدرسة الخوير');
-      await waitForText(/والبيت/);
-      await scrollToEnd();
+      await page.getByText(/والبيت/).scrollIntoViewIfNeeded();
       await capture('text-numbers');
     },
   },

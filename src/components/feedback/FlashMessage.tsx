@@ -41,7 +41,7 @@ export default function FlashMessage(): ReactNode {
     return null;
   }
   return (
-    <KeyboardPaddedView style={styles.overlay}>
+    <KeyboardPaddedView style={[StyleSheet.absoluteFill, styles.overlay]}>
       <AppPressable
         role="alert"
         aria-label={message.text}
@@ -69,7 +69,6 @@ export default function FlashMessage(): ReactNode {
 
 const styles = StyleSheet.create({
   overlay: {
-    ...StyleSheet.absoluteFillObject,
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },

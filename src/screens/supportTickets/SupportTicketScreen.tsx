@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { messageTextSchema } from '../../../domain/threads/contracts';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
@@ -18,6 +19,7 @@ import {
   closeSupportTicket,
   createTicketSource,
 } from '../../services/supportTicketService';
+import { spacing } from '../../theme/metrics';
 import TicketSummary from './TicketSummary';
 
 export default function SupportTicketScreen({
@@ -31,17 +33,19 @@ export default function SupportTicketScreen({
   const remoteThread = useThread(ticketId);
 
   const closeButton = (
-    <ModalButton variant="link" label={t('supportTickets.close')}>
-      {closeModal => (
-        <ServerActionDialog
-          title={t('supportTickets.closeTitle')}
-          message={t('supportTickets.closeMessage')}
-          confirmLabel={t('supportTickets.close')}
-          onConfirm={() => closeSupportTicket(firebase, { ticketId })}
-          onClose={closeModal}
-        />
-      )}
-    </ModalButton>
+    <View style={styles.closeButton}>
+      <ModalButton variant="link" label={t('supportTickets.close')}>
+        {closeModal => (
+          <ServerActionDialog
+            title={t('supportTickets.closeTitle')}
+            message={t('supportTickets.closeMessage')}
+            confirmLabel={t('supportTickets.close')}
+            onConfirm={() => closeSupportTicket(firebase, { ticketId })}
+            onClose={closeModal}
+          />
+        )}
+      </ModalButton>
+    </View>
   );
   const footer =
     ticket?.status === 'closed' ? (
@@ -73,3 +77,7 @@ export default function SupportTicketScreen({
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  closeButton: { flexShrink: 1, marginEnd: spacing.md },
+});

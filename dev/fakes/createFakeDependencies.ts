@@ -88,6 +88,7 @@ export function createFakeDependencies({
     networkMonitor,
     permissions: createFakePermissions(),
     pushService: createFakePushService({ storage, isOnline }),
+    secureRandom: crypto,
     storage,
     views: createFakeViews(getSampleUri(VIDEO_POSTER_NAME)),
   };

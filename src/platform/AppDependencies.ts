@@ -13,6 +13,7 @@ import type {
 import type { FileSharing, FileSystem, FileUploader } from './files';
 import type { MediaPicker, MediaProcessor, MediaStore } from './media';
 import type { LocalNotifications, PushService } from './notifications';
+import type { SecureRandom } from './secureRandom';
 import type { PlatformViews } from './views';
 
 export interface FirebaseClients {
@@ -35,6 +36,7 @@ export interface DeviceDependencies {
   mediaProcessor: MediaProcessor;
   networkMonitor: NetworkMonitor;
   permissions: Permissions;
+  secureRandom: SecureRandom;
   storage: KeyValueStorage;
   views: PlatformViews;
 }

@@ -1,7 +1,32 @@
+import { formatNotificationText } from '../../../domain/notifications/notificationText';
+import { recordSignIn } from '../../../functions/src/auth/knownInstallations';
+import { addNotification } from '../../../functions/src/notifications/addNotification';
+import { DEMO_PROJECT_ID } from '../../emulators/emulatorConfig';
 import { readSmsCode } from '../../emulators/smsOutbox';
+import { createEmulatorContext } from '../../seed/createEmulatorContext';
+import { getTestUser } from '../../seed/seedGovernorate';
 import type { Scenario } from '../scenario';
 
 const NEW_PHONE = '+96892123456';
+
+async function seedAdminAlerts(): Promise<void> {
+  const context = createEmulatorContext(DEMO_PROJECT_ID);
+  const officer = getTestUser('officer-water');
+  await recordSignIn(
+    context,
+    { phone: officer.phone, installationId: null },
+    officer,
+  );
+  const batch = context.firestore.batch();
+  for (const kind of ['sms_budget_low', 'sms_budget_exhausted'] as const) {
+    addNotification(context, batch, getTestUser('admin'), {
+      kind,
+      targetId: 'settings',
+      parameters: { budgetKind: 'domestic' },
+    });
+  }
+  await batch.commit();
+}
 
 export const SIGN_IN_SCENARIOS: Scenario[] = [
   {
@@ -21,6 +46,40 @@ export const SIGN_IN_SCENARIOS: Scenario[] = [
       await fill(t('auth.code'), (await readSmsCode(NEW_PHONE)) ?? '');
       await waitForText(t('auth.displayNameExplanation'));
       await capture('sign-in-4-name');
+    },
+  },
+  {
+    name: 'sign-in-errors',
+    uid: null,
+    hasOnboarded: false,
+    async run({ t, press, fill, waitForText, capture }) {
+      await press(t('auth.signIn'));
+      await fill(t('auth.phone'), '+96892123457');
+      await press(t('auth.sendCode'));
+      for (const code of ['000001', '000002', '000003', '000004']) {
+        await fill(t('auth.code'), code);
+        await waitForText(t('refusals.invalid-code'));
+      }
+      await capture('sign-in-incorrect-code');
+      await fill(t('auth.code'), '000005');
+      await waitForText(t('auth.newCodeRequired'));
+      await capture('sign-in-exhausted-code');
+    },
+  },
+  {
+    name: 'sign-in-admin-alerts',
+    uid: 'admin',
+    async run({ t, page, language, press, capture }) {
+      await seedAdminAlerts();
+      await press(t('inbox.title'));
+      await capture('sign-in-admin-alerts');
+      await press(
+        formatNotificationText('sms_budget_exhausted', {}, language).title,
+      );
+      await page
+        .getByLabel(t('settings.addressLimit'))
+        .scrollIntoViewIfNeeded();
+      await capture('sign-in-admin-limits');
     },
   },
   {

@@ -18,6 +18,8 @@ export const auth: ArabicTranslation<typeof english> = {
   verify: 'تأكيد',
   resend: 'إرسال رمز جديد',
   resendIn: 'إرسال رمز جديد بعد {{duration}}',
+  newCodeRequired:
+    'انتهت صلاحية هذا الرمز أو استُنفدت محاولاته. يلزم طلب رمز جديد.',
   displayName: 'الاسم',
   displayNameTitle: 'ما اسمك؟',
   displayNameExplanation:

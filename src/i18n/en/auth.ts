@@ -17,6 +17,8 @@ export const auth = {
   verify: 'Verify',
   resend: 'Send a new code',
   resendIn: 'Send a new code in {{duration}}',
+  newCodeRequired:
+    'This code has expired or was tried too many times. You need a new code.',
   displayName: 'Name',
   displayNameTitle: 'Your name',
   displayNameExplanation:

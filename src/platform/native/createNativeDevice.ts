@@ -14,6 +14,7 @@ import { fileUploader } from './fileUploader';
 import { mediaPicker } from './mediaPicker';
 import { mediaProcessor } from './mediaProcessor';
 import { permissions } from './permissions';
+import { secureRandom } from './secureRandom';
 import DatePicker from './views/DatePicker';
 import KeyboardAvoidingView from './views/KeyboardAvoidingView';
 import MapView from './views/MapView';
@@ -47,6 +48,7 @@ export function createNativeDevice({
     mediaProcessor,
     networkMonitor,
     permissions,
+    secureRandom,
     // The library excludes its default instance from iOS backups.
     storage: AsyncStorage,
     views: {

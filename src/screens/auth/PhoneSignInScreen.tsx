@@ -1,47 +1,42 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { createMobileNumberSchema } from '../../../domain/auth/phoneNumber';
-import { SIGN_IN_CODE_COOLDOWN_MS } from '../../../domain/auth/signInCode';
+import { convertToLatinDigits } from '../../../domain/text/normalisation';
 import AppButton from '../../components/AppButton';
 import TextField from '../../components/form/TextField';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useGovernorate } from '../../hooks/useGovernorate';
+import { useRemoteGovernorate } from '../../hooks/useGovernorate';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
-import type {
-  AppRouteParams,
-  AppScreenProps,
-} from '../../navigation/AppRouteParams';
-import { useDependencies } from '../../platform/DependenciesContext';
-import { requestCode } from '../../services/authService';
+import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import LegalLinks from './LegalLinks';
 import SignInLayout from './SignInLayout';
+import { useSendCode } from './useSendCode';
+
+/** Until the settings have loaded, only the server knows the region of a national number. */
+const unparsedPhoneSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .transform(convertToLatinDigits);
 
 export default function PhoneSignInScreen({
   navigation,
 }: AppScreenProps<'PhoneSignIn'>): ReactNode {
-  const { t, language } = useLocale();
-  const { firebase } = useDependencies();
-  const defaultRegion = useGovernorate().settings?.defaultPhoneRegion ?? null;
-  const form = useValidatedForm(
-    z.object({ phone: createMobileNumberSchema(defaultRegion) }),
-    { phone: '' },
-  );
-  const latestSend = useRef<AppRouteParams['CodeEntry'] | null>(null);
+  const { t } = useLocale();
+  const sendCode = useSendCode();
+  const governorate = useRemoteGovernorate().value;
+  const phoneSchema = governorate
+    ? createMobileNumberSchema(governorate.settings?.defaultPhoneRegion ?? null)
+    : unparsedPhoneSchema;
+  const form = useValidatedForm(z.object({ phone: phoneSchema }), {
+    phone: '',
+  });
 
   const { submitForm, isPending, errorText } = useFormSubmission(
     form,
-    async ({ phone }) => {
-      // Within the cooldown the server would refuse, and the code that it sent is still valid.
-      if (
-        latestSend.current?.phone !== phone ||
-        Date.now() - latestSend.current.sentAtMs >= SIGN_IN_CODE_COOLDOWN_MS
-      ) {
-        await requestCode(firebase, { phone, language });
-        latestSend.current = { phone, sentAtMs: Date.now() };
-      }
-      navigation.navigate('CodeEntry', latestSend.current);
-    },
+    async ({ phone }) =>
+      navigation.navigate('CodeEntry', { phone, ...(await sendCode(phone)) }),
   );
 
   // The SMS can arrive although the response did not.
@@ -69,7 +64,9 @@ export default function PhoneSignInScreen({
         name="phone"
         label={t('auth.phone')}
         hint={t(
-          defaultRegion ? 'auth.phoneHint' : 'auth.internationalPhoneHint',
+          governorate?.settings === null
+            ? 'auth.internationalPhoneHint'
+            : 'auth.phoneHint',
         )}
         icon="call-outline"
         isLeftToRight

@@ -1,4 +1,5 @@
 import type { Scenario } from '../scenario';
+import { COMPLAINT_TEXTS } from './wizardScenarios';
 
 export const CITIZEN_SCENARIOS: Scenario[] = [
   {
@@ -64,6 +65,34 @@ export const CITIZEN_SCENARIOS: Scenario[] = [
       await press(t('publicComplaints.showMap'));
       await press('مخلفات متراكمة');
       await capture('public-map');
+    },
+  },
+  {
+    name: 'approximate-position',
+    uid: 'citizen-a',
+    async run({
+      t,
+      language,
+      press,
+      fill,
+      waitForText,
+      capture,
+      evaluateFakes,
+    }) {
+      const texts = COMPLAINT_TEXTS[language];
+      await evaluateFakes(fakes =>
+        fakes.geolocation.setPosition({ lat: 23.57, lng: 58.39 }, 2000),
+      );
+      await press(t('complaints.newComplaint'));
+      await press(texts.department);
+      await press(texts.category);
+      await fill(t('common.title'), texts.title);
+      await fill(t('common.description'), texts.description);
+      await press(t('common.next'));
+      await waitForText(t('location.approximate'));
+      await capture('approximate-position');
+      await press(t('common.next'));
+      await capture('approximate-position-dialog');
     },
   },
   {

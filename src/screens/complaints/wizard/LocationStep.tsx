@@ -36,24 +36,26 @@ export default function LocationStep({
   const [pinIssue, setPinIssue] = useState<'unconfirmed' | 'outside' | null>(
     null,
   );
+  // An approximate position enters the draft only after the user confirms it.
+  const [approximatePin, setApproximatePin] = useState<Coordinates | null>(
+    null,
+  );
 
-  function movePin(location: Coordinates): void {
+  function movePin(location: Coordinates, isApproximate: boolean): void {
     setPinIssue(null);
-    changeDraft({ location });
+    setApproximatePin(isApproximate ? location : null);
+    changeDraft({ location: isApproximate ? null : location });
   }
 
   function validatePin(): void {
-    if (!draft.location) {
-      setPinIssue('unconfirmed');
-    } else if (
-      isInsideServiceArea(
-        draft.location,
-        parseStoredServiceArea(settings.serviceArea),
-      )
-    ) {
-      goToNextStep();
-    } else {
+    const pin = draft.location ?? approximatePin;
+    const serviceArea = parseStoredServiceArea(settings.serviceArea);
+    if (pin && !isInsideServiceArea(pin, serviceArea)) {
       setPinIssue('outside');
+    } else if (!draft.location) {
+      setPinIssue('unconfirmed');
+    } else {
+      goToNextStep();
     }
   }
 
@@ -68,7 +70,7 @@ export default function LocationStep({
     >
       <LocationPicker
         settings={settings}
-        value={draft.location}
+        value={draft.location ?? approximatePin}
         onChange={movePin}
       />
       <TextField
@@ -85,10 +87,16 @@ export default function LocationStep({
       {pinIssue === 'unconfirmed' && (
         <ConfirmationDialog
           title={t('wizard.defaultPinTitle')}
-          message={t('wizard.defaultPinMessage')}
+          message={t(
+            approximatePin
+              ? 'wizard.approximatePinMessage'
+              : 'wizard.defaultPinMessage',
+          )}
           confirmLabel={t('wizard.keepPin')}
           cancelLabel={t('wizard.movePin')}
-          onConfirm={() => goToNextStep({ location: settings.center })}
+          onConfirm={() =>
+            goToNextStep({ location: approximatePin ?? settings.center })
+          }
           onClose={() => setPinIssue(null)}
         />
       )}

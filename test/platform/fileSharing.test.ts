@@ -1,6 +1,10 @@
 import { writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { fileSharing } from '../../src/platform/native/fileSharing';
+import {
+  enqueueModal,
+  rootModalQueue,
+} from '../../src/platform/native/modalPresentation';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
@@ -24,4 +28,14 @@ test('opens a share sheet that does not reject on dismissal', async () => {
     type: 'text/csv',
     failOnCancel: false,
   });
+});
+
+test('opens the share sheet after a closing modal is dismissed', async () => {
+  jest.mocked(Share.open).mockImplementationOnce(rootModalQueue.getState);
+  const closeModal = enqueueModal(rootModalQueue, 'menu');
+  closeModal();
+
+  await fileSharing.shareTextFile(FILE);
+
+  expect(Share.open).toHaveLastReturnedWith([]);
 });

@@ -116,7 +116,7 @@ export default function SlotTemplateForm({
               message={t('schedule.deleteHoursMessage')}
               confirmLabel={t('common.delete')}
               onConfirm={() => {
-                // Close first: iOS cannot present the affected bookings over this dialog.
+                // The affected bookings appear only after this dialog closes.
                 closeModal();
                 deleteTemplateAction.execute();
               }}

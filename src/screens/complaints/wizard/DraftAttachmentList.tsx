@@ -43,7 +43,7 @@ export default function DraftAttachmentList({
           key={attachment.id}
           media={locateDraftMedia(fileSystem, attachment)}
           label={label}
-          // The success dialog can open at any time, and iOS presents no modal while another closes.
+          // The submission can finish at any time, and deletes the viewed file.
           isViewerDisabled={draft.isQueued}
           isUploaded={attachment.upload !== null}
           uploadState={uploadStates[attachment.id]}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/dateTime';
+import { MINUTE_MS } from '../../domain/dateTime';
 import {
   JPEG_CONTENT,
   OTHER_JPEG_CONTENT,
@@ -11,6 +11,7 @@ const DESCRIPTION = {
   contentType: 'image/jpeg',
   sizeBytes: JPEG_CONTENT.length,
 };
+const OK = 200;
 const FORBIDDEN = 403;
 
 let key;
@@ -56,9 +57,9 @@ describe('an upload URL', () => {
 describe('a download URL', () => {
   test('is denied without its signature', async () => {
     await putObject();
-    const [unsignedUrl] = (await bucket.signDownloadUrl(key, new Date())).split(
-      '?',
-    );
+    const [unsignedUrl] = (
+      await bucket.signDownloadUrl(key, 'photo', new Date())
+    ).split('?');
 
     expect((await downloadObject(unsignedUrl)).status).toBe(FORBIDDEN);
   });
@@ -72,41 +73,34 @@ describe('a download URL', () => {
     });
 
     const { headers } = await downloadObject(
-      await bucket.signDownloadUrl(key, new Date()),
+      await bucket.signDownloadUrl(key, 'photo', new Date()),
     );
 
     expect(Object.fromEntries(headers)).toMatchObject({
-      'cache-control': expect.stringContaining('private'),
+      'cache-control': 'private,no-store',
       'content-disposition': 'inline',
       'content-type': 'image/jpeg',
     });
   });
 
-  test('is denied after an hour', async () => {
-    await putObject();
-    const url = await bucket.signDownloadUrl(
-      key,
-      new Date(Date.now() - HOUR_MS),
-    );
+  test.each([
+    ['photo', 4, OK],
+    ['photo', 6, FORBIDDEN],
+    ['video', 59, OK],
+    ['video', 61, FORBIDDEN],
+  ])(
+    'of a %s, after %i minutes, returns status %i',
+    async (kind, ageMinutes, expectedStatus) => {
+      await putObject();
+      const url = await bucket.signDownloadUrl(
+        key,
+        kind,
+        new Date(Date.now() - ageMinutes * MINUTE_MS),
+      );
 
-    expect((await downloadObject(url)).status).toBe(FORBIDDEN);
-  });
-
-  test('is identical for half an hour', async () => {
-    expect(
-      await bucket.signDownloadUrl(key, new Date('2027-01-01T10:29:59Z')),
-    ).toBe(await bucket.signDownloadUrl(key, new Date('2027-01-01T10:00:00Z')));
-  });
-
-  test('outlives that half hour by at least 15 minutes', async () => {
-    const { searchParams } = new URL(
-      await bucket.signDownloadUrl(key, new Date()),
-    );
-
-    expect(
-      Number(searchParams.get('X-Amz-Expires')) * SECOND_MS,
-    ).toBeGreaterThanOrEqual(45 * MINUTE_MS);
-  });
+      expect((await downloadObject(url)).status).toBe(expectedStatus);
+    },
+  );
 });
 
 test('copyObject does not copy a source that changed after its inspection', async () => {

@@ -1,3 +1,4 @@
+import type { AttachmentKind } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
 
 interface ObjectDescription {
@@ -24,7 +25,12 @@ export interface Bucket {
     description: ObjectDescription,
     now: Date,
   ): Promise<string>;
-  signDownloadUrl(key: string, now: Date): Promise<string>;
+  /** `kind` selects the lifetime. */
+  signDownloadUrl(
+    key: string,
+    kind: AttachmentKind,
+    now: Date,
+  ): Promise<string>;
   hasObject(key: string): Promise<boolean>;
   /** Resolves to null for an absent object. */
   inspectObject(key: string): Promise<InspectedObject | null>;

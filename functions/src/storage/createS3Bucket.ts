@@ -1,17 +1,27 @@
 import { AwsClient } from 'aws4fetch';
-import { MINUTE_MS, SECOND_MS } from '../../../domain/dateTime';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/dateTime';
+import type { AttachmentKind } from '../../../domain/media/attachment';
 import type { Bucket, InspectedObject } from './bucket';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const MAX_RETRY_COUNT = 2;
 const LEADING_BYTE_COUNT = 16;
 const UPLOAD_URL_LIFETIME_MS = 15 * MINUTE_MS;
-/** A download URL is identical throughout one window, so that the phone's image cache has hits. */
-const DOWNLOAD_URL_WINDOW_MS = 30 * MINUTE_MS;
-const DOWNLOAD_URL_LIFETIME_MS = DOWNLOAD_URL_WINDOW_MS + 20 * MINUTE_MS;
-/** Overrides the stored headers, which the uploader can set without a signature. */
+/**
+ * A photo is one request, and can be public and then hidden. A player requests its URL again after
+ * each seek or pause, and videos and recordings are never public.
+ */
+const DOWNLOAD_URL_LIFETIME_MS: Record<AttachmentKind, number> = {
+  photo: 5 * MINUTE_MS,
+  video: HOUR_MS,
+  audio: HOUR_MS,
+};
+/**
+ * Overrides the stored headers, which the uploader can set without a signature. A copy in the
+ * phone's HTTP cache would outlast a sign-out.
+ */
 const DOWNLOAD_PARAMETERS = {
-  'response-cache-control': `private,max-age=${DOWNLOAD_URL_LIFETIME_MS / SECOND_MS}`,
+  'response-cache-control': 'private,no-store',
   'response-content-disposition': 'inline',
 };
 const NOT_FOUND = 404;
@@ -111,14 +121,11 @@ export function createS3Bucket({
       );
     },
 
-    signDownloadUrl(key, now): Promise<string> {
-      const windowStart = new Date(
-        now.getTime() - (now.getTime() % DOWNLOAD_URL_WINDOW_MS),
-      );
+    signDownloadUrl(key, kind, now): Promise<string> {
       return signUrl(
         { method: 'GET', key },
-        windowStart,
-        DOWNLOAD_URL_LIFETIME_MS,
+        now,
+        DOWNLOAD_URL_LIFETIME_MS[kind],
         DOWNLOAD_PARAMETERS,
       );
     },

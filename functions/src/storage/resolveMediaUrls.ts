@@ -65,6 +65,7 @@ export async function resolveMediaUrls(
     if (readableUrls.has(url)) {
       downloadUrls[url] = await bucket.signDownloadUrl(
         getVerifiedKey(upload),
+        upload.kind,
         context.now,
       );
     }

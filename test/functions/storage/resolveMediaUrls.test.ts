@@ -1,4 +1,6 @@
+import { createS3Bucket } from '../../../functions/src/storage/createS3Bucket';
 import { resolveMediaUrls } from '../../../functions/src/storage/resolveMediaUrls';
+import { JPEG_CONTENT, MP4_CONTENT } from './sampleContent';
 import { setUpTestStorage } from './setUpTestStorage';
 
 const storage = setUpTestStorage();
@@ -87,5 +89,36 @@ test.each(['media://unknown', 'media://a/b', 'mem://photo'])(
   'omits url=%s',
   async url => {
     expect(await listAuthorisedViewers(url)).toEqual([]);
+  },
+);
+
+test.each([
+  ['photo', 300, 'image/jpeg', JPEG_CONTENT],
+  ['video', 3600, 'video/mp4', MP4_CONTENT],
+  ['audio', 3600, 'audio/mp4', MP4_CONTENT],
+])(
+  'the signed URL of kind %s lasts %i seconds',
+  async (kind, expectedLifetimeSec, mimeType, content) => {
+    const url = await storage.uploadFile({ mimeType, content });
+    await storage.claimUpload(url, { kind });
+    await firestore
+      .doc('complaints/first')
+      .set({ ...OWNER_FIELDS, attachments: [{ url }] });
+    // Signing sends no request.
+    const bucket = createS3Bucket({
+      bucketUrl: 'https://storage.invalid/jiwar',
+      region: 'us-east-1',
+      accessKeyId: 'test-access-key',
+      secretAccessKey: 'test-secret-key',
+    });
+
+    const { downloadUrls } = await resolveMediaUrls(
+      storage.createContext('citizen-a', { bucket }),
+      { urls: [url] },
+    );
+
+    expect(new URL(downloadUrls[url]).searchParams.get('X-Amz-Expires')).toBe(
+      String(expectedLifetimeSec),
+    );
   },
 );

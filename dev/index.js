@@ -23,6 +23,14 @@ const networkMonitor = createFakeNetworkMonitor(
 );
 const dependencies = {
   ...device,
+  fileSystem: {
+    ...device.fileSystem,
+    // The fake media store resolves an upload from this phone to a local file.
+    downloadToDocuments: (url, relativePath) =>
+      url.startsWith('file:')
+        ? device.fileSystem.copyToDocuments(url, relativePath)
+        : device.fileSystem.downloadToDocuments(url, relativePath),
+  },
   firebase,
   networkMonitor,
   permissions: createFakePermissions(device.permissions),

@@ -1,5 +1,11 @@
 import type { FileSystem } from '../../src/platform/files';
-import type { GetSampleUri, SampleName } from './samples/sampleNames';
+import {
+  SAMPLE_NAMES,
+  type GetSampleUri,
+  type SampleName,
+} from './samples/sampleNames';
+
+const DOWNLOAD_SIZE_BYTES = 200_000;
 
 export interface FakeFile {
   sampleName: SampleName;
@@ -23,7 +29,8 @@ export interface FakeFileSystem extends FileSystem {
   readFile(uri: string): FakeFile;
   /** Invalidates every document URI returned so far, as an iOS update does. */
   moveDocumentsDirectory(): void;
-  clearTemporaryFiles(): void;
+  /** Returns URIs. */
+  listTemporaryFiles(): string[];
   /** Returns relative paths. */
   listDocuments(): string[];
 }
@@ -63,6 +70,11 @@ export function createFakeFileSystem(
     return file;
   }
 
+  function writeDocument(relativePath: string, file: FakeFile): void {
+    documents.set(relativePath, file);
+    persistence?.saveDocuments([...documents]);
+  }
+
   return {
     getDocumentUri,
     listDocuments,
@@ -70,9 +82,26 @@ export function createFakeFileSystem(
     hasFile: async uri => findFile(uri) !== undefined,
     getSizeBytes: async uri => readFile(uri).sizeBytes,
     async copyToDocuments(sourceUri, relativePath) {
-      documents.set(relativePath, readFile(sourceUri));
-      persistence?.saveDocuments([...documents]);
+      writeDocument(relativePath, readFile(sourceUri));
     },
+    async downloadToDocuments(url, relativePath) {
+      const sampleName = SAMPLE_NAMES.find(name => url === getSampleUri(name));
+      if (!sampleName) {
+        throw new Error(`url=${url} is not the URI of a sample`);
+      }
+      writeDocument(relativePath, {
+        sampleName,
+        sizeBytes: DOWNLOAD_SIZE_BYTES,
+      });
+    },
+    listDocumentFiles: async directory =>
+      [...documents]
+        .filter(([relativePath]) => relativePath.startsWith(`${directory}/`))
+        .map(([relativePath, { sizeBytes }], writeIndex) => ({
+          relativePath,
+          sizeBytes,
+          modifiedAtMs: writeIndex,
+        })),
     async deleteDocument(relativePath) {
       listDocuments()
         .filter(
@@ -90,6 +119,10 @@ export function createFakeFileSystem(
     moveDocumentsDirectory() {
       directoryVersion += 1;
     },
-    clearTemporaryFiles: () => temporaryFiles.clear(),
+    listTemporaryFiles: () => [...temporaryFiles.keys()],
+    async deleteTemporaryFile(uri) {
+      temporaryFiles.delete(uri);
+    },
+    deleteAllTemporaryFiles: async () => temporaryFiles.clear(),
   };
 }

@@ -21,6 +21,7 @@ window.jiwarControls = createDevControls(fakes);
 
 // Browser automation opens this page without the frame and queues picker results.
 const isFramed = window.parent !== window;
+fakes.mediaProcessor.setTranscodingMode(isFramed ? 'gradual' : 'instant');
 const dependencies: AppDependencies = {
   ...fakes,
   crashReporter: { captureException: error => console.error(error) },

@@ -34,7 +34,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'أذونات الهاتف',
         paragraphs: [
           'يُستخدم موقعك أثناء فتح التطبيق فقط، لوضع العلامة على الخريطة وعرض الشكاوى القريبة. وتُستخدم الكاميرا والميكروفون عند إضافة مرفق فقط. جميع الأذونات اختيارية.',
-          'تُزال من الصور بيانات الموقع والكاميرا قبل إرسالها. أما الفيديو فقد يتضمن مكان تصويره.',
+          'تُزال بيانات الموقع والكاميرا من الصور ومقاطع الفيديو عند إرفاقها.',
           'تُحفظ المسودات ونسخ من القوائم على هاتفك لاستخدامها دون اتصال، ويُزال ما يخص حسابك منها عند تسجيل الخروج.',
         ],
       },
@@ -91,7 +91,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Phone permissions',
         paragraphs: [
           'Your location is used only while the app is open, to place the map pin and show nearby complaints. The camera and microphone are used only when you add an attachment. Every permission is optional.',
-          'Location and camera details are removed from photos before they are sent. A video can still include where it was filmed.',
+          'Location and camera details are removed from photos and videos when you attach them.',
           'Drafts and copies of lists are saved on your phone for offline use. Signing out removes those of your account.',
         ],
       },

@@ -14,6 +14,8 @@ export type AttachmentOwnerType = (typeof ATTACHMENT_OWNER_TYPES)[number];
 
 export const PHOTO_MAX_EDGE_PX = 1600;
 export const THUMBNAIL_MAX_EDGE_PX = 480;
+/** The longer edge of 720p. */
+export const VIDEO_MAX_EDGE_PX = 1280;
 export const MEGABYTE = 1024 * 1024;
 
 export const MAX_SIZE_BYTES: Record<AttachmentKind, number> = {

@@ -2,12 +2,14 @@ import { useProfileLanguageSync } from '../hooks/useProfileLanguageSync';
 import { usePushAlerts } from '../hooks/usePushAlerts';
 import { useReminderAlerts } from '../hooks/useReminderAlerts';
 import { useIncomingTargets } from './useIncomingTargets';
+import { useInterruptedCapture } from './useInterruptedCapture';
 import { useSignInCompletion } from './useSignInCompletion';
 import { useSubmissionMessages } from './useSubmissionMessages';
 
 /** Work that follows the session rather than one screen. It mounts when navigation is ready. */
 export default function SessionEffects(): null {
   useSignInCompletion();
+  useInterruptedCapture();
   useIncomingTargets();
   useProfileLanguageSync();
   usePushAlerts();

@@ -1,13 +1,27 @@
+export interface DocumentFile {
+  relativePath: string;
+  sizeBytes: number;
+  modifiedAtMs: number;
+}
+
 /**
- * Files in the app's documents directory. iOS moves that directory on update,
+ * Files in the app's documents and temporary directories. iOS moves them on update,
  * so callers persist `relativePath`, never a URI.
  */
 export interface FileSystem {
   getDocumentUri(relativePath: string): string;
   /** Creates missing parent directories. */
   copyToDocuments(sourceUri: string, relativePath: string): Promise<void>;
+  /** Like `copyToDocuments` for an HTTP URL. A failure leaves no file. */
+  downloadToDocuments(url: string, relativePath: string): Promise<void>;
+  /** An absent directory has no files. */
+  listDocumentFiles(directory: string): Promise<DocumentFile[]>;
   /** Deletes a file, or a directory recursively. An absent path is not an error. */
   deleteDocument(relativePath: string): Promise<void>;
+  /** Never rejects, and ignores a URI outside the app's temporary directories, such as a gallery file. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** Deletes every file that the picker, the media processor, the recorder and file sharing wrote. */
+  deleteAllTemporaryFiles(): Promise<void>;
   hasFile(uri: string): Promise<boolean>;
   getSizeBytes(uri: string): Promise<number>;
 }

@@ -12,7 +12,7 @@ export interface PickedVideo extends LocalFile {
 
 export type MediaSource = 'camera' | 'library';
 
-/** The caller requests the camera permission before using source `camera`. */
+/** Returns temporary copies, which the caller deletes. The caller requests the camera permission before using source `camera`. */
 export interface MediaPicker {
   /** Resolves to an empty array when the user cancels. */
   pickPhotos(source: MediaSource, maxCount: number): Promise<LocalFile[]>;
@@ -23,9 +23,20 @@ export interface MediaPicker {
   ): Promise<PickedVideo | null>;
 }
 
+export interface TranscodingRequest {
+  uri: string;
+  maxEdgePx: number;
+  /** Receives a fraction from 0 to 1. */
+  onProgress(fraction: number): void;
+  abortSignal: AbortSignal;
+}
+
+/** Each method writes a new temporary file, which the caller deletes. */
 export interface MediaProcessor {
   /** Writes an upright JPEG without EXIF whose longer edge is at most `maxEdgePx`. */
   resizePhoto(uri: string, maxEdgePx: number): Promise<LocalFile>;
+  /** Writes an upright H.264 MP4 without location metadata. Rejects when `abortSignal` fires. */
+  transcodeVideo(request: TranscodingRequest): Promise<LocalFile>;
   createVideoThumbnail(uri: string, maxEdgePx: number): Promise<LocalFile>;
 }
 
@@ -34,12 +45,21 @@ export interface UploadResult {
   sizeBytes: number;
 }
 
+/**
+ * `fraction` is from 0 to 1. `maxUnreportedBytes` is how much the network may have to carry before
+ * the next call or the result.
+ */
+export type UploadProgressListener = (
+  fraction: number,
+  maxUnreportedBytes?: number,
+) => void;
+
 export interface MediaStore {
-  /** `onProgress` receives a fraction from 0 to 1. Rejects when `abortSignal` fires. */
+  /** Rejects when `abortSignal` fires. */
   upload(
     file: LocalFile,
     ownerType: AttachmentOwnerType,
-    onProgress: (fraction: number) => void,
+    onProgress: UploadProgressListener,
     abortSignal?: AbortSignal,
   ): Promise<UploadResult>;
   /** Deletes an upload that no document references. */

@@ -30,12 +30,18 @@ export default function StoresProvider({
   }, [stores]);
 
   useEffect(() => {
+    // A process that ended during a pick or with an open form has left its files.
+    dependencies.fileSystem.deleteAllTemporaryFiles().catch(stores.reportError);
+  }, [dependencies, stores]);
+
+  useEffect(() => {
     if (!isRestored) {
       return undefined;
     }
     const subscriptions = [
       observeSession(dependencies, stores),
       stores.draftQueue.startQueue(),
+      stores.photoCache.startEviction(),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [dependencies, stores, isRestored]);

@@ -16,10 +16,15 @@ import {
 import { createDraftQueue, type DraftQueue } from './drafts/draftQueue';
 import { createDraftStore, type DraftStore } from './drafts/draftStore';
 import {
+  createDraftVideoTranscoder,
+  type DraftVideoTranscoder,
+} from './drafts/draftVideoTranscoder';
+import {
   createFlashMessageStore,
   type FlashMessageStore,
 } from './flashMessageStore';
 import { createLaunchStore, type LaunchStore } from './launchStore';
+import { createPhotoCache, type PhotoCache } from './media/photoCache';
 import { createUploadManager, type UploadManager } from './media/uploadManager';
 import { createNetworkStore, type NetworkStore } from './networkStore';
 import {
@@ -39,11 +44,13 @@ export interface AppStores {
   draftFileManager: DraftFileManager;
   draftQueue: DraftQueue;
   draftStore: DraftStore;
+  draftVideoTranscoder: DraftVideoTranscoder;
   flashMessageStore: FlashMessageStore;
   i18n: I18n;
   launchStore: LaunchStore;
   mediaUriResolver: MediaUriResolver;
   networkStore: NetworkStore;
+  photoCache: PhotoCache;
   preferencesStore: PreferencesStore;
   serverClockSync: ServerClockSync;
   sessionStore: SessionStore;
@@ -59,6 +66,8 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
   const networkStore = createNetworkStore();
   const sessionStore = createSessionStore(dependencies);
   const draftStore = createDraftStore(dependencies);
+  const cacheStore = createCacheStore(dependencies);
+  const mediaUriResolver = createMediaUriResolver(mediaStore);
   const uploadManager = createUploadManager({
     fileSystem,
     mediaStore,
@@ -72,7 +81,7 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
     reportError,
   });
   return {
-    cacheStore: createCacheStore(dependencies),
+    cacheStore,
     draftFileManager,
     draftQueue: createDraftQueue({
       draftStore,
@@ -83,11 +92,23 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
       reportError,
     }),
     draftStore,
+    draftVideoTranscoder: createDraftVideoTranscoder(
+      dependencies,
+      draftStore,
+      draftFileManager,
+    ),
     flashMessageStore: createFlashMessageStore(),
     i18n: createI18n(DEFAULT_LANGUAGE),
     launchStore: createLaunchStore(),
-    mediaUriResolver: createMediaUriResolver(mediaStore),
+    mediaUriResolver,
     networkStore,
+    photoCache: createPhotoCache({
+      cacheStore,
+      fileSystem,
+      mediaUriResolver,
+      networkStore,
+      reportError,
+    }),
     preferencesStore: createPreferencesStore(dependencies),
     serverClockSync: createServerClockSync(
       dependencies,
@@ -109,6 +130,7 @@ export async function restoreAppStores(stores: AppStores): Promise<void> {
     stores.sessionStore.getState().restoreUser(),
     stores.cacheStore.getState().restoreEntries(),
     stores.draftStore.getState().restoreDrafts(),
+    stores.photoCache.restorePhotos().catch(stores.reportError),
   ]);
   await stores.i18n.changeLanguage(stores.preferencesStore.getState().language);
 }

@@ -12,16 +12,17 @@ import { createUserSource } from '../services/userService';
 import type { AppStores } from './appStores';
 import type { SessionStore } from './sessionStore';
 
-/** Removes the user's profile, cached data and alerts from the device. Their drafts stay. */
+/** Removes the user's profile, cached data, temporary files and alerts from the device. Their drafts stay. */
 function closeSession(
-  { localNotifications }: AppDependencies,
+  { fileSystem, localNotifications }: AppDependencies,
   stores: AppStores,
 ): void {
   const { user, setUser } = stores.sessionStore.getState();
   if (user) {
     setUser(null);
     stores.cacheStore.getState().removeScope(user.id);
-    stores.mediaUriResolver.clearCache();
+    stores.photoCache.clearPhotos();
+    fileSystem.deleteAllTemporaryFiles().catch(stores.reportError);
     localNotifications.cancelAllAlerts().catch(stores.reportError);
   }
 }

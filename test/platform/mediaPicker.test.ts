@@ -1,6 +1,12 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { mediaPicker } from '../../src/platform/native/mediaPicker';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  TemporaryDirectoryPath: '/cache',
+  unlink: jest.fn(async () => {}),
+}));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -42,6 +48,29 @@ test('limits the photos when the picker ignores selectionLimit', async () => {
   await expect(mediaPicker.pickPhotos('library', 1)).resolves.toEqual([
     { uri: 'file:///a.png', mimeType: 'image/png' },
   ]);
+});
+
+test('deletes the copies of the photos above the limit', async () => {
+  libraryMock.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/a.png' }, { uri: 'file:///cache/b.png' }],
+  });
+
+  await mediaPicker.pickPhotos('library', 1);
+
+  expect(jest.mocked(unlink).mock.calls).toEqual([['/cache/b.png']]);
+});
+
+test('records at high quality, without the conversion that leaves the original on iOS', async () => {
+  jest.mocked(launchCamera).mockResolvedValue({ didCancel: true });
+
+  await mediaPicker.pickVideo('camera', 60);
+
+  expect(launchCamera).toHaveBeenLastCalledWith({
+    assetRepresentationMode: 'compatible',
+    mediaType: 'video',
+    durationLimit: 60,
+    videoQuality: 'high',
+  });
 });
 
 test('rejects an asset without uri', async () => {

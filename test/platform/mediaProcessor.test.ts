@@ -1,4 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { unlink } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { createThumbnail } from 'react-native-create-thumbnail';
 import { mediaProcessor } from '../../src/platform/native/mediaProcessor';
@@ -8,6 +9,12 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({
     .fn()
     .mockResolvedValue({ uri: 'file:///resized.jpg' }),
 }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  TemporaryDirectoryPath: '/cache',
+  unlink: jest.fn(async () => {}),
+}));
+jest.mock('react-native-compressor', () => ({}));
 jest.mock('react-native-create-thumbnail', () => ({
   createThumbnail: jest.fn(),
 }));
@@ -31,11 +38,11 @@ test('resizes to JPEG without metadata and without enlarging', async () => {
 });
 
 describe.each([
-  { platform: 'ios', videoLocation: '/a b.mp4', frameLocation: '/frame' },
+  { platform: 'ios', videoLocation: '/a b.mp4', frameLocation: '/cache/frame' },
   {
     platform: 'android',
     videoLocation: 'file:///a%20b.mp4',
-    frameLocation: 'file:///frame',
+    frameLocation: 'file:///cache/frame',
   },
 ] as const)(
   'video thumbnail on $platform',
@@ -51,11 +58,19 @@ describe.each([
       expect(createThumbnail).toHaveBeenLastCalledWith({ url: videoLocation });
     });
 
+    test('deletes the extracted frame', async () => {
+      jest.mocked(unlink).mockClear();
+
+      await mediaProcessor.createVideoThumbnail('file:///a%20b.mp4', 480);
+
+      expect(jest.mocked(unlink).mock.calls).toEqual([['/cache/frame']]);
+    });
+
     test('resizes the extracted frame', async () => {
       await mediaProcessor.createVideoThumbnail('file:///a%20b.mp4', 480);
 
       expect(resizeMock.mock.lastCall?.slice(0, 3)).toEqual([
-        'file:///frame',
+        'file:///cache/frame',
         480,
         480,
       ]);

@@ -61,6 +61,20 @@ describe('Android', () => {
     expect(manifest).toContain('android:allowBackup="false"');
   });
 
+  test('overrides allowBackup of a library, which would fail the manifest merge', () => {
+    expect(manifest).toContain('tools:replace="android:allowBackup"');
+  });
+
+  test('the patched picker copies a gallery file once', () => {
+    const pickerSource = readText(
+      'node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
+    );
+
+    expect(
+      pickerSource.match(/appSpecificUrl = getAppSpecificStorageUri/g),
+    ).toHaveLength(1);
+  });
+
   test('uses the debug key for only the debug build type', () => {
     const debugKeyUsages = listMatches(
       readText('android/app/build.gradle'),

@@ -34,10 +34,11 @@ function createCallableServer(server) {
   });
 }
 
-/** Connects the production `MediaStore` to the storage functions and the test bucket. */
-export function setUpS3MediaStore() {
-  const server = setUpTestServer();
-  const bucket = setUpTestBucket();
+/** Connects the production `MediaStore` to the storage functions and a bucket. */
+export function setUpS3MediaStore({
+  server = setUpTestServer(),
+  bucket = setUpTestBucket(),
+} = {}) {
   const app = initializeApp(DEMO_FIREBASE_OPTIONS);
   const contentByUri = new Map();
   let isAvailable = true;

@@ -17,15 +17,14 @@ export const COMPLAINT_TEXTS = {
   },
 };
 
-/** Starts on Home and ends by pressing Submit. */
-async function completeWizard({
+/** Starts on Home. */
+async function advanceToAttachmentsStep({
   t,
   language,
   press,
   fill,
   waitForText,
   capture,
-  evaluateFakes,
 }: ScenarioDriver): Promise<void> {
   const texts = COMPLAINT_TEXTS[language];
   await press(t('complaints.newComplaint'));
@@ -41,6 +40,12 @@ async function completeWizard({
   await waitForText('23.59900, 58.43100');
   await capture('wizard-3-location');
   await press(t('common.next'));
+}
+
+/** Starts on Home and ends by pressing Submit. */
+async function completeWizard(driver: ScenarioDriver): Promise<void> {
+  const { t, press, waitForText, capture, evaluateFakes } = driver;
+  await advanceToAttachmentsStep(driver);
   await press(t('media.camera'));
   await press(t('media.video'));
   await press(t('media.chooseVideo'));
@@ -82,7 +87,31 @@ const UNSENT_DRAFT_SCENARIO: Scenario = {
   },
 };
 
+const CAPTURE_SCENARIO: Scenario = {
+  name: 'capture',
+  uid: 'citizen-a',
+  async run(driver) {
+    const { t, press, waitForText, capture, evaluateFakes } = driver;
+    await advanceToAttachmentsStep({ ...driver, capture: async () => {} });
+    await press(t('media.camera'));
+    await evaluateFakes(fakes =>
+      fakes.mediaProcessor.setTranscodingMode('stall'),
+    );
+    await press(t('media.video'));
+    await press(t('media.chooseVideo'));
+    await waitForText(t('media.keepAppOpen'));
+    await capture('capture-video-progress', { waitForIdle: false });
+    await press(t('media.cancelVideo'));
+    await evaluateFakes(fakes => fakes.mediaPicker.enqueuePending());
+    await press(t('media.camera'));
+    await driver.page.reload();
+    await waitForText(t('media.captureInterrupted.photo'));
+    await capture('capture-interrupted');
+  },
+};
+
 export const WIZARD_SCENARIOS: Scenario[] = [
   SUBMISSION_SCENARIO,
   UNSENT_DRAFT_SCENARIO,
+  CAPTURE_SCENARIO,
 ];

@@ -5,7 +5,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStores } from '../../stores/StoresContext';
 import { colors } from '../../theme/colors';
 import MediaImage from './MediaImage';
-import MediaViewer, { type ViewedMedia } from './MediaViewer';
+import MediaViewer from './MediaViewer';
+import StoredPhotoViewer, { type StoredPhoto } from './StoredPhotoViewer';
 import ThumbnailButton from './ThumbnailButton';
 
 interface AttachmentThumbnailProps {
@@ -21,20 +22,32 @@ export default function AttachmentThumbnail({
   album = [attachment],
   label,
 }: AttachmentThumbnailProps): ReactNode {
-  const { mediaUriResolver } = useStores();
-  const [viewedMedia, setViewedMedia] = useState<ViewedMedia | null>(null);
+  const { mediaUriResolver, photoCache } = useStores();
+  const [videoUri, setVideoUri] = useState<string | null>(null);
+  const [viewedPhotos, setViewedPhotos] = useState<StoredPhoto[] | null>(null);
   const isVideo = attachment.kind === 'video';
   const imageUrl = attachment.thumbnailUrl ?? (isVideo ? null : attachment.url);
 
+  /** Leaves out the album's other photos that cannot be loaded, as when offline. */
+  async function loadAlbum(): Promise<StoredPhoto[]> {
+    await photoCache.loadPhotoUri(imageUrl ?? attachment.url);
+    const results = await Promise.allSettled(
+      album.map(async ({ url, thumbnailUrl }) => ({
+        url,
+        thumbnailUri: await photoCache.loadPhotoUri(thumbnailUrl ?? url),
+      })),
+    );
+    return results.flatMap(result =>
+      result.status === 'fulfilled' ? [result.value] : [],
+    );
+  }
+
   const openViewerAction = useAsyncAction(async () => {
-    const uris = await Promise.all(
-      album.map(({ url }) => mediaUriResolver.resolveUri(url)),
-    );
-    setViewedMedia(
-      isVideo
-        ? { kind: 'video', uri: uris[0] }
-        : { kind: 'photo', uris, initialIndex: album.indexOf(attachment) },
-    );
+    if (isVideo) {
+      setVideoUri(await mediaUriResolver.resolveUri(attachment.url));
+    } else {
+      setViewedPhotos(await loadAlbum());
+    }
   });
 
   return (
@@ -54,8 +67,20 @@ export default function AttachmentThumbnail({
           />
         )}
       </ThumbnailButton>
-      {viewedMedia && (
-        <MediaViewer media={viewedMedia} onClose={() => setViewedMedia(null)} />
+      {videoUri !== null && (
+        <MediaViewer
+          media={{ kind: 'video', uri: videoUri }}
+          onClose={() => setVideoUri(null)}
+        />
+      )}
+      {viewedPhotos && (
+        <StoredPhotoViewer
+          photos={viewedPhotos}
+          initialIndex={viewedPhotos.findIndex(
+            ({ url }) => url === attachment.url,
+          )}
+          onClose={() => setViewedPhotos(null)}
+        />
       )}
     </>
   );

@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useMediaUri } from '../../hooks/useMediaUri';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { colors } from '../../theme/colors';
 import { iconSizes } from '../../theme/metrics';
 import AppIcon from '../AppIcon';
@@ -18,7 +18,7 @@ interface MediaImageProps {
 }
 
 export default function MediaImage({ url, style }: MediaImageProps): ReactNode {
-  const uri = useMediaUri(url);
+  const uri = usePhotoUri(url);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
     <View style={[styles.frame, style]}>

@@ -16,11 +16,13 @@ export type ViewedMedia =
 
 interface MediaViewerProps {
   media: ViewedMedia;
+  onPhotoIndexChange?(photoIndex: number): void;
   onClose(): void;
 }
 
 export default function MediaViewer({
   media,
+  onPhotoIndexChange,
   onClose,
 }: MediaViewerProps): ReactNode {
   const { t } = useLocale();
@@ -37,6 +39,11 @@ export default function MediaViewer({
           photoCount: media.uris.length,
         })
       : t('media.video');
+
+  function handleIndexChange(index: number): void {
+    setPhotoIndex(index);
+    onPhotoIndexChange?.(index);
+  }
 
   return (
     <Modal onRequestClose={onClose}>
@@ -64,7 +71,7 @@ export default function MediaViewer({
             <PhotoGallery
               uris={media.uris}
               initialIndex={media.initialIndex}
-              onIndexChange={setPhotoIndex}
+              onIndexChange={handleIndexChange}
               onClose={onClose}
             />
           ) : (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import type { MediaSource } from '../../platform/media';
+import type { LocalFile, MediaSource } from '../../platform/media';
 import {
   preparePhoto,
   type PreparedMedia,
@@ -16,6 +16,8 @@ interface PhotoSourceTilesProps {
   isDisabled?: boolean;
   /** Receives each pick as it starts. `addition` settles after the last `onPhoto`. */
   trackAddition(addition: Promise<void>): Promise<void>;
+  /** Wraps the time in which the camera is open. */
+  trackCapture?(openCamera: () => Promise<LocalFile[]>): Promise<LocalFile[]>;
   /** Receives each picked photo after it is resized. */
   onPhoto(photo: PreparedMedia): Promise<void> | void;
 }
@@ -25,6 +27,7 @@ export default function PhotoSourceTiles({
   remainingCount,
   isDisabled = false,
   trackAddition,
+  trackCapture = openCamera => openCamera(),
   onPhoto,
 }: PhotoSourceTilesProps): ReactNode {
   const { t } = useLocale();
@@ -37,13 +40,21 @@ export default function PhotoSourceTiles({
     ) {
       return;
     }
-    const photos = await dependencies.mediaPicker.pickPhotos(
-      source,
-      remainingCount,
-    );
-    // The pickers of older Android versions ignore the limit.
-    for (const photo of photos.slice(0, remainingCount)) {
-      await onPhoto(await preparePhoto(dependencies, photo));
+    const pickPhotos = (): Promise<LocalFile[]> =>
+      dependencies.mediaPicker.pickPhotos(source, remainingCount);
+    const photos = await (source === 'camera'
+      ? trackCapture(pickPhotos)
+      : pickPhotos());
+    try {
+      for (const photo of photos) {
+        await onPhoto(await preparePhoto(dependencies, photo));
+      }
+    } catch (error) {
+      // The originals after the failed one are still on the device.
+      photos.forEach(({ uri }) =>
+        dependencies.fileSystem.deleteTemporaryFile(uri),
+      );
+      throw error;
     }
   }
 

@@ -7,7 +7,11 @@ import {
   type PhotoInput,
 } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
-import type { PreparedMedia } from '../../services/media/prepareMedia';
+import { useDependencies } from '../../platform/DependenciesContext';
+import {
+  deleteTemporaryMedia,
+  type PreparedMedia,
+} from '../../services/media/prepareMedia';
 import type { LocalAttachment } from '../../stores/media/uploadManager';
 import { useStores } from '../../stores/StoresContext';
 import { createUniqueId } from '../../utils/createUniqueId';
@@ -31,6 +35,7 @@ export function usePhotoUploads(
   ownerType: AttachmentOwnerType,
   initialPhotos: Attachment[] = [],
 ): PhotoUploads {
+  const { fileSystem } = useDependencies();
   const { uploadManager, reportError } = useStores();
   const [storedPhotos, setStoredPhotos] = useState(initialPhotos);
   // A store, because an upload also needs the changes that follow the render that started it.
@@ -47,11 +52,12 @@ export function usePhotoUploads(
       isMounted.current = false;
       const { photos } = photoStore.getState();
       photoStore.setState({ photos: [] });
-      for (const { id } of photos) {
+      for (const { id, media } of photos) {
         uploadManager.cancelUpload(id);
+        deleteTemporaryMedia(fileSystem, media);
       }
     };
-  }, [photoStore, uploadManager]);
+  }, [fileSystem, photoStore, uploadManager]);
 
   function listPhotos(): LocalAttachment[] {
     return photoStore.getState().photos;
@@ -83,6 +89,7 @@ export function usePhotoUploads(
 
   function addPhoto(media: PreparedMedia): void {
     if (!isMounted.current) {
+      deleteTemporaryMedia(fileSystem, media);
       return;
     }
     const photo = { id: createUniqueId(), media, upload: null };
@@ -100,6 +107,7 @@ export function usePhotoUploads(
       photos: listPhotos().filter(photo => photo !== newPhoto),
     });
     uploadManager.abandonUpload(newPhoto);
+    deleteTemporaryMedia(fileSystem, newPhoto.media);
   }
 
   async function finishUploads(): Promise<PhotoInput[]> {

@@ -9,6 +9,17 @@ export const media: ArabicTranslation<typeof english> = {
   voice: 'صوت',
   recordVideo: 'تصوير فيديو',
   chooseVideo: 'اختيار فيديو',
+  preparingVideo: 'جارٍ تجهيز الفيديو {{percent}}%',
+  cancelVideo: 'إلغاء',
+  keepAppOpen: 'يرجى إبقاء التطبيق مفتوحًا حتى الانتهاء.',
+  videoFailed:
+    'تعذّر تجهيز الفيديو. يرجى التأكد من وجود مساحة في الهاتف، ثم إعادة المحاولة أو اختيار فيديو آخر.',
+  captureInterrupted: {
+    photo:
+      'أغلق الهاتف التطبيق أثناء التصوير. المسودة محفوظة، ويلزم التقاط الصورة من جديد.',
+    video:
+      'أغلق الهاتف التطبيق أثناء التصوير. المسودة محفوظة، ويلزم تصوير الفيديو من جديد.',
+  },
   attachedVideo: 'الفيديو المرفق',
   playVideo: 'تشغيل الفيديو',
   videoPlayer: 'مشغّل الفيديو',

@@ -25,7 +25,7 @@ export const wizard: ArabicTranslation<typeof english> = {
   movePin: 'تحريك الدبوس',
   attachmentsHeading: 'إضافة مرفقات (اختياري)',
   attachmentLimits:
-    'حتى 5 صور، وفيديو واحد لا يتجاوز 60 ثانية و50 ميغابايت، وتسجيل صوتي لا يتجاوز دقيقتين.',
+    'حتى 5 صور، وفيديو واحد لا يتجاوز 60 ثانية، وتسجيل صوتي لا يتجاوز دقيقتين.',
   visibilityHeading: 'من يمكنه رؤيتها؟',
   privateExplanation: 'لا يراها غيرك وغير الجهة المختصة ومسؤولي النظام.',
   publicExplanation:

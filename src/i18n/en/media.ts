@@ -6,6 +6,17 @@ export const media = {
   voice: 'Voice',
   recordVideo: 'Record a video',
   chooseVideo: 'Choose a video',
+  preparingVideo: 'Preparing the video {{percent}}%',
+  cancelVideo: 'Cancel',
+  keepAppOpen: 'Keep the app open until it finishes.',
+  videoFailed:
+    "Couldn't prepare this video. Check that your phone has free space, then try again or choose another.",
+  captureInterrupted: {
+    photo:
+      'Your phone closed the app while the camera was open. Your draft is saved, but you need to take the photo again.',
+    video:
+      'Your phone closed the app while the camera was open. Your draft is saved, but you need to record the video again.',
+  },
   attachedVideo: 'Attached video',
   playVideo: 'Play video',
   videoPlayer: 'Video player',

@@ -22,7 +22,7 @@ export const wizard = {
   movePin: 'Move the pin',
   attachmentsHeading: 'Add evidence (optional)',
   attachmentLimits:
-    'Up to 5 photos, one video of 60 seconds and 50 MB, and one voice recording of 2 minutes.',
+    'Up to 5 photos, one video of 60 seconds, and one voice recording of 2 minutes.',
   visibilityHeading: 'Who can see it?',
   privateExplanation: 'Only you, the department and the administrators see it.',
   publicExplanation:

@@ -11,6 +11,7 @@ import type {
   MediaSource,
   PickedVideo,
 } from '../media';
+import { deleteTemporaryFile } from './temporaryFiles';
 
 async function pickAssets(
   source: MediaSource,
@@ -46,19 +47,20 @@ export const mediaPicker: MediaPicker = {
       mediaType: 'photo',
       selectionLimit: maxCount,
     });
+    const photos = assets.map(asset => convertToLocalFile(asset, 'image/jpeg'));
     // Android's document picker, used where the photo picker is absent, ignores selectionLimit.
-    return assets
-      .slice(0, maxCount)
-      .map(asset => convertToLocalFile(asset, 'image/jpeg'));
+    await Promise.all(
+      photos.slice(maxCount).map(({ uri }) => deleteTemporaryFile(uri)),
+    );
+    return photos.slice(0, maxCount);
   },
 
   async pickVideo(source, maxDurationSec): Promise<PickedVideo | null> {
     const [asset] = await pickAssets(source, {
       mediaType: 'video',
       durationLimit: maxDurationSec,
-      formatAsMp4: true,
-      // At 'high', a recording exceeds the size limit well before the duration limit.
-      videoQuality: 'medium',
+      // Android records at its lowest quality for any other value. The transcoder reduces the size.
+      videoQuality: 'high',
     });
     if (!asset) {
       return null;

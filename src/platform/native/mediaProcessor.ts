@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { createThumbnail } from 'react-native-create-thumbnail';
 import type { LocalFile, MediaProcessor } from '../media';
 import { convertPathToUri, convertUriToPath } from './fileUri';
+import { deleteTemporaryFile } from './temporaryFiles';
+import { transcodeVideo } from './transcodeVideo';
 
 const JPEG_QUALITY_PERCENT = 80;
 /** The resizer applies the EXIF orientation itself, before this rotation. */
@@ -36,9 +38,13 @@ async function extractFirstFrame(videoUri: string): Promise<string> {
 
 export const mediaProcessor: MediaProcessor = {
   resizePhoto,
+  transcodeVideo,
 
   async createVideoThumbnail(uri, maxEdgePx): Promise<LocalFile> {
+    const frameUri = await extractFirstFrame(uri);
     // On iOS, createThumbnail ignores maxWidth and maxHeight for local files.
-    return resizePhoto(await extractFirstFrame(uri), maxEdgePx);
+    return resizePhoto(frameUri, maxEdgePx).finally(() =>
+      deleteTemporaryFile(frameUri),
+    );
   },
 };

@@ -4,7 +4,7 @@ import AppIcon from '../../components/AppIcon';
 import AppPressable from '../../components/AppPressable';
 import MediaImage from '../../components/attachments/MediaImage';
 import MediaViewer from '../../components/attachments/MediaViewer';
-import { useMediaUri } from '../../hooks/useMediaUri';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
@@ -20,7 +20,7 @@ export default function AnnouncementImage({
   url,
 }: AnnouncementImageProps): ReactNode {
   const { t } = useLocale();
-  const uri = useMediaUri(url);
+  const uri = usePhotoUri(url);
   const [aspectRatio, setAspectRatio] = useState(PLACEHOLDER_ASPECT_RATIO);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 

@@ -3,13 +3,22 @@ import {
   MAX_SIZE_BYTES,
   PHOTO_MAX_EDGE_PX,
   THUMBNAIL_MAX_EDGE_PX,
+  VIDEO_MAX_EDGE_PX,
   type AttachmentKind,
 } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
 import type { AppDependencies } from '../../platform/AppDependencies';
-import type { LocalFile, PickedVideo } from '../../platform/media';
+import type { FileSystem } from '../../platform/files';
+import type {
+  LocalFile,
+  PickedVideo,
+  TranscodingRequest,
+} from '../../platform/media';
 
-type MediaDependencies = Pick<AppDependencies, 'fileSystem' | 'mediaProcessor'>;
+export type MediaDependencies = Pick<
+  AppDependencies,
+  'fileSystem' | 'mediaProcessor'
+>;
 
 /** Local files that are within the limits and ready to upload. */
 export interface PreparedMedia {
@@ -26,23 +35,37 @@ export function listMediaFiles({
   return thumbnail ? [file, thumbnail] : [file];
 }
 
-/** Resizing also removes EXIF, which can hold the position of the user's home. */
-export async function preparePhoto(
-  { mediaProcessor }: MediaDependencies,
-  photo: LocalFile,
-): Promise<PreparedMedia> {
-  const file = await mediaProcessor.resizePhoto(photo.uri, PHOTO_MAX_EDGE_PX);
-  const thumbnail = await mediaProcessor.resizePhoto(
-    file.uri,
-    THUMBNAIL_MAX_EDGE_PX,
+/** Never rejects. */
+export async function deleteTemporaryMedia(
+  fileSystem: FileSystem,
+  media: PreparedMedia,
+): Promise<void> {
+  await Promise.all(
+    listMediaFiles(media).map(({ uri }) => fileSystem.deleteTemporaryFile(uri)),
   );
-  return { kind: 'photo', file, thumbnail, durationSec: null };
 }
 
-export async function prepareVideo(
+/** Deletes `photo`, whose EXIF can hold the position of the user's home. The resized files have none. */
+export async function preparePhoto(
   { fileSystem, mediaProcessor }: MediaDependencies,
-  video: PickedVideo,
+  photo: LocalFile,
 ): Promise<PreparedMedia> {
+  const file = await mediaProcessor
+    .resizePhoto(photo.uri, PHOTO_MAX_EDGE_PX)
+    .finally(() => fileSystem.deleteTemporaryFile(photo.uri));
+  try {
+    const thumbnail = await mediaProcessor.resizePhoto(
+      file.uri,
+      THUMBNAIL_MAX_EDGE_PX,
+    );
+    return { kind: 'photo', file, thumbnail, durationSec: null };
+  } catch (error) {
+    await fileSystem.deleteTemporaryFile(file.uri);
+    throw error;
+  }
+}
+
+function requireAllowedDurationSec(video: PickedVideo): number {
   if (video.durationSec === null) {
     throw new RefusalError(
       'video-duration-unknown',
@@ -57,21 +80,48 @@ export async function prepareVideo(
       `durationSec=${durationSec} exceeds max=${MAX_DURATION_SEC.video}`,
     );
   }
-  const sizeBytes = await fileSystem.getSizeBytes(video.uri);
+  return durationSec;
+}
+
+function requireAllowedVideoSize(sizeBytes: number): void {
   if (sizeBytes > MAX_SIZE_BYTES.video) {
     throw new RefusalError(
       'video-too-large',
       `sizeBytes=${sizeBytes} exceeds max=${MAX_SIZE_BYTES.video}`,
     );
   }
-  const thumbnail = await mediaProcessor.createVideoThumbnail(
-    video.uri,
-    THUMBNAIL_MAX_EDGE_PX,
-  );
-  return {
-    kind: 'video',
-    file: { uri: video.uri, mimeType: video.mimeType },
-    thumbnail,
-    durationSec,
-  };
+}
+
+/** Deletes `video`, which can hold a location. The size limit applies to the transcoded file. */
+export async function prepareVideo(
+  { fileSystem, mediaProcessor }: MediaDependencies,
+  video: PickedVideo,
+  {
+    onProgress,
+    abortSignal,
+  }: Pick<TranscodingRequest, 'onProgress' | 'abortSignal'>,
+): Promise<PreparedMedia> {
+  let file: LocalFile | undefined;
+  try {
+    const durationSec = requireAllowedDurationSec(video);
+    file = await mediaProcessor.transcodeVideo({
+      uri: video.uri,
+      maxEdgePx: VIDEO_MAX_EDGE_PX,
+      onProgress,
+      abortSignal,
+    });
+    requireAllowedVideoSize(await fileSystem.getSizeBytes(file.uri));
+    const thumbnail = await mediaProcessor.createVideoThumbnail(
+      file.uri,
+      THUMBNAIL_MAX_EDGE_PX,
+    );
+    return { kind: 'video', file, thumbnail, durationSec };
+  } catch (error) {
+    if (file) {
+      await fileSystem.deleteTemporaryFile(file.uri);
+    }
+    throw error;
+  } finally {
+    await fileSystem.deleteTemporaryFile(video.uri);
+  }
 }

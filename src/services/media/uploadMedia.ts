@@ -9,6 +9,8 @@ import { NetworkError } from '../errors';
 import type { PreparedMedia } from './prepareMedia';
 
 export const UPLOAD_STALL_TIMEOUT_MS = 20 * SECOND_MS;
+/** 32 kbit/s, the slowest connection on which every upload finishes. */
+const MIN_UPLOAD_BYTES_PER_MS = 4;
 
 interface MediaUpload {
   result: Promise<AttachmentInput>;
@@ -26,14 +28,20 @@ export function uploadMedia(
   const cancelUpload = (): void => controller.abort();
   let stallTimer = setTimeout(cancelUpload, UPLOAD_STALL_TIMEOUT_MS);
 
-  function restartStallTimer(): void {
+  function restartStallTimer(maxUnreportedBytes = 0): void {
     clearTimeout(stallTimer);
-    stallTimer = setTimeout(cancelUpload, UPLOAD_STALL_TIMEOUT_MS);
+    stallTimer = setTimeout(
+      cancelUpload,
+      UPLOAD_STALL_TIMEOUT_MS + maxUnreportedBytes / MIN_UPLOAD_BYTES_PER_MS,
+    );
   }
 
-  function handleProgress(fraction: number): void {
-    restartStallTimer();
-    onProgress(fraction);
+  function handleProgress(fraction: number, maxUnreportedBytes?: number): void {
+    // On Android, a write that was blocked at the abort still reports its progress.
+    if (!controller.signal.aborted) {
+      restartStallTimer(maxUnreportedBytes);
+      onProgress(fraction);
+    }
   }
 
   async function uploadFiles(): Promise<AttachmentInput> {
@@ -49,7 +57,8 @@ export function uploadMedia(
         (await mediaStore.upload(
           media.thumbnail,
           ownerType,
-          restartStallTimer,
+          (_fraction, maxUnreportedBytes) =>
+            handleProgress(1, maxUnreportedBytes),
           controller.signal,
         ));
       return attachmentInputSchema.parse({

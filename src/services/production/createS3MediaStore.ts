@@ -1,4 +1,5 @@
 import pTimeout from 'p-timeout';
+import { MEGABYTE } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
 import {
   createUploadContract,
@@ -22,6 +23,12 @@ const createUpload = createCallableClient(createUploadContract);
 const removeUpload = createCallableClient(removeUploadContract);
 const resolveMediaUrls = createCallableClient(resolveMediaUrlsContract);
 const getMediaAvailability = createCallableClient(getMediaAvailabilityContract);
+
+/**
+ * Progress counts the bytes written to the socket, whose send buffer can hold a whole photo.
+ * Android also reports only once per 1%, which is 0.5 MB of the largest file.
+ */
+const MAX_UNREPORTED_BYTES = MEGABYTE;
 
 interface S3MediaStoreDependencies {
   firebase: FirebaseClients;
@@ -68,11 +75,14 @@ export function createS3MediaStore({
         createUpload(firebase, { ownerType, mimeType, sizeBytes }),
         { milliseconds: Infinity, signal: abortSignal },
       );
+      const reportProgress = (fraction: number): void =>
+        onProgress(fraction, Math.min(sizeBytes, MAX_UNREPORTED_BYTES));
+      reportProgress(0);
       await sendFile(fileUploader, {
         fileUri: uri,
         url: uploadUrl,
         headers: uploadHeaders,
-        onProgress,
+        onProgress: reportProgress,
         abortSignal,
       });
       onProgress(1);

@@ -42,6 +42,14 @@ const draftAttachmentSchema = z.object({
 
 export type DraftAttachment = z.infer<typeof draftAttachmentSchema>;
 
+const captureSchema = z.object({
+  kind: z.enum(['photo', 'video']),
+  /** A capture that is still `open` when the app starts has lost its result. */
+  status: z.enum(['open', 'interrupted']),
+});
+
+export type CaptureKind = z.infer<typeof captureSchema>['kind'];
+
 export const complaintDraftSchema = z.object({
   /** Sent as `draftId`, which makes the submission idempotent. */
   id: z.string(),
@@ -55,6 +63,8 @@ export const complaintDraftSchema = z.object({
   location: coordinatesSchema.nullable().default(null),
   addressNote: z.string().default(''),
   attachments: z.array(draftAttachmentSchema).default([]),
+  /** Set while the camera is open, and after an interruption until the user continues. */
+  capture: captureSchema.nullable().default(null),
   isPublic: z.boolean().default(false),
   /** True from the user's Submit until the server accepts or refuses the draft. */
   isQueued: z.boolean().default(false),

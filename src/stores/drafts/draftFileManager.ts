@@ -1,6 +1,9 @@
 import type { FileSystem } from '../../platform/files';
 import type { LocalFile } from '../../platform/media';
-import type { PreparedMedia } from '../../services/media/prepareMedia';
+import {
+  deleteTemporaryMedia,
+  type PreparedMedia,
+} from '../../services/media/prepareMedia';
 import { createUniqueId } from '../../utils/createUniqueId';
 import type { UploadManager } from '../media/uploadManager';
 import type { NetworkStore } from '../networkStore';
@@ -9,7 +12,7 @@ import type { DraftStore } from './draftStore';
 
 /** Owns the files of drafts: their copies in app storage and their uploads. */
 export interface DraftFileManager {
-  /** Copies the files, because the system can delete a picker's output, and starts the upload. */
+  /** Moves the files out of the temporary directory, which the system can empty, and starts the upload. */
   addAttachment(draftId: string, media: PreparedMedia): Promise<void>;
   removeAttachment(draftId: string, attachmentId: string): Promise<void>;
   /** Uploads each file that has no upload yet. Rejects with the first failure, after trying them all. */
@@ -74,6 +77,22 @@ export function createDraftFileManager({
     return { relativePath, mimeType: source.mimeType };
   }
 
+  async function moveFiles(
+    media: PreparedMedia,
+    directory: string,
+  ): Promise<Pick<DraftAttachment, 'file' | 'thumbnail'>> {
+    try {
+      return {
+        file: await copyFile(media.file, `${directory}/file`),
+        thumbnail:
+          media.thumbnail &&
+          (await copyFile(media.thumbnail, `${directory}/thumbnail`)),
+      };
+    } finally {
+      await deleteTemporaryMedia(fileSystem, media);
+    }
+  }
+
   function uploadAttachments(draftId: string): Promise<void> {
     return uploadManager.uploadAttachments({
       ownerType: 'complaint',
@@ -99,20 +118,17 @@ export function createDraftFileManager({
     media: PreparedMedia,
   ): Promise<void> {
     const id = createUniqueId();
-    const directory = `${getDraftDirectory(draftId)}/${id}`;
-    const file = await copyFile(media.file, `${directory}/file`);
-    const thumbnail =
-      media.thumbnail &&
-      (await copyFile(media.thumbnail, `${directory}/thumbnail`));
+    const files = await moveFiles(media, `${getDraftDirectory(draftId)}/${id}`);
     // The user can delete the draft, or sign out, while the files are prepared.
     if (!findDraft(draftId)) {
       await fileSystem.deleteDocument(getDraftDirectory(draftId));
       return;
     }
     await updateDraft(draftId, {
+      capture: null,
       attachments: [
         ...listAttachments(draftId),
-        { ...media, id, file, thumbnail, upload: null },
+        { ...media, ...files, id, upload: null },
       ],
     });
     if (networkStore.getState().isOnline) {

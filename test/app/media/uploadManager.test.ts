@@ -88,7 +88,7 @@ test('a failure while offline leaves the attachment waiting', async () => {
 });
 
 test('a missing file is refused with invalid-attachment', async () => {
-  fileSystem.clearTemporaryFiles();
+  await fileSystem.deleteAllTemporaryFiles();
 
   await expect(uploadManager.uploadAttachments(owner)).rejects.toMatchObject({
     details: { reason: 'invalid-attachment' },

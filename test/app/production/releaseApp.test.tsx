@@ -20,6 +20,9 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   DocumentDirectoryPath: '/documents',
+  TemporaryDirectoryPath: '/cache',
+  exists: async () => false,
+  readDir: async () => [],
 }));
 jest.mock('@notifee/react-native', () => ({
   AndroidImportance: { HIGH: 4 },
@@ -47,6 +50,7 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('react-native-awesome-gallery', () => 'NativeGallery');
+jest.mock('react-native-compressor', () => ({}));
 jest.mock('react-native-create-thumbnail', () => ({}));
 jest.mock('react-native-date-picker', () => 'NativeDatePicker');
 jest.mock('react-native-image-picker', () => ({}));

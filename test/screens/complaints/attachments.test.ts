@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { MEGABYTE } from '../../../domain/media/attachment';
 import { resumeDraft, storeDraft } from '../../fixtures/drafts';
 import {
   findControl,
@@ -73,19 +72,6 @@ test('a removed photo leaves the device and the media store', async () => {
   );
 });
 
-test('a video above 50 MB is rejected', async () => {
-  device.mediaPicker.enqueueVideo({
-    durationSec: 30,
-    sizeBytes: 51 * MEGABYTE,
-  });
-
-  await pressControls('Video', 'Choose a video');
-
-  expect(
-    await screen.findByText('Video must be 50 MB or less'),
-  ).toBeOnTheScreen();
-});
-
 test('a recording stops at 120 seconds', async () => {
   await recordVoice(121_000);
 
@@ -145,7 +131,7 @@ test('Submit waits for a recording that ended by leaving the step', async () => 
   expect(await listSubmittedKinds()).toEqual(['audio']);
 });
 
-test('a recorder that starts after the step was left is stopped', async () => {
+test('a recorder that starts after the step was left is stopped and its file deleted', async () => {
   const stopRecording = jest.spyOn(device.audioRecorder, 'stopRecording');
   const resumeStarting = suspendNextCall(
     device.audioRecorder,
@@ -157,6 +143,9 @@ test('a recorder that starts after the step was left is stopped', async () => {
   resumeStarting();
 
   await waitFor(() => expect(stopRecording).toHaveBeenCalledTimes(1));
+  await waitFor(() =>
+    expect(device.fileSystem.listTemporaryFiles()).toEqual([]),
+  );
 });
 
 describe('after the second of two photos fails to upload', () => {

@@ -41,6 +41,7 @@
     </queries>
 
     <!-- The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
+    <!-- TAndroidLame, a dependency of react-native-compressor, declares allowBackup as true. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -49,7 +50,8 @@
         android:label="@string/app_name"
         android:supportsRtl="true"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:allowBackup">
 
         <meta-data
             android:name="com.google.android.geo.API_KEY"

@@ -19,13 +19,12 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { formatDuration } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import type { MediaSource } from '../../../platform/media';
-import {
-  prepareVideo,
-  type PreparedMedia,
-} from '../../../services/media/prepareMedia';
+import type { MediaSource, PickedVideo } from '../../../platform/media';
+import { isUnexpectedError } from '../../../services/errors';
+import type { PreparedMedia } from '../../../services/media/prepareMedia';
 import { useStores } from '../../../stores/StoresContext';
 import DraftAttachmentList from './DraftAttachmentList';
+import TranscodingProgress from './TranscodingProgress';
 import { useVoiceRecorder } from './useVoiceRecorder';
 import type { WizardStepProps } from './useWizard';
 import WizardStepLayout from './WizardStepLayout';
@@ -34,13 +33,14 @@ export default function AttachmentsStep({
   wizard,
 }: WizardStepProps): ReactNode {
   const { t } = useLocale();
-  const dependencies = useDependencies();
-  const { draftFileManager } = useStores();
+  const { mediaPicker } = useDependencies();
+  const { draftFileManager, draftVideoTranscoder } = useStores();
   const isMediaAvailable = useIsMediaAvailable();
   const capturePermissions = useCapturePermissions();
   const [isChoosingVideoSource, setIsChoosingVideoSource] = useState(false);
   const [videoErrorText, setVideoErrorText] = useState<string | null>(null);
-  const { draft, isAddingFiles, trackAddition, goToNextStep } = wizard;
+  const { draft, isAddingFiles, trackAddition, trackCapture, goToNextStep } =
+    wizard;
 
   function addAttachment(media: PreparedMedia): Promise<void> {
     return draftFileManager.addAttachment(draft.id, media);
@@ -70,18 +70,22 @@ export default function AttachmentsStep({
     ) {
       return;
     }
-    const video = await dependencies.mediaPicker.pickVideo(
-      source,
-      MAX_DURATION_SEC.video,
-    );
+    const pickVideo = (): Promise<PickedVideo | null> =>
+      mediaPicker.pickVideo(source, MAX_DURATION_SEC.video);
+    const video = await (source === 'camera'
+      ? trackCapture('video', pickVideo)
+      : pickVideo());
     if (video) {
-      await addAttachment(await prepareVideo(dependencies, video));
+      await draftVideoTranscoder.addVideo(draft.id, video);
     }
   }
 
   const pickVideoAction = useAsyncAction(
     (source: MediaSource) => trackAddition(addVideo(source)),
-    setVideoErrorText,
+    (errorText, error) =>
+      setVideoErrorText(
+        isUnexpectedError(error) ? t('media.videoFailed') : errorText,
+      ),
   );
 
   return (
@@ -91,6 +95,13 @@ export default function AttachmentsStep({
       isNextDisabled={isAddingFiles}
       onNext={goToNextStep}
     >
+      {draft.capture?.status === 'interrupted' && (
+        <InlineNotice
+          tone="primary"
+          icon="camera"
+          text={t(`media.captureInterrupted.${draft.capture.kind}`)}
+        />
+      )}
       {isMediaAvailable ? (
         <>
           <Row>
@@ -99,6 +110,7 @@ export default function AttachmentsStep({
               remainingCount={countRemaining('photo')}
               isDisabled={isBusy}
               trackAddition={trackAddition}
+              trackCapture={openCamera => trackCapture('photo', openCamera)}
               onPhoto={addAttachment}
             />
             <AttachmentSourceTile
@@ -136,6 +148,7 @@ export default function AttachmentsStep({
           />
         </ButtonRow>
       )}
+      <TranscodingProgress draftId={draft.id} />
       {videoErrorText !== null && (
         <InlineNotice tone="danger" text={videoErrorText} />
       )}

@@ -21,7 +21,7 @@ export function useVoiceRecorder(
   onRecorded: (recording: PreparedMedia) => Promise<void>,
   trackAddition: (addition: Promise<void>) => Promise<void>,
 ): VoiceRecorder {
-  const { audioRecorder } = useDependencies();
+  const { audioRecorder, fileSystem } = useDependencies();
   const [elapsedSec, setElapsedSec] = useState<number | null>(null);
   const isFocused = useIsFocused();
   const isStepVisible = useRef(false);
@@ -37,8 +37,9 @@ export function useVoiceRecorder(
       setElapsedSec(0);
     } else {
       // The user left while the recorder was starting, so no control could stop it.
-      await audioRecorder.stopRecording();
+      const { uri } = await audioRecorder.stopRecording();
       setElapsedSec(null);
+      await fileSystem.deleteTemporaryFile(uri);
     }
   });
 

@@ -11,6 +11,7 @@ import { useLocale } from '../../../i18n/useLocale';
 import {
   hasDraftContent,
   WIZARD_STEPS,
+  type CaptureKind,
   type ComplaintDraft,
 } from '../../../stores/drafts/complaintDraft';
 import { useStores } from '../../../stores/StoresContext';
@@ -21,6 +22,11 @@ export interface Wizard {
   /** True while a picked or recorded file is not in the draft yet. */
   isAddingFiles: boolean;
   trackAddition(addition: Promise<void>): Promise<void>;
+  /** Records in storage that the camera is open, because Android can end the process meanwhile. */
+  trackCapture<Result>(
+    kind: CaptureKind,
+    openCamera: () => Promise<Result>,
+  ): Promise<Result>;
   changeDraft(changes: Partial<ComplaintDraft>): void;
   goToNextStep(changes?: Partial<ComplaintDraft>): void;
   /** Leaves the wizard from any step. The draft stays on the device. */
@@ -52,6 +58,16 @@ export function useWizard(draft: ComplaintDraft): Wizard {
     draftStore.getState().updateDraft(draft.id, changes);
   }
 
+  async function trackCapture<Result>(
+    kind: CaptureKind,
+    openCamera: () => Promise<Result>,
+  ): Promise<Result> {
+    await draftStore
+      .getState()
+      .updateDraft(draft.id, { capture: { kind, status: 'open' } });
+    return openCamera().finally(() => changeDraft({ capture: null }));
+  }
+
   function handleBack(action: NavigationAction): void {
     // A link to a screen below pops without a `source`; the back gesture has one.
     if (!isBackAction(action) || (action.type === 'POP' && !action.source)) {
@@ -76,12 +92,14 @@ export function useWizard(draft: ComplaintDraft): Wizard {
     isAddingFiles,
     trackAddition: addition =>
       draftStore.getState().trackAddition(draft.id, addition),
+    trackCapture,
     changeDraft,
     goToNextStep: changes =>
       changeDraft({
         ...changes,
         step: WIZARD_STEPS[stepIndex + 1],
         refusal: null,
+        capture: null,
       }),
     closeWizard() {
       isClosing.current = true;

@@ -1,4 +1,4 @@
-import { createMediaUriResolver } from '../../src/services/media/mediaUriResolver';
+import { createMediaUriResolver } from '../../../src/services/media/mediaUriResolver';
 
 function createResolver() {
   const resolveUrls = jest.fn(async urls =>
@@ -21,6 +21,15 @@ test('requests a URL again after a failure', async () => {
   await Promise.allSettled([resolveUri('photo')]);
 
   expect(await resolveUri('photo')).toBe('signed:photo');
+});
+
+test('signs a new URL for each later request', async () => {
+  const { resolveUri, resolveUrls } = createResolver();
+  await resolveUri('video');
+
+  await resolveUri('video');
+
+  expect(resolveUrls).toHaveBeenCalledTimes(2);
 });
 
 test('refuses a URL that the server omits', async () => {

@@ -40,6 +40,7 @@ export default function StoresProvider({
     }
     const subscriptions = [
       observeSession(dependencies, stores),
+      stores.serverClockSync.startSync(),
       stores.draftQueue.startQueue(),
       stores.photoCache.startEviction(),
     ];

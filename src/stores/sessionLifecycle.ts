@@ -10,6 +10,7 @@ import { awaitResponse } from '../services/errors';
 import { removePushToken } from '../services/notificationService';
 import { createUserSource } from '../services/userService';
 import type { AppStores } from './appStores';
+import { UNKNOWN_OWNER_ID } from './drafts/parseStoredDraft';
 import type { SessionStore } from './sessionStore';
 
 /** Removes the user's profile, cached data, temporary files and alerts from the device. Their drafts stay. */
@@ -40,6 +41,7 @@ export async function eraseSession(
     sessionStore.setState({ isSigningOut: false }),
   );
   await draftFileManager.discardUserDrafts(userId);
+  await draftFileManager.discardUserDrafts(UNKNOWN_OWNER_ID);
 }
 
 /** If the token cannot be removed now, the server removes it when another account registers it. */

@@ -7,6 +7,7 @@ import { coordinatesSchema } from '../geography/coordinates';
 import { documentIdSchema, requestIdSchema } from '../identifiers';
 import { localDateSchema } from '../localDate';
 import { photoInputSchema } from '../media/attachment';
+import { hasLetterOrDigit } from '../text/normalisation';
 import {
   createMultilineTextSchema,
   createOptionalTextSchema,
@@ -86,7 +87,8 @@ export const setLostFoundPostHiddenContract = {
       ),
     })
     .refine(
-      ({ hidden, moderationReason }) => !hidden || Boolean(moderationReason),
+      ({ hidden, moderationReason }) =>
+        !hidden || hasLetterOrDigit(moderationReason ?? ''),
       {
         path: ['moderationReason'],
         params: { reason: 'moderation-reason-required' },

@@ -86,7 +86,7 @@ export const CITIZEN_SCENARIOS: Scenario[] = [
       await press(t('complaints.newComplaint'));
       await press(texts.department);
       await press(texts.category);
-      await fill(t('common.title'), texts.title);
+      await fill(t('complaints.titleLabel'), texts.title);
       await fill(t('common.description'), texts.description);
       await press(t('common.next'));
       await waitForText(t('location.approximate'));

@@ -32,7 +32,7 @@ async function advanceToAttachmentsStep({
   await press(texts.department);
   await capture('wizard-1-category');
   await press(texts.category);
-  await fill(t('common.title'), texts.title);
+  await fill(t('complaints.titleLabel'), texts.title);
   await press(t('common.next'));
   await capture('wizard-2-details');
   await fill(t('common.description'), texts.description);

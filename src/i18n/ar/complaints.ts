@@ -6,6 +6,7 @@ export const complaints: ArabicTranslation<typeof english> = {
   newComplaint: 'تقديم شكوى',
   detailTitle: 'تفاصيل الشكوى',
   refNo: 'الرقم المرجعي',
+  titleLabel: 'موضوع الشكوى',
   addressNote: 'وصف العنوان',
   visibility: 'الظهور',
   public: 'عامة',

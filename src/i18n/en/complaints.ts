@@ -4,6 +4,7 @@ export const complaints = {
   newComplaint: 'New complaint',
   detailTitle: 'Complaint',
   refNo: 'Reference number',
+  titleLabel: 'Title',
   addressNote: 'Address note',
   visibility: 'Visibility',
   public: 'Public',

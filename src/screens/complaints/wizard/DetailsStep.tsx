@@ -31,7 +31,7 @@ export default function DetailsStep({ wizard }: WizardStepProps): ReactNode {
       <TextField
         control={form.control}
         name="title"
-        label={t('common.title')}
+        label={t('complaints.titleLabel')}
         placeholder={t('wizard.titlePlaceholder')}
         maxCodePoints={COMPLAINT_TITLE_LENGTH.max}
         autoFocus={draft.title === ''}

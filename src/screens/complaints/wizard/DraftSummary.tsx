@@ -21,7 +21,7 @@ export default function DraftSummary({ draft }: DraftSummaryProps): ReactNode {
           label={t('common.department')}
           value={`${getDepartmentName(draft.departmentId)} · ${getCategoryName(draft.categoryId)}`}
         />
-        <LabelledValue label={t('common.title')} value={draft.title} />
+        <LabelledValue label={t('complaints.titleLabel')} value={draft.title} />
         <LabelledValue
           label={t('common.description')}
           value={draft.description}

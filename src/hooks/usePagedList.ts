@@ -1,19 +1,20 @@
 import { useCallback, useRef } from 'react';
-import * as z from 'zod';
-import { createCachedItemsSchema } from '../services/sources/cachedValues';
 import {
-  LIST_PAGE_SIZE,
-  type ListItem,
-  type ListSource,
-} from '../services/sources/listSource';
+  createCachedListSchema,
+  runLocalQuery,
+  selectFirstPage,
+  type CachedListContent,
+} from '../services/sources/cachedLists';
+import type { ListItem, ListSource } from '../services/sources/listSource';
 import {
   subscribeToPages,
-  type ListContent,
   type PagesSubscription,
 } from '../services/sources/subscribeToPages';
 import { useRemoteValue, type RemoteValue } from './useRemoteValue';
 
-export interface PagedListState<Item> extends RemoteValue<ListContent<Item>> {
+export interface PagedListState<Item> extends RemoteValue<
+  CachedListContent<Item>
+> {
   loadNextPage(): void;
 }
 
@@ -22,17 +23,15 @@ export function usePagedList<Item extends ListItem>(
   source: ListSource<Item>,
 ): PagedListState<Item> {
   const subscriptionRef = useRef<PagesSubscription | null>(null);
-  const content = useRemoteValue<ListContent<Item>>({
-    cacheKey: source.cacheKey,
-    getSchema: onParseError =>
-      z.object({
-        items: createCachedItemsSchema(
-          source.cacheKey,
-          source.itemSchema,
-          onParseError,
-        ),
-        hasMore: z.boolean(),
-      }),
+  const { cacheKey, origin, localQuery } = source;
+  const content = useRemoteValue<CachedListContent<Item>>({
+    cacheKey,
+    origin,
+    getSchema: onParseError => createCachedListSchema(source, onParseError),
+    deriveCachedValue:
+      localQuery &&
+      ((values, onParseError) =>
+        runLocalQuery(source, localQuery, values, onParseError)),
     subscribe(onContent, onError, onParseError) {
       subscriptionRef.current = subscribeToPages(
         source.firstCursor,
@@ -42,10 +41,7 @@ export function usePagedList<Item extends ListItem>(
       );
       return subscriptionRef.current.unsubscribe;
     },
-    selectPersistedValue: ({ items }) => ({
-      items: items.slice(0, LIST_PAGE_SIZE),
-      hasMore: false,
-    }),
+    selectPersistedValue: selectFirstPage,
   });
   const loadNextPage = useCallback(
     () => subscriptionRef.current?.loadNextPage(),

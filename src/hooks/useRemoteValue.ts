@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { isRefusal } from '../../domain/refusal';
 import type { User } from '../../domain/users/user';
+import { useDependencies } from '../platform/DependenciesContext';
 import {
   createTimeoutError,
   NetworkError,
@@ -9,7 +10,9 @@ import {
 } from '../services/errors';
 import type { ValueSource } from '../services/sources/valueSource';
 import { GUEST_CACHE_SCOPE, SHARED_CACHE_SCOPE } from '../stores/cacheStore';
+import { createCacheWriter } from '../stores/createCacheWriter';
 import { useStores } from '../stores/StoresContext';
+import { useCachedValue } from './useCachedValue';
 import { useIsOnline } from './useIsOnline';
 import { useClockOffsetMs } from './useServerTime';
 
@@ -48,6 +51,7 @@ export function useRemoteValue<Value>(
   latestSource: ValueSource<Value> | null,
   isActive = true,
 ): RemoteValue<Value> {
+  const { firebase } = useDependencies();
   const { cacheStore, sessionStore, reportError } = useStores();
   const isOnline = useIsOnline();
   // A query can contain the server's time, so a new offset subscribes again.
@@ -61,31 +65,36 @@ export function useRemoteValue<Value>(
   const [refreshCount, setRefreshCount] = useState(0);
   const [settledRefreshCount, setSettledRefreshCount] = useState(0);
 
-  const persistedValue = useMemo(
-    () =>
-      source
-        ? cacheStore
-            .getState()
-            .readValue(
-              scope,
-              source.cacheKey,
-              source.getSchema(reportError),
-              reportError,
-            )
-        : undefined,
-    [cacheStore, scope, source, reportError],
+  const { value: serverValue, error: serverError } =
+    response?.sourceId === sourceId
+      ? response
+      : { value: undefined, error: null };
+  const cachedValue = useCachedValue(
+    scope,
+    serverValue === undefined && !isRefusal(serverError, 'permission-denied')
+      ? source
+      : null,
   );
+
+  useEffect(() => {
+    if (!source?.origin || serverValue === undefined) {
+      return undefined;
+    }
+    const { cacheKey, origin } = source;
+    return cacheStore
+      .getState()
+      .retainValue(scope, { cacheKey, origin, value: serverValue });
+  }, [cacheStore, scope, source, serverValue]);
 
   useEffect(() => {
     if (!source || !isOnline || !isActive) {
       return undefined;
     }
-    const {
-      cacheKey,
-      isPersisted = true,
-      selectPersistedValue,
-      subscribe,
-    } = source;
+    const cacheWriter = createCacheWriter(
+      { cacheStore, firebase, reportError },
+      scope,
+      source,
+    );
     const timeoutTimer = setTimeout(
       () => handleError(createTimeoutError()),
       REQUEST_TIMEOUT_MS,
@@ -96,17 +105,8 @@ export function useRemoteValue<Value>(
       setSettledRefreshCount(refreshCount);
       setResponse({ sourceId, value, error: null });
       // A value can arrive between a sign-out and this effect's cleanup.
-      if (
-        isPersisted &&
-        scope === getCacheScope(source, sessionStore.getState().user)
-      ) {
-        cacheStore
-          .getState()
-          .writeValue(
-            scope,
-            cacheKey,
-            selectPersistedValue ? selectPersistedValue(value) : value,
-          );
+      if (scope === getCacheScope(source, sessionStore.getState().user)) {
+        cacheWriter.writeValue(value);
       }
     }
 
@@ -115,19 +115,18 @@ export function useRemoteValue<Value>(
       setSettledRefreshCount(refreshCount);
       reportError(error);
       if (isRefusal(error, 'permission-denied')) {
-        cacheStore.getState().removeValue(scope, cacheKey);
+        cacheWriter.removeDeniedValue();
         setResponse({ sourceId, value: undefined, error });
       } else {
         setResponse(previous => ({
           sourceId,
-          value:
-            previous?.sourceId === sourceId ? previous.value : persistedValue,
+          value: previous?.sourceId === sourceId ? previous.value : undefined,
           error,
         }));
       }
     }
 
-    const unsubscribe = subscribe(handleValue, handleError, reportError);
+    const unsubscribe = source.subscribe(handleValue, handleError, reportError);
     return () => {
       clearTimeout(timeoutTimer);
       unsubscribe();
@@ -136,24 +135,21 @@ export function useRemoteValue<Value>(
     source,
     sourceId,
     scope,
-    persistedValue,
     isOnline,
     isActive,
     clockOffsetMs,
     refreshCount,
     cacheStore,
+    firebase,
     sessionStore,
     reportError,
   ]);
 
-  const { value, error } =
-    response?.sourceId === sourceId
-      ? response
-      : { value: persistedValue, error: null };
+  const value = serverValue === undefined ? cachedValue : serverValue;
   const offlineError = value === undefined ? OFFLINE_ERROR : null;
   return {
     value,
-    error: isOnline ? error : offlineError,
+    error: isOnline ? serverError : offlineError,
     isRefreshing:
       source !== null && isOnline && settledRefreshCount < refreshCount,
     refresh: () => setRefreshCount(count => count + 1),

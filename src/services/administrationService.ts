@@ -74,11 +74,20 @@ export function createAccountListSource(
     group === 'suspended'
       ? where('suspended', '==', true)
       : where('role', '==', group);
-  return createListSource(
-    `accounts/${group}`,
-    userSchema,
-    query(collection(firestore, 'users'), constraint, orderBy('displayName')),
-  );
+  return {
+    ...createListSource(
+      `accounts/${group}`,
+      userSchema,
+      query(collection(firestore, 'users'), constraint, orderBy('displayName')),
+    ),
+    localQuery: {
+      isMatch: user =>
+        group === 'suspended' ? user.suspended : user.role === group,
+      // Firestore orders text by code point, not by locale.
+      compareItems: (first, second) =>
+        first.displayName < second.displayName ? -1 : 1,
+    },
+  };
 }
 
 export function createAuditListSource({

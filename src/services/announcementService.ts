@@ -19,7 +19,12 @@ import {
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
-import { createListSource, type ListSource } from './sources/listSource';
+import {
+  compareByTime,
+  createListSource,
+  type ListSource,
+} from './sources/listSource';
+import { matchesFilters } from './sources/matchesFilters';
 import {
   createDocumentSource,
   createQuerySource,
@@ -54,11 +59,18 @@ export function createAnnouncementListSource(
   firebase: FirebaseClients,
   filter: AnnouncementFilter,
 ): ListSource<Announcement> {
-  return createListSource(
-    `announcementList/${filter.departmentId}/${filter.type}`,
-    announcementSchema,
-    query(queryAnnouncements(firebase), ...getEqualityConstraints(filter)),
-  );
+  return {
+    ...createListSource(
+      `announcementList/${filter.departmentId}/${filter.type}`,
+      announcementSchema,
+      query(queryAnnouncements(firebase), ...getEqualityConstraints(filter)),
+    ),
+    localQuery: {
+      isMatch: announcement => matchesFilters(announcement, filter),
+      compareItems: compareByTime('publishedAt', 'desc'),
+      unfilteredCacheKey: 'announcementList/null/null',
+    },
+  };
 }
 
 export function createLatestAnnouncementsSource(

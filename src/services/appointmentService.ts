@@ -29,7 +29,11 @@ import type { FirebaseClients } from '../platform/AppDependencies';
 import { getServerTime } from '../utils/serverClock';
 import { createCallableClient } from './createCallableClient';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
-import { createListSource, type ListSource } from './sources/listSource';
+import {
+  compareByTime,
+  createListSource,
+  type ListSource,
+} from './sources/listSource';
 import {
   createDocumentSource,
   createQuerySource,
@@ -127,12 +131,20 @@ export function createPastAppointmentListSource(
   firebase: FirebaseClients,
   userId: string,
 ): ListSource<Appointment> {
-  return createListSource(
-    'pastAppointments',
-    appointmentSchema,
-    query(queryAppointments(firebase, { userId }), orderBy('start', 'desc')),
-    appointment => !isAppointmentActive(appointment, getServerTime()),
-  );
+  const isPast = (appointment: Appointment): boolean =>
+    !isAppointmentActive(appointment, getServerTime());
+  return {
+    ...createListSource(
+      'pastAppointments',
+      appointmentSchema,
+      query(queryAppointments(firebase, { userId }), orderBy('start', 'desc')),
+      isPast,
+    ),
+    localQuery: {
+      isMatch: isPast,
+      compareItems: compareByTime('start', 'desc'),
+    },
+  };
 }
 
 /** `searchText` is part of a booking code or of a name. Blank text matches every appointment. */
@@ -143,18 +155,27 @@ export function createDayListSource(
   searchText: string,
 ): ListSource<Appointment> {
   const code = normaliseBookingCode(searchText);
-  return createListSource(
-    searchText === ''
-      ? `dayList/${localDate}`
-      : `daySearch/${localDate}/${searchText}`,
-    appointmentSchema,
-    query(
-      queryAppointments(firebase, { departmentId, localDate }),
-      orderBy('start'),
+  const matchesSearch = (appointment: Appointment): boolean =>
+    code === null
+      ? includesSearchText(appointment.displayName ?? '', searchText)
+      : appointment.code.includes(code);
+  return {
+    ...createListSource(
+      searchText === ''
+        ? `dayList/${localDate}`
+        : `daySearch/${localDate}/${searchText}`,
+      appointmentSchema,
+      query(
+        queryAppointments(firebase, { departmentId, localDate }),
+        orderBy('start'),
+      ),
+      matchesSearch,
     ),
-    appointment =>
-      code === null
-        ? includesSearchText(appointment.displayName ?? '', searchText)
-        : appointment.code.includes(code),
-  );
+    localQuery: {
+      isMatch: appointment =>
+        appointment.localDate === localDate && matchesSearch(appointment),
+      compareItems: compareByTime('start'),
+      unfilteredCacheKey: `dayList/${localDate}`,
+    },
+  };
 }

@@ -13,14 +13,22 @@ import {
   type Complaint,
 } from '../../domain/complaints/complaint';
 import {
+  isOpenComplaintStatus,
   OPEN_COMPLAINT_STATUSES,
   type ComplaintStatus,
 } from '../../domain/complaints/complaintStatus';
+import { isOverdue } from '../../domain/complaints/dueDate';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { getServerTime } from '../utils/serverClock';
 import { fetchCount } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
-import { createListSource, type ListSource } from './sources/listSource';
+import {
+  compareByTime,
+  createListSource,
+  type ListSource,
+  type LocalQuery,
+} from './sources/listSource';
+import { matchesFilters } from './sources/matchesFilters';
 import {
   createQuerySource,
   createRequestSource,
@@ -72,14 +80,46 @@ function getOrderConstraints({ status, sort }: QueueFilter): QueryConstraint[] {
     : [orderBy('createdAt', 'desc')];
 }
 
+function isOpenStatusFilter(status: QueueStatusFilter): boolean {
+  return (
+    status === 'open' || status === 'overdue' || isOpenComplaintStatus(status)
+  );
+}
+
+function matchesStatusFilter(
+  complaint: Complaint,
+  status: QueueStatusFilter,
+): boolean {
+  if (status === 'overdue') {
+    return isOverdue(complaint, getServerTime());
+  }
+  return status === 'open'
+    ? isOpenComplaintStatus(complaint.status)
+    : complaint.status === status;
+}
+
+function getQueueComparator({
+  status,
+  sort,
+}: QueueFilter): LocalQuery<Complaint>['compareItems'] {
+  if (status === 'overdue') {
+    return compareByTime('dueAt');
+  }
+  return sort === 'priority'
+    ? (first, second) =>
+        second.supportCount - first.supportCount ||
+        compareByTime('createdAt')(first, second)
+    : compareByTime('createdAt', 'desc');
+}
+
 export function createQueueListSource(
   firebase: FirebaseClients,
   departmentId: string,
   filter: QueueFilter,
 ): ListSource<Complaint> {
   const { status, categoryId, sort } = filter;
-  const createSource = (): ListSource<Complaint> =>
-    createListSource(
+  const createSource = (): ListSource<Complaint> => ({
+    ...createListSource(
       `complaintQueue/${departmentId}/${status}/${categoryId}/${sort}`,
       complaintSchema,
       query(
@@ -88,7 +128,17 @@ export function createQueueListSource(
         ...getStatusConstraints(status),
         ...getOrderConstraints(filter),
       ),
-    );
+    ),
+    localQuery: {
+      isMatch: complaint =>
+        matchesFilters(complaint, { departmentId, categoryId }) &&
+        matchesStatusFilter(complaint, status),
+      compareItems: getQueueComparator(filter),
+      unfilteredCacheKey: isOpenStatusFilter(status)
+        ? `complaintQueue/${departmentId}/open/null/priority`
+        : undefined,
+    },
+  });
   const source = createSource();
   return {
     ...source,
@@ -106,11 +156,20 @@ export function createRefNoListSource(
   departmentId: string | null,
   refNo: string,
 ): ListSource<Complaint> {
-  return createListSource(
-    `complaintSearch/${refNo}`,
-    complaintSchema,
-    query(queryComplaints(firebase, departmentId), where('refNo', '==', refNo)),
-  );
+  return {
+    ...createListSource(
+      `complaintSearch/${refNo}`,
+      complaintSchema,
+      query(
+        queryComplaints(firebase, departmentId),
+        where('refNo', '==', refNo),
+      ),
+    ),
+    localQuery: {
+      isMatch: complaint => matchesFilters(complaint, { departmentId, refNo }),
+      compareItems: compareByTime('createdAt'),
+    },
+  };
 }
 
 /** Has at most one element, and emits whenever a complaint of the department arrives or changes. */

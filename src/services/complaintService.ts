@@ -30,7 +30,12 @@ import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { fetchCount } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
-import { createListSource, type ListSource } from './sources/listSource';
+import {
+  compareByTime,
+  createListSource,
+  type ListSource,
+} from './sources/listSource';
+import { matchesFilters } from './sources/matchesFilters';
 import {
   createDocumentSource,
   createRequestSource,
@@ -66,15 +71,22 @@ export function createOwnComplaintListSource(
   userId: string,
   status: ComplaintStatus | null,
 ): ListSource<Complaint> {
-  return createListSource(
-    `ownComplaints/${status}`,
-    complaintSchema,
-    query(
-      queryOwnComplaints(firebase, userId),
-      ...getEqualityConstraints({ status }),
-      orderBy('updatedAt', 'desc'),
+  return {
+    ...createListSource(
+      `ownComplaints/${status}`,
+      complaintSchema,
+      query(
+        queryOwnComplaints(firebase, userId),
+        ...getEqualityConstraints({ status }),
+        orderBy('updatedAt', 'desc'),
+      ),
     ),
-  );
+    localQuery: {
+      isMatch: complaint => matchesFilters(complaint, { userId, status }),
+      compareItems: compareByTime('updatedAt', 'desc'),
+      unfilteredCacheKey: 'ownComplaints/null',
+    },
+  };
 }
 
 export function createOpenComplaintCountSource(

@@ -25,7 +25,12 @@ import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { createNarrowestListSource } from './sources/createNarrowestListSource';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
-import { createListSource, type ListSource } from './sources/listSource';
+import {
+  compareByTime,
+  createListSource,
+  type ListSource,
+} from './sources/listSource';
+import { matchesFilters } from './sources/matchesFilters';
 import { createDocumentSource, type ValueSource } from './sources/valueSource';
 
 export const createLostFoundPost = createCallableClient(
@@ -57,31 +62,35 @@ export function createOpenPostListSource(
   type: PostType,
   searchText: string,
 ): ListSource<LostFoundPost> {
-  const openPosts = queryPosts(firebase, {
-    type,
-    status: 'open',
-    hidden: false,
-  });
+  const filters = { type, status: 'open', hidden: false } as const;
+  const openPosts = queryPosts(firebase, filters);
+  const unfilteredCacheKey = `openPosts/${type}`;
   const tokenGroups = listQueryTokenGroups(searchText);
-  if (tokenGroups.length === 0) {
-    return createListSource(
-      `openPosts/${type}`,
-      lostFoundPostSchema,
-      openPosts,
-    );
-  }
-  return createNarrowestListSource(
-    tokenGroups.map(tokens =>
-      query(openPosts, where('searchTokens', 'array-contains-any', tokens)),
-    ),
-    wordQuery =>
-      createListSource(
-        `postSearch/${type}/${searchText}`,
-        lostFoundPostSchema,
-        wordQuery,
-        post => matchesSearchText(post, searchText),
-      ),
-  );
+  const isSearch = tokenGroups.length > 0;
+  const matchesSearch = (post: LostFoundPost): boolean =>
+    !isSearch || matchesSearchText(post, searchText);
+  const source = isSearch
+    ? createNarrowestListSource(
+        tokenGroups.map(tokens =>
+          query(openPosts, where('searchTokens', 'array-contains-any', tokens)),
+        ),
+        wordQuery =>
+          createListSource(
+            `postSearch/${type}/${searchText}`,
+            lostFoundPostSchema,
+            wordQuery,
+            matchesSearch,
+          ),
+      )
+    : createListSource(unfilteredCacheKey, lostFoundPostSchema, openPosts);
+  return {
+    ...source,
+    localQuery: {
+      isMatch: post => matchesFilters(post, filters) && matchesSearch(post),
+      compareItems: compareByTime('createdAt', 'desc'),
+      unfilteredCacheKey,
+    },
+  };
 }
 
 export function createOwnPostListSource(

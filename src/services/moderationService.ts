@@ -29,7 +29,11 @@ import {
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
-import { createListSource, type ListSource } from './sources/listSource';
+import {
+  compareByTime,
+  createListSource,
+  type ListSource,
+} from './sources/listSource';
 
 export const reportAbuse = createCallableClient(reportAbuseContract);
 export const dismissAbuseReports = createCallableClient(
@@ -67,29 +71,44 @@ export function createModeratedComplaintListSource(
   { firestore }: FirebaseClients,
   hidden: boolean,
 ): ListSource<Complaint> {
-  return createListSource(
-    `moderatedComplaints/${hidden}`,
-    complaintSchema,
-    query(
-      collection(firestore, 'complaints'),
-      ...getEqualityConstraints({ isPublic: true, hidden }),
-      orderBy('createdAt', 'desc'),
+  return {
+    ...createListSource(
+      `moderatedComplaints/${hidden}`,
+      complaintSchema,
+      query(
+        collection(firestore, 'complaints'),
+        ...getEqualityConstraints({ isPublic: true, hidden }),
+        orderBy('createdAt', 'desc'),
+      ),
+      complaint => hidden || isPubliclyVisible(complaint),
     ),
-    complaint => hidden || isPubliclyVisible(complaint),
-  );
+    localQuery: {
+      isMatch: complaint =>
+        hidden
+          ? complaint.isPublic && complaint.hidden
+          : isPubliclyVisible(complaint),
+      compareItems: compareByTime('createdAt', 'desc'),
+    },
+  };
 }
 
 export function createModeratedPostListSource(
   { firestore }: FirebaseClients,
   hidden: boolean,
 ): ListSource<LostFoundPost> {
-  return createListSource(
-    `moderatedPosts/${hidden}`,
-    lostFoundPostSchema,
-    query(
-      collection(firestore, 'lostFoundPosts'),
-      where('hidden', '==', hidden),
-      orderBy('createdAt', 'desc'),
+  return {
+    ...createListSource(
+      `moderatedPosts/${hidden}`,
+      lostFoundPostSchema,
+      query(
+        collection(firestore, 'lostFoundPosts'),
+        where('hidden', '==', hidden),
+        orderBy('createdAt', 'desc'),
+      ),
     ),
-  );
+    localQuery: {
+      isMatch: post => post.hidden === hidden,
+      compareItems: compareByTime('createdAt', 'desc'),
+    },
+  };
 }

@@ -19,6 +19,7 @@ import type { Coordinates } from '../../domain/geography/coordinates';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import type { ParseErrorHandler } from './parseError';
 import type { PublicComplaintFilter } from './publicComplaintService';
+import { findDocumentOrigin } from './sources/documentOrigin';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import { planCircleSearch, type SearchPlan } from './sources/planCircleSearch';
 import { subscribeToQuery } from './sources/subscribeToQuery';
@@ -88,6 +89,7 @@ function createCircleSource(
   return {
     cacheKey: `${cacheKeyPrefix}/${circle.center.lat},${circle.center.lng},${circle.radiusMetres}`,
     getSchema: () => nearbyComplaintsSchema,
+    origin: findDocumentOrigin(publicComplaintSchema),
     // The key holds the user's position, and no later search would have the same one.
     isPersisted: false,
     subscribe(onValue, onError, onParseError) {

@@ -23,6 +23,7 @@ import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { awaitResponse } from './errors';
 import {
+  compareByTime,
   createListSource,
   type ListItem,
   type ListSource,
@@ -64,11 +65,17 @@ export function createInboxListSource(
   firebase: FirebaseClients,
   userId: string,
 ): ListSource<InboxNotification> {
-  return createListSource(
-    'inbox',
-    inboxNotificationSchema,
-    query(queryNotifications(firebase, userId), orderBy('createdAt', 'desc')),
-  );
+  return {
+    ...createListSource(
+      'inbox',
+      inboxNotificationSchema,
+      query(queryNotifications(firebase, userId), orderBy('createdAt', 'desc')),
+    ),
+    localQuery: {
+      isMatch: notification => notification.userId === userId,
+      compareItems: compareByTime('createdAt', 'desc'),
+    },
+  };
 }
 
 export function createUnreadNotificationsSource(

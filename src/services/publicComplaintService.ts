@@ -24,10 +24,12 @@ import type { ParseErrorHandler } from './parseError';
 import { fetchCount, fetchItems } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import {
+  compareByTime,
   createListSource,
   type ListItem,
   type ListSource,
 } from './sources/listSource';
+import { matchesFilters } from './sources/matchesFilters';
 import {
   createDocumentSource,
   createQuerySource,
@@ -37,12 +39,6 @@ import {
 export const MAX_OWN_COMPLAINT_COUNT = 20;
 /** The limit of Firestore's `in` operator. */
 const MAX_IN_VALUE_COUNT = 30;
-
-const LIST_CACHE_KEY_PREFIX = 'publicComplaintList/';
-export const PUBLIC_COMPLAINT_CACHE_KEY_PREFIXES = [
-  LIST_CACHE_KEY_PREFIX,
-  'publicComplaints/',
-];
 
 const documentIdOnlySchema = z.object({ id: z.string() });
 const ownComplaintSchema = publicComplaintSchema.pick({
@@ -63,15 +59,22 @@ export function createPublicComplaintListSource(
   { firestore }: FirebaseClients,
   filter: PublicComplaintFilter,
 ): ListSource<PublicComplaint> {
-  return createListSource(
-    `${LIST_CACHE_KEY_PREFIX}${filter.departmentId}/${filter.status}`,
-    publicComplaintSchema,
-    query(
-      collection(firestore, 'publicComplaints'),
-      ...getEqualityConstraints(filter),
-      orderBy('createdAt', 'desc'),
+  return {
+    ...createListSource(
+      `publicComplaintList/${filter.departmentId}/${filter.status}`,
+      publicComplaintSchema,
+      query(
+        collection(firestore, 'publicComplaints'),
+        ...getEqualityConstraints(filter),
+        orderBy('createdAt', 'desc'),
+      ),
     ),
-  );
+    localQuery: {
+      isMatch: complaint => matchesFilters(complaint, filter),
+      compareItems: compareByTime('createdAt', 'desc'),
+      unfilteredCacheKey: 'publicComplaintList/null/null',
+    },
+  };
 }
 
 export function createPublicComplaintSource(

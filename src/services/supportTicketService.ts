@@ -11,7 +11,11 @@ import {
 } from '../../domain/supportTickets/supportTicket';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
-import { createListSource, type ListSource } from './sources/listSource';
+import {
+  compareByTime,
+  createListSource,
+  type ListSource,
+} from './sources/listSource';
 import { createDocumentSource, type ValueSource } from './sources/valueSource';
 
 export const createSupportTicket = createCallableClient(
@@ -44,15 +48,22 @@ export function createTicketQueueSource(
   { firestore }: FirebaseClients,
   status: SupportTicketStatus,
 ): ListSource<SupportTicket> {
-  return createListSource(
-    `ticketQueue/${status}`,
-    supportTicketSchema,
-    query(
-      collection(firestore, 'supportTickets'),
-      where('status', '==', status),
-      orderBy('updatedAt', status === 'open' ? 'asc' : 'desc'),
+  const direction = status === 'open' ? 'asc' : 'desc';
+  return {
+    ...createListSource(
+      `ticketQueue/${status}`,
+      supportTicketSchema,
+      query(
+        collection(firestore, 'supportTickets'),
+        where('status', '==', status),
+        orderBy('updatedAt', direction),
+      ),
     ),
-  );
+    localQuery: {
+      isMatch: ticket => ticket.status === status,
+      compareItems: compareByTime('updatedAt', direction),
+    },
+  };
 }
 
 export function createTicketSource(

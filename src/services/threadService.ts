@@ -23,7 +23,12 @@ import {
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
-import { createListSource, type ListSource } from './sources/listSource';
+import {
+  compareByTime,
+  createListSource,
+  type ListSource,
+} from './sources/listSource';
+import { matchesFilters } from './sources/matchesFilters';
 import {
   createDocumentSource,
   createQuerySource,
@@ -71,11 +76,19 @@ export function createThreadListSource(
   userId: string,
   postId: string | null,
 ): ListSource<Thread> {
-  return createListSource(
-    postId === null ? 'threadList' : `postThreads/${postId}`,
-    threadSchema,
-    queryThreads(firebase, userId, postId),
-  );
+  return {
+    ...createListSource(
+      postId === null ? 'threadList' : `postThreads/${postId}`,
+      threadSchema,
+      queryThreads(firebase, userId, postId),
+    ),
+    localQuery: {
+      isMatch: thread =>
+        matchesFilters(thread, { contextType: 'lostfound', contextId: postId }),
+      compareItems: compareByTime('lastMessageAt', 'desc'),
+      unfilteredCacheKey: 'threadList',
+    },
+  };
 }
 
 export function createThreadSource(

@@ -1,12 +1,23 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { AppDependencies } from '../platform/AppDependencies';
+import type { Unsubscribe } from '../platform/device';
 import type { ParseErrorHandler } from '../services/parseError';
 import {
   getCacheGroup,
   parseCachedValue,
 } from '../services/sources/cachedValues';
+import {
+  applyDocumentChanges,
+  type CollectionValue,
+  type DocumentChanges,
+} from '../services/sources/documentCopies';
+import {
+  documentOriginSchema,
+  type DocumentOrigin,
+} from '../services/sources/documentOrigin';
 import { loadPersistedValues, STORAGE_PREFIX } from './persistence';
+import { findReleasedOrigin } from './releasedCacheOrigins';
 
 const KEY_PREFIX = `${STORAGE_PREFIX}/cache/`;
 
@@ -20,19 +31,28 @@ export const GUEST_CACHE_SCOPE = 'guest';
  */
 export const MAX_ENTRIES_PER_GROUP = 12;
 
-const cacheEntrySchema = z.object({
-  /** A uid, or one of the two scope constants. */
-  scope: z.string(),
-  cacheKey: z.string(),
-  value: z.unknown(),
-  savedAtMs: z.number(),
-});
+const cacheEntrySchema = z
+  .object({
+    /** A uid, or one of the two scope constants. */
+    scope: z.string(),
+    cacheKey: z.string(),
+    value: z.unknown(),
+    origin: documentOriginSchema.optional(),
+    savedAtMs: z.number(),
+  })
+  .transform(entry => ({
+    ...entry,
+    origin: entry.origin ?? findReleasedOrigin(entry.cacheKey),
+  }));
 
 type CacheEntry = z.infer<typeof cacheEntrySchema>;
+type CollectionEntry = CacheEntry & CollectionValue;
 
 interface CacheState {
   /** Newest first. */
   entries: CacheEntry[];
+  /** Increases whenever `updateCopies` changes an entry. */
+  copyUpdateCount: number;
   restoreEntries(): Promise<void>;
   /** Returns undefined when there is no entry that matches `schema`. */
   readValue<Value>(
@@ -41,7 +61,24 @@ interface CacheState {
     schema: z.ZodType<Value>,
     onParseError: ParseErrorHandler,
   ): Value | undefined;
-  writeValue(scope: string, cacheKey: string, value: unknown): void;
+  /** Returns the entries that hold documents of `collectionId`, newest first. */
+  listEntries(scope: string, collectionId: string): CollectionEntry[];
+  /** Returns those entries, and then the retained values. */
+  listValues(scope: string, collectionId: string): CollectionValue[];
+  /** Keeps a screen's whole value in memory, because an entry holds at most its first page. */
+  retainValue(scope: string, value: CollectionValue): Unsubscribe;
+  writeValue(
+    scope: string,
+    cacheKey: string,
+    value: unknown,
+    origin?: DocumentOrigin,
+  ): void;
+  /** Applies `changes` to every entry that holds one of their documents. */
+  updateCopies(
+    scope: string,
+    collectionId: string,
+    changes: DocumentChanges,
+  ): void;
   removeValue(scope: string, cacheKey: string): void;
   removeScope(scope: string): void;
 }
@@ -65,6 +102,8 @@ export function createCacheStore({
   crashReporter,
 }: Pick<AppDependencies, 'storage' | 'crashReporter'>): CacheStore {
   return createStore<CacheState>((set, get) => {
+    const scopeByRetainedValue = new Map<CollectionValue, string>();
+
     function findEntry(
       scope: string,
       cacheKey: string,
@@ -72,6 +111,23 @@ export function createCacheStore({
       return get().entries.find(
         entry => entry.scope === scope && entry.cacheKey === cacheKey,
       );
+    }
+
+    function persistEntry(entry: CacheEntry): void {
+      storage
+        .setItem(getStorageKey(entry), JSON.stringify(entry))
+        .catch(crashReporter.captureException);
+    }
+
+    /** The entry keeps its position and `savedAtMs`, which are those of its own last response. */
+    function replaceEntryValue(entry: CacheEntry, value: unknown): void {
+      const newEntry = { ...entry, value };
+      set({
+        entries: get().entries.map(other =>
+          other === entry ? newEntry : other,
+        ),
+      });
+      persistEntry(newEntry);
     }
 
     function removeEntries(removedEntries: CacheEntry[]): void {
@@ -98,6 +154,7 @@ export function createCacheStore({
 
     return {
       entries: [],
+      copyUpdateCount: 0,
 
       async restoreEntries() {
         const entries = await loadPersistedValues(
@@ -120,22 +177,68 @@ export function createCacheStore({
         );
       },
 
-      writeValue(scope, cacheKey, value) {
+      listEntries(scope, collectionId) {
+        return get().entries.filter(
+          (entry): entry is CollectionEntry =>
+            entry.scope === scope &&
+            entry.origin?.collectionId === collectionId,
+        );
+      },
+
+      listValues(scope, collectionId) {
+        const retainedValues = [...scopeByRetainedValue.keys()].filter(
+          value =>
+            scopeByRetainedValue.get(value) === scope &&
+            value.origin.collectionId === collectionId,
+        );
+        return [
+          ...get().listEntries(scope, collectionId),
+          ...retainedValues.reverse(),
+        ];
+      },
+
+      retainValue(scope, value) {
+        scopeByRetainedValue.set(value, scope);
+        return () => {
+          scopeByRetainedValue.delete(value);
+        };
+      },
+
+      writeValue(scope, cacheKey, value, origin) {
         const replacedEntry = findEntry(scope, cacheKey);
-        const newEntry = { scope, cacheKey, value, savedAtMs: Date.now() };
+        const newEntry = {
+          scope,
+          cacheKey,
+          value,
+          origin,
+          savedAtMs: Date.now(),
+        };
         const entries = [
           newEntry,
           ...get().entries.filter(entry => entry !== replacedEntry),
         ];
         set({ entries });
-        storage
-          .setItem(getStorageKey(newEntry), JSON.stringify(newEntry))
-          .catch(crashReporter.captureException);
+        persistEntry(newEntry);
         removeEntries(
           entries
             .filter(entry => isSameGroup(entry, newEntry))
             .slice(MAX_ENTRIES_PER_GROUP),
         );
+      },
+
+      updateCopies(scope, collectionId, changes) {
+        for (const entry of get().listEntries(scope, collectionId)) {
+          const value = applyDocumentChanges(entry, changes);
+          if (value === entry.value) {
+            continue;
+          }
+          if (value === undefined) {
+            removeEntries([entry]);
+          } else {
+            replaceEntryValue(entry, value);
+          }
+          set({ copyUpdateCount: get().copyUpdateCount + 1 });
+        }
       },
 
       removeValue(scope, cacheKey) {

@@ -9,6 +9,7 @@ import AppButton from '../AppButton';
 import AppText from '../AppText';
 import EmptyState, { type EmptyStateProps } from '../feedback/EmptyState';
 import RemoteContent from '../feedback/RemoteContent';
+import PartialListNotice from './PartialListNotice';
 
 export interface ListItemProps<Item> {
   item: Item;
@@ -39,6 +40,14 @@ export default function PagedList<Item extends ListItem>({
   const MemoisedItem = useMemo(() => memo(ItemComponent), [ItemComponent]);
   const items = list.value?.items ?? [];
   const hasMore = isOnline && list.value?.hasMore === true;
+  const isPartial = list.value?.coverage === 'partial';
+  const partialListNotice = (
+    <PartialListNotice
+      isEmpty={items.length === 0}
+      isLoading={isOnline && list.error === null}
+    />
+  );
+
   function renderSectionTitle(index: number): ReactNode {
     const title = getSectionTitle?.(items[index]);
     const isSectionStart =
@@ -79,7 +88,11 @@ export default function PagedList<Item extends ListItem>({
       ListEmptyComponent={
         <View style={styles.emptyState}>
           <RemoteContent remoteValue={list}>
-            {() => !hasMore && <EmptyState {...emptyState} />}
+            {() =>
+              isPartial
+                ? partialListNotice
+                : !hasMore && <EmptyState {...emptyState} />
+            }
           </RemoteContent>
         </View>
       }
@@ -90,6 +103,8 @@ export default function PagedList<Item extends ListItem>({
             label={t('common.showMore')}
             onPress={list.loadNextPage}
           />
+        ) : isPartial && items.length > 0 ? (
+          partialListNotice
         ) : null
       }
       onEndReached={list.loadNextPage}

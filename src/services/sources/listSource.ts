@@ -6,6 +6,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 import type { ZodType } from 'zod';
+import { findDocumentOrigin, type DocumentOrigin } from './documentOrigin';
 import { subscribeToQuery } from './subscribeToQuery';
 import type { Subscribe } from './valueSource';
 
@@ -25,11 +26,30 @@ export interface ListPage<Item> {
   nextCursor: PageCursor<Item> | null;
 }
 
+/** A query's filter and order as functions, so that cached documents can answer it. */
+export interface LocalQuery<Item> {
+  isMatch(item: Item): boolean;
+  compareItems(first: Item, second: Item): number;
+  /** The key of a list that contains every item of this one. */
+  unfilteredCacheKey?: string;
+}
+
 /** Describes a list for `usePagedList`. Sources with the same `cacheKey` are the same source. */
 export interface ListSource<Item extends ListItem> {
   cacheKey: string;
   itemSchema: ZodType<Item>;
   firstCursor: PageCursor<Item>;
+  origin?: DocumentOrigin;
+  localQuery?: LocalQuery<Item>;
+}
+
+export function compareByTime<Field extends string>(
+  field: Field,
+  direction: 'asc' | 'desc' = 'asc',
+): LocalQuery<Record<Field, Date>>['compareItems'] {
+  const sign = direction === 'asc' ? 1 : -1;
+  return (first, second) =>
+    sign * (first[field].getTime() - second[field].getTime());
 }
 
 export function isSameCursor<Item>(
@@ -70,5 +90,10 @@ export function createListSource<Item extends ListItem>(
     };
   }
 
-  return { cacheKey, itemSchema, firstCursor: createCursor(firstPageQuery) };
+  return {
+    cacheKey,
+    itemSchema,
+    origin: findDocumentOrigin(itemSchema),
+    firstCursor: createCursor(firstPageQuery),
+  };
 }

@@ -7,7 +7,9 @@ import type * as z from 'zod';
 import type { Unsubscribe } from '../../platform/device';
 import { classifyFirebaseError } from '../errors';
 import type { ParseErrorHandler } from '../parseError';
-import { createCachedItemsSchema } from './cachedValues';
+import { createCachedItemsSchema, parseCachedValue } from './cachedValues';
+import { findNewestCopy, type CollectionValue } from './documentCopies';
+import { findDocumentOrigin, type DocumentOrigin } from './documentOrigin';
 import { parseSnapshot, subscribeToQuery } from './subscribeToQuery';
 
 /** `onError` means that the load failed. `onParseError` means that an item was omitted from a list. */
@@ -26,7 +28,13 @@ export interface ValueSource<Value> {
   subscribe: Subscribe<Value>;
   /** Reduces a value to the part that is persisted. */
   selectPersistedValue?(value: Value): Value;
-  /** Defaults to true. */
+  origin?: DocumentOrigin;
+  /** Derives the cached value from all those of the `origin` collection, which are newest first. */
+  deriveCachedValue?(
+    values: CollectionValue[],
+    onParseError: ParseErrorHandler,
+  ): Value | undefined;
+  /** Defaults to true. A source that is not persisted has no cached value. */
   isPersisted?: boolean;
   /** By default the persisted copy belongs to the signed-in user. */
   isSharedAcrossAccounts?: boolean;
@@ -65,6 +73,16 @@ export function createDocumentSource<Value>(
   return {
     cacheKey: reference.path,
     getSchema: () => schema.nullable(),
+    origin: findDocumentOrigin(schema, reference.id),
+    deriveCachedValue(values, onParseError) {
+      const copy = findNewestCopy(values, reference.id);
+      return parseCachedValue(
+        reference.path,
+        schema.nullish(),
+        copy,
+        onParseError,
+      );
+    },
     subscribe: (onValue, onError) =>
       subscribeToDocument(reference, schema, onValue, onError),
   };
@@ -78,6 +96,7 @@ export function createQuerySource<Item>(
 ): ValueSource<Item[]> {
   return {
     cacheKey,
+    origin: findDocumentOrigin(itemSchema),
     getSchema: onParseError =>
       createCachedItemsSchema(cacheKey, itemSchema, onParseError),
     subscribe: (onValue, onError, onParseError) =>

@@ -41,6 +41,21 @@ export async function isKnownInstallation(
   return (await readInstallation(context, client)).exists;
 }
 
+/** A revocation makes earlier installations new again, because a lost phone can still receive codes. */
+function isNewToAccount(
+  installation: KnownInstallation | null,
+  user: User,
+): boolean {
+  const revokedAtMs = Math.max(
+    user.sessionsRevokedAtMs,
+    user.staffRoleRevokedAtMs,
+  );
+  return (
+    installation?.userId !== user.id ||
+    installation.signedInAt.getTime() < revokedAtMs
+  );
+}
+
 /** Makes the installation known. A staff account's first sign-in on it is audited, and the admins are told. */
 export function recordSignIn(
   context: ServerContext,
@@ -60,7 +75,7 @@ export function recordSignIn(
       };
       writeIfUnchanged(batch, snapshot, installation);
     }
-    if (user.role !== 'citizen' && previous?.userId !== user.id) {
+    if (user.role !== 'citizen' && isNewToAccount(previous, user)) {
       addAuditEntry({ ...context, caller: user }, batch, {
         action: 'signed_in',
         targetType: 'user',

@@ -1,3 +1,4 @@
+import { eraseAccountData } from '../../../functions/src/accountDeletion/eraseAccountData';
 import { buildPhone, createSignInCalls } from '../../fixtures/signInCodes';
 import {
   buildRefusal,
@@ -102,6 +103,15 @@ describe('a known installation', () => {
     expect(
       await signIn({ installationId, sourceAddress, second: 60 }),
     ).toHaveProperty('token');
+  });
+
+  test("is deleted by its account's erasure", async () => {
+    const [{ userId }] = await server.readCollection('knownInstallations');
+    await server.callFunction(userId, 'deleteAccount', {});
+
+    await eraseAccountData(server.createContext(), { id: userId });
+
+    expect(await server.readCollection('knownInstallations')).toEqual([]);
   });
 
   describe('with the budget exhausted', () => {

@@ -1,4 +1,4 @@
-import { createSignInCalls } from '../../fixtures/signInCodes';
+import { createSignInCalls, START_TIME } from '../../fixtures/signInCodes';
 import { setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
@@ -47,6 +47,20 @@ test.each([
     await signIn({ ...OFFICER_CLIENT, installationId: secondId, second: 60 });
 
     expect(await server.readCollection('auditLog')).toHaveLength(expectedCount);
+  },
+);
+
+test.each(['sessionsRevokedAtMs', 'staffRoleRevokedAtMs'])(
+  'a known installation is reported again after %s',
+  async field => {
+    await signIn(OFFICER_CLIENT);
+    await server.firestore
+      .doc('users/officer-roads')
+      .update({ [field]: START_TIME.getTime() + 1 });
+
+    await signIn({ ...OFFICER_CLIENT, second: 60 });
+
+    expect(await server.readCollection('auditLog')).toHaveLength(2);
   },
 );
 

@@ -140,6 +140,20 @@ test('the fifth incorrect code replaces the cells with the need for a new code',
   expect(screen.queryByLabelText('Verification code')).toBeNull();
 });
 
+test('a new code signs in after an unusable one', async () => {
+  await openSignIn();
+  dropNextRequest('requestCode');
+  await submitPhone();
+  await pressControls('I already have a code');
+  await enterIncorrectCode('000000');
+
+  await pressControls('Send a new code');
+  await findField('Verification code');
+  await fillFields({ 'Verification code': await readSmsCode(EXISTING_PHONE) });
+
+  expect(await screen.findByText('Step 1 of 6')).toBeOnTheScreen();
+});
+
 test('a pasted code replaces the typed digits', async () => {
   const code = await openCodeEntry();
   await fillFields({ 'Verification code': '123' });

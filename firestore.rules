@@ -12,17 +12,29 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId;
     }
 
-    // An ID token outlives a deletion or demotion by up to an hour, so these
-    // three functions also check the caller's document.
+    // Repeats parseSession and isSessionActive of domain/users/session.ts.
+    function isSessionActive(user) {
+      let startedAtMs = request.auth.token.get('sessionStartedAtMs', request.auth.token.get('auth_time', 0) * 1000);
+      let isRevoked = startedAtMs < user.get('sessionsRevokedAtMs', 0)
+        && startedAtMs != user.get('exemptSessionStartedAtMs', null);
+      let isStaffAccessRevoked = user.role != 'citizen' && startedAtMs < user.get('staffRoleRevokedAtMs', 0);
+      return !isRevoked && !isStaffAccessRevoked;
+    }
+
+    // An ID token outlives a deletion, demotion or revocation, so the caller's document decides.
+    function isCallerActive() {
+      return !getCaller().deleted && isSessionActive(getCaller());
+    }
+
     function isActiveUser(userId) {
-      return isUser(userId) && !getCaller().deleted;
+      return isUser(userId) && isCallerActive();
     }
 
     function hasRole(role) {
       return request.auth != null
         && request.auth.token.get('role', null) == role
         && getCaller().role == role
-        && !getCaller().deleted;
+        && isCallerActive();
     }
 
     function isOfficerOf(departmentId) {
@@ -86,18 +98,29 @@ service cloud.firestore {
           && preferences.values().hasOnly([true, false]);
       }
 
+      // A new account can inherit a suspension, and needs a name to finish its sign-in.
+      function canChangeDisplayName() {
+        return !resource.data.get('suspended', false) || resource.data.displayName == '';
+      }
+
       function isValidProfileChange(profile, changedKeys) {
         return changedKeys.hasOnly(['displayName', 'language', 'notificationPreferences'])
           && profile.language in ['ar', 'en']
           && (!('displayName' in changedKeys)
-            || (isValidDisplayName(profile.displayName) && !profile.get('suspended', false)))
+            || (isValidDisplayName(profile.displayName) && canChangeDisplayName()))
           && (!('notificationPreferences' in changedKeys)
             || isValidPreferences(profile.notificationPreferences));
       }
 
-      allow read: if hasNoOffset() && (isUser(userId) || isAdmin());
+      // The app signs out when this is false, and learns of a deletion from the document.
+      function canReadOwnProfile() {
+        return isUser(userId) && (resource == null || isSessionActive(resource.data));
+      }
+
+      allow read: if hasNoOffset() && (canReadOwnProfile() || isAdmin());
       allow update: if isUser(userId)
         && !resource.data.deleted
+        && isSessionActive(resource.data)
         && isValidProfileChange(request.resource.data, getChangedKeys());
     }
 
@@ -180,7 +203,7 @@ service cloud.firestore {
     match /threads/{threadId} {
       function canReadThread(thread) {
         return request.auth != null
-          && ((request.auth.uid in thread.participantIds && !getCaller().deleted)
+          && ((request.auth.uid in thread.participantIds && isCallerActive())
             || (thread.contextType == 'ticket' && isAdmin()));
       }
 

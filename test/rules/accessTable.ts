@@ -72,6 +72,7 @@ export const ACCESS_BY_PATH = {
   'counters/first': {},
   'knownInstallations/first': {},
   'mediaUploads/first': {},
+  'phoneRestrictions/first': {},
   'queuedSms/first': {},
   'migrations/1': {},
   'rateLimits/first': {},

@@ -68,6 +68,7 @@ describe('a profile', () => {
   test.each([
     [{ suspended: true }, { language: 'en' }, ALLOWED],
     [{ suspended: true }, { displayName: 'Salim' }, DENIED],
+    [{ suspended: true, displayName: '' }, { displayName: 'Salim' }, ALLOWED],
     [{ suspended: true }, { suspended: false }, DENIED],
     [{ deleted: true }, { displayName: 'Salim' }, DENIED],
     [{ displayName: '' }, { language: 'en' }, ALLOWED],

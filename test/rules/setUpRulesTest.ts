@@ -81,7 +81,7 @@ function createClient(firestore) {
  */
 export function setUpRulesTest() {
   const server = setUpTestServer(PROJECT_ID);
-  const clientsByUid = new Map();
+  const clientsByKey = new Map();
   let environment;
 
   beforeAll(async () => {
@@ -99,15 +99,19 @@ export function setUpRulesTest() {
 
   afterAll(() => environment.cleanup());
 
-  function getClient(uid) {
-    if (!clientsByUid.has(uid)) {
+  function getClient(uid, sessionClaims = {}) {
+    const key = JSON.stringify([uid, sessionClaims]);
+    if (!clientsByKey.has(key)) {
       const context =
         uid === 'guest'
           ? environment.unauthenticatedContext()
-          : environment.authenticatedContext(uid, buildClaims(uid));
-      clientsByUid.set(uid, createClient(context.firestore()));
+          : environment.authenticatedContext(uid, {
+              ...buildClaims(uid),
+              ...sessionClaims,
+            });
+      clientsByKey.set(key, createClient(context.firestore()));
     }
-    return clientsByUid.get(uid);
+    return clientsByKey.get(key);
   }
 
   /** Uses the REST API, because the client SDK cannot send an offset. */

@@ -1,5 +1,6 @@
 import type { Callable } from '../../functions/src/runtime/callable';
 import { createCallableFunctions } from '../../functions/src/runtime/callableFunctions';
+import type { Logger } from '../../functions/src/runtime/logger';
 import { fakeServerDependencies } from '../functions/fakeServerDependencies';
 import { runCallable } from '../functions/runCallable';
 import { createEmulatorContext } from '../seed/createEmulatorContext';
@@ -7,12 +8,13 @@ import type { CallMessage, ResponseMessage } from './messages';
 
 function handleCall(
   callables: Callable[],
+  logError: Logger['logError'],
   { callId, now, ...call }: CallMessage,
 ): Promise<ResponseMessage> {
   const functions = createCallableFunctions(
     {
       ...fakeServerDependencies,
-      logger: { logInfo() {}, logError: console.error },
+      logger: { logInfo() {}, logError },
       getCurrentTime: () => new Date(now ?? Date.now()),
     },
     callables,
@@ -25,13 +27,16 @@ function handleCall(
 }
 
 /** The body of a process that `startHandlerProcesses` forks. */
-export async function serveCalls(callables: Callable[]): Promise<void> {
+export async function serveCalls(
+  callables: Callable[],
+  logError: Logger['logError'] = console.error,
+): Promise<void> {
   process.once('disconnect', () => process.exit());
   const [projectId] = process.argv.slice(2);
   // Opens the connection, so that no call's duration includes it.
   await createEmulatorContext(projectId).firestore.doc('settings/public').get();
   process.on('message', async (message: CallMessage) =>
-    process.send?.(await handleCall(callables, message)),
+    process.send?.(await handleCall(callables, logError, message)),
   );
   process.send?.('ready');
 }

@@ -8,6 +8,7 @@ import {
   isSlotFull,
   listBookableDates,
   slotSchema,
+  type BookedInterval,
 } from '../../../domain/appointments/slot';
 import { slotTemplateSchema } from '../../../domain/appointments/slotTemplate';
 import { RefusalError } from '../../../domain/refusal';
@@ -46,6 +47,19 @@ export function getSlotReferences(
   ];
 }
 
+function requireCapacity(
+  slot: Pick<ScheduledSlot, 'id' | 'start' | 'end'>,
+  bookedIntervals: BookedInterval[],
+  { capacityPerSlot }: Service,
+): void {
+  if (isSlotFull(slot, bookedIntervals, capacityPerSlot)) {
+    throw new RefusalError(
+      'slot-full',
+      `slotId=${slot.id} has reached capacityPerSlot=${capacityPerSlot}`,
+    );
+  }
+}
+
 function requireScheduledSlot(
   schedule: Schedule,
   slotId: string,
@@ -81,8 +95,18 @@ export async function reserveSlot(
 ): Promise<{ service: Service; slot: ScheduledSlot }> {
   const { firestore, now } = context;
   const service = requireActiveService(serviceSnapshot);
-  const { departmentId, capacityPerSlot } = service;
+  const { departmentId } = service;
   const { start, end } = parseSlotId(slotSnapshot.id);
+  // The slot's own count comes from the first read, so that a concurrent replay does not fill it.
+  const ownInterval = {
+    id: slotSnapshot.id,
+    start,
+    end,
+    booked: slotSnapshot.get('booked') ?? 0,
+  };
+  // Refuses most callers of a popular slot before they read the schedule.
+  requireCapacity(ownInterval, [ownInterval], service);
+
   const localDate = formatLocalDate(start, timeZone);
   const [departmentSnapshot, templates, closures, overlappingSlots] =
     await Promise.all([
@@ -106,19 +130,13 @@ export async function reserveSlot(
     closures: parseDocuments(officeClosureSchema, closures),
   };
   const slot = requireScheduledSlot(schedule, slotSnapshot.id, localDate, now);
-  // The slot's own count comes from the first read, so that a concurrent replay does not fill it.
   const bookedIntervals = [
-    { ...slot, booked: slotSnapshot.get('booked') ?? 0 },
+    ownInterval,
     ...parseDocuments(slotSchema, overlappingSlots).filter(
       ({ id }) => id !== slot.id,
     ),
   ];
-  if (isSlotFull(slot, bookedIntervals, capacityPerSlot)) {
-    throw new RefusalError(
-      'slot-full',
-      `slotId=${slot.id} has reached capacityPerSlot=${capacityPerSlot}`,
-    );
-  }
+  requireCapacity(slot, bookedIntervals, service);
   requireUnchanged(writer, serviceSnapshot);
   incrementBookedCount(context, writer, slotSnapshot, slot);
   return { service, slot };

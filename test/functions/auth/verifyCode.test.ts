@@ -52,7 +52,7 @@ test('sets the claims from the users document', async () => {
   });
 });
 
-test('puts no claim in the custom token', async () => {
+test("puts only the session's start time in the custom token", async () => {
   const { token } = await enterCode(
     await receiveCode({ phone: '+96892000021' }),
     {
@@ -60,7 +60,9 @@ test('puts no claim in the custom token', async () => {
     },
   );
 
-  expect(decodeTokenPayload(token).claims).toBeUndefined();
+  expect(decodeTokenPayload(token).claims).toEqual({
+    sessionStartedAtMs: START_TIME.getTime(),
+  });
 });
 
 test('accepts a code in Arabic-Indic digits', async () => {

@@ -10,6 +10,7 @@ import CrashRecovery from './src/components/feedback/CrashRecovery';
 import FlashMessage from './src/components/feedback/FlashMessage';
 import GovernorateProvider from './src/components/GovernorateProvider';
 import AppNavigator from './src/navigation/AppNavigator';
+import AppVersionGate from './src/navigation/AppVersionGate';
 import type { AppDependencies } from './src/platform/AppDependencies';
 import { DependenciesContext } from './src/platform/DependenciesContext';
 import StoresProvider from './src/stores/StoresProvider';
@@ -35,7 +36,9 @@ export default function App({ dependencies }: AppProps): ReactNode {
                 }
               >
                 <GovernorateProvider>
-                  <AppNavigator />
+                  <AppVersionGate>
+                    <AppNavigator />
+                  </AppVersionGate>
                 </GovernorateProvider>
               </ErrorBoundary>
               <FlashMessage />

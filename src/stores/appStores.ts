@@ -8,6 +8,7 @@ import {
   createMediaUriResolver,
   type MediaUriResolver,
 } from '../services/media/mediaUriResolver';
+import { fetchIsAppOutdated } from '../services/updatePolicyService';
 import { createCacheStore, type CacheStore } from './cacheStore';
 import {
   createDraftFileManager,
@@ -88,6 +89,7 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
       draftFileManager,
       networkStore,
       sessionStore,
+      fetchIsAppOutdated: () => fetchIsAppOutdated(firebase),
       submitComplaint: request => submitComplaint(firebase, request),
       reportError,
     }),

@@ -3,6 +3,7 @@ import { ADMIN_SCENARIOS } from './adminScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
+import { STORED_DATA_SCENARIOS } from './storedDataScenarios';
 import { TEXT_SCENARIOS } from './textScenarios';
 import { WIZARD_SCENARIOS } from './wizardScenarios';
 
@@ -13,4 +14,5 @@ export const SCENARIOS: Scenario[] = [
   ...TEXT_SCENARIOS,
   ...OFFICER_SCENARIOS,
   ...ADMIN_SCENARIOS,
+  ...STORED_DATA_SCENARIOS,
 ];

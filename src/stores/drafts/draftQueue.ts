@@ -33,6 +33,7 @@ interface DraftQueueDependencies {
   draftFileManager: DraftFileManager;
   networkStore: NetworkStore;
   sessionStore: SessionStore;
+  fetchIsAppOutdated(): Promise<boolean>;
   submitComplaint(
     request: SubmissionRequest,
   ): Promise<CallableResult<typeof submitComplaintContract>>;
@@ -44,6 +45,7 @@ export function createDraftQueue({
   draftFileManager,
   networkStore,
   sessionStore,
+  fetchIsAppOutdated,
   submitComplaint,
   reportError,
 }: DraftQueueDependencies): DraftQueue {
@@ -68,6 +70,10 @@ export function createDraftQueue({
   }
 
   async function submitDraft(draftId: string): Promise<void> {
+    // Not the cached value, because the minimum version can rise while the phone is offline.
+    if ((await fetchIsAppOutdated()) || !isSendable(findDraft(draftId))) {
+      return;
+    }
     await draftFileManager.uploadAttachments(draftId);
     // The user can sign out, or reopen the draft, during the uploads.
     const draft = findDraft(draftId);

@@ -63,6 +63,24 @@ test('the queue replays when the app returns to the foreground', async () => {
   expect(listDrafts()).toEqual([]);
 });
 
+test.each([
+  ['the app is outdated', async () => true],
+  ['the minimum version is unknown', () => Promise.reject(NETWORK_ERROR)],
+])(
+  'a draft stays queued and unsent while %s',
+  async (_, fetchIsAppOutdated) => {
+    phone.fetchIsAppOutdated = fetchIsAppOutdated;
+    await submitDraft();
+
+    await jest.advanceTimersByTimeAsync(3_600_000);
+
+    expect(submitComplaint).not.toHaveBeenCalled();
+    expect(listDrafts()).toMatchObject([
+      { isQueued: true, hasUnansweredRequest: false, refusal: null },
+    ]);
+  },
+);
+
 test('expired uploads are uploaded again', async () => {
   submitComplaint.mockRejectedValueOnce(createRefusal('upload-expired'));
   await submitDraft({ photoCount: 1 });

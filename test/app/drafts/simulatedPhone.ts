@@ -22,6 +22,7 @@ export function createPhone(user, submitComplaint) {
   return {
     user,
     submitComplaint,
+    fetchIsAppOutdated: async () => false,
     fileSystem,
     networkStore,
     crashReporter: createFakeCrashReporter(),
@@ -96,6 +97,7 @@ export async function startProcess(phone, onOperation = () => {}) {
     ...sharedDependencies,
     draftFileManager,
     sessionStore,
+    fetchIsAppOutdated: () => phone.fetchIsAppOutdated(),
     submitComplaint: wrapOperation(phone.submitComplaint),
   });
   sessionStore.setState({ user: phone.user });

@@ -1,6 +1,10 @@
 import { unlink } from '@dr.pogodin/react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { mediaPicker } from '../../src/platform/native/mediaPicker';
+import {
+  enqueueModal,
+  rootModalQueue,
+} from '../../src/platform/native/modalPresentation';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
@@ -100,3 +104,17 @@ test.each([
     });
   },
 );
+
+test('opens the picker after a closing modal is dismissed', async () => {
+  let modalIdsAtLaunch;
+  libraryMock.mockImplementationOnce(async () => {
+    modalIdsAtLaunch = rootModalQueue.getState();
+    return { didCancel: true };
+  });
+  const closeModal = enqueueModal(rootModalQueue, 'menu');
+  closeModal();
+
+  await mediaPicker.pickPhotos('library', 1);
+
+  expect(modalIdsAtLaunch).toEqual([]);
+});

@@ -11,12 +11,14 @@ import type {
   MediaSource,
   PickedVideo,
 } from '../media';
+import { waitForModalDismissal } from './modalPresentation';
 import { deleteTemporaryFile } from './temporaryFiles';
 
 async function pickAssets(
   source: MediaSource,
   options: CameraOptions & ImageLibraryOptions,
 ): Promise<Asset[]> {
+  await waitForModalDismissal();
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
   const { assets = [], errorCode } = await launchPicker({
     // iOS converts HEIC and HEVC, which many Android phones cannot decode.

@@ -57,7 +57,6 @@ export function definePublicCallable<Contract extends PublicCallableContract>(
       handler(
         {
           ...context,
-          callerId: auth?.uid ?? null,
           session: findSession(auth),
           sourceAddress: getSourceAddress(rawRequest.headers),
         },

@@ -13,9 +13,7 @@ export interface ServerContext extends ServerDependencies {
 }
 
 export interface PublicContext extends ServerContext {
-  /** The uid of the caller's token, or null for a guest. The account can be deleted. */
-  callerId: string | null;
-  /** Null for a guest. It can be revoked, so a handler passes it to `findSessionUser`. */
+  /** Null for a guest. It can be revoked, so a handler identifies the caller with `findSessionUser`. */
   session: Session | null;
   /** Null in the emulator, which has no front end to report it. */
   sourceAddress: string | null;

@@ -6,7 +6,7 @@ import type { AttachmentOwner } from '../../../domain/media/attachment';
 import type { resolveMediaUrlsContract } from '../../../domain/storage/contracts';
 import { parseOptionalDocument } from '../database/documents';
 import type { PublicContext } from '../runtime/context';
-import { findActiveUser } from '../users/findActiveUser';
+import { findSessionUser } from '../users/findActiveUser';
 import { requireBucket } from './bucket';
 import { listReadableUrls } from './listReadableUrls';
 import { getOwnerPath, listOwners } from './ownerDocuments';
@@ -49,7 +49,7 @@ export async function resolveMediaUrls(
 ): Promise<CallableResult<typeof resolveMediaUrlsContract>> {
   const bucket = requireBucket(context.bucket);
   const [viewer, uploads] = await Promise.all([
-    findActiveUser(context, context.callerId),
+    findSessionUser(context),
     loadUploads(context, urls),
   ]);
   const urlsByOwner = await Promise.all(

@@ -122,3 +122,13 @@ test.each([
     );
   },
 );
+
+test('a revoked session cannot resolve a private photo', async () => {
+  const url = await storage.createReferencedUpload();
+
+  await storage.server.callFunction('admin', 'revokeSessions', {
+    userId: 'citizen-a',
+  });
+
+  expect(await listAuthorisedViewers(url)).toEqual(['admin']);
+});

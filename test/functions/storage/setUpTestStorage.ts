@@ -15,7 +15,7 @@ export function setUpTestStorage() {
     createContext(uid = 'citizen-a', overrides = {}) {
       return server.createContext(uid, {
         bucket: storage.bucket,
-        callerId: uid,
+        session: uid && { uid, startedAtMs: 1 },
         ...overrides,
       });
     },

@@ -158,3 +158,18 @@ test('an admin restores a hidden post', async () => {
     { hidden: false },
   ]);
 });
+
+test("an open report shows its excerpt after its author's account is deleted", async () => {
+  const { postId } = await seedPost(server, { title: 'An offensive title' });
+  await server.callFunction('citizen-b', 'reportAbuse', {
+    target: { type: 'lostFoundPost', id: postId },
+    category: 'offensive',
+  });
+  await server.callFunction('citizen-a', 'deleteAccount');
+  await launchApp('admin');
+
+  await pressControls('Moderation');
+
+  expect(await screen.findByText('Deleted user')).toBeOnTheScreen();
+  expect(screen.getByText('An offensive title')).toBeOnTheScreen();
+});

@@ -26,10 +26,12 @@ export default function AbuseReportCard({
   const dismissReportsAction = useServerAction(() =>
     dismissAbuseReports(firebase, { targetId }),
   );
+  // Account deletion removes a user's posts and keeps their complaints.
+  const isPostDeleted = targetType === 'lostFoundPost' && authorId === null;
 
   const actions = (
     <ButtonRow>
-      {targetType !== 'message' && (
+      {targetType !== 'message' && !isPostDeleted && (
         <AppButton
           isCompact
           label={t('moderation.review')}
@@ -64,6 +66,9 @@ export default function AbuseReportCard({
       <UserText variant="title">
         {report.excerpt ?? t('common.missingTitle')}
       </UserText>
+      {authorId === null && (
+        <MetadataItem icon="person-outline" text={t('common.deletedUser')} />
+      )}
       <MetadataItem
         icon="time-outline"
         text={formatElapsedTime(report.createdAt, t)}

@@ -1,4 +1,5 @@
 import type { Scenario } from '../scenario';
+import { simulateRunningCancellation } from '../simulateRunningCancellation';
 
 export const ADMIN_SCENARIOS: Scenario[] = [
   {
@@ -75,6 +76,19 @@ export const ADMIN_SCENARIOS: Scenario[] = [
       await capture('admin-more');
       await press(t('account.signOutOtherDevices'));
       await capture('more-sign-out-other-devices');
+    },
+  },
+  {
+    name: 'admin-cancellations',
+    uid: 'admin',
+    async run({ t, press, waitForText, capture }) {
+      await press(t('schedule.cancellations'));
+      await waitForText(t('schedule.cancelledCount', { count: 3 }));
+      await waitForText(t('schedule.noFailedSms'));
+      await capture('admin-cancellations');
+      await simulateRunningCancellation();
+      await waitForText(t('schedule.failedSms', { count: 3 }));
+      await capture('admin-cancellations-running', { waitForIdle: false });
     },
   },
   {

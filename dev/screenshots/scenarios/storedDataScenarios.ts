@@ -65,17 +65,4 @@ export const STORED_DATA_SCENARIOS: Scenario[] = [
       await capture('update-settings');
     },
   },
-  {
-    name: 'recovered-draft',
-    uid: 'citizen-a',
-    async run({ t, page, press, capture }) {
-      await reloadWithEntries(page, {
-        [DRAFT_STORAGE_KEY]: DRAFT_JSON.slice(0, -45),
-      });
-      await press(t('tabs.complaints'));
-      await capture('recovered-draft-1');
-      await press(t('drafts.resume'));
-      await capture('recovered-draft-2');
-    },
-  },
 ];

@@ -65,8 +65,8 @@ test('a second application of every migration changes nothing', async () => {
 
 test('the script uses the running emulators for the demo project', async () => {
   const { stdout } = await promisify(execFile)(
-    process.execPath,
-    ['--import=tsx', 'scripts/migrate.ts', '--project', 'demo-jiwar'],
+    'npm',
+    ['run', 'migrate', '--', '--project', 'demo-jiwar'],
     { env: process.env },
   );
 

@@ -28,7 +28,6 @@ export const common: ArabicTranslation<typeof english> = {
   showMore: 'عرض المزيد',
   showEarlier: 'عرض الأقدم',
   you: 'أنت',
-  title: 'موضوع الشكوى',
   description: 'الوصف',
   department: 'الجهة المختصة',
   category: 'التصنيف',

@@ -25,7 +25,6 @@ export const common = {
   showMore: 'Show more',
   showEarlier: 'Show earlier',
   you: 'You',
-  title: 'Title',
   description: 'Description',
   department: 'Department',
   category: 'Category',

@@ -44,18 +44,22 @@ test('restoring removes the reason from the public document', async () => {
   ]);
 });
 
-test('hiding requires a reason', async () => {
-  const { postId } = await seedPost(server);
+test.each([undefined, '\uFE0F'])(
+  'refuses to hide with moderationReason=%j',
+  async moderationReason => {
+    const { postId } = await seedPost(server);
 
-  await expect(
-    server.callFunction('admin', 'setLostFoundPostHidden', {
-      postId,
-      hidden: true,
-    }),
-  ).rejects.toMatchObject(
-    buildRefusal('invalid-input', { field: 'moderationReason' }),
-  );
-});
+    await expect(
+      server.callFunction('admin', 'setLostFoundPostHidden', {
+        postId,
+        hidden: true,
+        moderationReason,
+      }),
+    ).rejects.toMatchObject(
+      buildRefusal('invalid-input', { field: 'moderationReason' }),
+    );
+  },
+);
 
 test.each(['citizen-a', 'officer-roads'])('refuses %s', async uid => {
   const { postId } = await seedPost(server);

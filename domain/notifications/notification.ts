@@ -89,6 +89,14 @@ export const inboxNotificationSchema = notificationTargetSchema.extend({
   kind: z.string(),
   /** Null when they have a value that this version does not know. */
   parameters: notificationParametersSchema.nullable().catch(null),
+  /**
+   * The title of the complaint or post, the ticket's subject or the service's names.
+   * The inbox shows it; an alert never does.
+   */
+  targetTitle: z
+    .union([z.string(), z.object({ nameAr: z.string(), nameEn: z.string() })])
+    .nullable()
+    .default(null),
   /** The alert text, in the recipient's language when it was written. */
   title: z.string(),
   body: z.string(),

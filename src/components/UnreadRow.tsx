@@ -9,6 +9,7 @@ import Column from './Column';
 import IconTile from './IconTile';
 import Row from './Row';
 import type { ChipAppearance } from './StatusChip';
+import UnreadDot from './UnreadDot';
 import UserText from './UserText';
 
 interface UnreadRowProps extends ChipAppearance {
@@ -37,7 +38,7 @@ export default function UnreadRow({
     >
       <View>
         <IconTile icon={icon} tone={tone} size={sizes.touchTarget} />
-        {isUnread && <View aria-label={t('inbox.unread')} style={styles.dot} />}
+        {isUnread && <UnreadDot aria-label={t('inbox.unread')} />}
       </View>
       <Column isFlexible>
         <Row>
@@ -68,14 +69,5 @@ const styles = StyleSheet.create({
   unread: {
     borderColor: colors.primaryBorder,
     backgroundColor: colors.primarySurface,
-  },
-  dot: {
-    position: 'absolute',
-    top: -2,
-    end: -2,
-    width: 10,
-    height: 10,
-    borderRadius: radii.circle,
-    backgroundColor: colors.danger,
   },
 });

@@ -23,6 +23,7 @@ import { SIGNED_IN_ROUTES } from './routes/signedInRoutes';
 import { renderSignInRoutes } from './routes/signInRoutes';
 import { OFFICER_ROUTES, STAFF_ROUTES } from './routes/staffRoutes';
 import SessionEffects from './SessionEffects';
+import { useSessionKey } from './useSessionKey';
 
 const NAVIGATION_THEME: Theme = {
   ...DefaultTheme,
@@ -41,6 +42,7 @@ export default function AppNavigator(): ReactNode {
   const { preferencesStore, sessionStore } = useStores();
   const hasOnboarded = useStore(preferencesStore, state => state.hasOnboarded);
   const hasAccount = useStore(sessionStore, state => state.user !== null);
+  const sessionKey = useSessionKey();
   const user = useOptionalUser();
   const [isReady, setIsReady] = useState(false);
   const isStaff = user !== null && user.role !== 'citizen';
@@ -56,7 +58,11 @@ export default function AppNavigator(): ReactNode {
           <AppStack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
         {!isStaff && (
-          <AppStack.Screen name="CitizenTabs" component={CitizenTabNavigator} />
+          <AppStack.Screen
+            name="CitizenTabs"
+
+            component={CitizenTabNavigator}
+          />
         )}
         {/* The key closes the previous department's screens when an officer is moved. */}
         <AppStack.Group navigationKey={`${user?.role}/${user?.departmentId}`}>
@@ -78,7 +84,7 @@ export default function AppNavigator(): ReactNode {
         {/* Public screens stay open when a guest signs in, and close when the tabs below them are replaced. */}
         <AppStack.Group
           navigationKey={
-            isStaff ? `${user.role}/${user.departmentId}` : 'citizen'
+            isStaff ? `${user.role}/${user.departmentId}` : sessionKey
           }
         >
           {PUBLIC_ROUTES}

@@ -8,6 +8,7 @@ import AppIcon, { type IconName } from '../components/AppIcon';
 import AppPressable from '../components/AppPressable';
 import AppText from '../components/AppText';
 import FlashMessageInset from '../components/feedback/FlashMessageInset';
+import UnreadDot from '../components/UnreadDot';
 import { colors } from '../theme/colors';
 import { iconSizes, sizes } from '../theme/metrics';
 import { fontFamilies } from '../theme/typography';
@@ -41,24 +42,31 @@ export default function AppTabBar({
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <FlashMessageInset role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
-          const { title, tabBarIcon: renderIcon } =
-            descriptors[route.key].options;
+          const {
+            title,
+            tabBarAccessibilityLabel,
+            tabBarBadge,
+            tabBarIcon: renderIcon,
+          } = descriptors[route.key].options;
           const isSelected = index === state.index;
           const color = isSelected ? 'primaryText' : 'textMuted';
           return (
             <AppPressable
               key={route.key}
               role="tab"
-              aria-label={title}
+              aria-label={tabBarAccessibilityLabel ?? title}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name, route.params)}
               style={styles.tab}
             >
-              {renderIcon?.({
-                focused: isSelected,
-                color: colors[color],
-                size: iconSizes.header,
-              })}
+              <View>
+                {renderIcon?.({
+                  focused: isSelected,
+                  color: colors[color],
+                  size: iconSizes.header,
+                })}
+                {tabBarBadge !== undefined && <UnreadDot />}
+              </View>
               <AppText
                 variant="caption"
                 color={color}

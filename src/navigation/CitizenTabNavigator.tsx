@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useHasUnreadThread } from '../hooks/useHasUnreadThread';
 import { useLocale } from '../i18n/useLocale';
 import MoreScreen from '../screens/account/MoreScreen';
 import AppointmentsScreen from '../screens/appointments/AppointmentsScreen';
@@ -8,46 +9,59 @@ import CitizenHomeScreen from '../screens/home/CitizenHomeScreen';
 import LostFoundScreen from '../screens/lostFound/LostFoundScreen';
 import type { CitizenTabParams } from './AppRouteParams';
 import AppTabBar, { getTabOptions } from './AppTabBar';
+import { useSessionKey } from './useSessionKey';
 
 const Tabs = createBottomTabNavigator<CitizenTabParams>();
 
 export default function CitizenTabNavigator(): ReactNode {
   const { t } = useLocale();
+  const hasUnreadThread = useHasUnreadThread();
+  const sessionKey = useSessionKey();
   return (
     <Tabs.Navigator tabBar={AppTabBar}>
-      <Tabs.Screen
-        name="CitizenHome"
-        component={CitizenHomeScreen}
-        options={getTabOptions(t('tabs.home'), 'home', 'home-outline')}
-      />
-      <Tabs.Screen
-        name="Complaints"
-        component={ComplaintsScreen}
-        options={getTabOptions(
-          t('tabs.complaints'),
-          'megaphone',
-          'megaphone-outline',
-        )}
-      />
-      <Tabs.Screen
-        name="Appointments"
-        component={AppointmentsScreen}
-        options={getTabOptions(
-          t('tabs.appointments'),
-          'calendar',
-          'calendar-outline',
-        )}
-      />
-      <Tabs.Screen
-        name="LostFound"
-        component={LostFoundScreen}
-        options={getTabOptions(t('tabs.lostFound'), 'search', 'search-outline')}
-      />
-      <Tabs.Screen
-        name="More"
-        component={MoreScreen}
-        options={getTabOptions(t('tabs.more'), 'grid', 'grid-outline')}
-      />
+      <Tabs.Group navigationKey={sessionKey}>
+        <Tabs.Screen
+          name="CitizenHome"
+          component={CitizenHomeScreen}
+          options={getTabOptions(t('tabs.home'), 'home', 'home-outline')}
+        />
+        <Tabs.Screen
+          name="Complaints"
+          component={ComplaintsScreen}
+          options={getTabOptions(
+            t('tabs.complaints'),
+            'megaphone',
+            'megaphone-outline',
+          )}
+        />
+        <Tabs.Screen
+          name="Appointments"
+          component={AppointmentsScreen}
+          options={getTabOptions(
+            t('tabs.appointments'),
+            'calendar',
+            'calendar-outline',
+          )}
+        />
+        <Tabs.Screen
+          name="LostFound"
+          component={LostFoundScreen}
+          options={{
+            ...getTabOptions(t('tabs.lostFound'), 'search', 'search-outline'),
+            ...(hasUnreadThread && {
+              tabBarBadge: '',
+              tabBarAccessibilityLabel: t('inbox.titleWithUnreadMessages', {
+                title: t('tabs.lostFound'),
+              }),
+            }),
+          }}
+        />
+        <Tabs.Screen
+          name="More"
+          component={MoreScreen}
+          options={getTabOptions(t('tabs.more'), 'grid', 'grid-outline')}
+        />
+      </Tabs.Group>
     </Tabs.Navigator>
   );
 }

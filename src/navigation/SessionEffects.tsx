@@ -3,6 +3,7 @@ import { usePushAlerts } from '../hooks/usePushAlerts';
 import { useReminderAlerts } from '../hooks/useReminderAlerts';
 import { useIncomingTargets } from './useIncomingTargets';
 import { useInterruptedCapture } from './useInterruptedCapture';
+import { useMarkVisibleTargetRead } from './useMarkVisibleTargetRead';
 import { useSignInCompletion } from './useSignInCompletion';
 import { useSubmissionMessages } from './useSubmissionMessages';
 
@@ -11,6 +12,7 @@ export default function SessionEffects(): null {
   useSignInCompletion();
   useInterruptedCapture();
   useIncomingTargets();
+  useMarkVisibleTargetRead();
   useProfileLanguageSync();
   usePushAlerts();
   useReminderAlerts();

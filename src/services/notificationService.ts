@@ -3,12 +3,14 @@ import {
   doc,
   getDocsFromServer,
   limit,
+  onSnapshot,
   orderBy,
   query,
   updateDoc,
   where,
   writeBatch,
   type Query,
+  type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import * as z from 'zod';
 import {
@@ -18,10 +20,13 @@ import {
 import {
   inboxNotificationSchema,
   type InboxNotification,
+  type NotificationTarget,
 } from '../../domain/notifications/notification';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import type { Unsubscribe } from '../platform/device';
 import { createCallableClient } from './createCallableClient';
-import { awaitResponse } from './errors';
+import { awaitResponse, classifyFirebaseError } from './errors';
+import { findDocumentOrigin } from './sources/documentOrigin';
 import {
   compareByTime,
   createListSource,
@@ -33,6 +38,8 @@ import { createQuerySource, type ValueSource } from './sources/valueSource';
 /** A live count reads each document, so the badge shows a larger count as "9+". */
 export const MAX_UNREAD_BADGE_COUNT = 9;
 const MARK_READ_BATCH_SIZE = 100;
+
+type UnreadNotification = ListItem & Partial<InboxNotification>;
 
 export const registerPushToken = createCallableClient(
   registerPushTokenContract,
@@ -81,12 +88,16 @@ export function createInboxListSource(
 export function createUnreadNotificationsSource(
   firebase: FirebaseClients,
   userId: string,
-): ValueSource<ListItem[]> {
-  return createQuerySource(
-    'unreadNotifications',
-    z.object({ id: z.string() }),
-    queryUnreadNotifications(firebase, userId, MAX_UNREAD_BADGE_COUNT + 1),
-  );
+): ValueSource<UnreadNotification[]> {
+  return {
+    ...createQuerySource<UnreadNotification>(
+      'unreadNotifications',
+      // An invalid notification counts too, and version 0.1.0 cached only ids.
+      z.union([inboxNotificationSchema, z.object({ id: z.string() })]),
+      queryUnreadNotifications(firebase, userId, MAX_UNREAD_BADGE_COUNT + 1),
+    ),
+    origin: findDocumentOrigin(inboxNotificationSchema),
+  };
 }
 
 export function markNotificationRead(
@@ -95,6 +106,44 @@ export function markNotificationRead(
 ): Promise<void> {
   return awaitResponse(
     updateDoc(doc(firestore, 'notifications', notificationId), { read: true }),
+  );
+}
+
+function markSnapshotsRead(
+  { firestore }: FirebaseClients,
+  snapshots: QueryDocumentSnapshot[],
+): Promise<void> {
+  const batch = writeBatch(firestore);
+  snapshots.forEach(({ ref }) => batch.update(ref, { read: true }));
+  return awaitResponse(batch.commit());
+}
+
+/** Marks the user's notifications about a target read, now and as they arrive. */
+export function keepTargetRead(
+  firebase: FirebaseClients,
+  userId: string,
+  { targetType, targetId }: NotificationTarget,
+  onError: (error: unknown) => void,
+): Unsubscribe {
+  // The SDK reverts a refused write, and marking it again would be an infinite loop.
+  const markedIds = new Set<string>();
+  return onSnapshot(
+    query(
+      queryUnreadNotifications(firebase, userId, MARK_READ_BATCH_SIZE),
+      where('targetId', '==', targetId),
+    ),
+    ({ docs }) => {
+      const snapshots = docs.filter(
+        snapshot =>
+          snapshot.get('targetType') === targetType &&
+          !markedIds.has(snapshot.id),
+      );
+      if (snapshots.length > 0) {
+        snapshots.forEach(({ id }) => markedIds.add(id));
+        markSnapshotsRead(firebase, snapshots).catch(onError);
+      }
+    },
+    error => onError(classifyFirebaseError(error)),
   );
 }
 
@@ -109,9 +158,7 @@ export async function markAllNotificationsRead(
         queryUnreadNotifications(firebase, userId, MARK_READ_BATCH_SIZE),
       ),
     );
-    const batch = writeBatch(firebase.firestore);
-    docs.forEach(snapshot => batch.update(snapshot.ref, { read: true }));
-    await awaitResponse(batch.commit());
+    await markSnapshotsRead(firebase, docs);
     markedCount = docs.length;
   } while (markedCount === MARK_READ_BATCH_SIZE);
 }

@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  limit,
   orderBy,
   query,
   where,
@@ -89,6 +90,23 @@ export function createThreadListSource(
       unfilteredCacheKey: 'threadList',
     },
   };
+}
+
+/** Has one element if a lost-and-found thread has a message that the user has not read. */
+export function createUnreadThreadSource(
+  firebase: FirebaseClients,
+  userId: string,
+): ValueSource<Thread[]> {
+  return createQuerySource(
+    'unreadThread',
+    threadSchema,
+    query(
+      queryThreads(firebase, userId, null),
+      // A query takes one `array-contains`, and this field holds only the last message's recipient.
+      where('unreadUserIds', '==', [userId]),
+      limit(1),
+    ),
+  );
 }
 
 export function createThreadSource(

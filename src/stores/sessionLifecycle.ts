@@ -10,6 +10,7 @@ import { awaitResponse } from '../services/errors';
 import { removePushToken } from '../services/notificationService';
 import { createUserSource } from '../services/userService';
 import type { AppStores } from './appStores';
+import { GUEST_CACHE_SCOPE } from './cacheStore';
 import { UNKNOWN_OWNER_ID } from './drafts/parseStoredDraft';
 import type { SessionStore } from './sessionStore';
 
@@ -22,6 +23,8 @@ function closeSession(
   if (user) {
     setUser(null);
     stores.cacheStore.getState().removeScope(user.id);
+    // It holds what the same person searched for and opened before signing in.
+    stores.cacheStore.getState().removeScope(GUEST_CACHE_SCOPE);
     stores.photoCache.clearPhotos();
     fileSystem.deleteAllTemporaryFiles().catch(stores.reportError);
     localNotifications.cancelAllAlerts().catch(stores.reportError);

@@ -11,6 +11,8 @@ interface SessionState {
   devicePushToken: string | null;
   /** True from the removal of the profile until Firebase Auth has signed out. */
   isSigningOut: boolean;
+  /** The number of sessions that have ended since the app started. */
+  closedSessionCount: number;
   restoreUser(): Promise<void>;
   setUser(user: User | null): void;
 }
@@ -26,13 +28,18 @@ export function createSessionStore({
     user: null,
     devicePushToken: null,
     isSigningOut: false,
+    closedSessionCount: 0,
 
     async restoreUser() {
       set({ user: await loadPersistedValue(storage, STORAGE_KEY, userSchema) });
     },
 
     setUser(user) {
-      set({ user });
+      set(state => ({
+        user,
+        closedSessionCount:
+          state.closedSessionCount + (state.user && !user ? 1 : 0),
+      }));
       const storageWrite = user
         ? storage.setItem(STORAGE_KEY, JSON.stringify(user))
         : storage.removeItem(STORAGE_KEY);

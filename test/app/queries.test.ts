@@ -77,6 +77,7 @@ function listCitizenSources(firebase) {
     ),
     notifications.createInboxListSource(firebase, CITIZEN),
     notifications.createUnreadNotificationsSource(firebase, CITIZEN),
+    threads.createUnreadThreadSource(firebase, CITIZEN),
     posts.createOwnPostListSource(firebase, CITIZEN),
     publicComplaints.createComplaintSupportSource(
       firebase,

@@ -1,5 +1,6 @@
 import type { Scenario } from '../scenario';
 import { ADMIN_SCENARIOS } from './adminScenarios';
+import { CACHE_SCENARIOS } from './cacheScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
@@ -9,6 +10,8 @@ import { WIZARD_SCENARIOS } from './wizardScenarios';
 
 export const SCENARIOS: Scenario[] = [
   ...SIGN_IN_SCENARIOS,
+  // Precedes the scenarios that read citizen-a's messages and notifications.
+  ...CACHE_SCENARIOS,
   ...WIZARD_SCENARIOS,
   ...CITIZEN_SCENARIOS,
   ...TEXT_SCENARIOS,

@@ -55,6 +55,7 @@ function addOfficeCancellation(
   addNotification(context, writer, owner, {
     kind: 'appointment_cancelled',
     targetId: id,
+    targetTitle: appointment.serviceName,
     parameters: { localDate, localTime, reason },
   });
   addQueuedSms(context, writer, owner, {

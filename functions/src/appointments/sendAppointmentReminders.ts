@@ -44,6 +44,7 @@ async function sendReminder(
       id: getReminderNotificationId(appointment),
       kind: 'appointment_reminder',
       targetId: id,
+      targetTitle: appointment.serviceName,
       parameters: { localDate, localTime },
       isSilent: true,
     });

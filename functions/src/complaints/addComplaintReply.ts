@@ -68,11 +68,8 @@ export async function addComplaintReply(
       fields: { hasUnansweredReply: isOwner },
       event: { id: eventReference.id, kind: 'reply', text },
       ownerNotificationKind: isOwner ? undefined : 'complaint_replied',
-      // Consecutive replies of the owner notify the department once.
-      officerNotificationKind:
-        isOwner && !complaint.hasUnansweredReply
-          ? 'complaint_replied'
-          : undefined,
+      officerNotificationKind: isOwner ? 'complaint_replied' : undefined,
+      isFollowUp: complaint.hasUnansweredReply,
     });
   });
 }

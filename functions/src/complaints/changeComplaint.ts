@@ -4,6 +4,7 @@ import type { User } from '../../../domain/users/user';
 import { updateChangedFields } from '../database/changedFields';
 import type { AtomicWriter } from '../database/documents';
 import { addNotification } from '../notifications/addNotification';
+import { listUnreadRecipientIds } from '../notifications/listUnreadRecipientIds';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
 import { listOfficers } from '../users/listStaff';
@@ -23,6 +24,8 @@ export interface ComplaintChange {
   ownerNotificationKind?: NotificationKind;
   /** For the officers of the department that has the complaint after the change. */
   officerNotificationKind?: NotificationKind;
+  /** Skips each officer who has an unread notification about the complaint. */
+  isFollowUp?: boolean;
 }
 
 function applyChange(
@@ -44,7 +47,7 @@ function applyChange(
 async function notifyOwner(
   context: ServerContext,
   writer: AtomicWriter,
-  { id, refNo, userId }: Complaint,
+  { id, refNo, title, userId }: Complaint,
   { author, fields: { status }, ownerNotificationKind: kind }: ComplaintChange,
 ): Promise<void> {
   if (!kind) {
@@ -55,6 +58,7 @@ async function notifyOwner(
   addNotification(context, writer, owner, {
     kind,
     targetId: id,
+    targetTitle: title,
     parameters: { refNo, ...(status && { status }) },
     isSilent: isOwnAction,
     read: isOwnAction,
@@ -64,16 +68,23 @@ async function notifyOwner(
 async function notifyOfficers(
   context: ServerContext,
   writer: AtomicWriter,
-  { id, refNo, departmentId }: Complaint,
-  { officerNotificationKind: kind }: ComplaintChange,
+  { id, refNo, title, departmentId }: Complaint,
+  { officerNotificationKind: kind, isFollowUp }: ComplaintChange,
 ): Promise<void> {
   if (!kind) {
     return;
   }
-  for (const officer of await listOfficers(context, departmentId)) {
+  const [officers, skippedIds] = await Promise.all([
+    listOfficers(context, departmentId),
+    isFollowUp ? listUnreadRecipientIds(context, id) : null,
+  ]);
+  for (const officer of officers.filter(
+    user => !skippedIds?.includes(user.id),
+  )) {
     addNotification(context, writer, officer, {
       kind,
       targetId: id,
+      targetTitle: title,
       parameters: { refNo },
     });
   }

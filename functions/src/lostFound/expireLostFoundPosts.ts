@@ -24,6 +24,7 @@ async function expirePost(
     addNotification(context, transaction, owner, {
       kind: 'lost_found_post_expired',
       targetId: postSnapshot.id,
+      targetTitle: currentSnapshot.get('title'),
     });
   });
 }

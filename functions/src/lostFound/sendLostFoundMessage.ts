@@ -40,7 +40,7 @@ export async function sendLostFoundMessage(
     requireLostFoundThreadAccess(context.caller, thread);
     requireOpenThread(thread);
     const recipient = await requireRecipient(context, thread);
-    addMessage(context, transaction, {
+    await addMessage(context, transaction, {
       thread,
       recipient,
       usageSnapshot,

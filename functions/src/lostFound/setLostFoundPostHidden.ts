@@ -31,6 +31,7 @@ export async function setLostFoundPostHidden(
       addNotification(context, transaction, owner, {
         kind: 'lost_found_post_hidden',
         targetId: postId,
+        targetTitle: post.title,
         parameters: moderationReason ? { reason: moderationReason } : {},
       });
     }

@@ -89,7 +89,7 @@ export async function startLostFoundThread(
       );
     requireOpenThread(thread);
     const recipient = await requireRecipient(context, thread);
-    addMessage(context, transaction, {
+    await addMessage(context, transaction, {
       thread,
       recipient,
       usageSnapshot,

@@ -15,6 +15,7 @@ const NOTIFICATION_LIFETIME_MS = 180 * DAY_MS;
 export interface NewNotification {
   kind: NotificationKind;
   targetId: string;
+  targetTitle?: InboxNotification['targetTitle'];
   parameters?: NotificationParameters;
   /** With a fixed id, a second write of the same notification fails its commit. */
   id?: string;
@@ -33,7 +34,7 @@ export function addNotification(
     return;
   }
   const notifications = firestore.collection('notifications');
-  const { kind, parameters = {} } = newNotification;
+  const { kind, parameters = {}, targetTitle = null } = newNotification;
   const notification: InboxNotification = {
     id: notifications.doc().id,
     isSilent: false,
@@ -41,6 +42,7 @@ export function addNotification(
     ...newNotification,
     ...formatNotificationText(kind, parameters, recipient.language),
     parameters,
+    targetTitle,
     userId: recipient.id,
     targetType: TARGET_TYPE_BY_KIND[kind],
     createdAt: now,

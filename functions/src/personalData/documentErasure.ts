@@ -12,6 +12,7 @@ import {
 } from '../complaints/complaintAccess';
 import { deleteEachDocument } from '../database/bulkWrites';
 import { parseDocument } from '../database/documents';
+import { processEachDocument } from '../database/processQueryInPages';
 import { deleteAttachmentObjects } from '../media/attachments';
 import type { ServerContext } from '../runtime/context';
 import { listReferencingOwnerIds } from '../storage/ownerDocuments';
@@ -88,9 +89,16 @@ export async function anonymiseAppointment(
 /** A ticket's thread is the user's alone. A post's thread stays readable for the other person. */
 export async function eraseThread(
   thread: QueryDocumentSnapshot,
-  _context: ServerContext,
+  { firestore }: ServerContext,
   userId: string,
 ): Promise<void> {
+  if (thread.get('ownerId') === userId) {
+    // The enquirer's or the admins' notifications copy the post's title or the ticket's subject.
+    await processEachDocument(
+      firestore.collection('notifications').where('targetId', '==', thread.id),
+      ({ ref }) => ref.update({ targetTitle: null }),
+    );
+  }
   if (thread.get('contextType') === 'ticket') {
     await deleteEachDocument(thread.ref.collection('messages'));
     await thread.ref.delete();

@@ -1,9 +1,12 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
 import type { addSupportTicketReplyContract } from '../../../domain/supportTickets/contracts';
+import type { SupportTicket } from '../../../domain/supportTickets/supportTicket';
 import { threadSchema } from '../../../domain/threads/thread';
 import { parseDocument } from '../database/documents';
 import { addNotification } from '../notifications/addNotification';
+import { listUnreadRecipientIds } from '../notifications/listUnreadRecipientIds';
 import { getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { addMessage, MESSAGE_QUOTA } from '../threads/addMessage';
@@ -14,6 +17,25 @@ import {
 import { findActiveUser } from '../users/findActiveUser';
 import { listAdmins } from '../users/listStaff';
 import { getTicketReference, requireTicketAccess } from './ticketDocuments';
+
+/** A follow-up on an open ticket skips each admin whose last notification about it is unread. */
+async function notifyAdmins(
+  context: CallerContext,
+  transaction: Transaction,
+  { id, status, subject }: SupportTicket,
+): Promise<void> {
+  const [admins, skippedIds] = await Promise.all([
+    listAdmins(context),
+    status === 'open' ? listUnreadRecipientIds(context, id) : null,
+  ]);
+  for (const admin of admins.filter(user => !skippedIds?.includes(user.id))) {
+    addNotification(context, transaction, admin, {
+      kind: 'support_ticket_replied',
+      targetId: id,
+      targetTitle: subject,
+    });
+  }
+}
 
 export async function addSupportTicketReply(
   context: CallerContext,
@@ -42,7 +64,7 @@ export async function addSupportTicketReply(
       throw new RefusalError('ticket-closed', `ticketId=${ticketId} is closed`);
     }
     const isOwner = ticket.userId === caller.id;
-    addMessage(context, transaction, {
+    await addMessage(context, transaction, {
       thread: parseDocument(threadSchema, threadSnapshot),
       recipient: isOwner ? null : await findActiveUser(context, ticket.userId),
       usageSnapshot,
@@ -54,14 +76,8 @@ export async function addSupportTicketReply(
       updatedAt: now,
     });
 
-    // The admins already have a notification for a ticket that is still open.
-    if (isOwner && ticket.status === 'answered') {
-      for (const admin of await listAdmins(context)) {
-        addNotification(context, transaction, admin, {
-          kind: 'support_ticket_replied',
-          targetId: ticketId,
-        });
-      }
+    if (isOwner) {
+      await notifyAdmins(context, transaction, ticket);
     }
   });
 }

@@ -30,6 +30,7 @@ export async function closeSupportTicket(
       addNotification(context, transaction, owner, {
         kind: 'support_ticket_closed',
         targetId: ticketId,
+        targetTitle: ticket.subject,
       });
     }
   });

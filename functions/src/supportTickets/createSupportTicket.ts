@@ -69,7 +69,7 @@ async function commitTicket(
 
     consumeRateLimit(context, transaction, TICKET_QUOTA, ticketUsageSnapshot);
     transaction.create(ticketSnapshot.ref, ticket);
-    addMessage(context, transaction, {
+    await addMessage(context, transaction, {
       ...firstMessage,
       thread: buildTicketThread(ticket),
       recipient: null,
@@ -79,6 +79,7 @@ async function commitTicket(
       addNotification(context, transaction, admin, {
         kind: 'support_ticket_opened',
         targetId: ticket.id,
+        targetTitle: ticket.subject,
       });
     }
   });

@@ -12,6 +12,7 @@ import {
   addNotification,
   type NewNotification,
 } from '../notifications/addNotification';
+import { listUnreadRecipientIds } from '../notifications/listUnreadRecipientIds';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { getMessageReference, getThreadReference } from './threadReferences';
@@ -33,9 +34,28 @@ interface NewMessage extends MessageInput {
 }
 
 function buildMessageNotification(thread: Thread, id: string): NewNotification {
-  return thread.contextType === 'lostfound'
-    ? { id, kind: 'lost_found_message', targetId: thread.id }
-    : { id, kind: 'support_ticket_replied', targetId: thread.contextId };
+  return {
+    id,
+    kind:
+      thread.contextType === 'lostfound'
+        ? 'lost_found_message'
+        : 'support_ticket_replied',
+    // A ticket and its thread have the same id.
+    targetId: thread.id,
+    targetTitle: thread.contextTitle,
+  };
+}
+
+/** The recipient can mark the notification read without opening the thread. */
+async function hasUnreadNotification(
+  context: CallerContext,
+  thread: Thread,
+  recipient: User,
+): Promise<boolean> {
+  return (
+    isThreadUnread(thread, recipient.id) &&
+    (await listUnreadRecipientIds(context, thread.id)).includes(recipient.id)
+  );
 }
 
 /** Deletes the thread's previous notification, so that a conversation occupies one inbox row. */
@@ -60,12 +80,12 @@ function replaceNotification(
   return { ...thread.notificationIds, [recipient.id]: notificationId };
 }
 
-/** Writes the caller's message and its thread. Only the recipient's first unread message notifies them. */
-export function addMessage(
+/** Writes the caller's message and its thread. It notifies the recipient unless their last notification is unread. */
+export async function addMessage(
   context: CallerContext,
   transaction: Transaction,
   { thread, recipient, usageSnapshot, requestId, text }: NewMessage,
-): void {
+): Promise<void> {
   const { caller, now } = context;
   // One admin can have to answer every ticket of the day.
   if (caller.role !== 'admin' || thread.contextType !== 'ticket') {
@@ -84,7 +104,7 @@ export function addMessage(
   transaction.create(messageReference, message);
 
   const notificationIds =
-    recipient && !isThreadUnread(thread, recipient.id)
+    recipient && !(await hasUnreadNotification(context, thread, recipient))
       ? replaceNotification(context, transaction, thread, recipient)
       : thread.notificationIds;
   const updatedThread: Thread = {

@@ -10,13 +10,13 @@ import type { ListItemProps } from '../../components/list/PagedList';
 import type { ChipAppearance } from '../../components/StatusChip';
 import UnreadRow from '../../components/UnreadRow';
 import UserText from '../../components/UserText';
-import { useAccountName } from '../../hooks/useAccountName';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { markNotificationRead } from '../../services/notificationService';
 import { useStores } from '../../stores/StoresContext';
+import { useTargetTitle } from './useTargetTitle';
 
 const APPEARANCE_BY_TARGET_TYPE: Record<
   NotificationTargetType,
@@ -40,11 +40,9 @@ export default function InboxRow({
   const { firebase } = useDependencies();
   const { reportError } = useStores();
   const openTarget = useOpenTarget();
-  const { id, kind, parameters, read, targetType, targetId } = notification;
-  const accountName = useAccountName(
-    targetType === 'staffAccount' ? targetId : null,
-  );
-  const detail = parameters?.reason || accountName;
+  const { id, kind, parameters, read, targetType } = notification;
+  const targetTitle = useTargetTitle(notification);
+  const reason = parameters?.reason;
   const { title, body } =
     isNotificationKind(kind) && parameters
       ? formatNotificationText(kind, parameters, language)
@@ -65,8 +63,11 @@ export default function InboxRow({
       isUnread={!read}
       onPress={openNotification}
     >
+      {targetTitle ? (
+        <UserText numberOfLines={2}>{targetTitle}</UserText>
+      ) : null}
       <AppText variant="secondary">{body}</AppText>
-      {detail ? <UserText variant="secondary">{detail}</UserText> : null}
+      {reason ? <UserText variant="secondary">{reason}</UserText> : null}
     </UnreadRow>
   );
 }

@@ -6,7 +6,6 @@ import {
 } from '../../../domain/lostFound/lostFoundPost';
 import FloatingAddButton from '../../components/FloatingAddButton';
 import SearchField from '../../components/form/SearchField';
-import IconButton from '../../components/IconButton';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ListHeader from '../../components/list/ListHeader';
 import PagedList from '../../components/list/PagedList';
@@ -18,6 +17,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createOpenPostListSource } from '../../services/lostFoundService';
 import PostCard from './PostCard';
+import ThreadListButton from './ThreadListButton';
 
 export default function LostFoundScreen(): ReactNode {
   const { t } = useLocale();
@@ -38,15 +38,7 @@ export default function LostFoundScreen(): ReactNode {
     <ScreenLayout
       title={t('lostFound.title')}
       color="background"
-      action={
-        <IconButton
-          icon="chatbubbles-outline"
-          label={t('threads.title')}
-          onPress={() =>
-            requireSignIn(() => navigation.navigate('ThreadList', {}))
-          }
-        />
-      }
+      action={<ThreadListButton />}
     >
       <TopTabs
         options={POST_TYPES.map(value => ({

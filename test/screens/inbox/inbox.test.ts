@@ -15,7 +15,7 @@ function waitForProfile(expectedFields) {
   );
 }
 
-test('a notification opens its complaint and becomes read', async () => {
+test('a notification opens its complaint and marks every notification about it read', async () => {
   await seedComplaintWithStatus(server, 'in_progress');
   await launchApp('citizen-a');
 
@@ -23,7 +23,7 @@ test('a notification opens its complaint and becomes read', async () => {
   await screen.findByText('Timeline');
   await pressControls('Go back', 'Go back');
 
-  expect(await findControl('Notifications, 1 unread')).toBeOnTheScreen();
+  expect(await findControl('Notifications')).toBeOnTheScreen();
 });
 
 test('"Mark all as read" clears every unread marker', async () => {

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useIsInBackground } from '../hooks/useIsInBackground';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useRemoteValue } from '../hooks/useRemoteValue';
+import { useOptionalUser } from '../hooks/useSession';
+import { useDependencies } from '../platform/DependenciesContext';
+import {
+  createUnreadNotificationsSource,
+  keepTargetRead,
+  MAX_UNREAD_BADGE_COUNT,
+} from '../services/notificationService';
+import { useStores } from '../stores/StoresContext';
+import { getRouteTarget, type AppRoute } from './getRouteTarget';
+
+function useTopRoute(): AppRoute | undefined {
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => navigation.addListener('state', onChange),
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const routes = navigation.getState()?.routes ?? [];
+    return routes[routes.length - 1] as AppRoute | undefined;
+  });
+}
+
+/** Marks the notifications about the visible screen read, however it was opened, and those that arrive while it is visible. */
+export function useMarkVisibleTargetRead(): void {
+  const { firebase } = useDependencies();
+  const { reportError } = useStores();
+  const userId = useOptionalUser()?.id;
+  const isOnline = useIsOnline();
+  const isInBackground = useIsInBackground();
+  const route = useTopRoute();
+  const { targetType, targetId } = (route && getRouteTarget(route)) ?? {};
+  const unreadNotifications =
+    useRemoteValue(
+      userId ? createUnreadNotificationsSource(firebase, userId) : null,
+    ).value ?? [];
+  // The badge's listener is open anyway, so a target with nothing unread costs no read.
+  const canHaveUnread =
+    unreadNotifications.length > MAX_UNREAD_BADGE_COUNT ||
+    unreadNotifications.some(
+      notification => notification.targetId === targetId,
+    );
+  const isActive = canHaveUnread && isOnline && !isInBackground;
+
+  useEffect(
+    () =>
+      isActive && userId && targetType && targetId
+        ? keepTargetRead(
+            firebase,
+            userId,
+            { targetType, targetId },
+            reportError,
+          )
+        : undefined,
+    [isActive, firebase, userId, targetType, targetId, reportError],
+  );
+}

@@ -15,6 +15,7 @@ const COMMON_REFUSAL_REASONS = [
   'account-suspended',
   'invalid-input',
   'not-found',
+  'edit-conflict',
   'rate-limited',
   'server-error',
   'service-not-open',

@@ -45,6 +45,16 @@ async function findControl(
   ).last();
 }
 
+/** Sends no position, like a screen reader, because two immediate clicks at one position are a double tap. */
+async function activateControl(control: Locator): Promise<void> {
+  // Waits until the control is enabled, stationary and uncovered.
+  await control.click({ trial: true });
+  await control.evaluate((element: HTMLElement) => {
+    document.querySelector<HTMLElement>(':focus')?.blur();
+    element.click();
+  });
+}
+
 async function waitUntilIdle(page: Page): Promise<void> {
   await page
     .locator(
@@ -72,8 +82,7 @@ export function createScenarioDriver(
     language,
     t: createI18n(language).t,
     async press(label) {
-      const control = await findControl(page, PRESSABLE_ROLES, label);
-      await control.click();
+      await activateControl(await findControl(page, PRESSABLE_ROLES, label));
     },
     async fill(label, text) {
       const input = await findControl(page, INPUT_ROLES, label);

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 import type { Language } from '../language';
 import { attachmentSchema } from '../media/attachment';
+import { revisionSchema } from '../revision';
 import type { User } from '../users/user';
 
 export const ANNOUNCEMENT_TYPES = ['news', 'service'] as const;
@@ -25,6 +26,7 @@ export const announcementSchema = z.object({
   authorId: z.string().nullable(),
   publishedAt: dateTimeSchema,
   updatedAt: dateTimeSchema,
+  ...revisionSchema.shape,
 });
 
 export type Announcement = z.infer<typeof announcementSchema>;

@@ -5,6 +5,7 @@ import {
 } from '../callableContract';
 import { documentIdSchema, requestIdSchema } from '../identifiers';
 import { photoInputSchema } from '../media/attachment';
+import { editPreconditionSchema } from '../revision';
 import {
   createMultilineTextSchema,
   createOptionalTextSchema,
@@ -59,6 +60,7 @@ export const updateAnnouncementContract = {
   allowedRoles: ['officer', 'admin'],
   inputSchema: announcementContentSchema.safeExtend({
     announcementId: documentIdSchema,
+    ...editPreconditionSchema.shape,
   }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { documentIdSchema } from '../identifiers';
 import { localDateSchema } from '../localDate';
+import { revisionSchema } from '../revision';
 import {
   createSingleLineTextSchema,
   type LengthRange,
@@ -18,6 +19,7 @@ export const officeClosureSchema = z.object({
   startDate: z.string(),
   endDate: z.string(),
   reason: z.string(),
+  ...revisionSchema.shape,
 });
 
 export type OfficeClosure = z.infer<typeof officeClosureSchema>;

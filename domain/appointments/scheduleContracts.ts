@@ -4,6 +4,7 @@ import {
   type AuthenticatedCallableContract,
 } from '../callableContract';
 import { documentIdSchema } from '../identifiers';
+import { editPreconditionSchema } from '../revision';
 import { appointmentSchema } from './appointment';
 import { officeClosureFormSchema } from './officeClosure';
 import { serviceFormSchema, serviceIdSchema } from './service';
@@ -34,7 +35,10 @@ const isConfirmedSchema = z.boolean().nullish();
 export const saveServiceContract = {
   name: 'saveService',
   allowedRoles: ['admin'],
-  inputSchema: serviceFormSchema.extend({ serviceId: serviceIdSchema }),
+  inputSchema: serviceFormSchema.extend({
+    serviceId: serviceIdSchema,
+    ...editPreconditionSchema.shape,
+  }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 
@@ -52,6 +56,7 @@ export const saveSlotTemplateContract = {
     templateId: documentIdSchema,
     serviceId: serviceIdSchema,
     isConfirmed: isConfirmedSchema,
+    ...editPreconditionSchema.shape,
   }),
   resultSchema: scheduleChangeResultSchema,
 } satisfies AuthenticatedCallableContract;
@@ -74,6 +79,7 @@ export const saveOfficeClosureContract = {
   inputSchema: officeClosureFormSchema.safeExtend({
     closureId: documentIdSchema,
     isConfirmed: isConfirmedSchema,
+    ...editPreconditionSchema.shape,
   }),
   resultSchema: scheduleChangeResultSchema,
 } satisfies AuthenticatedCallableContract;

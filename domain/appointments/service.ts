@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Department } from '../catalogue/catalogue';
 import { bilingualNameShape } from '../catalogue/contracts';
 import { documentIdSchema } from '../identifiers';
+import { revisionSchema } from '../revision';
 
 const SLOT_MINUTES_RANGE = { min: 5, max: 240 };
 const SLOT_CAPACITY_RANGE = { min: 1, max: 100 };
@@ -18,6 +19,7 @@ export const serviceSchema = z.object({
   slotMinutes: z.number(),
   capacityPerSlot: z.number(),
   active: z.boolean(),
+  ...revisionSchema.shape,
 });
 
 export type Service = z.infer<typeof serviceSchema>;

@@ -4,6 +4,7 @@ import {
   getWeekdayIndex,
   localDateSchema,
 } from '../localDate';
+import { revisionSchema } from '../revision';
 import { localTimeSchema } from './timeOfDay';
 
 /** Bounds the documents that `listAvailableSlots` and each booking read. */
@@ -23,6 +24,7 @@ export const slotTemplateSchema = z.object({
   /** Inclusive local dates. Null leaves that end of the range open. */
   validFrom: z.string().nullable(),
   validTo: z.string().nullable(),
+  ...revisionSchema.shape,
 });
 
 export type SlotTemplate = z.infer<typeof slotTemplateSchema>;

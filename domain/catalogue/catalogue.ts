@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { revisionSchema } from '../revision';
 
 export const DEPARTMENT_ICONS = [
   'general',
@@ -23,6 +24,7 @@ export const departmentSchema = z.object({
   nameEn: z.string(),
   icon: z.enum(DEPARTMENT_ICONS).catch('general'),
   active: z.boolean(),
+  ...revisionSchema.shape,
 });
 
 export type Department = z.infer<typeof departmentSchema>;
@@ -36,6 +38,7 @@ export const categorySchema = z.object({
   /** Working days from submission to the due date. */
   targetWorkingDays: z.number().default(DEFAULT_TARGET_WORKING_DAYS),
   active: z.boolean().default(true),
+  ...revisionSchema.shape,
 });
 
 export type Category = z.infer<typeof categorySchema>;

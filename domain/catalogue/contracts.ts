@@ -4,6 +4,7 @@ import {
   type AuthenticatedCallableContract,
 } from '../callableContract';
 import { documentIdSchema } from '../identifiers';
+import { editPreconditionSchema } from '../revision';
 import {
   createSingleLineTextSchema,
   type LengthRange,
@@ -27,6 +28,7 @@ export const saveDepartmentContract = {
     ...bilingualNameShape,
     icon: z.enum(DEPARTMENT_ICONS).default('general'),
     active: z.boolean(),
+    ...editPreconditionSchema.shape,
   }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
@@ -51,6 +53,7 @@ export const saveCategoryContract = {
       .max(MAX_TARGET_WORKING_DAYS)
       .default(DEFAULT_TARGET_WORKING_DAYS),
     active: z.boolean(),
+    ...editPreconditionSchema.shape,
   }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

@@ -7,6 +7,7 @@ import { coordinatesSchema } from '../geography/coordinates';
 import { documentIdSchema, requestIdSchema } from '../identifiers';
 import { localDateSchema } from '../localDate';
 import { photoInputSchema } from '../media/attachment';
+import { editPreconditionSchema } from '../revision';
 import { hasLetterOrDigit } from '../text/normalisation';
 import {
   createMultilineTextSchema,
@@ -57,7 +58,10 @@ export const createLostFoundPostContract = {
 export const updateLostFoundPostContract = {
   name: 'updateLostFoundPost',
   allowedRoles: ['citizen'],
-  inputSchema: postContentSchema.extend({ postId: documentIdSchema }),
+  inputSchema: postContentSchema.extend({
+    postId: documentIdSchema,
+    ...editPreconditionSchema.shape,
+  }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 import { attachmentSchema } from '../media/attachment';
+import { revisionSchema } from '../revision';
 import { itemCategorySchema } from './itemCategory';
 
 export const POST_TYPES = ['lost', 'found'] as const;
@@ -31,6 +32,7 @@ export const lostFoundPostSchema = z.object({
   moderationReason: z.string().nullable(),
   createdAt: dateTimeSchema,
   updatedAt: dateTimeSchema,
+  ...revisionSchema.shape,
 });
 
 export type LostFoundPost = z.infer<typeof lostFoundPostSchema>;

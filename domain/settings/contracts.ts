@@ -6,6 +6,7 @@ import {
 } from '../callableContract';
 import { bilingualNameShape } from '../catalogue/contracts';
 import { coordinatesSchema } from '../geography/coordinates';
+import { editPreconditionSchema } from '../revision';
 import {
   convertToLatinDigits,
   removeInvisibleCharacters,
@@ -84,6 +85,9 @@ export const updateSettingsContract = {
   allowedRoles: ['admin'],
   inputSchema: settingsInputSchema
     .partial()
-    .refine(changes => Object.keys(changes).length > 0),
+    .extend(editPreconditionSchema.shape)
+    .refine(input =>
+      Object.keys(input).some(key => key in settingsInputSchema.shape),
+    ),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { coordinatesSchema } from '../geography/coordinates';
+import { revisionSchema } from '../revision';
 import { updatePolicySchema } from './updatePolicy';
 
 /** `settings/public`: everything that is particular to one governorate. */
@@ -19,6 +20,7 @@ export const publicSettingsSchema = z.object({
   contactEmail: z.string().nullable().default(null),
   emergencyPhone: z.string(),
   ...updatePolicySchema.shape,
+  ...revisionSchema.shape,
 });
 
 export type PublicSettings = z.infer<typeof publicSettingsSchema>;

@@ -5,6 +5,7 @@ import {
   type AuthenticatedCallableContract,
 } from '../callableContract';
 import { documentIdSchema, requestIdSchema } from '../identifiers';
+import { editPreconditionSchema } from '../revision';
 import { ROLES, roleSchema } from './user';
 
 /** `role: 'citizen'` revokes a staff role. */
@@ -17,6 +18,7 @@ export const setStaffRoleContract = {
       phone: z.string().min(1).max(64),
       role: roleSchema,
       departmentId: documentIdSchema.nullish(),
+      ...editPreconditionSchema.shape,
     })
     .refine(({ role, departmentId }) => role !== 'officer' || departmentId, {
       path: ['departmentId'],

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 import { languageSchema } from '../language';
 import { notificationPreferencesSchema } from '../notifications/notificationPreferences';
+import { revisionSchema } from '../revision';
 import {
   createSingleLineTextSchema,
   type LengthRange,
@@ -39,6 +40,8 @@ export const userSchema = z.object({
   /** Sessions that started earlier last only while the user is a citizen. */
   staffRoleRevokedAtMs: z.number().default(0),
   createdAt: dateTimeSchema,
+  // Only a change of role or department is a revision.
+  ...revisionSchema.shape,
 });
 
 export type User = z.infer<typeof userSchema>;

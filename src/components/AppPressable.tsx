@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { ignoreSecondTap } from './ignoreSecondTap';
 
 interface AppPressableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -21,7 +22,7 @@ export default function AppPressable({
     <Pressable
       role="button"
       {...pressableProps}
-      onPress={() => onPress()}
+      onPress={ignoreSecondTap(onPress)}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

@@ -8,6 +8,7 @@ interface FormSubmission {
   isPending: boolean;
   /** A failure that belongs to no field. */
   errorText: string | null;
+  clearError(): void;
 }
 
 /** Validates and sends a form. A refusal that names one of its fields is shown at that field. */
@@ -38,5 +39,10 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     form.handleSubmit(values => execute(values))();
   }
 
-  return { submitForm, isPending, errorText };
+  return {
+    submitForm,
+    isPending,
+    errorText,
+    clearError: () => setErrorText(null),
+  };
 }

@@ -23,6 +23,19 @@ export function createUserSource(
   return createDocumentSource(doc(firestore, 'users', userId), userSchema);
 }
 
+/** Emits null once the account is deleted or its staff role is revoked. */
+export function createStaffMemberSource(
+  { firestore }: FirebaseClients,
+  userId: string,
+): ValueSource<User | null> {
+  return createDocumentSource(
+    doc(firestore, 'users', userId),
+    userSchema.transform(user =>
+      user.deleted || user.role === 'citizen' ? null : user,
+    ),
+  );
+}
+
 export function updateProfile(
   { firestore }: FirebaseClients,
   userId: string,

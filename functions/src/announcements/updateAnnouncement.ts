@@ -4,8 +4,13 @@ import type { updateAnnouncementContract } from '../../../domain/announcements/c
 import type { CallableInput } from '../../../domain/callableContract';
 import type { Attachment } from '../../../domain/media/attachment';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { hasChangedFields } from '../database/changedFields';
 import { parseDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
+import {
+  omitPrecondition,
+  requireExpectedRevision,
+} from '../database/revisions';
 import { deleteAttachmentObjects } from '../media/attachments';
 import { reconcileAttachments } from '../media/reconcileAttachments';
 import type { CallerContext } from '../runtime/context';
@@ -24,14 +29,14 @@ type Input = CallableInput<typeof updateAnnouncementContract>;
 async function writeAnnouncementUpdate(
   context: CallerContext,
   transaction: Transaction,
-  { announcementId, ...content }: Input,
+  input: Input,
 ): Promise<Attachment[]> {
   const { caller, now } = context;
+  const { announcementId, ...content } = omitPrecondition(input);
   const reference = getAnnouncementReference(context, announcementId);
-  const announcement = parseDocument(
-    announcementSchema,
-    await transaction.get(reference),
-  );
+  const snapshot = await transaction.get(reference);
+  const nextRevision = requireExpectedRevision(snapshot, input);
+  const announcement = parseDocument(announcementSchema, snapshot);
   requireAnnouncementAccess(caller, announcement);
   const departmentId = resolveDepartmentId(caller, content.departmentId);
   if (departmentId !== announcement.departmentId) {
@@ -44,12 +49,11 @@ async function writeAnnouncementUpdate(
     { ownerType: 'announcement', ownerId: announcementId },
   );
 
-  transaction.update(reference, {
-    ...content,
-    departmentId,
-    attachments,
-    updatedAt: now,
-  });
+  const fields = { ...content, departmentId, attachments };
+  if (!hasChangedFields(snapshot, fields)) {
+    return [];
+  }
+  transaction.update(reference, { ...fields, ...nextRevision, updatedAt: now });
   addAuditEntry(context, transaction, {
     action: 'updated',
     targetType: 'announcement',

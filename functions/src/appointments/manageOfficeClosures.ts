@@ -11,6 +11,7 @@ import {
   saveAuditedDocument,
 } from '../audit/auditedWrites';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
+import { requireExpectedRevision } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 import { createClosurePredicate } from './affectedAppointments';
 import { applyScheduleChange } from './applyScheduleChange';
@@ -43,6 +44,7 @@ export function saveOfficeClosure(
     const snapshot = await transaction.get(
       context.firestore.doc(`officeClosures/${closureId}`),
     );
+    const nextRevision = requireExpectedRevision(snapshot, input);
     const services = await buildClosedServicesQuery(context, closure).get();
     return {
       cause: { type: 'closure', closure },
@@ -50,6 +52,7 @@ export function saveOfficeClosure(
       serviceSnapshots: services.docs,
       writeChange: () =>
         saveAuditedDocument(context, transaction, snapshot, closure, {
+          nextRevision,
           targetType: 'officeClosure',
           details,
         }),

@@ -11,6 +11,10 @@ import {
 } from '../audit/auditedWrites';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
 import { requireUnchanged } from '../database/optimisticWrites';
+import {
+  omitPrecondition,
+  requireExpectedRevision,
+} from '../database/revisions';
 import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import type { CallerContext } from '../runtime/context';
 import { buildTemplatesQuery } from './scheduleQueries';
@@ -18,9 +22,10 @@ import { buildTemplatesQuery } from './scheduleQueries';
 /** Never cancels a booking: a change applies to later bookings only. */
 export function saveService(
   context: CallerContext,
-  { serviceId, ...fields }: CallableInput<typeof saveServiceContract>,
+  input: CallableInput<typeof saveServiceContract>,
 ): Promise<void> {
   const { firestore } = context;
+  const { serviceId, ...fields } = omitPrecondition(input);
   const service: Service = { ...fields, id: serviceId };
   const { departmentId, slotMinutes, capacityPerSlot, active } = service;
   return runOptimisticTransaction(firestore, async transaction => {
@@ -29,6 +34,7 @@ export function saveService(
       firestore.doc(`services/${serviceId}`).get(),
       transaction.get(firestore.doc(`departments/${departmentId}`)),
     ]);
+    const nextRevision = requireExpectedRevision(serviceSnapshot, input);
     requireExistingDepartment(departmentSnapshot);
     // Appointments copy the department, which scopes their codes, closures and officers.
     if (
@@ -45,6 +51,7 @@ export function saveService(
       requireUnchanged(transaction, serviceSnapshot);
     }
     saveAuditedDocument(context, transaction, serviceSnapshot, service, {
+      nextRevision,
       targetType: 'service',
       details: { departmentId, slotMinutes, capacityPerSlot, active },
     });

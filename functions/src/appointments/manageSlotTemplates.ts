@@ -18,6 +18,7 @@ import {
   saveAuditedDocument,
 } from '../audit/auditedWrites';
 import { parseDocument, parseDocuments } from '../database/documents';
+import { requireExpectedRevision } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 import {
   buildOpeningHoursCause,
@@ -107,12 +108,14 @@ export function saveSlotTemplate(
       context,
       input,
     );
+    const nextRevision = requireExpectedRevision(templateSnapshot, input);
     requireCompatibleTemplate(template, otherTemplates);
     return {
       ...scope,
       isAffected: createOpeningHoursPredicate([...otherTemplates, template]),
       writeChange: () =>
         saveAuditedDocument(context, transaction, templateSnapshot, template, {
+          nextRevision,
           targetType: 'slotTemplate',
           details: { ...fields, weekdays: weekdays.join(',') },
         }),

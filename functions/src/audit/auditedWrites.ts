@@ -4,24 +4,29 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import type { AuditEntry } from '../../../domain/audit/auditEntry';
-import { saveDocument } from '../database/changedFields';
+import type { RevisionFields } from '../../../domain/revision';
+import { hasChangedFields, saveDocument } from '../database/changedFields';
 import type { CallerContext } from '../runtime/context';
 import { addAuditEntry } from './addAuditEntry';
 
 type AuditDescription = Pick<AuditEntry, 'targetType'> &
   Partial<Pick<AuditEntry, 'details'>>;
 
-/** Writes nothing and returns false when `snapshot` already holds `data`, so that a repeated call adds no audit entry. */
+/** Writes nothing and returns false when `snapshot` already holds `data`, so that a repeated call adds no revision or audit entry. */
 export function saveAuditedDocument(
   context: CallerContext,
   transaction: Transaction,
   snapshot: DocumentSnapshot,
   data: DocumentData,
-  description: AuditDescription,
+  {
+    nextRevision,
+    ...description
+  }: AuditDescription & { nextRevision: RevisionFields },
 ): boolean {
-  if (!saveDocument(transaction, snapshot, data)) {
+  if (!hasChangedFields(snapshot, data)) {
     return false;
   }
+  saveDocument(transaction, snapshot, { ...data, ...nextRevision });
   addAuditEntry(context, transaction, {
     ...description,
     action: snapshot.exists ? 'updated' : 'created',

@@ -6,21 +6,27 @@ import type {
 } from '../../../domain/catalogue/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import { saveAuditedDocument } from '../audit/auditedWrites';
+import {
+  omitPrecondition,
+  requireExpectedRevision,
+} from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 import { deleteUnusedDocument } from './deleteUnusedDocument';
 import { requireExistingDepartment } from './departmentGuards';
 
 export async function saveCategory(
   context: CallerContext,
-  { categoryId, ...fields }: CallableInput<typeof saveCategoryContract>,
+  input: CallableInput<typeof saveCategoryContract>,
 ): Promise<void> {
   const { firestore } = context;
+  const { categoryId, ...fields } = omitPrecondition(input);
   const { departmentId, active, targetWorkingDays } = fields;
   await firestore.runTransaction(async transaction => {
     const [categorySnapshot, departmentSnapshot] = await transaction.getAll(
       firestore.doc(`categories/${categoryId}`),
       firestore.doc(`departments/${departmentId}`),
     );
+    const nextRevision = requireExpectedRevision(categorySnapshot, input);
     requireExistingDepartment(departmentSnapshot);
     // Complaints store both ids, so a category cannot move to another department.
     if (
@@ -35,6 +41,7 @@ export async function saveCategory(
     }
     const category: Category = { id: categoryId, ...fields };
     saveAuditedDocument(context, transaction, categorySnapshot, category, {
+      nextRevision,
       targetType: 'category',
       details: { active, targetWorkingDays },
     });

@@ -7,6 +7,10 @@ import type {
 import type { RefusalReason } from '../../../domain/refusal';
 import { saveAuditedDocument } from '../audit/auditedWrites';
 import { deleteEachDocument } from '../database/bulkWrites';
+import {
+  omitPrecondition,
+  requireExpectedRevision,
+} from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 import { deleteUnusedDocument } from './deleteUnusedDocument';
 
@@ -21,15 +25,17 @@ const REASON_BY_DEPENDENT_COLLECTION: Record<string, RefusalReason> = {
 
 export async function saveDepartment(
   context: CallerContext,
-  { departmentId, ...fields }: CallableInput<typeof saveDepartmentContract>,
+  input: CallableInput<typeof saveDepartmentContract>,
 ): Promise<void> {
   const { firestore } = context;
+  const { departmentId, ...fields } = omitPrecondition(input);
   await firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(
       firestore.doc(`departments/${departmentId}`),
     );
     const department: Department = { id: departmentId, ...fields };
     saveAuditedDocument(context, transaction, snapshot, department, {
+      nextRevision: requireExpectedRevision(snapshot, input),
       targetType: 'department',
       details: { active: fields.active },
     });

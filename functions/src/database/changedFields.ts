@@ -6,6 +6,22 @@ import type {
 import { isDeepStrictEqual } from 'node:util';
 import type { AtomicWriter } from './documents';
 
+function listChangedEntries(
+  currentValue: DocumentData,
+  fields: DocumentData,
+): [string, unknown][] {
+  return Object.entries(fields).filter(
+    ([key, value]) => !isDeepStrictEqual(value, currentValue[key]),
+  );
+}
+
+export function hasChangedFields(
+  snapshot: DocumentSnapshot,
+  fields: DocumentData,
+): boolean {
+  return listChangedEntries(snapshot.data() ?? {}, fields).length > 0;
+}
+
 /**
  * Writes only the `fields` that differ from `currentValue`, so that a stored field
  * which this version does not know is kept. Returns whether any differs.
@@ -16,9 +32,7 @@ export function updateChangedFields<Value extends DocumentData>(
   currentValue: Value,
   fields: Partial<Value>,
 ): boolean {
-  const changedEntries = Object.entries(fields).filter(
-    ([key, value]) => !isDeepStrictEqual(value, currentValue[key]),
-  );
+  const changedEntries = listChangedEntries(currentValue, fields);
   if (changedEntries.length > 0) {
     writer.update(reference, Object.fromEntries(changedEntries));
   }

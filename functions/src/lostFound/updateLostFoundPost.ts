@@ -2,6 +2,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import type { updateLostFoundPostContract } from '../../../domain/lostFound/contracts';
 import type { Attachment } from '../../../domain/media/attachment';
+import {
+  omitPrecondition,
+  requireExpectedRevision,
+} from '../database/revisions';
 import { deleteAttachmentObjects } from '../media/attachments';
 import { reconcileAttachments } from '../media/reconcileAttachments';
 import type { CallerContext } from '../runtime/context';
@@ -21,13 +25,15 @@ type Input = CallableInput<typeof updateLostFoundPostContract>;
 async function writePostUpdate(
   context: CallerContext,
   transaction: Transaction,
-  { postId, ...content }: Input,
+  input: Input,
 ): Promise<Attachment[]> {
+  const { postId, ...content } = omitPrecondition(input);
   const [settings, postSnapshot, threads] = await Promise.all([
     loadPublicSettings(context),
     transaction.get(getPostReference(context, postId)),
     transaction.get(buildPostThreadsQuery(context, postId)),
   ]);
+  const nextRevision = requireExpectedRevision(postSnapshot, input);
   const post = requireOwnPost(context, postSnapshot);
   requireOpenPost(post);
   validatePostContent(content, settings, context.now);
@@ -48,6 +54,7 @@ async function writePostUpdate(
   }
   updatePost(context, transaction, post, {
     ...content,
+    ...nextRevision,
     attachments,
     updatedAt: context.now,
   });

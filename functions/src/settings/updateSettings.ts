@@ -11,7 +11,11 @@ import {
   publicSettingsSchema,
 } from '../../../domain/settings/settings';
 import { addAuditEntry } from '../audit/addAuditEntry';
-import { saveDocument } from '../database/changedFields';
+import { hasChangedFields, saveDocument } from '../database/changedFields';
+import {
+  omitPrecondition,
+  requireExpectedRevision,
+} from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 
 function getCanonicalTimeZone(timeZone: string): string {
@@ -32,7 +36,7 @@ export async function updateSettings(
   input: CallableInput<typeof updateSettingsContract>,
 ): Promise<void> {
   const { firestore } = context;
-  const changes = { ...input };
+  const changes = omitPrecondition(input);
   if (input.serviceArea !== undefined) {
     changes.serviceArea = JSON.stringify(importServiceArea(input.serviceArea));
   }
@@ -45,6 +49,8 @@ export async function updateSettings(
       firestore.doc('settings/public'),
       firestore.doc('settings/private'),
     );
+    // The public document holds the revision of both.
+    const nextRevision = requireExpectedRevision(publicSnapshot, input);
     // Each schema keeps only its own keys, so no budget reaches the public document.
     const publicSettings = publicSettingsSchema
       .partial()
@@ -55,12 +61,21 @@ export async function updateSettings(
         parseStoredServiceArea(publicSettings.serviceArea),
       );
     }
-    saveDocument(transaction, publicSnapshot, publicSettings);
-    saveDocument(
-      transaction,
-      privateSnapshot,
-      privateSettingsSchema.parse({ ...privateSnapshot.data(), ...changes }),
-    );
+    const privateSettings = privateSettingsSchema.parse({
+      ...privateSnapshot.data(),
+      ...changes,
+    });
+    if (
+      !hasChangedFields(publicSnapshot, publicSettings) &&
+      !hasChangedFields(privateSnapshot, privateSettings)
+    ) {
+      return;
+    }
+    saveDocument(transaction, publicSnapshot, {
+      ...publicSettings,
+      ...nextRevision,
+    });
+    saveDocument(transaction, privateSnapshot, privateSettings);
     addAuditEntry(context, transaction, {
       action: publicSnapshot.exists ? 'updated' : 'created',
       targetType: 'settings',

@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import { DEFAULT_LANGUAGE } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
+import type { EditPrecondition } from '../../../domain/revision';
 import type { setStaffRoleContract } from '../../../domain/users/contracts';
 import {
   hasSameAccess,
@@ -12,6 +13,7 @@ import { addAuditEntry, type AuditContext } from '../audit/addAuditEntry';
 import { requireMobileNumber } from '../auth/requireMobileNumber';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
 import { parseDocument } from '../database/documents';
+import { requireExpectedRevision } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 import { findPublicSettings } from '../settings/loadSettings';
 import type { AccountContext } from './accountContext';
@@ -19,15 +21,20 @@ import { findAuthUid, findOrCreateUser, setRoleClaims } from './accounts';
 import { findActiveUser } from './findActiveUser';
 import { requireAnotherAdmin } from './requireAnotherAdmin';
 
+type RoleChange = RoleAssignment & EditPrecondition;
+
 async function writeRoleAssignment(
   context: AccountContext & AuditContext,
   transaction: Transaction,
   userId: string,
-  { role, departmentId }: RoleAssignment,
+  change: RoleChange,
 ): Promise<void> {
   const { firestore } = context;
+  const { role, departmentId } = change;
   const userReference = firestore.doc(`users/${userId}`);
-  const user = parseDocument(userSchema, await transaction.get(userReference));
+  const snapshot = await transaction.get(userReference);
+  const nextRevision = requireExpectedRevision(snapshot, change);
+  const user = parseDocument(userSchema, snapshot);
   if (user.deleted) {
     throw new RefusalError('not-found', `userId=${userId} is deleted`);
   }
@@ -49,6 +56,7 @@ async function writeRoleAssignment(
   transaction.update(userReference, {
     role,
     departmentId,
+    ...nextRevision,
     suspended: user.suspended && role !== 'admin',
     ...(role === 'citizen' && { staffRoleRevokedAtMs: context.now.getTime() }),
   });
@@ -64,12 +72,12 @@ async function writeRoleAssignment(
 async function assignRole(
   context: AccountContext & AuditContext,
   phone: string,
-  assignment: RoleAssignment,
+  change: RoleChange,
 ): Promise<void> {
   const { id } = await findOrCreateUser(context, phone, DEFAULT_LANGUAGE);
   try {
     await context.firestore.runTransaction(transaction =>
-      writeRoleAssignment(context, transaction, id, assignment),
+      writeRoleAssignment(context, transaction, id, change),
     );
   } finally {
     // An attempt that did not commit can have changed the claims.
@@ -94,11 +102,19 @@ export async function setStaffRole(
       await context.firestore.doc(`departments/${departmentId}`).get(),
     );
   }
-  // A revocation must not store a number that has no account.
-  if (role === 'citizen' && (await findAuthUid(context, e164)) === null) {
-    return;
+  if ((await findAuthUid(context, e164)) === null) {
+    if (typeof input.expectedRevision === 'number') {
+      throw new RefusalError(
+        'edit-conflict',
+        `phone has no account with expectedRevision=${input.expectedRevision}`,
+      );
+    }
+    // A revocation must not store a number that has no account.
+    if (role === 'citizen') {
+      return;
+    }
   }
-  await assignRole(context, e164, { role, departmentId });
+  await assignRole(context, e164, { ...input, role, departmentId });
 }
 
 /** For the operator script. `phone` must have the international format. */

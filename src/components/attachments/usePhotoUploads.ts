@@ -33,11 +33,14 @@ export interface PhotoUploads {
 /** The photos of a form that, unlike a complaint draft, is sent while its screen is open. */
 export function usePhotoUploads(
   ownerType: AttachmentOwnerType,
-  initialPhotos: Attachment[] = [],
+  documentPhotos: Attachment[] = [],
 ): PhotoUploads {
   const { fileSystem } = useDependencies();
   const { uploadManager, reportError } = useStores();
-  const [storedPhotos, setStoredPhotos] = useState(initialPhotos);
+  const [removedPhotoIds, setRemovedPhotoIds] = useState<string[]>([]);
+  const storedPhotos = documentPhotos.filter(
+    ({ id }) => !removedPhotoIds.includes(id),
+  );
   // A store, because an upload also needs the changes that follow the render that started it.
   const [photoStore] = useState(() =>
     createStore(() => ({ photos: [] as LocalAttachment[] })),
@@ -100,7 +103,7 @@ export function usePhotoUploads(
   function removePhoto(photoId: string): void {
     const newPhoto = listPhotos().find(({ id }) => id === photoId);
     if (!newPhoto) {
-      setStoredPhotos(photos => photos.filter(({ id }) => id !== photoId));
+      setRemovedPhotoIds(photoIds => [...photoIds, photoId]);
       return;
     }
     photoStore.setState({
@@ -138,7 +141,7 @@ export function usePhotoUploads(
   }
 
   const hasChanges =
-    newPhotos.length > 0 || storedPhotos.length < initialPhotos.length;
+    newPhotos.length > 0 || storedPhotos.length < documentPhotos.length;
   return {
     storedPhotos,
     newPhotos,

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { colors } from '../../theme/colors';
 import DirectionalView from '../DirectionalView';
+import { ignoreSecondTap } from '../ignoreSecondTap';
 import KeyboardPaddedView from '../layout/KeyboardPaddedView';
 
 interface ModalOverlayProps {
@@ -24,9 +25,10 @@ export default function ModalOverlay({
     <Modal onRequestClose={onClose}>
       <KeyboardPaddedView style={styles.backdrop}>
         <Pressable
+          testID="backdrop"
           aria-hidden
           accessible={false}
-          onPress={onClose}
+          onPress={ignoreSecondTap(onClose)}
           style={StyleSheet.absoluteFill}
         />
         <DirectionalView

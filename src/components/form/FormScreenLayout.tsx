@@ -4,6 +4,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import type { EditConflict } from '../../hooks/useEditForm';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
@@ -24,23 +25,48 @@ export interface FormLayoutProps<Values extends FieldValues, Output> {
   hasOtherChanges?: boolean;
 }
 
+interface FormScreenLayoutProps<
+  Values extends FieldValues,
+  Output,
+> extends FormLayoutProps<Values, Output> {
+  /** Disables submission until the user resolves it. */
+  conflict?: EditConflict | null;
+}
+
 export default function FormScreenLayout<Values extends FieldValues, Output>({
   title,
   submitLabel,
   form,
   hasOtherChanges = false,
+  conflict = null,
   children,
   onSubmit,
-}: FormLayoutProps<Values, Output>): ReactNode {
+}: FormScreenLayoutProps<Values, Output>): ReactNode {
   const { t } = useLocale();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { submitForm, isPending, errorText } = useFormSubmission(
+  const { submitForm, isPending, errorText, clearError } = useFormSubmission(
     form,
     onSubmit,
   );
   const footer = (
     <>
-      {errorText !== null && <InlineNotice tone="danger" text={errorText} />}
+      {conflict ? (
+        <InlineNotice
+          tone="danger"
+          text={t(`editConflict.${conflict.cause}.message`)}
+          actions={[
+            {
+              label: t(`editConflict.${conflict.cause}.action`),
+              onPress() {
+                clearError();
+                conflict.resolveConflict();
+              },
+            },
+          ]}
+        />
+      ) : (
+        errorText !== null && <InlineNotice tone="danger" text={errorText} />
+      )}
       {/* The invalid field can be scrolled out of view. */}
       {Object.keys(errors).length > 0 && (
         <MetadataItem
@@ -52,6 +78,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
       <AppButton
         label={submitLabel}
         isPending={isPending}
+        isDisabled={conflict !== null}
         onPress={submitForm}
       />
     </>

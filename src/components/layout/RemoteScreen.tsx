@@ -7,7 +7,8 @@ import ScreenLayout from './ScreenLayout';
 interface RemoteScreenProps<Value> {
   title: string;
   source: ValueSource<Value | null>;
-  children(value: Value): ReactNode;
+  /** Receives null once the document is deleted, so that the form stays mounted with its input. */
+  children(latestValue: Value | null): ReactNode;
 }
 
 /** Renders an edit form once the server's document has loaded. A persisted copy could be outdated, so it uses none. */
@@ -21,13 +22,12 @@ export default function RemoteScreen<Value>({
     cacheKey: `editor/${source.cacheKey}`,
     isPersisted: false,
   });
-  // The form keeps its first value, so that deleting the document does not unmount it.
-  const [initialValue, setInitialValue] = useState<Value | null>(null);
-  if (initialValue === null && remoteValue.value) {
-    setInitialValue(remoteValue.value);
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!hasLoaded && remoteValue.value) {
+    setHasLoaded(true);
   }
-  if (initialValue !== null) {
-    return renderScreen(initialValue);
+  if (hasLoaded) {
+    return renderScreen(remoteValue.value ?? null);
   }
   return (
     <ScreenLayout title={title}>

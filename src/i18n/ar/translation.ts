@@ -11,6 +11,7 @@ import { catalogue } from './catalogue';
 import { common } from './common';
 import { complaints } from './complaints';
 import { drafts } from './drafts';
+import { editConflict } from './editConflict';
 import { home } from './home';
 import { inbox } from './inbox';
 import { location } from './location';
@@ -41,6 +42,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   common,
   complaints,
   drafts,
+  editConflict,
   home,
   inbox,
   location,
@@ -66,6 +68,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
     ...catalogue.refusals,
     ...common.refusals,
     ...complaints.refusals,
+    ...editConflict.refusals,
     ...lostFound.refusals,
     ...moderation.refusals,
     ...officer.refusals,

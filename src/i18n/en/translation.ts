@@ -10,6 +10,7 @@ import { catalogue } from './catalogue';
 import { common } from './common';
 import { complaints } from './complaints';
 import { drafts } from './drafts';
+import { editConflict } from './editConflict';
 import { home } from './home';
 import { inbox } from './inbox';
 import { location } from './location';
@@ -40,6 +41,7 @@ export const englishTranslation = {
   common,
   complaints,
   drafts,
+  editConflict,
   home,
   inbox,
   location,
@@ -65,6 +67,7 @@ export const englishTranslation = {
     ...catalogue.refusals,
     ...common.refusals,
     ...complaints.refusals,
+    ...editConflict.refusals,
     ...lostFound.refusals,
     ...moderation.refusals,
     ...officer.refusals,

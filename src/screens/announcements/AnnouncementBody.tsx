@@ -4,6 +4,7 @@ import { isolateLeftToRight, isolateNumbers } from '../../../domain/text/bidi';
 import { preventRefNoLineBreaks } from '../../../domain/text/lineBreaks';
 import { splitTextAtLinks, type TextSegment } from '../../../domain/text/links';
 import { convertToLatinDigits } from '../../../domain/text/normalisation';
+import { ignoreSecondTap } from '../../components/ignoreSecondTap';
 import UserText from '../../components/UserText';
 import { useGovernorate } from '../../hooks/useGovernorate';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -32,7 +33,7 @@ export default function AnnouncementBody({
       <Text
         key={index}
         role="link"
-        onPress={() => openUrl(url)}
+        onPress={ignoreSecondTap(() => openUrl(url))}
         style={styles.link}
       >
         {isolateLeftToRight(convertToLatinDigits(text))}

@@ -19,9 +19,9 @@ import FormScreenLayout from '../../components/form/FormScreenLayout';
 import TextField from '../../components/form/TextField';
 import SectionHeading from '../../components/SectionHeading';
 import { useCloseForm } from '../../hooks/useCloseForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useRequestId } from '../../hooks/useRequestId';
 import { useSignedInUser } from '../../hooks/useSession';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import {
@@ -38,7 +38,7 @@ const announcementFormSchema = announcementTextSchema.safeExtend({
 });
 
 interface AnnouncementFormProps {
-  announcement?: Announcement;
+  announcement: Announcement | null;
 }
 
 export default function AnnouncementForm({
@@ -49,47 +49,55 @@ export default function AnnouncementForm({
   const { role, departmentId } = useSignedInUser();
   const { getRequestId } = useRequestId();
   const closeForm = useCloseForm();
+  const { form, baseDocument, precondition, conflict } = useEditForm(
+    announcementFormSchema,
+    announcement,
+    (document): AnnouncementContent =>
+      document ?? {
+        type: 'news',
+        departmentId,
+        titleAr: '',
+        bodyAr: '',
+        titleEn: '',
+        bodyEn: '',
+      },
+  );
   const photoUploads = usePhotoUploads(
     'announcement',
-    announcement?.attachments,
-  );
-  const form = useValidatedForm(
-    announcementFormSchema,
-    announcement ?? {
-      type: 'news',
-      departmentId,
-      titleAr: '',
-      bodyAr: '',
-      titleEn: '',
-      bodyEn: '',
-    },
+    baseDocument?.attachments,
   );
   const { control } = form;
   const [previewedContent, setPreviewedContent] =
     useState<AnnouncementContent | null>(null);
+  // The preview would cover the notice of the conflict.
+  if (conflict && previewedContent) {
+    setPreviewedContent(null);
+  }
 
   async function publishContent(content: AnnouncementContent): Promise<void> {
     const request = {
       ...content,
       attachments: await photoUploads.finishUploads(),
     };
-    await (announcement
+    await (baseDocument
       ? updateAnnouncement(firebase, {
           ...request,
-          announcementId: announcement.id,
+          ...precondition,
+          announcementId: baseDocument.id,
         })
       : publishAnnouncement(firebase, {
           ...request,
           requestId: getRequestId(JSON.stringify(request)),
         }));
-    closeForm(t(announcement ? 'common.saved' : 'common.published'));
+    closeForm(t(baseDocument ? 'common.saved' : 'common.published'));
   }
 
   return (
     <FormScreenLayout
-      title={t(announcement ? 'announcements.edit' : 'announcements.compose')}
+      title={t(baseDocument ? 'announcements.edit' : 'announcements.compose')}
       submitLabel={t('announcements.preview')}
       form={form}
+      conflict={conflict}
       hasOtherChanges={photoUploads.hasChanges}
       onSubmit={async content => setPreviewedContent(content)}
     >

@@ -13,7 +13,7 @@ export default function AnnouncementFormScreen({
   const { firebase } = useDependencies();
   const { announcementId } = route.params;
   if (!announcementId) {
-    return <AnnouncementForm />;
+    return <AnnouncementForm announcement={null} />;
   }
   return (
     <RemoteScreen

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import AppButton from '../../components/AppButton';
+import { ignoreSecondTap } from '../../components/ignoreSecondTap';
 import Row from '../../components/Row';
 import { useLocale } from '../../i18n/useLocale';
 
@@ -15,7 +16,9 @@ export default function LegalLinks(): ReactNode {
           key={name}
           variant="link"
           label={t(`account.${name}`)}
-          onPress={() => navigation.navigate('LegalDocument', { name })}
+          onPress={ignoreSecondTap(() =>
+            navigation.navigate('LegalDocument', { name }),
+          )}
         />
       ))}
     </Row>

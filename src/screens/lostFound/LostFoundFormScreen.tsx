@@ -23,17 +23,10 @@ export default function LostFoundFormScreen({
             title={title}
             source={createPostSource(firebase, params.postId)}
           >
-            {post => (
-              <PostForm
-                title={title}
-                settings={settings}
-                type={post.type}
-                post={post}
-              />
-            )}
+            {post => <PostForm settings={settings} post={post} />}
           </RemoteScreen>
         ) : (
-          <PostForm title={title} settings={settings} type={params.type} />
+          <PostForm settings={settings} type={params.type} post={null} />
         )
       }
     </OpenServiceGate>

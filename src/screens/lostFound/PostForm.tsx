@@ -33,9 +33,9 @@ import TextField from '../../components/form/TextField';
 import LocationPicker from '../../components/map/LocationPicker';
 import SectionHeading from '../../components/SectionHeading';
 import { useCloseForm } from '../../hooks/useCloseForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useRequestId } from '../../hooks/useRequestId';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -46,14 +46,13 @@ import {
 import { getServerTime } from '../../utils/serverClock';
 
 interface PostFormProps {
-  title: string;
   settings: PublicSettings;
-  type: PostType;
-  post?: LostFoundPost;
+  /** Preselected for a new post. */
+  type?: PostType;
+  post: LostFoundPost | null;
 }
 
 export default function PostForm({
-  title,
   settings,
   type,
   post,
@@ -63,7 +62,6 @@ export default function PostForm({
   const { firebase } = useDependencies();
   const { getRequestId } = useRequestId();
   const closeForm = useCloseForm();
-  const photoUploads = usePhotoUploads('lostfound', post?.attachments);
   const today = getDeviceLocalDate(getServerTime());
   const schema = postContentSchema
     .omit({ lat: true, lng: true, attachments: true })
@@ -84,19 +82,22 @@ export default function PostForm({
           { params: { reason: 'outside-service-area' } },
         ),
     });
-  const form = useValidatedForm(
+  const { form, baseDocument, precondition, conflict } = useEditForm(
     schema,
-    post
-      ? { ...post, location: { lat: post.lat, lng: post.lng } }
-      : {
-          type,
-          category: null,
-          title: '',
-          description: '',
-          itemDate: today,
-          location: null,
-        },
+    post,
+    document =>
+      document
+        ? { ...document, location: { lat: document.lat, lng: document.lng } }
+        : {
+            type,
+            category: null,
+            title: '',
+            description: '',
+            itemDate: today,
+            location: null,
+          },
   );
+  const photoUploads = usePhotoUploads('lostfound', baseDocument?.attachments);
   const { control } = form;
 
   async function savePost({
@@ -108,8 +109,12 @@ export default function PostForm({
       ...location,
       attachments: await photoUploads.finishUploads(),
     };
-    if (post) {
-      await updateLostFoundPost(firebase, { ...request, postId: post.id });
+    if (baseDocument) {
+      await updateLostFoundPost(firebase, {
+        ...request,
+        ...precondition,
+        postId: baseDocument.id,
+      });
       closeForm(t('common.saved'));
     } else {
       const { postId } = await createLostFoundPost(firebase, {
@@ -122,9 +127,10 @@ export default function PostForm({
 
   return (
     <FormScreenLayout
-      title={title}
-      submitLabel={t(post ? 'common.save' : 'common.publish')}
+      title={t(baseDocument ? 'lostFound.editPost' : 'lostFound.newPost')}
+      submitLabel={t(baseDocument ? 'common.save' : 'common.publish')}
       form={form}
+      conflict={conflict}
       hasOtherChanges={photoUploads.hasChanges}
       onSubmit={savePost}
     >

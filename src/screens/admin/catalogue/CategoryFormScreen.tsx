@@ -1,13 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type * as z from 'zod';
 import { DEFAULT_TARGET_WORKING_DAYS } from '../../../../domain/catalogue/catalogue';
 import { saveCategoryContract } from '../../../../domain/catalogue/contracts';
+import { getRevision } from '../../../../domain/revision';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import NumberField from '../../../components/form/NumberField';
 import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useGovernorate } from '../../../hooks/useGovernorate';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -15,7 +16,6 @@ import {
   deleteCategory,
   saveCategory,
 } from '../../../services/catalogueService';
-import { createUniqueId } from '../../../utils/createUniqueId';
 import ActiveField from './ActiveField';
 import BilingualNameFields from './BilingualNameFields';
 import DeleteEntryButton from './DeleteEntryButton';
@@ -30,41 +30,46 @@ export default function CategoryFormScreen({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
-  const [categoryId] = useState(
-    () => route.params.categoryId ?? createUniqueId(),
-  );
-  const category = useGovernorate().categories.find(
-    ({ id }) => id === route.params.categoryId,
-  );
-  const form = useValidatedForm(
-    categoryFormSchema,
-    category ?? {
-      departmentId: route.params.departmentId ?? '',
-      nameAr: '',
-      nameEn: '',
-      targetWorkingDays: DEFAULT_TARGET_WORKING_DAYS,
-      active: true,
-    },
-  );
+  const category =
+    useGovernorate().categories.find(
+      ({ id }) => id === route.params.categoryId,
+    ) ?? null;
+  const { form, baseDocument, newDocumentId, precondition, conflict } =
+    useEditForm(
+      categoryFormSchema,
+      category,
+      document =>
+        document ?? {
+          departmentId: route.params.departmentId ?? '',
+          nameAr: '',
+          nameEn: '',
+          targetWorkingDays: DEFAULT_TARGET_WORKING_DAYS,
+          active: true,
+        },
+    );
+  const categoryId = baseDocument?.id ?? newDocumentId;
 
   async function saveValues(
     values: z.output<typeof categoryFormSchema>,
   ): Promise<void> {
-    await saveCategory(firebase, { ...values, categoryId });
+    await saveCategory(firebase, { ...values, ...precondition, categoryId });
     closeForm(t('common.saved'));
   }
 
   return (
     <FormScreenLayout
-      title={t(category ? 'catalogue.editCategory' : 'catalogue.addCategory')}
+      title={t(
+        baseDocument ? 'catalogue.editCategory' : 'catalogue.addCategory',
+      )}
       submitLabel={t('common.save')}
       form={form}
+      conflict={conflict}
       onSubmit={saveValues}
     >
       <DepartmentField
         control={form.control}
         name="departmentId"
-        isFixed={category !== undefined}
+        isFixed={baseDocument !== null}
       />
       <BilingualNameFields control={form.control} />
       <NumberField
@@ -78,7 +83,12 @@ export default function CategoryFormScreen({
         <DeleteEntryButton
           onDelete={() => deleteCategory(firebase, { categoryId })}
           onDeactivate={() =>
-            saveCategory(firebase, { ...category, categoryId, active: false })
+            saveCategory(firebase, {
+              ...category,
+              categoryId,
+              active: false,
+              expectedRevision: getRevision(category),
+            })
           }
         />
       )}

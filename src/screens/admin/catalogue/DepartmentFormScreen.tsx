@@ -1,12 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type * as z from 'zod';
 import { DEPARTMENT_ICONS } from '../../../../domain/catalogue/catalogue';
 import { saveDepartmentContract } from '../../../../domain/catalogue/contracts';
+import { getRevision } from '../../../../domain/revision';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import SelectField from '../../../components/form/SelectField';
 import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useGovernorate } from '../../../hooks/useGovernorate';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -14,7 +15,6 @@ import {
   deleteDepartment,
   saveDepartment,
 } from '../../../services/catalogueService';
-import { createUniqueId } from '../../../utils/createUniqueId';
 import ActiveField from './ActiveField';
 import BilingualNameFields from './BilingualNameFields';
 import DeleteEntryButton from './DeleteEntryButton';
@@ -23,37 +23,50 @@ const departmentFormSchema = saveDepartmentContract.inputSchema.omit({
   departmentId: true,
 });
 
+const NEW_DEPARTMENT = {
+  nameAr: '',
+  nameEn: '',
+  icon: 'general',
+  active: true,
+} as const;
+
 export default function DepartmentFormScreen({
   route,
 }: AppScreenProps<'DepartmentForm'>): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
-  const [departmentId] = useState(
-    () => route.params.departmentId ?? createUniqueId(),
-  );
-  const department = useGovernorate().departments.find(
-    ({ id }) => id === route.params.departmentId,
-  );
-  const form = useValidatedForm(
-    departmentFormSchema,
-    department ?? { nameAr: '', nameEn: '', icon: 'general', active: true },
-  );
+  const department =
+    useGovernorate().departments.find(
+      ({ id }) => id === route.params.departmentId,
+    ) ?? null;
+  const { form, baseDocument, newDocumentId, precondition, conflict } =
+    useEditForm(
+      departmentFormSchema,
+      department,
+      document => document ?? NEW_DEPARTMENT,
+    );
+  const departmentId = baseDocument?.id ?? newDocumentId;
 
   async function saveValues(
     values: z.output<typeof departmentFormSchema>,
   ): Promise<void> {
-    await saveDepartment(firebase, { ...values, departmentId });
+    await saveDepartment(firebase, {
+      ...values,
+      ...precondition,
+      departmentId,
+    });
     closeForm(t('common.saved'));
   }
 
   return (
     <FormScreenLayout
       title={t(
-        department ? 'catalogue.editDepartment' : 'catalogue.addDepartment',
+        baseDocument ? 'catalogue.editDepartment' : 'catalogue.addDepartment',
       )}
       submitLabel={t('common.save')}
       form={form}
+      conflict={conflict}
       onSubmit={saveValues}
     >
       <BilingualNameFields control={form.control} />
@@ -75,6 +88,7 @@ export default function DepartmentFormScreen({
               ...department,
               departmentId,
               active: false,
+              expectedRevision: getRevision(department),
             })
           }
         />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   CLOSURE_REASON_LENGTH,
   officeClosureFormSchema,
@@ -9,38 +9,51 @@ import DateField from '../../../components/form/DateField';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import TextField from '../../../components/form/TextField';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import {
   deleteOfficeClosure,
   saveOfficeClosure,
 } from '../../../services/scheduleService';
-import { createUniqueId } from '../../../utils/createUniqueId';
 import AffectedBookingsDialog from './AffectedBookingsDialog';
 import { useScheduleChange } from './useScheduleChange';
 
 interface ClosureFormProps {
-  closure?: OfficeClosure;
+  closure: OfficeClosure | null;
 }
 
 export default function ClosureForm({ closure }: ClosureFormProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const scheduleChange = useScheduleChange();
-  const [closureId] = useState(() => closure?.id ?? createUniqueId());
-  const form = useValidatedForm(
-    officeClosureFormSchema,
-    closure ?? { departmentId: null, startDate: '', endDate: '', reason: '' },
-  );
+  const { form, baseDocument, newDocumentId, precondition, conflict } =
+    useEditForm(
+      officeClosureFormSchema,
+      closure,
+      document =>
+        document ?? {
+          departmentId: null,
+          startDate: '',
+          endDate: '',
+          reason: '',
+        },
+    );
+  const closureId = baseDocument?.id ?? newDocumentId;
   return (
     <FormScreenLayout
-      title={t(closure ? 'schedule.editClosure' : 'schedule.addClosure')}
+      title={t(baseDocument ? 'schedule.editClosure' : 'schedule.addClosure')}
       submitLabel={t('common.save')}
       form={form}
+      conflict={conflict}
       onSubmit={values =>
         scheduleChange.requestChange('save', isConfirmed =>
-          saveOfficeClosure(firebase, { ...values, closureId, isConfirmed }),
+          saveOfficeClosure(firebase, {
+            ...values,
+            ...precondition,
+            closureId,
+            isConfirmed,
+          }),
         )
       }
     >

@@ -13,7 +13,7 @@ export default function ClosureFormScreen({
   const { firebase } = useDependencies();
   const { closureId } = route.params;
   if (!closureId) {
-    return <ClosureForm />;
+    return <ClosureForm closure={null} />;
   }
   return (
     <RemoteScreen

@@ -1,20 +1,20 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type * as z from 'zod';
 import {
   serviceFormSchema,
   type Service,
 } from '../../../../domain/appointments/service';
+import { getRevision } from '../../../../domain/revision';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import NumberField from '../../../components/form/NumberField';
 import TwoColumnGrid from '../../../components/TwoColumnGrid';
 import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useReplaceScreen } from '../../../hooks/useReplaceScreen';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { deleteService, saveService } from '../../../services/scheduleService';
-import { createUniqueId } from '../../../utils/createUniqueId';
 import ActiveField from '../catalogue/ActiveField';
 import BilingualNameFields from '../catalogue/BilingualNameFields';
 import DeleteEntryButton from '../catalogue/DeleteEntryButton';
@@ -29,7 +29,7 @@ const NEW_SERVICE = {
 };
 
 interface ServiceFormProps {
-  service?: Service;
+  service: Service | null;
 }
 
 export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
@@ -37,14 +37,19 @@ export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
   const replaceScreen = useReplaceScreen();
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
-  const [serviceId] = useState(() => service?.id ?? createUniqueId());
-  const form = useValidatedForm(serviceFormSchema, service ?? NEW_SERVICE);
+  const { form, baseDocument, newDocumentId, precondition, conflict } =
+    useEditForm(
+      serviceFormSchema,
+      service,
+      document => document ?? NEW_SERVICE,
+    );
+  const serviceId = baseDocument?.id ?? newDocumentId;
 
   async function saveValues(
     values: z.output<typeof serviceFormSchema>,
   ): Promise<void> {
-    await saveService(firebase, { ...values, serviceId });
-    if (service) {
+    await saveService(firebase, { ...values, ...precondition, serviceId });
+    if (baseDocument) {
       closeForm(t('common.saved'));
     } else {
       // A new service has no slots until it has opening hours.
@@ -54,15 +59,16 @@ export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
 
   return (
     <FormScreenLayout
-      title={t(service ? 'schedule.editService' : 'schedule.addService')}
+      title={t(baseDocument ? 'schedule.editService' : 'schedule.addService')}
       submitLabel={t('common.save')}
       form={form}
+      conflict={conflict}
       onSubmit={saveValues}
     >
       <DepartmentField
         control={form.control}
         name="departmentId"
-        isFixed={service !== undefined}
+        isFixed={baseDocument !== null}
       />
       <BilingualNameFields control={form.control} />
       <TwoColumnGrid>
@@ -82,7 +88,12 @@ export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
         <DeleteEntryButton
           onDelete={() => deleteService(firebase, { serviceId })}
           onDeactivate={() =>
-            saveService(firebase, { ...service, serviceId, active: false })
+            saveService(firebase, {
+              ...service,
+              serviceId,
+              active: false,
+              expectedRevision: getRevision(service),
+            })
           }
         />
       )}

@@ -13,7 +13,7 @@ export default function ServiceFormScreen({
   const { firebase } = useDependencies();
   const { serviceId } = route.params;
   if (!serviceId) {
-    return <ServiceForm />;
+    return <ServiceForm service={null} />;
   }
   return (
     <RemoteScreen

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   slotTemplateFormSchema,
   type SlotTemplate,
@@ -13,21 +13,20 @@ import WeekdaysField from '../../../components/form/WeekdaysField';
 import SectionHeading from '../../../components/SectionHeading';
 import TwoColumnGrid from '../../../components/TwoColumnGrid';
 import { useServerAction } from '../../../hooks/useAsyncAction';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useGovernorate } from '../../../hooks/useGovernorate';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import {
   deleteSlotTemplate,
   saveSlotTemplate,
 } from '../../../services/scheduleService';
-import { createUniqueId } from '../../../utils/createUniqueId';
 import AffectedBookingsDialog from './AffectedBookingsDialog';
 import { useScheduleChange } from './useScheduleChange';
 
 interface SlotTemplateFormProps {
   serviceId: string;
-  template?: SlotTemplate;
+  template: SlotTemplate | null;
 }
 
 export default function SlotTemplateForm({
@@ -38,17 +37,20 @@ export default function SlotTemplateForm({
   const { firebase } = useDependencies();
   const { settings } = useGovernorate();
   const scheduleChange = useScheduleChange();
-  const [templateId] = useState(() => template?.id ?? createUniqueId());
-  const form = useValidatedForm(
-    slotTemplateFormSchema,
-    template ?? {
-      weekdays: settings?.workingDays ?? [],
-      startTime: '08:00',
-      endTime: '14:00',
-      validFrom: null,
-      validTo: null,
-    },
-  );
+  const { form, baseDocument, newDocumentId, precondition, conflict } =
+    useEditForm(
+      slotTemplateFormSchema,
+      template,
+      document =>
+        document ?? {
+          weekdays: settings?.workingDays ?? [],
+          startTime: '08:00',
+          endTime: '14:00',
+          validFrom: null,
+          validTo: null,
+        },
+    );
+  const templateId = baseDocument?.id ?? newDocumentId;
   const deleteTemplateAction = useServerAction(() =>
     scheduleChange.requestChange('delete', isConfirmed =>
       deleteSlotTemplate(firebase, { templateId, serviceId, isConfirmed }),
@@ -57,13 +59,15 @@ export default function SlotTemplateForm({
 
   return (
     <FormScreenLayout
-      title={t(template ? 'schedule.editHours' : 'schedule.addHours')}
+      title={t(baseDocument ? 'schedule.editHours' : 'schedule.addHours')}
       submitLabel={t('common.save')}
       form={form}
+      conflict={conflict}
       onSubmit={values =>
         scheduleChange.requestChange('save', isConfirmed =>
           saveSlotTemplate(firebase, {
             ...values,
+            ...precondition,
             templateId,
             serviceId,
             isConfirmed,

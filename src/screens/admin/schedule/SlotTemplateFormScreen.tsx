@@ -13,7 +13,7 @@ export default function SlotTemplateFormScreen({
   const { firebase } = useDependencies();
   const { serviceId, templateId } = route.params;
   if (!templateId) {
-    return <SlotTemplateForm serviceId={serviceId} />;
+    return <SlotTemplateForm serviceId={serviceId} template={null} />;
   }
   return (
     <RemoteScreen

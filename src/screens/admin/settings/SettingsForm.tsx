@@ -9,8 +9,8 @@ import TextField from '../../../components/form/TextField';
 import WeekdaysField from '../../../components/form/WeekdaysField';
 import SectionHeading from '../../../components/SectionHeading';
 import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useGovernorate } from '../../../hooks/useGovernorate';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { updateSettings } from '../../../services/settingsService';
@@ -42,7 +42,7 @@ const CODE_INPUT_PROPS = {
 } as const;
 
 interface SettingsFormProps {
-  privateSettings: PrivateSettings;
+  privateSettings: PrivateSettings | null;
 }
 
 export default function SettingsForm({
@@ -53,10 +53,11 @@ export default function SettingsForm({
   const closeForm = useCloseForm();
   const { settings } = useGovernorate();
   const schema = createSettingsFormSchema(settings?.minimumAppVersion ?? null);
-  const form = useValidatedForm(schema, {
-    ...(settings ?? BLANK_SETTINGS),
-    ...privateSettings,
-  });
+  const { form, precondition, conflict } = useEditForm(
+    schema,
+    settings && { ...settings, ...privateSettings },
+    document => document ?? { ...BLANK_SETTINGS, ...privateSettings },
+  );
   const { control } = form;
 
   async function saveSettings(
@@ -64,6 +65,7 @@ export default function SettingsForm({
   ): Promise<void> {
     await updateSettings(firebase, {
       ...values,
+      ...precondition,
       serviceArea: JSON.stringify(importServiceArea(values.serviceArea)),
     });
     closeForm(t('common.saved'));
@@ -74,6 +76,7 @@ export default function SettingsForm({
       title={t('settings.title')}
       submitLabel={t('common.save')}
       form={form}
+      conflict={conflict}
       onSubmit={saveSettings}
     >
       <SectionHeading title={t('settings.governorate')} />

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import type { CallableRequest } from '../../../../domain/callableContract';
 import { setStaffRoleContract } from '../../../../domain/users/contracts';
+import type { User } from '../../../../domain/users/user';
 import ChoiceField from '../../../components/form/ChoiceField';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import TextField from '../../../components/form/TextField';
 import { useCloseForm } from '../../../hooks/useCloseForm';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { setStaffRole } from '../../../services/administrationService';
@@ -16,33 +17,41 @@ type Assignment = CallableRequest<typeof setStaffRoleContract>;
 const STAFF_ROLES = ['officer', 'admin'] as const;
 
 interface StaffFormProps {
-  title: string;
-  initialValues: Assignment;
+  member: User | null;
+  /** Preselected for a new member. */
+  departmentId?: string;
 }
 
 export default function StaffForm({
-  title,
-  initialValues,
+  member,
+  departmentId,
 }: StaffFormProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
-  const form = useValidatedForm(
+  const { form, baseDocument, precondition, conflict } = useEditForm(
     setStaffRoleContract.inputSchema,
-    initialValues,
+    member,
+    (document): Assignment =>
+      document ?? {
+        phone: '',
+        role: 'officer',
+        departmentId: departmentId ?? null,
+      },
   );
-  const isNewMember = initialValues.phone === '';
+  const isNewMember = baseDocument === null;
 
   async function saveAssignment(assignment: Assignment): Promise<void> {
-    await setStaffRole(firebase, assignment);
+    await setStaffRole(firebase, { ...assignment, ...precondition });
     closeForm(t('common.saved'));
   }
 
   return (
     <FormScreenLayout
-      title={title}
+      title={t(isNewMember ? 'staff.add' : 'staff.changeRole')}
       submitLabel={t('common.save')}
       form={form}
+      conflict={conflict}
       onSubmit={saveAssignment}
     >
       <TextField

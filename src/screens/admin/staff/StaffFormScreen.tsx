@@ -3,7 +3,7 @@ import RemoteScreen from '../../../components/layout/RemoteScreen';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import { createUserSource } from '../../../services/userService';
+import { createStaffMemberSource } from '../../../services/userService';
 import StaffForm from './StaffForm';
 
 export default function StaffFormScreen({
@@ -13,21 +13,14 @@ export default function StaffFormScreen({
   const { firebase } = useDependencies();
   const { userId, departmentId } = route.params;
   if (!userId) {
-    return (
-      <StaffForm
-        title={t('staff.add')}
-        initialValues={{
-          phone: '',
-          role: 'officer',
-          departmentId: departmentId ?? null,
-        }}
-      />
-    );
+    return <StaffForm member={null} departmentId={departmentId} />;
   }
-  const title = t('staff.changeRole');
   return (
-    <RemoteScreen title={title} source={createUserSource(firebase, userId)}>
-      {account => <StaffForm title={title} initialValues={account} />}
+    <RemoteScreen
+      title={t('staff.changeRole')}
+      source={createStaffMemberSource(firebase, userId)}
+    >
+      {member => <StaffForm member={member} />}
     </RemoteScreen>
   );
 }

@@ -1,0 +1,20 @@
+import type { editConflict as english } from '../en/editConflict';
+import type { ArabicTranslation } from '../translationTypes';
+
+export const editConflict: ArabicTranslation<typeof english> = {
+  changed: {
+    message:
+      'عدّل شخص آخر هذا المحتوى أثناء تعديلك له. يلزم تحميل تعديلاته قبل الحفظ، وسيبقى ما أدخلته.',
+    action: 'تحميل التعديلات',
+  },
+  deleted: {
+    message: 'أُزيل هذا المحتوى أثناء تعديلك له. يمكنك إضافة ما أدخلته من جديد.',
+    action: 'المتابعة لإضافته من جديد',
+  },
+  fieldChanged:
+    'عدّل شخص آخر هذا الحقل أيضًا. عند الحفظ يحل ما أدخلته محل تعديله.',
+  refusals: {
+    'edit-conflict':
+      'عدّل شخص آخر هذا المحتوى أو أزاله للتو، فلم تُحفظ تعديلاتك.',
+  },
+};

@@ -1,0 +1,17 @@
+export const editConflict = {
+  changed: {
+    message:
+      'Someone else changed this while you were editing. Load their changes before you save. What you entered stays.',
+    action: 'Load their changes',
+  },
+  deleted: {
+    message:
+      'This was removed while you were editing. You can add what you entered as new.',
+    action: 'Continue as new',
+  },
+  fieldChanged: 'Someone else changed this too. Saving replaces their version.',
+  refusals: {
+    'edit-conflict':
+      'Someone else has just changed or removed this, so your changes were not saved.',
+  },
+};

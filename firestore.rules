@@ -80,6 +80,10 @@ service cloud.firestore {
       allow read: if hasNoOffset();
     }
 
+    match /formerDepartmentNames/{nameId} {
+      allow read: if hasNoOffset();
+    }
+
     match /categories/{categoryId} {
       allow read: if hasNoOffset();
     }

@@ -6,10 +6,11 @@ export type Language = z.infer<typeof languageSchema>;
 
 export const DEFAULT_LANGUAGE: Language = 'ar';
 
-export interface BilingualName {
-  nameAr: string;
-  nameEn: string;
-}
+export const bilingualNameSchema = z.object({
+  nameAr: z.string(),
+  nameEn: z.string(),
+});
+export type BilingualName = z.infer<typeof bilingualNameSchema>;
 
 export function getLocalisedName(
   entity: BilingualName,

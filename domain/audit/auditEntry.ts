@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
+import { bilingualNameSchema } from '../language';
 import { createOpenEnumSchema } from '../openEnum';
 
 const AUDIT_ACTIONS = [
@@ -36,7 +37,7 @@ const AUDIT_TARGET_TYPES = [
   'announcement',
 ] as const;
 
-/** `auditLog/{id}`. It holds ids and values, never a name, a phone number or a user's text. */
+/** `auditLog/{id}`. It never holds a person's name, a phone number or a resident's text. */
 export const auditEntrySchema = z.object({
   id: z.string(),
   /** Null for the operator script. */
@@ -44,6 +45,8 @@ export const auditEntrySchema = z.object({
   action: createOpenEnumSchema(AUDIT_ACTIONS),
   targetType: createOpenEnumSchema(AUDIT_TARGET_TYPES),
   targetId: z.string(),
+  /** The name of a department, category or service when the entry was written. */
+  targetName: bilingualNameSchema.nullable().default(null),
   details: z.record(
     z.string(),
     z.union([z.string(), z.number(), z.boolean(), z.null()]).catch(null),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
+import { attachmentSchema } from '../media/attachment';
 import { createOpenEnumSchema } from '../openEnum';
 import { ROLES } from '../users/user';
 import { complaintStatusSchema } from './complaintStatus';
@@ -19,7 +20,17 @@ export const complaintEventSchema = z.object({
   /** The destination of a transfer. */
   toDepartmentId: z.string().nullable(),
   text: z.string().nullable(),
+  /** Copies of the complaint's fields, which a reopening clears. */
+  resolutionNote: z.string().nullable().default(null),
+  resolutionPhoto: attachmentSchema.nullable().default(null),
   createdAt: dateTimeSchema,
 });
 
 export type ComplaintEvent = z.infer<typeof complaintEventSchema>;
+
+export function isReopeningEvent({
+  fromStatus,
+  toStatus,
+}: ComplaintEvent): boolean {
+  return fromStatus === 'resolved' && toStatus === 'in_progress';
+}

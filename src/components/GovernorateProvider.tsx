@@ -11,6 +11,7 @@ import { useDependencies } from '../platform/DependenciesContext';
 import {
   createCategoriesSource,
   createDepartmentsSource,
+  createFormerDepartmentNamesSource,
 } from '../services/catalogueService';
 import { createPublicSettingsSource } from '../services/settingsService';
 
@@ -40,6 +41,9 @@ export default function GovernorateProvider({
   const settings = useRemoteValue(createPublicSettingsSource(firebase));
   const departments = useRemoteValue(createDepartmentsSource(firebase));
   const categories = useRemoteValue(createCategoriesSource(firebase));
+  const formerNames = useRemoteValue(
+    createFormerDepartmentNamesSource(firebase),
+  );
 
   const value = useMemo(() => {
     if (
@@ -53,10 +57,18 @@ export default function GovernorateProvider({
       settings: settings.value,
       departments: sortByName(departments.value, language),
       categories: sortByName(categories.value, language),
+      // The cache of version 0.1.0 has no such entry, and must open offline.
+      formerDepartmentNames: formerNames.value ?? [],
     };
-  }, [settings.value, departments.value, categories.value, language]);
+  }, [
+    settings.value,
+    departments.value,
+    categories.value,
+    formerNames.value,
+    language,
+  ]);
 
-  const parts = [settings, departments, categories];
+  const parts = [settings, departments, categories, formerNames];
   const governorate = {
     value,
     error: settings.error ?? departments.error ?? categories.error,

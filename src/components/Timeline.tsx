@@ -13,6 +13,8 @@ export interface TimelineEntry {
   title: string;
   author?: string;
   text?: string | null;
+  /** Shown below the text. It can hold controls. */
+  details?: ReactNode;
   createdAt: Date;
 }
 
@@ -28,7 +30,7 @@ export default function Timeline({ entries }: TimelineProps): ReactNode {
         const isLast = index === entries.length - 1;
         const dateText = formatInstant(entry.createdAt, 'dateTime', language);
         return (
-          <View key={entry.id} accessible style={styles.entry}>
+          <View key={entry.id} accessible={!entry.details} style={styles.entry}>
             <View style={styles.rail}>
               <View style={styles.dot} />
               {!isLast && <View style={styles.line} />}
@@ -39,6 +41,9 @@ export default function Timeline({ entries }: TimelineProps): ReactNode {
                 {entry.author ? `${entry.author} · ${dateText}` : dateText}
               </AppText>
               {entry.text ? <UserText selectable>{entry.text}</UserText> : null}
+              {entry.details ? (
+                <View style={styles.details}>{entry.details}</View>
+              ) : null}
             </Column>
           </View>
         );
@@ -59,5 +64,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
+  details: { paddingTop: spacing.sm },
   spaced: { paddingBottom: spacing.xxl },
 });

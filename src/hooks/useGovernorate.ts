@@ -4,6 +4,10 @@ import {
   type Category,
   type Department,
 } from '../../domain/catalogue/catalogue';
+import {
+  findFormerName,
+  type FormerDepartmentName,
+} from '../../domain/catalogue/formerDepartmentName';
 import { getLocalisedName, type BilingualName } from '../../domain/language';
 import type { PublicSettings } from '../../domain/settings/settings';
 import { useLocale } from '../i18n/useLocale';
@@ -15,6 +19,7 @@ export interface Governorate {
   settings: PublicSettings | null;
   departments: Department[];
   categories: Category[];
+  formerDepartmentNames: FormerDepartmentName[];
 }
 
 /** The service opens when it has settings and a department that can receive a complaint. */
@@ -44,6 +49,7 @@ const EMPTY_GOVERNORATE: Governorate = {
   settings: null,
   departments: [],
   categories: [],
+  formerDepartmentNames: [],
 };
 
 /** Empty while loading. Use `useRemoteGovernorate` where a screen cannot work without the data. */
@@ -53,12 +59,15 @@ export function useGovernorate(): Governorate {
 
 interface CatalogueNames {
   getDepartmentName(departmentId: string | null): string;
+  /** Returns the name that the department had at `time`. */
+  getDepartmentNameAt(departmentId: string | null, time: Date): string;
   getCategoryName(categoryId: string | null): string;
 }
 
 export function useCatalogueNames(): CatalogueNames {
-  const { language } = useLocale();
-  const { departments, categories } = useGovernorate();
+  const { t, language } = useLocale();
+  const isLoaded = useRemoteGovernorate().value !== undefined;
+  const { departments, categories, formerDepartmentNames } = useGovernorate();
 
   function getName(
     entities: (BilingualName & { id: string })[],
@@ -68,8 +77,20 @@ export function useCatalogueNames(): CatalogueNames {
     return entity ? getLocalisedName(entity, language) : '';
   }
 
+  function getDepartmentNameAt(id: string | null, time: Date): string {
+    const name =
+      findFormerName(formerDepartmentNames, id, time) ??
+      departments.find(department => department.id === id);
+    if (name) {
+      return getLocalisedName(name, language);
+    }
+    // Version 0.1.0 kept no name of a deleted department.
+    return isLoaded ? t('catalogue.formerDepartment') : '';
+  }
+
   return {
     getDepartmentName: id => getName(departments, id),
+    getDepartmentNameAt,
     getCategoryName: id => getName(categories, id),
   };
 }

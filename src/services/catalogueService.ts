@@ -1,4 +1,4 @@
-import { collection } from 'firebase/firestore';
+import { collection, orderBy, query } from 'firebase/firestore';
 import {
   categorySchema,
   departmentSchema,
@@ -11,6 +11,10 @@ import {
   saveCategoryContract,
   saveDepartmentContract,
 } from '../../domain/catalogue/contracts';
+import {
+  formerDepartmentNameSchema,
+  type FormerDepartmentName,
+} from '../../domain/catalogue/formerDepartmentName';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { createQuerySource, type ValueSource } from './sources/valueSource';
@@ -28,6 +32,22 @@ export function createDepartmentsSource({
       'departments',
       departmentSchema,
       collection(firestore, 'departments'),
+    ),
+    isSharedAcrossAccounts: true,
+  };
+}
+
+export function createFormerDepartmentNamesSource({
+  firestore,
+}: FirebaseClients): ValueSource<FormerDepartmentName[]> {
+  return {
+    ...createQuerySource(
+      'formerDepartmentNames',
+      formerDepartmentNameSchema,
+      query(
+        collection(firestore, 'formerDepartmentNames'),
+        orderBy('validUntil'),
+      ),
     ),
     isSharedAcrossAccounts: true,
   };

@@ -36,6 +36,7 @@ export const ACCESS_BY_PATH = {
   'settings/public': { get: EVERYONE },
   'settings/private': { get: ['admin'] },
   'departments/first': allowRead(EVERYONE),
+  'formerDepartmentNames/first': allowRead(EVERYONE),
   'categories/first': allowRead(EVERYONE),
   'services/first': allowRead(EVERYONE),
   'announcements/first': allowRead(EVERYONE),

@@ -9,7 +9,7 @@ export interface AuditContext extends Pick<ServerContext, 'firestore' | 'now'> {
 }
 
 type NewAuditEntry = Pick<AuditEntry, 'action' | 'targetType' | 'targetId'> &
-  Partial<Pick<AuditEntry, 'id' | 'details'>>;
+  Partial<Pick<AuditEntry, 'id' | 'targetName' | 'details'>>;
 
 /** Adds an entry to the commit of the change that it records. */
 export function addAuditEntry(
@@ -20,6 +20,7 @@ export function addAuditEntry(
   const auditLog = firestore.collection('auditLog');
   const entry: AuditEntry = {
     id: auditLog.doc().id,
+    targetName: null,
     details: {},
     ...newEntry,
     actorId: caller?.id ?? null,

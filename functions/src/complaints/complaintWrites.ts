@@ -16,7 +16,13 @@ import {
 export interface NewComplaintEvent extends Partial<
   Pick<
     ComplaintEvent,
-    'id' | 'fromStatus' | 'toStatus' | 'toDepartmentId' | 'text'
+    | 'id'
+    | 'fromStatus'
+    | 'toStatus'
+    | 'toDepartmentId'
+    | 'text'
+    | 'resolutionNote'
+    | 'resolutionPhoto'
   >
 > {
   kind: ComplaintEvent['kind'];
@@ -56,6 +62,8 @@ export function addComplaintEvent(
     toStatus: null,
     toDepartmentId: null,
     text: null,
+    resolutionNote: null,
+    resolutionPhoto: null,
     createdAt: context.now,
     ...newEvent,
   };

@@ -1,3 +1,5 @@
+import { addAuditTargetNames } from './addAuditTargetNames';
+import { copyResolutionsToEvents } from './copyResolutionsToEvents';
 import type { Migration } from './migration';
 import { rebuildPostSearchTokens } from './rebuildPostSearchTokens';
 import {
@@ -10,4 +12,6 @@ export const MIGRATIONS: Migration[] = [
   rebuildPostSearchTokens,
   resumeClosureCancellations,
   resumeOpeningHoursCancellations,
+  copyResolutionsToEvents,
+  addAuditTargetNames,
 ];

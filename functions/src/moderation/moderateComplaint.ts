@@ -32,7 +32,12 @@ export async function setComplaintHidden(
       action: hidden ? 'hidden' : 'restored',
       targetType: 'complaint',
       targetId: complaintId,
-      details: { refNo: complaint.refNo },
+      details: {
+        refNo: complaint.refNo,
+        moderationReason: hidden
+          ? moderationReason
+          : complaint.moderationReason,
+      },
     });
   });
 }

@@ -155,7 +155,8 @@ const NO_PERSONAL_DATA = 'It holds no personal data.';
 export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   users: 'The commit that deletes an account removes its personal fields.',
   accountDeletions: 'A completed erasure deletes its own document.',
-  auditLog: 'It holds uids only, and the privacy policy says that they stay.',
+  auditLog:
+    "It holds uids and admins' reasons, and the privacy policy says that the log stays.",
   publicComplaints: 'It copies only fields that a complaint keeps.',
   signInCodes: 'Its id is a keyed hash, and a TTL policy deletes it.',
   bookingCodes: NO_PERSONAL_DATA,
@@ -165,6 +166,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   counters: NO_PERSONAL_DATA,
   departments: NO_PERSONAL_DATA,
   departmentStatistics: NO_PERSONAL_DATA,
+  formerDepartmentNames: NO_PERSONAL_DATA,
   migrations: NO_PERSONAL_DATA,
   officeClosures: NO_PERSONAL_DATA,
   replyTemplates: NO_PERSONAL_DATA,

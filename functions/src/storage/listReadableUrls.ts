@@ -6,6 +6,7 @@ import type { User } from '../../../domain/users/user';
 import {
   findOwnerDocument,
   getOwnerPath,
+  listOwnedUrls,
   listReferencedUrls,
   type OwnerDocument,
 } from './ownerDocuments';
@@ -44,7 +45,7 @@ export async function listReadableUrls(
 ): Promise<string[]> {
   const document = await findOwnerDocument(context, getOwnerPath(owner));
   if (document && canReadDocument(viewer, owner.ownerType, document)) {
-    return listReferencedUrls(document);
+    return listOwnedUrls(context, owner, document);
   }
   if (owner.ownerType === 'complaint') {
     return listReferencedUrls(

@@ -4,7 +4,7 @@ import {
   type AttachmentOwner,
   type AttachmentOwnerType,
 } from '../../../domain/media/attachment';
-import { parseOptionalDocument } from '../database/documents';
+import { parseDocuments, parseOptionalDocument } from '../database/documents';
 import type { StorageContext } from './storageContext';
 import { formatMediaUrl, type UploadRecord } from './uploadRecord';
 
@@ -28,6 +28,7 @@ const ownerDocumentSchema = z.object({
   attachments: z.array(attachmentUrlsSchema).default([]),
   photos: z.array(attachmentUrlsSchema).default([]),
   resolutionPhoto: attachmentUrlsSchema.nullish(),
+  statusHistory: z.array(z.object({ status: z.string() })).default([]),
 });
 
 export type OwnerDocument = z.infer<typeof ownerDocumentSchema>;
@@ -62,17 +63,48 @@ export function listReferencedUrls(document: OwnerDocument | null): string[] {
     .filter(url => typeof url === 'string');
 }
 
+function wasReopened({ statusHistory }: OwnerDocument): boolean {
+  return statusHistory.some(
+    ({ status }, index) =>
+      status === 'in_progress' &&
+      statusHistory[index - 1]?.status === 'resolved',
+  );
+}
+
+/** Includes the photos of a reopened complaint's earlier resolutions, which only its events reference. */
+export async function listOwnedUrls(
+  { firestore }: StorageContext,
+  owner: AttachmentOwner,
+  document: OwnerDocument | null,
+): Promise<string[]> {
+  if (!document || !wasReopened(document)) {
+    return listReferencedUrls(document);
+  }
+  const events = await firestore
+    .doc(getOwnerPath(owner))
+    .collection('events')
+    .where('toStatus', '==', 'resolved')
+    .get();
+  return [document, ...parseDocuments(ownerDocumentSchema, events)].flatMap(
+    listReferencedUrls,
+  );
+}
+
 /** Returns those of `upload.ownerIds` whose document exists and references the upload. */
 export async function listReferencingOwnerIds(
   context: StorageContext,
   upload: UploadRecord,
 ): Promise<string[]> {
-  const documents = await Promise.all(
-    listOwners(upload).map(owner =>
-      findOwnerDocument(context, getOwnerPath(owner)),
+  const urlsByOwner = await Promise.all(
+    listOwners(upload).map(async owner =>
+      listOwnedUrls(
+        context,
+        owner,
+        await findOwnerDocument(context, getOwnerPath(owner)),
+      ),
     ),
   );
   return upload.ownerIds.filter((_, index) =>
-    listReferencedUrls(documents[index]).includes(formatMediaUrl(upload.id)),
+    urlsByOwner[index].includes(formatMediaUrl(upload.id)),
   );
 }

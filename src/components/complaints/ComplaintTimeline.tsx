@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import type { ComplaintEvent } from '../../../domain/complaints/complaintEvent';
+import {
+  isReopeningEvent,
+  type ComplaintEvent,
+} from '../../../domain/complaints/complaintEvent';
 import { useCatalogueNames } from '../../hooks/useGovernorate';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useSignedInUser } from '../../hooks/useSession';
@@ -8,6 +11,7 @@ import { useDependencies } from '../../platform/DependenciesContext';
 import { createComplaintEventListSource } from '../../services/complaintService';
 import PagedTimeline from '../list/PagedTimeline';
 import SectionHeading from '../SectionHeading';
+import ProofOfFix from './ProofOfFix';
 
 interface ComplaintTimelineProps {
   complaintId: string;
@@ -19,26 +23,22 @@ export default function ComplaintTimeline({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const user = useSignedInUser();
-  const { getDepartmentName } = useCatalogueNames();
+  const { getDepartmentNameAt } = useCatalogueNames();
   const events = usePagedList(
     createComplaintEventListSource(firebase, complaintId),
   );
 
-  function getTitle({
-    kind,
-    fromStatus,
-    toStatus,
-    toDepartmentId,
-  }: ComplaintEvent): string {
+  function getTitle(event: ComplaintEvent): string {
+    const { kind, toStatus, toDepartmentId, createdAt } = event;
     if (kind === 'unknown') {
       return t('complaints.unknownEvent');
     }
     if (kind === 'transfer') {
       return t('complaints.transferredTo', {
-        department: getDepartmentName(toDepartmentId),
+        department: getDepartmentNameAt(toDepartmentId, createdAt),
       });
     }
-    if (fromStatus === 'resolved' && toStatus === 'in_progress') {
+    if (isReopeningEvent(event)) {
       return t('complaints.reopened');
     }
     return toStatus
@@ -50,13 +50,24 @@ export default function ComplaintTimeline({
     authorId,
     authorRole,
     departmentId,
+    createdAt,
   }: ComplaintEvent): string {
     if (authorRole === 'officer') {
-      return getDepartmentName(departmentId);
+      return getDepartmentNameAt(departmentId, createdAt);
     }
     return authorId === user.id
       ? t('common.you')
       : t(`complaints.author.${authorRole}`);
+  }
+
+  /** The screen shows the current resolution above the timeline. */
+  function renderEarlierResolution(event: ComplaintEvent): ReactNode {
+    const lastReopening = events.value?.items.find(isReopeningEvent);
+    const isEarlier =
+      lastReopening && event.createdAt <= lastReopening.createdAt;
+    return isEarlier && (event.resolutionNote || event.resolutionPhoto) ? (
+      <ProofOfFix resolution={event} attachments={[]} />
+    ) : null;
   }
 
   return (
@@ -68,6 +79,7 @@ export default function ComplaintTimeline({
           ...event,
           title: getTitle(event),
           author: getAuthor(event),
+          details: renderEarlierResolution(event),
         })}
       />
     </>

@@ -4,6 +4,7 @@ import type { ArabicTranslation } from '../translationTypes';
 export const audit: ArabicTranslation<typeof english> = {
   title: 'سجل التدقيق',
   operator: 'المشغّل',
+  moderationReason: 'سبب الإخفاء: {{reason}}',
   emptyTitle: 'السجل فارغ',
   emptyMessage:
     'تُسجَّل هنا تغييرات الصلاحيات والإعدادات والجهات والإشراف، وعمليات التصدير.',

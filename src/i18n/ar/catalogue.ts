@@ -3,6 +3,7 @@ import type { ArabicTranslation } from '../translationTypes';
 
 export const catalogue: ArabicTranslation<typeof english> = {
   departments: 'الجهات',
+  formerDepartment: 'جهة سابقة',
   categories: 'التصنيفات',
   addDepartment: 'إضافة جهة',
   editDepartment: 'تعديل الجهة',

@@ -1,6 +1,7 @@
 export const audit = {
   title: 'Audit log',
   operator: 'Operator',
+  moderationReason: 'Reason for hiding: {{reason}}',
   emptyTitle: 'No entries yet',
   emptyMessage:
     'Changes to roles, settings, the catalogue and moderation are recorded here, and so are exports.',

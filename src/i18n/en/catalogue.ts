@@ -1,5 +1,6 @@
 export const catalogue = {
   departments: 'Departments',
+  formerDepartment: 'Former department',
   categories: 'Categories',
   addDepartment: 'Add department',
   editDepartment: 'Edit department',

@@ -11,6 +11,8 @@ export const complaintSchema = z.object({
   userId: z.string().nullable(),
   /** The owner's name, copied because officers cannot read `users`. */
   displayName: z.string().nullable(),
+  /** The owner's draft. Null for a complaint of format version 1. */
+  draftId: z.string().nullable().default(null),
   departmentId: z.string(),
   categoryId: z.string(),
   title: z.string(),

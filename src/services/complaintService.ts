@@ -1,12 +1,15 @@
 import {
   collection,
   doc,
+  getDocsFromServer,
+  limit,
   orderBy,
   query,
   where,
   type Query,
 } from 'firebase/firestore';
 import * as z from 'zod';
+import type { CallableResult } from '../../domain/callableContract';
 import {
   complaintSchema,
   type Complaint,
@@ -28,6 +31,7 @@ import {
 } from '../../domain/complaints/contracts';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
+import { awaitResponse } from './errors';
 import { fetchCount } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import {
@@ -64,6 +68,28 @@ function queryOwnComplaints(
     collection(firestore, 'complaints'),
     where('userId', '==', userId),
   );
+}
+
+/** Resolves to the complaint that the user's draft became, or null. */
+export async function fetchSubmission(
+  firebase: FirebaseClients,
+  userId: string,
+  draftId: string,
+): Promise<CallableResult<typeof submitComplaintContract> | null> {
+  const {
+    docs: [snapshot],
+  } = await awaitResponse(
+    getDocsFromServer(
+      query(
+        queryOwnComplaints(firebase, userId),
+        where('draftId', '==', draftId),
+        limit(1),
+      ),
+    ),
+  );
+  return snapshot
+    ? { complaintId: snapshot.id, refNo: snapshot.get('refNo') }
+    : null;
 }
 
 export function createOwnComplaintListSource(

@@ -2,7 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import { DEFAULT_LANGUAGE } from '../../domain/language';
 import { createI18n } from '../i18n/createI18n';
 import type { AppDependencies } from '../platform/AppDependencies';
-import { submitComplaint } from '../services/complaintService';
+import { fetchSubmission, submitComplaint } from '../services/complaintService';
 import { createErrorReporter } from '../services/createErrorReporter';
 import {
   createMediaUriResolver,
@@ -91,6 +91,8 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
       sessionStore,
       fetchIsAppOutdated: () => fetchIsAppOutdated(firebase),
       submitComplaint: request => submitComplaint(firebase, request),
+      fetchSubmission: ({ userId, id }) =>
+        fetchSubmission(firebase, userId, id),
       reportError,
     }),
     draftStore,

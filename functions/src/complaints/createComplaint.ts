@@ -34,6 +34,7 @@ export interface NewComplaint {
     | 'id'
     | 'userId'
     | 'displayName'
+    | 'draftId'
     | 'departmentId'
     | 'categoryId'
     | 'title'

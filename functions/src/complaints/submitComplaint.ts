@@ -42,6 +42,7 @@ export function submitComplaint(
     fields: {
       ...content,
       id,
+      draftId,
       userId: caller.id,
       displayName: caller.displayName,
     },

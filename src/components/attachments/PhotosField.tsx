@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useLocale } from '../../i18n/useLocale';
 import { useStores } from '../../stores/StoresContext';
@@ -8,11 +7,10 @@ import InlineNotice from '../feedback/InlineNotice';
 import FieldLayout from '../form/FieldLayout';
 import Row from '../Row';
 import TwoColumnGrid from '../TwoColumnGrid';
-import AttachmentThumbnail from './AttachmentThumbnail';
 import LocalMediaPreview from './LocalMediaPreview';
 import PermissionDeniedDialog from './PermissionDeniedDialog';
 import PhotoSourceTiles from './PhotoSourceTiles';
-import RemoveMediaButton from './RemoveMediaButton';
+import StoredMediaPreview from './StoredMediaPreview';
 import { useCapturePermissions } from './useCapturePermissions';
 import { useIsMediaAvailable } from './useIsMediaAvailable';
 import type { PhotoUploads } from './usePhotoUploads';
@@ -58,16 +56,12 @@ export default function PhotosField({
         {photoCount > 0 && (
           <TwoColumnGrid>
             {storedPhotos.map((photo, index) => (
-              <View key={photo.id}>
-                <AttachmentThumbnail
-                  attachment={photo}
-                  label={getPhotoLabel(index)}
-                />
-                <RemoveMediaButton
-                  label={t('media.remove', { name: getPhotoLabel(index) })}
-                  onPress={() => removePhoto(photo.id)}
-                />
-              </View>
+              <StoredMediaPreview
+                key={photo.id}
+                attachment={photo}
+                label={getPhotoLabel(index)}
+                onRemove={() => removePhoto(photo.id)}
+              />
             ))}
             {newPhotos.map((photo, index) => (
               <LocalMediaPreview

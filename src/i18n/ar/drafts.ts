@@ -14,6 +14,8 @@ export const drafts: ArabicTranslation<typeof english> = {
   delete: 'حذف المسودة',
   deleteTitle: 'حذف المسودة؟',
   deleteMessage: 'سيُحذف نصها ومرفقاتها من هذا الهاتف.',
+  deleteUnansweredMessage:
+    'ربما وصلت هذه الشكوى إلى الجهة المختصة. حذف المسودة من هذا الهاتف لا يسحبها.',
   notSent: 'لم تُرسل شكواك. يرجى فتح مسودتها في الشكاوى لمراجعتها.',
   sent: 'أُرسلت شكواك. الرقم المرجعي {{refNo}}',
 };

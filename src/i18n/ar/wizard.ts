@@ -36,8 +36,22 @@ export const wizard: ArabicTranslation<typeof english> = {
   submit: 'إرسال الشكوى',
   sending: 'جارٍ إرسال شكواك، ويستمر الإرسال عند مغادرة هذه الشاشة.',
   waiting: 'حُفظت المسودة، وستُرسل تلقائيًا فور توفر الاتصال.',
-  uploadFailed: 'تعذّر رفع أحد الملفات، فلم تُرسل شكواك بعد. المسودة محفوظة.',
-  submitWithoutFailedFiles: 'الإرسال من دونه',
+  uploadFailed_zero:
+    'تعذّر رفع {{count}} ملف، فلم تُرسل شكواك بعد. المسودة محفوظة.',
+  uploadFailed_one: 'تعذّر رفع ملف واحد، فلم تُرسل شكواك بعد. المسودة محفوظة.',
+  uploadFailed_two: 'تعذّر رفع ملفين، فلم تُرسل شكواك بعد. المسودة محفوظة.',
+  uploadFailed_few:
+    'تعذّر رفع {{count}} ملفات، فلم تُرسل شكواك بعد. المسودة محفوظة.',
+  uploadFailed_many:
+    'تعذّر رفع {{count}} ملفًا، فلم تُرسل شكواك بعد. المسودة محفوظة.',
+  uploadFailed_other:
+    'تعذّر رفع {{count}} ملف، فلم تُرسل شكواك بعد. المسودة محفوظة.',
+  submitWithoutFailedFiles_zero: 'إزالة {{count}} ملف والإرسال',
+  submitWithoutFailedFiles_one: 'الإرسال من دونه',
+  submitWithoutFailedFiles_two: 'إزالة ملفين والإرسال',
+  submitWithoutFailedFiles_few: 'إزالة {{count}} ملفات والإرسال',
+  submitWithoutFailedFiles_many: 'إزالة {{count}} ملفًا والإرسال',
+  submitWithoutFailedFiles_other: 'إزالة {{count}} ملف والإرسال',
   submittedTitle: 'تم تقديم الشكوى',
   submittedMessage: 'سيصلك إشعار عند كل تغيير في حالتها.',
   viewComplaint: 'عرض الشكوى',

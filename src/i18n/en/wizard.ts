@@ -34,9 +34,12 @@ export const wizard = {
   sending: 'Sending your complaint. It continues if you leave this screen.',
   waiting:
     'Draft saved. It will be sent automatically when the connection allows.',
-  uploadFailed:
+  uploadFailed_one:
     'A file did not upload, so your complaint has not been sent yet. The draft is saved.',
-  submitWithoutFailedFiles: 'Submit without it',
+  uploadFailed_other:
+    '{{count}} files did not upload, so your complaint has not been sent yet. The draft is saved.',
+  submitWithoutFailedFiles_one: 'Submit without it',
+  submitWithoutFailedFiles_other: 'Remove {{count}} files and submit',
   submittedTitle: 'Complaint submitted',
   submittedMessage: 'We will notify you each time its status changes.',
   viewComplaint: 'View complaint',

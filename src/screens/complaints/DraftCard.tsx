@@ -14,6 +14,7 @@ import { useLocale } from '../../i18n/useLocale';
 import type { ComplaintDraft } from '../../stores/drafts/complaintDraft';
 import {
   getDraftStatus,
+  isRequestPending,
   type DraftStatus,
 } from '../../stores/drafts/draftStatus';
 import { useStores } from '../../stores/StoresContext';
@@ -34,10 +35,11 @@ export default function DraftCard({ draft }: DraftCardProps): ReactNode {
   const navigation = useNavigation();
   const { draftStore, draftFileManager, uploadManager } = useStores();
   const { describeRefusal } = useErrorText();
-  const sendingDraftId = useStore(draftStore, state => state.sendingDraftId);
+  const sendingDraftIds = useStore(draftStore, state => state.sendingDraftIds);
   const status = useStore(uploadManager.stateStore, uploadStates =>
-    getDraftStatus(draft, sendingDraftId, uploadStates),
+    getDraftStatus(draft, sendingDraftIds, uploadStates),
   );
+  const isDeletable = !isRequestPending(draft, sendingDraftIds);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const deleteDraftAction = useAsyncAction(() =>
     draftFileManager.discardDraft(draft.id),
@@ -56,7 +58,7 @@ export default function DraftCard({ draft }: DraftCardProps): ReactNode {
         variant="link"
         icon="trash-outline"
         label={t('drafts.delete')}
-        isDisabled={status === 'sending'}
+        isDisabled={!isDeletable}
         onPress={() => setIsConfirmingDeletion(true)}
       />
     </Row>
@@ -79,11 +81,15 @@ export default function DraftCard({ draft }: DraftCardProps): ReactNode {
           </AppText>
         )}
       </Card>
-      {isConfirmingDeletion && (
+      {isConfirmingDeletion && isDeletable && (
         <ConfirmationDialog
           isDestructive
           title={t('drafts.deleteTitle')}
-          message={t('drafts.deleteMessage')}
+          message={t(
+            draft.hasUnansweredRequest
+              ? 'drafts.deleteUnansweredMessage'
+              : 'drafts.deleteMessage',
+          )}
           confirmLabel={t('common.delete')}
           onConfirm={deleteDraftAction.execute}
           onClose={() => setIsConfirmingDeletion(false)}

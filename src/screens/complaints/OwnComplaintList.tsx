@@ -8,7 +8,6 @@ import FilterBar from '../../components/FilterBar';
 import FloatingAddButton from '../../components/FloatingAddButton';
 import ListHeader from '../../components/list/ListHeader';
 import PagedList from '../../components/list/PagedList';
-import { useOwnDrafts } from '../../hooks/useOwnDrafts';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useStartComplaint } from '../../hooks/useStartComplaint';
@@ -17,16 +16,17 @@ import { useDependencies } from '../../platform/DependenciesContext';
 import { createOwnComplaintListSource } from '../../services/complaintService';
 import DraftCard from './DraftCard';
 import OwnComplaintCard from './OwnComplaintCard';
+import { useUnsubmittedDrafts } from './useUnsubmittedDrafts';
 
 export default function OwnComplaintList(): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const user = useSignedInUser();
-  const drafts = useOwnDrafts();
   const [status, setStatus] = useState<ComplaintStatus | null>(null);
   const list = usePagedList(
     createOwnComplaintListSource(firebase, user.id, status),
   );
+  const drafts = useUnsubmittedDrafts(list.value?.items);
   const newComplaintAction = {
     label: t('complaints.newComplaint'),
     onPress: useStartComplaint(),

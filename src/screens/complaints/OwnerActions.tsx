@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { listTransitions } from '../../../domain/complaints/transitions';
 import AppButton from '../../components/AppButton';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
+import { useOwnDrafts } from '../../hooks/useOwnDrafts';
 import { useStartComplaint } from '../../hooks/useStartComplaint';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -19,7 +21,11 @@ export default function OwnerActions({
 }: OwnerActionsProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
+  const navigation = useNavigation();
   const startComplaint = useStartComplaint();
+  const existingDraft = useOwnDrafts().find(
+    draft => draft.sourceComplaintId === complaint.id,
+  );
   const {
     id,
     status,
@@ -34,7 +40,13 @@ export default function OwnerActions({
   } = complaint;
 
   function submitAgain(): void {
+    if (existingDraft) {
+      navigation.navigate('ComplaintWizard', { draftId: existingDraft.id });
+      return;
+    }
     startComplaint({
+      sourceComplaintId: id,
+      storedAttachments: complaint.attachments,
       departmentId,
       categoryId,
       title,

@@ -10,6 +10,7 @@ import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createOpenComplaintCountSource } from '../../services/complaintService';
+import { isRequestPending } from '../../stores/drafts/draftStatus';
 import { useStores } from '../../stores/StoresContext';
 
 export default function OpenComplaintsCard(): ReactNode {
@@ -21,7 +22,8 @@ export default function OpenComplaintsCard(): ReactNode {
 
   const isSendingDraft = useStore(
     useStores().draftStore,
-    state => state.sendingDraftId !== null,
+    ({ drafts, sendingDraftIds }) =>
+      drafts.some(draft => isRequestPending(draft, sendingDraftIds)),
   );
   // A count is not live, so it is requested again on focus and after each draft is sent.
   const openCount = useFocusedRemoteValue(

@@ -6,6 +6,7 @@ import { coordinatesSchema } from '../../../domain/geography/coordinates';
 import {
   ATTACHMENT_KINDS,
   attachmentInputSchema,
+  attachmentSchema,
 } from '../../../domain/media/attachment';
 import {
   refusalDetailsSchema,
@@ -63,6 +64,10 @@ export const complaintDraftSchema = z.object({
   location: coordinatesSchema.nullable().default(null),
   addressNote: z.string().default(''),
   attachments: z.array(draftAttachmentSchema).default([]),
+  /** The rejected or withdrawn complaint that this draft submits again. */
+  sourceComplaintId: z.string().nullable().default(null),
+  /** That complaint's attachments, which need no new upload. */
+  storedAttachments: z.array(attachmentSchema).default([]),
   /** Set while the camera is open, and after an interruption until the user continues. */
   capture: captureSchema.nullable().default(null),
   isPublic: z.boolean().default(false),
@@ -136,6 +141,11 @@ export function buildSubmissionRequest(
     ...location,
     addressNote,
     isPublic,
-    attachments,
+    attachments: [
+      ...draft.storedAttachments.map(attachment =>
+        attachmentInputSchema.parse(attachment),
+      ),
+      ...attachments,
+    ],
   };
 }

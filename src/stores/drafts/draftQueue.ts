@@ -12,21 +12,25 @@ import {
   type SubmissionRequest,
 } from './complaintDraft';
 import type { DraftFileManager } from './draftFileManager';
-import type { DraftStore } from './draftStore';
+import type { DraftStore, DraftSubmission } from './draftStore';
 import {
   getChangesAfterFault,
   getChangesAfterRefusal,
   getRetryDelayMs,
 } from './retryPolicy';
 
-/** Submits the signed-in user's queued drafts, oldest first, independently of any screen. */
+/** Submits the signed-in user's queued drafts, independently of each other and of any screen. */
 export interface DraftQueue {
   /** Replays now, and again on reconnection, on foreground and after a sign-in. */
   startQueue(): Unsubscribe;
   enqueueDraft(draftId: string): Promise<void>;
   /** Tries each queued draft once and resets the backoff. Never rejects. */
   replayQueue(): Promise<void>;
+  /** Records that the server has the complaint, and removes its draft if it is still on the phone. */
+  confirmSubmission(submission: DraftSubmission): Promise<void>;
 }
+
+type SubmissionResult = CallableResult<typeof submitComplaintContract>;
 
 interface DraftQueueDependencies {
   draftStore: DraftStore;
@@ -34,9 +38,8 @@ interface DraftQueueDependencies {
   networkStore: NetworkStore;
   sessionStore: SessionStore;
   fetchIsAppOutdated(): Promise<boolean>;
-  submitComplaint(
-    request: SubmissionRequest,
-  ): Promise<CallableResult<typeof submitComplaintContract>>;
+  submitComplaint(request: SubmissionRequest): Promise<SubmissionResult>;
+  fetchSubmission(draft: ComplaintDraft): Promise<SubmissionResult | null>;
   reportError(error: unknown): void;
 }
 
@@ -47,14 +50,15 @@ export function createDraftQueue({
   sessionStore,
   fetchIsAppOutdated,
   submitComplaint,
+  fetchSubmission,
   reportError,
 }: DraftQueueDependencies): DraftQueue {
   const { findDraft, updateDraft } = draftStore.getState();
-  /** By draft id: the unexpected errors since the user's Submit. */
+  // Each map is keyed by draft id.
+  const latestAttempts = new Map<string, Promise<void>>();
+  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   const faultCounts = new Map<string, number>();
   let isStarted = false;
-  let latestPass: Promise<void> = Promise.resolve();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function isSendable(
     draft: ComplaintDraft | undefined,
@@ -67,6 +71,20 @@ export function createDraftQueue({
       draft?.userId === user.id &&
       draft.isQueued
     );
+  }
+
+  async function confirmSubmission(submission: DraftSubmission): Promise<void> {
+    const draft = findDraft(submission.draftId);
+    if (!draft) {
+      return;
+    }
+    // A response that arrives after a sign-out is not shown to the phone's next user.
+    if (sessionStore.getState().user?.id === draft.userId) {
+      draftStore.setState(({ submissions }) => ({
+        submissions: [...submissions, submission],
+      }));
+    }
+    await draftFileManager.deleteLocalDraft(draft.id);
   }
 
   async function submitDraft(draftId: string): Promise<void> {
@@ -82,75 +100,96 @@ export function createDraftQueue({
     }
     const request = buildSubmissionRequest(draft);
     await updateDraft(draftId, { hasUnansweredRequest: true });
-    const result = await submitComplaint(request);
-    // A response that arrives after a sign-out is not shown to the phone's next user.
-    if (sessionStore.getState().user?.id === draft.userId) {
-      draftStore.setState(({ submissions }) => ({
-        submissions: [...submissions, { ...result, draftId }],
-      }));
+    await confirmSubmission({ ...(await submitComplaint(request)), draftId });
+  }
+
+  /** The server can fail after its commit, so the draft is unlocked only if Firestore has no complaint for it. */
+  async function recoverFromFault(draft: ComplaintDraft): Promise<void> {
+    const result = draft.hasUnansweredRequest
+      ? await fetchSubmission(draft)
+      : null;
+    if (result) {
+      await confirmSubmission({ ...result, draftId: draft.id });
+      return;
     }
-    await draftFileManager.deleteLocalDraft(draftId);
+    const faultCount = (faultCounts.get(draft.id) ?? 0) + 1;
+    faultCounts.set(draft.id, faultCount);
+    await updateDraft(draft.id, getChangesAfterFault(faultCount));
   }
 
   async function attemptDraft({
     id: draftId,
     hasUnansweredRequest,
   }: ComplaintDraft): Promise<void> {
-    draftStore.setState({ sendingDraftId: draftId });
     try {
       await submitDraft(draftId);
     } catch (error) {
       reportError(error);
       const draft = findDraft(draftId);
-      if (draft && error instanceof RefusalError) {
+      // The user can reopen or delete the draft during the uploads.
+      if (!draft?.isQueued) {
+        return;
+      }
+      if (error instanceof RefusalError) {
         await updateDraft(
           draftId,
           getChangesAfterRefusal(draft, error.details, hasUnansweredRequest),
         );
       } else if (isUnexpectedError(error)) {
-        const faultCount = (faultCounts.get(draftId) ?? 0) + 1;
-        faultCounts.set(draftId, faultCount);
-        await updateDraft(
-          draftId,
-          getChangesAfterFault(faultCount, hasUnansweredRequest),
-        );
+        await recoverFromFault(draft);
       }
-    } finally {
-      draftStore.setState({ sendingDraftId: null });
     }
   }
 
-  async function runPass(retryCount: number): Promise<void> {
-    clearTimeout(retryTimer);
-    for (const { id } of draftStore.getState().drafts) {
-      const draft = findDraft(id);
-      if (isSendable(draft)) {
-        await attemptDraft(draft);
-      }
+  function setIsSending(draftId: string, isSending: boolean): void {
+    const otherIds = draftStore
+      .getState()
+      .sendingDraftIds.filter(id => id !== draftId);
+    draftStore.setState({
+      sendingDraftIds: isSending ? [...otherIds, draftId] : otherIds,
+    });
+  }
+
+  async function runAttempt(
+    draftId: string,
+    retryCount: number,
+  ): Promise<void> {
+    clearTimeout(retryTimers.get(draftId));
+    const draft = findDraft(draftId);
+    if (!isSendable(draft)) {
+      return;
     }
-    if (draftStore.getState().drafts.some(isSendable)) {
-      retryTimer = setTimeout(
-        () => schedulePass(retryCount + 1),
+    setIsSending(draftId, true);
+    await attemptDraft(draft).catch(reportError);
+    setIsSending(draftId, false);
+    if (isSendable(findDraft(draftId))) {
+      const retryTimer = setTimeout(
+        () => scheduleAttempt(draftId, retryCount + 1),
         getRetryDelayMs(retryCount),
       );
+      retryTimers.set(draftId, retryTimer);
     }
   }
 
-  /** Passes run one after another, so a draft is never sent twice at once. */
-  function schedulePass(retryCount: number): Promise<void> {
-    latestPass = latestPass.then(() => runPass(retryCount));
-    return latestPass;
+  /** The attempts of one draft are serialised, so it is never sent twice at once. */
+  function scheduleAttempt(draftId: string, retryCount: number): Promise<void> {
+    const previousAttempt = latestAttempts.get(draftId) ?? Promise.resolve();
+    const attempt = previousAttempt.then(() => runAttempt(draftId, retryCount));
+    latestAttempts.set(draftId, attempt);
+    return attempt;
   }
 
-  function replayQueue(): Promise<void> {
-    return schedulePass(0);
+  async function replayQueue(): Promise<void> {
+    await Promise.all(
+      draftStore.getState().drafts.map(({ id }) => scheduleAttempt(id, 0)),
+    );
   }
 
   async function enqueueDraft(draftId: string): Promise<void> {
     faultCounts.delete(draftId);
     await Promise.all([
       updateDraft(draftId, { isQueued: true, refusal: null }),
-      replayQueue(),
+      scheduleAttempt(draftId, 0),
     ]);
   }
 
@@ -173,7 +212,7 @@ export function createDraftQueue({
     replayQueue();
     return () => {
       isStarted = false;
-      clearTimeout(retryTimer);
+      retryTimers.forEach(retryTimer => clearTimeout(retryTimer));
       draftFileManager.cancelUploads();
       appStateSubscription.remove();
       unsubscribeFromNetwork();
@@ -181,5 +220,5 @@ export function createDraftQueue({
     };
   }
 
-  return { startQueue, enqueueDraft, replayQueue };
+  return { startQueue, enqueueDraft, replayQueue, confirmSubmission };
 }

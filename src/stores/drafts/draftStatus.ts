@@ -15,16 +15,24 @@ export function listFailedAttachments(
 
 export function getDraftStatus(
   draft: ComplaintDraft,
-  sendingDraftId: string | null,
+  sendingDraftIds: string[],
   uploadStates: UploadStates,
 ): DraftStatus {
   if (!draft.isQueued) {
     return draft.refusal ? 'needsAttention' : 'unfinished';
   }
-  if (sendingDraftId === draft.id) {
+  if (sendingDraftIds.includes(draft.id)) {
     return 'sending';
   }
   return listFailedAttachments(uploadStates, draft).length > 0
     ? 'needsAttention'
     : 'waiting';
+}
+
+/** True after the uploads, when the submission can no longer be stopped. */
+export function isRequestPending(
+  draft: ComplaintDraft,
+  sendingDraftIds: string[],
+): boolean {
+  return draft.hasUnansweredRequest && sendingDraftIds.includes(draft.id);
 }

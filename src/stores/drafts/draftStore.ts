@@ -24,7 +24,8 @@ export interface DraftState {
   drafts: ComplaintDraft[];
   /** By draft id: the number of picks and recordings whose files are not in the draft yet. */
   pendingAdditionCounts: Partial<Record<string, number>>;
-  sendingDraftId: string | null;
+  /** The drafts whose uploads or request are in progress. */
+  sendingDraftIds: string[];
   /** The drafts that the server accepted since the app started. */
   submissions: DraftSubmission[];
   /** True while the latest write to the device's storage has failed. */
@@ -87,7 +88,7 @@ export function createDraftStore({
     return {
       drafts: [],
       pendingAdditionCounts: {},
-      sendingDraftId: null,
+      sendingDraftIds: [],
       submissions: [],
       hasStorageFailure: false,
 

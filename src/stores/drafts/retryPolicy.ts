@@ -56,13 +56,12 @@ export function getChangesAfterRefusal(
   };
 }
 
-/** After an unexpected error the draft stays editable. It returns to the user at `MAX_FAULT_COUNT` of them. */
+/** After an unexpected error, once the server is known not to have the complaint. */
 export function getChangesAfterFault(
   faultCount: number,
-  hadUnansweredRequest: boolean,
 ): Partial<ComplaintDraft> {
   return {
-    hasUnansweredRequest: hadUnansweredRequest,
+    hasUnansweredRequest: false,
     refusal: { reason: 'server-error' },
     ...(faultCount >= MAX_FAULT_COUNT && { isQueued: false, step: 'review' }),
   };

@@ -156,6 +156,16 @@ test('a photo that is added after its draft was deleted leaves no file', async (
   expect(phone.fileSystem.listDocuments()).toEqual([]);
 });
 
+test('a stalled upload does not hold back another draft', async () => {
+  phone.mediaStore.setUploadMode('stall');
+  const stalledDraftId = await appProcess.createDraft({ photoCount: 2 });
+  appProcess.draftQueue.enqueueDraft(stalledDraftId);
+
+  await submitDraft();
+
+  expect(listDrafts()).toMatchObject([{ id: stalledDraftId }]);
+});
+
 describe('after a server error', () => {
   const serverError = new ServerError('callableName=submitComplaint failed');
 
@@ -166,6 +176,18 @@ describe('after a server error', () => {
     await jest.advanceTimersByTimeAsync(5_000);
 
     expect(listDrafts()).toEqual([]);
+  });
+
+  test('a draft whose complaint was committed counts as sent', async () => {
+    submitComplaint.mockRejectedValue(serverError);
+    phone.fetchSubmission = async () => RESULT;
+
+    await submitDraft();
+
+    expect(appProcess.draftStore.getState()).toMatchObject({
+      drafts: [],
+      submissions: [RESULT],
+    });
   });
 
   test('the attempts stop at their limit', async () => {

@@ -22,6 +22,7 @@ export function createPhone(user, submitComplaint) {
   return {
     user,
     submitComplaint,
+    fetchSubmission: async () => null,
     fetchIsAppOutdated: async () => false,
     fileSystem,
     networkStore,
@@ -99,6 +100,7 @@ export async function startProcess(phone, onOperation = () => {}) {
     sessionStore,
     fetchIsAppOutdated: () => phone.fetchIsAppOutdated(),
     submitComplaint: wrapOperation(phone.submitComplaint),
+    fetchSubmission: draft => phone.fetchSubmission(draft),
   });
   sessionStore.setState({ user: phone.user });
   await draftStore.getState().restoreDrafts();

@@ -9,7 +9,12 @@ import {
   pressWithoutAwaiting,
 } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
-import { DRAFT_TITLE, REF_NO_PATTERN } from '../../fixtures/wizard';
+import {
+  advanceToAttachmentsStep,
+  DRAFT_TITLE,
+  REF_NO_PATTERN,
+  submitFromAttachmentsStep,
+} from '../../fixtures/wizard';
 
 const { server, createDevice, launchApp, restartApp } = setUpTestApp();
 const { dropNextResponse } = setUpCallableFaults();
@@ -22,10 +27,10 @@ async function createDeviceWithDraft(draftValues) {
 
 describe('when the server commits and the response is lost', () => {
   beforeEach(async () => {
-    await launchApp('citizen-a', await createDeviceWithDraft());
-    await resumeDraft();
+    await launchApp('citizen-a');
+    await advanceToAttachmentsStep();
     dropNextResponse('submitComplaint');
-    await pressControls('Submit');
+    await submitFromAttachmentsStep();
     await findControl('Retry');
   });
 

@@ -49,7 +49,9 @@ export default function AttachmentsStep({
   function countRemaining(kind: AttachmentKind): number {
     return (
       MAX_COMPLAINT_ATTACHMENT_COUNT[kind] -
-      draft.attachments.filter(attachment => attachment.kind === kind).length
+      [...draft.storedAttachments, ...draft.attachments].filter(
+        attachment => attachment.kind === kind,
+      ).length
     );
   }
 

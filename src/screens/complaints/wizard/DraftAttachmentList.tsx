@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import type { Attachment } from '../../../../domain/media/attachment';
 import LocalMediaPreview from '../../../components/attachments/LocalMediaPreview';
+import StoredMediaPreview from '../../../components/attachments/StoredMediaPreview';
 import Column from '../../../components/Column';
 import TwoColumnGrid from '../../../components/TwoColumnGrid';
 import { useAsyncAction, useServerAction } from '../../../hooks/useAsyncAction';
@@ -22,7 +24,8 @@ export default function DraftAttachmentList({
 }: DraftAttachmentListProps): ReactNode {
   const { t } = useLocale();
   const { fileSystem } = useDependencies();
-  const { draftFileManager, draftQueue, uploadManager } = useStores();
+  const { draftFileManager, draftQueue, draftStore, uploadManager } =
+    useStores();
   const uploadStates = useStore(uploadManager.stateStore);
   const removeAttachmentAction = useAsyncAction((attachmentId: string) =>
     draftFileManager.removeAttachment(draft.id, attachmentId),
@@ -33,34 +36,52 @@ export default function DraftAttachmentList({
       : draftFileManager.uploadAttachments(draft.id),
   );
 
+  function removeStoredAttachment(attachmentId: string): void {
+    draftStore.getState().updateDraft(draft.id, {
+      storedAttachments: draft.storedAttachments.filter(
+        ({ id }) => id !== attachmentId,
+      ),
+    });
+  }
+
   function renderPreview(
-    attachment: DraftAttachment | undefined,
+    attachment: Attachment | DraftAttachment,
     label: string,
   ): ReactNode {
-    return (
-      attachment && (
-        <LocalMediaPreview
-          key={attachment.id}
-          media={locateDraftMedia(fileSystem, attachment)}
+    const { id } = attachment;
+    if ('url' in attachment) {
+      return (
+        <StoredMediaPreview
+          key={id}
+          attachment={attachment}
           label={label}
-          // The submission can finish at any time, and deletes the viewed file.
-          isViewerDisabled={draft.isQueued}
-          isUploaded={attachment.upload !== null}
-          uploadState={uploadStates[attachment.id]}
-          onRetry={retryUploadsAction.execute}
           onRemove={
-            draft.isQueued
-              ? undefined
-              : () => removeAttachmentAction.execute(attachment.id)
+            draft.isQueued ? undefined : () => removeStoredAttachment(id)
           }
         />
-      )
+      );
+    }
+    return (
+      <LocalMediaPreview
+        key={id}
+        media={locateDraftMedia(fileSystem, attachment)}
+        label={label}
+        // The submission can finish at any time, and deletes the viewed file.
+        isViewerDisabled={draft.isQueued}
+        isUploaded={attachment.upload !== null}
+        uploadState={uploadStates[id]}
+        onRetry={retryUploadsAction.execute}
+        onRemove={
+          draft.isQueued ? undefined : () => removeAttachmentAction.execute(id)
+        }
+      />
     );
   }
 
-  const photos = draft.attachments.filter(({ kind }) => kind === 'photo');
-  const video = draft.attachments.find(({ kind }) => kind === 'video');
-  const recording = draft.attachments.find(({ kind }) => kind === 'audio');
+  const attachments = [...draft.storedAttachments, ...draft.attachments];
+  const photos = attachments.filter(({ kind }) => kind === 'photo');
+  const video = attachments.find(({ kind }) => kind === 'video');
+  const recording = attachments.find(({ kind }) => kind === 'audio');
   return (
     <Column gap="md">
       <TwoColumnGrid>
@@ -70,9 +91,9 @@ export default function DraftAttachmentList({
             t('media.photoNumber', { photoNumber: index + 1 }),
           ),
         )}
-        {renderPreview(video, t('media.attachedVideo'))}
+        {video && renderPreview(video, t('media.attachedVideo'))}
       </TwoColumnGrid>
-      {renderPreview(recording, t('media.voiceRecording'))}
+      {recording && renderPreview(recording, t('media.voiceRecording'))}
     </Column>
   );
 }

@@ -11,7 +11,10 @@ import { useErrorText } from '../../../hooks/useErrorText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLocale } from '../../../i18n/useLocale';
 import type { ComplaintDraft } from '../../../stores/drafts/complaintDraft';
-import { listFailedAttachments } from '../../../stores/drafts/draftStatus';
+import {
+  isRequestPending,
+  listFailedAttachments,
+} from '../../../stores/drafts/draftStatus';
 import { useStores } from '../../../stores/StoresContext';
 import DraftSummary from './DraftSummary';
 
@@ -30,7 +33,7 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
   const draftState = useStore(draftStore);
   const uploadStates = useStore(uploadManager.stateStore);
   const failedAttachments = listFailedAttachments(uploadStates, draft);
-  const isSending = draftState.sendingDraftId === draft.id;
+  const isSending = draftState.sendingDraftIds.includes(draft.id);
   const retryActions =
     isOnline && !isSending
       ? [{ label: t('common.retry'), onPress: draftQueue.replayQueue }]
@@ -46,9 +49,10 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
   });
 
   function renderNotice(): ReactNode {
-    if (failedAttachments.length > 0) {
+    const count = failedAttachments.length;
+    if (count > 0) {
       const omitButtonAction = {
-        label: t('wizard.submitWithoutFailedFiles'),
+        label: t('wizard.submitWithoutFailedFiles', { count }),
         onPress: omitFailedFilesAction.execute,
       };
       return (
@@ -57,7 +61,7 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
           text={
             draft.refusal?.reason === 'upload-quota-exceeded'
               ? describeRefusal(draft.refusal)
-              : t('wizard.uploadFailed')
+              : t('wizard.uploadFailed', { count })
           }
           actions={[omitButtonAction, ...retryActions]}
         />
@@ -69,6 +73,7 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
           tone="primary"
           icon="time"
           text={describeRefusal(draft.refusal)}
+          actions={draft.refusal.retryAt ? [] : retryActions}
         />
       );
     }
@@ -94,7 +99,7 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
     );
   }
 
-  const footer = isSending ? (
+  const footer = isRequestPending(draft, draftState.sendingDraftIds) ? (
     <AppButton
       isPending
       label={t('common.sending')}

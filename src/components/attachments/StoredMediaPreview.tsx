@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Attachment } from '../../../domain/media/attachment';
+import { useLocale } from '../../i18n/useLocale';
+import { useStores } from '../../stores/StoresContext';
+import Column from '../Column';
+import IconButton from '../IconButton';
+import Row from '../Row';
+import AttachmentThumbnail from './AttachmentThumbnail';
+import AudioPlayerRow from './AudioPlayerRow';
+import RemoveMediaButton from './RemoveMediaButton';
+
+interface StoredMediaPreviewProps {
+  attachment: Attachment;
+  label: string;
+  onRemove?(): void;
+}
+
+/** An attachment in a form or draft that is already on the server. */
+export default function StoredMediaPreview({
+  attachment,
+  label,
+  onRemove,
+}: StoredMediaPreviewProps): ReactNode {
+  const { t } = useLocale();
+  const { mediaUriResolver } = useStores();
+  const removeLabel = t('media.remove', { name: label });
+
+  if (attachment.kind === 'audio') {
+    return (
+      <Row gap="xs">
+        <Column isFlexible>
+          <AudioPlayerRow
+            durationSec={attachment.durationSec ?? 0}
+            loadUri={() => mediaUriResolver.resolveUri(attachment.url)}
+          />
+        </Column>
+        {onRemove && (
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={removeLabel}
+            onPress={onRemove}
+          />
+        )}
+      </Row>
+    );
+  }
+  return (
+    <View>
+      <AttachmentThumbnail attachment={attachment} label={label} />
+      {onRemove && <RemoveMediaButton label={removeLabel} onPress={onRemove} />}
+    </View>
+  );
+}

@@ -13,6 +13,7 @@ import { PROJECT_ROOT } from './projectPaths';
  */
 export async function runWithEmulators<Result>(
   task: (emulators: ManagedProcess) => Promise<Result>,
+  environment: Record<string, string> = {},
 ): Promise<Result> {
   await requireFreePorts(EMULATOR_PORTS);
   console.log('Starting the Firebase emulators...');
@@ -20,6 +21,7 @@ export async function runWithEmulators<Result>(
     name: 'emulators',
     emulatorNames: ['auth', 'firestore', 'functions'],
     projectDirectory: PROJECT_ROOT,
+    environment,
   });
   Object.assign(process.env, EMULATOR_ENVIRONMENT);
   try {

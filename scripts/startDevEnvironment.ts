@@ -6,6 +6,9 @@ import { startServer } from './processes/startServer';
 import { runScript, ScriptError } from './runScript';
 import { runWithEmulators } from './runWithEmulators';
 
+/** A long trigger or job must not block the app's calls. */
+const CONCURRENT_INVOCATIONS = { FUNCTIONS_EMULATOR_PARALLEL: '4' };
+
 async function seedEmulators(): Promise<void> {
   const exitCode = await startProcess('tsx', ['dev/seed/runSeed.ts']).exitCode;
   if (exitCode !== 0) {
@@ -65,5 +68,5 @@ runScript(async () => {
     } finally {
       await Promise.all(servers.map(server => server.stop()));
     }
-  });
+  }, CONCURRENT_INVOCATIONS);
 });

@@ -17,7 +17,7 @@ export const account: ArabicTranslation<typeof english> = {
   signOutOtherDevicesConfirm: 'تسجيل خروج الأجهزة',
   otherDevicesSignedOut: 'تم تسجيل الخروج من أجهزتك الأخرى',
   sessionRevoked:
-    'تم تسجيل خروج هذا الهاتف بطلب من جهاز آخر أو من مسؤول النظام. يرجى تسجيل الدخول من جديد.',
+    'تم تسجيل خروج هذا الهاتف بطلب من جهاز آخر أو من مسؤول النظام.',
   unsentDraftWarning_zero: 'لا توجد مسودات.',
   unsentDraftWarning_one: 'ستُحذف مسودة واحدة لم تُرسل.',
   unsentDraftWarning_two: 'ستُحذف مسودتان لم تُرسلا.',

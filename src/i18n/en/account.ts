@@ -15,7 +15,7 @@ export const account = {
   signOutOtherDevicesConfirm: 'Sign them out',
   otherDevicesSignedOut: 'Your other devices were signed out',
   sessionRevoked:
-    'This phone was signed out from another device or by an administrator. Please sign in again.',
+    'This phone was signed out from another device or by an administrator.',
   unsentDraftWarning_one: '{{count}} unsent draft will be deleted.',
   unsentDraftWarning_other: '{{count}} unsent drafts will be deleted.',
   version: 'Jiwar {{version}}',

@@ -140,7 +140,8 @@ service cloud.firestore {
       }
 
       match /internalNotes/{noteId} {
-        allow read: if hasNoOffset() && isStaffOf(getComplaint().departmentId);
+        allow read: if hasNoOffset()
+          && (isAdmin() || (isOfficerOf(getComplaint().departmentId) && !isUser(getComplaint().userId)));
       }
     }
 
@@ -219,6 +220,11 @@ service cloud.firestore {
     }
 
     match /userBlocks/{blockId} {
+      allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
+    }
+
+    // The app reads a user's usage to show a spent quota before the form.
+    match /rateLimits/{usageId} {
       allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
     }
 

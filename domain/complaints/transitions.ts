@@ -84,7 +84,11 @@ export function getComplaintActor(
   user: User,
 ): 'owner' | 'officer' | null {
   if (user.role === 'officer') {
-    return user.departmentId === complaint.departmentId ? 'officer' : null;
+    // An officer must not decide a complaint that they filed as a citizen.
+    return user.departmentId === complaint.departmentId &&
+      user.id !== complaint.userId
+      ? 'officer'
+      : null;
   }
   return user.role === 'citizen' && user.id === complaint.userId
     ? 'owner'

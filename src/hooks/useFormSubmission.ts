@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import type { RateLimit } from '../../domain/rateLimit';
 import { RefusalError } from '../../domain/refusal';
 import { useServerAction } from './useAsyncAction';
+import { useRestrictionText } from './useRestrictionText';
 
 interface FormSubmission {
   submitForm(): void;
@@ -9,14 +11,18 @@ interface FormSubmission {
   /** A failure that belongs to no field. */
   errorText: string | null;
   clearError(): void;
+  /** Why the server would refuse the form. Submission is disabled while it is not null. */
+  restrictionText: string | null;
 }
 
 /** Validates and sends a form. A refusal that names one of its fields is shown at that field. */
 export function useFormSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   sendValues: (values: Output) => Promise<unknown>,
+  quota?: RateLimit,
 ): FormSubmission {
   const [errorText, setErrorText] = useState<string | null>(null);
+  const restrictionText = useRestrictionText(quota);
 
   function showError(message: string, error: unknown): void {
     const field =
@@ -44,5 +50,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     isPending,
     errorText,
     clearError: () => setErrorText(null),
+    // An attempt whose response was lost can have spent the quota, and its retry succeeds.
+    restrictionText: isPending || errorText !== null ? null : restrictionText,
   };
 }

@@ -9,7 +9,6 @@ import { useRequireSignIn, useViewerRole } from './useSession';
 
 const CITIZEN_TARGET_TYPES: NotificationTargetType[] = [
   'publicComplaint',
-  'appointment',
   'thread',
 ];
 const ADMIN_TARGET_TYPES: NotificationTargetType[] = [

@@ -9,18 +9,16 @@ import { useRemoteValue, type RemoteValue } from './useRemoteValue';
 import { useClockOffsetMs } from './useServerTime';
 import { useOptionalUser } from './useSession';
 
-/** The signed-in citizen's bookings, earliest first. It changes only with the data, so an element can have ended. */
+/** The signed-in user's bookings, earliest first. It changes only with the data, so an element can have ended. */
 export function useBookedAppointments(): RemoteValue<Appointment[]> {
   const { firebase } = useDependencies();
   const user = useOptionalUser();
   return useRemoteValue(
-    user?.role === 'citizen'
-      ? createUpcomingAppointmentsSource(firebase, user.id)
-      : null,
+    user && createUpcomingAppointmentsSource(firebase, user.id),
   );
 }
 
-/** The signed-in citizen's active appointments, earliest first. */
+/** The signed-in user's active appointments, earliest first. */
 export function useUpcomingAppointments(): RemoteValue<Appointment[]> {
   const nowMs = useCurrentTime(MINUTE_MS).getTime() + useClockOffsetMs();
   const appointments = useBookedAppointments();

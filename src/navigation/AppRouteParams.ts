@@ -44,13 +44,13 @@ export type AppRouteParams = {
   TechnicalSupport: undefined;
 
   // Any signed-in user
+  AppointmentDetail: { appointmentId: string };
+  ComplaintDetail: { complaintId: string };
   Inbox: undefined;
   SupportTicket: { ticketId: string };
   SupportTicketForm: undefined;
 
   // Citizen
-  AppointmentDetail: { appointmentId: string };
-  ComplaintDetail: { complaintId: string };
   ComplaintWizard: { draftId: string };
   LostFoundForm: { postId: string } | { type: PostType };
   OwnPostList: undefined;
@@ -62,6 +62,7 @@ export type AppRouteParams = {
   // Staff
   AnnouncementForm: { announcementId?: string };
   ComplaintExport: undefined;
+  PersonalItems: undefined;
   ReplyTemplateList: undefined;
   StaffComplaint: { complaintId: string };
 

@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { formatLocalTime } from '../../functions/src/settings/localTime';
 import { seedSlotTemplate } from '../fixtures/appointments';
 import { setUpCallableFaults } from '../fixtures/callableFaults';
-import { pressControls } from '../fixtures/interactions';
+import { findControl, pressControls } from '../fixtures/interactions';
 import { EVERY_WEEKDAY, openSlotPicker, seedOffice } from '../fixtures/office';
 import { setUpTestApp } from '../fixtures/testApp';
 
@@ -52,12 +52,9 @@ test('acceptance 9: a cancellation 1 hour before the start is refused', async ()
   await office.seedBooking({ localTime });
   await launchApp('citizen-a');
 
-  await pressControls(
-    'Appointments',
-    'Cancel appointment',
-    'Cancel appointment',
-  );
+  await pressControls('Appointments');
 
+  expect(await findControl('Cancel appointment')).toBeDisabled();
   expect(
     await screen.findByText(
       "You can't cancel less than 2 hours before the start",

@@ -1,4 +1,5 @@
 import { signInAsTestAccount } from '../../dev/emulators/signInAsTestAccount';
+import { POST_QUOTA } from '../../domain/quotas';
 import * as administration from '../../src/services/administrationService';
 import * as announcements from '../../src/services/announcementService';
 import * as appointments from '../../src/services/appointmentService';
@@ -9,6 +10,7 @@ import * as moderation from '../../src/services/moderationService';
 import * as nearby from '../../src/services/nearbyComplaintService';
 import * as notifications from '../../src/services/notificationService';
 import * as publicComplaints from '../../src/services/publicComplaintService';
+import * as quotas from '../../src/services/quotaService';
 import * as schedule from '../../src/services/scheduleService';
 import * as statistics from '../../src/services/statisticsService';
 import * as tickets from '../../src/services/supportTicketService';
@@ -85,6 +87,7 @@ function listCitizenSources(firebase) {
       'complaint',
     ),
     publicComplaints.createOwnPublicComplaintsSource(firebase, CITIZEN),
+    quotas.createQuotaUsageSource(firebase, CITIZEN, POST_QUOTA),
     threads.createUserBlockSource(firebase, CITIZEN, 'citizen-b'),
     tickets.createOwnTicketListSource(firebase, CITIZEN),
   ];

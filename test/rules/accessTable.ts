@@ -76,7 +76,7 @@ export const ACCESS_BY_PATH = {
   'phoneRestrictions/first': {},
   'queuedSms/first': {},
   'migrations/1': {},
-  'rateLimits/first': {},
+  'rateLimits/first': allowRead([OWNER]),
   'signInCodes/first': {},
   'devPushOutbox/first': {},
   'devSmsOutbox/first': {},

@@ -3,6 +3,7 @@ import { ADMIN_SCENARIOS } from './adminScenarios';
 import { CACHE_SCENARIOS } from './cacheScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
+import { REFUSAL_SCENARIOS } from './refusalScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
 import { STORED_DATA_SCENARIOS } from './storedDataScenarios';
 import { TEXT_SCENARIOS } from './textScenarios';
@@ -17,5 +18,6 @@ export const SCENARIOS: Scenario[] = [
   ...TEXT_SCENARIOS,
   ...OFFICER_SCENARIOS,
   ...ADMIN_SCENARIOS,
+  ...REFUSAL_SCENARIOS,
   ...STORED_DATA_SCENARIOS,
 ];

@@ -1,8 +1,9 @@
 import type { CallableInput } from '../../../domain/callableContract';
 import type { makeComplaintPrivateContract } from '../../../domain/complaints/contracts';
+import { RefusalError } from '../../../domain/refusal';
 import type { CallerContext } from '../runtime/context';
 import { changeComplaint } from './changeComplaint';
-import { readComplaint, requireComplaintActor } from './complaintAccess';
+import { readComplaint } from './complaintAccess';
 
 export async function makeComplaintPrivate(
   context: CallerContext,
@@ -10,8 +11,12 @@ export async function makeComplaintPrivate(
 ): Promise<void> {
   await context.firestore.runTransaction(async transaction => {
     const complaint = await readComplaint(context, transaction, complaintId);
-    // The contract admits only citizens, so the actor is the owner.
-    requireComplaintActor(complaint, context.caller);
+    if (complaint.userId !== context.caller.id) {
+      throw new RefusalError(
+        'permission-denied',
+        `uid=${context.caller.id} does not own complaintId=${complaintId}`,
+      );
+    }
     await changeComplaint(context, transaction, complaint, {
       author: context.caller,
       fields: { isPublic: false, updatedAt: context.now },

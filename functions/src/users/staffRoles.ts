@@ -102,17 +102,20 @@ export async function setStaffRole(
       await context.firestore.doc(`departments/${departmentId}`).get(),
     );
   }
-  if ((await findAuthUid(context, e164)) === null) {
-    if (typeof input.expectedRevision === 'number') {
-      throw new RefusalError(
-        'edit-conflict',
-        `phone has no account with expectedRevision=${input.expectedRevision}`,
-      );
-    }
-    // A revocation must not store a number that has no account.
-    if (role === 'citizen') {
-      return;
-    }
+  const userId = await findAuthUid(context, e164);
+  // `assignRole` would replace a deleted account with a new one.
+  if (
+    typeof input.expectedRevision === 'number' &&
+    !(await findActiveUser(context, userId))
+  ) {
+    throw new RefusalError(
+      'edit-conflict',
+      `phone has no account with expectedRevision=${input.expectedRevision}`,
+    );
+  }
+  // A revocation must not store a number that has no account.
+  if (role === 'citizen' && userId === null) {
+    return;
   }
   await assignRole(context, e164, { ...input, role, departmentId });
 }

@@ -10,12 +10,14 @@ interface DeleteButtonProps {
   message: string;
   /** True when the screen shows only the deleted item. */
   isClosingScreen?: boolean;
+  isAllowedWhenSuspended?: boolean;
   onDelete(): Promise<unknown>;
 }
 
 export default function DeleteButton({
   message,
   isClosingScreen = false,
+  isAllowedWhenSuspended,
   onDelete,
 }: DeleteButtonProps): ReactNode {
   const { t } = useLocale();
@@ -40,6 +42,7 @@ export default function DeleteButton({
       {closeModal => (
         <ServerActionDialog
           isDestructive
+          isAllowedWhenSuspended={isAllowedWhenSuspended}
           title={t('common.deleteTitle')}
           message={message}
           confirmLabel={t('common.delete')}

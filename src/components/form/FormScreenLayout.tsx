@@ -4,12 +4,14 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import type { RateLimit } from '../../../domain/rateLimit';
 import type { EditConflict } from '../../hooks/useEditForm';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
 import UnsavedChangesGuard from '../dialogs/UnsavedChangesGuard';
 import InlineNotice from '../feedback/InlineNotice';
+import RestrictedScreen from '../layout/RestrictedScreen';
 import ScreenLayout from '../layout/ScreenLayout';
 import ScrollContent from '../layout/ScrollContent';
 import MetadataItem from '../MetadataItem';
@@ -23,6 +25,8 @@ export interface FormLayoutProps<Values extends FieldValues, Output> {
   onSubmit(values: Output): Promise<unknown>;
   /** True when input outside `form`, such as a photo, would be lost by leaving. */
   hasOtherChanges?: boolean;
+  /** The quota that a submission counts against. */
+  quota?: RateLimit;
 }
 
 interface FormScreenLayoutProps<
@@ -38,16 +42,20 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   submitLabel,
   form,
   hasOtherChanges = false,
+  quota,
   conflict = null,
   children,
   onSubmit,
 }: FormScreenLayoutProps<Values, Output>): ReactNode {
   const { t } = useLocale();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { submitForm, isPending, errorText, clearError } = useFormSubmission(
-    form,
-    onSubmit,
-  );
+  const { submitForm, isPending, errorText, clearError, restrictionText } =
+    useFormSubmission(form, onSubmit, quota);
+  const hasChanges = isDirty || hasOtherChanges;
+  if (restrictionText !== null && !hasChanges) {
+    return <RestrictedScreen title={title} restrictionText={restrictionText} />;
+  }
+
   const footer = (
     <>
       {conflict ? (
@@ -67,6 +75,9 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
       ) : (
         errorText !== null && <InlineNotice tone="danger" text={errorText} />
       )}
+      {restrictionText !== null && (
+        <InlineNotice tone="danger" text={restrictionText} />
+      )}
       {/* The invalid field can be scrolled out of view. */}
       {Object.keys(errors).length > 0 && (
         <MetadataItem
@@ -78,7 +89,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
       <AppButton
         label={submitLabel}
         isPending={isPending}
-        isDisabled={conflict !== null}
+        isDisabled={conflict !== null || restrictionText !== null}
         onPress={submitForm}
       />
     </>
@@ -87,7 +98,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
     <ScreenLayout title={title} footer={footer}>
       <ScrollContent isIgnoringTouches={isPending}>{children}</ScrollContent>
 
-      <UnsavedChangesGuard hasUnsavedChanges={isDirty || hasOtherChanges} />
+      <UnsavedChangesGuard hasUnsavedChanges={hasChanges} />
     </ScreenLayout>
   );
 }

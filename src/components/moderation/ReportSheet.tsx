@@ -7,6 +7,7 @@ import {
   reportAbuseContract,
   type ReportTarget,
 } from '../../../domain/moderation/contracts';
+import { REPORT_QUOTA } from '../../../domain/quotas';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
@@ -45,6 +46,7 @@ export default function ReportSheet({
       title={t('moderation.report')}
       submitLabel={t('moderation.sendReport')}
       form={form}
+      quota={REPORT_QUOTA}
       onSubmit={sendReport}
       onClose={onClose}
     >

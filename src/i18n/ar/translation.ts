@@ -19,6 +19,7 @@ import { lostFound } from './lostFound';
 import { media } from './media';
 import { moderation } from './moderation';
 import { officer } from './officer';
+import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
 import { schedule } from './schedule';
 import { settings } from './settings';
@@ -50,6 +51,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   media,
   moderation,
   officer,
+  personalItems,
   publicComplaints,
   schedule,
   settings,

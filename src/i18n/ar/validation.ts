@@ -19,5 +19,6 @@ export const validation: ArabicTranslation<typeof english> = {
   maxLength_other: 'الحد الأقصى {{count}} حرف',
   minValue: 'يجب ألا تقل القيمة عن {{minimum}}',
   maxValue: 'يجب ألا تزيد القيمة على {{maximum}}',
+  restrictedTitle: 'غير متاح حاليًا',
   checkFields: 'يرجى مراجعة الحقول المحددة بالأحمر',
 };

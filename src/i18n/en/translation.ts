@@ -18,6 +18,7 @@ import { lostFound } from './lostFound';
 import { media } from './media';
 import { moderation } from './moderation';
 import { officer } from './officer';
+import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
 import { schedule } from './schedule';
 import { settings } from './settings';
@@ -49,6 +50,7 @@ export const englishTranslation = {
   media,
   moderation,
   officer,
+  personalItems,
   publicComplaints,
   schedule,
   settings,

@@ -8,5 +8,6 @@ export const validation = {
   maxLength_other: 'Use at most {{count}} characters',
   minValue: 'Enter {{minimum}} or more',
   maxValue: 'Enter {{maximum}} or less',
+  restrictedTitle: 'Not available right now',
   checkFields: 'Check the fields marked in red',
 };

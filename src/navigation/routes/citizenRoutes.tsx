@@ -1,7 +1,5 @@
-import AppointmentDetailScreen from '../../screens/appointments/AppointmentDetailScreen';
 import ServicePickerScreen from '../../screens/appointments/booking/ServicePickerScreen';
 import SlotPickerScreen from '../../screens/appointments/booking/SlotPickerScreen';
-import ComplaintDetailScreen from '../../screens/complaints/ComplaintDetailScreen';
 import ComplaintWizardScreen from '../../screens/complaints/wizard/ComplaintWizardScreen';
 import LostFoundFormScreen from '../../screens/lostFound/LostFoundFormScreen';
 import OwnPostListScreen from '../../screens/lostFound/OwnPostListScreen';
@@ -11,16 +9,6 @@ import { AppStack, getRouteId } from '../AppStack';
 
 export const CITIZEN_ROUTES = (
   <>
-    <AppStack.Screen
-      name="AppointmentDetail"
-      component={AppointmentDetailScreen}
-      getId={getRouteId}
-    />
-    <AppStack.Screen
-      name="ComplaintDetail"
-      component={ComplaintDetailScreen}
-      getId={getRouteId}
-    />
     <AppStack.Screen
       name="ComplaintWizard"
       component={ComplaintWizardScreen}

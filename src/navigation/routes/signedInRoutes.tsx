@@ -1,3 +1,5 @@
+import AppointmentDetailScreen from '../../screens/appointments/AppointmentDetailScreen';
+import ComplaintDetailScreen from '../../screens/complaints/ComplaintDetailScreen';
 import InboxScreen from '../../screens/inbox/InboxScreen';
 import SupportTicketFormScreen from '../../screens/supportTickets/SupportTicketFormScreen';
 import SupportTicketScreen from '../../screens/supportTickets/SupportTicketScreen';
@@ -5,6 +7,16 @@ import { AppStack, getRouteId } from '../AppStack';
 
 export const SIGNED_IN_ROUTES = (
   <>
+    <AppStack.Screen
+      name="AppointmentDetail"
+      component={AppointmentDetailScreen}
+      getId={getRouteId}
+    />
+    <AppStack.Screen
+      name="ComplaintDetail"
+      component={ComplaintDetailScreen}
+      getId={getRouteId}
+    />
     <AppStack.Screen name="Inbox" component={InboxScreen} />
     <AppStack.Screen
       name="SupportTicket"

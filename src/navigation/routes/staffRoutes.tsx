@@ -1,3 +1,4 @@
+import PersonalItemsScreen from '../../screens/account/PersonalItemsScreen';
 import AnnouncementFormScreen from '../../screens/announcements/AnnouncementFormScreen';
 import ComplaintExportScreen from '../../screens/officer/ComplaintExportScreen';
 import ReplyTemplateListScreen from '../../screens/officer/ReplyTemplateListScreen';
@@ -11,6 +12,7 @@ export const STAFF_ROUTES = (
       component={AnnouncementFormScreen}
     />
     <AppStack.Screen name="ComplaintExport" component={ComplaintExportScreen} />
+    <AppStack.Screen name="PersonalItems" component={PersonalItemsScreen} />
     <AppStack.Screen
       name="StaffComplaint"
       component={StaffComplaintScreen}

@@ -34,6 +34,7 @@ export default function DeleteAccountRow(): ReactNode {
       />
       {isConfirming && (
         <ServerActionDialog
+          isAllowedWhenSuspended
           isDestructive
           title={t('account.deleteTitle')}
           message={t('account.deleteMessage')}

@@ -28,6 +28,13 @@ export default function MoreScreen(): ReactNode {
         <RowGroup title={t('account.profile')}>
           {user && <DisplayNameRow />}
           <LanguageRow />
+          {user && user.role !== 'citizen' && (
+            <ListRow
+              icon="document-text-outline"
+              title={t('personalItems.title')}
+              onPress={() => navigation.navigate('PersonalItems')}
+            />
+          )}
         </RowGroup>
         {user?.role === 'citizen' && (
           <RowGroup title={t('lostFound.title')}>

@@ -29,6 +29,7 @@ export default function SignOutOtherDevicesRow(): ReactNode {
       />
       {isConfirming && (
         <ServerActionDialog
+          isAllowedWhenSuspended
           title={t('account.signOutOtherDevicesTitle')}
           message={t('account.signOutOtherDevicesMessage')}
           confirmLabel={t('account.signOutOtherDevicesConfirm')}

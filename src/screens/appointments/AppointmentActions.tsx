@@ -3,11 +3,14 @@ import type { ReactNode } from 'react';
 import type { Appointment } from '../../../domain/appointments/appointment';
 import { canCancelOrReschedule } from '../../../domain/appointments/appointmentRules';
 import AppButton from '../../components/AppButton';
+import AppText from '../../components/AppText';
 import ButtonRow from '../../components/ButtonRow';
+import Column from '../../components/Column';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { cancelAppointment } from '../../services/appointmentService';
@@ -16,7 +19,6 @@ interface AppointmentActionsProps {
   appointment: Appointment;
 }
 
-/** Cancel stays after the deadline, so that the server's clock decides and its refusal explains the rule. */
 export default function AppointmentActions({
   appointment,
 }: AppointmentActionsProps): ReactNode {
@@ -25,6 +27,8 @@ export default function AppointmentActions({
   const navigation = useNavigation();
   const { firebase } = useDependencies();
   const showMessage = useFlashMessage();
+  const { role } = useSignedInUser();
+  const isPastDeadline = !canCancelOrReschedule(appointment, now);
   const { id: appointmentId, serviceId } = appointment;
 
   async function confirmCancellation(): Promise<void> {
@@ -33,30 +37,42 @@ export default function AppointmentActions({
   }
 
   return (
-    <ButtonRow>
-      {canCancelOrReschedule(appointment, now) && (
-        <AppButton
-          variant="secondary"
-          isCompact
-          label={t('appointments.reschedule')}
-          onPress={() =>
-            navigation.navigate('SlotPicker', { serviceId, appointmentId })
-          }
-        />
+    <Column gap="xs">
+      {isPastDeadline && (
+        <AppText variant="secondary" isCentered>
+          {t('refusals.cancellation-deadline-exceeded')}
+        </AppText>
       )}
-      <ModalButton variant="link" label={t('appointments.cancel')}>
-        {closeModal => (
-          <ServerActionDialog
-            isDestructive
-            title={t('appointments.cancelTitle')}
-            message={t('appointments.cancelMessage')}
-            confirmLabel={t('appointments.cancel')}
-            cancelLabel={t('appointments.keep')}
-            onConfirm={confirmCancellation}
-            onClose={closeModal}
+      <ButtonRow>
+        {role === 'citizen' && !isPastDeadline && (
+          <AppButton
+            variant="secondary"
+            isCompact
+            label={t('appointments.reschedule')}
+            onPress={() =>
+              navigation.navigate('SlotPicker', { serviceId, appointmentId })
+            }
           />
         )}
-      </ModalButton>
-    </ButtonRow>
+        <ModalButton
+          variant="link"
+          label={t('appointments.cancel')}
+          isDisabled={isPastDeadline}
+        >
+          {closeModal => (
+            <ServerActionDialog
+              isAllowedWhenSuspended
+              isDestructive
+              title={t('appointments.cancelTitle')}
+              message={t('appointments.cancelMessage')}
+              confirmLabel={t('appointments.cancel')}
+              cancelLabel={t('appointments.keep')}
+              onConfirm={confirmCancellation}
+              onClose={closeModal}
+            />
+          )}
+        </ModalButton>
+      </ButtonRow>
+    </Column>
   );
 }

@@ -6,6 +6,7 @@ import AppButton from '../../components/AppButton';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import { useOwnDrafts } from '../../hooks/useOwnDrafts';
+import { useViewerRole } from '../../hooks/useSession';
 import { useStartComplaint } from '../../hooks/useStartComplaint';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -21,6 +22,7 @@ export default function OwnerActions({
 }: OwnerActionsProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
+  const isCitizen = useViewerRole() === 'citizen';
   const navigation = useNavigation();
   const startComplaint = useStartComplaint();
   const existingDraft = useOwnDrafts().find(
@@ -59,14 +61,15 @@ export default function OwnerActions({
 
   return (
     <>
-      {listTransitions(status, 'owner').map(transition => (
-        <OwnerTransition
-          key={transition.name}
-          complaint={complaint}
-          transition={transition}
-        />
-      ))}
-      {(status === 'rejected' || status === 'withdrawn') && (
+      {isCitizen &&
+        listTransitions(status, 'owner').map(transition => (
+          <OwnerTransition
+            key={transition.name}
+            complaint={complaint}
+            transition={transition}
+          />
+        ))}
+      {isCitizen && (status === 'rejected' || status === 'withdrawn') && (
         <AppButton
           icon="refresh"
           label={t('complaints.submitAgain')}
@@ -81,6 +84,7 @@ export default function OwnerActions({
         >
           {closeModal => (
             <ServerActionDialog
+              isAllowedWhenSuspended
               title={t('complaints.makePrivateTitle')}
               message={t('complaints.makePrivateMessage')}
               confirmLabel={t('common.confirm')}

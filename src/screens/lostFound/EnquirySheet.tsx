@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { messageTextSchema } from '../../../domain/threads/contracts';
 import { MESSAGE_TEXT_LENGTH } from '../../../domain/threads/messageLimits';
 import FormSheet from '../../components/form/FormSheet';
@@ -42,6 +43,7 @@ export default function EnquirySheet({
       title={t('lostFound.messageOwner')}
       submitLabel={t('common.send')}
       form={form}
+      quota={MESSAGE_QUOTA}
       onSubmit={sendEnquiry}
       onClose={onClose}
     >

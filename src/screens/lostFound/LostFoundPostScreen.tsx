@@ -44,6 +44,9 @@ export default function LostFoundPostScreen({
 
   function renderFooter(): ReactNode {
     const post = remotePost.value;
+    if (post && post.userId === userId) {
+      return <PostOwnerActions post={post} />;
+    }
     if (!post || role === 'officer') {
       return null;
     }
@@ -55,13 +58,11 @@ export default function LostFoundPostScreen({
         </ButtonRow>
       );
     }
-    return isEnquirer ? (
+    return (
       <MessageOwnerButton
         post={post}
         onStartEnquiry={() => setIsEnquiring(true)}
       />
-    ) : (
-      <PostOwnerActions post={post} />
     );
   }
 

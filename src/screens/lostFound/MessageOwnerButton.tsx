@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { LostFoundPost } from '../../../domain/lostFound/lostFoundPost';
 import AppButton from '../../components/AppButton';
+import InlineNotice from '../../components/feedback/InlineNotice';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useOptionalUser, useRequireSignIn } from '../../hooks/useSession';
@@ -35,11 +36,16 @@ export default function MessageOwnerButton({
     );
   }
   return (
-    <AppButton
-      icon="chatbubble-outline"
-      label={t('lostFound.messageOwner')}
-      isDisabled={post.status !== 'open'}
-      onPress={() => requireSignIn(onStartEnquiry)}
-    />
+    <>
+      {post.status !== 'open' && (
+        <InlineNotice tone="neutral" text={t('refusals.post-not-open')} />
+      )}
+      <AppButton
+        icon="chatbubble-outline"
+        label={t('lostFound.messageOwner')}
+        isDisabled={post.status !== 'open'}
+        onPress={() => requireSignIn(onStartEnquiry)}
+      />
+    </>
   );
 }

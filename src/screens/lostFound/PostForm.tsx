@@ -21,6 +21,7 @@ import {
   type LostFoundPost,
   type PostType,
 } from '../../../domain/lostFound/lostFoundPost';
+import { POST_QUOTA } from '../../../domain/quotas';
 import type { PublicSettings } from '../../../domain/settings/settings';
 import PhotosField from '../../components/attachments/PhotosField';
 import { usePhotoUploads } from '../../components/attachments/usePhotoUploads';
@@ -130,6 +131,7 @@ export default function PostForm({
       title={t(baseDocument ? 'lostFound.editPost' : 'lostFound.newPost')}
       submitLabel={t(baseDocument ? 'common.save' : 'common.publish')}
       form={form}
+      quota={baseDocument ? undefined : POST_QUOTA}
       conflict={conflict}
       hasOtherChanges={photoUploads.hasChanges}
       onSubmit={savePost}

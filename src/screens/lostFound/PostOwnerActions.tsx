@@ -6,6 +6,7 @@ import ButtonRow from '../../components/ButtonRow';
 import DeleteButton from '../../components/dialogs/DeleteButton';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
+import { useViewerRole } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import {
@@ -23,6 +24,18 @@ export default function PostOwnerActions({
   const { t } = useLocale();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
+  const role = useViewerRole();
+  const deleteButton = (
+    <DeleteButton
+      isAllowedWhenSuspended
+      isClosingScreen
+      message={t('lostFound.deleteMessage')}
+      onDelete={() => deleteLostFoundPost(firebase, { postId })}
+    />
+  );
+  if (role !== 'citizen') {
+    return deleteButton;
+  }
   return (
     <ButtonRow>
       {status === 'open' && (
@@ -54,11 +67,7 @@ export default function PostOwnerActions({
           onPress={() => navigation.navigate('LostFoundForm', { postId })}
         />
       )}
-      <DeleteButton
-        isClosingScreen
-        message={t('lostFound.deleteMessage')}
-        onDelete={() => deleteLostFoundPost(firebase, { postId })}
-      />
+      {deleteButton}
     </ButtonRow>
   );
 }

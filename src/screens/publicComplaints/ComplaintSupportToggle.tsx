@@ -54,6 +54,9 @@ export default function ComplaintSupportToggle({
         {!isOpen && (
           <AppText variant="secondary">{t('publicComplaints.notOpen')}</AppText>
         )}
+        {isOpen && user?.suspended && (
+          <AppText variant="secondary">{t('moderation.wasSuspended')}</AppText>
+        )}
       </Column>
       <AppButton
         isCompact
@@ -64,7 +67,7 @@ export default function ComplaintSupportToggle({
             ? 'publicComplaints.removeSupport'
             : 'publicComplaints.support',
         )}
-        isDisabled={isOwn || !isOpen}
+        isDisabled={isOwn || !isOpen || user?.suspended}
         isPending={toggleComplaintSupportAction.isPending}
         onPress={() =>
           requireSignIn(() => toggleComplaintSupportAction.execute())

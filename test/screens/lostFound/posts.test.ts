@@ -126,13 +126,13 @@ describe('a new post', () => {
       await seedPost(server);
     }
 
-    await pressControls('Publish');
-
     expect(
       await screen.findByText(
         /You can publish up to 5 posts a day. Try again after .*\d/,
       ),
     ).toBeOnTheScreen();
+    expect(await findControl('Publish')).toBeDisabled();
+    expect(screen.getByDisplayValue(POST_TITLE)).toBeOnTheScreen();
   });
 });
 

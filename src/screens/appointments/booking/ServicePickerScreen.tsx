@@ -8,6 +8,7 @@ import {
   getLocalisedName,
   type BilingualName,
 } from '../../../../domain/language';
+import { BOOKING_QUOTA } from '../../../../domain/quotas';
 import { includesSearchText } from '../../../../domain/text/searchText';
 import Column from '../../../components/Column';
 import { DEPARTMENT_APPEARANCE } from '../../../components/departmentAppearance';
@@ -15,6 +16,7 @@ import EmptyState from '../../../components/feedback/EmptyState';
 import RemoteContent from '../../../components/feedback/RemoteContent';
 import SearchField from '../../../components/form/SearchField';
 import OpenServiceGate from '../../../components/layout/OpenServiceGate';
+import RestrictedScreen from '../../../components/layout/RestrictedScreen';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import ListRow from '../../../components/ListRow';
@@ -22,6 +24,7 @@ import SectionHeading from '../../../components/SectionHeading';
 import { useGovernorate } from '../../../hooks/useGovernorate';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
+import { useRestrictionText } from '../../../hooks/useRestrictionText';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -37,6 +40,7 @@ export default function ServicePickerScreen({
   const { firebase } = useDependencies();
   const { departments } = useGovernorate();
   const isOnline = useIsOnline();
+  const restrictionText = useRestrictionText(BOOKING_QUOTA);
   const remoteServices = useRemoteValue(createServicesSource(firebase));
   const [searchText, setSearchText] = useState('');
   const { departmentId } = route.params;
@@ -110,6 +114,14 @@ export default function ServicePickerScreen({
     );
   }
 
+  if (restrictionText !== null) {
+    return (
+      <RestrictedScreen
+        title={t('appointments.book')}
+        restrictionText={restrictionText}
+      />
+    );
+  }
   return (
     <OpenServiceGate title={t('appointments.book')}>
       {() => (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { BOOKING_QUOTA } from '../../../../domain/quotas';
 import AppButton from '../../../components/AppButton';
 import SuccessDialog from '../../../components/dialogs/SuccessDialog';
 import EmptyState from '../../../components/feedback/EmptyState';
@@ -7,6 +8,7 @@ import RemoteContent from '../../../components/feedback/RemoteContent';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useRestrictionText } from '../../../hooks/useRestrictionText';
 import { useUpcomingAppointments } from '../../../hooks/useUpcomingAppointments';
 import { formatCalendarDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
@@ -29,6 +31,12 @@ export default function SlotPickerScreen({
   const activeAppointment = useUpcomingAppointments().value?.find(
     appointment => appointment.serviceId === serviceId,
   );
+  const restrictionText = useRestrictionText(BOOKING_QUOTA);
+  // This screen's own booking, whose response can be lost, must not block its retry.
+  const hasAttempted = isPending || Boolean(result) || errorText !== null;
+  const isRestricted = restrictionText !== null && !hasAttempted;
+  const isAlreadyBooked =
+    activeAppointment !== undefined && !isRescheduling && !hasAttempted;
 
   function openAppointment(openedId: string): void {
     const params = { appointmentId: openedId };
@@ -51,13 +59,19 @@ export default function SlotPickerScreen({
       {isOnline && errorText !== null && (
         <InlineNotice tone="danger" text={errorText} />
       )}
+      {isRestricted && <InlineNotice tone="danger" text={restrictionText} />}
       <AppButton
         label={t(
           isRescheduling
             ? 'appointments.confirmReschedule'
             : 'appointments.confirmBooking',
         )}
-        isDisabled={selectedSlotId === null || !isOnline}
+        isDisabled={
+          selectedSlotId === null ||
+          !isOnline ||
+          isRestricted ||
+          isAlreadyBooked
+        }
         isPending={isPending}
         onPress={booking.confirmSlot}
       />

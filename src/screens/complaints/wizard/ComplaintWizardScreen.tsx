@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import SuccessDialog from '../../../components/dialogs/SuccessDialog';
 import OpenServiceGate from '../../../components/layout/OpenServiceGate';
+import RestrictedScreen from '../../../components/layout/RestrictedScreen';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
+import { useSuspensionText } from '../../../hooks/useRestrictionText';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useStores } from '../../../stores/StoresContext';
@@ -17,6 +19,7 @@ export default function ComplaintWizardScreen({
   const { t } = useLocale();
   const { draftStore } = useStores();
   const isFocused = useIsFocused();
+  const suspensionText = useSuspensionText();
   const { draftId } = route.params;
   const draft = useStore(draftStore, state => state.findDraft(draftId));
   const submission = useStore(draftStore, state =>
@@ -46,6 +49,14 @@ export default function ComplaintWizardScreen({
   }
   if (draft.isQueued) {
     return <QueuedDraft draft={draft} />;
+  }
+  if (suspensionText !== null) {
+    return (
+      <RestrictedScreen
+        title={t('complaints.newComplaint')}
+        restrictionText={suspensionText}
+      />
+    );
   }
   return (
     <OpenServiceGate title={t('complaints.newComplaint')}>

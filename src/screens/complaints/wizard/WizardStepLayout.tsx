@@ -36,7 +36,7 @@ export default function WizardStepLayout({
   const { t } = useLocale();
   const navigation = useNavigation();
   const { describeRefusal } = useErrorText();
-  const { draft, hasStorageFailure, closeWizard } = wizard;
+  const { draft, hasStorageFailure, restrictionText, closeWizard } = wizard;
 
   const footer = (
     <>
@@ -74,6 +74,9 @@ export default function WizardStepLayout({
         />
         {draft.refusal && (
           <InlineNotice tone="danger" text={describeRefusal(draft.refusal)} />
+        )}
+        {restrictionText !== null && !draft.refusal && (
+          <InlineNotice tone="primary" text={restrictionText} />
         )}
         {hasStorageFailure && (
           <InlineNotice tone="danger" text={t('wizard.storageFailure')} />

@@ -5,8 +5,10 @@ import {
 } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useStore } from 'zustand';
+import { COMPLAINT_QUOTA } from '../../../../domain/quotas';
 import { isBackAction } from '../../../hooks/useCloseForm';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
+import { useRestrictionText } from '../../../hooks/useRestrictionText';
 import { useLocale } from '../../../i18n/useLocale';
 import {
   hasDraftContent,
@@ -19,6 +21,8 @@ import { useStores } from '../../../stores/StoresContext';
 export interface Wizard {
   draft: ComplaintDraft;
   hasStorageFailure: boolean;
+  /** Describes a spent quota. The draft can still be queued, and is sent when the quota allows. */
+  restrictionText: string | null;
   /** True while a picked or recorded file is not in the draft yet. */
   isAddingFiles: boolean;
   trackAddition(addition: Promise<void>): Promise<void>;
@@ -51,6 +55,7 @@ export function useWizard(draft: ComplaintDraft): Wizard {
     draftStore,
     state => (state.pendingAdditionCounts[draft.id] ?? 0) > 0,
   );
+  const restrictionText = useRestrictionText(COMPLAINT_QUOTA);
   const isClosing = useRef(false);
   const stepIndex = WIZARD_STEPS.indexOf(draft.step);
 
@@ -89,6 +94,7 @@ export function useWizard(draft: ComplaintDraft): Wizard {
   return {
     draft,
     hasStorageFailure,
+    restrictionText,
     isAddingFiles,
     trackAddition: addition =>
       draftStore.getState().trackAddition(draft.id, addition),

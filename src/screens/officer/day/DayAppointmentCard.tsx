@@ -16,6 +16,7 @@ import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import UserText from '../../../components/UserText';
 import { useServerAction } from '../../../hooks/useAsyncAction';
+import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { markAttendance } from '../../../services/appointmentService';
@@ -29,6 +30,7 @@ export default function DayAppointmentCard({
 }: ListItemProps<Appointment>): ReactNode {
   const { t, language } = useLocale();
   const { firebase } = useDependencies();
+  const { suspended } = useSignedInUser();
   const today = useContext(OfficeTodayContext);
   const { execute, isPending } = useServerAction(
     (status: Exclude<AppointmentStatus, 'cancelled'>) =>
@@ -63,7 +65,9 @@ export default function DayAppointmentCard({
       />
     );
   return (
-    <Card actions={canMarkAttendance(appointment, today) && actions}>
+    <Card
+      actions={!suspended && canMarkAttendance(appointment, today) && actions}
+    >
       <Row isJustified isWrapping>
         <AppText variant="screenTitle">{appointment.localTime}</AppText>
         <MetadataItem

@@ -1,0 +1,97 @@
+import { randomInt } from 'node:crypto';
+import { COMPLAINT_QUOTA, TICKET_QUOTA } from '../../../domain/quotas';
+import type { User } from '../../../domain/users/user';
+import { getUsageReference } from '../../../functions/src/rateLimits/rateLimit';
+import { DEMO_PROJECT_ID } from '../../emulators/emulatorConfig';
+import { createEmulatorContext } from '../../seed/createEmulatorContext';
+import { buildUser, seedAccount } from '../../seed/seedGovernorate';
+import type { Scenario } from '../scenario';
+
+/** Scenarios run concurrently, so each run restricts an account of its own. */
+async function seedCitizenWithSpentQuotas(): Promise<User> {
+  const context = createEmulatorContext(DEMO_PROJECT_ID);
+  const suffix = randomInt(100_000, 1_000_000);
+  const account = {
+    uid: `restricted-${suffix}`,
+    phone: `+96893${suffix}`,
+    displayName: 'خالد الريامي',
+    role: 'citizen',
+    departmentId: null,
+  } as const;
+  await seedAccount(context, account);
+  const caller = buildUser(account);
+  for (const quota of [COMPLAINT_QUOTA, TICKET_QUOTA]) {
+    await getUsageReference({ ...context, caller }, quota).set({
+      userId: caller.id,
+      limitName: quota.name,
+      usedAt: Array(quota.maxCount).fill(context.now),
+      expiresAt: context.now,
+    });
+  }
+  return caller;
+}
+
+export const REFUSAL_SCENARIOS: Scenario[] = [
+  {
+    name: 'refusal-edit-conflict',
+    uid: 'admin',
+    async run({ t, press, fill, waitForText, capture }) {
+      const { firestore } = createEmulatorContext(DEMO_PROJECT_ID);
+      const reference = firestore.collection('departments').doc();
+      const suffix = String(randomInt(1000, 10_000));
+      await reference.create({
+        nameAr: `الأسواق ${suffix}`,
+        nameEn: `Markets ${suffix}`,
+        active: false,
+      });
+      await press(t('catalogue.departments'));
+      await fill(t('common.search'), suffix);
+      await press(suffix);
+      await fill(t('common.nameEn'), 'Souqs');
+      await reference.update({ nameEn: 'Public markets', revision: 1 });
+      await waitForText(t('editConflict.changed.message'));
+      await capture('refusal-edit-changed');
+      await press(t('editConflict.changed.action'));
+      await capture('refusal-edit-merged');
+      await reference.delete();
+      await waitForText(t('editConflict.deleted.message'));
+      await capture('refusal-edit-deleted');
+    },
+  },
+  {
+    name: 'refusal-restrictions',
+    uid: null,
+    async run({ page, language, t, press, waitForText, capture }) {
+      const { id } = await seedCitizenWithSpentQuotas();
+      const userReference = createEmulatorContext(
+        DEMO_PROJECT_ID,
+      ).firestore.doc(`users/${id}`);
+      await userReference.update({ language });
+      await page.goto(new URL(`?uid=${id}`, page.url()).href);
+      await waitForText('خالد');
+      await press(t('complaints.newComplaint'));
+      await waitForText(/24/);
+      await capture('refusal-complaint-quota');
+      await press(t('common.goBack'));
+      await press(t('tabs.more'));
+      await press(t('supportTickets.title'));
+      await press(t('supportTickets.newTicket'));
+      await waitForText(t('validation.restrictedTitle'));
+      await capture('refusal-ticket-quota');
+      await userReference.update({ suspended: true });
+      await press(t('common.goBack'));
+      await press(t('common.goBack'));
+      await press(t('auth.displayName'));
+      await capture('refusal-suspended-sheet');
+    },
+  },
+  {
+    name: 'refusal-personal-items',
+    uid: 'officer-roads',
+    async run({ t, press, capture }) {
+      await press(t('tabs.more'));
+      await press(t('personalItems.title'));
+      await capture('personal-items');
+    },
+  },
+];

@@ -1,0 +1,51 @@
+import { useEffect, useReducer } from 'react';
+import { MINUTE_MS } from '../../domain/dateTime';
+import { findRetryTime, type RateLimit } from '../../domain/rateLimit';
+import { useDependencies } from '../platform/DependenciesContext';
+import { createQuotaUsageSource } from '../services/quotaService';
+import { useErrorText } from './useErrorText';
+import { useRemoteValue } from './useRemoteValue';
+import { useServerTime } from './useServerTime';
+import { useOptionalUser } from './useSession';
+
+/** Returns the refusal that a suspended user's write would get, or null for any other user. */
+export function useSuspensionText(): string | null {
+  const { describeRefusal } = useErrorText();
+  return useOptionalUser()?.suspended
+    ? describeRefusal({ reason: 'account-suspended' })
+    : null;
+}
+
+/** Returns null while the usage is unknown, so that a slow connection delays no form. */
+function useQuotaText(quota?: RateLimit): string | null {
+  const { firebase } = useDependencies();
+  const { describeRefusal } = useErrorText();
+  const user = useOptionalUser();
+  const now = useServerTime();
+  const [, forceRender] = useReducer(
+    (renderCount: number) => renderCount + 1,
+    0,
+  );
+  const usage = useRemoteValue(
+    user && quota ? createQuotaUsageSource(firebase, user.id, quota) : null,
+  ).value?.[0];
+  const retryAt = quota && usage && findRetryTime(quota, usage.usedAt, now);
+
+  // The restriction ends without a change to the usage document.
+  useEffect(() => {
+    if (!retryAt) {
+      return undefined;
+    }
+    const timer = setInterval(forceRender, MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [retryAt]);
+
+  return retryAt ? describeRefusal({ reason: quota.reason, retryAt }) : null;
+}
+
+/** Returns why the server would refuse a write that counts against `quota`, or null. */
+export function useRestrictionText(quota?: RateLimit): string | null {
+  const suspensionText = useSuspensionText();
+  const quotaText = useQuotaText(quota);
+  return suspensionText ?? quotaText;
+}

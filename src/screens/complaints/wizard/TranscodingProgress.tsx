@@ -4,13 +4,12 @@ import { useStore } from 'zustand';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
+import ProgressBar from '../../../components/ProgressBar';
 import Row from '../../../components/Row';
 import { useLocale } from '../../../i18n/useLocale';
 import { useStores } from '../../../stores/StoresContext';
 import { colors } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
-
-const BAR_HEIGHT = 6;
 
 interface TranscodingProgressProps {
   draftId: string;
@@ -47,17 +46,7 @@ export default function TranscodingProgress({
           onPress={() => draftVideoTranscoder.cancelTranscoding(draftId)}
         />
       </Row>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label={label} fraction={progress} />
     </View>
   );
 }
@@ -69,10 +58,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
   },
-  track: {
-    overflow: 'hidden',
-    borderRadius: BAR_HEIGHT / 2,
-    backgroundColor: colors.surface,
-  },
-  bar: { height: BAR_HEIGHT, backgroundColor: colors.primary },
 });

@@ -72,7 +72,7 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     await pressControls('View appointment');
 
     await screen.findByText('Hijri date');
-    expect(screen.getByText('09:00')).toBeOnTheScreen();
+    expect(screen.getByText('\u206609:00\u2069')).toBeOnTheScreen();
     expect(
       screen.getByText(formatFullDate(office.firstDate)),
     ).toBeOnTheScreen();

@@ -24,6 +24,6 @@ test.each(['2027-04-29T07:00:00Z', '2027-05-02T06:00:00Z'])(
       `jiwar://appointments/${appointmentId}`,
     );
 
-    expect(await screen.findByText('09:00')).toBeOnTheScreen();
+    expect(await screen.findByText('\u206609:00\u2069')).toBeOnTheScreen();
   },
 );

@@ -15,8 +15,7 @@ export function useReminderAlerts(): void {
   const user = useOptionalUser();
   const appointments = useBookedAppointments().value;
   const clockOffsetMs = useClockOffsetMs();
-  const isEnabled =
-    user?.role === 'citizen' && user.notificationPreferences.appointments;
+  const isEnabled = user?.notificationPreferences.appointments;
   // Each sync starts after the previous one, which could otherwise restore an alert after a cancellation or a sign-out.
   const latestSync = useRef(Promise.resolve());
 

@@ -41,7 +41,7 @@ export const TEXT_SCENARIOS: Scenario[] = [
     uid: 'officer-roads',
     async run({ t, press, waitForText, openLink, capture }) {
       await press(t('tabs.announcements'));
-      await openLink('jiwar://appointments/missing');
+      await openLink('jiwar://public-complaints/missing');
       await waitForText(t('common.missingMessage'));
       await capture('text-flash-tab', { waitForIdle: false });
     },

@@ -14,6 +14,7 @@ import Panel from '../../components/Panel';
 import { useCatalogueNames } from '../../hooks/useGovernorate';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useSignedInUser } from '../../hooks/useSession';
 import { useUpcomingAppointments } from '../../hooks/useUpcomingAppointments';
 import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
@@ -30,6 +31,7 @@ export default function AppointmentDetailScreen({
   const now = useServerTime();
   const { firebase } = useDependencies();
   const { getDepartmentName } = useCatalogueNames();
+  const userId = useSignedInUser().id;
   const { appointmentId } = route.params;
   const remoteAppointment = useRemoteValue(
     createAppointmentSource(firebase, appointmentId),
@@ -47,7 +49,10 @@ export default function AppointmentDetailScreen({
   return (
     <ScreenLayout
       title={t('appointments.detailTitle')}
-      footer={isActive && <AppointmentActions appointment={value} />}
+      footer={
+        isActive &&
+        value.userId === userId && <AppointmentActions appointment={value} />
+      }
     >
       <RemoteContent remoteValue={{ ...remoteAppointment, value }}>
         {appointment => (

@@ -4,6 +4,8 @@ import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
 
+const FIRST_REVISION = { revision: 1, lastEditId: null };
+
 function updateSettings(changes) {
   return server.callFunction('admin', 'updateSettings', changes);
 }
@@ -23,6 +25,7 @@ test.each([
     expect(await server.readDocument('settings/public')).toEqual({
       ...DEMO_SETTINGS,
       ...expected,
+      ...FIRST_REVISION,
     });
   },
 );
@@ -46,7 +49,10 @@ test('a Feature is stored as its geometry', async () => {
     serviceArea: `\uFEFF{"type":"Feature","geometry":${DEMO_SETTINGS.serviceArea}}`,
   });
 
-  expect(await server.readDocument('settings/public')).toEqual(DEMO_SETTINGS);
+  expect(await server.readDocument('settings/public')).toEqual({
+    ...DEMO_SETTINGS,
+    ...FIRST_REVISION,
+  });
 });
 
 test.each([

@@ -5,6 +5,7 @@ import type {
 } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { dateTimeSchema, DAY_MS } from '../../../domain/dateTime';
+import { usageSchema } from '../../../domain/rateLimit';
 import type { UserBlock } from '../../../domain/threads/userBlock';
 import type { User } from '../../../domain/users/user';
 import { computeHmac } from '../auth/computeHmac';
@@ -13,7 +14,7 @@ import {
   retryOnWriteConflict,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
-import { getUsageReference, usageSchema } from '../rateLimits/rateLimit';
+import { getUsageReference } from '../rateLimits/rateLimit';
 import { getUserBlockReference } from '../threads/threadReferences';
 import type { AccountContext } from '../users/accountContext';
 

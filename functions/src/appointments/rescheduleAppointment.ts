@@ -5,6 +5,7 @@ import type {
   rescheduleAppointmentContract,
 } from '../../../domain/appointments/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
+import { BOOKING_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
 import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import { runSerially } from '../database/runSerially';
@@ -27,7 +28,6 @@ import {
   getBookingCodeReference,
   reserveBookingCode,
 } from './bookingCodes';
-import { BOOKING_QUOTA } from './bookingQuota';
 import { getSlotReferences, reserveSlot } from './reserveSlot';
 import { parseSlotId } from './slotId';
 

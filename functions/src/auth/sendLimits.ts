@@ -4,12 +4,13 @@ import {
   SIGN_IN_CODE_MAX_SENDS_PER_HOUR,
 } from '../../../domain/auth/signInCode';
 import { DAY_MS, HOUR_MS } from '../../../domain/dateTime';
+import type { RateLimit } from '../../../domain/rateLimit';
 import { RefusalError } from '../../../domain/refusal';
 import type {
   PrivateSettings,
   PublicSettings,
 } from '../../../domain/settings/settings';
-import { checkRateLimit, type RateLimit } from '../rateLimits/rateLimit';
+import { checkRateLimit } from '../rateLimits/rateLimit';
 import type { PublicContext } from '../runtime/context';
 import { reportBudgetUse } from '../sms/reportBudgetUse';
 import { readSentCount, type SendCounter } from '../sms/sendCounter';

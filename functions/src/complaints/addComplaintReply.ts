@@ -1,28 +1,17 @@
 import type { CallableInput } from '../../../domain/callableContract';
 import { complaintSchema } from '../../../domain/complaints/complaint';
 import type { addComplaintReplyContract } from '../../../domain/complaints/contracts';
-import { DAY_MS } from '../../../domain/dateTime';
+import { OWNER_REPLY_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
 import { parseDocument } from '../database/documents';
 import { getIdempotentReference } from '../database/getIdempotentReference';
-import {
-  consumeRateLimit,
-  getUsageReference,
-  type RateLimit,
-} from '../rateLimits/rateLimit';
+import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { changeComplaint } from './changeComplaint';
 import {
   getComplaintReference,
   requireComplaintActor,
 } from './complaintAccess';
-
-const OWNER_REPLY_LIMIT: RateLimit = {
-  name: 'complaintReplies',
-  maxCount: 100,
-  windowMs: DAY_MS,
-  reason: 'rate-limited',
-};
 
 export async function addComplaintReply(
   context: CallerContext,
@@ -45,7 +34,7 @@ export async function addComplaintReply(
       await transaction.getAll(
         complaintReference,
         eventReference,
-        getUsageReference(context, OWNER_REPLY_LIMIT),
+        getUsageReference(context, OWNER_REPLY_QUOTA),
       );
     if (eventSnapshot.exists) {
       return;
@@ -61,7 +50,7 @@ export async function addComplaintReply(
 
     const isOwner = actor === 'owner';
     if (isOwner) {
-      consumeRateLimit(context, transaction, OWNER_REPLY_LIMIT, usageSnapshot);
+      consumeRateLimit(context, transaction, OWNER_REPLY_QUOTA, usageSnapshot);
     }
     await changeComplaint(context, transaction, complaint, {
       author: caller,

@@ -3,15 +3,11 @@ import type { CallableInput } from '../../../domain/callableContract';
 import { complaintSchema } from '../../../domain/complaints/complaint';
 import type { setComplaintSupportContract } from '../../../domain/complaints/contracts';
 import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
-import { DAY_MS } from '../../../domain/dateTime';
+import { COMPLAINT_SUPPORT_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
 import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
 import { hasGrpcStatus } from '../database/optimisticWrites';
-import {
-  consumeRateLimit,
-  getUsageReference,
-  type RateLimit,
-} from '../rateLimits/rateLimit';
+import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import {
   getComplaintReference,
@@ -20,13 +16,6 @@ import {
 } from './complaintAccess';
 
 /** Counts additions only. Each removal needs one, so removals are bounded without being refused. */
-export const COMPLAINT_SUPPORT_QUOTA: RateLimit = {
-  name: 'complaintSupports',
-  maxCount: 50,
-  windowMs: DAY_MS,
-  reason: 'complaint-support-quota-exceeded',
-};
-
 export async function setComplaintSupport(
   context: CallerContext,
   {

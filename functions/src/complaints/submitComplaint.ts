@@ -2,30 +2,16 @@ import type {
   CallableInput,
   CallableResult,
 } from '../../../domain/callableContract';
-import {
-  COMPLAINT_QUOTA_COUNT,
-  COMPLAINT_QUOTA_WINDOW_MS,
-} from '../../../domain/complaints/complaintLimits';
 import type { submitComplaintContract } from '../../../domain/complaints/contracts';
+import { COMPLAINT_QUOTA } from '../../../domain/quotas';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { verifyAttachments } from '../media/attachments';
-import {
-  consumeRateLimit,
-  getUsageReference,
-  type RateLimit,
-} from '../rateLimits/rateLimit';
+import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { createComplaint } from './createComplaint';
 
 type Input = CallableInput<typeof submitComplaintContract>;
 type Result = CallableResult<typeof submitComplaintContract>;
-
-const COMPLAINT_QUOTA: RateLimit = {
-  name: 'complaints',
-  maxCount: COMPLAINT_QUOTA_COUNT,
-  windowMs: COMPLAINT_QUOTA_WINDOW_MS,
-  reason: 'complaint-quota-exceeded',
-};
 
 export function submitComplaint(
   context: CallerContext,

@@ -3,17 +3,10 @@ import type {
   CallableResult,
 } from '../../../domain/callableContract';
 import type { createLostFoundPostContract } from '../../../domain/lostFound/contracts';
-import {
-  POST_QUOTA_COUNT,
-  POST_QUOTA_WINDOW_MS,
-} from '../../../domain/lostFound/lostFoundLimits';
+import { POST_QUOTA } from '../../../domain/quotas';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { verifyAttachments } from '../media/attachments';
-import {
-  consumeRateLimit,
-  getUsageReference,
-  type RateLimit,
-} from '../rateLimits/rateLimit';
+import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { addPost } from './postDocuments';
@@ -21,13 +14,6 @@ import { validatePostContent } from './validatePostContent';
 
 type Input = CallableInput<typeof createLostFoundPostContract>;
 type Result = CallableResult<typeof createLostFoundPostContract>;
-
-const POST_QUOTA: RateLimit = {
-  name: 'lostFoundPosts',
-  maxCount: POST_QUOTA_COUNT,
-  windowMs: POST_QUOTA_WINDOW_MS,
-  reason: 'post-quota-exceeded',
-};
 
 export async function createLostFoundPost(
   context: CallerContext,

@@ -1,10 +1,11 @@
 import type { CallableInput } from '../../../domain/callableContract';
 import type { sendLostFoundMessageContract } from '../../../domain/lostFound/contracts';
+import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { threadSchema } from '../../../domain/threads/thread';
 import { parseDocument } from '../database/documents';
 import { getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
-import { addMessage, MESSAGE_QUOTA } from '../threads/addMessage';
+import { addMessage } from '../threads/addMessage';
 import { requireRecipient } from '../threads/requireRecipient';
 import {
   requireLostFoundThreadAccess,

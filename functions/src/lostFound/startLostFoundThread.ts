@@ -7,6 +7,7 @@ import {
   lostFoundPostSchema,
   type LostFoundPost,
 } from '../../../domain/lostFound/lostFoundPost';
+import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
 import { threadSchema, type Thread } from '../../../domain/threads/thread';
 import {
@@ -16,7 +17,7 @@ import {
 } from '../database/documents';
 import { getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
-import { addMessage, MESSAGE_QUOTA } from '../threads/addMessage';
+import { addMessage } from '../threads/addMessage';
 import { buildThread } from '../threads/buildThread';
 import { requireRecipient } from '../threads/requireRecipient';
 import { requireOpenThread } from '../threads/threadAccess';

@@ -8,14 +8,11 @@ import {
   MAX_SIZE_BYTES,
   type AttachmentKind,
 } from '../../../domain/media/attachment';
+import type { RateLimit } from '../../../domain/rateLimit';
 import { RefusalError } from '../../../domain/refusal';
 import type { createUploadContract } from '../../../domain/storage/contracts';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
-import {
-  consumeRateLimit,
-  getUsageReference,
-  type RateLimit,
-} from '../rateLimits/rateLimit';
+import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { requireBucket } from './bucket';
 import { findMediaFormat, type MediaFormat } from './mediaFormats';

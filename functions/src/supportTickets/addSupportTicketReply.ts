@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
+import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
 import type { addSupportTicketReplyContract } from '../../../domain/supportTickets/contracts';
 import type { SupportTicket } from '../../../domain/supportTickets/supportTicket';
@@ -9,7 +10,7 @@ import { addNotification } from '../notifications/addNotification';
 import { listUnreadRecipientIds } from '../notifications/listUnreadRecipientIds';
 import { getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
-import { addMessage, MESSAGE_QUOTA } from '../threads/addMessage';
+import { addMessage } from '../threads/addMessage';
 import {
   getMessageReference,
   getThreadReference,

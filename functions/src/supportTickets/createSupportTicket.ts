@@ -2,38 +2,24 @@ import type {
   CallableInput,
   CallableResult,
 } from '../../../domain/callableContract';
+import { MESSAGE_QUOTA, TICKET_QUOTA } from '../../../domain/quotas';
 import type { createSupportTicketContract } from '../../../domain/supportTickets/contracts';
 import type { SupportTicket } from '../../../domain/supportTickets/supportTicket';
-import {
-  TICKET_QUOTA_COUNT,
-  TICKET_QUOTA_WINDOW_MS,
-} from '../../../domain/supportTickets/supportTicketLimits';
 import type { MessageInput } from '../../../domain/threads/contracts';
 import type { Thread } from '../../../domain/threads/thread';
 import type { User } from '../../../domain/users/user';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { verifyAttachments } from '../media/attachments';
 import { addNotification } from '../notifications/addNotification';
-import {
-  consumeRateLimit,
-  getUsageReference,
-  type RateLimit,
-} from '../rateLimits/rateLimit';
+import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
-import { addMessage, MESSAGE_QUOTA } from '../threads/addMessage';
+import { addMessage } from '../threads/addMessage';
 import { buildThread } from '../threads/buildThread';
 import { listAdmins } from '../users/listStaff';
 import { getTicketReference } from './ticketDocuments';
 
 type Input = CallableInput<typeof createSupportTicketContract>;
 type Result = CallableResult<typeof createSupportTicketContract>;
-
-const TICKET_QUOTA: RateLimit = {
-  name: 'supportTickets',
-  maxCount: TICKET_QUOTA_COUNT,
-  windowMs: TICKET_QUOTA_WINDOW_MS,
-  reason: 'ticket-quota-exceeded',
-};
 
 function buildTicketThread(ticket: SupportTicket): Thread {
   return buildThread(

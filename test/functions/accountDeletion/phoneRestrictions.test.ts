@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns';
-import { COMPLAINT_QUOTA_COUNT } from '../../../domain/complaints/complaintLimits';
 import { PRIVACY_POLICY } from '../../../domain/legal/privacyPolicy';
+import { COMPLAINT_QUOTA } from '../../../domain/quotas';
 import { completeAccountDeletions } from '../../../functions/src/accountDeletion/completeAccountDeletions';
 import { eraseAccountData } from '../../../functions/src/accountDeletion/eraseAccountData';
 import { findOrCreateUser } from '../../../functions/src/users/accounts';
@@ -82,7 +82,7 @@ describe.each([
 
   test("inherits the day's spent quota", async () => {
     await Promise.all(
-      Array.from({ length: COMPLAINT_QUOTA_COUNT }, () =>
+      Array.from({ length: COMPLAINT_QUOTA.maxCount }, () =>
         seedComplaint(server),
       ),
     );

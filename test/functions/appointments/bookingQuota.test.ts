@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns';
-import { BOOKING_QUOTA } from '../../../functions/src/appointments/bookingQuota';
+import { BOOKING_QUOTA } from '../../../domain/quotas';
 import { cancelAppointment } from '../../../functions/src/appointments/cancelAppointment';
 import { rescheduleAppointment } from '../../../functions/src/appointments/rescheduleAppointment';
 import {

@@ -1,5 +1,5 @@
+import { COMPLAINT_SUPPORT_QUOTA } from '../../../domain/quotas';
 import { notifyComplaintSupporters } from '../../../functions/src/complaints/notifyComplaintSupporters';
-import { COMPLAINT_SUPPORT_QUOTA } from '../../../functions/src/complaints/setComplaintSupport';
 import {
   changeStatusAs,
   seedComplaint,

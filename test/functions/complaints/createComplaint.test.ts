@@ -1,5 +1,5 @@
 import { getTestUser } from '../../../dev/seed/seedGovernorate';
-import { COMPLAINT_QUOTA_COUNT } from '../../../domain/complaints/complaintLimits';
+import { COMPLAINT_QUOTA } from '../../../domain/quotas';
 import { createComplaint } from '../../../functions/src/complaints/createComplaint';
 import { INSIDE_SERVICE_AREA } from '../../fixtures/complaints';
 import { countOutcomes, setUpTestServer } from '../../fixtures/testServer';
@@ -35,7 +35,7 @@ test('the first event names an author who is not the owner', async () => {
 });
 
 test('applies no quota of its own', async () => {
-  const complaintCount = COMPLAINT_QUOTA_COUNT + 1;
+  const complaintCount = COMPLAINT_QUOTA.maxCount + 1;
 
   const outcomes = await countOutcomes(
     Array.from({ length: complaintCount }, (_, index) =>

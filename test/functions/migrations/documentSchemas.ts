@@ -21,6 +21,7 @@ import {
   internalNoteSchema,
   replyTemplateSchema,
 } from '../../../domain/officerTools/officerTools';
+import { usageSchema } from '../../../domain/rateLimit';
 import {
   privateSettingsSchema,
   publicSettingsSchema,
@@ -33,7 +34,6 @@ import { userBlockSchema } from '../../../domain/threads/userBlock';
 import { userSchema } from '../../../domain/users/user';
 import { bookingCountsSchema } from '../../../functions/src/appointments/bookingCounts';
 import { signInCodeRecordSchema } from '../../../functions/src/auth/signInCodeRecord';
-import { usageSchema } from '../../../functions/src/rateLimits/rateLimit';
 import { uploadRecordSchema } from '../../../functions/src/storage/uploadRecord';
 
 /** Documents whose schema differs from the others in their collection. */

@@ -1,4 +1,4 @@
-import { MESSAGE_QUOTA } from '../../../functions/src/threads/addMessage';
+import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { buildPhotoInput } from '../../fixtures/media';
 import { listRecipientIds } from '../../fixtures/notificationRecipients';
 import { seedQuotaUsage } from '../../fixtures/seedQuotaUsage';

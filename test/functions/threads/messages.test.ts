@@ -1,5 +1,5 @@
+import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { getUsageReference } from '../../../functions/src/rateLimits/rateLimit';
-import { MESSAGE_QUOTA } from '../../../functions/src/threads/addMessage';
 import { markThreadRead } from '../../../functions/src/threads/markThreadRead';
 import { seedPostWithThread, sendMessage } from '../../fixtures/lostFound';
 import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';

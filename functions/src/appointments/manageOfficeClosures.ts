@@ -54,7 +54,7 @@ export function saveOfficeClosure(
         saveAuditedDocument(context, transaction, snapshot, closure, {
           nextRevision,
           targetType: 'officeClosure',
-          details,
+          details: { ...details, reason },
         }),
     };
   });
@@ -71,6 +71,7 @@ export function deleteOfficeClosure(
     );
     deleteAuditedDocument(context, transaction, snapshot, {
       targetType: 'officeClosure',
+      details: { reason: snapshot.get('reason') ?? null },
     });
   });
 }

@@ -4,6 +4,10 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import type { AuditEntry } from '../../../domain/audit/auditEntry';
+import {
+  bilingualNameSchema,
+  type BilingualName,
+} from '../../../domain/language';
 import type { RevisionFields } from '../../../domain/revision';
 import { hasChangedFields, saveDocument } from '../database/changedFields';
 import type { CallerContext } from '../runtime/context';
@@ -11,6 +15,10 @@ import { addAuditEntry } from './addAuditEntry';
 
 type AuditDescription = Pick<AuditEntry, 'targetType'> &
   Partial<Pick<AuditEntry, 'details'>>;
+
+function findName(data: DocumentData | undefined): BilingualName | null {
+  return bilingualNameSchema.safeParse(data).data ?? null;
+}
 
 /** Writes nothing and returns false when `snapshot` already holds `data`, so that a repeated call adds no revision or audit entry. */
 export function saveAuditedDocument(
@@ -31,6 +39,7 @@ export function saveAuditedDocument(
     ...description,
     action: snapshot.exists ? 'updated' : 'created',
     targetId: snapshot.id,
+    targetName: findName(data),
   });
   return true;
 }
@@ -50,6 +59,7 @@ export function deleteAuditedDocument(
     ...description,
     action: 'deleted',
     targetId: snapshot.id,
+    targetName: findName(snapshot.data()),
   });
   return true;
 }

@@ -1,4 +1,9 @@
-import type { DocumentReference, Query } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+  Transaction,
+} from 'firebase-admin/firestore';
 import type { AuditEntry } from '../../../domain/audit/auditEntry';
 import { RefusalError, type RefusalReason } from '../../../domain/refusal';
 import { deleteAuditedDocument } from '../audit/auditedWrites';
@@ -15,6 +20,10 @@ export async function deleteUnusedDocument(
   targetType: AuditEntry['targetType'],
   reference: DocumentReference,
   dependents: DependentQuery[],
+  addRelatedWrites?: (
+    transaction: Transaction,
+    snapshot: DocumentSnapshot,
+  ) => void,
 ): Promise<void> {
   await context.firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(reference);
@@ -23,6 +32,8 @@ export async function deleteUnusedDocument(
         throw new RefusalError(reason, `path=${reference.path} is in use`);
       }
     }
-    deleteAuditedDocument(context, transaction, snapshot, { targetType });
+    if (deleteAuditedDocument(context, transaction, snapshot, { targetType })) {
+      addRelatedWrites?.(transaction, snapshot);
+    }
   });
 }

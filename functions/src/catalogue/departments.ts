@@ -1,12 +1,16 @@
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import type { Department } from '../../../domain/catalogue/catalogue';
 import type {
   deleteDepartmentContract,
   saveDepartmentContract,
 } from '../../../domain/catalogue/contracts';
+import type { FormerDepartmentName } from '../../../domain/catalogue/formerDepartmentName';
+import { bilingualNameSchema } from '../../../domain/language';
 import type { RefusalReason } from '../../../domain/refusal';
 import { saveAuditedDocument } from '../audit/auditedWrites';
 import { deleteEachDocument } from '../database/bulkWrites';
+import { hasChangedFields } from '../database/changedFields';
 import {
   omitPrecondition,
   requireExpectedRevision,
@@ -22,6 +26,23 @@ const REASON_BY_DEPENDENT_COLLECTION: Record<string, RefusalReason> = {
   announcements: 'has-announcements',
   officeClosures: 'has-closures',
 };
+
+/** Timelines and the audit log show the name that a department had at the time. */
+function addFormerName(
+  { firestore, now }: CallerContext,
+  transaction: Transaction,
+  snapshot: DocumentSnapshot,
+): void {
+  const formerName: FormerDepartmentName = {
+    ...bilingualNameSchema.parse(snapshot.data()),
+    departmentId: snapshot.id,
+    validUntil: now,
+  };
+  transaction.create(
+    firestore.collection('formerDepartmentNames').doc(),
+    formerName,
+  );
+}
 
 export async function saveDepartment(
   context: CallerContext,
@@ -39,6 +60,10 @@ export async function saveDepartment(
       targetType: 'department',
       details: { active: fields.active },
     });
+    const { nameAr, nameEn } = department;
+    if (snapshot.exists && hasChangedFields(snapshot, { nameAr, nameEn })) {
+      addFormerName(context, transaction, snapshot);
+    }
   });
 }
 
@@ -60,6 +85,7 @@ export async function deleteDepartment(
     'department',
     firestore.doc(`departments/${departmentId}`),
     dependents,
+    (transaction, snapshot) => addFormerName(context, transaction, snapshot),
   );
   for (const collectionId of ['departmentStatistics', 'replyTemplates']) {
     await deleteEachDocument(

@@ -96,7 +96,7 @@ test.each([
   ).rejects.toMatchObject(buildRefusal(reason));
 });
 
-test('a deleted department remains only in the audit log', async () => {
+test('a deleted department remains only in the audit log and as a former name', async () => {
   await server.firestore
     .collection('replyTemplates')
     .add({ departmentId: 'markets' });
@@ -105,5 +105,7 @@ test('a deleted department remains only in the audit log', async () => {
   await callAsAdmin('deleteDepartment', DEPARTMENT);
 
   const paths = await findPathsContaining(server, 'markets');
-  expect(paths.filter(path => !path.startsWith('auditLog/'))).toEqual([]);
+  expect(paths.filter(path => !path.startsWith('auditLog/'))).toEqual([
+    expect.stringMatching(/^formerDepartmentNames\//),
+  ]);
 });

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import type { AuditEntry } from '../../../../domain/audit/auditEntry';
-import { isolateLeftToRight } from '../../../../domain/text/bidi';
+import { getLocalisedName } from '../../../../domain/language';
+import {
+  isolateLeftToRight,
+  isolateUserText,
+} from '../../../../domain/text/bidi';
 import { roleSchema } from '../../../../domain/users/user';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -18,20 +22,26 @@ export default function AuditEntryCard({
   item,
 }: ListItemProps<AuditEntry>): ReactNode {
   const { t, language } = useLocale();
-  const { getCategoryName, getDepartmentName } = useCatalogueNames();
-  const { actorId, targetType, targetId, details } = item;
+  const { getDepartmentNameAt } = useCatalogueNames();
+  const { actorId, targetType, targetId, targetName, details, createdAt } =
+    item;
   const actorName = useAccountName(actorId);
   const targetAccountName = useAccountName(
     targetType === 'user' ? targetId : null,
   );
   const role = roleSchema.safeParse(details.role).data;
+  const departmentId =
+    targetType === 'complaintExport' && targetId !== 'all'
+      ? targetId
+      : details.departmentId;
   const descriptionParts = [
     targetAccountName ||
-      getDepartmentName(targetId) ||
-      getCategoryName(targetId) ||
-      details.refNo,
+      (targetName && getLocalisedName(targetName, language)) ||
+      details.refNo ||
+      details.reason,
     role && t(`staff.role.${role}`),
-    getDepartmentName(String(details.departmentId)),
+    typeof departmentId === 'string' &&
+      getDepartmentNameAt(departmentId, createdAt),
     typeof details.rowCount === 'number' &&
       t('publicComplaints.complaintCount', { count: details.rowCount }),
   ].filter(Boolean);
@@ -54,6 +64,13 @@ export default function AuditEntryCard({
           text={isolateLeftToRight(targetId)}
         />
       )}
+      {typeof details.moderationReason === 'string' && (
+        <AppText selectable>
+          {t('audit.moderationReason', {
+            reason: isolateUserText(details.moderationReason),
+          })}
+        </AppText>
+      )}
       <Row isJustified isWrapping>
         <MetadataItem
           icon="person-outline"
@@ -61,7 +78,7 @@ export default function AuditEntryCard({
         />
         <MetadataItem
           icon="time-outline"
-          text={formatInstant(item.createdAt, 'time', language)}
+          text={formatInstant(createdAt, 'time', language)}
         />
       </Row>
     </Card>

@@ -9,7 +9,7 @@ export const ANNOUNCEMENT_TYPES = ['news', 'service'] as const;
 export const announcementTypeSchema = z.enum(ANNOUNCEMENT_TYPES);
 export type AnnouncementType = z.infer<typeof announcementTypeSchema>;
 
-/** `announcements/{id}`. */
+/** `announcements/{id}`. It is public, so only the audit log names its author. */
 export const announcementSchema = z.object({
   id: z.string(),
   /** Null for the whole governorate. */
@@ -22,8 +22,6 @@ export const announcementSchema = z.object({
   bodyEn: z.string().nullable(),
   /** The image, if there is one. */
   attachments: z.array(attachmentSchema),
-  /** Null after the author deletes their account. */
-  authorId: z.string().nullable(),
   publishedAt: dateTimeSchema,
   updatedAt: dateTimeSchema,
   ...revisionSchema.shape,

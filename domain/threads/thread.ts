@@ -13,7 +13,10 @@ export const threadSchema = z.object({
   ownerId: z.string(),
   /** A post's owner and enquirer, or only a ticket's owner: admins have access by role. */
   participantIds: z.array(z.string()),
-  /** Display names by uid, as of the last message. Null for a deleted account. */
+  /**
+   * Display names by uid, as of each participant's last message. A post's owner is absent
+   * until they reply. Null for a deleted account.
+   */
   participantNames: z.record(z.string(), z.string().nullable()),
   unreadUserIds: z.array(z.string()),
   /** By uid, the thread's latest notification, which the next one replaces. */
@@ -34,15 +37,13 @@ export function getOtherParticipantId(
   return participantIds.find(participantId => participantId !== userId) ?? null;
 }
 
-/** Returns null for a deleted account, and if `userId` is the only participant. */
+/** Returns undefined until the other participant writes. Returns null for a deleted account, and if `userId` is the only participant. */
 export function getOtherParticipantName(
   thread: Thread,
   userId: string,
-): string | null {
+): string | null | undefined {
   const participantId = getOtherParticipantId(thread, userId);
-  return participantId === null
-    ? null
-    : (thread.participantNames[participantId] ?? null);
+  return participantId === null ? null : thread.participantNames[participantId];
 }
 
 export function isThreadUnread(

@@ -44,7 +44,6 @@ async function createAnnouncementIfAbsent(
       ownerType: 'announcement',
       ownerId: announcementId,
     }),
-    authorId: caller.id,
     publishedAt: now,
     updatedAt: now,
   };

@@ -4,6 +4,7 @@ import { deleteAttachmentObjects } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
 import {
   buildPostThreadsQuery,
+  deletePost,
   getPostReference,
   requireOwnPost,
 } from './postDocuments';
@@ -29,7 +30,7 @@ export async function deleteLostFoundPost(
       for (const threadSnapshot of threads.docs) {
         transaction.update(threadSnapshot.ref, { isClosed: true });
       }
-      transaction.delete(postSnapshot.ref);
+      deletePost(context, transaction, postId);
       return post.attachments;
     },
   );

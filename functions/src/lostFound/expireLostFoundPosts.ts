@@ -1,9 +1,12 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { POST_LIFETIME_MS } from '../../../domain/lostFound/lostFoundLimits';
+import { lostFoundPostSchema } from '../../../domain/lostFound/lostFoundPost';
+import { parseOptionalDocument } from '../database/documents';
 import { processEachDocument } from '../database/processQueryInPages';
 import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
+import { updatePost } from './postDocuments';
 
 async function expirePost(
   context: ServerContext,
@@ -12,11 +15,14 @@ async function expirePost(
   const owner = await findActiveUser(context, postSnapshot.get('userId'));
   await context.firestore.runTransaction(async transaction => {
     // The owner or a concurrent run can resolve or delete the post after the query.
-    const currentSnapshot = await transaction.get(postSnapshot.ref);
-    if (currentSnapshot.get('status') !== 'open') {
+    const post = parseOptionalDocument(
+      lostFoundPostSchema,
+      await transaction.get(postSnapshot.ref),
+    );
+    if (post?.status !== 'open') {
       return;
     }
-    transaction.update(postSnapshot.ref, {
+    updatePost(context, transaction, post, {
       status: 'resolved',
       isExpired: true,
       updatedAt: context.now,
@@ -24,7 +30,7 @@ async function expirePost(
     addNotification(context, transaction, owner, {
       kind: 'lost_found_post_expired',
       targetId: postSnapshot.id,
-      targetTitle: currentSnapshot.get('title'),
+      targetTitle: post.title,
     });
   });
 }

@@ -9,8 +9,9 @@ import {
   type LostFoundPost,
 } from '../../../domain/lostFound/lostFoundPost';
 import { buildSearchTokens } from '../../../domain/lostFound/postSearch';
+import { publicPostSchema } from '../../../domain/lostFound/publicPost';
 import { RefusalError } from '../../../domain/refusal';
-import { updateChangedFields } from '../database/changedFields';
+import { updateChangedFields, upsertFields } from '../database/changedFields';
 import { parseDocument, type AtomicWriter } from '../database/documents';
 import type { CallerContext, ServerContext } from '../runtime/context';
 
@@ -19,6 +20,13 @@ export function getPostReference(
   postId: string,
 ): DocumentReference {
   return firestore.doc(`lostFoundPosts/${postId}`);
+}
+
+function getPublicPostReference(
+  { firestore }: Pick<ServerContext, 'firestore'>,
+  postId: string,
+): DocumentReference {
+  return firestore.doc(`publicPosts/${postId}`);
 }
 
 export function buildPostThreadsQuery(
@@ -35,15 +43,33 @@ function addSearchTokens(post: LostFoundPost): DocumentData {
   return { ...post, searchTokens: buildSearchTokens(post) };
 }
 
+export function writePostProjection(
+  context: Pick<ServerContext, 'firestore'>,
+  writer: AtomicWriter,
+  post: LostFoundPost,
+): void {
+  const reference = getPublicPostReference(context, post.id);
+  if (post.hidden) {
+    writer.delete(reference);
+  } else {
+    upsertFields(writer, reference, {
+      // Parsing removes every key that is not in the allowlist.
+      ...publicPostSchema.parse(post),
+      searchTokens: buildSearchTokens(post),
+    });
+  }
+}
+
 export function addPost(
   context: ServerContext,
   writer: AtomicWriter,
   post: LostFoundPost,
 ): void {
   writer.create(getPostReference(context, post.id), addSearchTokens(post));
+  writePostProjection(context, writer, post);
 }
 
-/** Keeps the search tokens current. `post` was read in the same transaction. */
+/** Keeps the projection current. `post` was read in the same transaction. */
 export function updatePost(
   context: ServerContext,
   writer: AtomicWriter,
@@ -56,6 +82,16 @@ export function updatePost(
     addSearchTokens(post),
     addSearchTokens({ ...post, ...fields }),
   );
+  writePostProjection(context, writer, { ...post, ...fields });
+}
+
+export function deletePost(
+  context: ServerContext,
+  writer: AtomicWriter,
+  postId: string,
+): void {
+  writer.delete(getPostReference(context, postId));
+  writer.delete(getPublicPostReference(context, postId));
 }
 
 export function requireOwnPost(

@@ -1,7 +1,7 @@
 import type { CallableInput } from '../../../domain/callableContract';
 import type { resolveLostFoundPostContract } from '../../../domain/lostFound/contracts';
 import type { CallerContext } from '../runtime/context';
-import { getPostReference, requireOwnPost } from './postDocuments';
+import { getPostReference, requireOwnPost, updatePost } from './postDocuments';
 
 export async function resolveLostFoundPost(
   context: CallerContext,
@@ -11,7 +11,7 @@ export async function resolveLostFoundPost(
   await context.firestore.runTransaction(async transaction => {
     const post = requireOwnPost(context, await transaction.get(postReference));
     if (post.status === 'open') {
-      transaction.update(postReference, {
+      updatePost(context, transaction, post, {
         status: 'resolved',
         updatedAt: context.now,
       });

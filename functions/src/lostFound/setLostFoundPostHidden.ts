@@ -6,7 +6,7 @@ import { parseDocument } from '../database/documents';
 import { addNotification } from '../notifications/addNotification';
 import type { CallerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
-import { getPostReference } from './postDocuments';
+import { getPostReference, updatePost } from './postDocuments';
 
 export async function setLostFoundPostHidden(
   context: CallerContext,
@@ -35,7 +35,7 @@ export async function setLostFoundPostHidden(
         parameters: moderationReason ? { reason: moderationReason } : {},
       });
     }
-    transaction.update(postReference, {
+    updatePost(context, transaction, post, {
       hidden,
       moderationReason: hidden ? moderationReason : null,
       updatedAt: context.now,
@@ -44,6 +44,9 @@ export async function setLostFoundPostHidden(
       action: hidden ? 'hidden' : 'restored',
       targetType: 'lostFoundPost',
       targetId: postId,
+      details: {
+        moderationReason: hidden ? moderationReason : post.moderationReason,
+      },
     });
   });
 }

@@ -2,6 +2,8 @@ import { addAuditTargetNames } from './addAuditTargetNames';
 import { copyResolutionsToEvents } from './copyResolutionsToEvents';
 import type { Migration } from './migration';
 import { rebuildPostSearchTokens } from './rebuildPostSearchTokens';
+import { removeAnnouncementAuthors } from './removeAnnouncementAuthors';
+import { removeUnrepliedOwnerNames } from './removeUnrepliedOwnerNames';
 import {
   resumeClosureCancellations,
   resumeOpeningHoursCancellations,
@@ -14,4 +16,6 @@ export const MIGRATIONS: Migration[] = [
   resumeOpeningHoursCancellations,
   copyResolutionsToEvents,
   addAuditTargetNames,
+  removeAnnouncementAuthors,
+  removeUnrepliedOwnerNames,
 ];

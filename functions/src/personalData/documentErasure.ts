@@ -13,6 +13,7 @@ import {
 import { deleteEachDocument } from '../database/bulkWrites';
 import { parseDocument } from '../database/documents';
 import { processEachDocument } from '../database/processQueryInPages';
+import { deletePost } from '../lostFound/postDocuments';
 import { deleteAttachmentObjects } from '../media/attachments';
 import type { ServerContext } from '../runtime/context';
 import { listReferencingOwnerIds } from '../storage/ownerDocuments';
@@ -35,6 +36,19 @@ export async function deleteWithAttachments(
     attachmentsSchema.parse(snapshot.get('attachments')),
   );
   await snapshot.ref.delete();
+}
+
+export async function erasePost(
+  snapshot: QueryDocumentSnapshot,
+  context: ServerContext,
+): Promise<void> {
+  await deleteAttachmentObjects(
+    context,
+    attachmentsSchema.parse(snapshot.get('attachments')),
+  );
+  const batch = context.firestore.batch();
+  deletePost(context, batch, snapshot.id);
+  await batch.commit();
 }
 
 /** Clears `userId` last, so that a retry finds the complaint. */

@@ -11,6 +11,7 @@ import {
   anonymiseReportedAuthor,
   deleteDocument,
   deleteWithAttachments,
+  erasePost,
   eraseThread,
   eraseUpload,
   removeComplaintSupport,
@@ -73,14 +74,9 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
     eraseDocument: deleteDocument,
   },
   {
-    collectionId: 'announcements',
-    userField: 'authorId',
-    eraseDocument: ({ ref }) => ref.update({ authorId: null }),
-  },
-  {
     collectionId: 'lostFoundPosts',
     userField: 'userId',
-    eraseDocument: deleteWithAttachments,
+    eraseDocument: erasePost,
   },
   {
     collectionId: 'supportTickets',
@@ -158,7 +154,9 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   auditLog:
     "It holds uids and admins' reasons, and the privacy policy says that the log stays.",
   publicComplaints: 'It copies only fields that a complaint keeps.',
+  publicPosts: 'It is deleted in the same commit as its post.',
   signInCodes: 'Its id is a keyed hash, and a TTL policy deletes it.',
+  announcements: NO_PERSONAL_DATA,
   bookingCodes: NO_PERSONAL_DATA,
   bookingCounts: NO_PERSONAL_DATA,
   bulkCancellations: NO_PERSONAL_DATA,

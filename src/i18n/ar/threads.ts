@@ -5,6 +5,7 @@ export const threads: ArabicTranslation<typeof english> = {
   title: 'الرسائل',
   write: 'كتابة رسالة',
   open: 'فتح المحادثة',
+  postOwner: 'صاحب الإعلان',
   deletedPost: 'إعلان محذوف',
   block: 'حظر المستخدم',
   blockTitle: 'حظر هذا المستخدم؟',

@@ -2,6 +2,7 @@ export const threads = {
   title: 'Messages',
   write: 'Write a message',
   open: 'Open conversation',
+  postOwner: 'Post owner',
   deletedPost: 'Deleted post',
   block: 'Block user',
   blockTitle: 'Block this person?',

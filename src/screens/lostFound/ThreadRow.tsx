@@ -11,6 +11,7 @@ import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useSignedInUser } from '../../hooks/useSession';
 import { formatElapsedTime } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
+import { formatParticipantName } from './formatParticipantName';
 
 export default function ThreadRow({
   item: thread,
@@ -22,7 +23,7 @@ export default function ThreadRow({
     <UnreadRow
       icon="person-outline"
       tone="accent"
-      title={getOtherParticipantName(thread, userId) ?? t('common.deletedUser')}
+      title={formatParticipantName(getOtherParticipantName(thread, userId), t)}
       timeText={formatElapsedTime(thread.lastMessageAt, t)}
       isUnread={isThreadUnread(thread, userId)}
       onPress={() => openScreen('Thread', { threadId: thread.id })}

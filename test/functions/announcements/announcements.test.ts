@@ -23,7 +23,10 @@ describe('publishAnnouncement', () => {
       await callWithInput(uid, 'publishAnnouncement', { departmentId });
 
       expect(await server.readCollection('announcements')).toMatchObject([
-        { departmentId: expectedDepartmentId, authorId: uid },
+        { departmentId: expectedDepartmentId },
+      ]);
+      expect(await server.readCollection('auditLog')).toMatchObject([
+        { actorId: uid },
       ]);
     },
   );

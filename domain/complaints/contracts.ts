@@ -55,10 +55,18 @@ export const submitComplaintContract = {
   resultSchema: z.object({ complaintId: z.string(), refNo: z.string() }),
 } satisfies AuthenticatedCallableContract;
 
+const changeIdentitySchema = z.object({
+  requestId: requestIdSchema.nullish(),
+  /** True if an earlier attempt with this `requestId` had different content. */
+  isEdited: z.boolean().nullish(),
+});
+
+export type ChangeIdentity = z.infer<typeof changeIdentitySchema>;
+
 export const changeComplaintStatusContract = {
   name: 'changeComplaintStatus',
   allowedRoles: ['citizen', 'officer'],
-  inputSchema: z.object({
+  inputSchema: changeIdentitySchema.extend({
     complaintId: documentIdSchema,
     fromStatus: complaintStatusSchema,
     toStatus: complaintStatusSchema,
@@ -97,7 +105,7 @@ export const makeComplaintPrivateContract = {
 export const transferComplaintContract = {
   name: 'transferComplaint',
   allowedRoles: ['officer', 'admin'],
-  inputSchema: z.object({
+  inputSchema: changeIdentitySchema.extend({
     complaintId: documentIdSchema,
     departmentId: documentIdSchema,
     categoryId: documentIdSchema,

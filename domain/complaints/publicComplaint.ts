@@ -25,10 +25,26 @@ export const publicComplaintSchema = complaintSchema
 
 export type PublicComplaint = z.infer<typeof publicComplaintSchema>;
 
+type ComplaintVisibility =
+  'public' | 'private' | 'hiddenFromPublic' | 'noLongerPublic';
+
+/** `isPublic` is only the owner's choice. A withdrawal and moderation override it. */
+export function getComplaintVisibility({
+  isPublic,
+  hidden,
+  status,
+}: Complaint): ComplaintVisibility {
+  if (!isPublic) {
+    return 'private';
+  }
+  if (status === 'withdrawn') {
+    return 'noLongerPublic';
+  }
+  return hidden ? 'hiddenFromPublic' : 'public';
+}
+
 export function isPubliclyVisible(complaint: Complaint): boolean {
-  return (
-    complaint.isPublic && !complaint.hidden && complaint.status !== 'withdrawn'
-  );
+  return getComplaintVisibility(complaint) === 'public';
 }
 
 export function buildPublicComplaint(complaint: Complaint): PublicComplaint {

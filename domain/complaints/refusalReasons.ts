@@ -3,6 +3,7 @@ export const COMPLAINT_REFUSAL_REASONS = [
   'draft-recovered',
   'invalid-transition',
   'stale-status',
+  'change-already-saved',
   'reply-required',
   'reopen-deadline-exceeded',
   'complaint-closed',

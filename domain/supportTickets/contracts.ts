@@ -29,6 +29,14 @@ export const createSupportTicketContract = {
   resultSchema: z.object({ ticketId: z.string() }),
 } satisfies AuthenticatedCallableContract;
 
+/** Applies an edit made after a lost response. `requestId` is the one that created the ticket. */
+export const updateSupportTicketContract = {
+  name: 'updateSupportTicket',
+  allowedRoles: ['citizen', 'officer'],
+  inputSchema: createSupportTicketContract.inputSchema,
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
 export const addSupportTicketReplyContract = {
   name: 'addSupportTicketReply',
   allowedRoles: ROLES,

@@ -3,6 +3,7 @@ import {
   addSupportTicketReplyContract,
   closeSupportTicketContract,
   createSupportTicketContract,
+  updateSupportTicketContract,
 } from '../../domain/supportTickets/contracts';
 import {
   supportTicketSchema,
@@ -20,6 +21,9 @@ import { createDocumentSource, type ValueSource } from './sources/valueSource';
 
 export const createSupportTicket = createCallableClient(
   createSupportTicketContract,
+);
+export const updateSupportTicket = createCallableClient(
+  updateSupportTicketContract,
 );
 export const addSupportTicketReply = createCallableClient(
   addSupportTicketReplyContract,

@@ -1,10 +1,11 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { Appointment } from '../../../domain/appointments/appointment';
 import type {
   bookAppointmentContract,
   BookingResult,
 } from '../../../domain/appointments/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
+import { RefusalError } from '../../../domain/refusal';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import { runSerially } from '../database/runSerially';
@@ -22,6 +23,16 @@ import { getSlotReferences, reserveSlot } from './reserveSlot';
 import { parseSlotId } from './slotId';
 
 type Input = CallableInput<typeof bookAppointmentContract>;
+
+function buildReplayResult(snapshot: DocumentSnapshot): BookingResult {
+  if (snapshot.get('status') === 'cancelled') {
+    throw new RefusalError(
+      'appointment-not-active',
+      `appointmentId=${snapshot.id} was cancelled before the replay`,
+    );
+  }
+  return { appointmentId: snapshot.id, code: snapshot.get('code') };
+}
 
 async function createAppointment(
   context: CallerContext,
@@ -53,9 +64,9 @@ async function createAppointment(
     ),
   ]);
   const appointmentId = appointmentSnapshot.id;
-  // Return before validating, so that a replayed requestId is never refused.
+  // Precedes validation, because the first attempt has used the slot and the quota.
   if (appointmentSnapshot.exists) {
-    return { appointmentId, code: appointmentSnapshot.get('code') };
+    return buildReplayResult(appointmentSnapshot);
   }
 
   consumeRateLimit(context, transaction, BOOKING_QUOTA, usageSnapshot);

@@ -1,6 +1,9 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
-import type { Complaint } from '../../../domain/complaints/complaint';
+import {
+  complaintSchema,
+  type Complaint,
+} from '../../../domain/complaints/complaint';
 import type { changeComplaintStatusContract } from '../../../domain/complaints/contracts';
 import {
   isWithinReopenWindow,
@@ -11,13 +14,18 @@ import { DAY_MS } from '../../../domain/dateTime';
 import type { Attachment } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
 import { hasLetterOrDigit } from '../../../domain/text/normalisation';
+import { parseDocument } from '../database/documents';
 import {
   deleteAttachmentObjects,
   verifyAttachment,
 } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
 import { buildStatusChange, changeComplaint } from './changeComplaint';
-import { readComplaint, requireComplaintActor } from './complaintAccess';
+import { getChangeEventReference, requireUneditedReplay } from './changeReplay';
+import {
+  getComplaintReference,
+  requireComplaintActor,
+} from './complaintAccess';
 
 type Input = CallableInput<typeof changeComplaintStatusContract>;
 
@@ -100,17 +108,40 @@ async function buildFieldChanges(
   }
 }
 
+function matchesSavedTransition(
+  complaint: Complaint,
+  eventSnapshot: DocumentSnapshot,
+  input: Input,
+): boolean {
+  const hasSameResolution =
+    complaint.resolutionNote === input.resolutionNote &&
+    complaint.resolutionPhoto?.url === input.resolutionPhoto?.url;
+  return (
+    eventSnapshot.get('text') === input.text &&
+    (input.toStatus !== 'resolved' || hasSameResolution) &&
+    (input.toStatus !== 'closed' || complaint.rating === (input.rating ?? null))
+  );
+}
+
 /** Resolves to the attachments that the transition removes. */
 async function writeTransition(
   context: CallerContext,
   transaction: Transaction,
   input: Input,
 ): Promise<Attachment[]> {
-  const complaint = await readComplaint(
-    context,
-    transaction,
-    input.complaintId,
+  const [complaintSnapshot, eventSnapshot] = await transaction.getAll(
+    getComplaintReference(context, input.complaintId),
+    getChangeEventReference(context, input),
   );
+  const complaint = parseDocument(complaintSchema, complaintSnapshot);
+  if (eventSnapshot.exists) {
+    requireUneditedReplay(
+      input,
+      matchesSavedTransition(complaint, eventSnapshot, input),
+    );
+    return [];
+  }
+
   const transition = requireTransition(context, complaint, input);
   const changes = await buildFieldChanges(
     context,
@@ -125,6 +156,7 @@ async function writeTransition(
       { ...changes, status: input.toStatus },
       input.text,
     ),
+    event: { id: eventSnapshot.id, kind: 'status_change', text: input.text },
     officerNotificationKind: isReopening ? 'complaint_reopened' : undefined,
   });
   return isReopening && complaint.resolutionPhoto

@@ -4,6 +4,7 @@ import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import type { CallerContext } from '../runtime/context';
 import { changeComplaint } from './changeComplaint';
+import { getChangeEventReference, requireUneditedReplay } from './changeReplay';
 import {
   readComplaint,
   requireComplaintStaff,
@@ -14,23 +15,30 @@ import { requireActiveCategory } from './requireActiveCategory';
 /** The due date stays, so that passing a complaint on cannot postpone the date that its owner was given. */
 export async function transferComplaint(
   context: CallerContext,
-  {
-    complaintId,
-    departmentId,
-    categoryId,
-    text,
-  }: CallableInput<typeof transferComplaintContract>,
+  input: CallableInput<typeof transferComplaintContract>,
 ): Promise<void> {
   const { firestore, caller } = context;
+  const { complaintId, departmentId, categoryId, text } = input;
   await firestore.runTransaction(async transaction => {
-    const [complaint, [departmentSnapshot, categorySnapshot]] =
+    const [complaint, [eventSnapshot, departmentSnapshot, categorySnapshot]] =
       await Promise.all([
         readComplaint(context, transaction, complaintId),
         transaction.getAll(
+          getChangeEventReference(context, input),
           firestore.doc(`departments/${departmentId}`),
           firestore.doc(`categories/${categoryId}`),
         ),
       ]);
+    // Precedes the access check, because the first attempt ended an officer's access.
+    if (eventSnapshot.exists) {
+      requireUneditedReplay(
+        input,
+        eventSnapshot.get('text') === text &&
+          complaint.categoryId === categoryId,
+      );
+      return;
+    }
+
     requireComplaintStaff(complaint, caller);
     requireOpenComplaint(complaint);
     if (complaint.departmentId === departmentId) {
@@ -45,7 +53,7 @@ export async function transferComplaint(
     await changeComplaint(context, transaction, complaint, {
       author: caller,
       fields: { departmentId, categoryId },
-      event: { kind: 'transfer', text },
+      event: { id: eventSnapshot.id, kind: 'transfer', text },
       ownerNotificationKind: 'complaint_transferred',
       officerNotificationKind: 'complaint_assigned',
     });

@@ -76,8 +76,15 @@ export async function reportAbuse(
   { target, category }: CallableInput<typeof reportAbuseContract>,
 ): Promise<void> {
   const { firestore, caller, now } = context;
+  const reference = firestore.doc(
+    `abuseReports/${deriveDocumentId(caller.id, target.type, target.id)}`,
+  );
   const content = await findReportedContent(context, target);
   if (!content) {
+    // A replay succeeds although the report has led to the content being hidden.
+    if ((await reference.get()).exists) {
+      return;
+    }
     throw new RefusalError(
       'not-found',
       `type=${target.type} id=${target.id} is not readable`,
@@ -89,9 +96,6 @@ export async function reportAbuse(
       `the caller wrote type=${target.type} id=${target.id}`,
     );
   }
-  const reference = firestore.doc(
-    `abuseReports/${deriveDocumentId(caller.id, target.type, target.id)}`,
-  );
   await firestore.runTransaction(async transaction => {
     const [reportSnapshot, usageSnapshot] = await transaction.getAll(
       reference,

@@ -30,20 +30,23 @@ export async function addInternalNote(
       complaintReference,
       noteReference,
     );
+    // Precedes the access check, because the complaint can have been transferred since.
+    if (noteSnapshot.exists) {
+      return;
+    }
+
     requireComplaintStaff(
       parseDocument(complaintSchema, complaintSnapshot),
       caller,
     );
-    if (!noteSnapshot.exists) {
-      const note: InternalNote = {
-        id: noteReference.id,
-        authorId: caller.id,
-        authorName: caller.displayName,
-        authorRole: caller.role,
-        text,
-        createdAt: now,
-      };
-      transaction.create(noteReference, note);
-    }
+    const note: InternalNote = {
+      id: noteReference.id,
+      authorId: caller.id,
+      authorName: caller.displayName,
+      authorRole: caller.role,
+      text,
+      createdAt: now,
+    };
+    transaction.create(noteReference, note);
   });
 }

@@ -2,11 +2,19 @@ import type { ReactNode } from 'react';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
 import { isOverdue } from '../../../domain/complaints/dueDate';
+import { getComplaintVisibility } from '../../../domain/complaints/publicComplaint';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import Column from '../Column';
 import MetadataItem from '../MetadataItem';
+
+const VISIBILITY_ICONS = {
+  public: 'people-outline',
+  private: 'lock-closed-outline',
+  hiddenFromPublic: 'eye-off-outline',
+  noLongerPublic: 'eye-off-outline',
+} as const;
 
 interface ComplaintFactsProps {
   complaint: Complaint;
@@ -17,7 +25,8 @@ export default function ComplaintFacts({
   complaint,
 }: ComplaintFactsProps): ReactNode {
   const { t, language } = useLocale();
-  const { status, isPublic, supportCount, rating } = complaint;
+  const { status, supportCount, rating } = complaint;
+  const visibility = getComplaintVisibility(complaint);
   const isLate = isOverdue(complaint, useServerTime());
   const date = formatCalendarDate(complaint.dueLocalDate, 'date', language);
   return (
@@ -33,8 +42,8 @@ export default function ComplaintFacts({
         />
       )}
       <MetadataItem
-        icon={isPublic ? 'people-outline' : 'lock-closed-outline'}
-        text={t(isPublic ? 'complaints.public' : 'complaints.private')}
+        icon={VISIBILITY_ICONS[visibility]}
+        text={t(`complaints.${visibility}`)}
       />
       {supportCount > 0 && (
         <MetadataItem

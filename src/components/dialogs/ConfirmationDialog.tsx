@@ -28,13 +28,22 @@ export default function ConfirmationDialog({
   onClose,
 }: ConfirmationDialogProps): ReactNode {
   const { t } = useLocale();
+
+  // A pending request cannot be stopped, and closing would suggest that it was.
+  function closeUnlessPending(): void {
+    if (!isPending) {
+      onClose();
+    }
+  }
+
   return (
-    <Dialog title={title} message={message} onClose={onClose}>
+    <Dialog title={title} message={message} onClose={closeUnlessPending}>
       {children}
       <ButtonRow>
         <AppButton
           variant="secondary"
           isCompact
+          isDisabled={isPending}
           label={cancelLabel ?? t('common.dismiss')}
           onPress={onClose}
         />

@@ -5,16 +5,19 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { isBackAction } from '../../hooks/useCloseForm';
+import type { DeliveryState } from '../../hooks/useSubmission';
 import { useLocale } from '../../i18n/useLocale';
 import ConfirmationDialog from './ConfirmationDialog';
 
 interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;
+  deliveryState?: DeliveryState;
 }
 
 /** Asks before the back button or gesture removes a screen that holds typed input. */
 export default function UnsavedChangesGuard({
   hasUnsavedChanges,
+  deliveryState = 'unsent',
 }: UnsavedChangesGuardProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -27,7 +30,12 @@ export default function UnsavedChangesGuard({
       : navigation.dispatch(action),
   );
 
-  function discardChanges(action: NavigationAction): void {
+  // The input was delivered while the question was open.
+  if (blockedAction && !hasUnsavedChanges) {
+    setBlockedAction(null);
+  }
+
+  function leaveScreen(action: NavigationAction): void {
     setBlockedAction(null);
     navigation.dispatch(action);
   }
@@ -36,11 +44,11 @@ export default function UnsavedChangesGuard({
     blockedAction && (
       <ConfirmationDialog
         isDestructive
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={() => discardChanges(blockedAction)}
+        title={t(`common.exitPrompt.${deliveryState}.title`)}
+        message={t(`common.exitPrompt.${deliveryState}.message`)}
+        confirmLabel={t(`common.exitPrompt.${deliveryState}.confirm`)}
+        cancelLabel={t(`common.exitPrompt.${deliveryState}.cancel`)}
+        onConfirm={() => leaveScreen(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />
     )

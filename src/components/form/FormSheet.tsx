@@ -38,13 +38,13 @@ export default function FormSheet<Values extends FieldValues, Output>({
   const footer = isConfirmingDiscard ? (
     <InlineNotice
       tone="primary"
-      text={t('common.discardMessage')}
+      text={t('common.exitPrompt.unsent.message')}
       actions={[
         {
-          label: t('common.keepEditing'),
+          label: t('common.exitPrompt.unsent.cancel'),
           onPress: () => setIsConfirmingDiscard(false),
         },
-        { label: t('common.discard'), onPress: onClose },
+        { label: t('common.exitPrompt.unsent.confirm'), onPress: onClose },
       ]}
     />
   ) : (

@@ -1,82 +1,72 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import * as z from 'zod';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useRequestId } from '../../hooks/useRequestId';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { MessageComposerState } from '../../hooks/useMessageComposer';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
-import { radii, sizes } from '../../theme/metrics';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import AppIcon from '../AppIcon';
 import Column from '../Column';
 import UnsavedChangesGuard from '../dialogs/UnsavedChangesGuard';
 import InlineNotice from '../feedback/InlineNotice';
 import IconButton from '../IconButton';
 import Row from '../Row';
+import UserText from '../UserText';
 import AppTextInput from './AppTextInput';
-
-export interface ComposedMessage {
-  requestId: string;
-  text: string;
-}
 
 interface MessageComposerProps {
   label: string;
-  textSchema: z.ZodType<string, string>;
-  onSend(message: ComposedMessage): Promise<unknown>;
+  composer: MessageComposerState;
+  /** Says why nothing can be sent. Unsent text stays below it, where it can be copied. */
+  closedNotice?: ReactNode;
 }
 
-/** A pinned text field. A failed message keeps its text, and its retry reuses the `requestId`. */
+/** A pinned text field. A message leaves the field when it is sent, so the next one can be typed meanwhile. */
 export default function MessageComposer({
   label,
-  textSchema,
-  onSend,
+  composer,
+  closedNotice,
 }: MessageComposerProps): ReactNode {
   const { t } = useLocale();
-  const { getRequestId, resetRequestId } = useRequestId();
-  const form = useValidatedForm(z.object({ text: textSchema }), { text: '' });
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: 'text',
-  });
-  const [hasAttemptedSend, setHasAttemptedSend] = useState(false);
-  const { submitForm, isPending, errorText } = useFormSubmission(
-    form,
-    async ({ text }) => {
-      const sentInput = form.getValues('text');
-      await onSend({ requestId: getRequestId(text), text });
-      resetRequestId();
-      // Keep what the user typed while the request was pending.
-      form.reset({ text: form.getValues('text').replace(sentInput, '') });
-    },
-  );
-
-  function sendMessage(): void {
-    setHasAttemptedSend(true);
-    submitForm();
-  }
+  const { control, hasUnsentText, deliveryState, errorText } = composer;
+  const { field, fieldState } = useController({ control, name: 'text' });
+  const isClosed = Boolean(closedNotice);
 
   function changeText(text: string): void {
     field.onChange(text);
-    // Clearing the field abandons a failed message. It may have been delivered, so its `requestId` is not reused.
     if (text === '') {
-      resetRequestId();
-      setHasAttemptedSend(isPending);
+      composer.handleFieldCleared();
     }
   }
 
+  if (isClosed && !hasUnsentText) {
+    return closedNotice;
+  }
   return (
     <Column gap="sm">
-      {fieldState.error?.message ? (
-        <InlineNotice tone="danger" text={fieldState.error.message} />
-      ) : null}
-      {hasAttemptedSend && errorText !== null && (
+      {closedNotice}
+      {composer.queuedMessages.map(({ requestId, text }) => (
+        <Row key={requestId} style={styles.queuedMessage}>
+          <AppIcon name="time-outline" color="textSecondary" />
+          <Column isFlexible>
+            <UserText variant="secondary" selectable numberOfLines={3}>
+              {text}
+            </UserText>
+          </Column>
+        </Row>
+      ))}
+      {errorText !== null && !isClosed && (
         <InlineNotice
           tone="danger"
           text={errorText}
-          actions={[{ label: t('common.retry'), onPress: sendMessage }]}
+          actions={[
+            { label: t('common.retry'), onPress: composer.retryMessages },
+          ]}
         />
       )}
+      {fieldState.error?.message ? (
+        <InlineNotice tone="danger" text={fieldState.error.message} />
+      ) : null}
       <Row style={styles.row}>
         <Column isFlexible>
           <AppTextInput
@@ -88,8 +78,8 @@ export default function MessageComposer({
             style={[styles.input, field.value === '' && styles.emptyInput]}
           />
         </Column>
-        <View style={styles.sendButton}>
-          {isPending ? (
+        <View style={[styles.sendButton, isClosed && styles.disabledButton]}>
+          {deliveryState === 'sending' ? (
             <ActivityIndicator
               accessible
               accessibilityLabel={t('common.sending')}
@@ -100,17 +90,27 @@ export default function MessageComposer({
               icon="send"
               color="onPrimary"
               label={t('common.send')}
-              onPress={sendMessage}
+              isDisabled={isClosed}
+              onPress={composer.sendMessages}
             />
           )}
         </View>
       </Row>
-      <UnsavedChangesGuard hasUnsavedChanges={field.value.trim() !== ''} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasUnsentText}
+        deliveryState={deliveryState}
+      />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  queuedMessage: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceMuted,
+  },
   row: { alignItems: 'flex-end' },
   input: { minHeight: sizes.touchTarget, maxHeight: sizes.multilineInput },
   emptyInput: { maxHeight: sizes.input },
@@ -122,4 +122,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.primary,
   },
+  disabledButton: { backgroundColor: colors.border },
 });

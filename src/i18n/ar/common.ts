@@ -63,9 +63,29 @@ export const common: ArabicTranslation<typeof english> = {
   crashTitle: 'حدث خطأ غير متوقع',
   crashMessage: 'شكاواك ومسوداتك محفوظة.',
   crashAction: 'العودة إلى البداية',
-  discardTitle: 'تجاهل التغييرات؟',
-  discardMessage: 'لم يُرسل ما أدخلته بعد، وسيُفقد عند الخروج.',
-  discard: 'تجاهل',
+  exitPrompt: {
+    unsent: {
+      title: 'تجاهل التغييرات؟',
+      message: 'لم يُرسل ما أدخلته بعد، وسيُفقد عند الخروج.',
+      confirm: 'تجاهل',
+      cancel: 'متابعة التحرير',
+    },
+    sending: {
+      title: 'ما زال الإرسال جاريًا',
+      message:
+        'لم يعد إيقاف الإرسال ممكنًا. وإذا تعذّر بعد خروجك فسيُفقد ما أدخلته.',
+      confirm: 'خروج',
+      cancel: 'انتظار',
+    },
+    unconfirmed: {
+      title: 'ربما تم الإرسال',
+      message:
+        'لم يصل تأكيد، والخروج لا يلغي الإرسال. للتأكد يمكن البقاء وإعادة المحاولة.',
+      confirm: 'خروج',
+      cancel: 'البقاء',
+    },
+  },
+  deliveryUnconfirmed: 'لم يصل تأكيد. يرجى التحقق من وصول ما أرسلته.',
   keepEditing: 'متابعة التحرير',
   justNow: 'الآن',
   minutesAgo_zero: 'الآن',

@@ -11,6 +11,8 @@ export const complaints: ArabicTranslation<typeof english> = {
   visibility: 'الظهور',
   public: 'عامة',
   private: 'خاصة',
+  hiddenFromPublic: 'مخفية عن الجمهور',
+  noLongerPublic: 'لم تعد عامة',
   timeline: 'سجل المتابعة',
   reply: 'رد',
   unknownEvent: 'تحديث على الشكوى',
@@ -32,6 +34,8 @@ export const complaints: ArabicTranslation<typeof english> = {
       'لا يمكن تقديم أكثر من 10 شكاوى خلال 24 ساعة. حُفظت هذه الشكوى وستُرسل بعد {{retryAt}}.',
     'invalid-transition': 'لا يمكن إجراء هذا التغيير على الحالة.',
     'stale-status': 'تغيّرت حالة الشكوى للتو. يرجى مراجعة حالتها الجديدة.',
+    'change-already-saved':
+      'حُفظت محاولتك السابقة دون التعديلات التي تلتها، وهي باقية هنا لنسخها.',
     'reply-required': 'يرجى كتابة السبب',
     'reopen-deadline-exceeded': 'انتهت مهلة إعادة فتح الشكوى، وهي 14 يومًا.',
     'complaint-closed': 'الشكوى مغلقة ولا تقبل ردودًا جديدة.',

@@ -25,12 +25,16 @@ export const officer: ArabicTranslation<typeof english> = {
   proofIsPublic: 'هذه الشكوى عامة، وستظهر ملاحظة المعالجة والصورة للجميع.',
   proofIsPrivate:
     'هذه الشكوى خاصة، ولن تظهر الملاحظة والصورة إلا لمقدّمها وللموظفين.',
+  proofIsHidden:
+    'هذه الشكوى مخفية، ولن تظهر الملاحظة والصورة للجميع إلا إذا أُعيد إظهارها.',
   transfer: 'إحالة',
   transferTitle: 'إحالة إلى جهة أخرى',
   transferHint: 'يظهر السبب لمقدّم الشكوى وللجهة الجديدة.',
   internalNotes: 'ملاحظات داخلية',
   internalNotesHint: 'لا تظهر لمقدّم الشكوى.',
   addNote: 'إضافة ملاحظة',
+  noteUnavailable:
+    'لم يعد بإمكانك إضافة ملاحظات إلى هذه الشكوى، ونصّك باقٍ هنا لنسخه.',
   templates: 'قوالب الردود',
   saveTemplate: 'حفظ كقالب',
   noTemplatesTitle: 'لا توجد قوالب بعد',

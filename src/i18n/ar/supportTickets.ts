@@ -30,5 +30,7 @@ export const supportTickets: ArabicTranslation<typeof english> = {
     'ticket-quota-exceeded':
       'الحد الأقصى 5 طلبات دعم في اليوم. يمكن إعادة المحاولة بعد {{retryAt}}.',
     'ticket-closed': 'طلب الدعم هذا مغلق.',
+    'ticket-not-editable':
+      'وصل طلبك قبل هذه التعديلات وجرت متابعته. يمكن فتحه من «الدعم».',
   },
 };

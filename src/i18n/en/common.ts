@@ -60,9 +60,30 @@ export const common = {
   crashTitle: 'Something went wrong',
   crashMessage: 'Your complaints and drafts are safe.',
   crashAction: 'Back to the start',
-  discardTitle: 'Discard your changes?',
-  discardMessage: 'What you entered has not been sent and will be lost.',
-  discard: 'Discard',
+  exitPrompt: {
+    unsent: {
+      title: 'Discard your changes?',
+      message: 'What you entered has not been sent and will be lost.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+    },
+    sending: {
+      title: 'Still sending',
+      message:
+        'It can no longer be stopped. If you leave and it fails, what you entered will be lost.',
+      confirm: 'Leave',
+      cancel: 'Wait',
+    },
+    unconfirmed: {
+      title: 'This may have been sent',
+      message:
+        'No confirmation arrived, and leaving does not cancel it. To be sure, stay and try again.',
+      confirm: 'Leave',
+      cancel: 'Stay',
+    },
+  },
+  deliveryUnconfirmed:
+    'No confirmation arrived. Check that what you sent is there.',
   keepEditing: 'Keep editing',
   justNow: 'Just now',
   minutesAgo_one: '{{count}} minute ago',

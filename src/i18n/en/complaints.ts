@@ -9,6 +9,8 @@ export const complaints = {
   visibility: 'Visibility',
   public: 'Public',
   private: 'Private',
+  hiddenFromPublic: 'Hidden from the public',
+  noLongerPublic: 'No longer public',
   timeline: 'Timeline',
   reply: 'Reply',
   unknownEvent: 'Complaint updated',
@@ -31,6 +33,8 @@ export const complaints = {
     'invalid-transition': 'This status change is not allowed.',
     'stale-status':
       'Someone has just changed this complaint. Check its new status.',
+    'change-already-saved':
+      'Your earlier attempt was saved, without the changes you made since. They are still here to copy.',
     'reply-required': 'Enter the reason',
     'reopen-deadline-exceeded':
       'The 14 days for reopening this complaint have passed.',

@@ -25,12 +25,16 @@ export const officer = {
     'This complaint is public, so everyone will see the resolution note and the photo.',
   proofIsPrivate:
     'This complaint is private, so only its owner and staff will see the note and the photo.',
+  proofIsHidden:
+    'This complaint is hidden. The note and the photo become public only if an administrator restores it.',
   transfer: 'Transfer',
   transferTitle: 'Transfer to another department',
   transferHint: 'The complainant and the new department see this reason.',
   internalNotes: 'Internal notes',
   internalNotesHint: 'The complainant never sees these.',
   addNote: 'Add a note',
+  noteUnavailable:
+    'You can no longer add notes to this complaint. Your text is still here to copy.',
   templates: 'Reply templates',
   saveTemplate: 'Save as a template',
   noTemplatesTitle: 'No templates yet',

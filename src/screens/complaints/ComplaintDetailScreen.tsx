@@ -5,14 +5,14 @@ import ComplaintFacts from '../../components/complaints/ComplaintFacts';
 import ComplaintSummary from '../../components/complaints/ComplaintSummary';
 import ComplaintTimeline from '../../components/complaints/ComplaintTimeline';
 import ProofOfFix from '../../components/complaints/ProofOfFix';
+import InlineNotice from '../../components/feedback/InlineNotice';
 import RemoteContent from '../../components/feedback/RemoteContent';
-import MessageComposer, {
-  type ComposedMessage,
-} from '../../components/form/MessageComposer';
+import MessageComposer from '../../components/form/MessageComposer';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import HiddenNotice from '../../components/moderation/HiddenNotice';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
+import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
@@ -33,23 +33,29 @@ export default function ComplaintDetailScreen({
   const remoteComplaint = useRemoteValue(
     createComplaintSource(firebase, complaintId),
   );
-  const canReply =
-    remoteComplaint.value && remoteComplaint.value.status !== 'closed';
-
-  async function sendReply(message: ComposedMessage): Promise<void> {
+  const isClosed = remoteComplaint.value?.status === 'closed';
+  const canReply = remoteComplaint.value && !isClosed;
+  const composer = useMessageComposer(replyTextSchema, async message => {
     await addComplaintReply(firebase, { ...message, complaintId });
     showMessage('success', t('complaints.replySent'));
-  }
+  });
 
   return (
     <ScreenLayout
       title={t('complaints.detailTitle')}
       footer={
-        canReply && (
+        (canReply || composer.hasUnsentText) && (
           <MessageComposer
             label={t('complaints.writeReply')}
-            textSchema={replyTextSchema}
-            onSend={sendReply}
+            composer={composer}
+            closedNotice={
+              isClosed && (
+                <InlineNotice
+                  tone="neutral"
+                  text={t('refusals.complaint-closed')}
+                />
+              )
+            }
           />
         )
       }

@@ -15,6 +15,7 @@ import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import ReasonSheet from '../../components/form/ReasonSheet';
 import Panel from '../../components/Panel';
 import { useServerAction } from '../../hooks/useAsyncAction';
+import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
@@ -35,10 +36,12 @@ export default function OwnerTransition({
   const now = useServerTime();
   const { firebase } = useDependencies();
   const [rating, setRating] = useState<number | null>(null);
+  const identifyRequest = useRequestIdentity();
   const label = t(`complaints.transition.${name}`);
 
   function changeStatus(text?: string): Promise<void> {
     return changeComplaintStatus(firebase, {
+      ...identifyRequest({ rating, text }),
       complaintId: complaint.id,
       fromStatus,
       toStatus,

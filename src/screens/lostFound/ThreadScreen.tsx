@@ -16,6 +16,7 @@ import MessageList from '../../components/threads/MessageList';
 import { useThread } from '../../components/threads/useThread';
 import UserText from '../../components/UserText';
 import { useServerAction } from '../../hooks/useAsyncAction';
+import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useSignedInUser } from '../../hooks/useSession';
@@ -48,8 +49,11 @@ export default function ThreadScreen({
   const unblockAction = useServerAction(() =>
     setUserBlocked(firebase, { threadId, isBlocked: false }),
   );
+  const composer = useMessageComposer(messageTextSchema.shape.text, message =>
+    sendLostFoundMessage(firebase, { ...message, threadId }),
+  );
 
-  function renderFooter(): ReactNode {
+  function renderClosedNotice(): ReactNode {
     if (isBlocked) {
       return (
         <InlineNotice
@@ -62,18 +66,10 @@ export default function ThreadScreen({
         />
       );
     }
-    if (thread?.isClosed) {
+    if (!thread || thread.isClosed) {
       return <InlineNotice tone="neutral" text={t('refusals.thread-closed')} />;
     }
-    return (
-      <MessageComposer
-        label={t('threads.write')}
-        textSchema={messageTextSchema.shape.text}
-        onSend={message =>
-          sendLostFoundMessage(firebase, { ...message, threadId })
-        }
-      />
-    );
+    return null;
   }
 
   return (
@@ -92,7 +88,15 @@ export default function ThreadScreen({
           />
         )
       }
-      footer={thread && renderFooter()}
+      footer={
+        (thread || composer.hasUnsentText) && (
+          <MessageComposer
+            label={t('threads.write')}
+            composer={composer}
+            closedNotice={renderClosedNotice()}
+          />
+        )
+      }
       color="background"
     >
       <RemoteContent remoteValue={remoteThread}>

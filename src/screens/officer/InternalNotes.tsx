@@ -1,25 +1,24 @@
 import type { ReactNode } from 'react';
-import { replyTextSchema } from '../../../domain/complaints/contracts';
 import { isolateUserText } from '../../../domain/text/bidi';
 import MessageComposer from '../../components/form/MessageComposer';
 import PagedTimeline from '../../components/list/PagedTimeline';
 import MetadataItem from '../../components/MetadataItem';
 import Panel from '../../components/Panel';
 import SectionHeading from '../../components/SectionHeading';
+import type { MessageComposerState } from '../../hooks/useMessageComposer';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import {
-  addInternalNote,
-  createInternalNoteListSource,
-} from '../../services/officerToolService';
+import { createInternalNoteListSource } from '../../services/officerToolService';
 
 interface InternalNotesProps {
   complaintId: string;
+  composer: MessageComposerState;
 }
 
 export default function InternalNotes({
   complaintId,
+  composer,
 }: InternalNotesProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
@@ -41,13 +40,7 @@ export default function InternalNotes({
             title: isolateUserText(note.authorName ?? t('common.deletedUser')),
           })}
         />
-        <MessageComposer
-          label={t('officer.addNote')}
-          textSchema={replyTextSchema}
-          onSend={message =>
-            addInternalNote(firebase, { ...message, complaintId })
-          }
-        />
+        <MessageComposer label={t('officer.addNote')} composer={composer} />
       </Panel>
     </>
   );

@@ -1,31 +1,25 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
-import {
-  listTransitions,
-  type ComplaintTransition,
-} from '../../../domain/complaints/transitions';
+import { listTransitions } from '../../../domain/complaints/transitions';
 import AppButton from '../../components/AppButton';
 import ButtonRow from '../../components/ButtonRow';
-import ModalButton from '../../components/dialogs/ModalButton';
 import MetadataItem from '../../components/MetadataItem';
 import Panel from '../../components/Panel';
 import { useLocale } from '../../i18n/useLocale';
-import ReplySheet from './ReplySheet';
+import type { StaffAction } from './StaffActionSheet';
 import TransferButton from './TransferButton';
-import TransitionSheet from './TransitionSheet';
 
 interface OfficerActionPanelProps {
   complaint: Complaint;
+  onSelectAction(action: StaffAction): void;
 }
 
 export default function OfficerActionPanel({
   complaint,
+  onSelectAction,
 }: OfficerActionPanelProps): ReactNode {
   const { t } = useLocale();
-  // Held here, so that the sheet and its text stay open when a colleague changes the status.
-  const [openTransition, setOpenTransition] =
-    useState<ComplaintTransition | null>(null);
   if (complaint.status === 'closed') {
     return null;
   }
@@ -45,25 +39,20 @@ export default function OfficerActionPanel({
             isCompact
             variant={transition.name === 'reject' ? 'dangerTint' : 'primary'}
             label={t(`complaints.transition.${transition.name}`)}
-            onPress={() => setOpenTransition(transition)}
+            onPress={() => onSelectAction(transition)}
           />
         ))}
-        <ModalButton icon="chatbubble-outline" label={t('officer.reply')}>
-          {closeModal => (
-            <ReplySheet complaintId={complaint.id} onClose={closeModal} />
-          )}
-        </ModalButton>
+        <AppButton
+          isCompact
+          variant="secondary"
+          icon="chatbubble-outline"
+          label={t('officer.reply')}
+          onPress={() => onSelectAction('reply')}
+        />
         {isOpenComplaintStatus(complaint.status) && (
-          <TransferButton complaint={complaint} />
+          <TransferButton onPress={() => onSelectAction('transfer')} />
         )}
       </ButtonRow>
-      {openTransition && (
-        <TransitionSheet
-          complaint={complaint}
-          transition={openTransition}
-          onClose={() => setOpenTransition(null)}
-        />
-      )}
     </Panel>
   );
 }

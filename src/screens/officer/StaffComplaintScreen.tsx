@@ -1,23 +1,36 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import { replyTextSchema } from '../../../domain/complaints/contracts';
 import ComplaintEvidence from '../../components/complaints/ComplaintEvidence';
 import ComplaintFacts from '../../components/complaints/ComplaintFacts';
 import ComplaintSummary from '../../components/complaints/ComplaintSummary';
 import ComplaintTimeline from '../../components/complaints/ComplaintTimeline';
 import ProofOfFix from '../../components/complaints/ProofOfFix';
+import InlineNotice from '../../components/feedback/InlineNotice';
 import RemoteContent from '../../components/feedback/RemoteContent';
+import MessageComposer from '../../components/form/MessageComposer';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import MetadataItem from '../../components/MetadataItem';
 import HiddenNotice from '../../components/moderation/HiddenNotice';
+import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useViewerRole } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createComplaintSource } from '../../services/complaintService';
+import { addInternalNote } from '../../services/officerToolService';
 import AdminComplaintPanel from '../admin/moderation/AdminComplaintPanel';
 import InternalNotes from './InternalNotes';
 import OfficerActionPanel from './OfficerActionPanel';
+import StaffActionSheet, { type StaffAction } from './StaffActionSheet';
+
+interface OpenSheet {
+  action: StaffAction;
+  /** The copy from when the sheet opened, for use once the complaint is unreadable. */
+  complaint: Complaint;
+}
 
 export default function StaffComplaintScreen({
   route,
@@ -29,12 +42,32 @@ export default function StaffComplaintScreen({
   const remoteComplaint = useRemoteValue(
     createComplaintSource(firebase, complaintId),
   );
+  // Both are held here, so that their text survives a closure or a transfer by someone else.
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const noteComposer = useMessageComposer(replyTextSchema, message =>
+    addInternalNote(firebase, { ...message, complaintId }),
+  );
+
+  const footer = !remoteComplaint.value && noteComposer.hasUnsentText && (
+    <MessageComposer
+      label={t('officer.addNote')}
+      composer={noteComposer}
+      closedNotice={
+        <InlineNotice tone="neutral" text={t('officer.noteUnavailable')} />
+      }
+    />
+  );
   return (
-    <ScreenLayout title={t('complaints.detailTitle')}>
+    <ScreenLayout title={t('complaints.detailTitle')} footer={footer}>
       <RemoteContent remoteValue={remoteComplaint}>
         {complaint => (
           <ScrollContent>
-            {role === 'officer' && <OfficerActionPanel complaint={complaint} />}
+            {role === 'officer' && (
+              <OfficerActionPanel
+                complaint={complaint}
+                onSelectAction={action => setOpenSheet({ action, complaint })}
+              />
+            )}
             <HiddenNotice content={complaint} />
             <ComplaintSummary complaint={complaint}>
               <MetadataItem
@@ -44,7 +77,14 @@ export default function StaffComplaintScreen({
               />
               <ComplaintFacts complaint={complaint} />
             </ComplaintSummary>
-            {role === 'admin' && <AdminComplaintPanel complaint={complaint} />}
+            {role === 'admin' && (
+              <AdminComplaintPanel
+                complaint={complaint}
+                onTransfer={() =>
+                  setOpenSheet({ action: 'transfer', complaint })
+                }
+              />
+            )}
             <ProofOfFix
               resolution={complaint}
               attachments={complaint.attachments}
@@ -55,10 +95,17 @@ export default function StaffComplaintScreen({
               attachments={complaint.attachments}
             />
             <ComplaintTimeline complaintId={complaintId} />
-            <InternalNotes complaintId={complaintId} />
+            <InternalNotes complaintId={complaintId} composer={noteComposer} />
           </ScrollContent>
         )}
       </RemoteContent>
+      {openSheet && (
+        <StaffActionSheet
+          action={openSheet.action}
+          complaint={remoteComplaint.value ?? openSheet.complaint}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </ScreenLayout>
   );
 }

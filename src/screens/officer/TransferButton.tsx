@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
-import type { Complaint } from '../../../domain/complaints/complaint';
-import ModalButton from '../../components/dialogs/ModalButton';
+import AppButton from '../../components/AppButton';
 import { useLocale } from '../../i18n/useLocale';
-import TransferSheet from './TransferSheet';
 
 interface TransferButtonProps {
-  complaint: Complaint;
+  onPress(): void;
 }
 
 export default function TransferButton({
-  complaint,
+  onPress,
 }: TransferButtonProps): ReactNode {
   const { t } = useLocale();
   return (
-    <ModalButton icon="swap-horizontal" label={t('officer.transfer')}>
-      {closeModal => (
-        <TransferSheet complaint={complaint} onClose={closeModal} />
-      )}
-    </ModalButton>
+    <AppButton
+      isCompact
+      variant="secondary"
+      icon="swap-horizontal"
+      label={t('officer.transfer')}
+      onPress={onPress}
+    />
   );
 }

@@ -14,14 +14,17 @@ import { getNameOptions } from '../../components/getNameOptions';
 import { useCloseForm } from '../../hooks/useCloseForm';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useCatalogueNames, useGovernorate } from '../../hooks/useGovernorate';
+import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useViewerRole } from '../../hooks/useSession';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { transferComplaint } from '../../services/complaintService';
 
-const transferFormSchema = transferComplaintContract.inputSchema.omit({
-  complaintId: true,
+const transferFormSchema = transferComplaintContract.inputSchema.pick({
+  departmentId: true,
+  categoryId: true,
+  text: true,
 });
 
 interface TransferSheetProps {
@@ -40,6 +43,7 @@ export default function TransferSheet({
   const { getDepartmentName } = useCatalogueNames();
   const role = useViewerRole();
   const showMessage = useFlashMessage();
+  const identifyRequest = useRequestIdentity();
   const form = useValidatedForm(transferFormSchema, {
     departmentId: '',
     categoryId: '',
@@ -54,7 +58,11 @@ export default function TransferSheet({
   async function sendTransfer(
     values: z.output<typeof transferFormSchema>,
   ): Promise<void> {
-    await transferComplaint(firebase, { ...values, complaintId: complaint.id });
+    await transferComplaint(firebase, {
+      ...values,
+      ...identifyRequest(values),
+      complaintId: complaint.id,
+    });
     const successText = t('complaints.transferredTo', {
       department: getDepartmentName(values.departmentId),
     });

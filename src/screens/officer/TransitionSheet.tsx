@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
 import { changeComplaintStatusContract } from '../../../domain/complaints/contracts';
+import { getComplaintVisibility } from '../../../domain/complaints/publicComplaint';
 import {
   listTransitions,
   type ComplaintTransition,
@@ -13,6 +14,7 @@ import { usePhotoUploads } from '../../components/attachments/usePhotoUploads';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import FormSheet from '../../components/form/FormSheet';
 import TextField from '../../components/form/TextField';
+import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -24,6 +26,13 @@ const transitionFormSchema = changeComplaintStatusContract.inputSchema.pick({
   resolutionNote: true,
 });
 
+const RESOLUTION_NOTICES = {
+  public: { icon: 'people', textKey: 'officer.proofIsPublic' },
+  private: { icon: 'lock-closed', textKey: 'officer.proofIsPrivate' },
+  hiddenFromPublic: { icon: 'eye-off', textKey: 'officer.proofIsHidden' },
+  noLongerPublic: { icon: 'eye-off', textKey: 'officer.proofIsPrivate' },
+} as const;
+
 interface TransitionSheetProps {
   complaint: Complaint;
   transition: ComplaintTransition;
@@ -31,12 +40,13 @@ interface TransitionSheetProps {
 }
 
 export default function TransitionSheet({
-  complaint: { id: complaintId, isPublic, status },
+  complaint,
   transition,
   onClose,
 }: TransitionSheetProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
+  const { id: complaintId, status } = complaint;
   const { name, toStatus, isTextRequired } = transition;
   // After a `stale-status` refusal, the officer can confirm again if the new status permits the same change.
   const [hasSeenConflict, setHasSeenConflict] = useState(false);
@@ -45,6 +55,8 @@ export default function TransitionSheet({
   );
   const fromStatus =
     hasSeenConflict && isStillPermitted ? status : transition.fromStatus;
+  const notice = RESOLUTION_NOTICES[getComplaintVisibility(complaint)];
+  const identifyRequest = useRequestIdentity();
   const photoUploads = usePhotoUploads('complaint');
   const form = useValidatedForm(
     transitionFormSchema.refine(({ text }) => text || !isTextRequired, {
@@ -58,13 +70,14 @@ export default function TransitionSheet({
     texts: z.output<typeof transitionFormSchema>,
   ): Promise<void> {
     const [resolutionPhoto] = await photoUploads.finishUploads();
+    const content = { ...texts, resolutionPhoto };
     try {
       await changeComplaintStatus(firebase, {
-        ...texts,
+        ...content,
+        ...identifyRequest(content),
         complaintId,
         fromStatus,
         toStatus,
-        resolutionPhoto,
       });
     } catch (error) {
       if (isRefusal(error, 'stale-status')) {
@@ -85,12 +98,7 @@ export default function TransitionSheet({
     >
       {name === 'resolve' && (
         <>
-          <InlineNotice
-            icon={isPublic ? 'people' : 'lock-closed'}
-            text={t(
-              isPublic ? 'officer.proofIsPublic' : 'officer.proofIsPrivate',
-            )}
-          />
+          <InlineNotice icon={notice.icon} text={t(notice.textKey)} />
           <TextField
             control={form.control}
             name="resolutionNote"

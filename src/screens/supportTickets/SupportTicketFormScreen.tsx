@@ -11,16 +11,19 @@ import { usePhotoUploads } from '../../components/attachments/usePhotoUploads';
 import FormScreenLayout from '../../components/form/FormScreenLayout';
 import TextField from '../../components/form/TextField';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
-import { useRequestId } from '../../hooks/useRequestId';
+import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import { createSupportTicket } from '../../services/supportTicketService';
+import {
+  createSupportTicket,
+  updateSupportTicket,
+} from '../../services/supportTicketService';
 
 export default function SupportTicketFormScreen(): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const { getRequestId } = useRequestId();
+  const identifyRequest = useRequestIdentity();
   const replaceScreen = useReplaceScreen();
   const photoUploads = usePhotoUploads('ticket');
   const form = useValidatedForm(supportTicketTextSchema, {
@@ -35,13 +38,15 @@ export default function SupportTicketFormScreen(): ReactNode {
       ...values,
       attachments: await photoUploads.finishUploads(),
     };
-    replaceScreen(
-      'SupportTicket',
-      await createSupportTicket(firebase, {
-        ...request,
-        requestId: getRequestId(JSON.stringify(request)),
-      }),
-    );
+    const { requestId, isEdited } = identifyRequest(request);
+    const { ticketId } = await createSupportTicket(firebase, {
+      ...request,
+      requestId,
+    });
+    if (isEdited) {
+      await updateSupportTicket(firebase, { ...request, requestId });
+    }
+    replaceScreen('SupportTicket', { ticketId });
   }
 
   return (

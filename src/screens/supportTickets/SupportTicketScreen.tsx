@@ -10,6 +10,7 @@ import ScreenLayout from '../../components/layout/ScreenLayout';
 import ListHeader from '../../components/list/ListHeader';
 import MessageList from '../../components/threads/MessageList';
 import { useThread } from '../../components/threads/useThread';
+import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
@@ -31,6 +32,10 @@ export default function SupportTicketScreen({
   const ticket = useRemoteValue(createTicketSource(firebase, ticketId)).value;
   // A ticket and its thread have the same id.
   const remoteThread = useThread(ticketId);
+  const isOpen = ticket && ticket.status !== 'closed';
+  const composer = useMessageComposer(messageTextSchema.shape.text, message =>
+    addSupportTicketReply(firebase, { ...message, ticketId }),
+  );
 
   const closeButton = (
     <View style={styles.closeButton}>
@@ -47,23 +52,22 @@ export default function SupportTicketScreen({
       </ModalButton>
     </View>
   );
-  const footer =
-    ticket?.status === 'closed' ? (
-      <InlineNotice tone="neutral" text={t('refusals.ticket-closed')} />
-    ) : (
-      <MessageComposer
-        label={t('threads.write')}
-        textSchema={messageTextSchema.shape.text}
-        onSend={message =>
-          addSupportTicketReply(firebase, { ...message, ticketId })
-        }
-      />
-    );
+  const footer = (
+    <MessageComposer
+      label={t('threads.write')}
+      composer={composer}
+      closedNotice={
+        !isOpen && (
+          <InlineNotice tone="neutral" text={t('refusals.ticket-closed')} />
+        )
+      }
+    />
+  );
   return (
     <ScreenLayout
       title={t('supportTickets.detailTitle')}
-      action={ticket && ticket.status !== 'closed' && closeButton}
-      footer={ticket && footer}
+      action={isOpen && closeButton}
+      footer={(ticket || composer.hasUnsentText) && footer}
       color="background"
     >
       {ticket && (

@@ -45,6 +45,7 @@ const ROLES_BY_CALLABLE = {
   changeComplaintStatus: ['citizen', 'officer'],
   addComplaintReply: ['citizen', 'officer'],
   createSupportTicket: ['citizen', 'officer'],
+  updateSupportTicket: ['citizen', 'officer'],
   markAttendance: ['officer'],
   saveReplyTemplate: ['officer'],
   deleteReplyTemplate: ['officer'],

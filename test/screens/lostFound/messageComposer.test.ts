@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getUsageReference } from '../../../functions/src/rateLimits/rateLimit';
 import { MESSAGE_QUOTA } from '../../../functions/src/threads/addMessage';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import {
   fillFields,
+  findControl,
   openLink,
   pressControls,
   setOnline,
@@ -24,6 +25,12 @@ const typeMessage = text => fillFields({ 'Write a message': text });
 async function countReplies() {
   const messages = await server.readCollection(`threads/${threadId}/messages`);
   return messages.filter(({ text }) => text === REPLY).length;
+}
+
+async function waitForDelivery() {
+  await screen.findByDisplayValue('');
+  await findControl('Send');
+  expect(screen.queryByText('Retry')).toBeNull();
 }
 
 async function sendWithLostResponse() {
@@ -53,7 +60,7 @@ test('a retry after a lost response does not duplicate the message', async () =>
 
   await pressControls('Retry');
 
-  await screen.findByDisplayValue('');
+  await waitForDelivery();
   expect(await countReplies()).toBe(1);
 });
 
@@ -65,19 +72,54 @@ test('the same text is a new message once the failed one has been cleared', asyn
 
   await pressControls('Send');
 
-  await screen.findByDisplayValue('');
+  await waitForDelivery();
   expect(await countReplies()).toBe(2);
 });
 
-test('text that is typed while a message is pending stays in the field', async () => {
-  const releaseRequests = holdRequests('sendLostFoundMessage');
-  await pressControls('Send');
-  await screen.findByLabelText('Sending');
-  await typeMessage(`${REPLY}And when?`);
+test.each(['عند مسجد النعمان', 'نعم، غدًا'])(
+  'the text "%s", typed while a part of it is pending, is unchanged',
+  async nextText => {
+    const releaseRequests = holdRequests('sendLostFoundMessage');
+    await typeMessage('نعم');
+    await pressControls('Send');
+    await screen.findByLabelText('Sending');
+    await typeMessage(nextText);
 
-  await releaseRequests();
+    await releaseRequests();
 
-  expect(await screen.findByDisplayValue('And when?')).toBeOnTheScreen();
+    await findControl('Send');
+    expect(screen.getByDisplayValue(nextText)).toBeOnTheScreen();
+  },
+);
+
+describe('when a message fails while the next one is typed', () => {
+  const setBlocked = isBlocked =>
+    server.callFunction('citizen-b', 'setUserBlocked', { threadId, isBlocked });
+
+  beforeEach(async () => {
+    const releaseRequests = holdRequests('sendLostFoundMessage');
+    await setBlocked(true);
+    await pressControls('Send');
+    await screen.findByLabelText('Sending');
+    await typeMessage('And when?');
+    await releaseRequests();
+    await findControl('Retry');
+  });
+
+  test('both texts stay', () => {
+    expect(screen.getByText(REPLY)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('And when?')).toBeOnTheScreen();
+  });
+
+  test('a retry sends only the failed one', async () => {
+    await setBlocked(false);
+
+    await pressControls('Retry');
+
+    await waitFor(async () => expect(await countReplies()).toBe(1));
+    await findControl('Send');
+    expect(screen.getByDisplayValue('And when?')).toBeOnTheScreen();
+  });
 });
 
 test('a message of more than 2,000 characters is refused', async () => {

@@ -30,8 +30,9 @@ async function fillTicketForm() {
 async function sendReply(replyText) {
   await fillFields({ 'Write a message': replyText });
   await pressControls('Send');
-  await screen.findByText(replyText);
   await screen.findByDisplayValue('');
+  await findControl('Send');
+  await screen.findByText(replyText);
 }
 
 describe('a guest', () => {

@@ -14,17 +14,19 @@ import ModeratedPhoto from './ModeratedPhoto';
 
 interface AdminComplaintPanelProps {
   complaint: Complaint;
+  onTransfer(): void;
 }
 
 export default function AdminComplaintPanel({
   complaint,
+  onTransfer,
 }: AdminComplaintPanelProps): ReactNode {
   const publicPhotos = complaint.isPublic ? listComplaintPhotos(complaint) : [];
   return (
     <Panel color="infoSurface">
       <ButtonRow>
         {isOpenComplaintStatus(complaint.status) && (
-          <TransferButton complaint={complaint} />
+          <TransferButton onPress={onTransfer} />
         )}
         {complaint.isPublic && (
           <HideOrRestoreButton contentType="complaint" content={complaint} />

@@ -32,7 +32,7 @@ export function useSlotBooking(
   appointmentId: string | undefined,
 ): SlotBooking {
   const { firebase } = useDependencies();
-  const { getRequestId } = useRequestId();
+  const { getRequestId, resetRequestId } = useRequestId();
   const remoteAvailability = useRemoteValue(
     createAvailabilitySource(firebase, serviceId),
   );
@@ -49,6 +49,7 @@ export function useSlotBooking(
     setErrorText(text);
     // After a network error the selection stays, so that a retry repeats the same request.
     if (error instanceof RefusalError) {
+      resetRequestId();
       setSelectedSlotId(null);
       remoteAvailability.refresh();
     }

@@ -1,0 +1,108 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { forceCancelAppointment } from '../../../functions/src/appointments/forceCancelAppointment';
+import { setUpCallableFaults } from '../../fixtures/callableFaults';
+import { writeComplaint } from '../../fixtures/complaintDocuments';
+import { openComplaint } from '../../fixtures/complaintScreens';
+import {
+  fillFields,
+  findField,
+  pressControls,
+} from '../../fixtures/interactions';
+import { openSlotPicker, seedOffice } from '../../fixtures/office';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+const { dropNextResponse } = setUpCallableFaults();
+
+async function submitWithLostResponse(functionName, ...controlNames) {
+  dropNextResponse(functionName);
+  await pressControls(...controlNames);
+  await screen.findByText(/Couldn't reach the server/);
+}
+
+describe('a resolution', () => {
+  const NOTE_LABEL = 'Resolution note (optional)';
+
+  beforeEach(async () => {
+    await writeComplaint(server, { status: 'in_progress' });
+    await openComplaint(await launchApp('officer-roads'));
+    await pressControls('Mark resolved');
+    await fillFields({ [NOTE_LABEL]: 'The lane was patched.' });
+    await submitWithLostResponse('changeComplaintStatus', 'Confirm');
+  });
+
+  test('succeeds when confirmed again', async () => {
+    await pressControls('Confirm');
+
+    await waitFor(() =>
+      expect(screen.queryAllByTestId('modal').length).toBe(0),
+    );
+    expect(await screen.findByText('Proof of fix')).toBeOnTheScreen();
+  });
+
+  test('keeps a later edit in the form, and reports that the first attempt was saved', async () => {
+    await fillFields({ [NOTE_LABEL]: 'The lane was resurfaced.' });
+
+    await pressControls('Confirm');
+
+    await screen.findByText(/^Your earlier attempt was saved/);
+    expect(await findField(NOTE_LABEL)).toHaveDisplayValue(
+      'The lane was resurfaced.',
+    );
+  });
+});
+
+test('a transfer succeeds when confirmed again, although the officer has lost access', async () => {
+  await writeComplaint(server);
+  await openComplaint(await launchApp('officer-roads'));
+  await pressControls('Transfer', 'Water and Wastewater', 'Water leak');
+  await fillFields({ Reason: 'A burst pipe caused it.' });
+  await submitWithLostResponse('transferComplaint', 'Confirm');
+
+  await pressControls('Confirm');
+
+  expect(
+    await screen.findByRole('alert', { name: /^Transferred to .*Water/ }),
+  ).toBeOnTheScreen();
+});
+
+test('an edited ticket updates the one that was opened', async () => {
+  await launchApp('citizen-a');
+  await pressControls('Support', 'New ticket');
+  await fillFields({ Subject: 'The mop is blank', Message: 'Since Sunday.' });
+  await submitWithLostResponse('createSupportTicket', 'Send');
+  await fillFields({ Subject: 'The map is blank', Message: 'Since Monday.' });
+
+  await pressControls('Send');
+
+  expect(await screen.findByText('Since Monday.')).toBeOnTheScreen();
+  expect(await server.readCollection('supportTickets')).toMatchObject([
+    { subject: 'The map is blank' },
+  ]);
+});
+
+describe('a booking that the office has cancelled since', () => {
+  beforeEach(async () => {
+    await seedOffice(server);
+    await launchApp('citizen-a');
+    await openSlotPicker();
+    await submitWithLostResponse('bookAppointment', '09:00', 'Confirm booking');
+    const [{ id }] = await server.readCollection('appointments');
+    await forceCancelAppointment(server.createContext(), id);
+    await pressControls('Confirm booking');
+  });
+
+  test('reports the cancellation instead of a code', async () => {
+    await screen.findByText('This appointment has ended or was cancelled.');
+
+    expect(screen.queryByText('Appointment booked')).toBeNull();
+  });
+
+  test('can be booked again', async () => {
+    await screen.findByText('This appointment has ended or was cancelled.');
+
+    await pressControls('09:00', 'Confirm booking');
+
+    expect(await screen.findByText('Appointment booked')).toBeOnTheScreen();
+  });
+});

@@ -6,6 +6,7 @@ import {
   type PublicCallableContract,
 } from '../callableContract';
 import { documentIdSchema, requestIdSchema } from '../identifiers';
+import { ROLES } from '../users/user';
 import { appointmentStatusSchema, hijriDateSchema } from './appointment';
 import { serviceIdSchema } from './service';
 
@@ -62,7 +63,9 @@ export const bookAppointmentContract = {
 
 export const cancelAppointmentContract = {
   name: 'cancelAppointment',
-  allowedRoles: ['citizen'],
+  allowedRoles: ROLES,
+  // The owner can free the slot in any role or account state.
+  isAllowedWhenSuspended: true,
   inputSchema: z.object({ appointmentId: documentIdSchema }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

@@ -1,4 +1,3 @@
-import { DAY_MS } from '../dateTime';
 import type { AttachmentKind } from '../media/attachment';
 import type { LengthRange } from '../text/textSchema';
 
@@ -11,9 +10,6 @@ export const MAX_COMPLAINT_ATTACHMENT_COUNT: Record<AttachmentKind, number> = {
   video: 1,
   audio: 1,
 };
-
-export const COMPLAINT_QUOTA_COUNT = 10;
-export const COMPLAINT_QUOTA_WINDOW_MS = DAY_MS;
 
 export const REPLY_LENGTH: LengthRange = { min: 1, max: 2000 };
 export const MAX_RATING = 5;

@@ -16,6 +16,7 @@ import {
   createOptionalTextSchema,
   createSingleLineTextSchema,
 } from '../text/textSchema';
+import { ROLES } from '../users/user';
 import {
   ADDRESS_NOTE_MAX_LENGTH,
   COMPLAINT_DESCRIPTION_LENGTH,
@@ -95,7 +96,7 @@ export const addComplaintReplyContract = {
 
 export const makeComplaintPrivateContract = {
   name: 'makeComplaintPrivate',
-  allowedRoles: ['citizen'],
+  allowedRoles: ROLES,
   // The owner can stop publishing their complaint at any time.
   isAllowedWhenSuspended: true,
   inputSchema: z.object({ complaintId: documentIdSchema }),

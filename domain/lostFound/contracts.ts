@@ -15,6 +15,7 @@ import {
   createSingleLineTextSchema,
 } from '../text/textSchema';
 import { messageInputSchema } from '../threads/contracts';
+import { ROLES } from '../users/user';
 import { itemCategorySchema, type ItemCategory } from './itemCategory';
 import {
   MAX_POST_PHOTO_COUNT,
@@ -74,7 +75,9 @@ export const resolveLostFoundPostContract = {
 
 export const deleteLostFoundPostContract = {
   name: 'deleteLostFoundPost',
-  allowedRoles: ['citizen'],
+  allowedRoles: ROLES,
+  // The owner can stop publishing their post at any time.
+  isAllowedWhenSuspended: true,
   inputSchema: z.object({ postId: documentIdSchema }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

@@ -6,8 +6,5 @@ export const POST_DESCRIPTION_LENGTH: LengthRange = { min: 10, max: 1000 };
 export const POST_MODERATION_REASON_MAX_LENGTH = 500;
 export const MAX_POST_PHOTO_COUNT = 3;
 
-export const POST_QUOTA_COUNT = 5;
-export const POST_QUOTA_WINDOW_MS = DAY_MS;
-
 /** Counted from `createdAt`; an edit does not extend it. */
 export const POST_LIFETIME_MS = 60 * DAY_MS;

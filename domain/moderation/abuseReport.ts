@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 
-export const MAX_REPORTS_PER_DAY = 20;
 export const ABUSE_CATEGORIES = [
   'offensive',
   'personal_data',

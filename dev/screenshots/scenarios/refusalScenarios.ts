@@ -72,6 +72,11 @@ export const REFUSAL_SCENARIOS: Scenario[] = [
       await press(t('complaints.newComplaint'));
       await waitForText(/24/);
       await capture('refusal-complaint-quota');
+      await page
+        .getByRole('button', { name: /^(Public Health|الشؤون الصحية)$/ })
+        .dblclick({ delay: 60 });
+      await waitForText(t('wizard.categoryHeading'));
+      await capture('refusal-double-tap');
       await press(t('common.goBack'));
       await press(t('tabs.more'));
       await press(t('supportTickets.title'));

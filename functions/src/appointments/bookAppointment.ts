@@ -5,6 +5,7 @@ import type {
   BookingResult,
 } from '../../../domain/appointments/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
+import { BOOKING_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
@@ -14,7 +15,6 @@ import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { buildSlotFields } from './appointmentDocuments';
 import { generateBookingCode, reserveBookingCode } from './bookingCodes';
-import { BOOKING_QUOTA } from './bookingQuota';
 import {
   getBookingVersionReference,
   requireNoOtherActiveAppointment,

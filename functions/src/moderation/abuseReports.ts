@@ -1,15 +1,12 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
-import { DAY_MS } from '../../../domain/dateTime';
-import {
-  MAX_REPORTS_PER_DAY,
-  type AbuseReport,
-} from '../../../domain/moderation/abuseReport';
+import { type AbuseReport } from '../../../domain/moderation/abuseReport';
 import type {
   dismissAbuseReportsContract,
   reportAbuseContract,
   ReportTarget,
 } from '../../../domain/moderation/contracts';
+import { REPORT_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { saveDocument } from '../database/changedFields';
@@ -19,19 +16,8 @@ import {
   writeIfUnchanged,
 } from '../database/optimisticWrites';
 import { processQueryInPages } from '../database/processQueryInPages';
-import {
-  consumeRateLimit,
-  getUsageReference,
-  type RateLimit,
-} from '../rateLimits/rateLimit';
+import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
-
-const REPORT_LIMIT: RateLimit = {
-  name: 'abuseReports',
-  maxCount: MAX_REPORTS_PER_DAY,
-  windowMs: DAY_MS,
-  reason: 'report-quota-exceeded',
-};
 
 /** Resolves to null unless the caller may read the target. */
 async function findReportedContent(
@@ -99,13 +85,13 @@ export async function reportAbuse(
   await firestore.runTransaction(async transaction => {
     const [reportSnapshot, usageSnapshot] = await transaction.getAll(
       reference,
-      getUsageReference(context, REPORT_LIMIT),
+      getUsageReference(context, REPORT_QUOTA),
     );
     // A reviewed report opens again, because the content can have changed since the review.
     if (reportSnapshot.get('status') === 'open') {
       return;
     }
-    consumeRateLimit(context, transaction, REPORT_LIMIT, usageSnapshot);
+    consumeRateLimit(context, transaction, REPORT_QUOTA, usageSnapshot);
     const report: AbuseReport = {
       ...content,
       id: reference.id,

@@ -31,7 +31,7 @@ export const complaints: ArabicTranslation<typeof english> = {
     'draft-recovered':
       'تعذّرت قراءة جزء من هذه المسودة. يرجى مراجعة كل خطوة قبل إرسالها.',
     'complaint-quota-exceeded':
-      'لا يمكن تقديم أكثر من 10 شكاوى خلال 24 ساعة. حُفظت هذه الشكوى وستُرسل بعد {{retryAt}}.',
+      'لا يمكن تقديم أكثر من 10 شكاوى خلال 24 ساعة. تُحفظ أي شكوى إضافية عند تقديمها، وتُرسل بعد {{retryAt}}.',
     'invalid-transition': 'لا يمكن إجراء هذا التغيير على الحالة.',
     'stale-status': 'تغيّرت حالة الشكوى للتو. يرجى مراجعة حالتها الجديدة.',
     'change-already-saved':

@@ -29,7 +29,7 @@ export const complaints = {
     'draft-recovered':
       'Part of this draft could not be read. Check each step before you send it.',
     'complaint-quota-exceeded':
-      'You can submit up to 10 complaints in 24 hours. This one is saved and will be sent after {{retryAt}}.',
+      'You can submit up to 10 complaints in 24 hours. One that you submit beyond that is saved, and will be sent after {{retryAt}}.',
     'invalid-transition': 'This status change is not allowed.',
     'stale-status':
       'Someone has just changed this complaint. Check its new status.',

@@ -14,6 +14,7 @@ import HiddenNotice from '../../components/moderation/HiddenNotice';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useViewerRole } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -29,12 +30,13 @@ export default function ComplaintDetailScreen({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const showMessage = useFlashMessage();
+  const role = useViewerRole();
   const { complaintId } = route.params;
   const remoteComplaint = useRemoteValue(
     createComplaintSource(firebase, complaintId),
   );
   const isClosed = remoteComplaint.value?.status === 'closed';
-  const canReply = remoteComplaint.value && !isClosed;
+  const canReply = role === 'citizen' && remoteComplaint.value && !isClosed;
   const composer = useMessageComposer(replyTextSchema, async message => {
     await addComplaintReply(firebase, { ...message, complaintId });
     showMessage('success', t('complaints.replySent'));

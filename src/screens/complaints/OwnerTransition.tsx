@@ -17,6 +17,7 @@ import Panel from '../../components/Panel';
 import { useServerAction } from '../../hooks/useAsyncAction';
 import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useSignedInUser } from '../../hooks/useSession';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -35,6 +36,7 @@ export default function OwnerTransition({
   const { t, language } = useLocale();
   const now = useServerTime();
   const { firebase } = useDependencies();
+  const { suspended } = useSignedInUser();
   const [rating, setRating] = useState<number | null>(null);
   const identifyRequest = useRequestIdentity();
   const label = t(`complaints.transition.${name}`);
@@ -61,7 +63,7 @@ export default function OwnerTransition({
         <RatingStars value={rating} onChange={setRating} />
         <AppButton
           label={label}
-          isDisabled={rating === null}
+          isDisabled={rating === null || suspended}
           isPending={closeComplaintAction.isPending}
           onPress={closeComplaintAction.execute}
         />

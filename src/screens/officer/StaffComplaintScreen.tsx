@@ -15,13 +15,14 @@ import MetadataItem from '../../components/MetadataItem';
 import HiddenNotice from '../../components/moderation/HiddenNotice';
 import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
-import { useViewerRole } from '../../hooks/useSession';
+import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createComplaintSource } from '../../services/complaintService';
 import { addInternalNote } from '../../services/officerToolService';
 import AdminComplaintPanel from '../admin/moderation/AdminComplaintPanel';
+import OwnerActions from '../complaints/OwnerActions';
 import InternalNotes from './InternalNotes';
 import OfficerActionPanel from './OfficerActionPanel';
 import StaffActionSheet, { type StaffAction } from './StaffActionSheet';
@@ -37,7 +38,7 @@ export default function StaffComplaintScreen({
 }: AppScreenProps<'StaffComplaint'>): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const role = useViewerRole();
+  const { id: userId, role } = useSignedInUser();
   const { complaintId } = route.params;
   const remoteComplaint = useRemoteValue(
     createComplaintSource(firebase, complaintId),
@@ -57,12 +58,20 @@ export default function StaffComplaintScreen({
       }
     />
   );
+  const isOwnedByOfficer =
+    role === 'officer' && remoteComplaint.value?.userId === userId;
   return (
     <ScreenLayout title={t('complaints.detailTitle')} footer={footer}>
       <RemoteContent remoteValue={remoteComplaint}>
         {complaint => (
           <ScrollContent>
-            {role === 'officer' && (
+            {isOwnedByOfficer && (
+              <>
+                <InlineNotice text={t('personalItems.ownComplaint')} />
+                <OwnerActions complaint={complaint} />
+              </>
+            )}
+            {role === 'officer' && !isOwnedByOfficer && (
               <OfficerActionPanel
                 complaint={complaint}
                 onSelectAction={action => setOpenSheet({ action, complaint })}
@@ -95,7 +104,12 @@ export default function StaffComplaintScreen({
               attachments={complaint.attachments}
             />
             <ComplaintTimeline complaintId={complaintId} />
-            <InternalNotes complaintId={complaintId} composer={noteComposer} />
+            {!isOwnedByOfficer && (
+              <InternalNotes
+                complaintId={complaintId}
+                composer={noteComposer}
+              />
+            )}
           </ScrollContent>
         )}
       </RemoteContent>

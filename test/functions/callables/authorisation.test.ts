@@ -29,15 +29,15 @@ const ROLES_BY_CALLABLE = {
   addSupportTicketReply: SIGNED_IN,
   closeSupportTicket: SIGNED_IN,
   submitComplaint: ['citizen'],
-  makeComplaintPrivate: ['citizen'],
+  makeComplaintPrivate: SIGNED_IN,
   setComplaintSupport: ['citizen'],
   bookAppointment: ['citizen'],
-  cancelAppointment: ['citizen'],
+  cancelAppointment: SIGNED_IN,
   rescheduleAppointment: ['citizen'],
   createLostFoundPost: ['citizen'],
   updateLostFoundPost: ['citizen'],
   resolveLostFoundPost: ['citizen'],
-  deleteLostFoundPost: ['citizen'],
+  deleteLostFoundPost: SIGNED_IN,
   startLostFoundThread: ['citizen'],
   sendLostFoundMessage: ['citizen'],
   setUserBlocked: ['citizen'],
@@ -75,7 +75,9 @@ const ROLES_BY_CALLABLE = {
 };
 
 const ALLOWED_WHEN_SUSPENDED = [
+  'cancelAppointment',
   'deleteAccount',
+  'deleteLostFoundPost',
   'makeComplaintPrivate',
   'markThreadRead',
   'registerPushToken',

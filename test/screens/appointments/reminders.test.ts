@@ -74,14 +74,20 @@ test('signing out removes the reminder', async () => {
   await waitForReminders([]);
 });
 
-test('a staff role, which cannot open the appointment, removes the reminder', async () => {
+test('the reminder still opens the appointment after a staff role is granted', async () => {
   await server.callFunction('admin', 'setStaffRole', {
     phone: '+96892000001',
     role: 'officer',
     departmentId: 'water',
   });
+  await screen.findByRole('tab', { name: 'News' });
+  await waitForReminders(['09:00']);
+  const [{ message }] = device.localNotifications.scheduledAlerts;
+  device.localNotifications.setInitialTarget(message);
 
-  await waitForReminders([]);
+  await restartApp(device);
+
+  expect(await screen.findByText(new RegExp(booking.code))).toBeOnTheScreen();
 });
 
 describe("the server's reminder", () => {

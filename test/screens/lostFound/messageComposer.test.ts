@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { getUsageReference } from '../../../functions/src/rateLimits/rateLimit';
-import { MESSAGE_QUOTA } from '../../../functions/src/threads/addMessage';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import {
   fillFields,

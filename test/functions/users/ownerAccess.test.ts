@@ -1,0 +1,59 @@
+import { seedComplaint } from '../../fixtures/complaints';
+import { seedPost } from '../../fixtures/lostFound';
+import { seedOffice } from '../../fixtures/office';
+import { setUpCallables } from '../callables/setUpCallables';
+
+const { server, getCallOutcome } = setUpCallables();
+
+const OFFICER_ROLE = { role: 'officer', departmentId: 'roads' };
+
+function updateOwner(fields) {
+  return server.firestore.doc('users/citizen-a').update(fields);
+}
+
+describe.each([
+  ['cancelAppointment', async () => (await seedOffice(server)).seedBooking()],
+  ['deleteLostFoundPost', () => seedPost(server)],
+  ['makeComplaintPrivate', () => seedComplaint(server, { isPublic: true })],
+])('%s', (name, seedTarget) => {
+  test.each([
+    ['an officer', OFFICER_ROLE],
+    ['an admin', { role: 'admin' }],
+    ['suspended', { suspended: true }],
+  ])('succeeds for an owner who is now %s', async (_, fields) => {
+    const request = await seedTarget();
+    await updateOwner(fields);
+
+    expect(await getCallOutcome('citizen-a', name, request)).toBe('fulfilled');
+  });
+
+  test.each(['officer-roads', 'admin'])(
+    'refuses %s, who is not the owner',
+    async uid => {
+      const request = await seedTarget();
+
+      expect(await getCallOutcome(uid, name, request)).toBe(
+        'permission-denied',
+      );
+    },
+  );
+});
+
+test.each([
+  ['changeComplaintStatus', { fromStatus: 'submitted', toStatus: 'received' }],
+  ['transferComplaint', { departmentId: 'water', categoryId: 'water-leak' }],
+  ['addComplaintReply', {}],
+  ['addInternalNote', {}],
+])("%s is refused on an officer's own complaint", async (name, fields) => {
+  const { complaintId } = await seedComplaint(server);
+  await updateOwner(OFFICER_ROLE);
+
+  const outcome = await getCallOutcome('citizen-a', name, {
+    ...fields,
+    complaintId,
+    requestId: 'first',
+    text: 'It is urgent.',
+  });
+
+  expect(outcome).toBe('permission-denied');
+});

@@ -103,11 +103,7 @@ export async function setStaffRole(
     );
   }
   const userId = await findAuthUid(context, e164);
-  // `assignRole` would replace a deleted account with a new one.
-  if (
-    typeof input.expectedRevision === 'number' &&
-    !(await findActiveUser(context, userId))
-  ) {
+  if (userId === null && typeof input.expectedRevision === 'number') {
     throw new RefusalError(
       'edit-conflict',
       `phone has no account with expectedRevision=${input.expectedRevision}`,

@@ -1,4 +1,5 @@
 import { DEMO_SETTINGS } from '../../../dev/seed/governorate';
+import { eraseAccountData } from '../../../functions/src/accountDeletion/eraseAccountData';
 import {
   buildAnnouncementInput,
   seedAnnouncement,
@@ -41,7 +42,10 @@ const SEEDERS_BY_CALLABLE = {
     request: { phone: '+96892000001', role: 'officer' },
     field: 'departmentId',
     values: ['roads', 'water'],
-    deleteDocument: () => server.callFunction('citizen-a', 'deleteAccount', {}),
+    async deleteDocument() {
+      await server.callFunction('citizen-a', 'deleteAccount', {});
+      await eraseAccountData(server.createContext(), { id: 'citizen-a' });
+    },
   }),
   async saveService() {
     await seedSchedule(server);

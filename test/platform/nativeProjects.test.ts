@@ -70,9 +70,7 @@ describe('Android', () => {
       'node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
     );
 
-    expect(
-      pickerSource.match(/appSpecificUrl = getAppSpecificStorageUri/g),
-    ).toHaveLength(1);
+    expect(pickerSource.match(/= getAppSpecificStorageUri\(/g)).toHaveLength(1);
   });
 
   test('uses the debug key for only the debug build type', () => {
@@ -154,6 +152,14 @@ describe('iOS', () => {
         'node_modules/react-native-maps/ios/AirGoogleMaps/AIRGoogleMap.mm',
       ),
     ).toContain('self.accessibilityElementsHidden = NO;');
+  });
+
+  test('dismisses a modal together with the picker that it presents', () => {
+    expect(
+      readText(
+        'node_modules/react-native/React/Fabric/Mounting/ComponentViews/Modal/RCTModalHostViewComponentView.mm',
+      ),
+    ).toContain('.presentingViewController dismissViewControllerAnimated:');
   });
 
   test('allows no cleartext traffic in a release', () => {

@@ -3,6 +3,7 @@ import type {
   DocumentSnapshot,
   WriteBatch,
 } from 'firebase-admin/firestore';
+import * as z from 'zod';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { formatRefNo } from '../../../domain/complaints/referenceNumber';
 import type { Attachment } from '../../../domain/media/attachment';
@@ -73,6 +74,11 @@ const INITIAL_FIELDS = {
   isResolvedOnTime: null,
 } satisfies Partial<Complaint>;
 
+/** An operator edits the counter after a restore, and a string would be concatenated. */
+const counterSchema = z
+  .object({ lastSequenceNumber: z.int().nonnegative() })
+  .default({ lastSequenceNumber: 0 });
+
 function buildReplayResult(snapshot: DocumentSnapshot): CreationResult {
   return { complaintId: snapshot.id, refNo: snapshot.get('refNo') };
 }
@@ -109,8 +115,8 @@ async function commitComplaint(
     categorySnapshot,
   );
 
-  const sequenceNumber: number =
-    (counterSnapshot.get('lastSequenceNumber') ?? 0) + 1;
+  const sequenceNumber =
+    counterSchema.parse(counterSnapshot.data()).lastSequenceNumber + 1;
   const complaint = {
     ...unnumberedComplaint,
     refNo: formatRefNo(year, sequenceNumber),

@@ -45,3 +45,15 @@ test('applies no quota of its own', async () => {
 
   expect(outcomes).toEqual({ fulfilled: complaintCount });
 });
+
+test('issues no reference number from a counter that is a string', async () => {
+  await createOwnerlessComplaint('first');
+  const [counter] = await server.firestore
+    .collection('counters')
+    .listDocuments();
+  await counter.update({ lastSequenceNumber: '100' });
+
+  const result = createOwnerlessComplaint('second');
+
+  await expect(result).rejects.toThrow('lastSequenceNumber');
+});

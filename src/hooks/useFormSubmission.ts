@@ -2,12 +2,19 @@ import { useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { RateLimit } from '../../domain/rateLimit';
 import { RefusalError } from '../../domain/refusal';
-import { useServerAction } from './useAsyncAction';
 import { useRestrictionText } from './useRestrictionText';
+import { useSubmission, type DeliveryState } from './useSubmission';
+
+interface FormSubmissionOptions {
+  quota?: RateLimit;
+  isUploading?: boolean;
+}
 
 interface FormSubmission {
   submitForm(): void;
   isPending: boolean;
+  deliveryState: DeliveryState;
+  markUnconfirmed(): void;
   /** A failure that belongs to no field. */
   errorText: string | null;
   clearError(): void;
@@ -19,7 +26,7 @@ interface FormSubmission {
 export function useFormSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   sendValues: (values: Output) => Promise<unknown>,
-  quota?: RateLimit,
+  { quota, isUploading }: FormSubmissionOptions = {},
 ): FormSubmission {
   const [errorText, setErrorText] = useState<string | null>(null);
   const restrictionText = useRestrictionText(quota);
@@ -38,7 +45,11 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     }
   }
 
-  const { execute, isPending } = useServerAction(sendValues, showError);
+  const { execute, isPending, deliveryState, markUnconfirmed } = useSubmission(
+    sendValues,
+    showError,
+    isUploading,
+  );
 
   function submitForm(): void {
     setErrorText(null);
@@ -48,6 +59,8 @@ export function useFormSubmission<Values extends FieldValues, Output>(
   return {
     submitForm,
     isPending,
+    deliveryState,
+    markUnconfirmed,
     errorText,
     clearError: () => setErrorText(null),
     // An attempt whose response was lost can have spent the quota, and its retry succeeds.

@@ -56,6 +56,7 @@ export function useMessageComposer(
     while (listMessages().length > 0) {
       await sendMessage(listMessages()[0]);
       queueStore.setState({ messages: listMessages().slice(1) });
+      submission.resetDeliveryState();
     }
   }
 

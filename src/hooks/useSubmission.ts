@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { RefusalError } from '../../domain/refusal';
 import { useLocale } from '../i18n/useLocale';
 import { useServerAction, type AsyncAction } from './useAsyncAction';
@@ -12,16 +12,25 @@ interface Submission<
 > extends AsyncAction<Arguments> {
   deliveryState: DeliveryState;
   resetDeliveryState(): void;
+  markUnconfirmed(): void;
 }
+
+/** The enclosing form's `markUnconfirmed`, for a preview or dialog that sends that form's input. */
+export const MarkFormUnconfirmedContext = createContext<(() => void) | null>(
+  null,
+);
 
 /** A server action that sends a user's input. A failure after its component has unmounted goes to a flash message. */
 export function useSubmission<Arguments extends unknown[]>(
   sendInput: (...args: Arguments) => Promise<unknown>,
   onError: (errorText: string, error: unknown) => void,
+  /** True while `sendInput` waits for uploads, when unmounting still stops the request. */
+  isUploading = false,
 ): Submission<Arguments> {
   const { t } = useLocale();
   const showMessage = useFlashMessage();
   const [settledState, setSettledState] = useState<DeliveryState>('unsent');
+  const markFormUnconfirmed = useContext(MarkFormUnconfirmedContext);
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -34,10 +43,10 @@ export function useSubmission<Arguments extends unknown[]>(
   async function sendAndRecordState(...args: Arguments): Promise<void> {
     try {
       await sendInput(...args);
-      setSettledState('unsent');
     } catch (error) {
       if (!(error instanceof RefusalError)) {
         setSettledState('unconfirmed');
+        markFormUnconfirmed?.();
       }
       throw error;
     }
@@ -57,7 +66,8 @@ export function useSubmission<Arguments extends unknown[]>(
   const action = useServerAction(sendAndRecordState, handleError);
   return {
     ...action,
-    deliveryState: action.isPending ? 'sending' : settledState,
+    deliveryState: action.isPending && !isUploading ? 'sending' : settledState,
     resetDeliveryState: () => setSettledState('unsent'),
+    markUnconfirmed: () => setSettledState('unconfirmed'),
   };
 }

@@ -1,3 +1,4 @@
+import type { Route } from 'playwright-core';
 import type { Scenario } from '../scenario';
 
 export const OFFICER_SCENARIOS: Scenario[] = [
@@ -19,6 +20,43 @@ export const OFFICER_SCENARIOS: Scenario[] = [
       await press(t('common.close'));
       await scrollToEnd();
       await capture('officer-complaint-2');
+    },
+  },
+  {
+    name: 'officer-slow-connection',
+    uid: 'officer-roads',
+    async run({ page, t, press, fill, waitForText, scrollToEnd, capture }) {
+      const heldRoutes: Route[] = [];
+      await page.route(/\/(addComplaintReply|addInternalNote)$/, route => {
+        heldRoutes.push(route);
+      });
+
+      // An empty response, because an aborted request logs a console error.
+      async function failHeldRequest(): Promise<void> {
+        await heldRoutes.pop()?.fulfill({ body: '' });
+      }
+
+      await press('حفرة عميقة أمام مدرسة الخوير');
+      await press(t('officer.reply'));
+      await fill(t('complaints.writeReply'), 'يصل الفريق صباح الاثنين.');
+      await press(t('common.send'));
+      await press(t('common.close'));
+      await capture('officer-reply-sending', { waitForIdle: false });
+      await failHeldRequest();
+      await waitForText(t('common.exitPrompt.unconfirmed.message'));
+      await capture('officer-reply-unconfirmed');
+      await press(t('common.exitPrompt.unconfirmed.confirm'));
+
+      await fill(t('officer.addNote'), 'أُبلغ المقاول بالموقع.');
+      await press(t('common.send'));
+      await fill(t('officer.addNote'), 'يلزم إغلاق مسار');
+      await capture('officer-note-sending', { waitForIdle: false });
+      await failHeldRequest();
+      await waitForText(t('common.networkError'));
+      await scrollToEnd();
+      await capture('officer-note-failed');
+      await press(t('common.goBack'));
+      await capture('officer-note-unconfirmed');
     },
   },
   {

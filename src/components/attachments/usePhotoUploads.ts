@@ -21,6 +21,7 @@ export interface PhotoUploads {
   storedPhotos: Attachment[];
   newPhotos: LocalAttachment[];
   hasChanges: boolean;
+  hasUnfinishedUploads: boolean;
   /** Makes `finishUploads` wait for a pick whose photos are still being resized. */
   trackAddition(addition: Promise<void>): Promise<void>;
   addPhoto(media: PreparedMedia): void;
@@ -146,6 +147,7 @@ export function usePhotoUploads(
     storedPhotos,
     newPhotos,
     hasChanges,
+    hasUnfinishedUploads: newPhotos.some(({ upload }) => upload === null),
     trackAddition,
     addPhoto,
     retryUploads: startUploads,

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useServerAction } from '../../hooks/useAsyncAction';
 import { useSuspensionText } from '../../hooks/useRestrictionText';
+import { useSubmission } from '../../hooks/useSubmission';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
 import InlineNotice from '../feedback/InlineNotice';
@@ -28,7 +28,7 @@ export default function ServerActionDialog({
   const { t } = useLocale();
   const suspensionText = useSuspensionText();
   const [errorText, setErrorText] = useState<string | null>(null);
-  const confirmAction = useServerAction(async () => {
+  const confirmAction = useSubmission(async () => {
     setErrorText(null);
     await onConfirm();
     dialogProps.onClose();

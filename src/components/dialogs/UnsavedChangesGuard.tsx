@@ -3,7 +3,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { isBackAction } from '../../hooks/useCloseForm';
 import type { DeliveryState } from '../../hooks/useSubmission';
 import { useLocale } from '../../i18n/useLocale';
@@ -30,10 +30,12 @@ export default function UnsavedChangesGuard({
       : navigation.dispatch(action),
   );
 
-  // The input was delivered while the question was open.
-  if (blockedAction && !hasUnsavedChanges) {
-    setBlockedAction(null);
-  }
+  // The input was delivered while the question was open, so the user's back action continues.
+  useEffect(() => {
+    if (blockedAction && !hasUnsavedChanges) {
+      navigation.dispatch(blockedAction);
+    }
+  }, [blockedAction, hasUnsavedChanges, navigation]);
 
   function leaveScreen(action: NavigationAction): void {
     setBlockedAction(null);
@@ -41,6 +43,7 @@ export default function UnsavedChangesGuard({
   }
 
   return (
+    hasUnsavedChanges &&
     blockedAction && (
       <ConfirmationDialog
         isDestructive

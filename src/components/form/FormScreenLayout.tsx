@@ -7,8 +7,10 @@ import {
 import type { RateLimit } from '../../../domain/rateLimit';
 import type { EditConflict } from '../../hooks/useEditForm';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { MarkFormUnconfirmedContext } from '../../hooks/useSubmission';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
+import type { PhotoUploads } from '../attachments/usePhotoUploads';
 import UnsavedChangesGuard from '../dialogs/UnsavedChangesGuard';
 import InlineNotice from '../feedback/InlineNotice';
 import RestrictedScreen from '../layout/RestrictedScreen';
@@ -23,8 +25,8 @@ export interface FormLayoutProps<Values extends FieldValues, Output> {
   children: ReactNode;
   /** Receives the validated values. A rejection keeps the form and shows the cause. */
   onSubmit(values: Output): Promise<unknown>;
-  /** True when input outside `form`, such as a photo, would be lost by leaving. */
-  hasOtherChanges?: boolean;
+  /** The photos that `onSubmit` waits for. */
+  photoUploads?: PhotoUploads;
   /** The quota that a submission counts against. */
   quota?: RateLimit;
 }
@@ -41,7 +43,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   title,
   submitLabel,
   form,
-  hasOtherChanges = false,
+  photoUploads,
   quota,
   conflict = null,
   children,
@@ -49,9 +51,19 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
 }: FormScreenLayoutProps<Values, Output>): ReactNode {
   const { t } = useLocale();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { submitForm, isPending, errorText, clearError, restrictionText } =
-    useFormSubmission(form, onSubmit, quota);
-  const hasChanges = isDirty || hasOtherChanges;
+  const {
+    submitForm,
+    isPending,
+    deliveryState,
+    markUnconfirmed,
+    errorText,
+    clearError,
+    restrictionText,
+  } = useFormSubmission(form, onSubmit, {
+    quota,
+    isUploading: photoUploads?.hasUnfinishedUploads,
+  });
+  const hasChanges = isDirty || Boolean(photoUploads?.hasChanges);
   if (restrictionText !== null && !hasChanges) {
     return <RestrictedScreen title={title} restrictionText={restrictionText} />;
   }
@@ -96,9 +108,13 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   );
   return (
     <ScreenLayout title={title} footer={footer}>
-      <ScrollContent isIgnoringTouches={isPending}>{children}</ScrollContent>
-
-      <UnsavedChangesGuard hasUnsavedChanges={hasChanges} />
+      <MarkFormUnconfirmedContext value={markUnconfirmed}>
+        <ScrollContent isIgnoringTouches={isPending}>{children}</ScrollContent>
+      </MarkFormUnconfirmedContext>
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasChanges}
+        deliveryState={deliveryState}
+      />
     </ScreenLayout>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useLocale } from '../../i18n/useLocale';
@@ -19,40 +19,57 @@ export default function FormSheet<Values extends FieldValues, Output>({
   title,
   submitLabel,
   form,
-  hasOtherChanges = false,
+  photoUploads,
+  quota,
   children,
   onSubmit,
   onClose,
 }: FormSheetProps<Values, Output>): ReactNode {
   const { t } = useLocale();
   const { isDirty } = useFormState({ control: form.control });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { submitForm, isPending, errorText } = useFormSubmission(
-    form,
-    async values => {
-      await onSubmit(values);
-      onClose();
-    },
-  );
+  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
+  const { submitForm, isPending, deliveryState, errorText, restrictionText } =
+    useFormSubmission(
+      form,
+      async values => {
+        await onSubmit(values);
+        closeSheet();
+      },
+      { quota, isUploading: photoUploads?.hasUnfinishedUploads },
+    );
+  const noticeText = errorText ?? restrictionText;
+  const isClosed = useRef(false);
 
-  const footer = isConfirmingDiscard ? (
+  // A response that arrives after the user has left must not close a sheet that they opened since.
+  function closeSheet(): void {
+    if (!isClosed.current) {
+      isClosed.current = true;
+      onClose();
+    }
+  }
+
+  const footer = isConfirmingExit ? (
     <InlineNotice
       tone="primary"
-      text={t('common.exitPrompt.unsent.message')}
+      text={t(`common.exitPrompt.${deliveryState}.message`)}
       actions={[
         {
-          label: t('common.exitPrompt.unsent.cancel'),
-          onPress: () => setIsConfirmingDiscard(false),
+          label: t(`common.exitPrompt.${deliveryState}.cancel`),
+          onPress: () => setIsConfirmingExit(false),
         },
-        { label: t('common.exitPrompt.unsent.confirm'), onPress: onClose },
+        {
+          label: t(`common.exitPrompt.${deliveryState}.confirm`),
+          onPress: closeSheet,
+        },
       ]}
     />
   ) : (
     <>
-      {errorText !== null && <InlineNotice tone="danger" text={errorText} />}
+      {noticeText !== null && <InlineNotice tone="danger" text={noticeText} />}
       <AppButton
         label={submitLabel}
         isPending={isPending}
+        isDisabled={restrictionText !== null}
         onPress={submitForm}
       />
     </>
@@ -62,9 +79,9 @@ export default function FormSheet<Values extends FieldValues, Output>({
       title={title}
       footer={footer}
       onClose={
-        isDirty || hasOtherChanges
-          ? () => setIsConfirmingDiscard(true)
-          : onClose
+        isDirty || photoUploads?.hasChanges || deliveryState !== 'unsent'
+          ? () => setIsConfirmingExit(true)
+          : closeSheet
       }
     >
       {children}

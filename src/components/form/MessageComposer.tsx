@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { MessageComposerState } from '../../hooks/useMessageComposer';
+import { useSuspensionText } from '../../hooks/useRestrictionText';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -30,7 +31,14 @@ export default function MessageComposer({
   const { t } = useLocale();
   const { control, hasUnsentText, deliveryState, errorText } = composer;
   const { field, fieldState } = useController({ control, name: 'text' });
-  const isClosed = Boolean(closedNotice);
+  const suspensionText = useSuspensionText();
+  const notice =
+    suspensionText === null ? (
+      closedNotice
+    ) : (
+      <InlineNotice tone="danger" text={suspensionText} />
+    );
+  const isClosed = Boolean(notice);
 
   function changeText(text: string): void {
     field.onChange(text);
@@ -40,11 +48,11 @@ export default function MessageComposer({
   }
 
   if (isClosed && !hasUnsentText) {
-    return closedNotice;
+    return notice;
   }
   return (
     <Column gap="sm">
-      {closedNotice}
+      {notice}
       {composer.queuedMessages.map(({ requestId, text }) => (
         <Row key={requestId} style={styles.queuedMessage}>
           <AppIcon name="time-outline" color="textSecondary" />

@@ -70,14 +70,14 @@ export const common = {
     sending: {
       title: 'Still sending',
       message:
-        'It can no longer be stopped. If you leave and it fails, what you entered will be lost.',
+        'Sending can no longer be stopped. If you leave and it fails, what you entered will be lost.',
       confirm: 'Leave',
       cancel: 'Wait',
     },
     unconfirmed: {
       title: 'This may have been sent',
       message:
-        'No confirmation arrived, and leaving does not cancel it. To be sure, stay and try again.',
+        'No confirmation arrived, and leaving does not cancel what you sent. To be sure, stay and try again.',
       confirm: 'Leave',
       cancel: 'Stay',
     },

@@ -20,7 +20,7 @@ import TextField from '../../components/form/TextField';
 import SectionHeading from '../../components/SectionHeading';
 import { useCloseForm } from '../../hooks/useCloseForm';
 import { useEditForm } from '../../hooks/useEditForm';
-import { useRequestId } from '../../hooks/useRequestId';
+import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -47,7 +47,7 @@ export default function AnnouncementForm({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const { role, departmentId } = useSignedInUser();
-  const { getRequestId } = useRequestId();
+  const identifyRequest = useRequestIdentity();
   const closeForm = useCloseForm();
   const { form, baseDocument, precondition, conflict } = useEditForm(
     announcementFormSchema,
@@ -74,21 +74,38 @@ export default function AnnouncementForm({
     setPreviewedContent(null);
   }
 
+  /** Uploads finish here, where discarding the form stops them, so that the preview only sends one request. */
+  async function openPreview(content: AnnouncementContent): Promise<void> {
+    await photoUploads.finishUploads();
+    setPreviewedContent(content);
+  }
+
   async function publishContent(content: AnnouncementContent): Promise<void> {
     const request = {
       ...content,
       attachments: await photoUploads.finishUploads(),
     };
-    await (baseDocument
-      ? updateAnnouncement(firebase, {
+    if (baseDocument) {
+      await updateAnnouncement(firebase, {
+        ...request,
+        ...precondition,
+        announcementId: baseDocument.id,
+      });
+    } else {
+      const { requestId, isEdited } = identifyRequest(request);
+      const { announcementId } = await publishAnnouncement(firebase, {
+        ...request,
+        requestId,
+      });
+      if (isEdited) {
+        await updateAnnouncement(firebase, {
           ...request,
           ...precondition,
-          announcementId: baseDocument.id,
-        })
-      : publishAnnouncement(firebase, {
-          ...request,
-          requestId: getRequestId(JSON.stringify(request)),
-        }));
+          announcementId,
+          expectedRevision: 0,
+        });
+      }
+    }
     closeForm(t(baseDocument ? 'common.saved' : 'common.published'));
   }
 
@@ -98,8 +115,8 @@ export default function AnnouncementForm({
       submitLabel={t('announcements.preview')}
       form={form}
       conflict={conflict}
-      hasOtherChanges={photoUploads.hasChanges}
-      onSubmit={async content => setPreviewedContent(content)}
+      photoUploads={photoUploads}
+      onSubmit={openPreview}
     >
       <ChoiceField
         control={control}

@@ -7,7 +7,7 @@ import BottomSheet from '../../components/dialogs/BottomSheet';
 import Divider from '../../components/Divider';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import UserText from '../../components/UserText';
-import { useServerAction } from '../../hooks/useAsyncAction';
+import { useSubmission } from '../../hooks/useSubmission';
 import { useLocale } from '../../i18n/useLocale';
 import { radii } from '../../theme/metrics';
 import { getServerTime } from '../../utils/serverClock';
@@ -35,7 +35,15 @@ export default function AnnouncementPreviewSheet({
 }: AnnouncementPreviewSheetProps): ReactNode {
   const { t } = useLocale();
   const [errorText, setErrorText] = useState<string | null>(null);
-  const publishAction = useServerAction(onPublish, setErrorText);
+  const publishAction = useSubmission(onPublish, setErrorText);
+
+  // Edits made during a publication would be lost when it succeeds.
+  function closeUnlessPending(): void {
+    if (!publishAction.isPending) {
+      onClose();
+    }
+  }
+
   const footer = (
     <>
       {errorText !== null && !publishAction.isPending && (
@@ -52,7 +60,7 @@ export default function AnnouncementPreviewSheet({
     <BottomSheet
       title={t('announcements.preview')}
       footer={footer}
-      onClose={onClose}
+      onClose={closeUnlessPending}
     >
       {photoUploads.storedPhotos.map(photo => (
         <AnnouncementImage key={photo.id} url={photo.url} />

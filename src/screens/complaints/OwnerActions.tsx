@@ -76,7 +76,7 @@ export default function OwnerActions({
           onPress={submitAgain}
         />
       )}
-      {isPublic && (
+      {isPublic && status !== 'withdrawn' && (
         <ModalButton
           variant="link"
           icon="lock-closed-outline"

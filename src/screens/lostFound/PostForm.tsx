@@ -36,7 +36,7 @@ import SectionHeading from '../../components/SectionHeading';
 import { useCloseForm } from '../../hooks/useCloseForm';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
-import { useRequestId } from '../../hooks/useRequestId';
+import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -61,7 +61,7 @@ export default function PostForm({
   const { t } = useLocale();
   const replaceScreen = useReplaceScreen();
   const { firebase } = useDependencies();
-  const { getRequestId } = useRequestId();
+  const identifyRequest = useRequestIdentity();
   const closeForm = useCloseForm();
   const today = getDeviceLocalDate(getServerTime());
   const schema = postContentSchema
@@ -118,10 +118,19 @@ export default function PostForm({
       });
       closeForm(t('common.saved'));
     } else {
+      const { requestId, isEdited } = identifyRequest(request);
       const { postId } = await createLostFoundPost(firebase, {
         ...request,
-        requestId: getRequestId(JSON.stringify(request)),
+        requestId,
       });
+      if (isEdited) {
+        await updateLostFoundPost(firebase, {
+          ...request,
+          ...precondition,
+          postId,
+          expectedRevision: 0,
+        });
+      }
       replaceScreen('LostFoundPost', { postId });
     }
   }
@@ -133,7 +142,7 @@ export default function PostForm({
       form={form}
       quota={baseDocument ? undefined : POST_QUOTA}
       conflict={conflict}
-      hasOtherChanges={photoUploads.hasChanges}
+      photoUploads={photoUploads}
       onSubmit={savePost}
     >
       <ChoiceField

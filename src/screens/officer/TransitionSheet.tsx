@@ -92,7 +92,7 @@ export default function TransitionSheet({
       title={t(`complaints.transition.${name}`)}
       submitLabel={t('common.confirm')}
       form={form}
-      hasOtherChanges={photoUploads.hasChanges}
+      photoUploads={photoUploads}
       onSubmit={changeStatus}
       onClose={onClose}
     >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type * as z from 'zod';
+import { TICKET_QUOTA } from '../../../domain/quotas';
 import { supportTicketTextSchema } from '../../../domain/supportTickets/contracts';
 import {
   MAX_TICKET_SCREENSHOT_COUNT,
@@ -54,7 +55,8 @@ export default function SupportTicketFormScreen(): ReactNode {
       title={t('supportTickets.newTicket')}
       submitLabel={t('common.send')}
       form={form}
-      hasOtherChanges={photoUploads.hasChanges}
+      quota={TICKET_QUOTA}
+      photoUploads={photoUploads}
       onSubmit={sendTicket}
     >
       <TextField

@@ -113,7 +113,7 @@ describe('a new post', () => {
 
   test('keeps the tabs when the response arrives after the user has left the form', async () => {
     const releaseRequests = holdRequests('createLostFoundPost');
-    await pressControls('Publish', 'Go back', 'Discard');
+    await pressControls('Publish', 'Go back', 'Leave');
 
     await releaseRequests();
 

@@ -9,6 +9,7 @@ import {
   pressControls,
 } from '../../fixtures/interactions';
 import { openSlotPicker, seedOffice } from '../../fixtures/office';
+import { fillPostForm, matchPhoneTimeZone } from '../../fixtures/postForm';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -79,6 +80,51 @@ test('an edited ticket updates the one that was opened', async () => {
   expect(await server.readCollection('supportTickets')).toMatchObject([
     { subject: 'The map is blank' },
   ]);
+});
+
+test('an edited post updates the one that was published', async () => {
+  await matchPhoneTimeZone(server);
+  await launchApp('citizen-a');
+  await fillPostForm({ Title: 'Brown leather walet' });
+  await submitWithLostResponse('createLostFoundPost', 'Publish');
+  await fillFields({ Title: 'Brown leather wallet' });
+
+  await pressControls('Publish');
+
+  await screen.findByRole('heading', { name: 'Brown leather wallet' });
+  expect(await server.readCollection('lostFoundPosts')).toHaveLength(1);
+});
+
+describe('an announcement', () => {
+  beforeEach(async () => {
+    await launchApp('officer-roads');
+    await pressControls('News', 'New announcement');
+    await fillFields({
+      'Title in Arabic': 'صيانه جسر القرم',
+      'Text in Arabic': 'يُغلق مسار واحد من منتصف الليل حتى الخامسة صباحًا.',
+    });
+    await submitWithLostResponse('publishAnnouncement', 'Preview', 'Publish');
+    await pressControls('Close');
+  });
+
+  test('is updated by an edit', async () => {
+    await fillFields({ 'Title in Arabic': 'صيانة جسر القرم' });
+
+    await pressControls('Preview', 'Publish');
+
+    await screen.findByText('Published');
+    expect(await server.readCollection('announcements')).toMatchObject([
+      { titleAr: 'صيانة جسر القرم' },
+    ]);
+  });
+
+  test('is not described as unsent when its form is left', async () => {
+    await pressControls('Go back');
+
+    expect(
+      await screen.findByText('This may have been sent'),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('a booking that the office has cancelled since', () => {

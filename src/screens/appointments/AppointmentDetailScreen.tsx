@@ -15,7 +15,6 @@ import { useCatalogueNames } from '../../hooks/useGovernorate';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useSignedInUser } from '../../hooks/useSession';
-import { useUpcomingAppointments } from '../../hooks/useUpcomingAppointments';
 import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
@@ -36,14 +35,7 @@ export default function AppointmentDetailScreen({
   const remoteAppointment = useRemoteValue(
     createAppointmentSource(firebase, appointmentId),
   );
-  // The list's copy makes the code readable offline, even if this screen was never opened.
-  const listedAppointment = useUpcomingAppointments().value?.find(
-    ({ id }) => id === appointmentId,
-  );
-  const value =
-    remoteAppointment.value === undefined
-      ? listedAppointment
-      : remoteAppointment.value;
+  const { value } = remoteAppointment;
   const isActive = value && isAppointmentActive(value, now);
 
   return (
@@ -54,7 +46,7 @@ export default function AppointmentDetailScreen({
         value.userId === userId && <AppointmentActions appointment={value} />
       }
     >
-      <RemoteContent remoteValue={{ ...remoteAppointment, value }}>
+      <RemoteContent remoteValue={remoteAppointment}>
         {appointment => (
           <ScrollContent>
             <Column gap="xs" style={styles.heading}>

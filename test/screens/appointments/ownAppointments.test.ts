@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addDaysToLocalDate } from '../../../domain/localDate';
+import { isolateLeftToRight } from '../../../domain/text/bidi';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import {
   fillFields,
@@ -67,7 +68,9 @@ test('rescheduling moves the appointment to the new time', async () => {
   await screen.findByText('Appointment rescheduled');
   await pressControls('View appointment');
   await screen.findByText('Hijri date');
-  expect(await screen.findByText('10:30')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(isolateLeftToRight('10:30')),
+  ).toBeOnTheScreen();
   expect(await server.readCollection('appointments')).toMatchObject([
     { status: 'booked', localTime: '10:30' },
   ]);

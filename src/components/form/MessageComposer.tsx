@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { RateLimit } from '../../../domain/rateLimit';
 import type { MessageComposerState } from '../../hooks/useMessageComposer';
-import { useSuspensionText } from '../../hooks/useRestrictionText';
+import { useRestrictionText } from '../../hooks/useRestrictionText';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -18,6 +19,8 @@ import AppTextInput from './AppTextInput';
 interface MessageComposerProps {
   label: string;
   composer: MessageComposerState;
+  /** The quota that a message counts against. */
+  quota?: RateLimit;
   /** Says why nothing can be sent. Unsent text stays below it, where it can be copied. */
   closedNotice?: ReactNode;
 }
@@ -26,18 +29,21 @@ interface MessageComposerProps {
 export default function MessageComposer({
   label,
   composer,
+  quota,
   closedNotice,
 }: MessageComposerProps): ReactNode {
   const { t } = useLocale();
   const { control, hasUnsentText, deliveryState, errorText } = composer;
   const { field, fieldState } = useController({ control, name: 'text' });
-  const suspensionText = useSuspensionText();
+  const restrictionText = useRestrictionText(quota);
+  // An attempt whose response was lost can have spent the quota, and its retry succeeds.
+  const isRestricted =
+    restrictionText !== null &&
+    deliveryState !== 'sending' &&
+    errorText === null;
   const notice =
-    suspensionText === null ? (
-      closedNotice
-    ) : (
-      <InlineNotice tone="danger" text={suspensionText} />
-    );
+    closedNotice ||
+    (isRestricted && <InlineNotice tone="danger" text={restrictionText} />);
   const isClosed = Boolean(notice);
 
   function changeText(text: string): void {

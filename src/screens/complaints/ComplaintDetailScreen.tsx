@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { replyTextSchema } from '../../../domain/complaints/contracts';
+import { OWNER_REPLY_QUOTA } from '../../../domain/quotas';
 import ComplaintEvidence from '../../components/complaints/ComplaintEvidence';
 import ComplaintFacts from '../../components/complaints/ComplaintFacts';
 import ComplaintSummary from '../../components/complaints/ComplaintSummary';
@@ -49,6 +50,7 @@ export default function ComplaintDetailScreen({
         (canReply || composer.hasUnsentText) && (
           <MessageComposer
             label={t('complaints.writeReply')}
+            quota={OWNER_REPLY_QUOTA}
             composer={composer}
             closedNotice={
               isClosed && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { messageTextSchema } from '../../../domain/threads/contracts';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
@@ -12,6 +13,7 @@ import MessageList from '../../components/threads/MessageList';
 import { useThread } from '../../components/threads/useThread';
 import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useViewerRole } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -28,6 +30,7 @@ export default function SupportTicketScreen({
 }: AppScreenProps<'SupportTicket'>): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
+  const role = useViewerRole();
   const { ticketId } = route.params;
   const ticket = useRemoteValue(createTicketSource(firebase, ticketId)).value;
   // A ticket and its thread have the same id.
@@ -55,6 +58,7 @@ export default function SupportTicketScreen({
   const footer = (
     <MessageComposer
       label={t('threads.write')}
+      quota={role === 'admin' ? undefined : MESSAGE_QUOTA}
       composer={composer}
       closedNotice={
         !isOpen && (

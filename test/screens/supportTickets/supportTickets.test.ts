@@ -84,16 +84,16 @@ describe('a user', () => {
   });
 
   test('is told the daily limit', async () => {
+    await fillTicketForm();
+
     for (let ticketIndex = 0; ticketIndex < 5; ticketIndex += 1) {
       await seedTicket(server);
     }
-    await fillTicketForm();
-
-    await pressControls('Send');
 
     expect(
       await screen.findByText(/You can open up to 5 tickets a day/),
     ).toBeOnTheScreen();
+    expect(await findControl('Send')).toBeDisabled();
   });
 
   test('opens an answered ticket from its notification, and a reply sets it to open', async () => {

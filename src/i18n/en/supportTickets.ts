@@ -28,6 +28,6 @@ export const supportTickets = {
       'You can open up to 5 tickets a day. Try again after {{retryAt}}.',
     'ticket-closed': 'This ticket is closed.',
     'ticket-not-editable':
-      'Your ticket arrived before these changes and has been dealt with. Open it from Support.',
+      'Your ticket arrived before these changes and has been dealt with. Open it from Technical support.',
   },
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { listTransitions } from '../../../domain/complaints/transitions';
 import AppButton from '../../components/AppButton';
@@ -12,6 +12,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { makeComplaintPrivate } from '../../services/complaintService';
 import OwnerTransition from './OwnerTransition';
+import ReopenSheet from './ReopenSheet';
 
 interface OwnerActionsProps {
   complaint: Complaint;
@@ -25,6 +26,8 @@ export default function OwnerActions({
   const isCitizen = useViewerRole() === 'citizen';
   const navigation = useNavigation();
   const startComplaint = useStartComplaint();
+  // Held here, so that the typed reason survives the deadline and the automatic closure.
+  const [isReopening, setIsReopening] = useState(false);
   const existingDraft = useOwnDrafts().find(
     draft => draft.sourceComplaintId === complaint.id,
   );
@@ -67,8 +70,12 @@ export default function OwnerActions({
             key={transition.name}
             complaint={complaint}
             transition={transition}
+            onReopen={() => setIsReopening(true)}
           />
         ))}
+      {isReopening && (
+        <ReopenSheet complaintId={id} onClose={() => setIsReopening(false)} />
+      )}
       {isCitizen && (status === 'rejected' || status === 'withdrawn') && (
         <AppButton
           icon="refresh"

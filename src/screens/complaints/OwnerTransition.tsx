@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import type { Complaint } from '../../../domain/complaints/complaint';
-import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
 import {
   getReopenDeadline,
   isWithinReopenWindow,
@@ -12,7 +11,6 @@ import Column from '../../components/Column';
 import RatingStars from '../../components/complaints/RatingStars';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
-import ReasonSheet from '../../components/form/ReasonSheet';
 import Panel from '../../components/Panel';
 import { useServerAction } from '../../hooks/useAsyncAction';
 import { useRequestIdentity } from '../../hooks/useRequestIdentity';
@@ -26,12 +24,14 @@ import { changeComplaintStatus } from '../../services/complaintService';
 interface OwnerTransitionProps {
   complaint: Complaint;
   transition: ComplaintTransition;
+  onReopen(): void;
 }
 
 /** The controls of one of the owner's transitions: close, reopen or withdraw. */
 export default function OwnerTransition({
   complaint,
   transition: { name, fromStatus, toStatus },
+  onReopen,
 }: OwnerTransitionProps): ReactNode {
   const { t, language } = useLocale();
   const now = useServerTime();
@@ -41,18 +41,17 @@ export default function OwnerTransition({
   const identifyRequest = useRequestIdentity();
   const label = t(`complaints.transition.${name}`);
 
-  function changeStatus(text?: string): Promise<void> {
+  function changeStatus(): Promise<void> {
     return changeComplaintStatus(firebase, {
-      ...identifyRequest({ rating, text }),
+      ...identifyRequest({ rating }),
       complaintId: complaint.id,
       fromStatus,
       toStatus,
       rating,
-      text,
     });
   }
 
-  const closeComplaintAction = useServerAction(() => changeStatus());
+  const closeComplaintAction = useServerAction(changeStatus);
 
   if (name === 'close') {
     return (
@@ -80,17 +79,12 @@ export default function OwnerTransition({
     }
     return (
       <Column gap="xs">
-        <ModalButton label={label}>
-          {closeModal => (
-            <ReasonSheet
-              title={label}
-              hint={t('complaints.reopenHint')}
-              length={REPLY_LENGTH}
-              onSubmit={changeStatus}
-              onClose={closeModal}
-            />
-          )}
-        </ModalButton>
+        <AppButton
+          isCompact
+          variant="secondary"
+          label={label}
+          onPress={onReopen}
+        />
         <AppText variant="secondary" isCentered>
           {t('complaints.reopenUntil', {
             deadline: formatInstant(
@@ -111,7 +105,7 @@ export default function OwnerTransition({
           title={t('complaints.withdrawTitle')}
           message={t('complaints.withdrawMessage')}
           confirmLabel={label}
-          onConfirm={() => changeStatus()}
+          onConfirm={changeStatus}
           onClose={closeModal}
         />
       )}

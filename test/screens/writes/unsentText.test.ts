@@ -74,6 +74,18 @@ test("an owner's reply stays, and cannot be sent, when the complaint closes", as
   expect(await findControl('Send')).toBeDisabled();
 });
 
+test("an owner's reason for reopening stays when the complaint closes", async () => {
+  await writeComplaint(server, { status: 'resolved', resolvedAt: new Date() });
+  await openComplaint(await launchApp('citizen-a'));
+  await pressControls('Reopen complaint');
+  await fillFields({ Reason: TEXT });
+
+  await closeComplaint();
+
+  await findCoveredText('Closed');
+  expect(await findField('Reason')).toHaveDisplayValue(TEXT);
+});
+
 test('a message stays when an admin closes the ticket', async () => {
   const { ticketId } = await seedTicket(server);
   await launchApp('citizen-a');

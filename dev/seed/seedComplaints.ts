@@ -153,6 +153,15 @@ async function advanceSample(
       },
     );
   }
+  if (sample.reopeningText) {
+    await changeComplaintStatus(createContextAt(context, sample, owner, 0.7), {
+      complaintId,
+      fromStatus: 'resolved',
+      toStatus: 'in_progress',
+      text: sample.reopeningText,
+      resolutionNote: null,
+    });
+  }
   if (sample.ownerReply) {
     await addComplaintReply(createContextAt(context, sample, owner, 0.95), {
       requestId: 'sample',

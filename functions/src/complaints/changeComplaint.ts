@@ -19,7 +19,7 @@ export interface ComplaintChange {
   /** Null for a job. */
   author: User | null;
   fields: Partial<Complaint>;
-  /** The timeline's entry. Its statuses and destination are derived from `fields`. */
+  /** The timeline's entry. Its statuses, destination and resolution are derived from `fields`. */
   event?: Pick<NewComplaintEvent, 'id' | 'kind' | 'text'>;
   ownerNotificationKind?: NotificationKind;
   /** For the officers of the department that has the complaint after the change. */
@@ -116,6 +116,8 @@ export async function changeComplaint(
       fromStatus: fields.status ? complaint.status : null,
       toStatus: fields.status ?? null,
       toDepartmentId: fields.departmentId ?? null,
+      resolutionNote: fields.resolutionNote ?? null,
+      resolutionPhoto: fields.resolutionPhoto ?? null,
     });
   }
   await Promise.all([

@@ -11,14 +11,10 @@ import {
   type ComplaintTransition,
 } from '../../../domain/complaints/transitions';
 import { DAY_MS } from '../../../domain/dateTime';
-import type { Attachment } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
 import { hasLetterOrDigit } from '../../../domain/text/normalisation';
 import { parseDocument } from '../database/documents';
-import {
-  deleteAttachmentObjects,
-  verifyAttachment,
-} from '../media/attachments';
+import { verifyAttachment } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
 import { buildStatusChange, changeComplaint } from './changeComplaint';
 import { getChangeEventReference, requireUneditedReplay } from './changeReplay';
@@ -123,12 +119,11 @@ function matchesSavedTransition(
   );
 }
 
-/** Resolves to the attachments that the transition removes. */
 async function writeTransition(
   context: CallerContext,
   transaction: Transaction,
   input: Input,
-): Promise<Attachment[]> {
+): Promise<void> {
   const [complaintSnapshot, eventSnapshot] = await transaction.getAll(
     getComplaintReference(context, input.complaintId),
     getChangeEventReference(context, input),
@@ -139,7 +134,7 @@ async function writeTransition(
       input,
       matchesSavedTransition(complaint, eventSnapshot, input),
     );
-    return [];
+    return;
   }
 
   const transition = requireTransition(context, complaint, input);
@@ -159,17 +154,13 @@ async function writeTransition(
     event: { id: eventSnapshot.id, kind: 'status_change', text: input.text },
     officerNotificationKind: isReopening ? 'complaint_reopened' : undefined,
   });
-  return isReopening && complaint.resolutionPhoto
-    ? [complaint.resolutionPhoto]
-    : [];
 }
 
 export async function changeComplaintStatus(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
-  const removedAttachments = await context.firestore.runTransaction(
-    transaction => writeTransition(context, transaction, input),
+  await context.firestore.runTransaction(transaction =>
+    writeTransition(context, transaction, input),
   );
-  await deleteAttachmentObjects(context, removedAttachments);
 }

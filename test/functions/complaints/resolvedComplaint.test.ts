@@ -78,10 +78,16 @@ describe('a resolved complaint', () => {
     });
   });
 
-  test('deletes the object of its resolution photo when it reopens', async () => {
+  test('keeps its resolution in the event when it reopens', async () => {
     await reopenComplaint();
 
-    expect(server.deletedUrls).toEqual([resolution.resolutionPhoto.url]);
+    const events = await server.readCollection(
+      `complaints/${complaintId}/events`,
+    );
+    expect(events.filter(event => event.toStatus === 'resolved')).toMatchObject(
+      [resolution],
+    );
+    expect(server.deletedUrls).toEqual([]);
   });
 
   test('notifies the department when it reopens', async () => {

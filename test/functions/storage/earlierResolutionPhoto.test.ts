@@ -1,0 +1,64 @@
+import { DAY_MS } from '../../../domain/dateTime';
+import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
+import { deleteOrphanedUploads } from '../../../functions/src/storage/deleteOrphanedUploads';
+import { resolveMediaUrls } from '../../../functions/src/storage/resolveMediaUrls';
+import { seedReopenedComplaint } from '../../fixtures/reopenedComplaint';
+import { buildPhotoInput } from '../../fixtures/media';
+import { JPEG_CONTENT } from './sampleContent';
+import { setUpTestStorage } from './setUpTestStorage';
+
+const storage = setUpTestStorage();
+let url;
+
+async function canDownload(uid) {
+  const { downloadUrls } = await resolveMediaUrls(storage.createContext(uid), {
+    urls: [url],
+  });
+  return url in downloadUrls;
+}
+
+beforeEach(async () => {
+  const { server, bucket } = storage;
+  server.dependencies.mediaStorage = createMediaStorage(
+    () => bucket,
+    () => new Date(),
+  );
+  const upload = await storage.requestUpload(
+    {},
+    storage.createContext('officer-roads'),
+  );
+  bucket.putObject(upload.uploadUrl, JPEG_CONTENT, 'image/jpeg');
+  ({ url } = upload);
+  await seedReopenedComplaint(server, {
+    resolutionPhoto: buildPhotoInput({ url, sizeBytes: JPEG_CONTENT.length }),
+  });
+});
+
+test('after a reopening, only the owner and staff download the resolution photo', async () => {
+  const uids = [
+    null,
+    'citizen-a',
+    'citizen-b',
+    'officer-roads',
+    'officer-water',
+    'admin',
+  ];
+
+  const results = await Promise.all(uids.map(canDownload));
+
+  expect(uids.filter((_, index) => results[index])).toEqual([
+    'citizen-a',
+    'officer-roads',
+    'admin',
+  ]);
+});
+
+test('the cleanup job keeps the resolution photo of a reopened complaint', async () => {
+  await deleteOrphanedUploads(
+    storage.createContext(null, { now: new Date(Date.now() + 8 * DAY_MS) }),
+  );
+
+  expect([...storage.bucket.objects.keys()]).toEqual([
+    expect.stringMatching(/^media\//),
+  ]);
+});

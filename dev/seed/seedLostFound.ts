@@ -118,6 +118,10 @@ const DEMO_POSTS: DemoPost[] = [
     lat: 23.5896,
     lng: 58.4285,
     photoUrls: ['mem://samples/phone'],
+    thread: {
+      enquirer: CITIZEN_B,
+      messageTexts: ['رأيت هاتفًا مشابهًا عند حارس الجامع. ما لون غطائه؟'],
+    },
   },
   {
     owner: CITIZEN_B,

@@ -141,6 +141,29 @@ export const CITIZEN_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'reopened-complaint',
+    uid: 'citizen-b',
+    async run({ t, press, waitForText, scrollToEnd, capture }) {
+      await press(t('tabs.complaints'));
+      await press('حفرة عند مدخل سوق السيب');
+      await waitForText(t('complaints.proofOfFix'));
+      await scrollToEnd();
+      await capture('complaint-reopened');
+    },
+  },
+  {
+    name: 'post-enquiry',
+    uid: 'citizen-b',
+    async run({ t, press, capture }) {
+      await press(t('tabs.lostFound'));
+      await press('محفظة جلدية');
+      await capture('posts-detail-enquirer');
+      await press(t('common.goBack'));
+      await press(t('threads.title'));
+      await capture('posts-threads-enquirer');
+    },
+  },
+  {
     name: 'tickets',
     uid: 'citizen-a',
     async run({ t, press, capture }) {

@@ -114,7 +114,6 @@ export async function addMessage(
       ...(thread.participantIds.includes(caller.id) && {
         [caller.id]: caller.displayName,
       }),
-      ...(recipient && { [recipient.id]: recipient.displayName }),
     },
     unreadUserIds: recipient ? [recipient.id] : [],
     notificationIds,

@@ -28,6 +28,7 @@ import {
   sendLostFoundMessage,
   setUserBlocked,
 } from '../../services/threadService';
+import { formatParticipantName } from './formatParticipantName';
 
 export default function ThreadScreen({
   route,
@@ -75,11 +76,12 @@ export default function ThreadScreen({
   return (
     <ScreenLayout
       title={
-        thread ? (otherUserName ?? t('common.deletedUser')) : t('threads.title')
+        thread ? formatParticipantName(otherUserName, t) : t('threads.title')
       }
       action={
         // A block covers every post, so it is offered after this thread has closed too.
-        Boolean(otherUserName) &&
+        thread &&
+        otherUserName !== null &&
         !isBlocked && (
           <IconButton
             icon="ban-outline"

@@ -33,12 +33,34 @@ describe('startLostFoundThread', () => {
         contextTitle: 'Brown leather wallet',
         participantIds: ['citizen-a', 'citizen-b'],
         participantNames: {
-          'citizen-a': 'سالم البلوشي',
           'citizen-b': 'Maryam Al Harthy',
         },
         unreadUserIds: ['citizen-a'],
       },
     ]);
+  });
+
+  test("omits the owner's name however often the enquirer writes", async () => {
+    const { threadId } = await seedPostWithThread(server);
+
+    await sendMessage(server, 'citizen-b', threadId);
+
+    const thread = await server.readDocument(`threads/${threadId}`);
+    expect(thread.participantNames).toEqual({
+      'citizen-b': 'Maryam Al Harthy',
+    });
+  });
+
+  test("adds the owner's name with their first reply", async () => {
+    const { threadId } = await seedPostWithThread(server);
+
+    await sendMessage(server, 'citizen-a', threadId);
+
+    const thread = await server.readDocument(`threads/${threadId}`);
+    expect(thread.participantNames).toEqual({
+      'citizen-a': 'سالم البلوشي',
+      'citizen-b': 'Maryam Al Harthy',
+    });
   });
 
   test("adds a second message to the enquirer's existing thread", async () => {

@@ -61,6 +61,19 @@ describe('enquiries', () => {
     expect(screen.queryByText(/9200/)).toBeNull();
   });
 
+  test("the owner's name replaces a general title after their first reply", async () => {
+    const { threadId } = await seedPostWithThread(server);
+    await launchApp('citizen-b');
+    await pressControls('Lost & found', 'Messages', 'Post owner');
+    await screen.findByRole('heading', { name: 'Post owner' });
+
+    await sendMessage(server, 'citizen-a', threadId);
+
+    expect(
+      await screen.findByRole('heading', { name: 'سالم البلوشي' }),
+    ).toBeOnTheScreen();
+  });
+
   test("a guest's enquiry continues after sign-in", async () => {
     await seedPost(server);
     await launchApp();

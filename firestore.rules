@@ -200,9 +200,12 @@ service cloud.firestore {
     }
 
     match /lostFoundPosts/{postId} {
-      allow get: if resource.data.hidden == false;
-      allow list: if resource.data.hidden == false && isBoundedQuery();
       allow read: if hasNoOffset() && (isAdmin() || isActiveUser(resource.data.userId));
+    }
+
+    match /publicPosts/{postId} {
+      allow get: if true;
+      allow list: if isBoundedQuery();
     }
 
     match /threads/{threadId} {

@@ -22,6 +22,7 @@ const MAX_LENGTHS_BY_COLLECTION: Record<string, Record<string, number>> = {
   lostFoundPosts: { title: 80, description: 1000 },
   officeClosures: { reason: 120 },
   publicComplaints: { title: 80, description: 2000 },
+  publicPosts: { title: 80, description: 1000 },
   services: NAME_LENGTHS,
   supportTickets: { subject: 80, displayName: 60 },
   threads: { contextTitle: 80 },

@@ -8,10 +8,7 @@ export const POST_TYPES = ['lost', 'found'] as const;
 export const postTypeSchema = z.enum(POST_TYPES);
 export type PostType = z.infer<typeof postTypeSchema>;
 
-/**
- * `lostFoundPosts/{id}`. The stored document also has `searchTokens`, which only
- * queries use; omitting it here keeps it out of the device's cache.
- */
+/** `lostFoundPosts/{id}`, which only its owner and admins read. */
 export const lostFoundPostSchema = z.object({
   id: z.string(),
   userId: z.string(),
@@ -28,7 +25,7 @@ export const lostFoundPostSchema = z.object({
   /** True when the expiry job resolved the post. */
   isExpired: z.boolean(),
   hidden: z.boolean(),
-  /** Null unless `hidden`, so it is never publicly readable. */
+  /** Null unless `hidden`. */
   moderationReason: z.string().nullable(),
   createdAt: dateTimeSchema,
   updatedAt: dateTimeSchema,

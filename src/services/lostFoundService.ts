@@ -21,6 +21,10 @@ import {
   listQueryTokenGroups,
   matchesSearchText,
 } from '../../domain/lostFound/postSearch';
+import {
+  publicPostSchema,
+  type PublicPost,
+} from '../../domain/lostFound/publicPost';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { createNarrowestListSource } from './sources/createNarrowestListSource';
@@ -31,7 +35,14 @@ import {
   type ListSource,
 } from './sources/listSource';
 import { matchesFilters } from './sources/matchesFilters';
-import { createDocumentSource, type ValueSource } from './sources/valueSource';
+import { subscribeToQuery } from './sources/subscribeToQuery';
+import {
+  createDocumentSource,
+  createQuerySource,
+  type ValueSource,
+} from './sources/valueSource';
+
+const OWN_OPEN_POSTS_CACHE_KEY = 'ownOpenPosts';
 
 export const createLostFoundPost = createCallableClient(
   createLostFoundPostContract,
@@ -46,28 +57,28 @@ export const deleteLostFoundPost = createCallableClient(
   deleteLostFoundPostContract,
 );
 
-function queryPosts(
-  { firestore }: FirebaseClients,
-  filters: Record<string, string | boolean>,
-): Query {
+function queryOwnPosts({ firestore }: FirebaseClients, userId: string): Query {
   return query(
     collection(firestore, 'lostFoundPosts'),
-    ...getEqualityConstraints(filters),
-    orderBy('createdAt', 'desc'),
+    where('userId', '==', userId),
   );
 }
 
 export function createOpenPostListSource(
-  firebase: FirebaseClients,
+  { firestore }: FirebaseClients,
   type: PostType,
   searchText: string,
-): ListSource<LostFoundPost> {
-  const filters = { type, status: 'open', hidden: false } as const;
-  const openPosts = queryPosts(firebase, filters);
+): ListSource<PublicPost> {
+  const filters = { type, status: 'open' } as const;
+  const openPosts = query(
+    collection(firestore, 'publicPosts'),
+    ...getEqualityConstraints(filters),
+    orderBy('createdAt', 'desc'),
+  );
   const unfilteredCacheKey = `openPosts/${type}`;
   const tokenGroups = listQueryTokenGroups(searchText);
   const isSearch = tokenGroups.length > 0;
-  const matchesSearch = (post: LostFoundPost): boolean =>
+  const matchesSearch = (post: PublicPost): boolean =>
     !isSearch || matchesSearchText(post, searchText);
   const source = isSearch
     ? createNarrowestListSource(
@@ -77,12 +88,12 @@ export function createOpenPostListSource(
         wordQuery =>
           createListSource(
             `postSearch/${type}/${searchText}`,
-            lostFoundPostSchema,
+            publicPostSchema,
             wordQuery,
             matchesSearch,
           ),
       )
-    : createListSource(unfilteredCacheKey, lostFoundPostSchema, openPosts);
+    : createListSource(unfilteredCacheKey, publicPostSchema, openPosts);
   return {
     ...source,
     localQuery: {
@@ -100,10 +111,33 @@ export function createOwnPostListSource(
   return createListSource(
     'ownPosts',
     lostFoundPostSchema,
-    queryPosts(firebase, { userId }),
+    query(queryOwnPosts(firebase, userId), orderBy('createdAt', 'desc')),
   );
 }
 
+/** The daily quota and the expiry bound its size. */
+export function createOwnOpenPostsSource(
+  firebase: FirebaseClients,
+  userId: string,
+): ValueSource<LostFoundPost[]> {
+  return createQuerySource(
+    OWN_OPEN_POSTS_CACHE_KEY,
+    lostFoundPostSchema,
+    query(queryOwnPosts(firebase, userId), where('status', '==', 'open')),
+  );
+}
+
+export function createPublicPostSource(
+  { firestore }: FirebaseClients,
+  postId: string,
+): ValueSource<PublicPost | null> {
+  return createDocumentSource(
+    doc(firestore, 'publicPosts', postId),
+    publicPostSchema,
+  );
+}
+
+/** The rules deny it to everyone except the owner and admins. */
 export function createPostSource(
   { firestore }: FirebaseClients,
   postId: string,
@@ -112,4 +146,31 @@ export function createPostSource(
     doc(firestore, 'lostFoundPosts', postId),
     lostFoundPostSchema,
   );
+}
+
+/** Its value is null unless `userId` owns the post. */
+export function createOwnPostSource(
+  firebase: FirebaseClients,
+  userId: string,
+  postId: string,
+): ValueSource<LostFoundPost | null> {
+  const source = createPostSource(firebase, postId);
+  return {
+    ...source,
+    deriveCachedValue(values, onParseError) {
+      const post = source.deriveCachedValue?.(values, onParseError);
+      const areOpenPostsCached = values.some(
+        ({ cacheKey }) => cacheKey === OWN_OPEN_POSTS_CACHE_KEY,
+      );
+      return areOpenPostsCached ? (post ?? null) : post;
+    },
+    subscribe: (onValue, onError, onParseError) =>
+      subscribeToQuery(
+        query(queryOwnPosts(firebase, userId), where('id', '==', postId)),
+        lostFoundPostSchema,
+        ([post]) => onValue(post ?? null),
+        onError,
+        onParseError,
+      ),
+  };
 }

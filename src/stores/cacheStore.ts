@@ -42,7 +42,7 @@ const cacheEntrySchema = z
   })
   .transform(entry => ({
     ...entry,
-    origin: entry.origin ?? findReleasedOrigin(entry.cacheKey),
+    origin: entry.origin ?? findReleasedOrigin(entry),
   }));
 
 type CacheEntry = z.infer<typeof cacheEntrySchema>;

@@ -81,6 +81,8 @@ function listCitizenSources(firebase) {
     notifications.createUnreadNotificationsSource(firebase, CITIZEN),
     threads.createUnreadThreadSource(firebase, CITIZEN),
     posts.createOwnPostListSource(firebase, CITIZEN),
+    posts.createOwnOpenPostsSource(firebase, CITIZEN),
+    posts.createOwnPostSource(firebase, CITIZEN, 'post'),
     publicComplaints.createComplaintSupportSource(
       firebase,
       CITIZEN,

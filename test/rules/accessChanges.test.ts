@@ -1,4 +1,4 @@
-import { where } from 'firebase/firestore';
+import { limit, where } from 'firebase/firestore';
 import { startLostFoundThread } from '../../functions/src/lostFound/startLostFoundThread';
 import { seedComplaint } from '../fixtures/complaints';
 import {
@@ -116,6 +116,19 @@ test('only the owner and admins list all the posts of one user', async () => {
       client.listDocuments(
         'lostFoundPosts',
         where('userId', '==', 'citizen-a'),
+      ),
+    ['citizen-a', 'admin'],
+  );
+});
+
+test('only the owner and admins list the visible posts of one user', async () => {
+  await expectReaders(
+    client =>
+      client.listDocuments(
+        'lostFoundPosts',
+        where('userId', '==', 'citizen-a'),
+        where('hidden', '==', false),
+        limit(20),
       ),
     ['citizen-a', 'admin'],
   );

@@ -42,7 +42,8 @@ export const ACCESS_BY_PATH = {
   'announcements/first': allowRead(EVERYONE),
   'publicComplaints/first': allowRead(EVERYONE),
   'departmentStatistics/first': allowRead(EVERYONE),
-  'lostFoundPosts/first': allowRead(EVERYONE),
+  'publicPosts/first': allowRead(EVERYONE),
+  'lostFoundPosts/first': allowRead([OWNER, 'admin']),
   'users/citizen-a': {
     get: [OWNER, 'admin'],
     list: ['admin'],

@@ -119,7 +119,7 @@ test.each([
   'publicComplaints',
   'departmentStatistics',
   'announcements',
-  'lostFoundPosts',
+  'publicPosts',
 ])('a guest lists %s only with a limit of at most 300', async path => {
   const { listDocuments } = getClient('guest');
   const isVisible = where('hidden', '==', false);

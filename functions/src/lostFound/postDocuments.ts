@@ -1,5 +1,4 @@
 import type {
-  DocumentData,
   DocumentReference,
   DocumentSnapshot,
   Query,
@@ -39,10 +38,6 @@ export function buildPostThreadsQuery(
     .where('contextId', '==', postId);
 }
 
-function addSearchTokens(post: LostFoundPost): DocumentData {
-  return { ...post, searchTokens: buildSearchTokens(post) };
-}
-
 export function writePostProjection(
   context: Pick<ServerContext, 'firestore'>,
   writer: AtomicWriter,
@@ -65,7 +60,7 @@ export function addPost(
   writer: AtomicWriter,
   post: LostFoundPost,
 ): void {
-  writer.create(getPostReference(context, post.id), addSearchTokens(post));
+  writer.create(getPostReference(context, post.id), post);
   writePostProjection(context, writer, post);
 }
 
@@ -76,12 +71,7 @@ export function updatePost(
   post: LostFoundPost,
   fields: Partial<LostFoundPost>,
 ): void {
-  updateChangedFields(
-    writer,
-    getPostReference(context, post.id),
-    addSearchTokens(post),
-    addSearchTokens({ ...post, ...fields }),
-  );
+  updateChangedFields(writer, getPostReference(context, post.id), post, fields);
   writePostProjection(context, writer, { ...post, ...fields });
 }
 

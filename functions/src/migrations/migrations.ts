@@ -1,7 +1,7 @@
 import { addAuditTargetNames } from './addAuditTargetNames';
 import { copyResolutionsToEvents } from './copyResolutionsToEvents';
+import { createPublicPosts } from './createPublicPosts';
 import type { Migration } from './migration';
-import { rebuildPostSearchTokens } from './rebuildPostSearchTokens';
 import { removeAnnouncementAuthors } from './removeAnnouncementAuthors';
 import { removeUnrepliedOwnerNames } from './removeUnrepliedOwnerNames';
 import {
@@ -11,7 +11,7 @@ import {
 
 /** In the order of their numbers, starting at 1. docs/stored-data.md describes how to add one. */
 export const MIGRATIONS: Migration[] = [
-  rebuildPostSearchTokens,
+  createPublicPosts,
   resumeClosureCancellations,
   resumeOpeningHoursCancellations,
   copyResolutionsToEvents,

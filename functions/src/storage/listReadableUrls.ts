@@ -25,6 +25,7 @@ function canReadDocument(
     case 'announcement':
       return true;
     case 'lostfound':
+      // Everyone reads the projection of a visible post, which has all its photos.
       return isOwnerOrAdmin || !document.hidden;
     case 'ticket':
       return isOwnerOrAdmin;

@@ -13,57 +13,49 @@ import ReportButton from '../../components/moderation/ReportButton';
 import SuspendAuthorButton from '../../components/moderation/SuspendAuthorButton';
 import SectionHeading from '../../components/SectionHeading';
 import UserText from '../../components/UserText';
-import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useOptionalUser, useViewerRole } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
-import { useDependencies } from '../../platform/DependenciesContext';
-import { createPostSource } from '../../services/lostFoundService';
 import EnquirySheet from './EnquirySheet';
 import MessageOwnerButton from './MessageOwnerButton';
 import PostOwnerActions from './PostOwnerActions';
 import PostTags from './PostTags';
+import { usePost } from './usePost';
 
 export default function LostFoundPostScreen({
   route,
 }: AppScreenProps<'LostFoundPost'>): ReactNode {
   const { t } = useLocale();
-  const { firebase } = useDependencies();
   const userId = useOptionalUser()?.id;
   const role = useViewerRole();
   const { postId } = route.params;
-  const remotePost = useRemoteValue(createPostSource(firebase, postId));
+  const { remotePost, fullPost } = usePost(postId);
   // Held here, because the footer is mounted again when a guest signs in.
   const [isEnquiring, setIsEnquiring] = useState(false);
   const isEnquirer =
-    role === 'guest' ||
-    (role === 'citizen' && remotePost.value?.userId !== userId);
+    role === 'guest' || (role === 'citizen' && fullPost === null);
   const isMissing =
     remotePost.value === null ||
     isRefusal(remotePost.error, 'permission-denied');
 
   function renderFooter(): ReactNode {
-    const post = remotePost.value;
-    if (post && post.userId === userId) {
-      return <PostOwnerActions post={post} />;
+    if (fullPost && fullPost.userId === userId) {
+      return <PostOwnerActions post={fullPost} />;
     }
-    if (!post || role === 'officer') {
-      return null;
-    }
-    if (role === 'admin') {
+    if (fullPost && role === 'admin') {
       return (
         <ButtonRow>
-          <HideOrRestoreButton contentType="lostFoundPost" content={post} />
-          <SuspendAuthorButton userId={post.userId} />
+          <HideOrRestoreButton contentType="lostFoundPost" content={fullPost} />
+          <SuspendAuthorButton userId={fullPost.userId} />
         </ButtonRow>
       );
     }
-    return (
+    return isEnquirer && remotePost.value ? (
       <MessageOwnerButton
-        post={post}
+        post={remotePost.value}
         onStartEnquiry={() => setIsEnquiring(true)}
       />
-    );
+    ) : null;
   }
 
   return (
@@ -80,7 +72,7 @@ export default function LostFoundPostScreen({
       <RemoteContent remoteValue={remotePost}>
         {post => (
           <ScrollContent>
-            <HiddenNotice content={post} />
+            {fullPost && <HiddenNotice content={fullPost} />}
             {post.attachments.length === 1 && (
               <AttachmentThumbnail
                 attachment={post.attachments[0]}

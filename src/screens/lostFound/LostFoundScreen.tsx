@@ -11,11 +11,15 @@ import ListHeader from '../../components/list/ListHeader';
 import PagedList from '../../components/list/PagedList';
 import TopTabs from '../../components/TopTabs';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useSearchText } from '../../hooks/useSearchText';
-import { useRequireSignIn } from '../../hooks/useSession';
+import { useOptionalUser, useRequireSignIn } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import { createOpenPostListSource } from '../../services/lostFoundService';
+import {
+  createOpenPostListSource,
+  createOwnOpenPostsSource,
+} from '../../services/lostFoundService';
 import PostCard from './PostCard';
 import ThreadListButton from './ThreadListButton';
 
@@ -29,6 +33,9 @@ export default function LostFoundScreen(): ReactNode {
   const list = usePagedList(
     createOpenPostListSource(firebase, type, searchText),
   );
+  const user = useOptionalUser();
+  // A projection names no owner. This cache entry tells the post screen which listed posts are the user's.
+  useRemoteValue(user && createOwnOpenPostsSource(firebase, user.id));
   const action = {
     label: t('lostFound.newPost'),
     onPress: () =>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { LostFoundPost } from '../../../domain/lostFound/lostFoundPost';
+import type { PublicPost } from '../../../domain/lostFound/publicPost';
 import AppButton from '../../components/AppButton';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
@@ -10,7 +10,7 @@ import { useDependencies } from '../../platform/DependenciesContext';
 import { createEnquiryThreadSource } from '../../services/threadService';
 
 interface MessageOwnerButtonProps {
-  post: LostFoundPost;
+  post: PublicPost;
   onStartEnquiry(): void;
 }
 

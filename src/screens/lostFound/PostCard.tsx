@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { ItemCategory } from '../../../domain/lostFound/itemCategory';
-import type { LostFoundPost } from '../../../domain/lostFound/lostFoundPost';
+import type { PublicPost } from '../../../domain/lostFound/publicPost';
 import type { IconName } from '../../components/AppIcon';
 import ListThumbnail, {
   LIST_THUMBNAIL_SIZE,
@@ -29,7 +29,7 @@ const ICON_BY_CATEGORY: Record<ItemCategory, IconName> = {
 
 export default function PostCard({
   item: post,
-}: ListItemProps<LostFoundPost>): ReactNode {
+}: ListItemProps<PublicPost>): ReactNode {
   const navigation = useNavigation();
   const [photo] = post.attachments;
   return (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { getPostDisplayStatus } from '../../../domain/lostFound/lostFoundPost';
 import {
-  getPostDisplayStatus,
-  type LostFoundPost,
-} from '../../../domain/lostFound/lostFoundPost';
+  isFullPost,
+  type PublicPost,
+} from '../../../domain/lostFound/publicPost';
 import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
 import StatusChip from '../../components/StatusChip';
@@ -10,7 +11,7 @@ import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 
 interface PostTagsProps {
-  post: LostFoundPost;
+  post: PublicPost;
 }
 
 export default function PostTags({ post }: PostTagsProps): ReactNode {
@@ -28,7 +29,7 @@ export default function PostTags({ post }: PostTagsProps): ReactNode {
           label={t(`lostFound.status.${status}`)}
         />
       )}
-      {post.hidden && (
+      {isFullPost(post) && post.hidden && (
         <StatusChip
           tone="neutral"
           icon="eye-off"

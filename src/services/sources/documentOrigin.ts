@@ -6,6 +6,7 @@ import { serviceSchema } from '../../../domain/appointments/service';
 import { complaintSchema } from '../../../domain/complaints/complaint';
 import { publicComplaintSchema } from '../../../domain/complaints/publicComplaint';
 import { lostFoundPostSchema } from '../../../domain/lostFound/lostFoundPost';
+import { publicPostSchema } from '../../../domain/lostFound/publicPost';
 import { inboxNotificationSchema } from '../../../domain/notifications/notification';
 import { isRefusal } from '../../../domain/refusal';
 import { supportTicketSchema } from '../../../domain/supportTickets/supportTicket';
@@ -25,6 +26,7 @@ const SCHEMA_BY_COLLECTION_ID: Record<string, z.ZodType<ListItem>> = {
   lostFoundPosts: lostFoundPostSchema,
   notifications: inboxNotificationSchema,
   publicComplaints: publicComplaintSchema,
+  publicPosts: publicPostSchema,
   services: serviceSchema,
   supportTickets: supportTicketSchema,
   threads: threadSchema,

@@ -23,7 +23,7 @@ function updatePost(postId, overrides = {}) {
 
 async function searchPostIds(searchText) {
   const { docs } = await server.firestore
-    .collection('lostFoundPosts')
+    .collection('publicPosts')
     .where(
       'searchTokens',
       'array-contains-any',

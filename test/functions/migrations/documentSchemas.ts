@@ -57,9 +57,7 @@ const SCHEMA_BY_COLLECTION_ID = {
   departmentStatistics: departmentStatisticsSchema,
   events: complaintEventSchema,
   internalNotes: internalNoteSchema,
-  lostFoundPosts: lostFoundPostSchema.extend({
-    searchTokens: z.array(z.string()),
-  }),
+  lostFoundPosts: lostFoundPostSchema,
   mediaUploads: uploadRecordSchema,
   messages: messageSchema,
   notifications: inboxNotificationSchema,

@@ -12,12 +12,12 @@ const { server, launchApp } = setUpTestApp();
 async function seedPostAfterPages(title, pageCount = 2) {
   const { postId } = await seedPost(server);
   const post = {
-    ...(await server.readDocument(`lostFoundPosts/${postId}`)),
+    ...(await server.readDocument(`publicPosts/${postId}`)),
     title,
   };
   const batch = server.firestore.batch();
   for (let index = 1; index <= pageCount * LIST_PAGE_SIZE; index += 1) {
-    batch.set(server.firestore.doc(`lostFoundPosts/newer-${index}`), {
+    batch.set(server.firestore.doc(`publicPosts/newer-${index}`), {
       ...post,
       id: `newer-${index}`,
       searchTokens: buildSearchTokens(post),

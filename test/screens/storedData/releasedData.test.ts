@@ -33,6 +33,11 @@ const PUBLIC_COMPLAINT_LINK = buildLink(
   COMPLAINT_TITLE,
 );
 const POST_LINK = buildLink('posts', 'lostFoundPosts', POST_TITLE);
+const OWN_POST_LINK = buildLink(
+  'posts',
+  'lostFoundPosts',
+  'Brown leather wallet',
+);
 const TICKET_LINK = buildLink(
   'tickets',
   'supportTickets',
@@ -69,6 +74,7 @@ const SCENARIOS = [
       },
       { link: PUBLIC_COMPLAINT_LINK, texts: [COMPLAINT_TITLE] },
       { link: POST_LINK, texts: [POST_TITLE] },
+      { link: OWN_POST_LINK, texts: ['Edit'] },
       { link: TICKET_LINK, texts: ['The map does not load'] },
     ],
   },

@@ -13,9 +13,22 @@ test.each([
   const [tokens] = listQueryTokenGroups(searchText);
 
   const { docs } = await server.firestore
-    .collection('lostFoundPosts')
+    .collection('publicPosts')
     .where('searchTokens', 'array-contains-any', tokens)
     .get();
 
   expect(docs.map(document => document.get('title'))).toEqual([title]);
+});
+
+test('every released post except the hidden one gets a projection', async () => {
+  await seedMigratedDatabase(server);
+
+  const posts = await server.readCollection('publicPosts');
+
+  expect(posts.map(post => post.title).sort()).toEqual([
+    'Brown leather wallet',
+    'Expired post',
+    'Resolved post',
+    'مفاتيح على الشاطئ',
+  ]);
 });

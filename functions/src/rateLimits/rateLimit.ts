@@ -2,9 +2,14 @@ import type {
   DocumentReference,
   DocumentSnapshot,
 } from 'firebase-admin/firestore';
-import * as z from 'zod';
-import { dateTimeSchema } from '../../../domain/dateTime';
-import { RefusalError, type RefusalReason } from '../../../domain/refusal';
+import {
+  findRetryTime,
+  listRecentUses,
+  usageSchema,
+  type RateLimit,
+  type Usage,
+} from '../../../domain/rateLimit';
+import { RefusalError } from '../../../domain/refusal';
 import type { User } from '../../../domain/users/user';
 import {
   deriveDocumentId,
@@ -14,46 +19,21 @@ import {
 import { writeIfUnchanged } from '../database/optimisticWrites';
 import type { CallerContext } from '../runtime/context';
 
-/** At most `maxCount` uses in any window of `windowMs`. */
-export interface RateLimit {
-  name: string;
-  maxCount: number;
-  windowMs: number;
-  reason: RefusalReason;
-}
-
-/** `rateLimits/{id}`. A TTL policy deletes it after `expiresAt`. */
-export const usageSchema = z.object({
-  /** Null for a limit on guests. */
-  userId: z.string().nullable().default(null),
-  limitName: z.string().nullable().default(null),
-  usedAt: z.array(dateTimeSchema),
-  expiresAt: dateTimeSchema,
-});
-
-type Usage = z.infer<typeof usageSchema>;
-
 /** Returns the uses inside the window, oldest first. Refuses when the window is full. */
 export function checkRateLimit(
   limit: RateLimit,
   usedAt: Date[],
   now: Date,
 ): Date[] {
-  const recentUses = usedAt
-    .filter(useTime => now.getTime() - useTime.getTime() < limit.windowMs)
-    .sort((first, second) => first.getTime() - second.getTime());
-  if (recentUses.length >= limit.maxCount) {
+  const retryAt = findRetryTime(limit, usedAt, now);
+  if (retryAt !== null) {
     throw new RefusalError(
       limit.reason,
       `limit=${limit.name} allows maxCount=${limit.maxCount} in windowMs=${limit.windowMs}`,
-      {
-        retryAt: new Date(
-          recentUses[0].getTime() + limit.windowMs,
-        ).toISOString(),
-      },
+      { retryAt },
     );
   }
-  return recentUses;
+  return listRecentUses(limit, usedAt, now);
 }
 
 export function getUsageReference(

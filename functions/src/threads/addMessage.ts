@@ -1,10 +1,7 @@
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import type { MessageInput } from '../../../domain/threads/contracts';
 import type { Message } from '../../../domain/threads/message';
-import {
-  MESSAGE_QUOTA_COUNT,
-  MESSAGE_QUOTA_WINDOW_MS,
-} from '../../../domain/threads/messageLimits';
 import { isThreadUnread, type Thread } from '../../../domain/threads/thread';
 import type { User } from '../../../domain/users/user';
 import { upsertFields } from '../database/changedFields';
@@ -13,16 +10,9 @@ import {
   type NewNotification,
 } from '../notifications/addNotification';
 import { listUnreadRecipientIds } from '../notifications/listUnreadRecipientIds';
-import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit';
+import { consumeRateLimit } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { getMessageReference, getThreadReference } from './threadReferences';
-
-export const MESSAGE_QUOTA: RateLimit = {
-  name: 'messages',
-  maxCount: MESSAGE_QUOTA_COUNT,
-  windowMs: MESSAGE_QUOTA_WINDOW_MS,
-  reason: 'message-quota-exceeded',
-};
 
 interface NewMessage extends MessageInput {
   /** New, or read in the same transaction. */

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { messageTextSchema } from '../../../domain/threads/contracts';
 import {
   getOtherParticipantId,
@@ -94,6 +95,7 @@ export default function ThreadScreen({
         (thread || composer.hasUnsentText) && (
           <MessageComposer
             label={t('threads.write')}
+            quota={MESSAGE_QUOTA}
             composer={composer}
             closedNotice={renderClosedNotice()}
           />

@@ -1,9 +1,4 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type Theme,
-} from '@react-navigation/native';
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { NavigationContainer } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useOptionalUser } from '../hooks/useSession';
@@ -11,9 +6,8 @@ import { useLocale } from '../i18n/useLocale';
 import OnboardingScreen from '../screens/auth/OnboardingScreen';
 import SignInPrompt from '../screens/auth/SignInPrompt';
 import { useStores } from '../stores/StoresContext';
-import { colors } from '../theme/colors';
 import AdminTabNavigator from './AdminTabNavigator';
-import { AppStack } from './AppStack';
+import { AppStack, NAVIGATION_THEME, SCREEN_OPTIONS } from './AppStack';
 import CitizenTabNavigator from './CitizenTabNavigator';
 import OfficerTabNavigator from './OfficerTabNavigator';
 import { ADMIN_ROUTES } from './routes/adminRoutes';
@@ -24,17 +18,6 @@ import { renderSignInRoutes } from './routes/signInRoutes';
 import { OFFICER_ROUTES, STAFF_ROUTES } from './routes/staffRoutes';
 import SessionEffects from './SessionEffects';
 import { useSessionKey } from './useSessionKey';
-
-const NAVIGATION_THEME: Theme = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: colors.surface },
-};
-
-const SCREEN_OPTIONS: NativeStackNavigationOptions = {
-  headerShown: false,
-  // Since iOS 26, the default back gesture starts anywhere and captures map and slider drags.
-  fullScreenGestureEnabled: false,
-};
 
 /** Registers only the routes of the viewer's role. A route that is unregistered closes. */
 export default function AppNavigator(): ReactNode {

@@ -23,6 +23,8 @@ export type AdminTabParams = Record<
 
 /** Routes carry ids, never documents. A form without its id creates a new document. */
 export type AppRouteParams = {
+  UpdateRequired: undefined;
+
   // Sign-in
   Onboarding: undefined;
   PhoneSignIn: undefined;

@@ -38,6 +38,10 @@ import {
   createSignInPromptStore,
   type SignInPromptStore,
 } from './signInPromptStore';
+import {
+  createUnsavedFormStore,
+  type UnsavedFormStore,
+} from './unsavedFormStore';
 
 /** The state and managers that live as long as the app. */
 export interface AppStores {
@@ -56,6 +60,7 @@ export interface AppStores {
   serverClockSync: ServerClockSync;
   sessionStore: SessionStore;
   signInPromptStore: SignInPromptStore;
+  unsavedFormStore: UnsavedFormStore;
   uploadManager: UploadManager;
   /** Sends an error to the crash reporter, unless it is a network failure or a refusal. */
   reportError(error: unknown): void;
@@ -121,6 +126,7 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
     ),
     sessionStore,
     signInPromptStore: createSignInPromptStore(),
+    unsavedFormStore: createUnsavedFormStore(),
     uploadManager,
     reportError,
   };

@@ -70,7 +70,9 @@ describe('Android', () => {
       'node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
     );
 
-    expect(pickerSource.match(/= getAppSpecificStorageUri\(/g)).toHaveLength(1);
+    expect(
+      pickerSource.match(/\w+ = getAppSpecificStorageUri\(/g),
+    ).toHaveLength(1);
   });
 
   test('uses the debug key for only the debug build type', () => {

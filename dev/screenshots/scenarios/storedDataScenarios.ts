@@ -22,13 +22,18 @@ const UPDATE_POLICY_JSON = JSON.stringify({
   savedAtMs: 0,
 });
 
-async function reloadWithEntries(
-  page: Page,
-  entries: Record<string, string>,
-): Promise<void> {
+async function reloadAsOutdatedApp(page: Page): Promise<void> {
+  // Concurrent scenarios share the settings, so the policy is cached and Firestore never answers.
+  await page.route(
+    url => url.port === String(EMULATOR_PORTS.firestore),
+    () => {},
+  );
   await page.addInitScript(
     storageEntries => Object.assign(localStorage, storageEntries),
-    entries,
+    {
+      [DRAFT_STORAGE_KEY]: DRAFT_JSON,
+      'jiwar/v1/cache/shared/updatePolicy': UPDATE_POLICY_JSON,
+    },
   );
   await page.reload();
 }
@@ -40,17 +45,18 @@ export const STORED_DATA_SCENARIOS: Scenario[] = [
     async run({ t, page, press, waitForText, capture }) {
       await press(t('complaints.newComplaint'));
       await waitForText(t('wizard.departmentHeading'));
-      // Concurrent scenarios share the settings, so the policy is cached and Firestore never answers.
-      await page.route(
-        url => url.port === String(EMULATOR_PORTS.firestore),
-        () => {},
-      );
-      await reloadWithEntries(page, {
-        [DRAFT_STORAGE_KEY]: DRAFT_JSON,
-        'jiwar/v1/cache/shared/updatePolicy': UPDATE_POLICY_JSON,
-      });
+      await reloadAsOutdatedApp(page);
       await waitForText(t('appUpdate.title'));
       await capture('update-required');
+    },
+  },
+  {
+    name: 'update-required-guest',
+    uid: null,
+    async run({ t, page, waitForText, capture }) {
+      await reloadAsOutdatedApp(page);
+      await waitForText(t('appUpdate.adminSignIn'));
+      await capture('update-required-guest');
     },
   },
   {

@@ -6,6 +6,7 @@ import {
 import { useEffect, useState, type ReactNode } from 'react';
 import { isBackAction } from '../../hooks/useCloseForm';
 import type { DeliveryState } from '../../hooks/useSubmission';
+import { useTrackUnsavedForm } from '../../hooks/useTrackUnsavedForm';
 import { useLocale } from '../../i18n/useLocale';
 import ConfirmationDialog from './ConfirmationDialog';
 
@@ -24,6 +25,7 @@ export default function UnsavedChangesGuard({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
+  useTrackUnsavedForm(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) =>
     isBackAction(action)
       ? setBlockedAction(action)

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useTrackUnsavedForm } from '../../hooks/useTrackUnsavedForm';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
 import BottomSheet from '../dialogs/BottomSheet';
@@ -39,6 +40,9 @@ export default function FormSheet<Values extends FieldValues, Output>({
     );
   const noticeText = errorText ?? restrictionText;
   const isClosed = useRef(false);
+  const hasChanges =
+    isDirty || photoUploads?.hasChanges || deliveryState !== 'unsent';
+  useTrackUnsavedForm(hasChanges);
 
   // A response that arrives after the user has left must not close a sheet that they opened since.
   function closeSheet(): void {
@@ -78,11 +82,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
     <BottomSheet
       title={title}
       footer={footer}
-      onClose={
-        isDirty || photoUploads?.hasChanges || deliveryState !== 'unsent'
-          ? () => setIsConfirmingExit(true)
-          : closeSheet
-      }
+      onClose={hasChanges ? () => setIsConfirmingExit(true) : closeSheet}
     >
       {children}
     </BottomSheet>

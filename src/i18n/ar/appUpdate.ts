@@ -18,6 +18,7 @@ export const appUpdate: ArabicTranslation<typeof english> = {
     'لديك {{count}} مسودة محفوظة على هذا الهاتف. للاحتفاظ بها يرجى التحديث دون حذف التطبيق.',
   versions: 'إصدارك: {{version}} · المطلوب: {{minimumAppVersion}}',
   openStore: 'التحديث الآن',
+  adminSignIn: 'دخول مسؤول النظام',
   continueAsAdmin: 'المتابعة كمسؤول النظام',
   settingsHeading: 'تحديث التطبيق',
   minimumVersion: 'أدنى إصدار للتطبيق (اختياري)',

@@ -8,6 +8,7 @@ export const appUpdate = {
     'Your {{count}} drafts are saved on this phone. To keep them, update without deleting the app.',
   versions: 'Your version: {{version}} · Required: {{minimumAppVersion}}',
   openStore: 'Update now',
+  adminSignIn: 'Administrator sign-in',
   continueAsAdmin: 'Continue as administrator',
   settingsHeading: 'App updates',
   minimumVersion: 'Minimum app version (optional)',

@@ -6,6 +6,7 @@ import AppText from '../../components/AppText';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useOwnDrafts } from '../../hooks/useOwnDrafts';
+import { useStartSignIn } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { APP_VERSION } from '../../utils/appVersion';
 import SignInLayout from '../auth/SignInLayout';
@@ -13,15 +14,18 @@ import ContactDetails from '../supportTickets/ContactDetails';
 
 interface UpdateRequiredScreenProps {
   policy: UpdatePolicy;
+  canSignIn: boolean;
   onSkip?(): void;
 }
 
 export default function UpdateRequiredScreen({
   policy: { minimumAppVersion, androidStoreUrl, iosStoreUrl },
+  canSignIn,
   onSkip,
 }: UpdateRequiredScreenProps): ReactNode {
   const { t } = useLocale();
   const openUrl = useOpenUrl();
+  const startSignIn = useStartSignIn();
   const draftCount = useOwnDrafts().length;
   const storeUrl = Platform.OS === 'ios' ? iosStoreUrl : androidStoreUrl;
 
@@ -31,6 +35,13 @@ export default function UpdateRequiredScreen({
         <AppButton
           label={t('appUpdate.openStore')}
           onPress={() => openUrl(storeUrl)}
+        />
+      )}
+      {canSignIn && (
+        <AppButton
+          variant="link"
+          label={t('appUpdate.adminSignIn')}
+          onPress={startSignIn}
         />
       )}
       {onSkip && (

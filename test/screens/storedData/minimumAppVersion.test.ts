@@ -1,12 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { APP_VERSION } from '../../../src/utils/appVersion';
+import { seedComplaint } from '../../fixtures/complaints';
 import { storeDraft } from '../../fixtures/drafts';
 import {
   fillFields,
   findControl,
+  openLink,
   pressControls,
   setOnline,
+  signInWithCode,
 } from '../../fixtures/interactions';
 import { waitForPendingInvocations } from '../../fixtures/pendingInvocations';
 import { setUpTestApp } from '../../fixtures/testApp';
@@ -31,6 +34,16 @@ async function launchOutdatedApp(uid, device) {
   const launchedDevice = await launchApp(uid, device);
   await screen.findByText(UPDATE_TITLE);
   return launchedDevice;
+}
+
+/** Resolves when the running app has received the new minimum. */
+async function raiseMinimumVersion({ storage }) {
+  await setMinimumVersion('999.0.0');
+  await waitFor(async () =>
+    expect(
+      await storage.getItem('jiwar/v1/cache/shared/updatePolicy'),
+    ).toContain('999.0.0'),
+  );
 }
 
 async function launchOutdatedAppWithQueuedDraft() {
@@ -100,6 +113,59 @@ test('a minimum that is raised during the wizard keeps the typed text', async ()
   await pressControls('Complaints');
 
   expect(await screen.findByText(DRAFT_TITLE)).toBeOnTheScreen();
+});
+
+test('the update screen appears only after an open form has been sent', async () => {
+  const device = await launchApp('citizen-a');
+  await pressControls('Support', 'New ticket');
+  await fillFields({
+    Subject: 'No code arrives',
+    Message: 'I waited for ten minutes.',
+  });
+  await raiseMinimumVersion(device);
+
+  await pressControls('Send');
+
+  await screen.findByText(UPDATE_TITLE);
+  expect(await server.readCollection('supportTickets')).toMatchObject([
+    { subject: 'No code arrives' },
+  ]);
+});
+
+test("the update screen appears only after a sheet's text has been discarded", async () => {
+  const { complaintId } = await seedComplaint(server);
+  const device = await launchApp('officer-roads');
+  await openLink(device, `jiwar://complaints/${complaintId}`);
+  await pressControls('Mark received');
+  await fillFields({ 'Reply (optional)': 'A crew is on its way.' });
+  await raiseMinimumVersion(device);
+
+  await pressControls('Close', 'Discard');
+
+  expect(await screen.findByText(UPDATE_TITLE)).toBeOnTheScreen();
+});
+
+test('a signed-out admin signs in on the update screen and continues', async () => {
+  await launchOutdatedApp(null);
+  await pressControls('Administrator sign-in');
+  await signInWithCode('+96892000021');
+
+  await pressControls('Continue as administrator');
+
+  expect(await findControl('Settings')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a citizen', '+96892000001'],
+  ['a new account', '+96892123456'],
+])('signing in as %s returns to the update screen', async (_account, phone) => {
+  await launchOutdatedApp(null);
+  await pressControls('Administrator sign-in');
+
+  await signInWithCode(phone);
+
+  await findControl('Update now');
+  expect(screen.queryByText(/administrator/i)).toBeNull();
 });
 
 test('an officer cannot skip the update', async () => {

@@ -1,5 +1,16 @@
+import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { AccountContext } from '../users/accountContext';
 import { savePhoneRestrictions } from './phoneRestrictions';
+
+/** A concurrent run can delete the auth user first. */
+function ignoreUserNotFound(error: unknown): void {
+  if (
+    !(error instanceof FirebaseAuthError) ||
+    error.code !== 'auth/user-not-found'
+  ) {
+    throw error;
+  }
+}
 
 /** Releases a deleted account's number, after saving its restrictions. Safe to run twice. */
 export async function deleteAuthUser(
@@ -8,12 +19,12 @@ export async function deleteAuthUser(
 ): Promise<void> {
   const { auth } = context;
   const [authUser] = (await auth.getUsers([{ uid }])).users;
-  if (authUser?.phoneNumber) {
+  if (!authUser) {
+    return;
+  }
+  if (authUser.phoneNumber) {
     await savePhoneRestrictions(context, uid, authUser.phoneNumber);
   }
-  // Unlike `deleteUser`, this accepts a user that a concurrent run has deleted.
-  const { errors } = await auth.deleteUsers([uid]);
-  if (errors.length > 0) {
-    throw errors[0].error;
-  }
+  // `deleteUsers` accepts an absent user, but production limits it to one request a second.
+  await auth.deleteUser(uid).catch(ignoreUserNotFound);
 }

@@ -175,3 +175,14 @@ describe('after a citizen is deleted', () => {
     ).toMatchObject([{ senderId: 'citizen-b' }]);
   });
 });
+
+test('concurrent runs for one account all succeed', async () => {
+  await server.callFunction('citizen-b', 'deleteAccount');
+  // Without a record to save restrictions from, the runs reach the auth user together.
+  await server.firestore.doc('accountDeletions/citizen-b').delete();
+
+  await Promise.all(Array.from({ length: 5 }, () => runTrigger('citizen-b')));
+
+  const { users } = await server.auth.getUsers([{ uid: 'citizen-b' }]);
+  expect(users).toEqual([]);
+});

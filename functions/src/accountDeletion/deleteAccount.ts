@@ -12,10 +12,8 @@ export function commitAccountDeletion(
   const { firestore, caller, now } = context;
   const userReference = firestore.doc(`users/${userId}`);
   return firestore.runTransaction(async transaction => {
-    const { role, language, suspended, createdAt } = parseDocument(
-      userSchema,
-      await transaction.get(userReference),
-    );
+    const { role, language, suspended, suspensionEndsAt, createdAt } =
+      parseDocument(userSchema, await transaction.get(userReference));
     if (role === 'admin') {
       await requireAnotherAdmin(firestore, transaction, userId);
     }
@@ -36,6 +34,7 @@ export function commitAccountDeletion(
     transaction.set(firestore.doc(`accountDeletions/${userId}`), {
       requestedAt: now,
       wasSuspended: suspended,
+      suspensionEndsAt,
     });
     if (caller?.id !== userId) {
       addAuditEntry(context, transaction, {

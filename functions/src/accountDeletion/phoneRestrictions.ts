@@ -30,8 +30,11 @@ const retainedUsageSchema = usageSchema
  * from a deleted one. A TTL policy deletes it after `expiresAt`.
  */
 const phoneRestrictionsSchema = z.object({
-  isSuspended: z.boolean(),
-  /** The users who had blocked the deleted account. */
+  /** Null if the deleted account was not suspended. */
+  suspensionEndsAt: dateTimeSchema.nullable(),
+  /** Has a key for each user who had blocked the deleted account. */
+  blockExpiryByBlockerId: z.record(z.string(), dateTimeSchema),
+  /** Those keys, by which a blocker's erasure queries the record. */
   blockerIds: z.array(z.string()),
   usages: z.array(retainedUsageSchema),
   expiresAt: dateTimeSchema,
@@ -50,6 +53,7 @@ function findRestrictionsReference(
   return firestore.doc(`phoneRestrictions/${id}`);
 }
 
+/** An inherited restriction keeps its end date, so that a further deletion does not extend it. */
 async function collectRestrictions(
   { firestore }: AccountContext,
   deletion: DocumentSnapshot,
@@ -61,17 +65,32 @@ async function collectRestrictions(
       .get(),
     firestore.collection('rateLimits').where('userId', '==', deletion.id).get(),
   ]);
-  const isSuspended = deletion.get('wasSuspended') === true;
+  const defaultExpiry = new Date(
+    deletion.get('requestedAt').toMillis() + RESTRICTION_LIFETIME_MS,
+  );
+  const suspensionEndsAt: Date | null = deletion.get('wasSuspended')
+    ? (deletion.get('suspensionEndsAt')?.toDate() ?? defaultExpiry)
+    : null;
+  const blockExpiryByBlockerId: Record<string, Date> = Object.fromEntries(
+    blocks.docs
+      .filter(block => block.get('userId'))
+      .map(block => [
+        block.get('userId'),
+        block.get('expiresAt')?.toDate() ?? defaultExpiry,
+      ]),
+  );
   const usages = rateLimits.docs.flatMap(
     snapshot => retainedUsageSchema.safeParse(snapshot.data()).data ?? [],
   );
-  const expiryTimeMs =
-    isSuspended || !blocks.empty
-      ? deletion.get('requestedAt').toMillis() + RESTRICTION_LIFETIME_MS
-      : Math.max(0, ...usages.map(usage => usage.expiresAt.getTime()));
+  const expiryTimeMs = Math.max(
+    suspensionEndsAt?.getTime() ?? 0,
+    ...Object.values(blockExpiryByBlockerId).map(expiry => expiry.getTime()),
+    ...usages.map(usage => usage.expiresAt.getTime()),
+  );
   return {
-    isSuspended,
-    blockerIds: blocks.docs.flatMap(snapshot => snapshot.get('userId') ?? []),
+    suspensionEndsAt,
+    blockExpiryByBlockerId,
+    blockerIds: Object.keys(blockExpiryByBlockerId),
     usages,
     expiresAt: new Date(expiryTimeMs),
   };
@@ -119,8 +138,11 @@ export async function inheritPhoneRestrictions(
   if (!restrictions || restrictions.expiresAt <= context.now) {
     return newUser;
   }
-  const { isSuspended, blockerIds, usages, expiresAt } = restrictions;
-  for (const blockerId of blockerIds) {
+  const { suspensionEndsAt, blockExpiryByBlockerId, usages } = restrictions;
+  const activeBlocks = Object.entries(blockExpiryByBlockerId).filter(
+    ([, expiresAt]) => expiresAt > context.now,
+  );
+  for (const [blockerId, expiresAt] of activeBlocks) {
     const reference = getUserBlockReference(context, blockerId, newUser.id);
     const block: UserBlock = {
       id: reference.id,
@@ -141,7 +163,7 @@ export async function inheritPhoneRestrictions(
     );
   }
   batch.delete(snapshot.ref);
-  return isSuspended
-    ? { ...newUser, suspended: true, suspensionEndsAt: expiresAt }
+  return suspensionEndsAt && suspensionEndsAt > context.now
+    ? { ...newUser, suspended: true, suspensionEndsAt }
     : newUser;
 }

@@ -110,7 +110,10 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
     userField: 'blockerIds',
     userOperator: 'array-contains',
     eraseDocument: ({ ref }, _context, userId) =>
-      ref.update({ blockerIds: FieldValue.arrayRemove(userId) }),
+      ref.update({
+        blockerIds: FieldValue.arrayRemove(userId),
+        [`blockExpiryByBlockerId.${userId}`]: FieldValue.delete(),
+      }),
   },
   {
     collectionId: 'abuseReports',

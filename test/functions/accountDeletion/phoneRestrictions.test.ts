@@ -2,6 +2,7 @@ import { addHours } from 'date-fns';
 import { PRIVACY_POLICY } from '../../../domain/legal/privacyPolicy';
 import { COMPLAINT_QUOTA } from '../../../domain/quotas';
 import { completeAccountDeletions } from '../../../functions/src/accountDeletion/completeAccountDeletions';
+import { commitAccountDeletion } from '../../../functions/src/accountDeletion/deleteAccount';
 import { eraseAccountData } from '../../../functions/src/accountDeletion/eraseAccountData';
 import { findOrCreateUser } from '../../../functions/src/users/accounts';
 import { buildSubmission, seedComplaint } from '../../fixtures/complaints';
@@ -53,6 +54,14 @@ function deleteAccount(uid = 'citizen-a') {
 async function deleteAndErase(uid = 'citizen-a') {
   await deleteAccount(uid);
   await eraseAccountData(server.createContext(), { id: uid });
+}
+
+/** Creates the number's next account, and deletes it after `dayCount` days. */
+async function deleteNextAccount({ dayCount }) {
+  const { id } = await signInAgain();
+  const context = createContextAfter(dayCount);
+  await commitAccountDeletion(context, id);
+  await eraseAccountData(context, { id });
 }
 
 describe.each([
@@ -121,6 +130,24 @@ test('an inherited block expires with the record', async () => {
   ]);
 });
 
+test.each([
+  [89, 1],
+  [90, 0],
+])(
+  'despite a second deletion, a sign-in %i days after the first inherits %i blocks',
+  async (dayCount, blockCount) => {
+    await seedBlock();
+    await deleteAndErase();
+    // A new suspension makes the record outlast the block.
+    await suspendUser((await signInAgain()).id);
+    await deleteNextAccount({ dayCount: 80 });
+
+    await signInAgain({ dayCount });
+
+    expect(await server.readCollection('userBlocks')).toHaveLength(blockCount);
+  },
+);
+
 test("the blocker's own deletion removes them from the record", async () => {
   await seedBlock();
   await deleteAndErase();
@@ -128,7 +155,7 @@ test("the blocker's own deletion removes them from the record", async () => {
   await deleteAndErase('citizen-b');
 
   const records = await server.readCollection('phoneRestrictions');
-  expect(records.flatMap(record => record.blockerIds)).toEqual([]);
+  expect(JSON.stringify(records)).not.toContain('citizen-b');
 });
 
 describe('after a suspended account is deleted', () => {
@@ -161,11 +188,17 @@ describe('after a suspended account is deleted', () => {
     },
   );
 
-  test('a second deletion keeps the suspension', async () => {
-    await deleteAndErase((await signInAgain()).id);
+  test.each([
+    [89, true],
+    [90, false],
+  ])(
+    'despite a second deletion, a sign-in after %i days has suspended=%s',
+    async (dayCount, suspended) => {
+      await deleteNextAccount({ dayCount: 80 });
 
-    expect(await signInAgain()).toMatchObject({ suspended: true });
-  });
+      expect(await signInAgain({ dayCount })).toMatchObject({ suspended });
+    },
+  );
 
   test.each([
     [88, true],

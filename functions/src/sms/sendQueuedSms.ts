@@ -11,7 +11,10 @@ import {
 } from '../../../domain/sms/queuedSms';
 import { parseDocument } from '../database/documents';
 import { hasGrpcStatus, isWriteConflict } from '../database/optimisticWrites';
-import { JOB_PAGE_SIZE } from '../database/processQueryInPages';
+import {
+  JOB_PAGE_SIZE,
+  processEachDocument,
+} from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
 import {
   findPublicSettings,
@@ -106,6 +109,20 @@ function ignoreConcurrentChange(error: unknown): void {
   }
 }
 
+/** Needs no budget, so admins see these failures while the other messages wait. Skips a leased message. */
+function failExpiredMessages(context: ServerContext): Promise<void> {
+  const { firestore, now } = context;
+  return processEachDocument(
+    firestore.collection('queuedSms').where('sendBefore', '<=', now),
+    async snapshot => {
+      const message = parseDocument(pendingSmsSchema, snapshot);
+      if (message.nextAttemptAt <= now) {
+        await settleMessage(context, message, 'failed');
+      }
+    },
+  );
+}
+
 /** Sends the due messages, oldest first. Those beyond the day's budget stay pending. */
 export async function sendQueuedSms(context: ServerContext): Promise<void> {
   const timeoutSignal = AbortSignal.timeout(PAGE_START_TIMEOUT_MS);
@@ -123,9 +140,13 @@ export async function sendQueuedSms(context: ServerContext): Promise<void> {
 
   while (!timeoutSignal.aborted) {
     const { docs } = await dueQuery.get();
-    const remainingCount = budget.maxCount - (await readSentCount(budget));
-    if (docs.length === 0 || remainingCount <= 0) {
+    if (docs.length === 0) {
       return;
+    }
+    const remainingCount = budget.maxCount - (await readSentCount(budget));
+    if (remainingCount <= 0) {
+      await reportBudgetUse(context, budget);
+      return failExpiredMessages(context);
     }
     await pMap(
       docs.slice(0, remainingCount),

@@ -169,6 +169,31 @@ test('fails a message after two attempts without a confirmation', async () => {
   expect(await readStatuses()).toEqual(['failed']);
 });
 
+test('fails only the expired message while the budget is exhausted', async () => {
+  await setBudget(0);
+  await queueMessages([
+    { id: 'first', sendBefore: addMinutes(NOW, 1) },
+    { id: 'second' },
+  ]);
+
+  await runJob({ now: addMinutes(NOW, 1) });
+
+  expect(await readStatuses()).toEqual(['failed', 'pending']);
+});
+
+test('notifies the admin when a lowered budget delays a message', async () => {
+  await queueMessages([{}]);
+  await runJob();
+  await setBudget(1);
+  await queueMessages([{}]);
+
+  await runJob();
+
+  expect(await server.readCollection('notifications')).toMatchObject([
+    { userId: 'admin', kind: 'sms_budget_exhausted' },
+  ]);
+});
+
 describe('with more messages than the budget', () => {
   beforeEach(async () => {
     await setBudget(2);

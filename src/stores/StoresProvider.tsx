@@ -3,7 +3,6 @@ import { I18nextProvider } from 'react-i18next';
 import { useDependencies } from '../platform/DependenciesContext';
 import { createAppStores, restoreAppStores } from './appStores';
 import { observeNetwork } from './networkStore';
-import { observeSessionRevocation } from './observeSessionRevocation';
 import { observeSession } from './sessionLifecycle';
 import { StoresContext } from './StoresContext';
 
@@ -41,7 +40,6 @@ export default function StoresProvider({
     }
     const subscriptions = [
       observeSession(dependencies, stores),
-      observeSessionRevocation(dependencies, stores),
       stores.serverClockSync.startSync(),
       stores.draftQueue.startQueue(),
       stores.photoCache.startEviction(),

@@ -1,3 +1,4 @@
+import { isRefusal } from '../../domain/refusal';
 import type { User } from '../../domain/users/user';
 import type { AppDependencies } from '../platform/AppDependencies';
 import type { Unsubscribe } from '../platform/device';
@@ -96,6 +97,19 @@ export function observeSession(
     latestUser = null;
   }
 
+  /** The rules deny users their own profile only in a revoked session. */
+  function handleProfileError(error: unknown): void {
+    if (!isRefusal(error, 'permission-denied')) {
+      return reportError(error);
+    }
+    stopObservingUser();
+    closeSession(dependencies, stores);
+    flashMessageStore
+      .getState()
+      .showMessage('info', i18n.t('account.sessionRevoked'));
+    endAuthSession(firebase).catch(reportError);
+  }
+
   function handleAuthUid(uid: string | null): void {
     stopObservingUser();
     const sessionUser = sessionStore.getState().user;
@@ -116,7 +130,7 @@ export function observeSession(
               : eraseSession(dependencies, stores, uid);
           sessionChange.catch(reportError);
         },
-        reportError,
+        handleProfileError,
         reportError,
       );
     }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
@@ -99,6 +99,28 @@ test("an admin signs out an officer's devices", async () => {
 
   await screen.findByText('Every device of this account was signed out');
   expect(await canReadOwnProfile(officerDevice)).toBe(false);
+});
+
+test('an admin signs out a new device from its notification', async () => {
+  const officerDevice = await signInWithCode(OFFICER_PHONE);
+  await launchApp('admin');
+  await pressControls(/^Notifications/, /Sign-in on a new device/);
+
+  await pressControls('Sign out devices', 'Sign out devices');
+
+  await screen.findByText('Every device of this account was signed out');
+  expect(await canReadOwnProfile(officerDevice)).toBe(false);
+});
+
+test('a revocation shows one message', async () => {
+  const { firebase } = await launchApp('citizen-a');
+  await server.callFunction('admin', 'revokeSessions', { userId: 'citizen-a' });
+  await waitFor(() => expect(firebase.auth.currentUser).toBeNull());
+  await screen.findByText('Welcome to Jiwar');
+
+  await fireEvent.press(screen.getByText(REVOCATION_MESSAGE));
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 test('a revoked open app signs out and removes its staff data', async () => {

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import {
-  isolateLeftToRight,
-  isolateUserText,
-} from '../../../../domain/text/bidi';
+import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import type { User } from '../../../../domain/users/user';
 import AppButton from '../../../components/AppButton';
 import ButtonRow from '../../../components/ButtonRow';
@@ -21,6 +18,7 @@ import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { setStaffRole } from '../../../services/administrationService';
 import { setUserSuspended } from '../../../services/moderationService';
+import { formatAccountName } from './formatAccountName';
 import RevokeSessionsDialog from './RevokeSessionsDialog';
 
 export default function AccountCard({
@@ -35,9 +33,7 @@ export default function AccountCard({
   const isStaff = account.role !== 'citizen';
   const isOwnAccount = useSignedInUser().id === account.id;
   const phoneText = isolateLeftToRight(account.phone);
-  const name = account.displayName
-    ? isolateUserText(account.displayName)
-    : phoneText;
+  const name = formatAccountName(account);
 
   const actions = (
     <ButtonRow>
@@ -82,11 +78,7 @@ export default function AccountCard({
       {!isOwnAccount && (
         <ModalButton label={t('staff.signOutDevices')}>
           {closeModal => (
-            <RevokeSessionsDialog
-              userId={account.id}
-              name={name}
-              onClose={closeModal}
-            />
+            <RevokeSessionsDialog account={account} onClose={closeModal} />
           )}
         </ModalButton>
       )}

@@ -1,26 +1,28 @@
 import type { ReactNode } from 'react';
+import type { User } from '../../../../domain/users/user';
 import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
 import { useRequestId } from '../../../hooks/useRequestId';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { revokeSessions } from '../../../services/userService';
+import { formatAccountName } from './formatAccountName';
 
 interface RevokeSessionsDialogProps {
-  userId: string;
-  name: string;
+  account: User;
   onClose(): void;
 }
 
 export default function RevokeSessionsDialog({
-  userId,
-  name,
+  account,
   onClose,
 }: RevokeSessionsDialogProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const showMessage = useFlashMessage();
   const { getRequestId } = useRequestId();
+  const userId = account.id;
+  const name = formatAccountName(account);
 
   async function confirmRevocation(): Promise<void> {
     await revokeSessions(firebase, { userId, requestId: getRequestId(userId) });

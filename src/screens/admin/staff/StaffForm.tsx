@@ -2,15 +2,18 @@ import type { ReactNode } from 'react';
 import type { CallableRequest } from '../../../../domain/callableContract';
 import { setStaffRoleContract } from '../../../../domain/users/contracts';
 import type { User } from '../../../../domain/users/user';
+import ModalButton from '../../../components/dialogs/ModalButton';
 import ChoiceField from '../../../components/form/ChoiceField';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import TextField from '../../../components/form/TextField';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useEditForm } from '../../../hooks/useEditForm';
+import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { setStaffRole } from '../../../services/administrationService';
+import RevokeSessionsDialog from './RevokeSessionsDialog';
 
 type Assignment = CallableRequest<typeof setStaffRoleContract>;
 
@@ -29,6 +32,7 @@ export default function StaffForm({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
+  const adminId = useSignedInUser().id;
   const { form, baseDocument, precondition, conflict } = useEditForm(
     setStaffRoleContract.inputSchema,
     member,
@@ -76,6 +80,14 @@ export default function StaffForm({
       />
       {form.watch('role') === 'officer' && (
         <DepartmentField control={form.control} name="departmentId" />
+      )}
+      {/* The notification of a sign-in on a new device opens this form. */}
+      {member && member.id !== adminId && (
+        <ModalButton icon="log-out-outline" label={t('staff.signOutDevices')}>
+          {closeModal => (
+            <RevokeSessionsDialog account={member} onClose={closeModal} />
+          )}
+        </ModalButton>
       )}
     </FormScreenLayout>
   );

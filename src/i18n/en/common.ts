@@ -97,7 +97,7 @@ export const common = {
     unauthenticated: 'Your session has ended. Please sign in again.',
     'permission-denied': 'Your account is not allowed to do this.',
     'account-suspended':
-      'Your account is suspended. You can read, but not send or change anything.',
+      'Your account is suspended. You can still read, cancel a booking, delete a post and make a complaint private.',
     'invalid-input':
       'Some of the details are not valid. Check them and try again.',
     'not-found': 'This is no longer available.',

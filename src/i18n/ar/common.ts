@@ -80,7 +80,7 @@ export const common: ArabicTranslation<typeof english> = {
     unconfirmed: {
       title: 'ربما تم الإرسال',
       message:
-        'لم يصل تأكيد، والخروج لا يلغي الإرسال. للتأكد يمكن البقاء وإعادة المحاولة.',
+        'لم يصل تأكيد، والخروج لا يلغي الإرسال. وما لم يصل سيُفقد عند الخروج.',
       confirm: 'خروج',
       cancel: 'البقاء',
     },

@@ -77,7 +77,7 @@ export const common = {
     unconfirmed: {
       title: 'This may have been sent',
       message:
-        'No confirmation arrived, and leaving does not cancel what you sent. To be sure, stay and try again.',
+        'No confirmation arrived, and leaving does not cancel what you sent. Anything that did not arrive will be lost.',
       confirm: 'Leave',
       cancel: 'Stay',
     },

@@ -67,6 +67,9 @@ export const ADMIN_SCENARIOS: Scenario[] = [
     async run({ t, press, scrollToEnd, capture }) {
       await press(t('staff.title'));
       await capture('admin-staff-actions');
+      await press(t('staff.changeRole'));
+      await capture('admin-staff-member');
+      await press(t('common.goBack'));
       await press(t('staff.signOutDevices'));
       await capture('admin-staff-sign-out');
       await press(t('common.dismiss'));

@@ -4,7 +4,9 @@ export const CACHE_SCENARIOS: Scenario[] = [
   {
     name: 'unread-and-offline',
     uid: 'citizen-a',
-    async run({ t, press, evaluateFakes, capture }) {
+    async run({ t, page, press, evaluateFakes, capture }) {
+      // The button's label changes when the unread count arrives.
+      await page.getByLabel(new RegExp(`^${t('inbox.title')}.+`)).waitFor();
       await press(t('inbox.title'));
       await capture('unread-inbox');
       await press(t('common.goBack'));

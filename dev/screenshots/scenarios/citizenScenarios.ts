@@ -143,11 +143,13 @@ export const CITIZEN_SCENARIOS: Scenario[] = [
   {
     name: 'reopened-complaint',
     uid: 'citizen-b',
-    async run({ t, press, waitForText, scrollToEnd, capture }) {
+    async run({ t, page, press, capture }) {
       await press(t('tabs.complaints'));
       await press('حفرة عند مدخل سوق السيب');
-      await waitForText(t('complaints.proofOfFix'));
-      await scrollToEnd();
+      await page
+        .getByText(t('complaints.reopened'))
+        .last()
+        .scrollIntoViewIfNeeded();
       await capture('complaint-reopened');
     },
   },

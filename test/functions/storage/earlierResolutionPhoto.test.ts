@@ -2,8 +2,8 @@ import { DAY_MS } from '../../../domain/dateTime';
 import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
 import { deleteOrphanedUploads } from '../../../functions/src/storage/deleteOrphanedUploads';
 import { resolveMediaUrls } from '../../../functions/src/storage/resolveMediaUrls';
-import { seedReopenedComplaint } from '../../fixtures/reopenedComplaint';
 import { buildPhotoInput } from '../../fixtures/media';
+import { seedReopenedComplaint } from '../../fixtures/reopenedComplaint';
 import { JPEG_CONTENT } from './sampleContent';
 import { setUpTestStorage } from './setUpTestStorage';
 

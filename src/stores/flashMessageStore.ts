@@ -10,6 +10,7 @@ interface FlashMessageState {
   /** Ignores a `text` that is already in the queue. */
   showMessage(tone: FlashMessageTone, text: string): void;
   dismissMessage(): void;
+  clearMessages(): void;
   /** Returns a function that removes the inset. */
   addBottomInset(height: number): () => void;
 }
@@ -27,6 +28,7 @@ export function createFlashMessageStore(): FlashMessageStore {
       }
     },
     dismissMessage: () => set({ messages: get().messages.slice(1) }),
+    clearMessages: () => set({ messages: [] }),
     addBottomInset(height) {
       set({ bottomInset: get().bottomInset + height });
       return () => set({ bottomInset: get().bottomInset - height });

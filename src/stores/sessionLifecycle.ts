@@ -27,6 +27,7 @@ function closeSession(
     // It holds what the same person searched for and opened before signing in.
     stores.cacheStore.getState().removeScope(GUEST_CACHE_SCOPE);
     stores.photoCache.clearPhotos();
+    stores.flashMessageStore.getState().clearMessages();
     fileSystem.deleteAllTemporaryFiles().catch(stores.reportError);
     localNotifications.cancelAllAlerts().catch(stores.reportError);
   }
@@ -113,13 +114,13 @@ export function observeSession(
   function handleAuthUid(uid: string | null): void {
     stopObservingUser();
     const sessionUser = sessionStore.getState().user;
+    if (sessionUser?.id !== uid) {
+      closeSession(dependencies, stores);
+    }
     if (sessionUser && uid === null) {
       flashMessageStore
         .getState()
         .showMessage('info', i18n.t('refusals.unauthenticated'));
-    }
-    if (sessionUser?.id !== uid) {
-      closeSession(dependencies, stores);
     }
     if (uid !== null) {
       unsubscribeFromUser = createUserSource(firebase, uid).subscribe(

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 import { signInAsTestAccount } from '../../../dev/emulators/signInAsTestAccount';
 import { findStorageKeys } from '../../fixtures/complaintScreens';
+import { storeDraft } from '../../fixtures/drafts';
 import {
   fillFields,
   findControl,
@@ -14,7 +15,7 @@ import { setUpTestApp } from '../../fixtures/testApp';
 
 const SEARCH_TEXT = 'insulin';
 
-const { server, launchApp } = setUpTestApp();
+const { server, createDevice, launchApp } = setUpTestApp();
 
 async function searchPosts(device) {
   await pressControls('Lost & found');
@@ -78,4 +79,15 @@ test('an expired session closes the public screens that it opened', async () => 
 
   await findControl('Lost & found', { selected: true });
   expect(screen.queryByLabelText('Go back')).toBeNull();
+});
+
+test("a sign-out removes the previous user's flash messages", async () => {
+  const device = createDevice();
+  await storeDraft(device, { isQueued: true });
+  await launchApp('citizen-a', device);
+  await screen.findByText(/^Your complaint was sent/);
+
+  await act(() => signOut(device.firebase.auth));
+
+  expect(screen.queryByText(/^Your complaint was sent/)).toBeNull();
 });

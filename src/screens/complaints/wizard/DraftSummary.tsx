@@ -19,7 +19,12 @@ export default function DraftSummary({ draft }: DraftSummaryProps): ReactNode {
       <Panel color="background">
         <LabelledValue
           label={t('common.department')}
-          value={`${getDepartmentName(draft.departmentId)} · ${getCategoryName(draft.categoryId)}`}
+          value={[
+            getDepartmentName(draft.departmentId),
+            getCategoryName(draft.categoryId),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
         />
         <LabelledValue label={t('complaints.titleLabel')} value={draft.title} />
         <LabelledValue

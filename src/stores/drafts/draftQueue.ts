@@ -200,8 +200,14 @@ export function createDraftQueue({
       appState => appState === 'active' && replayQueue(),
     );
     const unsubscribeFromNetwork = networkStore.subscribe(
-      (state, previous) =>
-        state.isOnline && !previous.isOnline && replayQueue(),
+      ({ isOnline }, previous) => {
+        if (!isOnline) {
+          // An upload would otherwise show as running until its stall timeout.
+          draftFileManager.cancelUploads();
+        } else if (!previous.isOnline) {
+          replayQueue();
+        }
+      },
     );
     const unsubscribeFromSession = sessionStore.subscribe(
       ({ user }, previous) =>

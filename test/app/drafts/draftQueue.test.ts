@@ -166,6 +166,19 @@ test('a stalled upload does not hold back another draft', async () => {
   expect(listDrafts()).toMatchObject([{ id: stalledDraftId }]);
 });
 
+test('a lost connection ends the attempt of a stalled upload', async () => {
+  phone.mediaStore.setUploadMode('stall');
+  appProcess.draftQueue.enqueueDraft(
+    await appProcess.createDraft({ photoCount: 1 }),
+  );
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  phone.networkStore.setState({ isOnline: false });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(appProcess.draftStore.getState().sendingDraftIds).toEqual([]);
+});
+
 describe('after a server error', () => {
   const serverError = new ServerError('callableName=submitComplaint failed');
 

@@ -22,6 +22,7 @@ import {
   getComplaintReference,
   requireComplaintActor,
 } from './complaintAccess';
+import { copyResolutionToEvent } from './copyResolutionToEvent';
 
 type Input = CallableInput<typeof changeComplaintStatusContract>;
 
@@ -110,8 +111,8 @@ function matchesSavedTransition(
   input: Input,
 ): boolean {
   const hasSameResolution =
-    complaint.resolutionNote === input.resolutionNote &&
-    complaint.resolutionPhoto?.url === input.resolutionPhoto?.url;
+    eventSnapshot.get('resolutionNote') === input.resolutionNote &&
+    eventSnapshot.get('resolutionPhoto')?.url === input.resolutionPhoto?.url;
   return (
     eventSnapshot.get('text') === input.text &&
     (input.toStatus !== 'resolved' || hasSameResolution) &&
@@ -145,6 +146,10 @@ async function writeTransition(
     input,
   );
   const isReopening = transition.name === 'reopen';
+  if (isReopening) {
+    // The owner can reopen before `npm run migrate` reaches this complaint.
+    await copyResolutionToEvent(transaction, complaintSnapshot);
+  }
   await changeComplaint(context, transaction, complaint, {
     ...buildStatusChange(
       context.caller,

@@ -1,3 +1,4 @@
+import { copyResolutionToEvent } from '../complaints/copyResolutionToEvent';
 import type { Migration } from './migration';
 
 export const copyResolutionsToEvents: Migration = {
@@ -5,22 +6,7 @@ export const copyResolutionsToEvents: Migration = {
   description: "Copy each complaint's resolution note and photo to its event",
   collectionId: 'complaints',
   async computeFields(snapshot, transaction) {
-    const resolutionNote: unknown = snapshot.get('resolutionNote');
-    const resolutionPhoto: unknown = snapshot.get('resolutionPhoto');
-    if (!resolutionNote && !resolutionPhoto) {
-      return {};
-    }
-    const events = await transaction.get(
-      snapshot.ref
-        .collection('events')
-        .where('createdAt', '==', snapshot.get('resolvedAt')),
-    );
-    const event = events.docs.find(
-      candidate => candidate.get('toStatus') === 'resolved',
-    );
-    if (event) {
-      transaction.update(event.ref, { resolutionNote, resolutionPhoto });
-    }
+    await copyResolutionToEvent(transaction, snapshot);
     return {};
   },
 };

@@ -10,6 +10,7 @@ import {
   findField,
   pressControls,
 } from '../fixtures/interactions';
+import { buildPostInput, seedPost } from '../fixtures/lostFound';
 import { buildPhotoInput } from '../fixtures/media';
 import { setUpTestApp } from '../fixtures/testApp';
 
@@ -198,3 +199,26 @@ describe('an announcement', () => {
     ]);
   });
 });
+
+test.each([
+  [0, /what you entered as new\.$/],
+  [1, /1 photo was removed with it and must be attached again\.$/],
+  [2, /2 photos were removed with it and must be attached again\.$/],
+])(
+  'the conflict of a deleted post counts its %i stored photos',
+  async (photoCount, expectedText) => {
+    const { postId } = await seedPost(server, {
+      attachments: Array.from({ length: photoCount }, () => buildPhotoInput()),
+    });
+    await launchApp('citizen-a');
+    await pressControls('More', 'My posts', buildPostInput().title, 'Edit');
+    await findControl('Save');
+
+    await act(() =>
+      server.callFunction('citizen-a', 'deleteLostFoundPost', { postId }),
+    );
+
+    await findControl('Continue as new');
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);

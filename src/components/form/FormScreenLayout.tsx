@@ -68,12 +68,20 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
     return <RestrictedScreen title={title} restrictionText={restrictionText} />;
   }
 
+  function describeConflict({ cause }: EditConflict): string {
+    const message = t(`editConflict.${cause}.message`);
+    const count = photoUploads?.storedPhotos.length ?? 0;
+    return cause === 'deleted' && count > 0
+      ? `${message} ${t('editConflict.deletedPhotos', { count })}`
+      : message;
+  }
+
   const footer = (
     <>
       {conflict ? (
         <InlineNotice
           tone="danger"
-          text={t(`editConflict.${conflict.cause}.message`)}
+          text={describeConflict(conflict)}
           actions={[
             {
               label: t(`editConflict.${conflict.cause}.action`),

@@ -11,6 +11,12 @@ export const editConflict: ArabicTranslation<typeof english> = {
     message: 'أُزيل هذا المحتوى أثناء تعديلك له. يمكنك إضافة ما أدخلته من جديد.',
     action: 'المتابعة لإضافته من جديد',
   },
+  deletedPhotos_zero: 'لم تُحذف معه أي صورة.',
+  deletedPhotos_one: 'حُذفت معه صورة واحدة، ويلزم إرفاقها مرة أخرى.',
+  deletedPhotos_two: 'حُذفت معه صورتان، ويلزم إرفاقهما مرة أخرى.',
+  deletedPhotos_few: 'حُذفت معه {{count}} صور، ويلزم إرفاقها مرة أخرى.',
+  deletedPhotos_many: 'حُذفت معه {{count}} صورة، ويلزم إرفاقها مرة أخرى.',
+  deletedPhotos_other: 'حُذفت معه {{count}} صورة، ويلزم إرفاقها مرة أخرى.',
   fieldChanged:
     'عدّل شخص آخر هذا الحقل أيضًا. عند الحفظ يحل ما أدخلته محل تعديله.',
   refusals: {

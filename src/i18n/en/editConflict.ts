@@ -9,6 +9,10 @@ export const editConflict = {
       'This was removed while you were editing. You can add what you entered as new.',
     action: 'Continue as new',
   },
+  deletedPhotos_one:
+    '{{count}} photo was removed with it and must be attached again.',
+  deletedPhotos_other:
+    '{{count}} photos were removed with it and must be attached again.',
   fieldChanged: 'Someone else changed this too. Saving replaces their version.',
   refusals: {
     'edit-conflict':

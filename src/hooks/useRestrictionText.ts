@@ -17,7 +17,7 @@ export function useSuspensionText(): string | null {
 }
 
 /** Returns null while the usage is unknown, so that a slow connection delays no form. */
-function useQuotaText(quota?: RateLimit): string | null {
+export function useQuotaText(quota?: RateLimit): string | null {
   const { firebase } = useDependencies();
   const { describeRefusal } = useErrorText();
   const user = useOptionalUser();

@@ -1,5 +1,9 @@
 import { randomInt } from 'node:crypto';
-import { COMPLAINT_QUOTA, TICKET_QUOTA } from '../../../domain/quotas';
+import {
+  COMPLAINT_QUOTA,
+  COMPLAINT_SUPPORT_QUOTA,
+  TICKET_QUOTA,
+} from '../../../domain/quotas';
 import type { User } from '../../../domain/users/user';
 import { getUsageReference } from '../../../functions/src/rateLimits/rateLimit';
 import { DEMO_PROJECT_ID } from '../../emulators/emulatorConfig';
@@ -20,7 +24,11 @@ async function seedCitizenWithSpentQuotas(): Promise<User> {
   } as const;
   await seedAccount(context, account);
   const caller = buildUser(account);
-  for (const quota of [COMPLAINT_QUOTA, TICKET_QUOTA]) {
+  for (const quota of [
+    COMPLAINT_QUOTA,
+    COMPLAINT_SUPPORT_QUOTA,
+    TICKET_QUOTA,
+  ]) {
     await getUsageReference({ ...context, caller }, quota).set({
       userId: caller.id,
       limitName: quota.name,
@@ -78,6 +86,10 @@ export const REFUSAL_SCENARIOS: Scenario[] = [
       await waitForText(t('wizard.categoryHeading'));
       await capture('refusal-double-tap');
       await press(t('common.goBack'));
+      await press(t('tabs.complaints'));
+      await press(t('complaints.section.public'));
+      await waitForText(/50 (times|تأييدًا)/);
+      await capture('refusal-complaint-support-quota');
       await press(t('tabs.more'));
       await press(t('supportTickets.title'));
       await press(t('supportTickets.newTicket'));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
 import type { PublicComplaint } from '../../../domain/complaints/publicComplaint';
 import AppButton from '../../components/AppButton';
@@ -14,6 +14,7 @@ import {
   createComplaintSupportSource,
   setComplaintSupport,
 } from '../../services/publicComplaintService';
+import { ComplaintSupportQuotaContext } from './ComplaintSupportQuotaProvider';
 import { useIsOwnComplaint } from './useIsOwnComplaint';
 
 interface ComplaintSupportToggleProps {
@@ -35,6 +36,10 @@ export default function ComplaintSupportToggle({
       : null,
   ).value;
   const hasComplaintSupport = complaintSupports?.length === 1;
+  const canToggle = isOpen && !isOwn && !user?.suspended;
+  const quotaText = useContext(ComplaintSupportQuotaContext);
+  // Removing support does not count against the quota.
+  const isOverQuota = canToggle && !hasComplaintSupport && quotaText !== null;
   const toggleComplaintSupportAction = useServerAction(() =>
     setComplaintSupport(firebase, {
       complaintId: complaint.id,
@@ -43,36 +48,43 @@ export default function ComplaintSupportToggle({
   );
 
   return (
-    <Row isJustified isWrapping>
-      <Column>
-        <AppText variant="label">
-          {t('complaints.supporterCount', { count: complaint.supportCount })}
-        </AppText>
-        {isOwn && (
-          <AppText variant="secondary">{t('publicComplaints.yours')}</AppText>
-        )}
-        {!isOpen && (
-          <AppText variant="secondary">{t('publicComplaints.notOpen')}</AppText>
-        )}
-        {isOpen && user?.suspended && (
-          <AppText variant="secondary">{t('moderation.wasSuspended')}</AppText>
-        )}
-      </Column>
-      <AppButton
-        isCompact
-        variant={hasComplaintSupport ? 'primary' : 'secondary'}
-        icon={hasComplaintSupport ? 'thumbs-up' : 'thumbs-up-outline'}
-        label={t(
-          hasComplaintSupport
-            ? 'publicComplaints.removeSupport'
-            : 'publicComplaints.support',
-        )}
-        isDisabled={isOwn || !isOpen || user?.suspended}
-        isPending={toggleComplaintSupportAction.isPending}
-        onPress={() =>
-          requireSignIn(() => toggleComplaintSupportAction.execute())
-        }
-      />
-    </Row>
+    <Column gap="xs">
+      <Row isJustified isWrapping>
+        <Column>
+          <AppText variant="label">
+            {t('complaints.supporterCount', { count: complaint.supportCount })}
+          </AppText>
+          {isOwn && (
+            <AppText variant="secondary">{t('publicComplaints.yours')}</AppText>
+          )}
+          {!isOpen && (
+            <AppText variant="secondary">
+              {t('publicComplaints.notOpen')}
+            </AppText>
+          )}
+          {isOpen && user?.suspended && (
+            <AppText variant="secondary">
+              {t('moderation.wasSuspended')}
+            </AppText>
+          )}
+        </Column>
+        <AppButton
+          isCompact
+          variant={hasComplaintSupport ? 'primary' : 'secondary'}
+          icon={hasComplaintSupport ? 'thumbs-up' : 'thumbs-up-outline'}
+          label={t(
+            hasComplaintSupport
+              ? 'publicComplaints.removeSupport'
+              : 'publicComplaints.support',
+          )}
+          isDisabled={!canToggle || isOverQuota}
+          isPending={toggleComplaintSupportAction.isPending}
+          onPress={() =>
+            requireSignIn(() => toggleComplaintSupportAction.execute())
+          }
+        />
+      </Row>
+      {isOverQuota && <AppText variant="secondary">{quotaText}</AppText>}
+    </Column>
   );
 }

@@ -13,6 +13,7 @@ import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createPublicComplaintSource } from '../../services/publicComplaintService';
+import ComplaintSupportQuotaProvider from './ComplaintSupportQuotaProvider';
 import ComplaintSupportToggle from './ComplaintSupportToggle';
 import { useCacheRevalidation } from './useCacheRevalidation';
 
@@ -43,7 +44,9 @@ export default function PublicComplaintScreen({
       }
       footer={
         remoteComplaint.value && (
-          <ComplaintSupportToggle complaint={remoteComplaint.value} />
+          <ComplaintSupportQuotaProvider>
+            <ComplaintSupportToggle complaint={remoteComplaint.value} />
+          </ComplaintSupportQuotaProvider>
         )
       }
     >

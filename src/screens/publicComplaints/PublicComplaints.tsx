@@ -16,6 +16,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../i18n/useLocale';
 import type { MapRegion } from '../../platform/views';
 import type { PublicComplaintFilter } from '../../services/publicComplaintService';
+import ComplaintSupportQuotaProvider from './ComplaintSupportQuotaProvider';
 import NearbyComplaintList from './NearbyComplaintList';
 import PublicComplaintList from './PublicComplaintList';
 import PublicComplaintMap from './PublicComplaintMap';
@@ -122,7 +123,9 @@ export default function PublicComplaints({
           <InlineNotice text={t('publicComplaints.usingMapCentre')} />
         </ListHeader>
       )}
-      {renderResults()}
+      <ComplaintSupportQuotaProvider>
+        {renderResults()}
+      </ComplaintSupportQuotaProvider>
     </>
   );
 }

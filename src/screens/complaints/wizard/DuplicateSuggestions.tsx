@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { COMPLAINT_SUPPORT_QUOTA } from '../../../../domain/quotas';
 import AppText from '../../../components/AppText';
 import ModalButton from '../../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
+import InlineNotice from '../../../components/feedback/InlineNotice';
 import SectionHeading from '../../../components/SectionHeading';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useReplaceScreen } from '../../../hooks/useReplaceScreen';
+import { useQuotaText } from '../../../hooks/useRestrictionText';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createDuplicateComplaintsSource } from '../../../services/nearbyComplaintService';
@@ -39,6 +42,9 @@ export default function DuplicateSuggestions({
         ? createOwnPublicComplaintsSource(firebase, draft.userId)
         : null,
     ).value ?? [];
+  const quotaText = useQuotaText(
+    duplicates.length > 0 ? COMPLAINT_SUPPORT_QUOTA : undefined,
+  );
 
   async function supportDuplicateComplaint(complaintId: string): Promise<void> {
     await setComplaintSupport(firebase, {
@@ -54,7 +60,11 @@ export default function DuplicateSuggestions({
       return <AppText variant="label">{t('publicComplaints.yours')}</AppText>;
     }
     return (
-      <ModalButton icon="thumbs-up-outline" label={t('wizard.supportInstead')}>
+      <ModalButton
+        icon="thumbs-up-outline"
+        label={t('wizard.supportInstead')}
+        isDisabled={quotaText !== null}
+      >
         {closeModal => (
           <ServerActionDialog
             title={t('wizard.supportInstead')}
@@ -72,6 +82,7 @@ export default function DuplicateSuggestions({
     duplicates.length > 0 && (
       <>
         <SectionHeading title={t('wizard.duplicatesHeading')} />
+        {quotaText !== null && <InlineNotice text={quotaText} />}
         {duplicates.slice(0, MAX_SUGGESTION_COUNT).map(complaint => (
           <PublicComplaintCard
             key={complaint.id}

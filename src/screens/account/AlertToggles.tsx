@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { NotificationTopic } from '../../../domain/notifications/notificationPreferences';
 import type { Role } from '../../../domain/users/user';
 import { useSignedInUser } from '../../hooks/useSession';
+import { useBookedAppointments } from '../../hooks/useUpcomingAppointments';
 import AlertToggle from './AlertToggle';
 
 const TOPICS_BY_ROLE: Record<Role, NotificationTopic[]> = {
@@ -11,7 +12,11 @@ const TOPICS_BY_ROLE: Record<Role, NotificationTopic[]> = {
 };
 
 export default function AlertToggles(): ReactNode {
-  return TOPICS_BY_ROLE[useSignedInUser().role].map(topic => (
-    <AlertToggle key={topic} topic={topic} />
-  ));
+  const topics = new Set(TOPICS_BY_ROLE[useSignedInUser().role]);
+  const appointments = useBookedAppointments().value ?? [];
+  // A staff member keeps the bookings that they made as a citizen.
+  if (appointments.length > 0) {
+    topics.add('appointments');
+  }
+  return [...topics].map(topic => <AlertToggle key={topic} topic={topic} />);
 }

@@ -114,3 +114,18 @@ describe("an officer's own complaint", () => {
     });
   });
 });
+
+test('a citizen who became an officer turns off the reminder of their booking', async () => {
+  await (await seedOffice(server)).seedBooking();
+  await promoteOwner();
+  const { localNotifications } = await launchApp('citizen-a');
+  await waitFor(async () =>
+    expect(await localNotifications.listScheduledAlertIds()).toHaveLength(1),
+  );
+
+  await pressControls('More', 'Appointment alerts');
+
+  await waitFor(async () =>
+    expect(await localNotifications.listScheduledAlertIds()).toEqual([]),
+  );
+});

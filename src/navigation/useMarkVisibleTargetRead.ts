@@ -12,6 +12,7 @@ import {
 } from '../services/notificationService';
 import { useStores } from '../stores/StoresContext';
 import { getRouteTarget, type AppRoute } from './getRouteTarget';
+import { useOfflineViews } from './useOfflineViews';
 
 function useTopRoute(): AppRoute | undefined {
   const navigation = useNavigation();
@@ -33,7 +34,8 @@ export function useMarkVisibleTargetRead(): void {
   const isOnline = useIsOnline();
   const isInBackground = useIsInBackground();
   const route = useTopRoute();
-  const { targetType, targetId } = (route && getRouteTarget(route)) ?? {};
+  const target = route && !isInBackground ? getRouteTarget(route) : null;
+  const { targetType, targetId } = target ?? {};
   const unreadNotifications =
     useRemoteValue(
       userId ? createUnreadNotificationsSource(firebase, userId) : null,
@@ -44,8 +46,9 @@ export function useMarkVisibleTargetRead(): void {
     unreadNotifications.some(
       notification => notification.targetId === targetId,
     );
-  const isActive = canHaveUnread && isOnline && !isInBackground;
+  const isActive = canHaveUnread && isOnline;
 
+  useOfflineViews(target);
   useEffect(
     () =>
       isActive && userId && targetType && targetId

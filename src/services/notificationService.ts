@@ -26,7 +26,9 @@ import type { FirebaseClients } from '../platform/AppDependencies';
 import type { Unsubscribe } from '../platform/device';
 import { createCallableClient } from './createCallableClient';
 import { awaitResponse, classifyFirebaseError } from './errors';
+import type { ParseErrorHandler } from './parseError';
 import { findDocumentOrigin } from './sources/documentOrigin';
+import { fetchItems } from './sources/fetchQuery';
 import {
   compareByTime,
   createListSource,
@@ -65,6 +67,33 @@ function queryUnreadNotifications(
     queryNotifications(firebase, userId),
     where('read', '==', false),
     limit(maxCount),
+  );
+}
+
+function queryUnreadByTargetId(
+  firebase: FirebaseClients,
+  userId: string,
+  targetId: string,
+): Query {
+  return query(
+    queryUnreadNotifications(firebase, userId, MARK_READ_BATCH_SIZE),
+    where('targetId', '==', targetId),
+  );
+}
+
+export async function fetchUnreadNotifications(
+  firebase: FirebaseClients,
+  userId: string,
+  { targetType, targetId }: NotificationTarget,
+  onParseError: ParseErrorHandler,
+): Promise<InboxNotification[]> {
+  const notifications = await fetchItems(
+    queryUnreadByTargetId(firebase, userId, targetId),
+    inboxNotificationSchema,
+    onParseError,
+  );
+  return notifications.filter(
+    notification => notification.targetType === targetType,
   );
 }
 
@@ -128,10 +157,7 @@ export function keepTargetRead(
   // The SDK reverts a refused write, and marking it again would be an infinite loop.
   const markedIds = new Set<string>();
   return onSnapshot(
-    query(
-      queryUnreadNotifications(firebase, userId, MARK_READ_BATCH_SIZE),
-      where('targetId', '==', targetId),
-    ),
+    queryUnreadByTargetId(firebase, userId, targetId),
     ({ docs }) => {
       const snapshots = docs.filter(
         snapshot =>

@@ -10,6 +10,7 @@ import type { ListItemProps } from '../../components/list/PagedList';
 import type { ChipAppearance } from '../../components/StatusChip';
 import UnreadRow from '../../components/UnreadRow';
 import UserText from '../../components/UserText';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
@@ -39,6 +40,7 @@ export default function InboxRow({
   const { language } = useLocale();
   const { firebase } = useDependencies();
   const { reportError } = useStores();
+  const isOnline = useIsOnline();
   const openTarget = useOpenTarget();
   const { id, kind, parameters, read, targetType } = notification;
   const targetTitle = useTargetTitle(notification);
@@ -49,7 +51,8 @@ export default function InboxRow({
       : notification;
 
   function openNotification(): void {
-    if (!read) {
+    // Offline, `useOfflineViews` decides, because a queued write would also cover later follow-ups.
+    if (!read && isOnline) {
       markNotificationRead(firebase, id).catch(reportError);
     }
     openTarget(notification);

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { changeAppState } from '../../fixtures/changeAppState';
 import {
   fillFields,
   findControl,
@@ -31,15 +32,6 @@ async function openThreadAs(uid, threadId) {
 function waitForPushToken(uid) {
   return waitFor(async () =>
     expect((await server.readDocument(`users/${uid}`)).pushToken).toBeTruthy(),
-  );
-}
-
-/** React Native's Jest preset records the listeners of `AppState`. */
-function changeAppState(appState) {
-  return act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(appState),
-    ),
   );
 }
 

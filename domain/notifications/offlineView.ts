@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
+import {
+  notificationTargetSchema,
+  type InboxNotification,
+} from './notification';
+
+export const viewedDocumentSchema = z
+  .object({
+    updatedAt: dateTimeSchema,
+    status: z.string(),
+    hidden: z.boolean(),
+  })
+  .partial();
+
+/** The state of a target that its screen showed from the cache. Times are by the server's clock. */
+export const offlineViewSchema = notificationTargetSchema.extend({
+  viewedAtMs: z.number(),
+  /** Empty when no copy was cached. */
+  document: viewedDocumentSchema,
+  /** Of the cached messages or timeline events. 0 when there were none. */
+  newestMessageAtMs: z.number(),
+});
+
+export type OfflineView = z.infer<typeof offlineViewSchema>;
+
+/** A cached copy can be older than a notification that preceded the view. */
+function isChangeShown(
+  { viewedAtMs, document, newestMessageAtMs }: OfflineView,
+  { kind, createdAt }: InboxNotification,
+): boolean {
+  const isBeforeView = createdAt.getTime() <= viewedAtMs;
+  switch (kind) {
+    case 'complaint_replied':
+    case 'lost_found_message':
+    case 'support_ticket_opened':
+    case 'support_ticket_replied':
+      return createdAt.getTime() <= newestMessageAtMs;
+    // These report no change to their target.
+    case 'appointment_reminder':
+    case 'sms_budget_low':
+    case 'sms_budget_exhausted':
+    case 'staff_signed_in':
+      return isBeforeView;
+    // These two changes set no `updatedAt`.
+    case 'complaint_hidden':
+      return isBeforeView && document.hidden === true;
+    case 'supported_complaint_resolved':
+      return isBeforeView && document.status === 'resolved';
+    default:
+      return (
+        document.updatedAt !== undefined && createdAt <= document.updatedAt
+      );
+  }
+}
+
+/**
+ * Selects from the unread `notifications` of the view's target. A follow-up message adds no
+ * notification while one is unread, so the newest one stays unread for a follow-up that was not shown.
+ */
+export function selectSeenNotifications(
+  view: OfflineView,
+  notifications: InboxNotification[],
+  newestMessageAtMs: number,
+): InboxNotification[] {
+  const notifiedAtMs = Math.max(
+    ...notifications.map(({ createdAt }) => createdAt.getTime()),
+  );
+  const hasUnseenFollowUp =
+    newestMessageAtMs > Math.max(view.newestMessageAtMs, notifiedAtMs);
+  return notifications.filter(
+    notification =>
+      isChangeShown(view, notification) &&
+      (!hasUnseenFollowUp || notification.createdAt.getTime() < notifiedAtMs),
+  );
+}

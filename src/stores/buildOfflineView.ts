@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import type {
+  NotificationTarget,
+  NotificationTargetType,
+} from '../../domain/notifications/notification';
+import {
+  viewedDocumentSchema,
+  type OfflineView,
+} from '../../domain/notifications/offlineView';
+import type { FirebaseClients } from '../platform/AppDependencies';
+import {
+  datedItemSchema,
+  findMessageSource,
+} from '../services/offlineViewService';
+import type { ParseErrorHandler } from '../services/parseError';
+import { findNewestCopy } from '../services/sources/documentCopies';
+import { getServerTime } from '../utils/serverClock';
+import type { CacheStore } from './cacheStore';
+
+const COLLECTION_ID_BY_TARGET_TYPE: Partial<
+  Record<NotificationTargetType, string>
+> = {
+  complaint: 'complaints',
+  publicComplaint: 'publicComplaints',
+  appointment: 'appointments',
+  lostFoundPost: 'lostFoundPosts',
+  supportTicket: 'supportTickets',
+};
+
+const datedListSchema = z.object({ items: z.array(datedItemSchema) });
+
+/** Describes the cached data that the screen of `target` shows. */
+export function buildOfflineView(
+  firebase: FirebaseClients,
+  cacheStore: CacheStore,
+  userId: string,
+  target: NotificationTarget,
+  onParseError: ParseErrorHandler,
+): OfflineView {
+  const { listValues, readValue } = cacheStore.getState();
+  const collectionId = COLLECTION_ID_BY_TARGET_TYPE[target.targetType];
+  const copy =
+    collectionId &&
+    findNewestCopy(listValues(userId, collectionId), target.targetId);
+  const messageSource = findMessageSource(firebase, target);
+  const messages =
+    messageSource &&
+    readValue(userId, messageSource.cacheKey, datedListSchema, onParseError);
+  return {
+    ...target,
+    viewedAtMs: getServerTime().getTime(),
+    document: viewedDocumentSchema.safeParse(copy).data ?? {},
+    newestMessageAtMs: messages?.items[0]?.createdAt.getTime() ?? 0,
+  };
+}

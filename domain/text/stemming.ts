@@ -17,6 +17,8 @@ const LEADING_PARTICLES = [
 ];
 
 const POSSESSIVE = '(?:ي|نا|ك|كم|ه|ها|هم|هن|هما)';
+/** Omits «ه», which is also the feminine ending: «محافظة» is not a plural of «محفظة». */
+const OPTIONAL_POSSESSIVE = `(?!ه$)${POSSESSIVE}?`;
 
 const SUFFIX_RULES: [pattern: RegExp, replacement: string][] = [
   // A possessive, or the feminine ending: «جوازي», «محفظة».
@@ -35,11 +37,11 @@ const SUFFIX_RULES: [pattern: RegExp, replacement: string][] = [
   [/^(.{3})ا$/, 'ا$1'],
   // The accusative, or alef typed for another final letter: «هاتفًا», «نزوا».
   [/^(.{3,})ا$/, '$1'],
-  // The regular broken plurals: «مفاتيح», «حقائب», «خواتم», «محافظ».
-  [/^(.{2})ا(.)ي(.)$/, '$1$2ا$3'],
-  [/^(.{2})اي([^هي])$/, '$1ي$2'],
-  [/^(.)وا(.[^هي])$/, '$1ا$2'],
-  [/^(م.)ا(.[^هي])$/, '$1$2'],
+  // The regular broken plurals, with or without a possessive: «مفاتيحي», «حقائب», «خواتم», «محافظ».
+  [new RegExp(`^(.{2})ا(.)ي(.)${OPTIONAL_POSSESSIVE}$`), '$1$2ا$3'],
+  [new RegExp(`^(.{2})اي([^هي])${OPTIONAL_POSSESSIVE}$`), '$1ي$2'],
+  [new RegExp(`^(.)وا(.[^هي])${OPTIONAL_POSSESSIVE}$`), '$1ا$2'],
+  [new RegExp(`^(م.)ا(.[^هي])${OPTIONAL_POSSESSIVE}$`), '$1$2'],
   // English plurals.
   [/^(.{2,}[^s])s$/, '$1'],
   [/^(.+(?:ch|sh|s|x))es$/, '$1'],

@@ -66,25 +66,27 @@ export default function AppointmentDetailScreen({
                 })}
               />
             )}
-            <Panel color="surfaceInverse">
-              <Column>
-                <AppText
-                  variant="label"
-                  color="textInverseSecondary"
-                  isCentered
-                >
-                  {t('appointments.code')}
-                </AppText>
-                <AppText
-                  variant="display"
-                  color="primary"
-                  isCentered
-                  selectable
-                >
-                  {isolateLeftToRight(appointment.code)}
-                </AppText>
-              </Column>
-            </Panel>
+            {appointment.status !== 'cancelled' && (
+              <Panel color="surfaceInverse">
+                <Column>
+                  <AppText
+                    variant="label"
+                    color="textInverseSecondary"
+                    isCentered
+                  >
+                    {t('appointments.code')}
+                  </AppText>
+                  <AppText
+                    variant="display"
+                    color="primary"
+                    isCentered
+                    selectable
+                  >
+                    {isolateLeftToRight(appointment.code)}
+                  </AppText>
+                </Column>
+              </Panel>
+            )}
             <Panel color="background">
               <LabelledValue
                 label={t('appointments.date')}

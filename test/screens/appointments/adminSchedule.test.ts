@@ -145,7 +145,7 @@ describe('closures', () => {
     expect(await readAppointmentStatuses(server)).toEqual(['booked']);
   });
 
-  test("the owner's notification opens the cancelled appointment with the reason", async () => {
+  test("the owner's notification opens the cancelled appointment with the reason and no code", async () => {
     await confirmClosure();
 
     await launchApp('citizen-a');
@@ -155,6 +155,7 @@ describe('closures', () => {
         /The office cancelled this appointment: .Storm warning/,
       ),
     ).toBeOnTheScreen();
+    expect(screen.queryByText('Booking code')).toBeNull();
   });
 
   test('a running cancellation shows its progress', async () => {

@@ -12,6 +12,8 @@ interface FormSheetProps<
   Values extends FieldValues,
   Output,
 > extends FormLayoutProps<Values, Output> {
+  /** Says why nothing new can be sent. An unconfirmed submission can still be retried. */
+  unavailableText?: string | null;
   onClose(): void;
 }
 
@@ -22,6 +24,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
   form,
   photoUploads,
   quota,
+  unavailableText = null,
   children,
   onSubmit,
   onClose,
@@ -38,7 +41,10 @@ export default function FormSheet<Values extends FieldValues, Output>({
       },
       { quota, isUploading: photoUploads?.hasUnfinishedUploads },
     );
-  const noticeText = errorText ?? restrictionText;
+  const isUnavailable = unavailableText !== null && deliveryState === 'unsent';
+  const noticeText = isUnavailable
+    ? unavailableText
+    : (errorText ?? restrictionText);
   const isClosed = useRef(false);
   const hasChanges =
     isDirty || photoUploads?.hasChanges || deliveryState !== 'unsent';
@@ -73,7 +79,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
       <AppButton
         label={submitLabel}
         isPending={isPending}
-        isDisabled={restrictionText !== null}
+        isDisabled={isUnavailable || restrictionText !== null}
         onPress={submitForm}
       />
     </>

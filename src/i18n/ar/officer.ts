@@ -33,6 +33,7 @@ export const officer: ArabicTranslation<typeof english> = {
   internalNotes: 'ملاحظات داخلية',
   internalNotesHint: 'لا تظهر لمقدّم الشكوى.',
   addNote: 'إضافة ملاحظة',
+  complaintUnavailable: 'لم تعد هذه الشكوى لدى جهتك، ونصّك باقٍ هنا لنسخه.',
   noteUnavailable:
     'لم يعد بإمكانك إضافة ملاحظات إلى هذه الشكوى، ونصّك باقٍ هنا لنسخه.',
   templates: 'قوالب الردود',

@@ -33,6 +33,8 @@ export const officer = {
   internalNotes: 'Internal notes',
   internalNotesHint: 'The complainant never sees these.',
   addNote: 'Add a note',
+  complaintUnavailable:
+    'This complaint is no longer with your department. Your text is still here to copy.',
   noteUnavailable:
     'You can no longer add notes to this complaint. Your text is still here to copy.',
   templates: 'Reply templates',

@@ -17,11 +17,13 @@ const replyFormSchema = addComplaintReplyContract.inputSchema.pick({
 
 interface ReplySheetProps {
   complaintId: string;
+  unavailableText: string | null;
   onClose(): void;
 }
 
 export default function ReplySheet({
   complaintId,
+  unavailableText,
   onClose,
 }: ReplySheetProps): ReactNode {
   const { t } = useLocale();
@@ -45,6 +47,7 @@ export default function ReplySheet({
       submitLabel={t('common.send')}
       form={form}
       onSubmit={sendReply}
+      unavailableText={unavailableText}
       onClose={onClose}
     >
       <TextField

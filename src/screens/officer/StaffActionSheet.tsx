@@ -10,24 +10,39 @@ export type StaffAction = 'reply' | 'transfer' | ComplaintTransition;
 interface StaffActionSheetProps {
   action: StaffAction;
   complaint: Complaint;
+  unavailableText: string | null;
   onClose(): void;
 }
 
 export default function StaffActionSheet({
   action,
   complaint,
+  unavailableText,
   onClose,
 }: StaffActionSheetProps): ReactNode {
   switch (action) {
     case 'reply':
-      return <ReplySheet complaintId={complaint.id} onClose={onClose} />;
+      return (
+        <ReplySheet
+          complaintId={complaint.id}
+          unavailableText={unavailableText}
+          onClose={onClose}
+        />
+      );
     case 'transfer':
-      return <TransferSheet complaint={complaint} onClose={onClose} />;
+      return (
+        <TransferSheet
+          complaint={complaint}
+          unavailableText={unavailableText}
+          onClose={onClose}
+        />
+      );
     default:
       return (
         <TransitionSheet
           complaint={complaint}
           transition={action}
+          unavailableText={unavailableText}
           onClose={onClose}
         />
       );

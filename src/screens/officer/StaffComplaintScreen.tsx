@@ -117,6 +117,9 @@ export default function StaffComplaintScreen({
         <StaffActionSheet
           action={openSheet.action}
           complaint={remoteComplaint.value ?? openSheet.complaint}
+          unavailableText={
+            remoteComplaint.value ? null : t('officer.complaintUnavailable')
+          }
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -29,11 +29,13 @@ const transferFormSchema = transferComplaintContract.inputSchema.pick({
 
 interface TransferSheetProps {
   complaint: Complaint;
+  unavailableText: string | null;
   onClose(): void;
 }
 
 export default function TransferSheet({
   complaint,
+  unavailableText,
   onClose,
 }: TransferSheetProps): ReactNode {
   const { t, language } = useLocale();
@@ -80,6 +82,7 @@ export default function TransferSheet({
       submitLabel={t('common.confirm')}
       form={form}
       onSubmit={sendTransfer}
+      unavailableText={unavailableText}
       onClose={onClose}
     >
       <ChoiceField

@@ -36,12 +36,14 @@ const RESOLUTION_NOTICES = {
 interface TransitionSheetProps {
   complaint: Complaint;
   transition: ComplaintTransition;
+  unavailableText: string | null;
   onClose(): void;
 }
 
 export default function TransitionSheet({
   complaint,
   transition,
+  unavailableText,
   onClose,
 }: TransitionSheetProps): ReactNode {
   const { t } = useLocale();
@@ -94,6 +96,7 @@ export default function TransitionSheet({
       form={form}
       photoUploads={photoUploads}
       onSubmit={changeStatus}
+      unavailableText={unavailableText}
       onClose={onClose}
     >
       {name === 'resolve' && (

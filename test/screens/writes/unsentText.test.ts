@@ -60,6 +60,24 @@ describe("an officer's text", () => {
       expect(await findField(label)).toHaveDisplayValue(TEXT);
     });
   });
+
+  test.each([
+    ['Reply', 'Send'],
+    ['Reject', 'Confirm'],
+    ['Transfer', 'Confirm'],
+  ])(
+    'cannot be sent from the sheet "%s" after a transfer',
+    async (sheetName, submitLabel) => {
+      await pressControls(sheetName);
+
+      await transferComplaint();
+
+      await screen.findByText(
+        /^This complaint is no longer with your department/,
+      );
+      expect(await findControl(submitLabel)).toBeDisabled();
+    },
+  );
 });
 
 test("an owner's reply stays, and cannot be sent, when the complaint closes", async () => {

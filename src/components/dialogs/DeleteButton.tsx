@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { isolateUserText } from '../../../domain/text/bidi';
 import { useCloseForm } from '../../hooks/useCloseForm';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useLocale } from '../../i18n/useLocale';
@@ -6,6 +7,8 @@ import ModalButton from './ModalButton';
 import ServerActionDialog from './ServerActionDialog';
 
 interface DeleteButtonProps {
+  /** The item's name or title, if it has one. */
+  name?: string;
   /** Says what the deletion removes. */
   message: string;
   /** True when the screen shows only the deleted item. */
@@ -15,6 +18,7 @@ interface DeleteButtonProps {
 }
 
 export default function DeleteButton({
+  name,
   message,
   isClosingScreen = false,
   isAllowedWhenSuspended,
@@ -43,7 +47,11 @@ export default function DeleteButton({
         <ServerActionDialog
           isDestructive
           isAllowedWhenSuspended={isAllowedWhenSuspended}
-          title={t('common.deleteTitle')}
+          title={
+            name
+              ? t('common.deleteNamedTitle', { name: isolateUserText(name) })
+              : t('common.deleteTitle')
+          }
           message={message}
           confirmLabel={t('common.delete')}
           onConfirm={confirmDeletion}

@@ -138,6 +138,7 @@ export const common: ArabicTranslation<typeof english> = {
   type: 'النوع',
   fromDate: 'من تاريخ',
   toDate: 'إلى تاريخ',
+  deleteNamedTitle: 'حذف «{{name}}»؟',
   deleteTitle: 'تأكيد الحذف؟',
   wholeGovernorate: 'المحافظة كلها',
 };

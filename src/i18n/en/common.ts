@@ -131,6 +131,7 @@ export const common = {
   type: 'Type',
   fromDate: 'From date',
   toDate: 'To date',
+  deleteNamedTitle: 'Delete “{{name}}”?',
   deleteTitle: 'Delete this?',
   wholeGovernorate: 'Whole governorate',
 };

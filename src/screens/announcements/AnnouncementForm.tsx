@@ -18,7 +18,7 @@ import DepartmentField from '../../components/form/DepartmentField';
 import FormScreenLayout from '../../components/form/FormScreenLayout';
 import TextField from '../../components/form/TextField';
 import SectionHeading from '../../components/SectionHeading';
-import { useCloseForm } from '../../hooks/useCloseForm';
+import { useCloseDetailScreen, useCloseForm } from '../../hooks/useCloseForm';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useSignedInUser } from '../../hooks/useSession';
@@ -49,6 +49,7 @@ export default function AnnouncementForm({
   const { role, departmentId } = useSignedInUser();
   const identifyRequest = useRequestIdentity();
   const closeForm = useCloseForm();
+  const closeDetailScreen = useCloseDetailScreen('Announcement');
   const { form, baseDocument, precondition, conflict } = useEditForm(
     announcementFormSchema,
     announcement,
@@ -105,6 +106,7 @@ export default function AnnouncementForm({
           expectedRevision: 0,
         });
       }
+      closeDetailScreen();
     }
     closeForm(t(baseDocument ? 'common.saved' : 'common.published'));
   }

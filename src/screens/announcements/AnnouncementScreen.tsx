@@ -51,6 +51,7 @@ export default function AnnouncementScreen({
         />
         <DeleteButton
           isClosingScreen
+          name={getAnnouncementText(remoteAnnouncement.value, language).title}
           message={t('announcements.deleteMessage')}
           onDelete={() => deleteAnnouncement(firebase, { announcementId })}
         />

@@ -33,7 +33,7 @@ import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
 import LocationPicker from '../../components/map/LocationPicker';
 import SectionHeading from '../../components/SectionHeading';
-import { useCloseForm } from '../../hooks/useCloseForm';
+import { useCloseDetailScreen, useCloseForm } from '../../hooks/useCloseForm';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useRequestIdentity } from '../../hooks/useRequestIdentity';
@@ -63,6 +63,7 @@ export default function PostForm({
   const { firebase } = useDependencies();
   const identifyRequest = useRequestIdentity();
   const closeForm = useCloseForm();
+  const closeDetailScreen = useCloseDetailScreen('LostFoundPost');
   const today = getDeviceLocalDate(getServerTime());
   const schema = postContentSchema
     .omit({ lat: true, lng: true, attachments: true })
@@ -131,6 +132,7 @@ export default function PostForm({
           expectedRevision: 0,
         });
       }
+      closeDetailScreen();
       replaceScreen('LostFoundPost', { postId });
     }
   }

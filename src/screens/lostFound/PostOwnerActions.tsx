@@ -19,7 +19,7 @@ interface PostOwnerActionsProps {
 }
 
 export default function PostOwnerActions({
-  post: { id: postId, status },
+  post: { id: postId, status, title },
 }: PostOwnerActionsProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -29,6 +29,7 @@ export default function PostOwnerActions({
     <DeleteButton
       isAllowedWhenSuspended
       isClosingScreen
+      name={title}
       message={t('lostFound.deleteMessage')}
       onDelete={() => deleteLostFoundPost(firebase, { postId })}
     />

@@ -70,6 +70,14 @@ test('the list shows an edited category', async () => {
   await waitForCard('Potholes', /12 working days/);
 });
 
+test('the confirmation of a deletion names the entry', async () => {
+  await openPotholeCategory();
+
+  await pressControls('Delete');
+
+  expect(await screen.findByText(/^Delete “.Pothole.”/)).toBeOnTheScreen();
+});
+
 test('an unused category is deleted', async () => {
   await openPotholeCategory();
 

@@ -210,6 +210,32 @@ describe('managing', () => {
     ]);
   });
 
+  test('publishing the text of a deleted announcement returns to the list', async () => {
+    const { announcementId } = await seedAnnouncement(server);
+    await launchApp('officer-roads');
+    await pressControls('News', titleEn, 'Edit');
+    await fillFields({ 'Title in English': 'Market Street is closed' });
+    await act(() =>
+      server.callFunction('admin', 'deleteAnnouncement', { announcementId }),
+    );
+
+    await pressControls('Continue as new', 'Preview', 'Publish');
+
+    await screen.findByText('Published');
+    expect(await findControl('Market Street is closed')).toBeOnTheScreen();
+  });
+
+  test('the confirmation of a deletion names the announcement', async () => {
+    await seedAnnouncement(server);
+    await launchApp('officer-roads');
+
+    await pressControls('News', titleEn, 'Delete');
+
+    expect(
+      await screen.findByText(new RegExp(`^Delete “.${titleEn}.”`)),
+    ).toBeOnTheScreen();
+  });
+
   test('a deleted announcement leaves the list', async () => {
     await seedAnnouncement(server);
     await launchApp('officer-roads');

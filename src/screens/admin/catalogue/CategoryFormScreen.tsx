@@ -81,6 +81,7 @@ export default function CategoryFormScreen({
       <ActiveField control={form.control} />
       {category && (
         <DeleteEntryButton
+          entry={category}
           onDelete={() => deleteCategory(firebase, { categoryId })}
           onDeactivate={() =>
             saveCategory(firebase, {

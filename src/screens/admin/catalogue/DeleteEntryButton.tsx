@@ -1,5 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import {
+  getLocalisedName,
+  type BilingualName,
+} from '../../../../domain/language';
 import { isRefusal, type RefusalReason } from '../../../../domain/refusal';
+import { isolateUserText } from '../../../../domain/text/bidi';
 import AppButton from '../../../components/AppButton';
 import ConfirmationDialog from '../../../components/dialogs/ConfirmationDialog';
 import InlineNotice from '../../../components/feedback/InlineNotice';
@@ -18,16 +23,18 @@ const IN_USE_REASONS: RefusalReason[] = [
 ];
 
 interface DeleteEntryButtonProps {
+  entry: BilingualName;
   onDelete(): Promise<unknown>;
   onDeactivate(): Promise<unknown>;
 }
 
 /** When the server refuses to delete an entry that is in use, the dialog says why and offers deactivation. */
 export default function DeleteEntryButton({
+  entry,
   onDelete,
   onDeactivate,
 }: DeleteEntryButtonProps): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const closeForm = useCloseForm();
   const [isOpen, setIsOpen] = useState(false);
   const [failure, setFailure] = useState<{
@@ -68,7 +75,8 @@ export default function DeleteEntryButton({
         <ConfirmationDialog
           isDestructive={!isInUse}
           title={t(
-            isInUse ? 'catalogue.deactivateTitle' : 'common.deleteTitle',
+            isInUse ? 'catalogue.deactivateTitle' : 'common.deleteNamedTitle',
+            { name: isolateUserText(getLocalisedName(entry, language)) },
           )}
           message={t(
             isInUse ? 'catalogue.activeHint' : 'catalogue.deleteMessage',

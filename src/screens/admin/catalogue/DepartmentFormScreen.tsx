@@ -82,6 +82,7 @@ export default function DepartmentFormScreen({
       <ActiveField control={form.control} />
       {department && (
         <DeleteEntryButton
+          entry={department}
           onDelete={() => deleteDepartment(firebase, { departmentId })}
           onDeactivate={() =>
             saveDepartment(firebase, {

@@ -83,6 +83,7 @@ export default function ClosureForm({ closure }: ClosureFormProps): ReactNode {
       {closure && (
         <DeleteButton
           isClosingScreen
+          name={closure.reason}
           message={t('schedule.deleteClosureMessage')}
           onDelete={() => deleteOfficeClosure(firebase, { closureId })}
         />

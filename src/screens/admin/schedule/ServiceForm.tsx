@@ -86,6 +86,7 @@ export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
       <ActiveField control={form.control} />
       {service && (
         <DeleteEntryButton
+          entry={service}
           onDelete={() => deleteService(firebase, { serviceId })}
           onDeactivate={() =>
             saveService(firebase, {

@@ -160,6 +160,20 @@ describe('an existing post', () => {
     ]);
   });
 
+  test('Back from a deleted post that was published as new opens the list', async () => {
+    const { postId } = await seedPost(server);
+    await launchApp('citizen-a');
+    await pressControls('Lost & found', POST_TITLE, 'Edit');
+    await fillFields({ Title: 'Black card holder' });
+    await server.callFunction('citizen-a', 'deleteLostFoundPost', { postId });
+    await pressControls('Continue as new', 'Publish');
+    await findPostHeading('Black card holder');
+
+    await pressControls('Go back');
+
+    expect(await findControl('Black card holder')).toBeOnTheScreen();
+  });
+
   test('a deleted post leaves the list', async () => {
     await seedPost(server);
     await launchApp('citizen-a');

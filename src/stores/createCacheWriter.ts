@@ -1,5 +1,6 @@
 import type { FirebaseClients } from '../platform/AppDependencies';
 import {
+  findNewestCopy,
   listCopies,
   type DocumentChanges,
 } from '../services/sources/documentCopies';
@@ -40,8 +41,9 @@ export function createCacheWriter<Value>(
   /** A query does not tell whether a document left it by a change, a deletion or the page limit. */
   async function revalidateDocument(
     collectionId: string,
-    documentId: string,
+    removedItem: ListItem,
   ): Promise<void> {
+    const documentId = removedItem.id;
     const copy = await fetchDocument(
       firebase,
       collectionId,
@@ -51,7 +53,17 @@ export function createCacheWriter<Value>(
       reportError(error);
       return undefined;
     });
-    cache.updateCopies(scope, collectionId, new Map([[documentId, copy]]));
+    const cachedCopy = findNewestCopy(
+      cache.listValues(scope, collectionId),
+      documentId,
+    );
+    // After a failed read, a copy that another source has changed meanwhile stays.
+    if (
+      copy !== undefined ||
+      JSON.stringify(cachedCopy) === JSON.stringify(removedItem)
+    ) {
+      cache.updateCopies(scope, collectionId, new Map([[documentId, copy]]));
+    }
   }
 
   function propagateItems(
@@ -70,9 +82,9 @@ export function createCacheWriter<Value>(
     const removedItems = previousItems.filter(({ id }) => !listedIds.has(id));
     previousItems = items;
     const copies = cache.listEntries(scope, collectionId).flatMap(listCopies);
-    for (const { id } of removedItems) {
-      if (copies.some(copy => copy.id === id)) {
-        revalidateDocument(collectionId, id).catch(reportError);
+    for (const item of removedItems) {
+      if (copies.some(copy => copy.id === item.id)) {
+        revalidateDocument(collectionId, item).catch(reportError);
       }
     }
   }

@@ -31,10 +31,14 @@ export async function serveCalls(
   callables: Callable[],
   logError: Logger['logError'] = console.error,
 ): Promise<void> {
-  process.once('disconnect', () => process.exit());
   const [projectId] = process.argv.slice(2);
+  const { firestore } = createEmulatorContext(projectId);
+  // The SDK does not await a rollback. An exit before it is sent leaves the transaction's locks in the emulator.
+  process.once('disconnect', () =>
+    firestore.terminate().finally(() => process.exit()),
+  );
   // Opens the connection, so that no call's duration includes it.
-  await createEmulatorContext(projectId).firestore.doc('settings/public').get();
+  await firestore.doc('settings/public').get();
   process.on('message', async (message: CallMessage) =>
     process.send?.(await handleCall(callables, logError, message)),
   );

@@ -54,7 +54,9 @@ async function startHandlerProcess(
       return response;
     },
     stop() {
-      child.kill();
+      if (child.connected) {
+        child.disconnect();
+      }
       return exit;
     },
   };

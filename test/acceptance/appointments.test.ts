@@ -4,7 +4,8 @@ import { formatLocalTime } from '../../functions/src/settings/localTime';
 import { seedSlotTemplate } from '../fixtures/appointments';
 import { setUpCallableFaults } from '../fixtures/callableFaults';
 import { findControl, pressControls } from '../fixtures/interactions';
-import { EVERY_WEEKDAY, openSlotPicker, seedOffice } from '../fixtures/office';
+import { EVERY_WEEKDAY, seedOffice } from '../fixtures/office';
+import { openSlotPicker } from '../fixtures/slotPicker';
 import { setUpTestApp } from '../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();

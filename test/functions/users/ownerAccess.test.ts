@@ -12,10 +12,18 @@ function updateOwner(fields) {
 }
 
 describe.each([
-  ['cancelAppointment', async () => (await seedOffice(server)).seedBooking()],
-  ['deleteLostFoundPost', () => seedPost(server)],
-  ['makeComplaintPrivate', () => seedComplaint(server, { isPublic: true })],
-])('%s', (name, seedTarget) => {
+  [
+    'cancelAppointment',
+    async () => (await seedOffice(server)).seedBooking(),
+    'not-found',
+  ],
+  ['deleteLostFoundPost', () => seedPost(server), 'permission-denied'],
+  [
+    'makeComplaintPrivate',
+    () => seedComplaint(server, { isPublic: true }),
+    'permission-denied',
+  ],
+])('%s', (name, seedTarget, nonOwnerReason) => {
   test.each([
     ['an officer', OFFICER_ROLE],
     ['an admin', { role: 'admin' }],
@@ -32,9 +40,7 @@ describe.each([
     async uid => {
       const request = await seedTarget();
 
-      expect(await getCallOutcome(uid, name, request)).toBe(
-        'permission-denied',
-      );
+      expect(await getCallOutcome(uid, name, request)).toBe(nonOwnerReason);
     },
   );
 });

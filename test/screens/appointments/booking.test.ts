@@ -13,7 +13,8 @@ import {
   signInWithCode,
   tapCounter,
 } from '../../fixtures/interactions';
-import { openSlotPicker, seedOffice } from '../../fixtures/office';
+import { seedOffice } from '../../fixtures/office';
+import { openSlotPicker } from '../../fixtures/slotPicker';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();

@@ -8,8 +8,9 @@ import {
   findField,
   pressControls,
 } from '../../fixtures/interactions';
-import { openSlotPicker, seedOffice } from '../../fixtures/office';
+import { seedOffice } from '../../fixtures/office';
 import { fillPostForm, matchPhoneTimeZone } from '../../fixtures/postForm';
+import { openSlotPicker } from '../../fixtures/slotPicker';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();

@@ -2,6 +2,7 @@ import type { Scenario } from '../scenario';
 import { ADMIN_SCENARIOS } from './adminScenarios';
 import { CACHE_SCENARIOS } from './cacheScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
+import { CONFIRMATION_SCENARIOS } from './confirmationScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
 import { REFUSAL_SCENARIOS } from './refusalScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
@@ -20,4 +21,5 @@ export const SCENARIOS: Scenario[] = [
   ...ADMIN_SCENARIOS,
   ...REFUSAL_SCENARIOS,
   ...STORED_DATA_SCENARIOS,
+  ...CONFIRMATION_SCENARIOS,
 ];

@@ -6,6 +6,7 @@ import Dialog from './Dialog';
 
 export interface ConfirmationDialogProps {
   title: string;
+  subject?: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -18,6 +19,7 @@ export interface ConfirmationDialogProps {
 
 export default function ConfirmationDialog({
   title,
+  subject,
   message,
   confirmLabel,
   cancelLabel,
@@ -37,7 +39,12 @@ export default function ConfirmationDialog({
   }
 
   return (
-    <Dialog title={title} message={message} onClose={closeUnlessPending}>
+    <Dialog
+      title={title}
+      subject={subject}
+      message={message}
+      onClose={closeUnlessPending}
+    >
       {children}
       <ButtonRow>
         <AppButton

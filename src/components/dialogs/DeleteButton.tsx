@@ -9,6 +9,8 @@ import ServerActionDialog from './ServerActionDialog';
 interface DeleteButtonProps {
   /** The item's name or title, if it has one. */
   name?: string;
+  /** The item's text, if it has no name. */
+  subject?: string;
   /** Says what the deletion removes. */
   message: string;
   /** True when the screen shows only the deleted item. */
@@ -19,6 +21,7 @@ interface DeleteButtonProps {
 
 export default function DeleteButton({
   name,
+  subject,
   message,
   isClosingScreen = false,
   isAllowedWhenSuspended,
@@ -52,6 +55,7 @@ export default function DeleteButton({
               ? t('common.deleteNamedTitle', { name: isolateUserText(name) })
               : t('common.deleteTitle')
           }
+          subject={subject}
           message={message}
           confirmLabel={t('common.delete')}
           onConfirm={confirmDeletion}

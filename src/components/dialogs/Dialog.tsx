@@ -4,12 +4,15 @@ import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
+import UserText from '../UserText';
 import ModalOverlay from './ModalOverlay';
 
 const BADGE_SIZE = 80;
 
 interface DialogProps {
   title: string;
+  /** The person or item that the dialog is about. */
+  subject?: string;
   message: string;
   hasSuccessBadge?: boolean;
   children: ReactNode;
@@ -18,6 +21,7 @@ interface DialogProps {
 
 export default function Dialog({
   title,
+  subject,
   message,
   hasSuccessBadge = false,
   children,
@@ -38,6 +42,13 @@ export default function Dialog({
           <AppText role="heading" variant="screenTitle" isCentered>
             {title}
           </AppText>
+          {Boolean(subject) && (
+            <View style={styles.subject}>
+              <UserText variant="label" isCentered numberOfLines={4}>
+                {subject}
+              </UserText>
+            </View>
+          )}
           <AppText isCentered>{message}</AppText>
           {children}
         </ScrollView>
@@ -56,6 +67,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, padding: spacing.xxl },
+  subject: {
+    padding: spacing.md,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceMuted,
+  },
   badge: {
     alignSelf: 'center',
     alignItems: 'center',

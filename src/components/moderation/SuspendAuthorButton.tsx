@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAccountName } from '../../hooks/useAccountName';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -16,6 +17,7 @@ export default function SuspendAuthorButton({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const showMessage = useFlashMessage();
+  const accountName = useAccountName(userId);
 
   async function suspendAuthor(): Promise<void> {
     await setUserSuspended(firebase, { userId, suspended: true });
@@ -28,6 +30,7 @@ export default function SuspendAuthorButton({
         <ServerActionDialog
           isDestructive
           title={t('moderation.suspendTitle')}
+          subject={accountName}
           message={t('moderation.suspendMessage')}
           confirmLabel={t('moderation.suspend')}
           onConfirm={suspendAuthor}

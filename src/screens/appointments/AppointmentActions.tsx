@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Appointment } from '../../../domain/appointments/appointment';
 import { canCancelOrReschedule } from '../../../domain/appointments/appointmentRules';
+import { getLocalisedName } from '../../../domain/language';
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import ButtonRow from '../../components/ButtonRow';
@@ -11,6 +12,7 @@ import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useSignedInUser } from '../../hooks/useSession';
+import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { cancelAppointment } from '../../services/appointmentService';
@@ -22,14 +24,20 @@ interface AppointmentActionsProps {
 export default function AppointmentActions({
   appointment,
 }: AppointmentActionsProps): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const now = useServerTime();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
   const showMessage = useFlashMessage();
   const { role } = useSignedInUser();
   const isPastDeadline = !canCancelOrReschedule(appointment, now);
-  const { id: appointmentId, serviceId } = appointment;
+  const {
+    id: appointmentId,
+    serviceId,
+    serviceName,
+    localDate,
+    localTime,
+  } = appointment;
 
   async function confirmCancellation(): Promise<void> {
     await cancelAppointment(firebase, { appointmentId });
@@ -64,6 +72,7 @@ export default function AppointmentActions({
               isAllowedWhenSuspended
               isDestructive
               title={t('appointments.cancelTitle')}
+              subject={`${getLocalisedName(serviceName, language)}\n${formatCalendarDate(localDate, 'date', language)} · ${localTime}`}
               message={t('appointments.cancelMessage')}
               confirmLabel={t('appointments.cancel')}
               cancelLabel={t('appointments.keep')}

@@ -85,6 +85,7 @@ export default function DraftCard({ draft }: DraftCardProps): ReactNode {
         <ConfirmationDialog
           isDestructive
           title={t('drafts.deleteTitle')}
+          subject={draft.title.trim()}
           message={t(
             draft.hasUnansweredRequest
               ? 'drafts.deleteUnansweredMessage'

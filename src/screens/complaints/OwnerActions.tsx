@@ -93,6 +93,7 @@ export default function OwnerActions({
             <ServerActionDialog
               isAllowedWhenSuspended
               title={t('complaints.makePrivateTitle')}
+              subject={title}
               message={t('complaints.makePrivateMessage')}
               confirmLabel={t('common.confirm')}
               onConfirm={() =>

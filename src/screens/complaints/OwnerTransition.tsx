@@ -103,6 +103,7 @@ export default function OwnerTransition({
         <ServerActionDialog
           isDestructive
           title={t('complaints.withdrawTitle')}
+          subject={complaint.title}
           message={t('complaints.withdrawMessage')}
           confirmLabel={label}
           onConfirm={changeStatus}

@@ -44,6 +44,7 @@ export default function PostOwnerActions({
           {closeModal => (
             <ServerActionDialog
               title={t('lostFound.resolveTitle')}
+              subject={title}
               message={t('lostFound.resolveMessage')}
               confirmLabel={t('common.confirm')}
               onConfirm={() => resolveLostFoundPost(firebase, { postId })}

@@ -127,6 +127,7 @@ export default function ThreadScreen({
         <ServerActionDialog
           isDestructive
           title={t('threads.blockTitle')}
+          subject={formatParticipantName(otherUserName, t)}
           message={t('threads.blockMessage')}
           confirmLabel={t('threads.block')}
           onConfirm={() =>

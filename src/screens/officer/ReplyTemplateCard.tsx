@@ -17,6 +17,7 @@ export default function ReplyTemplateCard({
     <Card
       actions={
         <DeleteButton
+          subject={template.text}
           message={t('officer.deleteTemplateMessage')}
           onDelete={() =>
             deleteReplyTemplate(firebase, { templateId: template.id })

@@ -46,6 +46,7 @@ export default function SupportTicketScreen({
         {closeModal => (
           <ServerActionDialog
             title={t('supportTickets.closeTitle')}
+            subject={ticket?.subject}
             message={t('supportTickets.closeMessage')}
             confirmLabel={t('supportTickets.close')}
             onConfirm={() => closeSupportTicket(firebase, { ticketId })}

@@ -3,6 +3,7 @@ import {
   slotTemplateFormSchema,
   type SlotTemplate,
 } from '../../../../domain/appointments/slotTemplate';
+import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import AppText from '../../../components/AppText';
 import ConfirmationDialog from '../../../components/dialogs/ConfirmationDialog';
 import ModalButton from '../../../components/dialogs/ModalButton';
@@ -117,6 +118,9 @@ export default function SlotTemplateForm({
             <ConfirmationDialog
               isDestructive
               title={t('common.deleteTitle')}
+              subject={isolateLeftToRight(
+                `${template.startTime} – ${template.endTime}`,
+              )}
               message={t('schedule.deleteHoursMessage')}
               confirmLabel={t('common.delete')}
               onConfirm={() => {

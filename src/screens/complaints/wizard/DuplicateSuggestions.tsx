@@ -55,7 +55,7 @@ export default function DuplicateSuggestions({
     await draftFileManager.discardDraft(draft.id);
   }
 
-  function renderAction(complaintId: string): ReactNode {
+  function renderAction(complaintId: string, title: string): ReactNode {
     if (ownComplaints.some(({ id }) => id === complaintId)) {
       return <AppText variant="label">{t('publicComplaints.yours')}</AppText>;
     }
@@ -68,6 +68,7 @@ export default function DuplicateSuggestions({
         {closeModal => (
           <ServerActionDialog
             title={t('wizard.supportInstead')}
+            subject={title}
             message={t('wizard.supportInsteadMessage')}
             confirmLabel={t('publicComplaints.support')}
             onConfirm={() => supportDuplicateComplaint(complaintId)}
@@ -88,7 +89,7 @@ export default function DuplicateSuggestions({
             key={complaint.id}
             item={complaint}
             hasPhoto={false}
-            actions={renderAction(complaint.id)}
+            actions={renderAction(complaint.id, complaint.title)}
           />
         ))}
       </>

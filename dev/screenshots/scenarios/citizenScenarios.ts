@@ -63,7 +63,7 @@ export const CITIZEN_SCENARIOS: Scenario[] = [
       await press(t('common.close'));
       await press(t('common.goBack'));
       await press(t('publicComplaints.showMap'));
-      await press('مخلفات متراكمة');
+      await press('هبوط في الإسفلت');
       await capture('public-map');
     },
   },

@@ -1,13 +1,19 @@
+import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { EMULATOR_HOST, EMULATOR_PORTS } from '../emulators/emulatorConfig';
 
-/** The Firestore emulator can fail a deletion that overlaps a closing listener or a trigger's transaction. */
-const MAX_ATTEMPT_COUNT = 4;
+/**
+ * The Firestore emulator can fail a deletion that overlaps a closing listener or a trigger's
+ * transaction. It can also keep an abandoned lock, which expires after a minute.
+ */
+export const CLEAR_TIMEOUT_MS = 90_000;
+const RETRY_DELAY_MS = 100;
 
 async function deleteEmulatorResource(
   port: number,
   path: string,
 ): Promise<void> {
-  for (let attemptCount = 1; ; attemptCount += 1) {
+  const deadlineMs = Date.now() + CLEAR_TIMEOUT_MS;
+  for (;;) {
     const response = await fetch(
       `http://${EMULATOR_HOST}:${port}/emulator/v1/${path}`,
       {
@@ -20,11 +26,12 @@ async function deleteEmulatorResource(
     if (response.ok) {
       return;
     }
-    if (attemptCount === MAX_ATTEMPT_COUNT) {
+    if (Date.now() >= deadlineMs) {
       throw new Error(
         `DELETE path=${path} returned status=${response.status}: ${responseText}`,
       );
     }
+    await waitForDelay(RETRY_DELAY_MS);
   }
 }
 

@@ -56,6 +56,9 @@ defineAttempts('a stream error', readCorruptStream);
 defineAttempts('a reset stream', () =>
   readFromServer(stream => stream.close(constants.NGHTTP2_CANCEL)),
 );
+defineAttempts('an emulator exception', () => {
+  throw Object.assign(new Error('2 UNKNOWN: '), { code: 2, details: '' });
+});
 defineAttempts('a failed assertion', failAssertion);
 defineAttempts('a missing assertion', () => expect.hasAssertions());
 defineAttempts('another gRPC error', () =>

@@ -35,6 +35,7 @@ test.each([
   ['a reset stream', 'passed', 2],
   ['a stream error, then a failed assertion', 'failed', 2],
   ['three stream errors', 'failed', 3],
+  ['an emulator exception', 'passed', 2],
 ])('a test with %s has %s after %i attempts', (title, status, invocations) => {
   expect(getResult(title)).toMatchObject({ status, invocations });
 });

@@ -1,4 +1,8 @@
-import type { Category, Department } from '../../domain/catalogue/catalogue';
+import {
+  categorySchema,
+  type Category,
+  type Department,
+} from '../../domain/catalogue/catalogue';
 import type { ServiceArea } from '../../domain/geography/serviceArea';
 import type { PublicSettings } from '../../domain/settings/settings';
 
@@ -89,14 +93,13 @@ function buildCategory(
   nameEn: string,
   targetWorkingDays: number,
 ): Category {
-  return {
+  return categorySchema.parse({
     id,
     departmentId: id.split('-')[0],
     nameAr,
     nameEn,
     targetWorkingDays,
-    active: true,
-  };
+  });
 }
 
 export const DEMO_CATEGORIES: Category[] = [

@@ -37,6 +37,12 @@ export const categorySchema = z.object({
   nameEn: z.string(),
   /** Working days from submission to the due date. */
   targetWorkingDays: z.number().default(DEFAULT_TARGET_WORKING_DAYS),
+  isUrgent: z.boolean().default(false),
+  /** Hours from submission to the deadline. This and the next three apply to an urgent category. */
+  targetHours: z.number().nullable().default(null),
+  safetyTextAr: z.string().nullable().default(null),
+  safetyTextEn: z.string().nullable().default(null),
+  hotline: z.string().nullable().default(null),
   active: z.boolean().default(true),
   ...revisionSchema.shape,
 });

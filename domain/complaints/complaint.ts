@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 import { attachmentSchema, type Attachment } from '../media/attachment';
+import { createOpenEnumSchema } from '../openEnum';
 import { complaintStatusSchema } from './complaintStatus';
 
 /** `complaints/{id}`. */
@@ -13,6 +14,7 @@ export const complaintSchema = z.object({
   displayName: z.string().nullable(),
   /** The owner's draft. Null for a complaint of format version 1. */
   draftId: z.string().nullable().default(null),
+  channel: createOpenEnumSchema(['app', 'staff', 'open311']).default('app'),
   departmentId: z.string(),
   categoryId: z.string(),
   title: z.string(),
@@ -20,8 +22,19 @@ export const complaintSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   addressNote: z.string().nullable(),
+  /** Null in a governorate without districts. */
+  districtId: z.string().nullable().default(null),
   attachments: z.array(attachmentSchema),
   isPublic: z.boolean(),
+  /** Whether the owner lets the department fetch their phone number. */
+  isCallAllowed: z.boolean().default(false),
+  isUrgent: z.boolean().default(false),
+  assigneeId: z.string().nullable().default(null),
+  /** Set on a duplicate, which follows its primary and is not in the queue. */
+  primaryComplaintId: z.string().nullable().default(null),
+  /** The number of complaints whose primary this is. */
+  duplicateCount: z.number().default(0),
+  escalatedAt: dateTimeSchema.nullable().default(null),
   status: complaintStatusSchema,
   /** Oldest first. */
   statusHistory: z.array(
@@ -41,6 +54,8 @@ export const complaintSchema = z.object({
   dueLocalDate: z.string(),
   /** The end of `dueLocalDate`. */
   dueAt: dateTimeSchema,
+  /** The due date that statistics use, which a revision or reopening leaves unchanged. Null before its migration. */
+  originalDueAt: dateTimeSchema.nullable().default(null),
   resolvedAt: dateTimeSchema.nullable(),
   /** This field and the next derive from `resolvedAt`; aggregation queries need them stored. */
   resolutionDays: z.number().nullable(),

@@ -26,6 +26,9 @@ export const userSchema = z.object({
   phone: z.string(),
   role: roleSchema,
   departmentId: z.string().nullable().default(null),
+  isSupervisor: z.boolean().default(false),
+  /** The districts that an officer covers. Empty means all of them. */
+  districtIds: z.array(z.string()).default([]),
   language: languageSchema,
   notificationPreferences: notificationPreferencesSchema.prefault({}),
   pushToken: z.string().nullable().default(null),

@@ -17,6 +17,7 @@ interface ListRowProps {
   role?: 'button' | 'radio' | 'switch';
   isChecked?: boolean;
   isDestructive?: boolean;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
@@ -28,23 +29,23 @@ export default function ListRow({
   role = 'button',
   isChecked,
   isDestructive = false,
+  isDisabled = false,
   onPress,
 }: ListRowProps): ReactNode {
+  const titleColor = isDestructive ? 'danger' : 'textPrimary';
   return (
     <AppPressable
       role={role}
       aria-label={title}
       accessibilityHint={subtitle}
       aria-checked={isChecked}
+      disabled={isDisabled}
       onPress={onPress}
       style={styles.row}
     >
       {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
       <Column isFlexible>
-        <AppText
-          variant="title"
-          color={isDestructive ? 'danger' : 'textPrimary'}
-        >
+        <AppText variant="title" color={isDisabled ? 'textMuted' : titleColor}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}

@@ -1,5 +1,4 @@
 import type { CallableInput } from '../../../domain/callableContract';
-import type { Category } from '../../../domain/catalogue/catalogue';
 import type {
   deleteCategoryContract,
   saveCategoryContract,
@@ -39,7 +38,7 @@ export async function saveCategory(
         { field: 'departmentId' },
       );
     }
-    const category: Category = { id: categoryId, ...fields };
+    const category = { id: categoryId, ...fields };
     saveAuditedDocument(context, transaction, categorySnapshot, category, {
       nextRevision,
       targetType: 'category',

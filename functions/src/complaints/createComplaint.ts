@@ -44,7 +44,8 @@ export interface NewComplaint {
     | 'lng'
     | 'addressNote'
     | 'isPublic'
-  >;
+  > &
+    Partial<Pick<Complaint, 'channel' | 'isCallAllowed'>>;
   /** Called after validation, and not for a replay. */
   loadAttachments(): Promise<Attachment[]>;
   /** The caller's own part of the commit, such as a quota. `addWrites` can refuse. */
@@ -60,6 +61,13 @@ interface CreationResult {
 }
 
 const INITIAL_FIELDS = {
+  channel: 'app',
+  districtId: null,
+  isCallAllowed: false,
+  assigneeId: null,
+  primaryComplaintId: null,
+  duplicateCount: 0,
+  escalatedAt: null,
   status: 'submitted',
   supportCount: 0,
   hidden: false,
@@ -162,10 +170,13 @@ export async function createComplaint(
 
   const category = requireActiveCategory(departmentSnapshot, categorySnapshot);
   requireInsideServiceArea(fields, settings);
+  const deadline = computeDeadline(now, category, settings);
   const complaint: Omit<Complaint, 'refNo'> = {
-    ...fields,
     ...INITIAL_FIELDS,
-    ...computeDeadline(now, category, settings),
+    ...fields,
+    ...deadline,
+    originalDueAt: deadline.dueAt,
+    isUrgent: category.isUrgent,
     attachments: await loadAttachments(),
     statusHistory: [{ status: 'submitted', changedAt: now }],
     createdAt: now,

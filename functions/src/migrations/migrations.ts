@@ -1,4 +1,5 @@
 import { addAuditTargetNames } from './addAuditTargetNames';
+import { addComplaintWorkflowFields } from './addComplaintWorkflowFields';
 import { copyResolutionsToEvents } from './copyResolutionsToEvents';
 import { createPublicPosts } from './createPublicPosts';
 import type { Migration } from './migration';
@@ -18,4 +19,5 @@ export const MIGRATIONS: Migration[] = [
   addAuditTargetNames,
   removeAnnouncementAuthors,
   removeUnrepliedOwnerNames,
+  addComplaintWorkflowFields,
 ];

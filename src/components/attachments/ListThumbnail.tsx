@@ -8,23 +8,21 @@ export const LIST_THUMBNAIL_SIZE = 80;
 
 interface ListThumbnailProps {
   photo: Attachment;
+  size?: number;
 }
 
 export default function ListThumbnail({
   photo,
+  size = LIST_THUMBNAIL_SIZE,
 }: ListThumbnailProps): ReactNode {
   return (
     <MediaImage
       url={photo.thumbnailUrl ?? photo.url}
-      style={styles.thumbnail}
+      style={[styles.thumbnail, { width: size, height: size }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  thumbnail: {
-    width: LIST_THUMBNAIL_SIZE,
-    height: LIST_THUMBNAIL_SIZE,
-    borderRadius: radii.tile,
-  },
+  thumbnail: { borderRadius: radii.tile },
 });

@@ -25,6 +25,8 @@ export const common: ArabicTranslation<typeof english> = {
   search: 'بحث',
   clearSearch: 'مسح البحث',
   seeAll: 'عرض الكل',
+  moreActions: 'إجراءات أخرى',
+  moreActionsFor: 'إجراءات أخرى: {{name}}',
   showMore: 'عرض المزيد',
   showEarlier: 'عرض الأقدم',
   you: 'أنت',

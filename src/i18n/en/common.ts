@@ -22,6 +22,8 @@ export const common = {
   search: 'Search',
   clearSearch: 'Clear search',
   seeAll: 'See all',
+  moreActions: 'More actions',
+  moreActionsFor: 'More actions: {{name}}',
   showMore: 'Show more',
   showEarlier: 'Show earlier',
   you: 'You',

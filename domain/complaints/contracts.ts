@@ -81,6 +81,13 @@ export const changeComplaintStatusContract = {
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 
+/** `toStatus` can be several forward transitions ahead. */
+export const advanceComplaintStatusContract = {
+  ...changeComplaintStatusContract,
+  name: 'advanceComplaintStatus',
+  allowedRoles: ['officer'],
+} satisfies AuthenticatedCallableContract;
+
 export const complaintTextInputSchema = z.object({
   requestId: requestIdSchema,
   complaintId: documentIdSchema,

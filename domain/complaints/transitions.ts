@@ -105,6 +105,26 @@ export function listTransitions(
   );
 }
 
+const FORWARD_TRANSITIONS = COMPLAINT_TRANSITIONS.filter(({ name }) =>
+  ['receive', 'start', 'resolve'].includes(name),
+);
+
+/** Returns an officer's consecutive transitions between two statuses, or none if `toStatus` is not ahead. */
+export function listForwardTransitions(
+  fromStatus: ComplaintStatus,
+  toStatus: ComplaintStatus,
+): ComplaintTransition[] {
+  const firstIndex = FORWARD_TRANSITIONS.findIndex(
+    transition => transition.fromStatus === fromStatus,
+  );
+  const lastIndex = FORWARD_TRANSITIONS.findIndex(
+    transition => transition.toStatus === toStatus,
+  );
+  return firstIndex < 0
+    ? []
+    : FORWARD_TRANSITIONS.slice(firstIndex, lastIndex + 1);
+}
+
 export function getReopenDeadline(resolvedAt: Date): Date {
   return new Date(resolvedAt.getTime() + REOPEN_WINDOW_MS);
 }

@@ -24,6 +24,7 @@ import {
 } from '../../domain/complaints/complaintStatus';
 import {
   addComplaintReplyContract,
+  advanceComplaintStatusContract,
   changeComplaintStatusContract,
   makeComplaintPrivateContract,
   submitComplaintContract,
@@ -49,6 +50,9 @@ import {
 export const submitComplaint = createCallableClient(submitComplaintContract);
 export const changeComplaintStatus = createCallableClient(
   changeComplaintStatusContract,
+);
+export const advanceComplaintStatus = createCallableClient(
+  advanceComplaintStatusContract,
 );
 export const addComplaintReply = createCallableClient(
   addComplaintReplyContract,

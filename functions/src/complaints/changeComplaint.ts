@@ -22,6 +22,8 @@ export interface ComplaintChange {
   /** The timeline's entry. Its statuses, destination and resolution are derived from `fields`. */
   event?: Pick<NewComplaintEvent, 'id' | 'kind' | 'text'>;
   ownerNotificationKind?: NotificationKind;
+  /** The owner gets the inbox item without an alert. */
+  isOwnerNotificationSilent?: boolean;
   /** For the officers of the department that has the complaint after the change. */
   officerNotificationKind?: NotificationKind;
   /** Skips each officer who has an unread notification about the complaint. */
@@ -48,7 +50,12 @@ async function notifyOwner(
   context: ServerContext,
   writer: AtomicWriter,
   { id, refNo, title, userId }: Complaint,
-  { author, fields: { status }, ownerNotificationKind: kind }: ComplaintChange,
+  {
+    author,
+    fields: { status },
+    ownerNotificationKind: kind,
+    isOwnerNotificationSilent = false,
+  }: ComplaintChange,
 ): Promise<void> {
   if (!kind) {
     return;
@@ -60,7 +67,7 @@ async function notifyOwner(
     targetId: id,
     targetTitle: title,
     parameters: { refNo, ...(status && { status }) },
-    isSilent: isOwnAction,
+    isSilent: isOwnAction || isOwnerNotificationSilent,
     read: isOwnAction,
   });
 }

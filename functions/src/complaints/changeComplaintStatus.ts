@@ -10,13 +10,15 @@ import {
   listTransitions,
   type ComplaintTransition,
 } from '../../../domain/complaints/transitions';
-import { DAY_MS } from '../../../domain/dateTime';
 import { RefusalError } from '../../../domain/refusal';
 import { hasLetterOrDigit } from '../../../domain/text/normalisation';
 import { parseDocument } from '../database/documents';
 import { verifyAttachment } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
-import { buildStatusChange, changeComplaint } from './changeComplaint';
+import {
+  applyTransitions,
+  requireForwardTransitions,
+} from './applyTransitions';
 import { getChangeEventReference, requireUneditedReplay } from './changeReplay';
 import {
   getComplaintReference,
@@ -26,18 +28,33 @@ import { copyResolutionToEvent } from './copyResolutionToEvent';
 
 type Input = CallableInput<typeof changeComplaintStatusContract>;
 
-function requireTransition(
-  { caller, now }: CallerContext,
+/** Returns the transitions that `input` requests, or refuses. */
+type TransitionResolver = (
+  context: CallerContext,
   complaint: Complaint,
-  { fromStatus, toStatus, text }: Input,
-): ComplaintTransition {
-  const actor = requireComplaintActor(complaint, caller);
-  if (complaint.status !== fromStatus) {
+  input: Input,
+) => ComplaintTransition[];
+
+function requireCurrentStatus(
+  { status }: Complaint,
+  { fromStatus }: Input,
+): void {
+  if (status !== fromStatus) {
     throw new RefusalError(
       'stale-status',
-      `fromStatus=${fromStatus} differs from status=${complaint.status}`,
+      `fromStatus=${fromStatus} differs from status=${status}`,
     );
   }
+}
+
+function requireSingleTransition(
+  { caller, now }: CallerContext,
+  complaint: Complaint,
+  input: Input,
+): ComplaintTransition[] {
+  const { fromStatus, toStatus, text } = input;
+  const actor = requireComplaintActor(complaint, caller);
+  requireCurrentStatus(complaint, input);
   const transition = listTransitions(fromStatus, actor).find(
     candidate => candidate.toStatus === toStatus,
   );
@@ -60,49 +77,17 @@ function requireTransition(
       { field: 'text' },
     );
   }
-  return transition;
+  return [transition];
 }
 
-/** Returns the fields, other than the status, that a transition changes. */
-async function buildFieldChanges(
-  context: CallerContext,
+function requireAdvancement(
+  { caller }: CallerContext,
   complaint: Complaint,
-  transition: ComplaintTransition,
   input: Input,
-): Promise<Partial<Complaint>> {
-  const { now } = context;
-  switch (transition.name) {
-    case 'resolve':
-      return {
-        hasUnansweredReply: false,
-        resolvedAt: now,
-        resolutionDays:
-          (now.getTime() - complaint.createdAt.getTime()) / DAY_MS,
-        isResolvedOnTime: now < complaint.dueAt,
-        resolutionNote: input.resolutionNote,
-        resolutionPhoto: input.resolutionPhoto
-          ? await verifyAttachment(context, input.resolutionPhoto, {
-              ownerType: 'complaint',
-              ownerId: complaint.id,
-            })
-          : null,
-      };
-    case 'reopen':
-      return {
-        hasUnansweredReply: true,
-        resolvedAt: null,
-        resolutionDays: null,
-        isResolvedOnTime: null,
-        resolutionNote: null,
-        resolutionPhoto: null,
-      };
-    case 'close':
-      return { hasUnansweredReply: false, rating: input.rating ?? null };
-    default:
-      return {
-        hasUnansweredReply: complaint.hasUnansweredReply && !input.text,
-      };
-  }
+): ComplaintTransition[] {
+  requireComplaintActor(complaint, caller);
+  requireCurrentStatus(complaint, input);
+  return requireForwardTransitions(complaint, input.toStatus);
 }
 
 function matchesSavedTransition(
@@ -120,10 +105,11 @@ function matchesSavedTransition(
   );
 }
 
-async function writeTransition(
+async function writeTransitions(
   context: CallerContext,
   transaction: Transaction,
   input: Input,
+  requireTransitions: TransitionResolver,
 ): Promise<void> {
   const [complaintSnapshot, eventSnapshot] = await transaction.getAll(
     getComplaintReference(context, input.complaintId),
@@ -138,26 +124,24 @@ async function writeTransition(
     return;
   }
 
-  const transition = requireTransition(context, complaint, input);
-  const changes = await buildFieldChanges(
-    context,
-    complaint,
-    transition,
-    input,
-  );
-  const isReopening = transition.name === 'reopen';
-  if (isReopening) {
+  const transitions = requireTransitions(context, complaint, input);
+  const resolutionPhoto =
+    input.toStatus === 'resolved' && input.resolutionPhoto
+      ? await verifyAttachment(context, input.resolutionPhoto, {
+          ownerType: 'complaint',
+          ownerId: complaint.id,
+        })
+      : null;
+  if (transitions[0].name === 'reopen') {
     // The owner can reopen before `npm run migrate` reaches this complaint.
     await copyResolutionToEvent(transaction, complaintSnapshot);
   }
-  await changeComplaint(context, transaction, complaint, {
-    ...buildStatusChange(
-      context.caller,
-      { ...changes, status: input.toStatus },
-      input.text,
-    ),
-    event: { id: eventSnapshot.id, kind: 'status_change', text: input.text },
-    officerNotificationKind: isReopening ? 'complaint_reopened' : undefined,
+  await applyTransitions(context, transaction, complaint, transitions, {
+    eventId: eventSnapshot.id,
+    text: input.text,
+    rating: input.rating,
+    resolutionNote: input.resolutionNote,
+    resolutionPhoto,
   });
 }
 
@@ -166,6 +150,16 @@ export async function changeComplaintStatus(
   input: Input,
 ): Promise<void> {
   await context.firestore.runTransaction(transaction =>
-    writeTransition(context, transaction, input),
+    writeTransitions(context, transaction, input, requireSingleTransition),
+  );
+}
+
+/** Like `changeComplaintStatus`, for a `toStatus` that is one or more forward transitions ahead. */
+export async function advanceComplaintStatus(
+  context: CallerContext,
+  input: Input,
+): Promise<void> {
+  await context.firestore.runTransaction(transaction =>
+    writeTransitions(context, transaction, input, requireAdvancement),
   );
 }

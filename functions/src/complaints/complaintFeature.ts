@@ -1,6 +1,7 @@
 import { complaintEventSchema } from '../../../domain/complaints/complaintEvent';
 import {
   addComplaintReplyContract,
+  advanceComplaintStatusContract,
   changeComplaintStatusContract,
   makeComplaintPrivateContract,
   setComplaintSupportContract,
@@ -11,7 +12,10 @@ import { defineCallable } from '../runtime/callable';
 import { defineDocumentTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { addComplaintReply } from './addComplaintReply';
-import { changeComplaintStatus } from './changeComplaintStatus';
+import {
+  advanceComplaintStatus,
+  changeComplaintStatus,
+} from './changeComplaintStatus';
 import { closeResolvedComplaints } from './closeResolvedComplaints';
 import { makeComplaintPrivate } from './makeComplaintPrivate';
 import { notifyComplaintSupporters } from './notifyComplaintSupporters';
@@ -23,6 +27,7 @@ export const complaintFeature: ServerFeature = {
   callables: [
     defineCallable(submitComplaintContract, submitComplaint),
     defineCallable(changeComplaintStatusContract, changeComplaintStatus),
+    defineCallable(advanceComplaintStatusContract, advanceComplaintStatus),
     defineCallable(addComplaintReplyContract, addComplaintReply),
     defineCallable(makeComplaintPrivateContract, makeComplaintPrivate),
     defineCallable(transferComplaintContract, transferComplaint),

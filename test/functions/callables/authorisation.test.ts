@@ -43,6 +43,7 @@ const ROLES_BY_CALLABLE = {
   setUserBlocked: ['citizen'],
   reportAbuse: ['citizen'],
   changeComplaintStatus: ['citizen', 'officer'],
+  advanceComplaintStatus: ['officer'],
   addComplaintReply: ['citizen', 'officer'],
   createSupportTicket: ['citizen', 'officer'],
   updateSupportTicket: ['citizen', 'officer'],

@@ -62,6 +62,16 @@ async function seedComplaintCalls(server) {
       buildSubmission({ attachments, addressNote: text }),
     ],
     [OFFICER, 'changeComplaintStatus', statusChange],
+    [
+      OFFICER,
+      'advanceComplaintStatus',
+      {
+        ...statusChange,
+        requestId: 'advancement',
+        fromStatus: 'received',
+        toStatus: 'in_progress',
+      },
+    ],
     [OWNER, 'addComplaintReply', { ...MESSAGE, complaintId }],
     [OFFICER, 'addInternalNote', { ...MESSAGE, complaintId }],
     [

@@ -72,6 +72,18 @@ service cloud.firestore {
       allow get: if true;
     }
 
+    match /settings/districts {
+      allow get: if true;
+    }
+
+    match /settings/districtBoundaries {
+      allow get: if true;
+    }
+
+    match /districtBackfills/{backfillId} {
+      allow get: if isAdmin();
+    }
+
     match /settings/private {
       allow get: if isAdmin();
     }

@@ -30,6 +30,8 @@ export const DEMO_SETTINGS: PublicSettings = {
   nameEn: 'Muscat Governorate',
   center: { lat: 23.58413, lng: 58.40778 },
   serviceArea: JSON.stringify(SERVICE_AREA),
+  districtTermAr: 'الولاية',
+  districtTermEn: 'Wilayat',
   timeZone: 'Asia/Muscat',
   workingDays: [0, 1, 2, 3, 4],
   defaultPhoneRegion: 'OM',

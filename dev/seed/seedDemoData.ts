@@ -5,6 +5,7 @@ import { seedResidents } from './residents';
 import { seedAnnouncements } from './seedAnnouncements';
 import { seedAppointments } from './seedAppointments';
 import { seedComplaints } from './seedComplaints';
+import { seedDistricts } from './seedDistricts';
 import { seedGovernorate } from './seedGovernorate';
 import { seedLostFound } from './seedLostFound';
 import { seedSupportTickets } from './seedSupportTickets';
@@ -14,6 +15,7 @@ export async function seedDemoData(): Promise<void> {
   const context = createEmulatorContext(DEMO_PROJECT_ID);
   await clearEmulators(DEMO_PROJECT_ID);
   await seedGovernorate(context);
+  await seedDistricts(context);
   await seedResidents(context);
   await seedComplaints(context);
   await seedAppointments(context);

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DEFAULT_DISTRICT_TERM } from '../districts/district';
 import { coordinatesSchema } from '../geography/coordinates';
 import { revisionSchema } from '../revision';
 import { updatePolicySchema } from './updatePolicy';
@@ -10,6 +11,9 @@ export const publicSettingsSchema = z.object({
   center: coordinatesSchema,
   /** A GeoJSON Polygon or MultiPolygon as text, because Firestore cannot store nested arrays. */
   serviceArea: z.string(),
+  /** The local word for a district, as a label. */
+  districtTermAr: z.string().default(DEFAULT_DISTRICT_TERM.nameAr),
+  districtTermEn: z.string().default(DEFAULT_DISTRICT_TERM.nameEn),
   /** An IANA name, such as `Asia/Muscat`. */
   timeZone: z.string(),
   /** Weekday indexes; 0 is Sunday. */

@@ -13,7 +13,9 @@ import {
   createDepartmentsSource,
   createFormerDepartmentNamesSource,
 } from '../services/catalogueService';
+import { createDistrictIndexSource } from '../services/districtService';
 import { createPublicSettingsSource } from '../services/settingsService';
+import DistrictBoundariesProvider from './districts/DistrictBoundariesProvider';
 
 interface GovernorateProviderProps {
   children: ReactNode;
@@ -32,7 +34,7 @@ function sortByName<Entity extends BilingualName>(
   );
 }
 
-/** Listens to the settings and catalogue for the life of the app, which also persists them for offline use. */
+/** Listens to the settings, catalogue and districts for the life of the app, which also persists them for offline use. */
 export default function GovernorateProvider({
   children,
 }: GovernorateProviderProps): ReactNode {
@@ -44,6 +46,7 @@ export default function GovernorateProvider({
   const formerNames = useRemoteValue(
     createFormerDepartmentNamesSource(firebase),
   );
+  const districtIndex = useRemoteValue(createDistrictIndexSource(firebase));
 
   const value = useMemo(() => {
     if (
@@ -57,18 +60,20 @@ export default function GovernorateProvider({
       settings: settings.value,
       departments: sortByName(departments.value, language),
       categories: sortByName(categories.value, language),
-      // The cache of version 0.1.0 has no such entry, and must open offline.
+      // The cache of version 0.1.0 has neither of these entries, and must open offline.
       formerDepartmentNames: formerNames.value ?? [],
+      districts: sortByName(districtIndex.value?.districts ?? [], language),
     };
   }, [
     settings.value,
     departments.value,
     categories.value,
     formerNames.value,
+    districtIndex.value,
     language,
   ]);
 
-  const parts = [settings, departments, categories, formerNames];
+  const parts = [settings, departments, categories, formerNames, districtIndex];
   const governorate = {
     value,
     error: settings.error ?? departments.error ?? categories.error,
@@ -76,6 +81,12 @@ export default function GovernorateProvider({
     refresh: () => parts.forEach(part => part.refresh()),
   };
   return (
-    <GovernorateContext value={governorate}>{children}</GovernorateContext>
+    <GovernorateContext value={governorate}>
+      <DistrictBoundariesProvider
+        version={districtIndex.value?.boundariesVersion}
+      >
+        {children}
+      </DistrictBoundariesProvider>
+    </GovernorateContext>
   );
 }

@@ -13,8 +13,8 @@ interface ListRowProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Selects the indicator at the end: a chevron, a radio mark or a switch. */
-  role?: 'button' | 'radio' | 'switch';
+  /** Selects the indicator at the end: a chevron, a radio mark, a checkbox or a switch. */
+  role?: 'button' | 'radio' | 'checkbox' | 'switch';
   isChecked?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
@@ -56,6 +56,13 @@ export default function ListRow({
       {role === 'radio' && (
         <AppIcon
           name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isChecked ? 'primaryText' : 'inputBorder'}
+        />
+      )}
+      {role === 'checkbox' && (
+        <AppIcon
+          name={isChecked ? 'checkbox' : 'square-outline'}
           size={24}
           color={isChecked ? 'primaryText' : 'inputBorder'}
         />

@@ -8,6 +8,7 @@ import {
   findFormerName,
   type FormerDepartmentName,
 } from '../../domain/catalogue/formerDepartmentName';
+import type { District } from '../../domain/districts/district';
 import { getLocalisedName, type BilingualName } from '../../domain/language';
 import type { PublicSettings } from '../../domain/settings/settings';
 import { useLocale } from '../i18n/useLocale';
@@ -19,6 +20,7 @@ export interface Governorate {
   settings: PublicSettings | null;
   departments: Department[];
   categories: Category[];
+  districts: District[];
   formerDepartmentNames: FormerDepartmentName[];
 }
 
@@ -49,6 +51,7 @@ const EMPTY_GOVERNORATE: Governorate = {
   settings: null,
   departments: [],
   categories: [],
+  districts: [],
   formerDepartmentNames: [],
 };
 

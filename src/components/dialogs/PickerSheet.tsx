@@ -8,7 +8,7 @@ import SearchField from '../form/SearchField';
 import ListRow from '../ListRow';
 import BottomSheet from './BottomSheet';
 
-const MIN_SEARCHABLE_OPTION_COUNT = 9;
+export const MIN_SEARCHABLE_OPTION_COUNT = 9;
 
 interface PickerSheetProps<Value> extends SingleChoiceProps<Value> {
   title: string;

@@ -10,6 +10,7 @@ import { auth } from './auth';
 import { catalogue } from './catalogue';
 import { common } from './common';
 import { complaints } from './complaints';
+import { districts } from './districts';
 import { drafts } from './drafts';
 import { editConflict } from './editConflict';
 import { home } from './home';
@@ -42,6 +43,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   catalogue,
   common,
   complaints,
+  districts,
   drafts,
   editConflict,
   home,

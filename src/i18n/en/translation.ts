@@ -9,6 +9,7 @@ import { auth } from './auth';
 import { catalogue } from './catalogue';
 import { common } from './common';
 import { complaints } from './complaints';
+import { districts } from './districts';
 import { drafts } from './drafts';
 import { editConflict } from './editConflict';
 import { home } from './home';
@@ -41,6 +42,7 @@ export const englishTranslation = {
   catalogue,
   common,
   complaints,
+  districts,
   drafts,
   editConflict,
   home,

@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { includesSearchText } from '../../../domain/text/searchText';
+import { useLocale } from '../../i18n/useLocale';
+import AppButton from '../AppButton';
+import AppText from '../AppText';
+import type { ChoiceOption } from '../ChoiceChips';
+import Column from '../Column';
+import SearchField from '../form/SearchField';
+import ListRow from '../ListRow';
+import BottomSheet from './BottomSheet';
+import { MIN_SEARCHABLE_OPTION_COUNT } from './PickerSheet';
+
+interface MultiPickerSheetProps<Value> {
+  title: string;
+  options: ChoiceOption<Value>[];
+  values: Value[];
+  onChange(values: Value[]): void;
+  onClose(): void;
+}
+
+export default function MultiPickerSheet<Value>({
+  title,
+  options,
+  values,
+  onChange,
+  onClose,
+}: MultiPickerSheetProps<Value>): ReactNode {
+  const { t } = useLocale();
+  const [searchText, setSearchText] = useState('');
+  const matchingOptions = options.filter(option =>
+    includesSearchText(option.label, searchText),
+  );
+
+  function toggleValue(toggledValue: Value): void {
+    onChange(
+      values.includes(toggledValue)
+        ? values.filter(value => value !== toggledValue)
+        : [...values, toggledValue],
+    );
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      onClose={onClose}
+      footer={<AppButton label={t('districts.done')} onPress={onClose} />}
+    >
+      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+        <SearchField
+          label={t('common.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <Column>
+        {matchingOptions.map(option => (
+          <ListRow
+            key={String(option.value)}
+            role="checkbox"
+            title={option.label}
+            isChecked={values.includes(option.value)}
+            onPress={() => toggleValue(option.value)}
+          />
+        ))}
+      </Column>
+      {matchingOptions.length === 0 && (
+        <AppText isCentered>{t('common.noMatches')}</AppText>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,5 @@
+export const districts = {
+  nameSeparator: ', ',
+  labelledName: '{{term}}: {{name}}',
+  done: 'Done',
+};

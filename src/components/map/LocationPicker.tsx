@@ -6,16 +6,19 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../../domain/geography/coordinates';
 import { parseStoredServiceArea } from '../../../domain/geography/serviceArea';
 import type { PublicSettings } from '../../../domain/settings/settings';
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+import AppText from '../AppText';
 import Column from '../Column';
 import InlineNotice from '../feedback/InlineNotice';
-import LabelledValue from '../LabelledValue';
-import Panel from '../Panel';
+import Row from '../Row';
 import LocateButton from './LocateButton';
 import MapFrame from './MapFrame';
 import { formatCoordinates, getRegionAround } from './mapRegions';
@@ -25,6 +28,8 @@ interface LocationPickerProps {
   /** When null, the pin is at the governorate's centre and the picker asks for the device's position. */
   value: Coordinates | null;
   errorText?: string | null;
+  /** The map spans the screen's width, and the height that the rest of its `ScrollContent` leaves. */
+  isFullBleed?: boolean;
   /** `isApproximate` is true for a device position that is too uncertain to use unchecked. */
   onChange(value: Coordinates, isApproximate: boolean): void;
 }
@@ -33,6 +38,7 @@ export default function LocationPicker({
   settings,
   value,
   errorText,
+  isFullBleed = false,
   onChange,
 }: LocationPickerProps): ReactNode {
   const { t } = useLocale();
@@ -80,31 +86,47 @@ export default function LocationPicker({
     };
   }, []);
 
+  const mapContent = (
+    <>
+      <MapView
+        accessibilityLabel={t('location.map')}
+        region={region}
+        serviceArea={serviceArea}
+        pin={pin}
+        pinAccessibilityLabel={t('location.pin')}
+        isInteractive
+        onPinChange={movePin}
+      />
+      <LocateButton isLocating={isLocating} onPress={movePinToDevice} />
+    </>
+  );
   return (
-    <Column gap="md">
-      <MapFrame height={260}>
-        <MapView
-          accessibilityLabel={t('location.map')}
-          region={region}
-          serviceArea={serviceArea}
-          pin={pin}
-          pinAccessibilityLabel={t('location.pin')}
-          isInteractive
-          onPinChange={movePin}
-        />
-        <LocateButton isLocating={isLocating} onPress={movePinToDevice} />
-      </MapFrame>
+    <Column gap="sm" style={isFullBleed && styles.growing}>
+      {isFullBleed ? (
+        <View style={[styles.growing, styles.fullBleedMap]}>{mapContent}</View>
+      ) : (
+        <MapFrame height={260}>{mapContent}</MapFrame>
+      )}
+      <Row isJustified isWrapping style={styles.caption}>
+        <AppText variant="secondary">{t('location.dragHint')}</AppText>
+        <AppText variant="caption">{formatCoordinates(pin)}</AppText>
+      </Row>
       {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
       {failure && <InlineNotice text={t(`location.${failure}`)} />}
       {isPinApproximate && (
         <InlineNotice tone="primary" text={t('location.approximate')} />
       )}
-      <Panel color="background" hasAccentEdge>
-        <LabelledValue
-          label={t('location.dragHint')}
-          value={formatCoordinates(pin)}
-        />
-      </Panel>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+  fullBleedMap: {
+    minHeight: 160,
+    marginHorizontal: -spacing.lg,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceMuted,
+  },
+  caption: { rowGap: 0 },
+});

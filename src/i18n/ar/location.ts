@@ -5,7 +5,7 @@ export const location: ArabicTranslation<typeof english> = {
   map: 'الخريطة. يتحرك الدبوس بالسحب أو بالنقر',
   pin: 'الموقع المحدد',
   thumbnail: 'الموقع على الخريطة',
-  dragHint: 'يُحدَّد الموقع بدقة بسحب الدبوس أو بالنقر على الخريطة',
+  dragHint: 'يتحرك الدبوس بالسحب أو بالنقر',
   useMyPosition: 'استخدام موقعي',
   locating: 'جارٍ تحديد موقعك',
   approximate:

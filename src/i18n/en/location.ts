@@ -2,7 +2,7 @@ export const location = {
   map: 'Map. Drag the pin or tap to move it',
   pin: 'Chosen location',
   thumbnail: 'Location on the map',
-  dragHint: 'Drag the pin or tap the map to set the exact spot',
+  dragHint: 'Drag the pin or tap the map',
   useMyPosition: 'Use my location',
   locating: 'Finding your location',
   approximate:

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { COMPLAINT_SUPPORT_QUOTA } from '../../../../domain/quotas';
+import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
 import ModalButton from '../../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
 import InlineNotice from '../../../components/feedback/InlineNotice';
-import SectionHeading from '../../../components/SectionHeading';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useReplaceScreen } from '../../../hooks/useReplaceScreen';
 import { useQuotaText } from '../../../hooks/useRestrictionText';
@@ -16,7 +18,9 @@ import {
   setComplaintSupport,
 } from '../../../services/publicComplaintService';
 import { useStores } from '../../../stores/StoresContext';
-import PublicComplaintCard from '../../publicComplaints/PublicComplaintCard';
+import { colors } from '../../../theme/colors';
+import { radii, spacing } from '../../../theme/metrics';
+import SimilarComplaintRow from './SimilarComplaintRow';
 import type { WizardStepProps } from './useWizard';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -29,6 +33,7 @@ export default function DuplicateSuggestions({
   const replaceScreen = useReplaceScreen();
   const { firebase } = useDependencies();
   const { draftFileManager } = useStores();
+  const [isExpanded, setIsExpanded] = useState(false);
   const { location, categoryId } = draft;
   const duplicates =
     useRemoteValue(
@@ -79,20 +84,39 @@ export default function DuplicateSuggestions({
     );
   }
 
+  const suggestions = duplicates.slice(
+    0,
+    isExpanded ? MAX_SUGGESTION_COUNT : 1,
+  );
   return (
     duplicates.length > 0 && (
-      <>
-        <SectionHeading title={t('wizard.duplicatesHeading')} />
+      <Column gap="sm" style={styles.panel}>
+        <AppText role="heading" variant="label" color="primaryText">
+          {t('wizard.duplicatesHeading')}
+        </AppText>
         {quotaText !== null && <InlineNotice text={quotaText} />}
-        {duplicates.slice(0, MAX_SUGGESTION_COUNT).map(complaint => (
-          <PublicComplaintCard
-            key={complaint.id}
-            item={complaint}
-            hasPhoto={false}
-            actions={renderAction(complaint.id, complaint.title)}
-          />
+        {suggestions.map(complaint => (
+          <Column key={complaint.id} gap="sm">
+            <SimilarComplaintRow complaint={complaint} />
+            {renderAction(complaint.id, complaint.title)}
+          </Column>
         ))}
-      </>
+        {!isExpanded && duplicates.length > 1 && (
+          <AppButton
+            variant="link"
+            label={t('common.showMore')}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </Column>
     )
   );
 }
+
+const styles = StyleSheet.create({
+  panel: {
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.primarySurface,
+  },
+});

@@ -7,6 +7,7 @@ import {
   parseStoredServiceArea,
 } from '../../../../domain/geography/serviceArea';
 import type { PublicSettings } from '../../../../domain/settings/settings';
+import Column from '../../../components/Column';
 import ConfirmationDialog from '../../../components/dialogs/ConfirmationDialog';
 import TextField from '../../../components/form/TextField';
 import LocationPicker from '../../../components/map/LocationPicker';
@@ -69,21 +70,24 @@ export default function LocationStep({
       onNext={form.handleSubmit(validatePin)}
     >
       <LocationPicker
+        isFullBleed
         settings={settings}
         value={draft.location ?? approximatePin}
         onChange={movePin}
       />
-      <TextField
-        control={form.control}
-        name="addressNote"
-        label={t('wizard.addressNote')}
-        placeholder={t('wizard.addressNotePlaceholder')}
-        icon="location-outline"
-        maxCodePoints={ADDRESS_NOTE_MAX_LENGTH}
-        returnKeyType="done"
-        onChangeText={addressNote => changeDraft({ addressNote })}
-      />
-      <DuplicateSuggestions wizard={wizard} />
+      <Column gap="md">
+        <DuplicateSuggestions wizard={wizard} />
+        <TextField
+          control={form.control}
+          name="addressNote"
+          label={t('wizard.addressNote')}
+          placeholder={t('wizard.addressNotePlaceholder')}
+          icon="location-outline"
+          maxCodePoints={ADDRESS_NOTE_MAX_LENGTH}
+          returnKeyType="done"
+          onChangeText={addressNote => changeDraft({ addressNote })}
+        />
+      </Column>
       {pinIssue === 'unconfirmed' && (
         <ConfirmationDialog
           title={t('wizard.defaultPinTitle')}

@@ -125,6 +125,12 @@ export function listForwardTransitions(
     : FORWARD_TRANSITIONS.slice(firstIndex, lastIndex + 1);
 }
 
+export function isRejectable({ status }: Complaint): boolean {
+  return listTransitions(status, 'officer').some(
+    ({ name }) => name === 'reject',
+  );
+}
+
 export function getReopenDeadline(resolvedAt: Date): Date {
   return new Date(resolvedAt.getTime() + REOPEN_WINDOW_MS);
 }

@@ -10,7 +10,6 @@ import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createComplaintEventListSource } from '../../services/complaintService';
 import PagedTimeline from '../list/PagedTimeline';
-import SectionHeading from '../SectionHeading';
 import ProofOfFix from './ProofOfFix';
 
 interface ComplaintTimelineProps {
@@ -71,17 +70,14 @@ export default function ComplaintTimeline({
   }
 
   return (
-    <>
-      <SectionHeading title={t('complaints.timeline')} />
-      <PagedTimeline
-        list={events}
-        getEntry={event => ({
-          ...event,
-          title: getTitle(event),
-          author: getAuthor(event),
-          details: renderEarlierResolution(event),
-        })}
-      />
-    </>
+    <PagedTimeline
+      list={events}
+      getEntry={event => ({
+        ...event,
+        title: getTitle(event),
+        author: getAuthor(event),
+        details: renderEarlierResolution(event),
+      })}
+    />
   );
 }

@@ -16,6 +16,7 @@ interface ScreenLayoutProps {
   action?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  footerColor?: 'surface' | 'infoSurface';
   /** `background` for lists of cards, `surface` for forms and details. */
   color?: 'background' | 'surface';
   children: ReactNode;
@@ -25,6 +26,7 @@ export default function ScreenLayout({
   title,
   action,
   footer,
+  footerColor = 'surface',
   color = 'surface',
   children,
 }: ScreenLayoutProps): ReactNode {
@@ -37,7 +39,7 @@ export default function ScreenLayout({
       style={[
         styles.fill,
         {
-          backgroundColor: colors[footer ? 'surface' : color],
+          backgroundColor: colors[footer ? footerColor : color],
           paddingBottom: bottomInset,
         },
       ]}

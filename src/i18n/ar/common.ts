@@ -25,6 +25,7 @@ export const common: ArabicTranslation<typeof english> = {
   search: 'بحث',
   clearSearch: 'مسح البحث',
   seeAll: 'عرض الكل',
+  openInMaps: 'فتح في الخرائط',
   moreActions: 'إجراءات أخرى',
   moreActionsFor: 'إجراءات أخرى: {{name}}',
   showMore: 'عرض المزيد',

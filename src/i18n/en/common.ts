@@ -22,6 +22,7 @@ export const common = {
   search: 'Search',
   clearSearch: 'Clear search',
   seeAll: 'See all',
+  openInMaps: 'Open in maps',
   moreActions: 'More actions',
   moreActionsFor: 'More actions: {{name}}',
   showMore: 'Show more',

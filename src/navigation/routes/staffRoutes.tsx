@@ -2,7 +2,7 @@ import PersonalItemsScreen from '../../screens/account/PersonalItemsScreen';
 import AnnouncementFormScreen from '../../screens/announcements/AnnouncementFormScreen';
 import ComplaintExportScreen from '../../screens/officer/ComplaintExportScreen';
 import ReplyTemplateListScreen from '../../screens/officer/ReplyTemplateListScreen';
-import StaffComplaintScreen from '../../screens/officer/StaffComplaintScreen';
+import StaffComplaintScreen from '../../screens/officer/detail/StaffComplaintScreen';
 import { AppStack, getRouteId } from '../AppStack';
 
 export const STAFF_ROUTES = (

@@ -12,6 +12,7 @@ import MessageComposer from '../../components/form/MessageComposer';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import HiddenNotice from '../../components/moderation/HiddenNotice';
+import SectionHeading from '../../components/SectionHeading';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
@@ -76,6 +77,7 @@ export default function ComplaintDetailScreen({
               attachments={complaint.attachments}
             />
             <OwnerActions complaint={complaint} />
+            <SectionHeading title={t('complaints.timeline')} />
             <ComplaintTimeline complaintId={complaintId} />
             <ComplaintEvidence
               location={complaint}

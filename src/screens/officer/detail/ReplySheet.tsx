@@ -1,31 +1,26 @@
 import type { ReactNode } from 'react';
-import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
-import { addComplaintReplyContract } from '../../../domain/complaints/contracts';
-import FormSheet from '../../components/form/FormSheet';
-import TextField from '../../components/form/TextField';
-import { useFlashMessage } from '../../hooks/useFlashMessage';
-import { useRequestId } from '../../hooks/useRequestId';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { useLocale } from '../../i18n/useLocale';
-import { useDependencies } from '../../platform/DependenciesContext';
-import { addComplaintReply } from '../../services/complaintService';
-import ReplyTemplatePicker from './ReplyTemplatePicker';
+import { REPLY_LENGTH } from '../../../../domain/complaints/complaintLimits';
+import { addComplaintReplyContract } from '../../../../domain/complaints/contracts';
+import FormSheet from '../../../components/form/FormSheet';
+import TextField from '../../../components/form/TextField';
+import { useFlashMessage } from '../../../hooks/useFlashMessage';
+import { useRequestId } from '../../../hooks/useRequestId';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { addComplaintReply } from '../../../services/complaintService';
+import ReplyTemplatePicker from '../ReplyTemplatePicker';
+import type { StaffSheetProps } from './staffAction';
 
 const replyFormSchema = addComplaintReplyContract.inputSchema.pick({
   text: true,
 });
 
-interface ReplySheetProps {
-  complaintId: string;
-  unavailableText: string | null;
-  onClose(): void;
-}
-
 export default function ReplySheet({
-  complaintId,
+  complaint,
   unavailableText,
   onClose,
-}: ReplySheetProps): ReactNode {
+}: StaffSheetProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const { getRequestId } = useRequestId();
@@ -35,7 +30,7 @@ export default function ReplySheet({
   async function sendReply({ text }: { text: string }): Promise<void> {
     await addComplaintReply(firebase, {
       requestId: getRequestId(text),
-      complaintId,
+      complaintId: complaint.id,
       text,
     });
     showMessage('success', t('complaints.replySent'));
@@ -57,6 +52,7 @@ export default function ReplySheet({
         hint={t('officer.replyHint')}
         maxCodePoints={REPLY_LENGTH.max}
         multiline
+        autoFocus
       />
       <ReplyTemplatePicker
         text={form.watch('text')}

@@ -3,23 +3,26 @@ import type * as z from 'zod';
 import {
   listActiveCategories,
   listComplaintDepartments,
-} from '../../../domain/catalogue/catalogue';
-import type { Complaint } from '../../../domain/complaints/complaint';
-import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
-import { transferComplaintContract } from '../../../domain/complaints/contracts';
-import ChoiceField from '../../components/form/ChoiceField';
-import FormSheet from '../../components/form/FormSheet';
-import TextField from '../../components/form/TextField';
-import { getNameOptions } from '../../components/getNameOptions';
-import { useCloseForm } from '../../hooks/useCloseForm';
-import { useFlashMessage } from '../../hooks/useFlashMessage';
-import { useCatalogueNames, useGovernorate } from '../../hooks/useGovernorate';
-import { useRequestIdentity } from '../../hooks/useRequestIdentity';
-import { useViewerRole } from '../../hooks/useSession';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { useLocale } from '../../i18n/useLocale';
-import { useDependencies } from '../../platform/DependenciesContext';
-import { transferComplaint } from '../../services/complaintService';
+} from '../../../../domain/catalogue/catalogue';
+import { REPLY_LENGTH } from '../../../../domain/complaints/complaintLimits';
+import { transferComplaintContract } from '../../../../domain/complaints/contracts';
+import ChoiceField from '../../../components/form/ChoiceField';
+import FormSheet from '../../../components/form/FormSheet';
+import TextField from '../../../components/form/TextField';
+import { getNameOptions } from '../../../components/getNameOptions';
+import { useCloseForm } from '../../../hooks/useCloseForm';
+import { useFlashMessage } from '../../../hooks/useFlashMessage';
+import {
+  useCatalogueNames,
+  useGovernorate,
+} from '../../../hooks/useGovernorate';
+import { useRequestIdentity } from '../../../hooks/useRequestIdentity';
+import { useViewerRole } from '../../../hooks/useSession';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { transferComplaint } from '../../../services/complaintService';
+import type { StaffSheetProps } from './staffAction';
 
 const transferFormSchema = transferComplaintContract.inputSchema.pick({
   departmentId: true,
@@ -27,17 +30,11 @@ const transferFormSchema = transferComplaintContract.inputSchema.pick({
   text: true,
 });
 
-interface TransferSheetProps {
-  complaint: Complaint;
-  unavailableText: string | null;
-  onClose(): void;
-}
-
 export default function TransferSheet({
   complaint,
   unavailableText,
   onClose,
-}: TransferSheetProps): ReactNode {
+}: StaffSheetProps): ReactNode {
   const { t, language } = useLocale();
   const closeScreen = useCloseForm();
   const { firebase } = useDependencies();

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import type { Complaint } from '../../../../domain/complaints/complaint';
+import AttachmentGallery from '../../../components/attachments/AttachmentGallery';
+import ComplaintTimeline from '../../../components/complaints/ComplaintTimeline';
+import LabelledValue from '../../../components/LabelledValue';
+import MapThumbnail from '../../../components/map/MapThumbnail';
+import OpenInMapsButton from '../../../components/map/OpenInMapsButton';
+import SectionCard from '../../../components/SectionCard';
+import UserText from '../../../components/UserText';
+import { useLocale } from '../../../i18n/useLocale';
+
+interface StaffComplaintCardsProps {
+  complaint: Complaint;
+}
+
+export default function StaffComplaintCards({
+  complaint,
+}: StaffComplaintCardsProps): ReactNode {
+  const { t } = useLocale();
+  const { attachments, lat, lng, addressNote } = complaint;
+  return (
+    <>
+      {attachments.length > 0 && (
+        <SectionCard icon="images-outline" title={t('media.attachments')}>
+          <AttachmentGallery attachments={attachments} />
+        </SectionCard>
+      )}
+      {complaint.description !== '' && (
+        <SectionCard
+          icon="document-text-outline"
+          title={t('common.description')}
+        >
+          <UserText selectable>{complaint.description}</UserText>
+        </SectionCard>
+      )}
+      <SectionCard icon="location-outline" title={t('common.location')}>
+        <MapThumbnail lat={lat} lng={lng} />
+        {addressNote ? (
+          <LabelledValue
+            label={t('complaints.addressNote')}
+            value={addressNote}
+          />
+        ) : null}
+        <OpenInMapsButton pin={{ lat, lng }} pinLabel={complaint.refNo} />
+      </SectionCard>
+      <SectionCard icon="time-outline" title={t('complaints.timeline')}>
+        <ComplaintTimeline complaintId={complaint.id} />
+      </SectionCard>
+    </>
+  );
+}

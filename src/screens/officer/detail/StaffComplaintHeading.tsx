@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import type { Complaint } from '../../../../domain/complaints/complaint';
+import { isolateLeftToRight } from '../../../../domain/text/bidi';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import ComplaintFacts from '../../../components/complaints/ComplaintFacts';
+import ComplaintStatusChip from '../../../components/complaints/ComplaintStatusChip';
+import MetadataItem from '../../../components/MetadataItem';
+import Row from '../../../components/Row';
+import UserText from '../../../components/UserText';
+import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import { useLocale } from '../../../i18n/useLocale';
+
+interface StaffComplaintHeadingProps {
+  complaint: Complaint;
+}
+
+export default function StaffComplaintHeading({
+  complaint,
+}: StaffComplaintHeadingProps): ReactNode {
+  const { t } = useLocale();
+  const { getDepartmentName, getCategoryName } = useCatalogueNames();
+  return (
+    <Column gap="sm">
+      <Row isJustified isWrapping>
+        <ComplaintStatusChip status={complaint.status} />
+        <AppText variant="label" color="textSecondary" selectable>
+          {isolateLeftToRight(complaint.refNo)}
+        </AppText>
+      </Row>
+      <UserText role="heading" variant="headline">
+        {complaint.title}
+      </UserText>
+      <Column gap="xs">
+        <ComplaintFacts complaint={complaint} />
+        <MetadataItem
+          icon="pricetag-outline"
+          text={`${getDepartmentName(complaint.departmentId)} · ${getCategoryName(complaint.categoryId)}`}
+        />
+        <MetadataItem
+          icon="person-outline"
+          text={complaint.displayName ?? t('common.deletedUser')}
+        />
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,147 @@
+import { useState, type ReactNode } from 'react';
+import type { Complaint } from '../../../../domain/complaints/complaint';
+import { replyTextSchema } from '../../../../domain/complaints/contracts';
+import { getComplaintActor } from '../../../../domain/complaints/transitions';
+import ProofOfFix from '../../../components/complaints/ProofOfFix';
+import InlineNotice from '../../../components/feedback/InlineNotice';
+import RemoteContent from '../../../components/feedback/RemoteContent';
+import MessageComposer from '../../../components/form/MessageComposer';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import HiddenNotice from '../../../components/moderation/HiddenNotice';
+import { useMessageComposer } from '../../../hooks/useMessageComposer';
+import { useRemoteValue } from '../../../hooks/useRemoteValue';
+import { useSignedInUser } from '../../../hooks/useSession';
+import { useLocale } from '../../../i18n/useLocale';
+import type { AppScreenProps } from '../../../navigation/AppRouteParams';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { createComplaintSource } from '../../../services/complaintService';
+import { addInternalNote } from '../../../services/officerToolService';
+import AdminComplaintPanel from '../../admin/moderation/AdminComplaintPanel';
+import OwnerActions from '../../complaints/OwnerActions';
+import InternalNotes from './InternalNotes';
+import OfficerActionBar from './OfficerActionBar';
+import type { StaffAction, StaffActionProps } from './staffAction';
+import StaffActionSheet from './StaffActionSheet';
+import StaffComplaintCards from './StaffComplaintCards';
+import StaffComplaintHeading from './StaffComplaintHeading';
+import StaffComplaintMenu from './StaffComplaintMenu';
+import UnansweredReply from './UnansweredReply';
+
+interface OpenSheet {
+  action: StaffAction;
+  /** The copy from when the sheet opened, for use once the complaint is unreadable. */
+  complaint: Complaint;
+}
+
+export default function StaffComplaintScreen({
+  route,
+}: AppScreenProps<'StaffComplaint'>): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const user = useSignedInUser();
+  const { complaintId } = route.params;
+  const remoteComplaint = useRemoteValue(
+    createComplaintSource(firebase, complaintId),
+  );
+  // Both are held here, so that their text survives a closure or a transfer by someone else.
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const noteComposer = useMessageComposer(replyTextSchema, message =>
+    addInternalNote(firebase, { ...message, complaintId }),
+  );
+
+  const isOwnedByOfficer =
+    user.role === 'officer' && remoteComplaint.value?.userId === user.id;
+
+  function getActionProps(complaint: Complaint): StaffActionProps {
+    return {
+      complaint,
+      onSelectAction: action => setOpenSheet({ action, complaint }),
+    };
+  }
+
+  function renderFooter(): ReactNode {
+    const complaint = remoteComplaint.value;
+    if (complaint) {
+      return (
+        getComplaintActor(complaint, user) === 'officer' &&
+        complaint.status !== 'closed' && (
+          <OfficerActionBar {...getActionProps(complaint)} />
+        )
+      );
+    }
+    return (
+      noteComposer.hasUnsentText && (
+        <MessageComposer
+          label={t('officer.addNote')}
+          composer={noteComposer}
+          closedNotice={
+            <InlineNotice tone="neutral" text={t('officer.noteUnavailable')} />
+          }
+        />
+      )
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={t('complaints.detailTitle')}
+      color="background"
+      action={
+        remoteComplaint.value &&
+        !isOwnedByOfficer && (
+          <StaffComplaintMenu {...getActionProps(remoteComplaint.value)} />
+        )
+      }
+      footer={renderFooter()}
+      footerColor="infoSurface"
+    >
+      <RemoteContent remoteValue={remoteComplaint}>
+        {complaint => (
+          <ScrollContent>
+            <StaffComplaintHeading complaint={complaint} />
+            {isOwnedByOfficer && (
+              <>
+                <InlineNotice text={t('personalItems.ownComplaint')} />
+                <OwnerActions complaint={complaint} />
+              </>
+            )}
+            <HiddenNotice content={complaint} />
+            {complaint.hasUnansweredReply && (
+              <UnansweredReply complaintId={complaintId} />
+            )}
+            {user.role === 'admin' && (
+              <AdminComplaintPanel
+                complaint={complaint}
+                onTransfer={() =>
+                  setOpenSheet({ action: 'transfer', complaint })
+                }
+              />
+            )}
+            <ProofOfFix
+              resolution={complaint}
+              attachments={complaint.attachments}
+            />
+            <StaffComplaintCards complaint={complaint} />
+            {!isOwnedByOfficer && (
+              <InternalNotes
+                complaintId={complaintId}
+                composer={noteComposer}
+              />
+            )}
+          </ScrollContent>
+        )}
+      </RemoteContent>
+      {openSheet && (
+        <StaffActionSheet
+          action={openSheet.action}
+          complaint={remoteComplaint.value ?? openSheet.complaint}
+          unavailableText={
+            remoteComplaint.value ? null : t('officer.complaintUnavailable')
+          }
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

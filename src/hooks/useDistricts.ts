@@ -27,7 +27,7 @@ interface Districts {
 }
 
 export function useDistricts(): Districts {
-  const { t, language } = useLocale();
+  const { language } = useLocale();
   const { settings, districts } = useGovernorate();
   const term = settings
     ? { nameAr: settings.districtTermAr, nameEn: settings.districtTermEn }
@@ -36,7 +36,7 @@ export function useDistricts(): Districts {
   function formatDistrictNames(districtIds: string[]): string {
     return selectDistricts(districts, districtIds)
       .map(district => getLocalisedName(district, language))
-      .join(t('districts.nameSeparator'));
+      .join(language === 'ar' ? '، ' : ', ');
   }
 
   return {

@@ -43,7 +43,7 @@ export default function MultiPickerSheet<Value>({
     <BottomSheet
       title={title}
       onClose={onClose}
-      footer={<AppButton label={t('districts.done')} onPress={onClose} />}
+      footer={<AppButton label={t('common.done')} onPress={onClose} />}
     >
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchField

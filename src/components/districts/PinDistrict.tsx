@@ -6,7 +6,6 @@ import {
 } from '../../../domain/geography/serviceArea';
 import { useDistricts, usePinDistrictId } from '../../hooks/useDistricts';
 import { useGovernorate } from '../../hooks/useGovernorate';
-import { useLocale } from '../../i18n/useLocale';
 import MetadataItem from '../MetadataItem';
 
 interface PinDistrictProps {
@@ -15,7 +14,6 @@ interface PinDistrictProps {
 
 /** Names the district of a pin that is not submitted yet. A pin outside the service area has none. */
 export default function PinDistrict({ pin }: PinDistrictProps): ReactNode {
-  const { t } = useLocale();
   const { districtTerm, getDistrictName } = useDistricts();
   const serviceAreaJson = useGovernorate().settings?.serviceArea;
   const serviceArea = useMemo(
@@ -31,7 +29,7 @@ export default function PinDistrict({ pin }: PinDistrictProps): ReactNode {
     <MetadataItem
       icon="map-outline"
       color="textPrimary"
-      text={t('districts.labelledName', { term: districtTerm, name })}
+      text={`${districtTerm}: ${name}`}
     />
   );
 }

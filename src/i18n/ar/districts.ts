@@ -2,7 +2,5 @@ import type { districts as english } from '../en/districts';
 import type { ArabicTranslation } from '../translationTypes';
 
 export const districts: ArabicTranslation<typeof english> = {
-  nameSeparator: '، ',
-  labelledName: '{{term}}: {{name}}',
-  done: 'تم',
+  title: 'التقسيم الإداري',
 };

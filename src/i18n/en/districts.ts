@@ -1,5 +1,3 @@
 export const districts = {
-  nameSeparator: ', ',
-  labelledName: '{{term}}: {{name}}',
-  done: 'Done',
+  title: 'Districts',
 };

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { ADMINISTRATION_REFUSAL_REASONS } from './administration/refusalReasons';
 import { ANNOUNCEMENT_REFUSAL_REASONS } from './announcements/refusalReasons';
 import { APPOINTMENT_REFUSAL_REASONS } from './appointments/refusalReasons';
+import { ASSIGNMENT_REFUSAL_REASONS } from './assignments/refusalReasons';
 import { AUTH_REFUSAL_REASONS } from './auth/refusalReasons';
 import { COMPLAINT_REFUSAL_REASONS } from './complaints/refusalReasons';
 import { LOST_FOUND_REFUSAL_REASONS } from './lostFound/refusalReasons';
@@ -38,6 +39,7 @@ export const refusalDetailsSchema = z.object({
     ...ADMINISTRATION_REFUSAL_REASONS,
     ...ANNOUNCEMENT_REFUSAL_REASONS,
     ...APPOINTMENT_REFUSAL_REASONS,
+    ...ASSIGNMENT_REFUSAL_REASONS,
     ...AUTH_REFUSAL_REASONS,
     ...COMPLAINT_REFUSAL_REASONS,
     ...LOST_FOUND_REFUSAL_REASONS,

@@ -47,6 +47,18 @@ function buildArabicTexts({
       title: 'شكوى محالة',
       body: `أُحيلت الشكوى ${refNo} إلى جهتك`,
     },
+    complaint_assigned_to_officer: {
+      title: 'شكوى مسندة إليك',
+      body: `أُسندت إليك الشكوى ${refNo}`,
+    },
+    complaint_urgent: {
+      title: 'شكوى عاجلة',
+      body: `الشكوى ${refNo} عاجلة وتتطلب إجراءً فوريًا`,
+    },
+    complaint_unstaffed: {
+      title: 'شكوى لدى جهة بلا موظفين',
+      body: `أُحيلت الشكوى ${refNo} إلى جهة ليس لديها موظف مختص`,
+    },
     supported_complaint_resolved: {
       title: 'معالجة شكوى أيّدتها',
       body: `تمت معالجة الشكوى ${refNo}`,
@@ -123,6 +135,18 @@ function buildEnglishTexts({
     complaint_assigned: {
       title: 'Transferred complaint',
       body: `${refNo} was moved to your department`,
+    },
+    complaint_assigned_to_officer: {
+      title: 'Complaint assigned to you',
+      body: `${refNo} was assigned to you`,
+    },
+    complaint_urgent: {
+      title: 'Urgent complaint',
+      body: `${refNo} is urgent and needs action now`,
+    },
+    complaint_unstaffed: {
+      title: 'Department without an officer',
+      body: `${refNo} was moved to a department that has no officer`,
     },
     supported_complaint_resolved: {
       title: 'A complaint you supported',

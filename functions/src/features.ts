@@ -1,5 +1,6 @@
 import { announcementFeature } from './announcements/announcementFeature';
 import { appointmentFeature } from './appointments/appointmentFeature';
+import { assignmentFeature } from './assignments/assignmentFeature';
 import { authFeature } from './auth/authFeature';
 import { catalogueFeature } from './catalogue/catalogueFeature';
 import { clockFeature } from './clock/clockFeature';
@@ -21,6 +22,7 @@ import { userFeature } from './users/userFeature';
 export const { callables, triggers, jobs } = mergeFeatures([
   announcementFeature,
   appointmentFeature,
+  assignmentFeature,
   authFeature,
   catalogueFeature,
   clockFeature,

@@ -1,6 +1,8 @@
 import type { Complaint } from '../../../domain/complaints/complaint';
 import type { NotificationKind } from '../../../domain/notifications/notification';
 import type { User } from '../../../domain/users/user';
+import { deriveAssigneeId } from '../assignments/deriveAssigneeId';
+import { addStaffEvents } from '../assignments/staffHistory';
 import { updateChangedFields } from '../database/changedFields';
 import type { AtomicWriter } from '../database/documents';
 import { addNotification } from '../notifications/addNotification';
@@ -32,13 +34,14 @@ export interface ComplaintChange {
 
 function applyChange(
   complaint: Complaint,
-  { fields, event }: ComplaintChange,
+  { author, fields, event }: ComplaintChange,
   now: Date,
 ): Complaint {
   const { status } = fields;
   return {
     ...complaint,
     ...fields,
+    assigneeId: deriveAssigneeId(complaint, fields, author),
     ...(event && { updatedAt: now }),
     ...(status && {
       statusHistory: [...complaint.statusHistory, { status, changedAt: now }],
@@ -116,6 +119,7 @@ export async function changeComplaint(
     changedComplaint,
   );
   writePublicProjection(context, writer, changedComplaint);
+  addStaffEvents(context, writer, complaint, changedComplaint, author);
   if (event) {
     addComplaintEvent(context, writer, complaint, {
       ...event,

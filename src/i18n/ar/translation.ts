@@ -5,6 +5,7 @@ import { admin } from './admin';
 import { announcements } from './announcements';
 import { appointments } from './appointments';
 import { appUpdate } from './appUpdate';
+import { assignment } from './assignment';
 import { audit } from './audit';
 import { auth } from './auth';
 import { catalogue } from './catalogue';
@@ -38,6 +39,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   announcements,
   appointments,
   appUpdate,
+  assignment,
   audit,
   auth,
   catalogue,
@@ -68,6 +70,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
     ...announcements.refusals,
     ...appointments.refusals,
     ...appUpdate.refusals,
+    ...assignment.refusals,
     ...auth.refusals,
     ...catalogue.refusals,
     ...common.refusals,

@@ -4,6 +4,7 @@ import { admin } from './admin';
 import { announcements } from './announcements';
 import { appointments } from './appointments';
 import { appUpdate } from './appUpdate';
+import { assignment } from './assignment';
 import { audit } from './audit';
 import { auth } from './auth';
 import { catalogue } from './catalogue';
@@ -37,6 +38,7 @@ export const englishTranslation = {
   announcements,
   appointments,
   appUpdate,
+  assignment,
   audit,
   auth,
   catalogue,
@@ -67,6 +69,7 @@ export const englishTranslation = {
     ...announcements.refusals,
     ...appointments.refusals,
     ...appUpdate.refusals,
+    ...assignment.refusals,
     ...auth.refusals,
     ...catalogue.refusals,
     ...common.refusals,

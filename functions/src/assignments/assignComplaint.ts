@@ -1,0 +1,118 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { assignComplaintContract } from '../../../domain/assignments/contracts';
+import type { CallableInput } from '../../../domain/callableContract';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import { getComplaintActor } from '../../../domain/complaints/transitions';
+import { RefusalError } from '../../../domain/refusal';
+import type { User } from '../../../domain/users/user';
+import { changeComplaint } from '../complaints/changeComplaint';
+import {
+  getComplaintReference,
+  readComplaint,
+  requireComplaintActor,
+  requireOpenComplaint,
+} from '../complaints/complaintAccess';
+import { addNotification } from '../notifications/addNotification';
+import type { CallerContext } from '../runtime/context';
+import { parseActiveUser } from '../users/findActiveUser';
+import { writeStaffName } from './staffHistory';
+
+type Input = CallableInput<typeof assignComplaintContract>;
+
+interface AssignmentOptions {
+  /** Writes the assignee's inbox item without an alert, so that a bulk action raises only one. */
+  isSilent?: boolean;
+}
+
+export function isEligibleAssignee(
+  complaint: Complaint,
+  user: User | null,
+): boolean {
+  return (
+    user !== null &&
+    !user.suspended &&
+    getComplaintActor(complaint, user) === 'officer'
+  );
+}
+
+/** Reads inside `transaction`, so that a concurrent move releases this complaint too. The commit guard covers the caller. */
+async function readAssignee(
+  { firestore, caller }: CallerContext,
+  transaction: Transaction,
+  assigneeId: string | null,
+): Promise<User | null> {
+  if (assigneeId === null) {
+    return null;
+  }
+  return assigneeId === caller.id
+    ? caller
+    : parseActiveUser(
+        await transaction.get(firestore.doc(`users/${assigneeId}`)),
+      );
+}
+
+function requireAssignable(
+  complaint: Complaint,
+  assignee: User | null,
+  { assigneeId, requiresUnassigned }: Input,
+): void {
+  requireOpenComplaint(complaint);
+  if (requiresUnassigned && complaint.assigneeId !== null) {
+    throw new RefusalError(
+      'already-assigned',
+      `complaintId=${complaint.id} has assigneeId=${complaint.assigneeId}`,
+    );
+  }
+  if (assigneeId !== null && !isEligibleAssignee(complaint, assignee)) {
+    throw new RefusalError(
+      'invalid-assignee',
+      `assigneeId=${assigneeId} cannot act on complaintId=${complaint.id}`,
+      { field: 'assigneeId' },
+    );
+  }
+}
+
+/** Resolves to false if the complaint already had that assignee, and so nobody was notified. */
+export function commitAssignment(
+  context: CallerContext,
+  input: Input,
+  { isSilent = false }: AssignmentOptions = {},
+): Promise<boolean> {
+  const { firestore, caller } = context;
+  const { complaintId, assigneeId } = input;
+  return firestore.runTransaction(async transaction => {
+    const [complaint, assignee] = await Promise.all([
+      readComplaint(context, transaction, complaintId),
+      readAssignee(context, transaction, assigneeId),
+    ]);
+    requireComplaintActor(complaint, caller);
+    if (complaint.assigneeId === assigneeId) {
+      return false;
+    }
+    requireAssignable(complaint, assignee, input);
+
+    await changeComplaint(context, transaction, complaint, {
+      author: caller,
+      fields: { assigneeId, updatedAt: context.now },
+    });
+    if (assignee && assignee.id !== caller.id) {
+      const reference = getComplaintReference(context, complaintId);
+      writeStaffName(transaction, reference, assignee);
+      addNotification(context, transaction, assignee, {
+        kind: 'complaint_assigned_to_officer',
+        targetId: complaintId,
+        targetTitle: complaint.title,
+        parameters: { refNo: complaint.refNo },
+        isSilent,
+      });
+    }
+    return true;
+  });
+}
+
+export async function assignComplaint(
+  context: CallerContext,
+  input: Input,
+): Promise<void> {
+  await commitAssignment(context, input);
+}

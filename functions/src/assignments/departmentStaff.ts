@@ -1,0 +1,76 @@
+import { colleagueSchema } from '../../../domain/assignments/colleague';
+import type {
+  getDepartmentStaffingContract,
+  listColleaguesContract,
+} from '../../../domain/assignments/contracts';
+import type {
+  CallableInput,
+  CallableResult,
+} from '../../../domain/callableContract';
+import { RefusalError } from '../../../domain/refusal';
+import { userSchema, type User } from '../../../domain/users/user';
+import { parseDocuments } from '../database/documents';
+import type { CallerContext, ServerContext } from '../runtime/context';
+import { listAdmins } from '../users/listStaff';
+
+const MAX_DEPARTMENT_OFFICER_COUNT = 200;
+
+/** The department's officers who are not suspended. */
+export async function listActiveOfficers(
+  { firestore }: ServerContext,
+  departmentId: string,
+): Promise<User[]> {
+  const snapshot = await firestore
+    .collection('users')
+    .where('role', '==', 'officer')
+    .where('departmentId', '==', departmentId)
+    .limit(MAX_DEPARTMENT_OFFICER_COUNT)
+    .get();
+  return parseDocuments(userSchema, snapshot).filter(user => !user.suspended);
+}
+
+/** The supervisors among `officers`, or the admins if there is none. */
+export async function selectSupervisors(
+  context: ServerContext,
+  officers: User[],
+): Promise<User[]> {
+  const supervisors = officers.filter(officer => officer.isSupervisor);
+  return supervisors.length > 0 ? supervisors : listAdmins(context);
+}
+
+/** The department's supervisors who are not suspended, or the admins if there is none. */
+export async function listSupervisors(
+  context: ServerContext,
+  departmentId: string,
+): Promise<User[]> {
+  return selectSupervisors(
+    context,
+    await listActiveOfficers(context, departmentId),
+  );
+}
+
+export async function listColleagues(
+  context: CallerContext,
+  { departmentId }: CallableInput<typeof listColleaguesContract>,
+): Promise<CallableResult<typeof listColleaguesContract>> {
+  const { caller } = context;
+  if (caller.role !== 'admin' && caller.departmentId !== departmentId) {
+    throw new RefusalError(
+      'permission-denied',
+      `uid=${caller.id} is not staff for departmentId=${departmentId}`,
+    );
+  }
+  const officers = await listActiveOfficers(context, departmentId);
+  // Parsing removes the phone number and every other field that a colleague must not see.
+  return {
+    colleagues: officers.map(officer => colleagueSchema.parse(officer)),
+  };
+}
+
+export async function getDepartmentStaffing(
+  context: CallerContext,
+  { departmentId }: CallableInput<typeof getDepartmentStaffingContract>,
+): Promise<CallableResult<typeof getDepartmentStaffingContract>> {
+  const officers = await listActiveOfficers(context, departmentId);
+  return { hasOfficer: officers.length > 0 };
+}

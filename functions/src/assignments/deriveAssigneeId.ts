@@ -1,0 +1,19 @@
+import type { Complaint } from '../../../domain/complaints/complaint';
+import type { User } from '../../../domain/users/user';
+
+/** The assignee after `fields` are applied: a transfer removes them, and starting work assigns its author. */
+export function deriveAssigneeId(
+  complaint: Complaint,
+  fields: Partial<Complaint>,
+  author: User | null,
+): string | null {
+  const { assigneeId, departmentId } = { ...complaint, ...fields };
+  if (departmentId !== complaint.departmentId) {
+    return null;
+  }
+  const isStartedByOfficer =
+    fields.status === 'in_progress' &&
+    author?.role === 'officer' &&
+    author.id !== complaint.userId;
+  return assigneeId ?? (isStartedByOfficer ? author.id : null);
+}

@@ -8,6 +8,7 @@ import {
   createFakeAudioRecorder,
   type FakeAudioRecorder,
 } from './fakeAudioRecorder';
+import { createFakeClipboard, type FakeClipboard } from './fakeClipboard';
 import {
   createFakeCrashReporter,
   type FakeCrashReporter,
@@ -42,6 +43,7 @@ import { createFakeViews } from './views/createFakeViews';
 
 export interface FakeDependencies extends AppDependencies {
   audioRecorder: FakeAudioRecorder;
+  clipboard: FakeClipboard;
   crashReporter: FakeCrashReporter;
   deepLinks: FakeDeepLinks;
   fileSharing: FakeFileSharing;
@@ -75,6 +77,7 @@ export function createFakeDependencies({
   return {
     audioPlayer: createFakeAudioPlayer(fileSystem, getSampleUri),
     audioRecorder: createFakeAudioRecorder(fileSystem),
+    clipboard: createFakeClipboard(),
     crashReporter: createFakeCrashReporter(),
     deepLinks: createFakeDeepLinks(),
     fileSharing: createFakeFileSharing(),

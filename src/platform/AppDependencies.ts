@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { AudioPlayer, AudioRecorder } from './audio';
 import type {
+  Clipboard,
   CrashReporter,
   DeepLinks,
   Geolocation,
@@ -26,6 +27,7 @@ export interface FirebaseClients {
 export interface DeviceDependencies {
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
+  clipboard: Clipboard;
   crashReporter: CrashReporter;
   deepLinks: DeepLinks;
   fileSharing: FileSharing;

@@ -40,6 +40,10 @@ export interface DeepLinks {
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
 
+export interface Clipboard {
+  copyText(text: string): void;
+}
+
 export interface CrashReporter {
   captureException(error: unknown): void;
 }

@@ -35,6 +35,8 @@ export interface TextFile {
 export interface FileSharing {
   /** Opens the system share sheet. Dismissing the sheet is not an error. */
   shareTextFile(file: TextFile): Promise<void>;
+  /** Like `shareTextFile`, for a message. */
+  shareText(text: string): Promise<void>;
 }
 
 export interface FileUploadRequest {

@@ -39,3 +39,12 @@ test('opens the share sheet after a closing modal is dismissed', async () => {
 
   expect(Share.open).toHaveLastReturnedWith([]);
 });
+
+test('shares a text as a message', async () => {
+  await fileSharing.shareText('C-2027-000123');
+
+  expect(Share.open).toHaveBeenLastCalledWith({
+    message: 'C-2027-000123',
+    failOnCancel: false,
+  });
+});

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import type { NativeDevice } from '../AppDependencies';
 import { audioRecorder } from './audioRecorder';
+import { clipboard } from './clipboard';
 import { createAudioPlayer } from './createAudioPlayer';
 import { createCrashReporter } from './createCrashReporter';
 import { createGeolocation } from './createGeolocation';
@@ -37,6 +38,7 @@ export function createNativeDevice({
   return {
     audioPlayer: createAudioPlayer(),
     audioRecorder,
+    clipboard,
     crashReporter,
     deepLinks,
     fileSharing,

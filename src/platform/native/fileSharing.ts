@@ -16,4 +16,9 @@ export const fileSharing: FileSharing = {
       failOnCancel: false,
     });
   },
+
+  async shareText(text): Promise<void> {
+    await waitForModalDismissal();
+    await Share.open({ message: text, failOnCancel: false });
+  },
 };

@@ -62,6 +62,7 @@ jest.mock('react-native-nitro-sound', () => ({}));
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
+jest.mock('@react-native-clipboard/clipboard', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-skeleton-placeholder', () => 'NativeSkeleton');
 jest.mock('react-native-video', () => 'NativeVideo');

@@ -3,6 +3,7 @@ import type { Coordinates } from '../../../domain/geography/coordinates';
 import type { Attachment } from '../../../domain/media/attachment';
 import { useLocale } from '../../i18n/useLocale';
 import AttachmentGallery from '../attachments/AttachmentGallery';
+import DistrictMetadataItem from '../districts/DistrictMetadataItem';
 import LabelledValue from '../LabelledValue';
 import MapThumbnail from '../map/MapThumbnail';
 import SectionHeading from '../SectionHeading';
@@ -10,13 +11,18 @@ import SectionHeading from '../SectionHeading';
 interface ComplaintEvidenceProps {
   location: Coordinates;
   addressNote?: string | null;
+  districtId?: string | null;
   attachments: Attachment[];
+  /** Shown between the attachments and the location. */
+  children?: ReactNode;
 }
 
 export default function ComplaintEvidence({
   location,
   addressNote,
+  districtId = null,
   attachments,
+  children,
 }: ComplaintEvidenceProps): ReactNode {
   const { t } = useLocale();
   return (
@@ -27,8 +33,10 @@ export default function ComplaintEvidence({
           <AttachmentGallery attachments={attachments} />
         </>
       )}
+      {children}
       <SectionHeading title={t('common.location')} />
       <MapThumbnail lat={location.lat} lng={location.lng} />
+      <DistrictMetadataItem districtId={districtId} />
       {addressNote ? (
         <LabelledValue
           label={t('complaints.addressNote')}

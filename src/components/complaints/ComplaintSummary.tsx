@@ -17,14 +17,11 @@ interface ComplaintSummaryProps {
     Complaint,
     'status' | 'refNo' | 'title' | 'description' | 'departmentId' | 'categoryId'
   >;
-  /** Facts shown below the department. */
-  children?: ReactNode;
 }
 
-/** The top of the owner's, the officer's and the public detail screen. */
+/** The top of the public detail screen. */
 export default function ComplaintSummary({
   complaint,
-  children,
 }: ComplaintSummaryProps): ReactNode {
   const { getDepartmentName, getCategoryName } = useCatalogueNames();
   const department = useGovernorate().departments.find(
@@ -56,7 +53,6 @@ export default function ComplaintSummary({
             </AppText>
           </Column>
         </Row>
-        {children}
       </Panel>
       <Panel color="primarySurface" hasAccentEdge>
         <UserText selectable>{complaint.description}</UserText>

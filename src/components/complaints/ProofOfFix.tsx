@@ -12,11 +12,14 @@ import UserText from '../UserText';
 interface ProofOfFixProps {
   resolution: Pick<Complaint, 'resolutionNote' | 'resolutionPhoto'>;
   attachments: Attachment[];
+  /** Styles it like the department's other messages to the owner. */
+  isMessage?: boolean;
 }
 
 export default function ProofOfFix({
   resolution: { resolutionNote, resolutionPhoto },
   attachments,
+  isMessage = false,
 }: ProofOfFixProps): ReactNode {
   const { t } = useLocale();
   if (!resolutionNote && !resolutionPhoto) {
@@ -30,7 +33,10 @@ export default function ProofOfFix({
     { label: t('complaints.after'), photo: resolutionPhoto },
   ];
   return (
-    <Panel color="successSurface">
+    <Panel
+      color={isMessage ? 'primarySurface' : 'successSurface'}
+      hasAccentEdge={isMessage}
+    >
       <AppText role="heading" variant="title" color="success">
         {t('complaints.proofOfFix')}
       </AppText>

@@ -14,6 +14,7 @@ import { complaints } from './complaints';
 import { districts } from './districts';
 import { drafts } from './drafts';
 import { editConflict } from './editConflict';
+import { following } from './following';
 import { home } from './home';
 import { inbox } from './inbox';
 import { location } from './location';
@@ -48,6 +49,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   districts,
   drafts,
   editConflict,
+  following,
   home,
   inbox,
   location,

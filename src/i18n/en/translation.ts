@@ -13,6 +13,7 @@ import { complaints } from './complaints';
 import { districts } from './districts';
 import { drafts } from './drafts';
 import { editConflict } from './editConflict';
+import { following } from './following';
 import { home } from './home';
 import { inbox } from './inbox';
 import { location } from './location';
@@ -47,6 +48,7 @@ export const englishTranslation = {
   districts,
   drafts,
   editConflict,
+  following,
   home,
   inbox,
   location,

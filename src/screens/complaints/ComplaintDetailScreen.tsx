@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { replyTextSchema } from '../../../domain/complaints/contracts';
 import { OWNER_REPLY_QUOTA } from '../../../domain/quotas';
 import ComplaintEvidence from '../../components/complaints/ComplaintEvidence';
 import ComplaintFacts from '../../components/complaints/ComplaintFacts';
-import ComplaintSummary from '../../components/complaints/ComplaintSummary';
 import ComplaintTimeline from '../../components/complaints/ComplaintTimeline';
 import ProofOfFix from '../../components/complaints/ProofOfFix';
 import InlineNotice from '../../components/feedback/InlineNotice';
@@ -12,7 +12,9 @@ import MessageComposer from '../../components/form/MessageComposer';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import HiddenNotice from '../../components/moderation/HiddenNotice';
+import Panel from '../../components/Panel';
 import SectionHeading from '../../components/SectionHeading';
+import UserText from '../../components/UserText';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
@@ -24,7 +26,12 @@ import {
   addComplaintReply,
   createComplaintSource,
 } from '../../services/complaintService';
+import { spacing } from '../../theme/metrics';
+import LatestDepartmentMessage from './LatestDepartmentMessage';
+import OwnComplaintHeading from './OwnComplaintHeading';
 import OwnerActions from './OwnerActions';
+import OwnerMenu from './OwnerMenu';
+import ProgressTracker from './ProgressTracker';
 
 export default function ComplaintDetailScreen({
   route,
@@ -47,6 +54,9 @@ export default function ComplaintDetailScreen({
   return (
     <ScreenLayout
       title={t('complaints.detailTitle')}
+      action={
+        remoteComplaint.value && <OwnerMenu complaint={remoteComplaint.value} />
+      }
       footer={
         (canReply || composer.hasUnsentText) && (
           <MessageComposer
@@ -67,26 +77,36 @@ export default function ComplaintDetailScreen({
     >
       <RemoteContent remoteValue={remoteComplaint}>
         {complaint => (
-          <ScrollContent>
+          <ScrollContent style={styles.content}>
             <HiddenNotice content={complaint} />
-            <ComplaintSummary complaint={complaint}>
+            <OwnComplaintHeading complaint={complaint} />
+            <Panel color="background">
+              <ProgressTracker complaint={complaint} />
               <ComplaintFacts complaint={complaint} />
-            </ComplaintSummary>
+            </Panel>
+            <LatestDepartmentMessage complaintId={complaintId} />
             <ProofOfFix
+              isMessage
               resolution={complaint}
               attachments={complaint.attachments}
             />
             <OwnerActions complaint={complaint} />
-            <SectionHeading title={t('complaints.timeline')} />
-            <ComplaintTimeline complaintId={complaintId} />
             <ComplaintEvidence
               location={complaint}
               addressNote={complaint.addressNote}
+              districtId={complaint.districtId}
               attachments={complaint.attachments}
-            />
+            >
+              <SectionHeading title={t('common.description')} />
+              <UserText selectable>{complaint.description}</UserText>
+            </ComplaintEvidence>
+            <SectionHeading title={t('complaints.timeline')} />
+            <ComplaintTimeline complaintId={complaintId} />
           </ScrollContent>
         )}
       </RemoteContent>
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ content: { padding: spacing.xl } });

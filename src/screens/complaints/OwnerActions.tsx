@@ -1,17 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { Complaint } from '../../../domain/complaints/complaint';
-import { listTransitions } from '../../../domain/complaints/transitions';
 import AppButton from '../../components/AppButton';
-import ModalButton from '../../components/dialogs/ModalButton';
-import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import { useOwnDrafts } from '../../hooks/useOwnDrafts';
 import { useViewerRole } from '../../hooks/useSession';
 import { useStartComplaint } from '../../hooks/useStartComplaint';
 import { useLocale } from '../../i18n/useLocale';
-import { useDependencies } from '../../platform/DependenciesContext';
-import { makeComplaintPrivate } from '../../services/complaintService';
-import OwnerTransition from './OwnerTransition';
+import RatingPanel from './RatingPanel';
 import ReopenSheet from './ReopenSheet';
 
 interface OwnerActionsProps {
@@ -22,7 +17,6 @@ export default function OwnerActions({
   complaint,
 }: OwnerActionsProps): ReactNode {
   const { t } = useLocale();
-  const { firebase } = useDependencies();
   const isCitizen = useViewerRole() === 'citizen';
   const navigation = useNavigation();
   const startComplaint = useStartComplaint();
@@ -64,15 +58,12 @@ export default function OwnerActions({
 
   return (
     <>
-      {isCitizen &&
-        listTransitions(status, 'owner').map(transition => (
-          <OwnerTransition
-            key={transition.name}
-            complaint={complaint}
-            transition={transition}
-            onReopen={() => setIsReopening(true)}
-          />
-        ))}
+      {isCitizen && status === 'resolved' && (
+        <RatingPanel
+          complaint={complaint}
+          onReopen={() => setIsReopening(true)}
+        />
+      )}
       {isReopening && (
         <ReopenSheet complaintId={id} onClose={() => setIsReopening(false)} />
       )}
@@ -82,27 +73,6 @@ export default function OwnerActions({
           label={t('complaints.submitAgain')}
           onPress={submitAgain}
         />
-      )}
-      {isPublic && status !== 'withdrawn' && (
-        <ModalButton
-          variant="link"
-          icon="lock-closed-outline"
-          label={t('complaints.makePrivate')}
-        >
-          {closeModal => (
-            <ServerActionDialog
-              isAllowedWhenSuspended
-              title={t('complaints.makePrivateTitle')}
-              subject={title}
-              message={t('complaints.makePrivateMessage')}
-              confirmLabel={t('common.confirm')}
-              onConfirm={() =>
-                makeComplaintPrivate(firebase, { complaintId: id })
-              }
-              onClose={closeModal}
-            />
-          )}
-        </ModalButton>
       )}
     </>
   );

@@ -72,7 +72,11 @@ test("the owner's reply appears in the timeline", async () => {
 test('the owner withdraws a submitted complaint', async () => {
   await openComplaint('submitted');
 
-  await pressControls('Withdraw complaint', 'Withdraw complaint');
+  await pressControls(
+    'More actions',
+    'Withdraw complaint',
+    'Withdraw complaint',
+  );
 
   expect(await findInTimeline('Withdrawn')).toBeOnTheScreen();
 });
@@ -138,7 +142,7 @@ test('"Submit again" files a rejected complaint without retyping', async () => {
 test('the owner makes a public complaint private', async () => {
   await openComplaint('closed', { isPublic: true });
 
-  await pressControls('Make private', 'Confirm');
+  await pressControls('More actions', 'Make private', 'Confirm');
 
   expect(await screen.findByText('Private')).toBeOnTheScreen();
   expect(await server.readCollection('publicComplaints')).toEqual([]);

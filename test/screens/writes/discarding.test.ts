@@ -106,7 +106,7 @@ describe("an owner's request that is being sent", () => {
 
   test("disables its dialog's Cancel", async () => {
     const releaseRequests = holdRequests('changeComplaintStatus');
-    await pressControls('Withdraw complaint');
+    await pressControls('More actions', 'Withdraw complaint');
 
     await pressWithoutAwaiting('Withdraw complaint');
 

@@ -1,0 +1,4 @@
+export const following = {
+  progress: 'Progress: {{steps}}',
+  latestReply: 'Latest reply from the department',
+};

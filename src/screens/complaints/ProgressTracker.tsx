@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import type { ComplaintStatus } from '../../../domain/complaints/complaintStatus';
+import { listProgressSteps } from '../../../domain/complaints/progress';
+import AppIcon from '../../components/AppIcon';
+import AppText from '../../components/AppText';
+import { formatInstant } from '../../i18n/formatDates';
+import { useLocale } from '../../i18n/useLocale';
+import { colors, type ColorName } from '../../theme/colors';
+import { radii, spacing } from '../../theme/metrics';
+
+const DOT_SIZE = 22;
+
+const END_COLOR_BY_STATUS: Partial<Record<ComplaintStatus, ColorName>> = {
+  rejected: 'danger',
+  withdrawn: 'textSecondary',
+};
+
+interface ProgressTrackerProps {
+  complaint: Complaint;
+}
+
+export default function ProgressTracker({
+  complaint,
+}: ProgressTrackerProps): ReactNode {
+  const { t, language } = useLocale();
+  const steps = listProgressSteps(complaint).map(({ status, reachedAt }) => ({
+    name: t(`complaints.status.${status}`),
+    date: reachedAt && formatInstant(reachedAt, 'dayAndMonth', language),
+    isReached: reachedAt !== null,
+    endColor: END_COLOR_BY_STATUS[status],
+  }));
+  const reachedStepsText = steps
+    .filter(({ isReached }) => isReached)
+    .map(({ name, date }) => `${name} ${date}`)
+    .join('. ');
+
+  /** Renders half of the line that leads to the step at `index`. */
+  function renderLine(index: number): ReactNode {
+    const step = index > 0 ? steps[index] : undefined;
+    return (
+      <View
+        style={[
+          styles.line,
+          step && (step.isReached ? styles.reached : styles.unreached),
+        ]}
+      />
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('following.progress', { steps: reachedStepsText })}
+    >
+      <View aria-hidden style={styles.steps}>
+        {steps.map(({ name, date, isReached, endColor }, index) => (
+          <View key={name} style={styles.step}>
+            <View style={styles.track}>
+              {renderLine(index)}
+              <View
+                style={[
+                  styles.dot,
+                  isReached ? styles.reached : styles.unreached,
+                  endColor && { backgroundColor: colors[endColor] },
+                ]}
+              >
+                {isReached && (
+                  <AppIcon
+                    name={endColor ? 'close' : 'checkmark'}
+                    size={14}
+                    color={endColor ? 'textInverse' : 'onPrimary'}
+                  />
+                )}
+              </View>
+              {renderLine(index + 1)}
+            </View>
+            <AppText
+              variant="caption"
+              color={isReached ? 'textPrimary' : 'textMuted'}
+              isCentered
+            >
+              {name}
+            </AppText>
+            {isReached && (
+              <AppText variant="secondary" isCentered>
+                {date}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { flexDirection: 'row' },
+  step: { flex: 1 },
+  track: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: spacing.xs,
+  },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.circle,
+  },
+  line: { flex: 1, height: 3 },
+  reached: { backgroundColor: colors.primary },
+  unreached: { backgroundColor: colors.border },
+});

@@ -14,6 +14,7 @@ export const publicComplaintSchema = complaintSchema
     categoryId: true,
     lat: true,
     lng: true,
+    districtId: true,
     status: true,
     statusHistory: true,
     supportCount: true,

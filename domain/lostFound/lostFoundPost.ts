@@ -20,6 +20,8 @@ export const lostFoundPostSchema = z.object({
   itemDate: z.string(),
   lat: z.number(),
   lng: z.number(),
+  /** Null in a governorate without districts. */
+  districtId: z.string().nullable().default(null),
   attachments: z.array(attachmentSchema),
   status: z.enum(['open', 'resolved']),
   /** True when the expiry job resolved the post. */

@@ -10,8 +10,8 @@ import type { LostFoundPost } from './lostFoundPost';
 /** Above the count that prose of the maximum length yields. */
 export const MAX_SEARCH_TOKEN_COUNT = 1200;
 
-/** Firestore allows 100 filters and orders in a query's disjunctive normal form, and each token adds 4. */
-const MAX_QUERY_TOKEN_COUNT = 24;
+/** Firestore allows 100 filters and orders in a query's disjunctive normal form, and each token adds up to 5. */
+const MAX_QUERY_TOKEN_COUNT = 19;
 const MAX_QUERY_TERM_COUNT = 4;
 
 type SearchablePost = Pick<LostFoundPost, 'title' | 'description' | 'category'>;

@@ -15,6 +15,7 @@ export const publicPostSchema = lostFoundPostSchema.pick({
   itemDate: true,
   lat: true,
   lng: true,
+  districtId: true,
   attachments: true,
   status: true,
   isExpired: true,

@@ -68,14 +68,16 @@ export function createOpenPostListSource(
   { firestore }: FirebaseClients,
   type: PostType,
   searchText: string,
+  districtId: string | null = null,
 ): ListSource<PublicPost> {
-  const filters = { type, status: 'open' } as const;
+  const filters = { type, status: 'open', districtId } as const;
   const openPosts = query(
     collection(firestore, 'publicPosts'),
     ...getEqualityConstraints(filters),
     orderBy('createdAt', 'desc'),
   );
   const unfilteredCacheKey = `openPosts/${type}`;
+  const filterKey = districtId === null ? type : `${type}:${districtId}`;
   const tokenGroups = listQueryTokenGroups(searchText);
   const isSearch = tokenGroups.length > 0;
   const matchesSearch = (post: PublicPost): boolean =>
@@ -87,13 +89,13 @@ export function createOpenPostListSource(
         ),
         wordQuery =>
           createListSource(
-            `postSearch/${type}/${searchText}`,
+            `postSearch/${filterKey}/${searchText}`,
             publicPostSchema,
             wordQuery,
             matchesSearch,
           ),
       )
-    : createListSource(unfilteredCacheKey, publicPostSchema, openPosts);
+    : createListSource(`openPosts/${filterKey}`, publicPostSchema, openPosts);
   return {
     ...source,
     localQuery: {

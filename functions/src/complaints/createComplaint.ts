@@ -6,6 +6,7 @@ import type {
 import * as z from 'zod';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { formatRefNo } from '../../../domain/complaints/referenceNumber';
+import { findDistrictId } from '../../../domain/districts/districtBoundary';
 import type { Attachment } from '../../../domain/media/attachment';
 import type { User } from '../../../domain/users/user';
 import {
@@ -14,6 +15,7 @@ import {
   writeIfUnchanged,
 } from '../database/optimisticWrites';
 import { runSerially } from '../database/runSerially';
+import { loadDistrictBoundaries } from '../districts/districtDocuments';
 import type { ServerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { getLocalYear } from '../settings/localTime';
@@ -62,7 +64,6 @@ interface CreationResult {
 
 const INITIAL_FIELDS = {
   channel: 'app',
-  districtId: null,
   isCallAllowed: false,
   assigneeId: null,
   primaryComplaintId: null,
@@ -154,15 +155,19 @@ export async function createComplaint(
 ): Promise<CreationResult> {
   const { firestore, now } = context;
   const { fields, loadAttachments } = newComplaint;
-  const [settings, [complaintSnapshot, departmentSnapshot, categorySnapshot]] =
-    await Promise.all([
-      loadPublicSettings(context),
-      firestore.getAll(
-        getComplaintReference(context, fields.id),
-        firestore.doc(`departments/${fields.departmentId}`),
-        firestore.doc(`categories/${fields.categoryId}`),
-      ),
-    ]);
+  const [
+    settings,
+    boundaries,
+    [complaintSnapshot, departmentSnapshot, categorySnapshot],
+  ] = await Promise.all([
+    loadPublicSettings(context),
+    loadDistrictBoundaries(context),
+    firestore.getAll(
+      getComplaintReference(context, fields.id),
+      firestore.doc(`departments/${fields.departmentId}`),
+      firestore.doc(`categories/${fields.categoryId}`),
+    ),
+  ]);
   // Return before validating, so that a replay is never refused.
   if (complaintSnapshot.exists) {
     return buildReplayResult(complaintSnapshot);
@@ -176,6 +181,7 @@ export async function createComplaint(
     ...fields,
     ...deadline,
     originalDueAt: deadline.dueAt,
+    districtId: findDistrictId(boundaries, fields),
     isUrgent: category.isUrgent,
     attachments: await loadAttachments(),
     statusHistory: [{ status: 'submitted', changedAt: now }],

@@ -2,9 +2,11 @@ import type {
   CallableInput,
   CallableResult,
 } from '../../../domain/callableContract';
+import { findDistrictId } from '../../../domain/districts/districtBoundary';
 import type { createLostFoundPostContract } from '../../../domain/lostFound/contracts';
 import { POST_QUOTA } from '../../../domain/quotas';
 import { getIdempotentReference } from '../database/getIdempotentReference';
+import { loadDistrictBoundaries } from '../districts/districtDocuments';
 import { verifyAttachments } from '../media/attachments';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
@@ -27,10 +29,15 @@ export async function createLostFoundPost(
   );
   const postId = postReference.id;
   await firestore.runTransaction(async transaction => {
-    const [settings, [postSnapshot, usageSnapshot]] = await Promise.all([
-      loadPublicSettings(context),
-      transaction.getAll(postReference, getUsageReference(context, POST_QUOTA)),
-    ]);
+    const [settings, boundaries, [postSnapshot, usageSnapshot]] =
+      await Promise.all([
+        loadPublicSettings(context),
+        loadDistrictBoundaries(context),
+        transaction.getAll(
+          postReference,
+          getUsageReference(context, POST_QUOTA),
+        ),
+      ]);
     // Return before validating, so that a replayed requestId is never refused.
     if (postSnapshot.exists) {
       return;
@@ -42,6 +49,7 @@ export async function createLostFoundPost(
       ...content,
       id: postId,
       userId: caller.id,
+      districtId: findDistrictId(boundaries, content),
       attachments: await verifyAttachments(context, content.attachments, {
         ownerType: 'lostfound',
         ownerId: postId,

@@ -1,11 +1,13 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
+import { findDistrictId } from '../../../domain/districts/districtBoundary';
 import type { updateLostFoundPostContract } from '../../../domain/lostFound/contracts';
 import type { Attachment } from '../../../domain/media/attachment';
 import {
   omitPrecondition,
   requireExpectedRevision,
 } from '../database/revisions';
+import { loadDistrictBoundaries } from '../districts/districtDocuments';
 import { deleteAttachmentObjects } from '../media/attachments';
 import { reconcileAttachments } from '../media/reconcileAttachments';
 import type { CallerContext } from '../runtime/context';
@@ -28,8 +30,9 @@ async function writePostUpdate(
   input: Input,
 ): Promise<Attachment[]> {
   const { postId, ...content } = omitPrecondition(input);
-  const [settings, postSnapshot, threads] = await Promise.all([
+  const [settings, boundaries, postSnapshot, threads] = await Promise.all([
     loadPublicSettings(context),
+    loadDistrictBoundaries(context),
     transaction.get(getPostReference(context, postId)),
     transaction.get(buildPostThreadsQuery(context, postId)),
   ]);
@@ -55,6 +58,7 @@ async function writePostUpdate(
   updatePost(context, transaction, post, {
     ...content,
     ...nextRevision,
+    districtId: findDistrictId(boundaries, content),
     attachments,
     updatedAt: context.now,
   });

@@ -1,8 +1,4 @@
-import {
-  categorySchema,
-  type Category,
-  type Department,
-} from '../../domain/catalogue/catalogue';
+import type { Department } from '../../domain/catalogue/catalogue';
 import type { ServiceArea } from '../../domain/geography/serviceArea';
 import type { PublicSettings } from '../../domain/settings/settings';
 
@@ -86,36 +82,4 @@ export const DEMO_DEPARTMENTS: Department[] = [
     icon: 'health',
     active: true,
   },
-];
-
-/** The part of `id` before the hyphen is the department id. */
-function buildCategory(
-  id: string,
-  nameAr: string,
-  nameEn: string,
-  targetWorkingDays: number,
-): Category {
-  return categorySchema.parse({
-    id,
-    departmentId: id.split('-')[0],
-    nameAr,
-    nameEn,
-    targetWorkingDays,
-  });
-}
-
-export const DEMO_CATEGORIES: Category[] = [
-  buildCategory('roads-pothole', 'حفرة في الطريق', 'Pothole', 5),
-  buildCategory('roads-pavement', 'رصيف متضرر', 'Damaged pavement', 10),
-  buildCategory('roads-sign', 'لوحات وعلامات مرورية', 'Signs and markings', 7),
-  buildCategory('water-leak', 'تسرب مياه', 'Water leak', 2),
-  buildCategory('water-sewage', 'طفح الصرف الصحي', 'Sewage overflow', 1),
-  buildCategory('lighting-outage', 'إنارة معطلة', 'Light not working', 3),
-  buildCategory('lighting-pole', 'عمود متضرر', 'Damaged pole', 5),
-  buildCategory('waste-bin', 'حاوية ممتلئة', 'Overflowing bin', 2),
-  buildCategory('waste-dumping', 'رمي مخلفات', 'Illegal dumping', 5),
-  buildCategory('parks-playground', 'ألعاب الأطفال', 'Play equipment', 7),
-  buildCategory('parks-trees', 'الأشجار والري', 'Trees and irrigation', 10),
-  buildCategory('health-pests', 'حشرات وقوارض', 'Insects and rodents', 3),
-  buildCategory('health-food', 'سلامة الغذاء', 'Food safety', 2),
 ];

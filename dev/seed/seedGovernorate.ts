@@ -2,11 +2,8 @@ import { userSchema, type User } from '../../domain/users/user';
 import type { AccountContext } from '../../functions/src/users/accountContext';
 import { setRoleClaims } from '../../functions/src/users/accounts';
 import { TEST_ACCOUNTS, type TestAccount } from '../testAccounts';
-import {
-  DEMO_CATEGORIES,
-  DEMO_DEPARTMENTS,
-  DEMO_SETTINGS,
-} from './governorate';
+import { DEMO_CATEGORIES } from './demoCategories';
+import { DEMO_DEPARTMENTS, DEMO_SETTINGS } from './governorate';
 
 const ACCOUNT_CREATED_AT = new Date('2026-01-01T00:00:00Z');
 

@@ -43,11 +43,32 @@ export const categorySchema = z.object({
   safetyTextAr: z.string().nullable().default(null),
   safetyTextEn: z.string().nullable().default(null),
   hotline: z.string().nullable().default(null),
+  /** Words in either language by which the wizard's search finds the category. */
+  keywords: z.array(z.string()).default([]),
+  /** Sentences that the wizard offers for the description. */
+  phrasesAr: z.array(z.string()).default([]),
+  phrasesEn: z.array(z.string()).default([]),
+  /** Shown as a tile in the wizard. */
+  isCommon: z.boolean().default(false),
+  /** Receives the complaints of users who choose "Not sure". At most one category has it. */
+  isFallback: z.boolean().default(false),
   active: z.boolean().default(true),
   ...revisionSchema.shape,
 });
 
 export type Category = z.infer<typeof categorySchema>;
+
+export const REQUIRED_URGENT_FIELDS = [
+  'targetHours',
+  'safetyTextAr',
+  'safetyTextEn',
+] as const;
+
+export function listMissingUrgentFields(category: Partial<Category>): string[] {
+  return category.isUrgent
+    ? REQUIRED_URGENT_FIELDS.filter(field => !category[field])
+    : [];
+}
 
 export function listActiveCategories(
   categories: Category[],
@@ -67,5 +88,15 @@ export function listComplaintDepartments(
     department =>
       department.active &&
       listActiveCategories(categories, department.id).length > 0,
+  );
+}
+
+/** Returns the categories that can receive a complaint. */
+export function listComplaintCategories(
+  departments: Department[],
+  categories: Category[],
+): Category[] {
+  return listComplaintDepartments(departments, categories).flatMap(department =>
+    listActiveCategories(categories, department.id),
   );
 }

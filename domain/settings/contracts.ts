@@ -7,10 +7,8 @@ import {
 import { bilingualNameShape } from '../catalogue/contracts';
 import { coordinatesSchema } from '../geography/coordinates';
 import { editPreconditionSchema } from '../revision';
-import {
-  convertToLatinDigits,
-  removeInvisibleCharacters,
-} from '../text/normalisation';
+import { dialStringSchema, trimmedTextSchema } from '../text/dialString';
+import { removeInvisibleCharacters } from '../text/normalisation';
 import {
   normaliseVersion,
   STORE_URL_PATTERN,
@@ -18,18 +16,6 @@ import {
 } from './updatePolicy';
 
 const MAX_SMS_DAILY_BUDGET = 1_000_000;
-
-const trimmedTextSchema = z
-  .string()
-  .max(254)
-  .transform(text =>
-    convertToLatinDigits(removeInvisibleCharacters(text)).trim(),
-  );
-
-/** A number to dial. It can be a landline or a short code. */
-const dialStringSchema = trimmedTextSchema
-  .transform(text => text.replace(/[\s().\p{Pd}]/gu, ''))
-  .pipe(z.string().regex(/^\+?\d{2,17}$/));
 
 const minimumVersionSchema = trimmedTextSchema
   .nullable()

@@ -1,4 +1,5 @@
 import type { CallableInput } from '../../../domain/callableContract';
+import { listMissingUrgentFields } from '../../../domain/catalogue/catalogue';
 import type {
   deleteCategoryContract,
   saveCategoryContract,
@@ -10,6 +11,7 @@ import {
   requireExpectedRevision,
 } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
+import { clearOtherFallbacks } from './clearOtherFallbacks';
 import { deleteUnusedDocument } from './deleteUnusedDocument';
 import { requireExistingDepartment } from './departmentGuards';
 
@@ -37,6 +39,20 @@ export async function saveCategory(
         `categoryId=${categoryId} does not belong to departmentId=${departmentId}`,
         { field: 'departmentId' },
       );
+    }
+    const [missingField] = listMissingUrgentFields({
+      ...categorySnapshot.data(),
+      ...fields,
+    });
+    if (missingField) {
+      throw new RefusalError(
+        'invalid-input',
+        `categoryId=${categoryId} is urgent and lacks ${missingField}`,
+        { field: missingField },
+      );
+    }
+    if (fields.isFallback) {
+      await clearOtherFallbacks(context, transaction, categoryId);
     }
     const category = { id: categoryId, ...fields };
     saveAuditedDocument(context, transaction, categorySnapshot, category, {

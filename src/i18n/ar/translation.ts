@@ -9,6 +9,7 @@ import { assignment } from './assignment';
 import { audit } from './audit';
 import { auth } from './auth';
 import { catalogue } from './catalogue';
+import { categoryForm } from './categoryForm';
 import { common } from './common';
 import { complaints } from './complaints';
 import { districts } from './districts';
@@ -44,6 +45,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   audit,
   auth,
   catalogue,
+  categoryForm,
   common,
   complaints,
   districts,

@@ -8,6 +8,7 @@ import { assignment } from './assignment';
 import { audit } from './audit';
 import { auth } from './auth';
 import { catalogue } from './catalogue';
+import { categoryForm } from './categoryForm';
 import { common } from './common';
 import { complaints } from './complaints';
 import { districts } from './districts';
@@ -43,6 +44,7 @@ export const englishTranslation = {
   audit,
   auth,
   catalogue,
+  categoryForm,
   common,
   complaints,
   districts,

@@ -22,10 +22,30 @@ export default function CategoryCard({
       <DepartmentMetadataItem departmentId={category.departmentId} />
       <MetadataItem
         icon="time-outline"
-        text={t('catalogue.workingDayCount', {
-          count: category.targetWorkingDays,
-        })}
+        text={
+          category.isUrgent && category.targetHours !== null
+            ? t('categoryForm.hourCount', { count: category.targetHours })
+            : t('catalogue.workingDayCount', {
+                count: category.targetWorkingDays,
+              })
+        }
       />
+      {category.isUrgent && (
+        <MetadataItem
+          icon="warning-outline"
+          color="danger"
+          text={t('categoryForm.isUrgent')}
+        />
+      )}
+      {category.isCommon && (
+        <MetadataItem icon="grid-outline" text={t('categoryForm.isCommon')} />
+      )}
+      {category.isFallback && (
+        <MetadataItem
+          icon="help-circle-outline"
+          text={t('categoryForm.isFallback')}
+        />
+      )}
     </CatalogueCard>
   );
 }

@@ -1,7 +1,4 @@
-import type { ReactNode } from 'react';
-import type * as z from 'zod';
-import { DEFAULT_TARGET_WORKING_DAYS } from '../../../../domain/catalogue/catalogue';
-import { saveCategoryContract } from '../../../../domain/catalogue/contracts';
+import { useMemo, type ReactNode } from 'react';
 import { getRevision } from '../../../../domain/revision';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
@@ -18,11 +15,15 @@ import {
 } from '../../../services/catalogueService';
 import ActiveField from './ActiveField';
 import BilingualNameFields from './BilingualNameFields';
+import CategoryFilingFields from './CategoryFilingFields';
+import {
+  buildBlankCategory,
+  createCategoryFormSchema,
+  getCategoryFormValues,
+  type CategoryFormOutput,
+} from './categoryFormSchema';
+import CategoryUrgencyFields from './CategoryUrgencyFields';
 import DeleteEntryButton from './DeleteEntryButton';
-
-const categoryFormSchema = saveCategoryContract.inputSchema.omit({
-  categoryId: true,
-});
 
 export default function CategoryFormScreen({
   route,
@@ -30,28 +31,20 @@ export default function CategoryFormScreen({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
+  const formSchema = useMemo(() => createCategoryFormSchema(t), [t]);
   const category =
     useGovernorate().categories.find(
       ({ id }) => id === route.params.categoryId,
     ) ?? null;
   const { form, baseDocument, newDocumentId, precondition, conflict } =
-    useEditForm(
-      categoryFormSchema,
-      category,
-      document =>
-        document ?? {
-          departmentId: route.params.departmentId ?? '',
-          nameAr: '',
-          nameEn: '',
-          targetWorkingDays: DEFAULT_TARGET_WORKING_DAYS,
-          active: true,
-        },
+    useEditForm(formSchema, category, document =>
+      getCategoryFormValues(
+        document ?? buildBlankCategory(route.params.departmentId ?? ''),
+      ),
     );
   const categoryId = baseDocument?.id ?? newDocumentId;
 
-  async function saveValues(
-    values: z.output<typeof categoryFormSchema>,
-  ): Promise<void> {
+  async function saveValues(values: CategoryFormOutput): Promise<void> {
     await saveCategory(firebase, { ...values, ...precondition, categoryId });
     closeForm(t('common.saved'));
   }
@@ -79,6 +72,8 @@ export default function CategoryFormScreen({
         hint={t('catalogue.targetHint')}
       />
       <ActiveField control={form.control} />
+      <CategoryUrgencyFields control={form.control} />
+      <CategoryFilingFields control={form.control} categoryId={categoryId} />
       {category && (
         <DeleteEntryButton
           entry={category}

@@ -68,3 +68,104 @@ test.each<[string, Partial<IndexDefinition>]>([
     buildIndex(),
   ]);
 });
+
+describe('index merging', () => {
+  const STATUS: IndexField = { fieldPath: 'status', order: 'ASCENDING' };
+  const IS_URGENT: IndexField = { fieldPath: 'isUrgent', order: 'ASCENDING' };
+  const DUE_AT: IndexField = { fieldPath: 'dueAt', order: 'ASCENDING' };
+  const TOKENS: IndexField = { fieldPath: 'tokens', arrayConfig: 'CONTAINS' };
+
+  test.each([
+    {
+      title: 'one index for each equality field',
+      required: [STATUS, USER_ID, CREATED_AT],
+      declared: [
+        [STATUS, CREATED_AT],
+        [USER_ID, CREATED_AT],
+      ],
+    },
+    {
+      title: 'an index with several of the equality fields',
+      required: [IS_URGENT, STATUS, USER_ID, CREATED_AT],
+      declared: [
+        [USER_ID, STATUS, CREATED_AT],
+        [IS_URGENT, CREATED_AT],
+      ],
+    },
+    {
+      title: 'no index for equality filters without a sort order',
+      required: [STATUS, USER_ID],
+      declared: [],
+    },
+  ])('accepts $title', ({ required, declared }) => {
+    expect(
+      findMissingIndexes(
+        [buildIndex({ fields: required })],
+        declared.map(fields => buildIndex({ fields })),
+      ),
+    ).toEqual([]);
+  });
+
+  test.each([
+    {
+      title: 'an equality field has no index',
+      required: [STATUS, USER_ID, CREATED_AT],
+      declared: [[STATUS, CREATED_AT]],
+    },
+    {
+      title: 'the sort orders differ',
+      required: [STATUS, USER_ID, CREATED_AT],
+      declared: [
+        [STATUS, CREATED_AT],
+        [USER_ID, DUE_AT],
+      ],
+    },
+    {
+      title: 'an index has a field that the query does not filter',
+      required: [STATUS, USER_ID, CREATED_AT],
+      declared: [
+        [STATUS, CREATED_AT],
+        [IS_URGENT, USER_ID, CREATED_AT],
+      ],
+    },
+    {
+      title: 'the indexes divide the sort order',
+      required: [USER_ID, DUE_AT, CREATED_AT],
+      declared: [
+        [USER_ID, CREATED_AT],
+        [DUE_AT, CREATED_AT],
+      ],
+    },
+    {
+      title: 'the query has no equality filter',
+      required: [DUE_AT, CREATED_AT],
+      declared: [[USER_ID, DUE_AT, CREATED_AT]],
+    },
+    {
+      title: 'the query has an array filter',
+      required: [STATUS, USER_ID, TOKENS, CREATED_AT],
+      declared: [
+        [STATUS, TOKENS, CREATED_AT],
+        [USER_ID, TOKENS, CREATED_AT],
+      ],
+    },
+  ])('reports the index when $title', ({ required, declared }) => {
+    const requiredIndex = buildIndex({ fields: required });
+
+    expect(
+      findMissingIndexes(
+        [requiredIndex],
+        declared.map(fields => buildIndex({ fields })),
+      ),
+    ).toEqual([requiredIndex]);
+  });
+
+  test('reports equality filters of a collection group, which has no automatic indexes', () => {
+    const requiredIndex = buildIndex({
+      queryScope: 'COLLECTION_GROUP',
+      fields: [STATUS, USER_ID],
+    });
+
+    expect(findMissingIndexes([requiredIndex], [])).toEqual([requiredIndex]);
+  });
+});

@@ -17,14 +17,12 @@ import {
   type LostFoundPost,
   type PostType,
 } from '../../domain/lostFound/lostFoundPost';
-import {
-  listQueryTokenGroups,
-  matchesSearchText,
-} from '../../domain/lostFound/postSearch';
+import { matchesSearchText } from '../../domain/lostFound/postSearch';
 import {
   publicPostSchema,
   type PublicPost,
 } from '../../domain/lostFound/publicPost';
+import { listQueryTokenGroups } from '../../domain/text/storedSearch';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { createNarrowestListSource } from './sources/createNarrowestListSource';

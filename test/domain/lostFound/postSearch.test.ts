@@ -1,9 +1,9 @@
 import {
   buildSearchTokens,
-  listQueryTokenGroups,
   matchesSearchText,
   MAX_SEARCH_TOKEN_COUNT,
 } from '../../../domain/lostFound/postSearch';
+import { listQueryTokenGroups } from '../../../domain/text/storedSearch';
 import {
   MATCHING_SEARCHES,
   NON_MATCHING_SEARCHES,

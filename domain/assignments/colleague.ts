@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { selectDistricts, type District } from '../districts/district';
 import { userSchema } from '../users/user';
 
 /** The fields of an officer that their department and the admins see. */
@@ -11,14 +12,15 @@ export const colleagueSchema = userSchema.pick({
 
 export type Colleague = z.infer<typeof colleagueSchema>;
 
-/** An officer without chosen districts covers all, and every officer covers a complaint without a district. */
+/** An officer with no chosen district among `districts` covers all, and every officer covers a complaint without one. */
 export function coversDistrict(
   { districtIds }: Pick<Colleague, 'districtIds'>,
   districtId: string | null,
+  districts: District[],
 ): boolean {
   return (
     districtId === null ||
-    districtIds.length === 0 ||
+    selectDistricts(districts, districtIds).length === 0 ||
     districtIds.includes(districtId)
   );
 }

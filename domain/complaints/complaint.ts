@@ -3,6 +3,7 @@ import { dateTimeSchema } from '../dateTime';
 import { attachmentSchema, type Attachment } from '../media/attachment';
 import { createOpenEnumSchema } from '../openEnum';
 import { complaintStatusSchema } from './complaintStatus';
+import { deadlineBasisSchema } from './deadlineBasis';
 
 /** `complaints/{id}`. */
 export const complaintSchema = z.object({
@@ -52,8 +53,12 @@ export const complaintSchema = z.object({
   resolutionPhoto: attachmentSchema.nullable(),
   /** The expected date in the governorate's time zone, as `YYYY-MM-DD`. */
   dueLocalDate: z.string(),
-  /** The end of `dueLocalDate`. */
+  /** `HH:mm` on that date, for a target in hours. */
+  dueLocalTime: z.string().nullable().default(null),
+  /** `dueLocalTime`, or else the end of `dueLocalDate`. */
   dueAt: dateTimeSchema,
+  /** Null for a due date that version 0.1.0 computed. */
+  deadlineBasis: deadlineBasisSchema.nullable().default(null),
   /** The due date that statistics use, which a revision or reopening leaves unchanged. Null before its migration. */
   originalDueAt: dateTimeSchema.nullable().default(null),
   resolvedAt: dateTimeSchema.nullable(),

@@ -1,9 +1,23 @@
 import { addDaysToLocalDate, getWeekdayIndex } from '../localDate';
 import type { Complaint } from './complaint';
 import { isOpenComplaintStatus } from './complaintStatus';
+import type { ClosedPeriod } from './deadlineBasis';
 
 export function isOverdue({ status, dueAt }: Complaint, now: Date): boolean {
   return isOpenComplaintStatus(status) && dueAt <= now;
+}
+
+export function getOriginalDueAt({ originalDueAt, dueAt }: Complaint): Date {
+  return originalDueAt ?? dueAt;
+}
+
+function findClosedPeriod(
+  closedPeriods: ClosedPeriod[],
+  localDate: string,
+): ClosedPeriod | undefined {
+  return closedPeriods.find(
+    ({ startDate, endDate }) => startDate <= localDate && localDate <= endDate,
+  );
 }
 
 /** Counts from the day after `submittedLocalDate`. */
@@ -11,6 +25,7 @@ export function computeDueLocalDate(
   submittedLocalDate: string,
   targetWorkingDays: number,
   workingDays: number[],
+  closedPeriods: ClosedPeriod[] = [],
 ): string {
   if (workingDays.length === 0) {
     throw new Error('workingDays must contain at least one weekday index');
@@ -19,7 +34,10 @@ export function computeDueLocalDate(
   let remainingDayCount = targetWorkingDays;
   while (remainingDayCount > 0) {
     dueLocalDate = addDaysToLocalDate(dueLocalDate, 1);
-    if (workingDays.includes(getWeekdayIndex(dueLocalDate))) {
+    const closedPeriod = findClosedPeriod(closedPeriods, dueLocalDate);
+    if (closedPeriod) {
+      dueLocalDate = closedPeriod.endDate;
+    } else if (workingDays.includes(getWeekdayIndex(dueLocalDate))) {
       remainingDayCount -= 1;
     }
   }

@@ -5,6 +5,7 @@ import { authFeature } from './auth/authFeature';
 import { catalogueFeature } from './catalogue/catalogueFeature';
 import { clockFeature } from './clock/clockFeature';
 import { complaintFeature } from './complaints/complaintFeature';
+import { complaintTaskFeature } from './complaintTasks/complaintTaskFeature';
 import { lostFoundFeature } from './lostFound/lostFoundFeature';
 import { moderationFeature } from './moderation/moderationFeature';
 import { notificationFeature } from './notifications/notificationFeature';
@@ -27,6 +28,7 @@ export const { callables, triggers, jobs } = mergeFeatures([
   catalogueFeature,
   clockFeature,
   complaintFeature,
+  complaintTaskFeature,
   lostFoundFeature,
   moderationFeature,
   notificationFeature,

@@ -2,7 +2,7 @@ import type { Appointment } from '../../../domain/appointments/appointment';
 import type { CancellationCause } from '../../../domain/appointments/bulkCancellation';
 import type { Language } from '../../../domain/language';
 import { formatNotificationText } from '../../../domain/notifications/notificationText';
-import { removeInvisibleCharacters } from '../../../domain/text/normalisation';
+import { formatSmsText } from '../sms/formatSmsText';
 
 const OPENING_HOURS_CHANGED_REASON: Record<Language, string> = {
   ar: 'تغيّرت ساعات العمل',
@@ -28,9 +28,6 @@ export function formatCancellationSms(
     { localDate, localTime },
     language,
   );
-  if (language === 'ar') {
-    return `جوار: ${body}\nالسبب: ${reason}`;
-  }
-  // Direction isolates would force UCS-2, which has 70 characters a segment instead of 160.
-  return `Jiwar: ${removeInvisibleCharacters(body)}.\nReason: ${reason}`;
+  const reasonLabel = language === 'ar' ? 'السبب' : 'Reason';
+  return `${formatSmsText(body, language)}\n${reasonLabel}: ${reason}`;
 }

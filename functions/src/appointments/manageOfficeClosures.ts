@@ -11,6 +11,7 @@ import {
   saveAuditedDocument,
 } from '../audit/auditedWrites';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
+import { addComplaintTask } from '../complaintTasks/complaintTask';
 import { requireExpectedRevision } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 import { createClosurePredicate } from './affectedAppointments';
@@ -50,12 +51,27 @@ export function saveOfficeClosure(
       cause: { type: 'closure', closure },
       isAffected: createClosurePredicate(closure),
       serviceSnapshots: services.docs,
-      writeChange: () =>
-        saveAuditedDocument(context, transaction, snapshot, closure, {
-          nextRevision,
-          targetType: 'officeClosure',
-          details: { ...details, reason },
-        }),
+      writeChange() {
+        const isWritten = saveAuditedDocument(
+          context,
+          transaction,
+          snapshot,
+          closure,
+          {
+            nextRevision,
+            targetType: 'officeClosure',
+            details: { ...details, reason },
+          },
+        );
+        if (isWritten) {
+          const previousStartDate = snapshot.get('startDate') ?? startDate;
+          addComplaintTask(context, transaction, {
+            kind: 'recount_due_dates',
+            fromLocalDate: [startDate, previousStartDate].sort()[0],
+          });
+        }
+        return isWritten;
+      },
     };
   });
 }
@@ -69,9 +85,15 @@ export function deleteOfficeClosure(
     const snapshot = await transaction.get(
       firestore.doc(`officeClosures/${closureId}`),
     );
-    deleteAuditedDocument(context, transaction, snapshot, {
+    const isDeleted = deleteAuditedDocument(context, transaction, snapshot, {
       targetType: 'officeClosure',
       details: { reason: snapshot.get('reason') ?? null },
     });
+    if (isDeleted) {
+      addComplaintTask(context, transaction, {
+        kind: 'recount_due_dates',
+        fromLocalDate: snapshot.get('startDate'),
+      });
+    }
   });
 }

@@ -1,5 +1,6 @@
 import type { Complaint } from '../../../domain/complaints/complaint';
 import type { ComplaintStatus } from '../../../domain/complaints/complaintStatus';
+import { getOriginalDueAt } from '../../../domain/complaints/dueDate';
 import {
   listForwardTransitions,
   type ComplaintTransition,
@@ -8,6 +9,7 @@ import { DAY_MS } from '../../../domain/dateTime';
 import type { Attachment } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
 import type { AtomicWriter } from '../database/documents';
+import { buildReopenedDeadline } from '../deadlines/buildReopenedDeadline';
 import type { CallerContext } from '../runtime/context';
 import { buildStatusChange, changeComplaint } from './changeComplaint';
 
@@ -22,12 +24,13 @@ export interface TransitionContent {
 }
 
 /** Returns the fields, other than the status, that a transition changes. */
-function buildFieldChanges(
-  { now }: CallerContext,
+async function buildFieldChanges(
+  context: CallerContext,
   complaint: Complaint,
   transition: ComplaintTransition,
   content: TransitionContent,
-): Partial<Complaint> {
+): Promise<Partial<Complaint>> {
+  const { now } = context;
   switch (transition.name) {
     case 'resolve':
       return {
@@ -35,12 +38,13 @@ function buildFieldChanges(
         resolvedAt: now,
         resolutionDays:
           (now.getTime() - complaint.createdAt.getTime()) / DAY_MS,
-        isResolvedOnTime: now < complaint.dueAt,
+        isResolvedOnTime: now < getOriginalDueAt(complaint),
         resolutionNote: content.resolutionNote ?? null,
         resolutionPhoto: content.resolutionPhoto ?? null,
       };
     case 'reopen':
       return {
+        ...(await buildReopenedDeadline(context, complaint)),
         hasUnansweredReply: true,
         resolvedAt: null,
         resolutionDays: null,
@@ -80,12 +84,12 @@ export async function applyTransitions(
       now: new Date(context.now.getTime() + index),
     };
     const fields = {
-      ...buildFieldChanges(
+      ...(await buildFieldChanges(
         stepContext,
         changedComplaint,
         transition,
         stepContent,
-      ),
+      )),
       status: transition.toStatus,
     };
     changedComplaint = await changeComplaint(

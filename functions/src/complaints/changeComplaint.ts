@@ -6,30 +6,23 @@ import { addStaffEvents } from '../assignments/staffHistory';
 import { updateChangedFields } from '../database/changedFields';
 import type { AtomicWriter } from '../database/documents';
 import { addNotification } from '../notifications/addNotification';
-import { listUnreadRecipientIds } from '../notifications/listUnreadRecipientIds';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
-import { listOfficers } from '../users/listStaff';
 import { getComplaintReference } from './complaintAccess';
 import {
   addComplaintEvent,
   writePublicProjection,
   type NewComplaintEvent,
 } from './complaintWrites';
+import { notifyStaff, type StaffNotification } from './notifyStaff';
 
-export interface ComplaintChange {
-  /** Null for a job. */
-  author: User | null;
+export interface ComplaintChange extends StaffNotification {
   fields: Partial<Complaint>;
   /** The timeline's entry. Its statuses, destination and resolution are derived from `fields`. */
   event?: Pick<NewComplaintEvent, 'id' | 'kind' | 'text'>;
   ownerNotificationKind?: NotificationKind;
   /** The owner gets the inbox item without an alert. */
   isOwnerNotificationSilent?: boolean;
-  /** For the officers of the department that has the complaint after the change. */
-  officerNotificationKind?: NotificationKind;
-  /** Skips each officer who has an unread notification about the complaint. */
-  isFollowUp?: boolean;
 }
 
 function applyChange(
@@ -75,31 +68,6 @@ async function notifyOwner(
   });
 }
 
-async function notifyOfficers(
-  context: ServerContext,
-  writer: AtomicWriter,
-  { id, refNo, title, departmentId }: Complaint,
-  { officerNotificationKind: kind, isFollowUp }: ComplaintChange,
-): Promise<void> {
-  if (!kind) {
-    return;
-  }
-  const [officers, skippedIds] = await Promise.all([
-    listOfficers(context, departmentId),
-    isFollowUp ? listUnreadRecipientIds(context, id) : null,
-  ]);
-  for (const officer of officers.filter(
-    user => !skippedIds?.includes(user.id),
-  )) {
-    addNotification(context, writer, officer, {
-      kind,
-      targetId: id,
-      targetTitle: title,
-      parameters: { refNo },
-    });
-  }
-}
-
 /**
  * Adds the changed fields, the public projection, the event and the notifications to one
  * commit. `complaint` was read in the same transaction. Resolves to the changed complaint.
@@ -133,7 +101,7 @@ export async function changeComplaint(
   }
   await Promise.all([
     notifyOwner(context, writer, changedComplaint, change),
-    notifyOfficers(context, writer, changedComplaint, change),
+    notifyStaff(context, writer, complaint, changedComplaint, change),
   ]);
   return changedComplaint;
 }

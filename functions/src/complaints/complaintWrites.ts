@@ -5,6 +5,7 @@ import {
   isPubliclyVisible,
 } from '../../../domain/complaints/publicComplaint';
 import type { User } from '../../../domain/users/user';
+import { writeStaffName } from '../assignments/staffHistory';
 import { upsertFields } from '../database/changedFields';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
@@ -27,7 +28,7 @@ export interface NewComplaintEvent extends Partial<
 > {
   kind: ComplaintEvent['kind'];
   /** Null for the system. */
-  author: Pick<User, 'id' | 'role'> | null;
+  author: Pick<User, 'id' | 'role' | 'displayName'> | null;
 }
 
 export function writePublicProjection(
@@ -49,9 +50,8 @@ export function addComplaintEvent(
   complaint: Complaint,
   { author, ...newEvent }: NewComplaintEvent,
 ): void {
-  const events = getComplaintReference(context, complaint.id).collection(
-    'events',
-  );
+  const complaintReference = getComplaintReference(context, complaint.id);
+  const events = complaintReference.collection('events');
   const event: ComplaintEvent = {
     id: events.doc().id,
     complaintId: complaint.id,
@@ -68,4 +68,7 @@ export function addComplaintEvent(
     ...newEvent,
   };
   writer.create(events.doc(event.id), event);
+  if (author && author.role !== 'citizen') {
+    writeStaffName(writer, complaintReference, author);
+  }
 }

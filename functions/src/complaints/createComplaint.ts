@@ -15,14 +15,17 @@ import {
   writeIfUnchanged,
 } from '../database/optimisticWrites';
 import { runSerially } from '../database/runSerially';
+import { computeDeadline } from '../deadlines/computeDeadline';
+import { loadClosedPeriods } from '../deadlines/officeCalendar';
 import { loadDistrictBoundaries } from '../districts/districtDocuments';
 import type { ServerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { getLocalYear } from '../settings/localTime';
 import { requireInsideServiceArea } from '../settings/requireInsideServiceArea';
+import { listUrgentRecipients } from '../urgency/urgentAlerts';
 import { getComplaintReference } from './complaintAccess';
 import { addComplaintEvent, writePublicProjection } from './complaintWrites';
-import { computeDeadline } from './computeDeadline';
+import { addStaffNotifications } from './notifyStaff';
 import {
   requireActiveCategory,
   requireCategoryOfDepartment,
@@ -101,6 +104,7 @@ async function commitComplaint(
   { author, relatedWrites }: NewComplaint,
   unnumberedComplaint: Omit<Complaint, 'refNo'>,
   year: number,
+  urgentRecipients: User[],
 ): Promise<CreationResult> {
   const { firestore } = context;
   const [
@@ -144,6 +148,13 @@ async function commitComplaint(
     author,
     toStatus: 'submitted',
   });
+  addStaffNotifications(
+    context,
+    batch,
+    complaint,
+    'complaint_urgent',
+    urgentRecipients,
+  );
   await batch.commit();
   return { complaintId: complaint.id, refNo: complaint.refNo };
 }
@@ -154,14 +165,16 @@ export async function createComplaint(
   newComplaint: NewComplaint,
 ): Promise<CreationResult> {
   const { firestore, now } = context;
-  const { fields, loadAttachments } = newComplaint;
+  const { author, fields, loadAttachments } = newComplaint;
   const [
     settings,
     boundaries,
+    closedPeriods,
     [complaintSnapshot, departmentSnapshot, categorySnapshot],
   ] = await Promise.all([
     loadPublicSettings(context),
     loadDistrictBoundaries(context),
+    loadClosedPeriods(context, fields.departmentId, now),
     firestore.getAll(
       getComplaintReference(context, fields.id),
       firestore.doc(`departments/${fields.departmentId}`),
@@ -175,7 +188,10 @@ export async function createComplaint(
 
   const category = requireActiveCategory(departmentSnapshot, categorySnapshot);
   requireInsideServiceArea(fields, settings);
-  const deadline = computeDeadline(now, category, settings);
+  const deadline = computeDeadline(now, category, {
+    ...settings,
+    closedPeriods,
+  });
   const complaint: Omit<Complaint, 'refNo'> = {
     ...INITIAL_FIELDS,
     ...fields,
@@ -188,11 +204,14 @@ export async function createComplaint(
     createdAt: now,
     updatedAt: now,
   };
+  const urgentRecipients = complaint.isUrgent
+    ? await listUrgentRecipients(context, complaint, author?.id)
+    : [];
   const year = getLocalYear(now, settings.timeZone);
   // Calls in one instance are serialised, so only those of different instances conflict.
   return runSerially('complaintCounter', () =>
     retryOnWriteConflict(() =>
-      commitComplaint(context, newComplaint, complaint, year),
+      commitComplaint(context, newComplaint, complaint, year, urgentRecipients),
     ),
   );
 }

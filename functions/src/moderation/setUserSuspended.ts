@@ -3,6 +3,7 @@ import type { setUserSuspendedContract } from '../../../domain/moderation/contra
 import { RefusalError } from '../../../domain/refusal';
 import { userSchema } from '../../../domain/users/user';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { addComplaintTask } from '../complaintTasks/complaintTask';
 import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 
@@ -25,6 +26,12 @@ export async function setUserSuspended(
         'cannot-suspend-admin',
         `userId=${userId} has role=admin`,
       );
+    }
+    if (user.role === 'officer' && suspended && !user.suspended) {
+      addComplaintTask(context, transaction, {
+        kind: 'release_assignments',
+        userId,
+      });
     }
     if (user.suspended !== suspended || user.suspensionEndsAt !== null) {
       transaction.update(userReference, { suspended, suspensionEndsAt: null });

@@ -6,6 +6,7 @@ import { inboxNotificationSchema } from '../../../domain/notifications/notificat
 import { defineCallable } from '../runtime/callable';
 import { defineDocumentTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
+import { queueUrgentSms } from '../urgency/queueUrgentSms';
 import { registerPushToken, removePushToken } from './pushTokens';
 import { sendNotificationPush } from './sendNotificationPush';
 
@@ -18,7 +19,11 @@ export const notificationFeature: ServerFeature = {
     sendNotificationPush: defineDocumentTrigger(
       'notifications/{notificationId}',
       inboxNotificationSchema,
-      sendNotificationPush,
+      // The SMS is first, because its failure retries the trigger, and a repeated push alerts twice.
+      async (context, notification) => {
+        await queueUrgentSms(context, notification);
+        await sendNotificationPush(context, notification);
+      },
     ),
   },
 };

@@ -1,0 +1,27 @@
+import * as z from 'zod';
+import type { AtomicWriter } from '../database/documents';
+import type { ServerContext } from '../runtime/context';
+
+const operationSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('release_assignments'), userId: z.string() }),
+  z.object({ kind: z.literal('recount_due_dates'), fromLocalDate: z.string() }),
+]);
+
+/** `complaintTasks/{id}`: a change to an unbounded number of complaints. It exists until it is complete. */
+export const complaintTaskSchema = z.object({
+  id: z.string(),
+  operation: operationSchema,
+});
+
+export type ComplaintTask = z.infer<typeof complaintTaskSchema>;
+
+/** Adds a task to the commit of its cause, for `runComplaintTask`. */
+export function addComplaintTask(
+  { firestore }: Pick<ServerContext, 'firestore'>,
+  writer: AtomicWriter,
+  operation: ComplaintTask['operation'],
+): void {
+  const reference = firestore.collection('complaintTasks').doc();
+  const task: ComplaintTask = { id: reference.id, operation };
+  writer.create(reference, task);
+}

@@ -110,7 +110,7 @@ service cloud.firestore {
 
       function isValidPreferences(preferences) {
         return preferences is map
-          && preferences.keys().hasOnly(['complaints', 'appointments', 'lostFound', 'supportTickets'])
+          && preferences.keys().hasOnly(['complaints', 'appointments', 'lostFound', 'supportTickets', 'serviceNotices'])
           && preferences.values().hasOnly([true, false]);
       }
 

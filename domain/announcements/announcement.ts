@@ -4,6 +4,7 @@ import type { Language } from '../language';
 import { attachmentSchema } from '../media/attachment';
 import { revisionSchema } from '../revision';
 import type { User } from '../users/user';
+import { noticePeriodSchema } from './serviceNotice';
 
 export const ANNOUNCEMENT_TYPES = ['news', 'service'] as const;
 export const announcementTypeSchema = z.enum(ANNOUNCEMENT_TYPES);
@@ -22,7 +23,14 @@ export const announcementSchema = z.object({
   bodyEn: z.string().nullable(),
   /** The image, if there is one. */
   attachments: z.array(attachmentSchema),
+  /** Empty for news, and for a service notice to the whole governorate. */
+  districtIds: z.array(z.string()).default([]),
+  /** Only a service notice can have one. `startsAt` and `endsAt` are its instants. */
+  period: noticePeriodSchema.nullable().default(null),
+  startsAt: dateTimeSchema.nullable().default(null),
+  endsAt: dateTimeSchema.nullable().default(null),
   publishedAt: dateTimeSchema,
+  /** Equals `publishedAt` until an edit. */
   updatedAt: dateTimeSchema,
   ...revisionSchema.shape,
 });

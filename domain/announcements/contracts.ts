@@ -11,12 +11,25 @@ import {
   createOptionalTextSchema,
   createSingleLineTextSchema,
 } from '../text/textSchema';
+import { ROLES } from '../users/user';
 import { announcementTypeSchema } from './announcement';
 import {
   ANNOUNCEMENT_BODY_LENGTH,
   ANNOUNCEMENT_TITLE_LENGTH,
   MAX_ANNOUNCEMENT_PHOTO_COUNT,
+  MAX_FOLLOWED_DISTRICT_COUNT,
+  MAX_NOTICE_DISTRICT_COUNT,
 } from './announcementLimits';
+import { isPeriodOrdered, noticePeriodSchema } from './serviceNotice';
+
+const districtIdSetSchema = z
+  .array(documentIdSchema)
+  .transform((districtIds): string[] => [...new Set(districtIds)].sort());
+
+export const noticeDistrictIdsSchema = districtIdSetSchema.refine(
+  districtIds => districtIds.length <= MAX_NOTICE_DISTRICT_COUNT,
+  { params: { reason: 'too-many-notice-districts' } },
+);
 
 export const announcementTextSchema = z
   .object({
@@ -44,6 +57,11 @@ const announcementContentSchema = announcementTextSchema.safeExtend({
   /** When absent: an officer's own department, or the whole governorate for an admin. */
   departmentId: documentIdSchema.nullish(),
   attachments: z.array(photoInputSchema).max(MAX_ANNOUNCEMENT_PHOTO_COUNT),
+  /** News ignores these two. An update keeps the stored value of an absent one. */
+  districtIds: noticeDistrictIdsSchema.nullish(),
+  period: noticePeriodSchema
+    .refine(isPeriodOrdered, { params: { reason: 'notice-period-reversed' } })
+    .nullish(),
 });
 
 export const publishAnnouncementContract = {
@@ -60,6 +78,7 @@ export const updateAnnouncementContract = {
   allowedRoles: ['officer', 'admin'],
   inputSchema: announcementContentSchema.safeExtend({
     announcementId: documentIdSchema,
+    shouldNotifyAgain: z.boolean().nullish(),
     ...editPreconditionSchema.shape,
   }),
   resultSchema: emptyResultSchema,
@@ -69,5 +88,25 @@ export const deleteAnnouncementContract = {
   name: 'deleteAnnouncement',
   allowedRoles: ['officer', 'admin'],
   inputSchema: z.object({ announcementId: documentIdSchema }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const countDistrictFollowersContract = {
+  name: 'countDistrictFollowers',
+  allowedRoles: ['officer', 'admin'],
+  inputSchema: z.object({ districtIds: noticeDistrictIdsSchema }),
+  resultSchema: z.object({ followerCount: z.number() }),
+} satisfies AuthenticatedCallableContract;
+
+export const setFollowedDistrictsContract = {
+  name: 'setFollowedDistricts',
+  allowedRoles: ROLES,
+  isAllowedWhenSuspended: true,
+  inputSchema: z.object({
+    districtIds: districtIdSetSchema.refine(
+      districtIds => districtIds.length <= MAX_FOLLOWED_DISTRICT_COUNT,
+      { params: { reason: 'too-many-followed-districts' } },
+    ),
+  }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

@@ -1,3 +1,8 @@
 export const ANNOUNCEMENT_REFUSAL_REASONS = [
   'english-text-incomplete',
+  'district-deleted',
+  'notice-period-reversed',
+  'notice-period-ended',
+  'too-many-notice-districts',
+  'too-many-followed-districts',
 ] as const;

@@ -18,6 +18,7 @@ export const notificationTargetSchema = z.object({
     'supportTicket',
     'settings',
     'staffAccount',
+    'announcement',
   ]),
   targetId: z.string(),
 });
@@ -48,6 +49,8 @@ export const TARGET_TYPE_BY_KIND = {
   sms_budget_low: 'settings',
   sms_budget_exhausted: 'settings',
   staff_signed_in: 'staffAccount',
+  service_notice_published: 'announcement',
+  service_notice_updated: 'announcement',
 } as const satisfies Record<string, KnownTargetType>;
 
 export type NotificationKind = keyof typeof TARGET_TYPE_BY_KIND;
@@ -63,6 +66,7 @@ const TOPIC_BY_TARGET_TYPE: Record<
   lostFoundPost: 'lostFound',
   thread: 'lostFound',
   supportTicket: 'supportTickets',
+  announcement: 'serviceNotices',
   settings: null,
   staffAccount: null,
   unknown: null,
@@ -93,7 +97,7 @@ export const inboxNotificationSchema = notificationTargetSchema.extend({
   /** Null when they have a value that this version does not know. */
   parameters: notificationParametersSchema.nullable().catch(null),
   /**
-   * The title of the complaint or post, the ticket's subject or the service's names.
+   * The title of the complaint, post or notice, the ticket's subject or the service's names.
    * The inbox shows it; an alert never does.
    */
   targetTitle: z

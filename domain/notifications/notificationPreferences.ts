@@ -6,6 +6,7 @@ export const notificationPreferencesSchema = z.object({
   appointments: z.boolean().default(true),
   lostFound: z.boolean().default(true),
   supportTickets: z.boolean().default(true),
+  serviceNotices: z.boolean().default(true),
 });
 
 export type NotificationPreferences = z.infer<

@@ -63,6 +63,14 @@ function buildArabicTexts({
       title: 'معالجة شكوى أيّدتها',
       body: `تمت معالجة الشكوى ${refNo}`,
     },
+    service_notice_published: {
+      title: 'تنويه خدمي',
+      body: 'نُشر تنويه يخص منطقة تتابعها',
+    },
+    service_notice_updated: {
+      title: 'تحديث تنويه خدمي',
+      body: 'حُدّث تنويه يخص منطقة تتابعها',
+    },
     appointment_reminder: {
       title: 'تذكير بموعدك',
       body: `موعدك بتاريخ ${date} الساعة ${time}`,
@@ -151,6 +159,14 @@ function buildEnglishTexts({
     supported_complaint_resolved: {
       title: 'A complaint you supported',
       body: `${refNo} has been resolved`,
+    },
+    service_notice_published: {
+      title: 'Service notice',
+      body: 'There is a new notice for an area you follow',
+    },
+    service_notice_updated: {
+      title: 'Service notice updated',
+      body: 'A notice for an area you follow was updated',
     },
     appointment_reminder: {
       title: 'Appointment reminder',

@@ -31,6 +31,10 @@ export const userSchema = z.object({
   districtIds: z.array(z.string()).default([]),
   language: languageSchema,
   notificationPreferences: notificationPreferencesSchema.prefault({}),
+  /** The districts whose service notices the user receives. Null until they choose or decline. */
+  followedDistrictIds: z.array(z.string()).nullable().default(null),
+  /** Whether `followedDistrictIds` has an element, as a field that an equality filter can use. */
+  isDistrictFollower: z.boolean().default(false),
   pushToken: z.string().nullable().default(null),
   suspended: z.boolean().default(false),
   /** Set only for a suspension inherited from the number's deleted account. */

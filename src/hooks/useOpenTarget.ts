@@ -39,6 +39,8 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
         return openScreen('PublicComplaint', {
           complaintId: targetId,
         });
+      case 'announcement':
+        return openScreen('Announcement', { announcementId: targetId });
       case 'lostFoundPost':
         return openScreen('LostFoundPost', { postId: targetId });
       case 'complaint':

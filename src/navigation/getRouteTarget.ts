@@ -22,6 +22,11 @@ export function getRouteTarget(route: AppRoute): NotificationTarget | null {
         targetType: 'appointment',
         targetId: route.params.appointmentId,
       };
+    case 'Announcement':
+      return {
+        targetType: 'announcement',
+        targetId: route.params.announcementId,
+      };
     case 'LostFoundPost':
       return { targetType: 'lostFoundPost', targetId: route.params.postId };
     case 'Thread':

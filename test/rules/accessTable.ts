@@ -77,6 +77,7 @@ export const ACCESS_BY_PATH = {
   'counters/first': {},
   'knownInstallations/first': {},
   'mediaUploads/first': {},
+  'noticeFanOuts/first': {},
   'phoneRestrictions/first': {},
   'queuedSms/first': {},
   'migrations/1': {},

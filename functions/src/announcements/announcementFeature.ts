@@ -1,11 +1,20 @@
 import {
+  countDistrictFollowersContract,
   deleteAnnouncementContract,
   publishAnnouncementContract,
+  setFollowedDistrictsContract,
   updateAnnouncementContract,
 } from '../../../domain/announcements/contracts';
 import { defineCallable } from '../runtime/callable';
+import { defineDocumentTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { deleteAnnouncement } from './deleteAnnouncement';
+import {
+  countDistrictFollowers,
+  setFollowedDistricts,
+} from './districtFollowers';
+import { noticeFanOutSchema } from './noticeFanOut';
+import { notifyDistrictFollowers } from './notifyDistrictFollowers';
 import { publishAnnouncement } from './publishAnnouncement';
 import { updateAnnouncement } from './updateAnnouncement';
 
@@ -14,5 +23,14 @@ export const announcementFeature: ServerFeature = {
     defineCallable(publishAnnouncementContract, publishAnnouncement),
     defineCallable(updateAnnouncementContract, updateAnnouncement),
     defineCallable(deleteAnnouncementContract, deleteAnnouncement),
+    defineCallable(countDistrictFollowersContract, countDistrictFollowers),
+    defineCallable(setFollowedDistrictsContract, setFollowedDistricts),
   ],
+  triggers: {
+    notifyDistrictFollowers: defineDocumentTrigger(
+      'noticeFanOuts/{fanOutId}',
+      noticeFanOutSchema,
+      notifyDistrictFollowers,
+    ),
+  },
 };

@@ -1,9 +1,11 @@
 import type { Announcement } from '../../../domain/announcements/announcement';
 import type { publishAnnouncementContract } from '../../../domain/announcements/contracts';
+import { getNoticePhase } from '../../../domain/announcements/serviceNotice';
 import type {
   CallableInput,
   CallableResult,
 } from '../../../domain/callableContract';
+import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
@@ -14,6 +16,8 @@ import {
   requireActivePublisher,
   resolveDepartmentId,
 } from './announcementDepartment';
+import { addNoticeFanOut } from './noticeFanOut';
+import { computeNoticeInterval, resolveNoticeScope } from './noticeFields';
 
 type Input = CallableInput<typeof publishAnnouncementContract>;
 type Result = CallableResult<typeof publishAnnouncementContract>;
@@ -35,9 +39,21 @@ async function createAnnouncementIfAbsent(
 
   const departmentId = resolveDepartmentId(caller, content.departmentId);
   const batch = firestore.batch();
-  await requireActivePublisher(context, batch, departmentId);
+  const [scope] = await Promise.all([
+    resolveNoticeScope(context, content),
+    requireActivePublisher(context, batch, departmentId),
+  ]);
+  const interval = await computeNoticeInterval(context, scope.period);
+  if (getNoticePhase(interval, now) === 'ended') {
+    throw new RefusalError(
+      'notice-period-ended',
+      `endsAt=${interval.endsAt?.toISOString()} is not in the future`,
+    );
+  }
   const announcement: Announcement = {
     ...content,
+    ...scope,
+    ...interval,
     id: announcementId,
     departmentId,
     attachments: await verifyAttachments(context, content.attachments, {
@@ -48,6 +64,13 @@ async function createAnnouncementIfAbsent(
     updatedAt: now,
   };
   batch.create(snapshot.ref, announcement);
+  if (announcement.type === 'service') {
+    addNoticeFanOut(context, batch, {
+      id: announcementId,
+      announcementId,
+      kind: 'service_notice_published',
+    });
+  }
   addAuditEntry(context, batch, {
     action: 'created',
     targetType: 'announcement',

@@ -1,11 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 import { announcementSchema } from '../../../domain/announcements/announcement';
 import type { updateAnnouncementContract } from '../../../domain/announcements/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
 import type { Attachment } from '../../../domain/media/attachment';
 import { addAuditEntry } from '../audit/addAuditEntry';
-import { hasChangedFields } from '../database/changedFields';
-import { parseDocument } from '../database/documents';
+import { deriveDocumentId, parseDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import {
   omitPrecondition,
@@ -22,8 +22,32 @@ import {
   requireActivePublisher,
   resolveDepartmentId,
 } from './announcementDepartment';
+import { addNoticeFanOut, getFanOutReference } from './noticeFanOut';
+import { computeNoticeInterval, resolveNoticeScope } from './noticeFields';
 
 type Input = CallableInput<typeof updateAnnouncementContract>;
+
+/** A retry has the same `editId` and leaves `updatedAt` unchanged, so it adds no second fan-out. */
+async function addFanOutIfAbsent(
+  context: CallerContext,
+  transaction: Transaction,
+  { announcementId, editId }: Input,
+  updatedAt: Date,
+): Promise<void> {
+  const id = deriveDocumentId(
+    announcementId,
+    editId ?? '',
+    updatedAt.toISOString(),
+  );
+  const snapshot = await transaction.get(getFanOutReference(context, id));
+  if (!snapshot.exists) {
+    addNoticeFanOut(context, transaction, {
+      id,
+      announcementId,
+      kind: 'service_notice_updated',
+    });
+  }
+}
 
 /** Resolves to the attachments that the update removes. */
 async function writeAnnouncementUpdate(
@@ -32,7 +56,8 @@ async function writeAnnouncementUpdate(
   input: Input,
 ): Promise<Attachment[]> {
   const { caller, now } = context;
-  const { announcementId, ...content } = omitPrecondition(input);
+  const { announcementId, shouldNotifyAgain, ...content } =
+    omitPrecondition(input);
   const reference = getAnnouncementReference(context, announcementId);
   const snapshot = await transaction.get(reference);
   const nextRevision = requireExpectedRevision(snapshot, input);
@@ -42,6 +67,7 @@ async function writeAnnouncementUpdate(
   if (departmentId !== announcement.departmentId) {
     await requireActivePublisher(context, transaction, departmentId);
   }
+  const scope = await resolveNoticeScope(context, content, announcement);
   const { attachments, removedAttachments } = await reconcileAttachments(
     context,
     announcement.attachments,
@@ -49,11 +75,24 @@ async function writeAnnouncementUpdate(
     { ownerType: 'announcement', ownerId: announcementId },
   );
 
-  const fields = { ...content, departmentId, attachments };
-  if (!hasChangedFields(snapshot, fields)) {
+  const fields = { ...content, ...scope, departmentId, attachments };
+  const hasChanges = !isDeepStrictEqual(
+    { ...announcement, ...fields },
+    announcement,
+  );
+  const updatedAt = hasChanges ? now : announcement.updatedAt;
+  if (shouldNotifyAgain && content.type === 'service') {
+    await addFanOutIfAbsent(context, transaction, input, updatedAt);
+  }
+  if (!hasChanges) {
     return [];
   }
-  transaction.update(reference, { ...fields, ...nextRevision, updatedAt: now });
+  transaction.update(reference, {
+    ...fields,
+    ...(await computeNoticeInterval(context, scope.period)),
+    ...nextRevision,
+    updatedAt,
+  });
   addAuditEntry(context, transaction, {
     action: 'updated',
     targetType: 'announcement',

@@ -17,6 +17,18 @@ export function getLocalYear(instant: Date, timeZone: string): number {
 
 /** Returns the first instant of `localDate` (`YYYY-MM-DD`) in `timeZone`. */
 export function getLocalDayStart(localDate: string, timeZone: string): Date {
+  return getLocalInstant(localDate, '00:00', timeZone);
+}
+
+/** Returns the instant of `localDate` (`YYYY-MM-DD`) at `localTime` (`HH:mm`) in `timeZone`. */
+export function getLocalInstant(
+  localDate: string,
+  localTime: string,
+  timeZone: string,
+): Date {
   const [year, month, day] = localDate.split('-').map(Number);
-  return new Date(new TZDate(year, month - 1, day, timeZone).getTime());
+  const [hours, minutes] = localTime.split(':').map(Number);
+  return new Date(
+    new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime(),
+  );
 }

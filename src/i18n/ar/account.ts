@@ -28,6 +28,7 @@ export const account: ArabicTranslation<typeof english> = {
   editName: 'تغيير الاسم',
   alerts: 'تنبيهات الهاتف (تبقى كلها في الإشعارات)',
   topic: {
+    serviceNotices: 'التنويهات الخدمية',
     complaints: 'تحديثات الشكاوى',
     appointments: 'تنبيهات المواعيد',
     lostFound: 'تنبيهات المفقودات',

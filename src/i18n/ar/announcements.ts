@@ -23,6 +23,12 @@ export const announcements: ArabicTranslation<typeof english> = {
   emptyTitle: 'لا توجد إعلانات',
   emptyMessage: 'تظهر هنا الأخبار والتنويهات الخدمية فور نشرها.',
   refusals: {
+    'district-deleted': 'حُذفت إحدى المناطق المختارة. يرجى الاختيار من جديد',
+    'notice-period-reversed': 'يجب أن تكون النهاية بعد البداية',
+    'notice-period-ended': 'وقت النهاية قد مضى. يرجى اختيار وقت لاحق',
+    'too-many-notice-districts':
+      'يمكن اختيار 30 على الأكثر، أو ترك الحقل فارغًا للمحافظة كلها',
+    'too-many-followed-districts': 'يمكن متابعة 25 منطقة على الأكثر',
     'english-text-incomplete':
       'يلزم إدخال العنوان والنص بالإنجليزية معًا أو تركهما معًا',
   },

@@ -22,6 +22,7 @@ export const account = {
   editName: 'Change your name',
   alerts: 'Phone alerts (the inbox keeps everything)',
   topic: {
+    serviceNotices: 'Service notices',
     complaints: 'Complaint updates',
     appointments: 'Appointment alerts',
     lostFound: 'Lost & found alerts',

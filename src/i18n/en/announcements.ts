@@ -20,6 +20,12 @@ export const announcements = {
   emptyTitle: 'No announcements',
   emptyMessage: 'News and service notices appear here when they are published.',
   refusals: {
+    'district-deleted': 'One of these areas was removed. Choose again',
+    'notice-period-reversed': 'The end must be after the start',
+    'notice-period-ended': 'The end has already passed. Choose a later one',
+    'too-many-notice-districts':
+      'Choose up to 30, or none for the whole governorate',
+    'too-many-followed-districts': 'You can follow up to 25 areas',
     'english-text-incomplete':
       'Enter both the English title and text, or neither',
   },

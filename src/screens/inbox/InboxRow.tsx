@@ -26,6 +26,7 @@ const APPEARANCE_BY_TARGET_TYPE: Record<
   complaint: { icon: 'megaphone-outline', tone: 'info' },
   publicComplaint: { icon: 'thumbs-up-outline', tone: 'success' },
   appointment: { icon: 'calendar-outline', tone: 'info' },
+  announcement: { icon: 'warning-outline', tone: 'primary' },
   lostFoundPost: { icon: 'search-outline', tone: 'accent' },
   thread: { icon: 'chatbubbles-outline', tone: 'accent' },
   supportTicket: { icon: 'headset-outline', tone: 'success' },

@@ -56,6 +56,8 @@ const ROLES_BY_CALLABLE = {
   publishAnnouncement: ['officer', 'admin'],
   updateAnnouncement: ['officer', 'admin'],
   deleteAnnouncement: ['officer', 'admin'],
+  countDistrictFollowers: ['officer', 'admin'],
+  setFollowedDistricts: ['citizen', 'officer', 'admin'],
   updateSettings: ['admin'],
   setStaffRole: ['admin'],
   saveDepartment: ['admin'],
@@ -85,6 +87,7 @@ const ALLOWED_WHEN_SUSPENDED = [
   'removePushToken',
   'removeUpload',
   'revokeSessions',
+  'setFollowedDistricts',
 ];
 
 /** An authorised call reaches input validation, which refuses the text that `collectCallableOutcomes` sends. */

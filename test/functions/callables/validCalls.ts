@@ -160,6 +160,8 @@ async function seedContentCalls(server) {
       { ...announcement, requestId: undefined, announcementId },
     ],
     [OFFICER, 'deleteAnnouncement', { announcementId }],
+    [OFFICER, 'countDistrictFollowers', { districtIds: [] }],
+    [OWNER, 'setFollowedDistricts', { districtIds: [] }],
   ];
 }
 

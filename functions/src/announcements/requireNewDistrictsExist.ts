@@ -1,0 +1,24 @@
+import { RefusalError } from '../../../domain/refusal';
+import { loadDistricts } from '../districts/districtDocuments';
+import type { ServerContext } from '../runtime/context';
+
+/** Skips `storedDistrictIds`, so that a district's deletion blocks no later edit. */
+export async function requireNewDistrictsExist(
+  context: ServerContext,
+  districtIds: string[],
+  storedDistrictIds: string[],
+): Promise<void> {
+  const newIds = districtIds.filter(id => !storedDistrictIds.includes(id));
+  if (newIds.length === 0) {
+    return;
+  }
+  const existingIds = (await loadDistricts(context)).map(({ id }) => id);
+  const absentId = newIds.find(id => !existingIds.includes(id));
+  if (absentId) {
+    throw new RefusalError(
+      'district-deleted',
+      `districtId=${absentId} does not exist`,
+      { field: 'districtIds' },
+    );
+  }
+}

@@ -151,9 +151,21 @@ service cloud.firestore {
         allow read: if hasNoOffset() && isOwnerOrStaff(getComplaint());
       }
 
+      // An officer who filed the complaint as a citizen is its owner, not its staff.
+      function isComplaintStaff() {
+        return isAdmin() || (isOfficerOf(getComplaint().departmentId) && !isUser(getComplaint().userId));
+      }
+
       match /internalNotes/{noteId} {
-        allow read: if hasNoOffset()
-          && (isAdmin() || (isOfficerOf(getComplaint().departmentId) && !isUser(getComplaint().userId)));
+        allow read: if hasNoOffset() && isComplaintStaff();
+      }
+
+      match /staffEvents/{eventId} {
+        allow read: if hasNoOffset() && isComplaintStaff();
+      }
+
+      match /staffNames/{userId} {
+        allow read: if hasNoOffset() && isComplaintStaff();
       }
     }
 

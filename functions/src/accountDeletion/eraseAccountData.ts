@@ -1,3 +1,4 @@
+import { releaseAssignments } from '../assignments/releaseAssignments';
 import { erasePersonalData } from '../personalData/erasePersonalData';
 import type { ServerContext } from '../runtime/context';
 import { deleteAuthUser } from './deleteAuthUser';
@@ -8,6 +9,11 @@ export async function eraseAccountData(
   { id: userId }: { id: string },
 ): Promise<void> {
   await deleteAuthUser(context, userId);
-  await erasePersonalData(context, userId);
+  try {
+    // First, because the erasure also anonymises the events that this adds.
+    await releaseAssignments(context, userId);
+  } finally {
+    await erasePersonalData(context, userId);
+  }
   await context.firestore.doc(`accountDeletions/${userId}`).delete();
 }

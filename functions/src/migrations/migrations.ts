@@ -1,5 +1,6 @@
 import { addAuditTargetNames } from './addAuditTargetNames';
 import { addComplaintWorkflowFields } from './addComplaintWorkflowFields';
+import { addStaffNames } from './addStaffNames';
 import { copyResolutionsToEvents } from './copyResolutionsToEvents';
 import { createPublicPosts } from './createPublicPosts';
 import type { Migration } from './migration';
@@ -20,4 +21,5 @@ export const MIGRATIONS: Migration[] = [
   removeAnnouncementAuthors,
   removeUnrepliedOwnerNames,
   addComplaintWorkflowFields,
+  addStaffNames,
 ];

@@ -59,6 +59,29 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
       ref.update({ authorId: null, authorName: null }),
   },
   {
+    collectionId: 'complaints',
+    userField: 'assigneeId',
+    eraseDocument: ({ ref }) => ref.update({ assigneeId: null }),
+  },
+  {
+    collectionId: 'staffEvents',
+    isSubcollection: true,
+    userField: 'authorId',
+    eraseDocument: ({ ref }) => ref.update({ authorId: null }),
+  },
+  {
+    collectionId: 'staffEvents',
+    isSubcollection: true,
+    userField: 'assigneeId',
+    eraseDocument: ({ ref }) => ref.update({ assigneeId: null }),
+  },
+  {
+    collectionId: 'staffNames',
+    isSubcollection: true,
+    userField: 'userId',
+    eraseDocument: deleteDocument,
+  },
+  {
     collectionId: 'complaintSupports',
     userField: 'userId',
     eraseDocument: removeComplaintSupport,
@@ -154,6 +177,7 @@ const NO_PERSONAL_DATA = 'It holds no personal data.';
 export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   users: 'The commit that deletes an account removes its personal fields.',
   accountDeletions: 'A completed erasure deletes its own document.',
+  complaintTasks: 'A completed task deletes its own document.',
   auditLog:
     "It holds uids and admins' reasons, and the privacy policy says that the log stays.",
   publicComplaints: 'It copies only fields that a complaint keeps.',

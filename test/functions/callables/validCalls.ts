@@ -61,6 +61,13 @@ async function seedComplaintCalls(server) {
       'submitComplaint',
       buildSubmission({ attachments, addressNote: text }),
     ],
+    [
+      OFFICER,
+      'assignComplaint',
+      { complaintId, assigneeId: 'supervisor-roads', requiresUnassigned: true },
+    ],
+    [OFFICER, 'listColleagues', { departmentId: 'roads' }],
+    [OFFICER, 'getDepartmentStaffing', { departmentId: 'water' }],
     [OFFICER, 'changeComplaintStatus', statusChange],
     [
       OFFICER,

@@ -59,6 +59,13 @@ export function getAnnouncementText(
     : { title: titleAr, body: bodyAr, language: 'ar' };
 }
 
+export function isAnnouncementEdited({
+  publishedAt,
+  updatedAt,
+}: Pick<Announcement, 'publishedAt' | 'updatedAt'>): boolean {
+  return updatedAt > publishedAt;
+}
+
 export function canManageAnnouncement(
   user: Pick<User, 'role' | 'departmentId'>,
   { departmentId }: Pick<Announcement, 'departmentId'>,

@@ -56,3 +56,26 @@ export function isNoticeForDistricts(
     notice.districtIds.some(districtId => districtIds.includes(districtId))
   );
 }
+
+export function compareNoticeEnds(
+  first: NoticeInterval,
+  second: NoticeInterval,
+): number {
+  return Number(first.endsAt) - Number(second.endsAt);
+}
+
+/** Orders by start, so that active notices precede upcoming ones. Those for `preferredDistrictIds` come first. */
+export function sortNotices<
+  Notice extends NoticeInterval & { districtIds: string[] },
+>(notices: Notice[], preferredDistrictIds: string[] = []): Notice[] {
+  const getRank = (notice: Notice): number =>
+    preferredDistrictIds.length > 0 &&
+    isNoticeForDistricts(notice, preferredDistrictIds)
+      ? 0
+      : 1;
+  return [...notices].sort(
+    (first, second) =>
+      getRank(first) - getRank(second) ||
+      Number(first.startsAt) - Number(second.startsAt),
+  );
+}

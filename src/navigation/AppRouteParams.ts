@@ -39,6 +39,7 @@ export type AppRouteParams = {
   // Public
   Announcement: { announcementId: string };
   AnnouncementList: undefined;
+  PinnedNoticeList: undefined;
   LegalDocument: { name: LegalDocumentName };
   LostFoundPost: { postId: string };
   PublicComplaint: { complaintId: string };

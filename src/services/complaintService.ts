@@ -43,6 +43,7 @@ import {
 import { matchesFilters } from './sources/matchesFilters';
 import {
   createDocumentSource,
+  createQuerySource,
   createRequestSource,
   type ValueSource,
 } from './sources/valueSource';
@@ -117,6 +118,22 @@ export function createOwnComplaintListSource(
       unfilteredCacheKey: 'ownComplaints/null',
     },
   };
+}
+
+/** Holds the user's most recently updated complaint, if they have one. */
+export function createLatestComplaintSource(
+  firebase: FirebaseClients,
+  userId: string,
+): ValueSource<Complaint[]> {
+  return createQuerySource(
+    'latestComplaint',
+    complaintSchema,
+    query(
+      queryOwnComplaints(firebase, userId),
+      orderBy('updatedAt', 'desc'),
+      limit(1),
+    ),
+  );
 }
 
 export function createOpenComplaintCountSource(

@@ -12,16 +12,21 @@ import { MIN_SEARCHABLE_OPTION_COUNT } from './PickerSheet';
 
 interface MultiPickerSheetProps<Value> {
   title: string;
+  description?: string;
   options: ChoiceOption<Value>[];
   values: Value[];
+  /** Replaces the Done button. */
+  footer?: ReactNode;
   onChange(values: Value[]): void;
   onClose(): void;
 }
 
 export default function MultiPickerSheet<Value>({
   title,
+  description,
   options,
   values,
+  footer,
   onChange,
   onClose,
 }: MultiPickerSheetProps<Value>): ReactNode {
@@ -43,8 +48,11 @@ export default function MultiPickerSheet<Value>({
     <BottomSheet
       title={title}
       onClose={onClose}
-      footer={<AppButton label={t('common.done')} onPress={onClose} />}
+      footer={
+        footer ?? <AppButton label={t('common.done')} onPress={onClose} />
+      }
     >
+      {description ? <AppText>{description}</AppText> : null}
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchField
           label={t('common.search')}

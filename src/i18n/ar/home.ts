@@ -4,7 +4,8 @@ import type { ArabicTranslation } from '../translationTypes';
 export const home: ArabicTranslation<typeof english> = {
   greeting: 'أهلًا، {{name}}',
   guestGreeting: 'أهلًا بك في جِوار',
-  complaintPrompt: 'لاحظت مشكلة؟ يسعدنا إصلاحها',
+  draftNotSent: 'لم تُرسل هذه الشكوى بعد',
+  publicComplaints: 'الشكاوى العامة',
   openComplaints: 'الشكاوى المفتوحة',
   unsentDrafts_zero: 'لا مسودات',
   unsentDrafts_one: 'مسودة لم تُرسل',

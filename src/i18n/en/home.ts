@@ -1,7 +1,8 @@
 export const home = {
   greeting: 'Hello, {{name}}',
   guestGreeting: 'Welcome to Jiwar',
-  complaintPrompt: 'Seen a problem? Tell us',
+  draftNotSent: 'This complaint has not been sent',
+  publicComplaints: 'Public complaints',
   openComplaints: 'Open complaints',
   unsentDrafts_one: '{{count}} unsent draft',
   unsentDrafts_other: '{{count}} unsent drafts',

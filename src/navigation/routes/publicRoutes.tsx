@@ -1,6 +1,7 @@
 import LegalDocumentScreen from '../../screens/account/LegalDocumentScreen';
 import AnnouncementListScreen from '../../screens/announcements/AnnouncementListScreen';
 import AnnouncementScreen from '../../screens/announcements/AnnouncementScreen';
+import PinnedNoticeListScreen from '../../screens/announcements/PinnedNoticeListScreen';
 import LostFoundPostScreen from '../../screens/lostFound/LostFoundPostScreen';
 import PublicComplaintScreen from '../../screens/publicComplaints/PublicComplaintScreen';
 import StatisticsScreen from '../../screens/statistics/StatisticsScreen';
@@ -23,6 +24,10 @@ export const PUBLIC_ROUTES = (
       name="LostFoundPost"
       component={LostFoundPostScreen}
       getId={getRouteId}
+    />
+    <AppStack.Screen
+      name="PinnedNoticeList"
+      component={PinnedNoticeListScreen}
     />
     <AppStack.Screen
       name="PublicComplaint"

@@ -12,7 +12,11 @@ const TOPICS_BY_ROLE: Record<Role, NotificationTopic[]> = {
 };
 
 export default function AlertToggles(): ReactNode {
-  const topics = new Set(TOPICS_BY_ROLE[useSignedInUser().role]);
+  const { role, isDistrictFollower } = useSignedInUser();
+  const topics = new Set(TOPICS_BY_ROLE[role]);
+  if (isDistrictFollower) {
+    topics.add('serviceNotices');
+  }
   const appointments = useBookedAppointments().value ?? [];
   // A staff member keeps the bookings that they made as a citizen.
   if (appointments.length > 0) {

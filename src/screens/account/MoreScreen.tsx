@@ -11,6 +11,7 @@ import { APP_VERSION } from '../../utils/appVersion';
 import AlertToggles from './AlertToggles';
 import DeleteAccountRow from './DeleteAccountRow';
 import DisplayNameRow from './DisplayNameRow';
+import FollowedDistrictsRow from './FollowedDistrictsRow';
 import LanguageRow from './LanguageRow';
 import ProfileSummary from './ProfileSummary';
 import RowGroup from './RowGroup';
@@ -68,6 +69,7 @@ export default function MoreScreen(): ReactNode {
         )}
         {user && (
           <RowGroup title={t('account.alerts')}>
+            <FollowedDistrictsRow />
             <AlertToggles />
           </RowGroup>
         )}

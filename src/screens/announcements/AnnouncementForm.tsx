@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import {
   ANNOUNCEMENT_TYPES,
-  announcementTypeSchema,
   type Announcement,
 } from '../../../domain/announcements/announcement';
 import {
@@ -9,8 +8,6 @@ import {
   ANNOUNCEMENT_TITLE_LENGTH,
   MAX_ANNOUNCEMENT_PHOTO_COUNT,
 } from '../../../domain/announcements/announcementLimits';
-import { announcementTextSchema } from '../../../domain/announcements/contracts';
-import { documentIdSchema } from '../../../domain/identifiers';
 import PhotosField from '../../components/attachments/PhotosField';
 import { usePhotoUploads } from '../../components/attachments/usePhotoUploads';
 import ChoiceField from '../../components/form/ChoiceField';
@@ -19,6 +16,7 @@ import FormScreenLayout from '../../components/form/FormScreenLayout';
 import TextField from '../../components/form/TextField';
 import SectionHeading from '../../components/SectionHeading';
 import { useCloseDetailScreen, useCloseForm } from '../../hooks/useCloseForm';
+import { useDistricts } from '../../hooks/useDistricts';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useSignedInUser } from '../../hooks/useSession';
@@ -28,14 +26,14 @@ import {
   publishAnnouncement,
   updateAnnouncement,
 } from '../../services/announcementService';
-import AnnouncementPreviewSheet, {
-  type AnnouncementContent,
-} from './AnnouncementPreviewSheet';
-
-const announcementFormSchema = announcementTextSchema.safeExtend({
-  type: announcementTypeSchema,
-  departmentId: documentIdSchema.nullable(),
-});
+import { getServerTime } from '../../utils/serverClock';
+import {
+  announcementFormSchema,
+  getAnnouncementFormValues,
+  type AnnouncementSubmission,
+} from './announcementFormSchema';
+import AnnouncementPreviewSheet from './AnnouncementPreviewSheet';
+import NoticeFields from './NoticeFields';
 
 interface AnnouncementFormProps {
   announcement: Announcement | null;
@@ -50,38 +48,36 @@ export default function AnnouncementForm({
   const identifyRequest = useRequestIdentity();
   const closeForm = useCloseForm();
   const closeDetailScreen = useCloseDetailScreen('Announcement');
+  const hasDistricts = useDistricts().districts.length > 0;
+  const [openedAt] = useState(getServerTime);
   const { form, baseDocument, precondition, conflict } = useEditForm(
     announcementFormSchema,
     announcement,
-    (document): AnnouncementContent =>
-      document ?? {
-        type: 'news',
-        departmentId,
-        titleAr: '',
-        bodyAr: '',
-        titleEn: '',
-        bodyEn: '',
-      },
+    document => getAnnouncementFormValues(document, departmentId, openedAt),
   );
   const photoUploads = usePhotoUploads(
     'announcement',
     baseDocument?.attachments,
   );
   const { control } = form;
-  const [previewedContent, setPreviewedContent] =
-    useState<AnnouncementContent | null>(null);
+  const [preview, setPreview] = useState<AnnouncementSubmission | null>(null);
   // The preview would cover the notice of the conflict.
-  if (conflict && previewedContent) {
-    setPreviewedContent(null);
+  if (conflict && preview) {
+    setPreview(null);
   }
 
   /** Uploads finish here, where discarding the form stops them, so that the preview only sends one request. */
-  async function openPreview(content: AnnouncementContent): Promise<void> {
+  async function openPreview(
+    submission: AnnouncementSubmission,
+  ): Promise<void> {
     await photoUploads.finishUploads();
-    setPreviewedContent(content);
+    setPreview(submission);
   }
 
-  async function publishContent(content: AnnouncementContent): Promise<void> {
+  async function publishContent({
+    content,
+    shouldNotifyAgain,
+  }: AnnouncementSubmission): Promise<void> {
     const request = {
       ...content,
       attachments: await photoUploads.finishUploads(),
@@ -91,6 +87,7 @@ export default function AnnouncementForm({
         ...request,
         ...precondition,
         announcementId: baseDocument.id,
+        shouldNotifyAgain,
       });
     } else {
       const { requestId, isEdited } = identifyRequest(request);
@@ -104,6 +101,8 @@ export default function AnnouncementForm({
           ...precondition,
           announcementId,
           expectedRevision: 0,
+          // The edit can add districts, and the preview has counted their followers.
+          shouldNotifyAgain: true,
         });
       }
       closeDetailScreen();
@@ -135,6 +134,7 @@ export default function AnnouncementForm({
         isFixed={role === 'officer'}
         hasGovernorateOption
       />
+      <NoticeFields control={control} isPublished={baseDocument !== null} />
       <SectionHeading title={t('announcements.arabicText')} />
       <TextField
         control={control}
@@ -174,12 +174,17 @@ export default function AnnouncementForm({
         maxCount={MAX_ANNOUNCEMENT_PHOTO_COUNT}
         photoUploads={photoUploads}
       />
-      {previewedContent && (
+      {preview && (
         <AnnouncementPreviewSheet
-          content={previewedContent}
+          content={preview.content}
+          isNotifyingFollowers={
+            hasDistricts &&
+            preview.content.type === 'service' &&
+            (!baseDocument || preview.shouldNotifyAgain)
+          }
           photoUploads={photoUploads}
-          onPublish={() => publishContent(previewedContent)}
-          onClose={() => setPreviewedContent(null)}
+          onPublish={() => publishContent(preview)}
+          onClose={() => setPreview(null)}
         />
       )}
     </FormScreenLayout>

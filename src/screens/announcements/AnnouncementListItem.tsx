@@ -8,8 +8,10 @@ import ListThumbnail from '../../components/attachments/ListThumbnail';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import type { ListItemProps } from '../../components/list/PagedList';
+import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
 import UserText from '../../components/UserText';
+import { useDistricts } from '../../hooks/useDistricts';
 import { useLocale } from '../../i18n/useLocale';
 import AnnouncementTags from './AnnouncementTags';
 
@@ -19,6 +21,9 @@ export default function AnnouncementListItem({
   const { language } = useLocale();
   const navigation = useNavigation();
   const { title, body } = getAnnouncementText(announcement, language);
+  const districtNames = useDistricts().formatDistrictNames(
+    announcement.districtIds,
+  );
   const [image] = announcement.attachments;
   return (
     <Card
@@ -38,6 +43,9 @@ export default function AnnouncementListItem({
         {image && <ListThumbnail photo={image} />}
       </Row>
       <AnnouncementTags announcement={announcement} />
+      {districtNames !== '' && (
+        <MetadataItem icon="map-outline" text={districtNames} />
+      )}
     </Card>
   );
 }

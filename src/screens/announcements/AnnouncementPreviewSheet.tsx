@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import type { Announcement } from '../../../domain/announcements/announcement';
 import AppButton from '../../components/AppButton';
 import type { PhotoUploads } from '../../components/attachments/usePhotoUploads';
 import BottomSheet from '../../components/dialogs/BottomSheet';
@@ -12,16 +11,15 @@ import { useLocale } from '../../i18n/useLocale';
 import { radii } from '../../theme/metrics';
 import { getServerTime } from '../../utils/serverClock';
 import AnnouncementBody from './AnnouncementBody';
+import type { AnnouncementContent } from './announcementFormSchema';
 import AnnouncementImage from './AnnouncementImage';
 import AnnouncementTags from './AnnouncementTags';
-
-export type AnnouncementContent = Pick<
-  Announcement,
-  'type' | 'departmentId' | 'titleAr' | 'bodyAr' | 'titleEn' | 'bodyEn'
->;
+import FollowerCount from './FollowerCount';
+import NoticeScope from './NoticeScope';
 
 interface AnnouncementPreviewSheetProps {
   content: AnnouncementContent;
+  isNotifyingFollowers: boolean;
   photoUploads: PhotoUploads;
   onPublish(): Promise<void>;
   onClose(): void;
@@ -29,12 +27,14 @@ interface AnnouncementPreviewSheetProps {
 
 export default function AnnouncementPreviewSheet({
   content,
+  isNotifyingFollowers,
   photoUploads,
   onPublish,
   onClose,
 }: AnnouncementPreviewSheetProps): ReactNode {
   const { t } = useLocale();
   const [errorText, setErrorText] = useState<string | null>(null);
+  const now = getServerTime();
   const publishAction = useSubmission(onPublish, setErrorText);
 
   // Edits made during a publication would be lost when it succeeds.
@@ -46,6 +46,9 @@ export default function AnnouncementPreviewSheet({
 
   const footer = (
     <>
+      {isNotifyingFollowers && (
+        <FollowerCount districtIds={content.districtIds} />
+      )}
       {errorText !== null && !publishAction.isPending && (
         <InlineNotice tone="danger" text={errorText} />
       )}
@@ -74,9 +77,10 @@ export default function AnnouncementPreviewSheet({
         />
       ))}
       <AnnouncementTags
-        announcement={{ ...content, publishedAt: getServerTime() }}
+        announcement={{ ...content, publishedAt: now, updatedAt: now }}
       />
       <UserText variant="headline">{content.titleAr}</UserText>
+      <NoticeScope notice={content} phase={null} />
       <AnnouncementBody body={content.bodyAr} />
       {content.bodyEn !== null && (
         <>

@@ -4,6 +4,7 @@ import {
   canManageAnnouncement,
   getAnnouncementText,
 } from '../../../domain/announcements/announcement';
+import { getNoticePhase } from '../../../domain/announcements/serviceNotice';
 import AppButton from '../../components/AppButton';
 import ButtonRow from '../../components/ButtonRow';
 import DeleteButton from '../../components/dialogs/DeleteButton';
@@ -11,6 +12,7 @@ import RemoteContent from '../../components/feedback/RemoteContent';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import UserText from '../../components/UserText';
+import { useLiveServerTime } from '../../hooks/useLiveServerTime';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
@@ -24,6 +26,7 @@ import { spacing } from '../../theme/metrics';
 import AnnouncementBody from './AnnouncementBody';
 import AnnouncementImage from './AnnouncementImage';
 import AnnouncementTags from './AnnouncementTags';
+import NoticeScope from './NoticeScope';
 
 export default function AnnouncementScreen({
   navigation,
@@ -32,6 +35,7 @@ export default function AnnouncementScreen({
   const { t, language } = useLocale();
   const { firebase } = useDependencies();
   const user = useOptionalUser();
+  const now = useLiveServerTime();
   const { announcementId } = route.params;
   const remoteAnnouncement = useRemoteValue(
     createAnnouncementSource(firebase, announcementId),
@@ -73,6 +77,10 @@ export default function AnnouncementScreen({
               <UserText role="heading" variant="headline">
                 {title}
               </UserText>
+              <NoticeScope
+                notice={announcement}
+                phase={getNoticePhase(announcement, now)}
+              />
               <AnnouncementBody body={body} />
             </ScrollContent>
           );

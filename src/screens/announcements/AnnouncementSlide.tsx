@@ -3,17 +3,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   getAnnouncementText,
+  isAnnouncementEdited,
   type Announcement,
 } from '../../../domain/announcements/announcement';
 import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import MediaImage from '../../components/attachments/MediaImage';
+import Column from '../../components/Column';
+import { DEPARTMENT_APPEARANCE } from '../../components/departmentAppearance';
+import IconTile from '../../components/IconTile';
 import Row from '../../components/Row';
 import UserText from '../../components/UserText';
+import { useGovernorate } from '../../hooks/useGovernorate';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
+import SlideGradient from './SlideGradient';
 
 interface AnnouncementSlideProps {
   item: Announcement;
@@ -26,7 +32,17 @@ export default function AnnouncementSlide({
 }: AnnouncementSlideProps): ReactNode {
   const { t, language } = useLocale();
   const navigation = useNavigation();
+  const department = useGovernorate().departments.find(
+    ({ id }) => id === announcement.departmentId,
+  );
+  const { title, body } = getAnnouncementText(announcement, language);
   const [image] = announcement.attachments;
+  const date = formatInstant(announcement.updatedAt, 'date', language);
+  const titleText = (
+    <UserText variant="screenTitle" color="textInverse" numberOfLines={2}>
+      {title}
+    </UserText>
+  );
   return (
     <AppPressable
       onPress={() =>
@@ -40,21 +56,44 @@ export default function AnnouncementSlide({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={styles.content}>
-        <Row isWrapping>
-          <View style={styles.tag}>
-            <AppText variant="caption" color="onPrimary">
-              {t(`announcements.type.${announcement.type}`)}
-            </AppText>
-          </View>
-          <AppText variant="secondary" color="textInverse">
-            {formatInstant(announcement.publishedAt, 'date', language)}
+      <Row isWrapping style={styles.tags}>
+        <View style={[styles.tag, styles.typeTag]}>
+          <AppText variant="caption" color="onPrimary">
+            {t(`announcements.type.${announcement.type}`)}
           </AppText>
+        </View>
+        <View style={styles.tag}>
+          <AppText variant="caption" color="textInverse">
+            {isAnnouncementEdited(announcement)
+              ? t('announcements.updatedAt', { date })
+              : date}
+          </AppText>
+        </View>
+      </Row>
+      {image ? (
+        <View>
+          <SlideGradient />
+          <View style={styles.caption}>{titleText}</View>
+        </View>
+      ) : (
+        <Row gap="md" style={styles.summary}>
+          <Column isFlexible>
+            {titleText}
+            <UserText
+              variant="secondary"
+              color="textInverseSecondary"
+              numberOfLines={2}
+            >
+              {body}
+            </UserText>
+          </Column>
+          <IconTile
+            {...DEPARTMENT_APPEARANCE[department?.icon ?? 'general']}
+            size={52}
+            isRound
+          />
         </Row>
-        <UserText variant="screenTitle" color="textInverse" numberOfLines={2}>
-          {getAnnouncementText(announcement, language).title}
-        </UserText>
-      </View>
+      )}
     </AppPressable>
   );
 }
@@ -62,21 +101,23 @@ export default function AnnouncementSlide({
 const styles = StyleSheet.create({
   slide: {
     minHeight: 160,
+    justifyContent: 'space-between',
     overflow: 'hidden',
     borderRadius: radii.panel,
     backgroundColor: colors.surfaceInverse,
   },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    padding: spacing.lg,
-    backgroundColor: colors.overlay,
-  },
+  tags: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   tag: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.control,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.overlay,
   },
+  typeTag: { backgroundColor: colors.primary },
+  caption: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+    backgroundColor: colors.overlay,
+  },
+  summary: { padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Announcement } from '../../../domain/announcements/announcement';
+import {
+  isAnnouncementEdited,
+  type Announcement,
+} from '../../../domain/announcements/announcement';
 import DepartmentMetadataItem from '../../components/DepartmentMetadataItem';
 import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
@@ -8,13 +11,17 @@ import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 
 interface AnnouncementTagsProps {
-  announcement: Pick<Announcement, 'type' | 'departmentId' | 'publishedAt'>;
+  announcement: Pick<
+    Announcement,
+    'type' | 'departmentId' | 'publishedAt' | 'updatedAt'
+  >;
 }
 
 export default function AnnouncementTags({
-  announcement: { type, departmentId, publishedAt },
+  announcement,
 }: AnnouncementTagsProps): ReactNode {
   const { t, language } = useLocale();
+  const { type, departmentId, publishedAt, updatedAt } = announcement;
   return (
     <Row isWrapping>
       <StatusChip
@@ -26,6 +33,15 @@ export default function AnnouncementTags({
         text={formatInstant(publishedAt, 'date', language)}
       />
       <DepartmentMetadataItem departmentId={departmentId} />
+      {isAnnouncementEdited(announcement) && (
+        <MetadataItem
+          icon="refresh"
+          color="primaryText"
+          text={t('announcements.updatedAt', {
+            date: formatInstant(updatedAt, 'dateTime', language),
+          })}
+        />
+      )}
     </Row>
   );
 }

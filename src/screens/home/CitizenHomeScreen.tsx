@@ -12,15 +12,17 @@ import {
 } from '../../hooks/useGovernorate';
 import { useOptionalUser } from '../../hooks/useSession';
 import { useStartBooking } from '../../hooks/useStartBooking';
-import { useStartComplaint } from '../../hooks/useStartComplaint';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import DraftStrips from './DraftStrips';
+import FollowDistrictsOffer from './FollowDistrictsOffer';
 import HomeBanner from './HomeBanner';
 import HomeShortcut from './HomeShortcut';
 import LatestAnnouncements from './LatestAnnouncements';
 import NextAppointmentCard from './NextAppointmentCard';
 import OpenComplaintsCard from './OpenComplaintsCard';
+import PinnedNotices from './PinnedNotices';
 
 export default function CitizenHomeScreen(): ReactNode {
   const { t } = useLocale();
@@ -28,7 +30,6 @@ export default function CitizenHomeScreen(): ReactNode {
   const user = useOptionalUser();
   const governorate = useRemoteGovernorate().value;
   const navigation = useNavigation();
-  const startComplaint = useStartComplaint();
   const startBooking = useStartBooking();
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
@@ -49,12 +50,19 @@ export default function CitizenHomeScreen(): ReactNode {
               text={t('refusals.account-suspended')}
             />
           )}
+          <DraftStrips />
+          <PinnedNotices />
           <Row gap="xs">
             <HomeShortcut
-              icon="megaphone"
+              icon="people"
               color="primaryText"
-              label={t('complaints.newComplaint')}
-              onPress={startComplaint}
+              label={t('home.publicComplaints')}
+              onPress={() =>
+                navigation.navigate('CitizenTabs', {
+                  screen: 'Complaints',
+                  params: { section: 'public' },
+                })
+              }
             />
             <HomeShortcut
               icon="calendar"
@@ -83,6 +91,7 @@ export default function CitizenHomeScreen(): ReactNode {
               <NextAppointmentCard />
             </Row>
           )}
+          {user && <FollowDistrictsOffer />}
           <LatestAnnouncements />
         </Column>
       </ScrollView>

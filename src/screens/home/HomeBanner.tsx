@@ -46,20 +46,25 @@ export default function HomeBanner(): ReactNode {
         </View>
       </View>
       <AppPressable
-        aria-label={t('home.complaintPrompt')}
-        onPress={startComplaint}
+        aria-label={t('complaints.newComplaint')}
+        onPress={() => startComplaint()}
         style={styles.pill}
       >
-        <AppIcon name="megaphone-outline" color="primaryText" />
-        <AppText style={styles.pillText}>{t('home.complaintPrompt')}</AppText>
-        <AppIcon name="arrow-forward" color="primaryText" />
+        <AppIcon name="megaphone" color="onPrimary" />
+        <AppText variant="title" color="onPrimary" style={styles.pillText}>
+          {t('complaints.newComplaint')}
+        </AppText>
       </AppPressable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { backgroundColor: colors.bannerSurface },
+  banner: {
+    minHeight: 240,
+    justifyContent: 'space-between',
+    backgroundColor: colors.bannerSurface,
+  },
   greeting: {
     zIndex: 1,
     paddingHorizontal: spacing.lg,
@@ -70,13 +75,14 @@ const styles = StyleSheet.create({
     minHeight: PILL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
+    gap: spacing.sm,
     marginTop: -PILL_HEIGHT / 2,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.circle,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },
-  pillText: { flex: 1 },
+  pillText: { flexShrink: 1 },
 });

@@ -13,6 +13,7 @@ import TextField from '../../../components/form/TextField';
 import LocationPicker from '../../../components/map/LocationPicker';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
+import MatchingNotices from '../../announcements/MatchingNotices';
 import DuplicateSuggestions from './DuplicateSuggestions';
 import type { WizardStepProps } from './useWizard';
 import WizardStepLayout from './WizardStepLayout';
@@ -76,6 +77,12 @@ export default function LocationStep({
         onChange={movePin}
       />
       <Column gap="md">
+        {draft.departmentId && (
+          <MatchingNotices
+            departmentId={draft.departmentId}
+            pin={draft.location ?? approximatePin}
+          />
+        )}
         <DuplicateSuggestions wizard={wizard} />
         <TextField
           control={form.control}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import {
+  getAnnouncementText,
+  isAnnouncementEdited,
+  type Announcement,
+} from '../../../domain/announcements/announcement';
+import { getNoticePhase } from '../../../domain/announcements/serviceNotice';
+import AppText from '../../components/AppText';
+import type { ListItemProps } from '../../components/list/PagedList';
+import TintedStrip from '../../components/TintedStrip';
+import UserText from '../../components/UserText';
+import { useDistricts } from '../../hooks/useDistricts';
+import { useLiveServerTime } from '../../hooks/useLiveServerTime';
+import { useLocale } from '../../i18n/useLocale';
+import { tones } from '../../theme/colors';
+import { formatNoticePeriod } from './formatNoticePeriod';
+import { NOTICE_APPEARANCE } from './noticeAppearance';
+
+/** Renders nothing for a notice without a period. */
+export default function NoticeStrip({
+  item: notice,
+}: ListItemProps<Announcement>): ReactNode {
+  const { t, language } = useLocale();
+  const navigation = useNavigation();
+  const { formatDistrictNames } = useDistricts();
+  const phase = getNoticePhase(notice, useLiveServerTime());
+  if (!phase || !notice.period) {
+    return null;
+  }
+
+  function openNotice(): void {
+    navigation.navigate('Announcement', { announcementId: notice.id });
+  }
+
+  const appearance = NOTICE_APPEARANCE[phase];
+  const labels = [
+    t(`announcements.phase.${phase}`),
+    isAnnouncementEdited(notice) && t('announcements.updated'),
+    formatDistrictNames(notice.districtIds),
+  ];
+  return (
+    <TintedStrip {...appearance} onPress={openNotice}>
+      <AppText
+        variant="caption"
+        color={tones[appearance.tone].text}
+        numberOfLines={1}
+      >
+        {labels.filter(Boolean).join(' · ')}
+      </AppText>
+      <UserText variant="label" color="textPrimary" numberOfLines={2}>
+        {getAnnouncementText(notice, language).title}
+      </UserText>
+      <AppText variant="secondary">
+        {formatNoticePeriod(notice.period, t, language)}
+      </AppText>
+    </TintedStrip>
+  );
+}

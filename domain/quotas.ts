@@ -8,6 +8,14 @@ export const COMPLAINT_QUOTA: RateLimit = {
   reason: 'complaint-quota-exceeded',
 };
 
+/** Counts what one staff member files for callers. The callers' own quotas are unaffected. */
+export const STAFF_COMPLAINT_QUOTA: RateLimit = {
+  name: 'staffComplaints',
+  maxCount: 100,
+  windowMs: DAY_MS,
+  reason: 'staff-complaint-quota-exceeded',
+};
+
 export const COMPLAINT_SUPPORT_QUOTA: RateLimit = {
   name: 'complaintSupports',
   maxCount: 50,

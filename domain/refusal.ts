@@ -5,9 +5,11 @@ import { APPOINTMENT_REFUSAL_REASONS } from './appointments/refusalReasons';
 import { ASSIGNMENT_REFUSAL_REASONS } from './assignments/refusalReasons';
 import { AUTH_REFUSAL_REASONS } from './auth/refusalReasons';
 import { COMPLAINT_REFUSAL_REASONS } from './complaints/refusalReasons';
+import { DUPLICATE_REFUSAL_REASONS } from './duplicates/refusalReasons';
 import { LOST_FOUND_REFUSAL_REASONS } from './lostFound/refusalReasons';
 import { createOpenEnumSchema } from './openEnum';
 import { SUPPORT_TICKET_REFUSAL_REASONS } from './supportTickets/refusalReasons';
+import { TELEPHONE_REFUSAL_REASONS } from './telephone/refusalReasons';
 import { THREAD_REFUSAL_REASONS } from './threads/refusalReasons';
 
 const COMMON_REFUSAL_REASONS = [
@@ -42,8 +44,10 @@ export const refusalDetailsSchema = z.object({
     ...ASSIGNMENT_REFUSAL_REASONS,
     ...AUTH_REFUSAL_REASONS,
     ...COMPLAINT_REFUSAL_REASONS,
+    ...DUPLICATE_REFUSAL_REASONS,
     ...LOST_FOUND_REFUSAL_REASONS,
     ...SUPPORT_TICKET_REFUSAL_REASONS,
+    ...TELEPHONE_REFUSAL_REASONS,
     ...THREAD_REFUSAL_REASONS,
   ]),
   /** The dotted path of the input field that caused the refusal. */

@@ -29,7 +29,8 @@ export const fakeServerDependencies: ServerDependencies = {
       }
       return { sizeBytes: declaredSizeBytes ?? 0 };
     },
-    // The files are in the app's memory, so the server has nothing to delete.
+    // The files are in the app's memory, so the server has nothing to copy or delete.
+    copyUpload: async url => url,
     async deleteObject() {},
   },
   findBucket: () => null,

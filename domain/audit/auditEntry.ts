@@ -18,6 +18,8 @@ const AUDIT_ACTIONS = [
   'unsuspended',
   'dismissed',
   'transferred',
+  'filed_by_staff',
+  'owner_detached',
   'exported',
 ] as const;
 

@@ -6,7 +6,7 @@ import {
 import { opaqueStringSchema } from '../identifiers';
 import { languageSchema } from '../language';
 
-const typedDigitsSchema = z.string().max(64);
+export const typedDigitsSchema = z.string().max(64);
 
 const codeRequestSchema = z.object({
   phone: typedDigitsSchema,

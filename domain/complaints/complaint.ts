@@ -35,6 +35,10 @@ export const complaintSchema = z.object({
   primaryComplaintId: z.string().nullable().default(null),
   /** The number of complaints whose primary this is. */
   duplicateCount: z.number().default(0),
+  /** The number of changes that this complaint has passed on to its duplicates. */
+  groupUpdateCount: z.number().default(0),
+  /** For a duplicate: the primary's `groupUpdateCount` that it has reached. */
+  appliedGroupUpdateCount: z.number().default(0),
   escalatedAt: dateTimeSchema.nullable().default(null),
   status: complaintStatusSchema,
   /** Oldest first. */

@@ -77,6 +77,8 @@ export const changeComplaintStatusContract = {
     /** This field and the next apply when an officer resolves. They are public on a public complaint. */
     resolutionNote: createOptionalTextSchema(REPLY_LENGTH.max),
     resolutionPhoto: photoInputSchema.nullish(),
+    /** The duplicates also get the text, note and photo. A rejection applies to them only with this. */
+    isSharedWithGroup: z.boolean().nullish(),
   }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
@@ -97,7 +99,10 @@ export const complaintTextInputSchema = z.object({
 export const addComplaintReplyContract = {
   name: 'addComplaintReply',
   allowedRoles: ['citizen', 'officer'],
-  inputSchema: complaintTextInputSchema,
+  inputSchema: complaintTextInputSchema.extend({
+    /** An officer's reply also goes to the duplicates. */
+    isSharedWithGroup: z.boolean().nullish(),
+  }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 

@@ -6,6 +6,7 @@ import { catalogueFeature } from './catalogue/catalogueFeature';
 import { clockFeature } from './clock/clockFeature';
 import { complaintFeature } from './complaints/complaintFeature';
 import { complaintTaskFeature } from './complaintTasks/complaintTaskFeature';
+import { duplicateFeature } from './duplicates/duplicateFeature';
 import { lostFoundFeature } from './lostFound/lostFoundFeature';
 import { moderationFeature } from './moderation/moderationFeature';
 import { notificationFeature } from './notifications/notificationFeature';
@@ -16,6 +17,7 @@ import { smsFeature } from './sms/smsFeature';
 import { statisticsFeature } from './statistics/statisticsFeature';
 import { storageFeature } from './storage/storageFeature';
 import { supportTicketFeature } from './supportTickets/supportTicketFeature';
+import { telephoneFeature } from './telephone/telephoneFeature';
 import { threadFeature } from './threads/threadFeature';
 import { userFeature } from './users/userFeature';
 
@@ -29,6 +31,7 @@ export const { callables, triggers, jobs } = mergeFeatures([
   clockFeature,
   complaintFeature,
   complaintTaskFeature,
+  duplicateFeature,
   lostFoundFeature,
   moderationFeature,
   notificationFeature,
@@ -38,6 +41,7 @@ export const { callables, triggers, jobs } = mergeFeatures([
   statisticsFeature,
   storageFeature,
   supportTicketFeature,
+  telephoneFeature,
   threadFeature,
   userFeature,
 ]);

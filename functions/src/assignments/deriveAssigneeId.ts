@@ -1,7 +1,7 @@
 import type { Complaint } from '../../../domain/complaints/complaint';
 import type { User } from '../../../domain/users/user';
 
-/** The assignee after `fields` are applied: a transfer removes them, and starting work assigns its author. */
+/** The assignee after `fields` are applied: a transfer removes them, and starting work assigns its author, except to a duplicate. */
 export function deriveAssigneeId(
   complaint: Complaint,
   fields: Partial<Complaint>,
@@ -13,6 +13,7 @@ export function deriveAssigneeId(
   }
   const isStartedByOfficer =
     fields.status === 'in_progress' &&
+    complaint.primaryComplaintId === null &&
     author?.role === 'officer' &&
     author.id !== complaint.userId;
   return assigneeId ?? (isStartedByOfficer ? author.id : null);

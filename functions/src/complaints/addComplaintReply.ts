@@ -5,6 +5,7 @@ import { OWNER_REPLY_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
 import { parseDocument } from '../database/documents';
 import { getIdempotentReference } from '../database/getIdempotentReference';
+import { addGroupUpdate } from '../duplicates/groupUpdate';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { changeComplaint } from './changeComplaint';
@@ -19,6 +20,7 @@ export async function addComplaintReply(
     requestId,
     complaintId,
     text,
+    isSharedWithGroup,
   }: CallableInput<typeof addComplaintReplyContract>,
 ): Promise<void> {
   const { firestore, caller } = context;
@@ -60,5 +62,8 @@ export async function addComplaintReply(
       officerNotificationKind: isOwner ? 'complaint_replied' : undefined,
       isFollowUp: complaint.hasUnansweredReply,
     });
+    if (isSharedWithGroup && !isOwner) {
+      addGroupUpdate(context, transaction, complaint, { type: 'reply', text });
+    }
   });
 }

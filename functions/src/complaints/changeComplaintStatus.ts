@@ -13,6 +13,7 @@ import {
 import { RefusalError } from '../../../domain/refusal';
 import { hasLetterOrDigit } from '../../../domain/text/normalisation';
 import { parseDocument } from '../database/documents';
+import { propagateTransition } from '../duplicates/propagation';
 import { verifyAttachment } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
 import {
@@ -136,13 +137,26 @@ async function writeTransitions(
     // The owner can reopen before `npm run migrate` reaches this complaint.
     await copyResolutionToEvent(transaction, complaintSnapshot);
   }
-  await applyTransitions(context, transaction, complaint, transitions, {
-    eventId: eventSnapshot.id,
-    text: input.text,
-    rating: input.rating,
-    resolutionNote: input.resolutionNote,
-    resolutionPhoto,
-  });
+  const changedComplaint = await applyTransitions(
+    context,
+    transaction,
+    complaint,
+    transitions,
+    {
+      eventId: eventSnapshot.id,
+      text: input.text,
+      rating: input.rating,
+      resolutionNote: input.resolutionNote,
+      resolutionPhoto,
+    },
+  );
+  propagateTransition(
+    context,
+    transaction,
+    changedComplaint,
+    transitions[transitions.length - 1],
+    input,
+  );
 }
 
 export async function changeComplaintStatus(

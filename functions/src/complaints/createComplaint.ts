@@ -53,10 +53,16 @@ export interface NewComplaint {
     Partial<Pick<Complaint, 'channel' | 'isCallAllowed'>>;
   /** Called after validation, and not for a replay. */
   loadAttachments(): Promise<Attachment[]>;
+  /** Replaces `fields.userId`, for an owner whose account may have to be created. Called after `loadAttachments`. */
+  loadOwnerId?(): Promise<string | null>;
   /** The caller's own part of the commit, such as a quota. `addWrites` can refuse. */
   relatedWrites?: {
     references: DocumentReference[];
-    addWrites(batch: WriteBatch, snapshots: DocumentSnapshot[]): void;
+    addWrites(
+      batch: WriteBatch,
+      snapshots: DocumentSnapshot[],
+      complaint: Complaint,
+    ): void;
   };
 }
 
@@ -71,6 +77,8 @@ const INITIAL_FIELDS = {
   assigneeId: null,
   primaryComplaintId: null,
   duplicateCount: 0,
+  groupUpdateCount: 0,
+  appliedGroupUpdateCount: 0,
   escalatedAt: null,
   status: 'submitted',
   supportCount: 0,
@@ -139,7 +147,7 @@ async function commitComplaint(
   writeIfUnchanged(batch, counterSnapshot, {
     lastSequenceNumber: sequenceNumber,
   });
-  relatedWrites?.addWrites(batch, relatedSnapshots);
+  relatedWrites?.addWrites(batch, relatedSnapshots, complaint);
   batch.create(complaintSnapshot.ref, complaint);
   writePublicProjection(context, batch, complaint);
   addComplaintEvent(context, batch, complaint, {
@@ -165,7 +173,7 @@ export async function createComplaint(
   newComplaint: NewComplaint,
 ): Promise<CreationResult> {
   const { firestore, now } = context;
-  const { author, fields, loadAttachments } = newComplaint;
+  const { author, fields, loadAttachments, loadOwnerId } = newComplaint;
   const [
     settings,
     boundaries,
@@ -200,6 +208,7 @@ export async function createComplaint(
     districtId: findDistrictId(boundaries, fields),
     isUrgent: category.isUrgent,
     attachments: await loadAttachments(),
+    userId: loadOwnerId ? await loadOwnerId() : fields.userId,
     statusHistory: [{ status: 'submitted', changedAt: now }],
     createdAt: now,
     updatedAt: now,

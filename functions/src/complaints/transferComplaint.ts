@@ -2,6 +2,7 @@ import type { CallableInput } from '../../../domain/callableContract';
 import type { transferComplaintContract } from '../../../domain/complaints/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { propagateTransfer } from '../duplicates/propagation';
 import type { CallerContext } from '../runtime/context';
 import { changeComplaint } from './changeComplaint';
 import { getChangeEventReference, requireUneditedReplay } from './changeReplay';
@@ -57,6 +58,7 @@ export async function transferComplaint(
       ownerNotificationKind: 'complaint_transferred',
       officerNotificationKind: 'complaint_assigned',
     });
+    propagateTransfer(context, transaction, complaint, input);
     addAuditEntry(context, transaction, {
       action: 'transferred',
       targetType: 'complaint',

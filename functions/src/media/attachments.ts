@@ -58,6 +58,23 @@ export async function verifyAttachments(
   );
 }
 
+/**
+ * The copy has its own objects, so neither its access nor its deletion depends on the
+ * original's document. Resolves to null if the original was deleted.
+ */
+export async function copyAttachment(
+  { mediaStorage }: ServerContext,
+  attachment: Attachment,
+  ownerId: string,
+): Promise<Attachment | null> {
+  const [url, thumbnailUrl] = await Promise.all([
+    mediaStorage.copyUpload(attachment.url, ownerId),
+    attachment.thumbnailUrl &&
+      mediaStorage.copyUpload(attachment.thumbnailUrl, ownerId),
+  ]);
+  return url === null ? null : { ...attachment, ownerId, url, thumbnailUrl };
+}
+
 export async function deleteAttachmentObjects(
   { mediaStorage }: ServerContext,
   attachments: Attachment[],

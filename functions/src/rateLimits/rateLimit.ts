@@ -43,6 +43,19 @@ export function getUsageReference(
   return firestore.doc(`rateLimits/${deriveDocumentId(limit.name, caller.id)}`);
 }
 
+function parseUses(usageSnapshot: DocumentSnapshot): Date[] {
+  return parseOptionalDocument(usageSchema, usageSnapshot)?.usedAt ?? [];
+}
+
+/** Refuses before a side effect that the commit with `consumeRateLimit` cannot include. */
+export async function requireRemainingQuota(
+  context: CallerContext,
+  limit: RateLimit,
+): Promise<void> {
+  const usageSnapshot = await getUsageReference(context, limit).get();
+  checkRateLimit(limit, parseUses(usageSnapshot), context.now);
+}
+
 /**
  * Adds one use to the commit, or refuses. Handlers include `usageSnapshot`, the document
  * at `getUsageReference`, in their first read, which saves a round trip.
@@ -53,8 +66,7 @@ export function consumeRateLimit(
   limit: RateLimit,
   usageSnapshot: DocumentSnapshot,
 ): void {
-  const usedAt =
-    parseOptionalDocument(usageSchema, usageSnapshot)?.usedAt ?? [];
+  const usedAt = parseUses(usageSnapshot);
   const usage: Usage = {
     userId: caller?.id ?? null,
     limitName: limit.name,

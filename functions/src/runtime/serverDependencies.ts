@@ -30,6 +30,8 @@ export interface MediaStorage {
    * owner document and returns its real size. Throws a `RefusalError` otherwise.
    */
   verifyUpload(claim: UploadClaim): Promise<{ sizeBytes: number }>;
+  /** Resolves to the URL of a copy that belongs only to `ownerId`, or to null if the upload was deleted. */
+  copyUpload(url: string, ownerId: string): Promise<string | null>;
   /** An absent object is not an error. */
   deleteObject(url: string): Promise<void>;
 }

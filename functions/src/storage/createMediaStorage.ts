@@ -1,6 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import type { MediaStorage } from '../runtime/serverDependencies';
 import type { FindBucket } from './bucket';
+import { copyUpload } from './copyUpload';
 import { deleteUpload } from './deleteUpload';
 import type { StorageContext } from './storageContext';
 import { verifyUpload } from './verifyUpload';
@@ -19,6 +20,7 @@ export function createMediaStorage(
 
   return {
     verifyUpload: claim => verifyUpload(createContext(), claim),
+    copyUpload: (url, ownerId) => copyUpload(createContext(), url, ownerId),
     deleteObject: url => deleteUpload(createContext(), url),
   };
 }

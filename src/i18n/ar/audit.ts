@@ -23,6 +23,8 @@ export const audit: ArabicTranslation<typeof english> = {
     unsuspended: 'رفع إيقاف',
     dismissed: 'إغلاق بلاغ',
     transferred: 'إحالة',
+    filed_by_staff: 'تسجيل بواسطة موظف',
+    owner_detached: 'فصل رقم الهاتف',
     exported: 'تصدير',
     unknown: 'إجراء آخر',
   },

@@ -14,6 +14,7 @@ import { common } from './common';
 import { complaints } from './complaints';
 import { districts } from './districts';
 import { drafts } from './drafts';
+import { duplicates } from './duplicates';
 import { editConflict } from './editConflict';
 import { following } from './following';
 import { home } from './home';
@@ -31,6 +32,7 @@ import { staff } from './staff';
 import { statistics } from './statistics';
 import { supportTickets } from './supportTickets';
 import { tabs } from './tabs';
+import { telephone } from './telephone';
 import { threads } from './threads';
 import { validation } from './validation';
 import { wizard } from './wizard';
@@ -50,6 +52,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   complaints,
   districts,
   drafts,
+  duplicates,
   editConflict,
   following,
   home,
@@ -67,6 +70,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   statistics,
   supportTickets,
   tabs,
+  telephone,
   threads,
   validation,
   wizard,
@@ -79,6 +83,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
     ...catalogue.refusals,
     ...common.refusals,
     ...complaints.refusals,
+    ...duplicates.refusals,
     ...editConflict.refusals,
     ...lostFound.refusals,
     ...moderation.refusals,
@@ -87,6 +92,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
     ...settings.refusals,
     ...staff.refusals,
     ...supportTickets.refusals,
+    ...telephone.refusals,
     ...threads.refusals,
   },
 };

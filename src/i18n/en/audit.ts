@@ -20,6 +20,8 @@ export const audit = {
     unsuspended: 'Suspension lifted',
     dismissed: 'Reviewed',
     transferred: 'Transferred',
+    filed_by_staff: 'Filed by staff',
+    owner_detached: 'Number detached',
     exported: 'Exported',
     unknown: 'Other action',
   },

@@ -13,6 +13,7 @@ import { common } from './common';
 import { complaints } from './complaints';
 import { districts } from './districts';
 import { drafts } from './drafts';
+import { duplicates } from './duplicates';
 import { editConflict } from './editConflict';
 import { following } from './following';
 import { home } from './home';
@@ -30,6 +31,7 @@ import { staff } from './staff';
 import { statistics } from './statistics';
 import { supportTickets } from './supportTickets';
 import { tabs } from './tabs';
+import { telephone } from './telephone';
 import { threads } from './threads';
 import { validation } from './validation';
 import { wizard } from './wizard';
@@ -49,6 +51,7 @@ export const englishTranslation = {
   complaints,
   districts,
   drafts,
+  duplicates,
   editConflict,
   following,
   home,
@@ -66,6 +69,7 @@ export const englishTranslation = {
   statistics,
   supportTickets,
   tabs,
+  telephone,
   threads,
   validation,
   wizard,
@@ -78,6 +82,7 @@ export const englishTranslation = {
     ...catalogue.refusals,
     ...common.refusals,
     ...complaints.refusals,
+    ...duplicates.refusals,
     ...editConflict.refusals,
     ...lostFound.refusals,
     ...moderation.refusals,
@@ -86,6 +91,7 @@ export const englishTranslation = {
     ...settings.refusals,
     ...staff.refusals,
     ...supportTickets.refusals,
+    ...telephone.refusals,
     ...threads.refusals,
   } satisfies Record<RefusalReason, string>,
 };

@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { typedDigitsSchema } from '../auth/contracts';
+import {
+  emptyResultSchema,
+  type AuthenticatedCallableContract,
+} from '../callableContract';
+import { submitComplaintContract } from '../complaints/contracts';
+import { documentIdSchema } from '../identifiers';
+import { displayNameSchema } from '../users/user';
+
+export const submitComplaintForCitizenContract = {
+  name: 'submitComplaintForCitizen',
+  allowedRoles: ['officer', 'admin'],
+  inputSchema: submitComplaintContract.inputSchema
+    .omit({ isPublic: true })
+    .extend({
+      /** Without it, the complaint has no owner. */
+      phone: typedDigitsSchema.nullish(),
+      displayName: displayNameSchema.nullish(),
+    }),
+  resultSchema: submitComplaintContract.resultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const detachComplaintOwnerContract = {
+  name: 'detachComplaintOwner',
+  allowedRoles: ['officer', 'admin'],
+  inputSchema: z.object({ complaintId: documentIdSchema }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;

@@ -1,0 +1,4 @@
+export const TELEPHONE_REFUSAL_REASONS = [
+  'staff-complaint-quota-exceeded',
+  'owner-not-detachable',
+] as const;

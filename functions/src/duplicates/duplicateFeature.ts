@@ -1,0 +1,25 @@
+import {
+  linkDuplicateComplaintsContract,
+  unlinkDuplicateComplaintContract,
+} from '../../../domain/duplicates/contracts';
+import { defineCallable } from '../runtime/callable';
+import { defineDocumentTrigger } from '../runtime/documentTrigger';
+import type { ServerFeature } from '../runtime/serverFeature';
+import { applyGroupUpdates } from './applyGroupUpdates';
+import { groupUpdateSchema } from './groupUpdate';
+import { linkDuplicateComplaints } from './linkDuplicateComplaints';
+import { unlinkDuplicateComplaint } from './unlinkDuplicateComplaint';
+
+export const duplicateFeature: ServerFeature = {
+  callables: [
+    defineCallable(linkDuplicateComplaintsContract, linkDuplicateComplaints),
+    defineCallable(unlinkDuplicateComplaintContract, unlinkDuplicateComplaint),
+  ],
+  triggers: {
+    applyGroupUpdates: defineDocumentTrigger(
+      'groupUpdates/{updateId}',
+      groupUpdateSchema,
+      applyGroupUpdates,
+    ),
+  },
+};

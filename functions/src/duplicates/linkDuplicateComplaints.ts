@@ -1,0 +1,144 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { CallableInput } from '../../../domain/callableContract';
+import {
+  complaintSchema,
+  type Complaint,
+} from '../../../domain/complaints/complaint';
+import { listForwardTransitions } from '../../../domain/complaints/transitions';
+import {
+  MAX_LINK_COUNT,
+  type linkDuplicateComplaintsContract,
+} from '../../../domain/duplicates/contracts';
+import { RefusalError } from '../../../domain/refusal';
+import {
+  getComplaintReference,
+  requireComplaintActor,
+  requireOpenComplaint,
+} from '../complaints/complaintAccess';
+import { parseDocument } from '../database/documents';
+import type { CallerContext } from '../runtime/context';
+import { addDuplicates } from './groupMembership';
+import { addGroupUpdate } from './groupUpdate';
+
+async function readComplaints(
+  context: CallerContext,
+  transaction: Transaction,
+  complaintIds: string[],
+): Promise<Complaint[]> {
+  const snapshots = await transaction.getAll(
+    ...complaintIds.map(id => getComplaintReference(context, id)),
+  );
+  return snapshots.map(snapshot => parseDocument(complaintSchema, snapshot));
+}
+
+function requireLinkable(complaint: Complaint): void {
+  requireOpenComplaint(complaint);
+  if (complaint.primaryComplaintId !== null) {
+    throw new RefusalError(
+      'complaint-already-linked',
+      `complaintId=${complaint.id} has primaryComplaintId=${complaint.primaryComplaintId}`,
+    );
+  }
+}
+
+/** Every change of membership writes `primary`, which the transaction has locked, so the query needs no lock. */
+async function readDuplicates(
+  context: CallerContext,
+  transaction: Transaction,
+  primary: Complaint,
+): Promise<Complaint[]> {
+  const { docs } = await context.firestore
+    .collection('complaints')
+    .where('primaryComplaintId', '==', primary.id)
+    .select()
+    .get();
+  const duplicates = await readComplaints(
+    context,
+    transaction,
+    docs.map(({ id }) => id),
+  );
+  if (
+    duplicates.some(
+      duplicate =>
+        duplicate.appliedGroupUpdateCount !== primary.groupUpdateCount,
+    )
+  ) {
+    throw new RefusalError(
+      'group-update-pending',
+      `primaryComplaintId=${primary.id} has a duplicate behind groupUpdateCount=${primary.groupUpdateCount}`,
+    );
+  }
+  return duplicates;
+}
+
+/** The duplicates of `complaints` move to the new primary in the same commit, so no chain forms. */
+async function readMergedDuplicates(
+  context: CallerContext,
+  transaction: Transaction,
+  complaints: Complaint[],
+): Promise<Complaint[]> {
+  const primaries = complaints.filter(
+    ({ duplicateCount }) => duplicateCount > 0,
+  );
+  const mergedCount = primaries.reduce(
+    (sum, { duplicateCount }) => sum + duplicateCount,
+    0,
+  );
+  if (mergedCount > MAX_LINK_COUNT) {
+    throw new RefusalError(
+      'groups-too-large',
+      `complaintIds have duplicateCount=${mergedCount} in total, above max=${MAX_LINK_COUNT}`,
+    );
+  }
+  const groups = await Promise.all(
+    primaries.map(primary => readDuplicates(context, transaction, primary)),
+  );
+  return groups.flat();
+}
+
+export async function linkDuplicateComplaints(
+  context: CallerContext,
+  {
+    primaryComplaintId,
+    complaintIds,
+  }: CallableInput<typeof linkDuplicateComplaintsContract>,
+): Promise<void> {
+  await context.firestore.runTransaction(async transaction => {
+    const [primary, ...complaints] = await readComplaints(
+      context,
+      transaction,
+      [primaryComplaintId, ...new Set(complaintIds)],
+    );
+    for (const complaint of [primary, ...complaints]) {
+      requireComplaintActor(complaint, context.caller);
+    }
+    const newComplaints = complaints.filter(
+      complaint => complaint.primaryComplaintId !== primary.id,
+    );
+    if (newComplaints.length === 0) {
+      return;
+    }
+
+    [primary, ...newComplaints].forEach(requireLinkable);
+    const duplicates = [
+      ...newComplaints,
+      ...(await readMergedDuplicates(context, transaction, newComplaints)),
+    ];
+    const changedPrimary = addDuplicates(
+      context,
+      transaction,
+      primary,
+      duplicates,
+    );
+    const isAnyBehind = duplicates.some(
+      ({ status }) => listForwardTransitions(status, primary.status).length > 0,
+    );
+    if (isAnyBehind) {
+      addGroupUpdate(context, transaction, changedPrimary, {
+        type: 'transition',
+        toStatus: primary.status,
+        content: {},
+      });
+    }
+  });
+}

@@ -1,0 +1,46 @@
+import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
+import { requireBucket } from './bucket';
+import type { StorageContext } from './storageContext';
+import {
+  computeCleanupTime,
+  findUploadReference,
+  formatMediaUrl,
+  getVerifiedKey,
+  UPLOAD_COLLECTION,
+  uploadRecordSchema,
+  type UploadRecord,
+} from './uploadRecord';
+
+/** Implements `MediaStorage.copyUpload`. It is idempotent. */
+export async function copyUpload(
+  context: StorageContext,
+  url: string,
+  ownerId: string,
+): Promise<string | null> {
+  const bucket = requireBucket(context.bucket);
+  const snapshot = await findUploadReference(context, url)?.get();
+  const source =
+    snapshot && parseOptionalDocument(uploadRecordSchema, snapshot);
+  if (!source || source.isDeleted) {
+    return null;
+  }
+  const copy: UploadRecord = {
+    ...source,
+    id: deriveDocumentId(source.id, ownerId),
+    uploaderId: null,
+    ownerIds: [ownerId],
+    cleanupAt: computeCleanupTime(context.now),
+  };
+  // The record comes first, so that the cleanup job finds every object.
+  await context.firestore.collection(UPLOAD_COLLECTION).doc(copy.id).set(copy);
+  const sourceKey = getVerifiedKey(source);
+  const object = await bucket.inspectObject(sourceKey);
+  const isCopied =
+    object !== null &&
+    (await bucket.copyObject({
+      sourceKey,
+      sourceEtag: object.etag,
+      targetKey: getVerifiedKey(copy),
+    }));
+  return isCopied ? formatMediaUrl(copy.id) : null;
+}

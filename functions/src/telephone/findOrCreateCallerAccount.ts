@@ -1,0 +1,21 @@
+import { DEFAULT_LANGUAGE } from '../../../domain/language';
+import type { User } from '../../../domain/users/user';
+import { requireMobileNumber } from '../auth/requireMobileNumber';
+import type { ServerContext } from '../runtime/context';
+import { findPublicSettings } from '../settings/loadSettings';
+import { findOrCreateUser } from '../users/accounts';
+
+/** Enough to own a document and receive an SMS. Staff must learn nothing else about the account. */
+export type CallerAccount = Pick<User, 'id' | 'phone' | 'language'>;
+
+/** Resolves to the account of `typedPhone`, which its holder gets at their first sign-in. Refuses with `invalid-phone`. */
+export async function findOrCreateCallerAccount(
+  context: ServerContext,
+  typedPhone: string,
+): Promise<CallerAccount> {
+  const { e164 } = requireMobileNumber(
+    typedPhone,
+    await findPublicSettings(context),
+  );
+  return findOrCreateUser(context, e164, DEFAULT_LANGUAGE);
+}

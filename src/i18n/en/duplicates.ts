@@ -1,0 +1,70 @@
+export const duplicates = {
+  similarTitle: 'Similar complaints nearby',
+  similarHint:
+    'Open, in the same category and within {{radius}} m. Link those that report the same problem.',
+  noSimilar: 'No other open complaint of this category is within {{radius}} m.',
+  moreNearby: 'More are nearby. They appear after you link these.',
+  selectAll: 'Select all',
+  clearSelection: 'Clear selection',
+  showAll: 'Show all ({{total}})',
+  link_one: 'Link {{count}} as a duplicate',
+  link_other: 'Link {{count}} as duplicates',
+  linkEffect:
+    'The queue will show only {{refNo}}. The others will follow its status, and their owners will be notified of each change.',
+  linked: 'Linked to {{refNo}}',
+  groupTitle: 'Linked complaints',
+  duplicateCount_one: '{{count}} linked complaint',
+  duplicateCount_other: '{{count}} linked complaints',
+  primaryHint:
+    'They follow this complaint. Each owner sees only their own complaint.',
+  emptyGroupTitle: 'No linked complaints',
+  emptyGroupMessage: 'They have been unlinked, or follow another complaint.',
+  duplicateTitle: 'Linked as a duplicate',
+  duplicateHint:
+    'It follows the main complaint and is not in the queue. Resolving, rejecting or transferring it here affects it alone, and unlinks it.',
+  endedDuplicateHint: 'It was handled together with the main complaint.',
+  openPrimary: 'Open the main complaint',
+  awaitingAnswer: 'Awaiting an answer',
+  unlink: 'Unlink',
+  unlinkTitle: 'Unlink {{refNo}}?',
+  unlinkMessage:
+    'It returns to the queue and no longer follows the main complaint.',
+  unlinked: '{{refNo}} is back in the queue',
+  share_one: 'Share with the linked complaint',
+  share_other: 'Share with the {{count}} linked complaints',
+  shareWithGroups: 'Share with their linked complaints',
+  sharedResolution:
+    'Their owners will also see the note and photo, so leave out anything about this owner.',
+  unsharedResolution:
+    'They are resolved too and their owners are notified, without the note and photo.',
+  publicDuplicates_one:
+    '{{count}} of them is public, so everyone can see the note and photo.',
+  publicDuplicates_other:
+    '{{count}} of them are public, so everyone can see the note and photo.',
+  noPublicDuplicates: 'None of them is public.',
+  unknownPublicDuplicates:
+    'If any of them is public, everyone can see the note and photo.',
+  sharedReply:
+    'Their owners will also see this reply, so leave out anything about this owner. It is never public.',
+  unsharedReply: 'Their owners will not see this reply. It is never public.',
+  rejectionScope: 'Which complaints are rejected?',
+  rejectionScopeRequired: 'Choose which complaints are rejected',
+  rejectOne: 'Only this one',
+  rejectAll: 'All {{total}}',
+  rejectOneEffect:
+    'The linked complaints stay open, and the oldest takes its place in the queue.',
+  rejectAllEffect:
+    'Every owner will see the reason. A complaint that is already in progress cannot be rejected, and returns to the queue.',
+  transferGroup_one:
+    'The linked complaint moves with it. Its owner is notified, without the reason.',
+  transferGroup_other:
+    'The {{count}} linked complaints move with it. Their owners are notified, without the reason.',
+  refusals: {
+    'complaint-already-linked':
+      'A complaint has just been linked to another one. Check it and try again.',
+    'groups-too-large':
+      'The selected complaints have more than 100 linked complaints between them. Select fewer.',
+    'group-update-pending':
+      'Some linked complaints are still being updated. Try again in a moment.',
+  },
+};

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import HideSheetProvider from '../components/moderation/HideSheetProvider';
 import { useOptionalUser } from '../hooks/useSession';
 import { useLocale } from '../i18n/useLocale';
 import OnboardingScreen from '../screens/auth/OnboardingScreen';
@@ -36,44 +37,46 @@ export default function AppNavigator(): ReactNode {
       theme={NAVIGATION_THEME}
       onReady={() => setIsReady(true)}
     >
-      <AppStack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {!user && !hasOnboarded && (
-          <AppStack.Screen name="Onboarding" component={OnboardingScreen} />
-        )}
-        {!isStaff && (
-          <AppStack.Screen
-            name="CitizenTabs"
-
-            component={CitizenTabNavigator}
-          />
-        )}
-        {/* The key closes the previous department's screens when an officer is moved. */}
-        <AppStack.Group navigationKey={`${user?.role}/${user?.departmentId}`}>
-          {user?.role === 'officer' && (
+      <HideSheetProvider>
+        <AppStack.Navigator screenOptions={SCREEN_OPTIONS}>
+          {!user && !hasOnboarded && (
+            <AppStack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+          {!isStaff && (
             <AppStack.Screen
-              name="OfficerTabs"
-              component={OfficerTabNavigator}
+              name="CitizenTabs"
+
+              component={CitizenTabNavigator}
             />
           )}
-          {user?.role === 'admin' && (
-            <AppStack.Screen name="AdminTabs" component={AdminTabNavigator} />
-          )}
-          {user?.role === 'officer' && OFFICER_ROUTES}
-          {user?.role === 'admin' && ADMIN_ROUTES}
-          {user?.role === 'citizen' && CITIZEN_ROUTES}
-          {isStaff && STAFF_ROUTES}
-          {user && SIGNED_IN_ROUTES}
-        </AppStack.Group>
-        {/* Public screens stay open when a guest signs in, and close when the tabs below them are replaced. */}
-        <AppStack.Group
-          navigationKey={
-            isStaff ? `${user.role}/${user.departmentId}` : sessionKey
-          }
-        >
-          {PUBLIC_ROUTES}
-        </AppStack.Group>
-        {!user && renderSignInRoutes(hasAccount)}
-      </AppStack.Navigator>
+          {/* The key closes the previous department's screens when an officer is moved. */}
+          <AppStack.Group navigationKey={`${user?.role}/${user?.departmentId}`}>
+            {user?.role === 'officer' && (
+              <AppStack.Screen
+                name="OfficerTabs"
+                component={OfficerTabNavigator}
+              />
+            )}
+            {user?.role === 'admin' && (
+              <AppStack.Screen name="AdminTabs" component={AdminTabNavigator} />
+            )}
+            {user?.role === 'officer' && OFFICER_ROUTES}
+            {user?.role === 'admin' && ADMIN_ROUTES}
+            {user?.role === 'citizen' && CITIZEN_ROUTES}
+            {isStaff && STAFF_ROUTES}
+            {user && SIGNED_IN_ROUTES}
+          </AppStack.Group>
+          {/* Public screens stay open when a guest signs in, and close when the tabs below them are replaced. */}
+          <AppStack.Group
+            navigationKey={
+              isStaff ? `${user.role}/${user.departmentId}` : sessionKey
+            }
+          >
+            {PUBLIC_ROUTES}
+          </AppStack.Group>
+          {!user && renderSignInRoutes(hasAccount)}
+        </AppStack.Navigator>
+      </HideSheetProvider>
       {isReady && <SessionEffects />}
       <SignInPrompt />
     </NavigationContainer>

@@ -1,6 +1,7 @@
 import type { CallableInput } from '../../../domain/callableContract';
 import type { setLostFoundPostHiddenContract } from '../../../domain/lostFound/contracts';
 import { lostFoundPostSchema } from '../../../domain/lostFound/lostFoundPost';
+import { isModerationChange } from '../../../domain/moderation/moderationState';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { parseDocument } from '../database/documents';
 import { addNotification } from '../notifications/addNotification';
@@ -22,7 +23,7 @@ export async function setLostFoundPostHidden(
       lostFoundPostSchema,
       await transaction.get(postReference),
     );
-    if (post.hidden === hidden) {
+    if (!isModerationChange(post, { hidden, moderationReason })) {
       return;
     }
 

@@ -5,6 +5,7 @@ import type {
   setComplaintPhotoHiddenContract,
 } from '../../../domain/moderation/contracts';
 import { RefusalError } from '../../../domain/refusal';
+import { isModerationChange } from '../../../domain/moderation/moderationState';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { changeComplaint } from '../complaints/changeComplaint';
 import { readComplaint } from '../complaints/complaintAccess';
@@ -20,7 +21,7 @@ export async function setComplaintHidden(
 ): Promise<void> {
   await context.firestore.runTransaction(async transaction => {
     const complaint = await readComplaint(context, transaction, complaintId);
-    if (complaint.hidden === hidden) {
+    if (!isModerationChange(complaint, { hidden, moderationReason })) {
       return;
     }
     await changeComplaint(context, transaction, complaint, {

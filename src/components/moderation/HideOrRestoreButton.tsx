@@ -1,75 +1,47 @@
 import type { ReactNode } from 'react';
-import { MODERATION_REASON_LENGTH } from '../../../domain/moderation/contracts';
 import { useServerAction } from '../../hooks/useAsyncAction';
-import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useLocale } from '../../i18n/useLocale';
-import { useDependencies } from '../../platform/DependenciesContext';
-import {
-  setComplaintHidden,
-  setLostFoundPostHidden,
-} from '../../services/moderationService';
 import AppButton from '../AppButton';
-import ModalButton from '../dialogs/ModalButton';
-import ReasonSheet from '../form/ReasonSheet';
+import { useOpenHideSheet } from './HideSheetProvider';
+import {
+  useSetContentHidden,
+  type ModeratedContent,
+} from './useSetContentHidden';
 
 interface HideOrRestoreButtonProps {
-  contentType: 'complaint' | 'lostFoundPost';
+  contentType: ModeratedContent['contentType'];
   content: { id: string; hidden: boolean };
 }
 
 export default function HideOrRestoreButton({
   contentType,
-  content,
+  content: { id: contentId, hidden },
 }: HideOrRestoreButtonProps): ReactNode {
   const { t } = useLocale();
-  const { firebase } = useDependencies();
-  const showMessage = useFlashMessage();
-
-  async function setHidden(
-    hidden: boolean,
-    moderationReason: string | null,
-  ): Promise<void> {
-    await (contentType === 'complaint'
-      ? setComplaintHidden(firebase, {
-          complaintId: content.id,
-          hidden,
-          moderationReason,
-        })
-      : setLostFoundPostHidden(firebase, {
-          postId: content.id,
-          hidden,
-          moderationReason,
-        }));
-    showMessage(
-      'success',
-      t(hidden ? 'moderation.wasHidden' : 'moderation.wasRestored'),
-    );
-  }
-
-  const restoreAction = useServerAction(() => setHidden(false, null));
-  if (content.hidden) {
-    return (
-      <AppButton
-        variant="successTint"
-        isCompact
-        icon="eye-outline"
-        label={t('moderation.restore')}
-        isPending={restoreAction.isPending}
-        onPress={restoreAction.execute}
-      />
-    );
-  }
-  return (
-    <ModalButton icon="eye-off-outline" label={t('moderation.hide')}>
-      {closeModal => (
-        <ReasonSheet
-          title={t('moderation.hideTitle')}
-          hint={t('moderation.hideHint')}
-          length={MODERATION_REASON_LENGTH}
-          onSubmit={reason => setHidden(true, reason)}
-          onClose={closeModal}
-        />
-      )}
-    </ModalButton>
+  const openHideSheet = useOpenHideSheet();
+  const setContentHidden = useSetContentHidden();
+  const restoreAction = useServerAction(() =>
+    setContentHidden(
+      { contentType, contentId },
+      { hidden: false, moderationReason: null },
+    ),
+  );
+  return hidden ? (
+    <AppButton
+      variant="successTint"
+      isCompact
+      icon="eye-outline"
+      label={t('moderation.restore')}
+      isPending={restoreAction.isPending}
+      onPress={restoreAction.execute}
+    />
+  ) : (
+    <AppButton
+      variant="secondary"
+      isCompact
+      icon="eye-off-outline"
+      label={t('moderation.hide')}
+      onPress={() => openHideSheet({ contentType, contentId })}
+    />
   );
 }

@@ -15,6 +15,9 @@ import { useLocale } from '../i18n/useLocale';
 import { createUniqueId } from '../utils/createUniqueId';
 import { useValidatedForm } from './useValidatedForm';
 
+/** The error type of a field that both people changed. */
+export const EDIT_CONFLICT_ERROR_TYPE = 'editConflict';
+
 export interface EditConflict {
   cause: 'changed' | 'deleted';
   /** Keeps the user's input and continues from the latest version, or as a new document after a deletion. */
@@ -72,7 +75,10 @@ export function useEditForm<
       const path = name as FieldPath<Input>;
       form.setValue(path, value, { shouldDirty: true });
       if (!isSameValue(baseValues[name], latestValues[name])) {
-        form.setError(path, { message: t('editConflict.fieldChanged') });
+        form.setError(path, {
+          type: EDIT_CONFLICT_ERROR_TYPE,
+          message: t('editConflict.fieldChanged'),
+        });
       }
     }
   }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import ChoiceChips, { type ChoiceOption } from '../ChoiceChips';
 import Row from '../Row';
 import FieldLayout from './FieldLayout';
 import type { ControlledFieldProps } from './TextField';
+import { useFormField } from './useFormField';
 
 interface ChoiceFieldProps<
   Values extends FieldValues,
@@ -22,13 +23,12 @@ export default function ChoiceField<Values extends FieldValues, Output>({
   options,
   onChange,
 }: ChoiceFieldProps<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, errorText } = useFormField(
+    { control, name },
+    value => options.find(option => option.value === value)?.label,
+  );
   return (
-    <FieldLayout
-      label={label}
-      hint={hint}
-      errorText={fieldState.error?.message}
-    >
+    <FieldLayout label={label} hint={hint} errorText={errorText}>
       <Row role="radiogroup" isWrapping>
         <ChoiceChips
           options={options}

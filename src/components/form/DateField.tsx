@@ -1,12 +1,13 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { formatCalendarDate, getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { getServerTime } from '../../utils/serverClock';
 import DatePickerSheet from '../dialogs/DatePickerSheet';
 import PickerButton from './PickerButton';
 import type { ControlledFieldProps } from './TextField';
+import { useFormField } from './useFormField';
 
 interface DateFieldProps<
   Values extends FieldValues,
@@ -27,7 +28,9 @@ export default function DateField<Values extends FieldValues, Output>({
   ...dateRange
 }: DateFieldProps<Values, Output>): ReactNode {
   const { language } = useLocale();
-  const { field, fieldState } = useController({ control, name });
+  const { field, errorText } = useFormField({ control, name }, value =>
+    formatCalendarDate(value, 'date', language),
+  );
   const [isOpen, setIsOpen] = useState(false);
   const localDate: string | null = field.value || null;
   return (
@@ -36,7 +39,7 @@ export default function DateField<Values extends FieldValues, Output>({
         icon="calendar-outline"
         label={label}
         hint={hint}
-        errorText={fieldState.error?.message}
+        errorText={errorText}
         valueText={localDate && formatCalendarDate(localDate, 'date', language)}
         onPress={() => setIsOpen(true)}
       />

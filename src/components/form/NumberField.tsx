@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { parseTypedNumber } from '../../../domain/text/parseTypedNumber';
 import AppTextInput from './AppTextInput';
 import FieldLayout from './FieldLayout';
 import type { ControlledFieldProps } from './TextField';
+import { useFormField } from './useFormField';
 
 interface NumberFieldProps<
   Values extends FieldValues,
@@ -19,7 +20,7 @@ export default function NumberField<Values extends FieldValues, Output>({
   hint,
   format = 'integer',
 }: NumberFieldProps<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, errorText } = useFormField({ control, name });
   const [typedText, setTypedText] = useState('');
   // Show the text as typed while it still describes the form's value.
   const text = Object.is(parseTypedNumber(typedText, format), field.value)
@@ -32,17 +33,13 @@ export default function NumberField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldLayout
-      label={label}
-      hint={hint}
-      errorText={fieldState.error?.message}
-    >
+    <FieldLayout label={label} hint={hint} errorText={errorText}>
       <AppTextInput
         ref={field.ref}
         label={label}
         value={text}
         isLeftToRight={format === 'decimal'}
-        isInvalid={fieldState.invalid}
+        isInvalid={errorText !== undefined}
         // The iOS decimal pad has no minus sign.
         keyboardType={
           format === 'integer' ? 'number-pad' : 'numbers-and-punctuation'

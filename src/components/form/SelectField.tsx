@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import type { ChoiceOption } from '../ChoiceChips';
 import PickerSheet from '../dialogs/PickerSheet';
 import PickerButton from './PickerButton';
 import type { ControlledFieldProps } from './TextField';
+import { useFormField } from './useFormField';
 
 interface SelectFieldProps<
   Values extends FieldValues,
@@ -19,7 +20,10 @@ export default function SelectField<Values extends FieldValues, Output>({
   hint,
   options,
 }: SelectFieldProps<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, errorText } = useFormField(
+    { control, name },
+    value => options.find(option => option.value === value)?.label,
+  );
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === field.value);
   return (
@@ -28,7 +32,7 @@ export default function SelectField<Values extends FieldValues, Output>({
         icon="chevron-down"
         label={label}
         hint={hint}
-        errorText={fieldState.error?.message}
+        errorText={errorText}
         valueText={selectedOption?.label ?? null}
         onPress={() => setIsOpen(true)}
       />

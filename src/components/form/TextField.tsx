@@ -1,10 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
 import {
   countCodePoints,
@@ -13,6 +8,7 @@ import {
 import AppText from '../AppText';
 import AppTextInput, { type AppTextInputProps } from './AppTextInput';
 import FieldLayout from './FieldLayout';
+import { useFormField } from './useFormField';
 
 export interface ControlledFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -35,7 +31,7 @@ export default function TextField<Values extends FieldValues, Output>({
   maxCodePoints,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, errorText } = useFormField({ control, name });
   const text = String(field.value ?? '');
   const length =
     maxCodePoints === undefined
@@ -53,7 +49,7 @@ export default function TextField<Values extends FieldValues, Output>({
     <FieldLayout
       label={label}
       hint={hint}
-      errorText={fieldState.error?.message}
+      errorText={errorText}
       counter={counter}
     >
       <AppTextInput
@@ -61,7 +57,7 @@ export default function TextField<Values extends FieldValues, Output>({
         ref={field.ref}
         label={label}
         value={text}
-        isInvalid={fieldState.invalid}
+        isInvalid={errorText !== undefined}
         onChangeText={changedText => {
           field.onChange(changedText);
           inputProps.onChangeText?.(changedText);

@@ -1,10 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { formatInstant } from '../../i18n/formatDates';
 import DatePickerSheet from '../dialogs/DatePickerSheet';
 import PickerButton from './PickerButton';
 import type { ControlledFieldProps } from './TextField';
+import { useFormField } from './useFormField';
 
 /** The picker needs a date. No time zone changed its clocks on this one. */
 const REFERENCE_DATE = '2025-01-15';
@@ -15,14 +16,14 @@ export default function TimeField<Values extends FieldValues, Output>({
   name,
   label,
 }: ControlledFieldProps<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, errorText } = useFormField({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <PickerButton
         icon="time-outline"
         label={label}
-        errorText={fieldState.error?.message}
+        errorText={errorText}
         valueText={field.value}
         onPress={() => setIsOpen(true)}
       />

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { formatWeekday } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import ChoiceChip from '../ChoiceChip';
 import Row from '../Row';
 import FieldLayout from './FieldLayout';
 import type { ControlledFieldProps } from './TextField';
+import { useFormField } from './useFormField';
 
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
@@ -17,7 +18,11 @@ export default function WeekdaysField<Values extends FieldValues, Output>({
   hint,
 }: ControlledFieldProps<Values, Output>): ReactNode {
   const { language } = useLocale();
-  const { field, fieldState } = useController({ control, name });
+  const { field, errorText } = useFormField(
+    { control, name },
+    (indexes: number[]) =>
+      indexes.map(index => formatWeekday(index, language)).join(' · '),
+  );
   const selectedIndexes: number[] = field.value;
 
   function toggleWeekday(toggledIndex: number): void {
@@ -32,11 +37,7 @@ export default function WeekdaysField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldLayout
-      label={label}
-      hint={hint}
-      errorText={fieldState.error?.message}
-    >
+    <FieldLayout label={label} hint={hint} errorText={errorText}>
       <Row isWrapping>
         {WEEKDAY_INDEXES.map(index => (
           <ChoiceChip

@@ -17,6 +17,8 @@ export const editConflict: ArabicTranslation<typeof english> = {
   deletedPhotos_few: 'حُذفت معه {{count}} صور، ويلزم إرفاقها مرة أخرى.',
   deletedPhotos_many: 'حُذفت معه {{count}} صورة، ويلزم إرفاقها مرة أخرى.',
   deletedPhotos_other: 'حُذفت معه {{count}} صورة، ويلزم إرفاقها مرة أخرى.',
+  fieldChangedTo: 'غيّر شخص آخر هذا الحقل إلى «{{value}}». الحفظ يستبدل تعديله.',
+  fieldCleared: 'أفرغ شخص آخر هذا الحقل. الحفظ يستبدل تعديله.',
   fieldChanged:
     'عدّل شخص آخر هذا الحقل أيضًا. عند الحفظ يحل ما أدخلته محل تعديله.',
   refusals: {

@@ -13,6 +13,9 @@ export const editConflict = {
     '{{count}} photo was removed with it and must be attached again.',
   deletedPhotos_other:
     '{{count}} photos were removed with it and must be attached again.',
+  fieldChangedTo:
+    'Someone else changed this to “{{value}}”. Saving replaces their version.',
+  fieldCleared: 'Someone else cleared this. Saving replaces their version.',
   fieldChanged: 'Someone else changed this too. Saving replaces their version.',
   refusals: {
     'edit-conflict':

@@ -4,14 +4,17 @@
  * The rules expect the output of `splitSearchWords`, in which «ة» is «ه».
  */
 
+/** Frequent words that become other words without their first letter, as «بطاقة» and «بلدية» do. */
+const WORD_WITHOUT_PARTICLE = '(?:بطاق|بلدي|بحير|بدل|وزار|وساد)';
+
 /** The lookaheads set the minimum length of the remainder. */
 const LEADING_PARTICLES = [
   // The article, alone or after a conjunction or preposition: «وبالسوق».
   /^[وف]?(?:[بك]?ال|لل)(?=.{2})/,
   // A conjunction: «وبطاقة».
-  /^و(?=.{3})/,
+  new RegExp(`^(?!${WORD_WITHOUT_PARTICLE})و(?=.{3})`),
   // A preposition, alone or after a conjunction: «لسيارة».
-  /^و?[بلف](?=.{3})/,
+  new RegExp(`^و?(?!${WORD_WITHOUT_PARTICLE})[بلف](?=.{3})`),
   // The transliterated article: "AlHarthy".
   /^al(?=.{4})/,
 ];
@@ -27,6 +30,9 @@ const SUFFIX_RULES: [pattern: RegExp, replacement: string][] = [
   [new RegExp(`^(.{3,})ت${POSSESSIVE}$`), '$1'],
   // The same in a noun that is too short to lose its ending: «قطتي».
   [new RegExp(`^(.{2})ت${POSSESSIVE}$`), '$1ه'],
+  // A noun of two letters with the feminine ending, or in its plural: «قطة», «قطتي», «قطط».
+  [new RegExp(`^([^ا]{2})(?:ه|ت${POSSESSIVE})$`), '$1'],
+  [/^([ب-ي])(.)\2$/, '$1$2'],
   // A final hamza before a possessive: «حذائي».
   [new RegExp(`^(.{2,}ا)[يو]${POSSESSIVE}$`), '$1'],
   // The feminine plural: «نظارات», «نظاراتي».
@@ -37,16 +43,19 @@ const SUFFIX_RULES: [pattern: RegExp, replacement: string][] = [
   [/^(.{3})ا$/, 'ا$1'],
   // The accusative, or alef typed for another final letter: «هاتفًا», «نزوا».
   [/^(.{3,})ا$/, '$1'],
-  // The regular broken plurals, with or without a possessive: «مفاتيحي», «حقائب», «خواتم», «محافظ».
+  // The regular broken plurals, with or without a possessive: «مفاتيحي», «حقائب», «خواتم», «سلاسل».
   [new RegExp(`^(.{2})ا(.)ي(.)${OPTIONAL_POSSESSIVE}$`), '$1$2ا$3'],
   [new RegExp(`^(.{2})اي([^هي])${OPTIONAL_POSSESSIVE}$`), '$1ي$2'],
   [new RegExp(`^(.)وا(.[^هي])${OPTIONAL_POSSESSIVE}$`), '$1ا$2'],
-  [new RegExp(`^(م.)ا(.[^هي])${OPTIONAL_POSSESSIVE}$`), '$1$2'],
+  [new RegExp(`^(?!ال)(..)ا(.[^هيت])${OPTIONAL_POSSESSIVE}$`), '$1$2'],
   // English plurals.
   [/^(.{2,}[^s])s$/, '$1'],
   [/^(.+(?:ch|sh|s|x))es$/, '$1'],
   [/^(.{2,})ies$/, '$1y'],
 ];
+
+/** A long vowel near the start of a loanword, which people also omit: «تليفون», «كومبيوتر». */
+const OPTIONAL_LONG_VOWEL = /^(?=.{6})([^اوي]{1,2})[وي](?![اوي])/;
 
 /** Returns `word`, and `word` without each sequence of particles that it can start with. */
 export function listWordForms(word: string): string[] {
@@ -62,5 +71,8 @@ export function listStems(word: string): string[] {
       form.replace(pattern, replacement),
     ),
   ]);
-  return [...new Set(stems)];
+  const shortSpellings = stems.map(stem =>
+    stem.replace(OPTIONAL_LONG_VOWEL, '$1'),
+  );
+  return [...new Set([...stems, ...shortSpellings])];
 }

@@ -1,4 +1,4 @@
-import { doc, updateDoc } from 'firebase/firestore';
+import { doc, runTransaction, updateDoc } from 'firebase/firestore';
 import {
   deleteAccountContract,
   revokeSessionsContract,
@@ -42,4 +42,21 @@ export function updateProfile(
   changes: ProfileChanges,
 ): Promise<void> {
   return awaitResponse(updateDoc(doc(firestore, 'users', userId), changes));
+}
+
+/** A pending `updateDoc` commits on reconnection, after the form has reported its failure. A transaction does not. */
+export function updateDisplayName(
+  { firestore }: FirebaseClients,
+  userId: string,
+  changes: Pick<User, 'displayName'>,
+): Promise<void> {
+  return awaitResponse(
+    runTransaction(
+      firestore,
+      async transaction => {
+        transaction.update(doc(firestore, 'users', userId), changes);
+      },
+      { maxAttempts: 1 },
+    ),
+  );
 }

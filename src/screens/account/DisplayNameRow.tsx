@@ -5,7 +5,7 @@ import { useSignedInUser } from '../../hooks/useSession';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import { updateProfile } from '../../services/userService';
+import { updateDisplayName } from '../../services/userService';
 import DisplayNameField, {
   displayNameFormSchema,
 } from '../auth/DisplayNameField';
@@ -35,7 +35,7 @@ export default function DisplayNameRow(): ReactNode {
           title={t('account.editName')}
           submitLabel={t('common.save')}
           form={form}
-          onSubmit={changes => updateProfile(firebase, id, changes)}
+          onSubmit={changes => updateDisplayName(firebase, id, changes)}
           onClose={() => setIsEditing(false)}
         >
           <DisplayNameField control={form.control} />

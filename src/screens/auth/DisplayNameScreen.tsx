@@ -7,7 +7,7 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
-import { updateProfile } from '../../services/userService';
+import { updateDisplayName } from '../../services/userService';
 import { eraseSession } from '../../stores/sessionLifecycle';
 import { useStores } from '../../stores/StoresContext';
 import DisplayNameField, { displayNameFormSchema } from './DisplayNameField';
@@ -24,7 +24,7 @@ export default function DisplayNameScreen({
   const form = useValidatedForm(displayNameFormSchema, { displayName: '' });
   const { submitForm, isPending, errorText } = useFormSubmission(
     form,
-    changes => updateProfile(dependencies.firebase, userId, changes),
+    changes => updateDisplayName(dependencies.firebase, userId, changes),
   );
 
   // An account without a name cannot be used, so going back abandons the sign-in.

@@ -3,12 +3,8 @@ import type {
   CallableInput,
   CallableResult,
 } from '../../../domain/callableContract';
-import { DAY_MS } from '../../../domain/dateTime';
-import {
-  MAX_SIZE_BYTES,
-  type AttachmentKind,
-} from '../../../domain/media/attachment';
-import type { RateLimit } from '../../../domain/rateLimit';
+import { MAX_SIZE_BYTES } from '../../../domain/media/attachment';
+import { getUploadQuota } from '../../../domain/media/uploadQuotas';
 import { RefusalError } from '../../../domain/refusal';
 import type { createUploadContract } from '../../../domain/storage/contracts';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
@@ -28,13 +24,6 @@ import {
 
 type Input = CallableInput<typeof createUploadContract>;
 type Result = CallableResult<typeof createUploadContract>;
-
-/** Each attempt counts. A day's 10 complaints need 110 photos and thumbnails, 10 videos and 10 recordings. */
-export const MAX_DAILY_UPLOAD_COUNT: Record<AttachmentKind, number> = {
-  photo: 500,
-  video: 60,
-  audio: 60,
-};
 
 function requireMediaFormat({ mimeType, sizeBytes }: Input): MediaFormat {
   const format = findMediaFormat(mimeType);
@@ -60,12 +49,7 @@ async function commitUpload(
   upload: UploadRecord,
 ): Promise<void> {
   const { firestore } = context;
-  const quota: RateLimit = {
-    name: `${upload.kind}Uploads`,
-    maxCount: MAX_DAILY_UPLOAD_COUNT[upload.kind],
-    windowMs: DAY_MS,
-    reason: 'upload-quota-exceeded',
-  };
+  const quota = getUploadQuota(upload.kind);
   const usageSnapshot = await getUsageReference(context, quota).get();
   const batch = firestore.batch();
   consumeRateLimit(context, batch, quota, usageSnapshot);

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { getUploadQuota } from '../../../domain/media/uploadQuotas';
+import { useQuotaText } from '../../hooks/useRestrictionText';
 import { useLocale } from '../../i18n/useLocale';
 import { useStores } from '../../stores/StoresContext';
 import Column from '../Column';
@@ -31,7 +33,10 @@ export default function PhotosField({
   const { t } = useLocale();
   const uploadStates = useStore(useStores().uploadManager.stateStore);
   const capturePermissions = useCapturePermissions();
-  const isMediaAvailable = useIsMediaAvailable();
+  const quotaText = useQuotaText(getUploadQuota('photo'));
+  const unavailableText = useIsMediaAvailable()
+    ? quotaText
+    : t('refusals.media-unavailable');
   const { storedPhotos, newPhotos, addPhoto, retryUploads, removePhoto } =
     photoUploads;
   const photoCount = storedPhotos.length + newPhotos.length;
@@ -41,7 +46,7 @@ export default function PhotosField({
   return (
     <FieldLayout label={label} hint={hint}>
       <Column gap="md">
-        {isMediaAvailable ? (
+        {unavailableText === null ? (
           <Row gap="md">
             <PhotoSourceTiles
               capturePermissions={capturePermissions}
@@ -51,7 +56,7 @@ export default function PhotosField({
             />
           </Row>
         ) : (
-          <InlineNotice text={t('refusals.media-unavailable')} />
+          <InlineNotice text={unavailableText} />
         )}
         {photoCount > 0 && (
           <TwoColumnGrid>

@@ -41,6 +41,11 @@ export function createFakeLocalNotifications(): FakeLocalNotifications {
     listScheduledAlertIds: async () =>
       fake.scheduledAlerts.map(({ message }) => message.notificationId),
     cancelAlert: async notificationId => removeAlert(notificationId),
+    async dismissAlerts(targetId) {
+      fake.shownAlerts = fake.shownAlerts.filter(
+        message => targetId !== undefined && message.targetId !== targetId,
+      );
+    },
     async cancelAllAlerts() {
       fake.shownAlerts = [];
       fake.scheduledAlerts = [];

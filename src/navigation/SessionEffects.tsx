@@ -1,6 +1,7 @@
 import { useProfileLanguageSync } from '../hooks/useProfileLanguageSync';
 import { usePushAlerts } from '../hooks/usePushAlerts';
 import { useReminderAlerts } from '../hooks/useReminderAlerts';
+import { useHistoryPrefetch } from './useHistoryPrefetch';
 import { useIncomingTargets } from './useIncomingTargets';
 import { useInterruptedCapture } from './useInterruptedCapture';
 import { useMarkVisibleTargetRead } from './useMarkVisibleTargetRead';
@@ -13,6 +14,7 @@ export default function SessionEffects(): null {
   useInterruptedCapture();
   useIncomingTargets();
   useMarkVisibleTargetRead();
+  useHistoryPrefetch();
   useProfileLanguageSync();
   usePushAlerts();
   useReminderAlerts();

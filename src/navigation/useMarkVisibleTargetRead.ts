@@ -28,7 +28,7 @@ function useTopRoute(): AppRoute | undefined {
 
 /** Marks the notifications about the visible screen read, however it was opened, and those that arrive while it is visible. */
 export function useMarkVisibleTargetRead(): void {
-  const { firebase } = useDependencies();
+  const { firebase, localNotifications } = useDependencies();
   const { reportError } = useStores();
   const userId = useOptionalUser()?.id;
   const isOnline = useIsOnline();
@@ -49,6 +49,17 @@ export function useMarkVisibleTargetRead(): void {
   const isActive = canHaveUnread && isOnline;
 
   useOfflineViews(target);
+  useEffect(() => {
+    if (!targetId) {
+      return undefined;
+    }
+    const dismissAlerts = (): void => {
+      localNotifications.dismissAlerts(targetId).catch(reportError);
+    };
+    dismissAlerts();
+    // An alert can also arrive while the screen is visible.
+    return dismissAlerts;
+  }, [targetId, localNotifications, reportError]);
   useEffect(
     () =>
       isActive && userId && targetType && targetId

@@ -20,6 +20,8 @@ export interface LocalNotifications {
   scheduleAlert(message: PushMessage, triggerAt: Date): Promise<void>;
   listScheduledAlertIds(): Promise<string[]>;
   cancelAlert(notificationId: string): Promise<void>;
+  /** Removes the displayed alerts about `targetId`, or all of them. Scheduled alerts stay. */
+  dismissAlerts(targetId?: string): Promise<void>;
   /** Removes displayed and scheduled alerts. */
   cancelAllAlerts(): Promise<void>;
   /** The target of the alert that started the process, or null. */

@@ -30,6 +30,11 @@ export const GUEST_CACHE_SCOPE = 'guest';
  * public complaints from evicting the user's own lists.
  */
 export const MAX_ENTRIES_PER_GROUP = 12;
+/** These groups also hold the prefetched timelines and messages. */
+const MAX_ENTRIES_BY_GROUP: Partial<Record<string, number>> = {
+  complaints: 100,
+  messages: 100,
+};
 
 const cacheEntrySchema = z
   .object({
@@ -222,7 +227,10 @@ export function createCacheStore({
         removeEntries(
           entries
             .filter(entry => isSameGroup(entry, newEntry))
-            .slice(MAX_ENTRIES_PER_GROUP),
+            .slice(
+              MAX_ENTRIES_BY_GROUP[getCacheGroup(cacheKey)] ??
+                MAX_ENTRIES_PER_GROUP,
+            ),
         );
       },
 

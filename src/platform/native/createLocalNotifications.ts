@@ -89,6 +89,17 @@ export function createLocalNotifications(): LocalNotifications {
       return notifee.cancelNotification(notificationId);
     },
 
+    async dismissAlerts(targetId): Promise<void> {
+      const alerts = await notifee.getDisplayedNotifications();
+      await Promise.all(
+        alerts.flatMap(({ id, notification }) =>
+          id && (!targetId || notification.data?.targetId === targetId)
+            ? notifee.cancelDisplayedNotification(id)
+            : [],
+        ),
+      );
+    },
+
     cancelAllAlerts(): Promise<void> {
       return notifee.cancelAllNotifications();
     },

@@ -17,13 +17,14 @@ import InboxRow from './InboxRow';
 
 export default function InboxScreen(): ReactNode {
   const { t, language } = useLocale();
-  const { firebase } = useDependencies();
+  const { firebase, localNotifications } = useDependencies();
   const user = useSignedInUser();
   const list = usePagedList(createInboxListSource(firebase, user.id));
   const hasUnread = useUnreadBadge() !== null;
-  const markAllReadAction = useServerAction(() =>
-    markAllNotificationsRead(firebase, user.id),
-  );
+  const markAllReadAction = useServerAction(async () => {
+    await markAllNotificationsRead(firebase, user.id);
+    await localNotifications.dismissAlerts();
+  });
   return (
     <ScreenLayout
       title={t('inbox.title')}

@@ -30,8 +30,11 @@ export function useFormField<Values extends FieldValues, Output>(
     return { field, errorText: error?.message };
   }
   // Loading the other person's changes made them the form's defaults.
-  const otherValue = get(formState.defaultValues, field.name) ?? '';
-  const valueText = otherValue === '' ? '' : formatValue(otherValue);
+  const otherValue = get(
+    formState.defaultValues,
+    field.name,
+  ) as typeof field.value;
+  const valueText = (otherValue ?? '') === '' ? '' : formatValue(otherValue);
   return {
     field,
     errorText: valueText

@@ -110,7 +110,7 @@ service cloud.firestore {
 
       function isValidPreferences(preferences) {
         return preferences is map
-          && preferences.keys().hasOnly(['complaints', 'appointments', 'lostFound', 'supportTickets', 'serviceNotices'])
+          && preferences.keys().hasOnly(['complaints', 'appointments', 'lostFound', 'supportTickets', 'serviceNotices', 'outcomeSms'])
           && preferences.values().hasOnly([true, false]);
       }
 
@@ -175,6 +175,10 @@ service cloud.firestore {
     }
 
     match /complaintSupports/{supportId} {
+      allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
+    }
+
+    match /overdueSummaries/{summaryId} {
       allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
     }
 

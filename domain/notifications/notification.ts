@@ -18,6 +18,7 @@ export const notificationTargetSchema = z.object({
     'supportTicket',
     'settings',
     'staffAccount',
+    'overdueSummary',
     'announcement',
   ]),
   targetId: z.string(),
@@ -37,7 +38,14 @@ export const TARGET_TYPE_BY_KIND = {
   complaint_assigned_to_officer: 'complaint',
   complaint_urgent: 'complaint',
   complaint_unstaffed: 'complaint',
+  complaint_escalated: 'complaint',
+  assigned_complaints_overdue: 'overdueSummary',
+  supervised_complaints_overdue: 'overdueSummary',
   supported_complaint_resolved: 'publicComplaint',
+  supported_complaint_rejected: 'publicComplaint',
+  supported_complaint_reopened: 'publicComplaint',
+  supported_complaint_withdrawn: 'publicComplaint',
+  supported_complaint_unpublished: 'publicComplaint',
   appointment_reminder: 'appointment',
   appointment_cancelled: 'appointment',
   lost_found_post_expired: 'lostFoundPost',
@@ -62,6 +70,7 @@ const TOPIC_BY_TARGET_TYPE: Record<
 > = {
   complaint: 'complaints',
   publicComplaint: 'complaints',
+  overdueSummary: 'complaints',
   appointment: 'appointments',
   lostFoundPost: 'lostFound',
   thread: 'lostFound',
@@ -79,6 +88,7 @@ const notificationParametersSchema = z
     localDate: z.string(),
     localTime: z.string(),
     budgetKind: smsBudgetKindSchema,
+    overdueCount: z.number(),
     /** A staff member's explanation. The inbox shows it; an alert never does. */
     reason: z.string(),
   })
@@ -110,6 +120,8 @@ export const inboxNotificationSchema = notificationTargetSchema.extend({
   /** True for the recipient's own action, and for a reminder, whose alert the phone schedules. */
   isSilent: z.boolean(),
   read: z.boolean(),
+  /** When `queueOutcomeSms` texts it, if it is still unread. Null afterwards, and for other kinds. */
+  smsDueAt: dateTimeSchema.nullable().default(null),
   createdAt: dateTimeSchema,
   expiresAt: dateTimeSchema,
 });

@@ -7,6 +7,8 @@ export const notificationPreferencesSchema = z.object({
   lostFound: z.boolean().default(true),
   supportTickets: z.boolean().default(true),
   serviceNotices: z.boolean().default(true),
+  /** An SMS for a resolution or rejection that stays unread. */
+  outcomeSms: z.boolean().default(true),
 });
 
 export type NotificationPreferences = z.infer<

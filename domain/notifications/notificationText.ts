@@ -10,7 +10,7 @@ export interface NotificationText {
 }
 
 type TextValues = Record<
-  'refNo' | 'status' | 'date' | 'time' | 'budget',
+  'refNo' | 'status' | 'date' | 'time' | 'budget' | 'overdueCount',
   string
 >;
 type TextsByKind = Record<NotificationKind, NotificationText>;
@@ -21,6 +21,7 @@ function buildArabicTexts({
   date,
   time,
   budget,
+  overdueCount,
 }: TextValues): TextsByKind {
   return {
     complaint_status_changed: {
@@ -70,6 +71,34 @@ function buildArabicTexts({
     service_notice_updated: {
       title: 'تحديث تنويه خدمي',
       body: 'حُدّث تنويه يخص منطقة تتابعها',
+    },
+    supported_complaint_rejected: {
+      title: 'رفض شكوى أيّدتها',
+      body: `رُفضت الشكوى ${refNo}`,
+    },
+    supported_complaint_reopened: {
+      title: 'إعادة فتح شكوى أيّدتها',
+      body: `أُعيد فتح الشكوى ${refNo}`,
+    },
+    supported_complaint_withdrawn: {
+      title: 'سحب شكوى أيّدتها',
+      body: `سُحبت الشكوى ${refNo}. إن كانت المشكلة قائمة فيمكنك تقديم شكوى باسمك`,
+    },
+    supported_complaint_unpublished: {
+      title: 'شكوى أيّدتها لم تعد عامة',
+      body: `لم تعد الشكوى ${refNo} عامة. إن كانت المشكلة قائمة فيمكنك تقديم شكوى باسمك`,
+    },
+    complaint_escalated: {
+      title: 'تصعيد شكوى',
+      body: `تأخرت الشكوى ${refNo} وصعّدها مقدّمها`,
+    },
+    assigned_complaints_overdue: {
+      title: 'شكاواك المتأخرة',
+      body: `عدد الشكاوى المتأخرة المسندة إليك: ${overdueCount}`,
+    },
+    supervised_complaints_overdue: {
+      title: 'شكاوى متأخرة تحتاج إلى مشرف',
+      body: `عدد الشكاوى المتأخرة دون إسناد أو أكثر من 3 أيام عمل: ${overdueCount}`,
     },
     appointment_reminder: {
       title: 'تذكير بموعدك',
@@ -121,6 +150,7 @@ function buildEnglishTexts({
   date,
   time,
   budget,
+  overdueCount,
 }: TextValues): TextsByKind {
   return {
     complaint_status_changed: {
@@ -167,6 +197,34 @@ function buildEnglishTexts({
     service_notice_updated: {
       title: 'Service notice updated',
       body: 'A notice for an area you follow was updated',
+    },
+    supported_complaint_rejected: {
+      title: 'A complaint you supported',
+      body: `${refNo} was rejected`,
+    },
+    supported_complaint_reopened: {
+      title: 'A complaint you supported',
+      body: `${refNo} was reopened`,
+    },
+    supported_complaint_withdrawn: {
+      title: 'A complaint you supported',
+      body: `${refNo} was withdrawn. If the problem is still there, you can file your own`,
+    },
+    supported_complaint_unpublished: {
+      title: 'A complaint you supported',
+      body: `${refNo} is no longer public. If the problem is still there, you can file your own`,
+    },
+    complaint_escalated: {
+      title: 'Complaint escalated',
+      body: `${refNo} is overdue, and its owner has escalated it`,
+    },
+    assigned_complaints_overdue: {
+      title: 'Your overdue complaints',
+      body: `Overdue and assigned to you: ${overdueCount}`,
+    },
+    supervised_complaints_overdue: {
+      title: 'Overdue complaints need a supervisor',
+      body: `Unassigned, or more than 3 working days late: ${overdueCount}`,
     },
     appointment_reminder: {
       title: 'Appointment reminder',
@@ -227,12 +285,14 @@ export function formatNotificationText(
     localDate = '',
     localTime = '',
     budgetKind,
+    overdueCount = 0,
   } = parameters;
   const values = {
     refNo: isolateLeftToRight(refNo),
     status: status ? COMPLAINT_STATUS_NAMES[language][status] : '',
     date: isolateLeftToRight(localDate.split('-').reverse().join('/')),
     time: isolateLeftToRight(localTime),
+    overdueCount: String(overdueCount),
     budget: budgetKind ? SMS_BUDGET_NAMES[language][budgetKind] : '',
   };
   return (

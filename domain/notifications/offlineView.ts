@@ -38,15 +38,19 @@ function isChangeShown(
       return createdAt.getTime() <= newestMessageAtMs;
     // These report no change to their target.
     case 'appointment_reminder':
+    case 'assigned_complaints_overdue':
+    case 'supervised_complaints_overdue':
     case 'sms_budget_low':
     case 'sms_budget_exhausted':
     case 'staff_signed_in':
       return isBeforeView;
-    // These two changes set no `updatedAt`.
+    // Hiding a private complaint sets no `updatedAt`, and a projection has none.
     case 'complaint_hidden':
       return isBeforeView && document.hidden === true;
     case 'supported_complaint_resolved':
       return isBeforeView && document.status === 'resolved';
+    case 'supported_complaint_rejected':
+      return isBeforeView && document.status === 'rejected';
     default:
       return (
         document.updatedAt !== undefined && createdAt <= document.updatedAt

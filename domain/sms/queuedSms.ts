@@ -24,6 +24,8 @@ export const pendingSmsSchema = queuedSmsSchema.extend({
   rejectedAttemptCount: z.number(),
   /** The attempts without a known outcome, including one in progress. */
   unconfirmedAttemptCount: z.number(),
+  /** Postpones an attempt that falls in the quiet hours. */
+  isDaytimeOnly: z.boolean().default(false),
   nextAttemptAt: dateTimeSchema,
   sendBefore: dateTimeSchema,
 });

@@ -60,6 +60,7 @@ export const ACCESS_BY_PATH = {
   'complaints/first/staffNames/first': allowRead(STAFF),
   'replyTemplates/first': allowRead(STAFF),
   'complaintSupports/first': allowRead([OWNER]),
+  'overdueSummaries/first': allowRead([OWNER]),
   'notifications/first': { ...allowRead([OWNER]), update: [OWNER] },
   'appointments/first': allowRead([OWNER, ...STAFF]),
   'threads/first': allowRead([OWNER]),

@@ -9,8 +9,9 @@ import { formatNotificationText } from '../../../domain/notifications/notificati
 import type { User } from '../../../domain/users/user';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
+import { computeSmsDueAt } from './computeSmsDueAt';
 
-const NOTIFICATION_LIFETIME_MS = 180 * DAY_MS;
+export const NOTIFICATION_LIFETIME_MS = 180 * DAY_MS;
 
 export interface NewNotification {
   kind: NotificationKind;
@@ -45,6 +46,7 @@ export function addNotification(
     targetTitle,
     userId: recipient.id,
     targetType: TARGET_TYPE_BY_KIND[kind],
+    smsDueAt: computeSmsDueAt(kind, parameters, now),
     createdAt: now,
     expiresAt: new Date(now.getTime() + NOTIFICATION_LIFETIME_MS),
   };

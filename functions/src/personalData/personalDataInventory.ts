@@ -154,6 +154,11 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
     eraseDocument: deleteDocument,
   },
   {
+    collectionId: 'overdueSummaries',
+    userField: 'userId',
+    eraseDocument: deleteDocument,
+  },
+  {
     collectionId: 'knownInstallations',
     userField: 'userId',
     eraseDocument: deleteDocument,

@@ -21,6 +21,7 @@ export interface NewQueuedSms {
   causeId?: string;
   /** The message fails if it is still pending at this time. */
   sendBefore?: Date;
+  isDaytimeOnly?: boolean;
 }
 
 /** Adds an SMS to the commit of its cause, for `sendQueuedSms`. A null `recipient`, a deleted account, gets none. */
@@ -28,7 +29,7 @@ export function addQueuedSms(
   { firestore, now }: Pick<ServerContext, 'firestore' | 'now'>,
   writer: AtomicWriter,
   recipient: SmsRecipient | null,
-  { text, id, causeId, sendBefore }: NewQueuedSms,
+  { text, id, causeId, sendBefore, isDaytimeOnly = false }: NewQueuedSms,
 ): void {
   if (!recipient) {
     return;
@@ -43,6 +44,7 @@ export function addQueuedSms(
     text,
     rejectedAttemptCount: 0,
     unconfirmedAttemptCount: 0,
+    isDaytimeOnly,
     nextAttemptAt: now,
     sendBefore: sendBefore ?? new Date(now.getTime() + DEFAULT_SEND_WINDOW_MS),
     createdAt: now,

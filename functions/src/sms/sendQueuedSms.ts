@@ -21,6 +21,7 @@ import {
   loadPrivateSettings,
 } from '../settings/loadSettings';
 import { attemptSms } from './attemptSms';
+import { findQuietHoursEnd } from './quietHours';
 import { reportBudgetUse } from './reportBudgetUse';
 import { incrementSentCount, readSentCount } from './sendCounter';
 import { getSmsBudget, type SmsBudget } from './smsBudget';
@@ -52,6 +53,7 @@ async function settleMessage(
 async function sendMessage(
   context: ServerContext,
   budget: SmsBudget,
+  quietHoursEnd: Date | null,
   snapshot: QueryDocumentSnapshot,
 ): Promise<void> {
   const { firestore, now } = context;
@@ -62,6 +64,13 @@ async function sendMessage(
     unconfirmedAttemptCount >= MAX_UNCONFIRMED_ATTEMPT_COUNT
   ) {
     return settleMessage(context, message, 'failed');
+  }
+  if (message.isDaytimeOnly && quietHoursEnd) {
+    await snapshot.ref.update(
+      { nextAttemptAt: quietHoursEnd },
+      { lastUpdateTime: snapshot.updateTime },
+    );
+    return;
   }
 
   // The precondition gives the lease to one of several overlapping runs.
@@ -137,6 +146,7 @@ export async function sendQueuedSms(context: ServerContext): Promise<void> {
     loadPrivateSettings(context),
   ]);
   const budget = getSmsBudget(context, settings, privateSettings, 'queued');
+  const quietHoursEnd = findQuietHoursEnd(context.now, settings);
 
   while (!timeoutSignal.aborted) {
     const { docs } = await dueQuery.get();
@@ -151,7 +161,9 @@ export async function sendQueuedSms(context: ServerContext): Promise<void> {
     await pMap(
       docs.slice(0, remainingCount),
       snapshot =>
-        sendMessage(context, budget, snapshot).catch(ignoreConcurrentChange),
+        sendMessage(context, budget, quietHoursEnd, snapshot).catch(
+          ignoreConcurrentChange,
+        ),
       { concurrency: MAX_CONCURRENT_SEND_COUNT, stopOnError: false },
     );
     await reportBudgetUse(context, budget);

@@ -30,6 +30,7 @@ export const account: ArabicTranslation<typeof english> = {
   topic: {
     serviceNotices: 'التنويهات الخدمية',
     complaints: 'تحديثات الشكاوى',
+    outcomeSms: 'رسالة نصية إذا فاتني إشعار المعالجة أو الرفض',
     appointments: 'تنبيهات المواعيد',
     lostFound: 'تنبيهات المفقودات',
     supportTickets: 'ردود الدعم الفني',

@@ -24,6 +24,7 @@ export const account = {
   topic: {
     serviceNotices: 'Service notices',
     complaints: 'Complaint updates',
+    outcomeSms: 'SMS if I miss a resolution or rejection',
     appointments: 'Appointment alerts',
     lostFound: 'Lost & found alerts',
     supportTickets: 'Ticket replies',

@@ -25,6 +25,7 @@ const APPEARANCE_BY_TARGET_TYPE: Record<
 > = {
   complaint: { icon: 'megaphone-outline', tone: 'info' },
   publicComplaint: { icon: 'thumbs-up-outline', tone: 'success' },
+  overdueSummary: { icon: 'alarm-outline', tone: 'danger' },
   appointment: { icon: 'calendar-outline', tone: 'info' },
   announcement: { icon: 'warning-outline', tone: 'primary' },
   lostFoundPost: { icon: 'search-outline', tone: 'accent' },

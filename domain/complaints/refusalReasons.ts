@@ -11,6 +11,9 @@ export const COMPLAINT_REFUSAL_REASONS = [
   'same-department',
   'own-complaint',
   'complaint-support-quota-exceeded',
+  'call-not-allowed',
+  'invalid-due-date',
+  'same-due-date',
   'too-many-templates',
   'export-too-large',
 ] as const;

@@ -9,6 +9,7 @@ import {
 } from '../complaints/contracts';
 import { documentIdSchema } from '../identifiers';
 import { localDateSchema } from '../localDate';
+import { editPreconditionSchema } from '../revision';
 
 export const addInternalNoteContract = {
   name: 'addInternalNote',
@@ -20,7 +21,11 @@ export const addInternalNoteContract = {
 export const saveReplyTemplateContract = {
   name: 'saveReplyTemplate',
   allowedRoles: ['officer'],
-  inputSchema: z.object({ text: replyTextSchema }),
+  inputSchema: editPreconditionSchema.extend({
+    /** The template to create or replace. Without it, the server generates an id. */
+    templateId: documentIdSchema.nullish(),
+    text: replyTextSchema,
+  }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 

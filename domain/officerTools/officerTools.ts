@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
+import { revisionSchema } from '../revision';
 import { roleSchema } from '../users/user';
 
 /** `complaints/{complaintId}/internalNotes/{id}`. The rules keep it from the complaint's owner. */
@@ -16,7 +17,7 @@ export const internalNoteSchema = z.object({
 export type InternalNote = z.infer<typeof internalNoteSchema>;
 
 /** `replyTemplates/{id}`, shared by the officers of one department. */
-export const replyTemplateSchema = z.object({
+export const replyTemplateSchema = revisionSchema.extend({
   id: z.string(),
   departmentId: z.string(),
   text: z.string(),

@@ -32,6 +32,10 @@ import {
   createPreferencesStore,
   type PreferencesStore,
 } from './preferencesStore';
+import {
+  createResolutionDraftStore,
+  type ResolutionDraftStore,
+} from './resolutions/resolutionDraftStore';
 import { createServerClockSync, type ServerClockSync } from './serverClockSync';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import {
@@ -57,6 +61,7 @@ export interface AppStores {
   networkStore: NetworkStore;
   photoCache: PhotoCache;
   preferencesStore: PreferencesStore;
+  resolutionDraftStore: ResolutionDraftStore;
   serverClockSync: ServerClockSync;
   sessionStore: SessionStore;
   signInPromptStore: SignInPromptStore;
@@ -119,6 +124,10 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
       reportError,
     }),
     preferencesStore: createPreferencesStore(dependencies),
+    resolutionDraftStore: createResolutionDraftStore(
+      dependencies,
+      uploadManager,
+    ),
     serverClockSync: createServerClockSync(
       dependencies,
       networkStore,
@@ -140,6 +149,7 @@ export async function restoreAppStores(stores: AppStores): Promise<void> {
     stores.sessionStore.getState().restoreUser(),
     stores.cacheStore.getState().restoreEntries(),
     stores.draftStore.getState().restoreDrafts(),
+    stores.resolutionDraftStore.getState().restoreDrafts(),
     stores.photoCache.restorePhotos().catch(stores.reportError),
   ]);
   await stores.i18n.changeLanguage(stores.preferencesStore.getState().language);

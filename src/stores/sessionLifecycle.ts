@@ -47,6 +47,7 @@ export async function eraseSession(
   );
   await draftFileManager.discardUserDrafts(userId);
   await draftFileManager.discardUserDrafts(UNKNOWN_OWNER_ID);
+  await stores.resolutionDraftStore.getState().deleteUserDrafts(userId);
 }
 
 /** If the token cannot be removed now, the server removes it when another account registers it. */

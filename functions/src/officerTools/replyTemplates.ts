@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import { MAX_REPLY_TEMPLATE_COUNT } from '../../../domain/complaints/complaintLimits';
 import type {
@@ -6,37 +7,58 @@ import type {
 } from '../../../domain/officerTools/contracts';
 import type { ReplyTemplate } from '../../../domain/officerTools/officerTools';
 import { RefusalError } from '../../../domain/refusal';
-import { getOfficerDepartmentId } from '../../../domain/users/user';
-import { upsertFields } from '../database/changedFields';
-import { deriveDocumentId } from '../database/documents';
+import { getOfficerDepartmentId, type User } from '../../../domain/users/user';
+import { saveDocument } from '../database/changedFields';
+import { requireExpectedRevision } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 
-/** The id derives from the text, so saving the same text twice gives one template. */
+function requireTemplateAccess(
+  snapshot: DocumentSnapshot,
+  { departmentId }: User,
+): void {
+  if (snapshot.exists && snapshot.get('departmentId') !== departmentId) {
+    throw new RefusalError(
+      'permission-denied',
+      `templateId=${snapshot.id} does not belong to departmentId=${departmentId}`,
+    );
+  }
+}
+
+/** Adding a text that the department already has creates nothing. */
 export async function saveReplyTemplate(
   { firestore, caller }: CallerContext,
-  { text }: CallableInput<typeof saveReplyTemplateContract>,
+  input: CallableInput<typeof saveReplyTemplateContract>,
 ): Promise<void> {
+  const { templateId, text } = input;
   const departmentId = getOfficerDepartmentId(caller);
   const templates = firestore.collection('replyTemplates');
-  const template: ReplyTemplate = {
-    id: deriveDocumentId(departmentId, text),
-    departmentId,
-    text,
-  };
+  const reference = templateId ? templates.doc(templateId) : templates.doc();
   await firestore.runTransaction(async transaction => {
-    const { docs } = await transaction.get(
-      templates.where('departmentId', '==', departmentId).select(),
+    const [snapshot, { docs }] = await Promise.all([
+      transaction.get(reference),
+      transaction.get(templates.where('departmentId', '==', departmentId)),
+    ]);
+    requireTemplateAccess(snapshot, caller);
+    const isAlreadySaved = (snapshot.exists ? [snapshot] : docs).some(
+      other => other.get('text') === text,
     );
-    if (
-      docs.filter(snapshot => snapshot.id !== template.id).length >=
-      MAX_REPLY_TEMPLATE_COUNT
-    ) {
+    if (isAlreadySaved) {
+      return;
+    }
+
+    const template: ReplyTemplate = {
+      ...requireExpectedRevision(snapshot, input),
+      id: reference.id,
+      departmentId,
+      text,
+    };
+    if (!snapshot.exists && docs.length >= MAX_REPLY_TEMPLATE_COUNT) {
       throw new RefusalError(
         'too-many-templates',
         `departmentId=${departmentId} has maxCount=${MAX_REPLY_TEMPLATE_COUNT} templates`,
       );
     }
-    upsertFields(transaction, templates.doc(template.id), template);
+    saveDocument(transaction, snapshot, template);
   });
 }
 
@@ -45,11 +67,6 @@ export async function deleteReplyTemplate(
   { templateId }: CallableInput<typeof deleteReplyTemplateContract>,
 ): Promise<void> {
   const snapshot = await firestore.doc(`replyTemplates/${templateId}`).get();
-  if (snapshot.exists && snapshot.get('departmentId') !== caller.departmentId) {
-    throw new RefusalError(
-      'permission-denied',
-      `templateId=${templateId} does not belong to departmentId=${caller.departmentId}`,
-    );
-  }
+  requireTemplateAccess(snapshot, caller);
   await firestore.batch().delete(snapshot.ref).commit();
 }

@@ -24,7 +24,7 @@ export interface PhotoUploads {
   hasUnfinishedUploads: boolean;
   /** Makes `finishUploads` wait for a pick whose photos are still being resized. */
   trackAddition(addition: Promise<void>): Promise<void>;
-  addPhoto(media: PreparedMedia): void;
+  addPhoto(media: PreparedMedia): Promise<void> | void;
   retryUploads(): void;
   removePhoto(photoId: string): void;
   /** Waits for the uploads and retries failed ones. Rejects if a photo still fails. */

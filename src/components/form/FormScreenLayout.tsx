@@ -17,6 +17,7 @@ import RestrictedScreen from '../layout/RestrictedScreen';
 import ScreenLayout from '../layout/ScreenLayout';
 import ScrollContent from '../layout/ScrollContent';
 import MetadataItem from '../MetadataItem';
+import EditConflictNotice from './EditConflictNotice';
 
 export interface FormLayoutProps<Values extends FieldValues, Output> {
   title: string;
@@ -29,12 +30,6 @@ export interface FormLayoutProps<Values extends FieldValues, Output> {
   photoUploads?: PhotoUploads;
   /** The quota that a submission counts against. */
   quota?: RateLimit;
-}
-
-interface FormScreenLayoutProps<
-  Values extends FieldValues,
-  Output,
-> extends FormLayoutProps<Values, Output> {
   /** Disables submission until the user resolves it. */
   conflict?: EditConflict | null;
 }
@@ -48,7 +43,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   conflict = null,
   children,
   onSubmit,
-}: FormScreenLayoutProps<Values, Output>): ReactNode {
+}: FormLayoutProps<Values, Output>): ReactNode {
   const { t } = useLocale();
   const { isDirty, errors } = useFormState({ control: form.control });
   const {
@@ -68,29 +63,13 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
     return <RestrictedScreen title={title} restrictionText={restrictionText} />;
   }
 
-  function describeConflict({ cause }: EditConflict): string {
-    const message = t(`editConflict.${cause}.message`);
-    const count = photoUploads?.storedPhotos.length ?? 0;
-    return cause === 'deleted' && count > 0
-      ? `${message} ${t('editConflict.deletedPhotos', { count })}`
-      : message;
-  }
-
   const footer = (
     <>
       {conflict ? (
-        <InlineNotice
-          tone="danger"
-          text={describeConflict(conflict)}
-          actions={[
-            {
-              label: t(`editConflict.${conflict.cause}.action`),
-              onPress() {
-                clearError();
-                conflict.resolveConflict();
-              },
-            },
-          ]}
+        <EditConflictNotice
+          conflict={conflict}
+          storedPhotoCount={photoUploads?.storedPhotos.length}
+          onResolve={clearError}
         />
       ) : (
         errorText !== null && <InlineNotice tone="danger" text={errorText} />

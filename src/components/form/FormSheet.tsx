@@ -1,11 +1,13 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTrackUnsavedForm } from '../../hooks/useTrackUnsavedForm';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
 import BottomSheet from '../dialogs/BottomSheet';
 import InlineNotice from '../feedback/InlineNotice';
+import EditConflictNotice from './EditConflictNotice';
 import type { FormLayoutProps } from './FormScreenLayout';
 
 interface FormSheetProps<
@@ -14,6 +16,8 @@ interface FormSheetProps<
 > extends FormLayoutProps<Values, Output> {
   /** Says why nothing new can be sent. An unconfirmed submission can still be retried. */
   unavailableText?: string | null;
+  /** Set while the device stores the input. The sheet then closes without a question, and offline its button closes it. */
+  storedDraft?: { offlineText: string; saveLabel: string } | null;
   onClose(): void;
 }
 
@@ -24,23 +28,32 @@ export default function FormSheet<Values extends FieldValues, Output>({
   form,
   photoUploads,
   quota,
+  conflict = null,
   unavailableText = null,
+  storedDraft = null,
   children,
   onSubmit,
   onClose,
 }: FormSheetProps<Values, Output>): ReactNode {
   const { t } = useLocale();
+  const isOnline = useIsOnline();
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
-  const { submitForm, isPending, deliveryState, errorText, restrictionText } =
-    useFormSubmission(
-      form,
-      async values => {
-        await onSubmit(values);
-        closeSheet();
-      },
-      { quota, isUploading: photoUploads?.hasUnfinishedUploads },
-    );
+  const {
+    submitForm,
+    isPending,
+    deliveryState,
+    errorText,
+    clearError,
+    restrictionText,
+  } = useFormSubmission(
+    form,
+    async values => {
+      await onSubmit(values);
+      closeSheet();
+    },
+    { quota, isUploading: photoUploads?.hasUnfinishedUploads },
+  );
   const isUnavailable = unavailableText !== null && deliveryState === 'unsent';
   const noticeText = isUnavailable
     ? unavailableText
@@ -75,20 +88,40 @@ export default function FormSheet<Values extends FieldValues, Output>({
     />
   ) : (
     <>
-      {noticeText !== null && <InlineNotice tone="danger" text={noticeText} />}
+      {conflict ? (
+        <EditConflictNotice conflict={conflict} onResolve={clearError} />
+      ) : (
+        noticeText !== null && <InlineNotice tone="danger" text={noticeText} />
+      )}
       <AppButton
         label={submitLabel}
         isPending={isPending}
-        isDisabled={isUnavailable || restrictionText !== null}
+        isDisabled={
+          isUnavailable || conflict !== null || restrictionText !== null
+        }
         onPress={submitForm}
       />
+    </>
+  );
+  const offlineFooter = storedDraft && !isOnline && (
+    <>
+      <InlineNotice
+        tone="neutral"
+        icon="cloud-offline-outline"
+        text={storedDraft.offlineText}
+      />
+      <AppButton label={storedDraft.saveLabel} onPress={closeSheet} />
     </>
   );
   return (
     <BottomSheet
       title={title}
-      footer={footer}
-      onClose={hasChanges ? () => setIsConfirmingExit(true) : closeSheet}
+      footer={offlineFooter || footer}
+      onClose={
+        hasChanges && !storedDraft
+          ? () => setIsConfirmingExit(true)
+          : closeSheet
+      }
     >
       {children}
     </BottomSheet>

@@ -21,3 +21,8 @@ export function buildMapsAppUrl(
     ? `https://maps.apple.com/?ll=${position}&q=${label}`
     : `geo:${position}?q=${position}(${label})`;
 }
+
+/** Returns a link that opens on any device, for a text that is shared. */
+export function buildMapsWebUrl(pin: Coordinates): string {
+  return `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(formatPosition(pin))}`;
+}

@@ -17,6 +17,7 @@ import { drafts } from './drafts';
 import { duplicates } from './duplicates';
 import { editConflict } from './editConflict';
 import { following } from './following';
+import { fieldWork } from './fieldWork';
 import { home } from './home';
 import { inbox } from './inbox';
 import { location } from './location';
@@ -55,6 +56,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   duplicates,
   editConflict,
   following,
+  fieldWork,
   home,
   inbox,
   location,
@@ -85,6 +87,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
     ...complaints.refusals,
     ...duplicates.refusals,
     ...editConflict.refusals,
+    ...fieldWork.refusals,
     ...lostFound.refusals,
     ...moderation.refusals,
     ...officer.refusals,

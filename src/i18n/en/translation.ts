@@ -16,6 +16,7 @@ import { drafts } from './drafts';
 import { duplicates } from './duplicates';
 import { editConflict } from './editConflict';
 import { following } from './following';
+import { fieldWork } from './fieldWork';
 import { home } from './home';
 import { inbox } from './inbox';
 import { location } from './location';
@@ -54,6 +55,7 @@ export const englishTranslation = {
   duplicates,
   editConflict,
   following,
+  fieldWork,
   home,
   inbox,
   location,
@@ -84,6 +86,7 @@ export const englishTranslation = {
     ...complaints.refusals,
     ...duplicates.refusals,
     ...editConflict.refusals,
+    ...fieldWork.refusals,
     ...lostFound.refusals,
     ...moderation.refusals,
     ...officer.refusals,

@@ -1,7 +1,7 @@
 import PersonalItemsScreen from '../../screens/account/PersonalItemsScreen';
 import AnnouncementFormScreen from '../../screens/announcements/AnnouncementFormScreen';
 import ComplaintExportScreen from '../../screens/officer/ComplaintExportScreen';
-import ReplyTemplateListScreen from '../../screens/officer/ReplyTemplateListScreen';
+import ReplyTemplateListScreen from '../../screens/officer/templates/ReplyTemplateListScreen';
 import StaffComplaintScreen from '../../screens/officer/detail/StaffComplaintScreen';
 import { AppStack, getRouteId } from '../AppStack';
 

@@ -5,6 +5,7 @@ import ListRow from '../../components/ListRow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOwnDrafts } from '../../hooks/useOwnDrafts';
 import { useSignedInUser } from '../../hooks/useSession';
+import { useUnsentResolutions } from '../../hooks/useUnsentResolutions';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { signOutUser } from '../../stores/sessionLifecycle';
@@ -16,6 +17,7 @@ export default function SignOutRow(): ReactNode {
   const stores = useStores();
   const user = useSignedInUser();
   const draftCount = useOwnDrafts().length;
+  const resolutionCount = useUnsentResolutions().length;
   const [isConfirming, setIsConfirming] = useState(false);
   const signOutAction = useAsyncAction(() =>
     signOutUser(dependencies, stores, user.id),
@@ -42,6 +44,14 @@ export default function SignOutRow(): ReactNode {
             <InlineNotice
               tone="danger"
               text={t('account.unsentDraftWarning', { count: draftCount })}
+            />
+          )}
+          {resolutionCount > 0 && (
+            <InlineNotice
+              tone="danger"
+              text={t('fieldWork.unsentResolutionWarning', {
+                count: resolutionCount,
+              })}
             />
           )}
         </ConfirmationDialog>

@@ -31,7 +31,7 @@ const draftFileSchema = z.object({
 
 export type DraftFile = z.infer<typeof draftFileSchema>;
 
-const draftAttachmentSchema = z.object({
+export const draftAttachmentSchema = z.object({
   id: z.string(),
   kind: z.enum(ATTACHMENT_KINDS),
   file: draftFileSchema,

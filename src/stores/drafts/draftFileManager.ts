@@ -1,13 +1,11 @@
 import type { FileSystem } from '../../platform/files';
 import type { LocalFile } from '../../platform/media';
-import {
-  deleteTemporaryMedia,
-  type PreparedMedia,
-} from '../../services/media/prepareMedia';
+import type { PreparedMedia } from '../../services/media/prepareMedia';
 import { createUniqueId } from '../../utils/createUniqueId';
 import type { UploadManager } from '../media/uploadManager';
 import type { NetworkStore } from '../networkStore';
 import type { DraftAttachment, DraftFile } from './complaintDraft';
+import { moveMediaToDocuments } from './draftFiles';
 import type { DraftStore } from './draftStore';
 
 /** Owns the files of drafts: their copies in app storage and their uploads. */
@@ -66,33 +64,6 @@ export function createDraftFileManager({
     return findDraft(draftId)?.attachments ?? [];
   }
 
-  /** Keeps the extension, because the iOS players select the format by it. */
-  async function copyFile(
-    source: LocalFile,
-    pathWithoutExtension: string,
-  ): Promise<DraftFile> {
-    const relativePath =
-      pathWithoutExtension + (/\.\w{1,5}$/.exec(source.uri)?.[0] ?? '');
-    await fileSystem.copyToDocuments(source.uri, relativePath);
-    return { relativePath, mimeType: source.mimeType };
-  }
-
-  async function moveFiles(
-    media: PreparedMedia,
-    directory: string,
-  ): Promise<Pick<DraftAttachment, 'file' | 'thumbnail'>> {
-    try {
-      return {
-        file: await copyFile(media.file, `${directory}/file`),
-        thumbnail:
-          media.thumbnail &&
-          (await copyFile(media.thumbnail, `${directory}/thumbnail`)),
-      };
-    } finally {
-      await deleteTemporaryMedia(fileSystem, media);
-    }
-  }
-
   function uploadAttachments(draftId: string): Promise<void> {
     return uploadManager.uploadAttachments({
       ownerType: 'complaint',
@@ -118,7 +89,11 @@ export function createDraftFileManager({
     media: PreparedMedia,
   ): Promise<void> {
     const id = createUniqueId();
-    const files = await moveFiles(media, `${getDraftDirectory(draftId)}/${id}`);
+    const files = await moveMediaToDocuments(
+      fileSystem,
+      media,
+      `${getDraftDirectory(draftId)}/${id}`,
+    );
     // The user can delete the draft, or sign out, while the files are prepared.
     if (!findDraft(draftId)) {
       await fileSystem.deleteDocument(getDraftDirectory(draftId));

@@ -10,7 +10,7 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { changeComplaintStatus } from '../../../services/complaintService';
-import ReplyTemplatePicker from '../ReplyTemplatePicker';
+import ReplyTemplatePicker from '../templates/ReplyTemplatePicker';
 import type { StaffSheetProps } from './staffAction';
 import { useStatusChange } from './useStatusChange';
 
@@ -66,15 +66,7 @@ export default function RejectSheet({
         maxCodePoints={REPLY_LENGTH.max}
         multiline
       />
-      <ReplyTemplatePicker
-        text={form.watch('text') ?? ''}
-        onChangeText={text =>
-          form.setValue('text', text, {
-            shouldDirty: true,
-            shouldValidate: true,
-          })
-        }
-      />
+      <ReplyTemplatePicker control={form.control} name="text" />
     </FormSheet>
   );
 }

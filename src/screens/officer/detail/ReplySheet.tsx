@@ -9,7 +9,7 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { addComplaintReply } from '../../../services/complaintService';
-import ReplyTemplatePicker from '../ReplyTemplatePicker';
+import ReplyTemplatePicker from '../templates/ReplyTemplatePicker';
 import type { StaffSheetProps } from './staffAction';
 
 const replyFormSchema = addComplaintReplyContract.inputSchema.pick({
@@ -54,15 +54,7 @@ export default function ReplySheet({
         multiline
         autoFocus
       />
-      <ReplyTemplatePicker
-        text={form.watch('text')}
-        onChangeText={text =>
-          form.setValue('text', text, {
-            shouldDirty: true,
-            shouldValidate: true,
-          })
-        }
-      />
+      <ReplyTemplatePicker control={form.control} name="text" />
     </FormSheet>
   );
 }

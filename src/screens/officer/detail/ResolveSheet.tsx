@@ -1,22 +1,22 @@
-import type { ReactNode } from 'react';
-import type * as z from 'zod';
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { REPLY_LENGTH } from '../../../../domain/complaints/complaintLimits';
-import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
 import { advanceComplaintStatusContract } from '../../../../domain/complaints/contracts';
 import { getComplaintVisibility } from '../../../../domain/complaints/publicComplaint';
 import PhotosField from '../../../components/attachments/PhotosField';
-import { usePhotoUploads } from '../../../components/attachments/usePhotoUploads';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import FormSheet from '../../../components/form/FormSheet';
 import TextField from '../../../components/form/TextField';
-import { useRequestIdentity } from '../../../hooks/useRequestIdentity';
+import { useFlashMessage } from '../../../hooks/useFlashMessage';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
-import { useDependencies } from '../../../platform/DependenciesContext';
-import { advanceComplaintStatus } from '../../../services/complaintService';
-import ReplyTemplatePicker from '../ReplyTemplatePicker';
+import { hasResolutionContent } from '../../../stores/resolutions/resolutionDraft';
+import { useStores } from '../../../stores/StoresContext';
+import { useResolutionDraft } from '../resolution/useResolutionDraft';
+import { useResolutionPhoto } from '../resolution/useResolutionPhoto';
+import { useSendResolution } from '../resolution/useSendResolution';
+import ReplyTemplatePicker from '../templates/ReplyTemplatePicker';
 import type { StaffSheetProps } from './staffAction';
-import { useStatusChange } from './useStatusChange';
 
 const resolutionFormSchema = advanceComplaintStatusContract.inputSchema.pick({
   resolutionNote: true,
@@ -35,30 +35,34 @@ export default function ResolveSheet({
   onClose,
 }: StaffSheetProps): ReactNode {
   const { t } = useLocale();
-  const { firebase } = useDependencies();
-  const notice = RESOLUTION_NOTICES[getComplaintVisibility(complaint)];
-  const identifyRequest = useRequestIdentity();
-  const changeStatus = useStatusChange(
-    complaint,
-    isOpenComplaintStatus(complaint.status),
+  const showMessage = useFlashMessage();
+  const { findDraft, updateDraft, hasStorageFailure } = useStore(
+    useStores().resolutionDraftStore,
   );
-  const photoUploads = usePhotoUploads('complaint');
-  const form = useValidatedForm(resolutionFormSchema, { resolutionNote: '' });
+  const notice = RESOLUTION_NOTICES[getComplaintVisibility(complaint)];
+  const draft = useResolutionDraft(complaint);
+  const photoUploads = useResolutionPhoto(draft);
+  const sendResolution = useSendResolution(complaint, draft, photoUploads);
+  const form = useValidatedForm(resolutionFormSchema, {
+    resolutionNote: draft.note,
+  });
+  const note = form.watch('resolutionNote') ?? '';
 
-  async function sendResolution(
-    values: z.output<typeof resolutionFormSchema>,
-  ): Promise<void> {
-    const [resolutionPhoto] = await photoUploads.finishUploads();
-    const content = { ...values, resolutionPhoto };
-    await changeStatus(fromStatus =>
-      advanceComplaintStatus(firebase, {
-        ...content,
-        ...identifyRequest(content),
-        complaintId: complaint.id,
-        fromStatus,
-        toStatus: 'resolved',
-      }),
-    );
+  useEffect(() => {
+    updateDraft(draft.id, { note });
+  }, [updateDraft, draft.id, note]);
+
+  function closeSheet(): void {
+    const latestDraft = findDraft(draft.id);
+    if (
+      latestDraft &&
+      hasResolutionContent(latestDraft) &&
+      !latestDraft.hasUnansweredRequest &&
+      !hasStorageFailure
+    ) {
+      showMessage('info', t('fieldWork.resolutionSaved'));
+    }
+    onClose();
   }
 
   return (
@@ -67,10 +71,21 @@ export default function ResolveSheet({
       submitLabel={t('common.confirm')}
       form={form}
       photoUploads={photoUploads}
+      storedDraft={
+        hasResolutionContent(draft) && !hasStorageFailure
+          ? {
+              offlineText: t('fieldWork.resolutionOffline'),
+              saveLabel: t('fieldWork.saveResolution'),
+            }
+          : null
+      }
       onSubmit={sendResolution}
       unavailableText={unavailableText}
-      onClose={onClose}
+      onClose={closeSheet}
     >
+      {hasStorageFailure && (
+        <InlineNotice tone="danger" text={t('fieldWork.resolutionNotStored')} />
+      )}
       <PhotosField
         label={t('officer.resolutionPhoto')}
         maxCount={1}
@@ -85,15 +100,7 @@ export default function ResolveSheet({
         autoFocus
       />
       <InlineNotice icon={notice.icon} text={t(notice.textKey)} />
-      <ReplyTemplatePicker
-        text={form.watch('resolutionNote') ?? ''}
-        onChangeText={text =>
-          form.setValue('resolutionNote', text, {
-            shouldDirty: true,
-            shouldValidate: true,
-          })
-        }
-      />
+      <ReplyTemplatePicker control={form.control} name="resolutionNote" />
     </FormSheet>
   );
 }

@@ -12,6 +12,7 @@ import HiddenNotice from '../../../components/moderation/HiddenNotice';
 import { useMessageComposer } from '../../../hooks/useMessageComposer';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useSignedInUser } from '../../../hooks/useSession';
+import { useUnsentResolutions } from '../../../hooks/useUnsentResolutions';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -19,6 +20,7 @@ import { createComplaintSource } from '../../../services/complaintService';
 import { addInternalNote } from '../../../services/officerToolService';
 import AdminComplaintPanel from '../../admin/moderation/AdminComplaintPanel';
 import OwnerActions from '../../complaints/OwnerActions';
+import UnsentResolutionNotice from '../resolution/UnsentResolutionNotice';
 import InternalNotes from './InternalNotes';
 import OfficerActionBar from './OfficerActionBar';
 import type { StaffAction, StaffActionProps } from './staffAction';
@@ -50,8 +52,12 @@ export default function StaffComplaintScreen({
     addInternalNote(firebase, { ...message, complaintId }),
   );
 
+  const hasUnsentResolution = useUnsentResolutions().some(
+    draft => draft.complaintId === complaintId,
+  );
   const isOwnedByOfficer =
     user.role === 'officer' && remoteComplaint.value?.userId === user.id;
+  const isResolving = openSheet?.action === 'resolve';
 
   function getActionProps(complaint: Complaint): StaffActionProps {
     return {
@@ -71,14 +77,27 @@ export default function StaffComplaintScreen({
       );
     }
     return (
-      noteComposer.hasUnsentText && (
-        <MessageComposer
-          label={t('officer.addNote')}
-          composer={noteComposer}
-          closedNotice={
-            <InlineNotice tone="neutral" text={t('officer.noteUnavailable')} />
-          }
-        />
+      (hasUnsentResolution || noteComposer.hasUnsentText) && (
+        <>
+          {!isResolving && (
+            <UnsentResolutionNotice
+              complaintId={complaintId}
+              complaint={null}
+            />
+          )}
+          {noteComposer.hasUnsentText && (
+            <MessageComposer
+              label={t('officer.addNote')}
+              composer={noteComposer}
+              closedNotice={
+                <InlineNotice
+                  tone="neutral"
+                  text={t('officer.noteUnavailable')}
+                />
+              }
+            />
+          )}
+        </>
       )
     );
   }
@@ -105,6 +124,13 @@ export default function StaffComplaintScreen({
                 <InlineNotice text={t('personalItems.ownComplaint')} />
                 <OwnerActions complaint={complaint} />
               </>
+            )}
+            {!isResolving && (
+              <UnsentResolutionNotice
+                complaintId={complaintId}
+                complaint={complaint}
+                onReview={() => setOpenSheet({ action: 'resolve', complaint })}
+              />
             )}
             <HiddenNotice content={complaint} />
             {complaint.hasUnansweredReply && (

@@ -1,4 +1,5 @@
 export const ASSIGNMENT_REFUSAL_REASONS = [
   'invalid-assignee',
   'already-assigned',
+  'department-unstaffed',
 ] as const;

@@ -4,6 +4,7 @@ import {
   emptyResultSchema,
   type AuthenticatedCallableContract,
 } from '../callableContract';
+import { MAX_DISTRICT_COUNT } from '../districts/district';
 import { documentIdSchema, requestIdSchema } from '../identifiers';
 import { editPreconditionSchema } from '../revision';
 import { ROLES, roleSchema } from './user';
@@ -18,6 +19,8 @@ export const setStaffRoleContract = {
       phone: z.string().min(1).max(64),
       role: roleSchema,
       departmentId: documentIdSchema.nullish(),
+      isSupervisor: z.boolean().nullish(),
+      districtIds: z.array(documentIdSchema).max(MAX_DISTRICT_COUNT).nullish(),
       ...editPreconditionSchema.shape,
     })
     .refine(({ role, departmentId }) => role !== 'officer' || departmentId, {

@@ -47,7 +47,7 @@ export const userSchema = z.object({
   /** Sessions that started earlier last only while the user is a citizen. */
   staffRoleRevokedAtMs: z.number().default(0),
   createdAt: dateTimeSchema,
-  // Only a change of role or department is a revision.
+  // Only a change by `setStaffRole` is a revision.
   ...revisionSchema.shape,
 });
 

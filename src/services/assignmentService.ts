@@ -1,3 +1,4 @@
+import { collection, orderBy, query } from 'firebase/firestore';
 import * as z from 'zod';
 import {
   colleagueSchema,
@@ -5,13 +6,29 @@ import {
 } from '../../domain/assignments/colleague';
 import {
   assignComplaintContract,
+  getDepartmentStaffingContract,
   listColleaguesContract,
 } from '../../domain/assignments/contracts';
+import {
+  staffEventSchema,
+  staffNameSchema,
+  type StaffEvent,
+  type StaffName,
+} from '../../domain/assignments/staffHistory';
+import type { CallableResult } from '../../domain/callableContract';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
-import { createRequestSource, type ValueSource } from './sources/valueSource';
+import { createListSource, type ListSource } from './sources/listSource';
+import {
+  createQuerySource,
+  createRequestSource,
+  type ValueSource,
+} from './sources/valueSource';
 
 export const assignComplaint = createCallableClient(assignComplaintContract);
+export const getDepartmentStaffing = createCallableClient(
+  getDepartmentStaffingContract,
+);
 const listColleagues = createCallableClient(listColleaguesContract);
 
 /** Sorted by name. */
@@ -33,5 +50,45 @@ export function createColleaguesSource(
     `colleagues/${departmentId}`,
     z.array(colleagueSchema),
     () => fetchColleagues(firebase, departmentId),
+  );
+}
+
+export function createDepartmentStaffingSource(
+  firebase: FirebaseClients,
+  departmentId: string,
+): ValueSource<CallableResult<typeof getDepartmentStaffingContract>> {
+  return {
+    ...createRequestSource(
+      `departmentStaffing/${departmentId}`,
+      getDepartmentStaffingContract.resultSchema,
+      () => getDepartmentStaffing(firebase, { departmentId }),
+    ),
+    isPersisted: false,
+  };
+}
+
+/** Newest first. */
+export function createStaffEventListSource(
+  { firestore }: FirebaseClients,
+  complaintId: string,
+): ListSource<StaffEvent> {
+  return createListSource(
+    `staffEvents/${complaintId}`,
+    staffEventSchema,
+    query(
+      collection(firestore, 'complaints', complaintId, 'staffEvents'),
+      orderBy('createdAt', 'desc'),
+    ),
+  );
+}
+
+export function createStaffNamesSource(
+  { firestore }: FirebaseClients,
+  complaintId: string,
+): ValueSource<StaffName[]> {
+  return createQuerySource(
+    `staffNames/${complaintId}`,
+    staffNameSchema,
+    collection(firestore, 'complaints', complaintId, 'staffNames'),
   );
 }

@@ -8,7 +8,7 @@ import type {
   CallableResult,
 } from '../../../domain/callableContract';
 import type { CallerContext, ServerContext } from '../runtime/context';
-import { requireNewDistrictsExist } from './requireNewDistrictsExist';
+import { requireNewDistrictsExist } from '../districts/requireNewDistrictsExist';
 
 /** Matches each follower once. An empty `districtIds` matches the followers of every district. */
 export function buildFollowerQuery(

@@ -6,7 +6,7 @@ import type {
 import type { ServerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { getLocalInstant } from '../settings/localTime';
-import { requireNewDistrictsExist } from './requireNewDistrictsExist';
+import { requireNewDistrictsExist } from '../districts/requireNewDistrictsExist';
 
 type NoticeScope = Pick<Announcement, 'districtIds' | 'period'>;
 

@@ -1,4 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 import type { CallableInput } from '../../../domain/callableContract';
 import { DEFAULT_LANGUAGE } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
@@ -12,16 +13,19 @@ import {
 import { addAuditEntry, type AuditContext } from '../audit/addAuditEntry';
 import { requireMobileNumber } from '../auth/requireMobileNumber';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
+import { addComplaintTask } from '../complaintTasks/complaintTask';
 import { parseDocument } from '../database/documents';
 import { requireExpectedRevision } from '../database/revisions';
+import { requireNewDistrictsExist } from '../districts/requireNewDistrictsExist';
 import type { CallerContext } from '../runtime/context';
 import { findPublicSettings } from '../settings/loadSettings';
 import type { AccountContext } from './accountContext';
 import { findAuthUid, findOrCreateUser, setRoleClaims } from './accounts';
 import { findActiveUser } from './findActiveUser';
+import { resolveDuties, type DutyChange } from './officerDuties';
 import { requireAnotherAdmin } from './requireAnotherAdmin';
 
-type RoleChange = RoleAssignment & EditPrecondition;
+type RoleChange = RoleAssignment & DutyChange & EditPrecondition;
 
 async function writeRoleAssignment(
   context: AccountContext & AuditContext,
@@ -38,9 +42,12 @@ async function writeRoleAssignment(
   if (user.deleted) {
     throw new RefusalError('not-found', `userId=${userId} is deleted`);
   }
-  if (hasSameAccess(user, { role, departmentId })) {
+  const duties = resolveDuties(user, change);
+  const isSameAccess = hasSameAccess(user, change);
+  if (isSameAccess && isDeepStrictEqual(user, { ...user, ...duties })) {
     return;
   }
+  await requireNewDistrictsExist(context, duties.districtIds, user.districtIds);
   // Read again inside the transaction, so that the department cannot be deleted before the commit.
   if (departmentId) {
     requireExistingDepartment(
@@ -56,15 +63,29 @@ async function writeRoleAssignment(
   transaction.update(userReference, {
     role,
     departmentId,
+    ...duties,
     ...nextRevision,
     suspended: user.suspended && role !== 'admin',
     ...(role === 'citizen' && { staffRoleRevokedAtMs: context.now.getTime() }),
   });
+  if (user.role === 'officer' && !isSameAccess) {
+    addComplaintTask(context, transaction, {
+      kind: 'release_assignments',
+      userId,
+    });
+  }
   addAuditEntry(context, transaction, {
     action: 'role_changed',
     targetType: 'user',
     targetId: userId,
-    details: { role, departmentId },
+    details: {
+      role,
+      departmentId,
+      ...(duties.isSupervisor && { isSupervisor: true }),
+      ...(duties.districtIds.length > 0 && {
+        districtIds: duties.districtIds.join(','),
+      }),
+    },
   });
 }
 

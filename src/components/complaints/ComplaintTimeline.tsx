@@ -3,19 +3,27 @@ import {
   isReopeningEvent,
   type ComplaintEvent,
 } from '../../../domain/complaints/complaintEvent';
-import { usePagedList } from '../../hooks/usePagedList';
+import { usePagedList, type PagedListState } from '../../hooks/usePagedList';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createComplaintEventListSource } from '../../services/complaintService';
+import { mapPagedList, mergeTimelines } from '../list/mergeTimelines';
 import PagedTimeline from '../list/PagedTimeline';
+import type { TimelineEntry } from '../Timeline';
 import ProofOfFix from './ProofOfFix';
 import { useComplaintEventText } from './useComplaintEventText';
 
 interface ComplaintTimelineProps {
   complaintId: string;
+  /** Newest first. They are interleaved with the events. */
+  extraEntries?: PagedListState<TimelineEntry>;
+  /** `roleText` is the author as the owner sees them. */
+  formatAuthor?(event: ComplaintEvent, roleText: string): string;
 }
 
 export default function ComplaintTimeline({
   complaintId,
+  extraEntries,
+  formatAuthor = (_event, roleText) => roleText,
 }: ComplaintTimelineProps): ReactNode {
   const { firebase } = useDependencies();
   const { getTitle, getAuthor } = useComplaintEventText();
@@ -33,15 +41,17 @@ export default function ComplaintTimeline({
     ) : null;
   }
 
+  const entries = mapPagedList(events, event => ({
+    ...event,
+    title: getTitle(event),
+    author: formatAuthor(event, getAuthor(event)),
+    details: renderEarlierResolution(event),
+  }));
+
   return (
     <PagedTimeline
-      list={events}
-      getEntry={event => ({
-        ...event,
-        title: getTitle(event),
-        author: getAuthor(event),
-        details: renderEarlierResolution(event),
-      })}
+      list={extraEntries ? mergeTimelines(entries, extraEntries) : entries}
+      getEntry={entry => entry}
     />
   );
 }

@@ -19,7 +19,7 @@ export const staff: ArabicTranslation<typeof english> = {
   revoke: 'سحب الصلاحية',
   revokeTitle: 'سحب صلاحية {{name}}؟',
   revokeMessage:
-    'تُسحب صلاحيات الموظف فورًا، ويبقى له حساب عادي. وإذا مُنح صلاحية لاحقًا فعليه تسجيل الدخول من جديد.',
+    'تُسحب صلاحيات الموظف فورًا، ويبقى له حساب عادي، ويُلغى إسناد شكاواه. وإذا مُنح صلاحية لاحقًا فعليه تسجيل الدخول من جديد.',
   signOutDevices: 'تسجيل خروج الأجهزة',
   signOutDevicesTitle: 'تسجيل خروج كل أجهزة {{name}}؟',
   signOutDevicesMessage:

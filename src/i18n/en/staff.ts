@@ -16,7 +16,7 @@ export const staff = {
   revoke: 'Revoke',
   revokeTitle: 'Revoke the role of {{name}}?',
   revokeMessage:
-    'They lose staff access at once and keep an ordinary account. If you grant a role again, they must sign in again.',
+    'They lose staff access at once and keep an ordinary account. Their complaints become unassigned. If you grant a role again, they must sign in again.',
   signOutDevices: 'Sign out devices',
   signOutDevicesTitle: 'Sign out every device of {{name}}?',
   signOutDevicesMessage:

@@ -5,6 +5,7 @@ import { officeClosureSchema } from '../../../domain/appointments/officeClosure'
 import { serviceSchema } from '../../../domain/appointments/service';
 import { slotSchema } from '../../../domain/appointments/slot';
 import { slotTemplateSchema } from '../../../domain/appointments/slotTemplate';
+import { staffNameSchema } from '../../../domain/assignments/staffHistory';
 import { auditEntrySchema } from '../../../domain/audit/auditEntry';
 import {
   categorySchema,
@@ -70,6 +71,7 @@ const SCHEMA_BY_COLLECTION_ID = {
   signInCodes: signInCodeRecordSchema,
   slots: slotSchema,
   slotTemplates: slotTemplateSchema,
+  staffNames: staffNameSchema,
   supportTickets: supportTicketSchema,
   threads: threadSchema,
   userBlocks: userBlockSchema,

@@ -14,6 +14,7 @@ import Row from '../../../components/Row';
 import StatusChip from '../../../components/StatusChip';
 import UserText from '../../../components/UserText';
 import { useAccountName } from '../../../hooks/useAccountName';
+import { useDistricts } from '../../../hooks/useDistricts';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { formatInstant } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
@@ -23,6 +24,7 @@ export default function AuditEntryCard({
 }: ListItemProps<AuditEntry>): ReactNode {
   const { t, language } = useLocale();
   const { getDepartmentNameAt } = useCatalogueNames();
+  const { formatDistrictNames } = useDistricts();
   const { actorId, targetType, targetId, targetName, details, createdAt } =
     item;
   const actorName = useAccountName(actorId);
@@ -42,6 +44,9 @@ export default function AuditEntryCard({
     role && t(`staff.role.${role}`),
     typeof departmentId === 'string' &&
       getDepartmentNameAt(departmentId, createdAt),
+    details.isSupervisor && t('assignment.supervisor'),
+    typeof details.districtIds === 'string' &&
+      formatDistrictNames(details.districtIds.split(',')),
     typeof details.rowCount === 'number' &&
       t('publicComplaints.complaintCount', { count: details.rowCount }),
   ].filter(Boolean);

@@ -13,6 +13,7 @@ import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import UserText from '../../../components/UserText';
 import { useServerAction } from '../../../hooks/useAsyncAction';
+import { useDistricts } from '../../../hooks/useDistricts';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -34,6 +35,7 @@ export default function AccountCard({
   const isOwnAccount = useSignedInUser().id === account.id;
   const phoneText = isolateLeftToRight(account.phone);
   const name = formatAccountName(account);
+  const districtNames = useDistricts().formatDistrictNames(account.districtIds);
 
   const actions = (
     <ButtonRow>
@@ -93,6 +95,15 @@ export default function AccountCard({
         <MetadataItem icon="call-outline" text={phoneText} />
         {account.departmentId !== null && (
           <DepartmentMetadataItem departmentId={account.departmentId} />
+        )}
+        {account.isSupervisor && (
+          <MetadataItem
+            icon="ribbon-outline"
+            text={t('assignment.supervisor')}
+          />
+        )}
+        {districtNames !== '' && (
+          <MetadataItem icon="location-outline" text={districtNames} />
         )}
       </Row>
     </Card>

@@ -3,12 +3,16 @@ import type { CallableRequest } from '../../../../domain/callableContract';
 import { setStaffRoleContract } from '../../../../domain/users/contracts';
 import type { User } from '../../../../domain/users/user';
 import ModalButton from '../../../components/dialogs/ModalButton';
+import DistrictsField from '../../../components/districts/DistrictsField';
+import InlineNotice from '../../../components/feedback/InlineNotice';
 import ChoiceField from '../../../components/form/ChoiceField';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
+import SwitchField from '../../../components/form/SwitchField';
 import TextField from '../../../components/form/TextField';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useEditForm } from '../../../hooks/useEditForm';
+import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -32,6 +36,7 @@ export default function StaffForm({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
+  const { getDepartmentName } = useCatalogueNames();
   const adminId = useSignedInUser().id;
   const { form, baseDocument, precondition, conflict } = useEditForm(
     setStaffRoleContract.inputSchema,
@@ -41,9 +46,13 @@ export default function StaffForm({
         phone: '',
         role: 'officer',
         departmentId: departmentId ?? null,
+        isSupervisor: false,
+        districtIds: [],
       },
   );
   const isNewMember = baseDocument === null;
+  const isOfficer = form.watch('role') === 'officer';
+  const nextDepartmentId = isOfficer ? form.watch('departmentId') : null;
 
   async function saveAssignment(assignment: Assignment): Promise<void> {
     await setStaffRole(firebase, { ...assignment, ...precondition });
@@ -78,8 +87,32 @@ export default function StaffForm({
           label: t(`staff.role.${value}`),
         }))}
       />
-      {form.watch('role') === 'officer' && (
+      {isOfficer && (
         <DepartmentField control={form.control} name="departmentId" />
+      )}
+      {member?.departmentId && member.departmentId !== nextDepartmentId ? (
+        <InlineNotice
+          tone="primary"
+          text={t('assignment.releaseNotice', {
+            department: getDepartmentName(member.departmentId),
+          })}
+        />
+      ) : null}
+      {isOfficer && (
+        <>
+          <DistrictsField
+            control={form.control}
+            name="districtIds"
+            label={t('assignment.coverage')}
+            hint={t('assignment.coverageHint')}
+          />
+          <SwitchField
+            control={form.control}
+            name="isSupervisor"
+            label={t('assignment.supervisor')}
+            hint={t('assignment.supervisorHint')}
+          />
+        </>
       )}
       {/* The notification of a sign-in on a new device opens this form. */}
       {member && member.id !== adminId && (

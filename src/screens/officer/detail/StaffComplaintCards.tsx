@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
 import AttachmentGallery from '../../../components/attachments/AttachmentGallery';
-import ComplaintTimeline from '../../../components/complaints/ComplaintTimeline';
 import LabelledValue from '../../../components/LabelledValue';
 import MapThumbnail from '../../../components/map/MapThumbnail';
 import OpenInMapsButton from '../../../components/map/OpenInMapsButton';
 import SectionCard from '../../../components/SectionCard';
 import UserText from '../../../components/UserText';
 import { useLocale } from '../../../i18n/useLocale';
+import StaffTimeline from '../assignment/StaffTimeline';
 
 interface StaffComplaintCardsProps {
   complaint: Complaint;
@@ -44,7 +44,7 @@ export default function StaffComplaintCards({
         <OpenInMapsButton pin={{ lat, lng }} pinLabel={complaint.refNo} />
       </SectionCard>
       <SectionCard icon="time-outline" title={t('complaints.timeline')}>
-        <ComplaintTimeline complaintId={complaint.id} />
+        <StaffTimeline complaint={complaint} />
       </SectionCard>
     </>
   );

@@ -7,9 +7,11 @@ import ComplaintFacts from '../../../components/complaints/ComplaintFacts';
 import ComplaintStatusChip from '../../../components/complaints/ComplaintStatusChip';
 import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
+import StatusChip from '../../../components/StatusChip';
 import UserText from '../../../components/UserText';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
+import AssigneeRow from '../assignment/AssigneeRow';
 
 interface StaffComplaintHeadingProps {
   complaint: Complaint;
@@ -23,7 +25,16 @@ export default function StaffComplaintHeading({
   return (
     <Column gap="sm">
       <Row isJustified isWrapping>
-        <ComplaintStatusChip status={complaint.status} />
+        <Row isWrapping>
+          <ComplaintStatusChip status={complaint.status} />
+          {complaint.isUrgent && (
+            <StatusChip
+              tone="danger"
+              icon="warning"
+              label={t('assignment.urgent')}
+            />
+          )}
+        </Row>
         <AppText variant="label" color="textSecondary" selectable>
           {isolateLeftToRight(complaint.refNo)}
         </AppText>
@@ -42,6 +53,7 @@ export default function StaffComplaintHeading({
           text={complaint.displayName ?? t('common.deletedUser')}
         />
       </Column>
+      <AssigneeRow complaint={complaint} />
     </Column>
   );
 }

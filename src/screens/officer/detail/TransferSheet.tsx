@@ -6,6 +6,7 @@ import {
 } from '../../../../domain/catalogue/catalogue';
 import { REPLY_LENGTH } from '../../../../domain/complaints/complaintLimits';
 import { transferComplaintContract } from '../../../../domain/complaints/contracts';
+import InlineNotice from '../../../components/feedback/InlineNotice';
 import ChoiceField from '../../../components/form/ChoiceField';
 import FormSheet from '../../../components/form/FormSheet';
 import TextField from '../../../components/form/TextField';
@@ -22,6 +23,7 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { transferComplaint } from '../../../services/complaintService';
+import { useStaffingCheck } from '../assignment/useStaffingCheck';
 import type { StaffSheetProps } from './staffAction';
 
 const transferFormSchema = transferComplaintContract.inputSchema.pick({
@@ -49,6 +51,7 @@ export default function TransferSheet({
     text: '',
   });
   const departmentId = form.watch('departmentId');
+  const { isUnstaffed, requireWarningShown } = useStaffingCheck(departmentId);
   const otherDepartments = listComplaintDepartments(
     departments,
     categories,
@@ -57,6 +60,7 @@ export default function TransferSheet({
   async function sendTransfer(
     values: z.output<typeof transferFormSchema>,
   ): Promise<void> {
+    await requireWarningShown();
     await transferComplaint(firebase, {
       ...values,
       ...identifyRequest(values),
@@ -76,7 +80,9 @@ export default function TransferSheet({
   return (
     <FormSheet
       title={t('officer.transferTitle')}
-      submitLabel={t('common.confirm')}
+      submitLabel={t(
+        isUnstaffed ? 'assignment.transferAnyway' : 'common.confirm',
+      )}
       form={form}
       onSubmit={sendTransfer}
       unavailableText={unavailableText}
@@ -89,6 +95,15 @@ export default function TransferSheet({
         options={getNameOptions(otherDepartments, language)}
         onChange={() => form.setValue('categoryId', '')}
       />
+      {isUnstaffed && (
+        <InlineNotice
+          tone="primary"
+          icon="warning"
+          text={t('assignment.unstaffedWarning', {
+            department: getDepartmentName(departmentId),
+          })}
+        />
+      )}
       {departmentId !== '' && (
         <ChoiceField
           control={form.control}

@@ -1,10 +1,10 @@
 import { RefusalError } from '../../../domain/refusal';
-import { loadDistricts } from '../districts/districtDocuments';
 import type { ServerContext } from '../runtime/context';
+import { loadDistricts } from './districtDocuments';
 
 /** Skips `storedDistrictIds`, so that a district's deletion blocks no later edit. */
 export async function requireNewDistrictsExist(
-  context: ServerContext,
+  context: Pick<ServerContext, 'firestore'>,
   districtIds: string[],
   storedDistrictIds: string[],
 ): Promise<void> {

@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+import type { Complaint } from '../../../../domain/complaints/complaint';
+import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
+import { getComplaintActor } from '../../../../domain/complaints/transitions';
+import { isolateUserText } from '../../../../domain/text/bidi';
+import AppButton from '../../../components/AppButton';
+import MetadataItem from '../../../components/MetadataItem';
+import Row from '../../../components/Row';
+import { useServerAction } from '../../../hooks/useAsyncAction';
+import { useColleagues } from '../../../hooks/useColleagues';
+import { useFlashMessage } from '../../../hooks/useFlashMessage';
+import { useSignedInUser } from '../../../hooks/useSession';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { assignComplaint } from '../../../services/assignmentService';
+import AssigneePickerSheet from './AssigneePickerSheet';
+
+interface AssigneeRowProps {
+  complaint: Complaint;
+}
+
+export default function AssigneeRow({
+  complaint,
+}: AssigneeRowProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const user = useSignedInUser();
+  const showMessage = useFlashMessage();
+  const { id: complaintId, departmentId, assigneeId } = complaint;
+  const { getColleagueName } = useColleagues(departmentId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isOpen = isOpenComplaintStatus(complaint.status);
+  const canAssign =
+    isOpen &&
+    !user.suspended &&
+    getComplaintActor(complaint, user) === 'officer';
+
+  function describeAssignee(userId: string | null): string {
+    if (userId === null) {
+      return t('assignment.unassigned');
+    }
+    return userId === user.id
+      ? t('assignment.assignedToYou')
+      : t('assignment.assignedTo', {
+          name: isolateUserText(getColleagueName(userId)),
+        });
+  }
+
+  const takeAction = useServerAction(() =>
+    assignComplaint(firebase, {
+      complaintId,
+      assigneeId: user.id,
+      requiresUnassigned: true,
+    }),
+  );
+  const assignAction = useServerAction(async (userId: string | null) => {
+    await assignComplaint(firebase, { complaintId, assigneeId: userId });
+    showMessage('success', t('common.saved'));
+  });
+
+  if (!isOpen && assigneeId === null) {
+    return null;
+  }
+  return (
+    <Row isJustified isWrapping>
+      <MetadataItem
+        icon="person-circle-outline"
+        color={assigneeId === null ? undefined : 'textPrimary'}
+        text={describeAssignee(assigneeId)}
+      />
+      {canAssign && (
+        <Row>
+          {assigneeId === null && (
+            <AppButton
+              isCompact
+              variant="secondary"
+              label={t('assignment.take')}
+              isPending={takeAction.isPending}
+              onPress={takeAction.execute}
+            />
+          )}
+          <AppButton
+            isCompact
+            variant="secondary"
+            label={t(assigneeId ? 'assignment.reassign' : 'assignment.assign')}
+            isPending={assignAction.isPending}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </Row>
+      )}
+      {isPickerOpen && (
+        <AssigneePickerSheet
+          departmentId={departmentId}
+          assigneeId={assigneeId}
+          ownerId={complaint.userId}
+          onSelect={assignAction.execute}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}

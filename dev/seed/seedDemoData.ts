@@ -8,6 +8,7 @@ import { seedComplaints } from './seedComplaints';
 import { seedDistricts } from './seedDistricts';
 import { seedGovernorate } from './seedGovernorate';
 import { seedLostFound } from './seedLostFound';
+import { seedServiceNotices } from './seedServiceNotices';
 import { seedSupportTickets } from './seedSupportTickets';
 
 /** Replaces the contents of the running emulators with the demo governorate. */
@@ -20,6 +21,7 @@ export async function seedDemoData(): Promise<void> {
   await seedComplaints(context);
   await seedAppointments(context);
   await seedAnnouncements(context);
+  await seedServiceNotices(context);
   await seedLostFound(context);
   await seedSupportTickets(context);
 }

@@ -3,6 +3,7 @@ import { ADMIN_SCENARIOS } from './adminScenarios';
 import { CACHE_SCENARIOS } from './cacheScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
 import { CONFIRMATION_SCENARIOS } from './confirmationScenarios';
+import { NOTICE_SCENARIOS } from './noticeScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
 import { REFUSAL_SCENARIOS } from './refusalScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
@@ -16,6 +17,7 @@ export const SCENARIOS: Scenario[] = [
   ...CACHE_SCENARIOS,
   ...WIZARD_SCENARIOS,
   ...CITIZEN_SCENARIOS,
+  ...NOTICE_SCENARIOS,
   ...TEXT_SCENARIOS,
   ...OFFICER_SCENARIOS,
   ...ADMIN_SCENARIOS,

@@ -49,6 +49,7 @@ export const submitComplaintContract = {
     ...coordinatesSchema.shape,
     addressNote: createOptionalTextSchema(ADDRESS_NOTE_MAX_LENGTH),
     isPublic: z.boolean(),
+    isCallAllowed: z.boolean().default(false),
     attachments: z
       .array(attachmentInputSchema)
       .refine(isWithinAttachmentLimits),

@@ -1,6 +1,7 @@
 export const COMPLAINT_REFUSAL_REASONS = [
   'complaint-quota-exceeded',
   'draft-recovered',
+  'recording-removed',
   'invalid-transition',
   'stale-status',
   'change-already-saved',

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/useLocale';
 import type { PreparedMedia } from '../../services/media/prepareMedia';
+import { spacing } from '../../theme/metrics';
 import Column from '../Column';
 import IconButton from '../IconButton';
 import Row from '../Row';
@@ -9,7 +10,7 @@ import AudioPlayerRow from './AudioPlayerRow';
 import MediaViewer from './MediaViewer';
 import RemoveMediaButton from './RemoveMediaButton';
 import ThumbnailButton from './ThumbnailButton';
-import UploadStatusStrip, { type UploadStatusProps } from './UploadStatusStrip';
+import UploadStatusMark, { type UploadStatusProps } from './UploadStatusMark';
 
 interface LocalMediaPreviewProps extends UploadStatusProps {
   media: PreparedMedia;
@@ -51,12 +52,12 @@ export default function LocalMediaPreview({
             />
           )}
         </Row>
-        <UploadStatusStrip {...uploadStatus} />
+        <UploadStatusMark {...uploadStatus} />
       </Column>
     );
   }
   return (
-    <Column gap="xs">
+    <View>
       <ThumbnailButton
         label={label}
         isVideo={kind === 'video'}
@@ -69,7 +70,9 @@ export default function LocalMediaPreview({
         />
       </ThumbnailButton>
       {onRemove && <RemoveMediaButton label={removeLabel} onPress={onRemove} />}
-      <UploadStatusStrip {...uploadStatus} />
+      <View style={styles.corner}>
+        <UploadStatusMark {...uploadStatus} />
+      </View>
       {isViewerOpen && (
         <MediaViewer
           media={
@@ -80,6 +83,16 @@ export default function LocalMediaPreview({
           onClose={() => setIsViewerOpen(false)}
         />
       )}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  corner: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    start: spacing.xs,
+    end: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+});

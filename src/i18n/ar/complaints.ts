@@ -30,6 +30,8 @@ export const complaints: ArabicTranslation<typeof english> = {
   refusals: {
     'draft-recovered':
       'تعذّرت قراءة جزء من هذه المسودة. يرجى مراجعة كل خطوة قبل إرسالها.',
+    'recording-removed':
+      'كان التسجيل هو وصف الشكوى. يرجى التسجيل من جديد أو كتابة وصف للمشكلة.',
     'complaint-quota-exceeded':
       'لا يمكن تقديم أكثر من 10 شكاوى خلال 24 ساعة. تُحفظ أي شكوى إضافية عند تقديمها، وتُرسل بعد {{retryAt}}.',
     'invalid-transition': 'لا يمكن إجراء هذا التغيير على الحالة.',

@@ -28,6 +28,8 @@ export const complaints = {
   refusals: {
     'draft-recovered':
       'Part of this draft could not be read. Check each step before you send it.',
+    'recording-removed':
+      'The recording was your description. Record again, or type what the problem is.',
     'complaint-quota-exceeded':
       'You can submit up to 10 complaints in 24 hours. One that you submit beyond that is saved, and will be sent after {{retryAt}}.',
     'invalid-transition': 'This status change is not allowed.',

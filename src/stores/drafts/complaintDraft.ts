@@ -59,6 +59,8 @@ export const complaintDraftSchema = z.object({
   departmentId: z.string().nullable().default(null),
   categoryId: z.string().nullable().default(null),
   title: z.string().default(''),
+  /** The title that the category supplied. Until the user edits it, it follows the category. */
+  prefilledTitle: z.string().default(''),
   description: z.string().default(''),
   /** Null while the pin is at the default centre and unconfirmed. */
   location: coordinatesSchema.nullable().default(null),
@@ -71,6 +73,7 @@ export const complaintDraftSchema = z.object({
   /** Set while the camera is open, and after an interruption until the user continues. */
   capture: captureSchema.nullable().default(null),
   isPublic: z.boolean().default(false),
+  isCallAllowed: z.boolean().default(false),
   /** True from the user's Submit until the server accepts or refuses the draft. */
   isQueued: z.boolean().default(false),
   /** True after a request without a response. The server may have the complaint, so an edit could be lost. */
@@ -97,13 +100,18 @@ export function getCorrectionStep(reason: RefusalReason): WizardStep {
   return STEP_BY_REFUSAL_REASON[reason] ?? 'review';
 }
 
-export function hasDraftContent({
+export function hasTypedTitle({
   title,
-  description,
-  attachments,
+  prefilledTitle,
 }: ComplaintDraft): boolean {
+  return title.trim() !== '' && title !== prefilledTitle;
+}
+
+export function hasDraftContent(draft: ComplaintDraft): boolean {
   return (
-    title.trim() !== '' || description.trim() !== '' || attachments.length > 0
+    hasTypedTitle(draft) ||
+    draft.description.trim() !== '' ||
+    draft.attachments.length > 0
   );
 }
 
@@ -119,6 +127,7 @@ export function buildSubmissionRequest(
     location,
     addressNote,
     isPublic,
+    isCallAllowed,
   } = draft;
   const attachments = draft.attachments.map(attachment => attachment.upload);
   if (
@@ -141,6 +150,7 @@ export function buildSubmissionRequest(
     ...location,
     addressNote,
     isPublic,
+    isCallAllowed,
     attachments: [
       ...draft.storedAttachments.map(attachment =>
         attachmentInputSchema.parse(attachment),

@@ -6,12 +6,14 @@ import type { UploadManager } from '../media/uploadManager';
 import type { NetworkStore } from '../networkStore';
 import type { DraftAttachment, DraftFile } from './complaintDraft';
 import { moveMediaToDocuments } from './draftFiles';
+import { getChangesAfterRecordingRemoval } from './draftDescription';
 import type { DraftStore } from './draftStore';
 
 /** Owns the files of drafts: their copies in app storage and their uploads. */
 export interface DraftFileManager {
   /** Moves the files out of the temporary directory, which the system can empty, and starts the upload. */
   addAttachment(draftId: string, media: PreparedMedia): Promise<void>;
+  /** Also accepts the id of a stored attachment. */
   removeAttachment(draftId: string, attachmentId: string): Promise<void>;
   /** Uploads each file that has no upload yet. Rejects with the first failure, after trying them all. */
   uploadAttachments(draftId: string): Promise<void>;
@@ -115,9 +117,20 @@ export function createDraftFileManager({
     draftId: string,
     attachmentId: string,
   ): Promise<void> {
-    const attachments = listAttachments(draftId);
+    const draft = findDraft(draftId);
+    if (!draft) {
+      return;
+    }
+    const { attachments, storedAttachments } = draft;
+    const isRecording = [...attachments, ...storedAttachments].some(
+      ({ id, kind }) => id === attachmentId && kind === 'audio',
+    );
     await updateDraft(draftId, {
       attachments: attachments.filter(({ id }) => id !== attachmentId),
+      storedAttachments: storedAttachments.filter(
+        ({ id }) => id !== attachmentId,
+      ),
+      ...(isRecording && getChangesAfterRecordingRemoval(draft)),
     });
     attachments
       .filter(({ id }) => id === attachmentId)

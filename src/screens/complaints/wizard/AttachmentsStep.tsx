@@ -4,7 +4,6 @@ import {
   MAX_DURATION_SEC,
   type AttachmentKind,
 } from '../../../../domain/media/attachment';
-import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
 import AttachmentSourceTile from '../../../components/attachments/AttachmentSourceTile';
@@ -16,7 +15,6 @@ import ButtonRow from '../../../components/ButtonRow';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import Row from '../../../components/Row';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { formatDuration } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import type { MediaSource, PickedVideo } from '../../../platform/media';
@@ -24,6 +22,7 @@ import { isUnexpectedError } from '../../../services/errors';
 import type { PreparedMedia } from '../../../services/media/prepareMedia';
 import { useStores } from '../../../stores/StoresContext';
 import DraftAttachmentList from './DraftAttachmentList';
+import RecordingNotice from './RecordingNotice';
 import TranscodingProgress from './TranscodingProgress';
 import { useVoiceRecorder } from './useVoiceRecorder';
 import type { WizardStepProps } from './useWizard';
@@ -43,6 +42,7 @@ export default function AttachmentsStep({
     wizard;
 
   function addAttachment(media: PreparedMedia): Promise<void> {
+    setVideoErrorText(null);
     return draftFileManager.addAttachment(draft.id, media);
   }
 
@@ -55,13 +55,13 @@ export default function AttachmentsStep({
     );
   }
 
-  const { elapsedSec, startRecording, stopRecording } = useVoiceRecorder(
+  const recorder = useVoiceRecorder(
     capturePermissions,
     addAttachment,
     trackAddition,
   );
   // One source at a time: the camera would take the microphone, and the limits count only added files.
-  const isBusy = isAddingFiles || elapsedSec !== null;
+  const isBusy = isAddingFiles || recorder.elapsedSec !== null;
 
   async function addVideo(source: MediaSource): Promise<void> {
     setIsChoosingVideoSource(false);
@@ -94,6 +94,8 @@ export default function AttachmentsStep({
     <WizardStepLayout
       wizard={wizard}
       heading={t('wizard.attachmentsHeading')}
+      errorText={videoErrorText}
+      footerNotice={<RecordingNotice recorder={recorder} />}
       isNextDisabled={isAddingFiles}
       onNext={goToNextStep}
     >
@@ -126,7 +128,7 @@ export default function AttachmentsStep({
               icon="mic-outline"
               label={t('media.voice')}
               isDisabled={isBusy || countRemaining('audio') === 0}
-              onPress={startRecording}
+              onPress={recorder.startRecording}
             />
           </Row>
           <AppText variant="secondary">{t('wizard.attachmentLimits')}</AppText>
@@ -151,23 +153,6 @@ export default function AttachmentsStep({
         </ButtonRow>
       )}
       <TranscodingProgress draftId={draft.id} />
-      {videoErrorText !== null && (
-        <InlineNotice tone="danger" text={videoErrorText} />
-      )}
-      {elapsedSec !== null && (
-        <InlineNotice
-          tone="primary"
-          icon="radio-button-on"
-          text={t('media.recording', {
-            progress: isolateLeftToRight(
-              `${formatDuration(elapsedSec)} / ${formatDuration(MAX_DURATION_SEC.audio)}`,
-            ),
-          })}
-          actions={[
-            { label: t('media.stopRecording'), onPress: stopRecording },
-          ]}
-        />
-      )}
       <DraftAttachmentList draft={draft} />
       <PermissionDeniedDialog capturePermissions={capturePermissions} />
     </WizardStepLayout>

@@ -1,7 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import SuccessDialog from '../../../components/dialogs/SuccessDialog';
 import OpenServiceGate from '../../../components/layout/OpenServiceGate';
 import RestrictedScreen from '../../../components/layout/RestrictedScreen';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
@@ -9,6 +7,7 @@ import { useSuspensionText } from '../../../hooks/useRestrictionText';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useStores } from '../../../stores/StoresContext';
+import ComplaintReceipt from './ComplaintReceipt';
 import QueuedDraft from './QueuedDraft';
 import WizardSteps from './WizardSteps';
 
@@ -18,7 +17,6 @@ export default function ComplaintWizardScreen({
 }: AppScreenProps<'ComplaintWizard'>): ReactNode {
   const { t } = useLocale();
   const { draftStore } = useStores();
-  const isFocused = useIsFocused();
   const suspensionText = useSuspensionText();
   const { draftId } = route.params;
   const draft = useStore(draftStore, state => state.findDraft(draftId));
@@ -26,25 +24,20 @@ export default function ComplaintWizardScreen({
     state.submissions.find(candidate => candidate.draftId === draftId),
   );
 
-  if (submission || !draft) {
+  if (submission) {
+    const { complaintId } = submission;
     return (
-      <ScreenLayout title={t('complaints.newComplaint')}>
-        {submission && isFocused && (
-          <SuccessDialog
-            title={t('wizard.submittedTitle')}
-            message={t('wizard.submittedMessage')}
-            codeLabel={t('complaints.refNo')}
-            code={submission.refNo}
-            action={{
-              label: t('wizard.viewComplaint'),
-              onPress: () =>
-                navigation.replace('ComplaintDetail', {
-                  complaintId: submission.complaintId,
-                }),
-            }}
-          />
-        )}
-      </ScreenLayout>
+      <ComplaintReceipt
+        submission={submission}
+        onViewComplaint={() =>
+          navigation.replace('ComplaintDetail', { complaintId })
+        }
+      />
+    );
+  }
+  if (!draft) {
+    return (
+      <ScreenLayout title={t('complaints.newComplaint')}>{null}</ScreenLayout>
     );
   }
   if (draft.isQueued) {

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { Attachment } from '../../../../domain/media/attachment';
+import {
+  ATTACHMENT_KINDS,
+  type Attachment,
+  type AttachmentKind,
+} from '../../../../domain/media/attachment';
 import LocalMediaPreview from '../../../components/attachments/LocalMediaPreview';
 import StoredMediaPreview from '../../../components/attachments/StoredMediaPreview';
 import Column from '../../../components/Column';
@@ -17,15 +21,18 @@ import { useStores } from '../../../stores/StoresContext';
 
 interface DraftAttachmentListProps {
   draft: ComplaintDraft;
+  kinds?: readonly AttachmentKind[];
+  isReadOnly?: boolean;
 }
 
 export default function DraftAttachmentList({
   draft,
+  kinds = ATTACHMENT_KINDS,
+  isReadOnly = false,
 }: DraftAttachmentListProps): ReactNode {
   const { t } = useLocale();
   const { fileSystem } = useDependencies();
-  const { draftFileManager, draftQueue, draftStore, uploadManager } =
-    useStores();
+  const { draftFileManager, draftQueue, uploadManager } = useStores();
   const uploadStates = useStore(uploadManager.stateStore);
   const removeAttachmentAction = useAsyncAction((attachmentId: string) =>
     draftFileManager.removeAttachment(draft.id, attachmentId),
@@ -36,28 +43,21 @@ export default function DraftAttachmentList({
       : draftFileManager.uploadAttachments(draft.id),
   );
 
-  function removeStoredAttachment(attachmentId: string): void {
-    draftStore.getState().updateDraft(draft.id, {
-      storedAttachments: draft.storedAttachments.filter(
-        ({ id }) => id !== attachmentId,
-      ),
-    });
-  }
-
   function renderPreview(
     attachment: Attachment | DraftAttachment,
     label: string,
   ): ReactNode {
     const { id } = attachment;
+    const onRemove = isReadOnly
+      ? undefined
+      : () => removeAttachmentAction.execute(id);
     if ('url' in attachment) {
       return (
         <StoredMediaPreview
           key={id}
           attachment={attachment}
           label={label}
-          onRemove={
-            draft.isQueued ? undefined : () => removeStoredAttachment(id)
-          }
+          onRemove={onRemove}
         />
       );
     }
@@ -71,28 +71,33 @@ export default function DraftAttachmentList({
         isUploaded={attachment.upload !== null}
         uploadState={uploadStates[id]}
         onRetry={retryUploadsAction.execute}
-        onRemove={
-          draft.isQueued ? undefined : () => removeAttachmentAction.execute(id)
-        }
+        onRemove={onRemove}
       />
     );
   }
 
-  const attachments = [...draft.storedAttachments, ...draft.attachments];
+  const attachments = [...draft.storedAttachments, ...draft.attachments].filter(
+    ({ kind }) => kinds.includes(kind),
+  );
+  if (attachments.length === 0) {
+    return null;
+  }
   const photos = attachments.filter(({ kind }) => kind === 'photo');
   const video = attachments.find(({ kind }) => kind === 'video');
   const recording = attachments.find(({ kind }) => kind === 'audio');
   return (
     <Column gap="md">
-      <TwoColumnGrid>
-        {photos.map((photo, index) =>
-          renderPreview(
-            photo,
-            t('media.photoNumber', { photoNumber: index + 1 }),
-          ),
-        )}
-        {video && renderPreview(video, t('media.attachedVideo'))}
-      </TwoColumnGrid>
+      {(photos.length > 0 || video) && (
+        <TwoColumnGrid>
+          {photos.map((photo, index) =>
+            renderPreview(
+              photo,
+              t('media.photoNumber', { photoNumber: index + 1 }),
+            ),
+          )}
+          {video && renderPreview(video, t('media.attachedVideo'))}
+        </TwoColumnGrid>
+      )}
       {recording && renderPreview(recording, t('media.voiceRecording'))}
     </Column>
   );

@@ -16,7 +16,7 @@ export default function ReviewStep({ wizard }: WizardStepProps): ReactNode {
       isNextDisabled={wizard.isAddingFiles}
       onNext={() => draftQueue.enqueueDraft(wizard.draft.id)}
     >
-      <DraftSummary draft={wizard.draft} />
+      <DraftSummary draft={wizard.draft} onEdit={wizard.editStep} />
     </WizardStepLayout>
   );
 }

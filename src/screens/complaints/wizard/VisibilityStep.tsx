@@ -6,6 +6,7 @@ import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
 import { useLocale } from '../../../i18n/useLocale';
 import { colors } from '../../../theme/colors';
 import { iconSizes, radii, spacing } from '../../../theme/metrics';
@@ -54,6 +55,15 @@ export default function VisibilityStep({ wizard }: WizardStepProps): ReactNode {
         );
       })}
       <InlineNotice icon="shield-checkmark" text={t('wizard.neverPublic')} />
+      <ListRow
+        role="switch"
+        icon="call-outline"
+        tone="neutral"
+        title={t('wizard.allowCall')}
+        subtitle={t('wizard.allowCallHint')}
+        isChecked={draft.isCallAllowed}
+        onPress={() => changeDraft({ isCallAllowed: !draft.isCallAllowed })}
+      />
     </WizardStepLayout>
   );
 }

@@ -18,6 +18,10 @@ interface WizardStepLayoutProps {
   heading: string;
   /** Shown above the buttons, where it is visible at any scroll position. */
   errorText?: string | null;
+  /** Shown above the heading. */
+  leadingNotice?: ReactNode;
+  /** Pinned like `errorText`. */
+  footerNotice?: ReactNode;
   nextLabel?: string;
   isNextDisabled?: boolean;
   children: ReactNode;
@@ -28,6 +32,8 @@ export default function WizardStepLayout({
   wizard,
   heading,
   errorText,
+  leadingNotice,
+  footerNotice,
   nextLabel,
   isNextDisabled,
   children,
@@ -41,6 +47,7 @@ export default function WizardStepLayout({
   const footer = (
     <>
       {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
+      {footerNotice}
       <ButtonRow>
         <AppButton
           variant="secondary"
@@ -72,6 +79,7 @@ export default function WizardStepLayout({
           stepIndex={WIZARD_STEPS.indexOf(draft.step)}
           stepCount={WIZARD_STEPS.length}
         />
+        {leadingNotice}
         {draft.refusal && (
           <InlineNotice tone="danger" text={describeRefusal(draft.refusal)} />
         )}

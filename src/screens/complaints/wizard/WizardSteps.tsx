@@ -23,7 +23,7 @@ export default function WizardSteps({
     case 'category':
       return <CategoryStep wizard={wizard} settings={settings} />;
     case 'details':
-      return <DetailsStep wizard={wizard} />;
+      return <DetailsStep wizard={wizard} settings={settings} />;
     case 'location':
       return <LocationStep wizard={wizard} settings={settings} />;
     case 'attachments':

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import { SECOND_MS } from '../../../../domain/dateTime';
 import { MAX_DURATION_SEC } from '../../../../domain/media/attachment';
 import type { CapturePermissions } from '../../../components/attachments/useCapturePermissions';
@@ -8,9 +8,11 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import type { PreparedMedia } from '../../../services/media/prepareMedia';
 
-interface VoiceRecorder {
+export interface VoiceRecorder {
   /** Null while not recording. */
   elapsedSec: number | null;
+  /** True from the end of a recording until `onRecorded` settles. */
+  isSaving: boolean;
   startRecording(): void;
   stopRecording(): void;
 }
@@ -27,6 +29,7 @@ export function useVoiceRecorder(
   const isStepVisible = useRef(false);
 
   const startRecordingAction = useAsyncAction(async () => {
+    Keyboard.dismiss();
     if (!(await requestCapturePermission('microphone'))) {
       return;
     }
@@ -89,6 +92,7 @@ export function useVoiceRecorder(
 
   return {
     elapsedSec,
+    isSaving: stopRecordingAction.isPending,
     startRecording: startRecordingAction.execute,
     stopRecording: stopRecordingAction.execute,
   };

@@ -3,7 +3,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { COMPLAINT_QUOTA } from '../../../../domain/quotas';
 import { isBackAction } from '../../../hooks/useCloseForm';
@@ -15,6 +15,7 @@ import {
   WIZARD_STEPS,
   type CaptureKind,
   type ComplaintDraft,
+  type WizardStep,
 } from '../../../stores/drafts/complaintDraft';
 import { useStores } from '../../../stores/StoresContext';
 
@@ -33,6 +34,8 @@ export interface Wizard {
   ): Promise<Result>;
   changeDraft(changes: Partial<ComplaintDraft>): void;
   goToNextStep(changes?: Partial<ComplaintDraft>): void;
+  /** Opens a step from the review, to which `goToNextStep` then returns. */
+  editStep(step: WizardStep): void;
   /** Leaves the wizard from any step. The draft stays on the device. */
   closeWizard(): void;
 }
@@ -57,6 +60,7 @@ export function useWizard(draft: ComplaintDraft): Wizard {
   );
   const restrictionText = useRestrictionText(COMPLAINT_QUOTA);
   const isClosing = useRef(false);
+  const [isEditingFromReview, setIsEditingFromReview] = useState(false);
   const stepIndex = WIZARD_STEPS.indexOf(draft.step);
 
   function changeDraft(changes: Partial<ComplaintDraft>): void {
@@ -80,7 +84,13 @@ export function useWizard(draft: ComplaintDraft): Wizard {
       return;
     }
     if (!isClosing.current && stepIndex > 0) {
+      // The step that the user leaves is not validated, so the next pass must not skip it.
+      setIsEditingFromReview(false);
       changeDraft({ step: WIZARD_STEPS[stepIndex - 1] });
+      return;
+    }
+    if (!isClosing.current && draft.departmentId && !draft.categoryId) {
+      changeDraft({ departmentId: null });
       return;
     }
     if (hasDraftContent(draft) && !hasStorageFailure) {
@@ -88,6 +98,12 @@ export function useWizard(draft: ComplaintDraft): Wizard {
     }
     navigation.dispatch(action);
   }
+
+  // Another category can change the title and the safety text, so its next step is always shown.
+  const nextStep =
+    isEditingFromReview && draft.step !== 'category'
+      ? 'review'
+      : WIZARD_STEPS[stepIndex + 1];
 
   usePreventRemove(true, ({ data }) => handleBack(data.action));
 
@@ -103,10 +119,14 @@ export function useWizard(draft: ComplaintDraft): Wizard {
     goToNextStep: changes =>
       changeDraft({
         ...changes,
-        step: WIZARD_STEPS[stepIndex + 1],
+        step: nextStep,
         refusal: null,
         capture: null,
       }),
+    editStep(step) {
+      setIsEditingFromReview(true);
+      changeDraft({ step });
+    },
     closeWizard() {
       isClosing.current = true;
       navigation.goBack();

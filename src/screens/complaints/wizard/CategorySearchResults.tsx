@@ -1,0 +1,42 @@
+import { useMemo, type ReactNode } from 'react';
+import type { Category } from '../../../../domain/catalogue/catalogue';
+import {
+  buildCategoryIndex,
+  searchCategories,
+} from '../../../../domain/catalogue/searchCategories';
+import { getLocalisedName } from '../../../../domain/language';
+import InlineNotice from '../../../components/feedback/InlineNotice';
+import ListRow from '../../../components/ListRow';
+import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDepartmentAppearance } from './useDepartmentAppearance';
+
+interface CategorySearchResultsProps {
+  categories: Category[];
+  searchText: string;
+  onSelect(category: Category): void;
+}
+
+export default function CategorySearchResults({
+  categories,
+  searchText,
+  onSelect,
+}: CategorySearchResultsProps): ReactNode {
+  const { t, language } = useLocale();
+  const { getDepartmentName } = useCatalogueNames();
+  const getAppearance = useDepartmentAppearance();
+  const index = useMemo(() => buildCategoryIndex(categories), [categories]);
+  const results = searchCategories(index, searchText);
+  if (results.length === 0) {
+    return <InlineNotice icon="search" text={t('wizard.noMatches')} />;
+  }
+  return results.map(category => (
+    <ListRow
+      key={category.id}
+      {...getAppearance(category.departmentId)}
+      title={getLocalisedName(category, language)}
+      subtitle={getDepartmentName(category.departmentId)}
+      onPress={() => onSelect(category)}
+    />
+  ));
+}

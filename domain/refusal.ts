@@ -6,6 +6,7 @@ import { ASSIGNMENT_REFUSAL_REASONS } from './assignments/refusalReasons';
 import { AUTH_REFUSAL_REASONS } from './auth/refusalReasons';
 import { COMPLAINT_REFUSAL_REASONS } from './complaints/refusalReasons';
 import { DUPLICATE_REFUSAL_REASONS } from './duplicates/refusalReasons';
+import { FOLLOWING_REFUSAL_REASONS } from './following/refusalReasons';
 import { LOST_FOUND_REFUSAL_REASONS } from './lostFound/refusalReasons';
 import { createOpenEnumSchema } from './openEnum';
 import { SUPPORT_TICKET_REFUSAL_REASONS } from './supportTickets/refusalReasons';
@@ -45,6 +46,7 @@ export const refusalDetailsSchema = z.object({
     ...AUTH_REFUSAL_REASONS,
     ...COMPLAINT_REFUSAL_REASONS,
     ...DUPLICATE_REFUSAL_REASONS,
+    ...FOLLOWING_REFUSAL_REASONS,
     ...LOST_FOUND_REFUSAL_REASONS,
     ...SUPPORT_TICKET_REFUSAL_REASONS,
     ...TELEPHONE_REFUSAL_REASONS,

@@ -39,7 +39,10 @@ export const complaintSchema = z.object({
   groupUpdateCount: z.number().default(0),
   /** For a duplicate: the primary's `groupUpdateCount` that it has reached. */
   appliedGroupUpdateCount: z.number().default(0),
+  /** The first escalation of this complaint or of one of its duplicates. The queue marks it. */
   escalatedAt: dateTimeSchema.nullable().default(null),
+  /** When this complaint's own owner used their one escalation. */
+  ownerEscalatedAt: dateTimeSchema.nullable().default(null),
   status: complaintStatusSchema,
   /** Oldest first. */
   statusHistory: z.array(

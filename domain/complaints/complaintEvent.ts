@@ -14,7 +14,13 @@ export const complaintEventSchema = z.object({
   authorRole: z.enum([...ROLES, 'system']).catch('system'),
   /** The responsible department when the event was written; shown as an officer's name. */
   departmentId: z.string(),
-  kind: createOpenEnumSchema(['status_change', 'reply', 'transfer']),
+  kind: createOpenEnumSchema([
+    'status_change',
+    'reply',
+    'transfer',
+    'escalation',
+    'unpublished',
+  ]),
   fromStatus: complaintStatusSchema.nullable(),
   toStatus: complaintStatusSchema.nullable(),
   /** The destination of a transfer. */

@@ -7,6 +7,7 @@ import { clockFeature } from './clock/clockFeature';
 import { complaintFeature } from './complaints/complaintFeature';
 import { complaintTaskFeature } from './complaintTasks/complaintTaskFeature';
 import { duplicateFeature } from './duplicates/duplicateFeature';
+import { followingFeature } from './following/followingFeature';
 import { lostFoundFeature } from './lostFound/lostFoundFeature';
 import { moderationFeature } from './moderation/moderationFeature';
 import { notificationFeature } from './notifications/notificationFeature';
@@ -32,6 +33,7 @@ export const { callables, triggers, jobs } = mergeFeatures([
   complaintFeature,
   complaintTaskFeature,
   duplicateFeature,
+  followingFeature,
   lostFoundFeature,
   moderationFeature,
   notificationFeature,

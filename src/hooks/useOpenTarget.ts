@@ -29,6 +29,7 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
     // An account can have notifications from its time in another role.
     if (
       (isStaff && CITIZEN_TARGET_TYPES.includes(targetType)) ||
+      (!isStaff && targetType === 'overdueSummary') ||
       (role !== 'admin' && ADMIN_TARGET_TYPES.includes(targetType))
     ) {
       showMessage('info', t('common.missingMessage'));
@@ -61,6 +62,8 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
         return requireSignIn(() =>
           openScreen('SupportTicket', { ticketId: targetId }),
         );
+      case 'overdueSummary':
+        return openScreen('OverdueSummary', { summaryId: targetId });
       case 'settings':
         return openScreen('Settings', undefined);
       case 'staffAccount':

@@ -65,6 +65,7 @@ export type AppRouteParams = {
   // Staff
   AnnouncementForm: { announcementId?: string };
   ComplaintExport: undefined;
+  OverdueSummary: { summaryId: string };
   PersonalItems: undefined;
   ReplyTemplateList: undefined;
   StaffComplaint: { complaintId: string };

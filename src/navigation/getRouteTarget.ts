@@ -17,6 +17,8 @@ export function getRouteTarget(route: AppRoute): NotificationTarget | null {
         targetType: 'publicComplaint',
         targetId: route.params.complaintId,
       };
+    case 'OverdueSummary':
+      return { targetType: 'overdueSummary', targetId: route.params.summaryId };
     case 'AppointmentDetail':
       return {
         targetType: 'appointment',

@@ -41,7 +41,7 @@ import { createQuerySource, type ValueSource } from './sources/valueSource';
 export const MAX_UNREAD_BADGE_COUNT = 9;
 const MARK_READ_BATCH_SIZE = 100;
 
-type UnreadNotification = ListItem & Partial<InboxNotification>;
+export type UnreadNotification = ListItem & Partial<InboxNotification>;
 
 export const registerPushToken = createCallableClient(
   registerPushTokenContract,
@@ -127,6 +127,19 @@ export function createUnreadNotificationsSource(
     ),
     origin: findDocumentOrigin(inboxNotificationSchema),
   };
+}
+
+/** Has one element if the user has an unread notification about `targetId`. */
+export function createUnreadTargetSource(
+  firebase: FirebaseClients,
+  userId: string,
+  targetId: string,
+): ValueSource<ListItem[]> {
+  return createQuerySource(
+    `unreadTargets/${targetId}`,
+    z.object({ id: z.string() }),
+    query(queryUnreadByTargetId(firebase, userId, targetId), limit(1)),
+  );
 }
 
 export function markNotificationRead(

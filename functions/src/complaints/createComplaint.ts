@@ -80,6 +80,7 @@ const INITIAL_FIELDS = {
   groupUpdateCount: 0,
   appliedGroupUpdateCount: 0,
   escalatedAt: null,
+  ownerEscalatedAt: null,
   status: 'submitted',
   supportCount: 0,
   hidden: false,

@@ -2,6 +2,7 @@ import type { CallableInput } from '../../../domain/callableContract';
 import type { makeComplaintPrivateContract } from '../../../domain/complaints/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import type { CallerContext } from '../runtime/context';
+import { buildUnpublishingEvent } from './buildUnpublishingEvent';
 import { changeComplaint } from './changeComplaint';
 import { readComplaint } from './complaintAccess';
 
@@ -20,6 +21,7 @@ export async function makeComplaintPrivate(
     await changeComplaint(context, transaction, complaint, {
       author: context.caller,
       fields: { isPublic: false, updatedAt: context.now },
+      event: buildUnpublishingEvent(complaint),
     });
   });
 }

@@ -1,26 +1,76 @@
-import type { ComplaintEvent } from '../../../domain/complaints/complaintEvent';
-import { deriveDocumentId } from '../database/documents';
+import {
+  complaintSchema,
+  type Complaint,
+} from '../../../domain/complaints/complaint';
+import {
+  isReopeningEvent,
+  type ComplaintEvent,
+} from '../../../domain/complaints/complaintEvent';
+import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
+import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
 import { processEachDocument } from '../database/processQueryInPages';
-import { addNotification } from '../notifications/addNotification';
+import {
+  addNotification,
+  type NewNotification,
+} from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
+import { getComplaintReference } from './complaintAccess';
 
-/** Runs after the resolution's commit, because the number of supporters has no bound. Safe to run twice. */
+type SupporterUpdate =
+  'resolved' | 'rejected' | 'reopened' | 'withdrawn' | 'unpublished';
+
+function getSupporterUpdate(event: ComplaintEvent): SupporterUpdate | null {
+  const { kind, toStatus } = event;
+  if (kind === 'unpublished') {
+    return kind;
+  }
+  if (
+    toStatus === 'resolved' ||
+    toStatus === 'rejected' ||
+    toStatus === 'withdrawn'
+  ) {
+    return toStatus;
+  }
+  return isReopeningEvent(event) ? 'reopened' : null;
+}
+
+/** Supporters learn nothing that happens to a private or hidden complaint. */
+function isDisclosable(update: SupporterUpdate, complaint: Complaint): boolean {
+  switch (update) {
+    case 'unpublished':
+      // An admin can restore the complaint before the trigger runs.
+      return !isPubliclyVisible(complaint);
+    case 'withdrawn':
+      return complaint.isPublic && !complaint.hidden;
+    default:
+      return isPubliclyVisible(complaint);
+  }
+}
+
+/** Runs after the event's commit, because the number of supporters has no bound. Safe to run twice. */
 export async function notifyComplaintSupporters(
   context: ServerContext,
-  { id: eventId, complaintId, toStatus }: ComplaintEvent,
+  event: ComplaintEvent,
 ): Promise<void> {
   const { firestore } = context;
-  if (toStatus !== 'resolved') {
+  const { id: eventId, complaintId } = event;
+  const update = getSupporterUpdate(event);
+  if (update === null) {
     return;
   }
-  // Without a projection the complaint is private or hidden, and its progress is not for supporters.
-  const projection = await firestore
-    .doc(`publicComplaints/${complaintId}`)
-    .get();
-  if (!projection.exists) {
+  const complaint = parseOptionalDocument(
+    complaintSchema,
+    await getComplaintReference(context, complaintId).get(),
+  );
+  if (!complaint || !isDisclosable(update, complaint)) {
     return;
   }
+  const notification: NewNotification = {
+    kind: `supported_complaint_${update}`,
+    targetId: complaintId,
+    parameters: { refNo: complaint.refNo },
+  };
 
   async function notifySupporter(userId: string): Promise<void> {
     const id = deriveDocumentId(complaintId, eventId, userId);
@@ -30,12 +80,7 @@ export async function notifyComplaintSupporters(
     ]);
     if (!existingNotification.exists) {
       const batch = firestore.batch();
-      addNotification(context, batch, supporter, {
-        id,
-        kind: 'supported_complaint_resolved',
-        targetId: complaintId,
-        parameters: { refNo: projection.get('refNo') },
-      });
+      addNotification(context, batch, supporter, { ...notification, id });
       await batch.commit();
     }
   }

@@ -69,6 +69,8 @@ export async function setComplaintSupport(
         transaction.create(supportReference, {
           complaintId,
           userId: caller.id,
+          refNo: complaint.refNo,
+          categoryId: complaint.categoryId,
           createdAt: now,
         });
       } else {

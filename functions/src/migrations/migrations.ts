@@ -1,6 +1,7 @@
 import { addAuditTargetNames } from './addAuditTargetNames';
 import { addComplaintWorkflowFields } from './addComplaintWorkflowFields';
 import { addStaffNames } from './addStaffNames';
+import { copyPublicFieldsToSupports } from './copyPublicFieldsToSupports';
 import { copyResolutionsToEvents } from './copyResolutionsToEvents';
 import { createPublicPosts } from './createPublicPosts';
 import type { Migration } from './migration';
@@ -22,4 +23,5 @@ export const MIGRATIONS: Migration[] = [
   removeUnrepliedOwnerNames,
   addComplaintWorkflowFields,
   addStaffNames,
+  copyPublicFieldsToSupports,
 ];

@@ -7,6 +7,7 @@ import type {
 import { RefusalError } from '../../../domain/refusal';
 import { isModerationChange } from '../../../domain/moderation/moderationState';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { buildUnpublishingEvent } from '../complaints/buildUnpublishingEvent';
 import { changeComplaint } from '../complaints/changeComplaint';
 import { readComplaint } from '../complaints/complaintAccess';
 import type { CallerContext } from '../runtime/context';
@@ -27,6 +28,7 @@ export async function setComplaintHidden(
     await changeComplaint(context, transaction, complaint, {
       author: context.caller,
       fields: { hidden, moderationReason: hidden ? moderationReason : null },
+      event: hidden ? buildUnpublishingEvent(complaint) : undefined,
       ownerNotificationKind: hidden ? 'complaint_hidden' : undefined,
     });
     addAuditEntry(context, transaction, {

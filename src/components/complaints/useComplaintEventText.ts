@@ -21,6 +21,12 @@ export function useComplaintEventText(): ComplaintEventText {
     if (kind === 'unknown') {
       return t('complaints.unknownEvent');
     }
+    if (kind === 'escalation') {
+      return t('following.escalation.eventTitle');
+    }
+    if (kind === 'unpublished') {
+      return t('following.unpublishedEventTitle');
+    }
     if (kind === 'transfer') {
       return t('complaints.transferredTo', {
         department: getDepartmentNameAt(toDepartmentId, createdAt),

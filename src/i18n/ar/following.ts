@@ -6,6 +6,7 @@ export const following: ArabicTranslation<typeof english> = {
   latestReply: 'آخر رد من الجهة المختصة',
   unreadMark: 'تحديث جديد',
   overdueMark: 'متأخرة',
+  unpublishedEventTitle: 'أُزيلت من القائمة العامة',
   escalation: {
     offer: 'تأخرت معالجة هذه الشكوى، ويمكنك طلب تدخل المشرف.',
     action: 'التصعيد إلى المشرف',
@@ -36,5 +37,10 @@ export const following: ArabicTranslation<typeof english> = {
       'الشكاوى التي كانت في {{date}} متأخرة دون إسناد، أو متأخرة أكثر من 3 أيام عمل.',
     transferred: 'لم تعد هذه الشكوى لدى جهتك.',
     unavailable: 'لم تُحمّل هذه الشكوى.',
+  },
+  refusals: {
+    'complaint-not-overdue': 'هذه الشكوى غير متأخرة، فلا يمكن تصعيدها.',
+    'complaint-already-escalated':
+      'سبق تصعيد هذه الشكوى. يمكن إرسال أي إضافة في رد.',
   },
 };

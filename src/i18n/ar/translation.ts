@@ -88,6 +88,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
     ...duplicates.refusals,
     ...editConflict.refusals,
     ...fieldWork.refusals,
+    ...following.refusals,
     ...lostFound.refusals,
     ...moderation.refusals,
     ...officer.refusals,

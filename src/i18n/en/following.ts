@@ -3,6 +3,7 @@ export const following = {
   latestReply: 'Latest reply from the department',
   unreadMark: 'New update',
   overdueMark: 'Overdue',
+  unpublishedEventTitle: 'Removed from the public list',
   escalation: {
     offer: 'This complaint is late. You can ask a supervisor to look into it.',
     action: 'Escalate to a supervisor',
@@ -34,5 +35,11 @@ export const following = {
       'Overdue on {{date}}, and unassigned or more than 3 working days late.',
     transferred: 'This complaint is no longer with your department.',
     unavailable: 'This complaint has not loaded.',
+  },
+  refusals: {
+    'complaint-not-overdue':
+      'This complaint is not overdue, so it cannot be escalated.',
+    'complaint-already-escalated':
+      'You have already escalated this complaint. Send anything more as a reply.',
   },
 };

@@ -87,6 +87,7 @@ export const englishTranslation = {
     ...duplicates.refusals,
     ...editConflict.refusals,
     ...fieldWork.refusals,
+    ...following.refusals,
     ...lostFound.refusals,
     ...moderation.refusals,
     ...officer.refusals,

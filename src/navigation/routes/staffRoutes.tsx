@@ -1,6 +1,7 @@
 import PersonalItemsScreen from '../../screens/account/PersonalItemsScreen';
 import AnnouncementFormScreen from '../../screens/announcements/AnnouncementFormScreen';
 import ComplaintExportScreen from '../../screens/officer/ComplaintExportScreen';
+import OverdueSummaryScreen from '../../screens/officer/overdue/OverdueSummaryScreen';
 import ReplyTemplateListScreen from '../../screens/officer/templates/ReplyTemplateListScreen';
 import StaffComplaintScreen from '../../screens/officer/detail/StaffComplaintScreen';
 import { AppStack, getRouteId } from '../AppStack';
@@ -12,6 +13,11 @@ export const STAFF_ROUTES = (
       component={AnnouncementFormScreen}
     />
     <AppStack.Screen name="ComplaintExport" component={ComplaintExportScreen} />
+    <AppStack.Screen
+      name="OverdueSummary"
+      component={OverdueSummaryScreen}
+      getId={getRouteId}
+    />
     <AppStack.Screen name="PersonalItems" component={PersonalItemsScreen} />
     <AppStack.Screen
       name="StaffComplaint"

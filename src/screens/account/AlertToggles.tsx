@@ -6,9 +6,15 @@ import { useBookedAppointments } from '../../hooks/useUpcomingAppointments';
 import AlertToggle from './AlertToggle';
 
 const TOPICS_BY_ROLE: Record<Role, NotificationTopic[]> = {
-  citizen: ['complaints', 'appointments', 'lostFound', 'supportTickets'],
+  citizen: [
+    'complaints',
+    'outcomeSms',
+    'appointments',
+    'lostFound',
+    'supportTickets',
+  ],
   officer: ['complaints', 'supportTickets'],
-  admin: ['supportTickets'],
+  admin: ['complaints', 'supportTickets'],
 };
 
 export default function AlertToggles(): ReactNode {

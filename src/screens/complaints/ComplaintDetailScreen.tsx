@@ -27,6 +27,7 @@ import {
   createComplaintSource,
 } from '../../services/complaintService';
 import { spacing } from '../../theme/metrics';
+import Escalation from './Escalation';
 import LatestDepartmentMessage from './LatestDepartmentMessage';
 import OwnComplaintHeading from './OwnComplaintHeading';
 import OwnerActions from './OwnerActions';
@@ -90,6 +91,7 @@ export default function ComplaintDetailScreen({
               resolution={complaint}
               attachments={complaint.attachments}
             />
+            <Escalation complaint={complaint} />
             <OwnerActions complaint={complaint} />
             <ComplaintEvidence
               location={complaint}

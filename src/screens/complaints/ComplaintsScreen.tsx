@@ -8,7 +8,7 @@ import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { CitizenTabParams } from '../../navigation/AppRouteParams';
 import PublicComplaints from '../publicComplaints/PublicComplaints';
-import OwnComplaintList from './OwnComplaintList';
+import FollowedComplaints from './FollowedComplaints';
 
 const SECTIONS = ['own', 'public'] as const;
 
@@ -51,7 +51,7 @@ export default function ComplaintsScreen({
       {section === 'public' && <PublicComplaints isMapVisible={isMapVisible} />}
       {section === 'own' &&
         (user ? (
-          <OwnComplaintList />
+          <FollowedComplaints />
         ) : (
           <GuestState message={t('complaints.guestMessage')} />
         ))}

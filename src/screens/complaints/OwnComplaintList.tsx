@@ -1,11 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import {
-  COMPLAINT_STATUSES,
-  type ComplaintStatus,
-} from '../../../domain/complaints/complaintStatus';
-import ChoiceChips from '../../components/ChoiceChips';
-import FilterBar from '../../components/FilterBar';
-import FloatingAddButton from '../../components/FloatingAddButton';
+import type { ReactNode } from 'react';
+import type { ComplaintStatus } from '../../../domain/complaints/complaintStatus';
 import ListHeader from '../../components/list/ListHeader';
 import PagedList from '../../components/list/PagedList';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -18,66 +12,59 @@ import DraftCard from './DraftCard';
 import OwnComplaintCard from './OwnComplaintCard';
 import { useUnsubmittedDrafts } from './useUnsubmittedDrafts';
 
-export default function OwnComplaintList(): ReactNode {
+interface OwnComplaintListProps {
+  status: ComplaintStatus | null;
+  onClearFilter(): void;
+}
+
+export default function OwnComplaintList({
+  status,
+  onClearFilter,
+}: OwnComplaintListProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const user = useSignedInUser();
-  const [status, setStatus] = useState<ComplaintStatus | null>(null);
   const list = usePagedList(
     createOwnComplaintListSource(firebase, user.id, status),
   );
   const drafts = useUnsubmittedDrafts(list.value?.items);
-  const newComplaintAction = {
-    label: t('complaints.newComplaint'),
-    onPress: useStartComplaint(),
-  };
-  const statusOptions = COMPLAINT_STATUSES.map(value => ({
-    value,
-    label: t(`complaints.status.${value}`),
-  }));
+  const startComplaint = useStartComplaint();
 
   return (
-    <>
-      <FilterBar>
-        <ChoiceChips
-          options={[{ value: null, label: t('common.all') }, ...statusOptions]}
-          value={status}
-          onChange={setStatus}
-        />
-      </FilterBar>
-      <PagedList
-        list={list}
-        ItemComponent={OwnComplaintCard}
-        header={
-          status === null &&
-          drafts.length > 0 && (
-            <ListHeader>
-              {drafts.map(draft => (
-                <DraftCard key={draft.id} draft={draft} />
-              ))}
-            </ListHeader>
-          )
-        }
-        emptyState={
-          status === null
-            ? {
-                icon: 'chatbox-ellipses-outline',
-                title: t('complaints.emptyTitle'),
-                message: t('complaints.emptyMessage'),
-                action: newComplaintAction,
-              }
-            : {
-                icon: 'funnel-outline',
-                title: t('common.noMatches'),
-                message: t('common.changeFilters'),
-                action: {
-                  label: t('common.clearFilters'),
-                  onPress: () => setStatus(null),
-                },
-              }
-        }
-      />
-      <FloatingAddButton {...newComplaintAction} />
-    </>
+    <PagedList
+      list={list}
+      ItemComponent={OwnComplaintCard}
+      header={
+        status === null &&
+        drafts.length > 0 && (
+          <ListHeader>
+            {drafts.map(draft => (
+              <DraftCard key={draft.id} draft={draft} />
+            ))}
+          </ListHeader>
+        )
+      }
+      emptyState={
+        status === null
+          ? {
+              icon: 'chatbox-ellipses-outline',
+              title: t('complaints.emptyTitle'),
+              message: t('complaints.emptyMessage'),
+              action: {
+                label: t('complaints.newComplaint'),
+                onPress: startComplaint,
+              },
+            }
+          : {
+              icon: 'funnel-outline',
+              title: t('common.noMatches'),
+              message: t('common.changeFilters'),
+              action: {
+                label: t('common.clearFilters'),
+                onPress: onClearFilter,
+              },
+            }
+      }
+    />
   );
 }

@@ -31,6 +31,7 @@ const ROLES_BY_CALLABLE = {
   submitComplaint: ['citizen'],
   makeComplaintPrivate: SIGNED_IN,
   setComplaintSupport: ['citizen'],
+  escalateComplaint: ['citizen'],
   bookAppointment: ['citizen'],
   cancelAppointment: SIGNED_IN,
   rescheduleAppointment: ['citizen'],

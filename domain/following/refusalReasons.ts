@@ -1,0 +1,4 @@
+export const FOLLOWING_REFUSAL_REASONS = [
+  'complaint-not-overdue',
+  'complaint-already-escalated',
+] as const;

@@ -1,0 +1,31 @@
+import { createContext, useContext } from 'react';
+import {
+  createUnreadTargetSource,
+  MAX_UNREAD_BADGE_COUNT,
+  type UnreadNotification,
+} from '../services/notificationService';
+import { useDependencies } from '../platform/DependenciesContext';
+import { useRemoteValue } from './useRemoteValue';
+import { useSignedInUser } from './useSession';
+
+/** The value of `createUnreadNotificationsSource`, which a list provides once for all its cards. */
+export const UnreadNotificationsContext = createContext<
+  UnreadNotification[] | undefined
+>(undefined);
+
+/** Costs a read only when there are more unread notifications than the badge's query returns. */
+export function useHasUnreadNotification(targetId: string): boolean {
+  const { firebase } = useDependencies();
+  const user = useSignedInUser();
+  const unreadNotifications = useContext(UnreadNotificationsContext) ?? [];
+  const isListed = unreadNotifications.some(
+    notification => notification.targetId === targetId,
+  );
+  const isTruncated = unreadNotifications.length > MAX_UNREAD_BADGE_COUNT;
+  const targetNotifications = useRemoteValue(
+    isTruncated && !isListed
+      ? createUnreadTargetSource(firebase, user.id, targetId)
+      : null,
+  ).value;
+  return isListed || targetNotifications?.length === 1;
+}

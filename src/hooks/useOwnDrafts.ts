@@ -12,7 +12,12 @@ export function useOwnDrafts(): ComplaintDraft[] {
   return useStore(
     useStores().draftStore,
     useShallow(({ drafts }) =>
-      drafts.filter(draft => draft.userId === userId && hasDraftContent(draft)),
+      drafts.filter(
+        draft =>
+          draft.userId === userId &&
+          draft.retainedAt === null &&
+          hasDraftContent(draft),
+      ),
     ),
   );
 }

@@ -12,6 +12,7 @@ import {
   OPEN_COMPLAINT_STATUSES,
   type ComplaintStatus,
 } from '../../domain/complaints/complaintStatus';
+import { complaintSupportSchema } from '../../domain/complaints/complaintSupport';
 import { setComplaintSupportContract } from '../../domain/complaints/contracts';
 import {
   publicComplaintSchema,
@@ -41,6 +42,11 @@ export const MAX_OWN_COMPLAINT_COUNT = 20;
 const MAX_IN_VALUE_COUNT = 30;
 
 const documentIdOnlySchema = z.object({ id: z.string() });
+// Version 0.1.0 cached only the id, so any other field needs a default.
+const ownComplaintSupportSchema = complaintSupportSchema.pick({
+  id: true,
+  categoryId: true,
+});
 const ownComplaintSchema = publicComplaintSchema.pick({
   id: true,
   createdAt: true,
@@ -120,10 +126,10 @@ export function createComplaintSupportSource(
   { firestore }: FirebaseClients,
   userId: string,
   complaintId: string,
-): ValueSource<ListItem[]> {
+): ValueSource<z.infer<typeof ownComplaintSupportSchema>[]> {
   return createQuerySource(
     `complaintSupports/${complaintId}`,
-    documentIdOnlySchema,
+    ownComplaintSupportSchema,
     query(
       collection(firestore, 'complaintSupports'),
       ...getEqualityConstraints({ userId, complaintId }),

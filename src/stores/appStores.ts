@@ -10,6 +10,7 @@ import {
 } from '../services/media/mediaUriResolver';
 import { fetchIsAppOutdated } from '../services/updatePolicyService';
 import { createCacheStore, type CacheStore } from './cacheStore';
+import { discardExpiredDrafts } from './drafts/discardExpiredDrafts';
 import {
   createDraftFileManager,
   type DraftFileManager,
@@ -152,5 +153,8 @@ export async function restoreAppStores(stores: AppStores): Promise<void> {
     stores.resolutionDraftStore.getState().restoreDrafts(),
     stores.photoCache.restorePhotos().catch(stores.reportError),
   ]);
+  discardExpiredDrafts(stores.draftStore, stores.draftFileManager).catch(
+    stores.reportError,
+  );
   await stores.i18n.changeLanguage(stores.preferencesStore.getState().language);
 }

@@ -72,5 +72,5 @@ export const wizard = {
   duplicatesHeading: 'Already reported nearby',
   supportInstead: 'Support this instead',
   supportInsteadMessage:
-    "Your support moves it up the department's queue, and you will be told when it is resolved. Your own draft will be deleted.",
+    "Your support moves it up the department's queue, and you will be told the outcome. In case you need your draft again, it is kept for 90 days or until you sign out.",
 };

@@ -16,6 +16,7 @@ import {
 } from '../../services/publicComplaintService';
 import { ComplaintSupportQuotaContext } from './ComplaintSupportQuotaProvider';
 import { useIsOwnComplaint } from './useIsOwnComplaint';
+import { useSupporterDraft } from './useSupporterDraft';
 
 interface ComplaintSupportToggleProps {
   complaint: PublicComplaint;
@@ -40,12 +41,16 @@ export default function ComplaintSupportToggle({
   const quotaText = useContext(ComplaintSupportQuotaContext);
   // Removing support does not count against the quota.
   const isOverQuota = canToggle && !hasComplaintSupport && quotaText !== null;
-  const toggleComplaintSupportAction = useServerAction(() =>
-    setComplaintSupport(firebase, {
+  const { restoreDraft } = useSupporterDraft(complaint.id);
+  const toggleComplaintSupportAction = useServerAction(async () => {
+    await setComplaintSupport(firebase, {
       complaintId: complaint.id,
       hasComplaintSupport: !hasComplaintSupport,
-    }),
-  );
+    });
+    if (hasComplaintSupport) {
+      restoreDraft();
+    }
+  });
 
   return (
     <Column gap="xs">

@@ -9,12 +9,17 @@ import ReportButton from '../../components/moderation/ReportButton';
 import SectionHeading from '../../components/SectionHeading';
 import Timeline from '../../components/Timeline';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
-import { createPublicComplaintSource } from '../../services/publicComplaintService';
+import {
+  createComplaintSupportSource,
+  createPublicComplaintSource,
+} from '../../services/publicComplaintService';
 import ComplaintSupportQuotaProvider from './ComplaintSupportQuotaProvider';
 import ComplaintSupportToggle from './ComplaintSupportToggle';
+import FileOwnComplaintOffer from './FileOwnComplaintOffer';
 import { useCacheRevalidation } from './useCacheRevalidation';
 
 export default function PublicComplaintScreen({
@@ -22,11 +27,26 @@ export default function PublicComplaintScreen({
 }: AppScreenProps<'PublicComplaint'>): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
+  const user = useOptionalUser();
   const { complaintId } = route.params;
   const remoteComplaint = useRemoteValue(
     createPublicComplaintSource(firebase, complaintId),
   );
   const isRemoved = remoteComplaint.value === null;
+  const isRejected = remoteComplaint.value?.status === 'rejected';
+  const [complaintSupport] =
+    useRemoteValue(
+      user && (isRemoved || isRejected)
+        ? createComplaintSupportSource(firebase, user.id, complaintId)
+        : null,
+    ).value ?? [];
+  const offer = complaintSupport && (
+    <FileOwnComplaintOffer
+      complaintId={complaintId}
+      categoryId={complaintSupport.categoryId}
+      cause={isRemoved ? 'unpublished' : 'rejected'}
+    />
+  );
   const revalidateCache = useCacheRevalidation();
   useEffect(() => {
     if (isRemoved) {
@@ -50,28 +70,36 @@ export default function PublicComplaintScreen({
         )
       }
     >
-      <RemoteContent remoteValue={remoteComplaint}>
-        {complaint => (
-          <ScrollContent>
-            <ComplaintSummary complaint={complaint} />
-            <ProofOfFix resolution={complaint} attachments={complaint.photos} />
-            <ComplaintEvidence
-              location={complaint}
-              attachments={complaint.photos}
-            />
-            <SectionHeading title={t('publicComplaints.statusHistory')} />
-            <Timeline
-              entries={complaint.statusHistory.map(
-                ({ status, changedAt }, index) => ({
-                  id: String(index),
-                  title: t(`complaints.status.${status}`),
-                  createdAt: changedAt,
-                }),
-              )}
-            />
-          </ScrollContent>
-        )}
-      </RemoteContent>
+      {isRemoved && offer ? (
+        offer
+      ) : (
+        <RemoteContent remoteValue={remoteComplaint}>
+          {complaint => (
+            <ScrollContent>
+              <ComplaintSummary complaint={complaint} />
+              {offer}
+              <ProofOfFix
+                resolution={complaint}
+                attachments={complaint.photos}
+              />
+              <ComplaintEvidence
+                location={complaint}
+                attachments={complaint.photos}
+              />
+              <SectionHeading title={t('publicComplaints.statusHistory')} />
+              <Timeline
+                entries={complaint.statusHistory.map(
+                  ({ status, changedAt }, index) => ({
+                    id: String(index),
+                    title: t(`complaints.status.${status}`),
+                    createdAt: changedAt,
+                  }),
+                )}
+              />
+            </ScrollContent>
+          )}
+        </RemoteContent>
+      )}
     </ScreenLayout>
   );
 }

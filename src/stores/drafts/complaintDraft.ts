@@ -70,6 +70,10 @@ export const complaintDraftSchema = z.object({
   sourceComplaintId: z.string().nullable().default(null),
   /** That complaint's attachments, which need no new upload. */
   storedAttachments: z.array(attachmentSchema).default([]),
+  /** The public complaint that the user supported, and that this draft can replace. */
+  supportedComplaintId: z.string().nullable().default(null),
+  /** Set from "Support this instead" until the user returns to the draft. No list shows it meanwhile. */
+  retainedAt: dateTimeSchema.nullable().default(null),
   /** Set while the camera is open, and after an interruption until the user continues. */
   capture: captureSchema.nullable().default(null),
   isPublic: z.boolean().default(false),

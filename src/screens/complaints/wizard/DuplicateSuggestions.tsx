@@ -17,9 +17,9 @@ import {
   createOwnPublicComplaintsSource,
   setComplaintSupport,
 } from '../../../services/publicComplaintService';
-import { useStores } from '../../../stores/StoresContext';
 import { colors } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
+import { getServerTime } from '../../../utils/serverClock';
 import SimilarComplaintRow from './SimilarComplaintRow';
 import type { WizardStepProps } from './useWizard';
 
@@ -27,12 +27,11 @@ const MAX_SUGGESTION_COUNT = 3;
 
 /** Renders nothing while loading, offline or failed, so it never blocks the wizard. */
 export default function DuplicateSuggestions({
-  wizard: { draft },
+  wizard: { draft, changeDraft },
 }: WizardStepProps): ReactNode {
   const { t } = useLocale();
   const replaceScreen = useReplaceScreen();
   const { firebase } = useDependencies();
-  const { draftFileManager } = useStores();
   const [isExpanded, setIsExpanded] = useState(false);
   const { location, categoryId } = draft;
   const duplicates =
@@ -57,7 +56,10 @@ export default function DuplicateSuggestions({
       hasComplaintSupport: true,
     });
     replaceScreen('PublicComplaint', { complaintId });
-    await draftFileManager.discardDraft(draft.id);
+    changeDraft({
+      supportedComplaintId: complaintId,
+      retainedAt: getServerTime(),
+    });
   }
 
   function renderAction(complaintId: string, title: string): ReactNode {

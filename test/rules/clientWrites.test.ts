@@ -26,6 +26,8 @@ describe('a profile', () => {
     [{ notificationPreferences: { news: true } }, DENIED],
     [{ notificationPreferences: null }, DENIED],
     [{ role: 'admin' }, DENIED],
+    [{ isSupervisor: true }, DENIED],
+    [{ districtIds: ['seeb'] }, DENIED],
     [{ role: 'officer', displayName: 'Salim' }, DENIED],
     [{ departmentId: 'roads' }, DENIED],
     [{ suspended: true }, DENIED],

@@ -4,6 +4,7 @@ import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { propagateTransfer } from '../duplicates/propagation';
 import type { CallerContext } from '../runtime/context';
+import { buildUrgencyFields } from '../urgency/buildUrgencyFields';
 import { changeComplaint } from './changeComplaint';
 import { getChangeEventReference, requireUneditedReplay } from './changeReplay';
 import {
@@ -13,7 +14,7 @@ import {
 } from './complaintAccess';
 import { requireActiveCategory } from './requireActiveCategory';
 
-/** The due date stays, so that passing a complaint on cannot postpone the date that its owner was given. */
+/** A transfer cannot postpone the date that the owner was given. Only an urgent category changes it. */
 export async function transferComplaint(
   context: CallerContext,
   input: CallableInput<typeof transferComplaintContract>,
@@ -49,11 +50,19 @@ export async function transferComplaint(
         { field: 'departmentId' },
       );
     }
-    requireActiveCategory(departmentSnapshot, categorySnapshot);
+    const category = requireActiveCategory(
+      departmentSnapshot,
+      categorySnapshot,
+    );
+    const urgencyFields = await buildUrgencyFields(
+      context,
+      { ...complaint, departmentId, categoryId },
+      complaint.isUrgent || category.isUrgent,
+    );
 
     await changeComplaint(context, transaction, complaint, {
       author: caller,
-      fields: { departmentId, categoryId },
+      fields: { departmentId, categoryId, ...urgencyFields },
       event: { id: eventSnapshot.id, kind: 'transfer', text },
       ownerNotificationKind: 'complaint_transferred',
       officerNotificationKind: 'complaint_assigned',

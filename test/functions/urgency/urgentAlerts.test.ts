@@ -1,0 +1,178 @@
+import { addMinutes } from 'date-fns';
+import {
+  DEMO_DISTRICT_PINS,
+  seedDistricts,
+} from '../../../dev/seed/seedDistricts';
+import { queueUrgentSms } from '../../../functions/src/urgency/queueUrgentSms';
+import { seedOfficer } from '../../fixtures/assignments';
+import {
+  changeStatusAs,
+  seedComplaint,
+  seedComplaintWithStatus,
+} from '../../fixtures/complaints';
+import { listRecipientIds } from '../../fixtures/notificationRecipients';
+import { setUpTestServer } from '../../fixtures/testServer';
+
+const server = setUpTestServer();
+
+const FLOOD = { categoryId: 'roads-flooding', ...DEMO_DISTRICT_PINS.seeb };
+const BURST_PIPE = { departmentId: 'water', categoryId: 'water-burst' };
+
+function listAlertedIds() {
+  return listRecipientIds(server, 'complaint_urgent');
+}
+
+/** Delivers the trigger of every notification about `complaintIds`, concurrently. */
+async function runSmsTriggers(complaintIds, now = new Date()) {
+  const notifications = await server.readCollection('notifications');
+  await Promise.all(
+    notifications
+      .filter(({ targetId }) => complaintIds.includes(targetId))
+      .map(notification =>
+        queueUrgentSms(server.createContext(null, { now }), notification),
+      ),
+  );
+}
+
+function deleteNotifications() {
+  return server.firestore.recursiveDelete(
+    server.firestore.collection('notifications'),
+  );
+}
+
+test.each([
+  [['seeb'], ['muttrah'], ['officer-roads']],
+  [[], ['muttrah'], ['officer-roads']],
+  [['seeb'], ['deleted'], ['officer-1', 'officer-roads']],
+  [['amerat'], ['muttrah'], ['officer-1', 'officer-roads']],
+])(
+  'with officers for %j and %j, an urgent complaint in seeb alerts %j and the supervisor',
+  async (firstIds, secondIds, expected) => {
+    await seedDistricts(server);
+    await server.firestore
+      .doc('users/officer-roads')
+      .update({ districtIds: firstIds });
+    await seedOfficer(server, 1, { districtIds: secondIds });
+
+    await seedComplaint(server, FLOOD);
+
+    expect(await listAlertedIds()).toEqual([...expected, 'supervisor-roads']);
+  },
+);
+
+test('an ordinary complaint alerts nobody', async () => {
+  await seedComplaint(server);
+
+  expect(await listAlertedIds()).toEqual([]);
+});
+
+test('setting urgency alerts the colleagues of its author', async () => {
+  const { complaintId } = await seedComplaint(server);
+
+  await server.callFunction('officer-roads', 'updateComplaintDetails', {
+    complaintId,
+    isUrgent: true,
+  });
+
+  expect(await listAlertedIds()).toEqual(['supervisor-roads']);
+});
+
+test("an urgent complaint's transfer sends each new recipient one notification", async () => {
+  const { complaintId } = await seedComplaint(server, FLOOD);
+  await deleteNotifications();
+
+  await server.callFunction('officer-roads', 'transferComplaint', {
+    ...BURST_PIPE,
+    complaintId,
+    text: 'A pipe caused it.',
+  });
+
+  expect(await listAlertedIds()).toEqual(['admin', 'officer-water']);
+  expect(await listRecipientIds(server, 'complaint_assigned')).toEqual([]);
+});
+
+test('a transfer to an urgent category alerts the new department', async () => {
+  const { complaintId } = await seedComplaint(server);
+
+  await server.callFunction('officer-roads', 'transferComplaint', {
+    ...BURST_PIPE,
+    complaintId,
+    text: 'A pipe caused it.',
+  });
+
+  expect(await listAlertedIds()).toEqual(['admin', 'officer-water']);
+});
+
+test('reopening an urgent complaint alerts again', async () => {
+  const { complaintId } = await seedComplaintWithStatus(
+    server,
+    'resolved',
+    FLOOD,
+  );
+  await deleteNotifications();
+
+  await changeStatusAs(server, 'citizen-a', {
+    complaintId,
+    fromStatus: 'resolved',
+    toStatus: 'in_progress',
+    text: 'It is flooded again.',
+  });
+
+  expect(await listAlertedIds()).toEqual(['officer-roads', 'supervisor-roads']);
+});
+
+test.each([
+  ['supervisor-roads', FLOOD],
+  ['admin', BURST_PIPE],
+])(
+  'the only SMS goes to %s, with the reference and no title',
+  async (userId, fields) => {
+    await server.firestore.doc(`users/${userId}`).update({ language: 'en' });
+    const { complaintId, refNo } = await seedComplaint(server, fields);
+
+    await runSmsTriggers([complaintId]);
+
+    expect(await server.readCollection('queuedSms')).toMatchObject([
+      { userId, text: `Jiwar: ${refNo} is urgent and needs action now.` },
+    ]);
+  },
+);
+
+test.each([
+  [29, 1],
+  [30, 2],
+])(
+  'a second urgent complaint after %i minutes makes %i SMS',
+  async (minuteCount, expectedCount) => {
+    const now = new Date();
+    const first = await seedComplaint(server, FLOOD);
+    const second = await seedComplaint(server, FLOOD);
+    await runSmsTriggers([first.complaintId], now);
+
+    await runSmsTriggers([second.complaintId], addMinutes(now, minuteCount));
+
+    expect(await server.readCollection('queuedSms')).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
+test('20 concurrent urgent complaints make one SMS', async () => {
+  const citizens = await server.seedCitizens(20);
+  const submissions = await Promise.all(
+    citizens.map(owner => seedComplaint(server, { ...FLOOD, owner })),
+  );
+
+  await runSmsTriggers(submissions.map(({ complaintId }) => complaintId));
+
+  expect(await server.readCollection('queuedSms')).toHaveLength(1);
+});
+
+test('a trigger that is delivered again an hour later makes no second SMS', async () => {
+  const { complaintId } = await seedComplaint(server, FLOOD);
+  await runSmsTriggers([complaintId]);
+
+  await runSmsTriggers([complaintId], addMinutes(new Date(), 60));
+
+  expect(await server.readCollection('queuedSms')).toHaveLength(1);
+});

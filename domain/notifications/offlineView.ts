@@ -25,7 +25,7 @@ export const offlineViewSchema = notificationTargetSchema.extend({
 export type OfflineView = z.infer<typeof offlineViewSchema>;
 
 /** A cached copy can be older than a notification that preceded the view. */
-function isChangeShown(
+export function isChangeShown(
   { viewedAtMs, document, newestMessageAtMs }: OfflineView,
   { kind, createdAt }: InboxNotification,
 ): boolean {
@@ -56,25 +56,4 @@ function isChangeShown(
         document.updatedAt !== undefined && createdAt <= document.updatedAt
       );
   }
-}
-
-/**
- * Selects from the unread `notifications` of the view's target. A follow-up message adds no
- * notification while one is unread, so the newest one stays unread for a follow-up that was not shown.
- */
-export function selectSeenNotifications(
-  view: OfflineView,
-  notifications: InboxNotification[],
-  newestMessageAtMs: number,
-): InboxNotification[] {
-  const notifiedAtMs = Math.max(
-    ...notifications.map(({ createdAt }) => createdAt.getTime()),
-  );
-  const hasUnseenFollowUp =
-    newestMessageAtMs > Math.max(view.newestMessageAtMs, notifiedAtMs);
-  return notifications.filter(
-    notification =>
-      isChangeShown(view, notification) &&
-      (!hasUnseenFollowUp || notification.createdAt.getTime() < notifiedAtMs),
-  );
 }

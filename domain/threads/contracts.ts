@@ -23,7 +23,11 @@ export const markThreadReadContract = {
   name: 'markThreadRead',
   allowedRoles: ROLES,
   isAllowedWhenSuspended: true,
-  inputSchema: z.object({ threadId: documentIdSchema }),
+  inputSchema: z.object({
+    threadId: documentIdSchema,
+    /** The time of the newest message that was shown. A later one keeps the thread unread. */
+    seenUntilMs: z.number().optional(),
+  }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 

@@ -1,9 +1,6 @@
-import { limit, query } from 'firebase/firestore';
-import * as z from 'zod';
-import { dateTimeSchema } from '../../domain/dateTime';
 import type { NotificationTarget } from '../../domain/notifications/notification';
 import {
-  selectSeenNotifications,
+  isChangeShown,
   type OfflineView,
 } from '../../domain/notifications/offlineView';
 import type { FirebaseClients } from '../platform/AppDependencies';
@@ -13,11 +10,8 @@ import {
   markNotificationRead,
 } from './notificationService';
 import type { ParseErrorHandler } from './parseError';
-import { fetchItems } from './sources/fetchQuery';
 import type { ListItem, ListSource } from './sources/listSource';
 import { createMessageListSource, markThreadRead } from './threadService';
-
-export const datedItemSchema = z.object({ createdAt: dateTimeSchema });
 
 /** A ticket and its thread have the same id. */
 function hasThread({ targetType }: NotificationTarget): boolean {
@@ -44,23 +38,21 @@ export async function markOfflineViewRead(
   view: OfflineView,
   onParseError: ParseErrorHandler,
 ): Promise<void> {
-  const messageSource = findMessageSource(firebase, view);
-  const [notifications, messages] = await Promise.all([
-    fetchUnreadNotifications(firebase, userId, view, onParseError),
-    messageSource &&
-      fetchItems(
-        query(messageSource.firstCursor.pageQuery, limit(1)),
-        datedItemSchema,
-        onParseError,
-      ),
-  ]);
-  const newestMessageAtMs = messages?.[0]?.createdAt.getTime() ?? 0;
-  await Promise.all(
-    selectSeenNotifications(view, notifications, newestMessageAtMs).map(
-      ({ id }) => markNotificationRead(firebase, id),
-    ),
+  const notifications = await fetchUnreadNotifications(
+    firebase,
+    userId,
+    view,
+    onParseError,
   );
-  if (hasThread(view) && newestMessageAtMs <= view.newestMessageAtMs) {
-    await markThreadRead(firebase, { threadId: view.targetId });
+  await Promise.all(
+    notifications
+      .filter(notification => isChangeShown(view, notification))
+      .map(({ id }) => markNotificationRead(firebase, id)),
+  );
+  if (hasThread(view)) {
+    await markThreadRead(firebase, {
+      threadId: view.targetId,
+      seenUntilMs: view.newestMessageAtMs,
+    });
   }
 }

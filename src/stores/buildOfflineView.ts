@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import type {
   NotificationTarget,
   NotificationTargetType,
@@ -8,14 +7,12 @@ import {
   type OfflineView,
 } from '../../domain/notifications/offlineView';
 import type { FirebaseClients } from '../platform/AppDependencies';
-import {
-  datedItemSchema,
-  findMessageSource,
-} from '../services/offlineViewService';
+import { findMessageSource } from '../services/offlineViewService';
 import type { ParseErrorHandler } from '../services/parseError';
 import { findNewestCopy } from '../services/sources/documentCopies';
 import { getServerTime } from '../utils/serverClock';
 import type { CacheStore } from './cacheStore';
+import { getNewestCachedItemMs } from './historyPrefetch';
 
 const COLLECTION_ID_BY_TARGET_TYPE: Partial<
   Record<NotificationTargetType, string>
@@ -27,8 +24,6 @@ const COLLECTION_ID_BY_TARGET_TYPE: Partial<
   supportTicket: 'supportTickets',
 };
 
-const datedListSchema = z.object({ items: z.array(datedItemSchema) });
-
 /** Describes the cached data that the screen of `target` shows. */
 export function buildOfflineView(
   firebase: FirebaseClients,
@@ -37,19 +32,23 @@ export function buildOfflineView(
   target: NotificationTarget,
   onParseError: ParseErrorHandler,
 ): OfflineView {
-  const { listValues, readValue } = cacheStore.getState();
+  const { listValues } = cacheStore.getState();
   const collectionId = COLLECTION_ID_BY_TARGET_TYPE[target.targetType];
   const copy =
     collectionId &&
     findNewestCopy(listValues(userId, collectionId), target.targetId);
   const messageSource = findMessageSource(firebase, target);
-  const messages =
-    messageSource &&
-    readValue(userId, messageSource.cacheKey, datedListSchema, onParseError);
   return {
     ...target,
     viewedAtMs: getServerTime().getTime(),
     document: viewedDocumentSchema.safeParse(copy).data ?? {},
-    newestMessageAtMs: messages?.items[0]?.createdAt.getTime() ?? 0,
+    newestMessageAtMs: messageSource
+      ? getNewestCachedItemMs(
+          cacheStore,
+          userId,
+          messageSource.cacheKey,
+          onParseError,
+        )
+      : 0,
   };
 }

@@ -3,6 +3,7 @@ import { dateTimeSchema } from '../../domain/dateTime';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import type { Unsubscribe } from '../platform/device';
 import { createComplaintEventListSource } from '../services/complaintService';
+import type { ParseErrorHandler } from '../services/parseError';
 import { selectFirstPage } from '../services/sources/cachedLists';
 import { listCopies } from '../services/sources/documentCopies';
 import { fetchItems } from '../services/sources/fetchQuery';
@@ -53,7 +54,7 @@ export function getNewestCachedItemMs(
   cacheStore: CacheStore,
   userId: string,
   cacheKey: string,
-  onParseError: (error: unknown) => void,
+  onParseError: ParseErrorHandler,
 ): number {
   const history = cacheStore
     .getState()

@@ -1,9 +1,12 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import type { NotificationKind } from '../../../domain/notifications/notification';
 import type { User } from '../../../domain/users/user';
 import type { AtomicWriter } from '../database/documents';
-import { addNotification } from '../notifications/addNotification';
-import { listUnreadRecipientIds } from '../notifications/listUnreadRecipientIds';
+import {
+  addFollowUpNotification,
+  listUnreadNotifications,
+} from '../notifications/followUps';
 import type { ServerContext } from '../runtime/context';
 import {
   listUrgentRecipients,
@@ -16,7 +19,7 @@ export interface StaffNotification {
   author: User | null;
   /** For the officers of the department that has the complaint after the change. */
   officerNotificationKind?: NotificationKind;
-  /** Skips each officer who has an unread notification about the complaint. */
+  /** Raises no alert for an officer who has an unread notification about the complaint. */
   isFollowUp?: boolean;
 }
 
@@ -26,14 +29,16 @@ export function addStaffNotifications(
   { id, refNo, title }: Complaint,
   kind: NotificationKind,
   recipients: User[],
+  unreadSnapshots: QueryDocumentSnapshot[] = [],
 ): void {
   for (const recipient of recipients) {
-    addNotification(context, writer, recipient, {
-      kind,
-      targetId: id,
-      targetTitle: title,
-      parameters: { refNo },
-    });
+    addFollowUpNotification(
+      context,
+      writer,
+      recipient,
+      { kind, targetId: id, targetTitle: title, parameters: { refNo } },
+      unreadSnapshots,
+    );
   }
 }
 
@@ -45,12 +50,12 @@ export async function notifyStaff(
   next: Complaint,
   { author, officerNotificationKind: kind, isFollowUp }: StaffNotification,
 ): Promise<void> {
-  const [urgentRecipients, officers, unreadRecipientIds] = await Promise.all([
+  const [urgentRecipients, officers, unreadSnapshots] = await Promise.all([
     requiresUrgentAlert(previous, next)
       ? listUrgentRecipients(context, next, author?.id)
       : [],
     kind ? listOfficers(context, next.departmentId) : [],
-    kind && isFollowUp ? listUnreadRecipientIds(context, next.id) : [],
+    kind && isFollowUp ? listUnreadNotifications(context, next.id) : [],
   ]);
   addStaffNotifications(
     context,
@@ -62,12 +67,16 @@ export async function notifyStaff(
   if (!kind) {
     return;
   }
-  const skippedIds = [
-    ...unreadRecipientIds,
-    ...urgentRecipients.map(({ id }) => id),
-  ];
+  const skippedIds = urgentRecipients.map(({ id }) => id);
   const recipients = officers.filter(({ id }) => !skippedIds.includes(id));
-  addStaffNotifications(context, writer, next, kind, recipients);
+  addStaffNotifications(
+    context,
+    writer,
+    next,
+    kind,
+    recipients,
+    unreadSnapshots,
+  );
 
   const isTransfer = previous.departmentId !== next.departmentId;
   if (isTransfer && officers.every(officer => officer.suspended)) {

@@ -6,8 +6,10 @@ import type { addSupportTicketReplyContract } from '../../../domain/supportTicke
 import type { SupportTicket } from '../../../domain/supportTickets/supportTicket';
 import { threadSchema } from '../../../domain/threads/thread';
 import { parseDocument } from '../database/documents';
-import { addNotification } from '../notifications/addNotification';
-import { listUnreadRecipientIds } from '../notifications/listUnreadRecipientIds';
+import {
+  addFollowUpNotification,
+  listUnreadNotifications,
+} from '../notifications/followUps';
 import { getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { addMessage } from '../threads/addMessage';
@@ -19,22 +21,24 @@ import { findActiveUser } from '../users/findActiveUser';
 import { listAdmins } from '../users/listStaff';
 import { getTicketReference, requireTicketAccess } from './ticketDocuments';
 
-/** A follow-up on an open ticket skips each admin whose last notification about it is unread. */
+/** A follow-up on an open ticket raises no alert for an admin whose last notification about it is unread. */
 async function notifyAdmins(
   context: CallerContext,
   transaction: Transaction,
   { id, status, subject }: SupportTicket,
 ): Promise<void> {
-  const [admins, skippedIds] = await Promise.all([
+  const [admins, unreadSnapshots] = await Promise.all([
     listAdmins(context),
-    status === 'open' ? listUnreadRecipientIds(context, id) : null,
+    status === 'open' ? listUnreadNotifications(context, id) : [],
   ]);
-  for (const admin of admins.filter(user => !skippedIds?.includes(user.id))) {
-    addNotification(context, transaction, admin, {
-      kind: 'support_ticket_replied',
-      targetId: id,
-      targetTitle: subject,
-    });
+  for (const admin of admins) {
+    addFollowUpNotification(
+      context,
+      transaction,
+      admin,
+      { kind: 'support_ticket_replied', targetId: id, targetTitle: subject },
+      unreadSnapshots,
+    );
   }
 }
 

@@ -9,7 +9,7 @@ import {
   addNotification,
   type NewNotification,
 } from '../notifications/addNotification';
-import { listUnreadRecipientIds } from '../notifications/listUnreadRecipientIds';
+import { listUnreadNotifications } from '../notifications/followUps';
 import { consumeRateLimit } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { getMessageReference, getThreadReference } from './threadReferences';
@@ -44,33 +44,34 @@ async function hasUnreadNotification(
 ): Promise<boolean> {
   return (
     isThreadUnread(thread, recipient.id) &&
-    (await listUnreadRecipientIds(context, thread.id)).includes(recipient.id)
+    (await listUnreadNotifications(context, thread.id)).some(
+      snapshot => snapshot.get('userId') === recipient.id,
+    )
   );
 }
 
 /** Deletes the thread's previous notification, so that a conversation occupies one inbox row. */
-function replaceNotification(
+async function replaceNotification(
   context: CallerContext,
   transaction: Transaction,
   thread: Thread,
   recipient: User,
-): Thread['notificationIds'] {
+): Promise<Thread['notificationIds']> {
+  const isSilent = await hasUnreadNotification(context, thread, recipient);
   const notifications = context.firestore.collection('notifications');
   const previousId = thread.notificationIds[recipient.id];
   if (previousId) {
     transaction.delete(notifications.doc(previousId));
   }
   const notificationId = notifications.doc().id;
-  addNotification(
-    context,
-    transaction,
-    recipient,
-    buildMessageNotification(thread, notificationId),
-  );
+  addNotification(context, transaction, recipient, {
+    ...buildMessageNotification(thread, notificationId),
+    isSilent,
+  });
   return { ...thread.notificationIds, [recipient.id]: notificationId };
 }
 
-/** Writes the caller's message and its thread. It notifies the recipient unless their last notification is unread. */
+/** Writes the caller's message and its thread. It alerts the recipient unless their last notification is unread. */
 export async function addMessage(
   context: CallerContext,
   transaction: Transaction,
@@ -93,10 +94,9 @@ export async function addMessage(
   };
   transaction.create(messageReference, message);
 
-  const notificationIds =
-    recipient && !(await hasUnreadNotification(context, thread, recipient))
-      ? replaceNotification(context, transaction, thread, recipient)
-      : thread.notificationIds;
+  const notificationIds = recipient
+    ? await replaceNotification(context, transaction, thread, recipient)
+    : thread.notificationIds;
   const updatedThread: Thread = {
     ...thread,
     participantNames: {

@@ -10,16 +10,21 @@ import type { CallerContext } from '../runtime/context';
 import { requireThreadAccess } from './threadAccess';
 import { getThreadReference } from './threadReferences';
 
+type Input = CallableInput<typeof markThreadReadContract>;
+
 /** The app calls this while messages arrive, so it uses a precondition: a transaction's read lock would delay them. */
 async function commitReadState(
   context: CallerContext,
-  threadId: string,
+  { threadId, seenUntilMs = Infinity }: Input,
 ): Promise<void> {
   const { firestore, caller } = context;
   const threadSnapshot = await getThreadReference(context, threadId).get();
   const thread = parseDocument(threadSchema, threadSnapshot);
   requireThreadAccess(caller, thread);
-  if (!isThreadUnread(thread, caller.id)) {
+  if (
+    !isThreadUnread(thread, caller.id) ||
+    thread.lastMessageAt.getTime() > seenUntilMs
+  ) {
     return;
   }
 
@@ -39,7 +44,7 @@ async function commitReadState(
 /** Clears the caller's unread state, in the thread and in its inbox row. */
 export function markThreadRead(
   context: CallerContext,
-  { threadId }: CallableInput<typeof markThreadReadContract>,
+  input: Input,
 ): Promise<void> {
-  return retryOnWriteConflict(() => commitReadState(context, threadId));
+  return retryOnWriteConflict(() => commitReadState(context, input));
 }

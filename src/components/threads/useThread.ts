@@ -26,7 +26,10 @@ export function useThread(threadId: string): RemoteValue<Thread | null> {
 
   useEffect(() => {
     if (thread && isThreadUnread(thread, userId) && isFocused && isOnline) {
-      markThreadRead(firebase, { threadId: thread.id }).catch(reportError);
+      markThreadRead(firebase, {
+        threadId: thread.id,
+        seenUntilMs: thread.lastMessageAt.getTime(),
+      }).catch(reportError);
     }
   }, [thread, userId, isFocused, isOnline, firebase, reportError]);
 

@@ -9,7 +9,13 @@ import { radii, spacing } from '../theme/metrics';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-export default function InboxButton(): ReactNode {
+interface InboxButtonProps {
+  isOutlined?: boolean;
+}
+
+export default function InboxButton({
+  isOutlined = true,
+}: InboxButtonProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
   const badge = useUnreadBadge();
@@ -19,10 +25,13 @@ export default function InboxButton(): ReactNode {
         icon="notifications-outline"
         label={badge ? t('inbox.titleWithUnread', { badge }) : t('inbox.title')}
         onPress={() => navigation.navigate('Inbox')}
-        style={styles.button}
+        style={isOutlined && styles.button}
       />
       {badge !== null && (
-        <View aria-hidden style={styles.badge}>
+        <View
+          aria-hidden
+          style={[styles.badge, !isOutlined && styles.insetBadge]}
+        >
           <AppText
             variant="caption"
             color="textInverse"
@@ -54,4 +63,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.danger,
     pointerEvents: 'none',
   },
+  insetBadge: { top: spacing.xs, end: spacing.xs },
 });

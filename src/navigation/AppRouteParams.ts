@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LegalDocumentName } from '../../domain/legal/legalDocuments';
 import type { PostType } from '../../domain/lostFound/lostFoundPost';
+import type { QueueRouteParams } from '../services/queueQuery';
 
 export type CitizenTabParams = {
   CitizenHome: undefined;
@@ -65,8 +66,11 @@ export type AppRouteParams = {
   // Staff
   AnnouncementForm: { announcementId?: string };
   ComplaintExport: undefined;
+  ComplaintQueue: QueueRouteParams;
+  ComplaintSearch: undefined;
   OverdueSummary: { summaryId: string };
   PersonalItems: undefined;
+  QueueMap: QueueRouteParams;
   ReplyTemplateList: undefined;
   StaffComplaint: { complaintId: string };
 

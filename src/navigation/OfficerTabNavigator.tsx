@@ -4,7 +4,7 @@ import { useLocale } from '../i18n/useLocale';
 import MoreScreen from '../screens/account/MoreScreen';
 import AnnouncementListScreen from '../screens/announcements/AnnouncementListScreen';
 import OfficerDayScreen from '../screens/officer/day/OfficerDayScreen';
-import OfficerQueueScreen from '../screens/officer/OfficerQueueScreen';
+import OfficerQueueScreen from '../screens/officer/queue/OfficerQueueScreen';
 import type { OfficerTabParams } from './AppRouteParams';
 import AppTabBar, { getTabOptions } from './AppTabBar';
 

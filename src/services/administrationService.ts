@@ -7,8 +7,9 @@ import {
 import { setStaffRoleContract } from '../../domain/users/contracts';
 import { userSchema, type User } from '../../domain/users/user';
 import type { FirebaseClients } from '../platform/AppDependencies';
-import { fetchComplaintCount } from './complaintQueueService';
+import { fetchQueueCount } from './complaintQueueService';
 import { createCallableClient } from './createCallableClient';
+import { buildQueueQuery } from './queueQuery';
 import { queryOpenAbuseReports } from './moderationService';
 import { fetchCount } from './sources/fetchQuery';
 import { createListSource, type ListSource } from './sources/listSource';
@@ -29,7 +30,7 @@ export function createQueueSizesSource(
 ): ValueSource<z.infer<typeof queueSizesSchema>> {
   return createRequestSource('queueSizes', queueSizesSchema, async () => {
     const [openComplaints, openReports, openTickets] = await Promise.all([
-      fetchComplaintCount(firebase, null, 'open'),
+      fetchQueueCount(firebase, buildQueueQuery({})),
       fetchCount(queryOpenAbuseReports(firebase)),
       fetchCount(
         query(

@@ -1,5 +1,6 @@
 import {
   collection,
+  endAt,
   limit,
   orderBy,
   query,
@@ -8,6 +9,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import * as z from 'zod';
+import { applyBulkActionContract } from '../../domain/complaints/bulkActions';
 import {
   complaintSchema,
   type Complaint,
@@ -15,12 +17,23 @@ import {
 import {
   isOpenComplaintStatus,
   OPEN_COMPLAINT_STATUSES,
-  type ComplaintStatus,
 } from '../../domain/complaints/complaintStatus';
 import { isOverdue } from '../../domain/complaints/dueDate';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { getServerTime } from '../utils/serverClock';
-import { fetchCount } from './sources/fetchQuery';
+import { createCallableClient } from './createCallableClient';
+import type { ParseErrorHandler } from './parseError';
+import {
+  buildQueueQuery,
+  getQueueSort,
+  listQueueViews,
+  listRequiredFields,
+  QUEUE_VIEWS,
+  requiresAnyOpenStatus,
+  type QueueQuery,
+  type QueueSort,
+} from './queueQuery';
+import { fetchCount, fetchItems } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import {
   compareByTime,
@@ -28,117 +41,112 @@ import {
   type ListSource,
   type LocalQuery,
 } from './sources/listSource';
-import { matchesFilters } from './sources/matchesFilters';
 import {
   createQuerySource,
   createRequestSource,
   type ValueSource,
 } from './sources/valueSource';
 
-export type QueueStatusFilter = 'open' | 'overdue' | ComplaintStatus;
+export const applyBulkAction = createCallableClient(applyBulkActionContract);
 
-export interface QueueFilter {
-  status: QueueStatusFilter;
-  categoryId: string | null;
-  /** Overdue complaints always sort by due date, because Firestore orders a range filter by its field. */
-  sort: 'priority' | 'newest';
-}
-
-const queueCountsSchema = z.object({
-  open: z.number(),
-  submitted: z.number(),
-  overdue: z.number(),
-});
+const queueCountsSchema = z.partialRecord(z.enum(QUEUE_VIEWS), z.number());
 
 export type QueueCounts = z.infer<typeof queueCountsSchema>;
 
-/** A null `departmentId` selects every department, which only an admin can read. */
-function queryComplaints(
+interface SortOrder {
+  constraints: QueryConstraint[];
+  compareItems: LocalQuery<Complaint>['compareItems'];
+}
+
+const SORT_ORDERS: Record<QueueSort, SortOrder> = {
+  priority: {
+    constraints: [orderBy('supportCount', 'desc'), orderBy('createdAt')],
+    compareItems: (first, second) =>
+      second.supportCount - first.supportCount ||
+      compareByTime('createdAt')(first, second),
+  },
+  newest: {
+    constraints: [orderBy('createdAt', 'desc')],
+    compareItems: compareByTime('createdAt', 'desc'),
+  },
+  dueDate: {
+    constraints: [orderBy('dueAt')],
+    compareItems: compareByTime('dueAt'),
+  },
+  lastUpdate: {
+    constraints: [orderBy('updatedAt')],
+    compareItems: compareByTime('updatedAt'),
+  },
+};
+
+function queryQueue(
   { firestore }: FirebaseClients,
-  departmentId: string | null,
+  queueQuery: QueueQuery,
 ): Query {
-  const complaints = collection(firestore, 'complaints');
-  return departmentId === null
-    ? complaints
-    : query(complaints, where('departmentId', '==', departmentId));
-}
-
-function getStatusConstraints(status: QueueStatusFilter): QueryConstraint[] {
-  const isOpen = where('status', 'in', OPEN_COMPLAINT_STATUSES);
-  if (status === 'overdue') {
-    return [isOpen, where('dueAt', '<=', getServerTime())];
+  const constraints: QueryConstraint[] = listRequiredFields(queueQuery).map(
+    ([field, value]) => where(field, '==', value),
+  );
+  if (requiresAnyOpenStatus(queueQuery)) {
+    constraints.push(where('status', 'in', OPEN_COMPLAINT_STATUSES));
   }
-  return [status === 'open' ? isOpen : where('status', '==', status)];
-}
-
-function getOrderConstraints({ status, sort }: QueueFilter): QueryConstraint[] {
-  if (status === 'overdue') {
-    return [orderBy('dueAt')];
+  constraints.push(...SORT_ORDERS[getQueueSort(queueQuery)].constraints);
+  if (queueQuery.view === 'overdue') {
+    // A cursor and not a range filter, because index merging is documented only for equality filters.
+    constraints.push(endAt(getServerTime()));
   }
-  return sort === 'priority'
-    ? [orderBy('supportCount', 'desc'), orderBy('createdAt')]
-    : [orderBy('createdAt', 'desc')];
+  return query(collection(firestore, 'complaints'), ...constraints);
 }
 
-function isOpenStatusFilter(status: QueueStatusFilter): boolean {
+function matchesQueueQuery(
+  complaint: Complaint,
+  queueQuery: QueueQuery,
+): boolean {
   return (
-    status === 'open' || status === 'overdue' || isOpenComplaintStatus(status)
+    listRequiredFields(queueQuery).every(
+      ([field, value]) => complaint[field as keyof Complaint] === value,
+    ) &&
+    (!requiresAnyOpenStatus(queueQuery) ||
+      isOpenComplaintStatus(complaint.status)) &&
+    (queueQuery.view !== 'overdue' || isOverdue(complaint, getServerTime()))
   );
 }
 
-function matchesStatusFilter(
-  complaint: Complaint,
-  status: QueueStatusFilter,
-): boolean {
-  if (status === 'overdue') {
-    return isOverdue(complaint, getServerTime());
-  }
-  return status === 'open'
-    ? isOpenComplaintStatus(complaint.status)
-    : complaint.status === status;
+function getFilterKey({
+  departmentId,
+  districtId,
+  categoryId,
+  assigneeId,
+  status,
+}: QueueQuery): string {
+  return `${departmentId}/${districtId}/${categoryId}/${assigneeId}/${status}`;
 }
 
-function getQueueComparator({
+function getListCacheKey(queueQuery: QueueQuery): string {
+  return `complaintQueue/${getFilterKey(queueQuery)}/${queueQuery.view}/${getQueueSort(queueQuery)}`;
+}
+
+/** Returns the default list's key if that list contains every complaint of `queueQuery`. */
+function findUnfilteredCacheKey({
+  view,
+  departmentId,
   status,
-  sort,
-}: QueueFilter): LocalQuery<Complaint>['compareItems'] {
-  if (status === 'overdue') {
-    return compareByTime('dueAt');
-  }
-  return sort === 'priority'
-    ? (first, second) =>
-        second.supportCount - first.supportCount ||
-        compareByTime('createdAt')(first, second)
-    : compareByTime('createdAt', 'desc');
+}: QueueQuery): string | undefined {
+  return view !== 'unanswered' &&
+    (status === null || isOpenComplaintStatus(status))
+    ? getListCacheKey(buildQueueQuery({ departmentId }))
+    : undefined;
 }
 
 export function createQueueListSource(
   firebase: FirebaseClients,
-  departmentId: string,
-  filter: QueueFilter,
+  queueQuery: QueueQuery,
 ): ListSource<Complaint> {
-  const { status, categoryId, sort } = filter;
-  const createSource = (): ListSource<Complaint> => ({
-    ...createListSource(
-      `complaintQueue/${departmentId}/${status}/${categoryId}/${sort}`,
+  const createSource = (): ListSource<Complaint> =>
+    createListSource(
+      getListCacheKey(queueQuery),
       complaintSchema,
-      query(
-        queryComplaints(firebase, departmentId),
-        ...getEqualityConstraints({ categoryId }),
-        ...getStatusConstraints(status),
-        ...getOrderConstraints(filter),
-      ),
-    ),
-    localQuery: {
-      isMatch: complaint =>
-        matchesFilters(complaint, { departmentId, categoryId }) &&
-        matchesStatusFilter(complaint, status),
-      compareItems: getQueueComparator(filter),
-      unfilteredCacheKey: isOpenStatusFilter(status)
-        ? `complaintQueue/${departmentId}/open/null/priority`
-        : undefined,
-    },
-  });
+      queryQueue(firebase, queueQuery),
+    );
   const source = createSource();
   return {
     ...source,
@@ -148,73 +156,84 @@ export function createQueueListSource(
       subscribe: (...handlers) =>
         createSource().firstCursor.subscribe(...handlers),
     },
-  };
-}
-
-export function createRefNoListSource(
-  firebase: FirebaseClients,
-  departmentId: string | null,
-  refNo: string,
-): ListSource<Complaint> {
-  return {
-    ...createListSource(
-      `complaintSearch/${refNo}`,
-      complaintSchema,
-      query(
-        queryComplaints(firebase, departmentId),
-        where('refNo', '==', refNo),
-      ),
-    ),
     localQuery: {
-      isMatch: complaint => matchesFilters(complaint, { departmentId, refNo }),
-      compareItems: compareByTime('createdAt'),
+      isMatch: complaint => matchesQueueQuery(complaint, queueQuery),
+      compareItems: SORT_ORDERS[getQueueSort(queueQuery)].compareItems,
+      unfilteredCacheKey: findUnfilteredCacheKey(queueQuery),
     },
   };
 }
 
+/** The first `maxCount` complaints of the list, live. */
+export function createQueueMapSource(
+  firebase: FirebaseClients,
+  queueQuery: QueueQuery,
+  maxCount: number,
+): ValueSource<Complaint[]> {
+  return {
+    ...createQuerySource(
+      `queueMap/${getListCacheKey(queueQuery)}`,
+      complaintSchema,
+      query(queryQueue(firebase, queueQuery), limit(maxCount)),
+    ),
+    isPersisted: false,
+  };
+}
+
+/** Resolves to the first `maxCount` complaints of the list. */
+export function fetchQueueComplaints(
+  firebase: FirebaseClients,
+  queueQuery: QueueQuery,
+  maxCount: number,
+  onParseError: ParseErrorHandler,
+): Promise<Complaint[]> {
+  return fetchItems(
+    query(queryQueue(firebase, queueQuery), limit(maxCount)),
+    complaintSchema,
+    onParseError,
+  );
+}
+
 /** Has at most one element, and emits whenever a complaint of the department arrives or changes. */
 export function createLatestUpdateSource(
-  firebase: FirebaseClients,
-  departmentId: string,
+  { firestore }: FirebaseClients,
+  departmentId: string | null,
 ): ValueSource<Pick<Complaint, 'id' | 'updatedAt'>[]> {
   return createQuerySource(
     `latestComplaintUpdate/${departmentId}`,
     complaintSchema.pick({ id: true, updatedAt: true }),
     query(
-      queryComplaints(firebase, departmentId),
+      collection(firestore, 'complaints'),
+      ...getEqualityConstraints({ departmentId }),
       orderBy('updatedAt', 'desc'),
       limit(1),
     ),
   );
 }
 
-export function fetchComplaintCount(
+export function fetchQueueCount(
   firebase: FirebaseClients,
-  departmentId: string | null,
-  status: QueueStatusFilter,
+  queueQuery: QueueQuery,
 ): Promise<number> {
-  return fetchCount(
-    query(
-      queryComplaints(firebase, departmentId),
-      ...getStatusConstraints(status),
-    ),
-  );
+  return fetchCount(queryQueue(firebase, queueQuery));
 }
 
+/** Counts each view under the filters of `queueQuery`. */
 export function createQueueCountsSource(
   firebase: FirebaseClients,
-  departmentId: string,
+  queueQuery: QueueQuery,
 ): ValueSource<QueueCounts> {
   return createRequestSource(
-    `complaintQueueCounts/${departmentId}`,
+    `queueViewCounts/${getFilterKey(queueQuery)}`,
     queueCountsSchema,
-    async () => {
-      const [open, submitted, overdue] = await Promise.all([
-        fetchComplaintCount(firebase, departmentId, 'open'),
-        fetchComplaintCount(firebase, departmentId, 'submitted'),
-        fetchComplaintCount(firebase, departmentId, 'overdue'),
-      ]);
-      return { open, submitted, overdue };
-    },
+    async () =>
+      Object.fromEntries(
+        await Promise.all(
+          listQueueViews(queueQuery).map(async view => [
+            view,
+            await fetchQueueCount(firebase, { ...queueQuery, view }),
+          ]),
+        ),
+      ),
   );
 }

@@ -10,12 +10,14 @@ const MAX_SEARCH_LENGTH = 100;
 interface SearchFieldProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText(text: string): void;
 }
 
 export default function SearchField({
   label,
   value,
+  autoFocus,
   onChangeText,
 }: SearchFieldProps): ReactNode {
   const { t } = useLocale();
@@ -26,6 +28,7 @@ export default function SearchField({
       label={label}
       placeholder={label}
       value={value}
+      autoFocus={autoFocus}
       onChangeText={onChangeText}
       maxLength={MAX_SEARCH_LENGTH}
       autoCapitalize="none"

@@ -23,6 +23,8 @@ interface PagedListProps<Item> {
   FirstItemComponent?: ComponentType<ListItemProps<Item>>;
   emptyState: EmptyStateProps;
   header?: ReactNode;
+  /** For `CompactRow` items, which have no gutter or gap. */
+  isCompact?: boolean;
   /** Consecutive items with the same title form a section. */
   getSectionTitle?(item: Item): string;
 }
@@ -33,6 +35,7 @@ export default function PagedList<Item extends ListItem>({
   FirstItemComponent,
   emptyState,
   header,
+  isCompact = false,
   getSectionTitle,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useLocale();
@@ -68,7 +71,7 @@ export default function PagedList<Item extends ListItem>({
       removeClippedSubviews={false}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
-        <View style={styles.item}>
+        <View style={!isCompact && styles.item}>
           {renderSectionTitle(index)}
           {index === 0 && FirstItemComponent ? (
             <FirstItemComponent item={item} />

@@ -25,9 +25,8 @@ export function getRegionAround(
   };
 }
 
-/** Returns the bounding box of `serviceArea` with a margin. */
-export function getRegionContaining(serviceArea: ServiceArea): MapRegion {
-  const positions = listPolygons(serviceArea).flat(2);
+/** Returns the bounding box of GeoJSON `positions` with a margin. */
+function getBoundingRegion(positions: number[][]): MapRegion {
   const longitudes = positions.map(([lng]) => lng);
   const latitudes = positions.map(([, lat]) => lat);
   const [west, east] = [Math.min(...longitudes), Math.max(...longitudes)];
@@ -37,6 +36,20 @@ export function getRegionContaining(serviceArea: ServiceArea): MapRegion {
     lng: (west + east) / 2,
     latDelta: (north - south) * MARGIN_FACTOR,
     lngDelta: (east - west) * MARGIN_FACTOR,
+  };
+}
+
+export function getRegionContaining(serviceArea: ServiceArea): MapRegion {
+  return getBoundingRegion(listPolygons(serviceArea).flat(2));
+}
+
+/** Returns a region that shows every pin, and spans at least a street. */
+export function getRegionAroundAll(pins: Coordinates[]): MapRegion {
+  const region = getBoundingRegion(pins.map(({ lng, lat }) => [lng, lat]));
+  return {
+    ...region,
+    latDelta: Math.max(region.latDelta, SPAN_BY_ZOOM.street),
+    lngDelta: Math.max(region.lngDelta, SPAN_BY_ZOOM.street),
   };
 }
 

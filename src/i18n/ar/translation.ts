@@ -27,6 +27,7 @@ import { moderation } from './moderation';
 import { officer } from './officer';
 import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
+import { queue } from './queue';
 import { schedule } from './schedule';
 import { settings } from './settings';
 import { staff } from './staff';
@@ -66,6 +67,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   officer,
   personalItems,
   publicComplaints,
+  queue,
   schedule,
   settings,
   staff,

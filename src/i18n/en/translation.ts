@@ -26,6 +26,7 @@ import { moderation } from './moderation';
 import { officer } from './officer';
 import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
+import { queue } from './queue';
 import { schedule } from './schedule';
 import { settings } from './settings';
 import { staff } from './staff';
@@ -65,6 +66,7 @@ export const englishTranslation = {
   officer,
   personalItems,
   publicComplaints,
+  queue,
   schedule,
   settings,
   staff,

@@ -2,6 +2,9 @@ import PersonalItemsScreen from '../../screens/account/PersonalItemsScreen';
 import AnnouncementFormScreen from '../../screens/announcements/AnnouncementFormScreen';
 import ComplaintExportScreen from '../../screens/officer/ComplaintExportScreen';
 import OverdueSummaryScreen from '../../screens/officer/overdue/OverdueSummaryScreen';
+import ComplaintQueueScreen from '../../screens/officer/queue/ComplaintQueueScreen';
+import ComplaintSearchScreen from '../../screens/officer/queue/ComplaintSearchScreen';
+import QueueMapScreen from '../../screens/officer/queue/QueueMapScreen';
 import ReplyTemplateListScreen from '../../screens/officer/templates/ReplyTemplateListScreen';
 import StaffComplaintScreen from '../../screens/officer/detail/StaffComplaintScreen';
 import { AppStack, getRouteId } from '../AppStack';
@@ -16,6 +19,17 @@ export const STAFF_ROUTES = (
     <AppStack.Screen
       name="OverdueSummary"
       component={OverdueSummaryScreen}
+      getId={getRouteId}
+    />
+    <AppStack.Screen
+      name="ComplaintQueue"
+      component={ComplaintQueueScreen}
+      getId={getRouteId}
+    />
+    <AppStack.Screen name="ComplaintSearch" component={ComplaintSearchScreen} />
+    <AppStack.Screen
+      name="QueueMap"
+      component={QueueMapScreen}
       getId={getRouteId}
     />
     <AppStack.Screen name="PersonalItems" component={PersonalItemsScreen} />

@@ -1,30 +1,25 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PublicComplaint } from '../../../domain/complaints/publicComplaint';
 import type { Circle } from '../../../domain/geography/circle';
-import { COMPLAINT_STATUS_APPEARANCE } from '../../components/complaints/ComplaintStatusChip';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import LocateButton from '../../components/map/LocateButton';
 import {
   getEnclosingCircle,
   getRegionAround,
 } from '../../components/map/mapRegions';
+import SelectedComplaintsPanel from '../../components/map/SelectedComplaintsPanel';
+import { useComplaintMarkers } from '../../components/map/useComplaintMarkers';
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import type { MapMarker, MapRegion } from '../../platform/views';
+import type { MapRegion } from '../../platform/views';
 import { createNearbyComplaintsSource } from '../../services/nearbyComplaintService';
 import type { PublicComplaintFilter } from '../../services/publicComplaintService';
-import { colors, tones } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
-import { clusterComplaints, type ComplaintCluster } from './clusterComplaints';
-import SelectedComplaintsPanel from './SelectedComplaintsPanel';
-
-/** About 200 m. Below it a cluster lists its complaints, because zooming may never separate them. */
-const MIN_ZOOMABLE_LNG_DELTA = 0.002;
-const ZOOM_FACTOR = 3;
+import PublicComplaintCard from './PublicComplaintCard';
 
 interface PublicComplaintMapProps {
   filter: PublicComplaintFilter;
@@ -43,11 +38,6 @@ export default function PublicComplaintMap({
   const { t } = useLocale();
   const { firebase, views } = useDependencies();
   const { describeError } = useErrorText();
-  const [cameraRegion, setCameraRegion] = useState(visibleRegion);
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const { locateDevice, isLocating, failure } = useDevicePosition(position =>
-    moveCamera(getRegionAround(position, 'district')),
-  );
   const { value, error, refresh } = useRemoteValue(
     createNearbyComplaintsSource(
       firebase,
@@ -61,53 +51,16 @@ export default function PublicComplaintMap({
   if (value && value.items !== complaints) {
     setComplaints(value.items);
   }
-  const clusters = useMemo(
-    () => clusterComplaints(complaints, visibleRegion),
-    [complaints, visibleRegion],
+  const {
+    markers,
+    cameraRegion,
+    selectedComplaints,
+    moveCamera,
+    clearSelection,
+  } = useComplaintMarkers(complaints, visibleRegion, onRegionChange);
+  const { locateDevice, isLocating, failure } = useDevicePosition(position =>
+    moveCamera(getRegionAround(position, 'district')),
   );
-
-  function moveCamera(region: MapRegion): void {
-    setCameraRegion(region);
-    onRegionChange(region);
-  }
-
-  function openCluster(cluster: ComplaintCluster): void {
-    const { latDelta, lngDelta } = visibleRegion;
-    if (cluster.complaints.length > 1 && lngDelta > MIN_ZOOMABLE_LNG_DELTA) {
-      moveCamera({
-        ...cluster.coordinates,
-        latDelta: latDelta / ZOOM_FACTOR,
-        lngDelta: lngDelta / ZOOM_FACTOR,
-      });
-    } else {
-      setSelectedIds(cluster.complaints.map(complaint => complaint.id));
-    }
-  }
-
-  function buildMarker(cluster: ComplaintCluster): MapMarker {
-    const [{ id, title, status }] = cluster.complaints;
-    const count = cluster.complaints.length;
-    const { icon, tone } = COMPLAINT_STATUS_APPEARANCE[status];
-    const marker = {
-      id: `${id}-${status}-${count}`,
-      coordinates: cluster.coordinates,
-      onPress: () => openCluster(cluster),
-    };
-    return count === 1
-      ? {
-          ...marker,
-          accessibilityLabel: title,
-          description: t(`complaints.status.${status}`),
-          color: colors[tones[tone].text],
-          symbol: { icon },
-        }
-      : {
-          ...marker,
-          accessibilityLabel: t('publicComplaints.complaintCount', { count }),
-          color: colors.surfaceInverse,
-          symbol: { clusterSize: count },
-        };
-  }
 
   return (
     <View style={styles.container}>
@@ -115,7 +68,7 @@ export default function PublicComplaintMap({
         accessibilityLabel={t('publicComplaints.map')}
         region={cameraRegion}
         isInteractive
-        markers={clusters.map(buildMarker)}
+        markers={markers}
         onRegionChange={onRegionChange}
       />
       <LocateButton isLocating={isLocating} onPress={locateDevice} />
@@ -143,8 +96,11 @@ export default function PublicComplaintMap({
           <InlineNotice text={t('publicComplaints.noneInArea')} />
         )}
         <SelectedComplaintsPanel
-          complaints={complaints.filter(({ id }) => selectedIds.includes(id))}
-          onClose={() => setSelectedIds([])}
+          complaints={selectedComplaints}
+          renderComplaint={complaint => (
+            <PublicComplaintCard item={complaint} hasPhoto={false} />
+          )}
+          onClose={clearSelection}
         />
       </View>
     </View>

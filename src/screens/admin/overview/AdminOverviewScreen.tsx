@@ -6,7 +6,7 @@ import StaffHomeLayout from '../../../components/layout/StaffHomeLayout';
 import SectionHeading from '../../../components/SectionHeading';
 import { useRemoteGovernorate } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
-import RefNoSearch from '../../officer/RefNoSearch';
+import ComplaintSearch from '../../officer/queue/ComplaintSearch';
 import AdminToolGrid from './AdminToolGrid';
 import QueueSizesPanel from './QueueSizesPanel';
 import SetupChecklist from './SetupChecklist';
@@ -19,7 +19,7 @@ export default function AdminOverviewScreen(): ReactNode {
     <StaffHomeLayout
       scopeName={settings ? getLocalisedName(settings, language) : ''}
     >
-      <RefNoSearch>
+      <ComplaintSearch>
         <RemoteContent remoteValue={remoteGovernorate}>
           {governorate => (
             <ScrollContent>
@@ -30,7 +30,7 @@ export default function AdminOverviewScreen(): ReactNode {
             </ScrollContent>
           )}
         </RemoteContent>
-      </RefNoSearch>
+      </ComplaintSearch>
     </StaffHomeLayout>
   );
 }

@@ -1,5 +1,5 @@
 import Supercluster from 'supercluster';
-import type { PublicComplaint } from '../../../domain/complaints/publicComplaint';
+import type { Complaint } from '../../../domain/complaints/complaint';
 import type { Coordinates } from '../../../domain/geography/coordinates';
 import type { MapRegion } from '../../platform/views';
 
@@ -7,21 +7,26 @@ import type { MapRegion } from '../../platform/views';
 const CLUSTER_RADIUS = 72;
 const MAX_ZOOM = 22;
 
-export interface ComplaintCluster {
+export type MappedComplaint = Pick<
+  Complaint,
+  'id' | 'title' | 'status' | 'lat' | 'lng'
+>;
+
+export interface ComplaintCluster<Item> {
   coordinates: Coordinates;
-  complaints: PublicComplaint[];
+  complaints: Item[];
 }
 
 /** Groups the complaints whose markers would overlap in `region`. */
-export function clusterComplaints(
-  complaints: PublicComplaint[],
+export function clusterComplaints<Item extends MappedComplaint>(
+  complaints: Item[],
   region: MapRegion,
-): ComplaintCluster[] {
+): ComplaintCluster<Item>[] {
   const zoom = Math.min(
     MAX_ZOOM,
     Math.max(0, Math.floor(Math.log2(360 / region.lngDelta))),
   );
-  const index = new Supercluster<PublicComplaint>({
+  const index = new Supercluster<Item>({
     radius: CLUSTER_RADIUS,
     minZoom: zoom,
     maxZoom: zoom,

@@ -1,21 +1,21 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { PublicComplaint } from '../../../domain/complaints/publicComplaint';
-import IconButton from '../../components/IconButton';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, shadows, spacing } from '../../theme/metrics';
-import PublicComplaintCard from './PublicComplaintCard';
+import IconButton from '../IconButton';
 
-interface SelectedComplaintsPanelProps {
-  complaints: PublicComplaint[];
+interface SelectedComplaintsPanelProps<Item> {
+  complaints: Item[];
+  renderComplaint(complaint: Item): ReactElement;
   onClose(): void;
 }
 
-export default function SelectedComplaintsPanel({
+export default function SelectedComplaintsPanel<Item>({
   complaints,
+  renderComplaint,
   onClose,
-}: SelectedComplaintsPanelProps): ReactNode {
+}: SelectedComplaintsPanelProps<Item>): ReactNode {
   const { t } = useLocale();
   return (
     complaints.length > 0 && (
@@ -29,9 +29,7 @@ export default function SelectedComplaintsPanel({
         <FlatList
           data={complaints}
           removeClippedSubviews={false}
-          renderItem={({ item }) => (
-            <PublicComplaintCard item={item} hasPhoto={false} />
-          )}
+          renderItem={({ item }) => renderComplaint(item)}
           contentContainerStyle={styles.cards}
         />
       </View>

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import type { AuthenticatedCallableContract } from '../callableContract';
+import { documentIdSchema, requestIdSchema } from '../identifiers';
+import { refusalDetailsSchema } from '../refusal';
+import { complaintStatusSchema } from './complaintStatus';
+import {
+  addComplaintReplyContract,
+  advanceComplaintStatusContract,
+} from './contracts';
+
+/** Of one request. The app sends a larger selection in several. */
+export const MAX_BULK_TARGET_COUNT = 20;
+
+export const bulkTextActionSchema = z.discriminatedUnion('name', [
+  addComplaintReplyContract.inputSchema
+    .pick({ text: true, isSharedWithGroup: true })
+    .extend({ name: z.literal('reply') }),
+  // This `text` becomes the resolution note.
+  advanceComplaintStatusContract.inputSchema
+    .pick({ text: true, isSharedWithGroup: true })
+    .extend({ name: z.literal('resolve') }),
+]);
+
+const bulkActionSchema = z.discriminatedUnion('name', [
+  z.object({ name: z.literal('receive') }),
+  z.object({
+    name: z.literal('assign'),
+    assigneeId: documentIdSchema.nullable(),
+  }),
+  ...bulkTextActionSchema.options,
+]);
+
+export type BulkAction = z.output<typeof bulkActionSchema>;
+
+export const applyBulkActionContract = {
+  name: 'applyBulkAction',
+  allowedRoles: ['officer'],
+  inputSchema: z.object({
+    requestId: requestIdSchema,
+    /** True if an earlier attempt with this `requestId` had different content. */
+    isEdited: z.boolean().nullish(),
+    /** From the previous request's result, so that one selection raises one alert. */
+    isAssigneeAlerted: z.boolean().nullish(),
+    action: bulkActionSchema,
+    targets: z
+      .array(
+        z.object({
+          complaintId: documentIdSchema,
+          fromStatus: complaintStatusSchema,
+        }),
+      )
+      .min(1)
+      .max(MAX_BULK_TARGET_COUNT),
+  }),
+  resultSchema: z.object({
+    refusals: z.array(
+      z.object({ complaintId: z.string(), details: refusalDetailsSchema }),
+    ),
+    isAssigneeAlerted: z.boolean(),
+  }),
+} satisfies AuthenticatedCallableContract;

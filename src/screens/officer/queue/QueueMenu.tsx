@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import OverflowMenu from '../../../components/dialogs/OverflowMenu';
+import { useLocale } from '../../../i18n/useLocale';
+
+export default function QueueMenu(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  return (
+    <OverflowMenu
+      items={[
+        {
+          label: t('officer.templates'),
+          icon: 'documents-outline',
+          onPress: () => navigation.navigate('ReplyTemplateList'),
+        },
+        {
+          label: t('officer.export'),
+          icon: 'download-outline',
+          onPress: () => navigation.navigate('ComplaintExport'),
+        },
+      ]}
+    />
+  );
+}

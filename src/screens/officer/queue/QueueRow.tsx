@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Complaint } from '../../../../domain/complaints/complaint';
+import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
+import { isOverdue } from '../../../../domain/complaints/dueDate';
+import { isolateLeftToRight } from '../../../../domain/text/bidi';
+import AppText from '../../../components/AppText';
+import ListThumbnail from '../../../components/attachments/ListThumbnail';
+import { COMPLAINT_STATUS_APPEARANCE } from '../../../components/complaints/ComplaintStatusChip';
+import IconTile from '../../../components/IconTile';
+import InitialsAvatar from '../../../components/InitialsAvatar';
+import CompactRow, {
+  COMPACT_THUMBNAIL_SIZE,
+} from '../../../components/list/CompactRow';
+import type { ListItemProps } from '../../../components/list/PagedList';
+import Row from '../../../components/Row';
+import { useDistricts } from '../../../hooks/useDistricts';
+import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { useSignedInUser } from '../../../hooks/useSession';
+import { formatCalendarDate } from '../../../i18n/formatDates';
+import { useLocale } from '../../../i18n/useLocale';
+import { useColleagueName } from './ColleaguesProvider';
+import QueueRowMarks from './QueueRowMarks';
+
+const AVATAR_SIZE = 32;
+
+interface QueueRowProps extends ListItemProps<Complaint> {
+  /** Shows the reference instead of the district. */
+  hasRefNo?: boolean;
+  /** When defined, the row is a checkbox. */
+  isSelected?: boolean;
+  onToggle?(): void;
+}
+
+export default function QueueRow({
+  item: complaint,
+  hasRefNo = false,
+  isSelected,
+  onToggle,
+}: QueueRowProps): ReactNode {
+  const { t, language } = useLocale();
+  const navigation = useNavigation();
+  const user = useSignedInUser();
+  const { getCategoryName, getDepartmentName } = useCatalogueNames();
+  const { getDistrictName } = useDistricts();
+  const { id: complaintId, assigneeId, status } = complaint;
+  const assigneeName = useColleagueName(assigneeId);
+  const isPastDue = isOverdue(complaint, useServerTime());
+  const photo = complaint.attachments.find(({ kind }) => kind === 'photo');
+  const date = formatCalendarDate(
+    complaint.dueLocalDate,
+    'dayAndMonth',
+    language,
+  );
+  const metadata = [
+    hasRefNo
+      ? isolateLeftToRight(complaint.refNo)
+      : getDistrictName(complaint.districtId) ||
+        getCategoryName(complaint.categoryId),
+    user.role === 'admin' && getDepartmentName(complaint.departmentId),
+  ];
+
+  const thumbnail = photo ? (
+    <ListThumbnail photo={photo} size={COMPACT_THUMBNAIL_SIZE} />
+  ) : (
+    <IconTile
+      {...COMPLAINT_STATUS_APPEARANCE[status]}
+      size={COMPACT_THUMBNAIL_SIZE}
+    />
+  );
+  const avatar = assigneeId !== null && (
+    <InitialsAvatar
+      name={assigneeName}
+      label={t('queue.mark.assignee', {
+        name: assigneeName ?? t('assignment.unnamedOfficer'),
+      })}
+      size={AVATAR_SIZE}
+      tone={assigneeId === user.id ? 'primary' : 'neutral'}
+    />
+  );
+  return (
+    <CompactRow
+      title={complaint.title}
+      leading={thumbnail}
+      marks={avatar}
+      isSelected={isSelected}
+      onPress={
+        isSelected === undefined
+          ? () => navigation.navigate('StaffComplaint', { complaintId })
+          : onToggle
+      }
+      onLongPress={onToggle}
+    >
+      <Row>
+        <AppText variant="secondary" numberOfLines={1} style={styles.metadata}>
+          {metadata.filter(Boolean).join(' · ')}
+        </AppText>
+        {!hasRefNo && isOpenComplaintStatus(status) && (
+          <AppText
+            variant={isPastDue ? 'caption' : 'secondary'}
+            color={isPastDue ? 'danger' : undefined}
+            style={styles.dueDate}
+          >
+            {t(isPastDue ? 'queue.overdueSince' : 'queue.dueOn', { date })}
+          </AppText>
+        )}
+      </Row>
+      <QueueRowMarks complaint={complaint} />
+    </CompactRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  metadata: { flexShrink: 1 },
+  dueDate: { flexShrink: 0, maxWidth: '100%' },
+});

@@ -1,0 +1,57 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import ConfirmationDialog from '../../../../components/dialogs/ConfirmationDialog';
+import InlineNotice from '../../../../components/feedback/InlineNotice';
+import { useSubmission } from '../../../../hooks/useSubmission';
+import { useLocale } from '../../../../i18n/useLocale';
+import { useColleagueName } from '../ColleaguesProvider';
+import BulkProgressBar from './BulkProgressBar';
+import { useBulkAction, type BulkActionProps } from './useBulkAction';
+
+interface BulkAssignDialogProps extends BulkActionProps {
+  assigneeId: string | null;
+}
+
+/** Picking the assignee was the confirmation, so it starts when it mounts. Its button retries. */
+export default function BulkAssignDialog({
+  complaints,
+  assigneeId,
+  onResult,
+  onClose,
+}: BulkAssignDialogProps): ReactNode {
+  const { t } = useLocale();
+  const count = complaints.length;
+  const assigneeName =
+    useColleagueName(assigneeId) ?? t('assignment.unnamedOfficer');
+  const [errorText, setErrorText] = useState<string | null>(null);
+  const { processedCount, sendAction } = useBulkAction({
+    complaints,
+    onResult,
+  });
+  const { execute } = useSubmission(async () => {
+    setErrorText(null);
+    await sendAction({ name: 'assign', assigneeId });
+    onClose();
+  }, setErrorText);
+
+  const startAssignment = useEffectEvent(execute);
+  useEffect(() => {
+    startAssignment();
+  }, []);
+
+  return (
+    <ConfirmationDialog
+      title={t('queue.actionTitle.assign', {
+        complaints: t('queue.complaintCount', { count }),
+      })}
+      message={assigneeId === null ? t('assignment.nobody') : assigneeName}
+      confirmLabel={t(errorText === null ? 'common.sending' : 'common.retry')}
+      cancelLabel={t('common.close')}
+      isPending={errorText === null}
+      onConfirm={execute}
+      onClose={onClose}
+    >
+      <BulkProgressBar processedCount={processedCount} totalCount={count} />
+      {errorText !== null && <InlineNotice tone="danger" text={errorText} />}
+    </ConfirmationDialog>
+  );
+}

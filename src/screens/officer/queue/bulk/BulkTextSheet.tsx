@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { bulkTextActionSchema } from '../../../../../domain/complaints/bulkActions';
+import { REPLY_LENGTH } from '../../../../../domain/complaints/complaintLimits';
+import { isPubliclyVisible } from '../../../../../domain/complaints/publicComplaint';
+import InlineNotice from '../../../../components/feedback/InlineNotice';
+import FormSheet from '../../../../components/form/FormSheet';
+import TextField from '../../../../components/form/TextField';
+import { useValidatedForm } from '../../../../hooks/useValidatedForm';
+import { useLocale } from '../../../../i18n/useLocale';
+import ReplyTemplatePicker from '../../templates/ReplyTemplatePicker';
+import BulkProgressBar from './BulkProgressBar';
+import { useBulkAction, type BulkActionProps } from './useBulkAction';
+
+interface BulkTextSheetProps extends BulkActionProps {
+  name: 'reply' | 'resolve';
+}
+
+export default function BulkTextSheet({
+  name,
+  complaints,
+  onResult,
+  onClose,
+}: BulkTextSheetProps): ReactNode {
+  const { t } = useLocale();
+  const form = useValidatedForm(bulkTextActionSchema, { name, text: '' });
+  const { processedCount, sendAction } = useBulkAction({
+    complaints,
+    onResult,
+  });
+  const isReply = name === 'reply';
+  const count = complaints.length;
+  const publicCount = complaints.filter(isPubliclyVisible).length;
+  const audienceNotice =
+    publicCount > 0 ? (
+      <InlineNotice
+        icon="people"
+        text={t('queue.noteIsPublic', {
+          complaints: t('queue.complaintCount', { count: publicCount }),
+        })}
+      />
+    ) : (
+      <InlineNotice icon="lock-closed" text={t('queue.noteIsPrivate')} />
+    );
+  return (
+    <FormSheet
+      title={t(`queue.actionTitle.${name}`, {
+        complaints: t('queue.complaintCount', { count }),
+      })}
+      submitLabel={t(isReply ? 'common.send' : 'common.confirm')}
+      form={form}
+      onSubmit={sendAction}
+      onClose={onClose}
+    >
+      <BulkProgressBar processedCount={processedCount} totalCount={count} />
+      <TextField
+        control={form.control}
+        name="text"
+        label={t(isReply ? 'complaints.writeReply' : 'officer.resolutionNote')}
+        hint={isReply ? t('officer.replyHint') : undefined}
+        maxCodePoints={REPLY_LENGTH.max}
+        multiline
+      />
+      {!isReply && audienceNotice}
+      <ReplyTemplatePicker control={form.control} name="text" />
+    </FormSheet>
+  );
+}

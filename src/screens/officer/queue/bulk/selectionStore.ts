@@ -1,0 +1,53 @@
+import { createContext, useContext } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import type { Complaint } from '../../../../../domain/complaints/complaint';
+
+interface SelectionState {
+  isSelecting: boolean;
+  /** Whole complaints, because a selection can extend beyond the loaded pages. */
+  complaintsById: ReadonlyMap<string, Complaint>;
+  /** Replaces the selection, and starts one if there is none. */
+  selectComplaints(complaints: Complaint[]): void;
+  toggleComplaint(complaint: Complaint): void;
+  endSelection(): void;
+}
+
+/** A store and not component state, so that a toggle renders only its own row again. */
+export function createSelectionStore(): StoreApi<SelectionState> {
+  return createStore<SelectionState>((set, get) => ({
+    isSelecting: false,
+    complaintsById: new Map(),
+
+    selectComplaints: complaints =>
+      set({
+        isSelecting: true,
+        complaintsById: new Map(
+          complaints.map(complaint => [complaint.id, complaint]),
+        ),
+      }),
+
+    toggleComplaint(complaint) {
+      const complaintsById = new Map(get().complaintsById);
+      if (!complaintsById.delete(complaint.id)) {
+        complaintsById.set(complaint.id, complaint);
+      }
+      set({ isSelecting: true, complaintsById });
+    },
+
+    endSelection: () => set({ isSelecting: false, complaintsById: new Map() }),
+  }));
+}
+
+export const SelectionContext = createContext<StoreApi<SelectionState> | null>(
+  null,
+);
+
+export function useSelection<Value>(
+  selectValue: (state: SelectionState) => Value,
+): Value {
+  const store = useContext(SelectionContext);
+  if (!store) {
+    throw new Error('useSelection requires a SelectionContext');
+  }
+  return useStore(store, selectValue);
+}

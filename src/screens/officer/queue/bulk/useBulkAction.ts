@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import {
+  MAX_BULK_TARGET_COUNT,
+  type BulkAction,
+} from '../../../../../domain/complaints/bulkActions';
+import type { Complaint } from '../../../../../domain/complaints/complaint';
+import type { RefusalDetails } from '../../../../../domain/refusal';
+import { useRequestId } from '../../../../hooks/useRequestId';
+import { useRequestIdentity } from '../../../../hooks/useRequestIdentity';
+import { useDependencies } from '../../../../platform/DependenciesContext';
+import { applyBulkAction } from '../../../../services/complaintQueueService';
+import { splitIntoBatches } from '../../../../utils/splitIntoBatches';
+
+interface BulkRefusal {
+  complaint: Complaint;
+  details: RefusalDetails;
+}
+
+interface BulkProgress {
+  /** Includes the refused complaints. */
+  processedCount: number;
+  refusals: BulkRefusal[];
+  isAssigneeAlerted: boolean;
+}
+
+export interface BulkResult {
+  action: BulkAction;
+  appliedCount: number;
+  refusals: BulkRefusal[];
+}
+
+export interface BulkActionProps {
+  complaints: Complaint[];
+  onResult(result: BulkResult): void;
+  onClose(): void;
+}
+
+interface BulkActionSender {
+  processedCount: number;
+  /** After a failure, another call resumes at the batch that got no response. */
+  sendAction(action: BulkAction): Promise<void>;
+}
+
+export function useBulkAction({
+  complaints,
+  onResult,
+}: Omit<BulkActionProps, 'onClose'>): BulkActionSender {
+  const { firebase } = useDependencies();
+  const identifyRequest = useRequestIdentity();
+  const { getRequestId } = useRequestId();
+  const [progress, setProgress] = useState<BulkProgress>({
+    processedCount: 0,
+    refusals: [],
+    isAssigneeAlerted: false,
+  });
+
+  async function sendBatch(
+    action: BulkAction,
+    batch: Complaint[],
+    { processedCount, refusals, isAssigneeAlerted }: BulkProgress,
+  ): Promise<BulkProgress> {
+    const result = await applyBulkAction(firebase, {
+      // An edited reply is a new message. Any other action commits once.
+      ...(action.name === 'reply'
+        ? { requestId: getRequestId(action.text) }
+        : identifyRequest(action)),
+      isAssigneeAlerted,
+      action,
+      targets: batch.map(({ id, status }) => ({
+        complaintId: id,
+        fromStatus: status,
+      })),
+    });
+    const batchRefusals = batch.flatMap(complaint =>
+      result.refusals
+        .filter(({ complaintId }) => complaintId === complaint.id)
+        .map(({ details }) => ({ complaint, details })),
+    );
+    return {
+      processedCount: processedCount + batch.length,
+      refusals: [...refusals, ...batchRefusals],
+      isAssigneeAlerted: result.isAssigneeAlerted,
+    };
+  }
+
+  async function sendAction(action: BulkAction): Promise<void> {
+    let latestProgress = progress;
+    for (const batch of splitIntoBatches(
+      complaints.slice(progress.processedCount),
+      MAX_BULK_TARGET_COUNT,
+    )) {
+      latestProgress = await sendBatch(action, batch, latestProgress);
+      setProgress(latestProgress);
+    }
+    const { refusals } = latestProgress;
+    const appliedCount = complaints.length - refusals.length;
+    onResult({ action, appliedCount, refusals });
+  }
+
+  return { processedCount: progress.processedCount, sendAction };
+}

@@ -3,6 +3,8 @@ import type { Scenario, ScenarioDriver } from '../scenario';
 export const COMPLAINT_TEXTS = {
   ar: {
     department: 'دائرة الطرق',
+    urgentSearchText: 'ماسورة مكسورة',
+    urgentCategory: 'انفجار أنبوب مياه',
     category: 'حفرة في الطريق',
     title: 'حفرة عند مدخل السوق',
     description:
@@ -10,6 +12,8 @@ export const COMPLAINT_TEXTS = {
   },
   en: {
     department: 'Roads',
+    urgentSearchText: 'broken water pipe',
+    urgentCategory: 'Burst pipe',
     category: 'Pothole',
     title: 'Pothole at the market entrance',
     description:
@@ -28,13 +32,14 @@ async function advanceToAttachmentsStep({
 }: ScenarioDriver): Promise<void> {
   const texts = COMPLAINT_TEXTS[language];
   await press(t('complaints.newComplaint'));
-  await capture('wizard-1-department');
+  await capture('wizard-1-problem');
   await press(texts.department);
-  await capture('wizard-1-category');
+  await capture('wizard-1-department');
   await press(texts.category);
+  await capture('wizard-2-details');
   await fill(t('complaints.titleLabel'), texts.title);
   await press(t('common.next'));
-  await capture('wizard-2-details');
+  await capture('wizard-2-error');
   await fill(t('common.description'), texts.description);
   await press(t('common.next'));
   await waitForText('23.59900, 58.43100');
@@ -58,6 +63,8 @@ async function completeWizard(driver: ScenarioDriver): Promise<void> {
   await capture('wizard-5-visibility');
   await press(t('common.next'));
   await capture('wizard-6-review');
+  await driver.scrollToEnd();
+  await capture('wizard-6-review-end');
   await press(t('wizard.submit'));
 }
 
@@ -66,7 +73,7 @@ export const SUBMISSION_SCENARIO: Scenario = {
   uid: 'citizen-b',
   async run(driver) {
     await completeWizard(driver);
-    await driver.waitForText(driver.t('wizard.submittedTitle'));
+    await driver.waitForText(driver.t('wizard.expectedDate'));
     await driver.capture('wizard-7-submitted');
   },
 };
@@ -110,7 +117,46 @@ const CAPTURE_SCENARIO: Scenario = {
   },
 };
 
+const VOICE_SCENARIO: Scenario = {
+  name: 'voice',
+  uid: 'citizen-a',
+  async run({ t, language, press, fill, waitForText, capture, evaluateFakes }) {
+    const texts = COMPLAINT_TEXTS[language];
+    await press(t('complaints.newComplaint'));
+    await fill(t('wizard.searchLabel'), texts.urgentSearchText);
+    await capture('voice-1-search');
+    await press(texts.urgentCategory);
+    await capture('voice-2-urgent');
+    await press(t('wizard.record'));
+    await waitForText(t('media.stopRecording'));
+    await evaluateFakes(fakes => fakes.audioRecorder.advanceTime(14_000));
+    await capture('voice-3-recording');
+    await press(t('media.stopRecording'));
+    await capture('voice-4-recorded');
+  },
+};
+
+const SIMILAR_COMPLAINT_SCENARIO: Scenario = {
+  name: 'wizard-similar',
+  uid: 'citizen-b',
+  async run({ t, language, press, fill, waitForText, capture, evaluateFakes }) {
+    const texts = COMPLAINT_TEXTS[language];
+    // The position of a seeded public pothole.
+    await evaluateFakes(fakes =>
+      fakes.geolocation.setPosition({ lat: 23.6038, lng: 58.4251 }),
+    );
+    await press(t('complaints.newComplaint'));
+    await press(texts.category);
+    await fill(t('common.description'), texts.description);
+    await press(t('common.next'));
+    await waitForText(t('wizard.duplicatesHeading'));
+    await capture('wizard-3-similar');
+  },
+};
+
 export const WIZARD_SCENARIOS: Scenario[] = [
+  VOICE_SCENARIO,
+  SIMILAR_COMPLAINT_SCENARIO,
   SUBMISSION_SCENARIO,
   UNSENT_DRAFT_SCENARIO,
   CAPTURE_SCENARIO,

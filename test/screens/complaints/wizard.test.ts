@@ -16,6 +16,8 @@ import {
   advanceToDetailsStep,
   advanceToLocationStep,
   attachPhotos,
+  confirmDevicePin,
+  DRAFT_DESCRIPTION,
   DRAFT_TITLE,
   REF_NO_PATTERN,
   submitFromAttachmentsStep,
@@ -38,16 +40,19 @@ function captureBackButton() {
     act(async () => [...listeners].reverse().some(listener => listener()));
 }
 
-test('a private complaint with one photo takes at most 10 taps from Home', async () => {
+test('a private complaint with one photo takes at most 8 taps from Home', async () => {
   const device = await launchApp('citizen-a');
   tapCounter.count = 0;
 
-  await advanceToAttachmentsStep();
+  await pressControls('New complaint', 'Pothole');
+  await fillFields({ Description: DRAFT_DESCRIPTION });
+  await pressControls('Next');
+  await confirmDevicePin();
   await attachPhotos(device, 1);
   await submitFromAttachmentsStep();
 
   expect(await screen.findByText(REF_NO_PATTERN)).toBeOnTheScreen();
-  expect(tapCounter.count).toBeLessThanOrEqual(10);
+  expect(tapCounter.count).toBeLessThanOrEqual(8);
   expect(await server.readCollection('publicComplaints')).toEqual([]);
 });
 

@@ -24,6 +24,7 @@ import { useStores } from '../../../stores/StoresContext';
 import DraftAttachmentList from './DraftAttachmentList';
 import RecordingNotice from './RecordingNotice';
 import TranscodingProgress from './TranscodingProgress';
+import { useUploadQuotaTexts } from './useUploadQuotaTexts';
 import { useVoiceRecorder } from './useVoiceRecorder';
 import type { WizardStepProps } from './useWizard';
 import WizardStepLayout from './WizardStepLayout';
@@ -35,6 +36,8 @@ export default function AttachmentsStep({
   const { mediaPicker } = useDependencies();
   const { draftFileManager, draftVideoTranscoder } = useStores();
   const isMediaAvailable = useIsMediaAvailable();
+  const quotaTexts = useUploadQuotaTexts();
+  const quotaText = Object.values(quotaTexts).find(text => text !== null);
   const capturePermissions = useCapturePermissions();
   const [isChoosingVideoSource, setIsChoosingVideoSource] = useState(false);
   const [videoErrorText, setVideoErrorText] = useState<string | null>(null);
@@ -47,6 +50,9 @@ export default function AttachmentsStep({
   }
 
   function countRemaining(kind: AttachmentKind): number {
+    if (quotaTexts[kind] !== null) {
+      return 0;
+    }
     return (
       MAX_COMPLAINT_ATTACHMENT_COUNT[kind] -
       [...draft.storedAttachments, ...draft.attachments].filter(
@@ -132,6 +138,7 @@ export default function AttachmentsStep({
             />
           </Row>
           <AppText variant="secondary">{t('wizard.attachmentLimits')}</AppText>
+          {quotaText ? <InlineNotice text={quotaText} /> : null}
         </>
       ) : (
         <InlineNotice text={t('refusals.media-unavailable')} />

@@ -7,7 +7,6 @@ import { submitComplaintContract } from '../../../../domain/complaints/contracts
 import type { PublicSettings } from '../../../../domain/settings/settings';
 import PermissionDeniedDialog from '../../../components/attachments/PermissionDeniedDialog';
 import { useCapturePermissions } from '../../../components/attachments/useCapturePermissions';
-import { useIsMediaAvailable } from '../../../components/attachments/useIsMediaAvailable';
 import TextField from '../../../components/form/TextField';
 import { useGovernorate } from '../../../hooks/useGovernorate';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -39,7 +38,6 @@ export default function DetailsStep({
 }: DetailsStepProps): ReactNode {
   const { t, language } = useLocale();
   const { draftFileManager, draftStore } = useStores();
-  const isMediaAvailable = useIsMediaAvailable();
   const capturePermissions = useCapturePermissions();
   const { draft, isAddingFiles, trackAddition, changeDraft, goToNextStep } =
     wizard;
@@ -78,8 +76,7 @@ export default function DetailsStep({
   const hasRecording = [...draft.storedAttachments, ...draft.attachments].some(
     ({ kind }) => kind === 'audio',
   );
-  const canRecord =
-    isMediaAvailable && !hasRecording && !isRecording && !isAddingFiles;
+  const canRecord = !hasRecording && !isRecording && !isAddingFiles;
 
   return (
     <WizardStepLayout

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getUploadQuota } from '../../../../domain/media/uploadQuotas';
 import AppIcon from '../../../components/AppIcon';
 import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
+import { useIsMediaAvailable } from '../../../components/attachments/useIsMediaAvailable';
 import Column from '../../../components/Column';
+import InlineNotice from '../../../components/feedback/InlineNotice';
+import { useQuotaText } from '../../../hooks/useRestrictionText';
 import { useLocale } from '../../../i18n/useLocale';
 import { colors } from '../../../theme/colors';
 import { iconSizes, radii, spacing } from '../../../theme/metrics';
@@ -16,6 +20,14 @@ export default function RecordButton({
   onPress,
 }: RecordButtonProps): ReactNode {
   const { t } = useLocale();
+  const isMediaAvailable = useIsMediaAvailable();
+  const quotaText = useQuotaText(getUploadQuota('audio'));
+  if (!isMediaAvailable) {
+    return null;
+  }
+  if (quotaText !== null) {
+    return <InlineNotice icon="mic-off-outline" text={quotaText} />;
+  }
   return (
     <AppPressable
       aria-label={t('wizard.record')}

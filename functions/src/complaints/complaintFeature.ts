@@ -1,3 +1,4 @@
+import { applyBulkActionContract } from '../../../domain/complaints/bulkActions';
 import { complaintEventSchema } from '../../../domain/complaints/complaintEvent';
 import {
   addComplaintReplyContract,
@@ -12,6 +13,7 @@ import { defineCallable } from '../runtime/callable';
 import { defineDocumentTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { addComplaintReply } from './addComplaintReply';
+import { applyBulkAction } from './applyBulkAction';
 import {
   advanceComplaintStatus,
   changeComplaintStatus,
@@ -29,6 +31,7 @@ export const complaintFeature: ServerFeature = {
     defineCallable(changeComplaintStatusContract, changeComplaintStatus),
     defineCallable(advanceComplaintStatusContract, advanceComplaintStatus),
     defineCallable(addComplaintReplyContract, addComplaintReply),
+    defineCallable(applyBulkActionContract, applyBulkAction),
     defineCallable(makeComplaintPrivateContract, makeComplaintPrivate),
     defineCallable(transferComplaintContract, transferComplaint),
     defineCallable(setComplaintSupportContract, setComplaintSupport),

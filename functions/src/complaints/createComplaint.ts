@@ -5,6 +5,7 @@ import type {
 } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import type { Complaint } from '../../../domain/complaints/complaint';
+import { buildComplaintSearchTokens } from '../../../domain/complaints/complaintSearch';
 import { formatRefNo } from '../../../domain/complaints/referenceNumber';
 import { findDistrictId } from '../../../domain/districts/districtBoundary';
 import type { Attachment } from '../../../domain/media/attachment';
@@ -149,7 +150,10 @@ async function commitComplaint(
     lastSequenceNumber: sequenceNumber,
   });
   relatedWrites?.addWrites(batch, relatedSnapshots, complaint);
-  batch.create(complaintSnapshot.ref, complaint);
+  batch.create(complaintSnapshot.ref, {
+    ...complaint,
+    searchTokens: buildComplaintSearchTokens(complaint),
+  });
   writePublicProjection(context, batch, complaint);
   addComplaintEvent(context, batch, complaint, {
     id: 'submission',

@@ -1,4 +1,5 @@
 import { addAuditTargetNames } from './addAuditTargetNames';
+import { addComplaintSearchTokens } from './addComplaintSearchTokens';
 import { addComplaintWorkflowFields } from './addComplaintWorkflowFields';
 import { addStaffNames } from './addStaffNames';
 import { copyPublicFieldsToSupports } from './copyPublicFieldsToSupports';
@@ -24,4 +25,5 @@ export const MIGRATIONS: Migration[] = [
   addComplaintWorkflowFields,
   addStaffNames,
   copyPublicFieldsToSupports,
+  addComplaintSearchTokens,
 ];

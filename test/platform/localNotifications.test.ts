@@ -10,8 +10,10 @@ jest.mock('@notifee/react-native', () => ({
   AlarmType: { SET_AND_ALLOW_WHILE_IDLE: 1 },
   EventType: { DISMISSED: 0, PRESS: 1 },
   TriggerType: { TIMESTAMP: 0 },
+  cancelDisplayedNotification: jest.fn(),
   createTriggerNotification: jest.fn(),
   displayNotification: jest.fn(),
+  getDisplayedNotifications: jest.fn(),
   getInitialNotification: jest.fn(),
   onBackgroundEvent: jest.fn(),
   onForegroundEvent: jest.fn(),
@@ -47,6 +49,19 @@ test('shows an alert that opens the app with its target', async () => {
     data: TARGET,
     android: { pressAction: { id: 'default' } },
   });
+});
+
+test('dismisses the displayed alerts of one target', async () => {
+  jest.mocked(notifee.getDisplayedNotifications).mockResolvedValue([
+    { id: 'notification-1', notification: { data: TARGET } },
+    { id: 'notification-2', notification: {} },
+  ]);
+
+  await createLocalNotifications().dismissAlerts(TARGET.targetId);
+
+  expect(jest.mocked(notifee.cancelDisplayedNotification).mock.calls).toEqual([
+    ['notification-1'],
+  ]);
 });
 
 test('schedules an alert with an inexact alarm', async () => {

@@ -72,10 +72,10 @@ describe('a category', () => {
     });
   });
 
-  test('a field that both changed is marked before the save replaces it', async () => {
+  test('a field that both changed shows the other value before the save replaces it', async () => {
     await saveOtherEdit({ nameEn: 'Road damage' });
     await pressControls('Load their changes');
-    await screen.findByText(/^Someone else changed this too/);
+    await screen.findByText(/^Someone else changed this to .*Road damage/);
 
     await pressControls('Save');
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../domain/dateTime';
+import { getUploadQuota } from '../../domain/media/uploadQuotas';
 import {
   BOOKING_QUOTA,
   COMPLAINT_QUOTA,
@@ -157,4 +158,14 @@ test('a suspension replaces a confirmation', async () => {
   expect(screen.getByTestId('modal')).toHaveTextContent(
     /Your account is suspended.*Close$/,
   );
+});
+
+test('a spent upload quota replaces the camera and gallery', async () => {
+  await seedUsage(getUploadQuota('photo'));
+  await launchApp('citizen-a');
+
+  await pressControls(...TICKET_FORM_ROUTE);
+
+  expect(await screen.findByText(/upload/i)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
 });

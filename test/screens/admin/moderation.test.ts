@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildStoredPhoto,
   writeComplaint,
@@ -51,6 +51,27 @@ test('the owner of a hidden complaint sees the reason', async () => {
   expect(
     screen.getByText(/hidden this from the public.*It names a neighbour/),
   ).toBeOnTheScreen();
+});
+
+test('a reason typed while another admin hides the complaint is stored', async () => {
+  await writeComplaint(server);
+  await launchApp('admin');
+  await pressControls('Moderation', 'Public complaints', 'Hide');
+  await fillFields({ Reason: 'It names a neighbour.' });
+  await server.callFunction('admin', 'setComplaintHidden', {
+    complaintId: 'complaint-1',
+    hidden: true,
+    moderationReason: 'It is offensive.',
+  });
+  await screen.findByText('Nothing here', { includeHiddenElements: true });
+
+  await pressControls('Confirm');
+
+  await waitFor(async () =>
+    expect(await server.readDocument('complaints/complaint-1')).toMatchObject({
+      moderationReason: 'It names a neighbour.',
+    }),
+  );
 });
 
 test('a restored complaint keeps its support count', async () => {

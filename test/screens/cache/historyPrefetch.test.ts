@@ -1,0 +1,51 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { buildSubmission, seedComplaint } from '../../fixtures/complaints';
+import { pressControls, setOnline } from '../../fixtures/interactions';
+import { buildTicketInput, seedTicket } from '../../fixtures/supportTickets';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+
+function waitForCachedText({ storage }, cacheKey, text) {
+  return waitFor(async () =>
+    expect(
+      await storage.getItem(`jiwar/v1/cache/citizen-a/${cacheKey}`),
+    ).toContain(text),
+  );
+}
+
+test('a complaint that was never opened shows its latest reply offline', async () => {
+  const replyText = 'A crew is on its way.';
+  const { complaintId } = await seedComplaint(server);
+  const device = await launchApp('citizen-a');
+  await pressControls('Complaints');
+  await server.callFunction('officer-roads', 'addComplaintReply', {
+    requestId: randomUUID(),
+    complaintId,
+    text: replyText,
+  });
+  await waitForCachedText(
+    device,
+    `complaints/${complaintId}/events`,
+    replyText,
+  );
+  await setOnline(device, false);
+
+  await pressControls(new RegExp(buildSubmission().title));
+
+  expect((await screen.findAllByText(replyText))[0]).toBeOnTheScreen();
+});
+
+test('a ticket that was never opened shows its messages offline', async () => {
+  const { subject, text } = buildTicketInput();
+  const ticketId = await seedTicket(server);
+  const device = await launchApp('citizen-a');
+  await pressControls('More', 'Technical support');
+  await waitForCachedText(device, `messages/${ticketId}`, text);
+  await setOnline(device, false);
+
+  await pressControls(new RegExp(subject));
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});

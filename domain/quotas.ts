@@ -30,6 +30,14 @@ export const OWNER_REPLY_QUOTA: RateLimit = {
   reason: 'rate-limited',
 };
 
+/** Bounds the phone numbers that one officer's account can collect. */
+export const OWNER_PHONE_QUOTA: RateLimit = {
+  name: 'ownerPhones',
+  maxCount: 100,
+  windowMs: DAY_MS,
+  reason: 'rate-limited',
+};
+
 /**
  * Counts bookings and reschedules. Each cancellation needs a booking, so the quota also
  * bounds cancellations, although it never refuses one.

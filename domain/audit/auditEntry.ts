@@ -21,6 +21,7 @@ const AUDIT_ACTIONS = [
   'filed_by_staff',
   'owner_detached',
   'exported',
+  'phone_viewed',
 ] as const;
 
 const AUDIT_TARGET_TYPES = [

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 import { attachmentSchema, type Attachment } from '../media/attachment';
 import { createOpenEnumSchema } from '../openEnum';
+import { revisionSchema } from '../revision';
 import { complaintStatusSchema } from './complaintStatus';
 import { deadlineBasisSchema } from './deadlineBasis';
 
@@ -72,6 +73,8 @@ export const complaintSchema = z.object({
   /** This field and the next derive from `resolvedAt`; aggregation queries need them stored. */
   resolutionDays: z.number().nullable(),
   isResolvedOnTime: z.boolean().nullable(),
+  // Only corrections, revised dates and changes of urgency are revisions.
+  ...revisionSchema.shape,
   createdAt: dateTimeSchema,
   updatedAt: dateTimeSchema,
 });

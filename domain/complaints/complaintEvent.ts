@@ -1,9 +1,22 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
+import { coordinatesSchema } from '../geography/coordinates';
+import { bilingualNameSchema } from '../language';
 import { attachmentSchema } from '../media/attachment';
 import { createOpenEnumSchema } from '../openEnum';
 import { ROLES } from '../users/user';
 import { complaintStatusSchema } from './complaintStatus';
+
+/** Has the fields of each detail that an officer corrected. The names are those at that time. */
+const correctionSchema = z
+  .object({
+    categoryName: bilingualNameSchema,
+    previousCategoryName: bilingualNameSchema,
+    previousPin: coordinatesSchema,
+  })
+  .partial();
+
+export type Correction = z.infer<typeof correctionSchema>;
 
 /** `complaints/{complaintId}/events/{id}`. */
 export const complaintEventSchema = z.object({
@@ -18,6 +31,8 @@ export const complaintEventSchema = z.object({
     'status_change',
     'reply',
     'transfer',
+    'correction',
+    'due_date_change',
     'escalation',
     'unpublished',
   ]),
@@ -29,6 +44,9 @@ export const complaintEventSchema = z.object({
   /** Copies of the complaint's fields, which a reopening clears. */
   resolutionNote: z.string().nullable().default(null),
   resolutionPhoto: attachmentSchema.nullable().default(null),
+  correction: correctionSchema.optional(),
+  /** The new date of a `due_date_change`. */
+  dueLocalDate: z.string().optional(),
   createdAt: dateTimeSchema,
 });
 

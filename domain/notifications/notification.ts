@@ -32,6 +32,7 @@ export const TARGET_TYPE_BY_KIND = {
   complaint_status_changed: 'complaint',
   complaint_replied: 'complaint',
   complaint_transferred: 'complaint',
+  complaint_due_date_revised: 'complaint',
   complaint_hidden: 'complaint',
   complaint_reopened: 'complaint',
   complaint_assigned: 'complaint',

@@ -32,6 +32,10 @@ function buildArabicTexts({
       title: 'رد جديد',
       body: `ورد رد جديد على الشكوى ${refNo}`,
     },
+    complaint_due_date_revised: {
+      title: 'تغيّر التاريخ المتوقع',
+      body: `التاريخ المتوقع لمعالجة الشكوى ${refNo} هو الآن ${date}`,
+    },
     complaint_transferred: {
       title: 'إحالة الشكوى',
       body: `أُحيلت الشكوى ${refNo} إلى جهة أخرى`,
@@ -158,6 +162,10 @@ function buildEnglishTexts({
       body: `${refNo} is now: ${status}`,
     },
     complaint_replied: { title: 'New reply', body: `${refNo} has a new reply` },
+    complaint_due_date_revised: {
+      title: 'New expected date',
+      body: `${refNo} is now expected by ${date}`,
+    },
     complaint_transferred: {
       title: 'Complaint transferred',
       body: `${refNo} was moved to another department`,

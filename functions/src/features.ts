@@ -8,6 +8,7 @@ import { complaintFeature } from './complaints/complaintFeature';
 import { complaintTaskFeature } from './complaintTasks/complaintTaskFeature';
 import { duplicateFeature } from './duplicates/duplicateFeature';
 import { followingFeature } from './following/followingFeature';
+import { fieldWorkFeature } from './fieldWork/fieldWorkFeature';
 import { lostFoundFeature } from './lostFound/lostFoundFeature';
 import { moderationFeature } from './moderation/moderationFeature';
 import { notificationFeature } from './notifications/notificationFeature';
@@ -34,6 +35,7 @@ export const { callables, triggers, jobs } = mergeFeatures([
   complaintTaskFeature,
   duplicateFeature,
   followingFeature,
+  fieldWorkFeature,
   lostFoundFeature,
   moderationFeature,
   notificationFeature,

@@ -1,6 +1,7 @@
 import { useProfileLanguageSync } from '../hooks/useProfileLanguageSync';
 import { usePushAlerts } from '../hooks/usePushAlerts';
 import { useReminderAlerts } from '../hooks/useReminderAlerts';
+import { useAssignedComplaintPrefetch } from './useAssignedComplaintPrefetch';
 import { useHistoryPrefetch } from './useHistoryPrefetch';
 import { useIncomingTargets } from './useIncomingTargets';
 import { useInterruptedCapture } from './useInterruptedCapture';
@@ -15,6 +16,7 @@ export default function SessionEffects(): null {
   useIncomingTargets();
   useMarkVisibleTargetRead();
   useHistoryPrefetch();
+  useAssignedComplaintPrefetch();
   useProfileLanguageSync();
   usePushAlerts();
   useReminderAlerts();

@@ -19,7 +19,10 @@ import { notifyStaff, type StaffNotification } from './notifyStaff';
 export interface ComplaintChange extends StaffNotification {
   fields: Partial<Complaint>;
   /** The timeline's entry. Its statuses, destination and resolution are derived from `fields`. */
-  event?: Pick<NewComplaintEvent, 'id' | 'kind' | 'text'>;
+  event?: Pick<
+    NewComplaintEvent,
+    'id' | 'kind' | 'text' | 'correction' | 'dueLocalDate'
+  >;
   ownerNotificationKind?: NotificationKind;
   /** The owner gets the inbox item without an alert. */
   isOwnerNotificationSilent?: boolean;
@@ -48,6 +51,7 @@ async function notifyOwner(
   { id, refNo, title, userId }: Complaint,
   {
     author,
+    event,
     fields: { status },
     ownerNotificationKind: kind,
     isOwnerNotificationSilent = false,
@@ -62,7 +66,11 @@ async function notifyOwner(
     kind,
     targetId: id,
     targetTitle: title,
-    parameters: { refNo, ...(status && { status }) },
+    parameters: {
+      refNo,
+      ...(status && { status }),
+      ...(event?.dueLocalDate && { localDate: event.dueLocalDate }),
+    },
     isSilent: isOwnAction || isOwnerNotificationSilent,
     read: isOwnAction,
   });

@@ -24,6 +24,8 @@ export interface NewComplaintEvent extends Partial<
     | 'text'
     | 'resolutionNote'
     | 'resolutionPhoto'
+    | 'correction'
+    | 'dueLocalDate'
   >
 > {
   kind: ComplaintEvent['kind'];

@@ -27,6 +27,12 @@ const groupChangeSchema = z.discriminatedUnion('type', [
     departmentId: z.string(),
     categoryId: z.string(),
   }),
+  z.object({
+    type: z.literal('dueDate'),
+    dueLocalDate: z.string(),
+    timeZone: z.string(),
+    text: z.string().nullable(),
+  }),
   /** The primary has left the group, and the oldest duplicate replaces it. */
   z.object({ type: z.literal('promotion') }),
 ]);

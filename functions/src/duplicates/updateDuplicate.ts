@@ -1,5 +1,8 @@
 import type { Complaint } from '../../../domain/complaints/complaint';
-import type { ComplaintStatus } from '../../../domain/complaints/complaintStatus';
+import {
+  isOpenComplaintStatus,
+  type ComplaintStatus,
+} from '../../../domain/complaints/complaintStatus';
 import {
   listForwardTransitions,
   listTransitions,
@@ -12,6 +15,8 @@ import {
   readComplaint,
 } from '../complaints/complaintAccess';
 import type { AtomicWriter } from '../database/documents';
+import { buildRevisedDeadline } from '../deadlines/computeDeadline';
+import { buildDueDateChange } from '../fieldWork/buildDueDateChange';
 import { copyAttachment } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
 import { removeFromGroup } from './groupMembership';
@@ -75,6 +80,18 @@ async function applyChange(
       event: { kind: 'reply', text: change.text },
       ownerNotificationKind: 'complaint_replied',
     });
+  } else if (
+    change.type === 'dueDate' &&
+    isOpenComplaintStatus(duplicate.status)
+  ) {
+    const { dueLocalDate, timeZone, text } = change;
+    const deadline = buildRevisedDeadline(duplicate, dueLocalDate, timeZone);
+    await changeComplaint(
+      context,
+      writer,
+      duplicate,
+      buildDueDateChange(author, deadline, text),
+    );
   } else if (change.type === 'transfer') {
     const { departmentId, categoryId } = change;
     await changeComplaint(context, writer, duplicate, {

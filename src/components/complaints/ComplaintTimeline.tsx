@@ -9,6 +9,7 @@ import { createComplaintEventListSource } from '../../services/complaintService'
 import { mapPagedList, mergeTimelines } from '../list/mergeTimelines';
 import PagedTimeline from '../list/PagedTimeline';
 import type { TimelineEntry } from '../Timeline';
+import CorrectionDetails from './CorrectionDetails';
 import ProofOfFix from './ProofOfFix';
 import { useComplaintEventText } from './useComplaintEventText';
 
@@ -45,7 +46,11 @@ export default function ComplaintTimeline({
     ...event,
     title: getTitle(event),
     author: formatAuthor(event, getAuthor(event)),
-    details: renderEarlierResolution(event),
+    details: event.correction ? (
+      <CorrectionDetails correction={event.correction} />
+    ) : (
+      renderEarlierResolution(event)
+    ),
   }));
 
   return (

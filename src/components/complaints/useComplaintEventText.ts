@@ -4,6 +4,7 @@ import {
 } from '../../../domain/complaints/complaintEvent';
 import { useCatalogueNames } from '../../hooks/useGovernorate';
 import { useSignedInUser } from '../../hooks/useSession';
+import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 
 interface ComplaintEventText {
@@ -12,7 +13,7 @@ interface ComplaintEventText {
 }
 
 export function useComplaintEventText(): ComplaintEventText {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const user = useSignedInUser();
   const { getDepartmentNameAt } = useCatalogueNames();
 
@@ -30,6 +31,19 @@ export function useComplaintEventText(): ComplaintEventText {
     if (kind === 'transfer') {
       return t('complaints.transferredTo', {
         department: getDepartmentNameAt(toDepartmentId, createdAt),
+      });
+    }
+    if (event.correction?.categoryName) {
+      return event.correction.previousPin
+        ? t('fieldWork.categoryAndPinCorrected')
+        : t('fieldWork.categoryCorrected');
+    }
+    if (event.correction) {
+      return t('fieldWork.pinCorrected');
+    }
+    if (event.dueLocalDate) {
+      return t('fieldWork.dueDateRevised', {
+        date: formatCalendarDate(event.dueLocalDate, 'date', language),
       });
     }
     if (isReopeningEvent(event)) {

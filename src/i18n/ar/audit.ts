@@ -25,6 +25,7 @@ export const audit: ArabicTranslation<typeof english> = {
     transferred: 'إحالة',
     filed_by_staff: 'تسجيل بواسطة موظف',
     owner_detached: 'فصل رقم الهاتف',
+    phone_viewed: 'اطلاع على رقم مقدّم الشكوى',
     exported: 'تصدير',
     unknown: 'إجراء آخر',
   },

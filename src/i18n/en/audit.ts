@@ -22,6 +22,7 @@ export const audit = {
     transferred: 'Transferred',
     filed_by_staff: 'Filed by staff',
     owner_detached: 'Number detached',
+    phone_viewed: "Complainant's number viewed",
     exported: 'Exported',
     unknown: 'Other action',
   },

@@ -24,6 +24,7 @@ const ENTRY_BY_CALLABLE = {
   setLostFoundPostHidden: 'admin hidden lostFoundPost',
   dismissAbuseReports: 'admin dismissed abuseReport',
   transferComplaint: 'officer-roads transferred complaint',
+  getComplaintOwnerPhone: 'officer-roads phone_viewed complaint',
   exportComplaints: 'officer-roads exported complaintExport',
   publishAnnouncement: 'officer-roads created announcement',
   updateAnnouncement: 'officer-roads updated announcement',

@@ -9,9 +9,10 @@ import { seedValidCalls } from './validCalls';
 
 const { server, getCallOutcome } = setUpCallables();
 
-/** Every export is audited, and the others start or end a session. */
+/** Every export and phone lookup is audited, and the others start or end a session. */
 const NON_IDEMPOTENT_CALLABLES = [
   'exportComplaints',
+  'getComplaintOwnerPhone',
   'requestCode',
   'verifyCode',
   'deleteAccount',

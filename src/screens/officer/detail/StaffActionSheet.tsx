@@ -1,15 +1,25 @@
 import type { ComponentType, ReactNode } from 'react';
+import CallOwnerDialog from './CallOwnerDialog';
+import CategorySheet from './CategorySheet';
+import DueDateSheet from './DueDateSheet';
+import PinSheet from './PinSheet';
 import RejectSheet from './RejectSheet';
 import ReplySheet from './ReplySheet';
 import ResolveSheet from './ResolveSheet';
 import type { StaffAction, StaffSheetProps } from './staffAction';
 import TransferSheet from './TransferSheet';
+import UrgencyDialog from './UrgencyDialog';
 
 const SHEETS: Record<StaffAction, ComponentType<StaffSheetProps>> = {
   reply: ReplySheet,
   resolve: ResolveSheet,
   reject: RejectSheet,
   transfer: TransferSheet,
+  callOwner: CallOwnerDialog,
+  reviseDueDate: DueDateSheet,
+  correctCategory: CategorySheet,
+  correctPin: PinSheet,
+  changeUrgency: UrgencyDialog,
 };
 
 interface StaffActionSheetProps extends StaffSheetProps {

@@ -1,7 +1,16 @@
 import type { Complaint } from '../../../../domain/complaints/complaint';
 
 /** Each opens the sheet that `StaffActionSheet` lists for it. */
-export type StaffAction = 'reply' | 'resolve' | 'reject' | 'transfer';
+export type StaffAction =
+  | 'reply'
+  | 'resolve'
+  | 'reject'
+  | 'transfer'
+  | 'callOwner'
+  | 'reviseDueDate'
+  | 'correctCategory'
+  | 'correctPin'
+  | 'changeUrgency';
 
 export interface StaffActionProps {
   complaint: Complaint;

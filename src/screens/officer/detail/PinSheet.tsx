@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import * as z from 'zod';
+import { coordinatesSchema } from '../../../../domain/geography/coordinates';
+import AppText from '../../../components/AppText';
+import PinDistrict from '../../../components/districts/PinDistrict';
+import FormSheet from '../../../components/form/FormSheet';
+import LocationPicker from '../../../components/map/LocationPicker';
+import { useEditForm } from '../../../hooks/useEditForm';
+import { useGovernorate } from '../../../hooks/useGovernorate';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { updateComplaintDetails } from '../../../services/fieldWorkService';
+import type { StaffSheetProps } from './staffAction';
+
+const pinFormSchema = z.object({ pin: coordinatesSchema });
+
+export default function PinSheet({
+  complaint,
+  unavailableText,
+  onClose,
+}: StaffSheetProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const { settings } = useGovernorate();
+  const { form, precondition, conflict } = useEditForm(
+    pinFormSchema,
+    complaint,
+    version => ({ pin: { lat: version?.lat, lng: version?.lng } }),
+  );
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'pin',
+  });
+  return (
+    <FormSheet
+      title={t('fieldWork.correctPin')}
+      submitLabel={t('common.save')}
+      form={form}
+      conflict={conflict}
+      onSubmit={({ pin }) =>
+        updateComplaintDetails(firebase, {
+          ...pin,
+          ...precondition,
+          complaintId: complaint.id,
+        })
+      }
+      unavailableText={unavailableText}
+      onClose={onClose}
+    >
+      {settings && (
+        <LocationPicker
+          settings={settings}
+          value={field.value}
+          errorText={fieldState.error?.message}
+          onChange={pin => field.onChange(pin)}
+        />
+      )}
+      <PinDistrict pin={field.value} />
+      <AppText variant="secondary">{t('fieldWork.correctPinHint')}</AppText>
+    </FormSheet>
+  );
+}

@@ -2,6 +2,7 @@ import type { ComplaintStatus } from '../../domain/complaints/complaintStatus';
 import { DAY_MS } from '../../domain/dateTime';
 import type { AttachmentInput } from '../../domain/media/attachment';
 import type { User } from '../../domain/users/user';
+import { releaseAssignments } from '../../functions/src/assignments/releaseAssignments';
 import { addComplaintReply } from '../../functions/src/complaints/addComplaintReply';
 import { changeComplaintStatus } from '../../functions/src/complaints/changeComplaintStatus';
 import { setComplaintSupport } from '../../functions/src/complaints/setComplaintSupport';
@@ -191,6 +192,8 @@ export async function seedComplaints(context: ServerContext): Promise<void> {
       advanceSample(context, sample, complaintIds[index]),
     ),
   );
+  // That account started the work in every department, and belongs to only one.
+  await releaseAssignments(context, 'officer-roads');
 
   for (const text of [
     OFFICER_TEXTS.ar.in_progress,

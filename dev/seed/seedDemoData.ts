@@ -4,6 +4,7 @@ import { createEmulatorContext } from './createEmulatorContext';
 import { seedResidents } from './residents';
 import { seedAnnouncements } from './seedAnnouncements';
 import { seedAppointments } from './seedAppointments';
+import { seedAssignments } from './seedAssignments';
 import { seedComplaints } from './seedComplaints';
 import { seedDistricts } from './seedDistricts';
 import { seedGovernorate } from './seedGovernorate';
@@ -19,6 +20,7 @@ export async function seedDemoData(): Promise<void> {
   await seedDistricts(context);
   await seedResidents(context);
   await seedComplaints(context);
+  await seedAssignments(context);
   await seedAppointments(context);
   await seedAnnouncements(context);
   await seedServiceNotices(context);

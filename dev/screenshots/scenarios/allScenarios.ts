@@ -1,5 +1,6 @@
 import type { Scenario } from '../scenario';
 import { ADMIN_SCENARIOS } from './adminScenarios';
+import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
 import { CACHE_SCENARIOS } from './cacheScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
 import { CONFIRMATION_SCENARIOS } from './confirmationScenarios';
@@ -20,6 +21,7 @@ export const SCENARIOS: Scenario[] = [
   ...NOTICE_SCENARIOS,
   ...TEXT_SCENARIOS,
   ...OFFICER_SCENARIOS,
+  ...ASSIGNMENT_SCENARIOS,
   ...ADMIN_SCENARIOS,
   ...REFUSAL_SCENARIOS,
   ...STORED_DATA_SCENARIOS,

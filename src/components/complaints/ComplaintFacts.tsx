@@ -4,7 +4,7 @@ import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatu
 import { isOverdue } from '../../../domain/complaints/dueDate';
 import { getComplaintVisibility } from '../../../domain/complaints/publicComplaint';
 import { useServerTime } from '../../hooks/useServerTime';
-import { formatCalendarDate } from '../../i18n/formatDates';
+import { formatDueDate } from '../../i18n/formatDueDate';
 import { useLocale } from '../../i18n/useLocale';
 import Column from '../Column';
 import MetadataItem from '../MetadataItem';
@@ -28,7 +28,7 @@ export default function ComplaintFacts({
   const { status, supportCount, rating } = complaint;
   const visibility = getComplaintVisibility(complaint);
   const isLate = isOverdue(complaint, useServerTime());
-  const date = formatCalendarDate(complaint.dueLocalDate, 'date', language);
+  const date = formatDueDate(complaint, 'date', language);
   return (
     <Column gap="xs">
       {isOpenComplaintStatus(status) && (

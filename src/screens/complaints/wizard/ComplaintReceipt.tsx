@@ -16,7 +16,7 @@ import { useFlashMessage } from '../../../hooks/useFlashMessage';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useScreenReaderMessage } from '../../../hooks/useScreenReaderMessage';
-import { formatCalendarDate, formatInstant } from '../../../i18n/formatDates';
+import { formatDueDate } from '../../../i18n/formatDueDate';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createComplaintSource } from '../../../services/complaintService';
@@ -47,12 +47,6 @@ export default function ComplaintReceipt({
   function copyRefNo(): void {
     clipboard.copyText(refNo);
     showMessage('success', t('wizard.copied'));
-  }
-
-  function formatDueDate({ isUrgent, dueAt, dueLocalDate }: Complaint): string {
-    return isUrgent
-      ? formatInstant(dueAt, 'dateTime', language)
-      : formatCalendarDate(dueLocalDate, 'fullDate', language);
   }
 
   return (
@@ -113,7 +107,7 @@ export default function ComplaintReceipt({
             />
             <LabelledValue
               label={t('wizard.expectedDate')}
-              value={formatDueDate(complaint)}
+              value={formatDueDate(complaint, 'fullDate', language)}
             />
           </Panel>
         )}

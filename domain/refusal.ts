@@ -64,9 +64,19 @@ export const refusalDetailsSchema = z.object({
   defect: z
     .enum([
       'malformed',
+      'encoding',
+      'kml',
+      'shapefile',
+      'archive',
+      'geopackage',
+      'topojson',
+      'esri-json',
       'no-polygon',
       'projected',
+      'other-crs',
       'too-large',
+      'too-many-parts',
+      'too-many-features',
       'center-outside',
     ])
     .optional()

@@ -14,6 +14,10 @@ import {
   type FakeCrashReporter,
 } from './fakeCrashReporter';
 import { createFakeDeepLinks, type FakeDeepLinks } from './fakeDeepLinks';
+import {
+  createFakeDocumentPicker,
+  type FakeDocumentPicker,
+} from './fakeDocumentPicker';
 import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
 import {
   createFakeFileSystem,
@@ -46,6 +50,7 @@ export interface FakeDependencies extends AppDependencies {
   clipboard: FakeClipboard;
   crashReporter: FakeCrashReporter;
   deepLinks: FakeDeepLinks;
+  documentPicker: FakeDocumentPicker;
   fileSharing: FakeFileSharing;
   fileSystem: FakeFileSystem;
   geolocation: FakeGeolocation;
@@ -80,6 +85,7 @@ export function createFakeDependencies({
     clipboard: createFakeClipboard(),
     crashReporter: createFakeCrashReporter(),
     deepLinks: createFakeDeepLinks(),
+    documentPicker: createFakeDocumentPicker(),
     fileSharing: createFakeFileSharing(),
     fileSystem,
     firebase,

@@ -5,6 +5,7 @@ import { signInAsTestAccount } from '../emulators/signInAsTestAccount';
 import { createFakeDependencies } from '../fakes/createFakeDependencies';
 import { SAMPLE_ASSETS } from '../fakes/samples/sampleAssets';
 import { createDevControls } from '../toolbar/devControls';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserStorage, documentPersistence } from './browserStorage';
 import { createBrowserFirebaseClients } from './createBrowserFirebaseClients';
 import { createSheetMediaPicker } from './createSheetMediaPicker';
@@ -25,6 +26,7 @@ fakes.mediaProcessor.setTranscodingMode(isFramed ? 'gradual' : 'instant');
 const dependencies: AppDependencies = {
   ...fakes,
   crashReporter: { captureException: error => console.error(error) },
+  documentPicker: isFramed ? browserDocumentPicker : fakes.documentPicker,
   mediaPicker: isFramed
     ? createSheetMediaPicker(fakes.fileSystem)
     : fakes.mediaPicker,

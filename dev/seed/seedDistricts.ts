@@ -71,6 +71,7 @@ export async function seedDistricts({
   const index: DistrictIndex = {
     districts: DEMO_DISTRICTS,
     boundariesVersion: storedBoundaries.version,
+    backfillId: null,
   };
   await firestore
     .batch()

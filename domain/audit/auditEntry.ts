@@ -26,6 +26,7 @@ const AUDIT_ACTIONS = [
 
 const AUDIT_TARGET_TYPES = [
   'settings',
+  'district',
   'department',
   'category',
   'service',

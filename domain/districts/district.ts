@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { RefusalError } from '../refusal';
 import { revisionSchema } from '../revision';
 
 export const MAX_DISTRICT_COUNT = 200;
@@ -24,6 +25,8 @@ export const districtIndexSchema = z.object({
   districts: z.array(districtSchema),
   /** The `version` of the boundaries document. A reader that has this version does not load it again. */
   boundariesVersion: z.string(),
+  /** The backfill of the latest change of a boundary. */
+  backfillId: z.string().nullable().default(null),
 });
 
 export type DistrictIndex = z.infer<typeof districtIndexSchema>;
@@ -37,6 +40,15 @@ export const storedBoundariesSchema = z.object({
 });
 
 export type StoredBoundaries = z.infer<typeof storedBoundariesSchema>;
+
+export function requireDistrictCount(districtCount: number): void {
+  if (districtCount > MAX_DISTRICT_COUNT) {
+    throw new RefusalError(
+      'too-many-districts',
+      `districtCount=${districtCount} exceeds maxDistrictCount=${MAX_DISTRICT_COUNT}`,
+    );
+  }
+}
 
 /** Omits the ids of deleted districts, and keeps the order of `districts`. */
 export function selectDistricts(

@@ -10,6 +10,8 @@ import type { StoredBoundaries } from './district';
 export interface DistrictBoundary {
   districtId: string;
   geometry: ServiceArea;
+  /** A hash of the GeoJSON before simplification, by which a replayed save is recognised. */
+  sourceHash?: string;
 }
 
 /** The server validated the geometries before storing them. */

@@ -1,6 +1,11 @@
 import type { Position } from 'geojson';
 
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
+
+/** Returns the length of a degree of longitude at `lat`, relative to a degree of latitude. */
+export function getLongitudeScale(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
+}
 
 /** Uses an equirectangular projection around `position`, which is accurate at the scale of a governorate. */
 export function getSegmentDistanceMetres(
@@ -8,7 +13,7 @@ export function getSegmentDistanceMetres(
   start: Position,
   end: Position,
 ): number {
-  const longitudeScale = Math.cos((position[1] * Math.PI) / 180);
+  const longitudeScale = getLongitudeScale(position[1]);
   const startX = (start[0] - position[0]) * longitudeScale;
   const startY = start[1] - position[1];
   const deltaX = (end[0] - start[0]) * longitudeScale;

@@ -23,3 +23,9 @@ export function listPolygons(serviceArea: ServiceArea): Position[][][] {
     ? [serviceArea.coordinates]
     : serviceArea.coordinates;
 }
+
+export function buildGeometry(polygons: Position[][][]): ServiceArea {
+  return polygons.length === 1
+    ? { type: 'Polygon', coordinates: polygons[0] }
+    : { type: 'MultiPolygon', coordinates: polygons };
+}

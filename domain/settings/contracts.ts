@@ -10,11 +10,16 @@ import { editPreconditionSchema } from '../revision';
 import { dialStringSchema, trimmedTextSchema } from '../text/dialString';
 import { removeInvisibleCharacters } from '../text/normalisation';
 import {
+  createSingleLineTextSchema,
+  type LengthRange,
+} from '../text/textSchema';
+import {
   normaliseVersion,
   STORE_URL_PATTERN,
   VERSION_PATTERN,
 } from './updatePolicy';
 
+const DISTRICT_TERM_LENGTH: LengthRange = { min: 2, max: 30 };
 const MAX_SMS_DAILY_BUDGET = 1_000_000;
 
 const minimumVersionSchema = trimmedTextSchema
@@ -42,6 +47,8 @@ export const settingsInputSchema = z.object({
   center: coordinatesSchema,
   /** GeoJSON text. `importServiceArea` validates it. */
   serviceArea: z.string(),
+  districtTermAr: createSingleLineTextSchema(DISTRICT_TERM_LENGTH),
+  districtTermEn: createSingleLineTextSchema(DISTRICT_TERM_LENGTH),
   /** Only the server can validate it, because Hermes has no time zone data. */
   timeZone: trimmedTextSchema.pipe(z.string().min(1)),
   workingDays: z.array(z.int().min(0).max(6)).min(1).max(7),

@@ -6,6 +6,7 @@ import { catalogueFeature } from './catalogue/catalogueFeature';
 import { clockFeature } from './clock/clockFeature';
 import { complaintFeature } from './complaints/complaintFeature';
 import { complaintTaskFeature } from './complaintTasks/complaintTaskFeature';
+import { districtFeature } from './districts/districtFeature';
 import { duplicateFeature } from './duplicates/duplicateFeature';
 import { followingFeature } from './following/followingFeature';
 import { fieldWorkFeature } from './fieldWork/fieldWorkFeature';
@@ -33,6 +34,7 @@ export const { callables, triggers, jobs } = mergeFeatures([
   clockFeature,
   complaintFeature,
   complaintTaskFeature,
+  districtFeature,
   duplicateFeature,
   followingFeature,
   fieldWorkFeature,

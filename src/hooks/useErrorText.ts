@@ -23,7 +23,7 @@ export function useErrorText(): ErrorText {
     defect,
   }: RefusalDetails): string {
     if (defect) {
-      return t(`settings.defect.${defect}`);
+      return t(`boundaries.defect.${defect}`);
     }
     return t(`refusals.${reason}`, {
       retryAt:

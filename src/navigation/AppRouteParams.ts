@@ -84,6 +84,9 @@ export type AppRouteParams = {
   ClosureList: undefined;
   DepartmentForm: { departmentId?: string };
   DepartmentList: undefined;
+  DistrictForm: { districtId: string };
+  DistrictImport: undefined;
+  DistrictList: undefined;
   ServiceForm: { serviceId?: string };
   ServiceList: undefined;
   Settings: undefined;

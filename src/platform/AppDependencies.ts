@@ -11,7 +11,12 @@ import type {
   NetworkMonitor,
   Permissions,
 } from './device';
-import type { FileSharing, FileSystem, FileUploader } from './files';
+import type {
+  DocumentPicker,
+  FileSharing,
+  FileSystem,
+  FileUploader,
+} from './files';
 import type { MediaPicker, MediaProcessor, MediaStore } from './media';
 import type { LocalNotifications, PushService } from './notifications';
 import type { SecureRandom } from './secureRandom';
@@ -30,6 +35,7 @@ export interface DeviceDependencies {
   clipboard: Clipboard;
   crashReporter: CrashReporter;
   deepLinks: DeepLinks;
+  documentPicker: DocumentPicker;
   fileSharing: FileSharing;
   fileSystem: FileSystem;
   geolocation: Geolocation;

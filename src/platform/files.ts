@@ -39,6 +39,18 @@ export interface FileSharing {
   shareText(text: string): Promise<void>;
 }
 
+export interface PickedTextFile {
+  name: string;
+  isTooLarge: boolean;
+  /** Null if the file is too large, and on iOS if it is not UTF-8. Android substitutes replacement characters. */
+  text: string | null;
+}
+
+export interface DocumentPicker {
+  /** Opens the system file picker. Resolves to null if the user cancels. */
+  pickTextFile(maxSizeBytes: number): Promise<PickedTextFile | null>;
+}
+
 export interface FileUploadRequest {
   fileUri: string;
   url: string;

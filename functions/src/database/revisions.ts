@@ -16,7 +16,20 @@ export function requireExpectedRevision(
   snapshot: DocumentSnapshot,
   input: EditPrecondition,
 ): RevisionFields {
-  const stored = revisionSchema.parse(snapshot.data() ?? {});
+  return requireStoredRevision(
+    `path=${snapshot.ref.path}`,
+    snapshot.data(),
+    input,
+  );
+}
+
+/** Like `requireExpectedRevision`, for an entity inside a document. `entity` is undefined if it is absent. */
+export function requireStoredRevision(
+  description: string,
+  entity: object | undefined,
+  input: EditPrecondition,
+): RevisionFields {
+  const stored = revisionSchema.parse(entity ?? {});
   const revision = getRevision(stored);
   const { expectedRevision = null } = input;
   if (expectedRevision === null) {
@@ -27,10 +40,10 @@ export function requireExpectedRevision(
   const editId = input.editId ?? deriveDocumentId(JSON.stringify(input));
   const isCurrent =
     revision === expectedRevision || stored.lastEditId === editId;
-  if (!snapshot.exists || !isCurrent) {
+  if (!entity || !isCurrent) {
     throw new RefusalError(
       'edit-conflict',
-      `path=${snapshot.ref.path} does not have expectedRevision=${expectedRevision}`,
+      `${description} does not have expectedRevision=${expectedRevision}`,
     );
   }
   return { revision: revision + 1, lastEditId: editId };

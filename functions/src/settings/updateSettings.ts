@@ -38,7 +38,9 @@ export async function updateSettings(
   const { firestore } = context;
   const changes = omitPrecondition(input);
   if (input.serviceArea !== undefined) {
-    changes.serviceArea = JSON.stringify(importServiceArea(input.serviceArea));
+    changes.serviceArea = JSON.stringify(
+      await importServiceArea(input.serviceArea),
+    );
   }
   if (input.timeZone !== undefined) {
     changes.timeZone = getCanonicalTimeZone(input.timeZone);

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { includesSearchText } from '../../../domain/text/searchText';
+import { useSearchText } from '../../hooks/useSearchText';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
 import AppText from '../AppText';
@@ -9,6 +10,9 @@ import SearchField from '../form/SearchField';
 import ListRow from '../ListRow';
 import BottomSheet from './BottomSheet';
 import { MIN_SEARCHABLE_OPTION_COUNT } from './PickerSheet';
+
+/** The rows are not virtualised. */
+const MAX_ROW_COUNT = 200;
 
 interface MultiPickerSheetProps<Value> {
   title: string;
@@ -31,9 +35,11 @@ export default function MultiPickerSheet<Value>({
   onClose,
 }: MultiPickerSheetProps<Value>): ReactNode {
   const { t } = useLocale();
-  const [searchText, setSearchText] = useState('');
-  const matchingOptions = options.filter(option =>
-    includesSearchText(option.label, searchText),
+  const { typedText, setTypedText, searchText } = useSearchText();
+  const matchingOptions = useMemo(
+    () =>
+      options.filter(option => includesSearchText(option.label, searchText)),
+    [options, searchText],
   );
 
   function toggleValue(toggledValue: Value): void {
@@ -56,12 +62,12 @@ export default function MultiPickerSheet<Value>({
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchField
           label={t('common.search')}
-          value={searchText}
-          onChangeText={setSearchText}
+          value={typedText}
+          onChangeText={setTypedText}
         />
       )}
       <Column>
-        {matchingOptions.map(option => (
+        {matchingOptions.slice(0, MAX_ROW_COUNT).map(option => (
           <ListRow
             key={String(option.value)}
             role="checkbox"
@@ -71,6 +77,9 @@ export default function MultiPickerSheet<Value>({
           />
         ))}
       </Column>
+      {matchingOptions.length > MAX_ROW_COUNT && (
+        <AppText isCentered>{t('districts.searchForMore')}</AppText>
+      )}
       {matchingOptions.length === 0 && (
         <AppText isCentered>{t('common.noMatches')}</AppText>
       )}

@@ -32,6 +32,7 @@ export interface FormLayoutProps<Values extends FieldValues, Output> {
   quota?: RateLimit;
   /** Disables submission until the user resolves it. */
   conflict?: EditConflict | null;
+  isSubmitDisabled?: boolean;
 }
 
 export default function FormScreenLayout<Values extends FieldValues, Output>({
@@ -41,6 +42,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   photoUploads,
   quota,
   conflict = null,
+  isSubmitDisabled = false,
   children,
   onSubmit,
 }: FormLayoutProps<Values, Output>): ReactNode {
@@ -88,7 +90,9 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
       <AppButton
         label={submitLabel}
         isPending={isPending}
-        isDisabled={conflict !== null || restrictionText !== null}
+        isDisabled={
+          isSubmitDisabled || conflict !== null || restrictionText !== null
+        }
         onPress={submitForm}
       />
     </>

@@ -1,3 +1,4 @@
+import { getBoundingBox } from '../../../domain/geography/boundingBox';
 import type { Circle } from '../../../domain/geography/circle';
 import type { Coordinates } from '../../../domain/geography/coordinates';
 import {
@@ -27,10 +28,7 @@ export function getRegionAround(
 
 /** Returns the bounding box of GeoJSON `positions` with a margin. */
 function getBoundingRegion(positions: number[][]): MapRegion {
-  const longitudes = positions.map(([lng]) => lng);
-  const latitudes = positions.map(([, lat]) => lat);
-  const [west, east] = [Math.min(...longitudes), Math.max(...longitudes)];
-  const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
+  const [west, south, east, north] = getBoundingBox([positions]);
   return {
     lat: (south + north) / 2,
     lng: (west + east) / 2,

@@ -31,6 +31,7 @@ export const audit: ArabicTranslation<typeof english> = {
   },
   targetType: {
     settings: 'الإعدادات',
+    district: 'التقسيم الإداري',
     department: 'جهة',
     category: 'تصنيف',
     service: 'خدمة',

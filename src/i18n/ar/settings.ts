@@ -9,9 +9,6 @@ export const settings: ArabicTranslation<typeof english> = {
   workingDays: 'أيام العمل',
   workingDaysHint: 'تُحسب مدة المعالجة بهذه الأيام.',
   serviceArea: 'نطاق الخدمة',
-  boundary: 'الحدود (GeoJSON)',
-  boundaryHint:
-    'تُلصق كما يصدّرها برنامج الخرائط، بحد أقصى 5000 نقطة و500 ألف حرف.',
   centerHint: 'بالنقر على الخريطة يُحدَّد المركز الذي تُفتح عنده الخرائط.',
   latitude: 'خط عرض المركز',
   longitude: 'خط طول المركز',
@@ -35,16 +32,6 @@ export const settings: ArabicTranslation<typeof english> = {
   queuedBudget: 'الحد اليومي للرسائل الأخرى',
   queuedBudgetHint:
     'مثل رسائل إلغاء المواعيد. ما يزيد على الحد يُرسل في اليوم التالي.',
-  defect: {
-    malformed: 'النص ليس بصيغة GeoJSON صحيحة. يرجى التأكد من لصقه كاملًا.',
-    'no-polygon':
-      'لا يحتوي النص على مساحة. يلزم تصدير الحدود بنوع Polygon أو MultiPolygon.',
-    projected: 'الإحداثيات مُسقطة. يلزم تصديرها بخطوط الطول والعرض (EPSG:4326).',
-    'too-large':
-      'الحدود أكبر من المسموح. يلزم تبسيطها إلى 5000 نقطة و500 ألف حرف أو أقل.',
-    'center-outside':
-      'المركز خارج الحدود. يرجى نقله إلى داخلها والتأكد من عدم تبديل خطي الطول والعرض.',
-  },
   refusals: {
     'invalid-service-area': 'نطاق الخدمة غير صحيح.',
     'invalid-time-zone': 'اسم المنطقة الزمنية غير صحيح',

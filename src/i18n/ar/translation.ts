@@ -8,6 +8,7 @@ import { appUpdate } from './appUpdate';
 import { assignment } from './assignment';
 import { audit } from './audit';
 import { auth } from './auth';
+import { boundaries } from './boundaries';
 import { catalogue } from './catalogue';
 import { categoryForm } from './categoryForm';
 import { common } from './common';
@@ -48,6 +49,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   assignment,
   audit,
   auth,
+  boundaries,
   catalogue,
   categoryForm,
   common,
@@ -88,6 +90,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
     ...common.refusals,
     ...complaints.refusals,
     ...duplicates.refusals,
+    ...districts.refusals,
     ...editConflict.refusals,
     ...fieldWork.refusals,
     ...following.refusals,

@@ -28,6 +28,7 @@ export const audit = {
   },
   targetType: {
     settings: 'Settings',
+    district: 'District',
     department: 'Department',
     category: 'Category',
     service: 'Service',

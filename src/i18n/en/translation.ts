@@ -7,6 +7,7 @@ import { appUpdate } from './appUpdate';
 import { assignment } from './assignment';
 import { audit } from './audit';
 import { auth } from './auth';
+import { boundaries } from './boundaries';
 import { catalogue } from './catalogue';
 import { categoryForm } from './categoryForm';
 import { common } from './common';
@@ -47,6 +48,7 @@ export const englishTranslation = {
   assignment,
   audit,
   auth,
+  boundaries,
   catalogue,
   categoryForm,
   common,
@@ -87,6 +89,7 @@ export const englishTranslation = {
     ...common.refusals,
     ...complaints.refusals,
     ...duplicates.refusals,
+    ...districts.refusals,
     ...editConflict.refusals,
     ...fieldWork.refusals,
     ...following.refusals,

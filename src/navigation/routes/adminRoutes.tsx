@@ -3,6 +3,9 @@ import CategoryFormScreen from '../../screens/admin/catalogue/CategoryFormScreen
 import CategoryListScreen from '../../screens/admin/catalogue/CategoryListScreen';
 import DepartmentFormScreen from '../../screens/admin/catalogue/DepartmentFormScreen';
 import DepartmentListScreen from '../../screens/admin/catalogue/DepartmentListScreen';
+import DistrictFormScreen from '../../screens/admin/districts/DistrictFormScreen';
+import DistrictImportScreen from '../../screens/admin/districts/DistrictImportScreen';
+import DistrictListScreen from '../../screens/admin/districts/DistrictListScreen';
 import BulkCancellationListScreen from '../../screens/admin/schedule/BulkCancellationListScreen';
 import ClosureFormScreen from '../../screens/admin/schedule/ClosureFormScreen';
 import ClosureListScreen from '../../screens/admin/schedule/ClosureListScreen';
@@ -29,6 +32,9 @@ export const ADMIN_ROUTES = (
     <AppStack.Screen name="ClosureList" component={ClosureListScreen} />
     <AppStack.Screen name="DepartmentForm" component={DepartmentFormScreen} />
     <AppStack.Screen name="DepartmentList" component={DepartmentListScreen} />
+    <AppStack.Screen name="DistrictForm" component={DistrictFormScreen} />
+    <AppStack.Screen name="DistrictImport" component={DistrictImportScreen} />
+    <AppStack.Screen name="DistrictList" component={DistrictListScreen} />
     <AppStack.Screen name="ServiceForm" component={ServiceFormScreen} />
     <AppStack.Screen name="ServiceList" component={ServiceListScreen} />
     <AppStack.Screen name="Settings" component={SettingsScreen} />

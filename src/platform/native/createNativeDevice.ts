@@ -9,6 +9,7 @@ import { createGeolocation } from './createGeolocation';
 import { createLocalNotifications } from './createLocalNotifications';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { deepLinks } from './deepLinks';
+import { documentPicker } from './documentPicker';
 import { fileSharing } from './fileSharing';
 import { fileSystem } from './fileSystem';
 import { fileUploader } from './fileUploader';
@@ -41,6 +42,7 @@ export function createNativeDevice({
     clipboard,
     crashReporter,
     deepLinks,
+    documentPicker,
     fileSharing,
     fileSystem,
     fileUploader,

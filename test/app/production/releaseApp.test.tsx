@@ -48,6 +48,7 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
   configure: jest.fn(),
 }));
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('react-native-awesome-gallery', () => 'NativeGallery');
 jest.mock('react-native-compressor', () => ({}));

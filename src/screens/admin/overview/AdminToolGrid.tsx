@@ -19,6 +19,7 @@ const TOOLS = [
     icon: 'pricetags-outline',
     labelKey: 'catalogue.categories',
   },
+  { route: 'DistrictList', icon: 'map-outline', labelKey: 'districts.title' },
   { route: 'ServiceList', icon: 'time-outline', labelKey: 'schedule.services' },
   {
     route: 'ClosureList',

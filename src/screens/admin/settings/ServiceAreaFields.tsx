@@ -1,53 +1,36 @@
 import { useMemo, type ReactNode } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
-import type * as z from 'zod';
+import { useWatch } from 'react-hook-form';
 import {
   coordinatesSchema,
   type Coordinates,
 } from '../../../../domain/geography/coordinates';
-import { importServiceArea } from '../../../../domain/geography/importServiceArea';
-import type { ServiceArea } from '../../../../domain/geography/serviceArea';
-import type { settingsInputSchema } from '../../../../domain/settings/contracts';
+import { parseStoredServiceArea } from '../../../../domain/geography/serviceArea';
 import AppText from '../../../components/AppText';
-import InlineNotice from '../../../components/feedback/InlineNotice';
 import NumberField from '../../../components/form/NumberField';
-import TextField from '../../../components/form/TextField';
 import MapFrame from '../../../components/map/MapFrame';
 import { getRegionContaining } from '../../../components/map/mapRegions';
 import TwoColumnGrid from '../../../components/TwoColumnGrid';
-import { useErrorText } from '../../../hooks/useErrorText';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
+import BoundaryFileField from '../boundaries/BoundaryFileField';
+import type { BoundaryFile } from '../boundaries/useBoundaryFile';
+import type { SettingsFormState } from './settingsFormSchema';
 
 interface ServiceAreaFieldsProps {
-  form: UseFormReturn<
-    z.input<typeof settingsInputSchema>,
-    unknown,
-    z.output<typeof settingsInputSchema>
-  >;
-}
-
-function previewServiceArea(text: string): {
-  serviceArea?: ServiceArea;
-  error?: unknown;
-} {
-  try {
-    return text.trim() === '' ? {} : { serviceArea: importServiceArea(text) };
-  } catch (error) {
-    return { error };
-  }
+  form: SettingsFormState;
+  file: BoundaryFile;
 }
 
 export default function ServiceAreaFields({
   form,
+  file,
 }: ServiceAreaFieldsProps): ReactNode {
   const { t } = useLocale();
   const { MapView } = useDependencies().views;
-  const { describeError } = useErrorText();
   const { control, formState, setValue } = form;
   const [text, center] = useWatch({ control, name: ['serviceArea', 'center'] });
-  const { serviceArea, error } = useMemo(
-    () => previewServiceArea(text),
+  const serviceArea = useMemo(
+    () => (text ? parseStoredServiceArea(text) : null),
     [text],
   );
 
@@ -59,19 +42,10 @@ export default function ServiceAreaFields({
 
   return (
     <>
-      <TextField
-        control={control}
-        name="serviceArea"
-        label={t('settings.boundary')}
-        hint={t('settings.boundaryHint')}
-        isLeftToRight
-        multiline
-        autoCapitalize="none"
-        autoCorrect={false}
+      <BoundaryFileField
+        file={file}
+        errorText={formState.errors.serviceArea?.message}
       />
-      {error !== undefined && !formState.errors.serviceArea && (
-        <InlineNotice tone="danger" text={describeError(error)} />
-      )}
       {serviceArea && (
         <>
           <MapFrame height={260}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type * as z from 'zod';
-import { importServiceArea } from '../../../../domain/geography/importServiceArea';
+import { DEFAULT_DISTRICT_TERM } from '../../../../domain/districts/district';
 import type { settingsInputSchema } from '../../../../domain/settings/contracts';
 import type { PrivateSettings } from '../../../../domain/settings/settings';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
@@ -18,11 +18,14 @@ import { APP_VERSION } from '../../../utils/appVersion';
 import BilingualNameFields from '../catalogue/BilingualNameFields';
 import ServiceAreaFields from './ServiceAreaFields';
 import { createSettingsFormSchema } from './settingsFormSchema';
+import { useServiceAreaFile } from './useServiceAreaFile';
 
 const BLANK_SETTINGS = {
   nameAr: '',
   nameEn: '',
   serviceArea: '',
+  districtTermAr: DEFAULT_DISTRICT_TERM.nameAr,
+  districtTermEn: DEFAULT_DISTRICT_TERM.nameEn,
   timeZone: '',
   workingDays: [],
   defaultPhoneRegion: '',
@@ -59,6 +62,7 @@ export default function SettingsForm({
     document => document ?? { ...BLANK_SETTINGS, ...privateSettings },
   );
   const { control } = form;
+  const boundaryFile = useServiceAreaFile(form);
 
   async function saveSettings(
     values: z.output<typeof settingsInputSchema>,
@@ -66,7 +70,6 @@ export default function SettingsForm({
     await updateSettings(firebase, {
       ...values,
       ...precondition,
-      serviceArea: JSON.stringify(importServiceArea(values.serviceArea)),
     });
     closeForm(t('common.saved'));
   }
@@ -77,6 +80,7 @@ export default function SettingsForm({
       submitLabel={t('common.save')}
       form={form}
       conflict={conflict}
+      isSubmitDisabled={boundaryFile.isPending}
       onSubmit={saveSettings}
     >
       <SectionHeading title={t('settings.governorate')} />
@@ -95,7 +99,22 @@ export default function SettingsForm({
         hint={t('settings.workingDaysHint')}
       />
       <SectionHeading title={t('settings.serviceArea')} />
-      <ServiceAreaFields form={form} />
+      <ServiceAreaFields form={form} file={boundaryFile} />
+      <SectionHeading title={t('districts.title')} />
+      <TextField
+        control={control}
+        name="districtTermAr"
+        label={t('districts.termAr')}
+        returnKeyType="done"
+      />
+      <TextField
+        control={control}
+        name="districtTermEn"
+        label={t('districts.termEn')}
+        hint={t('districts.termHint')}
+        isLeftToRight
+        returnKeyType="done"
+      />
       <SectionHeading title={t('settings.contact')} />
       <TextField
         {...CODE_INPUT_PROPS}

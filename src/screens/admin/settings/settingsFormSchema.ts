@@ -1,11 +1,23 @@
+import type { UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod';
 import { settingsInputSchema } from '../../../../domain/settings/contracts';
 import { isAppOutdated } from '../../../utils/appVersion';
+
+export type SettingsFormState = UseFormReturn<
+  z.input<typeof settingsInputSchema>,
+  unknown,
+  z.output<typeof settingsInputSchema>
+>;
 
 /** Adds the checks that need the admin's own app version, or all of the fields. */
 export function createSettingsFormSchema(
   storedMinimumAppVersion: string | null,
 ): typeof settingsInputSchema {
   return settingsInputSchema
+    .refine(({ serviceArea }) => serviceArea !== '', {
+      path: ['serviceArea'],
+      params: { reason: 'boundary-required' },
+    })
     .refine(
       ({ minimumAppVersion }) =>
         minimumAppVersion === storedMinimumAppVersion ||

@@ -17,7 +17,7 @@ test('acceptance 4: the owner gets a push and a timeline entry when an officer s
   await pressControls('Complaints', 'Complaint 1');
   await launchApp('officer-roads');
 
-  await pressControls('Complaint 1', 'Start work', 'Confirm');
+  await pressControls('Complaint 1', 'Start work');
 
   await waitFor(() =>
     expect(ownerDevice.localNotifications.shownAlerts).toMatchObject([
@@ -35,7 +35,7 @@ test.each([
 ])('acceptance 5: a rejection with %s reply is blocked', async (_, text) => {
   await writeComplaint(server);
   await launchApp('officer-roads');
-  await pressControls('Complaint 1', 'Reject');
+  await pressControls('Complaint 1', 'More actions', 'Reject');
 
   await fillFields({ 'Reason for rejection': text });
   await pressControls('Confirm');

@@ -20,9 +20,11 @@ const officerAnswersScenario = {
     await press('Newest first');
     await press(COMPLAINT_TEXTS.en.title);
     await press('Mark received');
-    await fill('Reply (optional)', REPLY_TEXT);
-    await press('Confirm');
     await waitForText('Start work');
+    await press('Reply');
+    await fill('Write a reply', REPLY_TEXT);
+    await press('Send');
+    await waitForText('Reply sent');
   },
 };
 

@@ -15,11 +15,54 @@ export const OFFICER_SCENARIOS: Scenario[] = [
       await press(t('officer.reply'));
       await capture('officer-reply');
       await press(t('common.close'));
+      await press(t('common.moreActions'));
+      await capture('officer-menu');
       await press(t('officer.transfer'));
       await capture('officer-transfer');
       await press(t('common.close'));
       await scrollToEnd();
       await capture('officer-complaint-2');
+    },
+  },
+  {
+    name: 'officer-field-tools',
+    uid: 'officer-roads',
+    async run({ t, press, capture }) {
+      await press('حفرة عميقة أمام مدرسة الخوير');
+      for (const [name, label, closeLabel] of [
+        ['call', t('fieldWork.callOwner'), t('common.dismiss')],
+        ['due-date', t('fieldWork.reviseDueDate'), t('common.close')],
+        ['category', t('fieldWork.correctCategory'), t('common.close')],
+        ['pin', t('fieldWork.correctPin'), t('common.close')],
+        ['urgency', t('fieldWork.setUrgent'), t('common.dismiss')],
+      ]) {
+        await press(t('common.moreActions'));
+        await press(label);
+        await capture(`officer-field-${name}`);
+        await press(closeLabel);
+      }
+      await press(t('officer.reply'));
+      await press(t('fieldWork.useTemplate'));
+      await capture('officer-field-templates');
+      await press(t('fieldWork.addTemplate'));
+      await capture('officer-field-template-form');
+    },
+  },
+  {
+    name: 'officer-field-offline',
+    uid: 'officer-roads',
+    async run({ t, press, fill, evaluateFakes, capture }) {
+      await press('حفرة عميقة أمام مدرسة الخوير');
+      await press(t('complaints.transition.resolve'));
+      await evaluateFakes(fakes => fakes.networkMonitor.setOnline(false));
+      await press(t('media.camera'));
+      await press('repaired-road');
+      await fill(t('officer.resolutionNote'), 'رُدمت الحفرة وأُعيد رصف المسار.');
+      await capture('officer-field-offline-1');
+      await press(t('fieldWork.saveResolution'));
+      await capture('officer-field-offline-2');
+      await press(t('common.goBack'));
+      await capture('officer-field-offline-3');
     },
   },
   {

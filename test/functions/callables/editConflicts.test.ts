@@ -47,6 +47,14 @@ const SEEDERS_BY_CALLABLE = {
       await eraseAccountData(server.createContext(), { id: 'citizen-a' });
     },
   }),
+  async saveReplyTemplate() {
+    const uid = 'officer-roads';
+    const request = { templateId: 'first', text: 'A crew is on its way.' };
+    await server.firestore
+      .doc('replyTemplates/first')
+      .set({ id: 'first', departmentId: 'roads', text: request.text });
+    return { uid, path: 'replyTemplates/first', request, field: 'text' };
+  },
   async saveService() {
     await seedSchedule(server);
     const request = buildService({ serviceId: 'roads-permit' });

@@ -34,6 +34,29 @@ test("refuses a template beyond the department's limit", async () => {
   );
 });
 
+test("an edited template's previous text can be added again", async () => {
+  const [{ id: templateId }] = await server.readCollection('replyTemplates');
+  await server.callFunction('officer-roads', 'saveReplyTemplate', {
+    templateId,
+    text: 'Edited',
+  });
+
+  await saveTemplate(TEXT);
+
+  expect(await server.readCollection('replyTemplates')).toHaveLength(2);
+});
+
+test("another department's officer cannot edit a template", async () => {
+  const [{ id: templateId }] = await server.readCollection('replyTemplates');
+
+  const result = server.callFunction('officer-water', 'saveReplyTemplate', {
+    templateId,
+    text: 'Edited',
+  });
+
+  await expect(result).rejects.toMatchObject(buildRefusal('permission-denied'));
+});
+
 test('an officer of the department deletes a template', async () => {
   await deleteTemplateAs('officer-roads');
 

@@ -115,13 +115,9 @@ async function bookFirstSlot(): Promise<void> {
 
 async function resolveComplaint(): Promise<void> {
   await pressControls(DRAFT_TITLE);
-  for (const transitionLabel of [
-    'Mark received',
-    'Start work',
-    'Mark resolved',
-  ]) {
-    await pressControls(transitionLabel, 'Confirm');
-  }
+  await pressControls('Mark received', 'Start work');
+  await screen.findAllByText('In progress');
+  await pressControls('Mark resolved', 'Confirm');
   await pressControls('Go back');
 }
 

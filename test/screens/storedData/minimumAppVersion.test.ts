@@ -136,8 +136,8 @@ test("the update screen appears only after a sheet's text has been discarded", a
   const { complaintId } = await seedComplaint(server);
   const device = await launchApp('officer-roads');
   await openLink(device, `jiwar://complaints/${complaintId}`);
-  await pressControls('Mark received');
-  await fillFields({ 'Reply (optional)': 'A crew is on its way.' });
+  await pressControls('Reply');
+  await fillFields({ 'Write a reply': 'A crew is on its way.' });
   await raiseMinimumVersion(device);
 
   await pressControls('Close', 'Discard');

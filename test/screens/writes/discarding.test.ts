@@ -37,7 +37,7 @@ describe("an officer's sheet", () => {
     await pressControls('Mark resolved', 'Gallery');
     await screen.findByText('Uploading 40%');
 
-    await pressControls('Confirm', 'Close', 'Discard');
+    await pressControls('Confirm', 'Close', 'Discard', 'Discard');
 
     await expect(upload.mock.results[0].value).rejects.toThrow('cancelled');
     await restartApp(device);
@@ -74,7 +74,7 @@ describe("an officer's sheet", () => {
   test("stays open when an earlier sheet's response arrives", async () => {
     const releaseRequests = holdRequests('addComplaintReply');
     await sendReply();
-    await pressControls('Close', 'Leave', 'Transfer');
+    await pressControls('Close', 'Leave', 'More actions', 'Transfer');
     await fillFields({ Reason: 'A burst pipe' });
 
     await releaseRequests();

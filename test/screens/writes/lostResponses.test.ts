@@ -30,7 +30,7 @@ describe('a resolution', () => {
     await openComplaint(await launchApp('officer-roads'));
     await pressControls('Mark resolved');
     await fillFields({ [NOTE_LABEL]: 'The lane was patched.' });
-    await submitWithLostResponse('changeComplaintStatus', 'Confirm');
+    await submitWithLostResponse('advanceComplaintStatus', 'Confirm');
   });
 
   test('succeeds when confirmed again', async () => {
@@ -57,7 +57,12 @@ describe('a resolution', () => {
 test('a transfer succeeds when confirmed again, although the officer has lost access', async () => {
   await writeComplaint(server);
   await openComplaint(await launchApp('officer-roads'));
-  await pressControls('Transfer', 'Water and Wastewater', 'Water leak');
+  await pressControls(
+    'More actions',
+    'Transfer',
+    'Water and Wastewater',
+    'Water leak',
+  );
   await fillFields({ Reason: 'A burst pipe caused it.' });
   await submitWithLostResponse('transferComplaint', 'Confirm');
 

@@ -48,8 +48,8 @@ describe("an officer's text", () => {
     test.each([
       ['Add a note', []],
       ['Write a reply', ['Reply']],
-      ['Reason for rejection', ['Reject']],
-      ['Reason', ['Transfer']],
+      ['Reason for rejection', ['More actions', 'Reject']],
+      ['Reason', ['More actions', 'Transfer']],
     ])('in the field "%s"', async (label, controlNames) => {
       await pressControls(...controlNames);
       await fillFields({ [label]: TEXT });
@@ -62,13 +62,13 @@ describe("an officer's text", () => {
   });
 
   test.each([
-    ['Reply', 'Send'],
-    ['Reject', 'Confirm'],
-    ['Transfer', 'Confirm'],
+    [['Reply'], 'Send'],
+    [['More actions', 'Reject'], 'Confirm'],
+    [['More actions', 'Transfer'], 'Confirm'],
   ])(
-    'cannot be sent from the sheet "%s" after a transfer',
-    async (sheetName, submitLabel) => {
-      await pressControls(sheetName);
+    'cannot be sent from the sheet of %j after a transfer',
+    async (controlNames, submitLabel) => {
+      await pressControls(...controlNames);
 
       await transferComplaint();
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OfflineBanner from '../../../components/feedback/OfflineBanner';
 import { colors } from '../../../theme/colors';
+import UnsentResolutionsBanner from '../resolution/UnsentResolutionsBanner';
 import ColleaguesProvider from './ColleaguesProvider';
 import ComplaintQueue from './ComplaintQueue';
 import QueueHeader from './QueueHeader';
@@ -13,6 +14,7 @@ export default function OfficerQueueScreen(): ReactNode {
     <View style={styles.page}>
       <QueueHeader queueQuery={queueQuery} />
       <OfflineBanner />
+      <UnsentResolutionsBanner />
       <ColleaguesProvider departmentId={queueQuery.departmentId}>
         <ComplaintQueue queueQuery={queueQuery} onChange={changeQuery} />
       </ColleaguesProvider>

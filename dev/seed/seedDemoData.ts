@@ -7,6 +7,7 @@ import { seedAppointments } from './seedAppointments';
 import { seedAssignments } from './seedAssignments';
 import { seedComplaints } from './seedComplaints';
 import { seedDistricts } from './seedDistricts';
+import { seedFollowing } from './seedFollowing';
 import { seedGovernorate } from './seedGovernorate';
 import { seedLostFound } from './seedLostFound';
 import { seedServiceNotices } from './seedServiceNotices';
@@ -26,4 +27,5 @@ export async function seedDemoData(): Promise<void> {
   await seedServiceNotices(context);
   await seedLostFound(context);
   await seedSupportTickets(context);
+  await seedFollowing(context);
 }

@@ -6,6 +6,7 @@ import * as appointments from '../../src/services/appointmentService';
 import * as queue from '../../src/services/complaintQueueService';
 import { createComplaintSearchSource } from '../../src/services/complaintSearchService';
 import * as complaints from '../../src/services/complaintService';
+import * as following from '../../src/services/followingService';
 import * as posts from '../../src/services/lostFoundService';
 import * as moderation from '../../src/services/moderationService';
 import * as nearby from '../../src/services/nearbyComplaintService';
@@ -85,6 +86,8 @@ function listCitizenSources(firebase) {
     ),
     notifications.createInboxListSource(firebase, CITIZEN),
     notifications.createUnreadNotificationsSource(firebase, CITIZEN),
+    notifications.createUnreadTargetSource(firebase, CITIZEN, 'complaint'),
+    following.createComplaintSupportListSource(firebase, CITIZEN),
     threads.createUnreadThreadSource(firebase, CITIZEN),
     posts.createOwnPostListSource(firebase, CITIZEN),
     posts.createOwnOpenPostsSource(firebase, CITIZEN),

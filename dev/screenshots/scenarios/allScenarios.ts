@@ -4,6 +4,7 @@ import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
 import { CACHE_SCENARIOS } from './cacheScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
 import { CONFIRMATION_SCENARIOS } from './confirmationScenarios';
+import { FOLLOWING_SCENARIOS } from './followingScenarios';
 import { NOTICE_SCENARIOS } from './noticeScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
 import { REFUSAL_SCENARIOS } from './refusalScenarios';
@@ -17,6 +18,7 @@ export const SCENARIOS: Scenario[] = [
   // Precedes the scenarios that read citizen-a's messages and notifications.
   ...CACHE_SCENARIOS,
   ...WIZARD_SCENARIOS,
+  ...FOLLOWING_SCENARIOS,
   ...CITIZEN_SCENARIOS,
   ...NOTICE_SCENARIOS,
   ...TEXT_SCENARIOS,

@@ -34,7 +34,10 @@ function listUnansweredEvents(events: ComplaintEvent[]): ComplaintEvent[] {
   const answerIndex = events.findIndex(isAnswer);
   return events
     .slice(0, answerIndex === -1 ? undefined : answerIndex)
-    .filter(({ authorRole, text }) => authorRole === 'citizen' && text)
+    .filter(
+      ({ authorRole, kind, text }) =>
+        authorRole === 'citizen' && (text || kind === 'escalation'),
+    )
     .reverse();
 }
 
@@ -56,7 +59,12 @@ export default function UnansweredReply({
       />
       {listUnansweredEvents(events.value?.items ?? []).map(event => (
         <Column key={event.id} testID="unanswered-reply">
-          <UserText selectable>{event.text ?? ''}</UserText>
+          {event.kind === 'escalation' && (
+            <AppText variant="label" color="danger">
+              {t('following.escalation.eventTitle')}
+            </AppText>
+          )}
+          {event.text ? <UserText selectable>{event.text}</UserText> : null}
           <AppText variant="secondary">
             {formatInstant(event.createdAt, 'dateTime', language)}
           </AppText>

@@ -10,6 +10,7 @@ import { seedDistricts } from './seedDistricts';
 import { seedFollowing } from './seedFollowing';
 import { seedGovernorate } from './seedGovernorate';
 import { seedLostFound } from './seedLostFound';
+import { seedQueue } from './seedQueue';
 import { seedServiceNotices } from './seedServiceNotices';
 import { seedSupportTickets } from './seedSupportTickets';
 
@@ -21,6 +22,7 @@ export async function seedDemoData(): Promise<void> {
   await seedDistricts(context);
   await seedResidents(context);
   await seedComplaints(context);
+  await seedQueue(context);
   await seedAssignments(context);
   await seedAppointments(context);
   await seedAnnouncements(context);

@@ -7,7 +7,7 @@ import { hasEverySearchTerm, listQueryTokenGroups } from '../text/storedSearch';
 import type { Complaint } from './complaint';
 
 /** Above the count that prose of the maximum length yields. */
-export const MAX_COMPLAINT_TOKEN_COUNT = 3000;
+const MAX_COMPLAINT_TOKEN_COUNT = 3000;
 
 /** Fewer typed digits are padded with zeros, so that 7 finds 000007 and not every tenth reference. */
 const MIN_SUFFIX_LENGTH = 3;

@@ -17,7 +17,9 @@ const officerAnswersScenario = {
   name: 'officer-answers',
   uid: 'officer-roads',
   async run({ press, fill, waitForText }) {
+    await press('Filter and sort');
     await press('Newest first');
+    await press('Show complaints');
     await press(COMPLAINT_TEXTS.en.title);
     await press('Mark received');
     await waitForText('Start work');

@@ -7,6 +7,7 @@ import { CONFIRMATION_SCENARIOS } from './confirmationScenarios';
 import { FOLLOWING_SCENARIOS } from './followingScenarios';
 import { NOTICE_SCENARIOS } from './noticeScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
+import { QUEUE_SCENARIOS } from './queueScenarios';
 import { REFUSAL_SCENARIOS } from './refusalScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
 import { STORED_DATA_SCENARIOS } from './storedDataScenarios';
@@ -22,6 +23,7 @@ export const SCENARIOS: Scenario[] = [
   ...CITIZEN_SCENARIOS,
   ...NOTICE_SCENARIOS,
   ...TEXT_SCENARIOS,
+  ...QUEUE_SCENARIOS,
   ...OFFICER_SCENARIOS,
   ...ASSIGNMENT_SCENARIOS,
   ...ADMIN_SCENARIOS,

@@ -2,19 +2,7 @@ import type { officer as english } from '../en/officer';
 import type { ArabicTranslation } from '../translationTypes';
 
 export const officer: ArabicTranslation<typeof english> = {
-  filter: {
-    open: 'المفتوحة',
-    submitted: 'الجديدة',
-    overdue: 'متأخرة',
-  },
-  newestFirst: 'الأحدث أولًا',
   unansweredReply: 'رد بانتظار الإجابة',
-  emptyQueueTitle: 'لا توجد شكاوى هنا',
-  emptyQueueMessage: 'لا توجد شكاوى تطابق التصفية، وتظهر الجديدة فور ورودها.',
-  searchByRefNo: 'بحث بالرقم المرجعي',
-  refNoFormat:
-    'يُكتب الرقم المرجعي كاملًا، أو أرقامه الأخيرة فقط لشكاوى هذا العام.',
-  refNoNotFound: 'لا توجد شكوى بالرقم {{refNo}} ضمن صلاحياتك.',
   reply: 'رد',
   optionalReply: 'رد (اختياري)',
   replyHint: 'لا يراه إلا مقدّم الشكوى والموظفون، ويظهر باسم الجهة.',

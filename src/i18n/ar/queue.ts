@@ -38,7 +38,6 @@ export const queue: ArabicTranslation<typeof english> = {
   mark: {
     urgent: 'عاجلة',
     escalated: 'مصعّدة',
-    unanswered: 'رد بانتظار الإجابة',
     assignee: 'مسندة إلى {{name}}',
   },
   dueOn: 'الموعد {{date}}',

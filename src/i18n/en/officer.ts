@@ -1,18 +1,5 @@
 export const officer = {
-  filter: {
-    open: 'Open',
-    submitted: 'New',
-    overdue: 'Overdue',
-  },
-  newestFirst: 'Newest first',
   unansweredReply: 'Reply awaiting an answer',
-  emptyQueueTitle: 'Nothing here',
-  emptyQueueMessage:
-    'No complaint matches these filters. New ones appear as they arrive.',
-  searchByRefNo: 'Search by reference number',
-  refNoFormat:
-    'Enter a whole reference number, or only its last digits for this year.',
-  refNoNotFound: 'There is no complaint {{refNo}} that you can open.',
   reply: 'Reply',
   optionalReply: 'Reply (optional)',
   replyHint:

@@ -35,7 +35,6 @@ export const queue = {
   mark: {
     urgent: 'Urgent',
     escalated: 'Escalated',
-    unanswered: 'Reply awaiting an answer',
     assignee: 'Assigned to {{name}}',
   },
   dueOn: 'Due {{date}}',

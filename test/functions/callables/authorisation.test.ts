@@ -45,6 +45,7 @@ const ROLES_BY_CALLABLE = {
   reportAbuse: ['citizen'],
   changeComplaintStatus: ['citizen', 'officer'],
   advanceComplaintStatus: ['officer'],
+  applyBulkAction: ['officer'],
   addComplaintReply: ['citizen', 'officer'],
   createSupportTicket: ['citizen', 'officer'],
   updateSupportTicket: ['citizen', 'officer'],

@@ -85,6 +85,17 @@ async function seedComplaintCalls(server) {
       },
     ],
     [OWNER, 'addComplaintReply', { ...MESSAGE, complaintId }],
+    [
+      OFFICER,
+      'applyBulkAction',
+      {
+        requestId: 'bulk-action',
+        isEdited: true,
+        isAssigneeAlerted: true,
+        action: { name: 'reply', text, isSharedWithGroup: true },
+        targets: [{ complaintId, fromStatus: 'in_progress' }],
+      },
+    ],
     [OFFICER, 'addInternalNote', { ...MESSAGE, complaintId }],
     [
       'citizen-b',

@@ -54,7 +54,7 @@ const SCHEMA_BY_COLLECTION_ID = {
   auditLog: auditEntrySchema,
   bookingCounts: bookingCountsSchema.extend({ expiresAt: dateTimeSchema }),
   categories: categorySchema,
-  complaints: complaintSchema,
+  complaints: complaintSchema.extend({ searchTokens: z.array(z.string()) }),
   complaintSupports: complaintSupportSchema,
   departments: departmentSchema,
   departmentStatistics: departmentStatisticsSchema,

@@ -45,7 +45,7 @@ export default function QueueRowMarks({
     complaint.hasUnansweredReply && {
       icon: 'chatbubble-ellipses',
       color: 'info',
-      label: t('queue.mark.unanswered'),
+      label: t('officer.unansweredReply'),
     },
     complaint.primaryComplaintId !== null && {
       icon: 'link',

@@ -1,0 +1,11 @@
+import { getInitials } from '../../domain/text/getInitials';
+
+test.each([
+  ['Maryam Al Harthy', 'MH'],
+  ["sean o'neil", 'SO'],
+  ['خالد بن سعيد الرواحي', 'خ ر'],
+  ['  عَلِي ', 'ع'],
+  ['🚧 42', ''],
+])('the initials of %j are %j', (name, expectedInitials) => {
+  expect(getInitials(name)).toBe(expectedInitials);
+});

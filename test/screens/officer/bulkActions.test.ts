@@ -1,0 +1,168 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildRefNo, writeComplaints } from '../../fixtures/complaintDocuments';
+import { setUpCallableFaults } from '../../fixtures/callableFaults';
+import {
+  fillFields,
+  findControl,
+  getActiveScope,
+  pressControls,
+  setOnline,
+  tapCounter,
+} from '../../fixtures/interactions';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+const { dropNextResponse } = setUpCallableFaults();
+
+const COLLEAGUE_NAME = 'ناصر الهنائي';
+const TEXT = 'The drain has been cleared.';
+
+async function launchQueue(overridesList) {
+  await writeComplaints(server, overridesList);
+  const device = await launchApp('officer-roads');
+  await screen.findByText('Complaint 1');
+  return device;
+}
+
+async function readField(field) {
+  const complaints = await server.readCollection('complaints');
+  return complaints.map(complaint => complaint[field]);
+}
+
+test('assigning the 20 in a view to a colleague takes at most 5 taps', async () => {
+  await launchQueue([...Array(20).fill({}), { assigneeId: 'officer-roads' }]);
+  tapCounter.count = 0;
+
+  await pressControls(
+    'Unassigned (20)',
+    'Select',
+    'Select all',
+    'Assign',
+    COLLEAGUE_NAME,
+  );
+
+  await screen.findByText('Assigned 20 complaints');
+  expect(tapCounter.count).toBeLessThanOrEqual(5);
+  expect((await readField('assigneeId')).sort()).toEqual([
+    'officer-roads',
+    ...Array(20).fill('supervisor-roads'),
+  ]);
+});
+
+test('Select all covers the unloaded pages, and the assignee gets one alert', async () => {
+  await launchQueue(Array(25).fill({}));
+
+  await pressControls('Select', 'Select all', 'Assign', COLLEAGUE_NAME);
+
+  await screen.findByText('Assigned 25 complaints');
+  const notifications = await server.readCollection('notifications');
+  expect(notifications).toHaveLength(25);
+  expect(notifications.filter(({ isSilent }) => !isSilent)).toHaveLength(1);
+});
+
+test('the counts refresh after an action', async () => {
+  await launchQueue([{}, {}]);
+  await findControl('Mine (0)');
+
+  await pressControls('Select', 'Complaint 2', 'Assign', /\(you\)/);
+
+  expect(await findControl('Mine (1)')).toBeOnTheScreen();
+});
+
+test('a long press starts a selection with its row', async () => {
+  await launchQueue([{}, {}]);
+
+  await act(async () =>
+    fireEvent(screen.getByText('Complaint 2'), 'longPress'),
+  );
+
+  expect(await findControl('Complaint 2')).toBeChecked();
+  expect(await findControl('Complaint 1')).not.toBeChecked();
+});
+
+test('Receive applies to the new complaints of the selection', async () => {
+  await launchQueue([{}, { status: 'in_progress' }, {}]);
+
+  await pressControls('Select', 'Complaint 1', 'Complaint 2');
+  await pressControls('Receive', 'Receive');
+
+  await screen.findByText('Received 1 complaint');
+  expect(await readField('status')).toEqual([
+    'received',
+    'in_progress',
+    'submitted',
+  ]);
+});
+
+test('Receive is disabled with its reason when no selected complaint is new', async () => {
+  await launchQueue([{ status: 'received' }]);
+
+  await pressControls('Select', 'Complaint 1');
+
+  expect(await findControl('Receive')).toBeDisabled();
+  expect(screen.getByText('None of these is new.')).toBeOnTheScreen();
+});
+
+test('the Resolve form counts the complaints on which the note is public', async () => {
+  await launchQueue([{}, {}, { isPublic: false }]);
+
+  await pressControls('Select', 'Select all', 'Resolve');
+
+  expect(screen.getByText(/public on 2 complaints/)).toBeOnTheScreen();
+});
+
+test('the result lists a refused complaint with its reason, and keeps the text', async () => {
+  await launchQueue([{}, {}, {}]);
+  await pressControls('Select', 'Select all', 'Resolve');
+  await fillFields({ 'Resolution note (optional)': TEXT });
+  await server.firestore
+    .doc('complaints/complaint-2')
+    .update({ status: 'withdrawn' });
+
+  await pressControls('Confirm');
+
+  await screen.findByText('Not applied to 1 complaint');
+  expect(await findControl('Complaint 2')).toHaveTextContent(
+    new RegExp(`${buildRefNo(2).slice(-6)}.*Someone has just changed`),
+  );
+  expect(getActiveScope().getByText('Resolved 2 complaints')).toBeOnTheScreen();
+  expect(getActiveScope().getByText(TEXT)).toBeOnTheScreen();
+  expect(await readField('resolutionNote')).toEqual([TEXT, null, TEXT]);
+});
+
+test('an empty reply is refused in the form', async () => {
+  await launchQueue([{}]);
+
+  await pressControls('Select', 'Complaint 1', 'Reply', 'Send');
+
+  expect(await getActiveScope().findByRole('alert')).toBeOnTheScreen();
+  expect(await server.readCollection('notifications')).toEqual([]);
+});
+
+test('a retry after a lost response replies to each complaint once', async () => {
+  await launchQueue([{}, {}]);
+  await pressControls('Select', 'Select all', 'Reply');
+  await fillFields({ 'Write a reply': TEXT });
+  dropNextResponse('applyBulkAction');
+  await pressControls('Send');
+  await screen.findByText(/Couldn't reach the server/);
+
+  await pressControls('Send');
+
+  await screen.findByText('Replied to 2 complaints');
+  expect(await server.readCollection('notifications')).toHaveLength(2);
+});
+
+test('an assignment that failed offline can be retried', async () => {
+  const device = await launchQueue([{}]);
+  await pressControls('Select', 'Complaint 1', 'Assign');
+  await findControl(COLLEAGUE_NAME);
+  await setOnline(device, false);
+  await pressControls(COLLEAGUE_NAME);
+  await screen.findByText(/Couldn't reach the server/);
+  await setOnline(device, true);
+
+  await pressControls('Retry');
+
+  expect(await screen.findByText('Assigned 1 complaint')).toBeOnTheScreen();
+});

@@ -10,6 +10,8 @@ export const staffEventSchema = z.object({
     'unassigned',
     'urgency_set',
     'urgency_cleared',
+    'linked',
+    'unlinked',
   ]),
   /** Null for the system and for a deleted account. */
   authorId: z.string().nullable(),

@@ -69,6 +69,7 @@ export type AppRouteParams = {
   ComplaintQueue: QueueRouteParams;
   ComplaintSearch: undefined;
   OverdueSummary: { summaryId: string };
+  DuplicateList: { departmentId: string; primaryComplaintId: string };
   PersonalItems: undefined;
   QueueMap: QueueRouteParams;
   ReplyTemplateList: undefined;

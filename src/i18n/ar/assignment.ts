@@ -19,6 +19,8 @@ export const assignment: ArabicTranslation<typeof english> = {
     unassigned: 'أُلغي إسنادها إلى {{name}}',
     urgency_set: 'صُنّفت عاجلة',
     urgency_cleared: 'لم تعد عاجلة',
+    linked: 'رُبطت بشكوى رئيسية',
+    unlinked: 'أُلغي ربطها',
   },
   unstaffedWarning:
     'لا يوجد موظف مختص لدى «{{department}}»، فلن يعمل أحد على هذه الشكوى حتى يُضاف موظف. سيُبلَّغ مسؤولو النظام بذلك.',

@@ -16,6 +16,8 @@ export const assignment = {
     unassigned: 'No longer assigned to {{name}}',
     urgency_set: 'Marked as urgent',
     urgency_cleared: 'No longer urgent',
+    linked: 'Linked to a main complaint',
+    unlinked: 'Unlinked',
   },
   unstaffedWarning:
     '{{department}} has no officer, so nobody will work on this complaint until one is added. The administrators will be told.',

@@ -2,8 +2,9 @@ export const duplicates = {
   similarTitle: 'Similar complaints nearby',
   similarHint:
     'Open, in the same category and within {{radius}} m. Link those that report the same problem.',
-  noSimilar: 'No other open complaint of this category is within {{radius}} m.',
-  moreNearby: 'More are nearby. They appear after you link these.',
+  distance: '{{metres}} m',
+  open: 'Open {{refNo}}',
+  moreNearby: 'More may be nearby. They appear after you link these.',
   selectAll: 'Select all',
   clearSelection: 'Clear selection',
   showAll: 'Show all ({{total}})',
@@ -23,7 +24,6 @@ export const duplicates = {
   duplicateHint:
     'It follows the main complaint and is not in the queue. Resolving, rejecting or transferring it here affects it alone, and unlinks it.',
   endedDuplicateHint: 'It was handled together with the main complaint.',
-  openPrimary: 'Open the main complaint',
   awaitingAnswer: 'Awaiting an answer',
   unlink: 'Unlink',
   unlinkTitle: 'Unlink {{refNo}}?',
@@ -33,28 +33,33 @@ export const duplicates = {
   share_one: 'Share with the linked complaint',
   share_other: 'Share with the {{count}} linked complaints',
   shareWithGroups: 'Share with their linked complaints',
-  sharedResolution:
-    'Their owners will also see the note and photo, so leave out anything about this owner.',
-  unsharedResolution:
-    'They are resolved too and their owners are notified, without the note and photo.',
   publicDuplicates_one:
-    '{{count}} of them is public, so everyone can see the note and photo.',
+    '{{count}} linked complaint is public, so everyone will see the note and photo.',
   publicDuplicates_other:
-    '{{count}} of them are public, so everyone can see the note and photo.',
-  noPublicDuplicates: 'None of them is public.',
+    '{{count}} linked complaints are public, so everyone will see the note and photo.',
+  noPublicDuplicates:
+    'No linked complaint is public, so only the owners and staff will see the note and photo.',
   unknownPublicDuplicates:
-    'If any of them is public, everyone can see the note and photo.',
-  sharedReply:
-    'Their owners will also see this reply, so leave out anything about this owner. It is never public.',
-  unsharedReply: 'Their owners will not see this reply. It is never public.',
+    'If a linked complaint is public, everyone will see the note and photo.',
+  shared: {
+    reply:
+      'Their owners will also see this reply, so leave out anything about this owner. It is never public.',
+    resolution:
+      'Their owners will also see the note and photo, so leave out anything about this owner.',
+  },
+  unshared: {
+    reply: 'Their owners will not see this reply. It is never public.',
+    resolution:
+      'They are resolved too and their owners are notified, without the note and photo.',
+  },
   rejectionScope: 'Which complaints are rejected?',
   rejectionScopeRequired: 'Choose which complaints are rejected',
   rejectOne: 'Only this one',
   rejectAll: 'All {{total}}',
-  rejectOneEffect:
-    'The linked complaints stay open, and the oldest takes its place in the queue.',
-  rejectAllEffect:
-    'Every owner will see the reason. A complaint that is already in progress cannot be rejected, and returns to the queue.',
+  rejectionEffect: {
+    one: 'The linked complaints stay open, and the oldest takes its place in the queue.',
+    all: 'Every owner will see the reason. A complaint that is already in progress cannot be rejected, and returns to the queue.',
+  },
   transferGroup_one:
     'The linked complaint moves with it. Its owner is notified, without the reason.',
   transferGroup_other:

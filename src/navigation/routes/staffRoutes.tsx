@@ -1,6 +1,7 @@
 import PersonalItemsScreen from '../../screens/account/PersonalItemsScreen';
 import AnnouncementFormScreen from '../../screens/announcements/AnnouncementFormScreen';
 import ComplaintExportScreen from '../../screens/officer/ComplaintExportScreen';
+import DuplicateListScreen from '../../screens/officer/duplicates/DuplicateListScreen';
 import OverdueSummaryScreen from '../../screens/officer/overdue/OverdueSummaryScreen';
 import ComplaintQueueScreen from '../../screens/officer/queue/ComplaintQueueScreen';
 import ComplaintSearchScreen from '../../screens/officer/queue/ComplaintSearchScreen';
@@ -32,6 +33,7 @@ export const STAFF_ROUTES = (
       component={QueueMapScreen}
       getId={getRouteId}
     />
+    <AppStack.Screen name="DuplicateList" component={DuplicateListScreen} />
     <AppStack.Screen name="PersonalItems" component={PersonalItemsScreen} />
     <AppStack.Screen
       name="StaffComplaint"

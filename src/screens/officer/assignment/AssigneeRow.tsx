@@ -58,7 +58,7 @@ export default function AssigneeRow({
     showMessage('success', t('common.saved'));
   });
 
-  if (!isOpen && assigneeId === null) {
+  if ((!isOpen && assigneeId === null) || complaint.primaryComplaintId) {
     return null;
   }
   return (

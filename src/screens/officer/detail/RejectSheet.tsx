@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { REPLY_LENGTH } from '../../../../domain/complaints/complaintLimits';
 import { changeComplaintStatusContract } from '../../../../domain/complaints/contracts';
 import { isRejectable } from '../../../../domain/complaints/transitions';
+import ChoiceField from '../../../components/form/ChoiceField';
 import FormSheet from '../../../components/form/FormSheet';
 import TextField from '../../../components/form/TextField';
 import { useRequestIdentity } from '../../../hooks/useRequestIdentity';
@@ -14,9 +15,11 @@ import ReplyTemplatePicker from '../templates/ReplyTemplatePicker';
 import type { StaffSheetProps } from './staffAction';
 import { useStatusChange } from './useStatusChange';
 
-const rejectionFormSchema = changeComplaintStatusContract.inputSchema.pick({
-  text: true,
-});
+const rejectionFormSchema = changeComplaintStatusContract.inputSchema
+  .pick({
+    text: true,
+  })
+  .extend({ scope: z.enum(['one', 'all']).nullable() });
 
 export default function RejectSheet({
   complaint,
@@ -27,17 +30,26 @@ export default function RejectSheet({
   const { firebase } = useDependencies();
   const identifyRequest = useRequestIdentity();
   const changeStatus = useStatusChange(complaint, isRejectable(complaint));
+  const hasDuplicates = complaint.duplicateCount > 0;
   const form = useValidatedForm(
-    rejectionFormSchema.refine(({ text }) => text, {
-      path: ['text'],
-      message: t('officer.rejectionReasonRequired'),
-    }),
-    { text: '' },
+    rejectionFormSchema
+      .refine(({ text }) => text, {
+        path: ['text'],
+        message: t('officer.rejectionReasonRequired'),
+      })
+      .refine(({ scope }) => scope || !hasDuplicates, {
+        path: ['scope'],
+        message: t('duplicates.rejectionScopeRequired'),
+      }),
+    { text: '', scope: null },
   );
+  const selectedScope = form.watch('scope');
 
-  function sendRejection(
-    values: z.output<typeof rejectionFormSchema>,
-  ): Promise<void> {
+  function sendRejection({
+    text,
+    scope,
+  }: z.output<typeof rejectionFormSchema>): Promise<void> {
+    const values = { text, isSharedWithGroup: scope === 'all' };
     return changeStatus(fromStatus =>
       changeComplaintStatus(firebase, {
         ...values,
@@ -58,11 +70,32 @@ export default function RejectSheet({
       unavailableText={unavailableText}
       onClose={onClose}
     >
+      {hasDuplicates && (
+        <ChoiceField
+          control={form.control}
+          name="scope"
+          label={t('duplicates.rejectionScope')}
+          hint={
+            selectedScope
+              ? t(`duplicates.rejectionEffect.${selectedScope}`)
+              : undefined
+          }
+          options={[
+            { value: 'one', label: t('duplicates.rejectOne') },
+            {
+              value: 'all',
+              label: t('duplicates.rejectAll', {
+                total: complaint.duplicateCount + 1,
+              }),
+            },
+          ]}
+        />
+      )}
       <TextField
         control={form.control}
         name="text"
         label={t('officer.rejectionReason')}
-        hint={t('officer.replyHint')}
+        hint={selectedScope === 'all' ? undefined : t('officer.replyHint')}
         maxCodePoints={REPLY_LENGTH.max}
         multiline
       />

@@ -12,6 +12,8 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { hasResolutionContent } from '../../../stores/resolutions/resolutionDraft';
 import { useStores } from '../../../stores/StoresContext';
+import GroupSharingField from '../duplicates/GroupSharingField';
+import PublicDuplicatesNotice from '../duplicates/PublicDuplicatesNotice';
 import { useResolutionDraft } from '../resolution/useResolutionDraft';
 import { useResolutionPhoto } from '../resolution/useResolutionPhoto';
 import { useSendResolution } from '../resolution/useSendResolution';
@@ -20,6 +22,7 @@ import type { StaffSheetProps } from './staffAction';
 
 const resolutionFormSchema = advanceComplaintStatusContract.inputSchema.pick({
   resolutionNote: true,
+  isSharedWithGroup: true,
 });
 
 const RESOLUTION_NOTICES = {
@@ -39,12 +42,14 @@ export default function ResolveSheet({
   const { findDraft, updateDraft, hasStorageFailure } = useStore(
     useStores().resolutionDraftStore,
   );
-  const notice = RESOLUTION_NOTICES[getComplaintVisibility(complaint)];
+  const visibility = getComplaintVisibility(complaint);
+  const notice = RESOLUTION_NOTICES[visibility];
   const draft = useResolutionDraft(complaint);
   const photoUploads = useResolutionPhoto(draft);
   const sendResolution = useSendResolution(complaint, draft, photoUploads);
   const form = useValidatedForm(resolutionFormSchema, {
     resolutionNote: draft.note,
+    isSharedWithGroup: false,
   });
   const note = form.watch('resolutionNote') ?? '';
 
@@ -99,7 +104,17 @@ export default function ResolveSheet({
         multiline
         autoFocus
       />
-      <InlineNotice icon={notice.icon} text={t(notice.textKey)} />
+      <GroupSharingField
+        control={form.control}
+        name="isSharedWithGroup"
+        contentKind="resolution"
+        duplicateCount={complaint.duplicateCount}
+      />
+      {form.watch('isSharedWithGroup') && visibility !== 'public' ? (
+        <PublicDuplicatesNotice primary={complaint} />
+      ) : (
+        <InlineNotice icon={notice.icon} text={t(notice.textKey)} />
+      )}
       <ReplyTemplatePicker control={form.control} name="resolutionNote" />
     </FormSheet>
   );

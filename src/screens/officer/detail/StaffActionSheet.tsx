@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
+import UnlinkDialog from '../duplicates/UnlinkDialog';
 import CallOwnerDialog from './CallOwnerDialog';
 import CategorySheet from './CategorySheet';
 import DueDateSheet from './DueDateSheet';
@@ -15,6 +16,7 @@ const SHEETS: Record<StaffAction, ComponentType<StaffSheetProps>> = {
   resolve: ResolveSheet,
   reject: RejectSheet,
   transfer: TransferSheet,
+  unlink: UnlinkDialog,
   callOwner: CallOwnerDialog,
   reviseDueDate: DueDateSheet,
   correctCategory: CategorySheet,

@@ -8,6 +8,7 @@ import SectionCard from '../../../components/SectionCard';
 import UserText from '../../../components/UserText';
 import { useLocale } from '../../../i18n/useLocale';
 import StaffTimeline from '../assignment/StaffTimeline';
+import SimilarComplaintsCard from '../duplicates/SimilarComplaintsCard';
 
 interface StaffComplaintCardsProps {
   complaint: Complaint;
@@ -43,6 +44,7 @@ export default function StaffComplaintCards({
         ) : null}
         <OpenInMapsButton pin={{ lat, lng }} pinLabel={complaint.refNo} />
       </SectionCard>
+      <SimilarComplaintsCard complaint={complaint} />
       <SectionCard icon="time-outline" title={t('complaints.timeline')}>
         <StaffTimeline complaint={complaint} />
       </SectionCard>

@@ -57,6 +57,12 @@ export default function StaffComplaintMenu({
           icon: 'flash-outline',
           onPress: () => onSelectAction('changeUrgency'),
         },
+        isEditable &&
+          complaint.primaryComplaintId !== null && {
+            label: t('duplicates.unlink'),
+            icon: 'unlink',
+            onPress: () => onSelectAction('unlink'),
+          },
         isEditable && {
           label: t('officer.transfer'),
           icon: 'swap-horizontal',

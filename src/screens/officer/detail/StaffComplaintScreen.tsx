@@ -20,6 +20,7 @@ import { createComplaintSource } from '../../../services/complaintService';
 import { addInternalNote } from '../../../services/officerToolService';
 import AdminComplaintPanel from '../../admin/moderation/AdminComplaintPanel';
 import OwnerActions from '../../complaints/OwnerActions';
+import GroupNotice from '../duplicates/GroupNotice';
 import UnsentResolutionNotice from '../resolution/UnsentResolutionNotice';
 import InternalNotes from './InternalNotes';
 import OfficerActionBar from './OfficerActionBar';
@@ -136,6 +137,7 @@ export default function StaffComplaintScreen({
             {complaint.hasUnansweredReply && (
               <UnansweredReply complaintId={complaintId} />
             )}
+            {!isOwnedByOfficer && <GroupNotice complaint={complaint} />}
             {user.role === 'admin' && (
               <AdminComplaintPanel
                 complaint={complaint}

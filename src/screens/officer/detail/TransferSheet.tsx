@@ -123,6 +123,14 @@ export default function TransferSheet({
         maxCodePoints={REPLY_LENGTH.max}
         multiline
       />
+      {complaint.duplicateCount > 0 && (
+        <InlineNotice
+          icon="copy-outline"
+          text={t('duplicates.transferGroup', {
+            count: complaint.duplicateCount,
+          })}
+        />
+      )}
     </FormSheet>
   );
 }

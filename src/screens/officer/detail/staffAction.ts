@@ -6,6 +6,7 @@ export type StaffAction =
   | 'resolve'
   | 'reject'
   | 'transfer'
+  | 'unlink'
   | 'callOwner'
   | 'reviseDueDate'
   | 'correctCategory'

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import type { Complaint } from '../../../../domain/complaints/complaint';
+import InlineNotice from '../../../components/feedback/InlineNotice';
+import { useRemoteValue } from '../../../hooks/useRemoteValue';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { createPublicDuplicateCountSource } from '../../../services/duplicateService';
+
+interface PublicDuplicatesNoticeProps {
+  primary: Complaint;
+}
+
+/** Says whether a shared resolution becomes public through a duplicate. */
+export default function PublicDuplicatesNotice({
+  primary,
+}: PublicDuplicatesNoticeProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const count = useRemoteValue(
+    createPublicDuplicateCountSource(firebase, primary),
+  ).value;
+  if (count === 0) {
+    return (
+      <InlineNotice
+        icon="lock-closed"
+        text={t('duplicates.noPublicDuplicates')}
+      />
+    );
+  }
+  return (
+    <InlineNotice
+      icon="people"
+      text={
+        count === undefined
+          ? t('duplicates.unknownPublicDuplicates')
+          : t('duplicates.publicDuplicates', { count })
+      }
+    />
+  );
+}

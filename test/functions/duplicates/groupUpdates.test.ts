@@ -1,0 +1,381 @@
+import { applyGroupUpdates } from '../../../functions/src/duplicates/applyGroupUpdates';
+import { buildRefNo } from '../../fixtures/complaintDocuments';
+import {
+  getComplaintId,
+  linkComplaints,
+  readComplaints,
+  readTimeline,
+  runGroupTriggers,
+  writeGroup,
+} from '../../fixtures/duplicates';
+import { buildPhotoInput } from '../../fixtures/media';
+import { setUpTestServer } from '../../fixtures/testServer';
+
+const server = setUpTestServer();
+
+const OFFICER = 'officer-roads';
+const TEXT = 'The drain has been cleared.';
+const LINKED = { primaryComplaintId: 'complaint-1' };
+const SHARED = { isSharedWithGroup: true };
+
+function changeStatus(uid, number, fromStatus, toStatus, fields = {}) {
+  return server.callFunction(uid, 'changeComplaintStatus', {
+    complaintId: getComplaintId(number),
+    fromStatus,
+    toStatus,
+    text: TEXT,
+    ...fields,
+  });
+}
+
+function resolveComplaint(number, fields = {}) {
+  return server.callFunction(OFFICER, 'advanceComplaintStatus', {
+    complaintId: getComplaintId(number),
+    fromStatus: 'submitted',
+    toStatus: 'resolved',
+    resolutionNote: TEXT,
+    resolutionPhoto: buildPhotoInput(),
+    ...fields,
+  });
+}
+
+function transferComplaint(number) {
+  return server.callFunction(OFFICER, 'transferComplaint', {
+    complaintId: getComplaintId(number),
+    departmentId: 'water',
+    categoryId: 'water-leak',
+    text: TEXT,
+  });
+}
+
+function addReply(uid, fields) {
+  return server.callFunction(uid, 'addComplaintReply', {
+    requestId: 'first',
+    complaintId: 'complaint-1',
+    text: TEXT,
+    ...fields,
+  });
+}
+
+async function readSettledComplaints() {
+  await runGroupTriggers(server);
+  return readComplaints(server);
+}
+
+async function readSettledTimeline(number) {
+  await runGroupTriggers(server);
+  return readTimeline(server, getComplaintId(number));
+}
+
+async function listAlerts() {
+  const notifications = await server.readCollection('notifications');
+  return notifications.filter(({ isSilent }) => !isSilent);
+}
+
+describe('resolving the primary', () => {
+  test('takes each duplicate through its own remaining transitions', async () => {
+    await writeGroup(server, [{ status: 'received' }]);
+
+    await resolveComplaint(1);
+
+    expect(await readSettledTimeline(2)).toMatchObject([
+      { fromStatus: 'received', toStatus: 'in_progress' },
+      { fromStatus: 'in_progress', toStatus: 'resolved' },
+    ]);
+  });
+
+  test('alerts each owner of a group of 120 once, with their own reference', async () => {
+    const owners = await server.seedCitizens(120);
+    await writeGroup(
+      server,
+      owners.map(({ id }) => ({ userId: id })),
+    );
+
+    await resolveComplaint(1);
+
+    const complaints = await readSettledComplaints();
+    expect(
+      (await listAlerts())
+        .map(({ userId, parameters }) => [
+          userId,
+          parameters.refNo,
+          parameters.status,
+        ])
+        .sort(),
+    ).toEqual(
+      complaints.map(({ userId, refNo }) => [userId, refNo, 'resolved']).sort(),
+    );
+  });
+
+  test('shares neither the note nor the photo by default', async () => {
+    await writeGroup(server);
+
+    await resolveComplaint(1);
+
+    expect((await readSettledComplaints())[1]).toMatchObject({
+      status: 'resolved',
+      resolutionNote: null,
+      resolutionPhoto: null,
+    });
+  });
+
+  test('shares the note and a copy of the photo on request', async () => {
+    await writeGroup(server);
+
+    await resolveComplaint(1, SHARED);
+
+    expect((await readSettledComplaints())[1]).toMatchObject({
+      resolutionNote: TEXT,
+      resolutionPhoto: { ownerId: 'complaint-2' },
+    });
+  });
+
+  test('gives the owner of a duplicate no data of the primary but its id', async () => {
+    await writeGroup(server, [{}], { displayName: 'Maryam' });
+
+    await resolveComplaint(1, SHARED);
+
+    const [, duplicate] = await readSettledComplaints();
+    const readableText = JSON.stringify([
+      { ...duplicate, primaryComplaintId: null },
+      await readTimeline(server, duplicate.id),
+      await server.readDocument(`publicComplaints/${duplicate.id}`),
+      (await server.readCollection('notifications')).filter(
+        ({ userId }) => userId === 'citizen-b',
+      ),
+    ]);
+    expect(
+      [
+        'complaint-1',
+        'Complaint 1',
+        'citizen-a',
+        'Maryam',
+        buildRefNo(1),
+      ].filter(value => readableText.includes(value)),
+    ).toEqual([]);
+  });
+
+  test("leaves a duplicate's reply unanswered", async () => {
+    await writeGroup(server, [{ hasUnansweredReply: true }]);
+
+    await resolveComplaint(1, SHARED);
+
+    expect((await readSettledComplaints())[1].hasUnansweredReply).toBe(true);
+  });
+
+  test('resolves a duplicate whose owner has deleted their account', async () => {
+    await writeGroup(server, [{ userId: null }], { userId: null });
+
+    await resolveComplaint(1);
+
+    expect((await readSettledComplaints())[1].status).toBe('resolved');
+  });
+
+  test("unlinks the officer's own complaint instead of resolving it", async () => {
+    await writeGroup(server, [{ userId: OFFICER }]);
+
+    await resolveComplaint(1);
+
+    expect(await readSettledComplaints()).toMatchObject([
+      { duplicateCount: 0 },
+      { status: 'submitted', primaryComplaintId: null },
+    ]);
+  });
+});
+
+describe('the trigger', () => {
+  test('applies an update once when it runs twice at the same time', async () => {
+    await writeGroup(server);
+    await changeStatus(OFFICER, 1, 'submitted', 'received');
+
+    await Promise.all([runGroupTriggers(server), runGroupTriggers(server)]);
+
+    expect(await readTimeline(server, 'complaint-2')).toHaveLength(1);
+  });
+
+  test('applies earlier pending updates first', async () => {
+    await writeGroup(server);
+    await addReply(OFFICER, SHARED);
+    await changeStatus(OFFICER, 1, 'submitted', 'received');
+    await transferComplaint(1);
+
+    await applyGroupUpdates(
+      server.createContext(),
+      await server.readDocument('groupUpdates/complaint-1-3'),
+    );
+
+    expect(await readTimeline(server, 'complaint-2')).toMatchObject([
+      { kind: 'reply' },
+      { kind: 'status_change' },
+      { kind: 'transfer' },
+    ]);
+  });
+
+  test('skips a complaint that was linked after the update', async () => {
+    await writeGroup(server, [{}, { primaryComplaintId: null }], {
+      duplicateCount: 1,
+    });
+    await addReply(OFFICER, SHARED);
+
+    await linkComplaints(server, 1, [3]);
+
+    expect(await readSettledTimeline(3)).toEqual([]);
+  });
+
+  test('updates the other duplicates and keeps the update when one is malformed', async () => {
+    await writeGroup(server, [{ title: null, isPublic: false }, {}]);
+    await resolveComplaint(1);
+
+    await expect(runGroupTriggers(server)).rejects.toThrow('complaint-2');
+
+    expect((await readComplaints(server))[2].status).toBe('resolved');
+    expect(await server.readCollection('groupUpdates')).toHaveLength(1);
+  });
+});
+
+describe('a reply on the primary', () => {
+  beforeEach(() => writeGroup(server, [{}]));
+
+  test("reaches a duplicate's owner when the officer shares it", async () => {
+    await addReply(OFFICER, SHARED);
+
+    expect(await readSettledTimeline(2)).toMatchObject([{ text: TEXT }]);
+    expect(await listAlerts()).toContainEqual(
+      expect.objectContaining({ userId: 'citizen-b', targetId: 'complaint-2' }),
+    );
+  });
+
+  test.each([
+    ['the officer does not share it', OFFICER, {}],
+    ['its owner asks to share it', 'citizen-a', SHARED],
+  ])('stays on the primary when %s', async (_, uid, fields) => {
+    await addReply(uid, fields);
+
+    expect(await readSettledTimeline(2)).toEqual([]);
+  });
+});
+
+describe('a withdrawal', () => {
+  test('of the primary promotes the oldest of 130 duplicates', async () => {
+    await writeGroup(server, Array(130).fill({}), { assigneeId: OFFICER });
+
+    await changeStatus('citizen-a', 1, 'submitted', 'withdrawn');
+
+    expect(await readSettledComplaints()).toMatchObject([
+      { status: 'withdrawn', duplicateCount: 0 },
+      { primaryComplaintId: null, duplicateCount: 129, assigneeId: OFFICER },
+      ...Array(129).fill({
+        status: 'submitted',
+        primaryComplaintId: 'complaint-2',
+      }),
+    ]);
+  });
+
+  test('of a duplicate unlinks only that complaint', async () => {
+    await writeGroup(server);
+
+    await changeStatus('citizen-b', 2, 'submitted', 'withdrawn');
+
+    expect(await readSettledComplaints()).toMatchObject([
+      { status: 'submitted', duplicateCount: 1 },
+      { primaryComplaintId: null },
+      { status: 'submitted', ...LINKED },
+    ]);
+  });
+});
+
+describe('rejecting the primary', () => {
+  beforeEach(() => writeGroup(server, [{}, { status: 'in_progress' }]));
+
+  test('for all unlinks a duplicate that is in progress', async () => {
+    await changeStatus(OFFICER, 1, 'submitted', 'rejected', SHARED);
+
+    expect(await readSettledComplaints()).toMatchObject([
+      { duplicateCount: 1 },
+      { status: 'rejected', ...LINKED },
+      { status: 'in_progress', primaryComplaintId: null },
+    ]);
+  });
+
+  test('for all gives each owner the reason', async () => {
+    await changeStatus(OFFICER, 1, 'submitted', 'rejected', SHARED);
+
+    expect(await readSettledTimeline(2)).toMatchObject([{ text: TEXT }]);
+  });
+
+  test('alone promotes the oldest duplicate', async () => {
+    await changeStatus(OFFICER, 1, 'submitted', 'rejected');
+
+    expect(await readSettledComplaints()).toMatchObject([
+      { duplicateCount: 0 },
+      { status: 'submitted', primaryComplaintId: null, duplicateCount: 1 },
+      { primaryComplaintId: 'complaint-2' },
+    ]);
+  });
+});
+
+describe('a transfer', () => {
+  beforeEach(() => writeGroup(server, [{}]));
+
+  test('of the primary moves its duplicates', async () => {
+    await transferComplaint(1);
+
+    expect((await readSettledComplaints())[1]).toMatchObject({
+      departmentId: 'water',
+      categoryId: 'water-leak',
+      ...LINKED,
+    });
+  });
+
+  test('of the primary does not share the reason', async () => {
+    await transferComplaint(1);
+
+    expect(await readSettledTimeline(2)).toMatchObject([
+      { kind: 'transfer', toDepartmentId: 'water', text: null },
+    ]);
+  });
+
+  test('of a duplicate unlinks it', async () => {
+    await transferComplaint(2);
+
+    expect(await readSettledComplaints()).toMatchObject([
+      { departmentId: 'roads', duplicateCount: 0 },
+      { departmentId: 'water', primaryComplaintId: null },
+    ]);
+  });
+});
+
+describe('in a resolved group', () => {
+  const RESOLVED = { status: 'resolved', resolvedAt: new Date() };
+
+  beforeEach(() => writeGroup(server, [RESOLVED, RESOLVED], RESOLVED));
+
+  test('reopening a duplicate unlinks it', async () => {
+    await changeStatus('citizen-b', 2, 'resolved', 'in_progress');
+
+    expect(await readSettledComplaints()).toMatchObject([
+      { status: 'resolved', duplicateCount: 1 },
+      { status: 'in_progress', primaryComplaintId: null },
+      { status: 'resolved', ...LINKED },
+    ]);
+  });
+
+  test('reopening the primary leaves the others resolved', async () => {
+    await changeStatus('citizen-a', 1, 'resolved', 'in_progress', SHARED);
+
+    expect(await readSettledComplaints()).toMatchObject([
+      { status: 'in_progress', duplicateCount: 0 },
+      { status: 'resolved', duplicateCount: 1 },
+      { status: 'resolved', primaryComplaintId: 'complaint-2' },
+    ]);
+  });
+
+  test('rating and closing the primary changes no duplicate', async () => {
+    await changeStatus('citizen-a', 1, 'resolved', 'closed', { rating: 5 });
+
+    expect((await readSettledComplaints())[1]).toMatchObject({
+      status: 'resolved',
+      rating: null,
+    });
+  });
+});

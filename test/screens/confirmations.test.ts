@@ -28,23 +28,28 @@ const SEEDERS = {
 };
 
 test.each([
-  ['Withdraw complaint', 'citizen-a', 'complaints', TITLE],
-  ['Close ticket', 'citizen-a', 'tickets', TITLE],
-  ['Cancel appointment', 'citizen-a', 'appointments', SERVICE_NAME],
-  ['Block user', 'citizen-a', 'threads', getTestUser('citizen-b').displayName],
+  [['More actions', 'Withdraw complaint'], 'citizen-a', 'complaints', TITLE],
+  [['Close ticket'], 'citizen-a', 'tickets', TITLE],
+  [['Cancel appointment'], 'citizen-a', 'appointments', SERVICE_NAME],
   [
-    'Suspend author',
+    ['Block user'],
+    'citizen-a',
+    'threads',
+    getTestUser('citizen-b').displayName,
+  ],
+  [
+    ['Suspend author'],
     'admin',
     'complaints',
     getTestUser('citizen-a').displayName,
   ],
 ])(
-  'the confirmation of "%s" names its subject',
-  async (label, uid, linkPath, expectedSubject) => {
+  'the confirmation after %j names its subject',
+  async (labels, uid, linkPath, expectedSubject) => {
     const targetId = await SEEDERS[linkPath]();
     await openLink(await launchApp(uid), `jiwar://${linkPath}/${targetId}`);
 
-    await pressControls(label);
+    await pressControls(...labels);
 
     await screen.findByRole('heading', { name: /\?$/ });
     await waitFor(() =>

@@ -4,12 +4,14 @@ import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ListHeader from '../../../components/list/ListHeader';
 import PagedList from '../../../components/list/PagedList';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
+import { useSignedInUser } from '../../../hooks/useSession';
 import { formatInstant } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createOverdueSummarySource } from '../../../services/followingService';
 import { LIST_PAGE_SIZE } from '../../../services/sources/listSource';
+import ColleaguesProvider from '../queue/ColleaguesProvider';
 import OverdueSummaryRow from './OverdueSummaryRow';
 
 /** Lists exactly the complaints that the inbox item counted, each in its current state. */
@@ -18,6 +20,7 @@ export default function OverdueSummaryScreen({
 }: AppScreenProps<'OverdueSummary'>): ReactNode {
   const { t, language } = useLocale();
   const { firebase } = useDependencies();
+  const { departmentId } = useSignedInUser();
   const remoteSummary = useRemoteValue(
     createOverdueSummarySource(firebase, route.params.summaryId),
   );
@@ -38,33 +41,36 @@ export default function OverdueSummaryScreen({
 
   return (
     <ScreenLayout title={t('following.overdueSummary.title')}>
-      <PagedList
-        list={{
-          ...remoteSummary,
-          value:
-            summary === undefined
-              ? undefined
-              : { items: items.slice(0, rowCount), hasMore },
-          loadNextPage,
-        }}
-        ItemComponent={OverdueSummaryRow}
-        header={
-          summary && (
-            <ListHeader>
-              <AppText variant="secondary">
-                {t(`following.overdueSummary.${summary.scope}`, {
-                  date: formatInstant(summary.createdAt, 'date', language),
-                })}
-              </AppText>
-            </ListHeader>
-          )
-        }
-        emptyState={{
-          icon: 'eye-off-outline',
-          title: t('common.missingTitle'),
-          message: t('common.missingMessage'),
-        }}
-      />
+      <ColleaguesProvider departmentId={departmentId}>
+        <PagedList
+          isCompact
+          list={{
+            ...remoteSummary,
+            value:
+              summary === undefined
+                ? undefined
+                : { items: items.slice(0, rowCount), hasMore },
+            loadNextPage,
+          }}
+          ItemComponent={OverdueSummaryRow}
+          header={
+            summary && (
+              <ListHeader>
+                <AppText variant="secondary">
+                  {t(`following.overdueSummary.${summary.scope}`, {
+                    date: formatInstant(summary.createdAt, 'date', language),
+                  })}
+                </AppText>
+              </ListHeader>
+            )
+          }
+          emptyState={{
+            icon: 'eye-off-outline',
+            title: t('common.missingTitle'),
+            message: t('common.missingMessage'),
+          }}
+        />
+      </ColleaguesProvider>
     </ScreenLayout>
   );
 }

@@ -42,7 +42,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'مزوّدو الخدمات',
         paragraphs: [
           'تُحفظ الحسابات والبيانات لدى Google Firebase، وقد يُعالَج بعضها خارج البلاد. وتُحفظ المرفقات في خدمة تخزين تختارها المحافظة. وتتلقى خرائط Google المنطقة التي تعرضها وبيانات تقنية عن جهازك.',
-          'يتلقى مزوّد الرسائل النصية رقم هاتفك ونص الرسالة لإيصال رموز التحقق وإشعارات إلغاء المواعيد. وقد يُرسل تقرير تقني إلى Sentry عند حدوث عطل، دون اسمك أو رقم هاتفك أو موقعك أو ما كتبته.',
+          'يتلقى مزوّد الرسائل النصية رقم هاتفك ونص الرسالة لإيصال رموز التحقق ونتائج الشكاوى وإشعارات إلغاء المواعيد. وقد يُرسل تقرير تقني إلى Sentry عند حدوث عطل، دون اسمك أو رقم هاتفك أو موقعك أو ما كتبته.',
         ],
       },
       {
@@ -99,7 +99,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Service providers',
         paragraphs: [
           'Accounts and data are held in Google Firebase, which may process some of them outside the country. Attachments are held in storage that the governorate chooses. Google Maps receives the area that you view and technical details of your device.',
-          'An SMS provider receives your number and the message text, to deliver verification codes and appointment cancellations. When the app fails, a technical report may go to Sentry, without your name, number, location or anything you wrote.',
+          'An SMS provider receives your number and the message text, to deliver verification codes, complaint outcomes and appointment cancellations. When the app fails, a technical report may go to Sentry, without your name, number, location or anything you wrote.',
         ],
       },
       {

@@ -8,6 +8,7 @@ import { seedAssignments } from './seedAssignments';
 import { seedComplaints } from './seedComplaints';
 import { seedDistricts } from './seedDistricts';
 import { seedFollowing } from './seedFollowing';
+import { seedFieldWork } from './seedFieldWork';
 import { seedGovernorate } from './seedGovernorate';
 import { seedLostFound } from './seedLostFound';
 import { seedQueue } from './seedQueue';
@@ -24,6 +25,7 @@ export async function seedDemoData(): Promise<void> {
   await seedComplaints(context);
   await seedQueue(context);
   await seedAssignments(context);
+  await seedFieldWork(context);
   await seedAppointments(context);
   await seedAnnouncements(context);
   await seedServiceNotices(context);

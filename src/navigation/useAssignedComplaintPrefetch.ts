@@ -9,8 +9,8 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useRemoteValue } from '../hooks/useRemoteValue';
 import { useOptionalUser } from '../hooks/useSession';
 import { useDependencies } from '../platform/DependenciesContext';
+import { createAssignedComplaintsSource } from '../services/complaintQueueService';
 import { createComplaintEventListSource } from '../services/complaintService';
-import { createAssignedComplaintsSource } from '../services/fieldWorkService';
 import { listMediaUrls } from '../stores/media/listMediaUrls';
 import { MAX_PHOTO_CACHE_SIZE_BYTES } from '../stores/media/photoCache';
 import { useStores } from '../stores/StoresContext';
@@ -47,7 +47,7 @@ export function useAssignedComplaintPrefetch(): void {
   const complaints =
     useRemoteValue(
       user?.role === 'officer'
-        ? createAssignedComplaintsSource(firebase, user)
+        ? createAssignedComplaintsSource(firebase, user.departmentId, user.id)
         : null,
     ).value ?? NO_COMPLAINTS;
   const timelineCacheKeys = useMemo(

@@ -49,6 +49,8 @@ import {
 
 export const applyBulkAction = createCallableClient(applyBulkActionContract);
 
+const MAX_OFFLINE_ASSIGNED_COUNT = 40;
+
 const queueCountsSchema = z.partialRecord(z.enum(QUEUE_VIEWS), z.number());
 
 export type QueueCounts = z.infer<typeof queueCountsSchema>;
@@ -137,6 +139,24 @@ function findUnfilteredCacheKey({
     : undefined;
 }
 
+function getAssignedCacheKey({ departmentId, officerId }: QueueQuery): string {
+  return `assignedComplaints/${departmentId}/${officerId}`;
+}
+
+/** The start of the `mine` view, which the phone keeps for work offline. */
+export function createAssignedComplaintsSource(
+  firebase: FirebaseClients,
+  departmentId: string | null,
+  officerId: string,
+): ValueSource<Complaint[]> {
+  const queueQuery = buildQueueQuery({ view: 'mine', departmentId, officerId });
+  return createQuerySource(
+    getAssignedCacheKey(queueQuery),
+    complaintSchema,
+    query(queryQueue(firebase, queueQuery), limit(MAX_OFFLINE_ASSIGNED_COUNT)),
+  );
+}
+
 export function createQueueListSource(
   firebase: FirebaseClients,
   queueQuery: QueueQuery,
@@ -160,6 +180,10 @@ export function createQueueListSource(
       isMatch: complaint => matchesQueueQuery(complaint, queueQuery),
       compareItems: SORT_ORDERS[getQueueSort(queueQuery)].compareItems,
       unfilteredCacheKey: findUnfilteredCacheKey(queueQuery),
+      prefetchedCacheKey:
+        queueQuery.view === 'mine'
+          ? getAssignedCacheKey(queueQuery)
+          : undefined,
     },
   };
 }

@@ -56,13 +56,23 @@ export const OFFICER_SCENARIOS: Scenario[] = [
       await press(t('complaints.transition.resolve'));
       await evaluateFakes(fakes => fakes.networkMonitor.setOnline(false));
       await press(t('media.camera'));
-      await press('repaired-road');
       await fill(t('officer.resolutionNote'), 'رُدمت الحفرة وأُعيد رصف المسار.');
       await capture('officer-field-offline-1');
       await press(t('fieldWork.saveResolution'));
       await capture('officer-field-offline-2');
       await press(t('common.goBack'));
       await capture('officer-field-offline-3');
+    },
+  },
+  {
+    name: 'officer-field-owner-view',
+    uid: 'citizen-b',
+    async run({ t, press, scrollToEnd, capture }) {
+      await press(t('tabs.complaints'));
+      await press('رصيف منهار بجوار حديقة الغبرة');
+      await capture('officer-field-owner-view-1');
+      await scrollToEnd();
+      await capture('officer-field-owner-view-2');
     },
   },
   {

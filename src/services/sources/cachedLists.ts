@@ -49,7 +49,12 @@ export function selectFirstPage<Item>({
  */
 export function runLocalQuery<Item extends ListItem>(
   source: ListSource<Item>,
-  { isMatch, compareItems, unfilteredCacheKey }: LocalQuery<Item>,
+  {
+    isMatch,
+    compareItems,
+    unfilteredCacheKey,
+    prefetchedCacheKey,
+  }: LocalQuery<Item>,
   values: CollectionValue[],
   onParseError: ParseErrorHandler,
 ): CachedListContent<Item> | undefined {
@@ -57,6 +62,13 @@ export function runLocalQuery<Item extends ListItem>(
   const listSchema = createCachedListSchema(source, onParseError);
   const lists = values.filter(({ origin }) => origin.documentId === null);
   const newerItems: Item[] = [];
+
+  /** The list that holds an invalid copy reports it. */
+  function parseCopies(list: CollectionValue): Item[] {
+    return listCopies(list).flatMap(
+      copy => itemSchema.safeParse(copy).data ?? [],
+    );
+  }
 
   /** Of the copies of one document, the last wins. */
   function selectMatches(items: Item[]): Item[] {
@@ -84,23 +96,25 @@ export function runLocalQuery<Item extends ListItem>(
   for (const list of lists) {
     const baseline = findBaseline(list);
     if (baseline) {
-      const items = selectMatches([...baseline.items, ...newerItems]);
+      const prefetchedItems = lists
+        .filter(other => other.cacheKey === prefetchedCacheKey)
+        .flatMap(parseCopies);
+      const items = selectMatches([
+        ...prefetchedItems,
+        ...baseline.items,
+        ...newerItems,
+      ]);
       const isFirstPageEmptied =
         baseline.coverage === 'firstPage' &&
         baseline.items.length > 0 &&
         items.length === 0;
       return {
-        items: items.slice(0, LIST_PAGE_SIZE),
+        items: items.slice(0, Math.max(LIST_PAGE_SIZE, prefetchedItems.length)),
         hasMore: false,
         coverage: isFirstPageEmptied ? 'partial' : baseline.coverage,
       };
     }
-    // The list that holds an invalid copy reports it.
-    newerItems.unshift(
-      ...listCopies(list).flatMap(
-        copy => itemSchema.safeParse(copy).data ?? [],
-      ),
-    );
+    newerItems.unshift(...parseCopies(list));
   }
   return lists.length === 0
     ? undefined

@@ -32,6 +32,8 @@ export interface LocalQuery<Item> {
   compareItems(first: Item, second: Item): number;
   /** The key of a list that contains every item of this one. */
   unfilteredCacheKey?: string;
+  /** A list that is always subscribed, and that continues this one beyond its first page. */
+  prefetchedCacheKey?: string;
 }
 
 /** Describes a list for `usePagedList`. Sources with the same `cacheKey` are the same source. */

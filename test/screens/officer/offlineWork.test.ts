@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { FlatList, Image } from 'react-native';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import {
   buildStoredPhoto,
@@ -76,6 +76,27 @@ describe('an assigned complaint beyond the first page of the queue', () => {
     const thumbnail = await findControl('Photo 1');
     expect(thumbnail.findByType(Image).props.source.uri).toContain('/photos/');
   });
+});
+
+test('the Mine view lists more than one page offline', async () => {
+  await writeComplaints(
+    server,
+    Array(25).fill({ assigneeId: 'officer-roads' }),
+  );
+  const device = await launchApp('officer-roads');
+  await pressControls(/^Mine/);
+  await waitFor(async () => {
+    expect(await findStorageKeys(device, '/mine/')).toHaveLength(1);
+    expect(await findStorageKeys(device, 'Complaint 25')).toHaveLength(1);
+  });
+  await setOnline(device, false);
+  await restartApp(device);
+
+  await pressControls(/^Mine/);
+
+  expect(screen.UNSAFE_getAllByType(FlatList).at(-1).props.data).toHaveLength(
+    25,
+  );
 });
 
 describe('a resolution that was saved offline', () => {

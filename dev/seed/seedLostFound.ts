@@ -13,6 +13,7 @@ import type {
   ServerContext,
 } from '../../functions/src/runtime/context';
 import { formatLocalDate } from '../../functions/src/settings/localTime';
+import { setUserBlocked } from '../../functions/src/threads/setUserBlocked';
 import { DEMO_SETTINGS } from './governorate';
 import { RESIDENTS } from './residents';
 import { getTestUser } from './seedGovernorate';
@@ -21,6 +22,7 @@ interface DemoThread {
   enquirer: User;
   /** The enquirer and the owner alternate, starting with the enquirer. */
   messageTexts: string[];
+  isEnquirerBlocked?: true;
 }
 
 interface DemoPost extends Pick<
@@ -49,6 +51,11 @@ const DEMO_POSTS: DemoPost[] = [
     description: 'نسيتها في علبة زرقاء بصالة الانتظار في مستشفى خولة.',
     lat: 23.6118,
     lng: 58.5171,
+    thread: {
+      enquirer: RESIDENTS[4],
+      messageTexts: ['لدينا نظارات جديدة بنصف السعر، والتوصيل مجاني.'],
+      isEnquirerBlocked: true,
+    },
   },
   {
     owner: CITIZEN_B,
@@ -60,6 +67,13 @@ const DEMO_POSTS: DemoPost[] = [
       'Luna slipped out of our garden in Al Azaiba. She is shy but comes when called.',
     lat: 23.5942,
     lng: 58.3706,
+    thread: {
+      enquirer: RESIDENTS[1],
+      messageTexts: [
+        'A grey cat is sleeping under our car on Way 4412.',
+        'That is her! We are on our way.',
+      ],
+    },
     isResolved: true,
   },
   {
@@ -144,6 +158,16 @@ const DEMO_POSTS: DemoPost[] = [
     },
   },
   {
+    owner: RESIDENTS[2],
+    ageHours: 6,
+    type: 'found',
+    category: 'wallet',
+    title: 'محفظة رجالية على كورنيش مطرح',
+    description: 'وجدتها على مقعد مقابل سوق الأسماك. تُسلَّم لمن يذكر محتوياتها.',
+    lat: 23.6212,
+    lng: 58.5631,
+  },
+  {
     owner: CITIZEN_A,
     ageHours: 5,
     type: 'lost',
@@ -168,7 +192,11 @@ const DEMO_POSTS: DemoPost[] = [
 async function seedThread(
   ownerContext: CallerContext,
   postId: string,
-  { enquirer, messageTexts: [firstText, ...replyTexts] }: DemoThread,
+  {
+    enquirer,
+    messageTexts: [firstText, ...replyTexts],
+    isEnquirerBlocked,
+  }: DemoThread,
 ): Promise<void> {
   let now = addMinutes(ownerContext.now, MESSAGE_INTERVAL_MINUTES);
   const { threadId } = await startLostFoundThread(
@@ -181,6 +209,12 @@ async function seedThread(
     await sendLostFoundMessage(
       { ...ownerContext, caller, now },
       { requestId: `reply-${index}`, threadId, text },
+    );
+  }
+  if (isEnquirerBlocked) {
+    await setUserBlocked(
+      { ...ownerContext, now },
+      { threadId, isBlocked: true },
     );
   }
 }

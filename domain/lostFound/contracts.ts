@@ -73,6 +73,13 @@ export const resolveLostFoundPostContract = {
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 
+export const renewLostFoundPostContract = {
+  name: 'renewLostFoundPost',
+  allowedRoles: ['citizen'],
+  inputSchema: z.object({ postId: documentIdSchema }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
 export const deleteLostFoundPostContract = {
   name: 'deleteLostFoundPost',
   allowedRoles: ROLES,

@@ -29,6 +29,7 @@ export const lostFoundPostSchema = z.object({
   hidden: z.boolean(),
   /** Null unless `hidden`. */
   moderationReason: z.string().nullable(),
+  /** The latest publication, which orders the lists and starts the lifetime. A renewal sets it again. */
   createdAt: dateTimeSchema,
   updatedAt: dateTimeSchema,
   ...revisionSchema.shape,
@@ -42,4 +43,8 @@ export function getPostDisplayStatus({
   isExpired,
 }: Pick<LostFoundPost, 'status' | 'isExpired'>): PostDisplayStatus {
   return isExpired ? 'expired' : status;
+}
+
+export function isPostRenewable({ isExpired, hidden }: LostFoundPost): boolean {
+  return isExpired && !hidden;
 }

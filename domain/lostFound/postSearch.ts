@@ -1,6 +1,6 @@
 import { buildWordAndPrefixTokens, buildWordTokens } from '../text/searchText';
 import { hasEverySearchTerm } from '../text/storedSearch';
-import { ITEM_CATEGORY_KEYWORDS } from './itemCategory';
+import { ITEM_CATEGORY_KEYWORDS, type ItemCategory } from './itemCategory';
 import type { LostFoundPost } from './lostFoundPost';
 
 /** Above the count that prose of the maximum length yields. */
@@ -8,17 +8,20 @@ export const MAX_SEARCH_TOKEN_COUNT = 1200;
 
 type SearchablePost = Pick<LostFoundPost, 'title' | 'description' | 'category'>;
 
+export function buildCategoryTokens(category: ItemCategory | null): string[] {
+  return Object.values(ITEM_CATEGORY_KEYWORDS[category ?? 'other'])
+    .flatMap(text => text.split(' '))
+    .flatMap(buildWordTokens);
+}
+
 /** Indexes the words of the category's keywords, the title and the description, and the title's prefixes. */
 export function buildSearchTokens({
   title,
   description,
   category,
 }: SearchablePost): string[] {
-  const keywords = Object.values(
-    ITEM_CATEGORY_KEYWORDS[category ?? 'other'],
-  ).flatMap(text => text.split(' '));
   const tokens = [
-    ...keywords.flatMap(buildWordTokens),
+    ...buildCategoryTokens(category),
     ...buildWordAndPrefixTokens(title),
     ...buildWordTokens(description),
   ];

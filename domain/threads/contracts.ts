@@ -37,3 +37,11 @@ export const setUserBlockedContract = {
   inputSchema: z.object({ threadId: documentIdSchema, isBlocked: z.boolean() }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
+
+/** Needs no thread, which a block that a number's new account inherited does not have. */
+export const unblockUserContract = {
+  name: 'unblockUser',
+  allowedRoles: ['citizen'],
+  inputSchema: z.object({ blockedUserId: documentIdSchema }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;

@@ -58,6 +58,7 @@ export type AppRouteParams = {
   ComplaintWizard: { draftId: string };
   LostFoundForm: { postId: string } | { type: PostType };
   OwnPostList: undefined;
+  BlockedUserList: undefined;
   ServicePicker: { departmentId?: string };
   SlotPicker: { serviceId: string; appointmentId?: string };
   Thread: { threadId: string };

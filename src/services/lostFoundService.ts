@@ -9,6 +9,7 @@ import {
 import {
   createLostFoundPostContract,
   deleteLostFoundPostContract,
+  renewLostFoundPostContract,
   resolveLostFoundPostContract,
   updateLostFoundPostContract,
 } from '../../domain/lostFound/contracts';
@@ -50,6 +51,9 @@ export const updateLostFoundPost = createCallableClient(
 );
 export const resolveLostFoundPost = createCallableClient(
   resolveLostFoundPostContract,
+);
+export const renewLostFoundPost = createCallableClient(
+  renewLostFoundPostContract,
 );
 export const deleteLostFoundPost = createCallableClient(
   deleteLostFoundPostContract,

@@ -14,6 +14,7 @@ import {
 import {
   markThreadReadContract,
   setUserBlockedContract,
+  unblockUserContract,
 } from '../../domain/threads/contracts';
 import { messageSchema, type Message } from '../../domain/threads/message';
 import { threadSchema, type Thread } from '../../domain/threads/thread';
@@ -44,6 +45,7 @@ export const sendLostFoundMessage = createCallableClient(
 );
 export const markThreadRead = createCallableClient(markThreadReadContract);
 export const setUserBlocked = createCallableClient(setUserBlockedContract);
+export const unblockUser = createCallableClient(unblockUserContract);
 
 function queryThreads(
   { firestore }: FirebaseClients,
@@ -146,6 +148,22 @@ export function createUserBlockSource(
     query(
       collection(firestore, 'userBlocks'),
       ...getEqualityConstraints({ userId, blockedUserId }),
+    ),
+  );
+}
+
+/** Newest first. */
+export function createUserBlockListSource(
+  { firestore }: FirebaseClients,
+  userId: string,
+): ListSource<UserBlock> {
+  return createListSource(
+    'userBlockList',
+    userBlockSchema,
+    query(
+      collection(firestore, 'userBlocks'),
+      where('userId', '==', userId),
+      orderBy('createdAt', 'desc'),
     ),
   );
 }

@@ -8,6 +8,7 @@ import { FOLLOWING_SCENARIOS } from './followingScenarios';
 import { NOTICE_SCENARIOS } from './noticeScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
 import { QUEUE_SCENARIOS } from './queueScenarios';
+import { POST_SCENARIOS } from './postScenarios';
 import { REFUSAL_SCENARIOS } from './refusalScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
 import { STORED_DATA_SCENARIOS } from './storedDataScenarios';
@@ -22,6 +23,7 @@ export const SCENARIOS: Scenario[] = [
   ...FOLLOWING_SCENARIOS,
   ...CITIZEN_SCENARIOS,
   ...NOTICE_SCENARIOS,
+  ...POST_SCENARIOS,
   ...TEXT_SCENARIOS,
   ...QUEUE_SCENARIOS,
   ...OFFICER_SCENARIOS,

@@ -148,6 +148,8 @@ export async function inheritPhoneRestrictions(
       id: reference.id,
       userId: blockerId,
       blockedUserId: newUser.id,
+      blockedUserName: null,
+      postTitle: null,
       createdAt: context.now,
       expiresAt,
     };

@@ -1,6 +1,7 @@
 import {
   createLostFoundPostContract,
   deleteLostFoundPostContract,
+  renewLostFoundPostContract,
   resolveLostFoundPostContract,
   sendLostFoundMessageContract,
   setLostFoundPostHiddenContract,
@@ -12,6 +13,7 @@ import type { ServerFeature } from '../runtime/serverFeature';
 import { createLostFoundPost } from './createLostFoundPost';
 import { deleteLostFoundPost } from './deleteLostFoundPost';
 import { expireLostFoundPosts } from './expireLostFoundPosts';
+import { renewLostFoundPost } from './renewLostFoundPost';
 import { resolveLostFoundPost } from './resolveLostFoundPost';
 import { sendLostFoundMessage } from './sendLostFoundMessage';
 import { setLostFoundPostHidden } from './setLostFoundPostHidden';
@@ -23,6 +25,7 @@ export const lostFoundFeature: ServerFeature = {
     defineCallable(createLostFoundPostContract, createLostFoundPost),
     defineCallable(updateLostFoundPostContract, updateLostFoundPost),
     defineCallable(resolveLostFoundPostContract, resolveLostFoundPost),
+    defineCallable(renewLostFoundPostContract, renewLostFoundPost),
     defineCallable(deleteLostFoundPostContract, deleteLostFoundPost),
     defineCallable(setLostFoundPostHiddenContract, setLostFoundPostHidden),
     defineCallable(startLostFoundThreadContract, startLostFoundThread),

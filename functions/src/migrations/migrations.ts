@@ -1,4 +1,5 @@
 import { addAuditTargetNames } from './addAuditTargetNames';
+import { addBlockedUserNames } from './addBlockedUserNames';
 import { addComplaintSearchTokens } from './addComplaintSearchTokens';
 import { addComplaintWorkflowFields } from './addComplaintWorkflowFields';
 import { addStaffNames } from './addStaffNames';
@@ -26,4 +27,5 @@ export const MIGRATIONS: Migration[] = [
   addStaffNames,
   copyPublicFieldsToSupports,
   addComplaintSearchTokens,
+  addBlockedUserNames,
 ];

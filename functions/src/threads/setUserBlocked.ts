@@ -40,6 +40,8 @@ export async function setUserBlocked(
       id: blockReference.id,
       userId: caller.id,
       blockedUserId,
+      blockedUserName: thread.participantNames[blockedUserId] ?? null,
+      postTitle: thread.contextTitle,
       createdAt: now,
     };
     batch.set(blockReference, block);

@@ -42,6 +42,9 @@ export const lostFound: ArabicTranslation<typeof english> = {
   resolve: 'تأكيد الاسترداد',
   resolveTitle: 'هل عاد الغرض إلى صاحبه؟',
   resolveMessage: 'يُزال الإعلان من القائمة والبحث، ويبقى في «إعلاناتي».',
+  renew: 'تجديد النشر 60 يومًا',
+  renewed: 'عاد إعلانك إلى القائمة',
+  matchesTitle: { lost: 'ربما عثر عليه أحد', found: 'ربما يبحث عنه صاحبه' },
   deleteMessage: 'يُحذف الإعلان وصوره، وتُغلق محادثاته.',
   emptyTitle: 'لا توجد إعلانات حتى الآن',
   emptyMessage: 'فقدت شيئًا أو عثرت عليه؟ نشر إعلان يساعد على إعادته.',
@@ -62,6 +65,7 @@ export const lostFound: ArabicTranslation<typeof english> = {
     'post-quota-exceeded':
       'الحد الأقصى 5 إعلانات في اليوم. يمكن إعادة المحاولة بعد {{retryAt}}.',
     'post-not-open': 'لم يعد هذا الإعلان نشطًا.',
+    'post-not-renewable': 'لا يمكن تجديد إعلان مخفي أو تم استرداد غرضه.',
     'future-item-date': 'لا يمكن اختيار تاريخ في المستقبل',
     'own-post': 'هذا إعلانك.',
   },

@@ -12,6 +12,18 @@ export const threads: ArabicTranslation<typeof english> = {
   blockMessage:
     'لن يتمكن أي منكما من مراسلة الآخر بشأن أي إعلان حتى إلغاء الحظر.',
   unblock: 'إلغاء الحظر',
+  unblockTitle: 'إلغاء حظر هذا المستخدم؟',
+  unblockMessage: 'سيتمكن من مراسلتك من جديد.',
+  blockedUsers: 'المحظورون',
+  blockedOn: 'حُظر في {{date}}',
+  noBlocksTitle: 'لا يوجد محظورون',
+  noBlocksMessage: 'يمكن حظر أي مستخدم من داخل المحادثة معه.',
+  postOutcome: {
+    resolved: 'تم استرداد الغرض',
+    expired: 'انتهت مدة نشر الإعلان',
+    hidden: 'لم يعد الإعلان ظاهرًا للعامة',
+    deleted: 'حُذف هذا الإعلان',
+  },
   emptyTitle: 'لا توجد رسائل حتى الآن',
   emptyMessage: 'تظهر هنا محادثاتك الخاصة بشأن إعلانات المفقودات والمعثورات.',
   refusals: {

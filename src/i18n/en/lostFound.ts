@@ -40,6 +40,12 @@ export const lostFound = {
   resolve: 'Mark resolved',
   resolveTitle: 'Is it back with its owner?',
   resolveMessage: 'The post leaves the list and search. It stays in My posts.',
+  renew: 'Renew for 60 days',
+  renewed: 'Your post is back in the list',
+  matchesTitle: {
+    lost: 'Someone may have found it',
+    found: 'Someone may be looking for it',
+  },
   deleteMessage:
     'The post and its photos are deleted, and its conversations end.',
   emptyTitle: 'No posts yet',
@@ -61,6 +67,7 @@ export const lostFound = {
     'post-quota-exceeded':
       'You can publish up to 5 posts a day. Try again after {{retryAt}}.',
     'post-not-open': 'This post is no longer open.',
+    'post-not-renewable': 'A resolved or hidden post cannot be renewed.',
     'future-item-date': 'The date cannot be in the future',
     'own-post': 'This is your own post.',
   },

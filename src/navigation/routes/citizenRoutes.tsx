@@ -1,6 +1,7 @@
 import ServicePickerScreen from '../../screens/appointments/booking/ServicePickerScreen';
 import SlotPickerScreen from '../../screens/appointments/booking/SlotPickerScreen';
 import ComplaintWizardScreen from '../../screens/complaints/wizard/ComplaintWizardScreen';
+import BlockedUserListScreen from '../../screens/lostFound/BlockedUserListScreen';
 import LostFoundFormScreen from '../../screens/lostFound/LostFoundFormScreen';
 import OwnPostListScreen from '../../screens/lostFound/OwnPostListScreen';
 import ThreadListScreen from '../../screens/lostFound/ThreadListScreen';
@@ -15,6 +16,7 @@ export const CITIZEN_ROUTES = (
       getId={getRouteId}
     />
     <AppStack.Screen name="LostFoundForm" component={LostFoundFormScreen} />
+    <AppStack.Screen name="BlockedUserList" component={BlockedUserListScreen} />
     <AppStack.Screen name="OwnPostList" component={OwnPostListScreen} />
     <AppStack.Screen name="ServicePicker" component={ServicePickerScreen} />
     <AppStack.Screen name="SlotPicker" component={SlotPickerScreen} />

@@ -51,6 +51,12 @@ export default function MoreScreen(): ReactNode {
               title={t('threads.title')}
               onPress={() => navigation.navigate('ThreadList', {})}
             />
+            <ListRow
+              icon="ban-outline"
+              tone="accent"
+              title={t('threads.blockedUsers')}
+              onPress={() => navigation.navigate('BlockedUserList')}
+            />
           </RowGroup>
         )}
         {user?.role === 'officer' && (

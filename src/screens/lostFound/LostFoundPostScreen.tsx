@@ -17,6 +17,7 @@ import { useOptionalUser, useViewerRole } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import EnquirySheet from './EnquirySheet';
+import MatchingPosts from './MatchingPosts';
 import MessageOwnerButton from './MessageOwnerButton';
 import PostOwnerActions from './PostOwnerActions';
 import PostTags from './PostTags';
@@ -73,6 +74,9 @@ export default function LostFoundPostScreen({
         {post => (
           <ScrollContent>
             {fullPost && <HiddenNotice content={fullPost} />}
+            {role === 'citizen' && fullPost?.status === 'open' && (
+              <MatchingPosts post={post} />
+            )}
             {post.attachments.length === 1 && (
               <AttachmentThumbnail
                 attachment={post.attachments[0]}

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { ItemCategory } from '../../../domain/lostFound/itemCategory';
 import type { PublicPost } from '../../../domain/lostFound/publicPost';
-import type { IconName } from '../../components/AppIcon';
 import ListThumbnail, {
   LIST_THUMBNAIL_SIZE,
 } from '../../components/attachments/ListThumbnail';
@@ -12,20 +10,8 @@ import IconTile from '../../components/IconTile';
 import type { ListItemProps } from '../../components/list/PagedList';
 import Row from '../../components/Row';
 import UserText from '../../components/UserText';
+import { ICON_BY_CATEGORY } from './itemCategoryIcons';
 import PostTags from './PostTags';
-
-const ICON_BY_CATEGORY: Record<ItemCategory, IconName> = {
-  passport: 'globe-outline',
-  documents: 'id-card-outline',
-  wallet: 'wallet-outline',
-  keys: 'key-outline',
-  phone: 'phone-portrait-outline',
-  electronics: 'laptop-outline',
-  bag: 'bag-handle-outline',
-  jewellery: 'diamond-outline',
-  pet: 'paw-outline',
-  other: 'cube-outline',
-};
 
 export default function PostCard({
   item: post,

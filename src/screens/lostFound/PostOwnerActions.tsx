@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { LostFoundPost } from '../../../domain/lostFound/lostFoundPost';
+import {
+  isPostRenewable,
+  type LostFoundPost,
+} from '../../../domain/lostFound/lostFoundPost';
 import AppButton from '../../components/AppButton';
 import ButtonRow from '../../components/ButtonRow';
 import DeleteButton from '../../components/dialogs/DeleteButton';
@@ -13,18 +16,20 @@ import {
   deleteLostFoundPost,
   resolveLostFoundPost,
 } from '../../services/lostFoundService';
+import RenewPostButton from './RenewPostButton';
 
 interface PostOwnerActionsProps {
   post: LostFoundPost;
 }
 
 export default function PostOwnerActions({
-  post: { id: postId, status, title },
+  post,
 }: PostOwnerActionsProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
   const role = useViewerRole();
+  const { id: postId, status, title } = post;
   const deleteButton = (
     <DeleteButton
       isAllowedWhenSuspended
@@ -38,38 +43,41 @@ export default function PostOwnerActions({
     return deleteButton;
   }
   return (
-    <ButtonRow>
-      {status === 'open' && (
-        <ModalButton variant="primary" label={t('lostFound.resolve')}>
-          {closeModal => (
-            <ServerActionDialog
-              title={t('lostFound.resolveTitle')}
-              subject={title}
-              message={t('lostFound.resolveMessage')}
-              confirmLabel={t('common.confirm')}
-              onConfirm={() => resolveLostFoundPost(firebase, { postId })}
-              onClose={closeModal}
-            />
-          )}
-        </ModalButton>
-      )}
-      <AppButton
-        variant="secondary"
-        isCompact
-        icon="chatbubbles-outline"
-        label={t('threads.title')}
-        onPress={() => navigation.navigate('ThreadList', { postId })}
-      />
-      {status === 'open' && (
+    <>
+      {isPostRenewable(post) && <RenewPostButton postId={postId} />}
+      <ButtonRow>
+        {status === 'open' && (
+          <ModalButton variant="primary" label={t('lostFound.resolve')}>
+            {closeModal => (
+              <ServerActionDialog
+                title={t('lostFound.resolveTitle')}
+                subject={title}
+                message={t('lostFound.resolveMessage')}
+                confirmLabel={t('common.confirm')}
+                onConfirm={() => resolveLostFoundPost(firebase, { postId })}
+                onClose={closeModal}
+              />
+            )}
+          </ModalButton>
+        )}
         <AppButton
           variant="secondary"
           isCompact
-          icon="create-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('LostFoundForm', { postId })}
+          icon="chatbubbles-outline"
+          label={t('threads.title')}
+          onPress={() => navigation.navigate('ThreadList', { postId })}
         />
-      )}
-      {deleteButton}
-    </ButtonRow>
+        {status === 'open' && (
+          <AppButton
+            variant="secondary"
+            isCompact
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('LostFoundForm', { postId })}
+          />
+        )}
+        {deleteButton}
+      </ButtonRow>
+    </>
   );
 }

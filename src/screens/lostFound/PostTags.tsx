@@ -4,11 +4,13 @@ import {
   isFullPost,
   type PublicPost,
 } from '../../../domain/lostFound/publicPost';
+import DistrictMetadataItem from '../../components/districts/DistrictMetadataItem';
 import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
 import StatusChip from '../../components/StatusChip';
 import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
+import { ICON_BY_CATEGORY } from './itemCategoryIcons';
 
 interface PostTagsProps {
   post: PublicPost;
@@ -36,10 +38,17 @@ export default function PostTags({ post }: PostTagsProps): ReactNode {
           label={t('moderation.hidden')}
         />
       )}
+      {post.category && (
+        <MetadataItem
+          icon={ICON_BY_CATEGORY[post.category]}
+          text={t(`lostFound.category.${post.category}`)}
+        />
+      )}
       <MetadataItem
         icon="calendar-outline"
         text={formatCalendarDate(post.itemDate, 'date', language)}
       />
+      <DistrictMetadataItem districtId={post.districtId} />
     </Row>
   );
 }

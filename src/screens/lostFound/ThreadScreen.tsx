@@ -5,7 +5,6 @@ import {
   getOtherParticipantId,
   getOtherParticipantName,
 } from '../../../domain/threads/thread';
-import Card from '../../components/Card';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import RemoteContent from '../../components/feedback/RemoteContent';
@@ -15,10 +14,8 @@ import ScreenLayout from '../../components/layout/ScreenLayout';
 import ListHeader from '../../components/list/ListHeader';
 import MessageList from '../../components/threads/MessageList';
 import { useThread } from '../../components/threads/useThread';
-import UserText from '../../components/UserText';
 import { useServerAction } from '../../hooks/useAsyncAction';
 import { useMessageComposer } from '../../hooks/useMessageComposer';
-import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
@@ -30,6 +27,7 @@ import {
   setUserBlocked,
 } from '../../services/threadService';
 import { formatParticipantName } from './formatParticipantName';
+import ThreadPostCard from './ThreadPostCard';
 
 export default function ThreadScreen({
   route,
@@ -37,7 +35,6 @@ export default function ThreadScreen({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const userId = useSignedInUser().id;
-  const openScreen = useOpenScreen();
   const { threadId } = route.params;
   const remoteThread = useThread(threadId);
   const thread = remoteThread.value;
@@ -107,17 +104,7 @@ export default function ThreadScreen({
         {loadedThread => (
           <>
             <ListHeader>
-              <Card
-                onPress={() =>
-                  openScreen('LostFoundPost', {
-                    postId: loadedThread.contextId,
-                  })
-                }
-              >
-                <UserText variant="label" numberOfLines={1}>
-                  {loadedThread.contextTitle ?? t('threads.deletedPost')}
-                </UserText>
-              </Card>
+              <ThreadPostCard thread={loadedThread} />
             </ListHeader>
             <MessageList thread={loadedThread} />
           </>

@@ -14,7 +14,11 @@ import {
   seedSchedule,
 } from '../../fixtures/appointments';
 import { buildSubmission, seedComplaint } from '../../fixtures/complaints';
-import { buildPostInput, seedPostWithThread } from '../../fixtures/lostFound';
+import {
+  buildPostInput,
+  seedExpiredPost,
+  seedPostWithThread,
+} from '../../fixtures/lostFound';
 import {
   buildAudioInput,
   buildPhotoInput,
@@ -180,6 +184,7 @@ async function seedAppointmentCalls(server) {
 }
 
 async function seedContentCalls(server) {
+  const expiredPost = await seedExpiredPost(server);
   const { postId, threadId } = await seedPostWithThread(server);
   const { ticketId } = await seedTicket(server);
   const { announcementId } = await seedAnnouncement(server);
@@ -196,6 +201,8 @@ async function seedContentCalls(server) {
     [OWNER, 'sendLostFoundMessage', { ...MESSAGE, threadId }],
     ['citizen-b', 'markThreadRead', { threadId }],
     [OWNER, 'setUserBlocked', { threadId, isBlocked: true }],
+    [OWNER, 'unblockUser', { blockedUserId: 'citizen-b' }],
+    [OWNER, 'renewLostFoundPost', expiredPost],
     ['admin', 'setLostFoundPostHidden', { ...MODERATION, postId }],
     [OWNER, 'resolveLostFoundPost', { postId }],
     [OWNER, 'deleteLostFoundPost', { postId }],

@@ -67,7 +67,7 @@ export type AppRouteParams = {
   // Staff
   AnnouncementForm: { announcementId?: string };
   ComplaintExport: undefined;
-  ComplaintQueue: QueueRouteParams;
+  ComplaintQueue: QueueRouteParams | undefined;
   ComplaintSearch: undefined;
   OverdueSummary: { summaryId: string };
   DuplicateList: { departmentId: string; primaryComplaintId: string };

@@ -20,6 +20,6 @@ export const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 };
 
 /** Gives each document its own screen, so that a link never inherits another document's typed reply. */
-export function getRouteId({ params }: { params: object }): string {
+export function getRouteId({ params = {} }: { params?: object }): string {
   return JSON.stringify(params);
 }

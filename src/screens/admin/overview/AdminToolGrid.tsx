@@ -10,6 +10,11 @@ import { radii, sizes, spacing } from '../../../theme/metrics';
 
 const TOOLS = [
   {
+    route: 'ComplaintQueue',
+    icon: 'file-tray-full-outline',
+    labelKey: 'tabs.complaints',
+  },
+  {
     route: 'DepartmentList',
     icon: 'business-outline',
     labelKey: 'catalogue.departments',

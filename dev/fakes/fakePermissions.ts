@@ -24,6 +24,9 @@ export function createFakePermissions(
       }
       return devicePermissions?.requestPermission(name) ?? true;
     },
+    async hasPermission(name) {
+      return !denials[name] && (devicePermissions?.hasPermission(name) ?? true);
+    },
     async openSystemSettings() {
       permissions.openSettingsCount += 1;
       await devicePermissions?.openSystemSettings();

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { DEFAULT_DISTRICT_TERM } from '../districts/district';
 import { coordinatesSchema } from '../geography/coordinates';
+import type { Language } from '../language';
 import { revisionSchema } from '../revision';
 import { updatePolicySchema } from './updatePolicy';
 
@@ -28,6 +29,15 @@ export const publicSettingsSchema = z.object({
 });
 
 export type PublicSettings = z.infer<typeof publicSettingsSchema>;
+
+export function getDistrictTerm(
+  settings: PublicSettings | null,
+  language: Language,
+): string {
+  return language === 'ar'
+    ? (settings?.districtTermAr ?? DEFAULT_DISTRICT_TERM.nameAr)
+    : (settings?.districtTermEn ?? DEFAULT_DISTRICT_TERM.nameEn);
+}
 
 /** `updateSettings` can store a subset. The settings count as absent until they are complete. */
 export const completeSettingsSchema = publicSettingsSchema

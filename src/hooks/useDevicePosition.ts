@@ -5,7 +5,7 @@ import { useAsyncAction } from './useAsyncAction';
 
 const MAX_EXACT_ACCURACY_METRES = 100;
 
-interface DevicePosition {
+export interface DevicePosition {
   /** Asks for the permission if necessary. */
   locateDevice(): Promise<void>;
   isLocating: boolean;

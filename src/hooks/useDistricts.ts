@@ -1,6 +1,5 @@
 import { createContext, useContext, useMemo } from 'react';
 import {
-  DEFAULT_DISTRICT_TERM,
   selectDistricts,
   type District,
   type StoredBoundaries,
@@ -12,6 +11,7 @@ import {
 } from '../../domain/districts/districtBoundary';
 import type { Coordinates } from '../../domain/geography/coordinates';
 import { getLocalisedName } from '../../domain/language';
+import { getDistrictTerm } from '../../domain/settings/settings';
 import { useLocale } from '../i18n/useLocale';
 import { useGovernorate } from './useGovernorate';
 
@@ -29,9 +29,6 @@ interface Districts {
 export function useDistricts(): Districts {
   const { language } = useLocale();
   const { settings, districts } = useGovernorate();
-  const term = settings
-    ? { nameAr: settings.districtTermAr, nameEn: settings.districtTermEn }
-    : DEFAULT_DISTRICT_TERM;
 
   function formatDistrictNames(districtIds: string[]): string {
     return selectDistricts(districts, districtIds)
@@ -41,7 +38,7 @@ export function useDistricts(): Districts {
 
   return {
     districts,
-    districtTerm: getLocalisedName(term, language),
+    districtTerm: getDistrictTerm(settings, language),
     getDistrictName: id => (id ? formatDistrictNames([id]) : ''),
     formatDistrictNames,
   };

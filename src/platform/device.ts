@@ -20,6 +20,10 @@ export type PermissionName =
 export interface Permissions {
   /** Shows the system prompt if necessary. Resolves to true when granted. */
   requestPermission(name: PermissionName): Promise<boolean>;
+  /** Never shows a prompt. */
+  hasPermission(
+    name: Exclude<PermissionName, 'notifications'>,
+  ): Promise<boolean>;
   openSystemSettings(): Promise<void>;
 }
 

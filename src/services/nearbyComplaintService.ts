@@ -18,9 +18,12 @@ import {
 import type { Coordinates } from '../../domain/geography/coordinates';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import type { ParseErrorHandler } from './parseError';
-import type { PublicComplaintFilter } from './publicComplaintService';
+import {
+  getFilterConstraints,
+  getFilterKey,
+  type PublicComplaintFilter,
+} from './publicComplaintFilter';
 import { findDocumentOrigin } from './sources/documentOrigin';
-import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import { planCircleSearch, type SearchPlan } from './sources/planCircleSearch';
 import { subscribeToQuery } from './sources/subscribeToQuery';
 import type { ValueSource } from './sources/valueSource';
@@ -128,9 +131,9 @@ export function createNearbyComplaintsSource(
 ): ValueSource<NearbyComplaints> {
   return createCircleSource(
     firebase,
-    `nearbyComplaints/${filter.departmentId}/${filter.status}`,
+    `nearbyComplaints/${getFilterKey(filter)}`,
     circle,
-    getEqualityConstraints(filter),
+    getFilterConstraints(filter),
     MAX_NEARBY_READ_COUNT,
   );
 }

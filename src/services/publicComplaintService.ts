@@ -8,10 +8,7 @@ import {
   where,
 } from 'firebase/firestore';
 import * as z from 'zod';
-import {
-  OPEN_COMPLAINT_STATUSES,
-  type ComplaintStatus,
-} from '../../domain/complaints/complaintStatus';
+import { OPEN_COMPLAINT_STATUSES } from '../../domain/complaints/complaintStatus';
 import { complaintSupportSchema } from '../../domain/complaints/complaintSupport';
 import { setComplaintSupportContract } from '../../domain/complaints/contracts';
 import {
@@ -22,6 +19,12 @@ import type { FirebaseClients } from '../platform/AppDependencies';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { createCallableClient } from './createCallableClient';
 import type { ParseErrorHandler } from './parseError';
+import {
+  getFilterConstraints,
+  getFilterKey,
+  matchesFilter,
+  type PublicComplaintFilter,
+} from './publicComplaintFilter';
 import { fetchCount, fetchItems } from './sources/fetchQuery';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import {
@@ -30,7 +33,6 @@ import {
   type ListItem,
   type ListSource,
 } from './sources/listSource';
-import { matchesFilters } from './sources/matchesFilters';
 import {
   createDocumentSource,
   createQuerySource,
@@ -52,11 +54,6 @@ const ownComplaintSchema = publicComplaintSchema.pick({
   createdAt: true,
 });
 
-export type PublicComplaintFilter = {
-  departmentId: string | null;
-  status: ComplaintStatus | null;
-};
-
 export const setComplaintSupport = createCallableClient(
   setComplaintSupportContract,
 );
@@ -67,16 +64,16 @@ export function createPublicComplaintListSource(
 ): ListSource<PublicComplaint> {
   return {
     ...createListSource(
-      `publicComplaintList/${filter.departmentId}/${filter.status}`,
+      `publicComplaintList/${getFilterKey(filter)}`,
       publicComplaintSchema,
       query(
         collection(firestore, 'publicComplaints'),
-        ...getEqualityConstraints(filter),
+        ...getFilterConstraints(filter),
         orderBy('createdAt', 'desc'),
       ),
     ),
     localQuery: {
-      isMatch: complaint => matchesFilters(complaint, filter),
+      isMatch: complaint => matchesFilter(complaint, filter),
       compareItems: compareByTime('createdAt', 'desc'),
       unfilteredCacheKey: 'publicComplaintList/null/null',
     },

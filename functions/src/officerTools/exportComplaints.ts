@@ -18,9 +18,11 @@ import {
 import { addDaysToLocalDate } from '../../../domain/localDate';
 import type { exportComplaintsContract } from '../../../domain/officerTools/contracts';
 import { RefusalError } from '../../../domain/refusal';
+import { getDistrictTerm } from '../../../domain/settings/settings';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { parseDocument } from '../database/documents';
 import { processQueryInPages } from '../database/processQueryInPages';
+import { loadDistricts } from '../districts/districtDocuments';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate, getLocalDayStart } from '../settings/localTime';
@@ -102,11 +104,23 @@ export async function exportComplaints(
   input: Input,
 ): Promise<CallableResult<typeof exportComplaintsContract>> {
   const { firestore, caller } = context;
-  const [{ timeZone }, departmentNames, categoryNames] = await Promise.all([
-    loadPublicSettings(context),
-    loadNames(context, 'departments'),
-    loadNames(context, 'categories'),
-  ]);
+  const [settings, districts, departmentNames, categoryNames] =
+    await Promise.all([
+      loadPublicSettings(context),
+      loadDistricts(context),
+      loadNames(context, 'departments'),
+      loadNames(context, 'categories'),
+    ]);
+  const { timeZone } = settings;
+  const districtNames = new Map(
+    districts.map(district => [
+      district.id,
+      getLocalisedName(district, caller.language),
+    ]),
+  );
+  const districtTitles =
+    districts.length > 0 ? [getDistrictTerm(settings, caller.language)] : [];
+  const columnTitles = [...COLUMN_TITLES[caller.language], ...districtTitles];
   const query = queryComplaintsInScope(context, input, timeZone);
   const countSnapshot = await query
     .limit(MAX_EXPORT_ROW_COUNT + 1)
@@ -131,6 +145,9 @@ export async function exportComplaints(
       complaint.dueLocalDate,
       complaint.resolvedAt && formatLocalDate(complaint.resolvedAt, timeZone),
       complaint.rating,
+      ...districtTitles.map(
+        () => complaint.districtId && districtNames.get(complaint.districtId),
+      ),
     ];
   }
 
@@ -146,7 +163,7 @@ export async function exportComplaints(
         null,
         UNREADABLE_ROW_TITLE[caller.language],
       ];
-      return COLUMN_TITLES[caller.language].map((_, index) => cells[index]);
+      return columnTitles.map((_, index) => cells[index]);
     }
   }
 
@@ -164,7 +181,7 @@ export async function exportComplaints(
   });
   await batch.commit();
 
-  const csv = Papa.unparse([COLUMN_TITLES[caller.language], ...rows], {
+  const csv = Papa.unparse([columnTitles, ...rows], {
     quotes: true,
     escapeFormulae: FORMULA_START,
   });

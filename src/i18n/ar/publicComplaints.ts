@@ -7,6 +7,13 @@ export const publicComplaints: ArabicTranslation<typeof english> = {
   removeSupport: 'إلغاء التأييد',
   yours: 'هذه شكواك',
   notOpen: 'انتهى التأييد',
+  open: 'المفتوحة',
+  noneOpen: 'لا توجد شكاوى عامة مفتوحة',
+  metresAway: '{{distance}} م',
+  kilometresAway: '{{distance}} كم',
+  showDistances: 'عرض المسافات',
+  distancesUnavailable:
+    'يلزم موقعك لعرض المسافات. يرجى تشغيل الموقع والسماح به للتطبيق من إعدادات الهاتف.',
   nearby: 'ضمن 5 كم',
   showMap: 'عرض الخريطة',
   showList: 'عرض القائمة',

@@ -4,6 +4,13 @@ export const publicComplaints = {
   removeSupport: 'Remove support',
   yours: 'This is your complaint',
   notOpen: 'No longer open',
+  open: 'Open',
+  noneOpen: 'No open public complaints',
+  metresAway: '{{distance}} m',
+  kilometresAway: '{{distance}} km',
+  showDistances: 'Show distances',
+  distancesUnavailable:
+    'Distances need your location. Turn it on, and allow it for Jiwar in your phone settings.',
   nearby: 'Within 5 km',
   showMap: 'Show map',
   showList: 'Show list',

@@ -1,10 +1,12 @@
 import { Platform } from 'react-native';
 import {
+  checkMultiple,
   openSettings,
   PERMISSIONS,
   requestMultiple,
   requestNotifications,
   RESULTS,
+  type Permission,
   type PermissionStatus,
 } from 'react-native-permissions';
 import type { Permissions } from '../device';
@@ -25,6 +27,12 @@ const IOS_PERMISSIONS = {
   location: [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE],
 };
 
+function listNativePermissions(
+  name: keyof typeof IOS_PERMISSIONS,
+): Permission[] {
+  return (Platform.OS === 'ios' ? IOS_PERMISSIONS : ANDROID_PERMISSIONS)[name];
+}
+
 function isGranted(status: PermissionStatus): boolean {
   return status === RESULTS.GRANTED || status === RESULTS.LIMITED;
 }
@@ -35,9 +43,12 @@ export const permissions: Permissions = {
       const { status } = await requestNotifications(['alert', 'sound']);
       return isGranted(status);
     }
-    const permissionsByName =
-      Platform.OS === 'ios' ? IOS_PERMISSIONS : ANDROID_PERMISSIONS;
-    const statuses = await requestMultiple(permissionsByName[name]);
+    const statuses = await requestMultiple(listNativePermissions(name));
+    return Object.values(statuses).some(isGranted);
+  },
+
+  async hasPermission(name): Promise<boolean> {
+    const statuses = await checkMultiple(listNativePermissions(name));
     return Object.values(statuses).some(isGranted);
   },
 

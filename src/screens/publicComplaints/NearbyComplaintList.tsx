@@ -8,7 +8,7 @@ import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createNearbyComplaintsSource } from '../../services/nearbyComplaintService';
-import type { PublicComplaintFilter } from '../../services/publicComplaintService';
+import type { PublicComplaintFilter } from '../../services/publicComplaintFilter';
 import PublicComplaintCard from './PublicComplaintCard';
 import { useCacheRevalidation } from './useCacheRevalidation';
 

@@ -1,59 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { PublicComplaint } from '../../../domain/complaints/publicComplaint';
-import MediaImage from '../../components/attachments/MediaImage';
+import ListThumbnail from '../../components/attachments/ListThumbnail';
 import Card from '../../components/Card';
-import ComplaintCardHeading from '../../components/complaints/ComplaintCardHeading';
+import Column from '../../components/Column';
+import ComplaintStatusChip from '../../components/complaints/ComplaintStatusChip';
+import DistrictMetadataItem from '../../components/districts/DistrictMetadataItem';
 import type { ListItemProps } from '../../components/list/PagedList';
 import MetadataItem from '../../components/MetadataItem';
+import Row from '../../components/Row';
+import StatusChip from '../../components/StatusChip';
+import UserText from '../../components/UserText';
 import { useCatalogueNames } from '../../hooks/useGovernorate';
 import { formatElapsedTime } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
-import { radii } from '../../theme/metrics';
 import ComplaintSupportToggle from './ComplaintSupportToggle';
-
-interface PublicComplaintCardProps extends ListItemProps<PublicComplaint> {
-  hasPhoto?: boolean;
-  /** Replaces the Support toggle. */
-  actions?: ReactNode;
-}
+import DistanceItem from './DistanceItem';
 
 export default function PublicComplaintCard({
   item: complaint,
-  hasPhoto = true,
-  actions,
-}: PublicComplaintCardProps): ReactNode {
+}: ListItemProps<PublicComplaint>): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { getDepartmentName } = useCatalogueNames();
   const [photo] = complaint.photos;
   return (
     <Card
-      actions={actions ?? <ComplaintSupportToggle complaint={complaint} />}
+      actions={<ComplaintSupportToggle complaint={complaint} />}
       onPress={() =>
         navigation.navigate('PublicComplaint', { complaintId: complaint.id })
       }
     >
-      <ComplaintCardHeading
-        tag={getDepartmentName(complaint.departmentId)}
-        title={complaint.title}
-        status={complaint.status}
-      />
-      {hasPhoto && photo && (
-        <MediaImage
-          url={photo.thumbnailUrl ?? photo.url}
-          style={styles.photo}
+      <Row isJustified isWrapping>
+        <StatusChip
+          tone="neutral"
+          label={getDepartmentName(complaint.departmentId)}
         />
-      )}
-      <MetadataItem
-        icon="time-outline"
-        text={formatElapsedTime(complaint.createdAt, t)}
-      />
+        <ComplaintStatusChip status={complaint.status} />
+      </Row>
+      <Row gap="md">
+        <Column isFlexible gap="xs">
+          <UserText variant="title" numberOfLines={2}>
+            {complaint.title}
+          </UserText>
+          <Row isWrapping>
+            <DistrictMetadataItem districtId={complaint.districtId} />
+            <DistanceItem location={complaint} />
+          </Row>
+          <MetadataItem
+            icon="time-outline"
+            text={formatElapsedTime(complaint.createdAt, t)}
+          />
+        </Column>
+        {photo && <ListThumbnail photo={photo} />}
+      </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { height: 160, borderRadius: radii.tile },
-});

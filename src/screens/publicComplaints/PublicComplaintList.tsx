@@ -1,29 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import AppButton from '../../components/AppButton';
+import InlineNotice from '../../components/feedback/InlineNotice';
 import PagedList from '../../components/list/PagedList';
+import Row from '../../components/Row';
+import type { DevicePosition } from '../../hooks/useDevicePosition';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import {
-  createPublicComplaintListSource,
-  type PublicComplaintFilter,
-} from '../../services/publicComplaintService';
+import type { PublicComplaintFilter } from '../../services/publicComplaintFilter';
+import { createPublicComplaintListSource } from '../../services/publicComplaintService';
 import PublicComplaintCard from './PublicComplaintCard';
 import { useCacheRevalidation } from './useCacheRevalidation';
 
 interface PublicComplaintListProps {
   filter: PublicComplaintFilter;
+  /** Null once the cards show distances. */
+  distanceRequest: DevicePosition | null;
 }
 
 export default function PublicComplaintList({
   filter,
+  distanceRequest,
 }: PublicComplaintListProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
   const list = usePagedList(createPublicComplaintListSource(firebase, filter));
-  const isFiltered = filter.departmentId !== null || filter.status !== null;
+  const isFiltered =
+    filter.departmentId !== null ||
+    filter.districtId !== null ||
+    (filter.status !== null && filter.status !== 'open');
   const revalidateCache = useCacheRevalidation();
 
   function refreshList(): void {
@@ -36,16 +44,38 @@ export default function PublicComplaintList({
       list={{ ...list, refresh: refreshList }}
       ItemComponent={PublicComplaintCard}
       header={
-        <AppButton
-          variant="link"
-          icon="stats-chart"
-          label={t('statistics.title')}
-          onPress={() => navigation.navigate('Statistics')}
-        />
+        <>
+          <Row isWrapping style={styles.links}>
+            {distanceRequest && (
+              <AppButton
+                variant="link"
+                isCompact
+                icon="locate"
+                label={t('publicComplaints.showDistances')}
+                isPending={distanceRequest.isLocating}
+                onPress={distanceRequest.locateDevice}
+              />
+            )}
+            <AppButton
+              isCompact
+              variant="link"
+              icon="stats-chart"
+              label={t('statistics.title')}
+              onPress={() => navigation.navigate('Statistics')}
+            />
+          </Row>
+          {distanceRequest?.failure && (
+            <InlineNotice text={t('publicComplaints.distancesUnavailable')} />
+          )}
+        </>
       }
       emptyState={{
         icon: 'people-outline',
-        title: t('publicComplaints.emptyTitle'),
+        title: t(
+          filter.status === 'open'
+            ? 'publicComplaints.noneOpen'
+            : 'publicComplaints.emptyTitle',
+        ),
         message: t(
           isFiltered ? 'common.changeFilters' : 'publicComplaints.emptyMessage',
         ),
@@ -53,3 +83,5 @@ export default function PublicComplaintList({
     />
   );
 }
+
+const styles = StyleSheet.create({ links: { justifyContent: 'center' } });

@@ -17,7 +17,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import type { MapRegion } from '../../platform/views';
 import { createNearbyComplaintsSource } from '../../services/nearbyComplaintService';
-import type { PublicComplaintFilter } from '../../services/publicComplaintService';
+import type { PublicComplaintFilter } from '../../services/publicComplaintFilter';
 import { spacing } from '../../theme/metrics';
 import PublicComplaintCard from './PublicComplaintCard';
 
@@ -98,7 +98,7 @@ export default function PublicComplaintMap({
         <SelectedComplaintsPanel
           complaints={selectedComplaints}
           renderComplaint={complaint => (
-            <PublicComplaintCard item={complaint} hasPhoto={false} />
+            <PublicComplaintCard item={complaint} />
           )}
           onClose={clearSelection}
         />

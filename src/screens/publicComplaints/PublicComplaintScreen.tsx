@@ -84,6 +84,7 @@ export default function PublicComplaintScreen({
               />
               <ComplaintEvidence
                 location={complaint}
+                districtId={complaint.districtId}
                 attachments={complaint.photos}
               />
               <SectionHeading title={t('publicComplaints.statusHistory')} />

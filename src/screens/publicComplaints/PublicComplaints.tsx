@@ -4,6 +4,7 @@ import { NEARBY_RADIUS_METRES } from '../../../domain/geography/circle';
 import type { Coordinates } from '../../../domain/geography/coordinates';
 import ChoiceChip from '../../components/ChoiceChip';
 import DepartmentFilterChip from '../../components/DepartmentFilterChip';
+import DistrictFilterChip from '../../components/districts/DistrictFilterChip';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import ListSkeleton from '../../components/feedback/ListSkeleton';
 import FilterBar from '../../components/FilterBar';
@@ -15,12 +16,17 @@ import { useGovernorate } from '../../hooks/useGovernorate';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../i18n/useLocale';
 import type { MapRegion } from '../../platform/views';
-import type { PublicComplaintFilter } from '../../services/publicComplaintService';
+import {
+  getFilterKey,
+  type PublicComplaintFilter,
+} from '../../services/publicComplaintFilter';
 import ComplaintSupportQuotaProvider from './ComplaintSupportQuotaProvider';
+import { DistanceOriginContext } from './DistanceItem';
 import NearbyComplaintList from './NearbyComplaintList';
 import PublicComplaintList from './PublicComplaintList';
 import PublicComplaintMap from './PublicComplaintMap';
 import { useCacheRevalidation } from './useCacheRevalidation';
+import { usePermittedPosition } from './usePermittedPosition';
 
 const PUBLIC_STATUSES = COMPLAINT_STATUSES.filter(
   status => status !== 'withdrawn',
@@ -37,15 +43,18 @@ export default function PublicComplaints({
   const { settings } = useGovernorate();
   const [filter, setFilter] = useState<PublicComplaintFilter>({
     departmentId: null,
-    status: null,
+    districtId: null,
+    status: 'open',
   });
   const [isNearbyOnly, setIsNearbyOnly] = useState(false);
   const [devicePosition, setDevicePosition] = useState<Coordinates | null>(
     null,
   );
   const [pannedRegion, setPannedRegion] = useState<MapRegion | null>(null);
-  const { locateDevice, isLocating } = useDevicePosition(position => {
+  const [latestPosition, setLatestPosition] = usePermittedPosition();
+  const { locateDevice, isLocating, failure } = useDevicePosition(position => {
     setDevicePosition(position);
+    setLatestPosition(position);
     setPannedRegion(getRegionAround(position, 'district'));
   });
   const region =
@@ -80,7 +89,7 @@ export default function PublicComplaints({
     if (isMapVisible && region) {
       return (
         <PublicComplaintMap
-          key={`${filter.departmentId}/${filter.status}`}
+          key={getFilterKey(filter)}
           filter={filter}
           nearbyCircle={nearbyCircle}
           visibleRegion={region}
@@ -91,31 +100,43 @@ export default function PublicComplaints({
     return nearbyCircle ? (
       <NearbyComplaintList filter={filter} circle={nearbyCircle} />
     ) : (
-      <PublicComplaintList filter={filter} />
+      <PublicComplaintList
+        filter={filter}
+        distanceRequest={
+          latestPosition ? null : { locateDevice, isLocating, failure }
+        }
+      />
     );
   }
 
   return (
     <>
       <FilterBar>
-        <DepartmentFilterChip
-          value={filter.departmentId}
-          onChange={departmentId => setFilter({ ...filter, departmentId })}
-        />
-        <PickerChip
+        <PickerChip<NonNullable<PublicComplaintFilter['status']>>
           title={t('common.status')}
-          options={PUBLIC_STATUSES.map(value => ({
-            value,
-            label: t(`complaints.status.${value}`),
-          }))}
+          options={[
+            { value: 'open', label: t('publicComplaints.open') },
+            ...PUBLIC_STATUSES.map(value => ({
+              value,
+              label: t(`complaints.status.${value}`),
+            })),
+          ]}
           value={filter.status}
           onChange={status => setFilter({ ...filter, status })}
+        />
+        <DistrictFilterChip
+          value={filter.districtId}
+          onChange={districtId => setFilter({ ...filter, districtId })}
         />
         <ChoiceChip
           role="checkbox"
           label={t('publicComplaints.nearby')}
           isSelected={isNearbyOnly}
           onPress={toggleNearby}
+        />
+        <DepartmentFilterChip
+          value={filter.departmentId}
+          onChange={departmentId => setFilter({ ...filter, departmentId })}
         />
       </FilterBar>
       {isNearbyOnly && !isLocating && !devicePosition && (
@@ -124,7 +145,9 @@ export default function PublicComplaints({
         </ListHeader>
       )}
       <ComplaintSupportQuotaProvider>
-        {renderResults()}
+        <DistanceOriginContext value={nearbyCircle?.center ?? latestPosition}>
+          {renderResults()}
+        </DistanceOriginContext>
       </ComplaintSupportQuotaProvider>
     </>
   );

@@ -73,6 +73,7 @@ export type AppRouteParams = {
   DuplicateList: { departmentId: string; primaryComplaintId: string };
   PersonalItems: undefined;
   QueueMap: QueueRouteParams;
+  TeamWorkload: undefined;
   ReplyTemplateList: undefined;
   StaffComplaint: { complaintId: string };
 

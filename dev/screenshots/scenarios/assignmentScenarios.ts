@@ -5,6 +5,13 @@ export const ASSIGNMENT_SCENARIOS: Scenario[] = [
     name: 'assignment-supervisor',
     uid: 'supervisor-roads',
     async run({ t, language, press, waitForText, scrollToEnd, capture }) {
+      await press(t('common.moreActions'));
+      await press(t('assignment.team'));
+      await capture('assignment-workload');
+      await press('هدى الكندية');
+      await capture('assignment-workload-list');
+      await press(t('common.back'));
+      await press(t('assignment.view.unassigned'));
       await press('مياه الوادي تقطع طريق العامرات');
       await capture('assignment-urgent');
       await press(t('assignment.assign'));

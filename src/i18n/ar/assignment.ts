@@ -33,8 +33,8 @@ export const assignment: ArabicTranslation<typeof english> = {
   releaseNotice:
     'ستعود الشكاوى المسندة إلى هذا الموظف إلى قائمة «{{department}}» دون إسناد.',
   team: 'توزيع العمل',
-  openCount: 'مفتوحة',
-  overdueCount: 'متأخرة',
+  view: { open: 'مفتوحة', unassigned: 'غير مسندة', overdue: 'متأخرة' },
+  noColleagues: 'يمكن لمسؤول النظام إضافة موظفين إلى جهتك.',
   countLabel: '{{name}}، {{view}}: {{number}}',
   supervisorsOnlyTitle: 'للمشرفين فقط',
   supervisorsOnlyMessage: 'يمكن لمسؤول النظام منحك صفة المشرف.',

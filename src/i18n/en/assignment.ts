@@ -30,8 +30,8 @@ export const assignment = {
   releaseNotice:
     'Complaints assigned to this officer will return to the queue of {{department}}, unassigned.',
   team: 'Team workload',
-  openCount: 'Open',
-  overdueCount: 'Overdue',
+  view: { open: 'Open', unassigned: 'Unassigned', overdue: 'Overdue' },
+  noColleagues: 'An administrator can add officers to your department.',
   countLabel: '{{name}}, {{view}}: {{number}}',
   supervisorsOnlyTitle: 'For supervisors',
   supervisorsOnlyMessage: 'An administrator can make you a supervisor.',

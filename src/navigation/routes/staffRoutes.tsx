@@ -1,5 +1,6 @@
 import PersonalItemsScreen from '../../screens/account/PersonalItemsScreen';
 import AnnouncementFormScreen from '../../screens/announcements/AnnouncementFormScreen';
+import TeamWorkloadScreen from '../../screens/officer/assignment/TeamWorkloadScreen';
 import ComplaintExportScreen from '../../screens/officer/ComplaintExportScreen';
 import DuplicateListScreen from '../../screens/officer/duplicates/DuplicateListScreen';
 import OverdueSummaryScreen from '../../screens/officer/overdue/OverdueSummaryScreen';
@@ -44,8 +45,12 @@ export const STAFF_ROUTES = (
 );
 
 export const OFFICER_ROUTES = (
-  <AppStack.Screen
-    name="ReplyTemplateList"
-    component={ReplyTemplateListScreen}
-  />
+  <>
+    {' '}
+    <AppStack.Screen
+      name="ReplyTemplateList"
+      component={ReplyTemplateListScreen}
+    />
+    <AppStack.Screen name="TeamWorkload" component={TeamWorkloadScreen} />
+  </>
 );

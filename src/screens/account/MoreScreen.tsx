@@ -61,6 +61,13 @@ export default function MoreScreen(): ReactNode {
         )}
         {user?.role === 'officer' && (
           <RowGroup title={t('admin.tools')}>
+            {user.isSupervisor && (
+              <ListRow
+                icon="people-outline"
+                title={t('assignment.team')}
+                onPress={() => navigation.navigate('TeamWorkload')}
+              />
+            )}
             <ListRow
               icon="bookmark-outline"
               title={t('officer.templates')}

@@ -1,14 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import OverflowMenu from '../../../components/dialogs/OverflowMenu';
+import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function QueueMenu(): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const { isSupervisor } = useSignedInUser();
   return (
     <OverflowMenu
       items={[
+        isSupervisor && {
+          label: t('assignment.team'),
+          icon: 'people-outline',
+          onPress: () => navigation.navigate('TeamWorkload'),
+        },
         {
           label: t('officer.templates'),
           icon: 'documents-outline',

@@ -79,6 +79,7 @@ export const ACCESS_BY_PATH = {
   'bookingVersions/first': {},
   'complaintTasks/first': {},
   'counters/first': {},
+  'groupUpdates/first': {},
   'knownInstallations/first': {},
   'mediaUploads/first': {},
   'noticeFanOuts/first': {},

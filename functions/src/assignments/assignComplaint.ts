@@ -12,6 +12,7 @@ import {
   requireComplaintActor,
   requireOpenComplaint,
 } from '../complaints/complaintAccess';
+import { requireUnlinked } from '../duplicates/groupMembership';
 import { addNotification } from '../notifications/addNotification';
 import type { CallerContext } from '../runtime/context';
 import { parseActiveUser } from '../users/findActiveUser';
@@ -57,6 +58,7 @@ function requireAssignable(
   { assigneeId, requiresUnassigned }: Input,
 ): void {
   requireOpenComplaint(complaint);
+  requireUnlinked(complaint);
   if (requiresUnassigned && complaint.assigneeId !== null) {
     throw new RefusalError(
       'already-assigned',

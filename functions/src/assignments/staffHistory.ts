@@ -39,7 +39,31 @@ function listStaffChanges(previous: Complaint, next: Complaint): StaffChange[] {
   return changes;
 }
 
-/** Records each change of assignee or urgency from `previous` to `next`. `author` is null for a job. */
+/** `author` is null for a job. */
+export function addStaffEvent(
+  context: ServerContext,
+  writer: AtomicWriter,
+  complaintId: string,
+  change: StaffChange,
+  author: User | null,
+): void {
+  const complaintReference = getComplaintReference(context, complaintId);
+  const staffAuthor = author?.role === 'citizen' ? null : author;
+  const reference = complaintReference.collection('staffEvents').doc();
+  const event: StaffEvent = {
+    ...change,
+    id: reference.id,
+    authorId: staffAuthor?.id ?? null,
+    isAutomatic: staffAuthor === null,
+    createdAt: context.now,
+  };
+  writer.create(reference, event);
+  if (staffAuthor) {
+    writeStaffName(writer, complaintReference, staffAuthor);
+  }
+}
+
+/** Records each change of assignee or urgency from `previous` to `next`. */
 export function addStaffEvents(
   context: ServerContext,
   writer: AtomicWriter,
@@ -47,20 +71,7 @@ export function addStaffEvents(
   next: Complaint,
   author: User | null,
 ): void {
-  const complaintReference = getComplaintReference(context, next.id);
-  const staffAuthor = author?.role === 'citizen' ? null : author;
   for (const change of listStaffChanges(previous, next)) {
-    const reference = complaintReference.collection('staffEvents').doc();
-    const event: StaffEvent = {
-      ...change,
-      id: reference.id,
-      authorId: staffAuthor?.id ?? null,
-      isAutomatic: staffAuthor === null,
-      createdAt: context.now,
-    };
-    writer.create(reference, event);
-    if (staffAuthor) {
-      writeStaffName(writer, complaintReference, staffAuthor);
-    }
+    addStaffEvent(context, writer, next.id, change, author);
   }
 }

@@ -101,6 +101,7 @@ function matchesSavedTransition(
     eventSnapshot.get('resolutionPhoto')?.url === input.resolutionPhoto?.url;
   return (
     eventSnapshot.get('text') === input.text &&
+    !eventSnapshot.get('isSharedWithGroup') === !input.isSharedWithGroup &&
     (input.toStatus !== 'resolved' || hasSameResolution) &&
     (input.toStatus !== 'closed' || complaint.rating === (input.rating ?? null))
   );
@@ -150,6 +151,10 @@ async function writeTransitions(
       resolutionPhoto,
     },
   );
+  if (input.isSharedWithGroup) {
+    // An edited replay is compared with this choice.
+    transaction.update(eventSnapshot.ref, { isSharedWithGroup: true });
+  }
   propagateTransition(
     context,
     transaction,

@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import type * as z from 'zod';
 import { complaintSchema } from '../../../domain/complaints/complaint';
+import { RefusalError } from '../../../domain/refusal';
 import { getComplaintReference } from '../complaints/complaintAccess';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
@@ -21,6 +22,15 @@ export const groupMemberSchema = complaintSchema.pick({
 });
 
 export type GroupMember = z.infer<typeof groupMemberSchema>;
+
+export function requireUnlinked({ id, primaryComplaintId }: GroupMember): void {
+  if (primaryComplaintId !== null) {
+    throw new RefusalError(
+      'complaint-already-linked',
+      `complaintId=${id} has primaryComplaintId=${primaryComplaintId}`,
+    );
+  }
+}
 
 /** The queue shows only the primary, so it inherits the marks and the assignee that it lacks. */
 function mergeQueueFields(

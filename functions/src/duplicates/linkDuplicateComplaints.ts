@@ -9,7 +9,9 @@ import {
   MAX_LINK_COUNT,
   type linkDuplicateComplaintsContract,
 } from '../../../domain/duplicates/contracts';
+import { countDuplicates } from '../../../domain/duplicates/groups';
 import { RefusalError } from '../../../domain/refusal';
+import { addStaffEvent } from '../assignments/staffHistory';
 import {
   getComplaintReference,
   requireComplaintActor,
@@ -17,7 +19,7 @@ import {
 } from '../complaints/complaintAccess';
 import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
-import { addDuplicates } from './groupMembership';
+import { addDuplicates, requireUnlinked } from './groupMembership';
 import { addGroupUpdate } from './groupUpdate';
 
 async function readComplaints(
@@ -29,16 +31,6 @@ async function readComplaints(
     ...complaintIds.map(id => getComplaintReference(context, id)),
   );
   return snapshots.map(snapshot => parseDocument(complaintSchema, snapshot));
-}
-
-function requireLinkable(complaint: Complaint): void {
-  requireOpenComplaint(complaint);
-  if (complaint.primaryComplaintId !== null) {
-    throw new RefusalError(
-      'complaint-already-linked',
-      `complaintId=${complaint.id} has primaryComplaintId=${complaint.primaryComplaintId}`,
-    );
-  }
 }
 
 /** Every change of membership writes `primary`, which the transaction has locked, so the query needs no lock. */
@@ -80,10 +72,7 @@ async function readMergedDuplicates(
   const primaries = complaints.filter(
     ({ duplicateCount }) => duplicateCount > 0,
   );
-  const mergedCount = primaries.reduce(
-    (sum, { duplicateCount }) => sum + duplicateCount,
-    0,
-  );
+  const mergedCount = countDuplicates(primaries);
   if (mergedCount > MAX_LINK_COUNT) {
     throw new RefusalError(
       'groups-too-large',
@@ -119,7 +108,10 @@ export async function linkDuplicateComplaints(
       return;
     }
 
-    [primary, ...newComplaints].forEach(requireLinkable);
+    for (const complaint of [primary, ...newComplaints]) {
+      requireOpenComplaint(complaint);
+      requireUnlinked(complaint);
+    }
     const duplicates = [
       ...newComplaints,
       ...(await readMergedDuplicates(context, transaction, newComplaints)),
@@ -130,6 +122,15 @@ export async function linkDuplicateComplaints(
       primary,
       duplicates,
     );
+    for (const { id } of newComplaints) {
+      addStaffEvent(
+        context,
+        transaction,
+        id,
+        { kind: 'linked', assigneeId: null },
+        context.caller,
+      );
+    }
     const isAnyBehind = duplicates.some(
       ({ status }) => listForwardTransitions(status, primary.status).length > 0,
     );

@@ -1,5 +1,6 @@
 import type { CallableInput } from '../../../domain/callableContract';
 import type { unlinkDuplicateComplaintContract } from '../../../domain/duplicates/contracts';
+import { addStaffEvent } from '../assignments/staffHistory';
 import {
   readComplaint,
   requireComplaintActor,
@@ -14,6 +15,15 @@ export async function unlinkDuplicateComplaint(
   await context.firestore.runTransaction(async transaction => {
     const complaint = await readComplaint(context, transaction, complaintId);
     requireComplaintActor(complaint, context.caller);
-    removeFromGroup(context, transaction, complaint);
+    if (complaint.primaryComplaintId !== null) {
+      removeFromGroup(context, transaction, complaint);
+      addStaffEvent(
+        context,
+        transaction,
+        complaintId,
+        { kind: 'unlinked', assigneeId: null },
+        context.caller,
+      );
+    }
   });
 }

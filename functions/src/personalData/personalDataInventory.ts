@@ -185,6 +185,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   complaintTasks: 'A completed task deletes its own document.',
   auditLog:
     "It holds uids and admins' reasons, and the privacy policy says that the log stays.",
+  groupUpdates: "It holds an officer's uid, and its trigger deletes it.",
   publicComplaints: 'It copies only fields that a complaint keeps.',
   publicPosts: 'It is deleted in the same commit as its post.',
   signInCodes: 'Its id is a keyed hash, and a TTL policy deletes it.',

@@ -45,7 +45,6 @@ export const duplicates: ArabicTranslation<typeof english> = {
   share_few: 'المشاركة مع {{count}} شكاوى مرتبطة',
   share_many: 'المشاركة مع {{count}} شكوى مرتبطة',
   share_other: 'المشاركة مع {{count}} شكوى مرتبطة',
-  shareWithGroups: 'المشاركة مع الشكاوى المرتبطة بها',
   publicDuplicates_zero:
     'ليس بين الشكاوى المرتبطة شكوى عامة، فلن يرى الملاحظة والصورة إلا أصحابها والموظفون.',
   publicDuplicates_one:

@@ -32,7 +32,6 @@ export const duplicates = {
   unlinked: '{{refNo}} is back in the queue',
   share_one: 'Share with the linked complaint',
   share_other: 'Share with the {{count}} linked complaints',
-  shareWithGroups: 'Share with their linked complaints',
   publicDuplicates_one:
     '{{count}} linked complaint is public, so everyone will see the note and photo.',
   publicDuplicates_other:

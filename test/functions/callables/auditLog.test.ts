@@ -25,6 +25,8 @@ const ENTRY_BY_CALLABLE = {
   dismissAbuseReports: 'admin dismissed abuseReport',
   transferComplaint: 'officer-roads transferred complaint',
   getComplaintOwnerPhone: 'officer-roads phone_viewed complaint',
+  submitComplaintForCitizen: 'officer-roads filed_by_staff complaint',
+  detachComplaintOwner: 'officer-roads owner_detached complaint',
   exportComplaints: 'officer-roads exported complaintExport',
   publishAnnouncement: 'officer-roads created announcement',
   updateAnnouncement: 'officer-roads updated announcement',

@@ -149,6 +149,32 @@ async function seedFieldWorkCalls(server) {
   ];
 }
 
+async function seedDuplicateCalls(server) {
+  const primary = await seedComplaint(server, { owner: 'citizen-b' });
+  const { complaintId } = await seedComplaint(server, { owner: 'citizen-b' });
+  const link = {
+    primaryComplaintId: primary.complaintId,
+    complaintIds: [complaintId],
+  };
+  return [
+    [OFFICER, 'linkDuplicateComplaints', link],
+    [OFFICER, 'unlinkDuplicateComplaint', { complaintId }],
+  ];
+}
+
+function listTelephoneCalls() {
+  const submission = buildSubmission({
+    ...MEDIA,
+    phone: '92123458',
+    displayName: 'Umm Ali',
+  });
+  const complaintId = deriveDocumentId(OFFICER, submission.draftId);
+  return [
+    [OFFICER, 'submitComplaintForCitizen', submission],
+    [OFFICER, 'detachComplaintOwner', { complaintId }],
+  ];
+}
+
 async function seedAppointmentCalls(server) {
   await seedSchedule(server);
   const serviceId = 'roads-permit';
@@ -298,6 +324,8 @@ export async function seedValidCalls(server) {
   return [
     ...(await seedComplaintCalls(server)),
     ...(await seedFieldWorkCalls(server)),
+    ...(await seedDuplicateCalls(server)),
+    ...listTelephoneCalls(),
     ...(await seedAppointmentCalls(server)),
     ...(await seedContentCalls(server)),
     ...listConfigurationCalls(),

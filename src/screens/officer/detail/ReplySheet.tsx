@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type * as z from 'zod';
 import { REPLY_LENGTH } from '../../../../domain/complaints/complaintLimits';
 import { addComplaintReplyContract } from '../../../../domain/complaints/contracts';
 import FormSheet from '../../../components/form/FormSheet';
@@ -9,11 +10,13 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { addComplaintReply } from '../../../services/complaintService';
+import GroupSharingField from '../duplicates/GroupSharingField';
 import ReplyTemplatePicker from '../templates/ReplyTemplatePicker';
 import type { StaffSheetProps } from './staffAction';
 
 const replyFormSchema = addComplaintReplyContract.inputSchema.pick({
   text: true,
+  isSharedWithGroup: true,
 });
 
 export default function ReplySheet({
@@ -25,13 +28,18 @@ export default function ReplySheet({
   const { firebase } = useDependencies();
   const { getRequestId } = useRequestId();
   const showMessage = useFlashMessage();
-  const form = useValidatedForm(replyFormSchema, { text: '' });
+  const form = useValidatedForm(replyFormSchema, {
+    text: '',
+    isSharedWithGroup: false,
+  });
 
-  async function sendReply({ text }: { text: string }): Promise<void> {
+  async function sendReply(
+    values: z.output<typeof replyFormSchema>,
+  ): Promise<void> {
     await addComplaintReply(firebase, {
-      requestId: getRequestId(text),
+      ...values,
+      requestId: getRequestId(JSON.stringify(values)),
       complaintId: complaint.id,
-      text,
     });
     showMessage('success', t('complaints.replySent'));
   }
@@ -49,10 +57,18 @@ export default function ReplySheet({
         control={form.control}
         name="text"
         label={t('complaints.writeReply')}
-        hint={t('officer.replyHint')}
+        hint={
+          form.watch('isSharedWithGroup') ? undefined : t('officer.replyHint')
+        }
         maxCodePoints={REPLY_LENGTH.max}
         multiline
         autoFocus
+      />
+      <GroupSharingField
+        control={form.control}
+        name="isSharedWithGroup"
+        contentKind="reply"
+        duplicateCount={complaint.duplicateCount}
       />
       <ReplyTemplatePicker control={form.control} name="text" />
     </FormSheet>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Complaint } from '../../../../domain/complaints/complaint';
-import { selectPrimary } from '../../../../domain/duplicates/similarComplaints';
+import { selectPrimary } from '../../../../domain/duplicates/groups';
 import { getDistanceMetres } from '../../../../domain/geography/circle';
 import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import AppButton from '../../../components/AppButton';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
-import { canLinkComplaint } from '../../../../domain/duplicates/similarComplaints';
+import { canLinkComplaint } from '../../../../domain/duplicates/groups';
 import {
   DUPLICATE_RADIUS_METRES,
   selectInsideCircle,

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { bulkTextActionSchema } from '../../../../../domain/complaints/bulkActions';
 import { REPLY_LENGTH } from '../../../../../domain/complaints/complaintLimits';
 import { isPubliclyVisible } from '../../../../../domain/complaints/publicComplaint';
+import { countDuplicates } from '../../../../../domain/duplicates/groups';
 import InlineNotice from '../../../../components/feedback/InlineNotice';
 import FormSheet from '../../../../components/form/FormSheet';
 import TextField from '../../../../components/form/TextField';
 import { useValidatedForm } from '../../../../hooks/useValidatedForm';
 import { useLocale } from '../../../../i18n/useLocale';
+import GroupSharingField from '../../duplicates/GroupSharingField';
 import ReplyTemplatePicker from '../../templates/ReplyTemplatePicker';
 import BulkProgressBar from './BulkProgressBar';
 import { useBulkAction, type BulkActionProps } from './useBulkAction';
@@ -22,7 +24,11 @@ export default function BulkTextSheet({
   onClose,
 }: BulkTextSheetProps): ReactNode {
   const { t } = useLocale();
-  const form = useValidatedForm(bulkTextActionSchema, { name, text: '' });
+  const form = useValidatedForm(bulkTextActionSchema, {
+    name,
+    text: '',
+    isSharedWithGroup: false,
+  });
   const { processedCount, sendAction } = useBulkAction({
     complaints,
     onResult,
@@ -30,6 +36,7 @@ export default function BulkTextSheet({
   const isReply = name === 'reply';
   const count = complaints.length;
   const publicCount = complaints.filter(isPubliclyVisible).length;
+  const isShared = form.watch('isSharedWithGroup');
   const audienceNotice =
     publicCount > 0 ? (
       <InlineNotice
@@ -39,7 +46,9 @@ export default function BulkTextSheet({
         })}
       />
     ) : (
-      <InlineNotice icon="lock-closed" text={t('queue.noteIsPrivate')} />
+      !isShared && (
+        <InlineNotice icon="lock-closed" text={t('queue.noteIsPrivate')} />
+      )
     );
   return (
     <FormSheet
@@ -56,11 +65,23 @@ export default function BulkTextSheet({
         control={form.control}
         name="text"
         label={t(isReply ? 'complaints.writeReply' : 'officer.resolutionNote')}
-        hint={isReply ? t('officer.replyHint') : undefined}
+        hint={isReply && !isShared ? t('officer.replyHint') : undefined}
         maxCodePoints={REPLY_LENGTH.max}
         multiline
       />
+      <GroupSharingField
+        control={form.control}
+        name="isSharedWithGroup"
+        contentKind={isReply ? 'reply' : 'resolution'}
+        duplicateCount={countDuplicates(complaints)}
+      />
       {!isReply && audienceNotice}
+      {!isReply && isShared && (
+        <InlineNotice
+          icon="people"
+          text={t('duplicates.unknownPublicDuplicates')}
+        />
+      )}
       <ReplyTemplatePicker control={form.control} name="text" />
     </FormSheet>
   );

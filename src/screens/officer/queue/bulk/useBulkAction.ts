@@ -62,7 +62,7 @@ export function useBulkAction({
     const result = await applyBulkAction(firebase, {
       // An edited reply is a new message. Any other action commits once.
       ...(action.name === 'reply'
-        ? { requestId: getRequestId(action.text) }
+        ? { requestId: getRequestId(JSON.stringify(action)) }
         : identifyRequest(action)),
       isAssigneeAlerted,
       action,

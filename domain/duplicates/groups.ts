@@ -17,3 +17,10 @@ export function selectPrimary(complaints: Complaint[]): Complaint {
     complaint.duplicateCount > primary.duplicateCount ? complaint : primary,
   );
 }
+
+export function countDuplicates(complaints: Complaint[]): number {
+  return complaints.reduce(
+    (sum, { duplicateCount }) => sum + duplicateCount,
+    0,
+  );
+}

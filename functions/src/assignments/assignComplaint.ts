@@ -95,7 +95,7 @@ export function commitAssignment(
 
     await changeComplaint(context, transaction, complaint, {
       author: caller,
-      fields: { assigneeId, updatedAt: context.now },
+      fields: { assigneeId },
     });
     if (assignee && assignee.id !== caller.id) {
       const reference = getComplaintReference(context, complaintId);

@@ -22,6 +22,8 @@ export interface NewQueuedSms {
   /** The message fails if it is still pending at this time. */
   sendBefore?: Date;
   isDaytimeOnly?: boolean;
+  /** Precedes every other pending message, such as a closure's cancellations. */
+  isPriority?: boolean;
 }
 
 /** Adds an SMS to the commit of its cause, for `sendQueuedSms`. A null `recipient`, a deleted account, gets none. */
@@ -29,7 +31,14 @@ export function addQueuedSms(
   { firestore, now }: Pick<ServerContext, 'firestore' | 'now'>,
   writer: AtomicWriter,
   recipient: SmsRecipient | null,
-  { text, id, causeId, sendBefore, isDaytimeOnly = false }: NewQueuedSms,
+  {
+    text,
+    id,
+    causeId,
+    sendBefore,
+    isDaytimeOnly = false,
+    isPriority,
+  }: NewQueuedSms,
 ): void {
   if (!recipient) {
     return;
@@ -45,7 +54,7 @@ export function addQueuedSms(
     rejectedAttemptCount: 0,
     unconfirmedAttemptCount: 0,
     isDaytimeOnly,
-    nextAttemptAt: now,
+    nextAttemptAt: isPriority ? new Date(0) : now,
     sendBefore: sendBefore ?? new Date(now.getTime() + DEFAULT_SEND_WINDOW_MS),
     createdAt: now,
     expiresAt: new Date(now.getTime() + QUEUED_SMS_LIFETIME_MS),

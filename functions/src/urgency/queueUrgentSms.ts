@@ -42,6 +42,7 @@ async function commitUrgentSms(
   addQueuedSms(context, batch, recipient, {
     id,
     text: formatSmsText(body, recipient.language),
+    isPriority: true,
   });
   await batch.commit();
 }

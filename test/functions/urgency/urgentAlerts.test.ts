@@ -3,6 +3,9 @@ import {
   DEMO_DISTRICT_PINS,
   seedDistricts,
 } from '../../../dev/seed/seedDistricts';
+import { getTestUser } from '../../../dev/seed/seedGovernorate';
+import { addQueuedSms } from '../../../functions/src/sms/addQueuedSms';
+import { sendQueuedSms } from '../../../functions/src/sms/sendQueuedSms';
 import { queueUrgentSms } from '../../../functions/src/urgency/queueUrgentSms';
 import { seedOfficer } from '../../fixtures/assignments';
 import {
@@ -175,4 +178,23 @@ test('a trigger that is delivered again an hour later makes no second SMS', asyn
   await runSmsTriggers([complaintId], addMinutes(new Date(), 60));
 
   expect(await server.readCollection('queuedSms')).toHaveLength(1);
+});
+
+test('an urgent SMS is sent before an older pending message', async () => {
+  await server.firestore
+    .doc('settings/private')
+    .set({ queuedSmsDailyBudget: 1 });
+  const batch = server.firestore.batch();
+  addQueuedSms(server.createContext(), batch, getTestUser('citizen-b'), {
+    text: 'Cancelled',
+  });
+  await batch.commit();
+  const { complaintId } = await seedComplaint(server, FLOOD);
+  await runSmsTriggers([complaintId]);
+
+  await sendQueuedSms(server.createContext());
+
+  expect(server.smsMessages).toMatchObject([
+    { phone: getTestUser('supervisor-roads').phone },
+  ]);
 });

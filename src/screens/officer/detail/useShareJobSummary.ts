@@ -4,7 +4,7 @@ import { buildMapsWebUrl } from '../../../components/map/mapsUrls';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
-import { formatCalendarDate } from '../../../i18n/formatDates';
+import { formatDueDate } from '../../../i18n/formatDueDate';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 
@@ -16,7 +16,7 @@ export function useShareJobSummary(complaint: Complaint): () => void {
   const { getDistrictName } = useDistricts();
 
   function buildSummary(): string {
-    const date = formatCalendarDate(complaint.dueLocalDate, 'date', language);
+    const date = formatDueDate(complaint, 'date', language);
     return [
       complaint.refNo,
       complaint.isUrgent && t('fieldWork.urgentJob'),

@@ -15,9 +15,9 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
       {
         heading: 'البيانات التي نحفظها',
         paragraphs: [
-          'حسابك: رقم هاتفك النقال واسمك ولغتك وإعدادات التنبيهات وإشعاراتك، ومعرّف لهاتفك إذا استُخدمت خدمة لإيصال التنبيهات. يمكنك تصفح المحتوى العام دون حساب.',
+          'حسابك: رقم هاتفك النقال واسمك ولغتك والمناطق التي تتابعها وإعدادات التنبيهات وإشعاراتك، ومعرّف لهاتفك إذا استُخدمت خدمة لإيصال التنبيهات. يمكنك تصفح المحتوى العام دون حساب.',
           'الشكاوى: النص والموقع على الخريطة وملاحظة العنوان والصور والفيديو والتسجيل الصوتي والردود والتقييم، والشكاوى التي أيّدتها.',
-          'الخدمات الأخرى: مواعيدك، وإعلاناتك في المفقودات بمواقعها وصورها، ورسائلك، وتذاكر الدعم الفني، وبلاغاتك عن المحتوى المخالف، ومن حظرتهم.',
+          'الخدمات الأخرى: مواعيدك، وإعلاناتك في المفقودات بمواقعها وصورها، ورسائلك، وتذاكر الدعم الفني، وبلاغاتك عن المحتوى المخالف، ومن حظرتهم مع الاسم وموضوع الإعلان كما ظهرا في المحادثة.',
           'تسجيل الدخول: نسخة مرمّزة من معرّف عشوائي يُنشئه التطبيق على هاتفك، حتى لا يستطيع غيرك تعطيل دخولك من هاتف سبق أن استخدمته. وعند دخول موظف من هاتف جديد يُسجَّل ذلك ويُبلَّغ مسؤولو النظام.',
           'السجلات التقنية: أوقات طلباتك الأخيرة لتطبيق حدود الاستخدام، وسجلات الخوادم التي تتضمن عنوان الإنترنت (IP).',
         ],
@@ -72,9 +72,9 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
       {
         heading: 'What we store',
         paragraphs: [
-          'Your account: your mobile number, name, language, alert settings and notifications, and an identifier for your phone if an alert delivery service is used. You can browse public content without an account.',
+          'Your account: your mobile number, name, language, followed areas, alert settings and notifications, and an identifier for your phone if an alert delivery service is used. You can browse public content without an account.',
           'Complaints: the text, map location, address note, photos, video, voice recording, replies and rating, and the complaints that you support.',
-          'Other services: your appointments, lost and found posts with their locations and photos, messages, technical support tickets, reports of abusive content, and the people you block.',
+          'Other services: your appointments, lost and found posts with their locations and photos, messages, technical support tickets, reports of abusive content, and the people you block, with the name and post title that the conversation showed.',
           'Sign-in: a one-way hash of a random identifier that the app creates on your phone, so that nobody else can block your sign-in on a phone you have used before. When a staff member signs in on a new phone, this is recorded and administrators are told.',
           'Technical records: the times of your recent requests, to apply usage limits, and server logs, which include your internet (IP) address.',
         ],

@@ -1,4 +1,5 @@
 import { signInAsTestAccount } from '../../dev/emulators/signInAsTestAccount';
+import { MAX_FOLLOWED_DISTRICT_COUNT } from '../../domain/announcements/announcementLimits';
 import { POST_QUOTA } from '../../domain/quotas';
 import * as administration from '../../src/services/administrationService';
 import * as announcements from '../../src/services/announcementService';
@@ -8,6 +9,7 @@ import { createComplaintSearchSource } from '../../src/services/complaintSearchS
 import * as complaints from '../../src/services/complaintService';
 import * as duplicates from '../../src/services/duplicateService';
 import * as following from '../../src/services/followingService';
+import * as notices from '../../src/services/serviceNoticeService';
 import * as posts from '../../src/services/lostFoundService';
 import * as moderation from '../../src/services/moderationService';
 import * as nearby from '../../src/services/nearbyComplaintService';
@@ -65,6 +67,18 @@ function listGuestSources(firebase) {
       posts.createOpenPostListSource(firebase, 'lost', searchText),
     ),
     announcements.createLatestAnnouncementsSource(firebase),
+    notices.createHomeNoticesSource(firebase),
+    notices.createFollowedNoticesSource(
+      firebase,
+      Array.from(
+        { length: MAX_FOLLOWED_DISTRICT_COUNT },
+        (_, index) => `district-${index}`,
+      ),
+    ),
+    notices.createPinnedNoticeListSource(firebase),
+    ...[null, 'seeb'].map(districtId =>
+      notices.createMatchingNoticeListSource(firebase, 'water', districtId),
+    ),
     statistics.createStatisticsListSource(firebase, '2027-03'),
   ];
 }
@@ -90,6 +104,8 @@ function listCitizenSources(firebase) {
     notifications.createUnreadTargetSource(firebase, CITIZEN, 'complaint'),
     following.createComplaintSupportListSource(firebase, CITIZEN),
     threads.createUnreadThreadSource(firebase, CITIZEN),
+    complaints.createLatestComplaintSource(firebase, CITIZEN),
+    threads.createUserBlockListSource(firebase, CITIZEN),
     posts.createOwnPostListSource(firebase, CITIZEN),
     posts.createOwnOpenPostsSource(firebase, CITIZEN),
     posts.createOwnPostSource(firebase, CITIZEN, 'post'),

@@ -2,7 +2,7 @@ import type { Scenario } from '../scenario';
 import { COMPLAINT_TEXTS } from './wizardScenarios';
 
 const TEXTS = {
-  ar: { department: 'دائرة المياه', category: 'تسرب', district: 'بوشر' },
+  ar: { department: 'المياه والصرف الصحي', category: 'تسرب', district: 'بوشر' },
   en: {
     department: 'Water and Wastewater',
     category: 'Water leak',

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   POST_TYPES,
   type PostType,
 } from '../../../domain/lostFound/lostFoundPost';
+import DistrictFilterChip from '../../components/districts/DistrictFilterChip';
 import FloatingAddButton from '../../components/FloatingAddButton';
 import SearchField from '../../components/form/SearchField';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ListHeader from '../../components/list/ListHeader';
 import PagedList from '../../components/list/PagedList';
+import Row from '../../components/Row';
 import TopTabs from '../../components/TopTabs';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
@@ -29,9 +32,10 @@ export default function LostFoundScreen(): ReactNode {
   const { firebase } = useDependencies();
   const requireSignIn = useRequireSignIn();
   const [type, setType] = useState<PostType>('lost');
+  const [districtId, setDistrictId] = useState<string | null>(null);
   const { typedText, setTypedText, searchText } = useSearchText();
   const list = usePagedList(
-    createOpenPostListSource(firebase, type, searchText),
+    createOpenPostListSource(firebase, type, searchText, districtId),
   );
   const user = useOptionalUser();
   // A projection names no owner. This cache entry tells the post screen which listed posts are the user's.
@@ -56,27 +60,48 @@ export default function LostFoundScreen(): ReactNode {
         onChange={setType}
       />
       <ListHeader>
-        <SearchField
-          label={t('lostFound.search')}
-          value={typedText}
-          onChangeText={setTypedText}
-        />
+        <Row>
+          <View style={styles.search}>
+            <SearchField
+              label={t('lostFound.search')}
+              value={typedText}
+              onChangeText={setTypedText}
+            />
+          </View>
+          <DistrictFilterChip value={districtId} onChange={setDistrictId} />
+        </Row>
       </ListHeader>
       <PagedList
         list={list}
         ItemComponent={PostCard}
-        emptyState={{
-          icon: 'search-outline',
-          title: t(searchText ? 'common.noMatches' : 'lostFound.emptyTitle'),
-          message: t(
-            searchText
-              ? 'lostFound.noMatchesMessage'
-              : 'lostFound.emptyMessage',
-          ),
-          action,
-        }}
+        emptyState={
+          districtId !== null
+            ? {
+                icon: 'search-outline',
+                title: t('common.noMatches'),
+                message: t('common.changeFilters'),
+                action: {
+                  label: t('common.clearFilters'),
+                  onPress: () => setDistrictId(null),
+                },
+              }
+            : {
+                icon: 'search-outline',
+                title: t(
+                  searchText ? 'common.noMatches' : 'lostFound.emptyTitle',
+                ),
+                message: t(
+                  searchText
+                    ? 'lostFound.noMatchesMessage'
+                    : 'lostFound.emptyMessage',
+                ),
+                action,
+              }
+        }
       />
       <FloatingAddButton {...action} />
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ search: { flex: 1, minWidth: '55%' } });

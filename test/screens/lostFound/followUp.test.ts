@@ -1,4 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import {
+  DEMO_DISTRICT_PINS,
+  seedDistricts,
+} from '../../../dev/seed/seedDistricts';
 import { getTestUser } from '../../../dev/seed/seedGovernorate';
 import {
   findControl,
@@ -39,6 +43,21 @@ test('a post shows its kind of item', async () => {
   await pressControls('Lost & found', POST_TITLE);
 
   expect(await screen.findByText('Documents and cards')).toBeOnTheScreen();
+});
+
+test('the list filters by district', async () => {
+  await seedDistricts(server);
+  await seedPost(server, DEMO_DISTRICT_PINS.seeb);
+  await seedPost(server, {
+    ...DEMO_DISTRICT_PINS.muttrah,
+    title: 'House keys',
+  });
+  await launchApp();
+
+  await pressControls('Lost & found', 'Wilayat', 'Seeb');
+
+  expect(await findControl(POST_TITLE)).toHaveTextContent(/Seeb/);
+  expect(screen.queryByText('House keys')).toBeNull();
 });
 
 describe('after publishing', () => {

@@ -169,6 +169,9 @@ async function advanceSample(
       requestId: 'sample',
       complaintId,
       text: sample.ownerReply,
+      photos: (sample.sampleNames ?? [])
+        .map(buildSampleAttachment)
+        .filter(attachment => attachment.kind === 'photo'),
     });
     await addInternalNote(createContextAt(context, sample, officer, 0.97), {
       requestId: 'sample',

@@ -41,6 +41,8 @@ export const complaintEventSchema = z.object({
   /** The destination of a transfer. */
   toDepartmentId: z.string().nullable(),
   text: z.string().nullable(),
+  /** A reply's photos. They are never public. */
+  photos: z.array(attachmentSchema).default([]),
   /** Copies of the complaint's fields, which a reopening clears. */
   resolutionNote: z.string().nullable().default(null),
   resolutionPhoto: attachmentSchema.nullable().default(null),

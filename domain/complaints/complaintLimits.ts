@@ -12,6 +12,7 @@ export const MAX_COMPLAINT_ATTACHMENT_COUNT: Record<AttachmentKind, number> = {
 };
 
 export const REPLY_LENGTH: LengthRange = { min: 1, max: 2000 };
+export const MAX_REPLY_PHOTO_COUNT = 3;
 export const MAX_RATING = 5;
 export const MAX_REPLY_TEMPLATE_COUNT = 30;
 export const MAX_EXPORT_ROW_COUNT = 5000;

@@ -23,6 +23,7 @@ import {
   COMPLAINT_TITLE_LENGTH,
   MAX_COMPLAINT_ATTACHMENT_COUNT,
   MAX_RATING,
+  MAX_REPLY_PHOTO_COUNT,
   REPLY_LENGTH,
 } from './complaintLimits';
 import { complaintStatusSchema } from './complaintStatus';
@@ -101,6 +102,9 @@ export const addComplaintReplyContract = {
   name: 'addComplaintReply',
   allowedRoles: ['citizen', 'officer'],
   inputSchema: complaintTextInputSchema.extend({
+    /** Null only with a photo. */
+    text: replyTextSchema.nullable(),
+    photos: z.array(photoInputSchema).max(MAX_REPLY_PHOTO_COUNT).nullish(),
     /** An officer's reply also goes to the duplicates. */
     isSharedWithGroup: z.boolean().nullish(),
   }),

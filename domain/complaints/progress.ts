@@ -39,8 +39,12 @@ export function listProgressSteps({
 export function isDepartmentMessage({
   authorRole,
   text,
+  photos,
 }: ComplaintEvent): boolean {
-  return (authorRole === 'officer' || authorRole === 'admin') && text !== null;
+  return (
+    (authorRole === 'officer' || authorRole === 'admin') &&
+    (text !== null || photos.length > 0)
+  );
 }
 
 /** Returns the newest of the department's messages, or the resolution or reopening that supersedes it. */

@@ -78,3 +78,9 @@ export const attachmentSchema = z.object({
 
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type AttachmentOwner = Pick<Attachment, 'ownerType' | 'ownerId'>;
+
+export function listAttachmentUrls(attachments: Attachment[]): string[] {
+  return attachments.flatMap(({ url, thumbnailUrl }) =>
+    thumbnailUrl ? [url, thumbnailUrl] : [url],
+  );
+}

@@ -24,6 +24,8 @@ export interface MessageComposerState {
   /** Sends what failed, without a message that is still being typed. */
   retryMessages(): void;
   handleFieldCleared(): void;
+  getFieldText(): string;
+  clearField(): void;
 }
 
 /**
@@ -122,5 +124,10 @@ export function useMessageComposer(
     sendMessages,
     retryMessages,
     handleFieldCleared,
+    getFieldText: () => form.getValues('text'),
+    clearField() {
+      form.reset();
+      handleFieldCleared();
+    },
   };
 }

@@ -6,6 +6,7 @@ import { RefusalError } from '../../../domain/refusal';
 import { parseDocument } from '../database/documents';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { addGroupUpdate } from '../duplicates/groupUpdate';
+import { verifyAttachments } from '../media/attachments';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { changeComplaint } from './changeComplaint';
@@ -20,9 +21,17 @@ export async function addComplaintReply(
     requestId,
     complaintId,
     text,
+    photos: photoInputs,
     isSharedWithGroup,
   }: CallableInput<typeof addComplaintReplyContract>,
 ): Promise<void> {
+  if (text === null && !photoInputs?.length) {
+    throw new RefusalError(
+      'invalid-input',
+      `requestId=${requestId} has neither text nor photos`,
+      { field: 'text' },
+    );
+  }
   const { firestore, caller } = context;
   const complaintReference = getComplaintReference(context, complaintId);
   const eventReference = getIdempotentReference(
@@ -54,16 +63,24 @@ export async function addComplaintReply(
     if (isOwner) {
       consumeRateLimit(context, transaction, OWNER_REPLY_QUOTA, usageSnapshot);
     }
+    const photos = await verifyAttachments(context, photoInputs ?? [], {
+      ownerType: 'complaint',
+      ownerId: complaintId,
+    });
     await changeComplaint(context, transaction, complaint, {
       author: caller,
       fields: { hasUnansweredReply: isOwner },
-      event: { id: eventReference.id, kind: 'reply', text },
+      event: { id: eventReference.id, kind: 'reply', text, photos },
       ownerNotificationKind: isOwner ? undefined : 'complaint_replied',
       officerNotificationKind: isOwner ? 'complaint_replied' : undefined,
       isFollowUp: complaint.hasUnansweredReply,
     });
     if (isSharedWithGroup && !isOwner) {
-      addGroupUpdate(context, transaction, complaint, { type: 'reply', text });
+      addGroupUpdate(context, transaction, complaint, {
+        type: 'reply',
+        text,
+        photos,
+      });
     }
   });
 }

@@ -21,7 +21,7 @@ export interface ComplaintChange extends StaffNotification {
   /** The timeline's entry. Its statuses, destination and resolution are derived from `fields`. */
   event?: Pick<
     NewComplaintEvent,
-    'id' | 'kind' | 'text' | 'correction' | 'dueLocalDate'
+    'id' | 'kind' | 'text' | 'photos' | 'correction' | 'dueLocalDate'
   >;
   ownerNotificationKind?: NotificationKind;
   /** The owner gets the inbox item without an alert. */

@@ -4,6 +4,7 @@ import {
   buildPublicComplaint,
   isPubliclyVisible,
 } from '../../../domain/complaints/publicComplaint';
+import { listAttachmentUrls } from '../../../domain/media/attachment';
 import type { User } from '../../../domain/users/user';
 import { writeStaffName } from '../assignments/staffHistory';
 import { upsertFields } from '../database/changedFields';
@@ -22,6 +23,7 @@ export interface NewComplaintEvent extends Partial<
     | 'toStatus'
     | 'toDepartmentId'
     | 'text'
+    | 'photos'
     | 'resolutionNote'
     | 'resolutionPhoto'
     | 'correction'
@@ -64,12 +66,17 @@ export function addComplaintEvent(
     toStatus: null,
     toDepartmentId: null,
     text: null,
+    photos: [],
     resolutionNote: null,
     resolutionPhoto: null,
     createdAt: context.now,
     ...newEvent,
   };
-  writer.create(events.doc(event.id), event);
+  writer.create(events.doc(event.id), {
+    ...event,
+    // Media storage finds a photo's event by this field.
+    photoUrls: listAttachmentUrls(event.photos),
+  });
   if (author && author.role !== 'citizen') {
     writeStaffName(writer, complaintReference, author);
   }

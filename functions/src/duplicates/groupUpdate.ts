@@ -21,7 +21,11 @@ const groupChangeSchema = z.discriminatedUnion('type', [
       })
       .partial(),
   }),
-  z.object({ type: z.literal('reply'), text: z.string() }),
+  z.object({
+    type: z.literal('reply'),
+    text: z.string().nullable(),
+    photos: z.array(attachmentSchema),
+  }),
   z.object({
     type: z.literal('transfer'),
     departmentId: z.string(),

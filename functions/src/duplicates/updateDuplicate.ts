@@ -74,10 +74,17 @@ async function applyChange(
       },
     );
   } else if (change.type === 'reply' && duplicate.status !== 'closed') {
+    const photoCopies = await Promise.all(
+      change.photos.map(photo => copyAttachment(context, photo, duplicate.id)),
+    );
     await changeComplaint(context, writer, duplicate, {
       author,
       fields: {},
-      event: { kind: 'reply', text: change.text },
+      event: {
+        kind: 'reply',
+        text: change.text,
+        photos: photoCopies.filter(photo => photo !== null),
+      },
       ownerNotificationKind: 'complaint_replied',
     });
   } else if (

@@ -1,7 +1,8 @@
-import type {
-  Attachment,
-  AttachmentInput,
-  AttachmentOwner,
+import {
+  listAttachmentUrls,
+  type Attachment,
+  type AttachmentInput,
+  type AttachmentOwner,
 } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
 import { deriveDocumentId } from '../database/documents';
@@ -79,8 +80,6 @@ export async function deleteAttachmentObjects(
   { mediaStorage }: ServerContext,
   attachments: Attachment[],
 ): Promise<void> {
-  const urls = attachments.flatMap(({ url, thumbnailUrl }) =>
-    thumbnailUrl ? [url, thumbnailUrl] : [url],
-  );
+  const urls = listAttachmentUrls(attachments);
   await Promise.all(urls.map(url => mediaStorage.deleteObject(url)));
 }

@@ -38,20 +38,21 @@ function canReadDocument(
   }
 }
 
-/** Returns the URLs of one document's attachments that `viewer` may download. A null `viewer` is a guest. */
+/** Returns those of `urls` that `viewer` may download as attachments of `owner`. A null `viewer` is a guest. */
 export async function listReadableUrls(
   context: StorageContext,
   viewer: User | null,
   owner: AttachmentOwner,
+  urls: string[],
 ): Promise<string[]> {
   const document = await findOwnerDocument(context, getOwnerPath(owner));
   if (document && canReadDocument(viewer, owner.ownerType, document)) {
-    return listOwnedUrls(context, owner, document);
+    return listOwnedUrls(context, owner, document, urls);
   }
   if (owner.ownerType === 'complaint') {
     return listReferencedUrls(
       await findOwnerDocument(context, `publicComplaints/${owner.ownerId}`),
-    );
+    ).filter(url => urls.includes(url));
   }
   return [];
 }

@@ -72,7 +72,7 @@ function wasReopened({ statusHistory }: OwnerDocument): boolean {
 }
 
 /** Includes the photos of a reopened complaint's earlier resolutions, which only its events reference. */
-export async function listOwnedUrls(
+async function listDocumentUrls(
   { firestore }: StorageContext,
   owner: AttachmentOwner,
   document: OwnerDocument | null,
@@ -90,6 +90,39 @@ export async function listOwnedUrls(
   );
 }
 
+async function isReplyPhoto(
+  { firestore }: StorageContext,
+  owner: AttachmentOwner,
+  url: string,
+): Promise<boolean> {
+  const events = await firestore
+    .doc(getOwnerPath(owner))
+    .collection('events')
+    .where('photoUrls', 'array-contains', url)
+    .limit(1)
+    .get();
+  return !events.empty;
+}
+
+/** Returns those of `urls` that `document`, or one of its events, references. */
+export async function listOwnedUrls(
+  context: StorageContext,
+  owner: AttachmentOwner,
+  document: OwnerDocument | null,
+  urls: string[],
+): Promise<string[]> {
+  const documentUrls = await listDocumentUrls(context, owner, document);
+  const hasEvents = document !== null && owner.ownerType === 'complaint';
+  const isOwnedByIndex = await Promise.all(
+    urls.map(
+      url =>
+        documentUrls.includes(url) ||
+        (hasEvents && isReplyPhoto(context, owner, url)),
+    ),
+  );
+  return urls.filter((_, index) => isOwnedByIndex[index]);
+}
+
 /** Returns those of `upload.ownerIds` whose document exists and references the upload. */
 export async function listReferencingOwnerIds(
   context: StorageContext,
@@ -101,10 +134,9 @@ export async function listReferencingOwnerIds(
         context,
         owner,
         await findOwnerDocument(context, getOwnerPath(owner)),
+        [formatMediaUrl(upload.id)],
       ),
     ),
   );
-  return upload.ownerIds.filter((_, index) =>
-    urlsByOwner[index].includes(formatMediaUrl(upload.id)),
-  );
+  return upload.ownerIds.filter((_, index) => urlsByOwner[index].length > 0);
 }

@@ -43,6 +43,15 @@ function listDistinctOwners(uploads: UploadRecord[]): AttachmentOwner[] {
   return [...ownersByPath.values()];
 }
 
+function listOwnerUrls(
+  uploads: UploadRecord[],
+  { ownerId }: AttachmentOwner,
+): string[] {
+  return uploads
+    .filter(({ ownerIds }) => ownerIds.includes(ownerId))
+    .map(({ id }) => formatMediaUrl(id));
+}
+
 export async function resolveMediaUrls(
   context: PublicContext & StorageContext,
   { urls }: CallableInput<typeof resolveMediaUrlsContract>,
@@ -54,7 +63,7 @@ export async function resolveMediaUrls(
   ]);
   const urlsByOwner = await Promise.all(
     listDistinctOwners(uploads).map(owner =>
-      listReadableUrls(context, viewer, owner),
+      listReadableUrls(context, viewer, owner, listOwnerUrls(uploads, owner)),
     ),
   );
   const readableUrls = new Set(urlsByOwner.flat());

@@ -11,6 +11,7 @@ import PagedTimeline from '../list/PagedTimeline';
 import type { TimelineEntry } from '../Timeline';
 import CorrectionDetails from './CorrectionDetails';
 import ProofOfFix from './ProofOfFix';
+import ReplyPhotos from './ReplyPhotos';
 import { useComplaintEventText } from './useComplaintEventText';
 
 interface ComplaintTimelineProps {
@@ -42,15 +43,22 @@ export default function ComplaintTimeline({
     ) : null;
   }
 
+  function renderDetails(event: ComplaintEvent): ReactNode {
+    if (event.photos.length > 0) {
+      return <ReplyPhotos event={event} />;
+    }
+    return event.correction ? (
+      <CorrectionDetails correction={event.correction} />
+    ) : (
+      renderEarlierResolution(event)
+    );
+  }
+
   const entries = mapPagedList(events, event => ({
     ...event,
     title: getTitle(event),
     author: formatAuthor(event, getAuthor(event)),
-    details: event.correction ? (
-      <CorrectionDetails correction={event.correction} />
-    ) : (
-      renderEarlierResolution(event)
-    ),
+    details: renderDetails(event),
   }));
 
   return (

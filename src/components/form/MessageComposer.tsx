@@ -23,6 +23,8 @@ interface MessageComposerProps {
   quota?: RateLimit;
   /** Says why nothing can be sent. Unsent text stays below it, where it can be copied. */
   closedNotice?: ReactNode;
+  /** Adds a camera button before the field. */
+  onAttachPhotos?(): void;
 }
 
 /** A pinned text field. A message leaves the field when it is sent, so the next one can be typed meanwhile. */
@@ -31,6 +33,7 @@ export default function MessageComposer({
   composer,
   quota,
   closedNotice,
+  onAttachPhotos,
 }: MessageComposerProps): ReactNode {
   const { t } = useLocale();
   const { control, hasUnsentText, deliveryState, errorText } = composer;
@@ -82,6 +85,15 @@ export default function MessageComposer({
         <InlineNotice tone="danger" text={fieldState.error.message} />
       ) : null}
       <Row style={styles.row}>
+        {onAttachPhotos && (
+          <IconButton
+            icon="camera-outline"
+            color="primaryText"
+            label={t('media.replyWithPhotos')}
+            isDisabled={isClosed}
+            onPress={onAttachPhotos}
+          />
+        )}
         <Column isFlexible>
           <AppTextInput
             multiline

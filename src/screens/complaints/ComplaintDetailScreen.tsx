@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { replyTextSchema } from '../../../domain/complaints/contracts';
 import { OWNER_REPLY_QUOTA } from '../../../domain/quotas';
@@ -32,6 +32,7 @@ import LatestDepartmentMessage from './LatestDepartmentMessage';
 import OwnComplaintHeading from './OwnComplaintHeading';
 import OwnerActions from './OwnerActions';
 import OwnerMenu from './OwnerMenu';
+import PhotoReplySheet from './PhotoReplySheet';
 import ProgressTracker from './ProgressTracker';
 
 export default function ComplaintDetailScreen({
@@ -41,6 +42,7 @@ export default function ComplaintDetailScreen({
   const { firebase } = useDependencies();
   const showMessage = useFlashMessage();
   const role = useViewerRole();
+  const [isPhotoSheetOpen, setIsPhotoSheetOpen] = useState(false);
   const { complaintId } = route.params;
   const remoteComplaint = useRemoteValue(
     createComplaintSource(firebase, complaintId),
@@ -64,6 +66,7 @@ export default function ComplaintDetailScreen({
             label={t('complaints.writeReply')}
             quota={OWNER_REPLY_QUOTA}
             composer={composer}
+            onAttachPhotos={() => setIsPhotoSheetOpen(true)}
             closedNotice={
               isClosed && (
                 <InlineNotice
@@ -107,6 +110,14 @@ export default function ComplaintDetailScreen({
           </ScrollContent>
         )}
       </RemoteContent>
+      {isPhotoSheetOpen && (
+        <PhotoReplySheet
+          complaintId={complaintId}
+          composer={composer}
+          unavailableText={isClosed ? t('refusals.complaint-closed') : null}
+          onClose={() => setIsPhotoSheetOpen(false)}
+        />
+      )}
     </ScreenLayout>
   );
 }

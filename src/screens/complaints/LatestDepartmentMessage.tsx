@@ -5,6 +5,7 @@ import {
 } from '../../../domain/complaints/progress';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
+import ReplyPhotos from '../../components/complaints/ReplyPhotos';
 import { useComplaintEventText } from '../../components/complaints/useComplaintEventText';
 import Panel from '../../components/Panel';
 import UserText from '../../components/UserText';
@@ -47,11 +48,12 @@ export default function LatestDepartmentMessage({
             ? t('following.latestReply')
             : getTitle(event)}
         </AppText>
-        <UserText selectable>{event.text}</UserText>
+        {event.text ? <UserText selectable>{event.text}</UserText> : null}
         <AppText variant="secondary">
           {`${getAuthor(event)} · ${formatElapsedTime(event.createdAt, t)}`}
         </AppText>
       </Column>
+      <ReplyPhotos event={event} />
     </Panel>
   );
 }

@@ -132,3 +132,16 @@ test('a revoked session cannot resolve a private photo', async () => {
 
   expect(await listAuthorisedViewers(url)).toEqual(['admin']);
 });
+
+test("a reply's photo on a public complaint is readable only by its owner and staff", async () => {
+  const url = await storage.createVerifiedUpload('complaint');
+  await firestore
+    .doc('complaints/first')
+    .set({ ...OWNER_FIELDS, isPublic: true });
+  await firestore.doc('publicComplaints/first').set({ photos: [] });
+  await firestore
+    .doc('complaints/first/events/reply')
+    .set({ photoUrls: [url] });
+
+  expect(await listAuthorisedViewers(url)).toEqual(COMPLAINT_VIEWERS);
+});

@@ -166,3 +166,16 @@ describe('deleteOrphanedUploads', () => {
     expect(listKeyPrefixes()).toEqual([]);
   });
 });
+
+test('the cleanup keeps an upload that only a reply references', async () => {
+  const { firestore } = storage.server;
+  const url = await storage.createVerifiedUpload('complaint');
+  await firestore.doc('complaints/first').set({ userId: 'citizen-a' });
+  await firestore
+    .doc('complaints/first/events/reply')
+    .set({ photoUrls: [url] });
+
+  await runCleanupAfterDays(60);
+
+  expect(listKeyPrefixes()).toEqual(['media']);
+});

@@ -1,21 +1,17 @@
 import type { ReactNode } from 'react';
-import type * as z from 'zod';
 import { REPLY_LENGTH } from '../../../../domain/complaints/complaintLimits';
 import { addComplaintReplyContract } from '../../../../domain/complaints/contracts';
+import ReplyPhotosField from '../../../components/complaints/ReplyPhotosField';
+import { usePhotoReply } from '../../../components/complaints/usePhotoReply';
 import FormSheet from '../../../components/form/FormSheet';
 import TextField from '../../../components/form/TextField';
-import { useFlashMessage } from '../../../hooks/useFlashMessage';
-import { useRequestId } from '../../../hooks/useRequestId';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
-import { useDependencies } from '../../../platform/DependenciesContext';
-import { addComplaintReply } from '../../../services/complaintService';
 import GroupSharingField from '../duplicates/GroupSharingField';
 import ReplyTemplatePicker from '../templates/ReplyTemplatePicker';
 import type { StaffSheetProps } from './staffAction';
 
-const replyFormSchema = addComplaintReplyContract.inputSchema.pick({
-  text: true,
+const sharingSchema = addComplaintReplyContract.inputSchema.pick({
   isSharedWithGroup: true,
 });
 
@@ -25,30 +21,18 @@ export default function ReplySheet({
   onClose,
 }: StaffSheetProps): ReactNode {
   const { t } = useLocale();
-  const { firebase } = useDependencies();
-  const { getRequestId } = useRequestId();
-  const showMessage = useFlashMessage();
-  const form = useValidatedForm(replyFormSchema, {
+  const { photoUploads, textSchema, sendReply } = usePhotoReply(complaint.id);
+  const form = useValidatedForm(sharingSchema.extend({ text: textSchema }), {
     text: '',
     isSharedWithGroup: false,
   });
-
-  async function sendReply(
-    values: z.output<typeof replyFormSchema>,
-  ): Promise<void> {
-    await addComplaintReply(firebase, {
-      ...values,
-      requestId: getRequestId(JSON.stringify(values)),
-      complaintId: complaint.id,
-    });
-    showMessage('success', t('complaints.replySent'));
-  }
 
   return (
     <FormSheet
       title={t('officer.reply')}
       submitLabel={t('common.send')}
       form={form}
+      photoUploads={photoUploads}
       onSubmit={sendReply}
       unavailableText={unavailableText}
       onClose={onClose}
@@ -71,6 +55,7 @@ export default function ReplySheet({
         duplicateCount={complaint.duplicateCount}
       />
       <ReplyTemplatePicker control={form.control} name="text" />
+      <ReplyPhotosField photoUploads={photoUploads} />
     </FormSheet>
   );
 }

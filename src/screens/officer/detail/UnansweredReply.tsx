@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { ComplaintEvent } from '../../../../domain/complaints/complaintEvent';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
+import ReplyPhotos from '../../../components/complaints/ReplyPhotos';
 import MetadataItem from '../../../components/MetadataItem';
 import Panel from '../../../components/Panel';
 import UserText from '../../../components/UserText';
@@ -36,7 +37,8 @@ function listUnansweredEvents(events: ComplaintEvent[]): ComplaintEvent[] {
     .slice(0, answerIndex === -1 ? undefined : answerIndex)
     .filter(
       ({ authorRole, kind, text }) =>
-        authorRole === 'citizen' && (text || kind === 'escalation'),
+        authorRole === 'citizen' &&
+        (text || kind === 'reply' || kind === 'escalation'),
     )
     .reverse();
 }
@@ -58,13 +60,14 @@ export default function UnansweredReply({
         text={t('officer.unansweredReply')}
       />
       {listUnansweredEvents(events.value?.items ?? []).map(event => (
-        <Column key={event.id} testID="unanswered-reply">
+        <Column key={event.id} gap="xs" testID="unanswered-reply">
           {event.kind === 'escalation' && (
             <AppText variant="label" color="danger">
               {t('following.escalation.eventTitle')}
             </AppText>
           )}
           {event.text ? <UserText selectable>{event.text}</UserText> : null}
+          <ReplyPhotos event={event} />
           <AppText variant="secondary">
             {formatInstant(event.createdAt, 'dateTime', language)}
           </AppText>

@@ -7,7 +7,7 @@ interface FakeDocument {
 
 export interface FakeDocumentPicker extends DocumentPicker {
   /** Without a queued file, the user cancels. */
-  queueFile(document: FakeDocument): void;
+  enqueueFile(document: FakeDocument): void;
 }
 
 /** Decodes as Android does, with replacement characters for invalid bytes. */
@@ -25,7 +25,7 @@ export function readDocument(
 export function createFakeDocumentPicker(): FakeDocumentPicker {
   const queuedDocuments: FakeDocument[] = [];
   return {
-    queueFile(document) {
+    enqueueFile(document) {
       queuedDocuments.push(document);
     },
     async pickTextFile(maxSizeBytes) {

@@ -48,7 +48,8 @@ function listGuestSources(firebase) {
   return [
     ...listCombinations({
       departmentId: [null, 'roads'],
-      status: [null, 'received'],
+      districtId: [null, 'seeb'],
+      status: [null, 'open', 'received'],
     }).flatMap(filter => [
       publicComplaints.createPublicComplaintListSource(firebase, filter),
       nearby.createNearbyComplaintsSource(
@@ -63,8 +64,11 @@ function listGuestSources(firebase) {
     }).map(filter =>
       announcements.createAnnouncementListSource(firebase, filter),
     ),
-    ...['', 'wallet'].map(searchText =>
-      posts.createOpenPostListSource(firebase, 'lost', searchText),
+    ...listCombinations({
+      searchText: ['', 'wallet'],
+      districtId: [null, 'seeb'],
+    }).map(({ searchText, districtId }) =>
+      posts.createOpenPostListSource(firebase, 'lost', searchText, districtId),
     ),
     announcements.createLatestAnnouncementsSource(firebase),
     notices.createHomeNoticesSource(firebase),

@@ -1,37 +1,17 @@
+import { MAX_BOUNDARY_FILE_BYTES } from '../../domain/geography/boundaryFormat';
+import { importServiceArea } from '../../domain/geography/importServiceArea';
+import { parseGeoJson } from '../../domain/geography/parseGeoJson';
 import {
-  importServiceArea,
-  MAX_SERVICE_AREA_POINT_COUNT,
-  MAX_SERVICE_AREA_TEXT_LENGTH,
-} from '../../domain/geography/importServiceArea';
-
-function buildRing(lng, lat, size) {
-  return [
-    [lng, lat],
-    [lng + size, lat],
-    [lng + size, lat + size],
-    [lng, lat + size],
-    [lng, lat],
-  ];
-}
-
-function buildPolygon(...coordinates) {
-  return { type: 'Polygon', coordinates };
-}
-
-function buildFeature(geometry) {
-  return { type: 'Feature', properties: { name: 'ولاية' }, geometry };
-}
+  buildFeature,
+  buildFeatureCollection,
+  buildPolygon,
+  buildRing,
+} from '../fixtures/geoJson';
 
 function buildCollection(...geometries) {
-  const crs = {
-    type: 'name',
-    properties: { name: 'urn:ogc:def:crs:OGC:1.3:CRS84' },
-  };
-  return {
-    type: 'FeatureCollection',
-    crs,
-    features: geometries.map(buildFeature),
-  };
+  return buildFeatureCollection(
+    geometries.map(geometry => buildFeature(geometry)),
+  );
 }
 
 function importValue(value) {
@@ -86,14 +66,14 @@ test.each([
     { ...buildFeature(POLYGON), properties: { name: 'The “old” town' } },
   ],
   ['no-break spaces', POLYGON_TEXT.replaceAll(' ', '\u00A0')],
-])('imports %s', (_, value) => {
-  expect(importValue(value)).toEqual(POLYGON);
+])('imports %s', async (_, value) => {
+  expect(await importValue(value)).toEqual(POLYGON);
 });
 
-test('merges features and keeps their holes', () => {
+test('merges features and keeps their holes', async () => {
   const hole = buildRing(57, 23, 1);
 
-  const serviceArea = importValue(
+  const serviceArea = await importValue(
     buildCollection(buildPolygon(RING, hole), buildPolygon(EXCLAVE)),
   );
 
@@ -106,7 +86,31 @@ test('merges features and keeps their holes', () => {
 test.each([
   ['blank text', 'malformed', ''],
   ['truncated text', 'malformed', POLYGON_TEXT.slice(0, -5)],
-  ['KML', 'malformed', '<kml></kml>'],
+  ['JSON null', 'malformed', 'null'],
+  ['KML', 'kml', '<?xml version="1.0"?>\n<kml></kml>'],
+  ['a ZIP archive', 'archive', 'PK\x03\x04areas.geojson'],
+  ['TopoJSON', 'topojson', { type: 'Topology', objects: {}, arcs: [] }],
+  [
+    'Esri JSON',
+    'esri-json',
+    { rings: [RING], spatialReference: { wkid: 4326 } },
+  ],
+  [
+    'a local datum',
+    'other-crs',
+    { ...POLYGON, crs: { properties: { name: 'urn:ogc:def:crs:EPSG::4134' } } },
+  ],
+  [
+    '5,000 nested collections',
+    'malformed',
+    '{"type":"GeometryCollection","geometries":['.repeat(5000) +
+      ']}'.repeat(5000),
+  ],
+  [
+    '5,001 features',
+    'too-many-features',
+    buildCollection(...Array(5001).fill(POLYGON)),
+  ],
   ['a missing level of nesting', 'malformed', buildPolygon(...RING)],
   ['a point', 'no-polygon', POINT],
   ['a line', 'no-polygon', { type: 'LineString', coordinates: RING }],
@@ -119,25 +123,77 @@ test.each([
   [
     'too much text',
     'too-large',
-    POLYGON_TEXT.padEnd(MAX_SERVICE_AREA_TEXT_LENGTH + 1),
+    POLYGON_TEXT.padEnd(MAX_BOUNDARY_FILE_BYTES + 1),
   ],
   [
-    'too many points',
-    'too-large',
-    buildPolygon(
-      Array.from({ length: MAX_SERVICE_AREA_POINT_COUNT }, (_, index) => [
-        index / 100,
-        index % 2,
+    'more islands than the limit has points for',
+    'too-many-parts',
+    {
+      type: 'MultiPolygon',
+      coordinates: Array.from({ length: 1300 }, (_, index) => [
+        buildRing(index / 100, 20, 0.001),
       ]),
-    ),
+    },
   ],
-])('refuses %s with defect=%s', (_, defect, value) => {
-  expect(() => importValue(value)).toThrow(
-    expect.objectContaining({
-      details: expect.objectContaining({
-        reason: 'invalid-service-area',
-        defect,
-      }),
-    }),
-  );
+])('refuses %s with defect=%s', async (_, defect, value) => {
+  await expect(importValue(value)).rejects.toMatchObject({
+    details: { reason: 'invalid-service-area', defect },
+  });
+});
+
+test.each([
+  ['areas.SHP', 'shapefile'],
+  ['areas.kmz', 'kml'],
+  ['areas.zip', 'archive'],
+  ['areas.gpkg', 'geopackage'],
+  ['areas.geojson', 'encoding'],
+])('refuses the undecodable file %s with defect=%s', (fileName, defect) => {
+  expect(() => parseGeoJson(null, fileName)).toThrow(`defect=${defect}`);
+});
+
+describe('the rings of one Polygon', () => {
+  const LAKE = buildRing(57, 23, 1);
+  const LAKE_ISLAND = buildRing(57.25, 23.25, 0.5);
+  const TOUCHING_HOLE = [
+    [56, 22],
+    [57, 22.5],
+    [56.5, 23],
+    [56, 22],
+  ];
+  const TRIANGLE = [
+    [56, 22],
+    [59, 22],
+    [56, 25],
+    [56, 22],
+  ];
+  const BAY_ISLAND = buildRing(58, 24, 0.5);
+
+  test.each([
+    ['an island before the mainland', [EXCLAVE, RING], [[RING], [EXCLAVE]]],
+    [
+      'an island, the mainland and its hole',
+      [EXCLAVE, RING, LAKE],
+      [[RING, LAKE], [EXCLAVE]],
+    ],
+    [
+      'an island in a hole',
+      [LAKE_ISLAND, LAKE, RING],
+      [[RING, LAKE], [LAKE_ISLAND]],
+    ],
+    [
+      "an island in the mainland's bounding box",
+      [TRIANGLE, BAY_ISLAND],
+      [[TRIANGLE], [BAY_ISLAND]],
+    ],
+    [
+      'a hole that touches the outer ring',
+      [RING, TOUCHING_HOLE, EXCLAVE],
+      [[RING, TOUCHING_HOLE], [EXCLAVE]],
+    ],
+  ])('can be %s', async (_, rings, coordinates) => {
+    expect(await importValue(buildPolygon(...rings))).toEqual({
+      type: 'MultiPolygon',
+      coordinates,
+    });
+  });
 });

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  checkMultiple,
   PERMISSIONS,
   requestMultiple,
   requestNotifications,
@@ -46,4 +47,12 @@ test('returns false when notifications are blocked', async () => {
   await expect(permissions.requestPermission('notifications')).resolves.toBe(
     false,
   );
+});
+
+test('hasPermission is false for a permission that was never requested', async () => {
+  jest
+    .mocked(checkMultiple)
+    .mockResolvedValue({ [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE]: 'denied' });
+
+  await expect(permissions.hasPermission('location')).resolves.toBe(false);
 });

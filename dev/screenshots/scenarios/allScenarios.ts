@@ -4,6 +4,7 @@ import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
 import { CACHE_SCENARIOS } from './cacheScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
 import { CONFIRMATION_SCENARIOS } from './confirmationScenarios';
+import { DISTRICT_SCENARIOS } from './districtScenarios';
 import { FOLLOWING_SCENARIOS } from './followingScenarios';
 import { NOTICE_SCENARIOS } from './noticeScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
@@ -29,6 +30,7 @@ export const SCENARIOS: Scenario[] = [
   ...OFFICER_SCENARIOS,
   ...ASSIGNMENT_SCENARIOS,
   ...ADMIN_SCENARIOS,
+  ...DISTRICT_SCENARIOS,
   ...REFUSAL_SCENARIOS,
   ...STORED_DATA_SCENARIOS,
   ...CONFIRMATION_SCENARIOS,

@@ -280,6 +280,12 @@ function listConfigurationCalls() {
     deleteOfficeClosure: { closureId },
     deleteSlotTemplate: templateKey,
     deleteService: { serviceId },
+    saveDistrict: buildDistrictInput('west'),
+    importDistricts: {
+      districts: [buildDistrictInput('east')],
+      removedDistrictIds: ['absent'],
+    },
+    deleteDistrict: { districtId: 'west' },
     deleteCategory: { categoryId },
     deleteDepartment: { departmentId },
   };

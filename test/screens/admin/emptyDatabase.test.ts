@@ -7,6 +7,7 @@ import {
 } from '../../../dev/emulators/emulatorConfig';
 import type { FakeDependencies } from '../../../dev/fakes/createFakeDependencies';
 import { clearEmulators } from '../../../dev/seed/clearEmulators';
+import { pasteBoundary } from '../../fixtures/districtFiles';
 import {
   fillFields,
   findControl,
@@ -68,14 +69,15 @@ async function completeChecklist(): Promise<void> {
     'Name in Arabic': 'محافظة الساحل',
     'Name in English': 'Coast Governorate',
     'Time zone': getEarlyMorningTimeZone(),
-    'Boundary (GeoJSON)':
-      '{"type":"Polygon","coordinates":[[[58,23],[59,23],[59,24],[58,24],[58,23]]]}',
     'Centre latitude': '23.5',
     'Centre longitude': '58.5',
     'Contact number': '24000000',
     'Emergency number': '9999',
     'Country code': 'om',
   });
+  await pasteBoundary(
+    '{"type":"Polygon","coordinates":[[[58,23],[59,23],[59,24],[58,24],[58,23]]]}',
+  );
   await pressControls(...WEEKDAY_NAMES, 'Save', 'Add the first department');
   await fillFields({ 'Name in Arabic': 'الطرق', 'Name in English': 'Roads' });
   await pressControls('Save', 'Add a category to Roads');

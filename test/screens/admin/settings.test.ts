@@ -1,5 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { MAX_SERVICE_AREA_TEXT_LENGTH } from '../../../domain/geography/importServiceArea';
+import { MAX_BOUNDARY_FILE_BYTES } from '../../../domain/geography/boundaryFormat';
+import {
+  chooseBoundaryFile,
+  pasteBoundary,
+} from '../../fixtures/districtFiles';
+import {
+  buildCoastRing,
+  buildFeature,
+  buildFeatureCollection,
+  buildPolygon,
+  buildRing,
+  countPoints,
+  WEST_POLYGON,
+} from '../../fixtures/geoJson';
 import {
   dropPin,
   fillFields,
@@ -9,51 +22,84 @@ import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
 
-const BOUNDARY_LABEL = 'Boundary (GeoJSON)';
-
-function buildSquareRing(
-  west: number,
-  south: number,
-  size: number,
-): number[][] {
-  return [
-    [west, south],
-    [west + size, south],
-    [west + size, south + size],
-    [west, south + size],
-    [west, south],
-  ];
-}
-
-function buildPolygonText(ring: number[][]): string {
-  return JSON.stringify({ type: 'Polygon', coordinates: [ring] });
-}
+let device;
 
 beforeEach(async () => {
-  await launchApp('admin');
+  device = await launchApp('admin');
   await pressControls('Settings');
 });
 
 test.each([
   [
-    'malformed text',
-    { [BOUNDARY_LABEL]: '{"type": "Polygon", "coordi' },
+    'truncated.geojson',
+    '{"type": "Polygon", "coordi',
     /^This is not valid GeoJSON/,
   ],
   [
-    'projected coordinates',
-    {
-      [BOUNDARY_LABEL]: buildPolygonText(
-        buildSquareRing(640_000, 2_600_000, 9000),
-      ),
-    },
+    'utm.geojson',
+    buildPolygon(buildRing(640_000, 2_600_000, 9000)),
     /^These coordinates are projected/,
   ],
   [
-    'text past the size limit',
-    { [BOUNDARY_LABEL]: '0'.repeat(MAX_SERVICE_AREA_TEXT_LENGTH + 1) },
-    /^The boundary is too large/,
+    'large.geojson',
+    ' '.repeat(MAX_BOUNDARY_FILE_BYTES + 1),
+    /^The file is larger than 10 MB/,
   ],
+  [
+    'areas.shp',
+    Uint8Array.of(0, 0, 0x27, 0x0a, 0xff),
+    /^This is a shapefile\. Export it as GeoJSON/,
+  ],
+  [
+    'utf16.geojson',
+    Buffer.from(`\uFEFF${JSON.stringify(WEST_POLYGON)}`, 'utf16le'),
+    /^This file is not UTF-8/,
+  ],
+])('choosing %s names the cause', async (name, content, expectedMessage) => {
+  await chooseBoundaryFile(device, content, name);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a feature chosen by name is saved as the form describes it', async () => {
+  await chooseBoundaryFile(
+    device,
+    buildFeatureCollection([
+      buildFeature(buildPolygon(buildRing(54, 17, 1)), { name: 'Dhofar' }),
+      buildFeature(buildPolygon(buildCoastRing(7000)), { name: 'Muscat' }),
+    ]),
+  );
+  await pressControls('Muscat', 'Done');
+  const notice = await screen.findByText(
+    /^Simplified from 7,000 to .* Largest deviation: \d+ m/,
+  );
+  const noticeText = notice.props.children;
+
+  await pressControls('Save');
+
+  await screen.findByText('Saved');
+  const { serviceArea } = await server.readDocument('settings/public');
+  expect(noticeText).toContain(
+    `to ${countPoints(JSON.parse(serviceArea)).toLocaleString('en')} points`,
+  );
+});
+
+test('saves the word for a district', async () => {
+  await fillFields({
+    'Word for a district, in Arabic': 'القضاء',
+    'Word for a district, in English': 'Qada',
+  });
+
+  await pressControls('Save');
+
+  await screen.findByText('Saved');
+  expect(await server.readDocument('settings/public')).toMatchObject({
+    districtTermAr: 'القضاء',
+    districtTermEn: 'Qada',
+  });
+});
+
+test.each([
   [
     'a centre outside the area',
     { 'Centre latitude': '20' },
@@ -75,8 +121,8 @@ test.each([
 
 test('a GIS export with a byte order mark, a hole and altitudes is previewed and saved', async () => {
   const polygons = [
-    [buildSquareRing(56, 24, 3), buildSquareRing(57, 25, 1)],
-    [buildSquareRing(54, 22, 1)],
+    [buildRing(56, 24, 3), buildRing(57, 25, 1)],
+    [buildRing(54, 22, 1)],
   ];
   const coordinates = polygons.map(rings =>
     rings.map(ring => ring.map(position => [...position, 12])),
@@ -88,9 +134,8 @@ test('a GIS export with a byte order mark, a hole and altitudes is previewed and
     ],
   };
 
-  await fillFields({
-    [BOUNDARY_LABEL]: `\uFEFF${JSON.stringify(featureCollection)}`,
-  });
+  await pasteBoundary(`\uFEFF${JSON.stringify(featureCollection)}`);
+  await screen.findByText(/^Every point is kept/);
   await dropPin({ lat: 24.5, lng: 56.5 });
   await pressControls('Save');
 

@@ -20,7 +20,7 @@ test('a guest lists the public complaints, newest first', async () => {
   ]);
   await launchApp();
 
-  await pressControls('Complaints');
+  await pressControls('Complaints', 'Open', 'All');
 
   await waitForComplaints([5, 1]);
 });
@@ -57,7 +57,7 @@ test('the department, status and nearby filters combine', async () => {
 
   await pressControls('Complaints', 'Department', 'Roads');
   await waitForComplaints([3, 2, 1]);
-  await pressControls('Status', 'Received');
+  await pressControls('Open', 'Received');
   await waitForComplaints([2, 1]);
   await pressControls('Within 5 km');
   await waitForComplaints([1]);

@@ -9,6 +9,7 @@ import {
 import type { PublicSettings } from '../../../../domain/settings/settings';
 import Column from '../../../components/Column';
 import ConfirmationDialog from '../../../components/dialogs/ConfirmationDialog';
+import PinDistrict from '../../../components/districts/PinDistrict';
 import TextField from '../../../components/form/TextField';
 import LocationPicker from '../../../components/map/LocationPicker';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -84,6 +85,7 @@ export default function LocationStep({
           />
         )}
         <DuplicateSuggestions wizard={wizard} />
+        <PinDistrict pin={draft.location ?? approximatePin} />
         <TextField
           control={form.control}
           name="addressNote"

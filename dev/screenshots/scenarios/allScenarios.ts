@@ -7,6 +7,7 @@ import { CONFIRMATION_SCENARIOS } from './confirmationScenarios';
 import { DISTRICT_SCENARIOS } from './districtScenarios';
 import { FOLLOWING_SCENARIOS } from './followingScenarios';
 import { NOTICE_SCENARIOS } from './noticeScenarios';
+import { FILING_SCENARIOS } from './filingScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
 import { QUEUE_SCENARIOS } from './queueScenarios';
 import { POST_SCENARIOS } from './postScenarios';
@@ -21,6 +22,7 @@ export const SCENARIOS: Scenario[] = [
   // Precedes the scenarios that read citizen-a's messages and notifications.
   ...CACHE_SCENARIOS,
   ...WIZARD_SCENARIOS,
+  ...FILING_SCENARIOS,
   ...FOLLOWING_SCENARIOS,
   ...CITIZEN_SCENARIOS,
   ...NOTICE_SCENARIOS,

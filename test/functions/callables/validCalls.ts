@@ -14,6 +14,7 @@ import {
   seedSchedule,
 } from '../../fixtures/appointments';
 import { buildSubmission, seedComplaint } from '../../fixtures/complaints';
+import { buildDistrictInput } from '../../fixtures/geoJson';
 import {
   buildPostInput,
   seedExpiredPost,

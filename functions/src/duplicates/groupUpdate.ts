@@ -37,6 +37,11 @@ const groupChangeSchema = z.discriminatedUnion('type', [
     timeZone: z.string(),
     text: z.string().nullable(),
   }),
+  z.object({
+    type: z.literal('photoVisibility'),
+    attachmentId: z.string(),
+    hidden: z.boolean(),
+  }),
   /** The primary has left the group, and the oldest duplicate replaces it. */
   z.object({ type: z.literal('promotion') }),
 ]);

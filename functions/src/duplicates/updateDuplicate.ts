@@ -18,6 +18,7 @@ import type { AtomicWriter } from '../database/documents';
 import { buildRevisedDeadline } from '../deadlines/computeDeadline';
 import { buildDueDateChange } from '../fieldWork/buildDueDateChange';
 import { copyAttachment } from '../media/attachments';
+import { writePhotoVisibility } from '../moderation/writePhotoVisibility';
 import type { CallerContext } from '../runtime/context';
 import { removeFromGroup } from './groupMembership';
 import {
@@ -99,6 +100,8 @@ async function applyChange(
       duplicate,
       buildDueDateChange(author, deadline, text),
     );
+  } else if (change.type === 'photoVisibility') {
+    await writePhotoVisibility(context, writer, duplicate, change);
   } else if (change.type === 'transfer') {
     const { departmentId, categoryId } = change;
     await changeComplaint(context, writer, duplicate, {

@@ -61,7 +61,8 @@ export async function verifyAttachments(
 
 /**
  * The copy has its own objects, so neither its access nor its deletion depends on the
- * original's document. Resolves to null if the original was deleted.
+ * original's document. It keeps the `id`, by which moderation hides every copy. Resolves to
+ * null if the original was deleted.
  */
 export async function copyAttachment(
   { mediaStorage }: ServerContext,

@@ -1,5 +1,4 @@
 import type { CallableInput } from '../../../domain/callableContract';
-import { listComplaintPhotos } from '../../../domain/complaints/complaint';
 import type {
   setComplaintHiddenContract,
   setComplaintPhotoHiddenContract,
@@ -10,7 +9,9 @@ import { addAuditEntry } from '../audit/addAuditEntry';
 import { buildUnpublishingEvent } from '../complaints/buildUnpublishingEvent';
 import { changeComplaint } from '../complaints/changeComplaint';
 import { readComplaint } from '../complaints/complaintAccess';
+import { addGroupUpdate } from '../duplicates/groupUpdate';
 import type { CallerContext } from '../runtime/context';
+import { hasPhoto, writePhotoVisibility } from './writePhotoVisibility';
 
 export async function setComplaintHidden(
   context: CallerContext,
@@ -55,9 +56,7 @@ export async function setComplaintPhotoHidden(
 ): Promise<void> {
   await context.firestore.runTransaction(async transaction => {
     const complaint = await readComplaint(context, transaction, complaintId);
-    if (
-      !listComplaintPhotos(complaint).some(photo => photo.id === attachmentId)
-    ) {
+    if (!hasPhoto(complaint, attachmentId)) {
       throw new RefusalError(
         'not-found',
         `attachmentId=${attachmentId} is not a photo of complaintId=${complaintId}`,
@@ -66,15 +65,25 @@ export async function setComplaintPhotoHidden(
     if (complaint.hiddenAttachmentIds.includes(attachmentId) === hidden) {
       return;
     }
-    const otherIds = complaint.hiddenAttachmentIds.filter(
-      id => id !== attachmentId,
-    );
-    await changeComplaint(context, transaction, complaint, {
-      author: context.caller,
-      fields: {
-        hiddenAttachmentIds: hidden ? [...otherIds, attachmentId] : otherIds,
-      },
-    });
+    const visibility = { attachmentId, hidden };
+    // The rest of its group can have copies of a resolution photo.
+    if (attachmentId === complaint.resolutionPhoto?.id) {
+      const primary = complaint.primaryComplaintId
+        ? await readComplaint(
+            context,
+            transaction,
+            complaint.primaryComplaintId,
+          )
+        : null;
+      if (primary) {
+        await writePhotoVisibility(context, transaction, primary, visibility);
+      }
+      addGroupUpdate(context, transaction, primary ?? complaint, {
+        type: 'photoVisibility',
+        ...visibility,
+      });
+    }
+    await writePhotoVisibility(context, transaction, complaint, visibility);
     addAuditEntry(context, transaction, {
       action: hidden ? 'photo_hidden' : 'photo_restored',
       targetType: 'complaint',

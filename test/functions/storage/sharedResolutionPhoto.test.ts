@@ -1,0 +1,88 @@
+import { DAY_MS } from '../../../domain/dateTime';
+import { erasePersonalData } from '../../../functions/src/personalData/erasePersonalData';
+import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
+import { deleteOrphanedUploads } from '../../../functions/src/storage/deleteOrphanedUploads';
+import { resolveMediaUrls } from '../../../functions/src/storage/resolveMediaUrls';
+import {
+  readComplaints,
+  runGroupTriggers,
+  writeGroup,
+} from '../../fixtures/duplicates';
+import { buildPhotoInput } from '../../fixtures/media';
+import { JPEG_CONTENT } from './sampleContent';
+import { setUpTestStorage } from './setUpTestStorage';
+
+const storage = setUpTestStorage();
+const { server } = storage;
+
+/** Resolves to the ids of the complaints whose resolution photo `uid` can download. */
+async function listDownloadableIds(uid) {
+  const complaints = await readComplaints(server);
+  const { downloadUrls } = await resolveMediaUrls(storage.createContext(uid), {
+    urls: complaints.map(({ resolutionPhoto }) => resolutionPhoto.url),
+  });
+  return complaints
+    .filter(({ resolutionPhoto }) => resolutionPhoto.url in downloadUrls)
+    .map(({ id }) => id);
+}
+
+beforeEach(async () => {
+  const { bucket } = storage;
+  server.dependencies.findBucket = () => bucket;
+  server.dependencies.mediaStorage = createMediaStorage(
+    () => bucket,
+    () => new Date(),
+  );
+  const { url, uploadUrl } = await storage.requestUpload(
+    {},
+    storage.createContext('officer-roads'),
+  );
+  bucket.putObject(uploadUrl, JPEG_CONTENT, 'image/jpeg');
+  await writeGroup(server, [{ isPublic: false }, { isPublic: true }], {
+    isPublic: false,
+  });
+  await server.callFunction('officer-roads', 'advanceComplaintStatus', {
+    complaintId: 'complaint-1',
+    fromStatus: 'submitted',
+    toStatus: 'resolved',
+    resolutionPhoto: buildPhotoInput({ url, sizeBytes: JPEG_CONTENT.length }),
+    isSharedWithGroup: true,
+  });
+  await runGroupTriggers(server);
+});
+
+test.each([
+  ['citizen-a', ['complaint-1', 'complaint-3']],
+  ['citizen-b', ['complaint-2', 'complaint-3']],
+  [null, ['complaint-3']],
+])('uid=%s downloads only the copies of %j', async (uid, expectedIds) => {
+  expect(await listDownloadableIds(uid)).toEqual(expectedIds);
+});
+
+test("the copies outlast the accounts of the primary's owner and the officer", async () => {
+  await erasePersonalData(server.createContext(), 'citizen-a');
+  await erasePersonalData(server.createContext(), 'officer-roads');
+
+  await deleteOrphanedUploads(
+    storage.createContext(null, { now: new Date(Date.now() + 8 * DAY_MS) }),
+  );
+
+  expect(await listDownloadableIds('citizen-b')).toContain('complaint-2');
+  expect(storage.bucket.objects.size).toBe(3);
+});
+
+test.each([1, 2])(
+  'hiding the photo on complaint-%i hides its public copy too',
+  async number => {
+    const { id, resolutionPhoto } = (await readComplaints(server))[number - 1];
+
+    await server.callFunction('admin', 'setComplaintPhotoHidden', {
+      complaintId: id,
+      attachmentId: resolutionPhoto.id,
+      hidden: true,
+    });
+    await runGroupTriggers(server);
+
+    expect(await listDownloadableIds(null)).toEqual([]);
+  },
+);

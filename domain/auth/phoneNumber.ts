@@ -1,9 +1,11 @@
 import {
+  formatIncompletePhoneNumber,
   isSupportedCountry,
   parsePhoneNumberFromString,
   type NumberType,
 } from 'libphonenumber-js/max';
 import * as z from 'zod';
+import { isolateLeftToRight } from '../text/bidi';
 import {
   convertToLatinDigits,
   removeInvisibleCharacters,
@@ -42,6 +44,13 @@ export function parseMobileNumber(
     return null;
   }
   return { e164: phoneNumber.number, region: phoneNumber.country ?? null };
+}
+
+/** Groups the digits for reading aloud. The result stays left-to-right and on one line. */
+export function formatPhoneNumber(e164: string): string {
+  return isolateLeftToRight(
+    formatIncompletePhoneNumber(e164).replace(/ /g, '\u00A0'),
+  );
 }
 
 /** Parses a typed mobile number to E.164. */

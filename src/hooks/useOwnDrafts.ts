@@ -8,13 +8,14 @@ import { useStores } from '../stores/StoresContext';
 import { useOptionalUser } from './useSession';
 
 export function useOwnDrafts(): ComplaintDraft[] {
-  const userId = useOptionalUser()?.id;
+  const user = useOptionalUser();
   return useStore(
     useStores().draftStore,
     useShallow(({ drafts }) =>
       drafts.filter(
         draft =>
-          draft.userId === userId &&
+          draft.userId === user?.id &&
+          (draft.channel === 'app' || user.role !== 'citizen') &&
           draft.retainedAt === null &&
           hasDraftContent(draft),
       ),

@@ -50,12 +50,12 @@ export type AppRouteParams = {
   // Any signed-in user
   AppointmentDetail: { appointmentId: string };
   ComplaintDetail: { complaintId: string };
+  ComplaintWizard: { draftId: string };
   Inbox: undefined;
   SupportTicket: { ticketId: string };
   SupportTicketForm: undefined;
 
   // Citizen
-  ComplaintWizard: { draftId: string };
   LostFoundForm: { postId: string } | { type: PostType };
   OwnPostList: undefined;
   BlockedUserList: undefined;
@@ -76,6 +76,7 @@ export type AppRouteParams = {
   TeamWorkload: undefined;
   ReplyTemplateList: undefined;
   StaffComplaint: { complaintId: string };
+  StaffFiling: undefined;
 
   // Admin
   AccountList: undefined;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useOptionalUser } from '../hooks/useSession';
+import { canSubmitDraft } from '../stores/drafts/complaintDraft';
 import { useStores } from '../stores/StoresContext';
 
 /** Reopens the draft whose camera was open when Android ended the process to free memory. */
@@ -8,13 +9,17 @@ export function useInterruptedCapture(): void {
   const navigation = useNavigation();
   const { draftStore } = useStores();
   const user = useOptionalUser();
-  const citizenId = user?.role === 'citizen' ? user.id : null;
+  const id = user?.id;
+  const role = user?.role;
 
   useEffect(() => {
     const { drafts, updateDraft } = draftStore.getState();
     const draft = drafts.find(
-      ({ userId, capture }) =>
-        userId === citizenId && capture?.status === 'open',
+      candidate =>
+        candidate.capture?.status === 'open' &&
+        id &&
+        role &&
+        canSubmitDraft(candidate, { id, role }),
     );
     if (draft?.capture) {
       updateDraft(draft.id, {
@@ -22,5 +27,5 @@ export function useInterruptedCapture(): void {
       });
       navigation.navigate('ComplaintWizard', { draftId: draft.id });
     }
-  }, [citizenId, draftStore, navigation]);
+  }, [id, role, draftStore, navigation]);
 }

@@ -23,13 +23,15 @@ export function useSubmissionMessages(): void {
     }
 
     return draftStore.subscribe(({ submissions, findDraft }, previousState) => {
-      for (const { draftId, refNo } of submissions.slice(
+      for (const { draftId, refNo, staffDraft } of submissions.slice(
         previousState.submissions.length,
       )) {
         if (isWizardClosed(draftId)) {
           showMessage(
             'success',
-            t('drafts.sent', { refNo: isolateLeftToRight(refNo) }),
+            t(staffDraft ? 'telephone.sent' : 'drafts.sent', {
+              refNo: isolateLeftToRight(refNo),
+            }),
           );
         }
       }
@@ -41,7 +43,14 @@ export function useSubmissionMessages(): void {
           !draft.isQueued &&
           isWizardClosed(id)
         ) {
-          showMessage('danger', t('drafts.notSent'));
+          showMessage(
+            'danger',
+            t(
+              draft.channel === 'staff'
+                ? 'telephone.notSent'
+                : 'drafts.notSent',
+            ),
+          );
         }
       }
     });

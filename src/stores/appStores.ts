@@ -8,6 +8,7 @@ import {
   createMediaUriResolver,
   type MediaUriResolver,
 } from '../services/media/mediaUriResolver';
+import { submitComplaintForCitizen } from '../services/telephoneService';
 import { fetchIsAppOutdated } from '../services/updatePolicyService';
 import { createCacheStore, type CacheStore } from './cacheStore';
 import { discardExpiredDrafts } from './drafts/discardExpiredDrafts';
@@ -102,6 +103,8 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
       sessionStore,
       fetchIsAppOutdated: () => fetchIsAppOutdated(firebase),
       submitComplaint: request => submitComplaint(firebase, request),
+      submitComplaintForCitizen: request =>
+        submitComplaintForCitizen(firebase, request),
       fetchSubmission: ({ userId, id }) =>
         fetchSubmission(firebase, userId, id),
       reportError,

@@ -30,6 +30,8 @@ interface LocationPickerProps {
   errorText?: string | null;
   /** The map spans the screen's width, and the height that the rest of its `ScrollContent` leaves. */
   isFullBleed?: boolean;
+  /** The user is not at the location, so the pin does not start at the device's position. */
+  isRemoteLocation?: boolean;
   /** `isApproximate` is true for a device position that is too uncertain to use unchecked. */
   onChange(value: Coordinates, isApproximate: boolean): void;
 }
@@ -39,6 +41,7 @@ export default function LocationPicker({
   value,
   errorText,
   isFullBleed = false,
+  isRemoteLocation = false,
   onChange,
 }: LocationPickerProps): ReactNode {
   const { t } = useLocale();
@@ -78,7 +81,11 @@ export default function LocationPicker({
     onChange(coordinates, false);
   }
 
-  const placeInitialPin = useEffectEvent(() => value ?? movePinToDevice());
+  const placeInitialPin = useEffectEvent(() => {
+    if (value === null && !isRemoteLocation) {
+      movePinToDevice();
+    }
+  });
   useEffect(() => {
     placeInitialPin();
     return () => {

@@ -1,6 +1,5 @@
 import ServicePickerScreen from '../../screens/appointments/booking/ServicePickerScreen';
 import SlotPickerScreen from '../../screens/appointments/booking/SlotPickerScreen';
-import ComplaintWizardScreen from '../../screens/complaints/wizard/ComplaintWizardScreen';
 import BlockedUserListScreen from '../../screens/lostFound/BlockedUserListScreen';
 import LostFoundFormScreen from '../../screens/lostFound/LostFoundFormScreen';
 import OwnPostListScreen from '../../screens/lostFound/OwnPostListScreen';
@@ -10,11 +9,6 @@ import { AppStack, getRouteId } from '../AppStack';
 
 export const CITIZEN_ROUTES = (
   <>
-    <AppStack.Screen
-      name="ComplaintWizard"
-      component={ComplaintWizardScreen}
-      getId={getRouteId}
-    />
     <AppStack.Screen name="LostFoundForm" component={LostFoundFormScreen} />
     <AppStack.Screen name="BlockedUserList" component={BlockedUserListScreen} />
     <AppStack.Screen name="OwnPostList" component={OwnPostListScreen} />

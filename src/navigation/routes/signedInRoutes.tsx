@@ -1,5 +1,6 @@
 import AppointmentDetailScreen from '../../screens/appointments/AppointmentDetailScreen';
 import ComplaintDetailScreen from '../../screens/complaints/ComplaintDetailScreen';
+import ComplaintWizardScreen from '../../screens/complaints/wizard/ComplaintWizardScreen';
 import InboxScreen from '../../screens/inbox/InboxScreen';
 import SupportTicketFormScreen from '../../screens/supportTickets/SupportTicketFormScreen';
 import SupportTicketScreen from '../../screens/supportTickets/SupportTicketScreen';
@@ -15,6 +16,11 @@ export const SIGNED_IN_ROUTES = (
     <AppStack.Screen
       name="ComplaintDetail"
       component={ComplaintDetailScreen}
+      getId={getRouteId}
+    />
+    <AppStack.Screen
+      name="ComplaintWizard"
+      component={ComplaintWizardScreen}
       getId={getRouteId}
     />
     <AppStack.Screen name="Inbox" component={InboxScreen} />

@@ -9,6 +9,7 @@ import ComplaintSearchScreen from '../../screens/officer/queue/ComplaintSearchSc
 import QueueMapScreen from '../../screens/officer/queue/QueueMapScreen';
 import ReplyTemplateListScreen from '../../screens/officer/templates/ReplyTemplateListScreen';
 import StaffComplaintScreen from '../../screens/officer/detail/StaffComplaintScreen';
+import StaffFilingScreen from '../../screens/telephone/StaffFilingScreen';
 import { AppStack, getRouteId } from '../AppStack';
 
 export const STAFF_ROUTES = (
@@ -41,6 +42,7 @@ export const STAFF_ROUTES = (
       component={StaffComplaintScreen}
       getId={getRouteId}
     />
+    <AppStack.Screen name="StaffFiling" component={StaffFilingScreen} />
   </>
 );
 

@@ -5,6 +5,7 @@ import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ConfirmationDialog from '../../components/dialogs/ConfirmationDialog';
+import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
 import StatusChip, { type ChipAppearance } from '../../components/StatusChip';
 import UserText from '../../components/UserText';
@@ -75,6 +76,9 @@ export default function DraftCard({ draft }: DraftCardProps): ReactNode {
         <UserText variant="title" numberOfLines={2}>
           {draft.title.trim() || t('drafts.untitled')}
         </UserText>
+        {draft.caller && (
+          <MetadataItem icon="call-outline" text={draft.caller.displayName} />
+        )}
         {draft.refusal && (
           <AppText variant="secondary">
             {describeRefusal(draft.refusal)}

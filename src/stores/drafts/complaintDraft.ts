@@ -13,6 +13,8 @@ import {
   RefusalError,
   type RefusalReason,
 } from '../../../domain/refusal';
+import { callerDetailsSchema } from '../../../domain/telephone/callerDetails';
+import type { User } from '../../../domain/users/user';
 
 export const WIZARD_STEPS = [
   'category',
@@ -55,6 +57,9 @@ export const complaintDraftSchema = z.object({
   /** Sent as `draftId`, which makes the submission idempotent. */
   id: z.string(),
   userId: z.string(),
+  channel: z.enum(['app', 'staff']).default('app'),
+  /** Null unless a staff member files for someone with a mobile number. */
+  caller: callerDetailsSchema.nullable().default(null),
   step: z.enum(WIZARD_STEPS).default('category'),
   departmentId: z.string().nullable().default(null),
   categoryId: z.string().nullable().default(null),
@@ -97,11 +102,22 @@ const STEP_BY_REFUSAL_REASON: Partial<Record<RefusalReason, WizardStep>> = {
   'outside-service-area': 'location',
   'invalid-attachment': 'attachments',
   'media-unavailable': 'attachments',
+  'invalid-phone': 'visibility',
 };
 
 /** Returns the step at which the user can correct a refused draft. */
 export function getCorrectionStep(reason: RefusalReason): WizardStep {
   return STEP_BY_REFUSAL_REASON[reason] ?? 'review';
+}
+
+/** False for a draft that its author began in another role. */
+export function canSubmitDraft(
+  { userId, channel }: ComplaintDraft,
+  user: Pick<User, 'id' | 'role'> | null,
+): boolean {
+  return (
+    user?.id === userId && (user.role === 'citizen') === (channel === 'app')
+  );
 }
 
 export function hasTypedTitle({
@@ -113,6 +129,7 @@ export function hasTypedTitle({
 
 export function hasDraftContent(draft: ComplaintDraft): boolean {
   return (
+    draft.caller !== null ||
     hasTypedTitle(draft) ||
     draft.description.trim() !== '' ||
     draft.attachments.length > 0

@@ -2,12 +2,14 @@ import { AppState } from 'react-native';
 import type { CallableResult } from '../../../domain/callableContract';
 import type { submitComplaintContract } from '../../../domain/complaints/contracts';
 import { RefusalError } from '../../../domain/refusal';
+import type { CallerDetails } from '../../../domain/telephone/callerDetails';
 import type { Unsubscribe } from '../../platform/device';
 import { isUnexpectedError } from '../../services/errors';
 import type { NetworkStore } from '../networkStore';
 import type { SessionStore } from '../sessionStore';
 import {
   buildSubmissionRequest,
+  canSubmitDraft,
   type ComplaintDraft,
   type SubmissionRequest,
 } from './complaintDraft';
@@ -39,6 +41,9 @@ interface DraftQueueDependencies {
   sessionStore: SessionStore;
   fetchIsAppOutdated(): Promise<boolean>;
   submitComplaint(request: SubmissionRequest): Promise<SubmissionResult>;
+  submitComplaintForCitizen(
+    request: SubmissionRequest & Partial<CallerDetails>,
+  ): Promise<SubmissionResult>;
   fetchSubmission(draft: ComplaintDraft): Promise<SubmissionResult | null>;
   reportError(error: unknown): void;
 }
@@ -50,6 +55,7 @@ export function createDraftQueue({
   sessionStore,
   fetchIsAppOutdated,
   submitComplaint,
+  submitComplaintForCitizen,
   fetchSubmission,
   reportError,
 }: DraftQueueDependencies): DraftQueue {
@@ -67,9 +73,8 @@ export function createDraftQueue({
     return (
       isStarted &&
       networkStore.getState().isOnline &&
-      user?.role === 'citizen' &&
-      draft?.userId === user.id &&
-      draft.isQueued
+      draft?.isQueued === true &&
+      canSubmitDraft(draft, user)
     );
   }
 
@@ -81,7 +86,12 @@ export function createDraftQueue({
     // A response that arrives after a sign-out is not shown to the phone's next user.
     if (sessionStore.getState().user?.id === draft.userId) {
       draftStore.setState(({ submissions }) => ({
-        submissions: [...submissions, submission],
+        submissions: [
+          ...submissions,
+          draft.channel === 'staff'
+            ? { ...submission, staffDraft: draft }
+            : submission,
+        ],
       }));
     }
     await draftFileManager.deleteLocalDraft(draft.id);
@@ -100,11 +110,19 @@ export function createDraftQueue({
     }
     const request = buildSubmissionRequest(draft);
     await updateDraft(draftId, { hasUnansweredRequest: true });
-    await confirmSubmission({ ...(await submitComplaint(request)), draftId });
+    const result = await (draft.channel === 'staff'
+      ? submitComplaintForCitizen({ ...request, ...draft.caller })
+      : submitComplaint(request));
+    await confirmSubmission({ ...result, draftId });
   }
 
   /** The server can fail after its commit, so the draft is unlocked only if Firestore has no complaint for it. */
   async function recoverFromFault(draft: ComplaintDraft): Promise<void> {
+    if (draft.channel === 'staff' && draft.hasUnansweredRequest) {
+      // Staff cannot query the complaints that they file, so only a replay can answer the request.
+      await updateDraft(draft.id, { refusal: { reason: 'server-error' } });
+      return;
+    }
     const result = draft.hasUnansweredRequest
       ? await fetchSubmission(draft)
       : null;

@@ -17,6 +17,8 @@ export interface DraftSubmission extends CallableResult<
   typeof submitComplaintContract
 > {
   draftId: string;
+  /** Kept for the receipt, because staff cannot read the caller's number or another department's complaint. */
+  staffDraft?: ComplaintDraft;
 }
 
 export interface DraftState {

@@ -7,6 +7,7 @@ import SectionHeading from '../../../components/SectionHeading';
 import { useRemoteGovernorate } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
 import ComplaintSearch from '../../officer/queue/ComplaintSearch';
+import StaffDraftsBanner from '../../telephone/StaffDraftsBanner';
 import AdminToolGrid from './AdminToolGrid';
 import QueueSizesPanel from './QueueSizesPanel';
 import SetupChecklist from './SetupChecklist';
@@ -19,6 +20,7 @@ export default function AdminOverviewScreen(): ReactNode {
     <StaffHomeLayout
       scopeName={settings ? getLocalisedName(settings, language) : ''}
     >
+      <StaffDraftsBanner />
       <ComplaintSearch>
         <RemoteContent remoteValue={remoteGovernorate}>
           {governorate => (

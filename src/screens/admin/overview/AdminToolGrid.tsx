@@ -49,6 +49,7 @@ const TOOLS = [
     labelKey: 'officer.export',
   },
   { route: 'AuditLog', icon: 'receipt-outline', labelKey: 'audit.title' },
+  { route: 'StaffFiling', icon: 'call-outline', labelKey: 'telephone.title' },
 ] as const;
 
 export default function AdminToolGrid(): ReactNode {

@@ -7,38 +7,32 @@ import AppText from '../../../components/AppText';
 import ButtonRow from '../../../components/ButtonRow';
 import Column from '../../../components/Column';
 import IconTile from '../../../components/IconTile';
-import LabelledValue from '../../../components/LabelledValue';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Panel from '../../../components/Panel';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
-import { useCatalogueNames } from '../../../hooks/useGovernorate';
-import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useScreenReaderMessage } from '../../../hooks/useScreenReaderMessage';
-import { formatDueDate } from '../../../i18n/formatDueDate';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import { createComplaintSource } from '../../../services/complaintService';
-import type { DraftSubmission } from '../../../stores/drafts/draftStore';
 import { spacing } from '../../../theme/metrics';
 
 interface ComplaintReceiptProps {
-  submission: DraftSubmission;
-  onViewComplaint(): void;
+  refNo: string;
+  message: string;
+  footer: ReactNode;
+  children: ReactNode;
 }
 
 export default function ComplaintReceipt({
-  submission: { complaintId, refNo },
-  onViewComplaint,
+  refNo,
+  message,
+  footer,
+  children,
 }: ComplaintReceiptProps): ReactNode {
-  const { t, language } = useLocale();
-  const { firebase, clipboard, fileSharing } = useDependencies();
-  const { getDepartmentName } = useCatalogueNames();
+  const { t } = useLocale();
+  const { clipboard, fileSharing } = useDependencies();
   const showMessage = useFlashMessage();
-  const complaint = useRemoteValue(
-    createComplaintSource(firebase, complaintId),
-  ).value;
   const shareAction = useAsyncAction(() =>
     fileSharing.shareText(t('wizard.shareMessage', { refNo })),
   );
@@ -50,22 +44,14 @@ export default function ComplaintReceipt({
   }
 
   return (
-    <ScreenLayout
-      title={t('complaints.newComplaint')}
-      footer={
-        <AppButton
-          label={t('wizard.viewComplaint')}
-          onPress={onViewComplaint}
-        />
-      }
-    >
+    <ScreenLayout title={t('complaints.newComplaint')} footer={footer}>
       <ScrollContent>
         <Column gap="sm" style={styles.confirmation}>
           <IconTile icon="checkmark" tone="success" size={80} isRound />
           <AppText role="heading" variant="headline" isCentered>
             {t('wizard.submittedTitle')}
           </AppText>
-          <AppText isCentered>{t('wizard.submittedMessage')}</AppText>
+          <AppText isCentered>{message}</AppText>
         </Column>
         <Panel color="primarySurface">
           <Column>
@@ -99,18 +85,7 @@ export default function ComplaintReceipt({
             />
           </ButtonRow>
         </Panel>
-        {complaint && (
-          <Panel color="background">
-            <LabelledValue
-              label={t('common.department')}
-              value={getDepartmentName(complaint.departmentId)}
-            />
-            <LabelledValue
-              label={t('wizard.expectedDate')}
-              value={formatDueDate(complaint, 'fullDate', language)}
-            />
-          </Panel>
-        )}
+        {children}
       </ScrollContent>
     </ScreenLayout>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import AppButton from '../../../components/AppButton';
 import OpenServiceGate from '../../../components/layout/OpenServiceGate';
 import RestrictedScreen from '../../../components/layout/RestrictedScreen';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
@@ -9,6 +10,8 @@ import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useStores } from '../../../stores/StoresContext';
 import ComplaintReceipt from './ComplaintReceipt';
 import QueuedDraft from './QueuedDraft';
+import ReceiptDetails from './ReceiptDetails';
+import StaffReceipt from './StaffReceipt';
 import WizardSteps from './WizardSteps';
 
 export default function ComplaintWizardScreen({
@@ -24,15 +27,28 @@ export default function ComplaintWizardScreen({
     state.submissions.find(candidate => candidate.draftId === draftId),
   );
 
+  if (submission?.staffDraft) {
+    return (
+      <StaffReceipt submission={submission} draft={submission.staffDraft} />
+    );
+  }
   if (submission) {
-    const { complaintId } = submission;
+    const { complaintId, refNo } = submission;
     return (
       <ComplaintReceipt
-        submission={submission}
-        onViewComplaint={() =>
-          navigation.replace('ComplaintDetail', { complaintId })
+        refNo={refNo}
+        message={t('wizard.submittedMessage')}
+        footer={
+          <AppButton
+            label={t('wizard.viewComplaint')}
+            onPress={() =>
+              navigation.replace('ComplaintDetail', { complaintId })
+            }
+          />
         }
-      />
+      >
+        <ReceiptDetails complaintId={complaintId} />
+      </ComplaintReceipt>
     );
   }
   if (!draft) {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { formatPhoneNumber } from '../../../../domain/auth/phoneNumber';
 import PinDistrict from '../../../components/districts/PinDistrict';
 import LabelledValue from '../../../components/LabelledValue';
 import MapThumbnail from '../../../components/map/MapThumbnail';
@@ -70,16 +71,35 @@ export default function DraftSummary({
       >
         <DraftAttachmentList draft={draft} isReadOnly />
       </SummarySection>
-      <SummarySection
-        step="visibility"
-        label={t('complaints.visibility')}
-        value={t(draft.isPublic ? 'complaints.public' : 'complaints.private')}
-        onEdit={onEdit}
-      >
-        {draft.isCallAllowed && (
-          <MetadataItem icon="call-outline" text={t('wizard.allowCall')} />
-        )}
-      </SummarySection>
+      {draft.channel === 'staff' ? (
+        <SummarySection
+          step="visibility"
+          label={t('telephone.caller')}
+          value={draft.caller?.displayName ?? t('telephone.noOwner')}
+          onEdit={onEdit}
+        >
+          {draft.caller && (
+            <MetadataItem
+              icon="phone-portrait-outline"
+              text={formatPhoneNumber(draft.caller.phone)}
+            />
+          )}
+          {draft.isCallAllowed && (
+            <MetadataItem icon="call-outline" text={t('telephone.allowCall')} />
+          )}
+        </SummarySection>
+      ) : (
+        <SummarySection
+          step="visibility"
+          label={t('complaints.visibility')}
+          value={t(draft.isPublic ? 'complaints.public' : 'complaints.private')}
+          onEdit={onEdit}
+        >
+          {draft.isCallAllowed && (
+            <MetadataItem icon="call-outline" text={t('wizard.allowCall')} />
+          )}
+        </SummarySection>
+      )}
     </>
   );
 }

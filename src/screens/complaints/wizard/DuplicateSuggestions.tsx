@@ -100,7 +100,8 @@ export default function DuplicateSuggestions({
         {suggestions.map(complaint => (
           <Column key={complaint.id} gap="sm">
             <SimilarComplaintRow complaint={complaint} />
-            {renderAction(complaint.id, complaint.title)}
+            {draft.channel === 'app' &&
+              renderAction(complaint.id, complaint.title)}
           </Column>
         ))}
         {!isExpanded && duplicates.length > 1 && (

@@ -73,6 +73,7 @@ export default function LocationStep({
     >
       <LocationPicker
         isFullBleed
+        isRemoteLocation={draft.caller !== null}
         settings={settings}
         value={draft.location ?? approximatePin}
         onChange={movePin}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { PublicSettings } from '../../../../domain/settings/settings';
 import type { ComplaintDraft } from '../../../stores/drafts/complaintDraft';
 import AttachmentsStep from './AttachmentsStep';
+import CallerStep from './CallerStep';
 import CategoryStep from './CategoryStep';
 import DetailsStep from './DetailsStep';
 import LocationStep from './LocationStep';
@@ -29,7 +30,11 @@ export default function WizardSteps({
     case 'attachments':
       return <AttachmentsStep wizard={wizard} />;
     case 'visibility':
-      return <VisibilityStep wizard={wizard} />;
+      return draft.channel === 'staff' ? (
+        <CallerStep wizard={wizard} />
+      ) : (
+        <VisibilityStep wizard={wizard} />
+      );
     case 'review':
       return <ReviewStep wizard={wizard} />;
   }

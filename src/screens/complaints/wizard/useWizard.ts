@@ -5,7 +5,10 @@ import {
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
-import { COMPLAINT_QUOTA } from '../../../../domain/quotas';
+import {
+  COMPLAINT_QUOTA,
+  STAFF_COMPLAINT_QUOTA,
+} from '../../../../domain/quotas';
 import { isBackAction } from '../../../hooks/useCloseForm';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
 import { useRestrictionText } from '../../../hooks/useRestrictionText';
@@ -58,7 +61,10 @@ export function useWizard(draft: ComplaintDraft): Wizard {
     draftStore,
     state => (state.pendingAdditionCounts[draft.id] ?? 0) > 0,
   );
-  const restrictionText = useRestrictionText(COMPLAINT_QUOTA);
+  const isStaffDraft = draft.channel === 'staff';
+  const restrictionText = useRestrictionText(
+    isStaffDraft ? STAFF_COMPLAINT_QUOTA : COMPLAINT_QUOTA,
+  );
   const isClosing = useRef(false);
   const [isEditingFromReview, setIsEditingFromReview] = useState(false);
   const stepIndex = WIZARD_STEPS.indexOf(draft.step);
@@ -94,7 +100,10 @@ export function useWizard(draft: ComplaintDraft): Wizard {
       return;
     }
     if (hasDraftContent(draft) && !hasStorageFailure) {
-      showMessage('info', t('wizard.draftSaved'));
+      showMessage(
+        'info',
+        t(isStaffDraft ? 'telephone.draftSaved' : 'wizard.draftSaved'),
+      );
     }
     navigation.dispatch(action);
   }

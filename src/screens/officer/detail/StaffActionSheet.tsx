@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
+import DetachNumberDialog from '../../../components/telephone/DetachNumberDialog';
 import UnlinkDialog from '../duplicates/UnlinkDialog';
 import CallOwnerDialog from './CallOwnerDialog';
 import CategorySheet from './CategorySheet';
@@ -17,6 +18,7 @@ const SHEETS: Record<StaffAction, ComponentType<StaffSheetProps>> = {
   reject: RejectSheet,
   transfer: TransferSheet,
   unlink: UnlinkDialog,
+  detachNumber: DetachNumberDialog,
   callOwner: CallOwnerDialog,
   reviseDueDate: DueDateSheet,
   correctCategory: CategorySheet,

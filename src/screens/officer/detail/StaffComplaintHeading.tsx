@@ -1,6 +1,10 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
-import { isolateLeftToRight } from '../../../../domain/text/bidi';
+import {
+  isolateLeftToRight,
+  isolateUserText,
+} from '../../../../domain/text/bidi';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import ComplaintFacts from '../../../components/complaints/ComplaintFacts';
@@ -15,6 +19,21 @@ import AssigneeRow from '../assignment/AssigneeRow';
 
 interface StaffComplaintHeadingProps {
   complaint: Complaint;
+}
+
+function describeOwner(
+  { channel, userId, displayName }: Complaint,
+  t: TFunction,
+): string {
+  if (channel !== 'staff') {
+    return displayName ?? t('common.deletedUser');
+  }
+  if (userId === null && displayName === null) {
+    return t('telephone.noOwner');
+  }
+  return t(userId ? 'telephone.filedFor' : 'telephone.filedWithoutNumber', {
+    name: isolateUserText(displayName ?? t('telephone.caller')),
+  });
 }
 
 export default function StaffComplaintHeading({
@@ -50,7 +69,7 @@ export default function StaffComplaintHeading({
         />
         <MetadataItem
           icon="person-outline"
-          text={complaint.displayName ?? t('common.deletedUser')}
+          text={describeOwner(complaint, t)}
         />
       </Column>
       <AssigneeRow complaint={complaint} />

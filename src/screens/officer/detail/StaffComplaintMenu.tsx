@@ -68,6 +68,13 @@ export default function StaffComplaintMenu({
           icon: 'swap-horizontal',
           onPress: () => onSelectAction('transfer'),
         },
+        complaint.channel === 'staff' &&
+          complaint.userId !== null && {
+            label: t('telephone.detachNumber'),
+            icon: 'person-remove-outline',
+            isDestructive: true,
+            onPress: () => onSelectAction('detachNumber'),
+          },
         isOfficer &&
           isRejectable(complaint) && {
             label: t('complaints.transition.reject'),

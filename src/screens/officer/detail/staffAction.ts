@@ -7,6 +7,7 @@ export type StaffAction =
   | 'reject'
   | 'transfer'
   | 'unlink'
+  | 'detachNumber'
   | 'callOwner'
   | 'reviseDueDate'
   | 'correctCategory'

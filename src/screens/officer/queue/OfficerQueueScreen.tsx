@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OfflineBanner from '../../../components/feedback/OfflineBanner';
 import { colors } from '../../../theme/colors';
+import StaffDraftsBanner from '../../telephone/StaffDraftsBanner';
 import UnsentResolutionsBanner from '../resolution/UnsentResolutionsBanner';
 import ColleaguesProvider from './ColleaguesProvider';
 import ComplaintQueue from './ComplaintQueue';
@@ -15,6 +16,7 @@ export default function OfficerQueueScreen(): ReactNode {
       <QueueHeader queueQuery={queueQuery} />
       <OfflineBanner />
       <UnsentResolutionsBanner />
+      <StaffDraftsBanner />
       <ColleaguesProvider departmentId={queueQuery.departmentId}>
         <ComplaintQueue queueQuery={queueQuery} onChange={changeQuery} />
       </ColleaguesProvider>

@@ -11,6 +11,11 @@ export default function QueueMenu(): ReactNode {
   return (
     <OverflowMenu
       items={[
+        {
+          label: t('telephone.title'),
+          icon: 'call-outline',
+          onPress: () => navigation.navigate('StaffFiling'),
+        },
         isSupervisor && {
           label: t('assignment.team'),
           icon: 'people-outline',

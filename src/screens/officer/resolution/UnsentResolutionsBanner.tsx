@@ -1,18 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { isolateLeftToRight } from '../../../../domain/text/bidi';
-import AppIcon from '../../../components/AppIcon';
-import AppPressable from '../../../components/AppPressable';
-import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import BottomSheet from '../../../components/dialogs/BottomSheet';
+import UnsentItemsBanner from '../../../components/feedback/UnsentItemsBanner';
 import ListRow from '../../../components/ListRow';
 import { useUnsentResolutions } from '../../../hooks/useUnsentResolutions';
 import { useLocale } from '../../../i18n/useLocale';
 import type { ResolutionDraft } from '../../../stores/resolutions/resolutionDraft';
-import { colors } from '../../../theme/colors';
-import { sizes, spacing } from '../../../theme/metrics';
 
 export default function UnsentResolutionsBanner(): ReactNode {
   const { t } = useLocale();
@@ -30,18 +25,12 @@ export default function UnsentResolutionsBanner(): ReactNode {
   }
   return (
     <>
-      <AppPressable
+      <UnsentItemsBanner
+        label={t('fieldWork.unsentResolutionCount', { count: drafts.length })}
         onPress={() =>
           drafts.length === 1 ? openComplaint(drafts[0]) : setIsListOpen(true)
         }
-        style={styles.banner}
-      >
-        <AppIcon name="cloud-upload-outline" color="primaryText" />
-        <AppText variant="label" color="primaryText" style={styles.text}>
-          {t('fieldWork.unsentResolutionCount', { count: drafts.length })}
-        </AppText>
-        <AppIcon name="chevron-forward" color="primaryText" />
-      </AppPressable>
+      />
       {isListOpen && (
         <BottomSheet
           title={t('fieldWork.unsentResolutions')}
@@ -62,15 +51,3 @@ export default function UnsentResolutionsBanner(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    backgroundColor: colors.primarySurface,
-  },
-  text: { flex: 1 },
-});

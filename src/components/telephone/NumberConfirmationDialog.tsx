@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { formatPhoneNumber } from '../../../domain/auth/phoneNumber';
+import { useLocale } from '../../i18n/useLocale';
+import AppText from '../AppText';
+import ConfirmationDialog from '../dialogs/ConfirmationDialog';
+import Panel from '../Panel';
+
+interface NumberConfirmationDialogProps {
+  /** E.164. */
+  phone: string;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+export default function NumberConfirmationDialog({
+  phone,
+  ...handlers
+}: NumberConfirmationDialogProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    <ConfirmationDialog
+      title={t('telephone.confirmTitle')}
+      message={t('telephone.confirmMessage')}
+      confirmLabel={t('telephone.confirmNumber')}
+      cancelLabel={t('common.edit')}
+      {...handlers}
+    >
+      <Panel color="primarySurface">
+        <AppText
+          variant="headline"
+          isCentered
+          adjustsFontSizeToFit
+          numberOfLines={1}
+        >
+          {formatPhoneNumber(phone)}
+        </AppText>
+      </Panel>
+    </ConfirmationDialog>
+  );
+}

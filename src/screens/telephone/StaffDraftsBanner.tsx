@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import UnsentItemsBanner from '../../components/feedback/UnsentItemsBanner';
+import { useLocale } from '../../i18n/useLocale';
+import { useStaffDrafts } from './useStaffDrafts';
+
+export default function StaffDraftsBanner(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const count = useStaffDrafts().length;
+  return (
+    count > 0 && (
+      <UnsentItemsBanner
+        label={t('telephone.draftCount', { count })}
+        onPress={() => navigation.navigate('StaffFiling')}
+      />
+    )
+  );
+}

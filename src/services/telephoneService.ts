@@ -1,0 +1,12 @@
+import {
+  detachComplaintOwnerContract,
+  submitComplaintForCitizenContract,
+} from '../../domain/telephone/contracts';
+import { createCallableClient } from './createCallableClient';
+
+export const submitComplaintForCitizen = createCallableClient(
+  submitComplaintForCitizenContract,
+);
+export const detachComplaintOwner = createCallableClient(
+  detachComplaintOwnerContract,
+);

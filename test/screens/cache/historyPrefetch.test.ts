@@ -39,7 +39,7 @@ test('a complaint that was never opened shows its latest reply offline', async (
 
 test('a ticket that was never opened shows its messages offline', async () => {
   const { subject, text } = buildTicketInput();
-  const ticketId = await seedTicket(server);
+  const { ticketId } = await seedTicket(server);
   const device = await launchApp('citizen-a');
   await pressControls('More', 'Technical support');
   await waitForCachedText(device, `messages/${ticketId}`, text);

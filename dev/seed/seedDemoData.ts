@@ -7,12 +7,14 @@ import { seedAppointments } from './seedAppointments';
 import { seedAssignments } from './seedAssignments';
 import { seedComplaints } from './seedComplaints';
 import { seedDistricts } from './seedDistricts';
+import { seedDuplicates } from './seedDuplicates';
 import { seedFollowing } from './seedFollowing';
 import { seedFieldWork } from './seedFieldWork';
 import { seedGovernorate } from './seedGovernorate';
 import { seedLostFound } from './seedLostFound';
 import { seedQueue } from './seedQueue';
 import { seedServiceNotices } from './seedServiceNotices';
+import { seedStaffComplaints } from './seedStaffComplaints';
 import { seedSupportTickets } from './seedSupportTickets';
 
 /** Replaces the contents of the running emulators with the demo governorate. */
@@ -26,6 +28,8 @@ export async function seedDemoData(): Promise<void> {
   await seedQueue(context);
   await seedAssignments(context);
   await seedFieldWork(context);
+  await seedDuplicates(context);
+  await seedStaffComplaints(context);
   await seedAppointments(context);
   await seedAnnouncements(context);
   await seedServiceNotices(context);

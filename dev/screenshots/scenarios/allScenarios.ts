@@ -5,6 +5,7 @@ import { CACHE_SCENARIOS } from './cacheScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
 import { CONFIRMATION_SCENARIOS } from './confirmationScenarios';
 import { DISTRICT_SCENARIOS } from './districtScenarios';
+import { DUPLICATE_SCENARIOS } from './duplicateScenarios';
 import { FOLLOWING_SCENARIOS } from './followingScenarios';
 import { NOTICE_SCENARIOS } from './noticeScenarios';
 import { FILING_SCENARIOS } from './filingScenarios';
@@ -14,6 +15,7 @@ import { POST_SCENARIOS } from './postScenarios';
 import { REFUSAL_SCENARIOS } from './refusalScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
 import { STORED_DATA_SCENARIOS } from './storedDataScenarios';
+import { TELEPHONE_SCENARIOS } from './telephoneScenarios';
 import { TEXT_SCENARIOS } from './textScenarios';
 import { WIZARD_SCENARIOS } from './wizardScenarios';
 
@@ -31,6 +33,8 @@ export const SCENARIOS: Scenario[] = [
   ...QUEUE_SCENARIOS,
   ...OFFICER_SCENARIOS,
   ...ASSIGNMENT_SCENARIOS,
+  ...DUPLICATE_SCENARIOS,
+  ...TELEPHONE_SCENARIOS,
   ...ADMIN_SCENARIOS,
   ...DISTRICT_SCENARIOS,
   ...REFUSAL_SCENARIOS,

@@ -41,12 +41,15 @@ export const duplicates = {
   unknownPublicDuplicates:
     'If a linked complaint is public, everyone will see the note and photo.',
   shared: {
+    dueDate:
+      'Their owners will also see this reason, so leave out anything about this owner.',
     reply:
       'Their owners will also see this reply, so leave out anything about this owner. It is never public.',
     resolution:
       'Their owners will also see the note and photo, so leave out anything about this owner.',
   },
   unshared: {
+    dueDate: 'Their owners get the new date, without the reason.',
     reply: 'Their owners will not see this reply. It is never public.',
     resolution:
       'They are resolved too and their owners are notified, without the note and photo.',

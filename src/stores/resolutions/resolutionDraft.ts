@@ -10,6 +10,7 @@ export const resolutionDraftSchema = z.object({
   refNo: z.string(),
   note: z.string().default(''),
   photo: draftAttachmentSchema.nullable().catch(null).default(null),
+  isSharedWithGroup: z.boolean().default(false),
   /** True from the start of a request until its refusal. The server may have the resolution. */
   hasUnansweredRequest: z.boolean().default(false),
 });

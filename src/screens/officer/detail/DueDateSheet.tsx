@@ -12,11 +12,13 @@ import { formatCalendarDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { reviseComplaintDueDate } from '../../../services/fieldWorkService';
+import GroupSharingField from '../duplicates/GroupSharingField';
 import type { StaffSheetProps } from './staffAction';
 
 const dueDateFormSchema = reviseComplaintDueDateContract.inputSchema.pick({
   revisedDueLocalDate: true,
   text: true,
+  isSharedWithGroup: true,
 });
 
 export default function DueDateSheet({
@@ -30,7 +32,7 @@ export default function DueDateSheet({
   const { form, precondition, conflict } = useEditForm(
     dueDateFormSchema,
     complaint,
-    () => ({ revisedDueLocalDate: '', text: '' }),
+    () => ({ revisedDueLocalDate: '', text: '', isSharedWithGroup: false }),
   );
   return (
     <FormSheet
@@ -65,6 +67,12 @@ export default function DueDateSheet({
         hint={t('fieldWork.revisionReasonHint')}
         maxCodePoints={REPLY_LENGTH.max}
         multiline
+      />
+      <GroupSharingField
+        control={form.control}
+        name="isSharedWithGroup"
+        contentKind="dueDate"
+        duplicateCount={complaint.duplicateCount}
       />
     </FormSheet>
   );

@@ -49,13 +49,14 @@ export default function ResolveSheet({
   const sendResolution = useSendResolution(complaint, draft, photoUploads);
   const form = useValidatedForm(resolutionFormSchema, {
     resolutionNote: draft.note,
-    isSharedWithGroup: false,
+    isSharedWithGroup: draft.isSharedWithGroup,
   });
   const note = form.watch('resolutionNote') ?? '';
+  const isSharedWithGroup = form.watch('isSharedWithGroup') ?? false;
 
   useEffect(() => {
-    updateDraft(draft.id, { note });
-  }, [updateDraft, draft.id, note]);
+    updateDraft(draft.id, { note, isSharedWithGroup });
+  }, [updateDraft, draft.id, note, isSharedWithGroup]);
 
   function closeSheet(): void {
     const latestDraft = findDraft(draft.id);
@@ -110,7 +111,7 @@ export default function ResolveSheet({
         contentKind="resolution"
         duplicateCount={complaint.duplicateCount}
       />
-      {form.watch('isSharedWithGroup') && visibility !== 'public' ? (
+      {isSharedWithGroup && visibility !== 'public' ? (
         <PublicDuplicatesNotice primary={complaint} />
       ) : (
         <InlineNotice icon={notice.icon} text={t(notice.textKey)} />

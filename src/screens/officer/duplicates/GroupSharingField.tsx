@@ -8,11 +8,11 @@ interface GroupSharingFieldProps<
   Values extends FieldValues,
   Output,
 > extends Pick<ControlledFieldProps<Values, Output>, 'control' | 'name'> {
-  contentKind: 'reply' | 'resolution';
+  contentKind: 'reply' | 'resolution' | 'dueDate';
   duplicateCount: number;
 }
 
-/** Says which owners will see a reply or resolution. Renders nothing without duplicates. */
+/** Says which owners will see an officer's text. Renders nothing without duplicates. */
 export default function GroupSharingField<Values extends FieldValues, Output>({
   control,
   name,

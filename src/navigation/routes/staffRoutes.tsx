@@ -48,7 +48,6 @@ export const STAFF_ROUTES = (
 
 export const OFFICER_ROUTES = (
   <>
-    {' '}
     <AppStack.Screen
       name="ReplyTemplateList"
       component={ReplyTemplateListScreen}

@@ -109,7 +109,7 @@ test.each([
   'after %j the migration gives an earlier support %j',
   async (actionNames, expectedFields) => {
     const reference = server.firestore.doc('complaintSupports/earlier');
-    await reference.set({ complaintId, userId: 'citizen-b' });
+    await reference.set({ complaintId, userId: 'earlier-supporter' });
     await applyActions(actionNames);
 
     const fields = await server.firestore.runTransaction(async transaction =>

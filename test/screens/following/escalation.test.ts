@@ -4,7 +4,7 @@ import {
   writeComplaint,
   writeComplaints,
 } from '../../fixtures/complaintDocuments';
-import { openComplaint } from '../../fixtures/complaintScreens';
+import { findInCard, openComplaint } from '../../fixtures/complaintScreens';
 import { OVERDUE_FIELDS } from '../../fixtures/following';
 import {
   fillFields,
@@ -26,7 +26,9 @@ const ANSWER = 'A crew comes on Monday.';
 test("an overdue complaint goes from the owner's escalation to the supervisor's answer", async () => {
   await writeComplaint(server, OVERDUE_FIELDS);
   const ownerDevice = await launchApp('citizen-a');
-  await pressControls('Complaints', /Complaint 1.*Overdue/, ACTION);
+  await pressControls('Complaints');
+  await findInCard('Complaint 1', 'Overdue');
+  await pressControls('Complaint 1', ACTION);
   await fillFields({ [TEXT_LABEL]: TEXT });
   await pressControls('Escalate');
   await screen.findByText(/^You escalated this complaint on/);
@@ -43,7 +45,9 @@ test("an overdue complaint goes from the owner's escalation to the supervisor's 
   stopApp(supervisorDevice);
 
   await launchApp('citizen-a');
-  await pressControls('Complaints', /Complaint 1.*New update/);
+  await pressControls('Complaints');
+  await findInCard('Complaint 1', 'New update');
+  await pressControls('Complaint 1');
 
   expect(
     await screen.findByTestId('latest-department-message'),

@@ -6,6 +6,7 @@ import {
 } from '../../fixtures/complaintDocuments';
 import { changeStatusAs } from '../../fixtures/complaints';
 import {
+  findInCard,
   openPublicComplaint,
   waitForComplaints,
 } from '../../fixtures/complaintScreens';
@@ -99,9 +100,8 @@ describe('for a supported complaint', () => {
 
     await makePrivate();
 
-    expect(
-      await findControl(/Pothole.*No longer public.*000001/),
-    ).toBeOnTheScreen();
+    expect(await findInCard('Pothole', 'No longer public')).toBeOnTheScreen();
+    expect(await findInCard('Pothole', /000001/)).toBeOnTheScreen();
     await waitFor(async () =>
       expect(await listStorageKeysContaining(device, 'Complaint 1')).toEqual(
         [],

@@ -6,12 +6,13 @@ import {
 } from '../../fixtures/complaintDocuments';
 import { changeStatusAs } from '../../fixtures/complaints';
 import {
+  findInCard,
   openComplaint,
   reportListLayout,
   waitForComplaints,
 } from '../../fixtures/complaintScreens';
 import { OVERDUE_FIELDS } from '../../fixtures/following';
-import { findControl, pressControls } from '../../fixtures/interactions';
+import { pressControls } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -106,7 +107,7 @@ describe('My complaints', () => {
 
     await waitForComplaints([3, 2, 1]);
     expect(screen.getAllByText('Overdue')).toHaveLength(1);
-    expect(await findControl(/Complaint 1.*Overdue/)).toBeOnTheScreen();
+    expect(await findInCard('Complaint 1', 'Overdue')).toBeOnTheScreen();
   });
 
   test("names a complaint's district", async () => {
@@ -115,14 +116,15 @@ describe('My complaints', () => {
 
     await openOwnComplaints();
 
-    expect(await findControl(/Complaint 1.*Muttrah/)).toBeOnTheScreen();
+    expect(await findInCard('Complaint 1', 'Muttrah')).toBeOnTheScreen();
   });
 
   test('removes the unread mark of a complaint that was opened', async () => {
     await writeComplaint(server);
     await addReplyAs('officer-roads', 'An answer');
     await openOwnComplaints();
-    await pressControls(/Complaint 1.*New update/);
+    await findInCard('Complaint 1', 'New update');
+    await pressControls('Complaint 1');
     await waitFor(async () =>
       expect(await server.readCollection('notifications')).toMatchObject([
         { read: true },

@@ -140,7 +140,9 @@ test("a change of the settings keeps another admin's budget", async () => {
 });
 
 test('an open role form cannot restore a revoked officer', async () => {
-  await callAsAdmin('setStaffRole', { phone: '+96892000012', role: 'citizen' });
+  for (const phone of ['+96892000012', '+96892000013']) {
+    await callAsAdmin('setStaffRole', { phone, role: 'citizen' });
+  }
   await launchApp('admin');
   await pressControls(/^Staff/, 'Change or move');
   await findField('Mobile number');

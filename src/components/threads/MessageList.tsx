@@ -11,7 +11,7 @@ import RemoteContent from '../feedback/RemoteContent';
 import MessageBubble from './MessageBubble';
 
 interface MessageListProps {
-  thread: Thread;
+  thread: Pick<Thread, 'id' | 'ownerId' | 'contextType'>;
 }
 
 export default function MessageList({ thread }: MessageListProps): ReactNode {

@@ -32,9 +32,10 @@ export default function SupportTicketScreen({
   const { firebase } = useDependencies();
   const role = useViewerRole();
   const { ticketId } = route.params;
-  const ticket = useRemoteValue(createTicketSource(firebase, ticketId)).value;
-  // A ticket and its thread have the same id.
-  const remoteThread = useThread(ticketId);
+  const remoteTicket = useRemoteValue(createTicketSource(firebase, ticketId));
+  const ticket = remoteTicket.value;
+  // Marks the ticket's thread read. They have the same id.
+  useThread(ticketId);
   const isOpen = ticket && ticket.status !== 'closed';
   const composer = useMessageComposer(messageTextSchema.shape.text, message =>
     addSupportTicketReply(firebase, { ...message, ticketId }),
@@ -80,8 +81,12 @@ export default function SupportTicketScreen({
           <TicketSummary ticket={ticket} />
         </ListHeader>
       )}
-      <RemoteContent remoteValue={remoteThread}>
-        {thread => <MessageList thread={thread} />}
+      <RemoteContent remoteValue={remoteTicket}>
+        {({ threadId, userId }) => (
+          <MessageList
+            thread={{ id: threadId, ownerId: userId, contextType: 'ticket' }}
+          />
+        )}
       </RemoteContent>
     </ScreenLayout>
   );

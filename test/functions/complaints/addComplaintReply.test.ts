@@ -77,8 +77,8 @@ describe('after a reply of the owner', () => {
   );
 
   test.each([
-    ['citizen-a', ['officer-roads']],
-    ['officer-roads', ['citizen-a', 'officer-roads']],
+    ['citizen-a', ['officer-roads', 'supervisor-roads']],
+    ['officer-roads', ['citizen-a', 'officer-roads', 'supervisor-roads']],
   ])(
     'a reply of %s leaves one notification for each of %j',
     async (uid, expected) => {

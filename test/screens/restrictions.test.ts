@@ -169,3 +169,13 @@ test('a spent upload quota replaces the camera and gallery', async () => {
   expect(await screen.findByText(/upload/i)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
 });
+
+test("a spent recording quota replaces the wizard's Record button", async () => {
+  await seedUsage(getUploadQuota('audio'));
+  await launchApp('citizen-a');
+
+  await pressControls('New complaint', 'Pothole');
+
+  expect(await screen.findByText(/upload limit/)).toBeOnTheScreen();
+  expect(screen.queryByText('Record instead of typing')).toBeNull();
+});

@@ -379,3 +379,17 @@ describe('in a resolved group', () => {
     });
   });
 });
+
+test("a shared reply's photo is copied to each duplicate", async () => {
+  await writeGroup(server);
+
+  await addReply(OFFICER, {
+    ...SHARED,
+    text: null,
+    photos: [buildPhotoInput()],
+  });
+
+  expect(await readSettledTimeline(2)).toMatchObject([
+    { kind: 'reply', text: null, photos: [{ ownerId: getComplaintId(2) }] },
+  ]);
+});

@@ -8,8 +8,8 @@ import {
   advanceComplaintStatusContract,
 } from './contracts';
 
-/** Of one request. The app sends a larger selection in several. */
-export const MAX_BULK_TARGET_COUNT = 20;
+/** Of one request, which must finish within the app's timeout. The app sends a larger selection in several. */
+export const MAX_BULK_TARGET_COUNT = 10;
 
 export const bulkTextActionSchema = z.discriminatedUnion('name', [
   addComplaintReplyContract.inputSchema

@@ -3,7 +3,11 @@ import type {
   CallableResult,
 } from '../../../domain/callableContract';
 import type { applyBulkActionContract } from '../../../domain/complaints/bulkActions';
-import { RefusalError, type RefusalDetails } from '../../../domain/refusal';
+import {
+  isRefusal,
+  RefusalError,
+  type RefusalDetails,
+} from '../../../domain/refusal';
 import { commitAssignment } from '../assignments/assignComplaint';
 import type { CallerContext } from '../runtime/context';
 import { addComplaintReply } from './addComplaintReply';
@@ -51,11 +55,18 @@ async function applyAction(
   }
 }
 
+/** Rethrows a refusal of the caller's account, which ends the whole request. */
 function convertToRefusal(
   { logger }: CallerContext,
   complaintId: string,
   error: unknown,
 ): RefusalDetails {
+  if (
+    isRefusal(error, 'unauthenticated') ||
+    isRefusal(error, 'account-suspended')
+  ) {
+    throw error;
+  }
   if (error instanceof RefusalError) {
     return error.details;
   }

@@ -10,7 +10,6 @@ export const queue: ArabicTranslation<typeof english> = {
     overdue: 'المتأخرة',
     unanswered: 'بانتظار الرد',
   },
-  labelWithCount: '{{label}} ({{complaintCount}})',
   emptyTitle: 'لا توجد شكاوى هنا',
   emptyMessage: {
     open: 'لا توجد شكاوى مفتوحة، وتظهر الجديدة فور ورودها.',

@@ -7,7 +7,6 @@ export const queue = {
     overdue: 'Overdue',
     unanswered: 'Awaiting an answer',
   },
-  labelWithCount: '{{label}} ({{complaintCount}})',
   emptyTitle: 'Nothing here',
   emptyMessage: {
     open: 'No complaint is open. New ones appear as they arrive.',

@@ -50,13 +50,13 @@ test('assigning the 20 in a view to a colleague takes at most 5 taps', async () 
 });
 
 test('Select all covers the unloaded pages, and the assignee gets one alert', async () => {
-  await launchQueue(Array(25).fill({}));
+  await launchQueue(Array(21).fill({}));
 
   await pressControls('Select', 'Select all', 'Assign', COLLEAGUE_NAME);
 
-  await screen.findByText('Assigned 25 complaints');
+  await screen.findByText('Assigned 21 complaints');
   const notifications = await server.readCollection('notifications');
-  expect(notifications).toHaveLength(25);
+  expect(notifications).toHaveLength(21);
   expect(notifications.filter(({ isSilent }) => !isSilent)).toHaveLength(1);
 });
 

@@ -21,6 +21,7 @@ import {
   SELECTABLE_QUEUE_SORTS,
   type QueueSort,
 } from '../../../services/queueQuery';
+import { appendCount } from './appendCount';
 import { useNamedColleagues } from './ColleaguesProvider';
 import { useQueueLabels } from './useQueueLabels';
 import type { QueueQueryProps } from './useQueueQuery';
@@ -125,14 +126,7 @@ export default function QueueFilterSheet({
   const footer = (
     <>
       <AppButton
-        label={
-          complaintCount === undefined
-            ? t('queue.showResults')
-            : t('queue.labelWithCount', {
-                label: t('queue.showResults'),
-                complaintCount,
-              })
-        }
+        label={appendCount(t('queue.showResults'), complaintCount)}
         onPress={onClose}
       />
       <AppButton

@@ -49,11 +49,12 @@ export default function QueueRow({
   const assigneeName = useColleagueName(assigneeId);
   const isPastDue = isOverdue(complaint, useServerTime());
   const photo = complaint.attachments.find(({ kind }) => kind === 'photo');
-  const date = formatCalendarDate(
-    complaint.dueLocalDate,
-    'dayAndMonth',
-    language,
-  );
+  const date = [
+    formatCalendarDate(complaint.dueLocalDate, 'dayAndMonth', language),
+    complaint.dueLocalTime,
+  ]
+    .filter(Boolean)
+    .join(' ');
   const metadata = [
     hasRefNo
       ? isolateLeftToRight(complaint.refNo)

@@ -4,9 +4,10 @@ import ChoiceChips from '../../../components/ChoiceChips';
 import IconButton from '../../../components/IconButton';
 import { useLocale } from '../../../i18n/useLocale';
 import type { QueueCounts } from '../../../services/complaintQueueService';
-import { listQueueViews, type QueueView } from '../../../services/queueQuery';
+import { listQueueViews } from '../../../services/queueQuery';
 import { colors } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
+import { appendCount } from './appendCount';
 import QueueFilterSheet from './QueueFilterSheet';
 import QueueToolbar from './QueueToolbar';
 import { useQueueLabels } from './useQueueLabels';
@@ -33,16 +34,6 @@ export default function QueueViewBar({
   ];
   const filterCount = filterLabels.length;
 
-  function formatView(view: QueueView): string {
-    const complaintCount = counts[view];
-    return complaintCount === undefined
-      ? getViewLabel(view)
-      : t('queue.labelWithCount', {
-          label: getViewLabel(view),
-          complaintCount,
-        });
-  }
-
   return (
     <QueueToolbar>
       <ScrollView
@@ -53,7 +44,7 @@ export default function QueueViewBar({
         <ChoiceChips
           options={orderedViews.map(view => ({
             value: view,
-            label: formatView(view),
+            label: appendCount(getViewLabel(view), counts[view]),
           }))}
           value={queueQuery.view}
           onChange={view => onChange({ view })}

@@ -51,6 +51,9 @@ export function isChangeShown(
       return isBeforeView && document.status === 'resolved';
     case 'supported_complaint_rejected':
       return isBeforeView && document.status === 'rejected';
+    // The fan-out follows the publication, so any copy shows what it reports.
+    case 'service_notice_published':
+      return document.updatedAt !== undefined;
     default:
       return (
         document.updatedAt !== undefined && createdAt <= document.updatedAt

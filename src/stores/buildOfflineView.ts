@@ -19,6 +19,7 @@ const COLLECTION_ID_BY_TARGET_TYPE: Partial<
 > = {
   complaint: 'complaints',
   publicComplaint: 'publicComplaints',
+  announcement: 'announcements',
   appointment: 'appointments',
   lostFoundPost: 'lostFoundPosts',
   supportTicket: 'supportTickets',

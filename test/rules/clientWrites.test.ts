@@ -32,6 +32,8 @@ describe('a profile', () => {
     [{ departmentId: 'roads' }, DENIED],
     [{ suspended: true }, DENIED],
     [{ deleted: true }, DENIED],
+    [{ followedDistrictIds: ['seeb'] }, DENIED],
+    [{ notificationPreferences: { serviceNotices: false } }, ALLOWED],
     [{ pushToken: 'token' }, DENIED],
     [{ phone: '+96892000099' }, DENIED],
     [{ nickname: 'Salim' }, DENIED],

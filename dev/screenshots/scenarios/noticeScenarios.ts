@@ -21,10 +21,10 @@ export const NOTICE_SCENARIOS: Scenario[] = [
       await capture('notice-home-end');
       await press(t('announcements.phase.active'));
       await capture('notice-detail');
-      await press(t('common.back'));
+      await press(t('common.goBack'));
       await press(t('inbox.title'));
       await capture('notice-inbox');
-      await press(t('common.back'));
+      await press(t('common.goBack'));
       await press(t('complaints.newComplaint'));
       await press(TEXTS[language].department);
       await press(TEXTS[language].category);
@@ -35,6 +35,15 @@ export const NOTICE_SCENARIOS: Scenario[] = [
       await press(t('common.next'));
       await waitForText(t('announcements.knownProblem'));
       await capture('notice-wizard');
+    },
+  },
+  {
+    name: 'notice-slide',
+    uid: 'officer-roads',
+    async run({ t, press, capture }) {
+      await press(t('tabs.announcements'));
+      await press(t('announcements.type.service'));
+      await capture('notice-slide-without-image');
     },
   },
   {

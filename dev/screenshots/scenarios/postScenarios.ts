@@ -5,14 +5,16 @@ export const POST_SCENARIOS: Scenario[] = [
     name: 'post-owner',
     uid: 'citizen-a',
     async run({ t, press, waitForText, capture }) {
+      await press(t('tabs.lostFound'));
+      await capture('post-list');
       await press(t('tabs.more'));
       await press(t('threads.blockedUsers'));
       await capture('post-blocked-users');
-      await press(t('common.back'));
+      await press(t('common.goBack'));
       await press(t('lostFound.myPosts'));
       await press(t('lostFound.status.expired'));
       await capture('post-expired');
-      await press(t('common.back'));
+      await press(t('common.goBack'));
       await press(t('lostFound.category.wallet'));
       await waitForText(t('lostFound.matchesTitle.lost'));
       await capture('post-matches');

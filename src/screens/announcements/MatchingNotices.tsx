@@ -12,7 +12,7 @@ import { usePinnedNoticeList } from './usePinnedNoticeList';
 
 interface MatchingNoticesProps {
   departmentId: string;
-  pin: Coordinates | null;
+  pin: Coordinates;
 }
 
 /** The department's active and upcoming notices for the district of `pin`. Offline, it shows the cached ones. */

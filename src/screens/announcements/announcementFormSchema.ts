@@ -19,7 +19,7 @@ const DEFAULT_END_TIME = '23:59';
 const fieldsSchema = announcementTextSchema.safeExtend({
   type: announcementTypeSchema,
   departmentId: documentIdSchema.nullable(),
-  districtIds: noticeDistrictIdsSchema,
+  districtIds: z.array(z.string()),
   hasPeriod: z.boolean(),
   ...noticePeriodSchema.shape,
   /** Empty until the user picks one. */
@@ -34,6 +34,12 @@ function isPeriodUsed({ type, hasPeriod }: AnnouncementFormValues): boolean {
 }
 
 export const announcementFormSchema = fieldsSchema
+  .refine(
+    ({ type, districtIds }) =>
+      type !== 'service' ||
+      noticeDistrictIdsSchema.safeParse(districtIds).success,
+    { path: ['districtIds'], params: { reason: 'too-many-notice-districts' } },
+  )
   .refine(values => !isPeriodUsed(values) || isPeriodOrdered(values), {
     path: ['endDate'],
     params: { reason: 'notice-period-reversed' },

@@ -38,7 +38,7 @@ export default function PostTags({ post }: PostTagsProps): ReactNode {
           label={t('moderation.hidden')}
         />
       )}
-      {post.category && (
+      {post.category && post.category !== 'other' && (
         <MetadataItem
           icon={ICON_BY_CATEGORY[post.category]}
           text={t(`lostFound.category.${post.category}`)}

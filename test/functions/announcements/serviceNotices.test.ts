@@ -5,6 +5,7 @@ import {
   FAN_OUT_PAGE_SIZE,
   notifyDistrictFollowers,
 } from '../../../functions/src/announcements/notifyDistrictFollowers';
+import { sendNotificationPush } from '../../../functions/src/notifications/sendNotificationPush';
 import { buildAnnouncementInput } from '../../fixtures/announcements';
 import { runAfterNextCall } from '../../fixtures/interleaving';
 import {
@@ -121,6 +122,28 @@ describe('recipients', () => {
           districtIds,
         }),
       ).toEqual({ followerCount: expectedIds.length });
+    },
+  );
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])(
+    'serviceNotices=%s sends %i pushes',
+    async (serviceNotices, expectedCount) => {
+      await server.firestore
+        .doc('users/citizen-a')
+        .update({
+          pushToken: 'token',
+          notificationPreferences: { serviceNotices },
+        });
+      await seedNotice(server);
+      await runFanOuts();
+      const [notification] = await server.readCollection('notifications');
+
+      await sendNotificationPush(server.createContext(), notification);
+
+      expect(server.pushes).toHaveLength(expectedCount);
     },
   );
 

@@ -143,6 +143,15 @@ describe('the wizard', () => {
     },
   );
 
+  test('returns to the same step from a notice', async () => {
+    await launchApp('citizen-a');
+    await advanceToLocationStep(WATER_LEAK);
+
+    await pressControls(NOTICE_TITLE, 'Go back');
+
+    expect(await screen.findByText('Where is it?')).toBeOnTheScreen();
+  });
+
   test('follows the pin to another district', async () => {
     await launchApp('citizen-a');
     await advanceToLocationStep(WATER_LEAK);
@@ -200,6 +209,42 @@ describe('following', () => {
       expect(await server.readDocument('users/citizen-a')).toMatchObject({
         notificationPreferences: { serviceNotices: false, complaints: true },
       }),
+    );
+  });
+
+  test('a follower gets an alert', async () => {
+    await seedFollower(server, 'citizen-a', ['bawshar']);
+    const { localNotifications } = await launchApp('citizen-a');
+    await waitFor(async () =>
+      expect(
+        (await server.readDocument('users/citizen-a')).pushToken,
+      ).not.toBeNull(),
+    );
+
+    const { announcementId } = await seedNotice(server);
+
+    await waitFor(() =>
+      expect(localNotifications.shownAlerts).toMatchObject([
+        { title: 'Service notice', targetId: announcementId },
+      ]),
+    );
+  });
+
+  test('a notice that was opened offline is marked read on reconnection', async () => {
+    await seedFollower(server, 'citizen-a', ['bawshar']);
+    await seedNotice(server);
+    const device = await launchApp('citizen-a');
+    await findControl('Notifications, 1 unread');
+    await findControl(NOTICE_TITLE);
+    await setOnline(device, false);
+    await pressControls(NOTICE_TITLE, 'Go back');
+
+    await setOnline(device, true);
+
+    await waitFor(async () =>
+      expect(await server.readCollection('notifications')).toMatchObject([
+        { read: true },
+      ]),
     );
   });
 

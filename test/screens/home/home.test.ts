@@ -48,7 +48,10 @@ test("counts only the user's open complaints", async () => {
 test('shows a new status and the count that agrees with it', async () => {
   const { complaintId } = await seedComplaint(server, { title: 'Broken kerb' });
   await launchApp('citizen-a');
-  await findControl(/^Open complaints\s?1\s?Broken kerb/);
+  const card = await findControl('Open complaints');
+  await waitFor(() =>
+    expect(card).toHaveTextContent(/^Open complaints1Broken kerb/),
+  );
 
   await server.callFunction('officer-roads', 'changeComplaintStatus', {
     complaintId,
@@ -57,9 +60,9 @@ test('shows a new status and the count that agrees with it', async () => {
     text: 'This is a private road.',
   });
 
-  expect(
-    await findControl(/^Open complaints\s?0\s?Broken kerb\s?Rejected/),
-  ).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(card).toHaveTextContent(/^Open complaints0Broken kerbRejected/),
+  );
 });
 
 test('opens a refused draft from its strip', async () => {

@@ -32,7 +32,7 @@ test('a renewed post returns to the open list', async () => {
   await pressControls('Renew for 60 days');
 
   await findControl('Mark resolved');
-  await pressControls('Back', 'Back', 'Lost & found');
+  await pressControls('Go back', 'Go back', 'Lost & found');
   expect(await findControl(POST_TITLE)).toBeOnTheScreen();
 });
 

@@ -79,13 +79,13 @@ export default function LocationStep({
         onChange={movePin}
       />
       <Column gap="md">
+        <DuplicateSuggestions wizard={wizard} />
         {draft.departmentId && (
           <MatchingNotices
             departmentId={draft.departmentId}
-            pin={draft.location ?? approximatePin}
+            pin={draft.location ?? approximatePin ?? settings.center}
           />
         )}
-        <DuplicateSuggestions wizard={wizard} />
         <PinDistrict pin={draft.location ?? approximatePin} />
         <TextField
           control={form.control}

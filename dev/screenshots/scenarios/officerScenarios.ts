@@ -25,6 +25,14 @@ export const OFFICER_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'officer-new-complaint',
+    uid: 'officer-roads',
+    async run({ press, capture }) {
+      await press('Faded crossing near the bus stop');
+      await capture('officer-new-complaint');
+    },
+  },
+  {
     name: 'officer-field-tools',
     uid: 'officer-roads',
     async run({ t, press, capture }) {

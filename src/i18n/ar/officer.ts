@@ -4,7 +4,6 @@ import type { ArabicTranslation } from '../translationTypes';
 export const officer: ArabicTranslation<typeof english> = {
   unansweredReply: 'رد بانتظار الإجابة',
   reply: 'رد',
-  optionalReply: 'رد (اختياري)',
   replyHint: 'لا يراه إلا مقدّم الشكوى والموظفون، ويظهر باسم الجهة.',
   rejectionReason: 'سبب الرفض',
   rejectionReasonRequired: 'يرجى كتابة سبب الرفض',

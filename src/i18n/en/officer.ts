@@ -1,7 +1,6 @@
 export const officer = {
   unansweredReply: 'Reply awaiting an answer',
   reply: 'Reply',
-  optionalReply: 'Reply (optional)',
   replyHint:
     "Only the complainant and staff see it, under the department's name.",
   rejectionReason: 'Reason for rejection',

@@ -5,7 +5,10 @@ import {
   writeComplaint,
 } from '../../fixtures/complaintDocuments';
 import { changeStatusAs } from '../../fixtures/complaints';
-import { openComplaint } from '../../fixtures/complaintScreens';
+import {
+  openComplaint,
+  openPublicComplaint,
+} from '../../fixtures/complaintScreens';
 import {
   fillFields,
   findControl,
@@ -222,8 +225,9 @@ test("a transferred complaint moves to the other department's queue", async () =
   expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
   await launchApp('officer-water');
   expect(await findControl('Complaint 1')).toHaveTextContent(
-    /Water leak.*Received.*2 supporters/,
+    /Water leak.*Received/,
   );
+  expect(screen.getByLabelText('2 supporters')).toBeOnTheScreen();
 });
 
 test('the proof of fix appears on the public detail', async () => {
@@ -244,8 +248,7 @@ test('the proof of fix appears on the public detail', async () => {
   await pressControls('Confirm');
   await screen.findByText('Proof of fix');
 
-  await launchApp();
-  await pressControls('Complaints', 'Complaint 1');
+  await openPublicComplaint(await launchApp());
 
   expect(await screen.findByText('The lane was resurfaced.')).toBeOnTheScreen();
   expect(await findControl('Before')).toBeOnTheScreen();

@@ -105,6 +105,7 @@ export default function ResolveSheet({
         multiline
         autoFocus
       />
+      <ReplyTemplatePicker control={form.control} name="resolutionNote" />
       <GroupSharingField
         control={form.control}
         name="isSharedWithGroup"
@@ -116,7 +117,6 @@ export default function ResolveSheet({
       ) : (
         <InlineNotice icon={notice.icon} text={t(notice.textKey)} />
       )}
-      <ReplyTemplatePicker control={form.control} name="resolutionNote" />
     </FormSheet>
   );
 }

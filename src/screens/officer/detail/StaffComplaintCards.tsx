@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
 import AttachmentGallery from '../../../components/attachments/AttachmentGallery';
+import DistrictMetadataItem from '../../../components/districts/DistrictMetadataItem';
 import LabelledValue from '../../../components/LabelledValue';
 import MapThumbnail from '../../../components/map/MapThumbnail';
 import OpenInMapsButton from '../../../components/map/OpenInMapsButton';
@@ -36,6 +37,7 @@ export default function StaffComplaintCards({
       )}
       <SectionCard icon="location-outline" title={t('common.location')}>
         <MapThumbnail lat={lat} lng={lng} />
+        <DistrictMetadataItem districtId={complaint.districtId} />
         {addressNote ? (
           <LabelledValue
             label={t('complaints.addressNote')}

@@ -70,6 +70,7 @@ export const refusalDetailsSchema = z.object({
       'archive',
       'geopackage',
       'topojson',
+      'geojson-sequence',
       'esri-json',
       'no-polygon',
       'projected',

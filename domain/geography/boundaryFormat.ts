@@ -26,6 +26,11 @@ const OTHER_FORMATS: {
     extension: /\.gpkg$/i,
     signatures: ['SQLite format 3'],
   },
+  {
+    defect: 'geojson-sequence',
+    extension: /\.(geojson[ls]|geojsonl\.json|ndjson)$/i,
+    signatures: ['\x1E{'],
+  },
 ];
 
 /** Names the cause of text that is not JSON. `text` is null when it could not be decoded. */

@@ -145,6 +145,7 @@ test.each([
   ['areas.SHP', 'shapefile'],
   ['areas.kmz', 'kml'],
   ['areas.zip', 'archive'],
+  ['areas.geojsonl', 'geojson-sequence'],
   ['areas.gpkg', 'geopackage'],
   ['areas.geojson', 'encoding'],
 ])('refuses the undecodable file %s with defect=%s', (fileName, defect) => {

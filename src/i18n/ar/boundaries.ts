@@ -27,6 +27,8 @@ export const boundaries: ArabicTranslation<typeof english> = {
     geopackage:
       'هذا ملف GeoPackage. يلزم تصديره بصيغة GeoJSON ونظام EPSG:4326.',
     topojson: 'هذا ملف TopoJSON. يلزم تصديره بصيغة GeoJSON ونظام EPSG:4326.',
+    'geojson-sequence':
+      'هذا ملف GeoJSON مقسّم إلى أسطر. يلزم تصديره بصيغة GeoJSON العادية.',
     'esri-json':
       'هذا ملف Esri JSON. يلزم تصديره بصيغة GeoJSON ونظام EPSG:4326.',
     'no-polygon':

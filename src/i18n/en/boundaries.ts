@@ -24,6 +24,8 @@ export const boundaries = {
     geopackage:
       'This is a GeoPackage. Export it as GeoJSON (EPSG:4326) instead.',
     topojson: 'This is TopoJSON. Export it as GeoJSON (EPSG:4326) instead.',
+    'geojson-sequence':
+      'This is newline-delimited GeoJSON. Export it as ordinary GeoJSON instead.',
     'esri-json': 'This is Esri JSON. Export it as GeoJSON (EPSG:4326) instead.',
     'no-polygon':
       'This GeoJSON has no area. Export the boundary as a Polygon or MultiPolygon.',

@@ -50,7 +50,7 @@ describe('a hidden complaint that is cached in two lists and a detail', () => {
     device = await launchApp();
     await pressControls('Complaints', 'Complaint 1');
     await screen.findByText('Status history');
-    await pressControls('Go back', 'Status', 'Submitted');
+    await pressControls('Go back', 'Open', 'Submitted');
     await waitFor(async () =>
       expect(await findStorageKeys(device, 'Complaint 1')).toHaveLength(3),
     );

@@ -69,7 +69,7 @@ test('the filters apply to the map', async () => {
   await writeComplaints(server, [{ status: 'received' }, { lng: 58.37 }]);
   await launchApp();
 
-  await pressControls('Complaints', 'Status', 'Received', 'Show map');
+  await pressControls('Complaints', 'Open', 'Received', 'Show map');
 
   expect(await findControl('Complaint 1')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Complaint 2')).toBeNull();

@@ -98,11 +98,11 @@ function buildArabicTexts({
     },
     assigned_complaints_overdue: {
       title: 'شكاواك المتأخرة',
-      body: `عدد الشكاوى المتأخرة المسندة إليك: ${overdueCount}`,
+      body: `عدد الشكاوى المتأخرة المسندة إليك:\u00A0${overdueCount}`,
     },
     supervised_complaints_overdue: {
       title: 'شكاوى متأخرة تحتاج إلى مشرف',
-      body: `عدد الشكاوى المتأخرة دون إسناد أو أكثر من 3 أيام عمل: ${overdueCount}`,
+      body: `عدد الشكاوى المتأخرة دون إسناد أو أكثر من 3 أيام عمل:\u00A0${overdueCount}`,
     },
     appointment_reminder: {
       title: 'تذكير بموعدك',
@@ -228,11 +228,11 @@ function buildEnglishTexts({
     },
     assigned_complaints_overdue: {
       title: 'Your overdue complaints',
-      body: `Overdue and assigned to you: ${overdueCount}`,
+      body: `Overdue and assigned to you:\u00A0${overdueCount}`,
     },
     supervised_complaints_overdue: {
       title: 'Overdue complaints need a supervisor',
-      body: `Unassigned, or more than 3 working days late: ${overdueCount}`,
+      body: `Unassigned, or more than 3 working days late:\u00A0${overdueCount}`,
     },
     appointment_reminder: {
       title: 'Appointment reminder',

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import AppText from '../../../components/AppText';
+import InlineNotice from '../../../components/feedback/InlineNotice';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ListHeader from '../../../components/list/ListHeader';
 import PagedList from '../../../components/list/PagedList';
@@ -56,11 +56,13 @@ export default function OverdueSummaryScreen({
           header={
             summary && (
               <ListHeader>
-                <AppText variant="secondary">
-                  {t(`following.overdueSummary.${summary.scope}`, {
+                <InlineNotice
+                  tone="neutral"
+                  icon="alarm-outline"
+                  text={t(`following.overdueSummary.${summary.scope}`, {
                     date: formatInstant(summary.createdAt, 'date', language),
                   })}
-                </AppText>
+                />
               </ListHeader>
             )
           }

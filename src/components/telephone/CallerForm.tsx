@@ -7,6 +7,7 @@ import { useGovernorate } from '../../hooks/useGovernorate';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
+import UnsavedChangesGuard from '../dialogs/UnsavedChangesGuard';
 import TextField from '../form/TextField';
 import NumberConfirmationDialog from './NumberConfirmationDialog';
 
@@ -57,6 +58,7 @@ export default function CallerForm({
         onSubmitEditing={submitForm}
       />
       <AppButton label={t('common.next')} onPress={submitForm} />
+      <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty} />
       {typedCaller && (
         <NumberConfirmationDialog
           phone={typedCaller.phone}

@@ -44,7 +44,7 @@ export const duplicates = {
     dueDate:
       'Their owners will also see this reason, so leave out anything about this owner.',
     reply:
-      'Their owners will also see this reply, so leave out anything about this owner. It is never public.',
+      'Their owners will also see this reply and its photos, so leave out anything about this owner. It is never public.',
     resolution:
       'Their owners will also see the note and photo, so leave out anything about this owner.',
   },

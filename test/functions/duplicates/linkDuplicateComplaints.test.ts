@@ -57,6 +57,19 @@ describe('linkDuplicateComplaints', () => {
     ]);
   });
 
+  test("records the link in the staff history, and not in the owner's timeline", async () => {
+    await writeComplaints(server, [{}, {}]);
+
+    await linkComplaints(server, 1, [2]);
+
+    expect(
+      await server.readCollection('complaints/complaint-2/staffEvents'),
+    ).toMatchObject([{ kind: 'linked', authorId: 'officer-roads' }]);
+    expect(
+      await server.readCollection('complaints/complaint-2/events'),
+    ).toEqual([]);
+  });
+
   test("advances a new duplicate to the primary's status", async () => {
     await writeComplaints(server, [{ status: 'in_progress' }, {}]);
 
@@ -143,6 +156,19 @@ describe('linkDuplicateComplaints', () => {
 
     expect(outcomes).toEqual({ fulfilled: 1, 'complaint-already-linked': 1 });
   });
+});
+
+test('assignComplaint refuses a duplicate', async () => {
+  await writeGroup(server);
+
+  const result = server.callFunction('officer-roads', 'assignComplaint', {
+    complaintId: 'complaint-2',
+    assigneeId: 'officer-roads',
+  });
+
+  await expect(result).rejects.toMatchObject(
+    buildRefusal('complaint-already-linked'),
+  );
 });
 
 describe('unlinkDuplicateComplaint', () => {

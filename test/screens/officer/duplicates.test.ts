@@ -12,7 +12,6 @@ import {
 } from '../../fixtures/duplicates';
 import {
   fillFields,
-  findControl,
   pressControls,
   tapCounter,
 } from '../../fixtures/interactions';
@@ -59,7 +58,7 @@ test('a linked complaint leaves the queue, where its primary shows the count', a
   await openFirstComplaint();
 
   await pressControls(/Complaint 3/, 'Link 1 as a duplicate');
-  await findControl(/1 linked complaint.*They follow/);
+  await screen.findByText(/^They follow this complaint/);
   await pressControls('Back');
 
   await waitForComplaints([1, 2]);
@@ -91,7 +90,7 @@ test("a duplicate's unanswered reply shows in Awaiting an answer", async () => {
 test("an officer opens a duplicate from the group's list and unlinks it", async () => {
   await writeGroup(server);
   await openFirstComplaint();
-  await pressControls(/2 linked complaints.*They follow/, /Complaint 3/);
+  await pressControls(/^They follow this complaint/, /Complaint 3/);
   await screen.findByText('Linked as a duplicate');
 
   await pressControls('More actions', 'Unlink');
@@ -135,6 +134,17 @@ test('a shared reply reaches each duplicate', async () => {
       { text: NOTE },
     ]),
   );
+});
+
+test('a bulk resolution shares its note with the duplicates on request', async () => {
+  await writeGroup(server);
+  await launchApp('officer-roads');
+  await pressControls('Select', /Complaint 1/, 'Resolve', SHARE_LABEL);
+  await fillFields({ 'Resolution note (optional)': NOTE });
+
+  await pressControls('Confirm');
+
+  await waitForStoredComplaints(Array(3).fill({ resolutionNote: NOTE }));
 });
 
 describe('rejecting a primary', () => {

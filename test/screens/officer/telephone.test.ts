@@ -12,6 +12,7 @@ import {
   dropPin,
   fillFields,
   findControl,
+  findField,
   pressControls,
   setOnline,
   signInWithCode,
@@ -26,7 +27,7 @@ import {
 } from '../../fixtures/wizard';
 
 const { server, launchApp, restartApp } = setUpTestApp();
-const { dropNextResponse } = setUpCallableFaults();
+const { dropNextResponse, replaceResponses } = setUpCallableFaults();
 
 const CITIZEN = getTestUser('citizen-a');
 
@@ -181,6 +182,28 @@ test('a retry after a lost response files the complaint once', async () => {
 
   await screen.findByText(REF_NO_PATTERN);
   expect(await server.readCollection('complaints')).toHaveLength(1);
+});
+
+test('a draft stays locked after a server error, because its complaint may exist', async () => {
+  const device = await openCallerForm();
+  await fillInComplaint();
+  replaceResponses('submitComplaintForCitizen', 503, 'Service Unavailable');
+
+  await submitFromAttachmentsStep();
+
+  await screen.findByText(/^Something went wrong on our side/);
+  expect(device.crashReporter.errors.splice(0)).toHaveLength(1);
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+test('File another opens an empty caller form', async () => {
+  await openCallerForm();
+  await fillInComplaint();
+  await submitFromAttachmentsStep();
+
+  await pressControls('File another');
+
+  expect(await findField("Caller's mobile number")).toHaveDisplayValue('');
 });
 
 test('a spent quota shows before the form', async () => {

@@ -48,14 +48,14 @@ export default function ReplySheet({
         multiline
         autoFocus
       />
+      <ReplyTemplatePicker control={form.control} name="text" />
+      <ReplyPhotosField photoUploads={photoUploads} />
       <GroupSharingField
         control={form.control}
         name="isSharedWithGroup"
         contentKind="reply"
         duplicateCount={complaint.duplicateCount}
       />
-      <ReplyTemplatePicker control={form.control} name="text" />
-      <ReplyPhotosField photoUploads={photoUploads} />
     </FormSheet>
   );
 }

@@ -76,6 +76,7 @@ export default function SimilarComplaintSelector({
             actions={
               <IconButton
                 icon="chevron-forward"
+                color="textMuted"
                 label={t('duplicates.open', { refNo: candidate.refNo })}
                 onPress={() =>
                   openScreen('StaffComplaint', { complaintId: candidate.id })

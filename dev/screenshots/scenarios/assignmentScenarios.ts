@@ -10,7 +10,7 @@ export const ASSIGNMENT_SCENARIOS: Scenario[] = [
       await capture('assignment-workload');
       await press('هدى الكندية');
       await capture('assignment-workload-list');
-      await press(t('common.back'));
+      await press(t('common.goBack'));
       await press(t('assignment.view.unassigned'));
       await press('مياه الوادي تقطع طريق العامرات');
       await capture('assignment-urgent');

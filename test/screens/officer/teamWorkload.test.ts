@@ -44,7 +44,7 @@ describe('a supervisor', () => {
     );
     await findControl('Reassign');
 
-    await pressControls('Back', 'Back');
+    await pressControls('Go back', 'Go back');
 
     expect(await findControl(`${displayName}, Open: 3`)).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { hasSearchTerm, parseSearchTerms } from './searchText';
 
-/** Firestore allows 100 filters and orders in a query's disjunctive normal form, and each token adds at most 4. */
-export const MAX_QUERY_TOKEN_COUNT = 24;
+/** Firestore allows 100 filters and orders in a query's disjunctive normal form, and each token adds at most 5. */
+export const MAX_QUERY_TOKEN_COUNT = 19;
 const MAX_QUERY_TERM_COUNT = 4;
 
 /**

@@ -56,6 +56,9 @@ export const CITIZEN_SCENARIOS: Scenario[] = [
       await press(t('statistics.title'));
       await capture('public-statistics');
       await press(t('common.goBack'));
+      await press(t('publicComplaints.open'));
+      await press(t('complaints.status.resolved'));
+      await capture('public-resolved');
       await press('هبوط في الإسفلت');
       await capture('public-detail');
       await press(t('moderation.report'));

@@ -196,6 +196,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   categories: NO_PERSONAL_DATA,
   counters: NO_PERSONAL_DATA,
   departments: NO_PERSONAL_DATA,
+  districtBackfills: NO_PERSONAL_DATA,
   departmentStatistics: NO_PERSONAL_DATA,
   formerDepartmentNames: NO_PERSONAL_DATA,
   migrations: NO_PERSONAL_DATA,

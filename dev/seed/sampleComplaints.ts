@@ -1,4 +1,5 @@
 import type { ComplaintStatus } from '../../domain/complaints/complaintStatus';
+import type { Coordinates } from '../../domain/geography/coordinates';
 
 export interface SampleComplaint {
   ownerId: string;
@@ -7,6 +8,8 @@ export interface SampleComplaint {
   ageDays: number;
   title: string;
   description: string;
+  /** Without one, the seed spreads the samples around the centre. */
+  pin?: Coordinates;
   /** Names of the fake MediaStore's sample files. */
   sampleNames?: string[];
   /** Zero or more makes the complaint public. */
@@ -15,6 +18,8 @@ export interface SampleComplaint {
   /** The owner's reason for reopening a resolved sample. */
   reopeningText?: string;
 }
+
+export const OPEN_POTHOLE_PIN: Coordinates = { lat: 23.59144, lng: 58.37328 };
 
 export const SAMPLE_COMPLAINTS: SampleComplaint[] = [
   {
@@ -54,6 +59,7 @@ export const SAMPLE_COMPLAINTS: SampleComplaint[] = [
     title: 'حفرة عميقة أمام مدرسة الخوير',
     description:
       'حفرة عميقة في المسار الأيمن أمام بوابة المدرسة مباشرة. تنحرف الحافلات لتفاديها وقت خروج الطلاب.',
+    pin: OPEN_POTHOLE_PIN,
     sampleNames: ['pothole', 'video', 'recording'],
     supportCount: 7,
     ownerReply: 'اتسعت الحفرة بعد أمطار الأمس. هل من موعد للإصلاح؟',

@@ -103,6 +103,7 @@ async function submitSample(
       description: sample.description,
       lat: 23.58 + 0.03 * Math.sin(index * 2.4),
       lng: 58.41 + 0.04 * Math.cos(index * 1.7),
+      ...sample.pin,
       addressNote: null,
       isCallAllowed: true,
       isPublic: sample.supportCount !== undefined,

@@ -1,3 +1,4 @@
+import { OPEN_POTHOLE_PIN } from '../../seed/sampleComplaints';
 import type { Scenario, ScenarioDriver } from '../scenario';
 
 export const COMPLAINT_TEXTS = {
@@ -139,11 +140,11 @@ const VOICE_SCENARIO: Scenario = {
 const SIMILAR_COMPLAINT_SCENARIO: Scenario = {
   name: 'wizard-similar',
   uid: 'citizen-b',
-  async run({ t, language, press, fill, waitForText, capture, evaluateFakes }) {
+  async run({ t, language, press, fill, waitForText, capture, page }) {
     const texts = COMPLAINT_TEXTS[language];
-    // The position of a seeded public pothole.
-    await evaluateFakes(fakes =>
-      fakes.geolocation.setPosition({ lat: 23.6038, lng: 58.4251 }),
+    await page.evaluate(
+      pin => window.jiwarFakes.geolocation.setPosition(pin),
+      OPEN_POTHOLE_PIN,
     );
     await press(t('complaints.newComplaint'));
     await press(texts.category);

@@ -38,6 +38,7 @@ export default function CategoryStep({
   const governorate = useGovernorate();
   const openUrl = useOpenUrl();
   const [searchText, setSearchText] = useState('');
+  const isSearching = searchText.trim() !== '';
   const { draft, changeDraft, goToNextStep } = wizard;
   const categories = useMemo(
     () =>
@@ -72,7 +73,7 @@ export default function CategoryStep({
   }
 
   function renderOptions(): ReactNode {
-    if (searchText.trim() !== '') {
+    if (isSearching) {
       return (
         <CategorySearchResults
           categories={categories}
@@ -131,7 +132,7 @@ export default function CategoryStep({
       />
       <Column>
         {renderOptions()}
-        {fallbackCategory && (
+        {fallbackCategory && (isSearching || !openDepartment) && (
           <ListRow
             role="radio"
             icon="help-circle-outline"

@@ -48,6 +48,7 @@ export default function DetailsStep({
     title: draft.title,
     description: draft.description,
   });
+  const { errors } = form.formState;
 
   // Phrases and recordings change the description without the field.
   useEffect(() => {
@@ -98,7 +99,7 @@ export default function DetailsStep({
         control={form.control}
         name="title"
         label={t('complaints.titleLabel')}
-        hint={t('wizard.titleHint')}
+        hint={errors.title ? undefined : t('wizard.titleHint')}
         placeholder={t('wizard.titlePlaceholder')}
         maxCodePoints={COMPLAINT_TITLE_LENGTH.max}
         returnKeyType="next"
@@ -113,7 +114,7 @@ export default function DetailsStep({
         name="description"
         label={t('common.description')}
         placeholder={t('wizard.descriptionPlaceholder')}
-        hint={t('wizard.descriptionHint')}
+        hint={errors.description ? undefined : t('wizard.descriptionHint')}
         maxCodePoints={COMPLAINT_DESCRIPTION_LENGTH.max}
         multiline
         onChangeText={description => changeDraft({ description })}

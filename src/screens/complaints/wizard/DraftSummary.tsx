@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { formatPhoneNumber } from '../../../../domain/auth/phoneNumber';
 import PinDistrict from '../../../components/districts/PinDistrict';
 import LabelledValue from '../../../components/LabelledValue';
+import { formatCoordinates } from '../../../components/map/mapRegions';
 import MapThumbnail from '../../../components/map/MapThumbnail';
 import MetadataItem from '../../../components/MetadataItem';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
@@ -57,7 +58,16 @@ export default function DraftSummary({
         onEdit={onEdit}
       >
         <PinDistrict pin={draft.location} />
-        {draft.location && <MapThumbnail {...draft.location} />}
+        {draft.location &&
+          // A map would push the upload progress of a queued draft out of view.
+          (draft.isQueued ? (
+            <MetadataItem
+              icon="location-outline"
+              text={formatCoordinates(draft.location)}
+            />
+          ) : (
+            <MapThumbnail {...draft.location} />
+          ))}
       </SummarySection>
       <SummarySection
         step="attachments"

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   findControl,
   pressControls,
@@ -37,5 +37,10 @@ test('acceptance 10: a complaint submitted offline is saved, and sent when the c
   expect(await server.readCollection('complaints')).toMatchObject([
     { title: DRAFT_TITLE, attachments: [{ kind: 'photo' }] },
   ]);
-  expect(device.fileSystem.listDocuments()).toEqual([]);
+  // The draft's files are deleted, and the list has downloaded the complaint's thumbnail.
+  await waitFor(() =>
+    expect(device.fileSystem.listDocuments()).toEqual([
+      expect.stringMatching(/^photos\//),
+    ]),
+  );
 });

@@ -5,8 +5,8 @@ import { createUniqueId } from '../../utils/createUniqueId';
 import type { UploadManager } from '../media/uploadManager';
 import type { NetworkStore } from '../networkStore';
 import type { DraftAttachment, DraftFile } from './complaintDraft';
-import { moveMediaToDocuments } from './draftFiles';
 import { getChangesAfterRecordingRemoval } from './draftDescription';
+import { moveMediaToDocuments } from './draftFiles';
 import type { DraftStore } from './draftStore';
 
 /** Owns the files of drafts: their copies in app storage and their uploads. */

@@ -97,15 +97,7 @@ export default function ResolveSheet({
         maxCount={1}
         photoUploads={photoUploads}
       />
-      <TextField
-        control={form.control}
-        name="resolutionNote"
-        label={t('officer.resolutionNote')}
-        maxCodePoints={REPLY_LENGTH.max}
-        multiline
-        autoFocus
-      />
-      <ReplyTemplatePicker control={form.control} name="resolutionNote" />
+      {/* The audience precedes the note, because the keyboard covers what follows it. */}
       <GroupSharingField
         control={form.control}
         name="isSharedWithGroup"
@@ -117,6 +109,15 @@ export default function ResolveSheet({
       ) : (
         <InlineNotice icon={notice.icon} text={t(notice.textKey)} />
       )}
+      <TextField
+        control={form.control}
+        name="resolutionNote"
+        label={t('officer.resolutionNote')}
+        maxCodePoints={REPLY_LENGTH.max}
+        multiline
+        autoFocus
+      />
+      <ReplyTemplatePicker control={form.control} name="resolutionNote" />
     </FormSheet>
   );
 }

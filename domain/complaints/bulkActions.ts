@@ -6,6 +6,7 @@ import { complaintStatusSchema } from './complaintStatus';
 import {
   addComplaintReplyContract,
   advanceComplaintStatusContract,
+  replyTextSchema,
 } from './contracts';
 
 /** Of one request, which must finish within the app's timeout. The app sends a larger selection in several. */
@@ -13,8 +14,8 @@ export const MAX_BULK_TARGET_COUNT = 10;
 
 export const bulkTextActionSchema = z.discriminatedUnion('name', [
   addComplaintReplyContract.inputSchema
-    .pick({ text: true, isSharedWithGroup: true })
-    .extend({ name: z.literal('reply') }),
+    .pick({ isSharedWithGroup: true })
+    .extend({ name: z.literal('reply'), text: replyTextSchema }),
   // This `text` becomes the resolution note.
   advanceComplaintStatusContract.inputSchema
     .pick({ text: true, isSharedWithGroup: true })

@@ -110,6 +110,21 @@ test.each([
     ],
   ],
   [
+    'queue',
+    'officer-roads',
+    [
+      'Filter and sort',
+      'Close',
+      'Map',
+      BACK,
+      'Search complaints',
+      BACK,
+      'Select',
+      'Select all',
+      'Resolve',
+    ],
+  ],
+  [
     'officer',
     'officer-roads',
     [

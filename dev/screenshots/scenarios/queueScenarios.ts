@@ -26,7 +26,7 @@ export const QUEUE_SCENARIOS: Scenario[] = [
       await press(t('complaints.status.in_progress'));
       await capture('queue-filters');
       await press(t('queue.showResults'));
-      await press(t('queue.view.unanswered'));
+      await press(`${t('queue.view.unanswered')} (`);
       await capture('queue-unanswered');
       await press(t('queue.map'));
       await press('حفرة عميقة أمام مدرسة الخوير');
@@ -57,6 +57,20 @@ export const QUEUE_SCENARIOS: Scenario[] = [
       await press(t('common.confirm'));
       await waitForText(t('queue.refusedText'));
       await capture('queue-bulk-result');
+    },
+  },
+  {
+    name: 'queue-small-screen',
+    uid: 'officer-roads',
+    async run({ page, t, press, waitForText, capture }) {
+      await page.setViewportSize({ width: 320, height: 568 });
+      await waitForText(/\(\d+\)/);
+      await capture('queue-small');
+      await press(t('queue.select'));
+      await capture('queue-small-selection');
+      await press(t('queue.endSelection'));
+      await press(`${t('queue.view.urgent')} (`);
+      await capture('queue-small-urgent');
     },
   },
   {

@@ -41,13 +41,13 @@ export function getRegionContaining(serviceArea: ServiceArea): MapRegion {
   return getBoundingRegion(listPolygons(serviceArea).flat(2));
 }
 
-/** Returns a region that shows every pin, and spans at least a street. */
+/** Returns a region that shows every pin with a margin for its marker, and spans at least a street. */
 export function getRegionAroundAll(pins: Coordinates[]): MapRegion {
   const region = getBoundingRegion(pins.map(({ lng, lat }) => [lng, lat]));
   return {
     ...region,
-    latDelta: Math.max(region.latDelta, SPAN_BY_ZOOM.street),
-    lngDelta: Math.max(region.lngDelta, SPAN_BY_ZOOM.street),
+    latDelta: Math.max(region.latDelta * MARGIN_FACTOR, SPAN_BY_ZOOM.street),
+    lngDelta: Math.max(region.lngDelta * MARGIN_FACTOR, SPAN_BY_ZOOM.street),
   };
 }
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { dropNextResponse as dropMatchingResponse } from '../../../dev/emulators/dropNextResponse';
 import { buildRefNo, writeComplaints } from '../../fixtures/complaintDocuments';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import {
@@ -165,4 +166,49 @@ test('an assignment that failed offline can be retried', async () => {
   await pressControls('Retry');
 
   expect(await screen.findByText('Assigned 1 complaint')).toBeOnTheScreen();
+});
+
+test('a reply to a duplicate and its primary cannot also be shared', async () => {
+  await launchQueue([
+    { hasUnansweredReply: true, duplicateCount: 1 },
+    { hasUnansweredReply: true, primaryComplaintId: 'complaint-1' },
+  ]);
+
+  await pressControls(
+    'Awaiting an answer (2)',
+    'Select',
+    'Select all',
+    'Reply',
+  );
+
+  expect(screen.getByText('Reply to 2 complaints')).toBeOnTheScreen();
+  expect(getActiveScope().queryByRole('switch')).toBeNull();
+});
+
+describe("after the second request's response is lost", () => {
+  beforeEach(async () => {
+    await launchQueue(Array(12).fill({}));
+    let requestCount = 0;
+    dropMatchingResponse(
+      url => url.endsWith('/applyBulkAction') && ++requestCount === 2,
+    );
+    await pressControls('Select', 'Select all', 'Receive', 'Receive');
+    await screen.findByText(/Couldn't reach the server/);
+  });
+
+  test('the dialog shows the confirmed progress', () => {
+    expect(screen.getByText('10 of 12 done')).toBeOnTheScreen();
+  });
+
+  test('a retry completes the selection without a refusal', async () => {
+    await pressControls('Receive');
+
+    expect(await screen.findByText('Received 12 complaints')).toBeOnTheScreen();
+  });
+
+  test('cancelling leaves the unconfirmed complaints selected', async () => {
+    await pressControls('Cancel');
+
+    expect(screen.getByText('2 selected')).toBeOnTheScreen();
+  });
 });

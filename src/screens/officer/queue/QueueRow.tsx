@@ -7,7 +7,6 @@ import { isOverdue } from '../../../../domain/complaints/dueDate';
 import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import AppText from '../../../components/AppText';
 import ListThumbnail from '../../../components/attachments/ListThumbnail';
-import { COMPLAINT_STATUS_APPEARANCE } from '../../../components/complaints/ComplaintStatusChip';
 import IconTile from '../../../components/IconTile';
 import InitialsAvatar from '../../../components/InitialsAvatar';
 import CompactRow, {
@@ -47,6 +46,8 @@ export default function QueueRow({
   const { getDistrictName } = useDistricts();
   const { id: complaintId, assigneeId, status } = complaint;
   const assigneeName = useColleagueName(assigneeId);
+  const isOpen = isOpenComplaintStatus(status);
+  const isUrgent = isOpen && complaint.isUrgent;
   const isPastDue = isOverdue(complaint, useServerTime());
   const photo = complaint.attachments.find(({ kind }) => kind === 'photo');
   const date = [
@@ -67,7 +68,8 @@ export default function QueueRow({
     <ListThumbnail photo={photo} size={COMPACT_THUMBNAIL_SIZE} />
   ) : (
     <IconTile
-      {...COMPLAINT_STATUS_APPEARANCE[status]}
+      icon={isUrgent ? 'flash-outline' : 'document-text-outline'}
+      tone={isUrgent ? 'danger' : 'neutral'}
       size={COMPACT_THUMBNAIL_SIZE}
     />
   );
@@ -84,7 +86,8 @@ export default function QueueRow({
   return (
     <CompactRow
       title={complaint.title}
-      leading={thumbnail}
+      // The checkbox replaces the thumbnail, so the text keeps its width.
+      leading={isSelected === undefined && thumbnail}
       marks={avatar}
       isSelected={isSelected}
       onPress={
@@ -98,7 +101,7 @@ export default function QueueRow({
         <AppText variant="secondary" numberOfLines={1} style={styles.metadata}>
           {metadata.filter(Boolean).join(' · ')}
         </AppText>
-        {!hasRefNo && isOpenComplaintStatus(status) && (
+        {!hasRefNo && isOpen && (
           <AppText
             variant={isPastDue ? 'caption' : 'secondary'}
             color={isPastDue ? 'danger' : undefined}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { bulkTextActionSchema } from '../../../../../domain/complaints/bulkActions';
+import type { Complaint } from '../../../../../domain/complaints/complaint';
 import { REPLY_LENGTH } from '../../../../../domain/complaints/complaintLimits';
 import { isPubliclyVisible } from '../../../../../domain/complaints/publicComplaint';
 import { countDuplicates } from '../../../../../domain/duplicates/groups';
@@ -12,6 +13,14 @@ import GroupSharingField from '../../duplicates/GroupSharingField';
 import ReplyTemplatePicker from '../../templates/ReplyTemplatePicker';
 import BulkProgressBar from './BulkProgressBar';
 import { useBulkAction, type BulkActionProps } from './useBulkAction';
+
+/** A shared reply would reach such a duplicate twice. */
+function hasDuplicateWithPrimary(complaints: Complaint[]): boolean {
+  const primaryIds = new Set(
+    complaints.map(complaint => complaint.primaryComplaintId),
+  );
+  return complaints.some(({ id }) => primaryIds.has(id));
+}
 
 interface BulkTextSheetProps extends BulkActionProps {
   name: 'reply' | 'resolve';
@@ -69,12 +78,14 @@ export default function BulkTextSheet({
         maxCodePoints={REPLY_LENGTH.max}
         multiline
       />
-      <GroupSharingField
-        control={form.control}
-        name="isSharedWithGroup"
-        contentKind={isReply ? 'reply' : 'resolution'}
-        duplicateCount={countDuplicates(complaints)}
-      />
+      {!(isReply && hasDuplicateWithPrimary(complaints)) && (
+        <GroupSharingField
+          control={form.control}
+          name="isSharedWithGroup"
+          contentKind={isReply ? 'reply' : 'resolution'}
+          duplicateCount={countDuplicates(complaints)}
+        />
+      )}
       {!isReply && audienceNotice}
       {!isReply && isShared && (
         <InlineNotice

@@ -9,6 +9,7 @@ interface SelectionState {
   /** Replaces the selection, and starts one if there is none. */
   selectComplaints(complaints: Complaint[]): void;
   toggleComplaint(complaint: Complaint): void;
+  deselectComplaints(complaints: Complaint[]): void;
   endSelection(): void;
 }
 
@@ -32,6 +33,12 @@ export function createSelectionStore(): StoreApi<SelectionState> {
         complaintsById.set(complaint.id, complaint);
       }
       set({ isSelecting: true, complaintsById });
+    },
+
+    deselectComplaints(complaints) {
+      const complaintsById = new Map(get().complaintsById);
+      complaints.forEach(({ id }) => complaintsById.delete(id));
+      set({ complaintsById });
     },
 
     endSelection: () => set({ isSelecting: false, complaintsById: new Map() }),

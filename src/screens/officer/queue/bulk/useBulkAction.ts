@@ -10,6 +10,7 @@ import { useRequestIdentity } from '../../../../hooks/useRequestIdentity';
 import { useDependencies } from '../../../../platform/DependenciesContext';
 import { applyBulkAction } from '../../../../services/complaintQueueService';
 import { splitIntoBatches } from '../../../../utils/splitIntoBatches';
+import { useSelection } from './selectionStore';
 
 interface BulkRefusal {
   complaint: Complaint;
@@ -46,6 +47,7 @@ export function useBulkAction({
   onResult,
 }: Omit<BulkActionProps, 'onClose'>): BulkActionSender {
   const { firebase } = useDependencies();
+  const deselectComplaints = useSelection(state => state.deselectComplaints);
   const identifyRequest = useRequestIdentity();
   const { getRequestId } = useRequestId();
   const [progress, setProgress] = useState<BulkProgress>({
@@ -75,6 +77,13 @@ export function useBulkAction({
       result.refusals
         .filter(({ complaintId }) => complaintId === complaint.id)
         .map(({ details }) => ({ complaint, details })),
+    );
+    // If the user leaves after a later batch fails, the selection holds only the remaining work.
+    deselectComplaints(
+      batch.filter(
+        ({ id }) =>
+          !result.refusals.some(({ complaintId }) => complaintId === id),
+      ),
     );
     return {
       processedCount: processedCount + batch.length,

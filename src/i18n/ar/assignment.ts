@@ -35,7 +35,7 @@ export const assignment: ArabicTranslation<typeof english> = {
   team: 'توزيع العمل',
   view: { open: 'مفتوحة', unassigned: 'غير مسندة', overdue: 'متأخرة' },
   noColleagues: 'يمكن لمسؤول النظام إضافة موظفين إلى جهتك.',
-  countLabel: '{{name}}، {{view}}: {{number}}',
+  countLabel: '{{name}}، شكاوى {{view}}: {{number}}',
   supervisorsOnlyTitle: 'للمشرفين فقط',
   supervisorsOnlyMessage: 'يمكن لمسؤول النظام منحك صفة المشرف.',
   refusals: {

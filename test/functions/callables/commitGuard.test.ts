@@ -9,6 +9,12 @@ const { server, getCallOutcome } = setUpCallables();
 
 /** It deletes only the caller's own unused upload, which account deletion does too. */
 const UNGUARDED_CALLABLE_NAMES = ['removeUpload'];
+/** These have no commit to guard. */
+const READ_ONLY_CALLABLE_NAMES = [
+  'listColleagues',
+  'getDepartmentStaffing',
+  'countDistrictFollowers',
+];
 
 /** Changes the caller's document between the authorisation and the handler. */
 function getOutcomeAfterChange(changes, uid, name, request) {
@@ -39,7 +45,21 @@ test('no callable commits for an account that was deleted during the call', asyn
     await server.callFunction(uid, name, request);
   }
 
-  expect(unguardedNames).toEqual(UNGUARDED_CALLABLE_NAMES);
+  expect(unguardedNames).toEqual([
+    ...READ_ONLY_CALLABLE_NAMES,
+    ...UNGUARDED_CALLABLE_NAMES,
+  ]);
+});
+
+test('the read-only callables write nothing', async () => {
+  const calls = (await seedValidCalls(server)).filter(([, name]) =>
+    READ_ONLY_CALLABLE_NAMES.includes(name),
+  );
+  const documents = await readDatabase(server);
+
+  await Promise.all(calls.map(call => server.callFunction(...call)));
+
+  expect(await readDatabase(server)).toEqual(documents);
 });
 
 test("every callable succeeds although the caller's name changed during the call", async () => {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Complaint } from '../../../../domain/complaints/complaint';
 import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';

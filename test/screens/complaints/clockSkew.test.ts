@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import { writeComplaint } from '../../fixtures/complaintDocuments';
@@ -41,11 +41,7 @@ describe("when the phone's clock is 20 days behind the server's", () => {
 
     await launchApp('officer-roads');
 
-    await waitFor(() =>
-      expect(
-        screen.getAllByRole('button', { name: '1' }).at(-1),
-      ).toHaveTextContent(/Overdue$/),
-    );
+    expect(await screen.findByLabelText('Overdue (1)')).toBeOnTheScreen();
   });
 
   test('a complaint past its reopen deadline cannot be reopened', async () => {

@@ -54,7 +54,7 @@ test('an admin finds a private complaint by its reference and transfers it', asy
     'Damaged pole',
   );
   await fillFields({ Reason: 'The pole is the cause.' });
-  await pressControls('Confirm');
+  await pressControls('Transfer anyway');
 
   expect(await screen.findByTestId('timeline')).toHaveTextContent(
     /Transferred to Street Lighting/,

@@ -1,7 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { seedComplaint } from '../../fixtures/complaints';
-import { listStorageKeysContaining } from '../../fixtures/drafts';
 import {
   dropPin,
   fillFields,

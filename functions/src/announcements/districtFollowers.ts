@@ -7,8 +7,8 @@ import type {
   CallableInput,
   CallableResult,
 } from '../../../domain/callableContract';
-import type { CallerContext, ServerContext } from '../runtime/context';
 import { requireNewDistrictsExist } from '../districts/requireNewDistrictsExist';
+import type { CallerContext, ServerContext } from '../runtime/context';
 
 /** Matches each follower once. An empty `districtIds` matches the followers of every district. */
 export function buildFollowerQuery(

@@ -3,10 +3,10 @@ import type {
   NoticeInterval,
   NoticePeriod,
 } from '../../../domain/announcements/serviceNotice';
+import { requireNewDistrictsExist } from '../districts/requireNewDistrictsExist';
 import type { ServerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { getLocalInstant } from '../settings/localTime';
-import { requireNewDistrictsExist } from '../districts/requireNewDistrictsExist';
 
 type NoticeScope = Pick<Announcement, 'districtIds' | 'period'>;
 

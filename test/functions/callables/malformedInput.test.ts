@@ -43,7 +43,7 @@ function getJsonType(value) {
 
 /** Returns `value` itself and every value nested in it, each with its path. */
 function listFields(value, path = []) {
-  if (value === undefined) {
+  if (value === undefined || value === null) {
     return [];
   }
   const children = typeof value === 'object' ? Object.entries(value) : [];

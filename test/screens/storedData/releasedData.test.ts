@@ -65,7 +65,7 @@ const SCENARIOS = [
       { controls: ['Lost & found'], texts: ['Brown leather wallet'] },
       { controls: ['Complaints'], texts: [COMPLAINT_TITLE] },
       {
-        controls: ['Public complaints'],
+        controls: ['Public complaints', 'Open', 'All'],
         texts: ['Closed automatically, owner deleted'],
       },
       {

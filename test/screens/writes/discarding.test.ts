@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork } from 'firebase/firestore';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import { writeComplaint } from '../../fixtures/complaintDocuments';
 import { openComplaint } from '../../fixtures/complaintScreens';
@@ -84,18 +84,38 @@ describe("an officer's sheet", () => {
   });
 });
 
-test('a name change that is being sent offers no Discard', async () => {
-  const { firebase } = await launchApp('citizen-a');
-  await pressControls('More', 'Name');
-  await fillFields({ Name: 'Salim' });
-  await disableNetwork(firebase.firestore);
+describe('a name change', () => {
+  let firebase;
 
-  await pressControls('Save', 'Close');
+  beforeEach(async () => {
+    ({ firebase } = await launchApp('citizen-a'));
+    await pressControls('More', 'Name');
+    await fillFields({ Name: 'Salim' });
+  });
 
-  await screen.findByText(/can no longer be stopped/);
-  expect(screen.queryByText('Discard')).toBeNull();
-  await enableNetwork(firebase.firestore);
-  await findControl('Sign out');
+  test('offers no Discard while it is being sent', async () => {
+    // The transaction's lock on the user delays the app's commit.
+    await server.firestore.runTransaction(async transaction => {
+      await transaction.get(server.firestore.doc('users/citizen-a'));
+
+      await pressControls('Save', 'Close');
+
+      await screen.findByText(/can no longer be stopped/);
+      expect(screen.queryByText('Discard')).toBeNull();
+    });
+    await findControl('Sign out');
+  });
+
+  test("bypasses the SDK's queue of offline writes", async () => {
+    await disableNetwork(firebase.firestore);
+
+    await pressControls('Save');
+
+    await findControl('Sign out');
+    expect(await server.readDocument('users/citizen-a')).toMatchObject({
+      displayName: 'Salim',
+    });
+  });
 });
 
 describe("an owner's request that is being sent", () => {

@@ -1,10 +1,10 @@
 import { createContext, useContext } from 'react';
+import { useDependencies } from '../platform/DependenciesContext';
 import {
   createUnreadTargetSource,
   MAX_UNREAD_BADGE_COUNT,
   type UnreadNotification,
 } from '../services/notificationService';
-import { useDependencies } from '../platform/DependenciesContext';
 import { useRemoteValue } from './useRemoteValue';
 import { useSignedInUser } from './useSession';
 

@@ -155,7 +155,10 @@ test(
 
     await restartApp(citizenDevice);
     await pressControls('Complaints');
-    expect(await findControl(DRAFT_TITLE)).toHaveTextContent(/Resolved/);
+    // The list renders its saved copy first.
+    await waitFor(async () =>
+      expect(await findControl(DRAFT_TITLE)).toHaveTextContent(/Resolved/),
+    );
     await pressControls('Appointments', 'Past');
     expect(await screen.findByText('Attended')).toBeOnTheScreen();
   },

@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '../../domain/functionsRegion';
 import firebaseConfig from '../../firebase.dev.json';
 
 export const DEMO_PROJECT_ID = 'demo-jiwar';
@@ -28,6 +29,8 @@ function getEmulatorPorts(): EmulatorPorts {
 }
 
 export const EMULATOR_PORTS = getEmulatorPorts();
+
+export const EMULATOR_FUNCTIONS_URL = `http://${EMULATOR_HOST}:${EMULATOR_PORTS.functions}/${DEMO_PROJECT_ID}/${FUNCTIONS_REGION}`;
 
 /** Options for `initializeApp`. The emulators accept any `apiKey`. */
 export const DEMO_FIREBASE_OPTIONS = {

@@ -5,6 +5,7 @@ import { createCallableFunctions } from './runtime/callableFunctions';
 import { createTriggerFunction } from './runtime/documentTrigger';
 import { createJobFunction } from './runtime/scheduledJob';
 import type { ServerDependencies } from './runtime/serverDependencies';
+import { createShareFunction } from './sharing/createShareFunction';
 
 /** Returns the deployed functions by name. */
 export function createFunctions(
@@ -14,6 +15,7 @@ export function createFunctions(
   const functions: Record<string, unknown> = {
     ...createCallableFunctions(dependencies, callables, apiOptions),
     getLegalPage: createLegalPageFunction(dependencies),
+    share: createShareFunction(dependencies),
   };
   for (const [name, trigger] of Object.entries(triggers)) {
     functions[name] = createTriggerFunction(dependencies, trigger);

@@ -1,4 +1,5 @@
-import { defineInt, defineSecret } from 'firebase-functions/params';
+import { defineInt, defineSecret, projectID } from 'firebase-functions/params';
+import { buildFunctionsUrl } from '../../domain/functionsUrl';
 import { createFunctions } from './createFunctions';
 import { initialiseRuntime } from './runtime/initialiseRuntime';
 import { cloudLogger } from './runtime/logger';
@@ -26,6 +27,7 @@ const dependencies: ServerDependencies = {
   findBucket: findConfiguredBucket,
   logger: cloudLogger,
   getCurrentTime,
+  getFunctionsUrl: () => buildFunctionsUrl(projectID.value()),
   getSignInCodeKey: () => SIGN_IN_CODE_KEY.value(),
 };
 

@@ -3,66 +3,26 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
 } from 'firebase-admin/firestore';
-import {
-  appointmentSchema,
-  type Appointment,
-} from '../../../domain/appointments/appointment';
+import { appointmentSchema } from '../../../domain/appointments/appointment';
 import type { BulkCancellation } from '../../../domain/appointments/bulkCancellation';
 import { DEFAULT_LANGUAGE } from '../../../domain/language';
-import type { User } from '../../../domain/users/user';
-import { parseDocument, type AtomicWriter } from '../database/documents';
+import { parseDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import { processQueryInPages } from '../database/processQueryInPages';
-import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
-import { addQueuedSms } from '../sms/addQueuedSms';
 import { findActiveUser } from '../users/findActiveUser';
+import { addOfficeCancellation } from './addOfficeCancellation';
 import {
   buildCandidateQuery,
   loadCurrentPredicate,
 } from './affectedAppointments';
-import { writeCancellation } from './appointmentDocuments';
-import {
-  formatCancellationSms,
-  getCancellationReason,
-} from './cancellationText';
+import { getCancellationReason } from './cancellationText';
 
 function getBulkCancellationReference(
   { firestore }: ServerContext,
   { id }: BulkCancellation,
 ): DocumentReference {
   return firestore.doc(`bulkCancellations/${id}`);
-}
-
-function addOfficeCancellation(
-  context: ServerContext,
-  writer: AtomicWriter,
-  { id: causeId, cause }: BulkCancellation,
-  {
-    snapshot,
-    appointment,
-    owner,
-  }: {
-    snapshot: DocumentSnapshot;
-    appointment: Appointment;
-    owner: User | null;
-  },
-): void {
-  const { id, localDate, localTime, end } = appointment;
-  const language = owner?.language ?? DEFAULT_LANGUAGE;
-  const reason = getCancellationReason(cause, language);
-  writeCancellation(context, writer, snapshot, reason);
-  addNotification(context, writer, owner, {
-    kind: 'appointment_cancelled',
-    targetId: id,
-    targetTitle: appointment.serviceName,
-    parameters: { localDate, localTime, reason },
-  });
-  addQueuedSms(context, writer, owner, {
-    text: formatCancellationSms(appointment, reason, language),
-    causeId,
-    sendBefore: end,
-  });
 }
 
 /**
@@ -86,10 +46,14 @@ async function cancelPage(
       const appointment = parseDocument(appointmentSchema, snapshot);
       if (appointment.start > createdAt && isAffected(appointment)) {
         const owner = await findActiveUser(context, appointment.userId);
-        addOfficeCancellation(context, batch, bulkCancellation, {
+        addOfficeCancellation(context, batch, {
           snapshot,
-          appointment,
           owner,
+          reason: getCancellationReason(
+            cause,
+            owner?.language ?? DEFAULT_LANGUAGE,
+          ),
+          causeId: bulkCancellation.id,
         });
         cancelledCount += 1;
       }

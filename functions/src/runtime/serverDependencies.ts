@@ -24,6 +24,11 @@ export interface UploadClaim extends AttachmentOwner {
   declaredSizeBytes: number | null;
 }
 
+export interface PhotoFile {
+  contentType: string;
+  content: Buffer;
+}
+
 export interface MediaStorage {
   /**
    * Checks that `claim.url` is the caller's own finished upload, assigns it to the
@@ -32,6 +37,8 @@ export interface MediaStorage {
   verifyUpload(claim: UploadClaim): Promise<{ sizeBytes: number }>;
   /** Resolves to the URL of a copy that belongs only to `ownerId`, or to null if the upload was deleted. */
   copyUpload(url: string, ownerId: string): Promise<string | null>;
+  /** Checks no access. Resolves to null for a deleted upload, or one that is not a photo. */
+  readPhoto(url: string): Promise<PhotoFile | null>;
   /** An absent object is not an error. */
   deleteObject(url: string): Promise<void>;
 }
@@ -44,6 +51,8 @@ export interface ServerDependencies {
   findBucket: FindBucket;
   logger: Logger;
   getCurrentTime(): Date;
+  /** The public URL under which the HTTPS functions are served, each at `/<name>`. */
+  getFunctionsUrl(): string;
   /** The HMAC key for sign-in codes. Secrets are readable only during a request. */
   getSignInCodeKey(): string;
 }

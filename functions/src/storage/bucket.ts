@@ -34,6 +34,8 @@ export interface Bucket {
   hasObject(key: string): Promise<boolean>;
   /** Resolves to null for an absent object. */
   inspectObject(key: string): Promise<InspectedObject | null>;
+  /** Resolves to null for an absent object. */
+  readObject(key: string): Promise<Buffer | null>;
   /** Resolves to false when the source is absent or no longer has `sourceEtag`. */
   copyObject(request: CopyRequest): Promise<boolean>;
   /** An absent object is not an error. */

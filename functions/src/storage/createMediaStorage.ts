@@ -3,6 +3,7 @@ import type { MediaStorage } from '../runtime/serverDependencies';
 import type { FindBucket } from './bucket';
 import { copyUpload } from './copyUpload';
 import { deleteUpload } from './deleteUpload';
+import { readPhoto } from './readPhoto';
 import type { StorageContext } from './storageContext';
 import { verifyUpload } from './verifyUpload';
 
@@ -21,6 +22,7 @@ export function createMediaStorage(
   return {
     verifyUpload: claim => verifyUpload(createContext(), claim),
     copyUpload: (url, ownerId) => copyUpload(createContext(), url, ownerId),
+    readPhoto: url => readPhoto(createContext(), url),
     deleteObject: url => deleteUpload(createContext(), url),
   };
 }

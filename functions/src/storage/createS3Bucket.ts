@@ -154,6 +154,10 @@ export function createS3Bucket({
       };
     },
 
+    async readObject(key): Promise<Buffer | null> {
+      return (await sendRequest({ method: 'GET', key }))?.body ?? null;
+    },
+
     async copyObject({ sourceKey, sourceEtag, targetKey }): Promise<boolean> {
       const response = await sendRequest({
         method: 'PUT',

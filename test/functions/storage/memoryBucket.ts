@@ -17,6 +17,7 @@ export function createMemoryBucket() {
     signDownloadUrl: async key => key,
     hasObject: async key => objects.has(key),
     inspectObject: async key => objects.get(key) ?? null,
+    readObject: async key => objects.get(key)?.leadingBytes ?? null,
     async copyObject({ sourceKey, sourceEtag, targetKey }) {
       const isUnchanged = objects.get(sourceKey)?.etag === sourceEtag;
       if (isUnchanged) {

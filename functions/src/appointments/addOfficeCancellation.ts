@@ -1,0 +1,42 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { appointmentSchema } from '../../../domain/appointments/appointment';
+import { DEFAULT_LANGUAGE } from '../../../domain/language';
+import type { User } from '../../../domain/users/user';
+import { parseDocument, type AtomicWriter } from '../database/documents';
+import { addNotification } from '../notifications/addNotification';
+import type { ServerContext } from '../runtime/context';
+import { addQueuedSms } from '../sms/addQueuedSms';
+import { writeCancellation } from './appointmentDocuments';
+import { formatCancellationSms } from './cancellationText';
+
+interface OfficeCancellation {
+  /** Holds an appointment with the status `booked`. */
+  snapshot: DocumentSnapshot;
+  owner: User | null;
+  reason: string;
+  /** The id of the bulk cancellation, which counts its failed messages. */
+  causeId?: string;
+}
+
+/** Adds the cancellation to the commit, with the owner's inbox item and SMS. */
+export function addOfficeCancellation(
+  context: ServerContext,
+  writer: AtomicWriter,
+  { snapshot, owner, reason, causeId }: OfficeCancellation,
+): void {
+  const appointment = parseDocument(appointmentSchema, snapshot);
+  const { id, localDate, localTime, end } = appointment;
+  const language = owner?.language ?? DEFAULT_LANGUAGE;
+  writeCancellation(context, writer, snapshot, reason);
+  addNotification(context, writer, owner, {
+    kind: 'appointment_cancelled',
+    targetId: id,
+    targetTitle: appointment.serviceName,
+    parameters: { localDate, localTime, reason },
+  });
+  addQueuedSms(context, writer, owner, {
+    text: formatCancellationSms(appointment, reason, language),
+    causeId,
+    sendBefore: end,
+  });
+}

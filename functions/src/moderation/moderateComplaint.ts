@@ -3,8 +3,8 @@ import type {
   setComplaintHiddenContract,
   setComplaintPhotoHiddenContract,
 } from '../../../domain/moderation/contracts';
-import { RefusalError } from '../../../domain/refusal';
 import { isModerationChange } from '../../../domain/moderation/moderationState';
+import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { buildUnpublishingEvent } from '../complaints/buildUnpublishingEvent';
 import { changeComplaint } from '../complaints/changeComplaint';

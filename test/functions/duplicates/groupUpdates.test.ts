@@ -223,7 +223,7 @@ describe('the trigger', () => {
   });
 
   test('updates the other duplicates and keeps the update when one is malformed', async () => {
-    await writeGroup(server, [{ title: null, isPublic: false }, {}]);
+    await writeGroup(server, [{ rating: 'five' }, {}]);
     await resolveComplaint(1);
 
     await expect(runGroupTriggers(server)).rejects.toThrow('complaint-2');

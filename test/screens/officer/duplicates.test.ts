@@ -59,7 +59,7 @@ test('a linked complaint leaves the queue, where its primary shows the count', a
 
   await pressControls(/Complaint 3/, 'Link 1 as a duplicate');
   await screen.findByText(/^They follow this complaint/);
-  await pressControls('Back');
+  await pressControls('Go back');
 
   await waitForComplaints([1, 2]);
   expect(screen.getByLabelText('1 linked complaint')).toBeOnTheScreen();

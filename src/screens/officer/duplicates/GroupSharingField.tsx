@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
-import type { ControlledFieldProps } from '../../../components/form/TextField';
 import SwitchField from '../../../components/form/SwitchField';
+import type { ControlledFieldProps } from '../../../components/form/TextField';
 import { useLocale } from '../../../i18n/useLocale';
 
 interface GroupSharingFieldProps<

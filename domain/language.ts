@@ -12,6 +12,9 @@ export const bilingualNameSchema = z.object({
 });
 export type BilingualName = z.infer<typeof bilingualNameSchema>;
 
+export const bilingualTextSchema = z.object({ ar: z.string(), en: z.string() });
+export type BilingualText = z.infer<typeof bilingualTextSchema>;
+
 export function getLocalisedName(
   entity: BilingualName,
   language: Language,

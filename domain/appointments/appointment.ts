@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
+import { visitDetailsSchema } from './visitDetails';
 
 const APPOINTMENT_STATUSES = [
   'booked',
@@ -24,6 +25,8 @@ export const appointmentSchema = z.object({
   serviceId: z.string(),
   /** The service's names at the time of booking. */
   serviceName: z.object({ nameAr: z.string(), nameEn: z.string() }),
+  /** A copy of the service's, which `copyVisitDetails` updates until the start. */
+  visitDetails: visitDetailsSchema.optional(),
   slotId: z.string(),
   start: dateTimeSchema,
   end: dateTimeSchema,

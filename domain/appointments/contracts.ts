@@ -6,6 +6,7 @@ import {
   type PublicCallableContract,
 } from '../callableContract';
 import { documentIdSchema, requestIdSchema } from '../identifiers';
+import { bilingualTextSchema } from '../language';
 import { ROLES } from '../users/user';
 import { appointmentStatusSchema, hijriDateSchema } from './appointment';
 import { serviceIdSchema } from './service';
@@ -18,12 +19,23 @@ const availableSlotSchema = z.object({
   localTime: z.string(),
 });
 
+export type AvailableSlot = z.infer<typeof availableSlotSchema>;
+
 const calendarDaySchema = z.object({
   localDate: z.string(),
   hijriDate: hijriDateSchema,
 });
 
 export type CalendarDay = z.infer<typeof calendarDaySchema>;
+
+const bookingDaySchema = calendarDaySchema.extend({
+  /** `ended` means that the last slot of today has started. */
+  status: z.enum(['available', 'full', 'closed', 'ended']),
+  /** Null unless an office closure covers the day. */
+  closureReason: bilingualTextSchema.nullable(),
+});
+
+export type BookingDay = z.infer<typeof bookingDaySchema>;
 
 const bookingResultSchema = z.object({
   appointmentId: z.string(),
@@ -40,7 +52,8 @@ export const listAvailableSlotsContract = {
     /** Earliest first. */
     slots: z.array(availableSlotSchema),
     /** The office's today and the next 29 days, with or without slots. */
-    days: z.array(calendarDaySchema),
+    days: z.array(bookingDaySchema),
+    slotMinutes: z.number(),
   }),
 } satisfies PublicCallableContract;
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { documentIdSchema } from '../identifiers';
+import type { BilingualText } from '../language';
 import { localDateSchema } from '../localDate';
 import { revisionSchema } from '../revision';
 import {
@@ -19,6 +20,8 @@ export const officeClosureSchema = z.object({
   startDate: z.string(),
   endDate: z.string(),
   reason: z.string(),
+  /** When null, English readers get `reason`. */
+  reasonEn: z.string().nullable().default(null),
   ...revisionSchema.shape,
 });
 
@@ -30,11 +33,22 @@ export const officeClosureFormSchema = z
     startDate: localDateSchema,
     endDate: localDateSchema,
     reason: createSingleLineTextSchema(CLOSURE_REASON_LENGTH),
+    reasonEn: createSingleLineTextSchema({
+      ...CLOSURE_REASON_LENGTH,
+      min: 0,
+    }).nullish(),
   })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],
     params: { reason: 'invalid-date-range' },
   });
+
+export function getClosureReason({
+  reason,
+  reasonEn,
+}: OfficeClosure): BilingualText {
+  return { ar: reason, en: reasonEn ?? reason };
+}
 
 export function isClosureInEffect(
   closure: OfficeClosure,

@@ -4,9 +4,10 @@ import type { Appointment } from './appointment';
 import {
   isDatedTemplate,
   isTemplateValidOn,
-  type SlotTemplate,
+  MAX_LOCAL_DATE,
+  type WeeklyPeriod,
 } from './slotTemplate';
-import { getMinuteOfDay } from './timeOfDay';
+import { getEndMinute, getMinuteOfDay } from './timeOfDay';
 
 /** Wall-clock minutes after midnight. `endMinute` is exclusive. */
 export interface OpeningPeriod {
@@ -16,7 +17,7 @@ export interface OpeningPeriod {
 
 /** Returns the periods that one service's `templates` give on `localDate`, earliest first. */
 export function listOpeningPeriods(
-  templates: SlotTemplate[],
+  templates: WeeklyPeriod[],
   localDate: string,
 ): OpeningPeriod[] {
   const validTemplates = templates.filter(template =>
@@ -27,14 +28,20 @@ export function listOpeningPeriods(
     .filter(template => template.weekdays.includes(getWeekdayIndex(localDate)))
     .map(template => ({
       startMinute: getMinuteOfDay(template.startTime),
-      endMinute: getMinuteOfDay(template.endTime),
+      endMinute: getEndMinute(template.endTime),
     }))
     .sort((first, second) => first.startMinute - second.startMinute);
 }
 
+/** Returns the last local date on which any of `templates` is valid, or null if there are none. */
+export function getLastOpeningDate(templates: WeeklyPeriod[]): string | null {
+  const lastDates = templates.map(({ validTo }) => validTo ?? MAX_LOCAL_DATE);
+  return lastDates.sort().at(-1) ?? null;
+}
+
 /** The appointment can span adjacent periods, and need not start on a slot boundary. */
 export function isWithinOpeningHours(
-  templates: SlotTemplate[],
+  templates: WeeklyPeriod[],
   {
     localDate,
     localTime,

@@ -13,4 +13,8 @@ export const APPOINTMENT_REFUSAL_REASONS = [
   'template-limit-exceeded',
   'invalid-time-range',
   'invalid-date-range',
+  'period-too-short',
+  'slot-too-long',
+  'closure-in-past',
+  'translation-required',
 ] as const;

@@ -8,7 +8,11 @@ import { editPreconditionSchema } from '../revision';
 import { appointmentSchema } from './appointment';
 import { officeClosureFormSchema } from './officeClosure';
 import { serviceFormSchema, serviceIdSchema } from './service';
-import { slotTemplateFormSchema } from './slotTemplate';
+import {
+  MAX_TEMPLATES_PER_SERVICE,
+  slotTemplateFormSchema,
+} from './slotTemplate';
+import { visitDetailsFormSchema } from './visitDetails';
 
 export const MAX_LISTED_AFFECTED_APPOINTMENTS = 100;
 
@@ -37,6 +41,8 @@ export const saveServiceContract = {
   allowedRoles: ['admin'],
   inputSchema: serviceFormSchema.extend({
     serviceId: serviceIdSchema,
+    /** When omitted, the stored details stay. */
+    visitDetails: visitDetailsFormSchema.nullish(),
     ...editPreconditionSchema.shape,
   }),
   resultSchema: emptyResultSchema,
@@ -47,6 +53,19 @@ export const deleteServiceContract = {
   allowedRoles: ['admin'],
   inputSchema: z.object({ serviceId: serviceIdSchema }),
   resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+/** `expectedRevision` is that of the service's `openingHours`. */
+export const saveOpeningHoursContract = {
+  name: 'saveOpeningHours',
+  allowedRoles: ['admin'],
+  inputSchema: z.object({
+    serviceId: serviceIdSchema,
+    periods: z.array(slotTemplateFormSchema).max(MAX_TEMPLATES_PER_SERVICE),
+    isConfirmed: isConfirmedSchema,
+    ...editPreconditionSchema.shape,
+  }),
+  resultSchema: scheduleChangeResultSchema,
 } satisfies AuthenticatedCallableContract;
 
 export const saveSlotTemplateContract = {

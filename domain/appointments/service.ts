@@ -3,6 +3,7 @@ import type { Department } from '../catalogue/catalogue';
 import { bilingualNameShape } from '../catalogue/contracts';
 import { documentIdSchema } from '../identifiers';
 import { revisionSchema } from '../revision';
+import { visitDetailsSchema } from './visitDetails';
 
 const SLOT_MINUTES_RANGE = { min: 5, max: 240 };
 const SLOT_CAPACITY_RANGE = { min: 1, max: 100 };
@@ -19,6 +20,16 @@ export const serviceSchema = z.object({
   slotMinutes: z.number(),
   capacityPerSlot: z.number(),
   active: z.boolean(),
+  /** Absent until an admin has saved them. */
+  visitDetails: visitDetailsSchema.optional(),
+  /** Summarises the slot templates, which only admins can read. Absent before its migration. */
+  openingHours: z
+    .object({
+      /** The last local date on which a template is valid. Null without templates. */
+      lastDate: z.string().nullable(),
+      ...revisionSchema.shape,
+    })
+    .optional(),
   ...revisionSchema.shape,
 });
 
@@ -35,6 +46,17 @@ export const serviceFormSchema = z.object({
     .max(SLOT_CAPACITY_RANGE.max),
   active: z.boolean(),
 });
+
+/** False if the service has no opening hours from `today` on. An unmigrated service counts as having them. */
+export function hasOpeningHours(
+  { openingHours }: Service,
+  today: string,
+): boolean {
+  return (
+    !openingHours ||
+    (openingHours.lastDate !== null && today <= openingHours.lastDate)
+  );
+}
 
 export function listActiveServices(
   services: Service[],

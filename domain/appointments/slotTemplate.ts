@@ -5,13 +5,13 @@ import {
   localDateSchema,
 } from '../localDate';
 import { revisionSchema } from '../revision';
-import { localTimeSchema } from './timeOfDay';
+import { getEndMinute, getMinuteOfDay, localTimeSchema } from './timeOfDay';
 
 /** Bounds the documents that `listAvailableSlots` and each booking read. */
 export const MAX_TEMPLATES_PER_SERVICE = 20;
 
 const MIN_LOCAL_DATE = '2000-01-01';
-const MAX_LOCAL_DATE = '2999-12-31';
+export const MAX_LOCAL_DATE = '2999-12-31';
 
 /** `slotTemplates/{id}`: weekly opening hours of one service, in the governorate's time zone. */
 export const slotTemplateSchema = z.object({
@@ -29,15 +29,35 @@ export const slotTemplateSchema = z.object({
 
 export type SlotTemplate = z.infer<typeof slotTemplateSchema>;
 
+/** The hours that a template holds. */
+export type WeeklyPeriod = Pick<
+  SlotTemplate,
+  'weekdays' | 'startTime' | 'endTime' | 'validFrom' | 'validTo'
+>;
+
+export function getPeriodMinutes({
+  startTime,
+  endTime,
+}: Pick<WeeklyPeriod, 'startTime' | 'endTime'>): number {
+  return getEndMinute(endTime) - getMinuteOfDay(startTime);
+}
+
+/** Omits every other field, and sorts and deduplicates the weekdays. */
+export function normalisePeriod(period: WeeklyPeriod): WeeklyPeriod {
+  const { startTime, endTime, validFrom, validTo } = period;
+  const weekdays = [...new Set(period.weekdays)].sort();
+  return { weekdays, startTime, endTime, validFrom, validTo };
+}
+
 export const slotTemplateFormSchema = z
   .object({
     weekdays: z.array(z.int().min(0).max(6)).min(1).max(7),
     startTime: localTimeSchema,
     endTime: localTimeSchema,
-    validFrom: localDateSchema.nullish(),
-    validTo: localDateSchema.nullish(),
+    validFrom: localDateSchema.nullable().default(null),
+    validTo: localDateSchema.nullable().default(null),
   })
-  .refine(({ startTime, endTime }) => startTime < endTime, {
+  .refine(period => getPeriodMinutes(period) > 0, {
     path: ['endTime'],
     params: { reason: 'invalid-time-range' },
   })
@@ -49,12 +69,12 @@ export const slotTemplateFormSchema = z
     },
   );
 
-export function isDatedTemplate({ validFrom, validTo }: SlotTemplate): boolean {
+export function isDatedTemplate({ validFrom, validTo }: WeeklyPeriod): boolean {
   return validFrom !== null || validTo !== null;
 }
 
 export function isTemplateValidOn(
-  { validFrom, validTo }: SlotTemplate,
+  { validFrom, validTo }: WeeklyPeriod,
   localDate: string,
 ): boolean {
   return (
@@ -63,7 +83,7 @@ export function isTemplateValidOn(
   );
 }
 
-function hasCommonOpeningDate(templates: SlotTemplate[]): boolean {
+function hasCommonOpeningDate(templates: WeeklyPeriod[]): boolean {
   const [latestStartDate] = templates
     .map(template => template.validFrom ?? MIN_LOCAL_DATE)
     .sort()
@@ -82,13 +102,13 @@ function hasCommonOpeningDate(templates: SlotTemplate[]): boolean {
 
 /** A dated template replaces an undated one, so those two never overlap. */
 export function areTemplatesOverlapping(
-  first: SlotTemplate,
-  second: SlotTemplate,
+  first: WeeklyPeriod,
+  second: WeeklyPeriod,
 ): boolean {
   return (
     isDatedTemplate(first) === isDatedTemplate(second) &&
-    first.startTime < second.endTime &&
-    second.startTime < first.endTime &&
+    getMinuteOfDay(first.startTime) < getEndMinute(second.endTime) &&
+    getMinuteOfDay(second.startTime) < getEndMinute(first.endTime) &&
     hasCommonOpeningDate([first, second])
   );
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { complaintStatusSchema } from '../complaints/complaintStatus';
 import { dateTimeSchema } from '../dateTime';
+import { bilingualTextSchema } from '../language';
 import { createOpenEnumSchema } from '../openEnum';
 import { smsBudgetKindSchema } from '../sms/smsBudgetKind';
 import type {
@@ -88,10 +89,14 @@ const notificationParametersSchema = z
     status: complaintStatusSchema,
     localDate: z.string(),
     localTime: z.string(),
+    serviceName: bilingualTextSchema,
+    officeName: bilingualTextSchema,
     budgetKind: smsBudgetKindSchema,
     overdueCount: z.number(),
     /** A staff member's explanation. The inbox shows it; an alert never does. */
     reason: z.string(),
+    /** `reason` in each language, where it has a translation. */
+    reasonByLanguage: bilingualTextSchema,
   })
   .partial();
 

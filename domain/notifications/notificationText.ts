@@ -10,7 +10,7 @@ export interface NotificationText {
 }
 
 type TextValues = Record<
-  'refNo' | 'status' | 'date' | 'time' | 'budget' | 'overdueCount',
+  'refNo' | 'status' | 'date' | 'time' | 'visit' | 'budget' | 'overdueCount',
   string
 >;
 type TextsByKind = Record<NotificationKind, NotificationText>;
@@ -20,6 +20,7 @@ function buildArabicTexts({
   status,
   date,
   time,
+  visit,
   budget,
   overdueCount,
 }: TextValues): TextsByKind {
@@ -106,11 +107,11 @@ function buildArabicTexts({
     },
     appointment_reminder: {
       title: 'تذكير بموعدك',
-      body: `موعدك بتاريخ ${date} الساعة ${time}`,
+      body: `موعدك بتاريخ ${date} الساعة ${time}${visit}`,
     },
     appointment_cancelled: {
       title: 'إلغاء موعدك',
-      body: `ألغت الجهة موعدك بتاريخ ${date} الساعة ${time}`,
+      body: `ألغت الجهة موعدك بتاريخ ${date} الساعة ${time}${visit}`,
     },
     lost_found_post_expired: {
       title: 'انتهت مدة النشر',
@@ -153,6 +154,7 @@ function buildEnglishTexts({
   status,
   date,
   time,
+  visit,
   budget,
   overdueCount,
 }: TextValues): TextsByKind {
@@ -236,11 +238,11 @@ function buildEnglishTexts({
     },
     appointment_reminder: {
       title: 'Appointment reminder',
-      body: `Your appointment is on ${date} at ${time}`,
+      body: `Your appointment is on ${date} at ${time}${visit}`,
     },
     appointment_cancelled: {
       title: 'Appointment cancelled',
-      body: `The office cancelled your appointment on ${date} at ${time}`,
+      body: `The office cancelled your appointment on ${date} at ${time}${visit}`,
     },
     lost_found_post_expired: {
       title: 'Your post has expired',
@@ -292,14 +294,20 @@ export function formatNotificationText(
     status,
     localDate = '',
     localTime = '',
+    serviceName,
+    officeName,
     budgetKind,
     overdueCount = 0,
   } = parameters;
+  const visitNames = [serviceName?.[language], officeName?.[language]]
+    .filter(Boolean)
+    .join(language === 'ar' ? '، ' : ', ');
   const values = {
     refNo: isolateLeftToRight(refNo),
     status: status ? COMPLAINT_STATUS_NAMES[language][status] : '',
     date: isolateLeftToRight(localDate.split('-').reverse().join('/')),
     time: isolateLeftToRight(localTime),
+    visit: visitNames && ` (${visitNames})`,
     overdueCount: String(overdueCount),
     budget: budgetKind ? SMS_BUDGET_NAMES[language][budgetKind] : '',
   };

@@ -4,6 +4,7 @@ import {
   getReminderNotificationId,
   getReminderTime,
 } from '../../domain/appointments/appointmentRules';
+import { getNotificationParameters } from '../../domain/appointments/getNotificationParameters';
 import type { Language } from '../../domain/language';
 import { formatNotificationText } from '../../domain/notifications/notificationText';
 import type { LocalNotifications } from '../platform/notifications';
@@ -27,11 +28,11 @@ export async function syncReminderAlerts(
       getReminderTime(appointment),
       clockOffsetMs,
     );
-    const { id, userId, localDate, localTime } = appointment;
+    const { id, userId } = appointment;
     if (userId !== null && triggerAt > new Date()) {
       const text = formatNotificationText(
         'appointment_reminder',
-        { localDate, localTime },
+        getNotificationParameters(appointment),
         language,
       );
       await localNotifications.scheduleAlert(

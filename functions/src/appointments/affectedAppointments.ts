@@ -13,11 +13,14 @@ import { isWithinOpeningHours } from '../../../domain/appointments/openingHours'
 import type { Service } from '../../../domain/appointments/service';
 import {
   slotTemplateSchema,
-  type SlotTemplate,
+  type WeeklyPeriod,
 } from '../../../domain/appointments/slotTemplate';
 import { parseDocuments, parseOptionalDocument } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
-import { buildTemplatesQuery } from './scheduleQueries';
+import {
+  buildFutureBookingsQuery,
+  buildTemplatesQuery,
+} from './scheduleQueries';
 
 export type DatabaseContext = Pick<ServerContext, 'firestore' | 'now'>;
 
@@ -44,7 +47,7 @@ export function createClosurePredicate(
 }
 
 export function createOpeningHoursPredicate(
-  templates: SlotTemplate[],
+  templates: WeeklyPeriod[],
 ): AppointmentPredicate {
   return appointment => !isWithinOpeningHours(templates, appointment);
 }
@@ -73,21 +76,17 @@ export async function loadCurrentPredicate(
 
 /** Selects a superset of the bookings that `cause` affects. */
 export function buildCandidateQuery(
-  { firestore }: DatabaseContext,
+  context: DatabaseContext,
   cause: CancellationCause,
   changedAt: Date,
 ): Query {
-  const bookings = firestore
-    .collection('appointments')
-    .where('status', '==', 'booked');
   if (cause.type === 'openingHours') {
-    return bookings
-      .where('serviceId', '==', cause.service.id)
-      .where('start', '>', changedAt)
-      .orderBy('start');
+    return buildFutureBookingsQuery(context, cause.service.id, changedAt);
   }
   const { departmentId, startDate, endDate } = cause.closure;
-  const query = bookings
+  const query = context.firestore
+    .collection('appointments')
+    .where('status', '==', 'booked')
     .where('localDate', '>=', startDate)
     .where('localDate', '<=', endDate)
     .orderBy('localDate');

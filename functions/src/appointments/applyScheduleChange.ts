@@ -9,6 +9,7 @@ import {
   MAX_LISTED_AFFECTED_APPOINTMENTS,
   type ScheduleChangeResult,
 } from '../../../domain/appointments/scheduleContracts';
+import type { Service } from '../../../domain/appointments/service';
 import { writeIfUnchanged } from '../database/optimisticWrites';
 import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import type { ServerContext } from '../runtime/context';
@@ -26,6 +27,8 @@ export interface ScheduleChange {
   isAffected: AppointmentPredicate;
   /** The services whose slots change, read outside the transaction. */
   serviceSnapshots: DocumentSnapshot[];
+  /** Written to each of those services with the change. */
+  serviceFields?: Partial<Service>;
   /** Adds the change and its audit entry to the transaction that prepared it. Returns whether it wrote. */
   writeChange(): boolean;
 }
@@ -33,13 +36,14 @@ export interface ScheduleChange {
 async function writeScheduleChange(
   context: ServerContext,
   transaction: Transaction,
-  { cause, serviceSnapshots, writeChange }: ScheduleChange,
+  { cause, serviceSnapshots, serviceFields, writeChange }: ScheduleChange,
   affectedCount: number,
 ): Promise<void> {
   if (writeChange()) {
     // Fails the commit of each booking that has read the previous schedule.
     for (const snapshot of serviceSnapshots) {
       writeIfUnchanged(transaction, snapshot, {
+        ...serviceFields,
         scheduleVersion: FieldValue.increment(1),
       });
     }

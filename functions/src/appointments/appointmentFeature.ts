@@ -12,6 +12,7 @@ import {
   deleteServiceContract,
   deleteSlotTemplateContract,
   saveOfficeClosureContract,
+  saveOpeningHoursContract,
   saveServiceContract,
   saveSlotTemplateContract,
 } from '../../../domain/appointments/scheduleContracts';
@@ -28,6 +29,7 @@ import { deleteService, saveService } from './manageServices';
 import { deleteSlotTemplate, saveSlotTemplate } from './manageSlotTemplates';
 import { markAttendance } from './markAttendance';
 import { rescheduleAppointment } from './rescheduleAppointment';
+import { saveOpeningHours } from './saveOpeningHours';
 import { sendAppointmentReminders } from './sendAppointmentReminders';
 
 export const appointmentFeature: ServerFeature = {
@@ -40,6 +42,7 @@ export const appointmentFeature: ServerFeature = {
     defineCallable(markAttendanceContract, markAttendance),
     defineCallable(saveServiceContract, saveService),
     defineCallable(deleteServiceContract, deleteService),
+    defineCallable(saveOpeningHoursContract, saveOpeningHours),
     defineCallable(saveSlotTemplateContract, saveSlotTemplate),
     defineCallable(deleteSlotTemplateContract, deleteSlotTemplate),
     defineCallable(saveOfficeClosureContract, saveOfficeClosure),

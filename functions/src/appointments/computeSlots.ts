@@ -64,17 +64,22 @@ function listSlotStartMinutes(
   );
 }
 
+export function findClosure(
+  { service, closures }: Schedule,
+  localDate: string,
+): OfficeClosure | undefined {
+  return closures.find(closure =>
+    isClosureInEffect(closure, service.departmentId, localDate),
+  );
+}
+
 /** Returns the slots of `localDate`, earliest first. It omits a slot that a daylight saving change interrupts. */
 export function computeSlots(
   schedule: Schedule,
   localDate: string,
 ): ScheduledSlot[] {
-  const { id: serviceId, departmentId, slotMinutes } = schedule.service;
-  if (
-    schedule.closures.some(closure =>
-      isClosureInEffect(closure, departmentId, localDate),
-    )
-  ) {
+  const { id: serviceId, slotMinutes } = schedule.service;
+  if (findClosure(schedule, localDate)) {
     return [];
   }
   const convertToInstant = createInstantConverter(localDate, schedule.timeZone);

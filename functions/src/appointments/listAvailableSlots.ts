@@ -1,8 +1,15 @@
-import type { listAvailableSlotsContract } from '../../../domain/appointments/contracts';
-import { officeClosureSchema } from '../../../domain/appointments/officeClosure';
+import type {
+  BookingDay,
+  listAvailableSlotsContract,
+} from '../../../domain/appointments/contracts';
+import {
+  getClosureReason,
+  officeClosureSchema,
+} from '../../../domain/appointments/officeClosure';
 import {
   isSlotFull,
   listBookableDates,
+  type BookedInterval,
 } from '../../../domain/appointments/slot';
 import { slotTemplateSchema } from '../../../domain/appointments/slotTemplate';
 import type {
@@ -14,13 +21,34 @@ import type { ServerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
 import { loadBookedIntervals } from './bookingCounts';
-import { computeSlots, type Schedule } from './computeSlots';
+import {
+  computeSlots,
+  findClosure,
+  type Schedule,
+  type ScheduledSlot,
+} from './computeSlots';
 import { formatHijriDate } from './formatHijriDate';
 import {
   requireActiveService,
   requireActiveServiceDepartment,
 } from './requireActiveService';
 import { buildClosuresQuery, buildTemplatesQuery } from './scheduleQueries';
+
+function computeDayAvailability(
+  scheduledSlots: ScheduledSlot[],
+  bookedIntervals: BookedInterval[],
+  capacity: number,
+  now: Date,
+): { status: BookingDay['status']; freeSlots: ScheduledSlot[] } {
+  const futureSlots = scheduledSlots.filter(slot => slot.start > now);
+  const freeSlots = futureSlots.filter(
+    slot => !isSlotFull(slot, bookedIntervals, capacity),
+  );
+  if (futureSlots.length > 0) {
+    return { freeSlots, status: freeSlots.length > 0 ? 'available' : 'full' };
+  }
+  return { freeSlots, status: scheduledSlots.length > 0 ? 'ended' : 'closed' };
+}
 
 export async function listAvailableSlots(
   context: ServerContext,
@@ -50,23 +78,33 @@ export async function listAvailableSlots(
     templates: parseDocuments(slotTemplateSchema, templates),
     closures: parseDocuments(officeClosureSchema, closures),
   };
+  const days = localDates.map(localDate => ({
+    localDate,
+    ...computeDayAvailability(
+      computeSlots(schedule, localDate),
+      bookedIntervals,
+      service.capacityPerSlot,
+      now,
+    ),
+  }));
   return {
-    slots: localDates
-      .flatMap(localDate => computeSlots(schedule, localDate))
-      .filter(
-        slot =>
-          slot.start > now &&
-          !isSlotFull(slot, bookedIntervals, service.capacityPerSlot),
-      )
+    slots: days
+      .flatMap(day => day.freeSlots)
       .map(({ id, start, localDate, localTime }) => ({
         slotId: id,
         start: start.toISOString(),
         localDate,
         localTime,
       })),
-    days: localDates.map(localDate => ({
-      localDate,
-      hijriDate: formatHijriDate(localDate),
-    })),
+    days: days.map(({ localDate, status }) => {
+      const closure = findClosure(schedule, localDate);
+      return {
+        localDate,
+        hijriDate: formatHijriDate(localDate),
+        status,
+        closureReason: closure ? getClosureReason(closure) : null,
+      };
+    }),
+    slotMinutes: service.slotMinutes,
   };
 }

@@ -6,16 +6,19 @@ import type {
   ScheduleChangeResult,
 } from '../../../domain/appointments/scheduleContracts';
 import type { CallableInput } from '../../../domain/callableContract';
+import { RefusalError } from '../../../domain/refusal';
 import {
   deleteAuditedDocument,
   saveAuditedDocument,
 } from '../audit/auditedWrites';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
 import { addComplaintTask } from '../complaintTasks/complaintTask';
+import { hasChangedFields } from '../database/changedFields';
 import { requireExpectedRevision } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 import { createClosurePredicate } from './affectedAppointments';
 import { applyScheduleChange } from './applyScheduleChange';
+import { getOfficeToday } from './getOfficeToday';
 
 function buildClosedServicesQuery(
   { firestore }: CallerContext,
@@ -27,13 +30,32 @@ function buildClosedServicesQuery(
     : services.where('departmentId', '==', departmentId);
 }
 
+async function requireUnexpiredClosure(
+  context: CallerContext,
+  { endDate }: OfficeClosure,
+): Promise<void> {
+  const { localDate: today } = await getOfficeToday(context);
+  if (endDate < today) {
+    throw new RefusalError(
+      'closure-in-past',
+      `endDate=${endDate} is before today=${today}`,
+      { field: 'endDate' },
+    );
+  }
+}
+
 export function saveOfficeClosure(
   context: CallerContext,
   input: CallableInput<typeof saveOfficeClosureContract>,
 ): Promise<ScheduleChangeResult> {
   const { closureId, departmentId = null, startDate, endDate, reason } = input;
   const details = { departmentId, startDate, endDate };
-  const closure: OfficeClosure = { ...details, id: closureId, reason };
+  const closure: OfficeClosure = {
+    ...details,
+    id: closureId,
+    reason,
+    reasonEn: input.reasonEn || null,
+  };
   return applyScheduleChange(context, input.isConfirmed, async transaction => {
     if (departmentId !== null) {
       requireExistingDepartment(
@@ -46,6 +68,10 @@ export function saveOfficeClosure(
       context.firestore.doc(`officeClosures/${closureId}`),
     );
     const nextRevision = requireExpectedRevision(snapshot, input);
+    // The reason of a past closure can still be corrected.
+    if (hasChangedFields(snapshot, details)) {
+      await requireUnexpiredClosure(context, closure);
+    }
     const services = await buildClosedServicesQuery(context, closure).get();
     return {
       cause: { type: 'closure', closure },

@@ -1,15 +1,26 @@
+import { isDeepStrictEqual } from 'node:util';
 import type {
   deleteServiceContract,
   saveServiceContract,
 } from '../../../domain/appointments/scheduleContracts';
 import type { Service } from '../../../domain/appointments/service';
+import {
+  getPeriodMinutes,
+  slotTemplateSchema,
+} from '../../../domain/appointments/slotTemplate';
+import type {
+  VisitDetails,
+  VisitDetailsValues,
+} from '../../../domain/appointments/visitDetails';
 import type { CallableInput } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
 import {
   deleteAuditedDocument,
+  findName,
   saveAuditedDocument,
 } from '../audit/auditedWrites';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
+import { parseDocuments } from '../database/documents';
 import { requireUnchanged } from '../database/optimisticWrites';
 import {
   omitPrecondition,
@@ -19,13 +30,45 @@ import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import type { CallerContext } from '../runtime/context';
 import { buildTemplatesQuery } from './scheduleQueries';
 
+/** Returns no fields for omitted or unchanged `values`. */
+function buildVisitDetailsFields(
+  storedDetails: VisitDetails | undefined,
+  values: VisitDetailsValues | null | undefined,
+): { visitDetails?: VisitDetails; hasUncopiedVisitDetails?: true } {
+  const version = storedDetails?.version ?? 0;
+  if (!values || isDeepStrictEqual(storedDetails, { ...values, version })) {
+    return {};
+  }
+  return {
+    visitDetails: { ...values, version: version + 1 },
+    hasUncopiedVisitDetails: true,
+  };
+}
+
+async function requireSlotWithinEachPeriod(
+  context: CallerContext,
+  { id: serviceId, slotMinutes }: Service,
+): Promise<void> {
+  const shortTemplate = parseDocuments(
+    slotTemplateSchema,
+    await buildTemplatesQuery(context, serviceId).get(),
+  ).find(template => getPeriodMinutes(template) < slotMinutes);
+  if (shortTemplate) {
+    throw new RefusalError(
+      'slot-too-long',
+      `slotMinutes=${slotMinutes} exceeds the duration of templateId=${shortTemplate.id}`,
+      { field: 'slotMinutes' },
+    );
+  }
+}
+
 /** Never cancels a booking: a change applies to later bookings only. */
 export function saveService(
   context: CallerContext,
   input: CallableInput<typeof saveServiceContract>,
 ): Promise<void> {
   const { firestore } = context;
-  const { serviceId, ...fields } = omitPrecondition(input);
+  const { serviceId, visitDetails, ...fields } = omitPrecondition(input);
   const service: Service = { ...fields, id: serviceId };
   const { departmentId, slotMinutes, capacityPerSlot, active } = service;
   return runOptimisticTransaction(firestore, async transaction => {
@@ -50,7 +93,18 @@ export function saveService(
     if (serviceSnapshot.exists) {
       requireUnchanged(transaction, serviceSnapshot);
     }
-    saveAuditedDocument(context, transaction, serviceSnapshot, service, {
+    if (slotMinutes > serviceSnapshot.get('slotMinutes')) {
+      await requireSlotWithinEachPeriod(context, service);
+    }
+    const data: Service = {
+      ...service,
+      ...buildVisitDetailsFields(
+        serviceSnapshot.get('visitDetails'),
+        visitDetails,
+      ),
+      ...(!serviceSnapshot.exists && { openingHours: { lastDate: null } }),
+    };
+    saveAuditedDocument(context, transaction, serviceSnapshot, data, {
       nextRevision,
       targetType: 'service',
       details: { departmentId, slotMinutes, capacityPerSlot, active },
@@ -96,6 +150,7 @@ export async function deleteService(
     for (const templateSnapshot of templates.docs) {
       deleteAuditedDocument(context, transaction, templateSnapshot, {
         targetType: 'slotTemplate',
+        targetName: findName(serviceSnapshot.data()),
         details: { serviceId },
       });
     }

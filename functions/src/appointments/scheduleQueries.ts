@@ -10,6 +10,19 @@ export function buildTemplatesQuery(
     .where('serviceId', '==', serviceId);
 }
 
+export function buildFutureBookingsQuery(
+  { firestore }: Pick<ServerContext, 'firestore'>,
+  serviceId: string,
+  now: Date,
+): Query {
+  return firestore
+    .collection('appointments')
+    .where('status', '==', 'booked')
+    .where('serviceId', '==', serviceId)
+    .where('start', '>', now)
+    .orderBy('start');
+}
+
 /** Selects the closures that apply to `departmentId` on any date from `firstDate` to `lastDate`. */
 export function buildClosuresQuery(
   { firestore }: ServerContext,

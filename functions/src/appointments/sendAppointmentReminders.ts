@@ -1,6 +1,7 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { appointmentSchema } from '../../../domain/appointments/appointment';
 import { getReminderNotificationId } from '../../../domain/appointments/appointmentRules';
+import { getNotificationParameters } from '../../../domain/appointments/getNotificationParameters';
 import { parseDocument } from '../database/documents';
 import {
   isWriteConflict,
@@ -15,6 +16,7 @@ import {
   type AppointmentPredicate,
 } from './affectedAppointments';
 import { listIncompleteCancellations } from './bulkCancellations';
+import { copyVisitDetails } from './copyVisitDetails';
 
 async function loadPendingCancellationPredicate(
   context: ServerContext,
@@ -36,7 +38,7 @@ async function sendReminder(
   if (isCancellationPending(appointment)) {
     return;
   }
-  const { id, userId, start, localDate, localTime } = appointment;
+  const { id, userId, start } = appointment;
   const batch = context.firestore.batch();
   writeIfUnchanged(batch, snapshot, { reminderDueAt: null });
   if (start > context.now) {
@@ -45,7 +47,7 @@ async function sendReminder(
       kind: 'appointment_reminder',
       targetId: id,
       targetTitle: appointment.serviceName,
-      parameters: { localDate, localTime },
+      parameters: getNotificationParameters(appointment),
       isSilent: true,
     });
   }
@@ -59,10 +61,7 @@ async function sendReminder(
   }
 }
 
-/** Writes the inbox items only. The phone schedules the alert. */
-export async function sendAppointmentReminders(
-  context: ServerContext,
-): Promise<void> {
+async function sendDueReminders(context: ServerContext): Promise<void> {
   const isCancellationPending = await loadPendingCancellationPredicate(context);
   await processEachDocument(
     context.firestore
@@ -71,4 +70,15 @@ export async function sendAppointmentReminders(
       .orderBy('reminderDueAt'),
     snapshot => sendReminder(context, isCancellationPending, snapshot),
   );
+}
+
+/** Updates the offices that reminders name, and writes the inbox items. The phone schedules the alert. */
+export async function sendAppointmentReminders(
+  context: ServerContext,
+): Promise<void> {
+  try {
+    await copyVisitDetails(context);
+  } finally {
+    await sendDueReminders(context);
+  }
 }

@@ -13,10 +13,11 @@ import { hasChangedFields, saveDocument } from '../database/changedFields';
 import type { CallerContext } from '../runtime/context';
 import { addAuditEntry } from './addAuditEntry';
 
+/** `targetName` defaults to the document's own name. */
 type AuditDescription = Pick<AuditEntry, 'targetType'> &
-  Partial<Pick<AuditEntry, 'details'>>;
+  Partial<Pick<AuditEntry, 'targetName' | 'details'>>;
 
-function findName(data: DocumentData | undefined): BilingualName | null {
+export function findName(data: DocumentData | undefined): BilingualName | null {
   return bilingualNameSchema.safeParse(data).data ?? null;
 }
 
@@ -39,7 +40,7 @@ export function saveAuditedDocument(
     ...description,
     action: snapshot.exists ? 'updated' : 'created',
     targetId: snapshot.id,
-    targetName: findName(data),
+    targetName: description.targetName ?? findName(data),
   });
   return true;
 }
@@ -59,7 +60,7 @@ export function deleteAuditedDocument(
     ...description,
     action: 'deleted',
     targetId: snapshot.id,
-    targetName: findName(snapshot.data()),
+    targetName: description.targetName ?? findName(snapshot.data()),
   });
   return true;
 }

@@ -2,6 +2,10 @@ import { addAuditTargetNames } from './addAuditTargetNames';
 import { addBlockedUserNames } from './addBlockedUserNames';
 import { addComplaintSearchTokens } from './addComplaintSearchTokens';
 import { addComplaintWorkflowFields } from './addComplaintWorkflowFields';
+import {
+  addOpeningHoursAuditNames,
+  addOpeningHoursSummaries,
+} from './addOpeningHoursFields';
 import { addStaffNames } from './addStaffNames';
 import { copyPublicFieldsToSupports } from './copyPublicFieldsToSupports';
 import { copyResolutionsToEvents } from './copyResolutionsToEvents';
@@ -28,4 +32,6 @@ export const MIGRATIONS: Migration[] = [
   copyPublicFieldsToSupports,
   addComplaintSearchTokens,
   addBlockedUserNames,
+  addOpeningHoursSummaries,
+  addOpeningHoursAuditNames,
 ];

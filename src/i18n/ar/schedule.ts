@@ -75,6 +75,11 @@ export const schedule: ArabicTranslation<typeof english> = {
     'template-overlap': 'تتداخل هذه الساعات مع ساعات عمل أخرى للخدمة.',
     'template-limit-exceeded':
       'الحد الأقصى 20 فترة عمل لكل خدمة. يرجى حذف إحداها أولًا.',
+    'period-too-short': 'هذه الفترة أقصر من مدة موعد واحد',
+    'slot-too-long':
+      'إحدى فترات العمل أقصر من هذه المدة. يرجى تعديل ساعات العمل أولًا.',
+    'closure-in-past': 'مضت هذه الأيام. يجب أن ينتهي الإغلاق اليوم أو بعده.',
+    'translation-required': 'يرجى تعبئة هذا الحقل باللغتين أو تركه فارغًا فيهما',
     'invalid-time-range': 'يجب أن يكون وقت النهاية بعد وقت البداية',
     'invalid-date-range': 'لا يمكن أن يسبق تاريخ النهاية تاريخ البداية',
   },

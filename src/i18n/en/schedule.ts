@@ -61,6 +61,12 @@ export const schedule = {
       'These hours overlap other opening hours of this service.',
     'template-limit-exceeded':
       'A service can have up to 20 sets of opening hours. Delete one first.',
+    'period-too-short': 'This period is shorter than one appointment',
+    'slot-too-long':
+      'One of the opening periods is shorter than this. Change the opening hours first.',
+    'closure-in-past':
+      'These days have passed. The closure must end today or later.',
+    'translation-required': 'Fill this in both languages, or in neither',
     'invalid-time-range': 'The closing time must be after the opening time',
     'invalid-date-range': 'The end date cannot be before the start date',
   },

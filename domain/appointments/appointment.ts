@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
+import { bilingualTextSchema } from '../language';
 import { visitDetailsSchema } from './visitDetails';
 
 const APPOINTMENT_STATUSES = [
@@ -38,6 +39,8 @@ export const appointmentSchema = z.object({
   status: appointmentStatusSchema,
   /** Null unless the office cancelled the appointment. */
   cancellationReason: z.string().nullable(),
+  /** `cancellationReason` in each language, where it has a translation. */
+  cancellationReasonByLanguage: bilingualTextSchema.optional(),
   /** When the server writes the inbox reminder. Null when none is pending. */
   reminderDueAt: dateTimeSchema.nullable(),
   createdAt: dateTimeSchema,

@@ -22,6 +22,8 @@ export const serviceSchema = z.object({
   active: z.boolean(),
   /** Absent until an admin has saved them. */
   visitDetails: visitDetailsSchema.optional(),
+  /** True until `copyVisitDetails` has updated the future bookings. */
+  hasUncopiedVisitDetails: z.boolean().optional(),
   /** Summarises the slot templates, which only admins can read. Absent before its migration. */
   openingHours: z
     .object({

@@ -1,6 +1,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { appointmentSchema } from '../../../domain/appointments/appointment';
-import { DEFAULT_LANGUAGE } from '../../../domain/language';
+import { getNotificationParameters } from '../../../domain/appointments/getNotificationParameters';
+import { DEFAULT_LANGUAGE, type BilingualText } from '../../../domain/language';
 import type { User } from '../../../domain/users/user';
 import { parseDocument, type AtomicWriter } from '../database/documents';
 import { addNotification } from '../notifications/addNotification';
@@ -13,7 +14,7 @@ interface OfficeCancellation {
   /** Holds an appointment with the status `booked`. */
   snapshot: DocumentSnapshot;
   owner: User | null;
-  reason: string;
+  reason: string | BilingualText;
   /** The id of the bulk cancellation, which counts its failed messages. */
   causeId?: string;
 }
@@ -25,17 +26,23 @@ export function addOfficeCancellation(
   { snapshot, owner, reason, causeId }: OfficeCancellation,
 ): void {
   const appointment = parseDocument(appointmentSchema, snapshot);
-  const { id, localDate, localTime, end } = appointment;
+  const { id, end } = appointment;
   const language = owner?.language ?? DEFAULT_LANGUAGE;
-  writeCancellation(context, writer, snapshot, reason);
+  const reasonText = typeof reason === 'string' ? reason : reason[language];
+  const reasonByLanguage = typeof reason === 'string' ? undefined : reason;
+  writeCancellation(context, writer, snapshot, reasonText, reasonByLanguage);
   addNotification(context, writer, owner, {
     kind: 'appointment_cancelled',
     targetId: id,
     targetTitle: appointment.serviceName,
-    parameters: { localDate, localTime, reason },
+    parameters: {
+      ...getNotificationParameters(appointment),
+      reason: reasonText,
+      ...(reasonByLanguage && { reasonByLanguage }),
+    },
   });
   addQueuedSms(context, writer, owner, {
-    text: formatCancellationSms(appointment, reason, language),
+    text: formatCancellationSms(appointment, reasonText, language),
     causeId,
     sendBefore: end,
   });

@@ -10,6 +10,7 @@ import {
   getReminderNotificationId,
   getReminderTime,
 } from '../../../domain/appointments/appointmentRules';
+import type { BilingualText } from '../../../domain/language';
 import { parseDocument, type AtomicWriter } from '../database/documents';
 import { writeIfUnchanged } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
@@ -79,11 +80,13 @@ export function writeCancellation(
   writer: AtomicWriter,
   snapshot: DocumentSnapshot,
   cancellationReason: string | null = null,
+  cancellationReasonByLanguage?: BilingualText,
 ): void {
   releaseSlot(context, writer, parseDocument(appointmentSchema, snapshot));
   updateAppointment(context, writer, snapshot, {
     status: 'cancelled',
     cancellationReason,
+    ...(cancellationReasonByLanguage && { cancellationReasonByLanguage }),
     reminderDueAt: null,
   });
 }

@@ -5,7 +5,6 @@ import {
 } from 'firebase-admin/firestore';
 import { appointmentSchema } from '../../../domain/appointments/appointment';
 import type { BulkCancellation } from '../../../domain/appointments/bulkCancellation';
-import { DEFAULT_LANGUAGE } from '../../../domain/language';
 import { parseDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import { processQueryInPages } from '../database/processQueryInPages';
@@ -49,10 +48,7 @@ async function cancelPage(
         addOfficeCancellation(context, batch, {
           snapshot,
           owner,
-          reason: getCancellationReason(
-            cause,
-            owner?.language ?? DEFAULT_LANGUAGE,
-          ),
+          reason: getCancellationReason(cause),
           causeId: bulkCancellation.id,
         });
         cancelledCount += 1;

@@ -34,7 +34,7 @@ import { buildTemplatesQuery } from './scheduleQueries';
 function buildVisitDetailsFields(
   storedDetails: VisitDetails | undefined,
   values: VisitDetailsValues | null | undefined,
-): { visitDetails?: VisitDetails; hasUncopiedVisitDetails?: true } {
+): Pick<Service, 'visitDetails' | 'hasUncopiedVisitDetails'> {
   const version = storedDetails?.version ?? 0;
   if (!values || isDeepStrictEqual(storedDetails, { ...values, version })) {
     return {};

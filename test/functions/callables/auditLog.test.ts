@@ -18,6 +18,7 @@ const ENTRY_BY_CALLABLE = {
   deleteCategory: 'admin deleted category',
   saveService: 'admin created service',
   deleteService: 'admin deleted service',
+  saveOpeningHours: 'admin updated slotTemplate',
   saveSlotTemplate: 'admin created slotTemplate',
   deleteSlotTemplate: 'admin deleted slotTemplate',
   saveOfficeClosure: 'admin created officeClosure',

@@ -83,6 +83,7 @@ const ROLES_BY_CALLABLE = {
   deleteCategory: ['admin'],
   saveService: ['admin'],
   deleteService: ['admin'],
+  saveOpeningHours: ['admin'],
   saveSlotTemplate: ['admin'],
   deleteSlotTemplate: ['admin'],
   saveOfficeClosure: ['admin'],

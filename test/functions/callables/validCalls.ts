@@ -267,6 +267,11 @@ function listConfigurationCalls() {
     saveDepartment: { ...entry, icon: 'markets' },
     saveCategory: { ...entry, categoryId, targetWorkingDays: 3 },
     saveService: buildService({ id: undefined, serviceId, departmentId }),
+    saveOpeningHours: {
+      serviceId,
+      periods: [{ weekdays: [0], startTime: '08:00', endTime: '12:00' }],
+      isConfirmed: true,
+    },
     saveSlotTemplate: buildSlotTemplate({
       ...templateKey,
       id: undefined,
@@ -277,6 +282,8 @@ function listConfigurationCalls() {
       id: undefined,
       closureId,
       departmentId,
+      startDate: '2999-01-01',
+      endDate: '2999-01-01',
       isConfirmed: true,
     }),
     deleteOfficeClosure: { closureId },

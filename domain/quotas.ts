@@ -49,6 +49,14 @@ export const BOOKING_QUOTA: RateLimit = {
   reason: 'booking-quota-exceeded',
 };
 
+/** Counts what one staff member books for visitors. The visitors' own quotas are unaffected. */
+export const STAFF_BOOKING_QUOTA: RateLimit = {
+  name: 'staffBookings',
+  maxCount: 300,
+  windowMs: DAY_MS,
+  reason: 'rate-limited',
+};
+
 export const POST_QUOTA: RateLimit = {
   name: 'lostFoundPosts',
   maxCount: 5,

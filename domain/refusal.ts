@@ -9,6 +9,7 @@ import { DUPLICATE_REFUSAL_REASONS } from './duplicates/refusalReasons';
 import { FOLLOWING_REFUSAL_REASONS } from './following/refusalReasons';
 import { LOST_FOUND_REFUSAL_REASONS } from './lostFound/refusalReasons';
 import { createOpenEnumSchema } from './openEnum';
+import { RECEPTION_REFUSAL_REASONS } from './reception/refusalReasons';
 import { SUPPORT_TICKET_REFUSAL_REASONS } from './supportTickets/refusalReasons';
 import { TELEPHONE_REFUSAL_REASONS } from './telephone/refusalReasons';
 import { THREAD_REFUSAL_REASONS } from './threads/refusalReasons';
@@ -49,6 +50,7 @@ export const refusalDetailsSchema = z.object({
     ...FOLLOWING_REFUSAL_REASONS,
     ...LOST_FOUND_REFUSAL_REASONS,
     ...SUPPORT_TICKET_REFUSAL_REASONS,
+    ...RECEPTION_REFUSAL_REASONS,
     ...TELEPHONE_REFUSAL_REASONS,
     ...THREAD_REFUSAL_REASONS,
   ]),

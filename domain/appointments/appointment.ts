@@ -19,9 +19,11 @@ export type HijriDate = z.infer<typeof hijriDateSchema>;
 /** `appointments/{id}`. It holds everything that its screens show, so that they work offline. */
 export const appointmentSchema = z.object({
   id: z.string(),
-  /** Null after account deletion, like `displayName`. */
+  /** Null if staff booked without a number, and after account deletion, which also clears `displayName`. */
   userId: z.string().nullable(),
   displayName: z.string().nullable(),
+  /** Present if staff typed `displayName`, which then never follows the account's name. */
+  isBookedByStaff: z.boolean().optional(),
   departmentId: z.string(),
   serviceId: z.string(),
   /** The service's names at the time of booking. */

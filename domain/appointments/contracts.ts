@@ -96,7 +96,7 @@ export const rescheduleAppointmentContract = {
 
 export const markAttendanceContract = {
   name: 'markAttendance',
-  allowedRoles: ['officer'],
+  allowedRoles: ['officer', 'admin'],
   inputSchema: z.object({
     appointmentId: documentIdSchema,
     /** `booked` removes a mark. */

@@ -14,6 +14,7 @@ import { lostFoundFeature } from './lostFound/lostFoundFeature';
 import { moderationFeature } from './moderation/moderationFeature';
 import { notificationFeature } from './notifications/notificationFeature';
 import { officerToolFeature } from './officerTools/officerToolFeature';
+import { receptionFeature } from './reception/receptionFeature';
 import { mergeFeatures } from './runtime/serverFeature';
 import { settingsFeature } from './settings/settingsFeature';
 import { smsFeature } from './sms/smsFeature';
@@ -42,6 +43,7 @@ export const { callables, triggers, jobs } = mergeFeatures([
   moderationFeature,
   notificationFeature,
   officerToolFeature,
+  receptionFeature,
   settingsFeature,
   smsFeature,
   statisticsFeature,

@@ -35,6 +35,8 @@ export interface ButtonAction {
 export interface AppButtonProps extends ButtonAction {
   variant?: ButtonVariant;
   icon?: IconName;
+  /** Names the button's row for screen readers. */
+  subject?: string;
   isPending?: boolean;
   isDisabled?: boolean;
   isCompact?: boolean;
@@ -45,6 +47,7 @@ export default function AppButton({
   onPress,
   variant = 'primary',
   icon,
+  subject,
   isPending = false,
   isDisabled = false,
   isCompact = false,
@@ -56,7 +59,7 @@ export default function AppButton({
     : VARIANTS[variant];
   return (
     <AppPressable
-      aria-label={label}
+      aria-label={subject ? `${label}: ${subject}` : label}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={onPress}

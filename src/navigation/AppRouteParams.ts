@@ -75,11 +75,13 @@ export type AppRouteParams = {
   QueueMap: QueueRouteParams;
   TeamWorkload: undefined;
   ReplyTemplateList: undefined;
+  StaffBooking: { departmentId: string };
   StaffComplaint: { complaintId: string };
   StaffFiling: undefined;
 
   // Admin
   AccountList: undefined;
+  AdminReception: { departmentId: string };
   AuditLog: undefined;
   CategoryForm: { categoryId?: string; departmentId?: string };
   CategoryList: undefined;
@@ -91,6 +93,7 @@ export type AppRouteParams = {
   DistrictForm: { districtId: string };
   DistrictImport: undefined;
   DistrictList: undefined;
+  ReceptionPicker: undefined;
   ServiceForm: { serviceId?: string };
   ServiceList: undefined;
   Settings: undefined;

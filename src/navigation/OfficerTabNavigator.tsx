@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useLocale } from '../i18n/useLocale';
 import MoreScreen from '../screens/account/MoreScreen';
 import AnnouncementListScreen from '../screens/announcements/AnnouncementListScreen';
-import OfficerDayScreen from '../screens/officer/day/OfficerDayScreen';
 import OfficerQueueScreen from '../screens/officer/queue/OfficerQueueScreen';
+import OfficerReceptionScreen from '../screens/reception/OfficerReceptionScreen';
 import type { OfficerTabParams } from './AppRouteParams';
 import AppTabBar, { getTabOptions } from './AppTabBar';
 
@@ -25,7 +25,7 @@ export default function OfficerTabNavigator(): ReactNode {
       />
       <Tabs.Screen
         name="Day"
-        component={OfficerDayScreen}
+        component={OfficerReceptionScreen}
         options={getTabOptions(
           t('tabs.appointments'),
           'calendar',

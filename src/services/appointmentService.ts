@@ -13,7 +13,6 @@ import {
   type Appointment,
 } from '../../domain/appointments/appointment';
 import { isAppointmentActive } from '../../domain/appointments/appointmentRules';
-import { normaliseBookingCode } from '../../domain/appointments/bookingCode';
 import {
   bookAppointmentContract,
   cancelAppointmentContract,
@@ -24,7 +23,6 @@ import {
   type CalendarDay,
 } from '../../domain/appointments/contracts';
 import type { CallableResult } from '../../domain/callableContract';
-import { includesSearchText } from '../../domain/text/searchText';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { getServerTime } from '../utils/serverClock';
 import { createCallableClient } from './createCallableClient';
@@ -143,39 +141,6 @@ export function createPastAppointmentListSource(
     localQuery: {
       isMatch: isPast,
       compareItems: compareByTime('start', 'desc'),
-    },
-  };
-}
-
-/** `searchText` is part of a booking code or of a name. Blank text matches every appointment. */
-export function createDayListSource(
-  firebase: FirebaseClients,
-  departmentId: string,
-  localDate: string,
-  searchText: string,
-): ListSource<Appointment> {
-  const code = normaliseBookingCode(searchText);
-  const matchesSearch = (appointment: Appointment): boolean =>
-    code === null
-      ? includesSearchText(appointment.displayName ?? '', searchText)
-      : appointment.code.includes(code);
-  return {
-    ...createListSource(
-      searchText === ''
-        ? `dayList/${localDate}`
-        : `daySearch/${localDate}/${searchText}`,
-      appointmentSchema,
-      query(
-        queryAppointments(firebase, { departmentId, localDate }),
-        orderBy('start'),
-      ),
-      matchesSearch,
-    ),
-    localQuery: {
-      isMatch: appointment =>
-        appointment.localDate === localDate && matchesSearch(appointment),
-      compareItems: compareByTime('start'),
-      unfilteredCacheKey: `dayList/${localDate}`,
     },
   };
 }

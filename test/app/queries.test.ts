@@ -9,6 +9,7 @@ import { createComplaintSearchSource } from '../../src/services/complaintSearchS
 import * as complaints from '../../src/services/complaintService';
 import * as duplicates from '../../src/services/duplicateService';
 import * as following from '../../src/services/followingService';
+import { createReceptionDaySource } from '../../src/services/receptionService';
 import * as notices from '../../src/services/serviceNoticeService';
 import * as posts from '../../src/services/lostFoundService';
 import * as moderation from '../../src/services/moderationService';
@@ -182,7 +183,7 @@ function listOfficerSources(firebase) {
       duplicateCount: 1,
     }),
     createTeamWorkloadSource(firebase, 'roads'),
-    appointments.createDayListSource(firebase, 'roads', '2027-03-10', ''),
+    createReceptionDaySource(firebase, 'roads', '2027-03-10'),
   ];
 }
 

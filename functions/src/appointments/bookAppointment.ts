@@ -1,38 +1,27 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
-import type { Appointment } from '../../../domain/appointments/appointment';
+import type { Transaction } from 'firebase-admin/firestore';
 import type {
   bookAppointmentContract,
   BookingResult,
 } from '../../../domain/appointments/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
 import { BOOKING_QUOTA } from '../../../domain/quotas';
-import { RefusalError } from '../../../domain/refusal';
 import { getIdempotentReference } from '../database/getIdempotentReference';
-import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
-import { runSerially } from '../database/runSerially';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
-import { buildSlotFields } from './appointmentDocuments';
-import { generateBookingCode, reserveBookingCode } from './bookingCodes';
 import {
   getBookingVersionReference,
   requireNoOtherActiveAppointment,
 } from './bookingVersions';
+import {
+  addAppointment,
+  buildReplayResult,
+  runBookingTransaction,
+} from './bookingWrites';
 import { getSlotReferences, reserveSlot } from './reserveSlot';
 import { parseSlotId } from './slotId';
 
 type Input = CallableInput<typeof bookAppointmentContract>;
-
-function buildReplayResult(snapshot: DocumentSnapshot): BookingResult {
-  if (snapshot.get('status') === 'cancelled') {
-    throw new RefusalError(
-      'appointment-not-active',
-      `appointmentId=${snapshot.id} was cancelled before the replay`,
-    );
-  }
-  return { appointmentId: snapshot.id, code: snapshot.get('code') };
-}
 
 async function createAppointment(
   context: CallerContext,
@@ -84,37 +73,22 @@ async function createAppointment(
   );
   // Both can refuse, and the reason must not depend on which finishes first.
   await Promise.allSettled([reservation, uniquenessCheck]);
-  const { service, slot } = await reservation;
+  const reservedSlot = await reservation;
   await uniquenessCheck;
 
-  const appointment: Appointment = {
-    ...identifiers,
-    ...buildSlotFields(slot, now),
+  const { code } = addAppointment(context, transaction, reservedSlot, {
+    id: appointmentId,
+    userId: caller.id,
     displayName: caller.displayName,
-    departmentId: service.departmentId,
-    serviceName: { nameAr: service.nameAr, nameEn: service.nameEn },
-    code: generateBookingCode(),
-    status: 'booked',
-    cancellationReason: null,
-    createdAt: now,
-    updatedAt: now,
-  };
-  transaction.create(appointmentSnapshot.ref, appointment);
-  reserveBookingCode(context, transaction, appointment);
-  return { appointmentId, code: appointment.code };
+  });
+  return { appointmentId, code };
 }
 
-/**
- * Concurrent commits on one slot conflict, so each instance runs them one at
- * a time. That only saves retries: the preconditions enforce the capacity.
- */
 export function bookAppointment(
   context: CallerContext,
   input: Input,
 ): Promise<BookingResult> {
-  return runSerially(input.slotId, () =>
-    runOptimisticTransaction(context.firestore, transaction =>
-      createAppointment(context, transaction, input),
-    ),
+  return runBookingTransaction(context, input.slotId, transaction =>
+    createAppointment(context, transaction, input),
   );
 }

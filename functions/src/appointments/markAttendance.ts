@@ -5,9 +5,11 @@ import {
 } from '../../../domain/appointments/appointmentRules';
 import type { markAttendanceContract } from '../../../domain/appointments/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
+import { canMarkNoShow } from '../../../domain/reception/receptionDay';
 import { RefusalError } from '../../../domain/refusal';
 import { parseDocument } from '../database/documents';
 import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
+import { requireReceptionStaff } from '../reception/requireReceptionStaff';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
@@ -34,12 +36,7 @@ export async function markAttendance(
     ).get();
     const appointment = parseDocument(appointmentSchema, snapshot);
     const { departmentId, userId, serviceId, localDate, end } = appointment;
-    if (departmentId !== caller.departmentId) {
-      throw new RefusalError(
-        'permission-denied',
-        `appointmentId=${appointmentId} does not belong to departmentId=${caller.departmentId}`,
-      );
-    }
+    requireReceptionStaff(caller, departmentId);
     if (!canMarkAttendance(appointment, today)) {
       throw new RefusalError(
         appointment.status === 'cancelled'
@@ -50,6 +47,12 @@ export async function markAttendance(
     }
     if (appointment.status === status) {
       return;
+    }
+    if (status === 'no_show' && !canMarkNoShow(appointment, now)) {
+      throw new RefusalError(
+        'no-show-too-early',
+        `appointmentId=${appointmentId} has start=${appointment.start.toISOString()}`,
+      );
     }
     // Removing a mark makes the appointment active again, and its owner can have booked another since.
     if (userId !== null && isAppointmentActive({ status, end }, now)) {

@@ -1,5 +1,8 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+} from 'firebase-functions/firestore';
 import type { ZodType } from 'zod';
 import { parseDocument } from '../database/documents';
 import { createServerContext, type ServerContext } from './context';
@@ -8,6 +11,8 @@ import type { ServerDependencies } from './serverDependencies';
 
 export interface DocumentTrigger {
   pathPattern: string;
+  /** If present, the trigger runs when an update changes this field, and not on creation. */
+  fieldName?: string;
   handleSnapshot(
     context: ServerContext,
     snapshot: DocumentSnapshot,
@@ -27,21 +32,42 @@ export function defineDocumentTrigger<Value>(
   };
 }
 
+/** Like `defineDocumentTrigger`, for each update that changes the primitive value of `fieldName`. */
+export function defineFieldTrigger(
+  pathPattern: string,
+  fieldName: string,
+  handleChange: (context: ServerContext, documentId: string) => Promise<void>,
+): DocumentTrigger {
+  return {
+    pathPattern,
+    fieldName,
+    handleSnapshot: (context, { id }) => handleChange(context, id),
+  };
+}
+
 export function createTriggerFunction(
   dependencies: ServerDependencies,
-  { pathPattern, handleSnapshot }: DocumentTrigger,
-): ReturnType<typeof onDocumentCreated> {
-  return onDocumentCreated(
-    {
-      document: pathPattern,
-      retry: true,
-      timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS,
-    },
-    async ({ data: snapshot }) => {
-      // The emulator also sends this event for the deletion of an absent document.
-      if (snapshot?.exists) {
-        await handleSnapshot(createServerContext(dependencies), snapshot);
+  { pathPattern, fieldName, handleSnapshot }: DocumentTrigger,
+): ReturnType<typeof onDocumentCreated | typeof onDocumentUpdated> {
+  const options = {
+    document: pathPattern,
+    retry: true,
+    timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS,
+  };
+  if (fieldName !== undefined) {
+    return onDocumentUpdated(options, async ({ data: change }) => {
+      if (
+        change &&
+        change.before.get(fieldName) !== change.after.get(fieldName)
+      ) {
+        await handleSnapshot(createServerContext(dependencies), change.after);
       }
-    },
-  );
+    });
+  }
+  return onDocumentCreated(options, async ({ data: snapshot }) => {
+    // The emulator also sends this event for the deletion of an absent document.
+    if (snapshot?.exists) {
+      await handleSnapshot(createServerContext(dependencies), snapshot);
+    }
+  });
 }

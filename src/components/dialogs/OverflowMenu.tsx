@@ -19,12 +19,14 @@ export interface MenuItem {
 interface OverflowMenuProps {
   /** Names the row that the menu belongs to. A screen's own menu has none. */
   subject?: string;
+  isDisabled?: boolean;
   /** `false` omits an item. Without items, nothing renders. */
   items: (MenuItem | false)[];
 }
 
 export default function OverflowMenu({
   subject,
+  isDisabled,
   items,
 }: OverflowMenuProps): ReactNode {
   const { t } = useLocale();
@@ -48,6 +50,7 @@ export default function OverflowMenu({
             ? t('common.moreActionsFor', { name: subject })
             : t('common.moreActions')
         }
+        isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

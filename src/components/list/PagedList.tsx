@@ -58,7 +58,11 @@ export default function PagedList<Item extends ListItem>({
       (index === 0 || title !== getSectionTitle?.(items[index - 1]));
     return (
       isSectionStart && (
-        <AppText role="heading" variant="caption">
+        <AppText
+          role="heading"
+          variant="caption"
+          style={isCompact && styles.compactSectionTitle}
+        >
           {title}
         </AppText>
       )
@@ -127,6 +131,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
+  },
+  compactSectionTitle: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   emptyState: { flexGrow: 1 },
 });

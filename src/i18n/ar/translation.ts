@@ -29,6 +29,7 @@ import { officer } from './officer';
 import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
 import { queue } from './queue';
+import { reception } from './reception';
 import { schedule } from './schedule';
 import { settings } from './settings';
 import { staff } from './staff';
@@ -70,6 +71,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   personalItems,
   publicComplaints,
   queue,
+  reception,
   schedule,
   settings,
   staff,
@@ -97,6 +99,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
     ...lostFound.refusals,
     ...moderation.refusals,
     ...officer.refusals,
+    ...reception.refusals,
     ...schedule.refusals,
     ...settings.refusals,
     ...staff.refusals,

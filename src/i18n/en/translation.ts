@@ -28,6 +28,7 @@ import { officer } from './officer';
 import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
 import { queue } from './queue';
+import { reception } from './reception';
 import { schedule } from './schedule';
 import { settings } from './settings';
 import { staff } from './staff';
@@ -69,6 +70,7 @@ export const englishTranslation = {
   personalItems,
   publicComplaints,
   queue,
+  reception,
   schedule,
   settings,
   staff,
@@ -96,6 +98,7 @@ export const englishTranslation = {
     ...lostFound.refusals,
     ...moderation.refusals,
     ...officer.refusals,
+    ...reception.refusals,
     ...schedule.refusals,
     ...settings.refusals,
     ...staff.refusals,

@@ -16,6 +16,8 @@ import SlotTemplateListScreen from '../../screens/admin/schedule/SlotTemplateLis
 import SettingsScreen from '../../screens/admin/settings/SettingsScreen';
 import AccountListScreen from '../../screens/admin/staff/AccountListScreen';
 import StaffFormScreen from '../../screens/admin/staff/StaffFormScreen';
+import AdminReceptionScreen from '../../screens/reception/AdminReceptionScreen';
+import ReceptionPickerScreen from '../../screens/reception/ReceptionPickerScreen';
 import { AppStack } from '../AppStack';
 
 export const ADMIN_ROUTES = (
@@ -37,6 +39,8 @@ export const ADMIN_ROUTES = (
     <AppStack.Screen name="DistrictList" component={DistrictListScreen} />
     <AppStack.Screen name="ServiceForm" component={ServiceFormScreen} />
     <AppStack.Screen name="ServiceList" component={ServiceListScreen} />
+    <AppStack.Screen name="ReceptionPicker" component={ReceptionPickerScreen} />
+    <AppStack.Screen name="AdminReception" component={AdminReceptionScreen} />
     <AppStack.Screen name="Settings" component={SettingsScreen} />
     <AppStack.Screen
       name="SlotTemplateForm"

@@ -9,6 +9,7 @@ import ComplaintSearchScreen from '../../screens/officer/queue/ComplaintSearchSc
 import QueueMapScreen from '../../screens/officer/queue/QueueMapScreen';
 import ReplyTemplateListScreen from '../../screens/officer/templates/ReplyTemplateListScreen';
 import StaffComplaintScreen from '../../screens/officer/detail/StaffComplaintScreen';
+import StaffBookingScreen from '../../screens/reception/StaffBookingScreen';
 import StaffFilingScreen from '../../screens/telephone/StaffFilingScreen';
 import { AppStack, getRouteId } from '../AppStack';
 
@@ -42,6 +43,7 @@ export const STAFF_ROUTES = (
       component={StaffComplaintScreen}
       getId={getRouteId}
     />
+    <AppStack.Screen name="StaffBooking" component={StaffBookingScreen} />
     <AppStack.Screen name="StaffFiling" component={StaffFilingScreen} />
   </>
 );

@@ -183,7 +183,7 @@ async function seedAppointmentCalls(server) {
   const { slots } = await server.callFunction(null, 'listAvailableSlots', {
     serviceId,
   });
-  const slotIds = slots.slice(-3).map(({ slotId }) => slotId);
+  const slotIds = slots.slice(-4).map(({ slotId }) => slotId);
   const pastAppointment = await seedAppointment(server, {
     now: new Date('2024-01-01'),
     localDate: '2024-01-03',
@@ -207,6 +207,25 @@ async function seedAppointmentCalls(server) {
       OFFICER,
       'markAttendance',
       { appointmentId: pastAppointment.appointmentId, status: 'attended' },
+    ],
+    [
+      OFFICER,
+      'bookAppointmentForCitizen',
+      {
+        requestId: 'desk',
+        slotId: slotIds[3],
+        phone: '92123456',
+        displayName: 'Umm Ali',
+      },
+    ],
+    [
+      OFFICER,
+      'cancelAppointmentAsStaff',
+      {
+        appointmentId: deriveDocumentId(OFFICER, 'desk'),
+        slotId: slotIds[3],
+        reason: 'The engineer is away',
+      },
     ],
   ];
 }

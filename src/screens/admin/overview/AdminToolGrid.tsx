@@ -49,6 +49,11 @@ const TOOLS = [
     labelKey: 'officer.export',
   },
   { route: 'AuditLog', icon: 'receipt-outline', labelKey: 'audit.title' },
+  {
+    route: 'ReceptionPicker',
+    icon: 'ticket-outline',
+    labelKey: 'reception.title',
+  },
   { route: 'StaffFiling', icon: 'call-outline', labelKey: 'telephone.title' },
 ] as const;
 

@@ -1,0 +1,102 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { BookingResult } from '../../../domain/appointments/contracts';
+import type { CallableInput } from '../../../domain/callableContract';
+import { STAFF_BOOKING_QUOTA } from '../../../domain/quotas';
+import type { bookAppointmentForCitizenContract } from '../../../domain/reception/contracts';
+import {
+  addAppointment,
+  buildReplayResult,
+  runBookingTransaction,
+} from '../appointments/bookingWrites';
+import {
+  getBookingVersionReference,
+  requireNoOtherActiveAppointment,
+} from '../appointments/bookingVersions';
+import { requireActiveService } from '../appointments/requireActiveService';
+import { getSlotReferences, reserveSlot } from '../appointments/reserveSlot';
+import { addAuditEntry } from '../audit/addAuditEntry';
+import { getIdempotentReference } from '../database/getIdempotentReference';
+import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
+import type { CallerContext } from '../runtime/context';
+import { loadPublicSettings } from '../settings/loadSettings';
+import { addQueuedSms } from '../sms/addQueuedSms';
+import { findOrCreateCallerAccount } from '../telephone/findOrCreateCallerAccount';
+import { buildAuditTarget } from './buildAuditTarget';
+import { formatBookingSms } from './formatBookingSms';
+import { requireReceptionStaff } from './requireReceptionStaff';
+
+type Input = CallableInput<typeof bookAppointmentForCitizenContract>;
+
+async function createStaffBooking(
+  context: CallerContext,
+  transaction: Transaction,
+  { requestId, slotId, phone, displayName }: Input,
+): Promise<BookingResult> {
+  const { firestore, caller } = context;
+  const [
+    { timeZone },
+    [serviceSnapshot, slotSnapshot, usageSnapshot, appointmentSnapshot],
+  ] = await Promise.all([
+    loadPublicSettings(context),
+    firestore.getAll(
+      ...getSlotReferences(context, slotId),
+      getUsageReference(context, STAFF_BOOKING_QUOTA),
+      getIdempotentReference(
+        firestore.collection('appointments'),
+        caller.id,
+        requestId,
+      ),
+    ),
+  ]);
+  if (appointmentSnapshot.exists) {
+    return buildReplayResult(appointmentSnapshot);
+  }
+
+  const { id } = appointmentSnapshot;
+  const { id: serviceId, departmentId } = requireActiveService(serviceSnapshot);
+  requireReceptionStaff(caller, departmentId);
+  consumeRateLimit(context, transaction, STAFF_BOOKING_QUOTA, usageSnapshot);
+  const reservation = await reserveSlot(context, transaction, {
+    serviceSnapshot,
+    slotSnapshot,
+    timeZone,
+  });
+  // Follows the checks, so that a refused call does not store the number.
+  const owner = phone ? await findOrCreateCallerAccount(context, phone) : null;
+  if (owner) {
+    await requireNoOtherActiveAppointment(
+      context,
+      transaction,
+      await getBookingVersionReference(context, owner.id, serviceId).get(),
+      { id, userId: owner.id, serviceId },
+    );
+  }
+
+  const appointment = addAppointment(context, transaction, reservation, {
+    id,
+    userId: owner?.id ?? null,
+    displayName,
+    isBookedByStaff: true,
+  });
+  if (owner) {
+    addQueuedSms(context, transaction, owner, {
+      text: formatBookingSms(appointment, owner.language),
+      sendBefore: appointment.end,
+    });
+  }
+  addAuditEntry(context, transaction, {
+    action: 'booked_by_staff',
+    ...buildAuditTarget(appointment),
+  });
+  return { appointmentId: id, code: appointment.code };
+}
+
+/** Stores the typed name, never the account's, so the desk cannot look a number up. */
+export function bookAppointmentForCitizen(
+  context: CallerContext,
+  input: Input,
+): Promise<BookingResult> {
+  return runBookingTransaction(context, input.slotId, transaction =>
+    createStaffBooking(context, transaction, input),
+  );
+}

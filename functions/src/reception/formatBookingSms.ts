@@ -1,0 +1,18 @@
+import type { Appointment } from '../../../domain/appointments/appointment';
+import { getLocalisedName, type Language } from '../../../domain/language';
+import { formatFullDate } from '../settings/formatFullDate';
+import { formatSmsText } from '../sms/formatSmsText';
+
+export function formatBookingSms(
+  { serviceName, localDate, localTime, code }: Appointment,
+  language: Language,
+): string {
+  const service = getLocalisedName(serviceName, language);
+  const date = formatFullDate(localDate, language);
+  return formatSmsText(
+    language === 'ar'
+      ? `حُجز لك موعد لخدمة ${service} يوم ${date} الساعة ${localTime}. رمز الحجز ${code}`
+      : `Your appointment for ${service} is on ${date} at ${localTime}. Booking code ${code}`,
+    language,
+  );
+}

@@ -1,0 +1,27 @@
+import {
+  bookAppointmentForCitizenContract,
+  cancelAppointmentAsStaffContract,
+} from '../../../domain/reception/contracts';
+import { defineCallable } from '../runtime/callable';
+import { defineFieldTrigger } from '../runtime/documentTrigger';
+import type { ServerFeature } from '../runtime/serverFeature';
+import { bookAppointmentForCitizen } from './bookAppointmentForCitizen';
+import { cancelAppointmentAsStaff } from './cancelAppointmentAsStaff';
+import { updateBookingNames } from './updateBookingNames';
+
+export const receptionFeature: ServerFeature = {
+  callables: [
+    defineCallable(
+      bookAppointmentForCitizenContract,
+      bookAppointmentForCitizen,
+    ),
+    defineCallable(cancelAppointmentAsStaffContract, cancelAppointmentAsStaff),
+  ],
+  triggers: {
+    updateBookingNames: defineFieldTrigger(
+      'users/{userId}',
+      'displayName',
+      updateBookingNames,
+    ),
+  },
+};

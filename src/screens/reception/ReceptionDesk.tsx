@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import InlineNotice from '../../components/feedback/InlineNotice';
+import RemoteContent from '../../components/feedback/RemoteContent';
+import IconButton from '../../components/IconButton';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import ListHeader from '../../components/list/ListHeader';
+import { useFocusedRemoteValue } from '../../hooks/useFocusedRemoteValue';
+import { useSuspensionText } from '../../hooks/useRestrictionText';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { createOfficeTodaySource } from '../../services/appointmentService';
+import ReceptionDay from './ReceptionDay';
+
+interface ReceptionDeskProps {
+  title: string;
+  departmentId: string;
+}
+
+export default function ReceptionDesk({
+  title,
+  departmentId,
+}: ReceptionDeskProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const suspensionText = useSuspensionText();
+  const today = useFocusedRemoteValue(
+    createOfficeTodaySource(useDependencies().firebase),
+  );
+  return (
+    <ScreenLayout
+      title={title}
+      color="background"
+      action={
+        <IconButton
+          icon="add-circle-outline"
+          color="primaryText"
+          label={t('reception.book')}
+          onPress={() => navigation.navigate('StaffBooking', { departmentId })}
+        />
+      }
+    >
+      {suspensionText !== null && (
+        <ListHeader>
+          <InlineNotice tone="danger" text={suspensionText} />
+        </ListHeader>
+      )}
+      <RemoteContent remoteValue={today}>
+        {({ localDate }) => (
+          <ReceptionDay departmentId={departmentId} today={localDate} />
+        )}
+      </RemoteContent>
+    </ScreenLayout>
+  );
+}

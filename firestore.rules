@@ -186,9 +186,17 @@ service cloud.firestore {
       allow read: if hasNoOffset() && isStaffOf(resource.data.departmentId);
     }
 
-    match /departmentStatistics/{statisticsId} {
+    match /publicStatistics/{reportId} {
       allow get: if true;
-      allow list: if isBoundedQuery();
+    }
+
+    // A report is absent until the job's first run, which the screen must tell from a denial.
+    match /staffStatistics/{reportId} {
+      allow get: if isAdmin() || (resource == null ? hasRole('officer') : isOfficerOf(resource.data.departmentId));
+    }
+
+    match /statisticsEntries/{entryId} {
+      allow read: if hasNoOffset() && isStaffOf(resource.data.departmentId);
     }
 
     match /notifications/{notificationId} {

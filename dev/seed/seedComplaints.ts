@@ -14,7 +14,6 @@ import type {
   CallerContext,
   ServerContext,
 } from '../../functions/src/runtime/context';
-import { computeDepartmentStatistics } from '../../functions/src/statistics/computeDepartmentStatistics';
 import { RESIDENTS } from './residents';
 import {
   CLOSED_SAMPLE_COMPLAINTS,
@@ -219,5 +218,4 @@ export async function seedComplaints(context: ServerContext): Promise<void> {
       category: 'personal_data',
     },
   );
-  await computeDepartmentStatistics(context);
 }

@@ -15,6 +15,7 @@ import { seedLostFound } from './seedLostFound';
 import { seedQueue } from './seedQueue';
 import { seedServiceNotices } from './seedServiceNotices';
 import { seedStaffComplaints } from './seedStaffComplaints';
+import { seedStatistics } from './seedStatistics';
 import { seedSupportTickets } from './seedSupportTickets';
 
 /** Replaces the contents of the running emulators with the demo governorate. */
@@ -36,4 +37,5 @@ export async function seedDemoData(): Promise<void> {
   await seedLostFound(context);
   await seedSupportTickets(context);
   await seedFollowing(context);
+  await seedStatistics(context);
 }

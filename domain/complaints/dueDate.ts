@@ -3,11 +3,17 @@ import type { Complaint } from './complaint';
 import { isOpenComplaintStatus } from './complaintStatus';
 import type { ClosedPeriod } from './deadlineBasis';
 
-export function isOverdue({ status, dueAt }: Complaint, now: Date): boolean {
+export function isOverdue(
+  { status, dueAt }: Pick<Complaint, 'status' | 'dueAt'>,
+  now: Date,
+): boolean {
   return isOpenComplaintStatus(status) && dueAt <= now;
 }
 
-export function getOriginalDueAt({ originalDueAt, dueAt }: Complaint): Date {
+export function getOriginalDueAt({
+  originalDueAt,
+  dueAt,
+}: Pick<Complaint, 'originalDueAt' | 'dueAt'>): Date {
   return originalDueAt ?? dueAt;
 }
 

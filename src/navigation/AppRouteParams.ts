@@ -2,7 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LegalDocumentName } from '../../domain/legal/legalDocuments';
 import type { PostType } from '../../domain/lostFound/lostFoundPost';
+import type { Metric } from '../../domain/statistics/statisticsReport';
 import type { QueueRouteParams } from '../services/queueQuery';
+import type { StatisticsFilters } from '../services/statisticsService';
 
 export type CitizenTabParams = {
   CitizenHome: undefined;
@@ -78,6 +80,7 @@ export type AppRouteParams = {
   StaffBooking: { departmentId: string };
   StaffComplaint: { complaintId: string };
   StaffFiling: undefined;
+  StatisticsList: StatisticsFilters & { metric: Metric; monthIndex: number };
 
   // Admin
   AccountList: undefined;
@@ -94,6 +97,8 @@ export type AppRouteParams = {
   DistrictImport: undefined;
   DistrictList: undefined;
   ReceptionPicker: undefined;
+  OpenReports: undefined;
+  OpenTickets: undefined;
   ServiceForm: { serviceId?: string };
   ServiceList: undefined;
   Settings: undefined;

@@ -1,22 +1,46 @@
-import { collection, orderBy, query, where } from 'firebase/firestore';
+import { collection, doc, orderBy, query, where } from 'firebase/firestore';
 import {
-  departmentStatisticsSchema,
-  type DepartmentStatistics,
-} from '../../domain/statistics/departmentStatistics';
+  getReportId,
+  statisticsEntrySchema,
+  statisticsReportSchema,
+  type Dimension,
+  type StatisticsEntry,
+  type StatisticsReport,
+} from '../../domain/statistics/statisticsReport';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import { createListSource, type ListSource } from './sources/listSource';
+import { createDocumentSource, type ValueSource } from './sources/valueSource';
 
-export function createStatisticsListSource(
+/** A null value means that the filter is off. At most one of `districtId` and `categoryId` is set. */
+export type StatisticsFilters = Record<Dimension, string | null>;
+
+export function createStatisticsReportSource(
   { firestore }: FirebaseClients,
-  month: string,
-): ListSource<DepartmentStatistics> {
+  collectionId: 'publicStatistics' | 'staffStatistics',
+  departmentId: string | null,
+  monthIndex: number,
+): ValueSource<StatisticsReport | null> {
+  return createDocumentSource(
+    doc(firestore, collectionId, getReportId(departmentId, monthIndex)),
+    statisticsReportSchema,
+  );
+}
+
+/** Oldest first. */
+export function createStatisticsEntryListSource(
+  { firestore }: FirebaseClients,
+  figureKey: string,
+  filters: StatisticsFilters,
+): ListSource<StatisticsEntry> {
   return createListSource(
-    `departmentStatistics/${month}`,
-    departmentStatisticsSchema,
+    `statisticsEntries/${figureKey}/${filters.departmentId}/${filters.districtId}/${filters.categoryId}`,
+    statisticsEntrySchema,
     query(
-      collection(firestore, 'departmentStatistics'),
-      where('month', '==', month),
-      orderBy('receivedCount', 'desc'),
+      collection(firestore, 'statisticsEntries'),
+      ...getEqualityConstraints(filters),
+      where('figureKeys', 'array-contains', figureKey),
+      orderBy('occurredAt'),
     ),
   );
 }

@@ -44,7 +44,9 @@ export const ACCESS_BY_PATH = {
   'services/first': allowRead(EVERYONE),
   'announcements/first': allowRead(EVERYONE),
   'publicComplaints/first': allowRead(EVERYONE),
-  'departmentStatistics/first': allowRead(EVERYONE),
+  'publicStatistics/first': { get: EVERYONE },
+  'staffStatistics/first': { get: STAFF },
+  'statisticsEntries/first': allowRead(STAFF),
   'publicPosts/first': allowRead(EVERYONE),
   'lostFoundPosts/first': allowRead([OWNER, 'admin']),
   'users/citizen-a': {

@@ -115,23 +115,21 @@ test.each(['events', 'internalNotes', 'messages'])(
   },
 );
 
-test.each([
-  'publicComplaints',
-  'departmentStatistics',
-  'announcements',
-  'publicPosts',
-])('a guest lists %s only with a limit of at most 300', async path => {
-  const { listDocuments } = getClient('guest');
-  const isVisible = where('hidden', '==', false);
+test.each(['publicComplaints', 'announcements', 'publicPosts'])(
+  'a guest lists %s only with a limit of at most 300',
+  async path => {
+    const { listDocuments } = getClient('guest');
+    const isVisible = where('hidden', '==', false);
 
-  const outcomes = await Promise.all([
-    listDocuments(path, isVisible, limit(300)),
-    listDocuments(path, isVisible, limit(301)),
-    listDocuments(path, isVisible),
-  ]);
+    const outcomes = await Promise.all([
+      listDocuments(path, isVisible, limit(300)),
+      listDocuments(path, isVisible, limit(301)),
+      listDocuments(path, isVisible),
+    ]);
 
-  expect(outcomes).toEqual([ALLOWED, DENIED, DENIED]);
-});
+    expect(outcomes).toEqual([ALLOWED, DENIED, DENIED]);
+  },
+);
 
 test.each(Object.entries(ACCESS_BY_PATH).filter(([, access]) => access.list))(
   'the collection of %s is listed only without an offset',

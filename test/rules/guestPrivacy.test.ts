@@ -1,5 +1,5 @@
 import { doc, getDocFromServer } from 'firebase/firestore';
-import { computeDepartmentStatistics } from '../../functions/src/statistics/computeDepartmentStatistics';
+import { computeStatistics } from '../../functions/src/statistics/computeStatistics';
 import { seedAnnouncement } from '../fixtures/announcements';
 import {
   changeStatusAs,
@@ -97,7 +97,7 @@ async function listIdentities(text) {
 test('no document that a guest can read holds personal data from a complaint', async () => {
   await seedClosedPublicComplaint();
   await seedUnpublishedComplaints();
-  await computeDepartmentStatistics(server.createContext());
+  await computeStatistics(server.createContext());
 
   const readableText = await readDatabaseAsGuest();
 

@@ -87,7 +87,11 @@ export async function deleteDepartment(
     dependents,
     (transaction, snapshot) => addFormerName(context, transaction, snapshot),
   );
-  for (const collectionId of ['departmentStatistics', 'replyTemplates']) {
+  for (const collectionId of [
+    'publicStatistics',
+    'staffStatistics',
+    'replyTemplates',
+  ]) {
     await deleteEachDocument(
       firestore
         .collection(collectionId)

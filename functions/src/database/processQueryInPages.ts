@@ -7,14 +7,15 @@ const MAX_REPORTED_FAILURE_COUNT = 10;
 export async function processQueryInPages(
   query: Query,
   processPage: (snapshots: QueryDocumentSnapshot[]) => Promise<unknown>,
+  pageSize = JOB_PAGE_SIZE,
 ): Promise<void> {
-  let page = await query.limit(JOB_PAGE_SIZE).get();
+  let page = await query.limit(pageSize).get();
   while (!page.empty) {
     await processPage(page.docs);
-    if (page.size < JOB_PAGE_SIZE) {
+    if (page.size < pageSize) {
       return;
     }
-    page = await query.startAfter(page.docs.at(-1)).limit(JOB_PAGE_SIZE).get();
+    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
   }
 }
 

@@ -1,11 +1,11 @@
 import type { ServerFeature } from '../runtime/serverFeature';
-import { computeDepartmentStatistics } from './computeDepartmentStatistics';
+import { computeStatistics } from './computeStatistics';
 
 export const statisticsFeature: ServerFeature = {
   jobs: {
-    computeDepartmentStatistics: {
+    computeStatistics: {
       schedule: 'every 24 hours',
-      runJob: computeDepartmentStatistics,
+      runJob: computeStatistics,
     },
   },
 };

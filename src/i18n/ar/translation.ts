@@ -26,6 +26,7 @@ import { lostFound } from './lostFound';
 import { media } from './media';
 import { moderation } from './moderation';
 import { officer } from './officer';
+import { oversight } from './oversight';
 import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
 import { queue } from './queue';
@@ -68,6 +69,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   media,
   moderation,
   officer,
+  oversight,
   personalItems,
   publicComplaints,
   queue,

@@ -25,6 +25,7 @@ import { lostFound } from './lostFound';
 import { media } from './media';
 import { moderation } from './moderation';
 import { officer } from './officer';
+import { oversight } from './oversight';
 import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
 import { queue } from './queue';
@@ -67,6 +68,7 @@ export const englishTranslation = {
   media,
   moderation,
   officer,
+  oversight,
   personalItems,
   publicComplaints,
   queue,

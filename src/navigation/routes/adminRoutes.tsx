@@ -6,6 +6,7 @@ import DepartmentListScreen from '../../screens/admin/catalogue/DepartmentListSc
 import DistrictFormScreen from '../../screens/admin/districts/DistrictFormScreen';
 import DistrictImportScreen from '../../screens/admin/districts/DistrictImportScreen';
 import DistrictListScreen from '../../screens/admin/districts/DistrictListScreen';
+import ModerationScreen from '../../screens/admin/moderation/ModerationScreen';
 import BulkCancellationListScreen from '../../screens/admin/schedule/BulkCancellationListScreen';
 import ClosureFormScreen from '../../screens/admin/schedule/ClosureFormScreen';
 import ClosureListScreen from '../../screens/admin/schedule/ClosureListScreen';
@@ -18,6 +19,7 @@ import AccountListScreen from '../../screens/admin/staff/AccountListScreen';
 import StaffFormScreen from '../../screens/admin/staff/StaffFormScreen';
 import AdminReceptionScreen from '../../screens/reception/AdminReceptionScreen';
 import ReceptionPickerScreen from '../../screens/reception/ReceptionPickerScreen';
+import TicketQueueScreen from '../../screens/admin/TicketQueueScreen';
 import { AppStack } from '../AppStack';
 
 export const ADMIN_ROUTES = (
@@ -51,5 +53,8 @@ export const ADMIN_ROUTES = (
       component={SlotTemplateListScreen}
     />
     <AppStack.Screen name="StaffForm" component={StaffFormScreen} />
+    {/* A count opens these instead of their tabs, which keep their last filter. */}
+    <AppStack.Screen name="OpenReports" component={ModerationScreen} />
+    <AppStack.Screen name="OpenTickets" component={TicketQueueScreen} />
   </>
 );

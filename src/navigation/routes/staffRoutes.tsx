@@ -10,6 +10,7 @@ import QueueMapScreen from '../../screens/officer/queue/QueueMapScreen';
 import ReplyTemplateListScreen from '../../screens/officer/templates/ReplyTemplateListScreen';
 import StaffComplaintScreen from '../../screens/officer/detail/StaffComplaintScreen';
 import StaffBookingScreen from '../../screens/reception/StaffBookingScreen';
+import StatisticsListScreen from '../../screens/statistics/StatisticsListScreen';
 import StaffFilingScreen from '../../screens/telephone/StaffFilingScreen';
 import { AppStack, getRouteId } from '../AppStack';
 
@@ -45,6 +46,11 @@ export const STAFF_ROUTES = (
     />
     <AppStack.Screen name="StaffBooking" component={StaffBookingScreen} />
     <AppStack.Screen name="StaffFiling" component={StaffFilingScreen} />
+    <AppStack.Screen
+      name="StatisticsList"
+      component={StatisticsListScreen}
+      getId={getRouteId}
+    />
   </>
 );
 

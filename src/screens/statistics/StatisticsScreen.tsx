@@ -1,62 +1,49 @@
 import { useState, type ReactNode } from 'react';
-import { listStatisticsMonths } from '../../../domain/statistics/departmentStatistics';
-import AppText from '../../components/AppText';
 import ChoiceChips from '../../components/ChoiceChips';
+import DepartmentFilterChip from '../../components/DepartmentFilterChip';
+import EmptyState from '../../components/feedback/EmptyState';
+import RemoteContent from '../../components/feedback/RemoteContent';
 import FilterBar from '../../components/FilterBar';
 import ScreenLayout from '../../components/layout/ScreenLayout';
-import ListHeader from '../../components/list/ListHeader';
-import PagedList from '../../components/list/PagedList';
-import { usePagedList } from '../../hooks/usePagedList';
-import {
-  formatCalendarDate,
-  formatInstant,
-  getDeviceLocalDate,
-} from '../../i18n/formatDates';
+import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
-import { useDependencies } from '../../platform/DependenciesContext';
-import { createStatisticsListSource } from '../../services/statisticsService';
-import { getServerTime } from '../../utils/serverClock';
-import DepartmentStatisticsCard from './DepartmentStatisticsCard';
+import { formatMonth } from './formatMonth';
+import ReportContent from './ReportContent';
+import { useStatisticsReport } from './useStatisticsReport';
 
 export default function StatisticsScreen(): ReactNode {
   const { t, language } = useLocale();
-  const { firebase } = useDependencies();
-  const months = listStatisticsMonths(getDeviceLocalDate(getServerTime()));
-  const [month, setMonth] = useState(months[0]);
-  const list = usePagedList(createStatisticsListSource(firebase, month));
-  const computedAt = list.value?.items[0]?.computedAt;
+  const user = useOptionalUser();
+  const [departmentId, setDepartmentId] = useState(user?.departmentId ?? null);
+  const [monthIndex, setMonthIndex] = useState(0);
+  const remoteReport = useStatisticsReport(departmentId, monthIndex);
+  // The first report names the months, so that their chips stay while another one loads.
+  const trend =
+    useStatisticsReport(user?.departmentId ?? null, 0).value?.trend ?? [];
   return (
     <ScreenLayout title={t('statistics.title')} color="background">
       <FilterBar>
+        <DepartmentFilterChip value={departmentId} onChange={setDepartmentId} />
         <ChoiceChips
-          options={months.map(value => ({
+          options={trend.map(({ month }, value) => ({
             value,
-            label: formatCalendarDate(`${value}-01`, 'monthAndYear', language),
+            label: formatMonth(month, language),
           }))}
-          value={month}
-          onChange={setMonth}
+          value={monthIndex}
+          onChange={setMonthIndex}
         />
       </FilterBar>
-      <PagedList
-        list={list}
-        ItemComponent={DepartmentStatisticsCard}
-        header={
-          computedAt && (
-            <ListHeader>
-              <AppText variant="secondary">
-                {t('statistics.method', {
-                  date: formatInstant(computedAt, 'date', language),
-                })}
-              </AppText>
-            </ListHeader>
-          )
-        }
-        emptyState={{
-          icon: 'stats-chart-outline',
-          title: t('statistics.emptyTitle'),
-          message: t('statistics.emptyMessage'),
-        }}
-      />
+      {remoteReport.value === null ? (
+        <EmptyState
+          icon="stats-chart-outline"
+          title={t('statistics.emptyTitle')}
+          message={t('statistics.emptyMessage')}
+        />
+      ) : (
+        <RemoteContent remoteValue={remoteReport}>
+          {report => <ReportContent report={report} />}
+        </RemoteContent>
+      )}
     </ScreenLayout>
   );
 }

@@ -1,4 +1,4 @@
-import { computeDepartmentStatistics } from '../../../functions/src/statistics/computeDepartmentStatistics';
+import { computeStatistics } from '../../../functions/src/statistics/computeStatistics';
 import { seedComplaint } from '../../fixtures/complaints';
 import { findPathsContaining } from '../../fixtures/databaseScan';
 import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
@@ -100,7 +100,7 @@ test('a deleted department remains only in the audit log and as a former name', 
   await server.firestore
     .collection('replyTemplates')
     .add({ departmentId: 'markets' });
-  await computeDepartmentStatistics(server.createContext());
+  await computeStatistics(server.createContext());
 
   await callAsAdmin('deleteDepartment', DEPARTMENT);
 

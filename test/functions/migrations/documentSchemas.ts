@@ -28,7 +28,6 @@ import {
   privateSettingsSchema,
   publicSettingsSchema,
 } from '../../../domain/settings/settings';
-import { departmentStatisticsSchema } from '../../../domain/statistics/departmentStatistics';
 import { supportTicketSchema } from '../../../domain/supportTickets/supportTicket';
 import { messageSchema } from '../../../domain/threads/message';
 import { threadSchema } from '../../../domain/threads/thread';
@@ -57,7 +56,8 @@ const SCHEMA_BY_COLLECTION_ID = {
   complaints: complaintSchema.extend({ searchTokens: z.array(z.string()) }),
   complaintSupports: complaintSupportSchema,
   departments: departmentSchema,
-  departmentStatistics: departmentStatisticsSchema,
+  // Derived data of version 0.1.0, which nothing reads.
+  departmentStatistics: z.looseObject({ computedAt: dateTimeSchema }),
   events: complaintEventSchema,
   internalNotes: internalNoteSchema,
   lostFoundPosts: lostFoundPostSchema,

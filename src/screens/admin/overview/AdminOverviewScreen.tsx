@@ -11,10 +11,13 @@ import StaffDraftsBanner from '../../telephone/StaffDraftsBanner';
 import AdminToolGrid from './AdminToolGrid';
 import QueueSizesPanel from './QueueSizesPanel';
 import SetupChecklist from './SetupChecklist';
+import UnstaffedQueues from './UnstaffedQueues';
+import { useStaffing } from './useStaffing';
 
 export default function AdminOverviewScreen(): ReactNode {
   const { t, language } = useLocale();
   const remoteGovernorate = useRemoteGovernorate();
+  const staffing = useStaffing();
   const settings = remoteGovernorate.value?.settings;
   return (
     <StaffHomeLayout
@@ -26,7 +29,8 @@ export default function AdminOverviewScreen(): ReactNode {
           {governorate => (
             <ScrollContent>
               <QueueSizesPanel />
-              <SetupChecklist governorate={governorate} />
+              <UnstaffedQueues staffing={staffing} />
+              <SetupChecklist governorate={governorate} staffing={staffing} />
               <SectionHeading title={t('admin.tools')} />
               <AdminToolGrid />
             </ScrollContent>

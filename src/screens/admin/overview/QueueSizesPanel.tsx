@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import AppText from '../../../components/AppText';
-import Column from '../../../components/Column';
+import PanelFigure from '../../../components/charts/PanelFigure';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
@@ -10,12 +10,17 @@ import { useFocusedRemoteValue } from '../../../hooks/useFocusedRemoteValue';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import { createQueueSizesSource } from '../../../services/administrationService';
+import { createQueueSizesSource } from '../../../services/overviewService';
 
-const QUEUE_NAMES = ['openComplaints', 'openReports', 'openTickets'] as const;
+const QUEUES = [
+  { name: 'openComplaints', route: 'ComplaintQueue' },
+  { name: 'openReports', route: 'OpenReports' },
+  { name: 'openTickets', route: 'OpenTickets' },
+] as const;
 
 export default function QueueSizesPanel(): ReactNode {
   const { t } = useLocale();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { describeError } = useErrorText();
   const {
@@ -27,22 +32,19 @@ export default function QueueSizesPanel(): ReactNode {
   return (
     <Panel color="surfaceInverse">
       <Row style={styles.row}>
-        {QUEUE_NAMES.map(name => (
-          <Column key={name} accessible testID={name} isFlexible>
-            <AppText
-              variant="display"
-              color="primary"
-              isCentered
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {queueSizes?.[name] ?? '–'}
-            </AppText>
-            <AppText variant="caption" color="textInverseSecondary" isCentered>
-              {t(`admin.${name}`)}
-            </AppText>
-          </Column>
-        ))}
+        {QUEUES.map(({ name, route }) => {
+          const label = t(`admin.${name}`);
+          const valueText = String(queueSizes?.[name] ?? '–');
+          return (
+            <PanelFigure
+              key={name}
+              label={label}
+              valueText={valueText}
+              description={`${label}: ${valueText}`}
+              onPress={() => navigation.navigate(route)}
+            />
+          );
+        })}
       </Row>
       {isOnline && error !== null && !isRefreshing && (
         <InlineNotice

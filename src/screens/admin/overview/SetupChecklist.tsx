@@ -5,34 +5,29 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import ListRow from '../../../components/ListRow';
-import { useFocusedRemoteValue } from '../../../hooks/useFocusedRemoteValue';
 import {
   isServiceOpen,
   useCatalogueNames,
   type Governorate,
 } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
-import { useDependencies } from '../../../platform/DependenciesContext';
-import { createUnstaffedDepartmentsSource } from '../../../services/administrationService';
+import type { StaffingByDepartmentId } from '../../../services/overviewService';
 
 interface SetupChecklistProps {
   governorate: Governorate;
+  staffing: StaffingByDepartmentId;
 }
 
 export default function SetupChecklist({
   governorate,
+  staffing,
 }: SetupChecklistProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { firebase } = useDependencies();
   const { getDepartmentName } = useCatalogueNames();
   const departmentIds = governorate.departments
     .filter(({ active }) => active)
     .map(({ id }) => id);
-  const unstaffedIds =
-    useFocusedRemoteValue(
-      createUnstaffedDepartmentsSource(firebase, departmentIds),
-    ).value ?? [];
 
   const tasks: { key: string; title: string; onPress(): void }[] = [];
   if (!governorate.settings) {
@@ -60,7 +55,7 @@ export default function SetupChecklist({
         onPress: () => navigation.navigate('CategoryForm', { departmentId }),
       });
     }
-    if (unstaffedIds.includes(departmentId)) {
+    if (staffing[departmentId] === 'unstaffed') {
       tasks.push({
         key: `officer-${departmentId}`,
         title: t('admin.missingOfficer', { department }),

@@ -12,7 +12,7 @@ import { useDependencies } from '../../../platform/DependenciesContext';
 import { createOverdueSummarySource } from '../../../services/followingService';
 import { LIST_PAGE_SIZE } from '../../../services/sources/listSource';
 import ColleaguesProvider from '../queue/ColleaguesProvider';
-import OverdueSummaryRow from './OverdueSummaryRow';
+import RemoteQueueRow from '../queue/RemoteQueueRow';
 
 /** Lists exactly the complaints that the inbox item counted, each in its current state. */
 export default function OverdueSummaryScreen({
@@ -52,7 +52,7 @@ export default function OverdueSummaryScreen({
                 : { items: items.slice(0, rowCount), hasMore },
             loadNextPage,
           }}
-          ItemComponent={OverdueSummaryRow}
+          ItemComponent={RemoteQueueRow}
           header={
             summary && (
               <ListHeader>

@@ -22,6 +22,11 @@ export default function QueueMenu(): ReactNode {
           onPress: () => navigation.navigate('TeamWorkload'),
         },
         {
+          label: t('statistics.title'),
+          icon: 'stats-chart-outline',
+          onPress: () => navigation.navigate('Statistics'),
+        },
+        {
           label: t('officer.templates'),
           icon: 'documents-outline',
           onPress: () => navigation.navigate('ReplyTemplateList'),

@@ -8,9 +8,9 @@ import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createComplaintSource } from '../../../services/complaintService';
 import type { ListItem } from '../../../services/sources/listSource';
-import QueueRow from '../queue/QueueRow';
+import QueueRow from './QueueRow';
 
-export default function OverdueSummaryRow({
+export default function RemoteQueueRow({
   item: { id: complaintId },
 }: ListItemProps<ListItem>): ReactNode {
   const { t } = useLocale();

@@ -1,0 +1,124 @@
+import { listStatisticsMonths } from '../../../domain/statistics/statisticsReport';
+import { upsertFields } from '../database/changedFields';
+import { processQueryInPages } from '../database/processQueryInPages';
+import type { ServerContext } from '../runtime/context';
+import { findPublicSettings } from '../settings/loadSettings';
+import { formatLocalDate } from '../settings/localTime';
+import { buildReports } from './buildReports';
+import {
+  describeAppointments,
+  describeComplaints,
+  type CountedCollection,
+} from './countedCollections';
+import { saveEntries } from './saveEntries';
+import {
+  addToMonthTally,
+  createMonthTally,
+  type CountedItem,
+  type MonthTally,
+} from './tally';
+
+/** The queries select few fields, so a page can be larger than other jobs'. */
+const PAGE_SIZE = 500;
+
+/** By `departmentId`. The null key is the governorate. */
+type TalliesByScope = Map<string | null, MonthTally[]>;
+
+function addToScopes(talliesByScope: TalliesByScope, item: CountedItem): void {
+  for (const departmentId of [null, item.departmentId]) {
+    talliesByScope
+      .get(departmentId)
+      ?.forEach(monthTally => addToMonthTally(monthTally, item));
+  }
+}
+
+/** Counts each document once and saves its entry. Resolves to an error for each invalid document. */
+async function countCollection(
+  { firestore }: ServerContext,
+  { collectionId, queries, parseItem }: CountedCollection,
+  talliesByScope: TalliesByScope,
+): Promise<Error[]> {
+  const visitedIds = new Set<string>();
+  const errors: Error[] = [];
+  for (const query of queries) {
+    await processQueryInPages(
+      query,
+      snapshots => {
+        const items: CountedItem[] = [];
+        for (const snapshot of snapshots.filter(
+          ({ id }) => !visitedIds.has(id),
+        )) {
+          visitedIds.add(snapshot.id);
+          try {
+            items.push(parseItem(snapshot));
+          } catch (error) {
+            errors.push(new Error(`path=${snapshot.ref.path}: ${error}`));
+          }
+        }
+        items.forEach(item => addToScopes(talliesByScope, item));
+        return saveEntries(firestore, collectionId, items);
+      },
+      PAGE_SIZE,
+    );
+  }
+  return errors;
+}
+
+async function saveReports(
+  { firestore, now }: ServerContext,
+  departmentId: string | null,
+  monthTallies: MonthTally[],
+): Promise<void> {
+  const batch = firestore.batch();
+  for (const report of buildReports(
+    departmentId,
+    monthTallies,
+    'public',
+    now,
+  )) {
+    upsertFields(batch, firestore.doc(`publicStatistics/${report.id}`), report);
+  }
+  for (const report of buildReports(departmentId, monthTallies, 'staff', now)) {
+    upsertFields(batch, firestore.doc(`staffStatistics/${report.id}`), report);
+  }
+  await batch.commit();
+}
+
+/** Recomputes past months too, because transfers, ratings and reopenings change them. */
+export async function computeStatistics(context: ServerContext): Promise<void> {
+  const settings = await findPublicSettings(context);
+  if (!settings) {
+    return;
+  }
+  const { timeZone } = settings;
+  const months = listStatisticsMonths(formatLocalDate(context.now, timeZone));
+  const departments = await context.firestore
+    .collection('departments')
+    .select()
+    .get();
+  const talliesByScope: TalliesByScope = new Map(
+    [null, ...departments.docs.map(({ id }) => id)].map(departmentId => [
+      departmentId,
+      months.map(createMonthTally),
+    ]),
+  );
+
+  const errors = (
+    await Promise.all(
+      [
+        describeComplaints(context, months, timeZone),
+        describeAppointments(context, months),
+      ].map(collection => countCollection(context, collection, talliesByScope)),
+    )
+  ).flat();
+  for (const [departmentId, monthTallies] of talliesByScope) {
+    await saveReports(context, departmentId, monthTallies);
+  }
+
+  if (errors.length > 0) {
+    throw new AggregateError(
+      errors,
+      `failureCount=${errors.length} documents were not counted, starting with ${errors[0].message}`,
+    );
+  }
+}

@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { useLocale } from '../../i18n/useLocale';
+import { colors } from '../../theme/colors';
+import { iconSizes, sizes, spacing } from '../../theme/metrics';
+import AppButton from '../AppButton';
+import AppIcon from '../AppIcon';
+import AppText from '../AppText';
+import Column from '../Column';
+import Row from '../Row';
+import { createScale, type ChartProps } from './chartDatum';
+import FigureView from './FigureView';
+
+const BAR_PROPS = { height: 8, rx: 2 };
+const INITIAL_ROW_COUNT = 8;
+const ROW_COUNT_INCREMENT = 32;
+
+/** Horizontal bars on one scale, which includes the rows that are not shown yet. */
+export default function BarChart({
+  data,
+  scaleMax,
+  color,
+}: ChartProps): ReactNode {
+  const { t, direction } = useLocale();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const getPercent = createScale(data, scaleMax);
+  return (
+    <Column>
+      {data
+        .slice(0, rowCount)
+        .map(({ id, label, value, valueText, description, onPress }) => (
+          <FigureView
+            key={id}
+            description={description}
+            onPress={onPress}
+            style={styles.row}
+          >
+            <Row gap="xs">
+              <AppText
+                variant="secondary"
+                color="textBody"
+                style={styles.label}
+              >
+                {label}
+              </AppText>
+              <AppText variant="label">{valueText}</AppText>
+              {onPress && (
+                <AppIcon
+                  name="chevron-forward"
+                  size={iconSizes.metadata}
+                  color="textMuted"
+                />
+              )}
+            </Row>
+            <Svg width="100%" height={BAR_PROPS.height}>
+              <Rect {...BAR_PROPS} width="100%" fill={colors.surfaceMuted} />
+              <Rect
+                {...BAR_PROPS}
+                x={direction === 'rtl' ? `${100 - getPercent(value)}%` : 0}
+                width={`${getPercent(value)}%`}
+                fill={colors[color]}
+              />
+            </Svg>
+          </FigureView>
+        ))}
+      {data.length > rowCount && (
+        <AppButton
+          variant="link"
+          label={t('common.showMore')}
+          onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  label: { flex: 1 },
+});

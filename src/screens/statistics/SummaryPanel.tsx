@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Summary } from '../../../domain/statistics/statisticsReport';
+import { isolateLeftToRight } from '../../../domain/text/bidi';
+import AppText from '../../components/AppText';
+import PanelFigure from '../../components/charts/PanelFigure';
+import Panel from '../../components/Panel';
+import Row from '../../components/Row';
+import { formatInstant } from '../../i18n/formatDates';
+import { useLocale } from '../../i18n/useLocale';
+import { formatMonth } from './formatMonth';
+import { getMetricValue, roundToPercent } from './metrics';
+import { useMetricDatum } from './useMetricDatum';
+import type { ReportProps } from './useStatisticsReport';
+
+const PANEL_METRICS = ['received', 'resolved', 'onTimeShare'] as const;
+type PanelMetric = (typeof PANEL_METRICS)[number];
+
+function getDisplayedValue(
+  summary: Summary,
+  metric: PanelMetric,
+): number | null {
+  const value = getMetricValue(summary, metric);
+  return value !== null && metric === 'onTimeShare'
+    ? roundToPercent(value)
+    : value;
+}
+
+export default function SummaryPanel({ report }: ReportProps): ReactNode {
+  const { t, language } = useLocale();
+  const buildDatum = useMetricDatum(report);
+  const previousTotal = report.trend.find(({ month }) => month < report.month);
+  const monthName = formatMonth(report.month, language);
+
+  function formatChange(metric: PanelMetric): string | null {
+    const value = getDisplayedValue(report.total, metric);
+    const previousValue = previousTotal
+      ? getDisplayedValue(previousTotal, metric)
+      : null;
+    if (value === null || previousValue === null) {
+      return null;
+    }
+    if (value === previousValue) {
+      return t('statistics.noChange');
+    }
+    const count = Math.abs(value - previousValue);
+    const change = isolateLeftToRight(
+      `${value > previousValue ? '+' : '−'}${count}`,
+    );
+    return metric === 'onTimeShare'
+      ? t('statistics.pointChange', { change, count })
+      : change;
+  }
+
+  function renderFigure(metric: PanelMetric): ReactNode {
+    const { label, valueText, sampleText, description, onPress } =
+      buildDatum(metric);
+    const changeText = formatChange(metric);
+    return (
+      <PanelFigure
+        key={metric}
+        label={label}
+        valueText={valueText}
+        changeText={changeText}
+        note={sampleText}
+        description={
+          changeText ? `${description} (${changeText})` : description
+        }
+        onPress={onPress}
+      />
+    );
+  }
+
+  const notes = [
+    previousTotal &&
+      t('statistics.changeSince', {
+        month: formatMonth(previousTotal.month, language),
+      }),
+    t('statistics.countedAt', {
+      date: formatInstant(report.computedAt, 'dateTime', language),
+    }),
+  ];
+  return (
+    <Panel color="surfaceInverse">
+      <AppText role="heading" variant="title" color="textInverse">
+        {report.month === report.trend[0].month
+          ? t('statistics.monthSoFar', { month: monthName })
+          : monthName}
+      </AppText>
+      <Row style={styles.figures}>{PANEL_METRICS.map(renderFigure)}</Row>
+      <AppText variant="secondary" color="textInverseSecondary">
+        {notes.filter(Boolean).join(' ')}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' } });

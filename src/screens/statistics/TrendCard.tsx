@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Metric } from '../../../domain/statistics/statisticsReport';
+import ColumnChart from '../../components/charts/ColumnChart';
+import SectionCard from '../../components/SectionCard';
+import { useLocale } from '../../i18n/useLocale';
+import { spacing } from '../../theme/metrics';
+import { formatMonth } from './formatMonth';
+import MetricChips from './MetricChips';
+import { getChartAppearance, MONTHLY_METRICS } from './metrics';
+import { useMetricDatum } from './useMetricDatum';
+import type { ReportProps } from './useStatisticsReport';
+
+export default function TrendCard({ report }: ReportProps): ReactNode {
+  const { t, language } = useLocale();
+  const buildDatum = useMetricDatum(report);
+  const [metric, setMetric] = useState<Metric>('received');
+  const data = report.trend
+    .map((summary, monthIndex) => ({
+      ...buildDatum(metric, {
+        label: formatMonth(summary.month, language),
+        summary,
+        listParams: { monthIndex },
+      }),
+      id: summary.month,
+      label: formatMonth(summary.month, language, 'month'),
+    }))
+    .reverse();
+  return (
+    <SectionCard icon="trending-up-outline" title={t('statistics.trend')}>
+      <MetricChips
+        metrics={MONTHLY_METRICS}
+        value={metric}
+        onChange={setMetric}
+      />
+      <View style={styles.chart}>
+        <ColumnChart
+          data={data}
+          highlightedId={report.month}
+          {...getChartAppearance(metric)}
+        />
+      </View>
+    </SectionCard>
+  );
+}
+
+// Six Arabic month names need most of the card's padding on a 320 dp screen.
+const styles = StyleSheet.create({ chart: { marginHorizontal: -spacing.md } });

@@ -14,6 +14,7 @@ import { QUEUE_SCENARIOS } from './queueScenarios';
 import { POST_SCENARIOS } from './postScenarios';
 import { REFUSAL_SCENARIOS } from './refusalScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
+import { STATISTICS_SCENARIOS } from './statisticsScenarios';
 import { STORED_DATA_SCENARIOS } from './storedDataScenarios';
 import { TELEPHONE_SCENARIOS } from './telephoneScenarios';
 import { TEXT_SCENARIOS } from './textScenarios';
@@ -35,6 +36,7 @@ export const SCENARIOS: Scenario[] = [
   ...ASSIGNMENT_SCENARIOS,
   ...DUPLICATE_SCENARIOS,
   ...TELEPHONE_SCENARIOS,
+  ...STATISTICS_SCENARIOS,
   ...ADMIN_SCENARIOS,
   ...DISTRICT_SCENARIOS,
   ...REFUSAL_SCENARIOS,

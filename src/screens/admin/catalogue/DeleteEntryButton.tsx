@@ -24,6 +24,7 @@ const IN_USE_REASONS: RefusalReason[] = [
 
 interface DeleteEntryButtonProps {
   entry: BilingualName;
+  deactivationWarning?: ReactNode;
   onDelete(): Promise<unknown>;
   onDeactivate(): Promise<unknown>;
 }
@@ -31,6 +32,7 @@ interface DeleteEntryButtonProps {
 /** When the server refuses to delete an entry that is in use, the dialog says why and offers deactivation. */
 export default function DeleteEntryButton({
   entry,
+  deactivationWarning,
   onDelete,
   onDeactivate,
 }: DeleteEntryButtonProps): ReactNode {
@@ -87,6 +89,7 @@ export default function DeleteEntryButton({
           onClose={closeDialog}
         >
           {failure && <InlineNotice tone="danger" text={failure.text} />}
+          {isInUse && deactivationWarning}
         </ConfirmationDialog>
       )}
     </>

@@ -15,6 +15,7 @@ import {
   deleteDepartment,
   saveDepartment,
 } from '../../../services/catalogueService';
+import OpenComplaintsWarning from '../OpenComplaintsWarning';
 import ActiveField from './ActiveField';
 import BilingualNameFields from './BilingualNameFields';
 import DeleteEntryButton from './DeleteEntryButton';
@@ -47,6 +48,9 @@ export default function DepartmentFormScreen({
       document => document ?? NEW_DEPARTMENT,
     );
   const departmentId = baseDocument?.id ?? newDocumentId;
+  const deactivationWarning = department?.active && (
+    <OpenComplaintsWarning departmentId={departmentId} />
+  );
 
   async function saveValues(
     values: z.output<typeof departmentFormSchema>,
@@ -80,9 +84,11 @@ export default function DepartmentFormScreen({
         }))}
       />
       <ActiveField control={form.control} />
+      {!form.watch('active') && deactivationWarning}
       {department && (
         <DeleteEntryButton
           entry={department}
+          deactivationWarning={deactivationWarning}
           onDelete={() => deleteDepartment(firebase, { departmentId })}
           onDeactivate={() =>
             saveDepartment(firebase, {

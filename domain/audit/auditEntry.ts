@@ -3,7 +3,7 @@ import { dateTimeSchema } from '../dateTime';
 import { bilingualNameSchema } from '../language';
 import { createOpenEnumSchema } from '../openEnum';
 
-const AUDIT_ACTIONS = [
+export const AUDIT_ACTIONS = [
   'created',
   'updated',
   'deleted',
@@ -26,7 +26,7 @@ const AUDIT_ACTIONS = [
   'phone_viewed',
 ] as const;
 
-const AUDIT_TARGET_TYPES = [
+export const AUDIT_TARGET_TYPES = [
   'settings',
   'district',
   'department',
@@ -44,16 +44,42 @@ const AUDIT_TARGET_TYPES = [
   'announcement',
 ] as const;
 
-/** `auditLog/{id}`. It never holds a person's name, a phone number or a resident's text. */
+export const auditValueSchema = z.union([
+  z.string(),
+  z.number(),
+  z.boolean(),
+  z.null(),
+  z.array(z.union([z.string(), z.number()])),
+]);
+
+export type AuditValue = z.infer<typeof auditValueSchema>;
+
+const fieldChangeSchema = z.object({
+  field: z.string(),
+  /** Null for a long or structured value. */
+  values: z
+    .object({ previous: auditValueSchema, next: auditValueSchema })
+    .nullable()
+    .catch(null),
+});
+
+export type FieldChange = z.infer<typeof fieldChangeSchema>;
+
+/** `auditLog/{id}`. It never holds a citizen's name or an account's phone number. */
 export const auditEntrySchema = z.object({
   id: z.string(),
   /** Null for the operator script. */
   actorId: z.string().nullable(),
+  /** The staff member's name at the time, which outlasts their account. */
+  actorName: z.string().nullable().default(null),
   action: createOpenEnumSchema(AUDIT_ACTIONS),
   targetType: createOpenEnumSchema(AUDIT_TARGET_TYPES),
   targetId: z.string(),
-  /** The name of a department, category or service when the entry was written. */
+  /** The target's name or title at the time. A complaint has `details.refNo` instead. */
   targetName: bilingualNameSchema.nullable().default(null),
+  /** The account whose deletion erases `targetName`. */
+  targetOwnerId: z.string().nullable().default(null),
+  changes: z.array(fieldChangeSchema).default([]),
   details: z.record(
     z.string(),
     z.union([z.string(), z.number(), z.boolean(), z.null()]).catch(null),

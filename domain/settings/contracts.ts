@@ -1,11 +1,13 @@
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import * as z from 'zod';
 import {
+  emptyInputSchema,
   emptyResultSchema,
   type AuthenticatedCallableContract,
 } from '../callableContract';
 import { bilingualNameShape } from '../catalogue/contracts';
 import { coordinatesSchema } from '../geography/coordinates';
+import { bilingualNameSchema } from '../language';
 import { editPreconditionSchema } from '../revision';
 import { dialStringSchema, trimmedTextSchema } from '../text/dialString';
 import { removeInvisibleCharacters } from '../text/normalisation';
@@ -83,4 +85,21 @@ export const updateSettingsContract = {
       Object.keys(input).some(key => key in settingsInputSchema.shape),
     ),
   resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+const timeZoneOptionSchema = bilingualNameSchema.extend({
+  /** The IANA name. */
+  id: z.string(),
+  /** The current offset, such as `GMT+04:00`. */
+  offset: z.string(),
+});
+
+export type TimeZoneOption = z.infer<typeof timeZoneOptionSchema>;
+
+/** The server supplies the list, because Hermes has no `Intl.supportedValuesOf`. */
+export const listTimeZonesContract = {
+  name: 'listTimeZones',
+  allowedRoles: ['admin'],
+  inputSchema: emptyInputSchema,
+  resultSchema: z.object({ timeZones: z.array(timeZoneOptionSchema) }),
 } satisfies AuthenticatedCallableContract;

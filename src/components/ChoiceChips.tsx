@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import ChoiceChip from './ChoiceChip';
+import type { ChipAppearance } from './StatusChip';
 
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
+  /** Only a picker shows this and the next. */
+  description?: string;
+  appearance?: ChipAppearance;
 }
 
 export interface SingleChoiceProps<Value> {

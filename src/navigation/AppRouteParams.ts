@@ -83,6 +83,7 @@ export type AppRouteParams = {
   StatisticsList: StatisticsFilters & { metric: Metric; monthIndex: number };
 
   // Admin
+  Account: { userId: string };
   AccountList: undefined;
   AdminReception: { departmentId: string };
   AuditLog: undefined;

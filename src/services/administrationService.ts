@@ -1,12 +1,9 @@
 import { collection, orderBy, query, where } from 'firebase/firestore';
-import {
-  auditEntrySchema,
-  type AuditEntry,
-} from '../../domain/audit/auditEntry';
 import { setStaffRoleContract } from '../../domain/users/contracts';
 import { userSchema, type User } from '../../domain/users/user';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
+import { fetchItems } from './sources/fetchQuery';
 import { createListSource, type ListSource } from './sources/listSource';
 
 export type AccountGroup = 'officer' | 'admin' | 'suspended';
@@ -37,12 +34,18 @@ export function createAccountListSource(
   };
 }
 
-export function createAuditListSource({
-  firestore,
-}: FirebaseClients): ListSource<AuditEntry> {
-  return createListSource(
-    'auditLog',
-    auditEntrySchema,
-    query(collection(firestore, 'auditLog'), orderBy('createdAt', 'desc')),
+/** `phone` is in E.164 format. */
+export async function findAccountByPhone(
+  { firestore }: FirebaseClients,
+  phone: string,
+): Promise<User | null> {
+  const [account = null] = await fetchItems(
+    query(collection(firestore, 'users'), where('phone', '==', phone)),
+    userSchema,
+    // An unreadable account must not count as an absent one.
+    error => {
+      throw error;
+    },
   );
+  return account;
 }

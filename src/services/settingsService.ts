@@ -1,5 +1,9 @@
 import { doc } from 'firebase/firestore';
-import { updateSettingsContract } from '../../domain/settings/contracts';
+import {
+  listTimeZonesContract,
+  updateSettingsContract,
+  type TimeZoneOption,
+} from '../../domain/settings/contracts';
 import {
   completeSettingsSchema,
   privateSettingsSchema,
@@ -8,9 +12,27 @@ import {
 } from '../../domain/settings/settings';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
-import { createDocumentSource, type ValueSource } from './sources/valueSource';
+import {
+  createDocumentSource,
+  createRequestSource,
+  type ValueSource,
+} from './sources/valueSource';
 
 export const updateSettings = createCallableClient(updateSettingsContract);
+const listTimeZones = createCallableClient(listTimeZonesContract);
+
+export function createTimeZonesSource(
+  firebase: FirebaseClients,
+): ValueSource<{ timeZones: TimeZoneOption[] }> {
+  return {
+    ...createRequestSource(
+      'timeZones',
+      listTimeZonesContract.resultSchema,
+      () => listTimeZones(firebase, null),
+    ),
+    isPersisted: false,
+  };
+}
 
 export function createPublicSettingsSource({
   firestore,

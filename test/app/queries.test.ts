@@ -4,6 +4,7 @@ import { POST_QUOTA } from '../../domain/quotas';
 import * as administration from '../../src/services/administrationService';
 import * as announcements from '../../src/services/announcementService';
 import * as appointments from '../../src/services/appointmentService';
+import * as audit from '../../src/services/auditService';
 import * as queue from '../../src/services/complaintQueueService';
 import { createComplaintSearchSource } from '../../src/services/complaintSearchService';
 import * as complaints from '../../src/services/complaintService';
@@ -222,7 +223,19 @@ function listAdminSources(firebase) {
     ...['open', 'closed'].map(status =>
       tickets.createTicketQueueSource(firebase, status),
     ),
-    administration.createAuditListSource(firebase),
+    ...[
+      {},
+      { action: 'updated' },
+      { targetType: 'settings' },
+      { actorId: 'admin', fromDate: '2027-01-01', toDate: '2027-01-31' },
+    ].map(filters =>
+      audit.createAuditListSource(firebase, {
+        ...audit.EMPTY_AUDIT_FILTERS,
+        ...filters,
+      }),
+    ),
+    audit.createStaffNamesSource(firebase, 'current'),
+    audit.createStaffNamesSource(firebase, 'former'),
     overview.createQueueSizesSource(firebase),
     overview.createStaffingSource(firebase, ['roads']),
     overview.createOpenCountsSource(firebase, ['roads']),

@@ -2,6 +2,7 @@ import { announcementSchema } from '../../../domain/announcements/announcement';
 import type { deleteAnnouncementContract } from '../../../domain/announcements/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { describeAnnouncementTarget } from '../audit/auditTargets';
 import { parseOptionalDocument } from '../database/documents';
 import { deleteAttachmentObjects } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
@@ -29,8 +30,7 @@ export async function deleteAnnouncement(
     transaction.delete(reference);
     addAuditEntry(context, transaction, {
       action: 'deleted',
-      targetType: 'announcement',
-      targetId: announcementId,
+      ...describeAnnouncementTarget(announcement),
       details: { departmentId: announcement.departmentId },
     });
     return announcement.attachments;

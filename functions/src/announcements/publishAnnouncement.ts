@@ -7,6 +7,7 @@ import type {
 } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { describeAnnouncementTarget } from '../audit/auditTargets';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import { verifyAttachments } from '../media/attachments';
@@ -73,8 +74,7 @@ async function createAnnouncementIfAbsent(
   }
   addAuditEntry(context, batch, {
     action: 'created',
-    targetType: 'announcement',
-    targetId: announcementId,
+    ...describeAnnouncementTarget(announcement),
     details: { departmentId },
   });
   await batch.commit();

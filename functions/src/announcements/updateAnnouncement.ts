@@ -5,6 +5,8 @@ import type { updateAnnouncementContract } from '../../../domain/announcements/c
 import type { CallableInput } from '../../../domain/callableContract';
 import type { Attachment } from '../../../domain/media/attachment';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { describeAnnouncementTarget } from '../audit/auditTargets';
+import { listFieldChanges } from '../audit/listFieldChanges';
 import { deriveDocumentId, parseDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import {
@@ -95,8 +97,8 @@ async function writeAnnouncementUpdate(
   });
   addAuditEntry(context, transaction, {
     action: 'updated',
-    targetType: 'announcement',
-    targetId: announcementId,
+    ...describeAnnouncementTarget({ ...announcement, ...fields }),
+    changes: listFieldChanges(announcement, fields),
     details: { departmentId },
   });
   return removedAttachments;

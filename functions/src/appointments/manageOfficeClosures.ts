@@ -11,6 +11,7 @@ import {
   deleteAuditedDocument,
   saveAuditedDocument,
 } from '../audit/auditedWrites';
+import { buildUntranslatedName } from '../audit/auditTargets';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
 import { addComplaintTask } from '../complaintTasks/complaintTask';
 import { hasChangedFields } from '../database/changedFields';
@@ -86,7 +87,8 @@ export function saveOfficeClosure(
           {
             nextRevision,
             targetType: 'officeClosure',
-            details: { ...details, reason },
+            targetName: buildUntranslatedName(reason),
+            details,
           },
         );
         if (isWritten) {
@@ -113,7 +115,11 @@ export function deleteOfficeClosure(
     );
     const isDeleted = deleteAuditedDocument(context, transaction, snapshot, {
       targetType: 'officeClosure',
-      details: { reason: snapshot.get('reason') ?? null },
+      targetName: buildUntranslatedName(snapshot.get('reason')),
+      details: {
+        startDate: snapshot.get('startDate'),
+        endDate: snapshot.get('endDate'),
+      },
     });
     if (isDeleted) {
       addComplaintTask(context, transaction, {

@@ -16,6 +16,7 @@ import { parseDocuments, type AtomicWriter } from '../database/documents';
 import { requireUnchanged } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
 import { formatLocalDate } from '../settings/localTime';
+import { requireCurrentTimeZone } from '../settings/timeZones';
 import { incrementBookedCount } from './bookingCounts';
 import {
   computeSlots,
@@ -120,6 +121,7 @@ export async function reserveSlot(
         .where('end', '>', start)
         .where('start', '<', end)
         .get(),
+      requireCurrentTimeZone(context, timeZone),
     ]);
   requireActiveServiceDepartment(departmentSnapshot);
 

@@ -12,6 +12,7 @@ import type { RevisionFields } from '../../../domain/revision';
 import { hasChangedFields, saveDocument } from '../database/changedFields';
 import type { CallerContext } from '../runtime/context';
 import { addAuditEntry } from './addAuditEntry';
+import { listFieldChanges } from './listFieldChanges';
 
 /** `targetName` defaults to the document's own name. */
 type AuditDescription = Pick<AuditEntry, 'targetType'> &
@@ -35,10 +36,12 @@ export function saveAuditedDocument(
   if (!hasChangedFields(snapshot, data)) {
     return false;
   }
+  const previousData = snapshot.data();
   saveDocument(transaction, snapshot, { ...data, ...nextRevision });
   addAuditEntry(context, transaction, {
     ...description,
-    action: snapshot.exists ? 'updated' : 'created',
+    action: previousData ? 'updated' : 'created',
+    changes: previousData ? listFieldChanges(previousData, data) : [],
     targetId: snapshot.id,
     targetName: description.targetName ?? findName(data),
   });

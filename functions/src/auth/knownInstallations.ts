@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { dateTimeSchema, DAY_MS } from '../../../domain/dateTime';
 import type { User } from '../../../domain/users/user';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { describeUserTarget } from '../audit/auditTargets';
 import { parseOptionalDocument } from '../database/documents';
 import {
   retryOnWriteConflict,
@@ -78,8 +79,7 @@ export function recordSignIn(
     if (user.role !== 'citizen' && isNewToAccount(previous, user)) {
       addAuditEntry({ ...context, caller: user }, batch, {
         action: 'signed_in',
-        targetType: 'user',
-        targetId: user.id,
+        ...describeUserTarget(user),
         details: { role: user.role, departmentId: user.departmentId },
       });
       for (const admin of await listAdmins(context)) {

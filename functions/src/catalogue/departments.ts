@@ -17,6 +17,7 @@ import {
 } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 import { deleteUnusedDocument } from './deleteUnusedDocument';
+import { requireUniqueDepartmentNames } from './requireUniqueDepartmentNames';
 
 const REASON_BY_DEPENDENT_COLLECTION: Record<string, RefusalReason> = {
   complaints: 'has-complaints',
@@ -55,8 +56,10 @@ export async function saveDepartment(
       firestore.doc(`departments/${departmentId}`),
     );
     const department: Department = { id: departmentId, ...fields };
+    const nextRevision = requireExpectedRevision(snapshot, input);
+    await requireUniqueDepartmentNames(transaction, snapshot, department);
     saveAuditedDocument(context, transaction, snapshot, department, {
-      nextRevision: requireExpectedRevision(snapshot, input),
+      nextRevision,
       targetType: 'department',
       details: { active: fields.active },
     });

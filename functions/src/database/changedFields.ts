@@ -6,7 +6,7 @@ import type {
 import { isDeepStrictEqual } from 'node:util';
 import type { AtomicWriter } from './documents';
 
-function listChangedEntries(
+export function listChangedEntries(
   currentValue: DocumentData,
   fields: DocumentData,
 ): [string, unknown][] {

@@ -19,6 +19,7 @@ import type { BilingualName } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
 import type { EditPrecondition } from '../../../domain/revision';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { listFieldChanges } from '../audit/listFieldChanges';
 import { saveDocument } from '../database/changedFields';
 import { parseOptionalDocument } from '../database/documents';
 import { requireStoredRevision } from '../database/revisions';
@@ -110,33 +111,54 @@ async function simplifyBoundaries(
   }));
 }
 
-/** An unchanged district is the same object in both arrays. */
+/** The boundary is an object, so the log records that it changed without its value. */
+function findAuditedFields(
+  { districts, boundaries }: DistrictSet,
+  id: string,
+): (BilingualName & { boundary?: DistrictBoundary }) | undefined {
+  const district = districts.find(other => other.id === id);
+  return (
+    district && {
+      nameAr: district.nameAr,
+      nameEn: district.nameEn,
+      boundary: boundaries.find(({ districtId }) => districtId === id),
+    }
+  );
+}
+
+/** An unchanged district is the same object in both sets. */
 function addAuditEntries(
   context: CallerContext,
   transaction: Transaction,
-  previous: District[],
-  next: District[],
+  previous: DistrictSet,
+  next: DistrictSet,
 ): void {
   function addEntry(
     action: AuditEntry['action'],
     { id, nameAr, nameEn }: District,
   ): void {
+    const previousFields = findAuditedFields(previous, id);
+    const nextFields = findAuditedFields(next, id);
     addAuditEntry(context, transaction, {
       action,
       targetType: 'district',
       targetId: id,
       targetName: { nameAr, nameEn },
+      changes:
+        previousFields && nextFields
+          ? listFieldChanges(previousFields, nextFields)
+          : [],
     });
   }
 
-  for (const district of next.filter(other => !previous.includes(other))) {
-    addEntry(
-      previous.some(({ id }) => id === district.id) ? 'updated' : 'created',
-      district,
-    );
+  for (const district of next.districts) {
+    const stored = previous.districts.find(({ id }) => id === district.id);
+    if (stored !== district) {
+      addEntry(stored ? 'updated' : 'created', district);
+    }
   }
-  for (const district of previous) {
-    if (next.every(({ id }) => id !== district.id)) {
+  for (const district of previous.districts) {
+    if (next.districts.every(({ id }) => id !== district.id)) {
       addEntry('deleted', district);
     }
   }
@@ -186,6 +208,6 @@ export function changeDistricts(
         : previousBackfillId,
     };
     saveDocument(transaction, indexSnapshot, nextIndex);
-    addAuditEntries(context, transaction, previous.districts, next.districts);
+    addAuditEntries(context, transaction, previous, next);
   });
 }

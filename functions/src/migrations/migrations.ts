@@ -7,6 +7,7 @@ import {
   addOpeningHoursSummaries,
 } from './addOpeningHoursFields';
 import { addStaffNames } from './addStaffNames';
+import { completeAuditNames } from './completeAuditNames';
 import { copyPublicFieldsToSupports } from './copyPublicFieldsToSupports';
 import { copyResolutionsToEvents } from './copyResolutionsToEvents';
 import { createPublicPosts } from './createPublicPosts';
@@ -34,4 +35,5 @@ export const MIGRATIONS: Migration[] = [
   addBlockedUserNames,
   addOpeningHoursSummaries,
   addOpeningHoursAuditNames,
+  completeAuditNames,
 ];

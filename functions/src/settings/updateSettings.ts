@@ -11,25 +11,14 @@ import {
   publicSettingsSchema,
 } from '../../../domain/settings/settings';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { listFieldChanges } from '../audit/listFieldChanges';
 import { hasChangedFields, saveDocument } from '../database/changedFields';
 import {
   omitPrecondition,
   requireExpectedRevision,
 } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
-
-function getCanonicalTimeZone(timeZone: string): string {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions()
-      .timeZone;
-  } catch {
-    throw new RefusalError(
-      'invalid-time-zone',
-      'timeZone is not an IANA name',
-      { field: 'timeZone' },
-    );
-  }
-}
+import { guardTimeZoneChange, requireCanonicalTimeZone } from './timeZones';
 
 export async function updateSettings(
   context: CallerContext,
@@ -42,9 +31,6 @@ export async function updateSettings(
       await importServiceArea(input.serviceArea),
     );
   }
-  if (input.timeZone !== undefined) {
-    changes.timeZone = getCanonicalTimeZone(input.timeZone);
-  }
 
   await firestore.runTransaction(async transaction => {
     const [publicSnapshot, privateSnapshot] = await transaction.getAll(
@@ -53,6 +39,14 @@ export async function updateSettings(
     );
     // The public document holds the revision of both.
     const nextRevision = requireExpectedRevision(publicSnapshot, input);
+    const storedTimeZone = publicSnapshot.get('timeZone');
+    // The form resends the stored value, which an earlier version may have validated less strictly.
+    if (input.timeZone !== undefined && input.timeZone !== storedTimeZone) {
+      changes.timeZone = requireCanonicalTimeZone(input.timeZone);
+      if (changes.timeZone !== storedTimeZone) {
+        await guardTimeZoneChange(context, transaction);
+      }
+    }
     // Each schema keeps only its own keys, so no budget reaches the public document.
     const publicSettings = publicSettingsSchema
       .partial()
@@ -82,6 +76,15 @@ export async function updateSettings(
       action: publicSnapshot.exists ? 'updated' : 'created',
       targetType: 'settings',
       targetId: 'settings',
+      changes: publicSnapshot.exists
+        ? listFieldChanges(
+            {
+              ...publicSettingsSchema.partial().parse(publicSnapshot.data()),
+              ...privateSettingsSchema.parse(privateSnapshot.data() ?? {}),
+            },
+            changes,
+          )
+        : [],
     });
   });
 }

@@ -4,6 +4,7 @@ import { RefusalError } from '../../../domain/refusal';
 import type { revokeSessionsContract } from '../../../domain/users/contracts';
 import type { User } from '../../../domain/users/user';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { describeUserTarget } from '../audit/auditTargets';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import {
   retryOnWriteConflict,
@@ -43,7 +44,8 @@ async function revokeAllSessions(
   if (entrySnapshot.exists) {
     return;
   }
-  if (!parseActiveUser(userSnapshot)) {
+  const user = parseActiveUser(userSnapshot);
+  if (!user) {
     throw new RefusalError(
       'not-found',
       `userId=${userId} is absent or deleted`,
@@ -54,8 +56,7 @@ async function revokeAllSessions(
   addAuditEntry(context, batch, {
     id: entrySnapshot.id,
     action: 'sessions_revoked',
-    targetType: 'user',
-    targetId: userId,
+    ...describeUserTarget(user),
   });
   await batch.commit();
 }

@@ -11,6 +11,8 @@ import {
   type RoleAssignment,
 } from '../../../domain/users/user';
 import { addAuditEntry, type AuditContext } from '../audit/addAuditEntry';
+import { describeUserTarget } from '../audit/auditTargets';
+import { listFieldChanges } from '../audit/listFieldChanges';
 import { requireMobileNumber } from '../auth/requireMobileNumber';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
 import { addComplaintTask } from '../complaintTasks/complaintTask';
@@ -76,8 +78,8 @@ async function writeRoleAssignment(
   }
   addAuditEntry(context, transaction, {
     action: 'role_changed',
-    targetType: 'user',
-    targetId: userId,
+    ...describeUserTarget(role === 'citizen' ? user : { ...user, role }),
+    changes: listFieldChanges(user, { role, departmentId, ...duties }),
     details: {
       role,
       departmentId,

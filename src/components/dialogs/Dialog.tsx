@@ -44,7 +44,7 @@ export default function Dialog({
           </AppText>
           {Boolean(subject) && (
             <View style={styles.subject}>
-              <UserText variant="label" isCentered numberOfLines={4}>
+              <UserText variant="label" isCentered numberOfLines={6}>
                 {subject}
               </UserText>
             </View>

@@ -12,20 +12,23 @@ export const MIN_SEARCHABLE_OPTION_COUNT = 9;
 
 interface PickerSheetProps<Value> extends SingleChoiceProps<Value> {
   title: string;
+  /** A search finds the other options. */
+  maxVisibleCount?: number;
   onClose(): void;
 }
 
 export default function PickerSheet<Value>({
   title,
   options,
+  maxVisibleCount = options.length,
   value,
   onChange,
   onClose,
 }: PickerSheetProps<Value>): ReactNode {
   const { t } = useLocale();
   const [searchText, setSearchText] = useState('');
-  const matchingOptions = options.filter(option =>
-    includesSearchText(option.label, searchText),
+  const matchingOptions = options.filter(({ label, description = '' }) =>
+    includesSearchText(`${label} ${description}`, searchText),
   );
 
   function selectValue(selectedValue: Value): void {
@@ -43,16 +46,21 @@ export default function PickerSheet<Value>({
         />
       )}
       <Column role="radiogroup">
-        {matchingOptions.map(option => (
+        {matchingOptions.slice(0, maxVisibleCount).map(option => (
           <ListRow
             key={String(option.value)}
             role="radio"
             title={option.label}
+            subtitle={option.description}
+            {...option.appearance}
             isChecked={option.value === value}
             onPress={() => selectValue(option.value)}
           />
         ))}
       </Column>
+      {matchingOptions.length > maxVisibleCount && (
+        <AppText isCentered>{t('districts.searchForMore')}</AppText>
+      )}
       {matchingOptions.length === 0 && (
         <AppText isCentered>{t('common.noMatches')}</AppText>
       )}

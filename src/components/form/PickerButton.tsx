@@ -4,12 +4,15 @@ import { useLocale } from '../../i18n/useLocale';
 import AppIcon, { type IconName } from '../AppIcon';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
+import IconTile from '../IconTile';
+import type { ChipAppearance } from '../StatusChip';
 import FieldLayout, { type FieldProps } from './FieldLayout';
 import { inputStyles } from './inputStyles';
 
 interface PickerButtonProps extends FieldProps {
   icon: IconName;
   valueText: string | null;
+  valueAppearance?: ChipAppearance;
   onPress(): void;
 }
 
@@ -17,6 +20,7 @@ interface PickerButtonProps extends FieldProps {
 export default function PickerButton({
   icon,
   valueText,
+  valueAppearance,
   onPress,
   ...fieldProps
 }: PickerButtonProps): ReactNode {
@@ -33,6 +37,7 @@ export default function PickerButton({
           Boolean(fieldProps.errorText) && inputStyles.invalid,
         ]}
       >
+        {valueAppearance && <IconTile {...valueAppearance} size={32} />}
         <AppText
           color={valueText === null ? 'textMuted' : 'textPrimary'}
           style={styles.value}

@@ -34,6 +34,7 @@ export default function SelectField<Values extends FieldValues, Output>({
         hint={hint}
         errorText={errorText}
         valueText={selectedOption?.label ?? null}
+        valueAppearance={selectedOption?.appearance}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

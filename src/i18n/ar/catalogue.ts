@@ -39,6 +39,7 @@ export const catalogue: ArabicTranslation<typeof english> = {
   emptyTitle: 'القائمة فارغة',
   emptyMessage: 'ما يُضاف هنا يتاح للمواطنين فورًا.',
   refusals: {
+    'duplicate-department-name': 'هذا الاسم مستخدم لجهة أخرى',
     'has-complaints': 'يتعذّر الحذف لوجود شكاوى مرتبطة.',
     'has-categories': 'يتعذّر الحذف لوجود تصنيفات مرتبطة.',
     'has-services': 'يتعذّر الحذف لوجود خدمات مرتبطة.',

@@ -5,7 +5,7 @@ export const settings: ArabicTranslation<typeof english> = {
   title: 'الإعدادات',
   governorate: 'المحافظة',
   timeZone: 'المنطقة الزمنية',
-  timeZoneHint: 'بصيغة IANA: القارة ثم شرطة مائلة ثم المدينة، بالإنجليزية.',
+  timeZoneHint: 'لا يمكن تغييرها مع وجود مواعيد محجوزة.',
   workingDays: 'أيام العمل',
   workingDaysHint: 'تُحسب مدة المعالجة بهذه الأيام.',
   serviceArea: 'نطاق الخدمة',
@@ -34,7 +34,9 @@ export const settings: ArabicTranslation<typeof english> = {
     'مثل رسائل إلغاء المواعيد. ما يزيد على الحد يُرسل في اليوم التالي.',
   refusals: {
     'invalid-service-area': 'نطاق الخدمة غير صحيح.',
-    'invalid-time-zone': 'اسم المنطقة الزمنية غير صحيح',
+    'invalid-time-zone': 'يرجى اختيار منطقة زمنية من القائمة',
+    'has-future-bookings':
+      'توجد مواعيد محجوزة بالتوقيت الحالي، وتغييره يتيح حجز أوقاتها مرتين. يمكن تغييره بعد انتهائها أو إلغائها.',
     'invalid-phone-region': 'يرجى إدخال رمز دولة من حرفين',
   },
 };

@@ -16,6 +16,16 @@ export const staff: ArabicTranslation<typeof english> = {
   roleLabel: 'الصلاحية',
   add: 'إضافة موظف',
   changeRole: 'تعديل أو نقل',
+  currentRole: 'الصلاحية الحالية: {{role}}',
+  noAccount: 'لا يوجد حساب بهذا الرقم بعد',
+  accountDeleted: 'تم حذف هذا الحساب.',
+  confirmTitle: 'هل هذا هو الشخص المقصود؟',
+  officerGrant:
+    'سيُمنح هذا الحساب صلاحية موظف في {{department}}، مع الاطلاع على كل شكاواها ومواعيدها.',
+  adminGrant:
+    'سيُمنح هذا الحساب صلاحية مسؤول النظام، مع الاطلاع على كل الشكاوى والحسابات وتغيير الصلاحيات والإعدادات.',
+  demotion: 'سيفقد هذا الحساب صلاحية مسؤول النظام.',
+  confirmRole: 'منح الصلاحية',
   revoke: 'سحب الصلاحية',
   revokeTitle: 'سحب صلاحية {{name}}؟',
   revokeMessage:
@@ -32,6 +42,7 @@ export const staff: ArabicTranslation<typeof english> = {
   noSuspendedMessage: 'تظهر هنا الحسابات الموقوفة.',
   refusals: {
     'department-required': 'يرجى اختيار جهة الموظف',
-    'last-admin': 'هذا مسؤول النظام الوحيد. يلزم إضافة مسؤول آخر أولًا.',
+    'last-admin':
+      'هذا مسؤول النظام الوحيد الذي سجّل الدخول. يلزم إضافة مسؤول آخر وانتظار أول دخول له.',
   },
 };

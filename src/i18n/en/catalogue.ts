@@ -32,6 +32,7 @@ export const catalogue = {
   emptyTitle: 'Nothing here yet',
   emptyMessage: 'What you add is available to citizens at once.',
   refusals: {
+    'duplicate-department-name': 'Another department has this name',
     'has-complaints': 'It cannot be deleted because it has complaints.',
     'has-categories': 'It cannot be deleted because it has categories.',
     'has-services': 'It cannot be deleted because it has services.',

@@ -2,8 +2,7 @@ export const settings = {
   title: 'Settings',
   governorate: 'Governorate',
   timeZone: 'Time zone',
-  timeZoneHint:
-    'An IANA name: the continent, a slash and the city, in English.',
+  timeZoneHint: 'It cannot be changed while appointments are booked.',
   workingDays: 'Working days',
   workingDaysHint: 'Due dates count these days.',
   serviceArea: 'Service area',
@@ -32,7 +31,9 @@ export const settings = {
     'Such as appointment cancellations. Messages over the limit wait for the next day.',
   refusals: {
     'invalid-service-area': 'The service area is not valid.',
-    'invalid-time-zone': 'This is not an IANA time zone name',
+    'invalid-time-zone': 'Choose a time zone from the list',
+    'has-future-bookings':
+      'Appointments are booked in the current time zone, and a change would let their times be booked twice. Change it once they are over or cancelled.',
     'invalid-phone-region': 'Enter a two-letter country code',
   },
 };

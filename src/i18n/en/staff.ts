@@ -13,6 +13,16 @@ export const staff = {
   roleLabel: 'Role',
   add: 'Add staff member',
   changeRole: 'Change or move',
+  currentRole: 'Current role: {{role}}',
+  noAccount: 'No account has this number yet',
+  accountDeleted: 'This account has been deleted.',
+  confirmTitle: 'Is this the right person?',
+  officerGrant:
+    'They will be an officer of {{department}}, and see all its complaints and appointments.',
+  adminGrant:
+    'They will be an administrator, who sees every complaint and account and can change roles and settings.',
+  demotion: 'They will no longer be an administrator.',
+  confirmRole: 'Give the role',
   revoke: 'Revoke',
   revokeTitle: 'Revoke the role of {{name}}?',
   revokeMessage:
@@ -30,6 +40,7 @@ export const staff = {
   noSuspendedMessage: 'Accounts that you suspend appear here.',
   refusals: {
     'department-required': "Choose the officer's department",
-    'last-admin': 'This is the only administrator. Add another one first.',
+    'last-admin':
+      'This is the only administrator who has signed in. Add another one, and wait for their first sign-in.',
   },
 };

@@ -6,6 +6,7 @@ import { appointments } from './appointments';
 import { appUpdate } from './appUpdate';
 import { assignment } from './assignment';
 import { audit } from './audit';
+import { auditFields } from './auditFields';
 import { auth } from './auth';
 import { boundaries } from './boundaries';
 import { catalogue } from './catalogue';
@@ -49,6 +50,7 @@ export const englishTranslation = {
   appUpdate,
   assignment,
   audit,
+  auditFields,
   auth,
   boundaries,
   catalogue,

@@ -16,6 +16,7 @@ import SlotTemplateFormScreen from '../../screens/admin/schedule/SlotTemplateFor
 import SlotTemplateListScreen from '../../screens/admin/schedule/SlotTemplateListScreen';
 import SettingsScreen from '../../screens/admin/settings/SettingsScreen';
 import AccountListScreen from '../../screens/admin/staff/AccountListScreen';
+import AccountScreen from '../../screens/admin/staff/AccountScreen';
 import StaffFormScreen from '../../screens/admin/staff/StaffFormScreen';
 import AdminReceptionScreen from '../../screens/reception/AdminReceptionScreen';
 import ReceptionPickerScreen from '../../screens/reception/ReceptionPickerScreen';
@@ -24,6 +25,7 @@ import { AppStack } from '../AppStack';
 
 export const ADMIN_ROUTES = (
   <>
+    <AppStack.Screen name="Account" component={AccountScreen} />
     <AppStack.Screen name="AccountList" component={AccountListScreen} />
     <AppStack.Screen name="AuditLog" component={AuditLogScreen} />
     <AppStack.Screen name="CategoryForm" component={CategoryFormScreen} />

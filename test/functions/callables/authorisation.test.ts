@@ -75,6 +75,7 @@ const ROLES_BY_CALLABLE = {
   countDistrictFollowers: ['officer', 'admin'],
   setFollowedDistricts: ['citizen', 'officer', 'admin'],
   updateSettings: ['admin'],
+  listTimeZones: ['admin'],
   setStaffRole: ['admin'],
   saveDistrict: ['admin'],
   importDistricts: ['admin'],

@@ -14,6 +14,7 @@ const READ_ONLY_CALLABLE_NAMES = [
   'listColleagues',
   'getDepartmentStaffing',
   'countDistrictFollowers',
+  'listTimeZones',
 ];
 
 /** Changes the caller's document between the authorisation and the handler. */

@@ -349,6 +349,7 @@ async function seedAccountCalls(server) {
       { userId: 'officer-water', requestId: 'first' },
     ],
     ['admin', 'setUserSuspended', { userId: OWNER, suspended: true }],
+    ['admin', 'listTimeZones', {}],
     [OWNER, 'deleteAccount', {}],
   ];
 }

@@ -1,18 +1,30 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import PagedList from '../../../components/list/PagedList';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { formatInstant } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import { createAuditListSource } from '../../../services/administrationService';
+import {
+  createAuditListSource,
+  EMPTY_AUDIT_FILTERS,
+} from '../../../services/auditService';
 import AuditEntryCard from './AuditEntryCard';
+import AuditFilterBar from './AuditFilterBar';
 
 export default function AuditLogScreen(): ReactNode {
   const { t, language } = useLocale();
-  const list = usePagedList(createAuditListSource(useDependencies().firebase));
+  const { firebase } = useDependencies();
+  const [filters, setFilters] = useState(EMPTY_AUDIT_FILTERS);
+  const list = usePagedList(createAuditListSource(firebase, filters));
+  const isFiltered = Object.values(filters).some(Boolean);
   return (
     <ScreenLayout title={t('audit.title')} color="background">
+      <AuditFilterBar
+        filters={filters}
+        loadedEntries={list.value?.items ?? []}
+        onChange={setFilters}
+      />
       <PagedList
         list={list}
         ItemComponent={AuditEntryCard}
@@ -21,8 +33,10 @@ export default function AuditLogScreen(): ReactNode {
         }
         emptyState={{
           icon: 'receipt-outline',
-          title: t('audit.emptyTitle'),
-          message: t('audit.emptyMessage'),
+          title: t(isFiltered ? 'audit.noMatchTitle' : 'audit.emptyTitle'),
+          message: t(
+            isFiltered ? 'audit.noMatchMessage' : 'audit.emptyMessage',
+          ),
         }}
       />
     </ScreenLayout>

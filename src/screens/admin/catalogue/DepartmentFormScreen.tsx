@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import { DEPARTMENT_ICONS } from '../../../../domain/catalogue/catalogue';
 import { saveDepartmentContract } from '../../../../domain/catalogue/contracts';
 import { getRevision } from '../../../../domain/revision';
+import { DEPARTMENT_APPEARANCE } from '../../../components/departmentAppearance';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import SelectField from '../../../components/form/SelectField';
 import { useCloseForm } from '../../../hooks/useCloseForm';
@@ -81,6 +82,7 @@ export default function DepartmentFormScreen({
         options={DEPARTMENT_ICONS.map(value => ({
           value,
           label: t(`catalogue.icons.${value}`),
+          appearance: DEPARTMENT_APPEARANCE[value],
         }))}
       />
       <ActiveField control={form.control} />

@@ -18,6 +18,7 @@ import { APP_VERSION } from '../../../utils/appVersion';
 import BilingualNameFields from '../catalogue/BilingualNameFields';
 import ServiceAreaFields from './ServiceAreaFields';
 import { createSettingsFormSchema } from './settingsFormSchema';
+import TimeZoneField from './TimeZoneField';
 import { useServiceAreaFile } from './useServiceAreaFile';
 
 const BLANK_SETTINGS = {
@@ -85,13 +86,7 @@ export default function SettingsForm({
     >
       <SectionHeading title={t('settings.governorate')} />
       <BilingualNameFields control={control} />
-      <TextField
-        {...CODE_INPUT_PROPS}
-        control={control}
-        name="timeZone"
-        label={t('settings.timeZone')}
-        hint={t('settings.timeZoneHint')}
-      />
+      <TimeZoneField control={control} />
       <WeekdaysField
         control={control}
         name="workingDays"

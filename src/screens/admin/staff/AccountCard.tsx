@@ -12,6 +12,7 @@ import type { ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import UserText from '../../../components/UserText';
+import { useAccountDescription } from '../../../hooks/useAccountDescription';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { useSignedInUser } from '../../../hooks/useSession';
@@ -19,6 +20,7 @@ import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { setStaffRole } from '../../../services/administrationService';
 import { setUserSuspended } from '../../../services/moderationService';
+import OpenComplaintsWarning from '../OpenComplaintsWarning';
 import { formatAccountName } from './formatAccountName';
 import RevokeSessionsDialog from './RevokeSessionsDialog';
 
@@ -28,6 +30,7 @@ export default function AccountCard({
   const { t } = useLocale();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
+  const { formatAccountWithRole } = useAccountDescription();
   const unsuspendAction = useServerAction(() =>
     setUserSuspended(firebase, { userId: account.id, suspended: false }),
   );
@@ -64,6 +67,7 @@ export default function AccountCard({
             <ServerActionDialog
               isDestructive
               title={t('staff.revokeTitle', { name })}
+              subject={formatAccountWithRole(account)}
               message={t('staff.revokeMessage')}
               confirmLabel={t('staff.revoke')}
               onConfirm={() =>
@@ -73,7 +77,14 @@ export default function AccountCard({
                 })
               }
               onClose={closeModal}
-            />
+            >
+              {account.departmentId !== null && (
+                <OpenComplaintsWarning
+                  departmentId={account.departmentId}
+                  leavingOfficerId={account.id}
+                />
+              )}
+            </ServerActionDialog>
           )}
         </ModalButton>
       )}

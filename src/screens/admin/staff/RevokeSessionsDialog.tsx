@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { User } from '../../../../domain/users/user';
 import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
+import { useAccountDescription } from '../../../hooks/useAccountDescription';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
 import { useRequestId } from '../../../hooks/useRequestId';
 import { useLocale } from '../../../i18n/useLocale';
@@ -19,6 +20,7 @@ export default function RevokeSessionsDialog({
 }: RevokeSessionsDialogProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
+  const { formatAccountWithRole } = useAccountDescription();
   const showMessage = useFlashMessage();
   const { getRequestId } = useRequestId();
   const userId = account.id;
@@ -33,6 +35,7 @@ export default function RevokeSessionsDialog({
     <ServerActionDialog
       isDestructive
       title={t('staff.signOutDevicesTitle', { name })}
+      subject={formatAccountWithRole(account)}
       message={t('staff.signOutDevicesMessage')}
       confirmLabel={t('staff.signOutDevices')}
       onConfirm={confirmRevocation}

@@ -1,7 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { parseMobileNumber } from '../../../../domain/auth/phoneNumber';
 import type { CallableRequest } from '../../../../domain/callableContract';
+import { RefusalError } from '../../../../domain/refusal';
+import { getRevision } from '../../../../domain/revision';
 import { setStaffRoleContract } from '../../../../domain/users/contracts';
 import type { User } from '../../../../domain/users/user';
+import AppText from '../../../components/AppText';
 import ModalButton from '../../../components/dialogs/ModalButton';
 import DistrictsField from '../../../components/districts/DistrictsField';
 import InlineNotice from '../../../components/feedback/InlineNotice';
@@ -10,14 +14,25 @@ import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import SwitchField from '../../../components/form/SwitchField';
 import TextField from '../../../components/form/TextField';
+import Panel from '../../../components/Panel';
+import UserText from '../../../components/UserText';
+import { useAccountDescription } from '../../../hooks/useAccountDescription';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useEditForm } from '../../../hooks/useEditForm';
-import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import {
+  useCatalogueNames,
+  useGovernorate,
+} from '../../../hooks/useGovernorate';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import { setStaffRole } from '../../../services/administrationService';
+import {
+  findAccountByPhone,
+  setStaffRole,
+} from '../../../services/administrationService';
+import OpenComplaintsWarning from '../OpenComplaintsWarning';
 import RevokeSessionsDialog from './RevokeSessionsDialog';
+import RoleChangeDialog, { type RoleChange } from './RoleChangeDialog';
 
 type Assignment = CallableRequest<typeof setStaffRoleContract>;
 
@@ -37,6 +52,11 @@ export default function StaffForm({
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
   const { getDepartmentName } = useCatalogueNames();
+  const { settings } = useGovernorate();
+  const { formatRole } = useAccountDescription();
+  const [unconfirmedChange, setUnconfirmedChange] = useState<RoleChange | null>(
+    null,
+  );
   const adminId = useSignedInUser().id;
   const { form, baseDocument, precondition, conflict } = useEditForm(
     setStaffRoleContract.inputSchema,
@@ -55,8 +75,37 @@ export default function StaffForm({
   const nextDepartmentId = isOfficer ? form.watch('departmentId') : null;
 
   async function saveAssignment(assignment: Assignment): Promise<void> {
-    await setStaffRole(firebase, { ...assignment, ...precondition });
+    await setStaffRole(firebase, { ...precondition, ...assignment });
     closeForm(t('common.saved'));
+  }
+
+  async function submitAssignment(assignment: Assignment): Promise<void> {
+    if (baseDocument?.role === assignment.role) {
+      await saveAssignment(assignment);
+      return;
+    }
+    const phone = parseMobileNumber(
+      assignment.phone,
+      settings?.defaultPhoneRegion ?? null,
+    )?.e164;
+    if (!phone) {
+      throw new RefusalError('invalid-phone', 'phone is not a mobile number', {
+        field: 'phone',
+      });
+    }
+    const account = baseDocument ?? (await findAccountByPhone(firebase, phone));
+    setUnconfirmedChange({
+      phone,
+      account,
+      role: assignment.role,
+      departmentId: nextDepartmentId ?? null,
+      // The server refuses if the role that the dialog names has changed.
+      saveChange: () =>
+        saveAssignment({
+          ...assignment,
+          expectedRevision: account && getRevision(account),
+        }),
+    });
   }
 
   return (
@@ -65,8 +114,18 @@ export default function StaffForm({
       submitLabel={t('common.save')}
       form={form}
       conflict={conflict}
-      onSubmit={saveAssignment}
+      onSubmit={submitAssignment}
     >
+      {member && (
+        <Panel color="background">
+          <UserText variant="title">
+            {member.displayName || t('staff.notSignedIn')}
+          </UserText>
+          <AppText variant="secondary">
+            {t('staff.currentRole', { role: formatRole(member) })}
+          </AppText>
+        </Panel>
+      )}
       <TextField
         control={form.control}
         name="phone"
@@ -91,12 +150,18 @@ export default function StaffForm({
         <DepartmentField control={form.control} name="departmentId" />
       )}
       {member?.departmentId && member.departmentId !== nextDepartmentId ? (
-        <InlineNotice
-          tone="primary"
-          text={t('assignment.releaseNotice', {
-            department: getDepartmentName(member.departmentId),
-          })}
-        />
+        <>
+          <InlineNotice
+            tone="primary"
+            text={t('assignment.releaseNotice', {
+              department: getDepartmentName(member.departmentId),
+            })}
+          />
+          <OpenComplaintsWarning
+            departmentId={member.departmentId}
+            leavingOfficerId={member.id}
+          />
+        </>
       ) : null}
       {isOfficer && (
         <>
@@ -121,6 +186,12 @@ export default function StaffForm({
             <RevokeSessionsDialog account={member} onClose={closeModal} />
           )}
         </ModalButton>
+      )}
+      {unconfirmedChange && (
+        <RoleChangeDialog
+          change={unconfirmedChange}
+          onClose={() => setUnconfirmedChange(null)}
+        />
       )}
     </FormScreenLayout>
   );

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import InlineNotice from '../../../components/feedback/InlineNotice';
+import RemoteScreen from '../../../components/layout/RemoteScreen';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import { useAccountDescription } from '../../../hooks/useAccountDescription';
+import { useLocale } from '../../../i18n/useLocale';
+import type { AppScreenProps } from '../../../navigation/AppRouteParams';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { createUserSource } from '../../../services/userService';
+import AccountCard from './AccountCard';
+
+export default function AccountScreen({
+  route,
+}: AppScreenProps<'Account'>): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const { formatRole } = useAccountDescription();
+  const title = t('audit.targetType.user');
+  return (
+    <RemoteScreen
+      title={title}
+      source={createUserSource(firebase, route.params.userId)}
+    >
+      {account => (
+        <ScreenLayout title={title} color="background">
+          <ScrollContent>
+            {!account || account.deleted ? (
+              <InlineNotice text={t('staff.accountDeleted')} />
+            ) : (
+              <>
+                <InlineNotice
+                  text={t('staff.currentRole', { role: formatRole(account) })}
+                />
+                <AccountCard item={account} />
+              </>
+            )}
+          </ScrollContent>
+        </ScreenLayout>
+      )}
+    </RemoteScreen>
+  );
+}

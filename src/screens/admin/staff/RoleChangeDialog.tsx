@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { formatPhoneNumber } from '../../../../domain/auth/phoneNumber';
+import type { RoleAssignment, User } from '../../../../domain/users/user';
+import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
+import InlineNotice from '../../../components/feedback/InlineNotice';
+import { useAccountDescription } from '../../../hooks/useAccountDescription';
+import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import { useLocale } from '../../../i18n/useLocale';
+import OpenComplaintsWarning from '../OpenComplaintsWarning';
+
+export interface RoleChange extends RoleAssignment {
+  /** E.164. */
+  phone: string;
+  /** Null if no account has the number. */
+  account: User | null;
+  saveChange(): Promise<void>;
+}
+
+interface RoleChangeDialogProps {
+  change: RoleChange;
+  onClose(): void;
+}
+
+export default function RoleChangeDialog({
+  change: { phone, account, role, departmentId, saveChange },
+  onClose,
+}: RoleChangeDialogProps): ReactNode {
+  const { t } = useLocale();
+  const { formatAccountWithRole } = useAccountDescription();
+  const { getDepartmentName } = useCatalogueNames();
+  const isDemotion = account?.role === 'admin' && role !== 'admin';
+  return (
+    <ServerActionDialog
+      isDestructive={isDemotion}
+      title={t('staff.confirmTitle')}
+      subject={
+        account
+          ? formatAccountWithRole(account)
+          : `${formatPhoneNumber(phone)}\n${t('staff.noAccount')}`
+      }
+      message={
+        departmentId === null
+          ? t('staff.adminGrant')
+          : t('staff.officerGrant', {
+              department: getDepartmentName(departmentId),
+            })
+      }
+      confirmLabel={t('staff.confirmRole')}
+      cancelLabel={t('common.keepEditing')}
+      onConfirm={saveChange}
+      onClose={onClose}
+    >
+      {isDemotion && <InlineNotice tone="danger" text={t('staff.demotion')} />}
+      {account?.departmentId && account.departmentId !== departmentId ? (
+        <OpenComplaintsWarning
+          departmentId={account.departmentId}
+          leavingOfficerId={account.id}
+        />
+      ) : null}
+    </ServerActionDialog>
+  );
+}

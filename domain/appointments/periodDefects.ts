@@ -43,3 +43,7 @@ export function createOpeningHoursFormSchema(slotMinutes: number) {
     }),
   });
 }
+
+type OpeningHoursFormSchema = ReturnType<typeof createOpeningHoursFormSchema>;
+export type OpeningHoursInput = z.input<OpeningHoursFormSchema>;
+export type OpeningHoursValues = z.output<OpeningHoursFormSchema>;

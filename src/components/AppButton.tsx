@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, type ColorName } from '../theme/colors';
 import { radii, sizes, spacing } from '../theme/metrics';
 import AppIcon, { type IconName } from './AppIcon';
@@ -34,6 +34,8 @@ export interface ButtonAction {
 
 export interface AppButtonProps extends ButtonAction {
   variant?: ButtonVariant;
+  /** A second line below the label. */
+  detail?: string;
   icon?: IconName;
   /** Names the button's row for screen readers. */
   subject?: string;
@@ -44,6 +46,7 @@ export interface AppButtonProps extends ButtonAction {
 
 export default function AppButton({
   label,
+  detail,
   onPress,
   variant = 'primary',
   icon,
@@ -59,7 +62,13 @@ export default function AppButton({
     : VARIANTS[variant];
   return (
     <AppPressable
-      aria-label={subject ? `${label}: ${subject}` : label}
+      aria-label={
+        subject
+          ? `${label}: ${subject}`
+          : detail
+            ? `${label}, ${detail}`
+            : label
+      }
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={onPress}
@@ -75,14 +84,20 @@ export default function AppButton({
       ) : (
         icon && <AppIcon name={icon} color={text} />
       )}
-      <AppText
-        variant={isCompact || isLink ? 'label' : 'title'}
-        color={text}
-        isCentered
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      <View style={styles.label}>
+        <AppText
+          variant={isCompact || isLink ? 'label' : 'title'}
+          color={text}
+          isCentered
+        >
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText variant="secondary" color={text} isCentered>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
     </AppPressable>
   );
 }

@@ -100,11 +100,10 @@ export type AppRouteParams = {
   ReceptionPicker: undefined;
   OpenReports: undefined;
   OpenTickets: undefined;
+  OpeningHours: { serviceId: string };
   ServiceForm: { serviceId?: string };
   ServiceList: undefined;
   Settings: undefined;
-  SlotTemplateForm: { serviceId: string; templateId?: string };
-  SlotTemplateList: { serviceId: string };
   StaffForm: { userId?: string; departmentId?: string };
 };
 

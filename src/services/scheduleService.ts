@@ -10,10 +10,9 @@ import {
 import {
   deleteOfficeClosureContract,
   deleteServiceContract,
-  deleteSlotTemplateContract,
   saveOfficeClosureContract,
+  saveOpeningHoursContract,
   saveServiceContract,
-  saveSlotTemplateContract,
 } from '../../domain/appointments/scheduleContracts';
 import { serviceSchema, type Service } from '../../domain/appointments/service';
 import {
@@ -32,10 +31,7 @@ import {
 
 export const saveService = createCallableClient(saveServiceContract);
 export const deleteService = createCallableClient(deleteServiceContract);
-export const saveSlotTemplate = createCallableClient(saveSlotTemplateContract);
-export const deleteSlotTemplate = createCallableClient(
-  deleteSlotTemplateContract,
-);
+export const saveOpeningHours = createCallableClient(saveOpeningHoursContract);
 export const saveOfficeClosure = createCallableClient(
   saveOfficeClosureContract,
 );
@@ -63,29 +59,17 @@ export function createServiceSource(
   );
 }
 
-export function createSlotTemplateListSource(
+export function createSlotTemplatesSource(
   { firestore }: FirebaseClients,
   serviceId: string,
-): ListSource<SlotTemplate> {
-  return createListSource(
-    `slotTemplateList/${serviceId}`,
+): ValueSource<SlotTemplate[]> {
+  return createQuerySource(
+    `openingHours/${serviceId}`,
     slotTemplateSchema,
     query(
       collection(firestore, 'slotTemplates'),
       where('serviceId', '==', serviceId),
-      orderBy('validFrom'),
-      orderBy('startTime'),
     ),
-  );
-}
-
-export function createSlotTemplateSource(
-  { firestore }: FirebaseClients,
-  templateId: string,
-): ValueSource<SlotTemplate | null> {
-  return createDocumentSource(
-    doc(firestore, 'slotTemplates', templateId),
-    slotTemplateSchema,
   );
 }
 

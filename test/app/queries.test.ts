@@ -247,7 +247,7 @@ function listAdminSources(firebase) {
     schedule.createClosureListSource(firebase),
     schedule.createBulkCancellationListSource(firebase),
     schedule.createFailedSmsSource(firebase, 'first'),
-    schedule.createSlotTemplateListSource(firebase, 'roads-permit'),
+    schedule.createSlotTemplatesSource(firebase, 'roads-permit'),
   ];
 }
 

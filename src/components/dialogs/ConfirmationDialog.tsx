@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
 import ButtonRow from '../ButtonRow';
+import InlineNotice from '../feedback/InlineNotice';
 import Dialog from './Dialog';
 
 export interface ConfirmationDialogProps {
@@ -12,6 +13,7 @@ export interface ConfirmationDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isPending?: boolean;
+  errorText?: string | null;
   children?: ReactNode;
   onConfirm(): void;
   onClose(): void;
@@ -25,6 +27,7 @@ export default function ConfirmationDialog({
   cancelLabel,
   isDestructive = false,
   isPending,
+  errorText,
   children,
   onConfirm,
   onClose,
@@ -38,14 +41,9 @@ export default function ConfirmationDialog({
     }
   }
 
-  return (
-    <Dialog
-      title={title}
-      subject={subject}
-      message={message}
-      onClose={closeUnlessPending}
-    >
-      {children}
+  const footer = (
+    <>
+      {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
       <ButtonRow>
         <AppButton
           variant="secondary"
@@ -62,6 +60,17 @@ export default function ConfirmationDialog({
           onPress={onConfirm}
         />
       </ButtonRow>
+    </>
+  );
+  return (
+    <Dialog
+      title={title}
+      subject={subject}
+      message={message}
+      footer={footer}
+      onClose={closeUnlessPending}
+    >
+      {children}
     </Dialog>
   );
 }

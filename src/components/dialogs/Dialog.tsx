@@ -16,6 +16,8 @@ interface DialogProps {
   message: string;
   hasSuccessBadge?: boolean;
   children: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   onClose(): void;
 }
 
@@ -25,6 +27,7 @@ export default function Dialog({
   message,
   hasSuccessBadge = false,
   children,
+  footer,
   onClose,
 }: DialogProps): ReactNode {
   return (
@@ -37,7 +40,10 @@ export default function Dialog({
         )}
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            Boolean(footer) && styles.contentAboveFooter,
+          ]}
         >
           <AppText role="heading" variant="screenTitle" isCentered>
             {title}
@@ -52,6 +58,7 @@ export default function Dialog({
           <AppText isCentered>{message}</AppText>
           {children}
         </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </ModalOverlay>
   );
@@ -67,6 +74,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, padding: spacing.xxl },
+  contentAboveFooter: { paddingBottom: 0 },
+  footer: { gap: spacing.md, padding: spacing.xxl, paddingTop: spacing.md },
   subject: {
     padding: spacing.md,
     borderRadius: radii.tile,

@@ -3,7 +3,6 @@ import { useSuspensionText } from '../../hooks/useRestrictionText';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
-import InlineNotice from '../feedback/InlineNotice';
 import ConfirmationDialog, {
   type ConfirmationDialogProps,
 } from './ConfirmationDialog';
@@ -11,7 +10,7 @@ import Dialog from './Dialog';
 
 interface ServerActionDialogProps extends Omit<
   ConfirmationDialogProps,
-  'isPending' | 'onConfirm'
+  'isPending' | 'errorText' | 'onConfirm'
 > {
   /** As in the callable's contract. */
   isAllowedWhenSuspended?: boolean;
@@ -53,10 +52,10 @@ export default function ServerActionDialog({
     <ConfirmationDialog
       {...dialogProps}
       isPending={confirmAction.isPending}
+      errorText={errorText}
       onConfirm={confirmAction.execute}
     >
       {children}
-      {errorText !== null && <InlineNotice tone="danger" text={errorText} />}
     </ConfirmationDialog>
   );
 }

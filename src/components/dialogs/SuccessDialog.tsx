@@ -8,6 +8,7 @@ import Dialog from './Dialog';
 
 interface SuccessDialogProps {
   title: string;
+  subject?: string;
   message: string;
   codeLabel: string;
   /** A reference number or a booking code. */
@@ -17,6 +18,7 @@ interface SuccessDialogProps {
 
 export default function SuccessDialog({
   title,
+  subject,
   message,
   codeLabel,
   code,
@@ -26,6 +28,7 @@ export default function SuccessDialog({
     <Dialog
       hasSuccessBadge
       title={title}
+      subject={subject}
       message={message}
       onClose={action.onPress}
     >

@@ -39,10 +39,8 @@ export const appointments: ArabicTranslation<typeof english> = {
   changePolicy: 'يمكن إلغاء الموعد أو تغييره حتى ساعتين قبل بدئه.',
   needsConnection: 'يلزم الاتصال بالإنترنت للحجز',
   noServices: 'لم يُعثر على خدمة متاحة للحجز.',
-  noSlotsTitle: 'لا توجد أوقات متاحة',
   noSlotsMessage:
     'لا مواعيد متاحة خلال 30 يومًا. يُفتح يوم جديد للحجز كل يوم، فيرجى المحاولة لاحقًا.',
-  noSlotsOnDay: 'لا أوقات متاحة في هذا اليوم. يرجى اختيار يوم آخر.',
   noUpcoming: 'لا توجد مواعيد قادمة',
   noUpcomingMessage: 'بحجز موعد مسبق مع الجهة لا حاجة إلى الانتظار.',
   noPast: 'لا توجد مواعيد سابقة',

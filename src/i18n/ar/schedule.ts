@@ -9,23 +9,18 @@ export const schedule: ArabicTranslation<typeof english> = {
   capacity: 'السعة لكل موعد',
   openingHours: 'ساعات العمل',
   addHours: 'إضافة ساعات عمل',
-  editHours: 'تعديل ساعات العمل',
   regular: 'كل أسبوع',
   dated: 'فترة خاصة',
   weekdays: 'الأيام',
   startTime: 'من الساعة',
   endTime: 'إلى الساعة',
-  datesHeading: 'فترة خاصة (اختياري)',
-  datesHint:
-    'الساعات المحددة بتواريخ تحل محل الساعات المعتادة في تلك الفترة، كما في رمضان.',
   noHoursTitle: 'لا توجد ساعات عمل',
   noHoursMessage: 'يتاح حجز هذه الخدمة بعد إضافة ساعات عملها.',
-  deleteHoursMessage:
-    'لن تُتاح هذه الساعات للحجز. وإن كانت فيها حجوزات فستُعرض عليك أولًا.',
   closures: 'أيام الإغلاق',
   addClosure: 'إضافة إغلاق',
   editClosure: 'تعديل الإغلاق',
-  closureReasonHint: 'يُرسل إلى كل من يُلغى حجزه.',
+  closureReasonHint: 'يظهر للجميع في أيام الإغلاق، ويُرسل إلى كل من يُلغى حجزه.',
+  closureReasonEn: 'السبب بالإنجليزية (اختياري)',
   noClosuresTitle: 'لا توجد أيام إغلاق',
   noClosuresMessage:
     'تُضاف هنا الإجازات الرسمية والأيام التي لا يتاح فيها الحجز.',
@@ -39,10 +34,7 @@ export const schedule: ArabicTranslation<typeof english> = {
   affectedTitle_other: 'سيُلغى {{count}} حجز',
   affectedMessage: 'يصل السبب إلى كل صاحب حجز في الإشعارات وبرسالة نصية.',
   affectedTruncated: 'تُعرض أول {{listedCount}} منها فقط.',
-  cancelBookings: {
-    save: 'الحفظ وإلغاء الحجوزات',
-    delete: 'الحذف وإلغاء الحجوزات',
-  },
+  cancelBookings: 'الحفظ وإلغاء الحجوزات',
   cancellations: 'الحجوزات الملغاة',
   noCancellationsTitle: 'لا توجد حجوزات ملغاة',
   noCancellationsMessage:

@@ -27,6 +27,7 @@ import { lostFound } from './lostFound';
 import { media } from './media';
 import { moderation } from './moderation';
 import { officer } from './officer';
+import { openingHours } from './openingHours';
 import { oversight } from './oversight';
 import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
@@ -41,6 +42,7 @@ import { tabs } from './tabs';
 import { telephone } from './telephone';
 import { threads } from './threads';
 import { validation } from './validation';
+import { visit } from './visit';
 import { wizard } from './wizard';
 
 export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
@@ -77,6 +79,8 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   queue,
   reception,
   schedule,
+  openingHours,
+  visit,
   settings,
   staff,
   statistics,

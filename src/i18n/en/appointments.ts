@@ -33,10 +33,8 @@ export const appointments = {
   changePolicy: 'You can cancel or reschedule until 2 hours before the start.',
   needsConnection: 'Booking needs a connection',
   noServices: 'No bookable service was found.',
-  noSlotsTitle: 'No free times',
   noSlotsMessage:
     'Nothing is available in the next 30 days. A new day opens each day, so check again soon.',
-  noSlotsOnDay: 'No free times on this day. Choose another.',
   noUpcoming: 'No upcoming appointments',
   noUpcomingMessage: 'Book a time with a department and skip the queue.',
   noPast: 'No past appointments',

@@ -6,23 +6,19 @@ export const schedule = {
   capacity: 'People per slot',
   openingHours: 'Opening hours',
   addHours: 'Add opening hours',
-  editHours: 'Edit opening hours',
   regular: 'Every week',
   dated: 'Special period',
   weekdays: 'Days',
   startTime: 'Opens',
   endTime: 'Closes',
-  datesHeading: 'Special period (optional)',
-  datesHint:
-    'Hours with dates replace the regular hours on those dates, for example in Ramadan.',
   noHoursTitle: 'No opening hours',
   noHoursMessage: 'Citizens can book this service once it has opening hours.',
-  deleteHoursMessage:
-    'These hours will no longer be offered. If they have bookings, you will see those first.',
   closures: 'Office closures',
   addClosure: 'Add closure',
   editClosure: 'Edit closure',
-  closureReasonHint: 'Sent to everyone whose booking it cancels.',
+  closureReasonHint:
+    'Residents see it on the closed days, and it is sent to everyone whose booking it cancels.',
+  closureReasonEn: 'Reason in English (optional)',
   noClosuresTitle: 'No closures',
   noClosuresMessage:
     'Add public holidays and other days on which nobody can book.',
@@ -32,10 +28,7 @@ export const schedule = {
   affectedTitle_other: 'This cancels {{count}} bookings',
   affectedMessage: 'Each person gets the reason in their inbox and by SMS.',
   affectedTruncated: 'Only the first {{listedCount}} are listed.',
-  cancelBookings: {
-    save: 'Save and cancel them',
-    delete: 'Delete and cancel them',
-  },
+  cancelBookings: 'Save and cancel them',
   cancellations: 'Cancelled bookings',
   noCancellationsTitle: 'No cancelled bookings',
   noCancellationsMessage:

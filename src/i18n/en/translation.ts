@@ -26,6 +26,7 @@ import { lostFound } from './lostFound';
 import { media } from './media';
 import { moderation } from './moderation';
 import { officer } from './officer';
+import { openingHours } from './openingHours';
 import { oversight } from './oversight';
 import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
@@ -40,6 +41,7 @@ import { tabs } from './tabs';
 import { telephone } from './telephone';
 import { threads } from './threads';
 import { validation } from './validation';
+import { visit } from './visit';
 import { wizard } from './wizard';
 
 export const englishTranslation = {
@@ -76,6 +78,8 @@ export const englishTranslation = {
   queue,
   reception,
   schedule,
+  openingHours,
+  visit,
   settings,
   staff,
   statistics,

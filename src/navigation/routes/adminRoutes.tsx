@@ -10,10 +10,9 @@ import ModerationScreen from '../../screens/admin/moderation/ModerationScreen';
 import BulkCancellationListScreen from '../../screens/admin/schedule/BulkCancellationListScreen';
 import ClosureFormScreen from '../../screens/admin/schedule/ClosureFormScreen';
 import ClosureListScreen from '../../screens/admin/schedule/ClosureListScreen';
+import OpeningHoursScreen from '../../screens/admin/schedule/OpeningHoursScreen';
 import ServiceFormScreen from '../../screens/admin/schedule/ServiceFormScreen';
 import ServiceListScreen from '../../screens/admin/schedule/ServiceListScreen';
-import SlotTemplateFormScreen from '../../screens/admin/schedule/SlotTemplateFormScreen';
-import SlotTemplateListScreen from '../../screens/admin/schedule/SlotTemplateListScreen';
 import SettingsScreen from '../../screens/admin/settings/SettingsScreen';
 import AccountListScreen from '../../screens/admin/staff/AccountListScreen';
 import AccountScreen from '../../screens/admin/staff/AccountScreen';
@@ -41,19 +40,12 @@ export const ADMIN_ROUTES = (
     <AppStack.Screen name="DistrictForm" component={DistrictFormScreen} />
     <AppStack.Screen name="DistrictImport" component={DistrictImportScreen} />
     <AppStack.Screen name="DistrictList" component={DistrictListScreen} />
+    <AppStack.Screen name="OpeningHours" component={OpeningHoursScreen} />
     <AppStack.Screen name="ServiceForm" component={ServiceFormScreen} />
     <AppStack.Screen name="ServiceList" component={ServiceListScreen} />
     <AppStack.Screen name="ReceptionPicker" component={ReceptionPickerScreen} />
     <AppStack.Screen name="AdminReception" component={AdminReceptionScreen} />
     <AppStack.Screen name="Settings" component={SettingsScreen} />
-    <AppStack.Screen
-      name="SlotTemplateForm"
-      component={SlotTemplateFormScreen}
-    />
-    <AppStack.Screen
-      name="SlotTemplateList"
-      component={SlotTemplateListScreen}
-    />
     <AppStack.Screen name="StaffForm" component={StaffFormScreen} />
     {/* A count opens these instead of their tabs, which keep their last filter. */}
     <AppStack.Screen name="OpenReports" component={ModerationScreen} />

@@ -13,12 +13,14 @@ import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
 import { useCatalogueNames } from '../../hooks/useGovernorate';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useSignedInUser } from '../../hooks/useSession';
 import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import AppointmentActions from './AppointmentActions';
 import AppointmentStatusChip from './AppointmentStatusChip';
+import BookAgainButton from './BookAgainButton';
 
 export default function AppointmentCard({
   item: appointment,
@@ -27,13 +29,23 @@ export default function AppointmentCard({
   const now = useServerTime();
   const navigation = useNavigation();
   const { getDepartmentName } = useCatalogueNames();
-  const { localDate } = appointment;
+  const { role } = useSignedInUser();
+  const { localDate, serviceId, visitDetails } = appointment;
+  const isCancelled = appointment.status === 'cancelled';
   return (
     <Card
       actions={
-        isAppointmentActive(appointment, now) && (
-          <AppointmentActions appointment={appointment} />
-        )
+        isCancelled
+          ? role === 'citizen' && (
+              <BookAgainButton
+                isCompact
+                variant="secondary"
+                serviceId={serviceId}
+              />
+            )
+          : isAppointmentActive(appointment, now) && (
+              <AppointmentActions appointment={appointment} />
+            )
       }
       onPress={() =>
         navigation.navigate('AppointmentDetail', {
@@ -58,7 +70,8 @@ export default function AppointmentCard({
             {getLocalisedName(appointment.serviceName, language)}
           </AppText>
           <AppText variant="secondary">
-            {getDepartmentName(appointment.departmentId)}
+            {visitDetails?.officeName[language] ||
+              getDepartmentName(appointment.departmentId)}
           </AppText>
           <AppText variant="secondary">
             {appointment.hijriDate[language]}
@@ -71,11 +84,13 @@ export default function AppointmentCard({
           color="textPrimary"
           text={appointment.localTime}
         />
-        <MetadataItem
-          icon="ticket-outline"
-          color="textPrimary"
-          text={isolateLeftToRight(appointment.code)}
-        />
+        {!isCancelled && (
+          <MetadataItem
+            icon="ticket-outline"
+            color="textPrimary"
+            text={isolateLeftToRight(appointment.code)}
+          />
+        )}
         <AppointmentStatusChip status={appointment.status} />
       </Row>
     </Card>

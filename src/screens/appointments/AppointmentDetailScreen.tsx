@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isAppointmentActive } from '../../../domain/appointments/appointmentRules';
+import { selectNewerVisitDetails } from '../../../domain/appointments/visitDetails';
 import { getLocalisedName } from '../../../domain/language';
-import { isolateLeftToRight, isolateUserText } from '../../../domain/text/bidi';
+import { isolateLeftToRight } from '../../../domain/text/bidi';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import InlineNotice from '../../components/feedback/InlineNotice';
@@ -20,8 +21,14 @@ import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createAppointmentSource } from '../../services/appointmentService';
+import { createServiceSource } from '../../services/scheduleService';
+import AddToCalendarButton from './AddToCalendarButton';
 import AppointmentActions from './AppointmentActions';
 import AppointmentStatusChip from './AppointmentStatusChip';
+import BookAgainButton from './BookAgainButton';
+import CancellationPanel from './CancellationPanel';
+import OfficeButtons from './OfficeButtons';
+import VisitDetailList from './VisitDetailList';
 
 export default function AppointmentDetailScreen({
   route,
@@ -30,27 +37,44 @@ export default function AppointmentDetailScreen({
   const now = useServerTime();
   const { firebase } = useDependencies();
   const { getDepartmentName } = useCatalogueNames();
-  const userId = useSignedInUser().id;
+  const user = useSignedInUser();
   const { appointmentId } = route.params;
   const remoteAppointment = useRemoteValue(
     createAppointmentSource(firebase, appointmentId),
   );
   const { value } = remoteAppointment;
   const isActive = value && isAppointmentActive(value, now);
+  const service = useRemoteValue(
+    isActive ? createServiceSource(firebase, value.serviceId) : null,
+  ).value;
+  // The appointment's copy follows a change of the service with a delay.
+  const visitDetails = selectNewerVisitDetails(
+    value?.visitDetails,
+    service?.visitDetails,
+  );
+
+  function renderFooter(): ReactNode {
+    if (value?.userId !== user.id) {
+      return null;
+    }
+    if (value.status === 'cancelled' && user.role === 'citizen') {
+      return <BookAgainButton serviceId={value.serviceId} />;
+    }
+    return isActive && <AppointmentActions appointment={value} />;
+  }
 
   return (
-    <ScreenLayout
-      title={t('appointments.detailTitle')}
-      footer={
-        isActive &&
-        value.userId === userId && <AppointmentActions appointment={value} />
-      }
-    >
+    <ScreenLayout title={t('appointments.detailTitle')} footer={renderFooter()}>
       <RemoteContent remoteValue={remoteAppointment}>
         {appointment => (
           <ScrollContent>
+            {appointment.status === 'cancelled' && (
+              <CancellationPanel appointment={appointment} />
+            )}
             <Column gap="xs" style={styles.heading}>
-              <AppointmentStatusChip status={appointment.status} />
+              {appointment.status !== 'cancelled' && (
+                <AppointmentStatusChip status={appointment.status} />
+              )}
               <AppText role="heading" variant="headline" isCentered>
                 {getLocalisedName(appointment.serviceName, language)}
               </AppText>
@@ -58,14 +82,6 @@ export default function AppointmentDetailScreen({
                 {getDepartmentName(appointment.departmentId)}
               </AppText>
             </Column>
-            {appointment.cancellationReason !== null && (
-              <InlineNotice
-                tone="primary"
-                text={t('appointments.cancelledByOffice', {
-                  reason: isolateUserText(appointment.cancellationReason),
-                })}
-              />
-            )}
             {appointment.status !== 'cancelled' && (
               <Panel color="surfaceInverse">
                 <Column>
@@ -105,6 +121,17 @@ export default function AppointmentDetailScreen({
                 value={appointment.localTime}
               />
             </Panel>
+            {visitDetails && (
+              <>
+                <VisitDetailList visitDetails={visitDetails} />
+                <OfficeButtons visitDetails={visitDetails} />
+              </>
+            )}
+            {isActive && (
+              <AddToCalendarButton
+                appointment={{ ...appointment, visitDetails }}
+              />
+            )}
             {isActive && <InlineNotice text={t('appointments.changePolicy')} />}
           </ScrollContent>
         )}

@@ -46,10 +46,15 @@ export default function InboxRow({
   const openTarget = useOpenTarget();
   const { id, kind, parameters, read, targetType } = notification;
   const targetTitle = useTargetTitle(notification);
-  const reason = parameters?.reason;
+  const reason = parameters?.reasonByLanguage?.[language] ?? parameters?.reason;
+  // `targetTitle` already names the service.
   const { title, body } =
     isNotificationKind(kind) && parameters
-      ? formatNotificationText(kind, parameters, language)
+      ? formatNotificationText(
+          kind,
+          { ...parameters, serviceName: undefined },
+          language,
+        )
       : notification;
 
   function openNotification(): void {

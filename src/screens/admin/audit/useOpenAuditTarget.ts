@@ -37,7 +37,7 @@ export function useOpenAuditTarget({
       return () => navigate('ServiceForm', { serviceId: targetId });
     case 'slotTemplate':
       return () =>
-        navigate('SlotTemplateList', { serviceId: String(details.serviceId) });
+        navigate('OpeningHours', { serviceId: String(details.serviceId) });
     case 'officeClosure':
       return () => navigate('ClosureForm', { closureId: targetId });
     case 'user':

@@ -19,14 +19,14 @@ export default function AffectedBookingsDialog({
   if (!pendingChange) {
     return null;
   }
-  const { operation, preview, confirmChange } = pendingChange;
+  const { preview, confirmChange } = pendingChange;
   const { affectedCount, affectedAppointments } = preview;
   return (
     <ServerActionDialog
       isDestructive
       title={t('schedule.affectedTitle', { count: affectedCount })}
       message={t('schedule.affectedMessage')}
-      confirmLabel={t(`schedule.cancelBookings.${operation}`)}
+      confirmLabel={t('schedule.cancelBookings')}
       cancelLabel={t('common.keepEditing')}
       onConfirm={confirmChange}
       onClose={dismissChange}

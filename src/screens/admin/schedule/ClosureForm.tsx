@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   CLOSURE_REASON_LENGTH,
+  getClosureReason,
   officeClosureFormSchema,
   type OfficeClosure,
 } from '../../../../domain/appointments/officeClosure';
@@ -24,7 +25,7 @@ interface ClosureFormProps {
 }
 
 export default function ClosureForm({ closure }: ClosureFormProps): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { firebase } = useDependencies();
   const scheduleChange = useScheduleChange();
   const { form, baseDocument, newDocumentId, precondition, conflict } =
@@ -37,6 +38,7 @@ export default function ClosureForm({ closure }: ClosureFormProps): ReactNode {
           startDate: '',
           endDate: '',
           reason: '',
+          reasonEn: null,
         },
     );
   const closureId = baseDocument?.id ?? newDocumentId;
@@ -47,7 +49,7 @@ export default function ClosureForm({ closure }: ClosureFormProps): ReactNode {
       form={form}
       conflict={conflict}
       onSubmit={values =>
-        scheduleChange.requestChange('save', isConfirmed =>
+        scheduleChange.requestChange(isConfirmed =>
           saveOfficeClosure(firebase, {
             ...values,
             ...precondition,
@@ -80,10 +82,18 @@ export default function ClosureForm({ closure }: ClosureFormProps): ReactNode {
         maxCodePoints={CLOSURE_REASON_LENGTH.max}
         returnKeyType="done"
       />
+      <TextField
+        control={form.control}
+        name="reasonEn"
+        label={t('schedule.closureReasonEn')}
+        isLeftToRight
+        maxCodePoints={CLOSURE_REASON_LENGTH.max}
+        returnKeyType="done"
+      />
       {closure && (
         <DeleteButton
           isClosingScreen
-          name={closure.reason}
+          name={getClosureReason(closure)[language]}
           message={t('schedule.deleteClosureMessage')}
           onDelete={() => deleteOfficeClosure(firebase, { closureId })}
         />

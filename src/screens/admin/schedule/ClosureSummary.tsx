@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import type { OfficeClosure } from '../../../../domain/appointments/officeClosure';
+import {
+  getClosureReason,
+  type OfficeClosure,
+} from '../../../../domain/appointments/officeClosure';
 import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
 import MetadataItem from '../../../components/MetadataItem';
 import UserText from '../../../components/UserText';
@@ -16,7 +19,7 @@ export default function ClosureSummary({
   const { language } = useLocale();
   return (
     <>
-      <UserText variant="title">{closure.reason}</UserText>
+      <UserText variant="title">{getClosureReason(closure)[language]}</UserText>
       <MetadataItem
         icon="calendar-outline"
         text={formatDateRange(closure.startDate, closure.endDate, language)}

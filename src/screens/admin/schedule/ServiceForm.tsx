@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type * as z from 'zod';
 import {
   serviceFormSchema,
   type Service,
 } from '../../../../domain/appointments/service';
+import { visitDetailsFormSchema } from '../../../../domain/appointments/visitDetails';
 import { getRevision } from '../../../../domain/revision';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
@@ -18,15 +18,12 @@ import { deleteService, saveService } from '../../../services/scheduleService';
 import ActiveField from '../catalogue/ActiveField';
 import BilingualNameFields from '../catalogue/BilingualNameFields';
 import DeleteEntryButton from '../catalogue/DeleteEntryButton';
-
-const NEW_SERVICE = {
-  departmentId: '',
-  nameAr: '',
-  nameEn: '',
-  slotMinutes: 30,
-  capacityPerSlot: 1,
-  active: true,
-};
+import {
+  getServiceFormValues,
+  serviceEditorSchema,
+  type ServiceFormValues,
+} from './serviceFormValues';
+import VisitDetailsFields from './VisitDetailsFields';
 
 interface ServiceFormProps {
   service: Service | null;
@@ -38,22 +35,21 @@ export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
   const { form, baseDocument, newDocumentId, precondition, conflict } =
-    useEditForm(
-      serviceFormSchema,
-      service,
-      document => document ?? NEW_SERVICE,
-    );
+    useEditForm(serviceEditorSchema, service, getServiceFormValues);
   const serviceId = baseDocument?.id ?? newDocumentId;
 
-  async function saveValues(
-    values: z.output<typeof serviceFormSchema>,
-  ): Promise<void> {
-    await saveService(firebase, { ...values, ...precondition, serviceId });
+  async function saveValues(values: ServiceFormValues): Promise<void> {
+    await saveService(firebase, {
+      ...serviceFormSchema.parse(values),
+      ...precondition,
+      serviceId,
+      visitDetails: visitDetailsFormSchema.parse(values),
+    });
     if (baseDocument) {
       closeForm(t('common.saved'));
     } else {
       // A new service has no slots until it has opening hours.
-      replaceScreen('SlotTemplateList', { serviceId });
+      replaceScreen('OpeningHours', { serviceId });
     }
   }
 
@@ -84,6 +80,7 @@ export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
         />
       </TwoColumnGrid>
       <ActiveField control={form.control} />
+      <VisitDetailsFields control={form.control} />
       {service && (
         <DeleteEntryButton
           entry={service}

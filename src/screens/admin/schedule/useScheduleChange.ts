@@ -4,18 +4,16 @@ import type { ScheduleChangeResult } from '../../../../domain/appointments/sched
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useLocale } from '../../../i18n/useLocale';
 
-type Operation = 'save' | 'delete';
 type SendChange = (isConfirmed: boolean) => Promise<ScheduleChangeResult>;
 
 interface PendingChange {
-  operation: Operation;
   preview: ScheduleChangeResult;
   confirmChange(): Promise<void>;
 }
 
 export interface ScheduleChange {
   /** Sends a change. If it would cancel bookings, nothing is saved and `pendingChange` lists them. */
-  requestChange(operation: Operation, sendChange: SendChange): Promise<void>;
+  requestChange(sendChange: SendChange): Promise<void>;
   pendingChange: PendingChange | null;
   dismissChange(): void;
 }
@@ -28,20 +26,14 @@ export function useScheduleChange(): ScheduleChange {
     null,
   );
 
-  async function requestChange(
-    operation: Operation,
-    sendChange: SendChange,
-  ): Promise<void> {
-    const successText = t(
-      operation === 'save' ? 'common.saved' : 'common.deleted',
-    );
+  async function requestChange(sendChange: SendChange): Promise<void> {
+    const successText = t('common.saved');
     const result = await sendChange(false);
     if (result.isApplied) {
       closeForm(successText);
       return;
     }
     setPendingChange({
-      operation,
       preview: result,
       async confirmChange() {
         await sendChange(true);

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, type FlatList } from 'react-native';
+import type { BookingDay } from '../../../../domain/appointments/contracts';
 import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
 import HorizontalList from '../../../components/list/HorizontalList';
@@ -23,14 +24,11 @@ export default function DayStrip({
   selectedDate,
   onSelect,
 }: DayStripProps): ReactNode {
-  const { language } = useLocale();
+  const { t, language } = useLocale();
   const { width, fontScale } = useWindowDimensions();
-  const listRef = useRef<FlatList<string>>(null);
+  const listRef = useRef<FlatList<BookingDay>>(null);
   const [contentWidth, setContentWidth] = useState(0);
   const dates = availability.days.map(day => day.localDate);
-  const availableDates = new Set(
-    availability.slots.map(slot => slot.localDate),
-  );
   const dayWidth = DAY_WIDTH * fontScale;
   const centeredOffset = Math.max(
     0,
@@ -43,20 +41,22 @@ export default function DayStrip({
     }
   }, [centeredOffset, contentWidth]);
 
-  function renderDay(localDate: string): ReactNode {
-    const isAvailable = availableDates.has(localDate);
+  function renderDay({ localDate, status }: BookingDay): ReactNode {
+    const isAvailable = status === 'available';
+    const statusText = isAvailable ? null : t(`visit.dayStatus.${status}`);
+    const dateText = formatCalendarDate(localDate, 'fullDate', language);
     const isSelected = localDate === selectedDate;
-    const color = isAvailable || isSelected ? 'textPrimary' : 'textMuted';
+    const color = isAvailable || isSelected ? 'textPrimary' : 'textSecondary';
     return (
       <AppPressable
         role="radio"
-        aria-label={formatCalendarDate(localDate, 'fullDate', language)}
+        aria-label={statusText ? `${dateText}, ${statusText}` : dateText}
         aria-checked={isSelected}
-        disabled={!isAvailable}
         onPress={() => onSelect(localDate)}
         style={[
           styles.day,
           !isAvailable && styles.unavailable,
+          status === 'full' && styles.full,
           isSelected && styles.selected,
         ]}
       >
@@ -66,12 +66,12 @@ export default function DayStrip({
         <AppText
           variant="screenTitle"
           color={color}
-          style={!isAvailable && styles.struckThrough}
+          style={status === 'closed' && styles.struckThrough}
         >
           {formatCalendarDate(localDate, 'day', language)}
         </AppText>
         <AppText variant="caption" color={color}>
-          {formatCalendarDate(localDate, 'month', language)}
+          {statusText ?? formatCalendarDate(localDate, 'month', language)}
         </AppText>
       </AppPressable>
     );
@@ -80,9 +80,9 @@ export default function DayStrip({
   return (
     <HorizontalList
       ref={listRef}
-      items={dates}
+      items={availability.days}
       itemWidth={dayWidth}
-      keyExtractor={localDate => localDate}
+      keyExtractor={day => day.localDate}
       renderItem={renderDay}
       onContentSizeChange={setContentWidth}
       contentContainerStyle={styles.days}
@@ -103,6 +103,10 @@ const styles = StyleSheet.create({
   unavailable: {
     borderColor: colors.surfaceMuted,
     backgroundColor: colors.background,
+  },
+  full: {
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.primarySurface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   struckThrough: { textDecorationLine: 'line-through' },

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import {
+  hasOpeningHours,
   listActiveServices,
   listBookableDepartments,
   type Service,
@@ -25,6 +26,8 @@ import { useGovernorate } from '../../../hooks/useGovernorate';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useRestrictionText } from '../../../hooks/useRestrictionText';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { getDeviceLocalDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -39,6 +42,7 @@ export default function ServicePickerScreen({
   const { t, language } = useLocale();
   const { firebase } = useDependencies();
   const { departments } = useGovernorate();
+  const today = getDeviceLocalDate(useServerTime());
   const isOnline = useIsOnline();
   const restrictionText = useRestrictionText(BOOKING_QUOTA);
   const remoteServices = useRemoteValue(createServicesSource(firebase));
@@ -91,7 +95,9 @@ export default function ServicePickerScreen({
   }
 
   function renderContent(services: Service[]): ReactNode {
-    const rows = renderRows(services);
+    const rows = renderRows(
+      services.filter(service => hasOpeningHours(service, today)),
+    );
     return (
       <ScrollContent>
         <BookingStepIndicator step={step} />

@@ -1,30 +1,22 @@
 import type { ReactNode } from 'react';
+import type { Service } from '../../../../domain/appointments/service';
 import { getLocalisedName } from '../../../../domain/language';
 import AppText from '../../../components/AppText';
 import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
 import MetadataItem from '../../../components/MetadataItem';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
-import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useLocale } from '../../../i18n/useLocale';
-import { useDependencies } from '../../../platform/DependenciesContext';
-import { createServiceSource } from '../../../services/scheduleService';
+import VisitDetailList from '../VisitDetailList';
 
 interface ServiceSummaryProps {
-  serviceId: string;
+  service: Service;
 }
 
 export default function ServiceSummary({
-  serviceId,
+  service,
 }: ServiceSummaryProps): ReactNode {
   const { t, language } = useLocale();
-  const { firebase } = useDependencies();
-  const service = useRemoteValue(
-    createServiceSource(firebase, serviceId),
-  ).value;
-  if (!service) {
-    return null;
-  }
   return (
     <Panel color="background">
       <AppText variant="screenTitle">
@@ -37,6 +29,9 @@ export default function ServiceSummary({
           text={t('appointments.minuteCount', { count: service.slotMinutes })}
         />
       </Row>
+      {service.visitDetails && (
+        <VisitDetailList visitDetails={service.visitDetails} />
+      )}
     </Panel>
   );
 }

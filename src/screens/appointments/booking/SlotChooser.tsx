@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
+import { isolateUserText } from '../../../../domain/text/bidi';
 import AppText from '../../../components/AppText';
 import ChoiceChips from '../../../components/ChoiceChips';
 import Column from '../../../components/Column';
@@ -17,28 +18,44 @@ import type { SlotAvailability } from '../../../services/appointmentService';
 import DayStrip from './DayStrip';
 
 interface SlotChooserProps {
-  /** Has at least one slot. */
   availability: SlotAvailability;
+  /** Defaults to the first day with a free slot. */
+  initialDate?: string;
   slotId: string | null;
   onChange(slotId: string | null): void;
 }
 
 export default function SlotChooser({
   availability,
+  initialDate,
   slotId,
   onChange,
 }: SlotChooserProps): ReactNode {
   const { t, language } = useLocale();
   const { days, slots } = availability;
-  const [selectedDate, setSelectedDate] = useState(slots[0].localDate);
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const {
+    localDate: selectedDate,
+    hijriDate,
+    status,
+    closureReason,
+  } = days.find(day => day.localDate === (chosenDate ?? initialDate)) ??
+  days.find(day => day.status === 'available') ??
+  days[0];
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const slotOptions = slots
     .filter(slot => slot.localDate === selectedDate)
     .map(slot => ({ value: slot.slotId, label: slot.localTime }));
 
   function selectDate(localDate: string): void {
-    setSelectedDate(localDate);
+    setChosenDate(localDate);
     onChange(null);
+  }
+
+  function selectSlot(selectedSlotId: string): void {
+    // Keeps the day selected when a refresh changes the default.
+    setChosenDate(selectedDate);
+    onChange(selectedSlotId);
   }
 
   return (
@@ -48,13 +65,7 @@ export default function SlotChooser({
           <AppText variant="title">
             {formatCalendarDate(selectedDate, 'fullDate', language)}
           </AppText>
-          <AppText variant="secondary">
-            {
-              days.find(day => day.localDate === selectedDate)?.hijriDate[
-                language
-              ]
-            }
-          </AppText>
+          <AppText variant="secondary">{hijriDate[language]}</AppText>
         </Column>
         <IconButton
           icon="calendar-outline"
@@ -68,13 +79,28 @@ export default function SlotChooser({
         selectedDate={selectedDate}
         onSelect={selectDate}
       />
-      <SectionHeading title={t('appointments.officeTime')} />
-      {slotOptions.length === 0 && (
-        <InlineNotice text={t('appointments.noSlotsOnDay')} />
+      {status === 'available' ? (
+        <>
+          <SectionHeading title={t('appointments.officeTime')} />
+          <Row role="radiogroup" isWrapping>
+            <ChoiceChips
+              options={slotOptions}
+              value={slotId}
+              onChange={selectSlot}
+            />
+          </Row>
+        </>
+      ) : (
+        <InlineNotice
+          text={
+            closureReason
+              ? t('visit.closureMessage', {
+                  reason: isolateUserText(closureReason[language]),
+                })
+              : t(`visit.dayMessage.${status}`)
+          }
+        />
       )}
-      <Row role="radiogroup" isWrapping>
-        <ChoiceChips options={slotOptions} value={slotId} onChange={onChange} />
-      </Row>
       {isCalendarOpen && (
         <DatePickerSheet
           title={t('appointments.chooseDate')}

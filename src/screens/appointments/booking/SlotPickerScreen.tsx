@@ -2,20 +2,24 @@ import type { ReactNode } from 'react';
 import { BOOKING_QUOTA } from '../../../../domain/quotas';
 import AppButton from '../../../components/AppButton';
 import SuccessDialog from '../../../components/dialogs/SuccessDialog';
-import EmptyState from '../../../components/feedback/EmptyState';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import RemoteContent from '../../../components/feedback/RemoteContent';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useRestrictionText } from '../../../hooks/useRestrictionText';
 import { useUpcomingAppointments } from '../../../hooks/useUpcomingAppointments';
 import { formatCalendarDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { createServiceSource } from '../../../services/scheduleService';
+import OfficeButtons from '../OfficeButtons';
 import BookingStepIndicator from './BookingStepIndicator';
 import ServiceSummary from './ServiceSummary';
 import SlotChooser from './SlotChooser';
+import SlotWarnings from './SlotWarnings';
 import { useSlotBooking } from './useSlotBooking';
 
 export default function SlotPickerScreen({
@@ -27,8 +31,20 @@ export default function SlotPickerScreen({
   const { serviceId, appointmentId } = route.params;
   const isRescheduling = appointmentId !== undefined;
   const booking = useSlotBooking(serviceId, appointmentId);
-  const { result, isPending, errorText, selectedSlotId } = booking;
-  const activeAppointment = useUpcomingAppointments().value?.find(
+  const { result, isPending, errorText, selectedSlot } = booking;
+  const slotMinutes = booking.remoteAvailability.value?.slotMinutes;
+  const { firebase } = useDependencies();
+  const service = useRemoteValue(
+    createServiceSource(firebase, serviceId),
+  ).value;
+  const slotText = selectedSlot
+    ? t('visit.dateAndTime', {
+        date: formatCalendarDate(selectedSlot.localDate, 'fullDate', language),
+        time: selectedSlot.localTime,
+      })
+    : undefined;
+  const appointments = useUpcomingAppointments().value ?? [];
+  const activeAppointment = appointments.find(
     appointment => appointment.serviceId === serviceId,
   );
   const restrictionText = useRestrictionText(BOOKING_QUOTA);
@@ -60,17 +76,24 @@ export default function SlotPickerScreen({
         <InlineNotice tone="danger" text={errorText} />
       )}
       {isRestricted && <InlineNotice tone="danger" text={restrictionText} />}
+      {selectedSlot && slotMinutes !== undefined && (
+        <SlotWarnings
+          slot={selectedSlot}
+          slotMinutes={slotMinutes}
+          otherAppointments={appointments.filter(
+            appointment => appointment !== activeAppointment,
+          )}
+        />
+      )}
       <AppButton
         label={t(
           isRescheduling
             ? 'appointments.confirmReschedule'
             : 'appointments.confirmBooking',
         )}
+        detail={slotText}
         isDisabled={
-          selectedSlotId === null ||
-          !isOnline ||
-          isRestricted ||
-          isAlreadyBooked
+          selectedSlot === null || !isOnline || isRestricted || isAlreadyBooked
         }
         isPending={isPending}
         onPress={booking.confirmSlot}
@@ -86,7 +109,7 @@ export default function SlotPickerScreen({
     >
       <ScrollContent isIgnoringTouches={isPending}>
         {!isRescheduling && <BookingStepIndicator step="slot" />}
-        <ServiceSummary serviceId={serviceId} />
+        {service && <ServiceSummary service={service} />}
         {/* The listener can deliver this screen's own booking before the response does. */}
         {activeAppointment && (isRescheduling || (!isPending && !result)) && (
           <InlineNotice
@@ -111,22 +134,28 @@ export default function SlotPickerScreen({
           />
         )}
         <RemoteContent remoteValue={booking.remoteAvailability}>
-          {availability =>
-            availability.slots.length > 0 ? (
+          {availability => (
+            <>
+              {availability.slots.length === 0 && (
+                <InlineNotice
+                  tone="primary"
+                  text={t('appointments.noSlotsMessage')}
+                />
+              )}
               <SlotChooser
                 availability={availability}
-                slotId={selectedSlotId}
+                initialDate={
+                  isRescheduling ? activeAppointment?.localDate : undefined
+                }
+                slotId={selectedSlot?.slotId ?? null}
                 onChange={booking.selectSlot}
               />
-            ) : (
-              <EmptyState
-                icon="calendar-outline"
-                title={t('appointments.noSlotsTitle')}
-                message={t('appointments.noSlotsMessage')}
-              />
-            )
-          }
+            </>
+          )}
         </RemoteContent>
+        {service?.visitDetails && (
+          <OfficeButtons visitDetails={service.visitDetails} />
+        )}
       </ScrollContent>
       {result && (
         <SuccessDialog
@@ -135,6 +164,7 @@ export default function SlotPickerScreen({
               ? 'appointments.rescheduledTitle'
               : 'appointments.bookedTitle',
           )}
+          subject={slotText}
           message={t('appointments.bookedMessage')}
           codeLabel={t('appointments.code')}
           code={result.code}

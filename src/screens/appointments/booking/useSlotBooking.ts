@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import type { BookingResult } from '../../../../domain/appointments/contracts';
+import type {
+  AvailableSlot,
+  BookingResult,
+} from '../../../../domain/appointments/contracts';
 import { RefusalError } from '../../../../domain/refusal';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import {
@@ -17,7 +20,7 @@ import {
 
 interface SlotBooking {
   remoteAvailability: RemoteValue<SlotAvailability>;
-  selectedSlotId: string | null;
+  selectedSlot: AvailableSlot | null;
   selectSlot(slotId: string | null): void;
   confirmSlot(): void;
   isPending: boolean;
@@ -36,12 +39,15 @@ export function useSlotBooking(
   const remoteAvailability = useRemoteValue(
     createAvailabilitySource(firebase, serviceId),
   );
-  const [selectedSlotId, setSelectedSlotId] = useState<string | null>(null);
+  const [selectedSlot, setSelectedSlot] = useState<AvailableSlot | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);
   const [result, setResult] = useState<BookingResult | null>(null);
 
   function selectSlot(slotId: string | null): void {
-    setSelectedSlotId(slotId);
+    setSelectedSlot(
+      remoteAvailability.value?.slots.find(slot => slot.slotId === slotId) ??
+        null,
+    );
     setErrorText(null);
   }
 
@@ -50,7 +56,7 @@ export function useSlotBooking(
     // After a network error the selection stays, so that a retry repeats the same request.
     if (error instanceof RefusalError) {
       resetRequestId();
-      setSelectedSlotId(null);
+      setSelectedSlot(null);
       remoteAvailability.refresh();
     }
   }
@@ -68,14 +74,14 @@ export function useSlotBooking(
   }, showFailure);
 
   function confirmSlot(): void {
-    if (selectedSlotId !== null) {
-      execute(selectedSlotId);
+    if (selectedSlot !== null) {
+      execute(selectedSlot.slotId);
     }
   }
 
   return {
     remoteAvailability,
-    selectedSlotId,
+    selectedSlot,
     selectSlot,
     confirmSlot,
     isPending,

@@ -166,6 +166,7 @@ async function seedDuplicateCalls(server) {
 function listTelephoneCalls() {
   const submission = buildSubmission({
     ...MEDIA,
+    isPublic: undefined,
     addressNote: 'Beside the clinic',
     phone: '92123458',
     displayName: 'Umm Ali',

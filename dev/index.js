@@ -4,7 +4,10 @@ import { name as appName } from '../app.json';
 import { createFirebaseClients } from '../src/platform/native/createFirebaseClients';
 import { createNativeDevice } from '../src/platform/native/createNativeDevice';
 import { connectEmulators } from './emulators/connectEmulators';
-import { DEMO_FIREBASE_OPTIONS } from './emulators/emulatorConfig';
+import {
+  DEMO_FIREBASE_OPTIONS,
+  EMULATOR_FUNCTIONS_URL,
+} from './emulators/emulatorConfig';
 import { createFakeMediaStore } from './fakes/fakeMediaStore';
 import { createFakeNetworkMonitor } from './fakes/fakeNetworkMonitor';
 import { createFakePermissions } from './fakes/fakePermissions';
@@ -32,6 +35,7 @@ const dependencies = {
         : device.fileSystem.downloadToDocuments(url, relativePath),
   },
   firebase,
+  functionsUrl: EMULATOR_FUNCTIONS_URL,
   networkMonitor,
   permissions: createFakePermissions(device.permissions),
   mediaStore: createFakeMediaStore({

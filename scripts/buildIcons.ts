@@ -5,7 +5,7 @@ import {
   EMBLEM_PIN_PATH,
   EMBLEM_VIEW_BOX_SIZE,
   EMBLEM_WALL_PATH,
-} from '../src/assets/emblem';
+} from '../domain/emblem';
 import { colors } from '../src/theme/colors';
 import { launchChromium } from './chromium';
 import { PROJECT_ROOT } from './projectPaths';

@@ -3,6 +3,7 @@ import type {
   FirebaseClients,
 } from '../../src/platform/AppDependencies';
 import type { KeyValueStorage } from '../../src/platform/device';
+import { EMULATOR_FUNCTIONS_URL } from '../emulators/emulatorConfig';
 import { createFakeAudioPlayer } from './fakeAudioPlayer';
 import {
   createFakeAudioRecorder,
@@ -89,6 +90,7 @@ export function createFakeDependencies({
     fileSharing: createFakeFileSharing(),
     fileSystem,
     firebase,
+    functionsUrl: EMULATOR_FUNCTIONS_URL,
     geolocation: createFakeGeolocation(),
     localNotifications: createFakeLocalNotifications(),
     mediaPicker: createFakeMediaPicker(fileSystem),

@@ -2,12 +2,19 @@ import { createFunctions } from '../../functions/src/createFunctions';
 import { initialiseRuntime } from '../../functions/src/runtime/initialiseRuntime';
 import { createBenchmarkFunctions } from './createBenchmarkFunctions';
 import { fakeServerDependencies } from './fakeServerDependencies';
+import { readSamplePhoto } from './readSamplePhoto';
 import { createRunAllJobsFunction } from './runJobs';
 
 initialiseRuntime([]);
 
 module.exports = {
-  ...createFunctions(fakeServerDependencies),
+  ...createFunctions({
+    ...fakeServerDependencies,
+    mediaStorage: {
+      ...fakeServerDependencies.mediaStorage,
+      readPhoto: readSamplePhoto,
+    },
+  }),
   ...createBenchmarkFunctions(),
   runAllJobs: createRunAllJobsFunction(),
 };

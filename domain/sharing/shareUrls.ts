@@ -13,6 +13,16 @@ export interface SharedItemReference {
   itemId: string;
 }
 
+export const APP_PATH_BY_ITEM_TYPE: Record<SharedItemType, string> = {
+  complaints: 'public-complaints',
+  announcements: 'announcements',
+  posts: 'posts',
+};
+
+export function buildAppUrl({ itemType, itemId }: SharedItemReference): string {
+  return `jiwar://${APP_PATH_BY_ITEM_TYPE[itemType]}/${itemId}`;
+}
+
 function buildItemUrl(
   functionsUrl: string,
   { itemType, itemId }: SharedItemReference,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { colors } from '../theme/colors';
 import {
   EMBLEM_PIN_PATH,
   EMBLEM_VIEW_BOX_SIZE,
   EMBLEM_WALL_PATH,
-} from './emblem';
+} from '../../domain/emblem';
+import { colors } from '../theme/colors';
 
 interface EmblemArtworkProps {
   size: number;

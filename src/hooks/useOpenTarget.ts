@@ -7,10 +7,6 @@ import { useFlashMessage } from './useFlashMessage';
 import { useOpenScreen } from './useOpenScreen';
 import { useRequireSignIn, useViewerRole } from './useSession';
 
-const CITIZEN_TARGET_TYPES: NotificationTargetType[] = [
-  'publicComplaint',
-  'thread',
-];
 const ADMIN_TARGET_TYPES: NotificationTargetType[] = [
   'settings',
   'staffAccount',
@@ -28,7 +24,7 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
   return ({ targetType, targetId }) => {
     // An account can have notifications from its time in another role.
     if (
-      (isStaff && CITIZEN_TARGET_TYPES.includes(targetType)) ||
+      (isStaff && targetType === 'thread') ||
       (!isStaff && targetType === 'overdueSummary') ||
       (role !== 'admin' && ADMIN_TARGET_TYPES.includes(targetType))
     ) {

@@ -3,12 +3,14 @@ import type {
   NotificationTarget,
   NotificationTargetType,
 } from '../../domain/notifications/notification';
+import { APP_PATH_BY_ITEM_TYPE } from '../../domain/sharing/shareUrls';
 
 const TARGET_TYPE_BY_PATH = new Map<string, NotificationTargetType>([
+  [APP_PATH_BY_ITEM_TYPE.complaints, 'publicComplaint'],
+  [APP_PATH_BY_ITEM_TYPE.announcements, 'announcement'],
+  [APP_PATH_BY_ITEM_TYPE.posts, 'lostFoundPost'],
   ['complaints', 'complaint'],
-  ['public-complaints', 'publicComplaint'],
   ['appointments', 'appointment'],
-  ['posts', 'lostFoundPost'],
   ['threads', 'thread'],
   ['tickets', 'supportTicket'],
 ]);

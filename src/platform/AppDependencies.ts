@@ -57,6 +57,8 @@ export interface NativeDevice extends DeviceDependencies {
 /** The object that an entry point builds and passes to `App`. */
 export interface AppDependencies extends DeviceDependencies {
   firebase: FirebaseClients;
+  /** The public URL under which the HTTPS functions are served. */
+  functionsUrl: string;
   mediaStore: MediaStore;
   pushService: PushService;
 }

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+import { buildFunctionsUrl } from '../../domain/functionsUrl';
 import type {
   AppDependencies,
   FirebaseClients,
@@ -10,9 +12,11 @@ export function createReleaseDependencies(
   firebase: FirebaseClients,
   { fileUploader, ...device }: NativeDevice,
 ): AppDependencies {
+  const projectId = z.string().parse(firebase.functions.app.options.projectId);
   return {
     ...device,
     firebase,
+    functionsUrl: buildFunctionsUrl(projectId),
     mediaStore: createS3MediaStore({
       firebase,
       fileSystem: device.fileSystem,

@@ -1,20 +1,75 @@
-import { onRequest, type HttpsFunction } from 'firebase-functions/https';
+import {
+  onRequest,
+  type HttpsFunction,
+  type HttpsOptions,
+} from 'firebase-functions/https';
+import { createHash } from 'node:crypto';
+import { DEFAULT_LANGUAGE, languageSchema } from '../../../domain/language';
+import { createRequestLimiter } from '../rateLimits/createRequestLimiter';
 import { createServerContext } from '../runtime/context';
+import { getSourceAddress } from '../runtime/getSourceAddress';
 import type { ServerDependencies } from '../runtime/serverDependencies';
-import { getShareResponse } from './getShareResponse';
+import { buildRateLimitResponse, getShareResponse } from './getShareResponse';
+import { STYLESHEET } from './sharePageTemplate';
+
+/** A mobile network puts many phones behind one address, and each photo is a request. */
+export const MAX_SHARE_REQUESTS_PER_MINUTE = 600;
+
+/** Each concurrent request can hold a photo of 5 MB in memory. */
+const FUNCTION_OPTIONS: HttpsOptions = {
+  invoker: 'public',
+  memory: '512MiB',
+  concurrency: 40,
+};
+
+const STYLESHEET_HASH = createHash('sha256')
+  .update(STYLESHEET)
+  .digest('base64');
+
+function buildHeaders(functionsUrl: string): Record<string, string> {
+  return {
+    // A stored or indexed copy would outlast the hiding of its item.
+    'Cache-Control': 'no-store',
+    'X-Robots-Tag': 'noindex',
+    'Content-Security-Policy': [
+      "default-src 'none'",
+      `style-src 'sha256-${STYLESHEET_HASH}'`,
+      `img-src ${functionsUrl}/share/`,
+      "base-uri 'none'",
+      "form-action 'none'",
+      "frame-ancestors 'none'",
+    ].join('; '),
+    'Referrer-Policy': 'no-referrer',
+    'X-Content-Type-Options': 'nosniff',
+  };
+}
 
 export function createShareFunction(
   dependencies: ServerDependencies,
 ): HttpsFunction {
-  return onRequest({ invoker: 'public' }, async (request, response) => {
-    const { status, contentType, content } = await getShareResponse(
-      createServerContext(dependencies),
-      request.path,
+  const countRequest = createRequestLimiter(MAX_SHARE_REQUESTS_PER_MINUTE);
+  return onRequest(FUNCTION_OPTIONS, async (request, response) => {
+    response.set(buildHeaders(dependencies.getFunctionsUrl()));
+    if (request.method !== 'GET' && request.method !== 'HEAD') {
+      response.set('Allow', 'GET, HEAD').sendStatus(405);
+      return;
+    }
+    const language =
+      languageSchema.safeParse(request.query.lang).data ?? DEFAULT_LANGUAGE;
+    const retryAfterSeconds = await countRequest(
+      getSourceAddress(request.headers),
     );
-    response
-      .status(status)
-      .set('Cache-Control', 'no-cache')
-      .type(contentType)
-      .send(content);
+    if (retryAfterSeconds !== null) {
+      response.set('Retry-After', String(retryAfterSeconds));
+    }
+    const { status, contentType, content } =
+      retryAfterSeconds === null
+        ? await getShareResponse(
+            createServerContext(dependencies),
+            request.path,
+            language,
+          )
+        : buildRateLimitResponse(language);
+    response.status(status).type(contentType).send(content);
   });
 }

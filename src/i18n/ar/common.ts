@@ -28,6 +28,7 @@ export const common: ArabicTranslation<typeof english> = {
   openInMaps: 'فتح في الخرائط',
   moreActions: 'إجراءات أخرى',
   moreActionsFor: 'إجراءات أخرى: {{name}}',
+  share: 'مشاركة',
   showMore: 'عرض المزيد',
   showEarlier: 'عرض الأقدم',
   you: 'أنت',

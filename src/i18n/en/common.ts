@@ -25,6 +25,7 @@ export const common = {
   openInMaps: 'Open in maps',
   moreActions: 'More actions',
   moreActionsFor: 'More actions: {{name}}',
+  share: 'Share',
   showMore: 'Show more',
   showEarlier: 'Show earlier',
   you: 'You',

@@ -11,6 +11,7 @@ import DeleteButton from '../../components/dialogs/DeleteButton';
 import RemoteContent from '../../components/feedback/RemoteContent';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
+import ShareButton from '../../components/ShareButton';
 import UserText from '../../components/UserText';
 import { useLiveServerTime } from '../../hooks/useLiveServerTime';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
@@ -62,7 +63,21 @@ export default function AnnouncementScreen({
       </ButtonRow>
     );
   return (
-    <ScreenLayout title={t('announcements.detailTitle')} footer={footer}>
+    <ScreenLayout
+      title={t('announcements.detailTitle')}
+      action={
+        remoteAnnouncement.value && (
+          <ShareButton
+            itemType="announcements"
+            itemId={announcementId}
+            title={
+              getAnnouncementText(remoteAnnouncement.value, language).title
+            }
+          />
+        )
+      }
+      footer={footer}
+    >
       <RemoteContent remoteValue={remoteAnnouncement}>
         {announcement => {
           const { title, body } = getAnnouncementText(announcement, language);

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import type { Complaint } from '../../../domain/complaints/complaint';
+import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
 import { listTransitions } from '../../../domain/complaints/transitions';
 import OverflowMenu from '../../components/dialogs/OverflowMenu';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useViewerRole } from '../../hooks/useSession';
+import { useShareLink } from '../../hooks/useShareLink';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import {
@@ -16,13 +18,17 @@ interface OwnerMenuProps {
   complaint: Complaint;
 }
 
-export default function OwnerMenu({
-  complaint: { id: complaintId, title, status, isPublic },
-}: OwnerMenuProps): ReactNode {
+export default function OwnerMenu({ complaint }: OwnerMenuProps): ReactNode {
+  const { id: complaintId, title, status, isPublic } = complaint;
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const isCitizen = useViewerRole() === 'citizen';
   const identifyRequest = useRequestIdentity();
+  const shareLink = useShareLink({
+    itemType: 'complaints',
+    itemId: complaintId,
+    title,
+  });
   const [dialog, setDialog] = useState<'withdraw' | 'makePrivate' | null>(null);
   const closeDialog = (): void => setDialog(null);
   const canWithdraw =
@@ -42,6 +48,11 @@ export default function OwnerMenu({
     <>
       <OverflowMenu
         items={[
+          isPubliclyVisible(complaint) && {
+            label: t('common.share'),
+            icon: 'share-social-outline',
+            onPress: shareLink,
+          },
           isPublic &&
             status !== 'withdrawn' && {
               label: t('complaints.makePrivate'),

@@ -12,6 +12,7 @@ import HideOrRestoreButton from '../../components/moderation/HideOrRestoreButton
 import ReportButton from '../../components/moderation/ReportButton';
 import SuspendAuthorButton from '../../components/moderation/SuspendAuthorButton';
 import SectionHeading from '../../components/SectionHeading';
+import ShareButton from '../../components/ShareButton';
 import UserText from '../../components/UserText';
 import { useOptionalUser, useViewerRole } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
@@ -63,10 +64,18 @@ export default function LostFoundPostScreen({
     <ScreenLayout
       title={t('lostFound.detailTitle')}
       action={
-        isEnquirer &&
-        !isMissing && (
-          <ReportButton target={{ type: 'lostFoundPost', id: postId }} />
-        )
+        <>
+          {remotePost.value && !fullPost?.hidden && (
+            <ShareButton
+              itemType="posts"
+              itemId={postId}
+              title={remotePost.value.title}
+            />
+          )}
+          {isEnquirer && !isMissing && (
+            <ReportButton target={{ type: 'lostFoundPost', id: postId }} />
+          )}
+        </>
       }
       footer={renderFooter()}
     >

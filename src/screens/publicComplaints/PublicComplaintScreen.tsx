@@ -7,6 +7,7 @@ import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import ReportButton from '../../components/moderation/ReportButton';
 import SectionHeading from '../../components/SectionHeading';
+import ShareButton from '../../components/ShareButton';
 import Timeline from '../../components/Timeline';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useOptionalUser } from '../../hooks/useSession';
@@ -28,6 +29,8 @@ export default function PublicComplaintScreen({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const user = useOptionalUser();
+  // Staff arrive by a shared link, and can neither support nor report.
+  const isStaff = user !== null && user.role !== 'citizen';
   const { complaintId } = route.params;
   const remoteComplaint = useRemoteValue(
     createPublicComplaintSource(firebase, complaintId),
@@ -36,7 +39,7 @@ export default function PublicComplaintScreen({
   const isRejected = remoteComplaint.value?.status === 'rejected';
   const [complaintSupport] =
     useRemoteValue(
-      user && (isRemoved || isRejected)
+      user && !isStaff && (isRemoved || isRejected)
         ? createComplaintSupportSource(firebase, user.id, complaintId)
         : null,
     ).value ?? [];
@@ -58,11 +61,21 @@ export default function PublicComplaintScreen({
     <ScreenLayout
       title={t('publicComplaints.detailTitle')}
       action={
-        !isRemoved && (
-          <ReportButton target={{ type: 'complaint', id: complaintId }} />
-        )
+        <>
+          {remoteComplaint.value && (
+            <ShareButton
+              itemType="complaints"
+              itemId={complaintId}
+              title={remoteComplaint.value.title}
+            />
+          )}
+          {!isStaff && !isRemoved && (
+            <ReportButton target={{ type: 'complaint', id: complaintId }} />
+          )}
+        </>
       }
       footer={
+        !isStaff &&
         remoteComplaint.value && (
           <ComplaintSupportQuotaProvider>
             <ComplaintSupportToggle complaint={remoteComplaint.value} />

@@ -23,12 +23,14 @@ import { addAuditEntry } from '../audit/addAuditEntry';
 import { parseDocument } from '../database/documents';
 import { processQueryInPages } from '../database/processQueryInPages';
 import { loadDistricts } from '../districts/districtDocuments';
+import { loadPrimaryRefNos } from '../duplicates/loadPrimaryRefNos';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate, getLocalDayStart } from '../settings/localTime';
 
 type Input = CallableInput<typeof exportComplaintsContract>;
 type CsvRow = (string | number | null | undefined)[];
+type RefNosById = Map<string | null, string>;
 
 /** Without it, Excel reads the file in a legacy code page and garbles Arabic. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -48,6 +50,11 @@ const COLUMN_TITLES: Record<Language, string[]> = {
     'تاريخ الاستحقاق',
     'تاريخ المعالجة',
     'التقييم',
+    'خط العرض',
+    'خط الطول',
+    'قناة التقديم',
+    'عاجلة',
+    'مرجع الشكوى الرئيسية',
   ],
   en: [
     'Reference',
@@ -60,7 +67,22 @@ const COLUMN_TITLES: Record<Language, string[]> = {
     'Due',
     'Resolved',
     'Rating',
+    'Latitude',
+    'Longitude',
+    'Channel',
+    'Urgent',
+    'Primary reference',
   ],
+};
+
+const CHANNEL_NAMES: Record<Language, Record<Complaint['channel'], string>> = {
+  ar: { app: 'التطبيق', staff: 'موظف', open311: 'Open311', unknown: 'أخرى' },
+  en: { app: 'App', staff: 'Staff', open311: 'Open311', unknown: 'Other' },
+};
+
+const BOOLEAN_NAMES: Record<Language, Record<`${boolean}`, string>> = {
+  ar: { true: 'نعم', false: 'لا' },
+  en: { true: 'Yes', false: 'No' },
 };
 
 const UNREADABLE_ROW_TITLE: Record<Language, string> = {
@@ -133,7 +155,7 @@ export async function exportComplaints(
     );
   }
 
-  function buildRow(complaint: Complaint): CsvRow {
+  function buildRow(complaint: Complaint, primaryRefNos: RefNosById): CsvRow {
     return [
       complaint.refNo,
       departmentNames.get(complaint.departmentId),
@@ -145,6 +167,11 @@ export async function exportComplaints(
       complaint.dueLocalDate,
       complaint.resolvedAt && formatLocalDate(complaint.resolvedAt, timeZone),
       complaint.rating,
+      complaint.lat,
+      complaint.lng,
+      CHANNEL_NAMES[caller.language][complaint.channel],
+      BOOLEAN_NAMES[caller.language][`${complaint.isUrgent}`],
+      primaryRefNos.get(complaint.primaryComplaintId),
       ...districtTitles.map(
         () => complaint.districtId && districtNames.get(complaint.districtId),
       ),
@@ -152,9 +179,12 @@ export async function exportComplaints(
   }
 
   /** A malformed complaint keeps a row, so that the export does not omit it silently. */
-  function readRow(snapshot: QueryDocumentSnapshot): CsvRow {
+  function readRow(
+    snapshot: QueryDocumentSnapshot,
+    primaryRefNos: RefNosById,
+  ): CsvRow {
     try {
-      return buildRow(parseDocument(complaintSchema, snapshot));
+      return buildRow(parseDocument(complaintSchema, snapshot), primaryRefNos);
     } catch (error) {
       context.logger.logError(error, { path: snapshot.ref.path });
       const cells = [
@@ -168,9 +198,13 @@ export async function exportComplaints(
   }
 
   const rows: CsvRow[] = [];
-  await processQueryInPages(query, async snapshots =>
-    rows.push(...snapshots.map(readRow)),
-  );
+  await processQueryInPages(query, async snapshots => {
+    const primaryRefNos = await loadPrimaryRefNos(
+      context,
+      snapshots.map(snapshot => snapshot.get('primaryComplaintId')),
+    );
+    rows.push(...snapshots.map(snapshot => readRow(snapshot, primaryRefNos)));
+  });
 
   const batch = firestore.batch();
   addAuditEntry(context, batch, {

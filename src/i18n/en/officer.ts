@@ -39,6 +39,6 @@ export const officer = {
     'too-many-templates':
       'A department can keep up to 30 templates. Delete one first.',
     'export-too-large':
-      'This period has more than 5,000 complaints. Choose a shorter one.',
+      'This period has more than 5,000 complaints. Choose a shorter one, or fetch them through the Open311 API with a key from an administrator.',
   },
 };

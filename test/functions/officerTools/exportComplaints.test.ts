@@ -1,6 +1,8 @@
 import Papa from 'papaparse';
 import { MAX_EXPORT_ROW_COUNT } from '../../../domain/complaints/complaintLimits';
+import { buildRefNo, writeComplaint } from '../../fixtures/complaintDocuments';
 import { seedComplaint } from '../../fixtures/complaints';
+import { writeGroup } from '../../fixtures/duplicates';
 import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
@@ -37,8 +39,33 @@ test('a row has no personal field', async () => {
       Due: '2027-03-17',
       Resolved: '',
       Rating: '',
+      Latitude: '23.599',
+      Longitude: '58.431',
+      Channel: 'App',
+      Urgent: 'No',
+      'Primary reference': '',
     },
   ]);
+});
+
+test("a duplicate's row has the reference of a primary outside the period", async () => {
+  await writeGroup(server, [{ createdAt: SUBMITTED_AT }], {
+    createdAt: new Date('2027-02-01'),
+  });
+
+  expect(await exportRows()).toMatchObject([
+    { Reference: buildRefNo(2), 'Primary reference': buildRefNo(1) },
+  ]);
+});
+
+test.each([
+  [{ channel: 'open311' }, { Channel: 'Open311' }],
+  [{ isUrgent: true }, { Urgent: 'Yes' }],
+  [{ lng: -6.84 }, { Longitude: '-6.84' }],
+])('%j is exported as %j', async (fields, expected) => {
+  await writeComplaint(server, { ...fields, createdAt: SUBMITTED_AT });
+
+  expect(await exportRows()).toMatchObject([expected]);
 });
 
 test('an Arabic file starts with the byte order mark that Excel needs', async () => {

@@ -280,6 +280,10 @@ service cloud.firestore {
       allow read: if hasNoOffset() && isAdmin() && resource.data.status == 'failed';
     }
 
+    match /apiKeys/{apiKeyId} {
+      allow read: if hasNoOffset() && isAdmin();
+    }
+
     match /auditLog/{entryId} {
       allow read: if hasNoOffset() && isAdmin();
     }

@@ -3,6 +3,7 @@ import { clearEmulators } from './clearEmulators';
 import { createEmulatorContext } from './createEmulatorContext';
 import { seedResidents } from './residents';
 import { seedAnnouncements } from './seedAnnouncements';
+import { seedApiKeys } from './seedApiKeys';
 import { seedAppointments } from './seedAppointments';
 import { seedAssignments } from './seedAssignments';
 import { seedComplaints } from './seedComplaints';
@@ -37,5 +38,6 @@ export async function seedDemoData(): Promise<void> {
   await seedLostFound(context);
   await seedSupportTickets(context);
   await seedFollowing(context);
+  await seedApiKeys(context);
   await seedStatistics(context);
 }

@@ -24,6 +24,8 @@ export const AUDIT_ACTIONS = [
   'owner_detached',
   'exported',
   'phone_viewed',
+  'revoked',
+  'update_posted',
 ] as const;
 
 export const AUDIT_TARGET_TYPES = [
@@ -42,6 +44,7 @@ export const AUDIT_TARGET_TYPES = [
   'message',
   'abuseReport',
   'announcement',
+  'apiKey',
 ] as const;
 
 export const auditValueSchema = z.union([

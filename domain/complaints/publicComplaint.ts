@@ -1,5 +1,6 @@
 import { geohashForLocation } from 'geofire-common';
 import * as z from 'zod';
+import { dateTimeSchema } from '../dateTime';
 import { attachmentSchema } from '../media/attachment';
 import { complaintSchema, type Complaint } from './complaint';
 
@@ -22,7 +23,12 @@ export const publicComplaintSchema = complaintSchema
     resolutionPhoto: true,
     createdAt: true,
   })
-  .extend({ geohash: z.string(), photos: z.array(attachmentSchema) });
+  .extend({
+    geohash: z.string(),
+    /** The last time in `statusHistory`, as a field that a query can use. Null before its migration. */
+    statusChangedAt: dateTimeSchema.nullable().default(null),
+    photos: z.array(attachmentSchema),
+  });
 
 export type PublicComplaint = z.infer<typeof publicComplaintSchema>;
 
@@ -48,12 +54,20 @@ export function isPubliclyVisible(complaint: Complaint): boolean {
   return getComplaintVisibility(complaint) === 'public';
 }
 
+export function getStatusChangeTime({
+  statusHistory,
+  createdAt,
+}: Pick<Complaint, 'statusHistory' | 'createdAt'>): Date {
+  return statusHistory.at(-1)?.changedAt ?? createdAt;
+}
+
 export function buildPublicComplaint(complaint: Complaint): PublicComplaint {
   const { attachments, hiddenAttachmentIds, resolutionPhoto } = complaint;
   // Parsing removes every key that is not in the allowlist.
   return publicComplaintSchema.parse({
     ...complaint,
     geohash: geohashForLocation([complaint.lat, complaint.lng]),
+    statusChangedAt: getStatusChangeTime(complaint),
     photos: attachments.filter(
       ({ id, kind }) => kind === 'photo' && !hiddenAttachmentIds.includes(id),
     ),

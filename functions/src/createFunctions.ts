@@ -1,6 +1,7 @@
 import type { CallableOptions } from 'firebase-functions/https';
 import { callables, jobs, triggers } from './features';
 import { createLegalPageFunction } from './legal/createLegalPageFunction';
+import { createOpen311Function } from './open311/createOpen311Function';
 import { createCallableFunctions } from './runtime/callableFunctions';
 import { createTriggerFunction } from './runtime/documentTrigger';
 import { createJobFunction } from './runtime/scheduledJob';
@@ -15,6 +16,7 @@ export function createFunctions(
   const functions: Record<string, unknown> = {
     ...createCallableFunctions(dependencies, callables, apiOptions),
     getLegalPage: createLegalPageFunction(dependencies),
+    open311: createOpen311Function(dependencies),
     share: createShareFunction(dependencies),
   };
   for (const [name, trigger] of Object.entries(triggers)) {

@@ -1,4 +1,5 @@
 import { announcementFeature } from './announcements/announcementFeature';
+import { apiKeyFeature } from './apiKeys/apiKeyFeature';
 import { appointmentFeature } from './appointments/appointmentFeature';
 import { assignmentFeature } from './assignments/assignmentFeature';
 import { authFeature } from './auth/authFeature';
@@ -28,6 +29,7 @@ import { userFeature } from './users/userFeature';
 /** Every callable, trigger and scheduled job. */
 export const { callables, triggers, jobs } = mergeFeatures([
   announcementFeature,
+  apiKeyFeature,
   appointmentFeature,
   assignmentFeature,
   authFeature,

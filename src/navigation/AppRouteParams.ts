@@ -96,6 +96,7 @@ export type AppRouteParams = {
   DepartmentList: undefined;
   DistrictForm: { districtId: string };
   DistrictImport: undefined;
+  ApiKeyList: undefined;
   DistrictList: undefined;
   ReceptionPicker: undefined;
   OpenReports: undefined;

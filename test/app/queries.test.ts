@@ -3,6 +3,7 @@ import { MAX_FOLLOWED_DISTRICT_COUNT } from '../../domain/announcements/announce
 import { POST_QUOTA } from '../../domain/quotas';
 import * as administration from '../../src/services/administrationService';
 import * as announcements from '../../src/services/announcementService';
+import * as apiKeys from '../../src/services/apiKeyService';
 import * as appointments from '../../src/services/appointmentService';
 import * as audit from '../../src/services/auditService';
 import * as queue from '../../src/services/complaintQueueService';
@@ -236,6 +237,7 @@ function listAdminSources(firebase) {
     ),
     audit.createStaffNamesSource(firebase, 'current'),
     audit.createStaffNamesSource(firebase, 'former'),
+    apiKeys.createApiKeyListSource(firebase),
     overview.createQueueSizesSource(firebase),
     overview.createStaffingSource(firebase, ['roads']),
     overview.createOpenCountsSource(firebase, ['roads']),

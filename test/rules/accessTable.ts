@@ -73,6 +73,7 @@ export const ACCESS_BY_PATH = {
   'slots/first': allowRead(['admin']),
   'officeClosures/first': allowRead(['admin']),
   'bulkCancellations/first': allowRead(['admin']),
+  'apiKeys/first': allowRead(['admin']),
   'auditLog/first': allowRead(['admin']),
   'abuseReports/first': allowRead(['admin']),
   'accountDeletions/citizen-a': {},

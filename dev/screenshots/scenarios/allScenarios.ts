@@ -1,5 +1,6 @@
 import type { Scenario } from '../scenario';
 import { ADMIN_SCENARIOS } from './adminScenarios';
+import { API_KEY_SCENARIOS } from './apiKeyScenarios';
 import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
 import { CACHE_SCENARIOS } from './cacheScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
@@ -39,6 +40,7 @@ export const SCENARIOS: Scenario[] = [
   ...STATISTICS_SCENARIOS,
   ...ADMIN_SCENARIOS,
   ...DISTRICT_SCENARIOS,
+  ...API_KEY_SCENARIOS,
   ...REFUSAL_SCENARIOS,
   ...STORED_DATA_SCENARIOS,
   ...CONFIRMATION_SCENARIOS,

@@ -1,3 +1,4 @@
+import { isApiKeyId } from '../../../domain/apiKeys/apiKey';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import type { User } from '../../../domain/users/user';
 
@@ -15,6 +16,7 @@ export function deriveAssigneeId(
     fields.status === 'in_progress' &&
     complaint.primaryComplaintId === null &&
     author?.role === 'officer' &&
+    !isApiKeyId(author.id) &&
     author.id !== complaint.userId;
   return assigneeId ?? (isStartedByOfficer ? author.id : null);
 }

@@ -164,12 +164,30 @@ async function writeTransitions(
   );
 }
 
+/** `changeComplaintStatus` inside the caller's transaction. */
+export function writeStatusChange(
+  context: CallerContext,
+  transaction: Transaction,
+  input: Input,
+): Promise<void> {
+  return writeTransitions(context, transaction, input, requireSingleTransition);
+}
+
+/** `advanceComplaintStatus` inside the caller's transaction. */
+export function writeAdvancement(
+  context: CallerContext,
+  transaction: Transaction,
+  input: Input,
+): Promise<void> {
+  return writeTransitions(context, transaction, input, requireAdvancement);
+}
+
 export async function changeComplaintStatus(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
   await context.firestore.runTransaction(transaction =>
-    writeTransitions(context, transaction, input, requireSingleTransition),
+    writeStatusChange(context, transaction, input),
   );
 }
 
@@ -179,6 +197,6 @@ export async function advanceComplaintStatus(
   input: Input,
 ): Promise<void> {
   await context.firestore.runTransaction(transaction =>
-    writeTransitions(context, transaction, input, requireAdvancement),
+    writeAdvancement(context, transaction, input),
   );
 }

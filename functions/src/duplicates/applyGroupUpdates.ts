@@ -1,4 +1,6 @@
-import { userSchema } from '../../../domain/users/user';
+import { apiKeySchema, isApiKeyId } from '../../../domain/apiKeys/apiKey';
+import { userSchema, type User } from '../../../domain/users/user';
+import { buildApiKeyCaller, getApiKeyReference } from '../apiKeys/apiKeyAccess';
 import { parseDocument, parseDocuments } from '../database/documents';
 import {
   processEachDocument,
@@ -12,6 +14,25 @@ import {
 } from './groupUpdate';
 import { promoteOldestDuplicate } from './promoteOldestDuplicate';
 import { updateDuplicate } from './updateDuplicate';
+
+async function loadAuthor(
+  context: ServerContext,
+  { authorId, authorRole }: GroupUpdate,
+): Promise<User> {
+  if (isApiKeyId(authorId)) {
+    const apiKey = parseDocument(
+      apiKeySchema,
+      await getApiKeyReference(context, authorId).get(),
+    );
+    return buildApiKeyCaller(apiKey, apiKey.departmentId);
+  }
+  const author = parseDocument(
+    userSchema,
+    await context.firestore.doc(`users/${authorId}`).get(),
+  );
+  // The events keep the role that the author had, even after a demotion.
+  return { ...author, role: authorRole };
+}
 
 /** An updated duplicate leaves the query, so a retry continues with the remaining ones. */
 async function applyGroupUpdate(
@@ -34,12 +55,7 @@ async function applyGroupUpdate(
       ),
     );
   }
-  const author = parseDocument(
-    userSchema,
-    await firestore.doc(`users/${update.authorId}`).get(),
-  );
-  // The events keep the role that the author had, even after a demotion.
-  const caller = { ...author, role: update.authorRole };
+  const caller = await loadAuthor(context, update);
   return processEachDocument(query, ({ id }) =>
     updateDuplicate({ ...context, caller }, update, id),
   );

@@ -7,6 +7,7 @@ import {
   addOpeningHoursSummaries,
 } from './addOpeningHoursFields';
 import { addStaffNames } from './addStaffNames';
+import { addStatusChangeTimes } from './addStatusChangeTimes';
 import { completeAuditNames } from './completeAuditNames';
 import { copyPublicFieldsToSupports } from './copyPublicFieldsToSupports';
 import { copyResolutionsToEvents } from './copyResolutionsToEvents';
@@ -36,4 +37,5 @@ export const MIGRATIONS: Migration[] = [
   addOpeningHoursSummaries,
   addOpeningHoursAuditNames,
   completeAuditNames,
+  addStatusChangeTimes,
 ];

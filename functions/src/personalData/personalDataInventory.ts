@@ -189,6 +189,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   publicComplaints: 'It copies only fields that a complaint keeps.',
   publicPosts: 'It is deleted in the same commit as its post.',
   signInCodes: 'Its id is a keyed hash, and a TTL policy deletes it.',
+  apiKeys: NO_PERSONAL_DATA,
   announcements: NO_PERSONAL_DATA,
   bookingCodes: NO_PERSONAL_DATA,
   bookingCounts: NO_PERSONAL_DATA,

@@ -2,10 +2,14 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/dateTime';
 
 /**
- * Counts one request for `key`, such as the result of `getSourceAddress`. Resolves to null if it is
- * allowed, and otherwise to the seconds for `Retry-After`. Requests with a null `key` share one count.
+ * Counts `requestCount` requests, by default 1, for `key`, such as the result of `getSourceAddress`.
+ * Resolves to null if they are allowed, and otherwise to the seconds for `Retry-After`.
+ * Requests with a null `key` share one count.
  */
-export type CountRequest = (key: string | null) => Promise<number | null>;
+export type CountRequest = (
+  key: string | null,
+  requestCount?: number,
+) => Promise<number | null>;
 
 /**
  * The counts are in the instance's memory, so a refused request costs no database access and no address
@@ -16,9 +20,12 @@ export function createRequestLimiter(maxCountPerMinute: number): CountRequest {
     points: maxCountPerMinute,
     duration: MINUTE_MS / SECOND_MS,
   });
-  return async key => {
+  return async (key, requestCount = 1) => {
     // Unlike `consume`, `penalty` also resolves above the limit.
-    const { consumedPoints, msBeforeNext } = await limiter.penalty(key ?? '');
+    const { consumedPoints, msBeforeNext } = await limiter.penalty(
+      key ?? '',
+      requestCount,
+    );
     return consumedPoints > maxCountPerMinute
       ? Math.ceil(msBeforeNext / SECOND_MS)
       : null;

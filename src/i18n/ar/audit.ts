@@ -45,6 +45,8 @@ export const audit: ArabicTranslation<typeof english> = {
     owner_detached: 'تم فصل رقم الهاتف عن {{target}} بواسطة {{actor}}',
     phone_viewed: 'تم الاطلاع على رقم مقدّم {{target}} بواسطة {{actor}}',
     exported: 'تم تصدير {{target}} بواسطة {{actor}}',
+    revoked: 'تم إبطال {{target}} بواسطة {{actor}}',
+    update_posted: 'تم تحديث {{target}} بواسطة مفتاح الربط «{{actor}}»',
     unknown: 'تم تنفيذ إجراء على {{target}} بواسطة {{actor}}',
   },
   namedTarget: {
@@ -63,6 +65,7 @@ export const audit: ArabicTranslation<typeof english> = {
     message: 'رسالة بشأن «{{name}}»',
     abuseReport: 'البلاغات عن «{{name}}»',
     announcement: 'الإعلان «{{name}}»',
+    apiKey: 'مفتاح الربط «{{name}}»',
     unknown: '«{{name}}»',
   },
   unnamedTarget: {
@@ -81,6 +84,7 @@ export const audit: ArabicTranslation<typeof english> = {
     message: 'رسالة',
     abuseReport: 'بلاغات عن محتوى',
     announcement: 'إعلان',
+    apiKey: 'مفتاح ربط',
     unknown: 'عنصر',
   },
   action: {
@@ -104,6 +108,8 @@ export const audit: ArabicTranslation<typeof english> = {
     owner_detached: 'فصل رقم الهاتف',
     phone_viewed: 'اطلاع على رقم مقدّم الشكوى',
     exported: 'تصدير',
+    revoked: 'إبطال',
+    update_posted: 'تحديث من نظام آخر',
   },
   targetType: {
     settings: 'الإعدادات',
@@ -121,6 +127,7 @@ export const audit: ArabicTranslation<typeof english> = {
     message: 'رسالة',
     abuseReport: 'بلاغ',
     announcement: 'إعلان',
+    apiKey: 'مفتاح ربط',
     unknown: 'عنصر آخر',
   },
 };

@@ -3,6 +3,7 @@ import type { ArabicTranslation } from '../translationTypes';
 import { account } from './account';
 import { admin } from './admin';
 import { announcements } from './announcements';
+import { apiKeys } from './apiKeys';
 import { appointments } from './appointments';
 import { appUpdate } from './appUpdate';
 import { assignment } from './assignment';
@@ -49,6 +50,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   account,
   admin,
   announcements,
+  apiKeys,
   appointments,
   appUpdate,
   assignment,

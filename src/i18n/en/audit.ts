@@ -42,6 +42,8 @@ export const audit = {
     owner_detached: '{{actor}} detached the phone number from {{target}}',
     phone_viewed: '{{actor}} viewed the phone number for {{target}}',
     exported: '{{actor}} exported {{target}}',
+    revoked: '{{actor}} revoked {{target}}',
+    update_posted: 'The API key “{{actor}}” posted an update to {{target}}',
     unknown: '{{actor}} acted on {{target}}',
   },
   namedTarget: {
@@ -60,6 +62,7 @@ export const audit = {
     message: 'a message about “{{name}}”',
     abuseReport: 'the reports about “{{name}}”',
     announcement: 'the announcement “{{name}}”',
+    apiKey: 'the API key “{{name}}”',
     unknown: '“{{name}}”',
   },
   unnamedTarget: {
@@ -78,6 +81,7 @@ export const audit = {
     message: 'a message',
     abuseReport: 'the reports about an item',
     announcement: 'an announcement',
+    apiKey: 'an API key',
     unknown: 'an item',
   },
   action: {
@@ -101,6 +105,8 @@ export const audit = {
     owner_detached: 'Number detached',
     phone_viewed: "Complainant's number viewed",
     exported: 'Exported',
+    revoked: 'Revoked',
+    update_posted: 'Updated by another system',
   },
   targetType: {
     settings: 'Settings',
@@ -118,6 +124,7 @@ export const audit = {
     message: 'Message',
     abuseReport: 'Report',
     announcement: 'Announcement',
+    apiKey: 'API key',
     unknown: 'Other item',
   },
 };

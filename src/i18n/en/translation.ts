@@ -2,6 +2,7 @@ import type { RefusalReason } from '../../../domain/refusal';
 import { account } from './account';
 import { admin } from './admin';
 import { announcements } from './announcements';
+import { apiKeys } from './apiKeys';
 import { appointments } from './appointments';
 import { appUpdate } from './appUpdate';
 import { assignment } from './assignment';
@@ -48,6 +49,7 @@ export const englishTranslation = {
   account,
   admin,
   announcements,
+  apiKeys,
   appointments,
   appUpdate,
   assignment,

@@ -1,3 +1,4 @@
+import ApiKeyListScreen from '../../screens/admin/apiKeys/ApiKeyListScreen';
 import AuditLogScreen from '../../screens/admin/audit/AuditLogScreen';
 import CategoryFormScreen from '../../screens/admin/catalogue/CategoryFormScreen';
 import CategoryListScreen from '../../screens/admin/catalogue/CategoryListScreen';
@@ -39,6 +40,7 @@ export const ADMIN_ROUTES = (
     <AppStack.Screen name="DepartmentList" component={DepartmentListScreen} />
     <AppStack.Screen name="DistrictForm" component={DistrictFormScreen} />
     <AppStack.Screen name="DistrictImport" component={DistrictImportScreen} />
+    <AppStack.Screen name="ApiKeyList" component={ApiKeyListScreen} />
     <AppStack.Screen name="DistrictList" component={DistrictListScreen} />
     <AppStack.Screen name="OpeningHours" component={OpeningHoursScreen} />
     <AppStack.Screen name="ServiceForm" component={ServiceFormScreen} />

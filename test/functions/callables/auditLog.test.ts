@@ -12,6 +12,8 @@ const ENTRY_BY_CALLABLE = {
   saveDistrict: 'admin created district',
   importDistricts: 'admin created district',
   deleteDistrict: 'admin deleted district',
+  createApiKey: 'admin created apiKey',
+  revokeApiKey: 'admin revoked apiKey',
   saveDepartment: 'admin created department',
   deleteDepartment: 'admin deleted department',
   saveCategory: 'admin created category',

@@ -80,6 +80,8 @@ const ROLES_BY_CALLABLE = {
   saveDistrict: ['admin'],
   importDistricts: ['admin'],
   deleteDistrict: ['admin'],
+  createApiKey: ['admin'],
+  revokeApiKey: ['admin'],
   saveDepartment: ['admin'],
   deleteDepartment: ['admin'],
   saveCategory: ['admin'],

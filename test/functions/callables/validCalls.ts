@@ -321,6 +321,18 @@ function listConfigurationCalls() {
   return Object.entries(requestsByName).map(call => ['admin', ...call]);
 }
 
+async function seedApiKeyCalls(server) {
+  const fields = { name: 'Work orders', departmentId: 'roads' };
+  const apiKeyId = 'api-key-first';
+  await server.firestore
+    .doc(`apiKeys/${apiKeyId}`)
+    .set({ ...fields, id: apiKeyId, revokedAt: null, createdAt: new Date() });
+  return [
+    ['admin', 'createApiKey', { ...fields, requestId: 'first' }],
+    ['admin', 'revokeApiKey', { apiKeyId }],
+  ];
+}
+
 async function seedAccountCalls(server) {
   const phone = '+96892123456';
   await server.callFunction(null, 'requestCode', { phone });
@@ -365,6 +377,7 @@ export async function seedValidCalls(server) {
     ...(await seedAppointmentCalls(server)),
     ...(await seedContentCalls(server)),
     ...listConfigurationCalls(),
+    ...(await seedApiKeyCalls(server)),
     ...(await seedAccountCalls(server)),
   ];
 }

@@ -22,6 +22,8 @@ export function useOpenAuditTarget({
   switch (targetType) {
     case 'settings':
       return () => navigate('Settings');
+    case 'apiKey':
+      return () => navigate('ApiKeyList');
     case 'district':
       return () => navigate('DistrictForm', { districtId: targetId });
     // The form of an absent department or category would create a new one.

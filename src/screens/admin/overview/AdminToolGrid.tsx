@@ -55,6 +55,7 @@ const TOOLS = [
     labelKey: 'reception.title',
   },
   { route: 'StaffFiling', icon: 'call-outline', labelKey: 'telephone.title' },
+  { route: 'ApiKeyList', icon: 'key-outline', labelKey: 'apiKeys.title' },
 ] as const;
 
 export default function AdminToolGrid(): ReactNode {

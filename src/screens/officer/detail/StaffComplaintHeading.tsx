@@ -25,6 +25,9 @@ function describeOwner(
   { channel, userId, displayName }: Complaint,
   t: TFunction,
 ): string {
+  if (channel === 'open311') {
+    return t('apiKeys.filedBySystem');
+  }
   if (channel !== 'staff') {
     return displayName ?? t('common.deletedUser');
   }

@@ -1,0 +1,138 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import * as z from 'zod';
+import { isDepartmentInScope } from '../../../domain/apiKeys/apiKey';
+import type { Complaint } from '../../../domain/complaints/complaint';
+import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
+import type { ComplaintStatus } from '../../../domain/complaints/complaintStatus';
+import { parseRefNo } from '../../../domain/complaints/referenceNumber';
+import { createOptionalTextSchema } from '../../../domain/text/textSchema';
+import { buildApiKeyCaller } from '../apiKeys/apiKeyAccess';
+import { addAuditEntry } from '../audit/addAuditEntry';
+import { writeReply } from '../complaints/addComplaintReply';
+import {
+  writeAdvancement,
+  writeStatusChange,
+} from '../complaints/changeComplaintStatus';
+import { readComplaint } from '../complaints/complaintAccess';
+import { getIdempotentReference } from '../database/getIdempotentReference';
+import type { CallerContext, ServerContext } from '../runtime/context';
+import { createRequestNotFoundError } from './complaintQueries';
+import {
+  requireApiKey,
+  type Open311Context,
+  type Open311Result,
+} from './open311Context';
+import { parseParameters } from './parameters';
+import { getTargetStatus, updateStatusSchema } from './updateStatuses';
+
+const inputSchema = z
+  .object({
+    service_request_id: z.string(),
+    update_id: z.string(),
+    status: updateStatusSchema.optional(),
+    description: createOptionalTextSchema(REPLY_LENGTH.max),
+  })
+  .refine(({ status, description }) => status || description, {
+    path: ['status'],
+    error: 'Expected a status, a description or both',
+  });
+
+interface ComplaintUpdate {
+  requestId: string;
+  toStatus: ComplaintStatus;
+  text: string | null;
+}
+
+/** It ignores the key's department, so that a replay succeeds after a transfer. */
+async function requireComplaintId(
+  { firestore }: ServerContext,
+  serviceRequestId: string,
+): Promise<string> {
+  const { docs } = await firestore
+    .collection('complaints')
+    .where('refNo', '==', parseRefNo(serviceRequestId))
+    .select()
+    .get();
+  if (docs.length === 0) {
+    throw createRequestNotFoundError();
+  }
+  return docs[0].id;
+}
+
+async function writeUpdate(
+  context: CallerContext,
+  transaction: Transaction,
+  { id: complaintId, status: fromStatus }: Complaint,
+  { requestId, toStatus, text }: ComplaintUpdate,
+): Promise<void> {
+  const change = { requestId, complaintId, fromStatus, toStatus, text };
+  if (toStatus === fromStatus) {
+    if (text !== null) {
+      await writeReply(context, transaction, { requestId, complaintId, text });
+    }
+  } else if (toStatus === 'rejected') {
+    await writeStatusChange(context, transaction, {
+      ...change,
+      resolutionNote: null,
+      // Duplicates follow a rejection only together with its reason.
+      isSharedWithGroup: true,
+    });
+  } else {
+    // A resolution note would be public, so `text` goes only to the owner.
+    await writeAdvancement(context, transaction, {
+      ...change,
+      resolutionNote: null,
+    });
+  }
+}
+
+/** FixMyStreet's extension. The audit entry's id derives from `update_id`, so an existing entry marks a replay. */
+export async function postServiceRequestUpdate(
+  context: Open311Context,
+): Promise<Open311Result> {
+  const { firestore } = context;
+  const apiKey = requireApiKey(context);
+  const input = parseParameters(inputSchema, context.parameters);
+  const complaintId = await requireComplaintId(
+    context,
+    input.service_request_id,
+  );
+  const auditReference = getIdempotentReference(
+    firestore.collection('auditLog'),
+    apiKey.id,
+    `${complaintId}/${input.update_id}`,
+  );
+
+  await firestore.runTransaction(async transaction => {
+    const [complaint, auditSnapshot] = await Promise.all([
+      readComplaint(context, transaction, complaintId),
+      transaction.get(auditReference),
+    ]);
+    if (auditSnapshot.exists) {
+      return;
+    }
+    const { refNo, departmentId, status } = complaint;
+    if (!isDepartmentInScope(apiKey, departmentId)) {
+      throw createRequestNotFoundError();
+    }
+    const caller = buildApiKeyCaller(apiKey, departmentId);
+    const toStatus = getTargetStatus(status, input.status);
+    await writeUpdate({ ...context, caller }, transaction, complaint, {
+      requestId: auditReference.id,
+      toStatus,
+      text: input.description,
+    });
+    addAuditEntry({ ...context, caller }, transaction, {
+      id: auditReference.id,
+      action: 'update_posted',
+      targetType: 'complaint',
+      targetId: complaintId,
+      details: {
+        refNo,
+        departmentId,
+        ...(toStatus !== status && { toStatus }),
+      },
+    });
+  });
+  return { payload: [{ update_id: auditReference.id, account_id: null }] };
+}

@@ -14,6 +14,7 @@ import { seedFieldWork } from './seedFieldWork';
 import { seedGovernorate } from './seedGovernorate';
 import { seedLostFound } from './seedLostFound';
 import { seedQueue } from './seedQueue';
+import { seedReception } from './seedReception';
 import { seedServiceNotices } from './seedServiceNotices';
 import { seedStaffComplaints } from './seedStaffComplaints';
 import { seedStatistics } from './seedStatistics';
@@ -33,6 +34,7 @@ export async function seedDemoData(): Promise<void> {
   await seedDuplicates(context);
   await seedStaffComplaints(context);
   await seedAppointments(context);
+  await seedReception(context);
   await seedAnnouncements(context);
   await seedServiceNotices(context);
   await seedLostFound(context);

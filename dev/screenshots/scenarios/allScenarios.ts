@@ -13,6 +13,7 @@ import { FILING_SCENARIOS } from './filingScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
 import { QUEUE_SCENARIOS } from './queueScenarios';
 import { POST_SCENARIOS } from './postScenarios';
+import { RECEPTION_SCENARIOS } from './receptionScenarios';
 import { REFUSAL_SCENARIOS } from './refusalScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
 import { STATISTICS_SCENARIOS } from './statisticsScenarios';
@@ -37,6 +38,7 @@ export const SCENARIOS: Scenario[] = [
   ...ASSIGNMENT_SCENARIOS,
   ...DUPLICATE_SCENARIOS,
   ...TELEPHONE_SCENARIOS,
+  ...RECEPTION_SCENARIOS,
   ...STATISTICS_SCENARIOS,
   ...ADMIN_SCENARIOS,
   ...DISTRICT_SCENARIOS,

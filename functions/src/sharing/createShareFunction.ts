@@ -13,7 +13,7 @@ import { buildRateLimitResponse, getShareResponse } from './getShareResponse';
 import { STYLESHEET } from './sharePageTemplate';
 
 /** A mobile network puts many phones behind one address, and each photo is a request. */
-export const MAX_SHARE_REQUESTS_PER_MINUTE = 600;
+const MAX_SHARE_REQUESTS_PER_MINUTE = 600;
 
 /** Each concurrent request can hold a photo of 5 MB in memory. */
 const FUNCTION_OPTIONS: HttpsOptions = {

@@ -150,8 +150,8 @@ test(
 
     await signInOnNewDevice(OFFICER_PHONE, 'Khalid');
     await resolveComplaint();
-    await pressControls('Appointments', 'Mark attended');
-    await findControl('Undo');
+    await pressControls('Appointments', /^Attended: /);
+    await screen.findByText('Done');
 
     await restartApp(citizenDevice);
     await pressControls('Complaints');

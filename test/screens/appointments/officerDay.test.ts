@@ -1,25 +1,31 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns/addMinutes';
 import { addDaysToLocalDate } from '../../../domain/localDate';
+import { seedService, seedSlotTemplate } from '../../fixtures/appointments';
 import { pickDate } from '../../fixtures/datePicker';
 import {
   fillFields,
   findControl,
   pressControls,
+  setOnline,
 } from '../../fixtures/interactions';
-import { seedOffice, SERVICE_NAME } from '../../fixtures/office';
+import { EVERY_WEEKDAY, seedOffice, SERVICE_NAME } from '../../fixtures/office';
 import { setUpTestApp } from '../../fixtures/testApp';
 
-const { server, launchApp } = setUpTestApp();
+const { server, launchApp, restartApp } = setUpTestApp();
 
 const NAME_A = 'سالم البلوشي';
 const NAME_B = 'Maryam Al Harthy';
+const MENU_LABEL = `More actions for ${NAME_A}`;
+const SEARCH_LABEL = 'Search by code or name';
 
 let office;
 let booking;
 
 async function openDayList(uid = 'officer-roads') {
-  await launchApp(uid);
+  const device = await launchApp(uid);
   await pressControls('Appointments');
+  return device;
 }
 
 function waitForNames(expectedNames) {
@@ -35,6 +41,48 @@ function waitForNames(expectedNames) {
 async function readStatus() {
   return (await server.readDocument(`appointments/${booking.appointmentId}`))
     .status;
+}
+
+/** Adds later copies of the booking, until the day has `bookingCount`. Their codes count from 000001. */
+async function seedVisitors(bookingCount, namesByIndex) {
+  const appointment = await server.readDocument(
+    `appointments/${booking.appointmentId}`,
+  );
+  const batch = server.firestore.batch();
+  for (let index = 1; index < bookingCount; index += 1) {
+    batch.set(server.firestore.doc(`appointments/visitor-${index}`), {
+      ...appointment,
+      id: `visitor-${index}`,
+      userId: null,
+      displayName: namesByIndex[index] ?? `Visitor ${index}`,
+      code: String(index).padStart(6, '0'),
+      start: addMinutes(appointment.start.toDate(), index),
+    });
+  }
+  await batch.commit();
+}
+
+/** It is midday at the office, so this booking has not started. */
+async function seedEveningBooking() {
+  await seedService(server, { id: 'evening', nameEn: 'Evening clinic' });
+  await seedSlotTemplate(server, {
+    id: 'evening',
+    serviceId: 'evening',
+    weekdays: EVERY_WEEKDAY,
+    startTime: '19:00',
+    endTime: '21:00',
+  });
+  return office.seedBooking({
+    owner: 'citizen-b',
+    serviceId: 'evening',
+    localTime: '19:00',
+  });
+}
+
+function cancelBooking() {
+  return server.firestore
+    .doc(`appointments/${booking.appointmentId}`)
+    .update({ status: 'cancelled' });
 }
 
 beforeEach(async () => {
@@ -71,7 +119,88 @@ test.each([
   await openDayList();
   await screen.findByText(NAME_B);
 
-  await fillFields({ 'Search by code or name': getSearchText(booking.code) });
+  await fillFields({ [SEARCH_LABEL]: getSearchText(booking.code) });
+
+  await waitForNames([NAME_A]);
+});
+
+test('a search finds every match among 44 bookings', async () => {
+  await seedVisitors(44, {
+    3: 'Mohammed Said',
+    25: 'Ali Mohammed',
+    43: 'Mohammed Rafiq',
+  });
+  await openDayList();
+
+  await fillFields({ [SEARCH_LABEL]: 'Mohammed' });
+
+  await screen.findByText(/^Expected 3 /);
+  expect(screen.getAllByText(/Mohammed/)).toHaveLength(3);
+});
+
+describe('with 330 bookings', () => {
+  let device;
+
+  beforeEach(async () => {
+    await seedVisitors(330, { 329: 'Last Visitor' });
+    device = await openDayList();
+    await screen.findByText(/^Expected 330 /);
+  });
+
+  test('a code finds the last one', async () => {
+    await fillFields({ [SEARCH_LABEL]: '000329' });
+
+    expect(await screen.findByText('Last Visitor')).toBeOnTheScreen();
+  });
+
+  test('a code finds the last one after an offline restart', async () => {
+    await setOnline(device, false);
+    await restartApp(device);
+    await pressControls('Appointments');
+
+    await fillFields({ [SEARCH_LABEL]: '000329' });
+
+    expect(await screen.findByText('Last Visitor')).toBeOnTheScreen();
+  });
+});
+
+test('finds a resident by the name that they corrected after booking', async () => {
+  await server.firestore
+    .doc('users/citizen-a')
+    .update({ displayName: 'Salim Al Balushi' });
+  await openDayList();
+
+  await fillFields({ [SEARCH_LABEL]: 'balushi' });
+
+  expect(await screen.findByText('Salim Al Balushi')).toBeOnTheScreen();
+});
+
+test('the service filter narrows the rows and the totals', async () => {
+  await seedEveningBooking();
+  await openDayList();
+
+  await pressControls('Service', 'Evening clinic');
+
+  await waitForNames([NAME_B]);
+  expect(screen.getByText(/^Expected 1 /)).toBeOnTheScreen();
+});
+
+test('omits a cancelled booking, and counts it on its filter', async () => {
+  await cancelBooking();
+
+  await openDayList();
+
+  expect(await findControl('Cancelled (1)')).not.toBeChecked();
+  expect(screen.queryByText(NAME_A)).toBeNull();
+});
+
+test('a search that matches only a cancelled booking offers to show it', async () => {
+  await seedEveningBooking();
+  await cancelBooking();
+  await openDayList();
+  await fillFields({ [SEARCH_LABEL]: booking.code });
+
+  await pressControls('Show them');
 
   await waitForNames([NAME_A]);
 });
@@ -79,22 +208,46 @@ test.each([
 test('marks an appointment attended', async () => {
   await openDayList();
 
-  await pressControls('Mark attended');
+  await pressControls(`Attended: ${NAME_A}`);
 
-  await screen.findByText('Attended');
+  await screen.findByText('Expected 0 · Attended 1 · No-show 0');
   expect(await readStatus()).toBe('attended');
 });
 
-test('corrects a no-show that was marked by mistake', async () => {
+test('undoes a no-show that was marked by mistake', async () => {
   await openDayList();
-  await pressControls('No-show');
-  await findControl('Undo');
-  expect(await readStatus()).toBe('no_show');
+  await pressControls(MENU_LABEL, 'No-show');
+  await screen.findByText('Expected 0 · Attended 0 · No-show 1');
 
-  await pressControls('Undo', 'Mark attended');
+  await pressControls(MENU_LABEL, 'Undo');
 
-  await screen.findByText('Attended');
-  expect(await readStatus()).toBe('attended');
+  await screen.findByText('Expected 1 · Attended 0 · No-show 0');
+  expect(await readStatus()).toBe('booked');
+});
+
+test('No-show is disabled before the start', async () => {
+  await seedEveningBooking();
+  await openDayList();
+
+  await pressControls(`More actions for ${NAME_B}`);
+
+  expect(await findControl(/^No-show/)).toBeDisabled();
+  expect(screen.getByText(/Possible from .?19:00/)).toBeOnTheScreen();
+});
+
+test('cancels one booking with a reason', async () => {
+  const { appointmentId } = await seedEveningBooking();
+  await openDayList();
+  await pressControls(`More actions for ${NAME_B}`, 'Cancel appointment');
+  await fillFields({ Reason: 'The doctor is away' });
+
+  await pressControls('Cancel appointment');
+
+  await screen.findByText('Appointment cancelled');
+  await waitForNames([NAME_A]);
+  expect(
+    await server.readDocument(`appointments/${appointmentId}`),
+  ).toMatchObject({ cancellationReason: 'The doctor is away' });
 });
 
 test('a future day is listed, and cannot be marked', async () => {
@@ -107,7 +260,7 @@ test('a future day is listed, and cannot be marked', async () => {
   await pressControls('Next day');
 
   await waitForNames([NAME_B]);
-  expect(screen.queryByText('Mark attended')).toBeNull();
+  expect(screen.queryByText('Attended')).toBeNull();
 });
 
 test('the calendar opens a chosen day', async () => {

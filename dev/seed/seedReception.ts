@@ -1,0 +1,43 @@
+import { DAY_MS } from '../../domain/dateTime';
+import { listAvailableSlots } from '../../functions/src/appointments/listAvailableSlots';
+import { bookAppointmentForCitizen } from '../../functions/src/reception/bookAppointmentForCitizen';
+import { cancelAppointmentAsStaff } from '../../functions/src/reception/cancelAppointmentAsStaff';
+import type { ServerContext } from '../../functions/src/runtime/context';
+import { formatLocalDate } from '../../functions/src/settings/localTime';
+import { DEMO_SETTINGS } from './governorate';
+import { getTestUser } from './seedGovernorate';
+
+const VISITORS = [
+  { displayName: 'محمد بن سعيد الهنائي' },
+  { displayName: 'Mohammed Rafiq' },
+  { displayName: 'زينب العجمي', reason: 'أُلغي بطلب من المراجعة عبر الهاتف' },
+];
+
+/** Adds what the roads desk booked and cancelled yesterday for today. */
+export async function seedReception(context: ServerContext): Promise<void> {
+  const today = formatLocalDate(context.now, DEMO_SETTINGS.timeZone);
+  const deskContext = {
+    ...context,
+    caller: getTestUser('officer-roads'),
+    now: new Date(context.now.getTime() - DAY_MS),
+  };
+  const { slots } = await listAvailableSlots(deskContext, {
+    serviceId: 'roads-parking',
+  });
+  const todaySlots = slots.filter(({ localDate }) => localDate === today);
+  for (const [index, { reason, ...visitor }] of VISITORS.entries()) {
+    const { slotId } = todaySlots[4 * (index + 1)];
+    const { appointmentId } = await bookAppointmentForCitizen(deskContext, {
+      ...visitor,
+      requestId: slotId,
+      slotId,
+    });
+    if (reason) {
+      await cancelAppointmentAsStaff(deskContext, {
+        appointmentId,
+        slotId,
+        reason,
+      });
+    }
+  }
+}

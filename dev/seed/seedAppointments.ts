@@ -1,6 +1,9 @@
 import type { AppointmentStatus } from '../../domain/appointments/appointment';
 import type { Service } from '../../domain/appointments/service';
-import type { SlotTemplate } from '../../domain/appointments/slotTemplate';
+import {
+  MAX_LOCAL_DATE,
+  type SlotTemplate,
+} from '../../domain/appointments/slotTemplate';
 import { DAY_MS } from '../../domain/dateTime';
 import { addDaysToLocalDate } from '../../domain/localDate';
 import type { User } from '../../domain/users/user';
@@ -18,6 +21,7 @@ import { formatLocalDate } from '../../functions/src/settings/localTime';
 import { DEMO_SETTINGS } from './governorate';
 import { RESIDENTS } from './residents';
 import { getTestUser } from './seedGovernorate';
+import { VISIT_DETAILS_BY_SERVICE_ID } from './visitDetails';
 
 const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 const MAX_TODAY_BOOKING_COUNT = 6;
@@ -39,6 +43,8 @@ function buildService(
     slotMinutes,
     capacityPerSlot,
     active: true,
+    visitDetails: VISIT_DETAILS_BY_SERVICE_ID[id],
+    openingHours: { lastDate: MAX_LOCAL_DATE },
   };
 }
 
@@ -253,6 +259,7 @@ export async function seedAppointments(context: ServerContext): Promise<void> {
     startDate: getRelativeLocalDate(now, 14),
     endDate: getRelativeLocalDate(now, 16),
     reason: 'إجازة رسمية',
+    reasonEn: 'Public holiday',
     isConfirmed: true,
   });
 }

@@ -167,8 +167,6 @@ test.each([
       'Add service',
       BACK,
       'Opening hours',
-      'Add opening hours',
-      BACK,
       BACK,
       BACK,
       'Office closures',

@@ -102,12 +102,6 @@ export const ADMIN_SCENARIOS: Scenario[] = [
       await capture('admin-settings-1');
       await page.getByLabel(t('settings.latitude')).scrollIntoViewIfNeeded();
       await capture('admin-settings-2');
-      await press(t('common.goBack'));
-      await press(t('schedule.services'));
-      await press(t('schedule.openingHours'));
-      await capture('admin-hours');
-      await press(t('schedule.regular'));
-      await capture('admin-hours-form');
     },
   },
 ];

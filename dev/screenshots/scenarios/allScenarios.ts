@@ -2,6 +2,7 @@ import type { Scenario } from '../scenario';
 import { ADMIN_SCENARIOS } from './adminScenarios';
 import { API_KEY_SCENARIOS } from './apiKeyScenarios';
 import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
+import { BOOKING_SCENARIOS } from './bookingScenarios';
 import { CACHE_SCENARIOS } from './cacheScenarios';
 import { CITIZEN_SCENARIOS } from './citizenScenarios';
 import { CONFIRMATION_SCENARIOS } from './confirmationScenarios';
@@ -30,6 +31,7 @@ export const SCENARIOS: Scenario[] = [
   ...FILING_SCENARIOS,
   ...FOLLOWING_SCENARIOS,
   ...CITIZEN_SCENARIOS,
+  ...BOOKING_SCENARIOS,
   ...NOTICE_SCENARIOS,
   ...POST_SCENARIOS,
   ...TEXT_SCENARIOS,

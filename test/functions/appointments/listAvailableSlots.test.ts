@@ -48,6 +48,12 @@ test('offers slots from after now until the end of the 30th day', async () => {
   ]);
 });
 
+test('today has status=ended after its last slot has started', async () => {
+  const { days } = await listSlots(new Date('2027-03-08T08:00:00Z'));
+
+  expect(days[0].status).toBe('ended');
+});
+
 test('returns 30 days', async () => {
   expect((await listSlots()).days).toHaveLength(30);
 });
@@ -56,6 +62,8 @@ test('gives each day its Umm al-Qura date in both languages', async () => {
   const { days } = await listSlots();
 
   expect(days[1]).toEqual({
+    status: 'available',
+    closureReason: null,
     localDate: '2027-03-09',
     hijriDate: { ar: '1 شوال 1448 هـ', en: '1 Shawwal 1448 AH' },
   });

@@ -33,5 +33,6 @@ test('released audit entries get the name of their department, category or servi
     'department/roads': 'Roads',
     'category/roads-sand': 'Drifting sand',
     'service/roads-permit': 'Road excavation permit',
+    'slotTemplate/regular': 'Road excavation permit',
   });
 });

@@ -99,8 +99,8 @@ async function addBookableService(): Promise<void> {
     'Roads',
   );
   await fillFields({ 'Name in Arabic': 'تصريح', 'Name in English': 'Permit' });
-  await pressControls('Save', 'Add opening hours', 'Save');
-  await screen.findByText('Every week');
+  await pressControls('Save', 'Add opening hours', 'Save', 'Save hours');
+  await screen.findByText('No office entered');
 }
 
 async function submitComplaint(): Promise<void> {

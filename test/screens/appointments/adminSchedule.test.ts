@@ -4,18 +4,12 @@ import {
   readAppointmentStatuses,
   seedOfficeClosure,
 } from '../../fixtures/appointments';
-import { setUpCallableFaults } from '../../fixtures/callableFaults';
-import { pickDate, pickTime } from '../../fixtures/datePicker';
-import {
-  fillFields,
-  findControl,
-  pressControls,
-} from '../../fixtures/interactions';
+import { pickDate } from '../../fixtures/datePicker';
+import { fillFields, pressControls } from '../../fixtures/interactions';
 import { seedOffice, SERVICE_NAME } from '../../fixtures/office';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
-const { dropNextResponse } = setUpCallableFaults();
 
 describe('services', () => {
   test('a new service continues to its opening hours', async () => {
@@ -32,9 +26,12 @@ describe('services', () => {
       'Minutes per slot': '٢٠',
     });
 
-    await pressControls('Save', 'Add opening hours', 'Save');
+    await pressControls('Save', 'Add opening hours', 'Save', 'Save hours');
 
-    expect(await findControl(/08:00 – 14:00/)).toHaveTextContent(/Every week/);
+    await screen.findByText('Saved');
+    expect(await server.readCollection('slotTemplates')).toMatchObject([
+      { startTime: '08:00', endTime: '14:00' },
+    ]);
     expect(await server.readCollection('services')).toMatchObject([
       { departmentId: 'roads', slotMinutes: 20 },
     ]);
@@ -49,70 +46,6 @@ describe('services', () => {
 
     expect(await screen.findByText('Inactive')).toBeOnTheScreen();
     expect(await readAppointmentStatuses(server)).toEqual(['booked']);
-  });
-});
-
-describe('opening hours', () => {
-  let office;
-
-  beforeEach(async () => {
-    office = await seedOffice(server);
-    await office.seedBooking({ owner: 'citizen-b' });
-    await launchApp('admin');
-    await pressControls('Services and hours', 'Opening hours');
-  });
-
-  test('overlapping hours are refused', async () => {
-    await pressControls('Add opening hours');
-    await pickDate('From date', office.firstDate);
-
-    await pressControls('Save');
-
-    expect(await screen.findByText(/These hours overlap/)).toBeOnTheScreen();
-  });
-
-  test('shorter hours list the affected booking, and cancel it on confirmation', async () => {
-    await pressControls(/08:00 – 12:00/);
-    await pickTime('Opens', '10:00');
-    await pressControls('Save');
-    await screen.findByText('This cancels 1 booking');
-    expect(screen.getByText('Maryam Al Harthy')).toBeOnTheScreen();
-
-    await pressControls('Save and cancel them');
-
-    await screen.findByText('1 booking cancelled');
-    await pressControls('Go back');
-    expect(await findControl(/10:00 – 12:00/)).toBeOnTheScreen();
-    expect(await readAppointmentStatuses(server)).toEqual(['cancelled']);
-  });
-
-  test('deleting hours shows one dialog at a time, and cancels their bookings', async () => {
-    await pressControls(/08:00 – 12:00/, 'Delete', 'Delete');
-    await screen.findByText('This cancels 1 booking');
-    expect(
-      screen.getAllByTestId('modal', { includeHiddenElements: true }),
-    ).toHaveLength(1);
-
-    await pressControls('Delete and cancel them');
-
-    await screen.findByText('1 booking cancelled');
-    await pressControls('Go back');
-    expect(await screen.findByText('No opening hours')).toBeOnTheScreen();
-    expect(await readAppointmentStatuses(server)).toEqual(['cancelled']);
-  });
-
-  test('a deletion whose response is lost can be repeated', async () => {
-    await pressControls(/08:00 – 12:00/, 'Delete', 'Delete');
-    await screen.findByText('This cancels 1 booking');
-    dropNextResponse('deleteSlotTemplate');
-    await pressControls('Delete and cancel them');
-    await screen.findByText(/Couldn't reach the server/);
-
-    await pressControls('Delete and cancel them');
-
-    await screen.findByText('1 booking cancelled');
-    await pressControls('Go back');
-    expect(await screen.findByText('No opening hours')).toBeOnTheScreen();
   });
 });
 

@@ -82,14 +82,16 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
   },
 );
 
-test('a closed day cannot be chosen, and the first open day is selected', async () => {
+test('a closed day is labelled, and the first open day is selected', async () => {
   const { firstDate } = await seedOffice(server);
   await seedOfficeClosure(server, { startDate: firstDate, endDate: firstDate });
   await launchApp('citizen-a');
 
   await openSlotPicker();
 
-  expect(await findControl(formatFullDate(firstDate))).toBeDisabled();
+  expect(
+    await findControl(`${formatFullDate(firstDate)}, Closed`),
+  ).not.toBeChecked();
   expect(
     await findControl(formatFullDate(addDaysToLocalDate(firstDate, 1))),
   ).toBeChecked();

@@ -65,7 +65,6 @@ test.each([
     async () =>
       sendTicketReply(server, 'admin', (await seedTicket(server)).ticketId),
   ],
-  ['a cancellation', 'citizen-a', SERVICE_NAME, cancelBookingByClosure],
 ])(
   'the row of %s names its target, and the alert does not',
   async (_title, uid, expectedTitle, causeNotification) => {
@@ -86,6 +85,15 @@ test.each([
     );
   },
 );
+
+test('the row of a cancellation names its service once', async () => {
+  await launchApp('citizen-a');
+  await pressControls('Notifications');
+
+  await cancelBookingByClosure();
+
+  expect(await screen.findAllByText(new RegExp(SERVICE_NAME))).toHaveLength(1);
+});
 
 test("a supporter's row names the complaint only while it is public", async () => {
   await writeComplaint(server);

@@ -9,6 +9,13 @@ function scrollToHeading(
     .evaluate(heading => heading.scrollIntoView());
 }
 
+function waitForRows({ page, t }: ScenarioDriver): Promise<void> {
+  return page
+    .getByText(t('common.loading'))
+    .first()
+    .waitFor({ state: 'hidden' });
+}
+
 export const STATISTICS_SCENARIOS: Scenario[] = [
   {
     name: 'statistics-guest',
@@ -34,6 +41,8 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
       await press(t('statistics.title'));
       await capture('statistics-supervisor');
       await press(`${t('statistics.metric.onTimeShare')}:`);
+      await driver.waitForText(t('complaints.status.closed'));
+      await waitForRows(driver);
       await capture('statistics-list');
       await press(t('common.goBack'));
       await scrollToHeading(driver, t('statistics.age'));
@@ -41,14 +50,17 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
       await press(t('common.category'));
       await scrollToHeading(driver, t('statistics.comparison'));
       await capture('statistics-categories');
-      await press(`${t('statistics.metric.attended')}:`);
+      await press(`${t('statistics.metric.unmarked')}:`);
+      await driver.waitForText(t('appointments.status.booked'));
+      await waitForRows(driver);
       await capture('statistics-attendance-list');
     },
   },
   {
     name: 'statistics-admin',
     uid: 'admin',
-    async run({ t, language, press, capture }) {
+    async run({ t, language, press, waitForText, capture }) {
+      await waitForText(t('oversight.unstaffedQueues'));
       await capture('overview-unstaffed');
       await press(`${t('admin.openTickets')}:`);
       await capture('overview-tickets');
@@ -56,6 +68,7 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
       await press(t('catalogue.departments'));
       await press(language === 'ar' ? 'الطرق' : 'Roads');
       await press(t('common.active'));
+      await waitForText(t('oversight.deactivation'));
       await capture('overview-deactivation-warning');
     },
   },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/metrics';
 import AppText from '../AppText';
 import FigureView from './FigureView';
 
@@ -36,11 +37,6 @@ export default function PanelFigure({
       >
         {valueText}
       </AppText>
-      {changeText ? (
-        <AppText variant="label" color="textInverse" isCentered>
-          {changeText}
-        </AppText>
-      ) : null}
       <AppText
         variant="caption"
         color="textInverseSecondary"
@@ -54,11 +50,22 @@ export default function PanelFigure({
           {note}
         </AppText>
       ) : null}
+      {changeText ? (
+        <AppText
+          variant="label"
+          color="textInverse"
+          isCentered
+          style={styles.change}
+        >
+          {changeText}
+        </AppText>
+      ) : null}
     </FigureView>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { flex: 1 },
+  figure: { flex: 1, alignSelf: 'stretch' },
+  change: { marginTop: 'auto', paddingTop: spacing.xs },
   link: { textDecorationLine: 'underline' },
 });

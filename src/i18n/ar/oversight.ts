@@ -9,6 +9,7 @@ export const oversight: ArabicTranslation<typeof english> = {
   openCount_few: 'لدى {{department}} {{count}} شكاوى مفتوحة',
   openCount_many: 'لدى {{department}} {{count}} شكوى مفتوحة',
   openCount_other: 'لدى {{department}} {{count}} شكوى مفتوحة',
+  staffingUnavailable: 'تعذّر التحقق من وجود شكاوى لا يراها أي موظف.',
   unstaffed: 'ليس للجهة موظف نشط.',
   notSignedIn: 'لم يسجّل أي من موظفيها الدخول بعد.',
   lastOfficer:

@@ -2,6 +2,8 @@ export const oversight = {
   unstaffedQueues: 'Complaints that no officer can see',
   openCount_one: '{{department}} has {{count}} open complaint',
   openCount_other: '{{department}} has {{count}} open complaints',
+  staffingUnavailable:
+    'We could not check for complaints that no officer can see.',
   unstaffed: 'It has no active officer.',
   notSignedIn: 'None of its officers has signed in yet.',
   lastOfficer:

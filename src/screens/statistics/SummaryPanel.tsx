@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Summary } from '../../../domain/statistics/statisticsReport';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
 import AppText from '../../components/AppText';
@@ -87,12 +86,10 @@ export default function SummaryPanel({ report }: ReportProps): ReactNode {
           ? t('statistics.monthSoFar', { month: monthName })
           : monthName}
       </AppText>
-      <Row style={styles.figures}>{PANEL_METRICS.map(renderFigure)}</Row>
+      <Row>{PANEL_METRICS.map(renderFigure)}</Row>
       <AppText variant="secondary" color="textInverseSecondary">
-        {notes.filter(Boolean).join(' ')}
+        {notes.filter(Boolean).join('\n')}
       </AppText>
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' } });

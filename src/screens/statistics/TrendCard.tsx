@@ -14,7 +14,7 @@ import type { ReportProps } from './useStatisticsReport';
 export default function TrendCard({ report }: ReportProps): ReactNode {
   const { t, language } = useLocale();
   const buildDatum = useMetricDatum(report);
-  const [metric, setMetric] = useState<Metric>('received');
+  const [metric, setMetric] = useState<Metric>('onTimeShare');
   const data = report.trend
     .map((summary, monthIndex) => ({
       ...buildDatum(metric, {

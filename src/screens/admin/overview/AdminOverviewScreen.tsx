@@ -29,8 +29,11 @@ export default function AdminOverviewScreen(): ReactNode {
           {governorate => (
             <ScrollContent>
               <QueueSizesPanel />
-              <UnstaffedQueues staffing={staffing} />
-              <SetupChecklist governorate={governorate} staffing={staffing} />
+              <UnstaffedQueues remoteStaffing={staffing} />
+              <SetupChecklist
+                governorate={governorate}
+                staffing={staffing.value ?? {}}
+              />
               <SectionHeading title={t('admin.tools')} />
               <AdminToolGrid />
             </ScrollContent>

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import PanelFigure from '../../../components/charts/PanelFigure';
-import InlineNotice from '../../../components/feedback/InlineNotice';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
-import { useErrorText } from '../../../hooks/useErrorText';
 import { useFocusedRemoteValue } from '../../../hooks/useFocusedRemoteValue';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createQueueSizesSource } from '../../../services/overviewService';
+import LoadFailureNotice from './LoadFailureNotice';
 
 const QUEUES = [
   { name: 'openComplaints', route: 'ComplaintQueue' },
@@ -21,20 +18,15 @@ const QUEUES = [
 export default function QueueSizesPanel(): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const { describeError } = useErrorText();
-  const {
-    value: queueSizes,
-    error,
-    isRefreshing,
-    refresh,
-  } = useFocusedRemoteValue(createQueueSizesSource(useDependencies().firebase));
+  const queueSizes = useFocusedRemoteValue(
+    createQueueSizesSource(useDependencies().firebase),
+  );
   return (
     <Panel color="surfaceInverse">
-      <Row style={styles.row}>
+      <Row>
         {QUEUES.map(({ name, route }) => {
           const label = t(`admin.${name}`);
-          const valueText = String(queueSizes?.[name] ?? '–');
+          const valueText = String(queueSizes.value?.[name] ?? '–');
           return (
             <PanelFigure
               key={name}
@@ -46,15 +38,7 @@ export default function QueueSizesPanel(): ReactNode {
           );
         })}
       </Row>
-      {isOnline && error !== null && !isRefreshing && (
-        <InlineNotice
-          tone="danger"
-          text={describeError(error)}
-          actions={[{ label: t('common.retry'), onPress: refresh }]}
-        />
-      )}
+      <LoadFailureNotice remoteValue={queueSizes} />
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });

@@ -42,6 +42,7 @@ export const countedComplaintSchema = complaintSchema.pick({
   districtId: true,
   categoryId: true,
   primaryComplaintId: true,
+  duplicateCount: true,
   status: true,
   statusHistory: true,
   dueAt: true,

@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { listStatisticsMonths } from '../../../domain/statistics/statisticsReport';
 import { upsertFields } from '../database/changedFields';
 import { processQueryInPages } from '../database/processQueryInPages';
@@ -32,34 +33,34 @@ function addToScopes(talliesByScope: TalliesByScope, item: CountedItem): void {
   }
 }
 
-/** Counts each document once and saves its entry. Resolves to an error for each invalid document. */
+/** Counts each document once and saves its entry. Resolves to an error for each document that failed. */
 async function countCollection(
   { firestore }: ServerContext,
-  { collectionId, queries, parseItem }: CountedCollection,
+  { collectionId, queries, loadItem }: CountedCollection,
   talliesByScope: TalliesByScope,
 ): Promise<Error[]> {
   const visitedIds = new Set<string>();
   const errors: Error[] = [];
-  for (const query of queries) {
-    await processQueryInPages(
-      query,
-      snapshots => {
-        const items: CountedItem[] = [];
-        for (const snapshot of snapshots.filter(
-          ({ id }) => !visitedIds.has(id),
-        )) {
-          visitedIds.add(snapshot.id);
-          try {
-            items.push(parseItem(snapshot));
-          } catch (error) {
-            errors.push(new Error(`path=${snapshot.ref.path}: ${error}`));
-          }
+
+  async function countPage(snapshots: DocumentSnapshot[]): Promise<void> {
+    const items: CountedItem[] = [];
+    const newSnapshots = snapshots.filter(({ id }) => !visitedIds.has(id));
+    await Promise.all(
+      newSnapshots.map(async snapshot => {
+        visitedIds.add(snapshot.id);
+        try {
+          items.push(await loadItem(snapshot));
+        } catch (error) {
+          errors.push(new Error(`path=${snapshot.ref.path}: ${error}`));
         }
-        items.forEach(item => addToScopes(talliesByScope, item));
-        return saveEntries(firestore, collectionId, items);
-      },
-      PAGE_SIZE,
+      }),
     );
+    items.forEach(item => addToScopes(talliesByScope, item));
+    await saveEntries(firestore, collectionId, items);
+  }
+
+  for (const query of queries) {
+    await processQueryInPages(query, countPage, PAGE_SIZE);
   }
   return errors;
 }

@@ -9,13 +9,14 @@ import {
 import { parseDocument } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 import { getLocalDayStart } from '../settings/localTime';
+import { applyGroupDates } from './applyGroupDates';
 import type { CountedItem } from './tally';
 
 export interface CountedCollection {
   collectionId: string;
   /** Together they select every document that can count in a computed month or in the backlog. They can overlap. */
   queries: Query[];
-  parseItem(snapshot: DocumentSnapshot): CountedItem;
+  loadItem(snapshot: DocumentSnapshot): Promise<CountedItem>;
 }
 
 /** `months` are newest first. */
@@ -47,8 +48,11 @@ export function describeComplaints(
       // Last, because a complaint that changes during the run moves to the end of this query.
       complaints.where('updatedAt', '>=', periodStart).orderBy('updatedAt'),
     ],
-    parseItem(snapshot) {
-      const complaint = parseDocument(countedComplaintSchema, snapshot);
+    async loadItem(snapshot) {
+      const complaint = await applyGroupDates(
+        firestore,
+        parseDocument(countedComplaintSchema, snapshot),
+      );
       return {
         targetId: complaint.id,
         departmentId: complaint.departmentId,
@@ -79,7 +83,7 @@ export function describeAppointments(
         .where('localDate', '>=', `${months.at(-1)}-01`)
         .orderBy('localDate'),
     ],
-    parseItem(snapshot) {
+    async loadItem(snapshot) {
       const appointment = parseDocument(countedAppointmentSchema, snapshot);
       return {
         targetId: appointment.id,

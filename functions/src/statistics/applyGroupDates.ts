@@ -1,0 +1,41 @@
+import { min } from 'date-fns/min';
+import type { Firestore } from 'firebase-admin/firestore';
+import { getOriginalDueAt } from '../../../domain/complaints/dueDate';
+import { DAY_MS } from '../../../domain/dateTime';
+import {
+  countedComplaintSchema,
+  type CountedComplaint,
+} from '../../../domain/statistics/figures';
+import { parseDocuments } from '../database/documents';
+
+/** Dates a group from its oldest complaint, so that linking an ignored one to a newer primary does not excuse it. */
+export async function applyGroupDates(
+  firestore: Firestore,
+  primary: CountedComplaint,
+): Promise<CountedComplaint> {
+  if (primary.duplicateCount === 0) {
+    return primary;
+  }
+  const snapshot = await firestore
+    .collection('complaints')
+    .where('departmentId', '==', primary.departmentId)
+    .where('primaryComplaintId', '==', primary.id)
+    .orderBy('createdAt')
+    .limit(1)
+    .get();
+  const members = [
+    primary,
+    ...parseDocuments(countedComplaintSchema, snapshot),
+  ];
+  const createdAt = min(members.map(member => member.createdAt));
+  const originalDueAt = min(members.map(getOriginalDueAt));
+  const { resolvedAt } = primary;
+  return {
+    ...primary,
+    createdAt,
+    originalDueAt,
+    resolutionDays:
+      resolvedAt && (resolvedAt.getTime() - createdAt.getTime()) / DAY_MS,
+    isResolvedOnTime: resolvedAt && resolvedAt < originalDueAt,
+  };
+}

@@ -271,7 +271,7 @@ service cloud.firestore {
       allow read: if hasNoOffset() && (isAdmin() || isActiveUser(resource.data.userId));
     }
 
-    match /abuseReports/{reportId} {
+    match /moderationCases/{caseId} {
       allow read: if hasNoOffset() && isAdmin();
     }
 

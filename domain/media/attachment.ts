@@ -9,6 +9,7 @@ export const ATTACHMENT_OWNER_TYPES = [
   'lostfound',
   'ticket',
   'announcement',
+  'moderationCase',
 ] as const;
 export type AttachmentOwnerType = (typeof ATTACHMENT_OWNER_TYPES)[number];
 

@@ -4,6 +4,7 @@ import {
   type AuthenticatedCallableContract,
 } from '../callableContract';
 import { documentIdSchema } from '../identifiers';
+import { hasLetterOrDigit } from '../text/normalisation';
 import { createOptionalTextSchema, type LengthRange } from '../text/textSchema';
 import { ABUSE_CATEGORIES } from './abuseReport';
 
@@ -65,6 +66,21 @@ export const dismissAbuseReportsContract = {
 export const setUserSuspendedContract = {
   name: 'setUserSuspended',
   allowedRoles: ['admin'],
-  inputSchema: z.object({ userId: documentIdSchema, suspended: z.boolean() }),
+  inputSchema: z
+    .object({
+      userId: documentIdSchema,
+      suspended: z.boolean(),
+      moderationReason: createOptionalTextSchema(MODERATION_REASON_LENGTH.max),
+      /** Ignored unless that case exists and `userId` is its author. */
+      caseId: documentIdSchema.nullish(),
+    })
+    .refine(
+      ({ suspended, moderationReason }) =>
+        !suspended || hasLetterOrDigit(moderationReason ?? ''),
+      {
+        path: ['moderationReason'],
+        params: { reason: 'moderation-reason-required' },
+      },
+    ),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

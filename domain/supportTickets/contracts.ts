@@ -22,6 +22,7 @@ export const supportTicketTextSchema = z.object({
 export const createSupportTicketContract = {
   name: 'createSupportTicket',
   allowedRoles: ['citizen', 'officer'],
+  isAllowedWhenSuspended: true,
   inputSchema: supportTicketTextSchema.extend({
     requestId: requestIdSchema,
     attachments: z.array(photoInputSchema).max(MAX_TICKET_SCREENSHOT_COUNT),
@@ -33,6 +34,7 @@ export const createSupportTicketContract = {
 export const updateSupportTicketContract = {
   name: 'updateSupportTicket',
   allowedRoles: ['citizen', 'officer'],
+  isAllowedWhenSuspended: true,
   inputSchema: createSupportTicketContract.inputSchema,
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
@@ -40,6 +42,7 @@ export const updateSupportTicketContract = {
 export const addSupportTicketReplyContract = {
   name: 'addSupportTicketReply',
   allowedRoles: ROLES,
+  isAllowedWhenSuspended: true,
   inputSchema: messageInputSchema.extend({ ticketId: documentIdSchema }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
@@ -47,6 +50,7 @@ export const addSupportTicketReplyContract = {
 export const closeSupportTicketContract = {
   name: 'closeSupportTicket',
   allowedRoles: ROLES,
+  isAllowedWhenSuspended: true,
   inputSchema: z.object({ ticketId: documentIdSchema }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

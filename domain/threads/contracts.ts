@@ -34,6 +34,7 @@ export const markThreadReadContract = {
 export const setUserBlockedContract = {
   name: 'setUserBlocked',
   allowedRoles: ['citizen'],
+  isAllowedWhenSuspended: true,
   inputSchema: z.object({ threadId: documentIdSchema, isBlocked: z.boolean() }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
@@ -42,6 +43,7 @@ export const setUserBlockedContract = {
 export const unblockUserContract = {
   name: 'unblockUser',
   allowedRoles: ['citizen'],
+  isAllowedWhenSuspended: true,
   inputSchema: z.object({ blockedUserId: documentIdSchema }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

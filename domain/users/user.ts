@@ -37,6 +37,8 @@ export const userSchema = z.object({
   isDistrictFollower: z.boolean().default(false),
   pushToken: z.string().nullable().default(null),
   suspended: z.boolean().default(false),
+  /** Null unless `suspended`, and for a suspension that is inherited or dates from version 0.1.0. */
+  suspensionReason: z.string().nullable().default(null),
   /** Set only for a suspension inherited from the number's deleted account. */
   suspensionEndsAt: dateTimeSchema.nullable().default(null),
   deleted: z.boolean().default(false),

@@ -7,6 +7,8 @@ import { useSubmission, type DeliveryState } from './useSubmission';
 
 interface FormSubmissionOptions {
   quota?: RateLimit;
+  /** As in the callable's contract. */
+  isAllowedWhenSuspended?: boolean;
   isUploading?: boolean;
 }
 
@@ -26,10 +28,10 @@ interface FormSubmission {
 export function useFormSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   sendValues: (values: Output) => Promise<unknown>,
-  { quota, isUploading }: FormSubmissionOptions = {},
+  { quota, isAllowedWhenSuspended, isUploading }: FormSubmissionOptions = {},
 ): FormSubmission {
   const [errorText, setErrorText] = useState<string | null>(null);
-  const restrictionText = useRestrictionText(quota);
+  const restrictionText = useRestrictionText(quota, { isAllowedWhenSuspended });
 
   function showError(message: string, error: unknown): void {
     const field =

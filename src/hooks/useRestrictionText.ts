@@ -1,6 +1,8 @@
 import { useEffect, useReducer } from 'react';
 import { MINUTE_MS } from '../../domain/dateTime';
 import { findRetryTime, type RateLimit } from '../../domain/rateLimit';
+import { formatSuspensionReason } from '../i18n/formatSuspensionReason';
+import { useLocale } from '../i18n/useLocale';
 import { useDependencies } from '../platform/DependenciesContext';
 import { createQuotaUsageSource } from '../services/quotaService';
 import { useErrorText } from './useErrorText';
@@ -8,11 +10,14 @@ import { useRemoteValue } from './useRemoteValue';
 import { useServerTime } from './useServerTime';
 import { useOptionalUser } from './useSession';
 
-/** Returns the refusal that a suspended user's write would get, or null for any other user. */
+/** Tells a suspended user the reason and what they can still do. Returns null for any other user. */
 export function useSuspensionText(): string | null {
-  const { describeRefusal } = useErrorText();
-  return useOptionalUser()?.suspended
-    ? describeRefusal({ reason: 'account-suspended' })
+  const { t } = useLocale();
+  const user = useOptionalUser();
+  return user?.suspended
+    ? t('moderation.ownSuspensionNotice', {
+        reason: formatSuspensionReason(user, t),
+      })
     : null;
 }
 
@@ -44,8 +49,11 @@ export function useQuotaText(quota?: RateLimit): string | null {
 }
 
 /** Returns why the server would refuse a write that counts against `quota`, or null. */
-export function useRestrictionText(quota?: RateLimit): string | null {
+export function useRestrictionText(
+  quota?: RateLimit,
+  { isAllowedWhenSuspended = false } = {},
+): string | null {
   const suspensionText = useSuspensionText();
   const quotaText = useQuotaText(quota);
-  return suspensionText ?? quotaText;
+  return isAllowedWhenSuspended ? quotaText : (suspensionText ?? quotaText);
 }

@@ -98,6 +98,7 @@ export type AppRouteParams = {
   DistrictImport: undefined;
   ApiKeyList: undefined;
   DistrictList: undefined;
+  ModerationCase: { caseId: string };
   ReceptionPicker: undefined;
   OpenReports: undefined;
   OpenTickets: undefined;

@@ -1,5 +1,7 @@
 import {
   collection,
+  doc,
+  limit,
   orderBy,
   query,
   where,
@@ -16,24 +18,35 @@ import {
   type LostFoundPost,
 } from '../../domain/lostFound/lostFoundPost';
 import {
-  abuseReportSchema,
-  type AbuseReport,
-} from '../../domain/moderation/abuseReport';
-import {
   dismissAbuseReportsContract,
   reportAbuseContract,
   setComplaintHiddenContract,
   setComplaintPhotoHiddenContract,
   setUserSuspendedContract,
 } from '../../domain/moderation/contracts';
+import {
+  moderationCaseSchema,
+  type ModerationCase,
+} from '../../domain/moderation/moderationCase';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import { createComplaintSource } from './complaintService';
 import { createCallableClient } from './createCallableClient';
+import { createPostSource } from './lostFoundService';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
 import {
   compareByTime,
   createListSource,
   type ListSource,
 } from './sources/listSource';
+import {
+  createDocumentSource,
+  createQuerySource,
+  type ValueSource,
+} from './sources/valueSource';
+
+export const MAX_AUTHOR_CASE_COUNT = 20;
+
+export type CaseItem = Complaint | LostFoundPost;
 
 export const reportAbuse = createCallableClient(reportAbuseContract);
 export const dismissAbuseReports = createCallableClient(
@@ -50,21 +63,69 @@ export const setLostFoundPostHidden = createCallableClient(
 );
 export const setUserSuspended = createCallableClient(setUserSuspendedContract);
 
-export function queryOpenAbuseReports({ firestore }: FirebaseClients): Query {
+export function queryCases(
+  { firestore }: FirebaseClients,
+  status: ModerationCase['status'],
+): Query {
   return query(
-    collection(firestore, 'abuseReports'),
-    where('status', '==', 'open'),
+    collection(firestore, 'moderationCases'),
+    where('status', '==', status),
   );
 }
 
-export function createAbuseReportListSource(
+export function createCaseListSource(
   firebase: FirebaseClients,
-): ListSource<AbuseReport> {
+  status: ModerationCase['status'],
+): ListSource<ModerationCase> {
   return createListSource(
-    'abuseReports',
-    abuseReportSchema,
-    query(queryOpenAbuseReports(firebase), orderBy('createdAt')),
+    `caseList/${status}`,
+    moderationCaseSchema,
+    query(
+      queryCases(firebase, status),
+      status === 'open' ? orderBy('openedAt') : orderBy('closedAt', 'desc'),
+    ),
   );
+}
+
+export function createCaseSource(
+  { firestore }: FirebaseClients,
+  caseId: string,
+): ValueSource<ModerationCase | null> {
+  return createDocumentSource(
+    doc(firestore, 'moderationCases', caseId),
+    moderationCaseSchema,
+  );
+}
+
+export function createAuthorCasesSource(
+  { firestore }: FirebaseClients,
+  authorId: string,
+): ValueSource<ModerationCase[]> {
+  return createQuerySource(
+    `authorCases/${authorId}`,
+    moderationCaseSchema,
+    query(
+      collection(firestore, 'moderationCases'),
+      where('authorId', '==', authorId),
+      orderBy('openedAt', 'desc'),
+      limit(MAX_AUTHOR_CASE_COUNT),
+    ),
+  );
+}
+
+/** Returns null for a message, because admins cannot read its thread. */
+export function createCaseItemSource(
+  firebase: FirebaseClients,
+  { id, targetType }: ModerationCase,
+): ValueSource<CaseItem | null> | null {
+  switch (targetType) {
+    case 'complaint':
+      return createComplaintSource(firebase, id);
+    case 'lostFoundPost':
+      return createPostSource(firebase, id);
+    case 'message':
+      return null;
+  }
 }
 
 export function createModeratedComplaintListSource(

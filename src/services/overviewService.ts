@@ -12,7 +12,7 @@ import type { FirebaseClients } from '../platform/AppDependencies';
 import { fetchColleagues } from './assignmentService';
 import { fetchQueueCount } from './complaintQueueService';
 import { awaitResponse } from './errors';
-import { queryOpenAbuseReports } from './moderationService';
+import { queryCases } from './moderationService';
 import { buildQueueQuery } from './queueQuery';
 import { fetchCount } from './sources/fetchQuery';
 import { repeatOnChange } from './sources/repeatOnChange';
@@ -49,7 +49,7 @@ export function createQueueSizesSource(
     async () => {
       const [openComplaints, openReports, openTickets] = await Promise.all([
         fetchQueueCount(firebase, buildQueueQuery({})),
-        fetchCount(queryOpenAbuseReports(firebase)),
+        fetchCount(queryCases(firebase, 'open')),
         fetchCount(
           query(
             collection(firebase.firestore, 'supportTickets'),
@@ -63,9 +63,10 @@ export function createQueueSizesSource(
   return repeatOnChange(source, [
     queryLatestUpdate(firebase, 'complaints'),
     queryLatestUpdate(firebase, 'supportTickets'),
+    query(queryCases(firebase, 'open'), orderBy('openedAt', 'desc'), limit(1)),
     query(
-      queryOpenAbuseReports(firebase),
-      orderBy('createdAt', 'desc'),
+      queryCases(firebase, 'closed'),
+      orderBy('closedAt', 'desc'),
       limit(1),
     ),
   ]);

@@ -8,6 +8,7 @@ import {
   listTransitions,
   type ComplaintTransition,
 } from '../../../domain/complaints/transitions';
+import type { AttachmentOwner } from '../../../domain/media/attachment';
 import { applyTransitions } from '../complaints/applyTransitions';
 import { changeComplaint } from '../complaints/changeComplaint';
 import {
@@ -18,7 +19,10 @@ import type { AtomicWriter } from '../database/documents';
 import { buildRevisedDeadline } from '../deadlines/computeDeadline';
 import { buildDueDateChange } from '../fieldWork/buildDueDateChange';
 import { copyAttachment } from '../media/attachments';
-import { writePhotoVisibility } from '../moderation/writePhotoVisibility';
+import {
+  findPhoto,
+  writePhotoVisibility,
+} from '../moderation/writePhotoVisibility';
 import type { CallerContext } from '../runtime/context';
 import { removeFromGroup } from './groupMembership';
 import {
@@ -60,6 +64,10 @@ async function applyChange(
   change: GroupChange,
 ): Promise<void> {
   const author = context.caller;
+  const owner: AttachmentOwner = {
+    ownerType: 'complaint',
+    ownerId: duplicate.id,
+  };
   if (change.type === 'transition') {
     const { resolutionPhoto } = change.content;
     await applyTransitions(
@@ -71,12 +79,12 @@ async function applyChange(
         ...change.content,
         resolutionPhoto:
           resolutionPhoto &&
-          (await copyAttachment(context, resolutionPhoto, duplicate.id)),
+          (await copyAttachment(context, resolutionPhoto, owner)),
       },
     );
   } else if (change.type === 'reply' && duplicate.status !== 'closed') {
     const photoCopies = await Promise.all(
-      change.photos.map(photo => copyAttachment(context, photo, duplicate.id)),
+      change.photos.map(photo => copyAttachment(context, photo, owner)),
     );
     await changeComplaint(context, writer, duplicate, {
       author,
@@ -101,7 +109,16 @@ async function applyChange(
       buildDueDateChange(author, deadline, text),
     );
   } else if (change.type === 'photoVisibility') {
-    await writePhotoVisibility(context, writer, duplicate, change);
+    const photo = findPhoto(duplicate, change.attachmentId);
+    if (photo) {
+      await writePhotoVisibility(
+        context,
+        writer,
+        duplicate,
+        photo,
+        change.hidden,
+      );
+    }
   } else if (change.type === 'transfer') {
     const { departmentId, categoryId } = change;
     await changeComplaint(context, writer, duplicate, {

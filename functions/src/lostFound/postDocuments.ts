@@ -29,7 +29,7 @@ function getPublicPostReference(
 }
 
 export function buildPostThreadsQuery(
-  { firestore }: ServerContext,
+  { firestore }: Pick<ServerContext, 'firestore'>,
   postId: string,
 ): Query {
   return firestore

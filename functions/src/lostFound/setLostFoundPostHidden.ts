@@ -3,11 +3,14 @@ import type { setLostFoundPostHiddenContract } from '../../../domain/lostFound/c
 import { lostFoundPostSchema } from '../../../domain/lostFound/lostFoundPost';
 import { isModerationChange } from '../../../domain/moderation/moderationState';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { describePostTarget } from '../audit/auditTargets';
 import { parseDocument } from '../database/documents';
+import { addCaseAction, findCase } from '../moderation/caseDocuments';
 import { addNotification } from '../notifications/addNotification';
 import type { CallerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
 import { getPostReference, updatePost } from './postDocuments';
+import { writeThreadTitles } from './writeThreadTitles';
 
 export async function setLostFoundPostHidden(
   context: CallerContext,
@@ -27,6 +30,8 @@ export async function setLostFoundPostHidden(
       return;
     }
 
+    const moderationCase = await findCase(context, transaction, postId);
+    await writeThreadTitles(context, transaction, { ...post, hidden });
     if (hidden) {
       const owner = await findActiveUser(context, post.userId);
       addNotification(context, transaction, owner, {
@@ -41,10 +46,13 @@ export async function setLostFoundPostHidden(
       moderationReason: hidden ? moderationReason : null,
       updatedAt: context.now,
     });
+    addCaseAction(context, transaction, moderationCase, {
+      kind: hidden ? 'hidden' : 'restored',
+      reason: hidden ? moderationReason : null,
+    });
     addAuditEntry(context, transaction, {
       action: hidden ? 'hidden' : 'restored',
-      targetType: 'lostFoundPost',
-      targetId: postId,
+      ...describePostTarget(post),
       details: {
         moderationReason: hidden ? moderationReason : post.moderationReason,
       },

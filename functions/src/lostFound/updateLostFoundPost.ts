@@ -13,13 +13,13 @@ import { reconcileAttachments } from '../media/reconcileAttachments';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import {
-  buildPostThreadsQuery,
   getPostReference,
   requireOpenPost,
   requireOwnPost,
   updatePost,
 } from './postDocuments';
 import { validatePostContent } from './validatePostContent';
+import { writeThreadTitles } from './writeThreadTitles';
 
 type Input = CallableInput<typeof updateLostFoundPostContract>;
 
@@ -30,11 +30,10 @@ async function writePostUpdate(
   input: Input,
 ): Promise<Attachment[]> {
   const { postId, ...content } = omitPrecondition(input);
-  const [settings, boundaries, postSnapshot, threads] = await Promise.all([
+  const [settings, boundaries, postSnapshot] = await Promise.all([
     loadPublicSettings(context),
     loadDistrictBoundaries(context),
     transaction.get(getPostReference(context, postId)),
-    transaction.get(buildPostThreadsQuery(context, postId)),
   ]);
   const nextRevision = requireExpectedRevision(postSnapshot, input);
   const post = requireOwnPost(context, postSnapshot);
@@ -51,9 +50,10 @@ async function writePostUpdate(
   );
 
   if (content.title !== post.title) {
-    for (const threadSnapshot of threads.docs) {
-      transaction.update(threadSnapshot.ref, { contextTitle: content.title });
-    }
+    await writeThreadTitles(context, transaction, {
+      ...post,
+      title: content.title,
+    });
   }
   updatePost(context, transaction, post, {
     ...content,

@@ -7,12 +7,14 @@ import {
 import { RefusalError } from '../../../domain/refusal';
 import { deriveDocumentId } from '../database/documents';
 import type { CallerContext, ServerContext } from '../runtime/context';
+import { requireVisibleMedia } from './hiddenMedia';
 
 export async function verifyAttachment(
-  { mediaStorage, caller }: CallerContext,
+  context: CallerContext,
   input: AttachmentInput,
   owner: AttachmentOwner,
 ): Promise<Attachment> {
+  const { mediaStorage, caller } = context;
   const { kind, url } = input;
   const thumbnailUrl = kind === 'audio' ? null : (input.thumbnailUrl ?? null);
   const [{ sizeBytes }] = await Promise.all([
@@ -31,6 +33,7 @@ export async function verifyAttachment(
         kind: 'photo',
         declaredSizeBytes: null,
       }),
+    requireVisibleMedia(context, thumbnailUrl ? [url, thumbnailUrl] : [url]),
   ]);
   return {
     ...owner,
@@ -67,14 +70,14 @@ export async function verifyAttachments(
 export async function copyAttachment(
   { mediaStorage }: ServerContext,
   attachment: Attachment,
-  ownerId: string,
+  owner: AttachmentOwner,
 ): Promise<Attachment | null> {
   const [url, thumbnailUrl] = await Promise.all([
-    mediaStorage.copyUpload(attachment.url, ownerId),
+    mediaStorage.copyUpload(attachment.url, owner),
     attachment.thumbnailUrl &&
-      mediaStorage.copyUpload(attachment.thumbnailUrl, ownerId),
+      mediaStorage.copyUpload(attachment.thumbnailUrl, owner),
   ]);
-  return url === null ? null : { ...attachment, ownerId, url, thumbnailUrl };
+  return url === null ? null : { ...attachment, ...owner, url, thumbnailUrl };
 }
 
 export async function deleteAttachmentObjects(

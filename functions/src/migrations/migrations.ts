@@ -11,7 +11,12 @@ import { addStatusChangeTimes } from './addStatusChangeTimes';
 import { completeAuditNames } from './completeAuditNames';
 import { copyPublicFieldsToSupports } from './copyPublicFieldsToSupports';
 import { copyResolutionsToEvents } from './copyResolutionsToEvents';
+import { createModerationCases } from './createModerationCases';
 import { createPublicPosts } from './createPublicPosts';
+import {
+  hideMatchingPhotos,
+  removeHiddenPostTitles,
+} from './hideContentCopies';
 import type { Migration } from './migration';
 import { removeAnnouncementAuthors } from './removeAnnouncementAuthors';
 import { removeUnrepliedOwnerNames } from './removeUnrepliedOwnerNames';
@@ -38,4 +43,7 @@ export const MIGRATIONS: Migration[] = [
   addOpeningHoursAuditNames,
   completeAuditNames,
   addStatusChangeTimes,
+  createModerationCases,
+  removeHiddenPostTitles,
+  hideMatchingPhotos,
 ];

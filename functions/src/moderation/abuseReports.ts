@@ -1,60 +1,63 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { AuditEntry } from '../../../domain/audit/auditEntry';
 import type { CallableInput } from '../../../domain/callableContract';
-import { type AbuseReport } from '../../../domain/moderation/abuseReport';
+import {
+  abuseReportSchema,
+  type AbuseReport,
+} from '../../../domain/moderation/abuseReport';
+import {
+  addReport,
+  buildEmptyCase,
+  isOpenSince,
+  openCase,
+} from '../../../domain/moderation/caseTransitions';
 import type {
   dismissAbuseReportsContract,
   reportAbuseContract,
-  ReportTarget,
 } from '../../../domain/moderation/contracts';
+import {
+  countReports,
+  moderationCaseSchema,
+  type ModerationCase,
+} from '../../../domain/moderation/moderationCase';
+import {
+  isSameContent,
+  type ReportedContent,
+} from '../../../domain/moderation/reportedContent';
 import { REPORT_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { buildUntranslatedName } from '../audit/auditTargets';
+import { getComplaintReference } from '../complaints/complaintAccess';
 import { saveDocument } from '../database/changedFields';
-import { deriveDocumentId } from '../database/documents';
-import {
-  retryOnWriteConflict,
-  writeIfUnchanged,
-} from '../database/optimisticWrites';
-import { processQueryInPages } from '../database/processQueryInPages';
+import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
+import { copyAttachment } from '../media/attachments';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
+import { addCaseAction, findCase, getCaseReference } from './caseDocuments';
+import { findReportedItem } from './findReportedItem';
 
-/** Resolves to null unless the caller may read the target. */
-async function findReportedContent(
-  { firestore, caller }: CallerContext,
-  target: ReportTarget,
-): Promise<Pick<AbuseReport, 'authorId' | 'excerpt'> | null> {
-  function readDocuments(...paths: string[]): Promise<DocumentSnapshot[]> {
-    return firestore.getAll(...paths.map(path => firestore.doc(path)));
-  }
-
-  switch (target.type) {
-    case 'complaint': {
-      const [complaint, projection] = await readDocuments(
-        `complaints/${target.id}`,
-        `publicComplaints/${target.id}`,
-      );
-      return projection.exists
-        ? { authorId: complaint.get('userId'), excerpt: complaint.get('title') }
-        : null;
-    }
-    case 'lostFoundPost': {
-      const [post] = await readDocuments(`lostFoundPosts/${target.id}`);
-      return post.exists && !post.get('hidden')
-        ? { authorId: post.get('userId'), excerpt: post.get('title') }
-        : null;
-    }
-    case 'message': {
-      const [thread, message] = await readDocuments(
-        `threads/${target.threadId}`,
-        `threads/${target.threadId}/messages/${target.id}`,
-      );
-      const participantIds: string[] = thread.get('participantIds') ?? [];
-      return message.exists && participantIds.includes(caller.id)
-        ? { authorId: message.get('senderId'), excerpt: message.get('text') }
-        : null;
-    }
-  }
+/** Returns the open case with `report` and a copy of each photo that it lacked. */
+async function buildReportedCase(
+  context: CallerContext,
+  storedCase: ModerationCase,
+  { category, createdAt }: AbuseReport,
+  { photos, ...content }: ReportedContent,
+): Promise<ModerationCase> {
+  const copies = await Promise.all(
+    photos
+      .filter(photo => !storedCase.photos.some(({ id }) => id === photo.id))
+      .map(photo =>
+        copyAttachment(context, photo, {
+          ownerType: 'moderationCase',
+          ownerId: storedCase.id,
+        }),
+      ),
+  );
+  const version = { ...content, reportedAt: createdAt };
+  return {
+    ...openCase(addReport(storedCase, category, version), createdAt),
+    photos: [...storedCase.photos, ...copies.filter(copy => copy !== null)],
+  };
 }
 
 export async function reportAbuse(
@@ -65,8 +68,8 @@ export async function reportAbuse(
   const reference = firestore.doc(
     `abuseReports/${deriveDocumentId(caller.id, target.type, target.id)}`,
   );
-  const content = await findReportedContent(context, target);
-  if (!content) {
+  const item = await findReportedItem(context, target);
+  if (!item) {
     // A replay succeeds although the report has led to the content being hidden.
     if ((await reference.get()).exists) {
       return;
@@ -76,70 +79,94 @@ export async function reportAbuse(
       `type=${target.type} id=${target.id} is not readable`,
     );
   }
-  if (content.authorId === caller.id) {
+  if (item.authorId === caller.id) {
     throw new RefusalError(
       'own-content',
       `the caller wrote type=${target.type} id=${target.id}`,
     );
   }
+  const report: AbuseReport = {
+    id: reference.id,
+    reporterId: caller.id,
+    targetType: target.type,
+    targetId: target.id,
+    category,
+    createdAt: now,
+  };
   await firestore.runTransaction(async transaction => {
-    const [reportSnapshot, usageSnapshot] = await transaction.getAll(
-      reference,
-      getUsageReference(context, REPORT_QUOTA),
+    const [reportSnapshot, caseSnapshot, usageSnapshot] =
+      await transaction.getAll(
+        reference,
+        getCaseReference(context, target.id),
+        getUsageReference(context, REPORT_QUOTA),
+      );
+    const previousReport = parseOptionalDocument(
+      abuseReportSchema,
+      reportSnapshot,
     );
-    // A reviewed report opens again, because the content can have changed since the review.
-    if (reportSnapshot.get('status') === 'open') {
+    const storedCase =
+      parseOptionalDocument(moderationCaseSchema, caseSnapshot) ??
+      buildEmptyCase(report, item.authorId);
+    // A reporter counts again only after a decision or an edit.
+    if (
+      previousReport &&
+      isOpenSince(storedCase, previousReport.createdAt) &&
+      storedCase.versions.some(version => isSameContent(version, item.content))
+    ) {
       return;
     }
     consumeRateLimit(context, transaction, REPORT_QUOTA, usageSnapshot);
-    const report: AbuseReport = {
-      ...content,
-      id: reference.id,
-      reporterId: caller.id,
-      targetType: target.type,
-      targetId: target.id,
-      category,
-      status: 'open',
-      createdAt: now,
-    };
     saveDocument(transaction, reportSnapshot, report);
+    saveDocument(
+      transaction,
+      caseSnapshot,
+      await buildReportedCase(context, storedCase, report, item.content),
+    );
   });
 }
 
-function commitReviews(
+/** Names a complaint by its reference and a post by its title. The audit log holds no message's text. */
+async function describeCase(
   context: CallerContext,
-  targetId: string,
-  snapshots: DocumentSnapshot[],
-): Promise<unknown> {
-  const batch = context.firestore.batch();
-  for (const snapshot of snapshots) {
-    writeIfUnchanged(batch, snapshot, {
-      status: 'reviewed',
-      // The text of a deleted account is kept only as evidence for this review.
-      ...(snapshot.get('authorId') === null && { excerpt: null }),
-    });
+  moderationCase: ModerationCase,
+): Promise<
+  Partial<Pick<AuditEntry, 'details' | 'targetName' | 'targetOwnerId'>>
+> {
+  const { id, targetType, authorId, versions } = moderationCase;
+  const details = { reportCount: countReports(moderationCase) };
+  if (targetType === 'complaint') {
+    const complaint = await getComplaintReference(context, id).get();
+    return { details: { ...details, refNo: complaint.get('refNo') } };
   }
-  addAuditEntry(context, batch, {
-    action: 'dismissed',
-    targetType: 'abuseReport',
-    targetId,
-    details: { reportCount: snapshots.length },
-  });
-  return batch.commit();
+  const title = versions.at(-1)?.title;
+  return title && authorId !== null
+    ? {
+        details,
+        targetName: buildUntranslatedName(title),
+        targetOwnerId: authorId,
+      }
+    : { details };
 }
 
-/** Marks every open report of one target as reviewed. */
-export function dismissAbuseReports(
+/** Closes the case of `targetId` and changes neither the content nor its author. */
+export async function dismissAbuseReports(
   context: CallerContext,
   { targetId }: CallableInput<typeof dismissAbuseReportsContract>,
 ): Promise<void> {
-  const openReports = context.firestore
-    .collection('abuseReports')
-    .where('targetId', '==', targetId)
-    .where('status', '==', 'open');
-  return retryOnWriteConflict(() =>
-    processQueryInPages(openReports, snapshots =>
-      commitReviews(context, targetId, snapshots),
-    ),
-  );
+  await context.firestore.runTransaction(async transaction => {
+    const moderationCase = await findCase(context, transaction, targetId);
+    if (moderationCase?.status !== 'open') {
+      return;
+    }
+    addCaseAction(context, transaction, moderationCase, {
+      kind: 'dismissed',
+      reason: null,
+    });
+    addAuditEntry(context, transaction, {
+      action: 'dismissed',
+      targetType: 'abuseReport',
+      targetId,
+      ...(await describeCase(context, moderationCase)),
+    });
+  });
 }

@@ -8,10 +8,8 @@ import {
 import { defineCallable } from '../runtime/callable';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { dismissAbuseReports, reportAbuse } from './abuseReports';
-import {
-  setComplaintHidden,
-  setComplaintPhotoHidden,
-} from './moderateComplaint';
+import { setComplaintHidden } from './moderateComplaint';
+import { setComplaintPhotoHidden } from './setComplaintPhotoHidden';
 import { setUserSuspended } from './setUserSuspended';
 
 export const moderationFeature: ServerFeature = {

@@ -3,13 +3,20 @@ import type { setUserSuspendedContract } from '../../../domain/moderation/contra
 import { RefusalError } from '../../../domain/refusal';
 import { userSchema } from '../../../domain/users/user';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { describeUserTarget } from '../audit/auditTargets';
 import { addComplaintTask } from '../complaintTasks/complaintTask';
 import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
+import { addCaseAction, findCase } from './caseDocuments';
 
 export async function setUserSuspended(
   context: CallerContext,
-  { userId, suspended }: CallableInput<typeof setUserSuspendedContract>,
+  {
+    userId,
+    suspended,
+    moderationReason,
+    caseId,
+  }: CallableInput<typeof setUserSuspendedContract>,
 ): Promise<void> {
   const userReference = context.firestore.doc(`users/${userId}`);
   await context.firestore.runTransaction(async transaction => {
@@ -17,6 +24,9 @@ export async function setUserSuspended(
       userSchema,
       await transaction.get(userReference),
     );
+    const moderationCase = caseId
+      ? await findCase(context, transaction, caseId)
+      : null;
     if (user.deleted) {
       throw new RefusalError('not-found', `userId=${userId} is deleted`);
     }
@@ -33,12 +43,29 @@ export async function setUserSuspended(
         userId,
       });
     }
-    if (user.suspended !== suspended || user.suspensionEndsAt !== null) {
-      transaction.update(userReference, { suspended, suspensionEndsAt: null });
+    const suspensionReason = suspended ? moderationReason : null;
+    if (
+      user.suspended !== suspended ||
+      user.suspensionReason !== suspensionReason ||
+      user.suspensionEndsAt !== null
+    ) {
+      transaction.update(userReference, {
+        suspended,
+        suspensionReason,
+        suspensionEndsAt: null,
+      });
+      if (moderationCase?.authorId === userId) {
+        addCaseAction(context, transaction, moderationCase, {
+          kind: suspended ? 'suspended' : 'unsuspended',
+          reason: suspensionReason,
+        });
+      }
       addAuditEntry(context, transaction, {
         action: suspended ? 'suspended' : 'unsuspended',
-        targetType: 'user',
-        targetId: userId,
+        ...describeUserTarget(user),
+        details: {
+          moderationReason: suspensionReason ?? user.suspensionReason,
+        },
       });
     }
   });

@@ -2,31 +2,40 @@ import {
   listComplaintPhotos,
   type Complaint,
 } from '../../../domain/complaints/complaint';
+import type { Attachment } from '../../../domain/media/attachment';
+import { listMatchingPhotos } from '../../../domain/moderation/matchingPhotos';
 import { changeComplaint } from '../complaints/changeComplaint';
 import type { AtomicWriter } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 
-export function hasPhoto(complaint: Complaint, attachmentId: string): boolean {
-  return listComplaintPhotos(complaint).some(({ id }) => id === attachmentId);
+export function findPhoto(
+  complaint: Complaint,
+  attachmentId: string,
+): Attachment | undefined {
+  return listComplaintPhotos(complaint).find(({ id }) => id === attachmentId);
 }
 
-/** Does nothing unless `complaint` has the photo or a copy of it. */
+/** Hides or restores each photo of `complaint` that matches `photo`, and tells a public complaint's owner of a hidden one. */
 export async function writePhotoVisibility(
   context: CallerContext,
   writer: AtomicWriter,
   complaint: Complaint,
-  { attachmentId, hidden }: { attachmentId: string; hidden: boolean },
+  photo: Attachment,
+  hidden: boolean,
 ): Promise<void> {
-  if (!hasPhoto(complaint, attachmentId)) {
+  const { hiddenAttachmentIds } = complaint;
+  const changedIds = listMatchingPhotos(complaint, photo)
+    .map(({ id }) => id)
+    .filter(id => hiddenAttachmentIds.includes(id) !== hidden);
+  if (changedIds.length === 0) {
     return;
   }
-  const otherIds = complaint.hiddenAttachmentIds.filter(
-    id => id !== attachmentId,
-  );
   await changeComplaint(context, writer, complaint, {
     author: context.caller,
     fields: {
-      hiddenAttachmentIds: hidden ? [...otherIds, attachmentId] : otherIds,
+      hiddenAttachmentIds: hidden
+        ? [...hiddenAttachmentIds, ...changedIds]
+        : hiddenAttachmentIds.filter(id => !changedIds.includes(id)),
     },
   });
 }

@@ -125,16 +125,21 @@ export async function eraseThread(
   }
 }
 
-/** An open report keeps its excerpt until `dismissAbuseReports` removes it. */
-export function anonymiseReportedAuthor(
-  { ref: reportReference }: QueryDocumentSnapshot,
-  { firestore }: ServerContext,
+/** An open case keeps the reported text until `applyCaseAction` closes it. */
+export async function anonymiseModerationCase(
+  snapshot: QueryDocumentSnapshot,
+  context: ServerContext,
 ): Promise<void> {
-  return firestore.runTransaction(async transaction => {
-    const report = await transaction.get(reportReference);
-    transaction.update(reportReference, {
+  await deleteAttachmentObjects(
+    context,
+    attachmentsSchema.parse(snapshot.get('photos')),
+  );
+  await context.firestore.runTransaction(async transaction => {
+    const moderationCase = await transaction.get(snapshot.ref);
+    transaction.update(snapshot.ref, {
       authorId: null,
-      ...(report.get('status') !== 'open' && { excerpt: null }),
+      photos: [],
+      ...(moderationCase.get('status') !== 'open' && { versions: [] }),
     });
   });
 }

@@ -8,7 +8,7 @@ import type { ServerContext } from '../runtime/context';
 import {
   anonymiseAppointment,
   anonymiseComplaint,
-  anonymiseReportedAuthor,
+  anonymiseModerationCase,
   deleteDocument,
   deleteWithAttachments,
   erasePost,
@@ -144,9 +144,9 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
     eraseDocument: ({ ref }) => ref.update({ reporterId: null }),
   },
   {
-    collectionId: 'abuseReports',
+    collectionId: 'moderationCases',
     userField: 'authorId',
-    eraseDocument: anonymiseReportedAuthor,
+    eraseDocument: anonymiseModerationCase,
   },
   {
     collectionId: 'notifications',
@@ -202,6 +202,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   staffStatistics: NO_PERSONAL_DATA,
   statisticsEntries: NO_PERSONAL_DATA,
   formerDepartmentNames: NO_PERSONAL_DATA,
+  hiddenMedia: NO_PERSONAL_DATA,
   migrations: NO_PERSONAL_DATA,
   noticeFanOuts: 'Its cursor is a uid alone, and a TTL policy deletes it.',
   officeClosures: NO_PERSONAL_DATA,

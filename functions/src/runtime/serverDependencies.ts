@@ -35,8 +35,8 @@ export interface MediaStorage {
    * owner document and returns its real size. Throws a `RefusalError` otherwise.
    */
   verifyUpload(claim: UploadClaim): Promise<{ sizeBytes: number }>;
-  /** Resolves to the URL of a copy that belongs only to `ownerId`, or to null if the upload was deleted. */
-  copyUpload(url: string, ownerId: string): Promise<string | null>;
+  /** Resolves to the URL of a copy that belongs only to `owner`, or to null if the upload was deleted. */
+  copyUpload(url: string, owner: AttachmentOwner): Promise<string | null>;
   /** Checks no access. Resolves to null for a deleted upload, or one that is not a photo. */
   readPhoto(url: string): Promise<PhotoFile | null>;
   /** An absent object is not an error. */

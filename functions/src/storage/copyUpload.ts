@@ -1,3 +1,4 @@
+import type { AttachmentOwner } from '../../../domain/media/attachment';
 import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
 import { requireBucket } from './bucket';
 import type { StorageContext } from './storageContext';
@@ -15,7 +16,7 @@ import {
 export async function copyUpload(
   context: StorageContext,
   url: string,
-  ownerId: string,
+  { ownerType, ownerId }: AttachmentOwner,
 ): Promise<string | null> {
   const bucket = requireBucket(context.bucket);
   const snapshot = await findUploadReference(context, url)?.get();
@@ -28,6 +29,7 @@ export async function copyUpload(
     ...source,
     id: deriveDocumentId(source.id, ownerId),
     uploaderId: null,
+    ownerType,
     ownerIds: [ownerId],
     cleanupAt: computeCleanupTime(context.now),
   };

@@ -21,7 +21,7 @@ export function createMediaStorage(
 
   return {
     verifyUpload: claim => verifyUpload(createContext(), claim),
-    copyUpload: (url, ownerId) => copyUpload(createContext(), url, ownerId),
+    copyUpload: (url, owner) => copyUpload(createContext(), url, owner),
     readPhoto: url => readPhoto(createContext(), url),
     deleteObject: url => deleteUpload(createContext(), url),
   };

@@ -29,6 +29,8 @@ function canReadDocument(
       return isOwnerOrAdmin || !document.hidden;
     case 'ticket':
       return isOwnerOrAdmin;
+    case 'moderationCase':
+      return viewer?.role === 'admin';
     case 'complaint':
       return (
         isOwnerOrAdmin ||

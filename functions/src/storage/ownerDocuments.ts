@@ -13,6 +13,7 @@ const COLLECTION_BY_OWNER_TYPE: Record<AttachmentOwnerType, string> = {
   lostfound: 'lostFoundPosts',
   ticket: 'supportTickets',
   announcement: 'announcements',
+  moderationCase: 'moderationCases',
 };
 
 const attachmentUrlsSchema = attachmentSchema.pick({

@@ -35,17 +35,26 @@ export interface FormLayoutProps<Values extends FieldValues, Output> {
   isSubmitDisabled?: boolean;
 }
 
+interface FormScreenLayoutProps<
+  Values extends FieldValues,
+  Output,
+> extends FormLayoutProps<Values, Output> {
+  /** As in the callable's contract. */
+  isAllowedWhenSuspended?: boolean;
+}
+
 export default function FormScreenLayout<Values extends FieldValues, Output>({
   title,
   submitLabel,
   form,
   photoUploads,
   quota,
+  isAllowedWhenSuspended,
   conflict = null,
   isSubmitDisabled = false,
   children,
   onSubmit,
-}: FormLayoutProps<Values, Output>): ReactNode {
+}: FormScreenLayoutProps<Values, Output>): ReactNode {
   const { t } = useLocale();
   const { isDirty, errors } = useFormState({ control: form.control });
   const {
@@ -58,6 +67,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
     restrictionText,
   } = useFormSubmission(form, onSubmit, {
     quota,
+    isAllowedWhenSuspended,
     isUploading: photoUploads?.hasUnfinishedUploads,
   });
   const hasChanges = isDirty || Boolean(photoUploads?.hasChanges);

@@ -21,6 +21,8 @@ interface MessageComposerProps {
   composer: MessageComposerState;
   /** The quota that a message counts against. */
   quota?: RateLimit;
+  /** As in the callable's contract. */
+  isAllowedWhenSuspended?: boolean;
   /** Says why nothing can be sent. Unsent text stays below it, where it can be copied. */
   closedNotice?: ReactNode;
   /** Adds a camera button before the field. */
@@ -32,13 +34,14 @@ export default function MessageComposer({
   label,
   composer,
   quota,
+  isAllowedWhenSuspended,
   closedNotice,
   onAttachPhotos,
 }: MessageComposerProps): ReactNode {
   const { t } = useLocale();
   const { control, hasUnsentText, deliveryState, errorText } = composer;
   const { field, fieldState } = useController({ control, name: 'text' });
-  const restrictionText = useRestrictionText(quota);
+  const restrictionText = useRestrictionText(quota, { isAllowedWhenSuspended });
   // An attempt whose response was lost can have spent the quota, and its retry succeeds.
   const isRestricted =
     restrictionText !== null &&

@@ -13,6 +13,9 @@ interface ReasonSheetProps {
   title: string;
   hint: string;
   length: LengthRange;
+  submitLabel?: string;
+  /** Shown above the field. */
+  children?: ReactNode;
   onSubmit(text: string): Promise<unknown>;
   onClose(): void;
 }
@@ -21,6 +24,8 @@ export default function ReasonSheet({
   title,
   hint,
   length,
+  submitLabel,
+  children,
   onSubmit,
   onClose,
 }: ReasonSheetProps): ReactNode {
@@ -32,11 +37,12 @@ export default function ReasonSheet({
   return (
     <FormSheet
       title={title}
-      submitLabel={t('common.confirm')}
+      submitLabel={submitLabel ?? t('common.confirm')}
       form={form}
       onSubmit={({ text }) => onSubmit(text)}
       onClose={onClose}
     >
+      {children}
       <TextField
         control={form.control}
         name="text"

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { useAppealAction } from '../../hooks/useAppealAction';
+import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import EmptyState from '../feedback/EmptyState';
 import ScreenLayout from './ScreenLayout';
@@ -14,12 +16,15 @@ export default function RestrictedScreen({
   restrictionText,
 }: RestrictedScreenProps): ReactNode {
   const { t } = useLocale();
+  const isSuspended = useOptionalUser()?.suspended;
+  const appealAction = useAppealAction();
   return (
     <ScreenLayout title={title}>
       <EmptyState
         icon="lock-closed-outline"
         title={t('validation.restrictedTitle')}
         message={restrictionText}
+        action={isSuspended ? appealAction : undefined}
       />
     </ScreenLayout>
   );

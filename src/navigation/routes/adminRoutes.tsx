@@ -7,6 +7,7 @@ import DepartmentListScreen from '../../screens/admin/catalogue/DepartmentListSc
 import DistrictFormScreen from '../../screens/admin/districts/DistrictFormScreen';
 import DistrictImportScreen from '../../screens/admin/districts/DistrictImportScreen';
 import DistrictListScreen from '../../screens/admin/districts/DistrictListScreen';
+import ModerationCaseScreen from '../../screens/admin/moderation/ModerationCaseScreen';
 import ModerationScreen from '../../screens/admin/moderation/ModerationScreen';
 import BulkCancellationListScreen from '../../screens/admin/schedule/BulkCancellationListScreen';
 import ClosureFormScreen from '../../screens/admin/schedule/ClosureFormScreen';
@@ -21,7 +22,7 @@ import StaffFormScreen from '../../screens/admin/staff/StaffFormScreen';
 import AdminReceptionScreen from '../../screens/reception/AdminReceptionScreen';
 import ReceptionPickerScreen from '../../screens/reception/ReceptionPickerScreen';
 import TicketQueueScreen from '../../screens/admin/TicketQueueScreen';
-import { AppStack } from '../AppStack';
+import { AppStack, getRouteId } from '../AppStack';
 
 export const ADMIN_ROUTES = (
   <>
@@ -43,6 +44,11 @@ export const ADMIN_ROUTES = (
     <AppStack.Screen name="ApiKeyList" component={ApiKeyListScreen} />
     <AppStack.Screen name="DistrictList" component={DistrictListScreen} />
     <AppStack.Screen name="OpeningHours" component={OpeningHoursScreen} />
+    <AppStack.Screen
+      name="ModerationCase"
+      component={ModerationCaseScreen}
+      getId={getRouteId}
+    />
     <AppStack.Screen name="ServiceForm" component={ServiceFormScreen} />
     <AppStack.Screen name="ServiceList" component={ServiceListScreen} />
     <AppStack.Screen name="ReceptionPicker" component={ReceptionPickerScreen} />

@@ -12,6 +12,7 @@ import MessageComposer from '../../components/form/MessageComposer';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import HiddenNotice from '../../components/moderation/HiddenNotice';
+import HiddenPhotosNotice from '../../components/moderation/HiddenPhotosNotice';
 import Panel from '../../components/Panel';
 import SectionHeading from '../../components/SectionHeading';
 import UserText from '../../components/UserText';
@@ -83,6 +84,7 @@ export default function ComplaintDetailScreen({
         {complaint => (
           <ScrollContent style={styles.content}>
             <HiddenNotice content={complaint} />
+            <HiddenPhotosNotice complaint={complaint} />
             <OwnComplaintHeading complaint={complaint} />
             <Panel color="background">
               <ProgressTracker complaint={complaint} />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Column from '../../components/Column';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import OfflineBanner from '../../components/feedback/OfflineBanner';
+import OwnSuspensionNotice from '../../components/moderation/OwnSuspensionNotice';
 import Row from '../../components/Row';
 import {
   isServiceOpen,
@@ -44,12 +45,7 @@ export default function CitizenHomeScreen(): ReactNode {
               text={t('refusals.service-not-open')}
             />
           )}
-          {user?.suspended && (
-            <InlineNotice
-              tone="danger"
-              text={t('refusals.account-suspended')}
-            />
-          )}
+          <OwnSuspensionNotice />
           <DraftStrips />
           <PinnedNotices />
           <Row gap="xs">

@@ -44,6 +44,7 @@ export default function BlockedUserCard({
         <ModalButton label={t('threads.unblock')}>
           {closeModal => (
             <ServerActionDialog
+              isAllowedWhenSuspended
               title={t('threads.unblockTitle')}
               subject={name}
               message={t('threads.unblockMessage')}

@@ -48,7 +48,10 @@ export default function LostFoundPostScreen({
       return (
         <ButtonRow>
           <HideOrRestoreButton contentType="lostFoundPost" content={fullPost} />
-          <SuspendAuthorButton userId={fullPost.userId} />
+          <SuspendAuthorButton
+            userId={fullPost.userId}
+            contentId={fullPost.id}
+          />
         </ButtonRow>
       );
     }

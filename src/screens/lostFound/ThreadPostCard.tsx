@@ -8,6 +8,7 @@ import StatusChip, { type ChipAppearance } from '../../components/StatusChip';
 import UserText from '../../components/UserText';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useLocale } from '../../i18n/useLocale';
+import { formatThreadTitle } from './formatThreadTitle';
 import { usePost } from './usePost';
 
 type PostOutcome = 'resolved' | 'expired' | 'hidden' | 'deleted';
@@ -52,7 +53,7 @@ export default function ThreadPostCard({
       }
     >
       <UserText variant="label" numberOfLines={1}>
-        {thread.contextTitle ?? t('threads.deletedPost')}
+        {formatThreadTitle(thread, t)}
       </UserText>
       {outcome && (
         <Row>

@@ -12,6 +12,7 @@ import { useSignedInUser } from '../../hooks/useSession';
 import { formatElapsedTime } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { formatParticipantName } from './formatParticipantName';
+import { formatThreadTitle } from './formatThreadTitle';
 
 export default function ThreadRow({
   item: thread,
@@ -29,7 +30,7 @@ export default function ThreadRow({
       onPress={() => openScreen('Thread', { threadId: thread.id })}
     >
       <UserText variant="secondary" numberOfLines={2}>
-        {thread.contextTitle ?? t('threads.deletedPost')}
+        {formatThreadTitle(thread, t)}
       </UserText>
     </UnreadRow>
   );

@@ -112,6 +112,7 @@ export default function ThreadScreen({
       </RemoteContent>
       {isConfirmingBlock && (
         <ServerActionDialog
+          isAllowedWhenSuspended
           isDestructive
           title={t('threads.blockTitle')}
           subject={formatParticipantName(otherUserName, t)}

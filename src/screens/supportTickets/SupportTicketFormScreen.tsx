@@ -9,10 +9,12 @@ import {
 import { MESSAGE_TEXT_LENGTH } from '../../../domain/threads/messageLimits';
 import PhotosField from '../../components/attachments/PhotosField';
 import { usePhotoUploads } from '../../components/attachments/usePhotoUploads';
+import InlineNotice from '../../components/feedback/InlineNotice';
 import FormScreenLayout from '../../components/form/FormScreenLayout';
 import TextField from '../../components/form/TextField';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useRequestIdentity } from '../../hooks/useRequestIdentity';
+import { useSuspensionText } from '../../hooks/useRestrictionText';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -27,8 +29,10 @@ export default function SupportTicketFormScreen(): ReactNode {
   const identifyRequest = useRequestIdentity();
   const replaceScreen = useReplaceScreen();
   const photoUploads = usePhotoUploads('ticket');
+  const suspensionText = useSuspensionText();
+  const isSuspended = suspensionText !== null;
   const form = useValidatedForm(supportTicketTextSchema, {
-    subject: '',
+    subject: isSuspended ? t('moderation.appealSubject') : '',
     text: '',
   });
 
@@ -56,9 +60,11 @@ export default function SupportTicketFormScreen(): ReactNode {
       submitLabel={t('common.send')}
       form={form}
       quota={TICKET_QUOTA}
+      isAllowedWhenSuspended
       photoUploads={photoUploads}
       onSubmit={sendTicket}
     >
+      {isSuspended && <InlineNotice tone="neutral" text={suspensionText} />}
       <TextField
         control={form.control}
         name="subject"
@@ -75,11 +81,14 @@ export default function SupportTicketFormScreen(): ReactNode {
         maxCodePoints={MESSAGE_TEXT_LENGTH.max}
         multiline
       />
-      <PhotosField
-        label={t('supportTickets.optionalScreenshot')}
-        maxCount={MAX_TICKET_SCREENSHOT_COUNT}
-        photoUploads={photoUploads}
-      />
+      {/* A suspended account cannot upload. */}
+      {(!isSuspended || photoUploads.hasChanges) && (
+        <PhotosField
+          label={t('supportTickets.optionalScreenshot')}
+          maxCount={MAX_TICKET_SCREENSHOT_COUNT}
+          photoUploads={photoUploads}
+        />
+      )}
     </FormScreenLayout>
   );
 }

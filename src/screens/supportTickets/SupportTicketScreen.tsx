@@ -9,6 +9,7 @@ import RemoteContent from '../../components/feedback/RemoteContent';
 import MessageComposer from '../../components/form/MessageComposer';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ListHeader from '../../components/list/ListHeader';
+import AccountSuspensionNotice from '../../components/moderation/AccountSuspensionNotice';
 import MessageList from '../../components/threads/MessageList';
 import { useThread } from '../../components/threads/useThread';
 import { useMessageComposer } from '../../hooks/useMessageComposer';
@@ -46,6 +47,7 @@ export default function SupportTicketScreen({
       <ModalButton variant="link" label={t('supportTickets.close')}>
         {closeModal => (
           <ServerActionDialog
+            isAllowedWhenSuspended
             title={t('supportTickets.closeTitle')}
             subject={ticket?.subject}
             message={t('supportTickets.closeMessage')}
@@ -61,6 +63,7 @@ export default function SupportTicketScreen({
     <MessageComposer
       label={t('threads.write')}
       quota={role === 'admin' ? undefined : MESSAGE_QUOTA}
+      isAllowedWhenSuspended
       composer={composer}
       closedNotice={
         !isOpen && (
@@ -79,6 +82,9 @@ export default function SupportTicketScreen({
       {ticket && (
         <ListHeader>
           <TicketSummary ticket={ticket} />
+          {role === 'admin' && (
+            <AccountSuspensionNotice userId={ticket.userId} />
+          )}
         </ListHeader>
       )}
       <RemoteContent remoteValue={remoteTicket}>

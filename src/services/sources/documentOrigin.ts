@@ -7,6 +7,7 @@ import { complaintSchema } from '../../../domain/complaints/complaint';
 import { publicComplaintSchema } from '../../../domain/complaints/publicComplaint';
 import { lostFoundPostSchema } from '../../../domain/lostFound/lostFoundPost';
 import { publicPostSchema } from '../../../domain/lostFound/publicPost';
+import { moderationCaseSchema } from '../../../domain/moderation/moderationCase';
 import { inboxNotificationSchema } from '../../../domain/notifications/notification';
 import { isRefusal } from '../../../domain/refusal';
 import { supportTicketSchema } from '../../../domain/supportTickets/supportTicket';
@@ -24,6 +25,7 @@ const SCHEMA_BY_COLLECTION_ID: Record<string, z.ZodType<ListItem>> = {
   appointments: appointmentSchema,
   complaints: complaintSchema,
   lostFoundPosts: lostFoundPostSchema,
+  moderationCases: moderationCaseSchema,
   notifications: inboxNotificationSchema,
   publicComplaints: publicComplaintSchema,
   publicPosts: publicPostSchema,

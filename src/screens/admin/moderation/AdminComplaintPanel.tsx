@@ -32,7 +32,10 @@ export default function AdminComplaintPanel({
           <HideOrRestoreButton contentType="complaint" content={complaint} />
         )}
         {complaint.userId !== null && (
-          <SuspendAuthorButton userId={complaint.userId} />
+          <SuspendAuthorButton
+            userId={complaint.userId}
+            contentId={complaint.id}
+          />
         )}
       </ButtonRow>
       {publicPhotos.length > 0 && (

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import TopTabs from '../../../components/TopTabs';
 import { useLocale } from '../../../i18n/useLocale';
-import AbuseReportList from './AbuseReportList';
+import CaseList from './CaseList';
 import ModeratedContentList from './ModeratedContentList';
 
 const SECTIONS = ['reported', 'complaints', 'posts'] as const;
@@ -21,7 +21,7 @@ export default function ModerationScreen(): ReactNode {
         onChange={setSection}
       />
       {section === 'reported' ? (
-        <AbuseReportList />
+        <CaseList />
       ) : (
         <ModeratedContentList section={section} />
       )}

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { useAccountDescription } from '../../hooks/useAccountDescription';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useLocale } from '../../i18n/useLocale';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { setUserSuspended } from '../../services/moderationService';
+import { createUserSource } from '../../services/userService';
+import ServerActionDialog from '../dialogs/ServerActionDialog';
+import InlineNotice from '../feedback/InlineNotice';
+import { formatSuspensionReason } from '../../i18n/formatSuspensionReason';
+
+interface AccountSuspensionNoticeProps {
+  userId: string;
+  /** The case whose history records the lifting. */
+  caseId?: string;
+}
+
+/** Shows an admin why an account is suspended, and lifts the suspension. Empty for any other account. */
+export default function AccountSuspensionNotice({
+  userId,
+  caseId,
+}: AccountSuspensionNoticeProps): ReactNode {
+  const { t } = useLocale();
+  const { firebase } = useDependencies();
+  const { formatAccountWithRole } = useAccountDescription();
+  const account = useRemoteValue(createUserSource(firebase, userId)).value;
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      {account?.suspended && (
+        <InlineNotice
+          tone="danger"
+          icon="ban-outline"
+          text={t('moderation.accountSuspendedNotice', {
+            reason: formatSuspensionReason(account, t),
+          })}
+          actions={[
+            {
+              label: t('staff.liftSuspension'),
+              onPress: () => setIsConfirming(true),
+            },
+          ]}
+        />
+      )}
+      {account && isConfirming && (
+        <ServerActionDialog
+          title={t('moderation.liftTitle')}
+          subject={formatAccountWithRole(account)}
+          message={t('moderation.liftMessage')}
+          confirmLabel={t('common.confirm')}
+          onConfirm={() =>
+            setUserSuspended(firebase, { userId, suspended: false, caseId })
+          }
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

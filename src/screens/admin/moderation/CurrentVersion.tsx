@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { isPubliclyVisible } from '../../../../domain/complaints/publicComplaint';
+import type { ContentVersion } from '../../../../domain/moderation/moderationCase';
+import {
+  extractContent,
+  isSameContent,
+} from '../../../../domain/moderation/reportedContent';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import RemoteContent from '../../../components/feedback/RemoteContent';
+import Panel from '../../../components/Panel';
+import type { RemoteValue } from '../../../hooks/useRemoteValue';
+import { useLocale } from '../../../i18n/useLocale';
+import type { CaseItem } from '../../../services/moderationService';
+import ContentPreview from './ContentPreview';
+import ModeratedPhoto from './ModeratedPhoto';
+
+type ItemState = 'hidden' | 'notPublic' | 'changed' | 'public';
+
+function getItemState(item: CaseItem, version?: ContentVersion): ItemState {
+  if (item.hidden) {
+    return 'hidden';
+  }
+  if ('refNo' in item && !isPubliclyVisible(item)) {
+    return 'notPublic';
+  }
+  if (!version) {
+    return 'public';
+  }
+  const isUnchanged =
+    version.text === null
+      ? version.title === item.title
+      : isSameContent(version, extractContent(item));
+  return isUnchanged ? 'public' : 'changed';
+}
+
+interface CurrentVersionProps {
+  remoteItem: RemoteValue<CaseItem | null>;
+  reportedVersion?: ContentVersion;
+}
+
+export default function CurrentVersion({
+  remoteItem,
+  reportedVersion,
+}: CurrentVersionProps): ReactNode {
+  const { t } = useLocale();
+
+  function renderItem(item: CaseItem): ReactNode {
+    const { title, text, photos } = extractContent(item);
+    const complaint = 'refNo' in item && item.isPublic ? item : null;
+    return (
+      <Panel color="surfaceMuted">
+        <AppText variant="caption" color="textSecondary">
+          {t(
+            `moderation.case.itemState.${getItemState(item, reportedVersion)}`,
+          )}
+        </AppText>
+        <ContentPreview
+          title={title}
+          text={text}
+          photos={complaint ? [] : photos}
+        />
+        {complaint &&
+          photos.map((photo, index) => (
+            <ModeratedPhoto
+              key={photo.id}
+              complaint={complaint}
+              photo={photo}
+              photoNumber={index + 1}
+            />
+          ))}
+      </Panel>
+    );
+  }
+
+  return (
+    <Column gap="sm" testID="currentVersion">
+      <AppText variant="label" role="heading">
+        {t('moderation.case.current')}
+      </AppText>
+      {remoteItem.value === null ? (
+        <Panel color="surfaceMuted">
+          <AppText variant="caption" color="textSecondary">
+            {t('moderation.case.itemState.deleted')}
+          </AppText>
+        </Panel>
+      ) : (
+        <RemoteContent remoteValue={remoteItem}>{renderItem}</RemoteContent>
+      )}
+    </Column>
+  );
+}

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { listActiveServices } from '../../../domain/appointments/service';
+import {
+  hasOpeningHours,
+  listActiveServices,
+} from '../../../domain/appointments/service';
 import { formatPhoneNumber } from '../../../domain/auth/phoneNumber';
 import { isolateUserText } from '../../../domain/text/bidi';
 import AppButton from '../../components/AppButton';
@@ -17,7 +20,8 @@ import Row from '../../components/Row';
 import SectionHeading from '../../components/SectionHeading';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
-import { formatCalendarDate } from '../../i18n/formatDates';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatCalendarDate, getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createServicesSource } from '../../services/scheduleService';
@@ -40,7 +44,11 @@ export default function StaffSlotStep({
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const remoteServices = useRemoteValue(createServicesSource(firebase));
-  const services = listActiveServices(remoteServices.value ?? [], departmentId);
+  const today = getDeviceLocalDate(useServerTime());
+  const services = listActiveServices(
+    remoteServices.value ?? [],
+    departmentId,
+  ).filter(service => hasOpeningHours(service, today));
   const [chosenServiceId, setChosenServiceId] = useState<string | null>(null);
   const serviceId =
     chosenServiceId ?? (services.length === 1 ? services[0].id : null);

@@ -16,7 +16,7 @@ const { server, launchApp, restartApp } = setUpTestApp();
 
 const NAME_A = 'سالم البلوشي';
 const NAME_B = 'Maryam Al Harthy';
-const MENU_LABEL = `More actions for ${NAME_A}`;
+const MENU_LABEL = `More actions: ${NAME_A}`;
 const SEARCH_LABEL = 'Search by code or name';
 
 let office;
@@ -229,7 +229,7 @@ test('No-show is disabled before the start', async () => {
   await seedEveningBooking();
   await openDayList();
 
-  await pressControls(`More actions for ${NAME_B}`);
+  await pressControls(`More actions: ${NAME_B}`);
 
   expect(await findControl(/^No-show/)).toBeDisabled();
   expect(screen.getByText(/Possible from .?19:00/)).toBeOnTheScreen();
@@ -238,7 +238,7 @@ test('No-show is disabled before the start', async () => {
 test('cancels one booking with a reason', async () => {
   const { appointmentId } = await seedEveningBooking();
   await openDayList();
-  await pressControls(`More actions for ${NAME_B}`, 'Cancel appointment');
+  await pressControls(`More actions: ${NAME_B}`, 'Cancel appointment');
   await fillFields({ Reason: 'The doctor is away' });
 
   await pressControls('Cancel appointment');

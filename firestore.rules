@@ -72,6 +72,10 @@ service cloud.firestore {
       allow get: if true;
     }
 
+    match /settings/catalogue {
+      allow get: if true;
+    }
+
     match /settings/districts {
       allow get: if true;
     }

@@ -1,4 +1,5 @@
 import { userSchema, type User } from '../../domain/users/user';
+import { renewCatalogueRevision } from '../../functions/src/catalogue/renewCatalogueRevision';
 import type { AccountContext } from '../../functions/src/users/accountContext';
 import { setRoleClaims } from '../../functions/src/users/accounts';
 import { TEST_ACCOUNTS, type TestAccount } from '../testAccounts';
@@ -48,6 +49,7 @@ export async function seedGovernorate(context: AccountContext): Promise<void> {
   for (const category of DEMO_CATEGORIES) {
     batch.set(firestore.doc(`categories/${category.id}`), category);
   }
+  renewCatalogueRevision(context, batch);
   await Promise.all([
     batch.commit(),
     ...TEST_ACCOUNTS.map(account => seedAccount(context, account)),

@@ -4,11 +4,13 @@ import {
   type BilingualName,
   type Language,
 } from '../../domain/language';
+import { useCatalogueList } from '../hooks/useCatalogueList';
 import { GovernorateContext } from '../hooks/useGovernorate';
 import { useRemoteValue } from '../hooks/useRemoteValue';
 import { useLocale } from '../i18n/useLocale';
 import { useDependencies } from '../platform/DependenciesContext';
 import {
+  createCatalogueRevisionSource,
   createCategoriesSource,
   createDepartmentsSource,
   createFormerDepartmentNamesSource,
@@ -41,10 +43,18 @@ export default function GovernorateProvider({
   const { firebase } = useDependencies();
   const { language } = useLocale();
   const settings = useRemoteValue(createPublicSettingsSource(firebase));
-  const departments = useRemoteValue(createDepartmentsSource(firebase));
-  const categories = useRemoteValue(createCategoriesSource(firebase));
-  const formerNames = useRemoteValue(
+  const revision = useRemoteValue(createCatalogueRevisionSource(firebase));
+  const departments = useCatalogueList(
+    createDepartmentsSource(firebase),
+    revision,
+  );
+  const categories = useCatalogueList(
+    createCategoriesSource(firebase),
+    revision,
+  );
+  const formerNames = useCatalogueList(
     createFormerDepartmentNamesSource(firebase),
+    revision,
   );
   const districtIndex = useRemoteValue(createDistrictIndexSource(firebase));
 

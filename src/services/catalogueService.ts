@@ -1,10 +1,15 @@
-import { collection, orderBy, query } from 'firebase/firestore';
+import { collection, doc, orderBy, query } from 'firebase/firestore';
 import {
   categorySchema,
   departmentSchema,
   type Category,
   type Department,
 } from '../../domain/catalogue/catalogue';
+import {
+  CATALOGUE_REVISION_PATH,
+  catalogueRevisionSchema,
+  type CatalogueRevision,
+} from '../../domain/catalogue/catalogueRevision';
 import {
   deleteCategoryContract,
   deleteDepartmentContract,
@@ -17,12 +22,29 @@ import {
 } from '../../domain/catalogue/formerDepartmentName';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
-import { createQuerySource, type ValueSource } from './sources/valueSource';
+import {
+  createDocumentSource,
+  createQuerySource,
+  type ValueSource,
+} from './sources/valueSource';
 
 export const saveDepartment = createCallableClient(saveDepartmentContract);
 export const deleteDepartment = createCallableClient(deleteDepartmentContract);
 export const saveCategory = createCallableClient(saveCategoryContract);
 export const deleteCategory = createCallableClient(deleteCategoryContract);
+
+export function createCatalogueRevisionSource({
+  firestore,
+}: FirebaseClients): ValueSource<CatalogueRevision | null> {
+  return {
+    ...createDocumentSource(
+      doc(firestore, CATALOGUE_REVISION_PATH),
+      catalogueRevisionSchema,
+    ),
+    isPersisted: false,
+    isSharedAcrossAccounts: true,
+  };
+}
 
 export function createDepartmentsSource({
   firestore,

@@ -34,6 +34,7 @@ function allowRead(uids) {
 /** Who may perform each operation, by document path. An absent operation is denied to everyone. */
 export const ACCESS_BY_PATH = {
   'settings/public': { get: EVERYONE },
+  'settings/catalogue': { get: EVERYONE },
   'settings/districts': { get: EVERYONE },
   'settings/districtBoundaries': { get: EVERYONE },
   'districtBackfills/first': { get: ['admin'] },

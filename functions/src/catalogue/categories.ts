@@ -14,6 +14,7 @@ import type { CallerContext } from '../runtime/context';
 import { clearOtherFallbacks } from './clearOtherFallbacks';
 import { deleteUnusedDocument } from './deleteUnusedDocument';
 import { requireExistingDepartment } from './departmentGuards';
+import { renewCatalogueRevision } from './renewCatalogueRevision';
 
 export async function saveCategory(
   context: CallerContext,
@@ -55,11 +56,20 @@ export async function saveCategory(
       await clearOtherFallbacks(context, transaction, categoryId);
     }
     const category = { id: categoryId, ...fields };
-    saveAuditedDocument(context, transaction, categorySnapshot, category, {
-      nextRevision,
-      targetType: 'category',
-      details: { active, targetWorkingDays },
-    });
+    const hasChanged = saveAuditedDocument(
+      context,
+      transaction,
+      categorySnapshot,
+      category,
+      {
+        nextRevision,
+        targetType: 'category',
+        details: { active, targetWorkingDays },
+      },
+    );
+    if (hasChanged) {
+      renewCatalogueRevision(context, transaction);
+    }
   });
 }
 

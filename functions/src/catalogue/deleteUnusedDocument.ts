@@ -8,6 +8,7 @@ import type { AuditEntry } from '../../../domain/audit/auditEntry';
 import { RefusalError, type RefusalReason } from '../../../domain/refusal';
 import { deleteAuditedDocument } from '../audit/auditedWrites';
 import type { CallerContext } from '../runtime/context';
+import { renewCatalogueRevision } from './renewCatalogueRevision';
 
 /** Documents that refer to the one being deleted, and the refusal that they cause. */
 interface DependentQuery {
@@ -33,6 +34,7 @@ export async function deleteUnusedDocument(
       }
     }
     if (deleteAuditedDocument(context, transaction, snapshot, { targetType })) {
+      renewCatalogueRevision(context, transaction);
       addRelatedWrites?.(transaction, snapshot);
     }
   });

@@ -17,6 +17,7 @@ import {
 } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
 import { deleteUnusedDocument } from './deleteUnusedDocument';
+import { renewCatalogueRevision } from './renewCatalogueRevision';
 import { requireUniqueDepartmentNames } from './requireUniqueDepartmentNames';
 
 const REASON_BY_DEPENDENT_COLLECTION: Record<string, RefusalReason> = {
@@ -58,11 +59,20 @@ export async function saveDepartment(
     const department: Department = { id: departmentId, ...fields };
     const nextRevision = requireExpectedRevision(snapshot, input);
     await requireUniqueDepartmentNames(transaction, snapshot, department);
-    saveAuditedDocument(context, transaction, snapshot, department, {
-      nextRevision,
-      targetType: 'department',
-      details: { active: fields.active },
-    });
+    const hasChanged = saveAuditedDocument(
+      context,
+      transaction,
+      snapshot,
+      department,
+      {
+        nextRevision,
+        targetType: 'department',
+        details: { active: fields.active },
+      },
+    );
+    if (hasChanged) {
+      renewCatalogueRevision(context, transaction);
+    }
     const { nameAr, nameEn } = department;
     if (snapshot.exists && hasChangedFields(snapshot, { nameAr, nameEn })) {
       addFormerName(context, transaction, snapshot);

@@ -1,5 +1,6 @@
 import { addAuditTargetNames } from './addAuditTargetNames';
 import { addBlockedUserNames } from './addBlockedUserNames';
+import { addCatalogueRevision } from './addCatalogueRevision';
 import { addComplaintSearchTokens } from './addComplaintSearchTokens';
 import { addComplaintWorkflowFields } from './addComplaintWorkflowFields';
 import {
@@ -46,4 +47,5 @@ export const MIGRATIONS: Migration[] = [
   createModerationCases,
   removeHiddenPostTitles,
   hideMatchingPhotos,
+  addCatalogueRevision,
 ];

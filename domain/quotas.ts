@@ -84,3 +84,10 @@ export const REPORT_QUOTA: RateLimit = {
   windowMs: DAY_MS,
   reason: 'report-quota-exceeded',
 };
+
+export const DATA_EXPORT_QUOTA: RateLimit = {
+  name: 'dataExports',
+  maxCount: 10,
+  windowMs: DAY_MS,
+  reason: 'rate-limited',
+};

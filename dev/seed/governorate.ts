@@ -34,6 +34,7 @@ export const DEMO_SETTINGS: PublicSettings = {
   contactPhone: '+96824000000',
   contactEmail: 'help@governorate.example',
   emergencyPhone: '9999',
+  retentionMonths: null,
   minimumAppVersion: null,
   androidStoreUrl: 'https://governorate.example/jiwar/android',
   iosStoreUrl: 'https://governorate.example/jiwar/ios',

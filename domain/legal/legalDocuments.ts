@@ -14,3 +14,20 @@ export const LEGAL_DOCUMENTS: Record<
   terms: TERMS_OF_USE,
   accountDeletion: ACCOUNT_DELETION_INSTRUCTIONS,
 };
+
+export function buildLegalDocument(
+  name: LegalDocumentName,
+  language: Language,
+  retentionMonths: number | null,
+): LegalDocument {
+  const { title, sections } = LEGAL_DOCUMENTS[name][language];
+  return {
+    title,
+    sections: sections.map(({ heading, paragraphs, describeRetention }) => ({
+      heading,
+      paragraphs: describeRetention
+        ? [...paragraphs, describeRetention(retentionMonths)]
+        : paragraphs,
+    })),
+  };
+}

@@ -20,7 +20,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
           'الشكاوى الهاتفية: إذا سجّل موظف شكوى لك برقم هاتفك، نحفظ معها الاسم الذي ذكرته، وننشئ حسابًا لذلك الرقم إن لم يكن له حساب.',
           'الخدمات الأخرى: مواعيدك، وإعلاناتك في المفقودات بمواقعها وصورها، ورسائلك، وتذاكر الدعم الفني، وبلاغاتك عن المحتوى المخالف، ومن حظرتهم مع الاسم وموضوع الإعلان كما ظهرا في المحادثة.',
           'تسجيل الدخول: نسخة مرمّزة من معرّف عشوائي يُنشئه التطبيق على هاتفك، حتى لا يستطيع غيرك تعطيل دخولك من هاتف سبق أن استخدمته. وعند دخول موظف من هاتف جديد يُسجَّل ذلك ويُبلَّغ مسؤولو النظام.',
-          'الموظفون: يُحفظ اسمك مع كل شكوى تعمل عليها حتى تحذف حسابك، ولا يطّلع عليه إلا الجهة المختصة ومسؤولو النظام.',
+          'الموظفون: يُحفظ اسمك مع كل شكوى تعمل عليها حتى تحذف حسابك، ولا يطّلع عليه إلا الجهة المختصة ومسؤولو النظام. ويبقى اسمك مع إجراءاتك في سجل إجراءات الموظفين، الذي يطّلع عليه مسؤولو النظام، حتى بعد حذف حسابك.',
           'السجلات التقنية: أوقات طلباتك الأخيرة لتطبيق حدود الاستخدام، وسجلات الخوادم التي تتضمن عنوان الإنترنت (IP).',
         ],
       },
@@ -50,14 +50,20 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
       {
         heading: 'مدة الحفظ',
         paragraphs: [
-          'تنتهي صلاحية رمز التحقق بعد 5 دقائق. ويُحذف سجل الهاتف بعد سنة من آخر دخول منه. ويُحذف رقمك ونص الرسالة النصية من قائمة الإرسال فور إرسالها أو تعذّره. وتُحذف الإشعارات بعد 180 يومًا، والملفات التي رفعتها ولم ترسلها بعد نحو 7 أيام. وتبقى البيانات الأخرى إلى أن تحذفها أو تحذف حسابك، باستثناء ما هو مبيّن أدناه.',
+          'تنتهي صلاحية رمز التحقق بعد 5 دقائق. ويُحذف سجل الهاتف بعد سنة من آخر دخول منه. ويُحذف رقمك ونص الرسالة النصية من قائمة الإرسال فور إرسالها أو تعذّره. وتُحذف الإشعارات بعد 180 يومًا، والملفات التي رفعتها ولم ترسلها بعد نحو 7 أيام.',
+          'تحدّد المحافظة مدة لحفظ البيانات. وبعد انقضائها من آخر نشاط، تُفصل الشكاوى المنتهية والمواعيد السابقة عن حسابك، وتُحذف من الشكوى ملاحظة العنوان والملاحظات الداخلية وقائمة المؤيدين وكل مرفق غير عام. ويبقى نصها وردودها وموقعها، بما في ذلك ما كتبته عن نفسك. وتُحذف المحادثات، وتذاكر الدعم الفني المُجاب عنها أو المغلقة، ونسخ المحتوى في البلاغات التي تمت مراجعتها، مع صورها.',
+          'تبقى البيانات الأخرى إلى أن تحذفها أو تحذف حسابك، باستثناء ما هو مبيّن أدناه.',
         ],
+        describeRetention: monthCount =>
+          monthCount === null
+            ? 'لا تسري أي مدة حفظ قبل أن تحدّدها المحافظة.'
+            : `مدة الحفظ بالأشهر: ${monthCount}.`,
       },
       ...DELETION_EFFECT_SECTIONS.ar,
       {
         heading: 'خياراتك',
         paragraphs: [
-          'يمكنك من «المزيد» تغيير اسمك ولغتك وتنبيهاتك أو حذف حسابك، ويمكنك جعل شكواك خاصة في أي وقت. للاستفسار عن بياناتك، تواصل مع الدعم الفني في التطبيق أو مع المحافظة.',
+          'يمكنك من «المزيد» تغيير اسمك ولغتك وتنبيهاتك أو تصدير بياناتك أو حذف حسابك، ويمكنك جعل شكواك خاصة في أي وقت. للاستفسار عن بياناتك، تواصل مع الدعم الفني في التطبيق أو مع المحافظة.',
         ],
       },
     ],
@@ -79,7 +85,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
           'Complaints by telephone: if a staff member files a complaint for you with your number, we store the name that you gave with it, and create an account for that number if it has none.',
           'Other services: your appointments, lost and found posts with their locations and photos, messages, technical support tickets, reports of abusive content, and the people you block, with the name and post title that the conversation showed.',
           'Sign-in: a one-way hash of a random identifier that the app creates on your phone, so that nobody else can block your sign-in on a phone you have used before. When a staff member signs in on a new phone, this is recorded and administrators are told.',
-          'Staff: your name is kept with each complaint that you handle, until you delete your account. Only the responsible department and administrators see it.',
+          'Staff: your name is kept with each complaint that you handle, until you delete your account. Only the responsible department and administrators see it. The log of staff actions, which administrators read, keeps your name with each of your actions even after that.',
           'Technical records: the times of your recent requests, to apply usage limits, and server logs, which include your internet (IP) address.',
         ],
       },
@@ -109,14 +115,20 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
       {
         heading: 'How long we keep it',
         paragraphs: [
-          'A verification code expires after 5 minutes. The record of a phone is deleted a year after you last signed in on it. Your number and a text message’s content leave the sending queue as soon as it is sent or has failed. Notifications are deleted after 180 days, and files that you uploaded but never submitted after about 7 days. Other data stays until you delete it or your account, except as described below.',
+          'A verification code expires after 5 minutes. The record of a phone is deleted a year after you last signed in on it. Your number and a text message’s content leave the sending queue as soon as it is sent or has failed. Notifications are deleted after 180 days, and files that you uploaded but never submitted after about 7 days.',
+          'The governorate chooses a retention period. When it has passed since their last activity, finished complaints and past appointments are no longer linked to you. Such a complaint loses its address note, internal notes, list of supporters and every attachment that is not public. Its text, replies and location stay, including anything you wrote about yourself. Conversations, answered or closed technical support tickets, and the copies of content in reviewed reports are deleted with their photos.',
+          'Other data stays until you delete it or your account, except as described below.',
         ],
+        describeRetention: monthCount =>
+          monthCount === null
+            ? 'No retention period applies until the governorate has chosen one.'
+            : `The retention period is ${monthCount} months.`,
       },
       ...DELETION_EFFECT_SECTIONS.en,
       {
         heading: 'Your choices',
         paragraphs: [
-          'In More, you can change your name, language and alerts, or delete your account. You can make a complaint private at any time. For questions about your data, contact technical support in the app, or the governorate.',
+          'In More, you can change your name, language and alerts, export your data, or delete your account. You can make a complaint private at any time. For questions about your data, contact technical support in the app, or the governorate.',
         ],
       },
     ],

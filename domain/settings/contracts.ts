@@ -8,6 +8,7 @@ import {
 import { bilingualNameShape } from '../catalogue/contracts';
 import { coordinatesSchema } from '../geography/coordinates';
 import { bilingualNameSchema } from '../language';
+import { retentionMonthsSchema } from '../personalData/retention';
 import { editPreconditionSchema } from '../revision';
 import { dialStringSchema, trimmedTextSchema } from '../text/dialString';
 import { removeInvisibleCharacters } from '../text/normalisation';
@@ -75,14 +76,18 @@ export const settingsInputSchema = z.object({
   hourlyCodesPerAddress: z.int().min(1).max(MAX_SMS_DAILY_BUDGET),
 });
 
+/** The retention period has a form of its own. */
+const settingsChangesSchema = settingsInputSchema
+  .extend({ retentionMonths: retentionMonthsSchema })
+  .partial();
+
 export const updateSettingsContract = {
   name: 'updateSettings',
   allowedRoles: ['admin'],
-  inputSchema: settingsInputSchema
-    .partial()
+  inputSchema: settingsChangesSchema
     .extend(editPreconditionSchema.shape)
     .refine(input =>
-      Object.keys(input).some(key => key in settingsInputSchema.shape),
+      Object.keys(input).some(key => key in settingsChangesSchema.shape),
     ),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

@@ -24,6 +24,8 @@ export const publicSettingsSchema = z.object({
   contactPhone: z.string(),
   contactEmail: z.string().nullable().default(null),
   emergencyPhone: z.string(),
+  /** Null until an admin chooses one. It is public, because the privacy policy states it. */
+  retentionMonths: z.number().nullable().default(null),
   ...updatePolicySchema.shape,
   ...revisionSchema.shape,
 });

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import {
-  emptyInputSchema,
   emptyResultSchema,
   type AuthenticatedCallableContract,
 } from '../callableContract';
@@ -47,6 +46,8 @@ export const deleteAccountContract = {
   allowedRoles: ROLES,
   isAllowedWhenSuspended: true,
   canChangeCaller: true,
-  inputSchema: emptyInputSchema,
+  inputSchema: z
+    .object({ shouldMakeComplaintsPrivate: z.boolean().nullish() })
+    .nullish(),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

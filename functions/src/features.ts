@@ -15,6 +15,7 @@ import { lostFoundFeature } from './lostFound/lostFoundFeature';
 import { moderationFeature } from './moderation/moderationFeature';
 import { notificationFeature } from './notifications/notificationFeature';
 import { officerToolFeature } from './officerTools/officerToolFeature';
+import { personalDataFeature } from './personalData/personalDataFeature';
 import { receptionFeature } from './reception/receptionFeature';
 import { mergeFeatures } from './runtime/serverFeature';
 import { settingsFeature } from './settings/settingsFeature';
@@ -46,6 +47,7 @@ export const { callables, triggers, jobs } = mergeFeatures([
   notificationFeature,
   officerToolFeature,
   receptionFeature,
+  personalDataFeature,
   settingsFeature,
   smsFeature,
   statisticsFeature,

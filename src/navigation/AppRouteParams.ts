@@ -103,6 +103,7 @@ export type AppRouteParams = {
   OpenReports: undefined;
   OpenTickets: undefined;
   OpeningHours: { serviceId: string };
+  Retention: undefined;
   ServiceForm: { serviceId?: string };
   ServiceList: undefined;
   Settings: undefined;

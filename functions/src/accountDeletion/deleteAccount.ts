@@ -1,3 +1,5 @@
+import type { CallableInput } from '../../../domain/callableContract';
+import type { deleteAccountContract } from '../../../domain/users/contracts';
 import { userSchema } from '../../../domain/users/user';
 import { addAuditEntry, type AuditContext } from '../audit/addAuditEntry';
 import { parseDocument } from '../database/documents';
@@ -8,6 +10,7 @@ import { requireAnotherAdmin } from '../users/requireAnotherAdmin';
 export function commitAccountDeletion(
   context: AuditContext,
   userId: string,
+  shouldMakeComplaintsPrivate = false,
 ): Promise<void> {
   const { firestore, caller, now } = context;
   const userReference = firestore.doc(`users/${userId}`);
@@ -33,6 +36,7 @@ export function commitAccountDeletion(
     );
     transaction.set(firestore.doc(`accountDeletions/${userId}`), {
       requestedAt: now,
+      shouldMakeComplaintsPrivate,
       wasSuspended: suspended,
       suspensionEndsAt,
     });
@@ -46,6 +50,13 @@ export function commitAccountDeletion(
   });
 }
 
-export function deleteAccount(context: CallerContext): Promise<void> {
-  return commitAccountDeletion(context, context.caller.id);
+export function deleteAccount(
+  context: CallerContext,
+  input?: CallableInput<typeof deleteAccountContract>,
+): Promise<void> {
+  return commitAccountDeletion(
+    context,
+    context.caller.id,
+    input?.shouldMakeComplaintsPrivate ?? false,
+  );
 }

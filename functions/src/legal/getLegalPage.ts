@@ -1,6 +1,6 @@
 import { DEFAULT_LANGUAGE, languageSchema } from '../../../domain/language';
 import {
-  LEGAL_DOCUMENTS,
+  buildLegalDocument,
   type LegalDocumentName,
 } from '../../../domain/legal/legalDocuments';
 import type { ServerContext } from '../runtime/context';
@@ -25,9 +25,14 @@ export async function getLegalPage(
   }
   const language =
     languageSchema.safeParse(requestedLanguage).data ?? DEFAULT_LANGUAGE;
+  const settings = await findPublicSettings(context);
   return renderLegalPage(
-    LEGAL_DOCUMENTS[documentName][language],
+    buildLegalDocument(
+      documentName,
+      language,
+      settings?.retentionMonths ?? null,
+    ),
     language,
-    await findPublicSettings(context),
+    settings,
   );
 }

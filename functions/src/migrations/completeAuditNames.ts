@@ -4,7 +4,6 @@ import {
   auditEntrySchema,
   type AuditEntry,
 } from '../../../domain/audit/auditEntry';
-import { bilingualNameSchema } from '../../../domain/language';
 import { lostFoundPostSchema } from '../../../domain/lostFound/lostFoundPost';
 import {
   buildUntranslatedName,
@@ -42,12 +41,6 @@ async function findTargetFields(
         await readDocument(`announcements/${targetId}`),
       );
       return announcement && describeAnnouncementTarget(announcement);
-    }
-    case 'slotTemplate': {
-      const service = await readDocument(`services/${details.serviceId}`);
-      return {
-        targetName: parseOptionalDocument(bilingualNameSchema, service),
-      };
     }
     case 'officeClosure': {
       const closure = await readDocument(`officeClosures/${targetId}`);

@@ -1,6 +1,7 @@
 // Each function reads only the fields that it needs, so that a malformed document is erased too.
 import {
   FieldValue,
+  type DocumentSnapshot,
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 import * as z from 'zod';
@@ -28,7 +29,7 @@ export async function deleteDocument(
 }
 
 export async function deleteWithAttachments(
-  snapshot: QueryDocumentSnapshot,
+  snapshot: DocumentSnapshot,
   context: ServerContext,
 ): Promise<void> {
   await deleteAttachmentObjects(
@@ -92,7 +93,7 @@ export function removeComplaintSupport(
 
 /** Clears `userId` last, so that a retry finds the appointment. */
 export async function anonymiseAppointment(
-  snapshot: QueryDocumentSnapshot,
+  snapshot: DocumentSnapshot,
   context: ServerContext,
 ): Promise<void> {
   await snapshot.ref.update({ displayName: null });
@@ -127,7 +128,7 @@ export async function eraseThread(
 
 /** An open case keeps the reported text until `applyCaseAction` closes it. */
 export async function anonymiseModerationCase(
-  snapshot: QueryDocumentSnapshot,
+  snapshot: DocumentSnapshot,
   context: ServerContext,
 ): Promise<void> {
   await deleteAttachmentObjects(

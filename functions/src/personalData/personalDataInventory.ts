@@ -7,7 +7,6 @@ import {
 import type { ServerContext } from '../runtime/context';
 import {
   anonymiseAppointment,
-  anonymiseComplaint,
   anonymiseModerationCase,
   deleteDocument,
   deleteWithAttachments,
@@ -16,6 +15,7 @@ import {
   eraseUpload,
   removeComplaintSupport,
 } from './documentErasure';
+import { eraseOwnComplaint } from './eraseOwnComplaint';
 
 /** The documents of one collection that hold data of one user. */
 export interface PersonalDataEntry {
@@ -34,7 +34,7 @@ export interface PersonalDataEntry {
 }
 
 /** In the order of erasure. A test fails for a collection that is neither here nor in `EXEMPTION_BY_COLLECTION_ID`. */
-export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
+const ENTRIES = [
   {
     collectionId: 'queuedSms',
     userField: 'userId',
@@ -43,7 +43,7 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
   {
     collectionId: 'complaints',
     userField: 'userId',
-    eraseDocument: anonymiseComplaint,
+    eraseDocument: eraseOwnComplaint,
   },
   {
     collectionId: 'events',
@@ -149,6 +149,12 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
     eraseDocument: anonymiseModerationCase,
   },
   {
+    collectionId: 'auditLog',
+    userField: 'targetOwnerId',
+    eraseDocument: ({ ref }) =>
+      ref.update({ targetName: null, targetOwnerId: null }),
+  },
+  {
     collectionId: 'notifications',
     userField: 'userId',
     eraseDocument: deleteDocument,
@@ -174,7 +180,23 @@ export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = [
     userField: 'uploaderId',
     eraseDocument: eraseUpload,
   },
-];
+] as const satisfies PersonalDataEntry[];
+
+export const PERSONAL_DATA_INVENTORY: PersonalDataEntry[] = ENTRIES;
+
+type EntryKey<Entry> = Entry extends PersonalDataEntry
+  ? `${Entry['collectionId']}.${Entry['userField']}`
+  : never;
+
+/** Keys `EXPORT_RULES` and `DEPENDENT_RULES`, which do not compile until they cover a new entry. */
+export type PersonalDataKey = EntryKey<(typeof ENTRIES)[number]>;
+
+export function getPersonalDataKey({
+  collectionId,
+  userField,
+}: PersonalDataEntry): PersonalDataKey {
+  return `${collectionId}.${userField}` as PersonalDataKey;
+}
 
 const NO_PERSONAL_DATA = 'It holds no personal data.';
 
@@ -183,8 +205,6 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   users: 'The commit that deletes an account removes its personal fields.',
   accountDeletions: 'A completed erasure deletes its own document.',
   complaintTasks: 'A completed task deletes its own document.',
-  auditLog:
-    "It holds uids and admins' reasons, and the privacy policy says that the log stays.",
   groupUpdates: "It holds an officer's uid, and its trigger deletes it.",
   publicComplaints: 'It copies only fields that a complaint keeps.',
   publicPosts: 'It is deleted in the same commit as its post.',
@@ -207,6 +227,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   noticeFanOuts: 'Its cursor is a uid alone, and a TTL policy deletes it.',
   officeClosures: NO_PERSONAL_DATA,
   replyTemplates: NO_PERSONAL_DATA,
+  retentionProgress: NO_PERSONAL_DATA,
   services: NO_PERSONAL_DATA,
   settings: NO_PERSONAL_DATA,
   slots: NO_PERSONAL_DATA,

@@ -10,7 +10,7 @@ interface ChoiceFieldProps<
   Values extends FieldValues,
   Output,
 > extends ControlledFieldProps<Values, Output> {
-  options: ChoiceOption<string>[];
+  options: ChoiceOption<string | number>[];
   onChange?(): void;
 }
 

@@ -30,6 +30,7 @@ import { moderation } from './moderation';
 import { officer } from './officer';
 import { openingHours } from './openingHours';
 import { oversight } from './oversight';
+import { personalData } from './personalData';
 import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
 import { queue } from './queue';
@@ -76,6 +77,7 @@ export const arabicTranslation: ArabicTranslation<typeof englishTranslation> = {
   moderation,
   officer,
   oversight,
+  personalData,
   personalItems,
   publicComplaints,
   queue,

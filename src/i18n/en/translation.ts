@@ -29,6 +29,7 @@ import { moderation } from './moderation';
 import { officer } from './officer';
 import { openingHours } from './openingHours';
 import { oversight } from './oversight';
+import { personalData } from './personalData';
 import { personalItems } from './personalItems';
 import { publicComplaints } from './publicComplaints';
 import { queue } from './queue';
@@ -75,6 +76,7 @@ export const englishTranslation = {
   moderation,
   officer,
   oversight,
+  personalData,
   personalItems,
   publicComplaints,
   queue,

@@ -15,6 +15,7 @@ import ClosureListScreen from '../../screens/admin/schedule/ClosureListScreen';
 import OpeningHoursScreen from '../../screens/admin/schedule/OpeningHoursScreen';
 import ServiceFormScreen from '../../screens/admin/schedule/ServiceFormScreen';
 import ServiceListScreen from '../../screens/admin/schedule/ServiceListScreen';
+import RetentionScreen from '../../screens/admin/settings/RetentionScreen';
 import SettingsScreen from '../../screens/admin/settings/SettingsScreen';
 import AccountListScreen from '../../screens/admin/staff/AccountListScreen';
 import AccountScreen from '../../screens/admin/staff/AccountScreen';
@@ -49,6 +50,7 @@ export const ADMIN_ROUTES = (
       component={ModerationCaseScreen}
       getId={getRouteId}
     />
+    <AppStack.Screen name="Retention" component={RetentionScreen} />
     <AppStack.Screen name="ServiceForm" component={ServiceFormScreen} />
     <AppStack.Screen name="ServiceList" component={ServiceListScreen} />
     <AppStack.Screen name="ReceptionPicker" component={ReceptionPickerScreen} />

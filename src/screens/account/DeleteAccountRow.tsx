@@ -15,9 +15,11 @@ export default function DeleteAccountRow(): ReactNode {
   const stores = useStores();
   const user = useSignedInUser();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [shouldMakeComplaintsPrivate, setShouldMakeComplaintsPrivate] =
+    useState(false);
 
   async function confirmDeletion(): Promise<void> {
-    await deleteAccount(dependencies.firebase, null);
+    await deleteAccount(dependencies.firebase, { shouldMakeComplaintsPrivate });
     await eraseSession(dependencies, stores, user.id);
     stores.flashMessageStore
       .getState()
@@ -42,6 +44,22 @@ export default function DeleteAccountRow(): ReactNode {
           onConfirm={confirmDeletion}
           onClose={() => setIsConfirming(false)}
         >
+          <InlineNotice
+            tone="primary"
+            text={t(
+              shouldMakeComplaintsPrivate
+                ? 'personalData.becomesPrivate'
+                : 'personalData.staysPublic',
+            )}
+          />
+          <ListRow
+            role="checkbox"
+            title={t('personalData.makePrivate')}
+            isChecked={shouldMakeComplaintsPrivate}
+            onPress={() =>
+              setShouldMakeComplaintsPrivate(isChecked => !isChecked)
+            }
+          />
           <InlineNotice text={t('account.keptData')} />
         </ServerActionDialog>
       )}

@@ -1,9 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
-import { LEGAL_DOCUMENTS } from '../../../domain/legal/legalDocuments';
+import { buildLegalDocument } from '../../../domain/legal/legalDocuments';
 import AppText from '../../components/AppText';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import SectionHeading from '../../components/SectionHeading';
+import { useRemoteGovernorate } from '../../hooks/useGovernorate';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import ContactDetails from '../supportTickets/ContactDetails';
@@ -12,7 +13,12 @@ export default function LegalDocumentScreen({
   route,
 }: AppScreenProps<'LegalDocument'>): ReactNode {
   const { language } = useLocale();
-  const { title, sections } = LEGAL_DOCUMENTS[route.params.name][language];
+  const settings = useRemoteGovernorate().value?.settings;
+  const { title, sections } = buildLegalDocument(
+    route.params.name,
+    language,
+    settings?.retentionMonths ?? null,
+  );
   return (
     <ScreenLayout title={title}>
       <ScrollContent>

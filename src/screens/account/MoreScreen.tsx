@@ -11,6 +11,7 @@ import { APP_VERSION } from '../../utils/appVersion';
 import AlertToggles from './AlertToggles';
 import DeleteAccountRow from './DeleteAccountRow';
 import DisplayNameRow from './DisplayNameRow';
+import ExportDataRow from './ExportDataRow';
 import FollowedDistrictsRow from './FollowedDistrictsRow';
 import LanguageRow from './LanguageRow';
 import ProfileSummary from './ProfileSummary';
@@ -120,6 +121,7 @@ export default function MoreScreen(): ReactNode {
         </RowGroup>
         {user && (
           <RowGroup title={t('account.account')}>
+            <ExportDataRow />
             <SignOutOtherDevicesRow />
             <SignOutRow />
             <DeleteAccountRow />

@@ -15,6 +15,7 @@ const READ_ONLY_CALLABLE_NAMES = [
   'getDepartmentStaffing',
   'countDistrictFollowers',
   'listTimeZones',
+  'countExpiredRecords',
 ];
 
 /** Changes the caller's document between the authorisation and the handler. */

@@ -12,6 +12,7 @@ const { server, getCallOutcome } = setUpCallables();
 /** Every export and phone lookup is audited, and the others start or end a session. */
 const NON_IDEMPOTENT_CALLABLES = [
   'exportComplaints',
+  'exportPersonalData',
   'getComplaintOwnerPhone',
   'requestCode',
   'verifyCode',

@@ -363,6 +363,8 @@ async function seedAccountCalls(server) {
     ],
     ['admin', 'setUserSuspended', { userId: OWNER, suspended: true }],
     ['admin', 'listTimeZones', {}],
+    ['admin', 'countExpiredRecords', { retentionMonths: 12 }],
+    [OWNER, 'exportPersonalData', {}],
     [OWNER, 'deleteAccount', {}],
   ];
 }

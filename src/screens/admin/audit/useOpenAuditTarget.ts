@@ -7,21 +7,20 @@ export function useOpenAuditTarget({
   action,
   targetType,
   targetId,
-  targetName,
+  changes,
   details,
 }: AuditEntry): (() => void) | undefined {
   const { navigate } = useNavigation();
   const { departments, categories } = useGovernorate();
-  const openComplaint = (): void =>
-    navigate('StaffComplaint', { complaintId: targetId });
-  const openPost = (): void => navigate('LostFoundPost', { postId: targetId });
 
   if (action === 'deleted') {
     return undefined;
   }
   switch (targetType) {
     case 'settings':
-      return () => navigate('Settings');
+      return changes.some(({ field }) => field === 'retentionMonths')
+        ? () => navigate('Retention')
+        : () => navigate('Settings');
     case 'apiKey':
       return () => navigate('ApiKeyList');
     case 'district':
@@ -45,17 +44,15 @@ export function useOpenAuditTarget({
     case 'user':
       return () => navigate('Account', { userId: targetId });
     case 'complaint':
-      return openComplaint;
+      return () => navigate('StaffComplaint', { complaintId: targetId });
+    case 'appointment':
+      return () => navigate('AppointmentDetail', { appointmentId: targetId });
     case 'lostFoundPost':
-      return openPost;
+      return () => navigate('LostFoundPost', { postId: targetId });
     case 'announcement':
       return () => navigate('Announcement', { announcementId: targetId });
-    // `targetId` is that of the reported complaint, post or message.
     case 'abuseReport':
-      if (details.refNo) {
-        return openComplaint;
-      }
-      return targetName ? openPost : undefined;
+      return () => navigate('ModerationCase', { caseId: targetId });
     default:
       return undefined;
   }

@@ -48,6 +48,11 @@ const TOOLS = [
     icon: 'download-outline',
     labelKey: 'officer.export',
   },
+  {
+    route: 'Retention',
+    icon: 'hourglass-outline',
+    labelKey: 'personalData.retentionTitle',
+  },
   { route: 'AuditLog', icon: 'receipt-outline', labelKey: 'audit.title' },
   {
     route: 'ReceptionPicker',

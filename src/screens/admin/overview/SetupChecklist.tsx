@@ -36,6 +36,12 @@ export default function SetupChecklist({
       title: t('admin.missingSettings'),
       onPress: () => navigation.navigate('Settings'),
     });
+  } else if (governorate.settings.retentionMonths === null) {
+    tasks.push({
+      key: 'retention',
+      title: t('personalData.retentionTask'),
+      onPress: () => navigation.navigate('Retention'),
+    });
   }
   if (departmentIds.length === 0) {
     tasks.push({

@@ -7,14 +7,6 @@ import { eraseAccountData } from './eraseAccountData';
 /** Covers two daily runs, so that one failed run misses no account. */
 const RECHECK_PERIOD_MS = 2 * DAY_MS;
 
-/** The trigger's retries end after a day. */
-function retryIncompleteErasures(context: ServerContext): Promise<void> {
-  return processEachDocument(
-    context.firestore.collection('accountDeletions'),
-    snapshot => eraseAccountData(context, snapshot),
-  );
-}
-
 /** Another user's call that overlapped an erasure can have added a notification or a name after it. */
 function repeatRecentErasures(context: ServerContext): Promise<void> {
   const startTime = new Date(context.now.getTime() - RECHECK_PERIOD_MS);
@@ -44,7 +36,7 @@ export async function completeAccountDeletions(
   context: ServerContext,
 ): Promise<void> {
   await pMap(
-    [retryIncompleteErasures, repeatRecentErasures, endInheritedSuspensions],
+    [repeatRecentErasures, endInheritedSuspensions],
     runStep => runStep(context),
     { concurrency: 1, stopOnError: false },
   );

@@ -6,7 +6,7 @@ import {
   updateAnnouncementContract,
 } from '../../../domain/announcements/contracts';
 import { defineCallable } from '../runtime/callable';
-import { defineDocumentTrigger } from '../runtime/documentTrigger';
+import { defineTaskTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { deleteAnnouncement } from './deleteAnnouncement';
 import {
@@ -27,10 +27,11 @@ export const announcementFeature: ServerFeature = {
     defineCallable(setFollowedDistrictsContract, setFollowedDistricts),
   ],
   triggers: {
-    notifyDistrictFollowers: defineDocumentTrigger(
-      'noticeFanOuts/{fanOutId}',
+    notifyDistrictFollowers: defineTaskTrigger(
+      'noticeFanOuts',
       noticeFanOutSchema,
       notifyDistrictFollowers,
+      { isKeptWhenComplete: true },
     ),
   },
 };

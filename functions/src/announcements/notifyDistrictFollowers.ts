@@ -70,7 +70,12 @@ async function notifyNextPage(
 
   const batch = firestore.batch();
   const notice = parseOptionalDocument(announcementSchema, noticeSnapshot);
-  if (notice?.type !== 'service') {
+  // A fan-out that `resumeTasks` continues can outlast its notice.
+  const isObsolete =
+    kind === 'service_notice_published' &&
+    notice?.endsAt &&
+    notice.endsAt <= context.now;
+  if (notice?.type !== 'service' || isObsolete) {
     await batch.update(fanOutSnapshot.ref, { isComplete: true }).commit();
     return false;
   }

@@ -17,7 +17,7 @@ import {
   saveSlotTemplateContract,
 } from '../../../domain/appointments/scheduleContracts';
 import { defineCallable, definePublicCallable } from '../runtime/callable';
-import { defineDocumentTrigger } from '../runtime/documentTrigger';
+import { defineTaskTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { bookAppointment } from './bookAppointment';
 import { cancelAffectedAppointments } from './cancelAffectedAppointments';
@@ -49,10 +49,11 @@ export const appointmentFeature: ServerFeature = {
     defineCallable(deleteOfficeClosureContract, deleteOfficeClosure),
   ],
   triggers: {
-    cancelAffectedAppointments: defineDocumentTrigger(
-      'bulkCancellations/{cancellationId}',
+    cancelAffectedAppointments: defineTaskTrigger(
+      'bulkCancellations',
       bulkCancellationSchema,
       cancelAffectedAppointments,
+      { isKeptWhenComplete: true },
     ),
   },
   jobs: {

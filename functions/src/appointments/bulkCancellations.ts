@@ -4,13 +4,9 @@ import {
   type BulkCancellation,
   type CancellationCause,
 } from '../../../domain/appointments/bulkCancellation';
-import { DAY_MS } from '../../../domain/dateTime';
 import { parseDocuments, type AtomicWriter } from '../database/documents';
 import { QUEUED_SMS_LIFETIME_MS } from '../sms/addQueuedSms';
 import type { DatabaseContext } from './affectedAppointments';
-
-/** Cloud Functions stops retrying a trigger after this time. */
-const TRIGGER_RETRY_WINDOW_MS = DAY_MS;
 
 /** The new document triggers `cancelAffectedAppointments`. */
 export function addBulkCancellation(
@@ -45,7 +41,7 @@ export async function listIncompleteCancellations({
   );
 }
 
-/** For a change that is already stored. Adds nothing while a trigger is still processing `cause`. */
+/** For a change that is already stored. Adds nothing while `cause` has an incomplete cancellation. */
 export async function resumeBulkCancellation(
   context: DatabaseContext,
   writer: AtomicWriter,
@@ -55,13 +51,10 @@ export async function resumeBulkCancellation(
   if (remainingCount === 0) {
     return;
   }
-  const isRunning = (await listIncompleteCancellations(context)).some(
-    cancellation =>
-      isDeepStrictEqual(cancellation.cause, cause) &&
-      context.now.getTime() - cancellation.createdAt.getTime() <
-        TRIGGER_RETRY_WINDOW_MS,
+  const isPending = (await listIncompleteCancellations(context)).some(
+    cancellation => isDeepStrictEqual(cancellation.cause, cause),
   );
-  if (!isRunning) {
+  if (!isPending) {
     addBulkCancellation(context, writer, cause, remainingCount);
   }
 }

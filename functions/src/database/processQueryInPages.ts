@@ -3,19 +3,28 @@ import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 export const JOB_PAGE_SIZE = 100;
 const MAX_REPORTED_FAILURE_COUNT = 10;
 
-/** Calls `processPage` for each page of `query`, holding one page in memory at a time. */
+/** Yields the non-empty pages of `query`, and reads each only when it is requested. */
+export async function* iteratePages(
+  query: Query,
+  pageSize = JOB_PAGE_SIZE,
+): AsyncGenerator<QueryDocumentSnapshot[]> {
+  let page = await query.limit(pageSize).get();
+  while (!page.empty) {
+    yield page.docs;
+    if (page.size < pageSize) {
+      return;
+    }
+    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+  }
+}
+
 export async function processQueryInPages(
   query: Query,
   processPage: (snapshots: QueryDocumentSnapshot[]) => Promise<unknown>,
   pageSize = JOB_PAGE_SIZE,
 ): Promise<void> {
-  let page = await query.limit(pageSize).get();
-  while (!page.empty) {
-    await processPage(page.docs);
-    if (page.size < pageSize) {
-      return;
-    }
-    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+  for await (const page of iteratePages(query, pageSize)) {
+    await processPage(page);
   }
 }
 

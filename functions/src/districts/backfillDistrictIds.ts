@@ -20,7 +20,7 @@ import {
   type AtomicWriter,
 } from '../database/documents';
 import {
-  JOB_PAGE_SIZE,
+  iteratePages,
   processQueryInPages,
 } from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
@@ -131,19 +131,16 @@ async function backfillCollection(
   collectionId: string,
   startAfterId: string | undefined,
 ): Promise<void> {
-  const query = queryPins(context, collectionId)
-    .orderBy(FieldPath.documentId())
-    .limit(JOB_PAGE_SIZE);
-  let page = await (
-    startAfterId ? query.startAfter(startAfterId) : query
-  ).get();
-  while (!page.empty) {
-    const lastId = page.docs[page.size - 1].id;
+  const query = queryPins(context, collectionId).orderBy(
+    FieldPath.documentId(),
+  );
+  const remainingQuery = startAfterId ? query.startAfter(startAfterId) : query;
+  for await (const page of iteratePages(remainingQuery)) {
+    const lastId = page[page.length - 1].id;
     const progress = { lastIdByCollection: { [collectionId]: lastId } };
-    if (!(await commitPage(context, run, page.docs, progress))) {
+    if (!(await commitPage(context, run, page, progress))) {
       return;
     }
-    page = await query.startAfter(lastId).get();
   }
 }
 

@@ -5,7 +5,7 @@ import {
 } from '../../../domain/districts/contracts';
 import { districtBackfillSchema } from '../../../domain/districts/districtBackfill';
 import { defineCallable } from '../runtime/callable';
-import { defineDocumentTrigger } from '../runtime/documentTrigger';
+import { defineTaskTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
 import {
   backfillDistrictIds,
@@ -24,10 +24,11 @@ export const districtFeature: ServerFeature = {
     defineCallable(importDistrictsContract, importDistricts),
   ],
   triggers: {
-    backfillDistrictIds: defineDocumentTrigger(
-      'districtBackfills/{backfillId}',
+    backfillDistrictIds: defineTaskTrigger(
+      'districtBackfills',
       districtBackfillSchema,
       backfillDistrictIds,
+      { isKeptWhenComplete: true },
     ),
   },
   jobs: {

@@ -3,7 +3,7 @@ import {
   unlinkDuplicateComplaintContract,
 } from '../../../domain/duplicates/contracts';
 import { defineCallable } from '../runtime/callable';
-import { defineDocumentTrigger } from '../runtime/documentTrigger';
+import { defineTaskTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { applyGroupUpdates } from './applyGroupUpdates';
 import { groupUpdateSchema } from './groupUpdate';
@@ -16,8 +16,8 @@ export const duplicateFeature: ServerFeature = {
     defineCallable(unlinkDuplicateComplaintContract, unlinkDuplicateComplaint),
   ],
   triggers: {
-    applyGroupUpdates: defineDocumentTrigger(
-      'groupUpdates/{updateId}',
+    applyGroupUpdates: defineTaskTrigger(
+      'groupUpdates',
       groupUpdateSchema,
       applyGroupUpdates,
     ),

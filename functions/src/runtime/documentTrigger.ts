@@ -1,4 +1,8 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type {
+  DocumentSnapshot,
+  Firestore,
+  Query,
+} from 'firebase-admin/firestore';
 import {
   onDocumentCreated,
   onDocumentUpdated,
@@ -13,6 +17,8 @@ export interface DocumentTrigger {
   pathPattern: string;
   /** If present, the trigger runs when an update changes this field, and not on creation. */
   fieldName?: string;
+  /** If present, selects the documents that `resumeTasks` handles again. */
+  buildPendingQuery?(firestore: Firestore): Query;
   handleSnapshot(
     context: ServerContext,
     snapshot: DocumentSnapshot,
@@ -29,6 +35,27 @@ export function defineDocumentTrigger<Value>(
     pathPattern,
     handleSnapshot: (context, snapshot) =>
       handleDocument(context, parseDocument(schema, snapshot)),
+  };
+}
+
+/**
+ * Like `defineDocumentTrigger`, for a document that records pending work, which `resumeTasks` runs
+ * until it is complete. `runTask` then deletes it, or sets `isComplete` if `isKeptWhenComplete`.
+ */
+export function defineTaskTrigger<Task>(
+  collectionId: string,
+  schema: ZodType<Task>,
+  runTask: (context: ServerContext, task: Task) => Promise<void>,
+  { isKeptWhenComplete = false } = {},
+): DocumentTrigger {
+  return {
+    ...defineDocumentTrigger(`${collectionId}/{taskId}`, schema, runTask),
+    buildPendingQuery(firestore) {
+      const tasks = firestore.collection(collectionId);
+      return isKeptWhenComplete
+        ? tasks.where('isComplete', '==', false)
+        : tasks;
+    },
   };
 }
 

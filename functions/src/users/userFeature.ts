@@ -8,7 +8,7 @@ import { completeAccountDeletions } from '../accountDeletion/completeAccountDele
 import { deleteAccount } from '../accountDeletion/deleteAccount';
 import { eraseAccountData } from '../accountDeletion/eraseAccountData';
 import { defineCallable } from '../runtime/callable';
-import { defineDocumentTrigger } from '../runtime/documentTrigger';
+import { defineTaskTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { revokeSessions } from './revokeSessions';
 import { setStaffRole } from './staffRoles';
@@ -20,8 +20,8 @@ export const userFeature: ServerFeature = {
     defineCallable(deleteAccountContract, deleteAccount),
   ],
   triggers: {
-    eraseAccountData: defineDocumentTrigger(
-      'accountDeletions/{userId}',
+    eraseAccountData: defineTaskTrigger(
+      'accountDeletions',
       z.object({ id: z.string() }),
       eraseAccountData,
     ),

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns';
 import { eraseAccountData } from '../../../functions/src/accountDeletion/eraseAccountData';
 import { jobs } from '../../../functions/src/features';
-import { seedPost } from '../../fixtures/lostFound';
 import { setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
@@ -11,19 +10,6 @@ function runJobAfter(dayCount) {
     server.createContext(null, { now: addDays(new Date(), dayCount) }),
   );
 }
-
-test('completes an erasure that the trigger never finished', async () => {
-  await seedPost(server, { owner: 'citizen-a' });
-  await seedPost(server, { owner: 'citizen-b' });
-  await server.callFunction('citizen-a', 'deleteAccount');
-
-  await runJobAfter(5);
-
-  expect(await server.readCollection('lostFoundPosts')).toMatchObject([
-    { userId: 'citizen-b' },
-  ]);
-  expect(await server.readCollection('accountDeletions')).toEqual([]);
-});
 
 test('erases a document that was written after the erasure', async () => {
   await server.callFunction('citizen-a', 'deleteAccount');
@@ -35,17 +21,4 @@ test('erases a document that was written after the erasure', async () => {
   await runJobAfter(1);
 
   expect(await server.readCollection('notifications')).toEqual([]);
-});
-
-test('a failing erasure stays pending and blocks no other', async () => {
-  await server.firestore
-    .doc('complaints/first')
-    .set({ userId: 'citizen-a', attachments: 'malformed' });
-  await server.callFunction('citizen-a', 'deleteAccount');
-  await server.callFunction('citizen-b', 'deleteAccount');
-
-  await expect(runJobAfter(1)).rejects.toThrow('path=complaints/first');
-
-  const { docs } = await server.firestore.collection('accountDeletions').get();
-  expect(docs.map(snapshot => snapshot.id)).toEqual(['citizen-a']);
 });

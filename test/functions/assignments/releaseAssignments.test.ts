@@ -1,10 +1,10 @@
 import { getTestUser } from '../../../dev/seed/seedGovernorate';
 import { eraseAccountData } from '../../../functions/src/accountDeletion/eraseAccountData';
-import { resumeComplaintTasks } from '../../../functions/src/complaintTasks/runComplaintTask';
 import { JOB_PAGE_SIZE } from '../../../functions/src/database/processQueryInPages';
 import { assignAs, readAssigneeId } from '../../fixtures/assignments';
 import { writeComplaints } from '../../fixtures/complaintDocuments';
 import { seedComplaintWithStatus } from '../../fixtures/complaints';
+import { runComplaintTasks } from '../../fixtures/complaintTasks';
 import { setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
@@ -33,7 +33,7 @@ async function deleteOfficer() {
 }
 
 function runTasks() {
-  return resumeComplaintTasks(server.createContext());
+  return runComplaintTasks(server.createContext());
 }
 
 describe("an officer's complaint in progress", () => {

@@ -57,6 +57,8 @@ export const complaintSchema = z.object({
   rating: z.number().nullable(),
   /** True from the owner's reply until the department answers. */
   hasUnansweredReply: z.boolean(),
+  /** The `createdAt` of the newest internal note, so that the assignee's app fetches notes only after a change. */
+  lastInternalNoteAt: dateTimeSchema.nullable().default(null),
   resolutionNote: z.string().nullable(),
   resolutionPhoto: attachmentSchema.nullable(),
   /** The expected date in the governorate's time zone, as `YYYY-MM-DD`. */

@@ -30,9 +30,10 @@ export const GUEST_CACHE_SCOPE = 'guest';
  * public complaints from evicting the user's own lists.
  */
 export const MAX_ENTRIES_PER_GROUP = 12;
-/** These groups also hold the prefetched timelines and messages. */
+/** These groups also hold the prefetched timelines, internal notes and messages. */
 const MAX_ENTRIES_BY_GROUP: Partial<Record<string, number>> = {
   complaints: 100,
+  internalNotes: 100,
   messages: 100,
 };
 

@@ -3,6 +3,7 @@ import { dateTimeSchema } from '../../domain/dateTime';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import type { Unsubscribe } from '../platform/device';
 import { createComplaintEventListSource } from '../services/complaintService';
+import { createInternalNoteListSource } from '../services/officerToolService';
 import type { ParseErrorHandler } from '../services/parseError';
 import { selectFirstPage } from '../services/sources/cachedLists';
 import { listCopies } from '../services/sources/documentCopies';
@@ -23,7 +24,7 @@ const PREFETCH_DELAY_MS = 1000;
 
 type HistorySource = ListSource<ListItem & { createdAt: Date }>;
 
-/** A complaint's timeline or a thread's messages. */
+/** A complaint's timeline or internal notes, or a thread's messages. */
 interface History {
   source: HistorySource;
   changedAt: Date;
@@ -40,6 +41,11 @@ const ownedCopySchema = z.object({
   userId: z.string().nullable(),
   assigneeId: z.string().nullish(),
   updatedAt: dateTimeSchema,
+});
+const annotatedCopySchema = z.object({
+  id: z.string(),
+  assigneeId: z.string(),
+  lastInternalNoteAt: dateTimeSchema,
 });
 const threadCopySchema = z.object({
   id: z.string(),
@@ -102,6 +108,12 @@ export function startHistoryPrefetch(
   function listHistories(): History[] {
     return [
       listOwnHistories('complaints', createComplaintEventListSource),
+      listCachedCopies('complaints', annotatedCopySchema)
+        .filter(({ assigneeId }) => assigneeId === userId)
+        .map(({ id, lastInternalNoteAt }) => ({
+          source: createInternalNoteListSource(firebase, id),
+          changedAt: lastInternalNoteAt,
+        })),
       listOwnHistories('supportTickets', createMessageListSource),
       listCachedCopies('threads', threadCopySchema).map(thread => ({
         source: createMessageListSource(firebase, thread.id),

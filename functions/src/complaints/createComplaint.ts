@@ -89,6 +89,7 @@ const INITIAL_FIELDS = {
   hiddenAttachmentIds: [],
   rating: null,
   hasUnansweredReply: false,
+  lastInternalNoteAt: null,
   resolutionNote: null,
   resolutionPhoto: null,
   resolvedAt: null,

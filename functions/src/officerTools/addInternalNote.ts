@@ -48,5 +48,6 @@ export async function addInternalNote(
       createdAt: now,
     };
     transaction.create(noteReference, note);
+    transaction.update(complaintReference, { lastInternalNoteAt: now });
   });
 }

@@ -78,6 +78,24 @@ describe('an assigned complaint beyond the first page of the queue', () => {
   });
 });
 
+test("a colleague's new internal note on an assigned complaint opens offline", async () => {
+  await writeComplaint(server, { assigneeId: 'officer-roads' });
+  const device = await launchApp('officer-roads');
+  await server.callFunction('admin', 'addInternalNote', {
+    requestId: 'first',
+    complaintId: 'complaint-1',
+    text: NOTE,
+  });
+  await waitFor(async () =>
+    expect(await findStorageKeys(device, NOTE)).toHaveLength(1),
+  );
+  await setOnline(device, false);
+
+  await openComplaint(device);
+
+  expect(await screen.findByText(NOTE)).toBeOnTheScreen();
+});
+
 test('the Mine view lists more than one page offline', async () => {
   await writeComplaints(
     server,

@@ -42,6 +42,8 @@ export interface AppButtonProps extends ButtonAction {
   isPending?: boolean;
   isDisabled?: boolean;
   isCompact?: boolean;
+  /** Minimises the side padding, for a button that its row stretches. */
+  isNarrow?: boolean;
 }
 
 export default function AppButton({
@@ -54,6 +56,7 @@ export default function AppButton({
   isPending = false,
   isDisabled = false,
   isCompact = false,
+  isNarrow = false,
 }: AppButtonProps): ReactNode {
   const isLink = variant === 'link';
   const disabledColors = isLink ? DISABLED_LINK_COLORS : DISABLED_COLORS;
@@ -75,6 +78,7 @@ export default function AppButton({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isNarrow && styles.narrow,
         isLink && styles.link,
         { backgroundColor: colors[fill], borderColor: colors[border] },
       ]}
@@ -116,6 +120,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   compact: { minHeight: sizes.touchTarget, borderWidth: 1 },
+  narrow: { paddingHorizontal: spacing.xs },
   link: { minHeight: sizes.touchTarget, paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });

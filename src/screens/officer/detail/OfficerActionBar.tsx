@@ -39,6 +39,7 @@ export default function OfficerActionBar({
         <View style={styles.cell}>
           <AppButton
             isCompact
+            isNarrow
             label={t(`complaints.transition.${nextTransition.name}`)}
             isPending={transitionAction.isPending}
             onPress={() => transitionAction.execute(nextTransition)}
@@ -49,6 +50,7 @@ export default function OfficerActionBar({
         <View style={styles.cell}>
           <AppButton
             isCompact
+            isNarrow
             variant={nextTransition ? 'successTint' : 'primary'}
             label={t('complaints.transition.resolve')}
             onPress={() => onSelectAction('resolve')}
@@ -58,6 +60,7 @@ export default function OfficerActionBar({
       <View style={styles.cell}>
         <AppButton
           isCompact
+          isNarrow
           variant="secondary"
           label={t('officer.reply')}
           onPress={() => onSelectAction('reply')}

@@ -22,6 +22,7 @@ export const AUDIT_ACTIONS = [
   'booked_by_staff',
   'cancelled_by_staff',
   'owner_detached',
+  'owner_attached',
   'exported',
   'phone_viewed',
   'revoked',

@@ -5,7 +5,7 @@ import {
   type AuthenticatedCallableContract,
 } from '../callableContract';
 import { submitComplaintContract } from '../complaints/contracts';
-import { documentIdSchema } from '../identifiers';
+import { documentIdSchema, requestIdSchema } from '../identifiers';
 import { displayNameSchema } from '../users/user';
 
 export const submitComplaintForCitizenContract = {
@@ -25,5 +25,17 @@ export const detachComplaintOwnerContract = {
   name: 'detachComplaintOwner',
   allowedRoles: ['officer', 'admin'],
   inputSchema: z.object({ complaintId: documentIdSchema }),
+  resultSchema: emptyResultSchema,
+} satisfies AuthenticatedCallableContract;
+
+export const attachComplaintOwnerContract = {
+  name: 'attachComplaintOwner',
+  allowedRoles: ['officer', 'admin'],
+  inputSchema: z.object({
+    requestId: requestIdSchema,
+    complaintId: documentIdSchema,
+    phone: typedDigitsSchema,
+    displayName: displayNameSchema,
+  }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;

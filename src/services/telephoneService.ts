@@ -1,4 +1,5 @@
 import {
+  attachComplaintOwnerContract,
   detachComplaintOwnerContract,
   submitComplaintForCitizenContract,
 } from '../../domain/telephone/contracts';
@@ -9,4 +10,7 @@ export const submitComplaintForCitizen = createCallableClient(
 );
 export const detachComplaintOwner = createCallableClient(
   detachComplaintOwnerContract,
+);
+export const attachComplaintOwner = createCallableClient(
+  attachComplaintOwnerContract,
 );

@@ -45,6 +45,13 @@ export const TELEPHONE_SCENARIOS: Scenario[] = [
       await press(t('common.moreActions'));
       await press(t('telephone.detachNumber'));
       await capture('telephone-9-detach');
+      await press(t('telephone.detach'));
+      await waitForText(t('telephone.detached'));
+      await press(t('common.moreActions'));
+      await press(t('telephone.attachNumber'));
+      await fill(t('telephone.phone'), '92123457');
+      await press(t('common.close'));
+      await capture('telephone-9-replacement');
     },
   },
 ];

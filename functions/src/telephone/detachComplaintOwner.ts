@@ -2,15 +2,15 @@ import type { CallableInput } from '../../../domain/callableContract';
 import { complaintSchema } from '../../../domain/complaints/complaint';
 import { RefusalError } from '../../../domain/refusal';
 import type { detachComplaintOwnerContract } from '../../../domain/telephone/contracts';
+import { addAccountDeletion } from '../accountDeletion/deleteAccount';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { changeComplaint } from '../complaints/changeComplaint';
-import {
-  getComplaintReference,
-  requireComplaintStaff,
-} from '../complaints/complaintAccess';
+import { getComplaintReference } from '../complaints/complaintAccess';
 import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
+import { findUnusedAccount } from './findUnusedAccount';
 import { deleteReferenceSms } from './referenceSms';
+import { requireOwnerChangeAccess } from './requireOwnerChangeAccess';
 
 /** Takes a complaint that staff filed away from the account of a wrong number. */
 export async function detachComplaintOwner(
@@ -25,10 +25,7 @@ export async function detachComplaintOwner(
       complaintReference.collection('events').doc('submission'),
     );
     const complaint = parseDocument(complaintSchema, complaintSnapshot);
-    // Whoever typed the number can correct the mistake, even from another department.
-    if (submissionSnapshot.get('authorId') !== caller.id) {
-      requireComplaintStaff(complaint, caller);
-    }
+    requireOwnerChangeAccess(complaint, submissionSnapshot, caller);
     if (complaint.channel !== 'staff') {
       throw new RefusalError(
         'owner-not-detachable',
@@ -39,6 +36,14 @@ export async function detachComplaintOwner(
       return;
     }
 
+    const unusedAccount = await findUnusedAccount(
+      context,
+      transaction,
+      complaint.userId,
+    );
+    if (unusedAccount) {
+      addAccountDeletion(context, transaction, unusedAccount);
+    }
     // These inbox items copy the complaint's title.
     const notifications = await firestore
       .collection('notifications')

@@ -1,9 +1,11 @@
 import {
+  attachComplaintOwnerContract,
   detachComplaintOwnerContract,
   submitComplaintForCitizenContract,
 } from '../../../domain/telephone/contracts';
 import { defineCallable } from '../runtime/callable';
 import type { ServerFeature } from '../runtime/serverFeature';
+import { attachComplaintOwner } from './attachComplaintOwner';
 import { detachComplaintOwner } from './detachComplaintOwner';
 import { submitComplaintForCitizen } from './submitComplaintForCitizen';
 
@@ -14,5 +16,6 @@ export const telephoneFeature: ServerFeature = {
       submitComplaintForCitizen,
     ),
     defineCallable(detachComplaintOwnerContract, detachComplaintOwner),
+    defineCallable(attachComplaintOwnerContract, attachComplaintOwner),
   ],
 };

@@ -9,6 +9,7 @@ import BottomSheet from '../dialogs/BottomSheet';
 import InlineNotice from '../feedback/InlineNotice';
 import EditConflictNotice from './EditConflictNotice';
 import type { FormLayoutProps } from './FormScreenLayout';
+import SheetExitPrompt from './SheetExitPrompt';
 
 interface FormSheetProps<
   Values extends FieldValues,
@@ -72,19 +73,10 @@ export default function FormSheet<Values extends FieldValues, Output>({
   }
 
   const footer = isConfirmingExit ? (
-    <InlineNotice
-      tone="primary"
-      text={t(`common.exitPrompt.${deliveryState}.message`)}
-      actions={[
-        {
-          label: t(`common.exitPrompt.${deliveryState}.cancel`),
-          onPress: () => setIsConfirmingExit(false),
-        },
-        {
-          label: t(`common.exitPrompt.${deliveryState}.confirm`),
-          onPress: closeSheet,
-        },
-      ]}
+    <SheetExitPrompt
+      deliveryState={deliveryState}
+      onCancel={() => setIsConfirmingExit(false)}
+      onConfirm={closeSheet}
     />
   ) : (
     <>

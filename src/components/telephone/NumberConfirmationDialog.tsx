@@ -8,13 +8,15 @@ import Panel from '../Panel';
 interface NumberConfirmationDialogProps {
   /** E.164. */
   phone: string;
+  isPending?: boolean;
+  errorText?: string | null;
   onConfirm(): void;
   onClose(): void;
 }
 
 export default function NumberConfirmationDialog({
   phone,
-  ...handlers
+  ...dialogProps
 }: NumberConfirmationDialogProps): ReactNode {
   const { t } = useLocale();
   return (
@@ -23,7 +25,7 @@ export default function NumberConfirmationDialog({
       message={t('telephone.confirmMessage')}
       confirmLabel={t('telephone.confirmNumber')}
       cancelLabel={t('common.edit')}
-      {...handlers}
+      {...dialogProps}
     >
       <Panel color="primarySurface">
         <AppText

@@ -33,10 +33,16 @@ export const telephone = {
   detachNumber: 'Detach a wrong number',
   detachTitle: 'Detach the number from this complaint?',
   detachMessage:
-    'Whoever has that number will no longer see the complaint or be notified. The department keeps working on it, with no owner. This cannot be undone.',
+    'Whoever has that number will no longer see the complaint or be notified. The department keeps working on it, and you can then add the correct number.',
   detach: 'Detach',
   detached: 'Number detached',
+  attachNumber: 'Add the correct number',
+  attached: 'Number added. The reference will be texted to it.',
   refusals: {
+    'owner-not-detached':
+      'A number has already been added to this complaint. If it is wrong, detach it first.',
+    'previous-owner-has-events':
+      'The holder of the previous number wrote or acted on this complaint, so nobody else can be given it. File a new complaint for the caller.',
     'staff-complaint-quota-exceeded':
       'You can file up to 100 complaints in 24 hours. One that you file beyond that is saved, and will be sent after {{retryAt}}.',
     'owner-not-detachable':

@@ -139,10 +139,38 @@ describe('submitComplaintForCitizen', () => {
   });
 });
 
+function detachOwner(uid, complaintId) {
+  return server.callFunction(uid, 'detachComplaintOwner', { complaintId });
+}
+
 describe('detachComplaintOwner', () => {
-  function detachOwner(uid, complaintId) {
-    return server.callFunction(uid, 'detachComplaintOwner', { complaintId });
-  }
+  test('deletes an account that only this complaint created', async () => {
+    const { id, userId } = await fileComplaint();
+
+    await detachOwner('admin', id);
+
+    expect(await server.readDocument(`users/${userId}`)).toMatchObject({
+      deleted: true,
+      phone: '',
+    });
+    expect(await server.readCollection('accountDeletions')).toHaveLength(1);
+  });
+
+  test.each([
+    ['has a name', CITIZEN.phone, () => {}],
+    [
+      'owns another complaint',
+      NEW_PHONE,
+      () => fileComplaint({ draftId: 'other' }),
+    ],
+  ])('keeps an account that %s', async (_, phone, seedAccount) => {
+    await seedAccount();
+    const { id } = await fileComplaint({ phone });
+
+    await detachOwner('admin', id);
+
+    expect(await server.readCollection('accountDeletions')).toEqual([]);
+  });
 
   test.each([
     ['an officer of the department', 'officer-roads'],
@@ -183,6 +211,77 @@ describe('detachComplaintOwner', () => {
 
     await expect(detachOwner('admin', complaintId)).rejects.toMatchObject(
       buildRefusal('owner-not-detachable'),
+    );
+  });
+});
+
+describe('attachComplaintOwner', () => {
+  function attachOwner(complaintId) {
+    return server.callFunction('officer-water', 'attachComplaintOwner', {
+      requestId: 'first',
+      complaintId,
+      phone: CITIZEN.phone,
+      displayName: 'Abu Ali',
+    });
+  }
+
+  test('gives a detached complaint to the new number, with the typed name', async () => {
+    const { id } = await fileComplaint();
+    await detachOwner('admin', id);
+
+    await attachOwner(id);
+
+    expect(await server.readDocument(`complaints/${id}`)).toMatchObject({
+      userId: CITIZEN.id,
+      displayName: 'Abu Ali',
+    });
+  });
+
+  test('texts the reference once, also after a replay', async () => {
+    const { id, refNo } = await fileComplaint();
+    await detachOwner('admin', id);
+    await attachOwner(id);
+
+    await attachOwner(id);
+
+    expect(await server.readCollection('queuedSms')).toMatchObject([
+      { phone: CITIZEN.phone, text: expect.stringContaining(refNo) },
+    ]);
+  });
+
+  test.each([
+    ['has an owner', {}],
+    ['was filed without a number', { phone: null, displayName: null }],
+  ])('refuses a complaint that %s', async (_, overrides) => {
+    const { id } = await fileComplaint(overrides);
+
+    await expect(attachOwner(id)).rejects.toMatchObject(
+      buildRefusal('owner-not-detached'),
+    );
+  });
+
+  test('refuses a complaint with a reply by its previous owner', async () => {
+    const { id } = await fileComplaint({
+      phone: getTestUser('citizen-b').phone,
+    });
+    await server.callFunction('citizen-b', 'addComplaintReply', {
+      requestId: 'first',
+      complaintId: id,
+      text: 'This is not mine.',
+    });
+    await detachOwner('admin', id);
+
+    await expect(attachOwner(id)).rejects.toMatchObject(
+      buildRefusal('previous-owner-has-events'),
+    );
+  });
+
+  test("refuses another department's officer who did not file it", async () => {
+    const { id } = await fileComplaint({}, 'admin');
+    await detachOwner('admin', id);
+
+    await expect(attachOwner(id)).rejects.toMatchObject(
+      buildRefusal('permission-denied'),
     );
   });
 });

@@ -133,6 +133,35 @@ test('the number can be corrected before the review', async () => {
   expect((await readFiledComplaint()).userId).toBe('citizen-b');
 });
 
+test('closing the caller sheet with typed text asks first', async () => {
+  await openCallerForm();
+  await fillInComplaint();
+  await pressControls('Next', 'Umm Ali');
+  await fillFields({ "Caller's name": 'Abu Ali' });
+
+  await pressControls('Close');
+
+  expect(await findControl('Discard')).toBeOnTheScreen();
+  expect(await findField("Caller's name")).toHaveDisplayValue('Abu Ali');
+});
+
+test('a retry after a lost response adds the correct number once', async () => {
+  await writeComplaint(server, { channel: 'staff', userId: null });
+  await openComplaint(await launchApp('officer-roads'));
+  await pressControls('More actions', 'Add the correct number');
+  await enterCaller();
+  dropNextResponse('attachComplaintOwner');
+  await pressControls('It is correct');
+  await screen.findByText(/connection/i);
+
+  await pressControls('It is correct');
+
+  expect(await screen.findByText(/^Number added/)).toBeOnTheScreen();
+  expect(await server.readCollection('queuedSms')).toMatchObject([
+    { phone: CITIZEN.phone },
+  ]);
+});
+
 test('the receipt detaches a wrong number', async () => {
   await openCallerForm('officer-water');
   await fillInComplaint();

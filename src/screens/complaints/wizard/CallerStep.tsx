@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { formatPhoneNumber } from '../../../../domain/auth/phoneNumber';
 import type { CallerDetails } from '../../../../domain/telephone/callerDetails';
 import AppButton from '../../../components/AppButton';
-import BottomSheet from '../../../components/dialogs/BottomSheet';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import ListRow from '../../../components/ListRow';
-import CallerForm from '../../../components/telephone/CallerForm';
+import CallerSheet from '../../../components/telephone/CallerSheet';
+import NumberConfirmationDialog from '../../../components/telephone/NumberConfirmationDialog';
 import { useLocale } from '../../../i18n/useLocale';
 import type { WizardStepProps } from './useWizard';
 import WizardStepLayout from './WizardStepLayout';
@@ -16,6 +16,7 @@ export default function CallerStep({ wizard }: WizardStepProps): ReactNode {
   const { draft, changeDraft, goToNextStep } = wizard;
   const { caller, isCallAllowed } = draft;
   const [isEditing, setIsEditing] = useState(false);
+  const [typedCaller, setTypedCaller] = useState<CallerDetails | null>(null);
 
   function changeCaller(newCaller: CallerDetails | null): void {
     changeDraft({
@@ -23,6 +24,7 @@ export default function CallerStep({ wizard }: WizardStepProps): ReactNode {
       isCallAllowed: isCallAllowed && newCaller !== null,
       refusal: null,
     });
+    setTypedCaller(null);
     setIsEditing(false);
   }
 
@@ -55,11 +57,12 @@ export default function CallerStep({ wizard }: WizardStepProps): ReactNode {
         />
       )}
       {isEditing && (
-        <BottomSheet
+        <CallerSheet
           title={t('telephone.caller')}
+          initialCaller={caller}
+          onSubmit={setTypedCaller}
           onClose={() => setIsEditing(false)}
         >
-          <CallerForm initialCaller={caller} onConfirm={changeCaller} />
           {caller && (
             <AppButton
               variant="link"
@@ -67,7 +70,14 @@ export default function CallerStep({ wizard }: WizardStepProps): ReactNode {
               onPress={() => changeCaller(null)}
             />
           )}
-        </BottomSheet>
+          {typedCaller && (
+            <NumberConfirmationDialog
+              phone={typedCaller.phone}
+              onConfirm={() => changeCaller(typedCaller)}
+              onClose={() => setTypedCaller(null)}
+            />
+          )}
+        </CallerSheet>
       )}
     </WizardStepLayout>
   );

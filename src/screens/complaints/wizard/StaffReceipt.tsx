@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { formatPhoneNumber } from '../../../../domain/auth/phoneNumber';
 import AppButton from '../../../components/AppButton';
 import ButtonRow from '../../../components/ButtonRow';
+import AttachNumberSheet from '../../../components/telephone/AttachNumberSheet';
 import DetachNumberDialog from '../../../components/telephone/DetachNumberDialog';
 import { useReplaceScreen } from '../../../hooks/useReplaceScreen';
 import { useSignedInUser } from '../../../hooks/useSession';
@@ -27,6 +28,7 @@ export default function StaffReceipt({
   const user = useSignedInUser();
   const [caller, setCaller] = useState(draft.caller);
   const [isDetaching, setIsDetaching] = useState(false);
+  const [isAttaching, setIsAttaching] = useState(false);
   const isReadable =
     user.role === 'admin' || user.departmentId === draft.departmentId;
   const footer = (
@@ -62,6 +64,20 @@ export default function StaffReceipt({
           variant="link"
           label={t('telephone.detachNumber')}
           onPress={() => setIsDetaching(true)}
+        />
+      )}
+      {draft.caller && !caller && (
+        <AppButton
+          variant="link"
+          label={t('telephone.attachNumber')}
+          onPress={() => setIsAttaching(true)}
+        />
+      )}
+      {draft.caller && isAttaching && (
+        <AttachNumberSheet
+          complaint={{ id: complaintId, displayName: draft.caller.displayName }}
+          onAttach={setCaller}
+          onClose={() => setIsAttaching(false)}
         />
       )}
       {isDetaching && (

@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
+import AttachNumberSheet from '../../../components/telephone/AttachNumberSheet';
 import DetachNumberDialog from '../../../components/telephone/DetachNumberDialog';
 import UnlinkDialog from '../duplicates/UnlinkDialog';
 import CallOwnerDialog from './CallOwnerDialog';
@@ -19,6 +20,7 @@ const SHEETS: Record<StaffAction, ComponentType<StaffSheetProps>> = {
   transfer: TransferSheet,
   unlink: UnlinkDialog,
   detachNumber: DetachNumberDialog,
+  attachNumber: AttachNumberSheet,
   callOwner: CallOwnerDialog,
   reviseDueDate: DueDateSheet,
   correctCategory: CategorySheet,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
 import { isRejectable } from '../../../../domain/complaints/transitions';
 import { canCallOwner } from '../../../../domain/fieldWork/fieldWorkRules';
+import { hasDetachedOwner } from '../../../../domain/telephone/hasDetachedOwner';
 import OverflowMenu from '../../../components/dialogs/OverflowMenu';
 import { useViewerRole } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
@@ -67,6 +68,11 @@ export default function StaffComplaintMenu({
           label: t('officer.transfer'),
           icon: 'swap-horizontal',
           onPress: () => onSelectAction('transfer'),
+        },
+        hasDetachedOwner(complaint) && {
+          label: t('telephone.attachNumber'),
+          icon: 'person-add-outline',
+          onPress: () => onSelectAction('attachNumber'),
         },
         complaint.channel === 'staff' &&
           complaint.userId !== null && {

@@ -8,6 +8,7 @@ export type StaffAction =
   | 'transfer'
   | 'unlink'
   | 'detachNumber'
+  | 'attachNumber'
   | 'callOwner'
   | 'reviseDueDate'
   | 'correctCategory'

@@ -13,6 +13,7 @@ import { seedFollowing } from './seedFollowing';
 import { seedFieldWork } from './seedFieldWork';
 import { seedGovernorate } from './seedGovernorate';
 import { seedLostFound } from './seedLostFound';
+import { seedModeration } from './seedModeration';
 import { seedQueue } from './seedQueue';
 import { seedReception } from './seedReception';
 import { seedServiceNotices } from './seedServiceNotices';
@@ -39,6 +40,7 @@ export async function seedDemoData(): Promise<void> {
   await seedServiceNotices(context);
   await seedLostFound(context);
   await seedSupportTickets(context);
+  await seedModeration(context);
   await seedFollowing(context);
   await seedApiKeys(context);
   await seedStatistics(context);

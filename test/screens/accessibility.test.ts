@@ -187,7 +187,7 @@ test.each([
       BACK,
       'Tickets',
       'Moderation',
-      'Review',
+      /مخلفات متراكمة/,
     ],
   ],
 ])(

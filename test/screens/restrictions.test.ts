@@ -55,7 +55,7 @@ async function fillTicketForm() {
   await fillFields(TICKET_FIELDS);
 }
 
-describe.each([
+const FORMS = [
   ['complaint', COMPLAINT_QUOTA, ['New complaint'], /up to 10 complaints/],
   ['ticket', TICKET_QUOTA, TICKET_FORM_ROUTE, /up to 5 tickets/],
   ['post', POST_QUOTA, ['More', 'My posts', 'New post'], /up to 5 posts/],
@@ -72,32 +72,40 @@ describe.each([
     ['Lost & found', POST_TITLE, /^Report/],
     /up to 20 reports/,
   ],
-])('before a %s is entered', (_, quota, route, expectedText) => {
+];
+
+describe('before any input', () => {
   beforeEach(() => seedPost(server, { owner: 'citizen-b' }));
 
-  test('a suspension is shown', async () => {
-    await suspendCitizen();
-    await launchApp('citizen-a');
+  test.each(FORMS.filter(([name]) => name !== 'ticket'))(
+    'the %s form shows a suspension',
+    async (_name, _quota, route) => {
+      await suspendCitizen();
+      await launchApp('citizen-a');
 
-    await pressControls(...route);
+      await pressControls(...route);
 
-    expect(await screen.findByText(SUSPENSION_TEXT)).toBeOnTheScreen();
-    expect(
-      screen.queryByRole('button', {
-        name: /^(Next|Send|Publish|Roads)/,
-        disabled: false,
-      }),
-    ).toBeNull();
-  });
+      expect(await screen.findByText(SUSPENSION_TEXT)).toBeOnTheScreen();
+      expect(
+        screen.queryByRole('button', {
+          name: /^(Next|Send|Publish|Roads)/,
+          disabled: false,
+        }),
+      ).toBeNull();
+    },
+  );
 
-  test('a spent quota is shown', async () => {
-    await seedUsage(quota);
-    await launchApp('citizen-a');
+  test.each(FORMS)(
+    'the %s form shows a spent quota',
+    async (_, quota, route, expectedText) => {
+      await seedUsage(quota);
+      await launchApp('citizen-a');
 
-    await pressControls(...route);
+      await pressControls(...route);
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 });
 
 test("a spent quota replaces a conversation's text field", async () => {
@@ -135,14 +143,16 @@ test('the retry of the last allowed ticket succeeds after a lost response', asyn
   expect(await findControl('Close ticket')).toBeOnTheScreen();
 });
 
-test('a suspension during typing keeps the text and disables Send', async () => {
-  await fillTicketForm();
+test('a suspension during typing keeps the text and disables Publish', async () => {
+  await launchApp('citizen-a');
+  await pressControls('More', 'My posts', 'New post');
+  await fillFields({ Title: POST_TITLE });
 
   await suspendCitizen();
 
   await screen.findByText(SUSPENSION_TEXT);
-  expect(await findControl('Send')).toBeDisabled();
-  expect(await findField('Subject')).toHaveDisplayValue(TICKET_FIELDS.Subject);
+  expect(await findControl('Publish')).toBeDisabled();
+  expect(await findField('Title')).toHaveDisplayValue(POST_TITLE);
 });
 
 test('a suspension replaces a confirmation', async () => {

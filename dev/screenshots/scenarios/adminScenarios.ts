@@ -15,7 +15,6 @@ export const ADMIN_SCENARIOS: Scenario[] = [
       await press(t('tabs.tickets'));
       await capture('admin-tickets');
       await press(t('tabs.moderation'));
-      await capture('admin-reports');
       await press(t('moderation.section.posts'));
       await capture('admin-moderation-posts');
       await press(t('moderation.section.complaints'));

@@ -9,6 +9,7 @@ import { CONFIRMATION_SCENARIOS } from './confirmationScenarios';
 import { DISTRICT_SCENARIOS } from './districtScenarios';
 import { DUPLICATE_SCENARIOS } from './duplicateScenarios';
 import { FOLLOWING_SCENARIOS } from './followingScenarios';
+import { MODERATION_SCENARIOS } from './moderationScenarios';
 import { NOTICE_SCENARIOS } from './noticeScenarios';
 import { FILING_SCENARIOS } from './filingScenarios';
 import { OFFICER_SCENARIOS } from './officerScenarios';
@@ -43,6 +44,7 @@ export const SCENARIOS: Scenario[] = [
   ...RECEPTION_SCENARIOS,
   ...STATISTICS_SCENARIOS,
   ...ADMIN_SCENARIOS,
+  ...MODERATION_SCENARIOS,
   ...DISTRICT_SCENARIOS,
   ...API_KEY_SCENARIOS,
   ...REFUSAL_SCENARIOS,

@@ -31,6 +31,7 @@ function suspendUser(userId = 'citizen-a') {
   return server.callFunction('admin', 'setUserSuspended', {
     userId,
     suspended: true,
+    moderationReason: 'Repeated spam.',
   });
 }
 

@@ -103,7 +103,10 @@ const ROLES_BY_CALLABLE = {
 };
 
 const ALLOWED_WHEN_SUSPENDED = [
+  'addSupportTicketReply',
   'cancelAppointment',
+  'closeSupportTicket',
+  'createSupportTicket',
   'deleteAccount',
   'deleteLostFoundPost',
   'exportPersonalData',
@@ -115,6 +118,9 @@ const ALLOWED_WHEN_SUSPENDED = [
   'removeUpload',
   'revokeSessions',
   'setFollowedDistricts',
+  'setUserBlocked',
+  'unblockUser',
+  'updateSupportTicket',
 ];
 
 /** An authorised call reaches input validation, which refuses the text that `collectCallableOutcomes` sends. */
@@ -194,6 +200,7 @@ test.each(['citizen', 'officer'])(
     await server.callFunction('admin', 'setUserSuspended', {
       userId: UID_BY_ROLE[role],
       suspended: true,
+      moderationReason: 'Repeated spam.',
     });
 
     expect(await collectCallableOutcomes(role)).toEqual(

@@ -361,7 +361,11 @@ async function seedAccountCalls(server) {
       'revokeSessions',
       { userId: 'officer-water', requestId: 'first' },
     ],
-    ['admin', 'setUserSuspended', { userId: OWNER, suspended: true }],
+    [
+      'admin',
+      'setUserSuspended',
+      { userId: OWNER, suspended: true, moderationReason: 'Repeated spam.' },
+    ],
     ['admin', 'listTimeZones', {}],
     ['admin', 'countExpiredRecords', { retentionMonths: 12 }],
     [OWNER, 'exportPersonalData', {}],

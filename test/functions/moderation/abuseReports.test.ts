@@ -1,3 +1,4 @@
+import { REPORT_QUOTA } from '../../../domain/quotas';
 import { seedComplaint } from '../../fixtures/complaints';
 import {
   hidePost,
@@ -5,6 +6,7 @@ import {
   seedPostWithThread,
   sendMessage,
 } from '../../fixtures/lostFound';
+import { seedQuotaUsage } from '../../fixtures/seedQuotaUsage';
 import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
@@ -27,18 +29,18 @@ async function seedMessageTarget() {
   return { type: 'message', id, threadId };
 }
 
-test('reporting a complaint twice stores one report', async () => {
+test('reporting a complaint twice counts one report', async () => {
   const { complaintId: id } = await seedComplaint(server, { isPublic: true });
   await reportTarget({ type: 'complaint', id });
 
   await reportTarget({ type: 'complaint', id });
 
-  expect(await server.readCollection('abuseReports')).toMatchObject([
+  expect(await server.readCollection('moderationCases')).toMatchObject([
     {
-      reporterId: 'citizen-b',
+      id,
       authorId: 'citizen-a',
-      targetId: id,
       status: 'open',
+      reportCountByCategory: { spam: 1 },
     },
   ]);
 });
@@ -51,8 +53,8 @@ test('a report of a message copies that message alone', async () => {
 
   await reportTarget(target, 'citizen-a');
 
-  expect(await server.readCollection('abuseReports')).toMatchObject([
-    { excerpt: 'I think I found it.' },
+  expect(await server.readCollection('moderationCases')).toMatchObject([
+    { versions: [{ text: 'I think I found it.' }] },
   ]);
 });
 
@@ -91,12 +93,7 @@ test('an author cannot report their own content', async () => {
 });
 
 test('refuses the 21st report in a day', async () => {
-  for (let index = 0; index < 20; index += 1) {
-    const { id } = await server.firestore
-      .collection('lostFoundPosts')
-      .add({ userId: 'citizen-a', title: 'Cheap phones' });
-    await reportPost(id);
-  }
+  await seedQuotaUsage(server.createContext('citizen-b'), REPORT_QUOTA, 20);
   const { postId } = await seedPost(server);
 
   await expect(reportPost(postId)).rejects.toMatchObject(
@@ -104,7 +101,7 @@ test('refuses the 21st report in a day', async () => {
   );
 });
 
-test('dismissing reviews the reports of that target only', async () => {
+test('dismissing closes the case of that target only', async () => {
   const firstPost = await seedPost(server);
   const secondPost = await seedPost(server);
   await reportPost(firstPost.postId);
@@ -112,23 +109,8 @@ test('dismissing reviews the reports of that target only', async () => {
 
   await dismissReports(firstPost.postId);
 
-  const reports = await server.readCollection('abuseReports');
-  expect(reports.filter(report => report.status === 'open')).toMatchObject([
-    { targetId: secondPost.postId },
-  ]);
-});
-
-test('a post that is edited after a dismissal can be reported again', async () => {
-  const { postId } = await seedPost(server);
-  await reportPost(postId);
-  await dismissReports(postId);
-  await server.firestore
-    .doc(`lostFoundPosts/${postId}`)
-    .update({ title: 'Cheap phones' });
-
-  await reportPost(postId);
-
-  expect(await server.readCollection('abuseReports')).toMatchObject([
-    { status: 'open', excerpt: 'Cheap phones' },
+  const cases = await server.readCollection('moderationCases');
+  expect(cases.filter(({ status }) => status === 'open')).toMatchObject([
+    { id: secondPost.postId },
   ]);
 });

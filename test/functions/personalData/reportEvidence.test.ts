@@ -24,16 +24,16 @@ beforeEach(async () => {
 });
 
 test.each([
-  ['the erasure of its author', TITLE, [eraseAuthor]],
-  ['its review', TITLE, [reviewReport]],
-  ['the erasure and then the review', null, [eraseAuthor, reviewReport]],
-  ['the review and then the erasure', null, [reviewReport, eraseAuthor]],
-])('after %s, a report has excerpt=%s', async (_, excerpt, steps) => {
+  ['the erasure of its author', [TITLE], [eraseAuthor]],
+  ['its review', [TITLE], [reviewReport]],
+  ['the erasure and then the review', [], [eraseAuthor, reviewReport]],
+  ['the review and then the erasure', [], [reviewReport, eraseAuthor]],
+])('after %s, a case has the titles %j', async (_, expectedTitles, steps) => {
   for (const runStep of steps) {
     await runStep();
   }
 
-  expect(await server.readCollection('abuseReports')).toMatchObject([
-    { excerpt },
+  expect(await server.readCollection('moderationCases')).toMatchObject([
+    { versions: expectedTitles.map(title => ({ title })) },
   ]);
 });

@@ -86,3 +86,18 @@ test.each([1, 2])(
     expect(await listDownloadableIds(null)).toEqual([]);
   },
 );
+
+test('hiding the photo hides the copy of a complaint that has left the group', async () => {
+  const [{ id, resolutionPhoto }] = await readComplaints(server);
+  await server.firestore
+    .doc('complaints/complaint-3')
+    .update({ primaryComplaintId: null });
+
+  await server.callFunction('admin', 'setComplaintPhotoHidden', {
+    complaintId: id,
+    attachmentId: resolutionPhoto.id,
+    hidden: true,
+  });
+
+  expect(await listDownloadableIds(null)).toEqual([]);
+});

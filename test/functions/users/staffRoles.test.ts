@@ -129,6 +129,7 @@ test('becoming an admin ends a suspension', async () => {
   await server.callFunction('admin', 'setUserSuspended', {
     userId: 'citizen-a',
     suspended: true,
+    moderationReason: 'Repeated spam.',
   });
 
   await setRole(CITIZEN_PHONE, 'admin');

@@ -32,6 +32,7 @@ function suspendOwner() {
   return server.callFunction('admin', 'setUserSuspended', {
     userId: 'citizen-a',
     suspended: true,
+    moderationReason: 'Repeated spam.',
   });
 }
 

@@ -219,7 +219,7 @@ describe('abuse', () => {
 
     await screen.findByText('Thank you. Your report was sent.');
     const reportsJson = JSON.stringify(
-      await server.readCollection('abuseReports'),
+      await server.readCollection('moderationCases'),
     );
     expect(reportsJson).toContain('Pay me first.');
     expect(reportsJson).not.toContain(FIRST_MESSAGE);

@@ -1,0 +1,190 @@
+import { DAY_MS } from '../../../domain/dateTime';
+import { erasePersonalData } from '../../../functions/src/personalData/erasePersonalData';
+import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
+import { deleteOrphanedUploads } from '../../../functions/src/storage/deleteOrphanedUploads';
+import { resolveMediaUrls } from '../../../functions/src/storage/resolveMediaUrls';
+import {
+  buildStoredPhoto,
+  writeComplaints,
+} from '../../fixtures/complaintDocuments';
+import { buildSubmission, seedComplaint } from '../../fixtures/complaints';
+import { buildPostInput } from '../../fixtures/lostFound';
+import { buildPhotoInput } from '../../fixtures/media';
+import {
+  deletePost,
+  seedReportedPost,
+  setFirstPhotoHidden,
+} from '../../fixtures/moderation';
+import { buildRefusal } from '../../fixtures/testServer';
+import { JPEG_CONTENT } from './sampleContent';
+import { setUpTestStorage } from './setUpTestStorage';
+
+const storage = setUpTestStorage();
+const { server } = storage;
+
+const URL_FIELD_PAIRS = [
+  ['url', 'thumbnailUrl'],
+  ['thumbnailUrl', 'thumbnailUrl'],
+  ['thumbnailUrl', 'url'],
+];
+
+async function uploadPhoto(ownerType = 'complaint') {
+  return buildPhotoInput({
+    url: await storage.uploadFile({ ownerType }),
+    thumbnailUrl: await storage.uploadFile({ ownerType }),
+    sizeBytes: JPEG_CONTENT.length,
+  });
+}
+
+async function canDownload(uid, url) {
+  const { downloadUrls } = await resolveMediaUrls(storage.createContext(uid), {
+    urls: [url],
+  });
+  return url in downloadUrls;
+}
+
+async function seedPublicComplaint(attachments) {
+  return (await seedComplaint(server, { isPublic: true, attachments }))
+    .complaintId;
+}
+
+beforeEach(() => {
+  const { bucket } = storage;
+  server.dependencies.findBucket = () => bucket;
+  server.dependencies.mediaStorage = createMediaStorage(
+    () => bucket,
+    () => new Date(),
+  );
+});
+
+describe('a hidden photo', () => {
+  test.each(URL_FIELD_PAIRS)(
+    "is not public through its %s as another attachment's %s",
+    async (sourceField, targetField) => {
+      const photo = await uploadPhoto();
+      const complaintId = await seedPublicComplaint([
+        photo,
+        { ...(await uploadPhoto()), [targetField]: photo[sourceField] },
+      ]);
+
+      await setFirstPhotoHidden(server, complaintId);
+
+      expect(await canDownload(null, photo[sourceField])).toBe(false);
+    },
+  );
+
+  test('leaves an unrelated photo public', async () => {
+    const photos = [await uploadPhoto(), await uploadPhoto()];
+    const complaintId = await seedPublicComplaint(photos);
+
+    await setFirstPhotoHidden(server, complaintId);
+
+    expect(await canDownload(null, photos[1].url)).toBe(true);
+  });
+
+  describe.each([
+    ['submitComplaint', 'complaint', buildSubmission],
+    ['createLostFoundPost', 'lostfound', buildPostInput],
+  ])('in %s', (callableName, ownerType, buildInput) => {
+    test.each(['url', 'thumbnailUrl'])('is refused as %s', async field => {
+      const photo = await uploadPhoto();
+      await setFirstPhotoHidden(server, await seedPublicComplaint([photo]));
+      const attachments = [
+        { ...(await uploadPhoto(ownerType)), [field]: photo.url },
+      ];
+
+      await expect(
+        server.callFunction(
+          'citizen-a',
+          callableName,
+          buildInput({ attachments }),
+        ),
+      ).rejects.toMatchObject(buildRefusal('invalid-attachment'));
+    });
+  });
+
+  test('is not public through a complaint that claimed it concurrently', async () => {
+    const url = await storage.uploadFile();
+    await storage.claimUpload(url, { ownerId: 'complaint-1' });
+    await storage.claimUpload(url, { ownerId: 'complaint-2' });
+    await writeComplaints(server, [
+      { attachments: [{ ...buildStoredPhoto('first'), url }] },
+      { attachments: [{ ...buildStoredPhoto('second'), thumbnailUrl: url }] },
+    ]);
+
+    await setFirstPhotoHidden(server, 'complaint-1');
+
+    expect(await canDownload(null, url)).toBe(false);
+  });
+
+  test('is public again after it is restored', async () => {
+    const photo = await uploadPhoto();
+    const complaintId = await seedPublicComplaint([photo]);
+    await setFirstPhotoHidden(server, complaintId);
+
+    await setFirstPhotoHidden(server, complaintId, false);
+
+    expect(await canDownload(null, photo.url)).toBe(true);
+    expect(await server.readCollection('hiddenMedia')).toEqual([]);
+  });
+
+  test('does not fail a replay of its submission', async () => {
+    const input = buildSubmission({ attachments: [await uploadPhoto()] });
+    const { complaintId } = await server.callFunction(
+      'citizen-a',
+      'submitComplaint',
+      input,
+    );
+    await setFirstPhotoHidden(server, complaintId);
+
+    const result = await server.callFunction(
+      'citizen-a',
+      'submitComplaint',
+      input,
+    );
+
+    expect(result).toMatchObject({ complaintId });
+  });
+
+  test('notifies its owner once', async () => {
+    const complaintId = await seedPublicComplaint([await uploadPhoto()]);
+    await setFirstPhotoHidden(server, complaintId);
+
+    await setFirstPhotoHidden(server, complaintId);
+
+    const notifications = await server.readCollection('notifications');
+    expect(
+      notifications.filter(({ kind }) => kind === 'complaint_photo_hidden'),
+    ).toMatchObject([{ userId: 'citizen-a', targetId: complaintId }]);
+  });
+});
+
+describe('the reported photo of a deleted post', () => {
+  let url;
+
+  beforeEach(async () => {
+    const postId = await seedReportedPost(server, {
+      attachments: [await uploadPhoto('lostfound')],
+    });
+    await deletePost(server, postId);
+    await deleteOrphanedUploads(
+      storage.createContext(null, { now: new Date(Date.now() + 8 * DAY_MS) }),
+    );
+    [{ url }] = (await server.readDocument(`moderationCases/${postId}`)).photos;
+  });
+
+  test.each([
+    ['admin', true],
+    ['citizen-a', false],
+    ['officer-roads', false],
+    [null, false],
+  ])('has uid=%s canDownload=%s', async (uid, expectedResult) => {
+    expect(await canDownload(uid, url)).toBe(expectedResult);
+  });
+
+  test("is erased with its author's account", async () => {
+    await erasePersonalData(server.createContext(), 'citizen-a');
+
+    expect(storage.bucket.objects.size).toBe(0);
+  });
+});

@@ -1,0 +1,191 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  buildStoredPhoto,
+  writeComplaint,
+} from '../../fixtures/complaintDocuments';
+import { openComplaint } from '../../fixtures/complaintScreens';
+import {
+  fillFields,
+  openLink,
+  pressControls,
+} from '../../fixtures/interactions';
+import { hidePost, seedPostWithThread } from '../../fixtures/lostFound';
+import {
+  deletePost,
+  editPost,
+  reportComplaint,
+  seedReportedPost,
+  setFirstPhotoHidden,
+  suspendUser,
+  SUSPENSION_REASON,
+} from '../../fixtures/moderation';
+import { seedTicket } from '../../fixtures/supportTickets';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+
+const TITLE = 'Cheap phones';
+
+async function openCase() {
+  await launchApp('admin');
+  await pressControls('Moderation', new RegExp(TITLE));
+}
+
+function waitForContent(testId, expectedText) {
+  return waitFor(() =>
+    expect(screen.getByTestId(testId)).toHaveTextContent(expectedText),
+  );
+}
+
+describe('a case', () => {
+  test.each([
+    [
+      'edited',
+      postId => editPost(server, postId, { title: 'Blue umbrella' }),
+      /Changed, still public.*Blue umbrella/,
+    ],
+    ['deleted', postId => deletePost(server, postId), /Deleted/],
+  ])(
+    'shows the reported post beside the %s one',
+    async (_, changePost, expectedText) => {
+      await changePost(await seedReportedPost(server, { title: TITLE }));
+
+      await openCase();
+
+      await waitForContent('currentVersion', expectedText);
+      expect(screen.getByTestId('reportedVersions')).toHaveTextContent(
+        new RegExp(TITLE),
+      );
+    },
+  );
+
+  test("shows a complaint that outlasts its author's account", async () => {
+    await writeComplaint(server, { title: TITLE });
+    await reportComplaint(server, 'complaint-1');
+    await server.callFunction('citizen-a', 'deleteAccount');
+
+    await openCase();
+
+    await waitForContent('currentVersion', /Still public.*Cheap phones/);
+  });
+
+  test("opens its author's earlier case with what was done", async () => {
+    await hidePost(
+      server,
+      await seedReportedPost(server, { title: 'Cheap watches' }),
+    );
+    await seedReportedPost(server, { title: TITLE });
+    await openCase();
+
+    await pressControls(/Cheap watches/);
+
+    expect(
+      await screen.findByText('The photo shows an identity card.'),
+    ).toBeOnTheScreen();
+  });
+
+  test("names the author's current role before a suspension", async () => {
+    await seedReportedPost(server, { title: TITLE });
+    await server.firestore
+      .doc('users/citizen-a')
+      .update({ role: 'officer', departmentId: 'roads', displayName: 'Hamad' });
+    await openCase();
+
+    await pressControls('Suspend author');
+
+    await waitForContent('modal', /Hamad.*Officer · Roads/s);
+  });
+
+  test.each([
+    ['Hide', 'Confirm', 'Content hidden'],
+    ['Suspend author', 'Suspend', "Author's account suspended"],
+  ])('closes after %s', async (actionLabel, submitLabel, expectedText) => {
+    await seedReportedPost(server, { title: TITLE });
+    await openCase();
+
+    await pressControls(actionLabel);
+    await fillFields({ Reason: 'It is an advertisement.' });
+    await pressControls(submitLabel);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText('Close without action')).toBeNull();
+  });
+});
+
+describe('a suspended user', () => {
+  test('sees the reason on Home', async () => {
+    await suspendUser(server, 'citizen-a');
+
+    await launchApp('citizen-a');
+
+    expect(
+      await screen.findByText(SUSPENSION_REASON, { exact: false }),
+    ).toBeOnTheScreen();
+  });
+
+  test('appeals by ticket', async () => {
+    await suspendUser(server, 'citizen-a');
+    await launchApp('citizen-a');
+
+    await pressControls('Appeal');
+    await fillFields({ Message: 'I never asked for money.' });
+    await pressControls('Send');
+
+    await screen.findByText('Close ticket');
+    expect(await server.readCollection('supportTickets')).toMatchObject([
+      { subject: 'Appeal against my suspension' },
+    ]);
+  });
+
+  test('has the suspension lifted from their ticket', async () => {
+    const { ticketId } = await seedTicket(server);
+    await suspendUser(server, 'citizen-a');
+    await openLink(await launchApp('admin'), `jiwar://tickets/${ticketId}`);
+
+    await pressControls('Lift suspension', 'Confirm');
+
+    await waitFor(async () =>
+      expect(await server.readDocument('users/citizen-a')).toMatchObject({
+        suspended: false,
+        suspensionReason: null,
+      }),
+    );
+  });
+
+  test('blocks another user', async () => {
+    const { threadId } = await seedPostWithThread(server);
+    await suspendUser(server, 'citizen-a');
+    await openLink(await launchApp('citizen-a'), `jiwar://threads/${threadId}`);
+
+    await pressControls('Block user', 'Block user');
+
+    await waitFor(async () =>
+      expect(await server.readCollection('userBlocks')).toMatchObject([
+        { blockedUserId: 'citizen-b' },
+      ]),
+    );
+  });
+});
+
+test('an owner sees that a photo is hidden', async () => {
+  await writeComplaint(server, { attachments: [buildStoredPhoto('photo-1')] });
+  await setFirstPhotoHidden(server, 'complaint-1');
+
+  await openComplaint(await launchApp('citizen-a'));
+
+  expect(
+    await screen.findByText(/hidden this photo from the public/),
+  ).toBeOnTheScreen();
+});
+
+test("an enquirer's thread omits a hidden post's title", async () => {
+  const { postId, threadId } = await seedPostWithThread(server, {
+    title: TITLE,
+  });
+  await hidePost(server, postId);
+
+  await openLink(await launchApp('citizen-b'), `jiwar://threads/${threadId}`);
+
+  expect(await screen.findByText('Title hidden')).toBeOnTheScreen();
+  expect(screen.queryByText(TITLE)).toBeNull();
+});

@@ -2,6 +2,7 @@ import { DEMO_PROJECT_ID } from '../emulators/emulatorConfig';
 import { clearEmulators } from './clearEmulators';
 import { createEmulatorContext } from './createEmulatorContext';
 import { seedResidents } from './residents';
+import { seedAdministration } from './seedAdministration';
 import { seedAnnouncements } from './seedAnnouncements';
 import { seedApiKeys } from './seedApiKeys';
 import { seedAppointments } from './seedAppointments';
@@ -44,4 +45,5 @@ export async function seedDemoData(): Promise<void> {
   await seedFollowing(context);
   await seedApiKeys(context);
   await seedStatistics(context);
+  await seedAdministration(context);
 }

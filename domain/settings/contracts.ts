@@ -78,7 +78,7 @@ export const settingsInputSchema = z.object({
 
 /** The retention period has a form of its own. */
 const settingsChangesSchema = settingsInputSchema
-  .extend({ retentionMonths: retentionMonthsSchema })
+  .extend({ retentionMonths: retentionMonthsSchema.nullable() })
   .partial();
 
 export const updateSettingsContract = {

@@ -1,4 +1,5 @@
 import type { Scenario } from '../scenario';
+import { ADMINISTRATION_SCENARIOS } from './administrationScenarios';
 import { ADMIN_SCENARIOS } from './adminScenarios';
 import { API_KEY_SCENARIOS } from './apiKeyScenarios';
 import { ASSIGNMENT_SCENARIOS } from './assignmentScenarios';
@@ -44,6 +45,7 @@ export const SCENARIOS: Scenario[] = [
   ...RECEPTION_SCENARIOS,
   ...STATISTICS_SCENARIOS,
   ...ADMIN_SCENARIOS,
+  ...ADMINISTRATION_SCENARIOS,
   ...MODERATION_SCENARIOS,
   ...DISTRICT_SCENARIOS,
   ...API_KEY_SCENARIOS,

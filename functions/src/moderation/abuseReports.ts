@@ -117,11 +117,11 @@ export async function reportAbuse(
     }
     consumeRateLimit(context, transaction, REPORT_QUOTA, usageSnapshot);
     saveDocument(transaction, reportSnapshot, report);
-    saveDocument(
-      transaction,
-      caseSnapshot,
-      await buildReportedCase(context, storedCase, report, item.content),
-    );
+    saveDocument(transaction, caseSnapshot, {
+      ...(await buildReportedCase(context, storedCase, report, item.content)),
+      // Retention removes the author of an old case, although their content can still be reported.
+      authorId: item.authorId,
+    });
   });
 }
 

@@ -34,18 +34,19 @@ async function deleteAndErase(uid) {
 }
 
 async function findIdentifyingPaths(uid) {
-  const { phone, displayName } = getTestUser(uid);
+  const { phone, displayName, role } = getTestUser(uid);
+  const pathsWithName = await findPathsContaining(server, displayName);
   const pathsWithUid = await findPathsContaining(
     server,
     `Id":"${uid}"`,
     `/${uid}`,
   );
   return [
-    ...(await findPathsContaining(
-      server,
-      phone.replace('+968', ''),
-      displayName,
-    )),
+    ...(await findPathsContaining(server, phone.replace('+968', ''))),
+    // The privacy policy states that the audit log keeps an acting staff member's name.
+    ...pathsWithName.filter(
+      path => role === 'citizen' || !path.startsWith('auditLog/'),
+    ),
     ...pathsWithUid.filter(path => !UID_RETAINING_PATH.test(path)),
   ];
 }
@@ -185,4 +186,15 @@ test('concurrent runs for one account all succeed', async () => {
 
   const { users } = await server.auth.getUsers([{ uid: 'citizen-b' }]);
   expect(users).toEqual([]);
+});
+
+test("the audit log keeps a deleted officer's name with their actions", async () => {
+  await deleteAndErase('officer-roads');
+
+  expect(await server.readCollection('auditLog')).toContainEqual(
+    expect.objectContaining({
+      targetType: 'announcement',
+      actorName: getTestUser('officer-roads').displayName,
+    }),
+  );
 });

@@ -1,4 +1,3 @@
-import { Transaction } from 'firebase-admin/firestore';
 import { rescheduleAppointment } from '../../../functions/src/appointments/rescheduleAppointment';
 import {
   BOOKING_TIME,
@@ -13,6 +12,7 @@ import {
   seedService,
   SLOT_START,
 } from '../../fixtures/appointments';
+import { runBeforeNextCommit } from '../../fixtures/interleaving';
 import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
@@ -22,16 +22,6 @@ beforeEach(() => {
   return seedSchedule(server);
 });
 afterEach(() => jest.restoreAllMocks());
-
-/** Runs `runAction` between the reads and the commit of the next transaction. */
-function runBeforeNextCommit(runAction) {
-  jest
-    .spyOn(Transaction.prototype, 'commit')
-    .mockImplementationOnce(async function () {
-      await runAction();
-      return this.commit();
-    });
-}
 
 function saveService(overrides) {
   return server.callFunction('admin', 'saveService', {

@@ -68,7 +68,7 @@ test('each audited callable writes one entry, and no other callable writes any',
   );
 });
 
-test('no entry holds a name or a phone number', async () => {
+test("no entry holds a citizen's name or a phone number", async () => {
   for (const call of await seedValidCalls(server)) {
     await getCallOutcome(...call);
   }
@@ -77,7 +77,12 @@ test('no entry holds a name or a phone number', async () => {
 
   const personalValues = [
     '+968',
-    ...TEST_ACCOUNTS.map(account => account.displayName),
+    ...(await server.readCollection('users'))
+      .filter(({ role }) => role === 'citizen')
+      .flatMap(
+        ({ id }) =>
+          TEST_ACCOUNTS.find(({ uid }) => uid === id)?.displayName ?? [],
+      ),
   ];
   expect(personalValues.filter(value => logText.includes(value))).toEqual([]);
 });

@@ -19,7 +19,7 @@ test('a released resolution is copied to its event alone', async () => {
   ]);
 });
 
-test('released audit entries get the name of their department, category or service', async () => {
+test('released audit entries get the name of their target', async () => {
   const entries = await server.readCollection('auditLog');
 
   expect(
@@ -33,6 +33,11 @@ test('released audit entries get the name of their department, category or servi
     'department/roads': 'Roads',
     'category/roads-sand': 'Drifting sand',
     'service/roads-permit': 'Road excavation permit',
+    'slotTemplate/ramadan': 'Road excavation permit',
+    'user/admin': 'أمل السيابية',
+    'announcement/815ebb99ef54a8a32be24f6b': expect.any(String),
+    'lostFoundPost/754faf37c9746b01abe23ca2': expect.any(String),
+    'officeClosure/storm': expect.any(String),
     'slotTemplate/regular': 'Road excavation permit',
   });
 });

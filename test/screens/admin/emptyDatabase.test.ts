@@ -32,9 +32,9 @@ const END_TO_END_TIMEOUT_MS = 120_000;
 
 /** Returns a zone in which the hour is now 05, so that today's slots from 08:00 can be booked and attended. */
 function getEarlyMorningTimeZone(): string {
-  const utcHour = new Date().getUTCHours();
-  const hoursBehindUtc = utcHour <= 17 ? utcHour - 5 : utcHour - 5 - 24;
-  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+  return Intl.supportedValuesOf('timeZone').filter(timeZone =>
+    new Date().toLocaleTimeString('en-GB', { timeZone }).startsWith('05'),
+  )[0];
 }
 
 async function runOperatorScript(): Promise<void> {
@@ -64,11 +64,13 @@ async function signInOnNewDevice(
 }
 
 async function completeChecklist(): Promise<void> {
-  await pressControls("Enter the governorate's settings");
+  const timeZoneLabel = getEarlyMorningTimeZone().replace(/_/g, ' ');
+  await pressControls("Enter the governorate's settings", 'Time zone');
+  await fillFields({ Search: timeZoneLabel });
+  await pressControls(timeZoneLabel);
   await fillFields({
     'Name in Arabic': 'محافظة الساحل',
     'Name in English': 'Coast Governorate',
-    'Time zone': getEarlyMorningTimeZone(),
     'Centre latitude': '23.5',
     'Centre longitude': '58.5',
     'Contact number': '24000000',
@@ -84,7 +86,8 @@ async function completeChecklist(): Promise<void> {
   await fillFields({ 'Name in Arabic': 'حفرة', 'Name in English': 'Pothole' });
   await pressControls('Save', 'Add an officer to Roads');
   await fillFields({ 'Mobile number': OFFICER_PHONE });
-  await pressControls('Save');
+  await pressControls('Save', 'Give the role');
+  await pressControls(/^Choose how long/, '2 years', 'Save', 'Start erasing');
   await screen.findByText('Tools');
   await waitFor(() =>
     expect(screen.queryByText('Finish setting up')).not.toBeOnTheScreen(),

@@ -17,7 +17,7 @@ test('an admin adds a supervisor who covers two districts', async () => {
   await pressControls('Department', 'Street Lighting', 'Supervisor');
   await pressControls('Areas covered', 'Seeb', 'Muttrah', 'Done');
 
-  await pressControls('Save');
+  await pressControls('Save', 'Give the role');
 
   expect(await screen.findByText('Has not signed in yet')).toBeOnTheScreen();
   expect(await server.readCollection('users')).toContainEqual(

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { editConflict } from '../../../src/i18n/en/editConflict';
 import { fillFields, pressControls } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
@@ -17,7 +18,7 @@ test('a role is granted by phone number before the first sign-in', async () => {
   await pressControls('Add staff member');
   await fillFields({ 'Mobile number': '٩٢١٢ ٣٤٥٦' });
 
-  await pressControls('Department', 'Street Lighting', 'Save');
+  await pressControls('Department', 'Street Lighting', 'Save', 'Give the role');
 
   expect(await screen.findByText('Has not signed in yet')).toBeOnTheScreen();
   expect(screen.getByText(/\+96892123456/)).toBeOnTheScreen();
@@ -63,5 +64,47 @@ test('the last admin cannot be revoked', async () => {
 
   expect(
     await screen.findByText(/^This is the only administrator/),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['92000002', /Maryam Al Harthy.*Current role: Citizen/s],
+  ['92000021', /أمل السيابية.*Current role: Administrator/s],
+])(
+  'adding %s names the person and their role before any change',
+  async (phone, expectedText) => {
+    await pressControls('Add staff member');
+    await fillFields({ 'Mobile number': phone });
+
+    await pressControls('Department', 'Street Lighting', 'Save');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(await server.readCollection('auditLog')).toEqual([]);
+  },
+);
+
+test('a confirmation is refused after the role that it names has changed', async () => {
+  await pressControls('Add staff member');
+  await fillFields({ 'Mobile number': '92000002' });
+  await pressControls('Department', 'Street Lighting', 'Save');
+  await screen.findByText(/Current role: Citizen/);
+  await server.callFunction('admin', 'setStaffRole', {
+    phone: '92000002',
+    role: 'admin',
+  });
+
+  await pressControls('Give the role');
+
+  await screen.findByText(editConflict.refusals['edit-conflict']);
+  expect(await server.readDocument('users/citizen-b')).toMatchObject({
+    role: 'admin',
+  });
+});
+
+test('a revocation names the current role', async () => {
+  await pressControls('Revoke');
+
+  expect(
+    await screen.findByText(/Current role: Officer · Roads/),
   ).toBeOnTheScreen();
 });

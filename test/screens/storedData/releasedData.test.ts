@@ -89,7 +89,7 @@ const SCENARIOS = [
     role: 'admin',
     uid: 'admin',
     steps: [
-      { controls: ['Audit log'], texts: ['Role changed'] },
+      { controls: ['Audit log'], texts: [/changed the role/] },
       { controls: ['Go back', 'Office closures'], texts: ['إجازة العيد'] },
       { controls: ['Go back', 'Moderation'], texts: ['Pay me first.'] },
       { controls: ['Tickets'], texts: ['The export is empty'] },

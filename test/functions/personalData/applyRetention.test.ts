@@ -1,0 +1,322 @@
+import { addMonths } from 'date-fns/addMonths';
+import { Query } from 'firebase-admin/firestore';
+import { JOB_PAGE_SIZE } from '../../../functions/src/database/processQueryInPages';
+import { jobs } from '../../../functions/src/features';
+import { countExpiredRecords } from '../../../functions/src/retention/countExpiredRecords';
+import {
+  seedAppointment,
+  seedSchedule,
+  SLOT_START,
+} from '../../fixtures/appointments';
+import {
+  buildStoredPhoto,
+  writeComplaint,
+  writeComplaints,
+} from '../../fixtures/complaintDocuments';
+import {
+  changeStatusAs,
+  seedComplaint,
+  seedComplaintWithStatus,
+} from '../../fixtures/complaints';
+import { findPathsContaining, readDatabase } from '../../fixtures/databaseScan';
+import { runAfterNextCall } from '../../fixtures/interleaving';
+import { seedPostWithThread, sendMessage } from '../../fixtures/lostFound';
+import { buildAudioInput, buildPhotoInput } from '../../fixtures/media';
+import { seedTicket, sendTicketReply } from '../../fixtures/supportTickets';
+import { setUpTestServer } from '../../fixtures/testServer';
+
+const server = setUpTestServer();
+
+const AFTER_PERIOD = addMonths(new Date(), 7);
+const ACCOUNT_PATH = /^(users|rateLimits)\//;
+
+function runJob(name, overrides = {}) {
+  return jobs[name].runJob(
+    server.createContext(null, { now: AFTER_PERIOD, ...overrides }),
+  );
+}
+
+function applyRetention(overrides) {
+  return runJob('applyRetention', overrides);
+}
+
+function setPeriod(retentionMonths) {
+  return server.callFunction('admin', 'updateSettings', { retentionMonths });
+}
+
+async function listOwnerIds() {
+  return (await server.readCollection('complaints')).map(
+    ({ userId }) => userId,
+  );
+}
+
+function runAfterNextQuery(collectionId, runAction) {
+  runAfterNextCall(
+    Query.prototype,
+    'get',
+    runAction,
+    ({ docs }) => docs[0]?.ref.parent.id === collectionId,
+  );
+}
+
+async function seedRejectedComplaint({ isPublic }) {
+  const { complaintId } = await seedComplaint(server, {
+    isPublic,
+    addressNote: 'House 12',
+    attachments: [
+      buildPhotoInput({ url: 'mem://photo' }),
+      buildAudioInput({ url: 'mem://audio' }),
+    ],
+  });
+  await server.callFunction('citizen-a', 'addComplaintReply', {
+    requestId: 'first',
+    complaintId,
+    text: 'It is deeper now.',
+    photos: [buildPhotoInput({ url: 'mem://reply' })],
+  });
+  await server.callFunction('officer-roads', 'addInternalNote', {
+    requestId: 'first',
+    complaintId,
+    text: 'Visited House 12',
+  });
+  if (isPublic) {
+    await server.callFunction('citizen-b', 'setComplaintSupport', {
+      complaintId,
+      hasComplaintSupport: true,
+    });
+  }
+  await changeStatusAs(server, 'officer-roads', {
+    complaintId,
+    fromStatus: 'submitted',
+    toStatus: 'rejected',
+    text: 'The road is private.',
+  });
+  return complaintId;
+}
+
+beforeEach(() => setPeriod(6));
+afterEach(() => jest.restoreAllMocks());
+
+test('changes nothing without a retention period', async () => {
+  await setPeriod(null);
+  await writeComplaint(server, { status: 'closed' });
+  const expectedDocuments = await readDatabase(server);
+
+  await applyRetention({ now: addMonths(AFTER_PERIOD, 240) });
+
+  expect(await readDatabase(server)).toEqual(expectedDocuments);
+});
+
+test('anonymises only finished complaints that are older than the period', async () => {
+  await writeComplaints(server, [
+    { status: 'closed' },
+    { status: 'rejected' },
+    { status: 'withdrawn' },
+    { status: 'in_progress' },
+    { status: 'closed', updatedAt: addMonths(new Date(), 2) },
+  ]);
+
+  await applyRetention();
+
+  expect(await listOwnerIds()).toEqual([
+    null,
+    null,
+    null,
+    'citizen-a',
+    'citizen-a',
+  ]);
+});
+
+test('no document links an expired complaint to its owner', async () => {
+  const complaintId = await seedRejectedComplaint({ isPublic: true });
+  await server.callFunction('citizen-b', 'reportAbuse', {
+    target: { type: 'complaint', id: complaintId },
+    category: 'spam',
+  });
+  await server.firestore
+    .doc('mediaUploads/photo')
+    .set({ uploaderId: 'citizen-a', ownerIds: [complaintId] });
+
+  await applyRetention();
+
+  const paths = await findPathsContaining(
+    server,
+    'citizen-a',
+    'سالم',
+    'House 12',
+  );
+  expect(paths.filter(path => !ACCOUNT_PATH.test(path))).toEqual([]);
+  expect(await server.readCollection('complaintSupports')).toEqual([]);
+});
+
+test.each([
+  [true, ['mem://audio', 'mem://reply']],
+  [false, ['mem://audio', 'mem://photo', 'mem://reply']],
+])('with isPublic=%s, deletes %j', async (isPublic, expectedUrls) => {
+  await seedRejectedComplaint({ isPublic });
+
+  await applyRetention();
+
+  expect(server.deletedUrls.sort()).toEqual(expectedUrls);
+  expect(await findPathsContaining(server, ...expectedUrls)).toEqual([]);
+});
+
+test('leaves the public projection unchanged', async () => {
+  await seedRejectedComplaint({ isPublic: true });
+  const [expectedProjection] = await server.readCollection('publicComplaints');
+
+  await applyRetention();
+
+  expect(await server.readCollection('publicComplaints')).toEqual([
+    expectedProjection,
+  ]);
+});
+
+test('statistics that are computed again are unchanged', async () => {
+  const collectionIds = ['publicStatistics', 'staffStatistics'];
+  const readStatistics = () =>
+    Promise.all(collectionIds.map(server.readCollection));
+  await seedComplaintWithStatus(server, 'closed');
+  await seedComplaintWithStatus(server, 'rejected');
+  const now = addMonths(new Date(), 1);
+  await runJob('computeStatistics', { now });
+  const expectedStatistics = await readStatistics();
+
+  await applyRetention();
+
+  await runJob('computeStatistics', { now });
+  expect(await listOwnerIds()).toEqual([null, null]);
+  expect(expectedStatistics).not.toContainEqual([]);
+  expect(await readStatistics()).toEqual(expectedStatistics);
+});
+
+test('anonymises a past appointment and keeps its status', async () => {
+  await seedSchedule(server);
+  await seedAppointment(server);
+
+  await applyRetention({ now: addMonths(SLOT_START, 7) });
+
+  expect(await server.readCollection('appointments')).toMatchObject([
+    { userId: null, displayName: null, status: 'booked' },
+  ]);
+});
+
+test('deletes an old thread with its messages and the copy in a closed case', async () => {
+  const { threadId } = await seedPostWithThread(server);
+  const [message] = await server.readCollection(`threads/${threadId}/messages`);
+  await server.callFunction('citizen-a', 'reportAbuse', {
+    target: { type: 'message', id: message.id, threadId },
+    category: 'fraud',
+  });
+  await server.callFunction('admin', 'dismissAbuseReports', {
+    targetId: message.id,
+  });
+
+  await applyRetention();
+
+  expect(await findPathsContaining(server, threadId, message.text)).toEqual([]);
+});
+
+test('a new report restores the author of an expired case', async () => {
+  const { postId } = await seedPostWithThread(server);
+  const report = {
+    target: { type: 'lostFoundPost', id: postId },
+    category: 'fraud',
+  };
+  await server.callFunction('citizen-b', 'reportAbuse', report);
+  await server.callFunction('admin', 'dismissAbuseReports', {
+    targetId: postId,
+  });
+  await applyRetention();
+
+  await server.callFunction('citizen-b', 'reportAbuse', report);
+
+  expect(await server.readCollection('moderationCases')).toMatchObject([
+    { status: 'open', authorId: 'citizen-a' },
+  ]);
+});
+
+test('keeps a thread that receives a message during the run', async () => {
+  const { threadId } = await seedPostWithThread(server);
+  runAfterNextQuery('threads', () =>
+    sendMessage(server, 'citizen-a', threadId),
+  );
+
+  await expect(applyRetention()).rejects.toThrow(`path=threads/${threadId}`);
+
+  expect(
+    await server.readCollection(`threads/${threadId}/messages`),
+  ).toHaveLength(2);
+});
+
+test('deletes an answered ticket with its thread and screenshot, and keeps an open one', async () => {
+  await seedTicket(server);
+  const { ticketId } = await seedTicket(server, {
+    attachments: [buildPhotoInput({ url: 'mem://screenshot' })],
+  });
+  await sendTicketReply(server, 'admin', ticketId);
+
+  await applyRetention();
+
+  expect(await findPathsContaining(server, ticketId)).toEqual([]);
+  expect(server.deletedUrls).toEqual(['mem://screenshot']);
+  expect(await server.readCollection('supportTickets')).toMatchObject([
+    { status: 'open' },
+  ]);
+});
+
+test('a second run reads no record', async () => {
+  await writeComplaints(server, [{ status: 'closed' }, { status: 'received' }]);
+  await applyRetention();
+  const querySpy = jest.spyOn(Query.prototype, 'get');
+
+  await applyRetention();
+
+  const pages = await Promise.all(
+    querySpy.mock.results.map(({ value }) => value),
+  );
+  expect(new Set(pages.map(({ size }) => size))).toEqual(new Set([0]));
+});
+
+test('a longer period stops a run after its page, and the rest stays due', async () => {
+  await writeComplaints(
+    server,
+    Array(JOB_PAGE_SIZE + 1).fill({ status: 'closed', isPublic: false }),
+  );
+  runAfterNextQuery('complaints', () => setPeriod(120));
+
+  await applyRetention();
+
+  const context = server.createContext('admin', { now: AFTER_PERIOD });
+  expect((await listOwnerIds()).filter(Boolean)).toHaveLength(1);
+  expect(
+    await countExpiredRecords(context, { retentionMonths: 6 }),
+  ).toMatchObject({ complaints: 1 });
+});
+
+describe('after a record has failed', () => {
+  beforeEach(async () => {
+    await writeComplaints(server, [
+      {
+        status: 'closed',
+        isPublic: false,
+        attachments: [buildStoredPhoto('first')],
+      },
+      { status: 'closed' },
+    ]);
+    const mediaStorage = {
+      deleteObject: () => Promise.reject(new Error('storage is unavailable')),
+    };
+    await Promise.allSettled([applyRetention({ mediaStorage })]);
+  });
+
+  test('the later record is anonymised', async () => {
+    expect(await listOwnerIds()).toEqual(['citizen-a', null]);
+  });
+
+  test('the next run retries it', async () => {
+    await applyRetention();
+
+    expect(await listOwnerIds()).toEqual([null, null]);
+  });
+});

@@ -1,0 +1,67 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { subYears } from 'date-fns/subYears';
+import { writeComplaint } from '../../fixtures/complaintDocuments';
+import { pressControls } from '../../fixtures/interactions';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+
+const RETENTION_TASK = 'Choose how long personal data is kept';
+
+test('the checklist asks for a retention period, and its confirmation counts what is due', async () => {
+  await writeComplaint(server, {
+    status: 'closed',
+    updatedAt: subYears(new Date(), 3),
+  });
+  await launchApp('admin');
+  await pressControls(RETENTION_TASK, '2 years', 'Save');
+  expect(await screen.findByTestId('expired-complaints')).toHaveTextContent(
+    /1$/,
+  );
+
+  await pressControls('Start erasing');
+
+  await screen.findByText('Saved');
+  await waitFor(() => expect(screen.queryByText(RETENTION_TASK)).toBeNull());
+  expect(await server.readDocument('settings/public')).toMatchObject({
+    retentionMonths: 24,
+  });
+});
+
+test('the privacy policy states the retention period', async () => {
+  await server.callFunction('admin', 'updateSettings', { retentionMonths: 36 });
+  await launchApp('citizen-a');
+
+  await pressControls('More', 'Privacy policy');
+
+  expect(
+    await screen.findByText('The retention period is 36 months.'),
+  ).toBeOnTheScreen();
+});
+
+test('a user shares a file of their data from More', async () => {
+  await writeComplaint(server);
+  const { fileSharing } = await launchApp('citizen-a');
+
+  await pressControls('More', 'Export my data', 'Create the file');
+
+  await waitFor(() => expect(fileSharing.sharedFiles).toHaveLength(1));
+  expect(JSON.parse(fileSharing.sharedFiles[0].text)).toMatchObject({
+    complaints: [{ title: 'Complaint 1' }],
+  });
+});
+
+test('the deletion dialog offers to make public complaints private', async () => {
+  await writeComplaint(server);
+  await launchApp('citizen-a');
+  await pressControls('More', 'Delete account');
+  await screen.findByText(/^Your public complaints stay public.*pins/);
+
+  await pressControls('Make my public complaints private', 'Delete account');
+
+  await screen.findByText('Your account has been deleted');
+  await waitFor(async () =>
+    expect(await server.readCollection('accountDeletions')).toEqual([]),
+  );
+  expect(await server.readCollection('publicComplaints')).toEqual([]);
+});

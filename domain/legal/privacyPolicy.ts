@@ -28,6 +28,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'من يطّلع عليها',
         paragraphs: [
           'يطّلع موظفو الجهة المختصة على اسمك وعلى شكاواك ومواعيدك لديها، دون رقم هاتفك. وإذا سمحت بالاتصال بك بشأن شكوى، أمكنهم الاطلاع على رقمك إلى حين إغلاقها أو سحبها، ويُسجَّل كل اطلاع. ويطّلع مسؤولو النظام على الحسابات وأرقام هواتفها، والشكاوى والمواعيد والإعلانات وتذاكر الدعم الفني والبلاغات.',
+          'يمكن للمحافظة ربط أنظمتها الأخرى، مثل أوامر العمل والخرائط. تتلقى هذه الأنظمة نص الشكوى وموقعها وحالتها حتى لو كانت خاصة، دون اسمك أو رقم هاتفك.',
           'إذا جعلت الشكوى عامة، يرى الجميع رقمها المرجعي ونصها وموقعها وصورها وحالتها ونتيجة معالجتها. ولا يُنشر اسمك أو رقم هاتفك أو ملاحظة العنوان أو الردود أو الفيديو أو التسجيل الصوتي.',
           'إعلانات المفقودات عامة، وتظهر دون اسمك أو رقم هاتفك. ولا يقرأ المحادثة حول الإعلان في التطبيق إلا طرفاها، ولا يظهر اسم أحدهما للآخر إلا بعد أن يرسل رسالته الأولى. وإذا أُبلغ عن رسالة اطّلع مسؤولو النظام على تلك الرسالة وحدها. ويحتفظ مسؤولو النظام بنسخة من أي نص أو صور أُبلغ عنها، ولو عدّلتها أو حذفتها، مع الإجراء المتخذ وسببه.',
         ],
@@ -93,6 +94,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Who can see it',
         paragraphs: [
           'A department’s officers see your name and your complaints and appointments with that department, but not your number. If you allow calls about a complaint, they can look up your number until it is closed or withdrawn, and each lookup is recorded. Administrators see accounts and their numbers, complaints, appointments, posts, technical support tickets and reports.',
+          'The governorate can connect its other systems, such as work orders and maps. They receive a complaint’s text, location and status, even if it is private, but not your name or number.',
           'If you make a complaint public, everyone sees its reference number, text, location, photos, status and outcome. Your name, number, address note, replies, video and voice recording are never published.',
           'Lost and found posts are public, without your name or number. In the app, only its two participants can read a conversation about a post, and each sees the other’s name after that person’s first message. If a message is reported, administrators see that message alone. Administrators keep a copy of any reported text and photos, even after you edit or delete them, with what they did and why.',
         ],

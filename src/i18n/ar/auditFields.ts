@@ -5,6 +5,7 @@ export const auditFields: ArabicTranslation<typeof english> = {
   nameAr: 'الاسم بالعربية',
   nameEn: 'الاسم بالإنجليزية',
   role: 'الصلاحية',
+  toStatus: 'الحالة الجديدة',
   departmentId: 'الجهة',
   isSupervisor: 'مشرف',
   districtIds: 'المناطق',

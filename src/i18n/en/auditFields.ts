@@ -3,6 +3,7 @@ export const auditFields = {
   nameAr: 'Name in Arabic',
   nameEn: 'Name in English',
   role: 'Role',
+  toStatus: 'New status',
   departmentId: 'Department',
   isSupervisor: 'Supervisor',
   districtIds: 'Districts',

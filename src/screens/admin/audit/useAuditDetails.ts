@@ -5,6 +5,7 @@ import type {
 } from '../../../../domain/audit/auditEntry';
 import { announcementTypeSchema } from '../../../../domain/announcements/announcement';
 import { departmentSchema } from '../../../../domain/catalogue/catalogue';
+import { complaintStatusSchema } from '../../../../domain/complaints/complaintStatus';
 import { localDateSchema } from '../../../../domain/localDate';
 import { isolateUserText } from '../../../../domain/text/bidi';
 import { roleSchema } from '../../../../domain/users/user';
@@ -46,6 +47,8 @@ export function useAuditDetails({
           .split(',')
           .map(index => formatWeekday(Number(index), language))
           .join(t('audit.listSeparator'));
+      case 'toStatus':
+        return t(`complaints.status.${complaintStatusSchema.parse(text)}`);
       case 'role':
         return t(`staff.role.${roleSchema.catch('citizen').parse(text)}`);
       case 'icon':

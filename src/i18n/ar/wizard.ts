@@ -81,7 +81,6 @@ export const wizard: ArabicTranslation<typeof english> = {
   submittedMessage: 'سيصلك إشعار عند كل تغيير في حالتها.',
   copy: 'نسخ',
   copied: 'نُسخ الرقم المرجعي',
-  share: 'مشاركة',
   shareMessage: 'الرقم المرجعي للشكوى في جِوار: {{refNo}}',
   expectedDate: 'الموعد المتوقع للمعالجة',
   viewComplaint: 'عرض الشكوى',

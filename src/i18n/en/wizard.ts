@@ -65,7 +65,6 @@ export const wizard = {
   submittedMessage: 'We will notify you each time its status changes.',
   copy: 'Copy',
   copied: 'Reference number copied',
-  share: 'Share',
   shareMessage: 'Jiwar complaint reference number: {{refNo}}',
   expectedDate: 'Expected to be resolved by',
   viewComplaint: 'View complaint',

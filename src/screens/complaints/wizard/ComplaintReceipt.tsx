@@ -79,7 +79,7 @@ export default function ComplaintReceipt({
               variant="secondary"
               isCompact
               icon="share-social-outline"
-              label={t('wizard.share')}
+              label={t('common.share')}
               onPress={shareAction.execute}
             />
           </ButtonRow>

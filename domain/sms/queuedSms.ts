@@ -26,6 +26,8 @@ export const pendingSmsSchema = queuedSmsSchema.extend({
   unconfirmedAttemptCount: z.number(),
   /** Postpones an attempt that falls in the quiet hours. */
   isDaytimeOnly: z.boolean().default(false),
+  /** Exempt from the daily budget. */
+  isPriority: z.boolean().default(false),
   nextAttemptAt: dateTimeSchema,
   sendBefore: dateTimeSchema,
 });

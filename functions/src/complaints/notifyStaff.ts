@@ -8,10 +8,7 @@ import {
   listUnreadNotifications,
 } from '../notifications/followUps';
 import type { ServerContext } from '../runtime/context';
-import {
-  listUrgentRecipients,
-  requiresUrgentAlert,
-} from '../urgency/urgentAlerts';
+import { listUrgentRecipientsOfChange } from '../urgency/urgentAlerts';
 import { listAdmins, listOfficers } from '../users/listStaff';
 
 export interface StaffNotification {
@@ -51,9 +48,7 @@ export async function notifyStaff(
   { author, officerNotificationKind: kind, isFollowUp }: StaffNotification,
 ): Promise<void> {
   const [urgentRecipients, officers, unreadSnapshots] = await Promise.all([
-    requiresUrgentAlert(previous, next)
-      ? listUrgentRecipients(context, next, author?.id)
-      : [],
+    listUrgentRecipientsOfChange(context, previous, next, author?.id),
     kind ? listOfficers(context, next.departmentId) : [],
     kind && isFollowUp ? listUnreadNotifications(context, next.id) : [],
   ]);

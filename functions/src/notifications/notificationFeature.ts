@@ -6,9 +6,8 @@ import { inboxNotificationSchema } from '../../../domain/notifications/notificat
 import { defineCallable } from '../runtime/callable';
 import { defineDocumentTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
-import { queueUrgentSms } from '../urgency/queueUrgentSms';
+import { deliverNotification } from './deliverNotification';
 import { registerPushToken, removePushToken } from './pushTokens';
-import { sendNotificationPush } from './sendNotificationPush';
 
 export const notificationFeature: ServerFeature = {
   callables: [
@@ -19,11 +18,7 @@ export const notificationFeature: ServerFeature = {
     sendNotificationPush: defineDocumentTrigger(
       'notifications/{notificationId}',
       inboxNotificationSchema,
-      // The SMS is first, because its failure retries the trigger, and a repeated push alerts twice.
-      async (context, notification) => {
-        await queueUrgentSms(context, notification);
-        await sendNotificationPush(context, notification);
-      },
+      deliverNotification,
     ),
   },
 };

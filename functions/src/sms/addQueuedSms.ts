@@ -22,7 +22,7 @@ export interface NewQueuedSms {
   /** The message fails if it is still pending at this time. */
   sendBefore?: Date;
   isDaytimeOnly?: boolean;
-  /** Precedes every other pending message, such as a closure's cancellations. */
+  /** Precedes every other message and is exempt from the daily budget, so the caller must rate-limit it. */
   isPriority?: boolean;
 }
 
@@ -37,7 +37,7 @@ export function addQueuedSms(
     causeId,
     sendBefore,
     isDaytimeOnly = false,
-    isPriority,
+    isPriority = false,
   }: NewQueuedSms,
 ): void {
   if (!recipient) {
@@ -54,7 +54,8 @@ export function addQueuedSms(
     rejectedAttemptCount: 0,
     unconfirmedAttemptCount: 0,
     isDaytimeOnly,
-    nextAttemptAt: isPriority ? new Date(0) : now,
+    isPriority,
+    nextAttemptAt: now,
     sendBefore: sendBefore ?? new Date(now.getTime() + DEFAULT_SEND_WINDOW_MS),
     createdAt: now,
     expiresAt: new Date(now.getTime() + QUEUED_SMS_LIFETIME_MS),

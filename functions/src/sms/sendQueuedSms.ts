@@ -50,11 +50,15 @@ async function settleMessage(
   }
 }
 
+interface SendRestrictions {
+  budget?: SmsBudget;
+  quietHoursEnd?: Date | null;
+}
+
 async function sendMessage(
   context: ServerContext,
-  budget: SmsBudget,
-  quietHoursEnd: Date | null,
   snapshot: QueryDocumentSnapshot,
+  { budget, quietHoursEnd }: SendRestrictions,
 ): Promise<void> {
   const { firestore, now } = context;
   const message = parseDocument(pendingSmsSchema, snapshot);
@@ -83,7 +87,9 @@ async function sendMessage(
     },
     { lastUpdateTime: snapshot.updateTime },
   );
-  incrementSentCount(leaseBatch, budget, 1);
+  if (budget) {
+    incrementSentCount(leaseBatch, budget, 1);
+  }
   const [lease] = await leaseBatch.commit();
 
   // After an unknown outcome, as after a crash, the message is due when its lease expires.
@@ -103,7 +109,9 @@ async function sendMessage(
       },
       { lastUpdateTime: lease.writeTime },
     );
-    incrementSentCount(retryBatch, budget, -1);
+    if (budget) {
+      incrementSentCount(retryBatch, budget, -1);
+    }
     await retryBatch.commit();
     if (rejectedAttemptCount + 1 >= MAX_REJECTED_ATTEMPT_COUNT) {
       await settleMessage(context, message, 'failed');
@@ -115,6 +123,38 @@ async function sendMessage(
 function ignoreConcurrentChange(error: unknown): void {
   if (!isWriteConflict(error) && !hasGrpcStatus(error, GrpcStatus.NOT_FOUND)) {
     throw error;
+  }
+}
+
+async function sendMessages(
+  context: ServerContext,
+  snapshots: QueryDocumentSnapshot[],
+  restrictions: SendRestrictions = {},
+): Promise<void> {
+  await pMap(
+    snapshots,
+    snapshot =>
+      sendMessage(context, snapshot, restrictions).catch(
+        ignoreConcurrentChange,
+      ),
+    { concurrency: MAX_CONCURRENT_SEND_COUNT, stopOnError: false },
+  );
+}
+
+/** Sends the due messages that have `isPriority`. It never rejects, because the next job run retries them. */
+export async function sendPrioritySms(context: ServerContext): Promise<void> {
+  const { firestore, logger, now } = context;
+  try {
+    const { docs } = await firestore
+      .collection('queuedSms')
+      .where('isPriority', '==', true)
+      .get();
+    await sendMessages(
+      context,
+      docs.filter(snapshot => snapshot.get('nextAttemptAt').toDate() <= now),
+    );
+  } catch (error) {
+    logger.logError(error, { operation: 'sendPrioritySms' });
   }
 }
 
@@ -135,6 +175,7 @@ function failExpiredMessages(context: ServerContext): Promise<void> {
 /** Sends the due messages, oldest first. Those beyond the day's budget stay pending. */
 export async function sendQueuedSms(context: ServerContext): Promise<void> {
   const timeoutSignal = AbortSignal.timeout(PAGE_START_TIMEOUT_MS);
+  await sendPrioritySms(context);
   // Each processed message stops matching, so the query needs no cursor.
   const dueQuery = context.firestore
     .collection('queuedSms')
@@ -158,14 +199,10 @@ export async function sendQueuedSms(context: ServerContext): Promise<void> {
       await reportBudgetUse(context, budget);
       return failExpiredMessages(context);
     }
-    await pMap(
-      docs.slice(0, remainingCount),
-      snapshot =>
-        sendMessage(context, budget, quietHoursEnd, snapshot).catch(
-          ignoreConcurrentChange,
-        ),
-      { concurrency: MAX_CONCURRENT_SEND_COUNT, stopOnError: false },
-    );
+    await sendMessages(context, docs.slice(0, remainingCount), {
+      budget,
+      quietHoursEnd,
+    });
     await reportBudgetUse(context, budget);
   }
 }

@@ -25,7 +25,7 @@ async function commitUrgentSms(
   context: ServerContext,
   { id, body }: InboxNotification,
   recipient: User,
-): Promise<void> {
+): Promise<boolean> {
   const { firestore, now } = context;
   const recipientContext = { ...context, caller: recipient };
   const [smsSnapshot, usageSnapshot] = await firestore.getAll(
@@ -35,7 +35,7 @@ async function commitUrgentSms(
   const usedAt =
     parseOptionalDocument(usageSchema, usageSnapshot)?.usedAt ?? [];
   if (smsSnapshot.exists || findRetryTime(URGENT_SMS_LIMIT, usedAt, now)) {
-    return;
+    return false;
   }
   const batch = firestore.batch();
   consumeRateLimit(recipientContext, batch, URGENT_SMS_LIMIT, usageSnapshot);
@@ -45,23 +45,26 @@ async function commitUrgentSms(
     isPriority: true,
   });
   await batch.commit();
+  return true;
 }
 
 /**
- * Texts an urgent alert to a supervisor or admin. It runs after the complaint's commit, because
+ * Queues an urgent alert's SMS for a supervisor or admin. It runs after the complaint's commit, because
  * every urgent submission would otherwise contend for the recipient's limit. Safe to run twice.
+ * Resolves to true if it queued a message.
  */
 export async function queueUrgentSms(
   context: ServerContext,
   notification: InboxNotification,
-): Promise<void> {
+): Promise<boolean> {
   if (notification.kind !== 'complaint_urgent') {
-    return;
+    return false;
   }
   const recipient = await findActiveUser(context, notification.userId);
-  if (recipient?.isSupervisor || recipient?.role === 'admin') {
-    await retryOnWriteConflict(() =>
-      commitUrgentSms(context, notification, recipient),
-    );
+  if (!recipient?.isSupervisor && recipient?.role !== 'admin') {
+    return false;
   }
+  return retryOnWriteConflict(() =>
+    commitUrgentSms(context, notification, recipient),
+  );
 }

@@ -13,18 +13,6 @@ function isOpenAndUrgent({ isUrgent, status }: Complaint): boolean {
   return isUrgent && isOpenComplaintStatus(status);
 }
 
-/** True when a change marks, reopens or transfers an urgent complaint. A linked duplicate leaves that to its primary. */
-export function requiresUrgentAlert(
-  previous: Complaint,
-  next: Complaint,
-): boolean {
-  return (
-    isOpenAndUrgent(next) &&
-    next.primaryComplaintId === null &&
-    (!isOpenAndUrgent(previous) || previous.departmentId !== next.departmentId)
-  );
-}
-
 /**
  * The officers who cover the complaint's district, or all of them if none does, and the
  * supervisors or admins. `authorId` caused the alert, and so needs none.
@@ -47,4 +35,34 @@ export async function listUrgentRecipients(
     ...supervisors,
     ...(coveringOfficers.length > 0 ? coveringOfficers : fieldOfficers),
   ].filter(({ id }) => id !== authorId);
+}
+
+/**
+ * Every urgent recipient when a change marks, reopens or transfers an urgent complaint, and only
+ * the new ones when it changes `districtId`. A linked duplicate leaves the alert to its primary.
+ */
+export async function listUrgentRecipientsOfChange(
+  context: ServerContext,
+  previous: Complaint,
+  next: Complaint,
+  authorId: string | undefined,
+): Promise<User[]> {
+  if (!isOpenAndUrgent(next) || next.primaryComplaintId !== null) {
+    return [];
+  }
+  if (
+    !isOpenAndUrgent(previous) ||
+    previous.departmentId !== next.departmentId
+  ) {
+    return listUrgentRecipients(context, next, authorId);
+  }
+  if (previous.districtId === next.districtId) {
+    return [];
+  }
+  const [previousRecipients, recipients] = await Promise.all([
+    listUrgentRecipients(context, previous, authorId),
+    listUrgentRecipients(context, next, authorId),
+  ]);
+  const alertedIds = previousRecipients.map(({ id }) => id);
+  return recipients.filter(({ id }) => !alertedIds.includes(id));
 }

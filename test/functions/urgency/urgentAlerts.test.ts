@@ -4,7 +4,9 @@ import {
   seedDistricts,
 } from '../../../dev/seed/seedDistricts';
 import { getTestUser } from '../../../dev/seed/seedGovernorate';
+import { deliverNotification } from '../../../functions/src/notifications/deliverNotification';
 import { addQueuedSms } from '../../../functions/src/sms/addQueuedSms';
+import { SmsRejectedError } from '../../../functions/src/sms/attemptSms';
 import { sendQueuedSms } from '../../../functions/src/sms/sendQueuedSms';
 import { queueUrgentSms } from '../../../functions/src/urgency/queueUrgentSms';
 import { seedOfficer } from '../../fixtures/assignments';
@@ -180,21 +182,75 @@ test('a trigger that is delivered again an hour later makes no second SMS', asyn
   expect(await server.readCollection('queuedSms')).toHaveLength(1);
 });
 
-test('an urgent SMS is sent before an older pending message', async () => {
-  await server.firestore
-    .doc('settings/private')
-    .set({ queuedSmsDailyBudget: 1 });
-  const batch = server.firestore.batch();
-  addQueuedSms(server.createContext(), batch, getTestUser('citizen-b'), {
-    text: 'Cancelled',
+describe("with the day's SMS budget spent", () => {
+  const EXPECTED_PHONES = ['citizen-b', 'supervisor-roads'].map(
+    uid => getTestUser(uid).phone,
+  );
+
+  async function deliverUrgentAlert() {
+    await seedComplaint(server, FLOOD);
+    const notifications = await server.readCollection('notifications');
+    await deliverNotification(
+      server.createContext(),
+      notifications.find(({ userId }) => userId === 'supervisor-roads'),
+    );
+  }
+
+  beforeEach(async () => {
+    await server.firestore
+      .doc('settings/private')
+      .set({ queuedSmsDailyBudget: 1 });
+    const batch = server.firestore.batch();
+    for (const text of ['First', 'Second']) {
+      addQueuedSms(server.createContext(), batch, getTestUser('citizen-b'), {
+        text,
+      });
+    }
+    await batch.commit();
+    await sendQueuedSms(server.createContext());
   });
-  await batch.commit();
-  const { complaintId } = await seedComplaint(server, FLOOD);
-  await runSmsTriggers([complaintId]);
 
-  await sendQueuedSms(server.createContext());
+  test('the trigger sends the urgent SMS without the job', async () => {
+    await deliverUrgentAlert();
 
-  expect(server.smsMessages).toMatchObject([
-    { phone: getTestUser('supervisor-roads').phone },
-  ]);
+    expect(server.smsMessages.map(({ phone }) => phone)).toEqual(
+      EXPECTED_PHONES,
+    );
+  });
+
+  test('the job retries an urgent SMS that the gateway rejected', async () => {
+    jest
+      .spyOn(server.dependencies.smsGateway, 'sendSms')
+      .mockRejectedValueOnce(new SmsRejectedError('status=503'));
+    await deliverUrgentAlert();
+
+    await sendQueuedSms(
+      server.createContext(null, { now: addMinutes(new Date(), 1) }),
+    );
+
+    expect(server.smsMessages.map(({ phone }) => phone)).toEqual(
+      EXPECTED_PHONES,
+    );
+  });
 });
+
+test.each([
+  ['muttrah', DEMO_DISTRICT_PINS.muttrah, ['officer-1']],
+  ['seeb', { lat: 23.64, lng: 58.19 }, []],
+])(
+  'moving an urgent pin from seeb to %s alerts only its new officers',
+  async (_, pin, expected) => {
+    await seedDistricts(server);
+    await seedOfficer(server, 1, { districtIds: ['muttrah'] });
+    await seedOfficer(server, 2, { districtIds: ['muttrah', 'seeb'] });
+    const { complaintId } = await seedComplaint(server, FLOOD);
+    await deleteNotifications();
+
+    await server.callFunction('officer-roads', 'updateComplaintDetails', {
+      complaintId,
+      ...pin,
+    });
+
+    expect(await listAlertedIds()).toEqual(expected);
+  },
+);

@@ -49,6 +49,8 @@ export const complaintEventSchema = z.object({
   correction: correctionSchema.optional(),
   /** The new date of a `due_date_change`. */
   dueLocalDate: z.string().optional(),
+  /** Absent when an officer chose `dueLocalDate`. */
+  dueDateCause: createOpenEnumSchema(['closure', 'urgency']).optional(),
   createdAt: dateTimeSchema,
 });
 

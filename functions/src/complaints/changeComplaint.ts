@@ -77,6 +77,43 @@ async function notifyOwner(
 }
 
 /**
+ * Gives the owner an event and a silent inbox item for a due date that urgency or a closure moved.
+ * A revision and a reopening have their own. `updatedAt` stays, because it orders the unanswered replies.
+ */
+async function recordRecomputedDueDate(
+  context: ServerContext,
+  writer: AtomicWriter,
+  previous: Complaint,
+  next: Complaint,
+  { author, fields, event }: ComplaintChange,
+): Promise<void> {
+  const { dueLocalDate } = next;
+  if (
+    dueLocalDate === previous.dueLocalDate ||
+    event?.dueLocalDate ||
+    fields.status
+  ) {
+    return;
+  }
+  const dueDateEvent: NewComplaintEvent = {
+    kind: 'due_date_change',
+    author,
+    dueLocalDate,
+    dueDateCause: next.isUrgent === previous.isUrgent ? 'closure' : 'urgency',
+  };
+  // The timeline sorts by `createdAt`, and this event follows its cause.
+  const laterContext = { ...context, now: new Date(context.now.getTime() + 1) };
+  addComplaintEvent(laterContext, writer, previous, dueDateEvent);
+  await notifyOwner(laterContext, writer, next, {
+    author,
+    fields,
+    event: dueDateEvent,
+    ownerNotificationKind: 'complaint_due_date_revised',
+    isOwnerNotificationSilent: true,
+  });
+}
+
+/**
  * Adds the changed fields, the public projection, the event and the notifications to one
  * commit. `complaint` was read in the same transaction. Resolves to the changed complaint.
  */
@@ -110,6 +147,13 @@ export async function changeComplaint(
   await Promise.all([
     notifyOwner(context, writer, changedComplaint, change),
     notifyStaff(context, writer, complaint, changedComplaint, change),
+    recordRecomputedDueDate(
+      context,
+      writer,
+      complaint,
+      changedComplaint,
+      change,
+    ),
   ]);
   return changedComplaint;
 }

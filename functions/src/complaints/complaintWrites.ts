@@ -28,6 +28,7 @@ export interface NewComplaintEvent extends Partial<
     | 'resolutionPhoto'
     | 'correction'
     | 'dueLocalDate'
+    | 'dueDateCause'
   >
 > {
   kind: ComplaintEvent['kind'];

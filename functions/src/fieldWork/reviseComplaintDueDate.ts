@@ -61,7 +61,10 @@ export async function reviseComplaintDueDate(
     requireOpenComplaint(complaint);
     requireDateInRange(dueLocalDate, formatLocalDate(now, timeZone));
     // A date that is already revised can be repeated, to correct its reason.
-    if (isSameDate && revisionEvents.empty) {
+    const isRevised = revisionEvents.docs.some(
+      event => !event.get('dueDateCause'),
+    );
+    if (isSameDate && !isRevised) {
       throw new RefusalError(
         'same-due-date',
         `complaintId=${complaintId} already has dueLocalDate=${dueLocalDate}`,

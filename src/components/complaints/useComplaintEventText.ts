@@ -42,9 +42,10 @@ export function useComplaintEventText(): ComplaintEventText {
       return t('fieldWork.pinCorrected');
     }
     if (event.dueLocalDate) {
-      return t('fieldWork.dueDateRevised', {
-        date: formatCalendarDate(event.dueLocalDate, 'date', language),
-      });
+      const date = formatCalendarDate(event.dueLocalDate, 'date', language);
+      return event.dueDateCause === 'closure'
+        ? t('assignment.dueDateMovedByClosure', { date })
+        : t('fieldWork.dueDateRevised', { date });
     }
     if (isReopeningEvent(event)) {
       return t('complaints.reopened');

@@ -22,6 +22,8 @@ export const assignment: ArabicTranslation<typeof english> = {
     linked: 'رُبطت بشكوى رئيسية',
     unlinked: 'أُلغي ربطها',
   },
+  dueDateMovedByClosure:
+    'تغيّر التاريخ المتوقع إلى {{date}} بعد تعديل أيام إغلاق المكاتب',
   unstaffedWarning:
     'لا يوجد موظف مختص لدى «{{department}}»، فلن يعمل أحد على هذه الشكوى حتى يُضاف موظف. سيُبلَّغ مسؤولو النظام بذلك.',
   transferAnyway: 'الإحالة رغم ذلك',

@@ -19,6 +19,8 @@ export const assignment = {
     linked: 'Linked to a main complaint',
     unlinked: 'Unlinked',
   },
+  dueDateMovedByClosure:
+    'Expected date moved to {{date}} after a change in office closures',
   unstaffedWarning:
     '{{department}} has no officer, so nobody will work on this complaint until one is added. The administrators will be told.',
   transferAnyway: 'Transfer anyway',

@@ -5,6 +5,7 @@ import {
   buildSubmission,
   seedComplaintWithStatus,
 } from '../../fixtures/complaints';
+import { readTimeline } from '../../fixtures/duplicates';
 import { setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
@@ -59,6 +60,11 @@ function setUrgency(isUrgent) {
   return callOnComplaint('officer-roads', 'updateComplaintDetails', {
     isUrgent,
   });
+}
+
+async function readDueDateEvents() {
+  const events = await readTimeline(server, (await readComplaint()).id);
+  return events.filter(({ kind }) => kind === 'due_date_change');
 }
 
 beforeEach(() => setClock(SUBMITTED_AT));
@@ -127,6 +133,33 @@ describe('a due date that skipped a closure', () => {
     expect(await readComplaint()).toMatchObject({ dueLocalDate });
   });
 
+  test('has one timeline event, also after an edit that keeps the date', async () => {
+    await saveClosure({ closureId: 'second' });
+
+    expect(await readDueDateEvents()).toMatchObject([
+      {
+        dueLocalDate: '2027-03-18',
+        dueDateCause: 'closure',
+        authorRole: 'system',
+      },
+    ]);
+  });
+
+  test("is in the owner's inbox, unread and without an alert", async () => {
+    const notifications = await server.readCollection('notifications');
+
+    expect(
+      notifications.filter(({ kind }) => kind === 'complaint_due_date_revised'),
+    ).toMatchObject([
+      {
+        userId: 'citizen-a',
+        parameters: { localDate: '2027-03-18' },
+        read: false,
+        isSilent: true,
+      },
+    ]);
+  });
+
   test('stays when the closure is deleted after its end', async () => {
     setClock('2027-03-14T06:00:00Z');
 
@@ -187,6 +220,14 @@ describe('a complaint of a category with a target of 6 hours', () => {
       dueLocalDate: '2027-03-04',
       dueLocalTime: '16:00',
     });
+  });
+
+  test("has its later date in the owner's timeline once its urgency is cleared", async () => {
+    await setUrgency(false);
+
+    expect(await readDueDateEvents()).toMatchObject([
+      { dueLocalDate: '2027-03-07', dueDateCause: 'urgency' },
+    ]);
   });
 
   test('is due in working days once its urgency is cleared', async () => {

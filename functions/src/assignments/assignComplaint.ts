@@ -7,16 +7,14 @@ import { RefusalError } from '../../../domain/refusal';
 import type { User } from '../../../domain/users/user';
 import { changeComplaint } from '../complaints/changeComplaint';
 import {
-  getComplaintReference,
   readComplaint,
   requireComplaintActor,
   requireOpenComplaint,
 } from '../complaints/complaintAccess';
 import { requireUnlinked } from '../duplicates/groupMembership';
-import { addNotification } from '../notifications/addNotification';
 import type { CallerContext } from '../runtime/context';
 import { parseActiveUser } from '../users/findActiveUser';
-import { writeStaffName } from './staffHistory';
+import { notifyAssignee } from './notifyAssignee';
 
 type Input = CallableInput<typeof assignComplaintContract>;
 
@@ -98,15 +96,7 @@ export function commitAssignment(
       fields: { assigneeId },
     });
     if (assignee && assignee.id !== caller.id) {
-      const reference = getComplaintReference(context, complaintId);
-      writeStaffName(transaction, reference, assignee);
-      addNotification(context, transaction, assignee, {
-        kind: 'complaint_assigned_to_officer',
-        targetId: complaintId,
-        targetTitle: complaint.title,
-        parameters: { refNo: complaint.refNo },
-        isSilent,
-      });
+      notifyAssignee(context, transaction, complaint, assignee, { isSilent });
     }
     return true;
   });

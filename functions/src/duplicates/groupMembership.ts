@@ -1,6 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import type * as z from 'zod';
-import { complaintSchema } from '../../../domain/complaints/complaint';
+import {
+  complaintSchema,
+  type Complaint,
+} from '../../../domain/complaints/complaint';
 import { RefusalError } from '../../../domain/refusal';
 import { getComplaintReference } from '../complaints/complaintAccess';
 import type { AtomicWriter } from '../database/documents';
@@ -32,30 +35,13 @@ export function requireUnlinked({ id, primaryComplaintId }: GroupMember): void {
   }
 }
 
-/** The queue shows only the primary, so it inherits the marks and the assignee that it lacks. */
-function mergeQueueFields(
-  primary: GroupMember,
-  duplicates: GroupMember[],
-): Pick<GroupMember, 'isUrgent' | 'escalatedAt' | 'assigneeId'> {
-  const members = [primary, ...duplicates];
-  return {
-    isUrgent: members.some(member => member.isUrgent),
-    escalatedAt:
-      members.find(member => member.escalatedAt)?.escalatedAt ?? null,
-    assigneeId:
-      members.find(
-        ({ assigneeId }) => assigneeId && assigneeId !== primary.userId,
-      )?.assigneeId ?? null,
-  };
-}
-
 /** The duplicates apply only the group's later updates. Returns the changed primary. */
-export function addDuplicates<Primary extends GroupMember>(
+export function addDuplicates(
   context: ServerContext,
   writer: AtomicWriter,
-  primary: Primary,
+  primary: Complaint,
   duplicates: GroupMember[],
-): Primary {
+): Complaint {
   for (const duplicate of duplicates) {
     writer.update(getComplaintReference(context, duplicate.id), {
       primaryComplaintId: primary.id,
@@ -65,7 +51,6 @@ export function addDuplicates<Primary extends GroupMember>(
     });
   }
   const fields = {
-    ...mergeQueueFields(primary, duplicates),
     primaryComplaintId: null,
     duplicateCount: primary.duplicateCount + duplicates.length,
   };

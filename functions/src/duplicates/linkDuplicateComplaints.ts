@@ -21,6 +21,7 @@ import { parseDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 import { addDuplicates, requireUnlinked } from './groupMembership';
 import { addGroupUpdate } from './groupUpdate';
+import { inheritQueueFields } from './inheritQueueFields';
 
 async function readComplaints(
   context: CallerContext,
@@ -85,6 +86,30 @@ async function readMergedDuplicates(
   return groups.flat();
 }
 
+function addLinkEvents(
+  context: CallerContext,
+  transaction: Transaction,
+  { id, assigneeId }: Complaint,
+): void {
+  const { caller } = context;
+  addStaffEvent(
+    context,
+    transaction,
+    id,
+    { kind: 'linked', assigneeId: null },
+    caller,
+  );
+  if (assigneeId !== null) {
+    addStaffEvent(
+      context,
+      transaction,
+      id,
+      { kind: 'unassigned', assigneeId },
+      caller,
+    );
+  }
+}
+
 export async function linkDuplicateComplaints(
   context: CallerContext,
   {
@@ -122,14 +147,15 @@ export async function linkDuplicateComplaints(
       primary,
       duplicates,
     );
-    for (const { id } of newComplaints) {
-      addStaffEvent(
-        context,
-        transaction,
-        id,
-        { kind: 'linked', assigneeId: null },
-        context.caller,
-      );
+    await inheritQueueFields(
+      context,
+      transaction,
+      changedPrimary,
+      newComplaints,
+      context.caller,
+    );
+    for (const complaint of newComplaints) {
+      addLinkEvents(context, transaction, complaint);
     }
     const isAnyBehind = duplicates.some(
       ({ status }) => listForwardTransitions(status, primary.status).length > 0,

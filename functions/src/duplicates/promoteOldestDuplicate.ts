@@ -1,9 +1,12 @@
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { Complaint } from '../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
-import { getComplaintReference } from '../complaints/complaintAccess';
+import {
+  getComplaintReference,
+  readComplaint,
+} from '../complaints/complaintAccess';
 import { parseDocument } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
-import { findActiveUser } from '../users/findActiveUser';
 import {
   addDuplicates,
   decrementDuplicateCount,
@@ -15,6 +18,7 @@ import {
   isNextUpdate,
   type GroupUpdate,
 } from './groupUpdate';
+import { inheritQueueFields, type QueueFields } from './inheritQueueFields';
 
 /** Between two pages, the successor can be linked, transferred or ended. Resolves to null in those cases. */
 async function findSuccessor(
@@ -22,14 +26,11 @@ async function findSuccessor(
   transaction: Transaction,
   successorId: string | null,
   duplicate: GroupMember,
-): Promise<GroupMember | null> {
+): Promise<Complaint | null> {
   if (successorId === null) {
     return null;
   }
-  const successor = parseDocument(
-    groupMemberSchema,
-    await transaction.get(getComplaintReference(context, successorId)),
-  );
+  const successor = await readComplaint(context, transaction, successorId);
   const canLead =
     successor.primaryComplaintId === null &&
     successor.departmentId === duplicate.departmentId &&
@@ -38,20 +39,17 @@ async function findSuccessor(
   return canLead ? successor : null;
 }
 
-/** Returns `successor` with the former primary's assignee, if that officer can work on it. */
-async function inheritAssignee(
+/** Omits the escalation mark, which can be that of the former primary's own owner. */
+async function readFormerQueueFields(
   context: ServerContext,
   formerPrimaryId: string,
-  successor: GroupMember,
-): Promise<GroupMember> {
+): Promise<QueueFields> {
   const snapshot = await getComplaintReference(context, formerPrimaryId).get();
-  const assignee = await findActiveUser(
-    context,
-    snapshot.get('assigneeId') ?? null,
-  );
-  return assignee?.departmentId === successor.departmentId
-    ? { ...successor, assigneeId: assignee.id }
-    : successor;
+  return {
+    isUrgent: snapshot.get('isUrgent') ?? false,
+    assigneeId: snapshot.get('assigneeId') ?? null,
+    escalatedAt: null,
+  };
 }
 
 /**
@@ -77,15 +75,28 @@ export function promoteOldestDuplicate(
     }
     const [oldest] = duplicates;
     const successorId = updateSnapshot.get('successorId');
+    const earlierSuccessor = await findSuccessor(
+      context,
+      transaction,
+      successorId,
+      oldest,
+    );
     const successor =
-      (await findSuccessor(context, transaction, successorId, oldest)) ??
-      (await inheritAssignee(context, primaryComplaintId, oldest));
-    addDuplicates(
+      earlierSuccessor ??
+      (await readComplaint(context, transaction, oldest.id));
+    const sources = earlierSuccessor
+      ? duplicates
+      : [
+          await readFormerQueueFields(context, primaryComplaintId),
+          ...duplicates,
+        ];
+    const newPrimary = addDuplicates(
       context,
       transaction,
       successor,
       duplicates.filter(({ id }) => id !== successor.id),
     );
+    await inheritQueueFields(context, transaction, newPrimary, sources, null);
     decrementDuplicateCount(
       context,
       transaction,

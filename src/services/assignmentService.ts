@@ -1,4 +1,4 @@
-import { collection, orderBy, query } from 'firebase/firestore';
+import { collection, doc, orderBy, query } from 'firebase/firestore';
 import * as z from 'zod';
 import {
   colleagueSchema,
@@ -20,6 +20,7 @@ import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { createListSource, type ListSource } from './sources/listSource';
 import {
+  createDocumentSource,
   createQuerySource,
   createRequestSource,
   type ValueSource,
@@ -91,4 +92,18 @@ export function createStaffNamesSource(
     staffNameSchema,
     collection(firestore, 'complaints', complaintId, 'staffNames'),
   );
+}
+
+export function createStaffNameSource(
+  { firestore }: FirebaseClients,
+  complaintId: string,
+  userId: string,
+): ValueSource<StaffName | null> {
+  return {
+    ...createDocumentSource(
+      doc(firestore, 'complaints', complaintId, 'staffNames', userId),
+      staffNameSchema,
+    ),
+    isPersisted: false,
+  };
 }

@@ -58,7 +58,7 @@ export const queue: ArabicTranslation<typeof english> = {
   endSelection: 'إلغاء التحديد',
   selectedCount: 'المحدد: {{selectedCount}}',
   selectionLimit:
-    'الحد الأقصى للتحديد {{maxCount}} شكوى. يرجى إتمام الإجراء ثم تحديد البقية.',
+    'حُدِّدت أول {{maxCount}} شكوى من القائمة. يرجى التصفية لتحديد البقية.',
   action: {
     receive: 'استلام',
     assign: 'إسناد',

@@ -55,7 +55,7 @@ export const queue = {
   endSelection: 'Cancel selection',
   selectedCount: '{{selectedCount}} selected',
   selectionLimit:
-    'A selection holds up to {{maxCount}} complaints. Act on these, then select the others.',
+    'The first {{maxCount}} of this view are selected. Add a filter to select the others.',
   action: {
     receive: 'Receive',
     assign: 'Assign',

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { dropNextResponse as dropMatchingResponse } from '../../../dev/emulators/dropNextResponse';
 import { buildRefNo, writeComplaints } from '../../fixtures/complaintDocuments';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
+import { captureBackButton } from '../../fixtures/captureBackButton';
 import {
   fillFields,
   findControl,
@@ -79,6 +80,27 @@ test('a long press starts a selection with its row', async () => {
 
   expect(await findControl('Complaint 2')).toBeChecked();
   expect(await findControl('Complaint 1')).not.toBeChecked();
+});
+
+test("Android's back button ends the selection and keeps the view", async () => {
+  const pressBackButton = captureBackButton();
+  await launchQueue([{}, { assigneeId: 'officer-roads' }]);
+  await pressControls('Unassigned (1)', 'Select', 'Complaint 1');
+
+  await pressBackButton();
+
+  expect(await findControl('Select')).toBeOnTheScreen();
+  expect(screen.queryByText('1 selected')).toBeNull();
+  expect(screen.queryByText('Complaint 2')).toBeNull();
+});
+
+test('Select all takes 500 of 501 complaints and shows the limit', async () => {
+  await launchQueue(Array(501).fill({ isPublic: false }));
+
+  await pressControls('Select', 'Select all');
+
+  expect(await screen.findByText('500 selected')).toBeOnTheScreen();
+  expect(screen.getByText(/^The first 500 of this view/)).toBeOnTheScreen();
 });
 
 test('Receive applies to the new complaints of the selection', async () => {

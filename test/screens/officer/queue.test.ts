@@ -238,6 +238,21 @@ describe('with a complaint for each view', () => {
   });
 });
 
+test("an admin's list of every department names the assignee", async () => {
+  await writeComplaint(server);
+  await server.callFunction('officer-roads', 'assignComplaint', {
+    complaintId: 'complaint-1',
+    assigneeId: 'supervisor-roads',
+  });
+  await launchApp('admin');
+
+  await pressControls('Complaints');
+
+  expect(
+    await screen.findByLabelText(/^Assigned to .?ناصر الهنائي/),
+  ).toHaveTextContent('ن ه');
+});
+
 test('the Overdue view adds a complaint that becomes overdue while it is open', async () => {
   await launchApp('officer-roads');
   await pressControls('Overdue (0)');

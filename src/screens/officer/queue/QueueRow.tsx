@@ -8,7 +8,6 @@ import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import AppText from '../../../components/AppText';
 import ListThumbnail from '../../../components/attachments/ListThumbnail';
 import IconTile from '../../../components/IconTile';
-import InitialsAvatar from '../../../components/InitialsAvatar';
 import CompactRow, {
   COMPACT_THUMBNAIL_SIZE,
 } from '../../../components/list/CompactRow';
@@ -20,10 +19,8 @@ import { useServerTime } from '../../../hooks/useServerTime';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { formatCalendarDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
-import { useColleagueName } from './ColleaguesProvider';
+import AssigneeAvatar from './AssigneeAvatar';
 import QueueRowMarks from './QueueRowMarks';
-
-const AVATAR_SIZE = 32;
 
 interface QueueRowProps extends ListItemProps<Complaint> {
   /** Shows the reference instead of the district. */
@@ -45,7 +42,6 @@ export default function QueueRow({
   const { getCategoryName, getDepartmentName } = useCatalogueNames();
   const { getDistrictName } = useDistricts();
   const { id: complaintId, assigneeId, status } = complaint;
-  const assigneeName = useColleagueName(assigneeId);
   const isOpen = isOpenComplaintStatus(status);
   const isUrgent = isOpen && complaint.isUrgent;
   const isPastDue = isOverdue(complaint, useServerTime());
@@ -74,14 +70,7 @@ export default function QueueRow({
     />
   );
   const avatar = assigneeId !== null && (
-    <InitialsAvatar
-      name={assigneeName}
-      label={t('queue.mark.assignee', {
-        name: assigneeName ?? t('assignment.unnamedOfficer'),
-      })}
-      size={AVATAR_SIZE}
-      tone={assigneeId === user.id ? 'primary' : 'neutral'}
-    />
+    <AssigneeAvatar complaintId={complaintId} assigneeId={assigneeId} />
   );
   return (
     <CompactRow

@@ -2,7 +2,11 @@ import type { PushMessage } from '../../domain/notifications/notification';
 import { runOwnerQuery, type RestString } from './firestoreRest';
 
 interface PushOutboxFields {
-  message: { mapValue: { fields: Record<keyof PushMessage, RestString> } };
+  message: {
+    mapValue: {
+      fields: Record<Exclude<keyof PushMessage, 'isUrgent'>, RestString>;
+    };
+  };
 }
 
 export interface PushOutboxEntry {
@@ -34,6 +38,7 @@ export async function listPushOutboxEntries(
         body: fields.body.stringValue,
         targetType: fields.targetType.stringValue as PushMessage['targetType'],
         targetId: fields.targetId.stringValue,
+        ...('isUrgent' in fields && { isUrgent: true }),
       },
     };
   });

@@ -141,6 +141,8 @@ export interface PushMessage extends NotificationTarget {
   userId: string;
   title: string;
   body: string;
+  /** Overrides the recipient's preferences. */
+  isUrgent?: true;
 }
 
 export function isNotificationKind(kind: string): kind is NotificationKind {
@@ -148,20 +150,29 @@ export function isNotificationKind(kind: string): kind is NotificationKind {
 }
 
 export function isAlertEnabled(
-  { targetType }: NotificationTarget,
+  { targetType, isUrgent }: PushMessage,
   preferences: NotificationPreferences,
 ): boolean {
   const topic = TOPIC_BY_TARGET_TYPE[targetType];
-  return topic === null || preferences[topic];
+  return isUrgent || topic === null || preferences[topic];
 }
 
 export function buildPushMessage({
   id,
   userId,
+  kind,
   title,
   body,
   targetType,
   targetId,
 }: InboxNotification): PushMessage {
-  return { notificationId: id, userId, title, body, targetType, targetId };
+  return {
+    notificationId: id,
+    userId,
+    title,
+    body,
+    targetType,
+    targetId,
+    ...(kind === 'complaint_urgent' && { isUrgent: true }),
+  };
 }

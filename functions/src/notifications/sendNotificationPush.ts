@@ -14,17 +14,15 @@ export async function sendNotificationPush(
   const recipient = notification.isSilent
     ? null
     : await findActiveUser(context, notification.userId);
+  const message = buildPushMessage(notification);
   if (
     !recipient?.pushToken ||
-    !isAlertEnabled(notification, recipient.notificationPreferences)
+    !isAlertEnabled(message, recipient.notificationPreferences)
   ) {
     return;
   }
   try {
-    await context.pushSender.sendPush(
-      recipient.pushToken,
-      buildPushMessage(notification),
-    );
+    await context.pushSender.sendPush(recipient.pushToken, message);
   } catch {
     // Not retried: the inbox has the notification, and a retry could alert twice.
     logger.warn('push was not sent', { notificationId: notification.id });

@@ -11,7 +11,7 @@ const COLLEAGUES = [
   {
     uid: 'colleague-0',
     phone: '+96892000201',
-    displayName: 'هدى الكندية',
+    displayName: 'منى الحارثية',
     districtIds: ['seeb'],
   },
   {

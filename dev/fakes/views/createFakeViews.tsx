@@ -1,7 +1,8 @@
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import type { PlatformViews } from '../../../src/platform/views';
 import FakeDatePicker from './FakeDatePicker';
 import FakeMapView from './FakeMapView';
+import FakeModal from './FakeModal';
 import FakePhotoGallery from './FakePhotoGallery';
 import FakeVideoPlayer from './FakeVideoPlayer';
 
@@ -11,7 +12,7 @@ export function createFakeViews(videoPosterUri: string): PlatformViews {
     KeyboardAvoidingView: View,
     KeyboardProvider: ({ children }) => children,
     MapView: FakeMapView,
-    Modal: props => <Modal {...props} transparent />,
+    Modal: FakeModal,
     PhotoGallery: FakePhotoGallery,
     Skeleton: ({ children }) => children,
     VideoPlayer: props => (

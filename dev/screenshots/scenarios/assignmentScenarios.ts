@@ -8,7 +8,7 @@ export const ASSIGNMENT_SCENARIOS: Scenario[] = [
       await press(t('common.moreActions'));
       await press(t('assignment.team'));
       await capture('assignment-workload');
-      await press('هدى الكندية');
+      await press('منى الحارثية');
       await capture('assignment-workload-list');
       await press(t('common.goBack'));
       await press(t('assignment.view.unassigned'));

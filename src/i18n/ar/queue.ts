@@ -33,6 +33,7 @@ export const queue: ArabicTranslation<typeof english> = {
   anyStatus: 'كل الحالات',
   anyOpenStatus: 'كل الحالات المفتوحة',
   showResults: 'عرض الشكاوى',
+  urgentLink: 'عاجلة: {{urgentCount}}',
   allDepartments: 'كل الجهات',
   mark: {
     urgent: 'عاجلة',

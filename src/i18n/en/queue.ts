@@ -30,6 +30,7 @@ export const queue = {
   anyStatus: 'Any status',
   anyOpenStatus: 'Any open status',
   showResults: 'Show complaints',
+  urgentLink: '{{urgentCount}} urgent',
   allDepartments: 'All departments',
   mark: {
     urgent: 'Urgent',

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { captureBackButton } from '../../fixtures/captureBackButton';
 import { seedComplaint } from '../../fixtures/complaints';
 import {
   dropPin,
@@ -25,19 +25,6 @@ import {
 const CENTER_TEXT = /23\.58413, 58\.40778/;
 
 const { server, launchApp } = setUpTestApp();
-
-/** Returns a function that presses Android's back button. */
-function captureBackButton() {
-  const listeners = new Set();
-  jest
-    .spyOn(BackHandler, 'addEventListener')
-    .mockImplementation((_eventName, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
-  return () =>
-    act(async () => [...listeners].reverse().some(listener => listener()));
-}
 
 test('a private complaint with one photo takes at most 8 taps from Home', async () => {
   const device = await launchApp('citizen-a');

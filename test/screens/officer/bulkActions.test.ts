@@ -153,6 +153,38 @@ test('the result lists a refused complaint with its reason, and keeps the text',
   expect(await readField('resolutionNote')).toEqual([TEXT, null, TEXT]);
 });
 
+describe('opening a refused complaint from the result', () => {
+  beforeEach(async () => {
+    await launchQueue([{ userId: 'officer-roads' }, {}]);
+    await pressControls('Select', 'Select all', 'Receive', 'Receive');
+    await screen.findByText('Not applied to 1 complaint');
+    await pressControls('Complaint 1');
+    await screen.findByText('Timeline');
+  });
+
+  test('uncovers its screen', () => {
+    expect(
+      screen.queryByTestId('modal', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  test('returns to the result', async () => {
+    await pressControls('Go back');
+
+    expect(
+      await screen.findByText('Not applied to 1 complaint'),
+    ).toBeOnTheScreen();
+  });
+});
+
+test('the views keep their order after a selection', async () => {
+  await launchQueue([{}]);
+
+  await pressControls('Unassigned (1)', 'Select', 'Cancel selection');
+
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Open (1)');
+});
+
 test('an empty reply is refused in the form', async () => {
   await launchQueue([{}]);
 

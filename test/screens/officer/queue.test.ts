@@ -253,6 +253,15 @@ test("an admin's list of every department names the assignee", async () => {
   ).toHaveTextContent('ن ه');
 });
 
+test('the link above the open complaints shows the urgent ones', async () => {
+  await writeComplaints(server, [{}, { isUrgent: true }]);
+  await launchApp('officer-roads');
+
+  await pressControls('1 urgent');
+
+  await waitForComplaints([2]);
+});
+
 test('the Overdue view adds a complaint that becomes overdue while it is open', async () => {
   await launchApp('officer-roads');
   await pressControls('Overdue (0)');

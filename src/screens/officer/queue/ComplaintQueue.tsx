@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { EmptyStateProps } from '../../../components/feedback/EmptyState';
 import PagedList from '../../../components/list/PagedList';
@@ -64,15 +65,15 @@ export default function ComplaintQueue({
         };
   return (
     <SelectionContext value={selectionStore}>
-      {isSelecting ? (
-        <SelectionBar queueQuery={queueQuery} />
-      ) : (
+      {isSelecting && <SelectionBar queueQuery={queueQuery} />}
+      {/* It stays mounted, so the views keep their order. */}
+      <View style={isSelecting && styles.hidden}>
         <QueueViewBar
           queueQuery={queueQuery}
           counts={counts}
           onChange={onChange}
         />
-      )}
+      </View>
       <PagedList
         // Another query starts at its first row.
         key={source.cacheKey}
@@ -82,7 +83,9 @@ export default function ComplaintQueue({
         header={
           <QueueSummary
             queueQuery={queueQuery}
+            urgentCount={isSelecting ? 0 : (counts.urgent ?? 0)}
             canSelect={isOfficer && !isSelecting && complaints.length > 0}
+            onChange={onChange}
           />
         }
         emptyState={emptyState}
@@ -96,3 +99,5 @@ export default function ComplaintQueue({
     </SelectionContext>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

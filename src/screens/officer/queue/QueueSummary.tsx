@@ -4,27 +4,33 @@ import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
 import { useLocale } from '../../../i18n/useLocale';
-import { getQueueSort, type QueueQuery } from '../../../services/queueQuery';
+import { getQueueSort } from '../../../services/queueQuery';
 import { colors } from '../../../theme/colors';
 import { sizes, spacing } from '../../../theme/metrics';
 import { useSelection } from './bulk/selectionStore';
 import { useQueueLabels } from './useQueueLabels';
+import type { QueueQueryProps } from './useQueueQuery';
 
-interface QueueSummaryProps {
-  queueQuery: QueueQuery;
+interface QueueSummaryProps extends QueueQueryProps {
+  /** Above 0, the `open` view links to `urgent`, whose chip is beyond the screen's edge. */
+  urgentCount: number;
   canSelect: boolean;
 }
 
 /** Names the filters and the order of the list below it. */
 export default function QueueSummary({
   queueQuery,
+  urgentCount,
   canSelect,
+  onChange,
 }: QueueSummaryProps): ReactNode {
   const { t } = useLocale();
-  const { filterLabels } = useQueueLabels(queueQuery);
+  const { filterLabels, getViewLabel } = useQueueLabels(queueQuery);
   const selectComplaints = useSelection(state => state.selectComplaints);
   const labels = [
     ...(queueQuery.departmentId === null ? [t('queue.allDepartments')] : []),
+    // The selected view's chip can be scrolled out of sight.
+    ...(queueQuery.view === 'open' ? [] : [getViewLabel(queueQuery.view)]),
     ...filterLabels,
     t(`queue.sort.${getQueueSort(queueQuery)}`),
   ];
@@ -33,6 +39,14 @@ export default function QueueSummary({
       <AppText variant="secondary" style={styles.text}>
         {labels.join(' · ')}
       </AppText>
+      {queueQuery.view === 'open' && urgentCount > 0 && (
+        <AppButton
+          variant="link"
+          icon="flash"
+          label={t('queue.urgentLink', { urgentCount })}
+          onPress={() => onChange({ view: 'urgent' })}
+        />
+      )}
       {canSelect && (
         <AppButton
           variant="link"

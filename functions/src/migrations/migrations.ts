@@ -3,6 +3,7 @@ import { addBlockedUserNames } from './addBlockedUserNames';
 import { addCatalogueRevision } from './addCatalogueRevision';
 import { addComplaintSearchTokens } from './addComplaintSearchTokens';
 import { addComplaintWorkflowFields } from './addComplaintWorkflowFields';
+import { addInternalNoteTimes } from './addInternalNoteTimes';
 import {
   addOpeningHoursAuditNames,
   addOpeningHoursSummaries,
@@ -48,4 +49,5 @@ export const MIGRATIONS: Migration[] = [
   removeHiddenPostTitles,
   hideMatchingPhotos,
   addCatalogueRevision,
+  addInternalNoteTimes,
 ];

@@ -33,6 +33,7 @@ const ENTRY_BY_CALLABLE = {
   getComplaintOwnerPhone: 'officer-roads phone_viewed complaint',
   submitComplaintForCitizen: 'officer-roads filed_by_staff complaint',
   detachComplaintOwner: 'officer-roads owner_detached complaint',
+  attachComplaintOwner: 'officer-roads owner_attached complaint',
   bookAppointmentForCitizen: 'officer-roads booked_by_staff appointment',
   cancelAppointmentAsStaff: 'officer-roads cancelled_by_staff appointment',
   exportComplaints: 'officer-roads exported complaintExport',

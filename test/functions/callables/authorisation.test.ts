@@ -56,6 +56,7 @@ const ROLES_BY_CALLABLE = {
   unlinkDuplicateComplaint: ['officer'],
   submitComplaintForCitizen: ['officer', 'admin'],
   detachComplaintOwner: ['officer', 'admin'],
+  attachComplaintOwner: ['officer', 'admin'],
   markAttendance: ['officer', 'admin'],
   bookAppointmentForCitizen: ['officer', 'admin'],
   cancelAppointmentAsStaff: ['officer', 'admin'],

@@ -175,6 +175,16 @@ function listTelephoneCalls() {
   return [
     [OFFICER, 'submitComplaintForCitizen', submission],
     [OFFICER, 'detachComplaintOwner', { complaintId }],
+    [
+      OFFICER,
+      'attachComplaintOwner',
+      {
+        requestId: 'replacement',
+        complaintId,
+        phone: '92123468',
+        displayName: 'Umm Ali',
+      },
+    ],
   ];
 }
 

@@ -1,11 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { complaintSchema } from '../../../domain/complaints/complaint';
-import { resumeComplaintTasks } from '../../../functions/src/complaintTasks/runComplaintTask';
 import {
   buildSubmission,
   seedComplaintWithStatus,
 } from '../../fixtures/complaints';
 import { readTimeline } from '../../fixtures/duplicates';
+import { runComplaintTasks } from '../../fixtures/complaintTasks';
 import { setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
@@ -25,7 +25,7 @@ function setClock(now) {
 
 async function changeClosure(name, request) {
   await server.callFunction('admin', name, request);
-  await resumeComplaintTasks(
+  await runComplaintTasks(
     server.createContext(null, { now: server.dependencies.getCurrentTime() }),
   );
 }

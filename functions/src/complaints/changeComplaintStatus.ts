@@ -155,7 +155,7 @@ async function writeTransitions(
     // An edited replay is compared with this choice.
     transaction.update(eventSnapshot.ref, { isSharedWithGroup: true });
   }
-  propagateTransition(
+  await propagateTransition(
     context,
     transaction,
     changedComplaint,

@@ -67,7 +67,7 @@ export async function transferComplaint(
       ownerNotificationKind: 'complaint_transferred',
       officerNotificationKind: 'complaint_assigned',
     });
-    propagateTransfer(context, transaction, complaint, input);
+    await propagateTransfer(context, transaction, complaint, input);
     addAuditEntry(context, transaction, {
       action: 'transferred',
       targetType: 'complaint',

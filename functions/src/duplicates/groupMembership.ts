@@ -17,6 +17,7 @@ export const groupMemberSchema = complaintSchema.pick({
   status: true,
   isUrgent: true,
   escalatedAt: true,
+  ownerEscalatedAt: true,
   assigneeId: true,
   primaryComplaintId: true,
   duplicateCount: true,
@@ -69,16 +70,47 @@ export function decrementDuplicateCount(
   });
 }
 
-/** Does nothing unless `complaint` is a duplicate. */
-export function removeFromGroup(
+/** Resolves to the first escalation by an owner in the group, except `excludedId`'s, or to null. */
+async function findFirstEscalationTime(
+  context: ServerContext,
+  primaryComplaintId: string,
+  excludedId: string,
+): Promise<Date | null> {
+  const [primary, duplicates] = await Promise.all([
+    getComplaintReference(context, primaryComplaintId).get(),
+    context.firestore
+      .collection('complaints')
+      .where('primaryComplaintId', '==', primaryComplaintId)
+      .select('ownerEscalatedAt')
+      .get(),
+  ]);
+  const timesMs = [primary, ...duplicates.docs]
+    .filter(({ id }) => id !== excludedId)
+    .flatMap(snapshot => snapshot.get('ownerEscalatedAt')?.toMillis() ?? []);
+  return timesMs.length > 0 ? new Date(Math.min(...timesMs)) : null;
+}
+
+/** Does nothing unless the complaint is a duplicate. Neither it nor its primary keeps the other's escalation mark. */
+export async function removeFromGroup(
   context: ServerContext,
   writer: AtomicWriter,
-  { id, primaryComplaintId }: GroupMember,
-): void {
-  if (primaryComplaintId !== null) {
-    writer.update(getComplaintReference(context, id), {
-      primaryComplaintId: null,
+  { id, primaryComplaintId, ownerEscalatedAt }: GroupMember,
+): Promise<void> {
+  if (primaryComplaintId === null) {
+    return;
+  }
+  writer.update(getComplaintReference(context, id), {
+    primaryComplaintId: null,
+    escalatedAt: ownerEscalatedAt,
+  });
+  decrementDuplicateCount(context, writer, primaryComplaintId, 1);
+  if (ownerEscalatedAt !== null) {
+    writer.update(getComplaintReference(context, primaryComplaintId), {
+      escalatedAt: await findFirstEscalationTime(
+        context,
+        primaryComplaintId,
+        id,
+      ),
     });
-    decrementDuplicateCount(context, writer, primaryComplaintId, 1);
   }
 }

@@ -1,5 +1,7 @@
 import type { Complaint } from '../../../domain/complaints/complaint';
 import type { ComplaintTransition } from '../../../domain/complaints/transitions';
+import { getComplaintReference } from '../complaints/complaintAccess';
+import { updateChangedFields } from '../database/changedFields';
 import type { AtomicWriter } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 import { removeFromGroup } from './groupMembership';
@@ -11,22 +13,29 @@ interface SharedText {
 }
 
 /** Adds the effect of a transition on the group to its commit. `complaint` already has the new status. */
-export function propagateTransition(
+export async function propagateTransition(
   context: CallerContext,
   writer: AtomicWriter,
   complaint: Complaint,
   { name, actor, toStatus }: ComplaintTransition,
   { text, isSharedWithGroup }: SharedText,
-): void {
+): Promise<void> {
   if (name === 'close') {
     return;
   }
   // After any other transition, a duplicate no longer waits for the primary's outcome.
   if (name !== 'receive' && name !== 'start') {
-    removeFromGroup(context, writer, complaint);
+    await removeFromGroup(context, writer, complaint);
   }
   if (actor === 'owner' || (name === 'reject' && !isSharedWithGroup)) {
     addGroupUpdate(context, writer, complaint, { type: 'promotion' });
+    // The successor inherits the mark of an escalated duplicate.
+    updateChangedFields(
+      writer,
+      getComplaintReference(context, complaint.id),
+      complaint,
+      { escalatedAt: complaint.ownerEscalatedAt },
+    );
     return;
   }
   const { resolutionNote, resolutionPhoto } = complaint;
@@ -38,13 +47,13 @@ export function propagateTransition(
 }
 
 /** A primary moves with its group, and a duplicate moves alone. The reason is never shared. */
-export function propagateTransfer(
+export async function propagateTransfer(
   context: CallerContext,
   writer: AtomicWriter,
   complaint: Complaint,
   { departmentId, categoryId }: Pick<Complaint, 'departmentId' | 'categoryId'>,
-): void {
-  removeFromGroup(context, writer, complaint);
+): Promise<void> {
+  await removeFromGroup(context, writer, complaint);
   addGroupUpdate(context, writer, complaint, {
     type: 'transfer',
     departmentId,

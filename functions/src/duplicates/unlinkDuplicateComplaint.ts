@@ -16,7 +16,7 @@ export async function unlinkDuplicateComplaint(
     const complaint = await readComplaint(context, transaction, complaintId);
     requireComplaintActor(complaint, context.caller);
     if (complaint.primaryComplaintId !== null) {
-      removeFromGroup(context, transaction, complaint);
+      await removeFromGroup(context, transaction, complaint);
       addStaffEvent(
         context,
         transaction,

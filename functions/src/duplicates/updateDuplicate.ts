@@ -142,7 +142,7 @@ export function updateDuplicate(
       return;
     }
     if (!canFollow(duplicate, update)) {
-      removeFromGroup(context, transaction, duplicate);
+      await removeFromGroup(context, transaction, duplicate);
       return;
     }
     // One run can apply several updates, and the timeline sorts by `createdAt`.

@@ -1,7 +1,7 @@
 export const duplicates = {
   similarTitle: 'Similar complaints nearby',
   similarHint:
-    'Open, in the same category and within {{radius}} m. Link those that report the same problem.',
+    'Open, in the same category and within {{radius}}\u00A0m. Link those that report the same problem.',
   distance: '{{metres}} m',
   open: 'Open {{refNo}}',
   moreNearby: 'More may be nearby. They appear after you link these.',

@@ -37,6 +37,12 @@ export default function ReplySheet({
       unavailableText={unavailableText}
       onClose={onClose}
     >
+      <GroupSharingField
+        control={form.control}
+        name="isSharedWithGroup"
+        contentKind="reply"
+        duplicateCount={complaint.duplicateCount}
+      />
       <TextField
         control={form.control}
         name="text"
@@ -50,12 +56,6 @@ export default function ReplySheet({
       />
       <ReplyTemplatePicker control={form.control} name="text" />
       <ReplyPhotosField photoUploads={photoUploads} />
-      <GroupSharingField
-        control={form.control}
-        name="isSharedWithGroup"
-        contentKind="reply"
-        duplicateCount={complaint.duplicateCount}
-      />
     </FormSheet>
   );
 }

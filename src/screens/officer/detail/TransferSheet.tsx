@@ -88,6 +88,14 @@ export default function TransferSheet({
       unavailableText={unavailableText}
       onClose={onClose}
     >
+      {complaint.duplicateCount > 0 && (
+        <InlineNotice
+          icon="copy-outline"
+          text={t('duplicates.transferGroup', {
+            count: complaint.duplicateCount,
+          })}
+        />
+      )}
       <ChoiceField
         control={form.control}
         name="departmentId"
@@ -123,14 +131,6 @@ export default function TransferSheet({
         maxCodePoints={REPLY_LENGTH.max}
         multiline
       />
-      {complaint.duplicateCount > 0 && (
-        <InlineNotice
-          icon="copy-outline"
-          text={t('duplicates.transferGroup', {
-            count: complaint.duplicateCount,
-          })}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -35,6 +35,7 @@ export const TARGET_TYPE_BY_KIND = {
   complaint_transferred: 'complaint',
   complaint_due_date_revised: 'complaint',
   complaint_hidden: 'complaint',
+  complaint_photo_hidden: 'complaint',
   complaint_reopened: 'complaint',
   complaint_assigned: 'complaint',
   complaint_assigned_to_officer: 'complaint',

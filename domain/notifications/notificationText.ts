@@ -45,6 +45,10 @@ function buildArabicTexts({
       title: 'إخفاء الشكوى عن العامة',
       body: `لم تعد الشكوى ${refNo} ظاهرة للعامة، وتستمر معالجتها`,
     },
+    complaint_photo_hidden: {
+      title: 'إخفاء صورة عن العامة',
+      body: `أخفى مسؤول النظام صورة من الشكوى ${refNo} عن العامة`,
+    },
     complaint_reopened: {
       title: 'إعادة فتح شكوى',
       body: `أُعيد فتح الشكوى ${refNo}`,
@@ -175,6 +179,10 @@ function buildEnglishTexts({
     complaint_hidden: {
       title: 'Complaint hidden from the public',
       body: `${refNo} is no longer public. Work on it continues`,
+    },
+    complaint_photo_hidden: {
+      title: 'Photo hidden from the public',
+      body: `An administrator has hidden a photo of ${refNo} from the public`,
     },
     complaint_reopened: {
       title: 'Complaint reopened',

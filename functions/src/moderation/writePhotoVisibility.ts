@@ -23,7 +23,7 @@ export async function writePhotoVisibility(
   photo: Attachment,
   hidden: boolean,
 ): Promise<void> {
-  const { hiddenAttachmentIds } = complaint;
+  const { hiddenAttachmentIds, isPublic } = complaint;
   const changedIds = listMatchingPhotos(complaint, photo)
     .map(({ id }) => id)
     .filter(id => hiddenAttachmentIds.includes(id) !== hidden);
@@ -37,5 +37,7 @@ export async function writePhotoVisibility(
         ? [...hiddenAttachmentIds, ...changedIds]
         : hiddenAttachmentIds.filter(id => !changedIds.includes(id)),
     },
+    ownerNotificationKind:
+      hidden && isPublic ? 'complaint_photo_hidden' : undefined,
   });
 }

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useAccountDescription } from '../../hooks/useAccountDescription';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { formatSuspensionReason } from '../../i18n/formatSuspensionReason';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { setUserSuspended } from '../../services/moderationService';
 import { createUserSource } from '../../services/userService';
 import ServerActionDialog from '../dialogs/ServerActionDialog';
 import InlineNotice from '../feedback/InlineNotice';
-import { formatSuspensionReason } from '../../i18n/formatSuspensionReason';
 
 interface AccountSuspensionNoticeProps {
   userId: string;

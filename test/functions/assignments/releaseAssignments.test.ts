@@ -24,6 +24,7 @@ function setSuspended(suspended) {
   return server.callFunction('admin', 'setUserSuspended', {
     userId: OFFICER.id,
     suspended,
+    moderationReason: 'Repeated spam.',
   });
 }
 

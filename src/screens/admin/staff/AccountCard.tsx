@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import type { User } from '../../../../domain/users/user';
 import AppButton from '../../../components/AppButton';
+import AppText from '../../../components/AppText';
 import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
 import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
@@ -16,6 +17,7 @@ import { useAccountDescription } from '../../../hooks/useAccountDescription';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { useSignedInUser } from '../../../hooks/useSession';
+import { formatSuspensionReason } from '../../../i18n/formatSuspensionReason';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { setStaffRole } from '../../../services/administrationService';
@@ -117,6 +119,13 @@ export default function AccountCard({
           <MetadataItem icon="location-outline" text={districtNames} />
         )}
       </Row>
+      {account.suspended && (
+        <AppText variant="secondary">
+          {t('moderation.accountSuspendedNotice', {
+            reason: formatSuspensionReason(account, t),
+          })}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns';
 import {
   authoriseApiKey,
   getApiKeyReference,
@@ -19,10 +20,13 @@ export async function seedApiKeys(context: ServerContext): Promise<void> {
   const adminContext = { ...context, caller: getTestUser('admin') };
   await revokeApiKey(
     adminContext,
-    await createApiKey(adminContext, {
-      name: 'نظام المعلومات الجغرافية',
-      departmentId: null,
-    }),
+    await createApiKey(
+      { ...adminContext, now: subDays(context.now, 30) },
+      {
+        name: 'نظام المعلومات الجغرافية',
+        departmentId: null,
+      },
+    ),
   );
 
   const { apiKeyId } = await createApiKey(adminContext, {

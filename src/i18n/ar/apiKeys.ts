@@ -28,7 +28,6 @@ export const apiKeys: ArabicTranslation<typeof english> = {
   closeWithoutCopying: 'إغلاق دون نسخ',
   createdOn: 'أُنشئ في {{date}}',
   revokedOn: 'أُبطل في {{date}}',
-  active: 'فعّال',
   revoked: 'مُبطَل',
   revoke: 'إبطال المفتاح',
   revokeTitle: 'إبطال هذا المفتاح؟',

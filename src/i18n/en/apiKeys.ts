@@ -26,7 +26,6 @@ export const apiKeys = {
   closeWithoutCopying: 'Close without copying',
   createdOn: 'Created {{date}}',
   revokedOn: 'Revoked {{date}}',
-  active: 'Active',
   revoked: 'Revoked',
   revoke: 'Revoke key',
   revokeTitle: 'Revoke this key?',

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import AppText from '../../../components/AppText';
+import InlineNotice from '../../../components/feedback/InlineNotice';
 import FloatingAddButton from '../../../components/FloatingAddButton';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ListHeader from '../../../components/list/ListHeader';
@@ -30,7 +30,7 @@ export default function ApiKeyListScreen(): ReactNode {
         header={
           Boolean(list.value?.items.length) && (
             <ListHeader>
-              <AppText variant="secondary">{t('apiKeys.introduction')}</AppText>
+              <InlineNotice tone="info" text={t('apiKeys.introduction')} />
             </ListHeader>
           )
         }

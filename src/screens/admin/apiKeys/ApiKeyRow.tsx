@@ -24,10 +24,8 @@ export default function ApiKeyRow({
       <CompactRow
         title={name}
         marks={
-          revokedAt ? (
+          revokedAt && (
             <StatusChip tone="neutral" label={t('apiKeys.revoked')} />
-          ) : (
-            <StatusChip tone="success" label={t('apiKeys.active')} />
           )
         }
         actions={

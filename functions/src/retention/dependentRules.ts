@@ -86,7 +86,12 @@ const DEPENDENT_RULES: Record<PersonalDataKey, DependentRule | string> = {
     recordTypes: ['complaints', 'appointments', 'threads', 'supportTickets'],
     buildQuery: (notifications, { id }) =>
       notifications.where('targetId', '==', id),
-    expireDocument: deleteDocument,
+    async expireDocument(notification, _context, record) {
+      // A later notification belongs to a message that keeps its conversation.
+      if (notification.createTime <= record.readTime) {
+        await deleteDocument(notification);
+      }
+    },
   },
   'overdueSummaries.userId': SHORT_LIVED,
   'knownInstallations.userId': SHORT_LIVED,

@@ -34,7 +34,7 @@ test('released audit entries get the name of their target', async () => {
     'category/roads-sand': 'Drifting sand',
     'service/roads-permit': 'Road excavation permit',
     'slotTemplate/ramadan': 'Road excavation permit',
-    'user/admin': 'أمل السيابية',
+    'user/admin': 'هدى الكندية',
     'announcement/815ebb99ef54a8a32be24f6b': expect.any(String),
     'lostFoundPost/754faf37c9746b01abe23ca2': expect.any(String),
     'officeClosure/storm': expect.any(String),

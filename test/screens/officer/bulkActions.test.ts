@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { dropNextResponse as dropMatchingResponse } from '../../../dev/emulators/dropNextResponse';
 import { buildRefNo, writeComplaints } from '../../fixtures/complaintDocuments';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
@@ -85,6 +86,7 @@ test('a long press starts a selection with its row', async () => {
 test("Android's back button ends the selection and keeps the view", async () => {
   const pressBackButton = captureBackButton();
   await launchQueue([{}, { assigneeId: 'officer-roads' }]);
+  jest.replaceProperty(Platform, 'OS', 'android');
   await pressControls('Unassigned (1)', 'Select', 'Complaint 1');
 
   await pressBackButton();

@@ -17,7 +17,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         paragraphs: [
           'حسابك: رقم هاتفك النقال واسمك ولغتك والمناطق التي تتابعها وإعدادات التنبيهات وإشعاراتك، ومعرّف لهاتفك إذا استُخدمت خدمة لإيصال التنبيهات. يمكنك تصفح المحتوى العام دون حساب.',
           'الشكاوى: النص والموقع على الخريطة وملاحظة العنوان والصور والفيديو والتسجيل الصوتي والردود والتقييم، والشكاوى التي أيّدتها.',
-          'الشكاوى الهاتفية: إذا سجّل موظف شكوى لك برقم هاتفك، نحفظ معها الاسم الذي ذكرته، وننشئ حسابًا لذلك الرقم إن لم يكن له حساب.',
+          'عبر الهاتف أو بالحضور: إذا سجّل لك موظف شكوى أو حجز لك موعدًا، نحفظ مع ذلك الاسم الذي ذكرته. وإذا ذكرت رقم هاتفك، ننشئ له حسابًا إن لم يكن له حساب.',
           'الخدمات الأخرى: مواعيدك، وإعلاناتك في المفقودات بمواقعها وصورها، ورسائلك، وتذاكر الدعم الفني، وبلاغاتك عن المحتوى المخالف، ومن حظرتهم مع الاسم وموضوع الإعلان كما ظهرا في المحادثة.',
           'تسجيل الدخول: نسخة مرمّزة من معرّف عشوائي يُنشئه التطبيق على هاتفك، حتى لا يستطيع غيرك تعطيل دخولك من هاتف سبق أن استخدمته. وعند دخول موظف من هاتف جديد يُسجَّل ذلك ويُبلَّغ مسؤولو النظام.',
           'الموظفون: يُحفظ اسمك مع كل شكوى تعمل عليها حتى تحذف حسابك، ولا يطّلع عليه إلا الجهة المختصة ومسؤولو النظام. ويبقى اسمك مع إجراءاتك في سجل إجراءات الموظفين، الذي يطّلع عليه مسؤولو النظام، حتى بعد حذف حسابك.',
@@ -45,7 +45,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'مزوّدو الخدمات',
         paragraphs: [
           'تُحفظ الحسابات والبيانات لدى Google Firebase، وقد يُعالَج بعضها خارج البلاد. وتُحفظ المرفقات في خدمة تخزين تختارها المحافظة. وتتلقى خرائط Google المنطقة التي تعرضها وبيانات تقنية عن جهازك.',
-          'يتلقى مزوّد الرسائل النصية رقم هاتفك ونص الرسالة لإيصال رموز التحقق والأرقام المرجعية للشكاوى ونتائجها وإشعارات إلغاء المواعيد. وقد يُرسل تقرير تقني إلى Sentry عند حدوث عطل، دون اسمك أو رقم هاتفك أو موقعك أو ما كتبته.',
+          'يتلقى مزوّد الرسائل النصية رقم هاتفك ونص الرسالة لإيصال رموز التحقق والأرقام المرجعية للشكاوى ونتائجها ورموز الحجز وإشعارات إلغاء المواعيد. وقد يُرسل تقرير تقني إلى Sentry عند حدوث عطل، دون اسمك أو رقم هاتفك أو موقعك أو ما كتبته.',
         ],
       },
       {
@@ -83,7 +83,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         paragraphs: [
           'Your account: your mobile number, name, language, followed areas, alert settings and notifications, and an identifier for your phone if an alert delivery service is used. You can browse public content without an account.',
           'Complaints: the text, map location, address note, photos, video, voice recording, replies and rating, and the complaints that you support.',
-          'Complaints by telephone: if a staff member files a complaint for you with your number, we store the name that you gave with it, and create an account for that number if it has none.',
+          'By telephone or in person: if a staff member files a complaint or books an appointment for you, we store the name that you gave with it. If you gave your number, we create an account for it if it has none.',
           'Other services: your appointments, lost and found posts with their locations and photos, messages, technical support tickets, reports of abusive content, and the people you block, with the name and post title that the conversation showed.',
           'Sign-in: a one-way hash of a random identifier that the app creates on your phone, so that nobody else can block your sign-in on a phone you have used before. When a staff member signs in on a new phone, this is recorded and administrators are told.',
           'Staff: your name is kept with each complaint that you handle, until you delete your account. Only the responsible department and administrators see it. The log of staff actions, which administrators read, keeps your name with each of your actions even after that.',
@@ -111,7 +111,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Service providers',
         paragraphs: [
           'Accounts and data are held in Google Firebase, which may process some of them outside the country. Attachments are held in storage that the governorate chooses. Google Maps receives the area that you view and technical details of your device.',
-          'An SMS provider receives your number and the message text, to deliver verification codes, complaint references and outcomes, and appointment cancellations. When the app fails, a technical report may go to Sentry, without your name, number, location or anything you wrote.',
+          'An SMS provider receives your number and the message text, to deliver verification codes, complaint references and outcomes, booking codes and appointment cancellations. When the app fails, a technical report may go to Sentry, without your name, number, location or anything you wrote.',
         ],
       },
       {

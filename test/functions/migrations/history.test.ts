@@ -41,3 +41,13 @@ test('released audit entries get the name of their target', async () => {
     'slotTemplate/regular': 'Road excavation permit',
   });
 });
+
+test('a released complaint gets the time of its internal note', async () => {
+  const { docs } = await server.firestore
+    .collectionGroup('internalNotes')
+    .get();
+
+  const complaint = await docs[0].ref.parent.parent.get();
+
+  expect(complaint.get('lastInternalNoteAt')).toEqual(docs[0].get('createdAt'));
+});

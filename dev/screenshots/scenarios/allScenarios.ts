@@ -18,6 +18,7 @@ import { QUEUE_SCENARIOS } from './queueScenarios';
 import { POST_SCENARIOS } from './postScenarios';
 import { RECEPTION_SCENARIOS } from './receptionScenarios';
 import { REFUSAL_SCENARIOS } from './refusalScenarios';
+import { SHARING_SCENARIOS } from './sharingScenarios';
 import { SIGN_IN_SCENARIOS } from './signInScenarios';
 import { STATISTICS_SCENARIOS } from './statisticsScenarios';
 import { STORED_DATA_SCENARIOS } from './storedDataScenarios';
@@ -36,6 +37,7 @@ export const SCENARIOS: Scenario[] = [
   ...BOOKING_SCENARIOS,
   ...NOTICE_SCENARIOS,
   ...POST_SCENARIOS,
+  ...SHARING_SCENARIOS,
   ...TEXT_SCENARIOS,
   ...QUEUE_SCENARIOS,
   ...OFFICER_SCENARIOS,

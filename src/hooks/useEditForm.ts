@@ -71,11 +71,17 @@ export function useEditForm<
         !isSameValue(value, latestValues[name]),
     );
     form.reset(getFormValues(latestDocument));
-    for (const [name, value] of editedEntries) {
-      const path = name as FieldPath<Input>;
-      form.setValue(path, value, { shouldDirty: true });
+    // Directly after a reset, `setValue` would not update the rows of a field array.
+    form.reset(
+      {
+        ...getFormValues(latestDocument),
+        ...Object.fromEntries(editedEntries),
+      },
+      { keepDefaultValues: true },
+    );
+    for (const [name] of editedEntries) {
       if (!isSameValue(baseValues[name], latestValues[name])) {
-        form.setError(path, {
+        form.setError(name as FieldPath<Input>, {
           type: EDIT_CONFLICT_ERROR_TYPE,
           message: t('editConflict.fieldChanged'),
         });

@@ -126,9 +126,11 @@ describe('a cancelled appointment', () => {
     booking = await office.seedBooking();
   });
 
-  function cancelAsStaff() {
+  async function cancelAsStaff() {
+    const [{ slotId }] = await server.readCollection('appointments');
     return server.callFunction('officer-roads', 'cancelAppointmentAsStaff', {
       appointmentId: booking.appointmentId,
+      slotId,
       reason: 'The engineer is away',
     });
   }

@@ -44,8 +44,10 @@ async function seedComplaintCalls(server) {
     now: subDays(new Date(), 60),
   });
   const { text } = MESSAGE;
-  const attachments = [PHOTO, buildVideoInput(), buildAudioInput()];
-  const attachmentId = deriveDocumentId(PHOTO.url);
+  // A call below hides this photo, after which no other call can attach it.
+  const moderatedPhoto = buildPhotoInput({ thumbnailUrl: 'mem://moderated' });
+  const attachments = [moderatedPhoto, buildVideoInput(), buildAudioInput()];
+  const attachmentId = deriveDocumentId(moderatedPhoto.url);
   const target = { type: 'complaint', id: complaintId };
   const transfer = {
     requestId: 'transfer',

@@ -35,7 +35,7 @@ test('an entry names its actor and each changed field', async () => {
   await openLog();
 
   expect(
-    await screen.findByText(/أمل السيابية. changed the settings/),
+    await screen.findByText(/هدى الكندية. changed the settings/),
   ).toBeOnTheScreen();
   expect(
     screen.getByText(/^Emergency number: from .+9999.+ to .+112/),
@@ -122,7 +122,7 @@ test('the filters by kind, person and date combine', async () => {
   }
   await openLog();
 
-  await pressControls('Kind', 'Category', 'Person', 'أمل السيابية');
+  await pressControls('Kind', 'Category', 'Person', 'هدى الكندية');
   await pickDate('From date', '2026-06-10');
   await pickDate('To date', '2026-06-10');
 

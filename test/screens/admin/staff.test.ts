@@ -69,7 +69,7 @@ test('the last admin cannot be revoked', async () => {
 
 test.each([
   ['92000002', /Maryam Al Harthy.*Current role: Citizen/s],
-  ['92000021', /أمل السيابية.*Current role: Administrator/s],
+  ['92000021', /هدى الكندية.*Current role: Administrator/s],
 ])(
   'adding %s names the person and their role before any change',
   async (phone, expectedText) => {

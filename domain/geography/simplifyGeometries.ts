@@ -1,18 +1,11 @@
 import type { Position } from 'geojson';
 import simplify from 'simplify-js';
 import { createDefectError } from './boundaryDefect';
-import {
-  getLongitudeScale,
-  getSegmentDistanceMetres,
-  METRES_PER_DEGREE,
-} from './planarDistance';
+import { getSegmentDistanceMetres } from './planarDistance';
+import { splitRings, type ProjectedPoint, type Section } from './ringSections';
 import { buildGeometry, listPolygons, type ServiceArea } from './serviceArea';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-/** Douglas-Peucker recurses once per point and takes quadratic time at worst, so it runs on sections of a ring. */
-const MAX_SECTION_LENGTH = 500;
-/** A section keeps its ends, so no island or hole collapses. */
-const MIN_SECTION_COUNT = 3;
 const INITIAL_TOLERANCE_METRES = 0.25;
 const MIN_TOLERANCE_GROWTH = 1.05;
 
@@ -25,42 +18,8 @@ export interface Simplification {
   deviationMetres: number;
 }
 
-/** A position in metres, with its index in the ring. */
-interface ProjectedPoint {
-  x: number;
-  y: number;
-  index: number;
-}
-
-interface Section {
-  ring: Position[];
-  points: ProjectedPoint[];
-}
-
 function countPoints(rings: Position[][]): number {
   return rings.reduce((count, ring) => count + ring.length, 0);
-}
-
-async function splitRing(ring: Position[]): Promise<Section[]> {
-  const edgeCount = ring.length - 1;
-  const sectionCount = Math.max(
-    MIN_SECTION_COUNT,
-    Math.ceil(edgeCount / MAX_SECTION_LENGTH),
-  );
-  const sections: Section[] = [];
-  for (let sectionIndex = 0; sectionIndex < sectionCount; sectionIndex++) {
-    await yieldToEventLoop();
-    const start = Math.round((sectionIndex * edgeCount) / sectionCount);
-    const end = Math.round(((sectionIndex + 1) * edgeCount) / sectionCount);
-    const longitudeScale = getLongitudeScale(ring[start][1]);
-    const points = ring.slice(start, end + 1).map((position, offset) => ({
-      x: position[0] * longitudeScale * METRES_PER_DEGREE,
-      y: position[1] * METRES_PER_DEGREE,
-      index: start + offset,
-    }));
-    sections.push({ ring, points });
-  }
-  return sections;
 }
 
 function countEdges(sections: Section[]): number {
@@ -88,6 +47,10 @@ async function reduceSections(
       ) as ProjectedPoint[];
     }
   }
+}
+
+function restoreRingOrder({ points }: Section): void {
+  points.sort((first, second) => first.index - second.index);
 }
 
 async function measureDeviationMetres(sections: Section[]): Promise<number> {
@@ -129,10 +92,7 @@ export async function simplifyGeometries(
     };
   }
 
-  const sectionsByRing = new Map<Position[], Section[]>();
-  for (const ring of rings) {
-    sectionsByRing.set(ring, await splitRing(ring));
-  }
+  const sectionsByRing = await splitRings(rings);
   const sections = [...sectionsByRing.values()].flat();
   // A closed ring has one more point than edges.
   const maxEdgeCount = maxPointCount - rings.length;
@@ -140,6 +100,7 @@ export async function simplifyGeometries(
     throw createDefectError('too-many-parts');
   }
   await reduceSections(sections, maxEdgeCount);
+  sections.forEach(restoreRingOrder);
   return {
     geometries: geometries.map(geometry =>
       buildGeometry(

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { getRingsDistanceMetres } from '../../domain/geography/planarDistance';
+import { isInsideServiceArea } from '../../domain/geography/serviceArea';
 import { simplifyGeometries } from '../../domain/geography/simplifyGeometries';
 import { buildCoastRing, buildPolygon, countPoints } from '../fixtures/geoJson';
 
@@ -60,6 +61,48 @@ test('keeps an island that is smaller than the tolerance', async () => {
   );
 
   expect(geometries[0].coordinates[1][0]).toHaveLength(4);
+});
+
+describe('adjoining polygons', () => {
+  const ENCLAVE = buildCoastRing(2000);
+  const BORDER = ENCLAVE.slice(200, 800);
+
+  function closeRing(positions) {
+    return [...positions, positions[0]];
+  }
+
+  test.each([
+    [
+      'two neighbours',
+      [
+        [closeRing([[58.4, 23.4], ...BORDER])],
+        [closeRing([[59.5, 24.5], [57.3, 24.5], ...BORDER.toReversed()])],
+      ],
+    ],
+    [
+      'an enclave and its hole',
+      [
+        [ENCLAVE],
+        [
+          buildCoastRing(100, { radius: 1 }),
+          closeRing([
+            ...ENCLAVE.slice(77, -1),
+            ...ENCLAVE.slice(0, 77),
+          ]).reverse(),
+        ],
+      ],
+    ],
+  ])('leaves no gap between %s', async (_, coordinates) => {
+    const { geometries } = await simplifyGeometries(
+      [{ type: 'MultiPolygon', coordinates }],
+      100,
+    );
+
+    const outsidePositions = BORDER.slice(20, -20).filter(
+      ([lng, lat]) => !isInsideServiceArea({ lng, lat }, geometries[0]),
+    );
+    expect(outsidePositions).toEqual([]);
+  });
 });
 
 test('a zigzag of 100,000 points does not overflow the stack', async () => {

@@ -24,6 +24,10 @@ export const announcements = {
   phase: { upcoming: 'Upcoming', active: 'In effect now', ended: 'Ended' },
   singleDayPeriod: '{{startDate}}, {{startTime}} to {{endTime}}',
   multiDayPeriod: '{{startDate}}, {{startTime}} to {{endDate}}, {{endTime}}',
+  deletedDistricts: 'Removed areas',
+  deletedDistrictsMessage:
+    'The areas of this notice were removed, so it no longer covers any location.',
+  applyToGovernorate: 'Apply to the whole governorate',
   hasPeriod: 'Set a start and end',
   pinnedHint: 'The notice is pinned on Home until it ends',
   unpinnedHint: 'Without them, the notice is not pinned on Home',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { selectDistricts } from '../../../domain/districts/district';
 import DistrictsField from '../../components/districts/DistrictsField';
+import InlineNotice from '../../components/feedback/InlineNotice';
 import DateField from '../../components/form/DateField';
 import SwitchField from '../../components/form/SwitchField';
 import TimeField from '../../components/form/TimeField';
@@ -25,22 +27,44 @@ export default function NoticeFields({
 }: NoticeFieldsProps): ReactNode {
   const { t } = useLocale();
   const { districts, districtTerm } = useDistricts();
-  const [type, districtIds, hasPeriod, shouldNotifyAgain] = useWatch({
+  const [type, hasPeriod, shouldNotifyAgain] = useWatch({
     control,
-    name: ['type', 'districtIds', 'hasPeriod', 'shouldNotifyAgain'],
+    name: ['type', 'hasPeriod', 'shouldNotifyAgain'],
   });
+  const { value: districtIds, onChange: setDistrictIds } = useController({
+    control,
+    name: 'districtIds',
+  }).field;
   if (type !== 'service') {
     return null;
   }
+  const areDistrictsDeleted =
+    districtIds.length > 0 &&
+    selectDistricts(districts, districtIds).length === 0;
   return (
     <>
+      <DistrictsField
+        control={control}
+        name="districtIds"
+        label={districtTerm}
+        emptyText={
+          areDistrictsDeleted ? t('announcements.deletedDistricts') : undefined
+        }
+      />
+      {areDistrictsDeleted && (
+        <InlineNotice
+          tone="primary"
+          text={t('announcements.deletedDistrictsMessage')}
+          actions={[
+            {
+              label: t('announcements.applyToGovernorate'),
+              onPress: () => setDistrictIds([]),
+            },
+          ]}
+        />
+      )}
       {districts.length > 0 && (
         <>
-          <DistrictsField
-            control={control}
-            name="districtIds"
-            label={districtTerm}
-          />
           {isPublished && (
             <SwitchField
               control={control}

@@ -325,6 +325,32 @@ describe('the composer', () => {
     expect(screen.getByText(/18:30$/)).toBeOnTheScreen();
   });
 
+  describe('after the deletion of all districts of the notice', () => {
+    beforeEach(async () => {
+      await editNotice();
+      await server.callFunction('admin', 'deleteDistrict', {
+        districtId: 'bawshar',
+      });
+    });
+
+    test('does not show the notice as one for the whole governorate', async () => {
+      expect(await screen.findByText('Removed areas')).toBeOnTheScreen();
+    });
+
+    test('applies the notice to the whole governorate on request', async () => {
+      await pressControls(
+        'Apply to the whole governorate',
+        'Preview',
+        'Publish',
+      );
+
+      await screen.findByText('Saved');
+      expect(await server.readCollection('announcements')).toMatchObject([
+        { districtIds: [] },
+      ]);
+    });
+  });
+
   test('notifies followers of an edit on request', async () => {
     await editNotice();
 

@@ -7,6 +7,7 @@ process.env.TZ = 'Europe/London';
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
+  '@exodus/bytes',
   '@sentry',
   'standard-navigation',
   'p-timeout',

@@ -1,4 +1,4 @@
-import type { DocumentPicker, PickedTextFile } from '../../src/platform/files';
+import type { DocumentPicker, PickedFile } from '../../src/platform/files';
 
 interface FakeDocument {
   name: string;
@@ -10,16 +10,13 @@ export interface FakeDocumentPicker extends DocumentPicker {
   enqueueFile(document: FakeDocument): void;
 }
 
-/** Decodes as Android does, with replacement characters for invalid bytes. */
 export function readDocument(
   { name, content }: FakeDocument,
   maxSizeBytes: number,
-): PickedTextFile {
+): PickedFile {
   const bytes =
     typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  const isTooLarge = bytes.length > maxSizeBytes;
-  const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
-  return { name, isTooLarge, text: isTooLarge ? null : decoder.decode(bytes) };
+  return { name, bytes: bytes.length > maxSizeBytes ? null : bytes };
 }
 
 export function createFakeDocumentPicker(): FakeDocumentPicker {
@@ -28,7 +25,7 @@ export function createFakeDocumentPicker(): FakeDocumentPicker {
     enqueueFile(document) {
       queuedDocuments.push(document);
     },
-    async pickTextFile(maxSizeBytes) {
+    async pickFile(maxSizeBytes) {
       const document = queuedDocuments.shift();
       return document ? readDocument(document, maxSizeBytes) : null;
     },

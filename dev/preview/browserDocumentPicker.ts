@@ -13,7 +13,7 @@ function chooseFile(): Promise<File | undefined> {
 
 /** Opens the browser's file dialog, so that real files can be tried in the preview. */
 export const browserDocumentPicker: DocumentPicker = {
-  async pickTextFile(maxSizeBytes) {
+  async pickFile(maxSizeBytes) {
     const file = await chooseFile();
     if (!file) {
       return null;

@@ -33,12 +33,12 @@ const OTHER_FORMATS: {
   },
 ];
 
-/** Names the cause of text that is not JSON. `text` is null when it could not be decoded. */
+/** Names the cause of text that is not JSON. */
 export function identifyFormatDefect(
-  text: string | null,
+  text: string,
   fileName: string,
 ): ServiceAreaDefect {
-  const prefix = text?.slice(0, SIGNATURE_LENGTH) ?? '';
+  const prefix = text.slice(0, SIGNATURE_LENGTH);
   const format = OTHER_FORMATS.find(
     ({ extension, signatures }) =>
       extension.test(fileName) ||
@@ -47,5 +47,5 @@ export function identifyFormatDefect(
   if (format) {
     return format.defect;
   }
-  return text === null || prefix.includes('\0') ? 'encoding' : 'malformed';
+  return prefix.includes('\0') ? 'encoding' : 'malformed';
 }

@@ -118,23 +118,17 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseRootObject(text: string | null, fileName: string): unknown {
+function parseRootObject(text: string, fileName: string): unknown {
   try {
-    return parseJson(text ?? '');
+    return parseJson(text);
   } catch {
     throw createDefectError(identifyFormatDefect(text, fileName));
   }
 }
 
-/**
- * Reads a geometry, Feature or FeatureCollection as GIS tools export it. `text` is null
- * for a file that is not UTF-8. A refusal names the defect.
- */
-export function parseGeoJson(
-  text: string | null,
-  fileName = '',
-): AreaFeature[] {
-  if (text !== null && text.length > MAX_BOUNDARY_FILE_BYTES) {
+/** Reads a geometry, Feature or FeatureCollection as GIS tools export it. A refusal names the defect. */
+export function parseGeoJson(text: string, fileName = ''): AreaFeature[] {
+  if (text.length > MAX_BOUNDARY_FILE_BYTES) {
     throw createDefectError('too-large');
   }
   const root = parseRootObject(text, fileName);

@@ -39,16 +39,15 @@ export interface FileSharing {
   shareText(text: string): Promise<void>;
 }
 
-export interface PickedTextFile {
+export interface PickedFile {
   name: string;
-  isTooLarge: boolean;
-  /** Null if the file is too large, and on iOS if it is not UTF-8. Android substitutes replacement characters. */
-  text: string | null;
+  /** Null if the file is larger than `maxSizeBytes`. */
+  bytes: Uint8Array | null;
 }
 
 export interface DocumentPicker {
   /** Opens the system file picker. Resolves to null if the user cancels. */
-  pickTextFile(maxSizeBytes: number): Promise<PickedTextFile | null>;
+  pickFile(maxSizeBytes: number): Promise<PickedFile | null>;
 }
 
 export interface FileUploadRequest {

@@ -148,8 +148,8 @@ test.each([
   ['areas.geojsonl', 'geojson-sequence'],
   ['areas.gpkg', 'geopackage'],
   ['areas.geojson', 'encoding'],
-])('refuses the undecodable file %s with defect=%s', (fileName, defect) => {
-  expect(() => parseGeoJson(null, fileName)).toThrow(`defect=${defect}`);
+])('refuses the binary file %s with defect=%s', (fileName, defect) => {
+  expect(() => parseGeoJson('\0\uFFFD', fileName)).toThrow(`defect=${defect}`);
 });
 
 describe('the rings of one Polygon', () => {

@@ -11,6 +11,7 @@ jest.mock('../../src/platform/native/temporaryFiles', () => ({
   deleteTemporaryFile: jest.fn(),
 }));
 
+const BYTES = Uint8Array.of(0xff, 0xfe);
 const DOCUMENT = {
   uri: 'file:///tmp/Inbox/areas.geojson',
   name: 'areas.geojson',
@@ -24,22 +25,21 @@ beforeEach(() => {
   jest.mocked(pick).mockResolvedValue([DOCUMENT]);
   fetchFile = jest
     .spyOn(globalThis, 'fetch')
-    .mockResolvedValue(new Response('{}'));
+    .mockResolvedValue(new Response(BYTES));
 });
 
 afterEach(() => fetchFile.mockRestore());
 
 test('reads a file of the maximum size', async () => {
-  expect(await documentPicker.pickTextFile(2)).toEqual({
+  expect(await documentPicker.pickFile(2)).toEqual({
     name: 'areas.geojson',
-    isTooLarge: false,
-    text: '{}',
+    bytes: BYTES,
   });
 });
 
 test('does not read a larger file', async () => {
-  expect(await documentPicker.pickTextFile(1)).toMatchObject({
-    isTooLarge: true,
+  expect(await documentPicker.pickFile(1)).toMatchObject({
+    bytes: null,
   });
   expect(fetchFile).not.toHaveBeenCalled();
 });
@@ -51,22 +51,22 @@ test('reads a file whose provider reports no name or size', async () => {
       { uri: 'content://downloads/1', name: null, size: null },
     ]);
 
-  expect(await documentPicker.pickTextFile(2)).toMatchObject({
+  expect(await documentPicker.pickFile(2)).toMatchObject({
     name: '',
-    text: '{}',
+    bytes: BYTES,
   });
 });
 
 test('resolves to null when the user cancels', async () => {
   jest.mocked(pick).mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
-  expect(await documentPicker.pickTextFile(2)).toBeNull();
+  expect(await documentPicker.pickFile(2)).toBeNull();
 });
 
 test('rejects with any other error of the picker', async () => {
   jest.mocked(pick).mockRejectedValue({ code: 'NULL_PRESENTER' });
 
-  await expect(documentPicker.pickTextFile(2)).rejects.toEqual({
+  await expect(documentPicker.pickFile(2)).rejects.toEqual({
     code: 'NULL_PRESENTER',
   });
 });
@@ -74,6 +74,6 @@ test('rejects with any other error of the picker', async () => {
 test('deletes the imported copy when reading fails', async () => {
   fetchFile.mockRejectedValue(new TypeError('Network request failed'));
 
-  await expect(documentPicker.pickTextFile(2)).rejects.toThrow(TypeError);
+  await expect(documentPicker.pickFile(2)).rejects.toThrow(TypeError);
   expect(deleteTemporaryFile).toHaveBeenCalledWith(DOCUMENT.uri);
 });

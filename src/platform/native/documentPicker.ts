@@ -25,15 +25,14 @@ async function pickDocument(): Promise<DocumentPickerResponse | null> {
   }
 }
 
-/** `fetch` reads a content URI too, and decodes outside the JavaScript thread, unlike react-native-fs. */
-async function readText(uri: string): Promise<string | null> {
+/** `fetch` reads a content URI too. */
+async function readBytes(uri: string): Promise<Uint8Array> {
   const response = await fetch(uri);
-  // On iOS, bytes that are not UTF-8 decode to nil.
-  return (await response.text()) ?? null;
+  return new Uint8Array(await response.arrayBuffer());
 }
 
 export const documentPicker: DocumentPicker = {
-  async pickTextFile(maxSizeBytes) {
+  async pickFile(maxSizeBytes) {
     const document = await pickDocument();
     if (!document) {
       return null;
@@ -42,8 +41,7 @@ export const documentPicker: DocumentPicker = {
     try {
       return {
         name: document.name ?? '',
-        isTooLarge,
-        text: isTooLarge ? null : await readText(document.uri),
+        bytes: isTooLarge ? null : await readBytes(document.uri),
       };
     } finally {
       // iOS imports a copy into the temporary directory.

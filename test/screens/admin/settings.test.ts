@@ -51,14 +51,29 @@ test.each([
     /^This is a shapefile\. Export it as GeoJSON/,
   ],
   [
-    'utf16.geojson',
-    Buffer.from(`\uFEFF${JSON.stringify(WEST_POLYGON)}`, 'utf16le'),
+    'utf16-without-bom.geojson',
+    Buffer.from(JSON.stringify(WEST_POLYGON), 'utf16le'),
     /^This file is not UTF-8/,
   ],
 ])('choosing %s names the cause', async (name, content, expectedMessage) => {
   await chooseBoundaryFile(device, content, name);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test.each([
+  ['UTF-8', text => Buffer.from(text)],
+  ['UTF-16LE', text => Buffer.from(text, 'utf16le')],
+  ['UTF-16BE', text => Buffer.from(text, 'utf16le').swap16()],
+])('reads a %s file with a byte order mark', async (_, encodeText) => {
+  const feature = buildFeature(WEST_POLYGON, { name: 'ولاية مطرح' });
+
+  await chooseBoundaryFile(
+    device,
+    encodeText(`\uFEFF${JSON.stringify(feature)}`),
+  );
+
+  expect(await screen.findByText('ولاية مطرح')).toBeOnTheScreen();
 });
 
 test('a feature chosen by name is saved as the form describes it', async () => {

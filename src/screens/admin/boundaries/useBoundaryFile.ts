@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { useState } from 'react';
 import { createDefectError } from '../../../../domain/geography/boundaryDefect';
 import { MAX_BOUNDARY_FILE_BYTES } from '../../../../domain/geography/boundaryFormat';
@@ -59,10 +60,7 @@ export function useBoundaryFile({
     setApplied({ ...selection, simplification });
   }
 
-  async function readText(
-    text: string | null,
-    fileName: string,
-  ): Promise<void> {
+  async function readText(text: string, fileName: string): Promise<void> {
     const areas = listNamedAreas(parseGeoJson(text, fileName));
     if (areas.length > maxPreselectedCount) {
       setDraft({ fileName, areas, selectedAreas: [] });
@@ -72,13 +70,15 @@ export function useBoundaryFile({
   }
 
   async function pickFile(): Promise<void> {
-    const file = await documentPicker.pickTextFile(MAX_BOUNDARY_FILE_BYTES);
-    if (file?.isTooLarge) {
+    const file = await documentPicker.pickFile(MAX_BOUNDARY_FILE_BYTES);
+    if (!file) {
+      return;
+    }
+    if (!file.bytes) {
       throw createDefectError('too-large');
     }
-    if (file) {
-      await readText(file.text, file.name);
-    }
+    // Decodes UTF-8, or UTF-16 with a byte order mark, as Windows tools save it.
+    await readText(legacyHookDecode(file.bytes), file.name);
   }
 
   return {

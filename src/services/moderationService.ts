@@ -78,7 +78,8 @@ export function createCaseListSource(
   status: ModerationCase['status'],
 ): ListSource<ModerationCase> {
   return createListSource(
-    `caseList/${status}`,
+    // The open list keeps the cacheKey of version 0.1.0.
+    status === 'open' ? 'abuseReports' : 'closedCases',
     moderationCaseSchema,
     query(
       queryCases(firebase, status),

@@ -16,6 +16,7 @@ import {
   documentOriginSchema,
   type DocumentOrigin,
 } from '../services/sources/documentOrigin';
+import { convertReleasedValue } from './convertReleasedValue';
 import { loadPersistedValues, STORAGE_PREFIX } from './persistence';
 import { findReleasedOrigin } from './releasedCacheOrigins';
 
@@ -48,6 +49,7 @@ const cacheEntrySchema = z
   })
   .transform(entry => ({
     ...entry,
+    value: convertReleasedValue(entry.cacheKey, entry.value),
     origin: entry.origin ?? findReleasedOrigin(entry),
   }));
 

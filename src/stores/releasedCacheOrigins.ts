@@ -17,6 +17,7 @@ const LIST_GROUPS_BY_COLLECTION_ID: Record<string, string[]> = {
     'ownComplaints',
   ],
   lostFoundPosts: ['moderatedPosts', 'ownPosts'],
+  moderationCases: ['abuseReports'],
   notifications: ['inbox'],
   publicComplaints: ['publicComplaintList'],
   publicPosts: ['openPosts', 'postSearch'],

@@ -20,6 +20,7 @@ import {
   type CaseAction,
   type ContentVersion,
 } from '../../../domain/moderation/moderationCase';
+import { buildReleasedVersion } from '../../../domain/moderation/releasedReports';
 import { saveDocument } from '../database/changedFields';
 import { parseDocument, parseOptionalDocument } from '../database/documents';
 import { getCaseReference } from '../moderation/caseDocuments';
@@ -68,20 +69,13 @@ async function findAuthorId(
 /** Version 0.1.0 erased `excerpt` with the author's account, although a complaint keeps its title. */
 async function findReportedVersion(
   snapshot: DocumentSnapshot,
-  { targetType, targetId, createdAt }: AbuseReport,
+  report: AbuseReport,
 ): Promise<ContentVersion | null> {
-  const complaint = snapshot.ref.firestore.doc(`complaints/${targetId}`);
-  const excerpt: string | undefined =
-    snapshot.get('excerpt') ?? (await complaint.get()).get('title');
-  if (excerpt === undefined) {
-    return null;
-  }
-  return {
-    title: targetType === 'message' ? null : excerpt,
-    text: targetType === 'message' ? excerpt : null,
-    photoIds: [],
-    reportedAt: createdAt,
-  };
+  const complaint = snapshot.ref.firestore.doc(`complaints/${report.targetId}`);
+  return buildReleasedVersion(
+    report,
+    snapshot.get('excerpt') ?? (await complaint.get()).get('title') ?? null,
+  );
 }
 
 export const createModerationCases: Migration = {

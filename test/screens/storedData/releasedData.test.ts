@@ -92,7 +92,8 @@ const SCENARIOS = [
       { controls: ['Audit log'], texts: [/changed the role/] },
       { controls: ['Go back', 'Office closures'], texts: ['إجازة العيد'] },
       { controls: ['Go back', 'Moderation'], texts: ['Pay me first.'] },
-      { controls: ['Tickets'], texts: ['The export is empty'] },
+      { controls: [/Pay me first/], texts: ['As reported', 'Spam (1)'] },
+      { controls: ['Go back', 'Tickets'], texts: ['The export is empty'] },
     ],
   },
 ];

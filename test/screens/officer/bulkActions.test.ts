@@ -86,8 +86,9 @@ test('a long press starts a selection with its row', async () => {
 test("Android's back button ends the selection and keeps the view", async () => {
   const pressBackButton = captureBackButton();
   await launchQueue([{}, { assigneeId: 'officer-roads' }]);
-  jest.replaceProperty(Platform, 'OS', 'android');
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
   await pressControls('Unassigned (1)', 'Select', 'Complaint 1');
+  platform.restore();
 
   await pressBackButton();
 

@@ -28,13 +28,15 @@ export default function AppBar({
       ]}
     >
       <View style={styles.side}>
-        {onBack && (
-          <IconButton
-            icon="arrow-back"
-            label={t('common.goBack')}
-            onPress={onBack}
-          />
-        )}
+        <View style={styles.controls}>
+          {onBack && (
+            <IconButton
+              icon="arrow-back"
+              label={t('common.goBack')}
+              onPress={onBack}
+            />
+          )}
+        </View>
       </View>
       <AppText
         role="heading"
@@ -45,7 +47,9 @@ export default function AppBar({
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.endSide]}>{action}</View>
+      <View style={[styles.side, styles.endSide]}>
+        <View style={styles.controls}>{action}</View>
+      </View>
     </View>
   );
 }
@@ -59,7 +63,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  side: { flex: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
+  // A side never shrinks below its controls, so a second action cannot cover the title.
+  side: { flexGrow: 1, flexDirection: 'row' },
+  controls: { minWidth: sizes.touchTarget, flexDirection: 'row' },
   endSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -109,7 +109,7 @@ export default function BookingRow({
       marks={!isBooked && <AppointmentStatusChip status={booking.status} />}
       actions={!suspended && actions}
     >
-      <Row>
+      <Row isWrapping>
         <MetadataItem
           icon="time-outline"
           color="textPrimary"

@@ -70,6 +70,7 @@ export function addComplaintEvent(
     photos: [],
     resolutionNote: null,
     resolutionPhoto: null,
+    wasPublic: isPubliclyVisible(complaint),
     createdAt: context.now,
     ...newEvent,
   };

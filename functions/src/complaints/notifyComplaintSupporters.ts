@@ -35,17 +35,11 @@ function getSupporterUpdate(event: ComplaintEvent): SupporterUpdate | null {
   return isReopeningEvent(event) ? 'reopened' : null;
 }
 
-/** Supporters learn nothing that happens to a private or hidden complaint. */
-function isDisclosable(update: SupporterUpdate, complaint: Complaint): boolean {
-  switch (update) {
-    case 'unpublished':
-      // An admin can restore the complaint before the trigger runs.
-      return !isPubliclyVisible(complaint);
-    case 'withdrawn':
-      return complaint.isPublic && !complaint.hidden;
-    default:
-      return isPubliclyVisible(complaint);
-  }
+/** Supporters learn nothing that happens to a private or hidden complaint. `complaint` can have changed since `event`. */
+function isDisclosable(event: ComplaintEvent, complaint: Complaint): boolean {
+  return event.kind === 'unpublished'
+    ? !isPubliclyVisible(complaint)
+    : event.wasPublic || isPubliclyVisible(complaint);
 }
 
 /** Runs after the event's commit, because the number of supporters has no bound. Safe to run twice. */
@@ -63,7 +57,7 @@ export async function notifyComplaintSupporters(
     complaintSchema,
     await getComplaintReference(context, complaintId).get(),
   );
-  if (!complaint || !isDisclosable(update, complaint)) {
+  if (!complaint || !isDisclosable(event, complaint)) {
     return;
   }
   const notification: NewNotification = {

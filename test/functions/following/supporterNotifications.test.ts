@@ -79,6 +79,13 @@ test.each([
   [['makePrivate', 'makePrivate', 'hide'], ['unpublished']],
   [['makePrivate', 'withdraw'], ['unpublished']],
   [['hide', 'reject'], ['unpublished']],
+  [['withdraw', 'hide'], ['withdrawn']],
+  [['withdraw', 'makePrivate'], ['withdrawn']],
+  [['hide', 'withdraw', 'restore'], ['unpublished']],
+  [
+    ['reject', 'hide'],
+    ['rejected', 'unpublished'],
+  ],
 ])('after %j a supporter is told %j', async (actionNames, expectedUpdates) => {
   await applyActions(actionNames);
 

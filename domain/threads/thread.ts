@@ -52,3 +52,10 @@ export function isThreadUnread(
 ): boolean {
   return unreadUserIds.includes(userId);
 }
+
+export function isThreadOwnerDeleted({
+  participantNames,
+  ownerId,
+}: Thread): boolean {
+  return participantNames[ownerId] === null;
+}

@@ -4,6 +4,7 @@ import {
   isThreadUnread,
   type Thread,
 } from '../../../domain/threads/thread';
+import Column from '../../components/Column';
 import { type ListItemProps } from '../../components/list/PagedList';
 import UnreadRow from '../../components/UnreadRow';
 import UserText from '../../components/UserText';
@@ -13,6 +14,7 @@ import { formatElapsedTime } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { formatParticipantName } from './formatParticipantName';
 import { formatThreadTitle } from './formatThreadTitle';
+import PostOutcomeChip from './PostOutcomeChip';
 
 export default function ThreadRow({
   item: thread,
@@ -29,9 +31,12 @@ export default function ThreadRow({
       isUnread={isThreadUnread(thread, userId)}
       onPress={() => openScreen('Thread', { threadId: thread.id })}
     >
-      <UserText variant="secondary" numberOfLines={2}>
-        {formatThreadTitle(thread, t)}
-      </UserText>
+      <Column gap="xs">
+        <UserText variant="secondary" numberOfLines={2}>
+          {formatThreadTitle(thread, t)}
+        </UserText>
+        <PostOutcomeChip thread={thread} />
+      </Column>
     </UnreadRow>
   );
 }

@@ -1,13 +1,16 @@
 import type { TFunction } from 'i18next';
-import type { Thread } from '../../../domain/threads/thread';
+import {
+  isThreadOwnerDeleted,
+  type Thread,
+} from '../../../domain/threads/thread';
 
-export function formatThreadTitle(
-  { contextTitle, participantNames, ownerId }: Thread,
-  t: TFunction,
-): string {
-  const isOwnerDeleted = participantNames[ownerId] === null;
+export function formatThreadTitle(thread: Thread, t: TFunction): string {
   return (
-    contextTitle ??
-    t(isOwnerDeleted ? 'threads.deletedPost' : 'moderation.hiddenPostTitle')
+    thread.contextTitle ??
+    t(
+      isThreadOwnerDeleted(thread)
+        ? 'threads.deletedPost'
+        : 'moderation.hiddenPostTitle',
+    )
   );
 }

@@ -123,6 +123,33 @@ describe('an open thread', () => {
   });
 });
 
+describe('the thread list', () => {
+  test('shows that a post was resolved', async () => {
+    const { postId } = await seedPostWithThread(server);
+    await server.callFunction('citizen-a', 'resolveLostFoundPost', { postId });
+    await launchApp('citizen-b');
+
+    await pressControls('More', 'Messages');
+
+    expect(await screen.findByText('This post was resolved')).toBeOnTheScreen();
+  });
+
+  test('does not describe the hidden post of a closed thread as deleted', async () => {
+    const { postId, threadId } = await seedPostWithThread(server);
+    await hidePost(server, postId);
+    await server.firestore
+      .doc(`threads/${threadId}`)
+      .update({ isClosed: true });
+    await launchApp('citizen-a');
+
+    await pressControls('More', 'Messages');
+
+    expect(
+      await screen.findByText('This post is no longer public'),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('blocked people', () => {
   beforeEach(async () => {
     const { threadId } = await seedPostWithThread(server);

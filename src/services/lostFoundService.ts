@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  limit,
   orderBy,
   query,
   where,
@@ -116,6 +117,22 @@ export function createOwnPostListSource(
     'ownPosts',
     lostFoundPostSchema,
     query(queryOwnPosts(firebase, userId), orderBy('createdAt', 'desc')),
+  );
+}
+
+/** Holds the user's newest post, if they have one. */
+export function createLatestPostSource(
+  firebase: FirebaseClients,
+  userId: string,
+): ValueSource<LostFoundPost[]> {
+  return createQuerySource(
+    'latestPost',
+    lostFoundPostSchema,
+    query(
+      queryOwnPosts(firebase, userId),
+      orderBy('createdAt', 'desc'),
+      limit(1),
+    ),
   );
 }
 

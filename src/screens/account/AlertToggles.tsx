@@ -1,32 +1,36 @@
 import type { ReactNode } from 'react';
-import type { NotificationTopic } from '../../../domain/notifications/notificationPreferences';
-import type { Role } from '../../../domain/users/user';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useBookedAppointments } from '../../hooks/useUpcomingAppointments';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { createLatestComplaintSource } from '../../services/complaintService';
+import { createLatestPostSource } from '../../services/lostFoundService';
 import AlertToggle from './AlertToggle';
 
-const TOPICS_BY_ROLE: Record<Role, NotificationTopic[]> = {
-  citizen: [
-    'complaints',
-    'outcomeSms',
-    'appointments',
-    'lostFound',
-    'supportTickets',
-  ],
-  officer: ['complaints', 'supportTickets'],
-  admin: ['complaints', 'supportTickets'],
-};
-
+/** A staff member has a citizen's topic only if they own an item of that kind. */
 export default function AlertToggles(): ReactNode {
-  const { role, isDistrictFollower } = useSignedInUser();
-  const topics = new Set(TOPICS_BY_ROLE[role]);
-  if (isDistrictFollower) {
-    topics.add('serviceNotices');
-  }
-  const appointments = useBookedAppointments().value ?? [];
-  // A staff member keeps the bookings that they made as a citizen.
-  if (appointments.length > 0) {
-    topics.add('appointments');
-  }
-  return [...topics].map(topic => <AlertToggle key={topic} topic={topic} />);
+  const { firebase } = useDependencies();
+  const { id: userId, role, isDistrictFollower } = useSignedInUser();
+  const isCitizen = role === 'citizen';
+  const { value: complaints = [] } = useRemoteValue(
+    isCitizen ? null : createLatestComplaintSource(firebase, userId),
+  );
+  const { value: posts = [] } = useRemoteValue(
+    isCitizen ? null : createLatestPostSource(firebase, userId),
+  );
+  const { value: appointments = [] } = useBookedAppointments();
+  return (
+    <>
+      <AlertToggle topic="complaints" />
+      {(isCitizen || complaints.length > 0) && (
+        <AlertToggle topic="outcomeSms" />
+      )}
+      {(isCitizen || appointments.length > 0) && (
+        <AlertToggle topic="appointments" />
+      )}
+      {(isCitizen || posts.length > 0) && <AlertToggle topic="lostFound" />}
+      <AlertToggle topic="supportTickets" />
+      {isDistrictFollower && <AlertToggle topic="serviceNotices" />}
+    </>
+  );
 }

@@ -130,3 +130,23 @@ test('a citizen who became an officer turns off the reminder of their booking', 
     expect(await localNotifications.listScheduledAlertIds()).toEqual([]),
   );
 });
+
+test.each([
+  ['outcomeSms', 'SMS if I miss a resolution or rejection', seedComplaint],
+  ['lostFound', 'Lost & found alerts', seedPost],
+])(
+  'a citizen who became an officer turns off %s for their own item',
+  async (topic, label, seedItem) => {
+    await seedItem(server);
+    await promoteOwner();
+    await launchApp('citizen-a');
+
+    await pressControls('More', label);
+
+    await waitFor(async () =>
+      expect(await server.readDocument('users/citizen-a')).toMatchObject({
+        notificationPreferences: { [topic]: false },
+      }),
+    );
+  },
+);

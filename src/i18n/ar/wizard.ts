@@ -6,7 +6,7 @@ export const wizard: ArabicTranslation<typeof english> = {
   draftSaved: 'حُفظت المسودة في «شكاواي»',
   storageFailure:
     'تعذّر حفظ المسودة على الهاتف. يرجى تفريغ مساحة وإبقاء التطبيق مفتوحًا حتى تُرسل.',
-  searchLabel: 'ما المشكلة؟',
+  searchLabel: 'البحث بكلمة، مثل «حفرة»',
   noMatches:
     'لا توجد نتائج. يمكن تجربة كلمة أخرى، أو مسح البحث لعرض كل الجهات.',
   notSure: 'لا أعرف',
@@ -14,7 +14,7 @@ export const wizard: ArabicTranslation<typeof english> = {
   fallbackTitle: 'مشكلة أخرى',
   titleFromShortName: 'شكوى: {{name}}',
   departmentHeading: 'أو حسب الجهة المختصة',
-  categoryHeading: 'ما نوع المشكلة؟',
+  categoryHeading: 'ما المشكلة؟',
   changeDepartment: 'تغيير الجهة',
   emergency: 'للحالات الطارئة: الاتصال على {{phone}}',
   safetyHeading: 'سلامتك أولًا',
@@ -84,6 +84,8 @@ export const wizard: ArabicTranslation<typeof english> = {
   shareMessage: 'الرقم المرجعي للشكوى في جِوار: {{refNo}}',
   expectedDate: 'الموعد المتوقع للمعالجة',
   viewComplaint: 'عرض الشكوى',
+  duplicatesPending: 'جارٍ البحث عن شكاوى مشابهة…',
+  duplicatesFailed: 'تعذّر البحث عن شكاوى مشابهة، ويمكنك المتابعة.',
   duplicatesHeading: 'شكاوى مشابهة بالقرب من الموقع',
   supportInstead: 'تأييدها بدل تقديم شكوى جديدة',
   supportInsteadMessage:

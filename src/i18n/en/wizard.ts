@@ -3,7 +3,7 @@ export const wizard = {
   draftSaved: 'Draft saved in My complaints',
   storageFailure:
     "Couldn't save the draft on this phone. Free some storage, and keep the app open until it is sent.",
-  searchLabel: 'What is the problem?',
+  searchLabel: 'Search, such as "pothole"',
   noMatches:
     'Nothing matches. Try another word, or clear the search to see every department.',
   notSure: 'Not sure',
@@ -11,7 +11,7 @@ export const wizard = {
   fallbackTitle: 'Another problem',
   titleFromShortName: 'Complaint: {{name}}',
   departmentHeading: 'Or look by department',
-  categoryHeading: 'What kind of problem?',
+  categoryHeading: 'What is the problem?',
   changeDepartment: 'Change department',
   emergency: 'In an emergency, call {{phone}}',
   safetyHeading: 'Your safety first',
@@ -68,6 +68,9 @@ export const wizard = {
   shareMessage: 'Jiwar complaint reference number: {{refNo}}',
   expectedDate: 'Expected to be resolved by',
   viewComplaint: 'View complaint',
+  duplicatesPending: 'Looking for similar complaints…',
+  duplicatesFailed:
+    "Couldn't look for similar complaints. You can still continue.",
   duplicatesHeading: 'Already reported nearby',
   supportInstead: 'Support this instead',
   supportInsteadMessage:

@@ -15,7 +15,7 @@ const { server, launchApp, restartApp } = setUpTestApp();
 
 async function searchProblem(searchText) {
   await pressControls('New complaint');
-  await fillFields({ 'What is the problem?': searchText });
+  await fillFields({ 'Search, such as "pothole"': searchText });
 }
 
 test.each([

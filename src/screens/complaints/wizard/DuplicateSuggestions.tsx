@@ -20,12 +20,13 @@ import {
 import { colors } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
 import { getServerTime } from '../../../utils/serverClock';
+import DuplicateSearchStatus from './DuplicateSearchStatus';
 import SimilarComplaintRow from './SimilarComplaintRow';
 import type { WizardStepProps } from './useWizard';
 
 const MAX_SUGGESTION_COUNT = 3;
 
-/** Renders nothing while loading, offline or failed, so it never blocks the wizard. */
+/** A pending or failed search never blocks the wizard. */
 export default function DuplicateSuggestions({
   wizard: { draft, changeDraft },
 }: WizardStepProps): ReactNode {
@@ -34,12 +35,12 @@ export default function DuplicateSuggestions({
   const { firebase } = useDependencies();
   const [isExpanded, setIsExpanded] = useState(false);
   const { location, categoryId } = draft;
-  const duplicates =
-    useRemoteValue(
-      location && categoryId
-        ? createDuplicateComplaintsSource(firebase, location, categoryId)
-        : null,
-    ).value?.items ?? [];
+  const source =
+    location && categoryId
+      ? createDuplicateComplaintsSource(firebase, location, categoryId)
+      : null;
+  const search = useRemoteValue(source);
+  const duplicates = search.value?.items ?? [];
   const ownComplaints =
     useRemoteValue(
       duplicates.length > 0
@@ -86,6 +87,9 @@ export default function DuplicateSuggestions({
     );
   }
 
+  if (source && !search.value) {
+    return <DuplicateSearchStatus search={search} />;
+  }
   const suggestions = duplicates.slice(
     0,
     isExpanded ? MAX_SUGGESTION_COUNT : 1,

@@ -8,7 +8,7 @@ import { colleagueSchema } from './colleague';
 
 export const assignComplaintContract = {
   name: 'assignComplaint',
-  allowedRoles: ['officer'],
+  allowedRoles: ['officer', 'admin'],
   inputSchema: z.object({
     complaintId: documentIdSchema,
     /** Null removes the assignee. */

@@ -42,6 +42,7 @@ export const TARGET_TYPE_BY_KIND = {
   complaint_urgent: 'complaint',
   complaint_unstaffed: 'complaint',
   complaint_escalated: 'complaint',
+  complaint_admin_note: 'complaint',
   assigned_complaints_overdue: 'overdueSummary',
   supervised_complaints_overdue: 'overdueSummary',
   supported_complaint_resolved: 'publicComplaint',

@@ -101,6 +101,10 @@ function buildArabicTexts({
       title: 'تصعيد شكوى',
       body: `تأخرت الشكوى ${refNo} وصعّدها مقدّمها`,
     },
+    complaint_admin_note: {
+      title: 'ملاحظة من مسؤول النظام',
+      body: `أضاف مسؤول النظام ملاحظة داخلية إلى الشكوى ${refNo}`,
+    },
     assigned_complaints_overdue: {
       title: 'شكاواك المتأخرة',
       body: `عدد الشكاوى المتأخرة المسندة إليك:\u00A0${overdueCount}`,
@@ -235,6 +239,10 @@ function buildEnglishTexts({
     complaint_escalated: {
       title: 'Complaint escalated',
       body: `${refNo} is overdue, and its owner has escalated it`,
+    },
+    complaint_admin_note: {
+      title: 'Note from an administrator',
+      body: `An administrator added an internal note to ${refNo}`,
     },
     assigned_complaints_overdue: {
       title: 'Your overdue complaints',

@@ -8,7 +8,7 @@ import type { User } from '../../../domain/users/user';
 import { changeComplaint } from '../complaints/changeComplaint';
 import {
   readComplaint,
-  requireComplaintActor,
+  requireComplaintStaff,
   requireOpenComplaint,
 } from '../complaints/complaintAccess';
 import { requireUnlinked } from '../duplicates/groupMembership';
@@ -85,7 +85,7 @@ export function commitAssignment(
       readComplaint(context, transaction, complaintId),
       readAssignee(context, transaction, assigneeId),
     ]);
-    requireComplaintActor(complaint, caller);
+    requireComplaintStaff(complaint, caller);
     if (complaint.assigneeId === assigneeId) {
       return false;
     }

@@ -9,6 +9,7 @@ import {
 import { parseDocument } from '../database/documents';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import type { CallerContext } from '../runtime/context';
+import { notifyOfAdminNote } from './notifyOfAdminNote';
 
 export async function addInternalNote(
   context: CallerContext,
@@ -35,10 +36,8 @@ export async function addInternalNote(
       return;
     }
 
-    requireComplaintStaff(
-      parseDocument(complaintSchema, complaintSnapshot),
-      caller,
-    );
+    const complaint = parseDocument(complaintSchema, complaintSnapshot);
+    requireComplaintStaff(complaint, caller);
     const note: InternalNote = {
       id: noteReference.id,
       authorId: caller.id,
@@ -49,5 +48,8 @@ export async function addInternalNote(
     };
     transaction.create(noteReference, note);
     transaction.update(complaintReference, { lastInternalNoteAt: now });
+    if (caller.role === 'admin') {
+      await notifyOfAdminNote(context, transaction, complaint);
+    }
   });
 }

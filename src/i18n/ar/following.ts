@@ -16,6 +16,11 @@ export const following: ArabicTranslation<typeof english> = {
     submit: 'تصعيد',
     escalatedOn: 'صعّدت هذه الشكوى في {{date}}.',
     eventTitle: 'صُعّدت إلى المشرف',
+    adminHint:
+      'لا يرد على مقدّم الشكوى إلا موظفو الجهة. يمكنك إسنادها أو إضافة ملاحظة داخلية، فيصلهم إشعار بذلك.',
+    unstaffedHint:
+      'لا يوجد لدى هذه الجهة موظف يرد على مقدّم الشكوى. يمكنك إضافة موظف أو إحالة الشكوى.',
+    addOfficer: 'إضافة موظف',
   },
   supported: {
     filter: 'أيّدتها',

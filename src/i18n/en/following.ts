@@ -13,6 +13,11 @@ export const following = {
     submit: 'Escalate',
     escalatedOn: 'You escalated this complaint on {{date}}.',
     eventTitle: 'Escalated to a supervisor',
+    adminHint:
+      "Only the department's officers can answer the owner. Assign the complaint or add an internal note, and they are notified.",
+    unstaffedHint:
+      'This department has no officer to answer the owner. Add one, or transfer the complaint.',
+    addOfficer: 'Add an officer',
   },
   supported: {
     filter: 'Supported',

@@ -60,7 +60,7 @@ const ROLES_BY_CALLABLE = {
   markAttendance: ['officer', 'admin'],
   bookAppointmentForCitizen: ['officer', 'admin'],
   cancelAppointmentAsStaff: ['officer', 'admin'],
-  assignComplaint: ['officer'],
+  assignComplaint: ['officer', 'admin'],
   updateComplaintDetails: ['officer'],
   reviseComplaintDueDate: ['officer'],
   getComplaintOwnerPhone: ['officer'],

@@ -1,4 +1,5 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { getTestUser } from '../../../dev/seed/seedGovernorate';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import {
   writeComplaint,
@@ -96,6 +97,36 @@ test('a complaint that is not overdue offers no escalation', async () => {
   await openComplaint(await launchApp('citizen-a'));
 
   expect(screen.queryByText(ACTION)).toBeNull();
+});
+
+describe('an admin who stands in for a supervisor', () => {
+  async function openEscalation(suspendedIds) {
+    for (const uid of suspendedIds) {
+      await server.firestore.doc(`users/${uid}`).update({ suspended: true });
+    }
+    await writeComplaint(server, OVERDUE_FIELDS);
+    await server.callFunction('citizen-a', 'escalateComplaint', {
+      complaintId: 'complaint-1',
+    });
+    await openComplaint(await launchApp('admin'));
+  }
+
+  test('assigns the complaint to an officer', async () => {
+    await openEscalation(['supervisor-roads']);
+
+    await pressControls('Assign', getTestUser('officer-roads').displayName);
+
+    await screen.findByText('Saved');
+    expect(
+      await listRecipientIds(server, 'complaint_assigned_to_officer'),
+    ).toEqual(['officer-roads']);
+  });
+
+  test('is offered to add an officer to a department without one', async () => {
+    await openEscalation(['supervisor-roads', 'officer-roads']);
+
+    expect(await findControl('Add an officer')).toBeOnTheScreen();
+  });
 });
 
 describe('with a typed message', () => {

@@ -43,16 +43,15 @@ export default function AssigneePickerSheet({
       </BottomSheet>
     );
   }
+  const selfOption = {
+    value: user.id,
+    label: t('assignment.self', { name: isolateUserText(user.displayName) }),
+  };
   return (
     <PickerSheet<string | null | undefined>
       title={title}
       options={[
-        {
-          value: user.id,
-          label: t('assignment.self', {
-            name: isolateUserText(user.displayName),
-          }),
-        },
+        ...(user.role === 'officer' ? [selfOption] : []),
         ...colleagues.value
           .filter(isSelectable)
           .map(({ id, displayName }) => ({ value: id, label: displayName })),

@@ -30,10 +30,9 @@ export default function AssigneeRow({
   const { getColleagueName } = useColleagues(departmentId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isOpen = isOpenComplaintStatus(complaint.status);
+  const isOfficer = getComplaintActor(complaint, user) === 'officer';
   const canAssign =
-    isOpen &&
-    !user.suspended &&
-    getComplaintActor(complaint, user) === 'officer';
+    isOpen && !user.suspended && (isOfficer || user.role === 'admin');
 
   function describeAssignee(userId: string | null): string {
     if (userId === null) {
@@ -70,7 +69,7 @@ export default function AssigneeRow({
       />
       {canAssign && (
         <Row>
-          {assigneeId === null && (
+          {isOfficer && assigneeId === null && (
             <AppButton
               isCompact
               variant="secondary"

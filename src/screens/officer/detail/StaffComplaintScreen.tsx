@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
+import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
 import { replyTextSchema } from '../../../../domain/complaints/contracts';
 import { getComplaintActor } from '../../../../domain/complaints/transitions';
 import ProofOfFix from '../../../components/complaints/ProofOfFix';
@@ -18,6 +19,7 @@ import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createComplaintSource } from '../../../services/complaintService';
 import { addInternalNote } from '../../../services/officerToolService';
+import EscalationNotice from '../../admin/EscalationNotice';
 import AdminComplaintPanel from '../../admin/moderation/AdminComplaintPanel';
 import OwnerActions from '../../complaints/OwnerActions';
 import GroupNotice from '../duplicates/GroupNotice';
@@ -35,6 +37,16 @@ interface OpenSheet {
   action: StaffAction;
   /** The copy from when the sheet opened, for use once the complaint is unreadable. */
   complaint: Complaint;
+}
+
+function hasUnansweredEscalation({
+  status,
+  escalatedAt,
+  hasUnansweredReply,
+}: Complaint): boolean {
+  return (
+    isOpenComplaintStatus(status) && escalatedAt !== null && hasUnansweredReply
+  );
 }
 
 export default function StaffComplaintScreen({
@@ -136,6 +148,9 @@ export default function StaffComplaintScreen({
             <HiddenNotice content={complaint} />
             {complaint.hasUnansweredReply && (
               <UnansweredReply complaintId={complaintId} />
+            )}
+            {user.role === 'admin' && hasUnansweredEscalation(complaint) && (
+              <EscalationNotice departmentId={complaint.departmentId} />
             )}
             {!isOwnedByOfficer && <GroupNotice complaint={complaint} />}
             {user.role === 'admin' && (

@@ -118,6 +118,24 @@ describe('closures', () => {
     expect(await screen.findByText(/^1 text message failed/)).toBeOnTheScreen();
   });
 
+  test('a closure wholly in the past is refused, and both reasons stay in the form', async () => {
+    await launchApp('admin');
+    await pressControls('Office closures', 'Add closure');
+    await pickDate('From date', '2025-01-05');
+    await pickDate('To date', '2025-01-06');
+    await fillFields({
+      Reason: 'إجازة رسمية',
+      'Reason in English (optional)': 'Public holiday',
+    });
+
+    await pressControls('Save');
+
+    expect(await screen.findByText(/These days have passed/)).toBeOnTheScreen();
+    expect(
+      screen.getAllByDisplayValue(/إجازة رسمية|Public holiday/),
+    ).toHaveLength(2);
+  });
+
   test('a deleted closure leaves the list', async () => {
     await seedOfficeClosure(server);
     await launchApp('admin');

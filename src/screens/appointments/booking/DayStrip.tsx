@@ -63,11 +63,7 @@ export default function DayStrip({
         <AppText variant="caption" color={color}>
           {formatCalendarDate(localDate, 'weekday', language)}
         </AppText>
-        <AppText
-          variant="screenTitle"
-          color={color}
-          style={status === 'closed' && styles.struckThrough}
-        >
+        <AppText variant="screenTitle" color={color}>
           {formatCalendarDate(localDate, 'day', language)}
         </AppText>
         <AppText variant="caption" color={color}>
@@ -109,5 +105,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primarySurface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  struckThrough: { textDecorationLine: 'line-through' },
 });

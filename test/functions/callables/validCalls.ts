@@ -235,7 +235,7 @@ async function seedAppointmentCalls(server) {
       OFFICER,
       'cancelAppointmentAsStaff',
       {
-        appointmentId: deriveDocumentId(OFFICER, 'desk'),
+        appointmentId: deriveDocumentId('appointments', OFFICER, 'desk'),
         slotId: slotIds[3],
         reason: 'The engineer is away',
       },

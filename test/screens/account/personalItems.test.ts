@@ -75,7 +75,8 @@ describe.each([
 
     await pressControls(
       new RegExp(buildSubmission().title),
-      /^Make .*private/,
+      'More actions',
+      'Make private',
       'Confirm',
     );
 
@@ -90,7 +91,7 @@ describe("an officer's own complaint", () => {
   let device;
 
   beforeEach(async () => {
-    ({ complaintId } = await seedComplaint(server));
+    ({ complaintId } = await seedComplaint(server, { isPublic: true }));
     await promoteOwner();
     device = await launchApp('citizen-a');
   });
@@ -102,6 +103,16 @@ describe("an officer's own complaint", () => {
     expect(
       screen.queryByRole('button', { name: /Reject|Transfer|Reply/ }),
     ).toBeNull();
+  });
+
+  test('can be made private when it is opened from a link', async () => {
+    await openLink(device, `jiwar://complaints/${complaintId}`);
+
+    await pressControls('More actions', 'Make private', 'Confirm');
+
+    await waitFor(async () =>
+      expect(await server.readCollection('publicComplaints')).toEqual([]),
+    );
   });
 
   test('denies them its internal notes', async () => {

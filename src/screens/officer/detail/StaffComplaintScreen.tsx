@@ -21,7 +21,7 @@ import { createComplaintSource } from '../../../services/complaintService';
 import { addInternalNote } from '../../../services/officerToolService';
 import EscalationNotice from '../../admin/EscalationNotice';
 import AdminComplaintPanel from '../../admin/moderation/AdminComplaintPanel';
-import OwnerActions from '../../complaints/OwnerActions';
+import OwnerMenu from '../../complaints/OwnerMenu';
 import GroupNotice from '../duplicates/GroupNotice';
 import UnsentResolutionNotice from '../resolution/UnsentResolutionNotice';
 import InternalNotes from './InternalNotes';
@@ -121,9 +121,11 @@ export default function StaffComplaintScreen({
       color="background"
       action={
         remoteComplaint.value &&
-        !isOwnedByOfficer && (
+        (isOwnedByOfficer ? (
+          <OwnerMenu complaint={remoteComplaint.value} />
+        ) : (
           <StaffComplaintMenu {...getActionProps(remoteComplaint.value)} />
-        )
+        ))
       }
       footer={renderFooter()}
       footerColor="infoSurface"
@@ -133,10 +135,7 @@ export default function StaffComplaintScreen({
           <ScrollContent>
             <StaffComplaintHeading complaint={complaint} />
             {isOwnedByOfficer && (
-              <>
-                <InlineNotice text={t('personalItems.ownComplaint')} />
-                <OwnerActions complaint={complaint} />
-              </>
+              <InlineNotice text={t('personalItems.ownComplaint')} />
             )}
             {!isResolving && (
               <UnsentResolutionNotice

@@ -1,13 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
+import { seedDistricts } from '../../dev/seed/seedDistricts';
 import {
   buildAnnouncementInput,
   seedAnnouncement,
 } from '../fixtures/announcements';
 import { setUpCallableFaults } from '../fixtures/callableFaults';
+import { seedComplaint } from '../fixtures/complaints';
 import {
+  dropPin,
   fillFields,
   findControl,
   findField,
+  openLink,
   pressControls,
 } from '../fixtures/interactions';
 import { buildPostInput, seedPost } from '../fixtures/lostFound';
@@ -139,6 +143,42 @@ test("a change of the settings keeps another admin's budget", async () => {
   ]);
 });
 
+test("a map centre that both admins changed shows the other's coordinates", async () => {
+  await launchApp('admin');
+  await pressControls('Settings');
+  await dropPin({ lat: 23.59, lng: 58.41 });
+  await callAsAdmin('updateSettings', { center: { lat: 23.58, lng: 58.42 } });
+
+  await pressControls('Load their changes');
+
+  expect(
+    await screen.findByText(/^Someone else changed this to .*23\.58000/),
+  ).toBeOnTheScreen();
+});
+
+test("a pin that both officers corrected shows the other's coordinates", async () => {
+  const { complaintId } = await seedComplaint(server);
+  await openLink(
+    await launchApp('officer-roads'),
+    `jiwar://complaints/${complaintId}`,
+  );
+  await pressControls('More actions', 'Correct the pin');
+  await dropPin({ lat: 23.59, lng: 58.41 });
+  await act(() =>
+    server.callFunction('supervisor-roads', 'updateComplaintDetails', {
+      complaintId,
+      lat: 23.58,
+      lng: 58.42,
+    }),
+  );
+
+  await pressControls('Load their changes');
+
+  expect(
+    await screen.findByText(/^Someone else changed this to .*23\.58000/),
+  ).toBeOnTheScreen();
+});
+
 test('an open role form cannot restore a revoked officer', async () => {
   for (const phone of ['+96892000012', '+96892000013']) {
     await callAsAdmin('setStaffRole', { phone, role: 'citizen' });
@@ -151,6 +191,30 @@ test('an open role form cannot restore a revoked officer', async () => {
 
   await screen.findByText(/^This was removed while/);
   expect(await findControl('Save')).toBeDisabled();
+});
+
+test("districts that both admins changed show the other's selection", async () => {
+  await seedDistricts(server);
+  const { localNotifications } = await launchApp('admin');
+  await act(() =>
+    localNotifications.pressAlert({
+      targetType: 'staffAccount',
+      targetId: 'officer-water',
+    }),
+  );
+  await pressControls('Areas covered', 'Seeb', 'Done');
+  await callAsAdmin('setStaffRole', {
+    phone: '+96892000012',
+    role: 'officer',
+    departmentId: 'water',
+    districtIds: ['muttrah'],
+  });
+
+  await pressControls('Load their changes');
+
+  expect(
+    await screen.findByText(/^Someone else changed this to .*Muttrah/),
+  ).toBeOnTheScreen();
 });
 
 describe('an announcement', () => {

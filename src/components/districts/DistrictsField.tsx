@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { selectDistricts } from '../../../domain/districts/district';
 import { useDistricts } from '../../hooks/useDistricts';
 import { useLocale } from '../../i18n/useLocale';
 import MultiPickerSheet from '../dialogs/MultiPickerSheet';
 import PickerButton from '../form/PickerButton';
 import type { ControlledFieldProps } from '../form/TextField';
+import { useFormField } from '../form/useFormField';
 import { getNameOptions } from '../getNameOptions';
 
 interface DistrictsFieldProps<
@@ -26,8 +27,16 @@ export default function DistrictsField<Values extends FieldValues, Output>({
 }: DistrictsFieldProps<Values, Output>): ReactNode {
   const { t, language } = useLocale();
   const { districts, formatDistrictNames } = useDistricts();
-  const { field, fieldState } = useController({ control, name });
+  const { field, errorText } = useFormField({ control, name }, formatSelection);
   const [isOpen, setIsOpen] = useState(false);
+
+  function formatSelection(selectedIds: string[]): string {
+    return (
+      formatDistrictNames(selectedIds) ||
+      (emptyText ?? t('common.wholeGovernorate'))
+    );
+  }
+
   if (districts.length === 0) {
     return null;
   }
@@ -40,11 +49,8 @@ export default function DistrictsField<Values extends FieldValues, Output>({
         icon="chevron-down"
         label={label}
         hint={hint}
-        errorText={fieldState.error?.message}
-        valueText={
-          formatDistrictNames(districtIds) ||
-          (emptyText ?? t('common.wholeGovernorate'))
-        }
+        errorText={errorText}
+        valueText={formatSelection(districtIds)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,10 +1,13 @@
+import type { TFunction } from 'i18next';
 import {
   get,
   useController,
   type ControllerRenderProps,
+  type FieldError,
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
+  type FormState,
   type UseControllerProps,
 } from 'react-hook-form';
 import { isolateUserText } from '../../../domain/text/bidi';
@@ -16,29 +19,42 @@ interface FormField<Values extends FieldValues> {
   errorText: string | undefined;
 }
 
-/** Binds a field to its form. `formatValue` describes another person's value in an edit conflict. */
-export function useFormField<Values extends FieldValues, Output>(
-  controllerProps: UseControllerProps<Values, FieldPath<Values>, Output>,
-  formatValue: (
-    value: FieldPathValue<Values, FieldPath<Values>>,
-  ) => string | undefined = String,
-): FormField<Values> {
-  const { t } = useLocale();
-  const { field, fieldState, formState } = useController(controllerProps);
-  const { error } = fieldState;
+type ValueFormatter<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+> = (value: FieldPathValue<Values, Name>) => string | undefined;
+
+/** `formatValue` describes another person's value in an edit conflict. */
+export function getFieldErrorText<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+>(
+  { errors, defaultValues }: FormState<Values>,
+  name: Name,
+  formatValue: ValueFormatter<Values, Name>,
+  t: TFunction,
+): string | undefined {
+  const error = get(errors, name) as FieldError | undefined;
   if (error?.type !== EDIT_CONFLICT_ERROR_TYPE) {
-    return { field, errorText: error?.message };
+    return error?.message;
   }
   // Loading the other person's changes made them the form's defaults.
-  const otherValue = get(
-    formState.defaultValues,
-    field.name,
-  ) as typeof field.value;
+  const otherValue = get(defaultValues, name) as FieldPathValue<Values, Name>;
   const valueText = (otherValue ?? '') === '' ? '' : formatValue(otherValue);
+  return valueText
+    ? t('editConflict.fieldChangedTo', { value: isolateUserText(valueText) })
+    : t('editConflict.fieldCleared');
+}
+
+/** Binds a field to its form. */
+export function useFormField<Values extends FieldValues, Output>(
+  controllerProps: UseControllerProps<Values, FieldPath<Values>, Output>,
+  formatValue: ValueFormatter<Values, FieldPath<Values>> = String,
+): FormField<Values> {
+  const { t } = useLocale();
+  const { field, formState } = useController(controllerProps);
   return {
     field,
-    errorText: valueText
-      ? t('editConflict.fieldChangedTo', { value: isolateUserText(valueText) })
-      : t('editConflict.fieldCleared'),
+    errorText: getFieldErrorText(formState, field.name, formatValue, t),
   };
 }

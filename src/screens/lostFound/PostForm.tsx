@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import type * as z from 'zod';
 import { coordinatesSchema } from '../../../domain/geography/coordinates';
 import {
@@ -31,7 +30,7 @@ import DateField from '../../components/form/DateField';
 import FormScreenLayout from '../../components/form/FormScreenLayout';
 import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
-import LocationPicker from '../../components/map/LocationPicker';
+import LocationField from '../../components/map/LocationField';
 import SectionHeading from '../../components/SectionHeading';
 import { useCloseDetailScreen, useCloseForm } from '../../hooks/useCloseForm';
 import { useEditForm } from '../../hooks/useEditForm';
@@ -193,18 +192,7 @@ export default function PostForm({
         maximumDate={getServerTime()}
       />
       <SectionHeading title={t('common.location')} />
-      <Controller
-        control={control}
-        name="location"
-        render={({ field, fieldState }) => (
-          <LocationPicker
-            settings={settings}
-            value={field.value}
-            errorText={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <LocationField control={control} name="location" settings={settings} />
       <PhotosField
         label={t('lostFound.photos')}
         hint={t('lostFound.photoWarning')}

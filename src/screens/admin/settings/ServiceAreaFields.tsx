@@ -6,9 +6,14 @@ import {
 } from '../../../../domain/geography/coordinates';
 import { parseStoredServiceArea } from '../../../../domain/geography/serviceArea';
 import AppText from '../../../components/AppText';
+import InlineNotice from '../../../components/feedback/InlineNotice';
 import NumberField from '../../../components/form/NumberField';
+import { getFieldErrorText } from '../../../components/form/useFormField';
 import MapFrame from '../../../components/map/MapFrame';
-import { getRegionContaining } from '../../../components/map/mapRegions';
+import {
+  formatCoordinates,
+  getRegionContaining,
+} from '../../../components/map/mapRegions';
 import TwoColumnGrid from '../../../components/TwoColumnGrid';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -32,6 +37,13 @@ export default function ServiceAreaFields({
   const serviceArea = useMemo(
     () => (text ? parseStoredServiceArea(text) : null),
     [text],
+  );
+  // An edit conflict is an error of `center`, which its two number fields do not receive.
+  const centerErrorText = getFieldErrorText(
+    formState,
+    'center',
+    value => formatCoordinates(coordinatesSchema.parse(value)),
+    t,
   );
 
   function moveCenter({ lat, lng }: Coordinates): void {
@@ -75,6 +87,9 @@ export default function ServiceAreaFields({
           format="decimal"
         />
       </TwoColumnGrid>
+      {centerErrorText ? (
+        <InlineNotice tone="danger" text={centerErrorText} />
+      ) : null}
     </>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import * as z from 'zod';
 import { coordinatesSchema } from '../../../../domain/geography/coordinates';
 import AppText from '../../../components/AppText';
 import PinDistrict from '../../../components/districts/PinDistrict';
 import FormSheet from '../../../components/form/FormSheet';
-import LocationPicker from '../../../components/map/LocationPicker';
+import LocationField from '../../../components/map/LocationField';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useGovernorate } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
@@ -28,10 +27,6 @@ export default function PinSheet({
     complaint,
     version => ({ pin: { lat: version?.lat, lng: version?.lng } }),
   );
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: 'pin',
-  });
   return (
     <FormSheet
       title={t('fieldWork.correctPin')}
@@ -49,14 +44,9 @@ export default function PinSheet({
       onClose={onClose}
     >
       {settings && (
-        <LocationPicker
-          settings={settings}
-          value={field.value}
-          errorText={fieldState.error?.message}
-          onChange={pin => field.onChange(pin)}
-        />
+        <LocationField control={form.control} name="pin" settings={settings} />
       )}
-      <PinDistrict pin={field.value} />
+      <PinDistrict pin={form.watch('pin')} />
       <AppText variant="secondary">{t('fieldWork.correctPinHint')}</AppText>
     </FormSheet>
   );

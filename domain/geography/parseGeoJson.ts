@@ -22,7 +22,18 @@ const WGS84_NAME_PATTERN =
 
 /** The members that lead from any GeoJSON object to its geometries. */
 const geoJsonObjectSchema = z.object({
-  type: z.string(),
+  type: z.enum([
+    'FeatureCollection',
+    'Feature',
+    'GeometryCollection',
+    'Polygon',
+    'MultiPolygon',
+    'Point',
+    'MultiPoint',
+    'LineString',
+    'MultiLineString',
+    'Topology',
+  ]),
   coordinates: z.unknown().optional(),
   geometry: z.unknown().optional(),
   properties: z.unknown().optional(),

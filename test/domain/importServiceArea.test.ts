@@ -87,6 +87,11 @@ test.each([
   ['blank text', 'malformed', ''],
   ['truncated text', 'malformed', POLYGON_TEXT.slice(0, -5)],
   ['JSON null', 'malformed', 'null'],
+  [
+    'a misspelled type beside a valid area',
+    'malformed',
+    buildCollection(POLYGON, { ...POLYGON, type: 'polygon' }),
+  ],
   ['KML', 'kml', '<?xml version="1.0"?>\n<kml></kml>'],
   ['a ZIP archive', 'archive', 'PK\x03\x04areas.geojson'],
   ['TopoJSON', 'topojson', { type: 'Topology', objects: {}, arcs: [] }],

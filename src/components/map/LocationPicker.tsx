@@ -32,6 +32,7 @@ interface LocationPickerProps {
   isFullBleed?: boolean;
   /** The user is not at the location, so the pin does not start at the device's position. */
   isRemoteLocation?: boolean;
+  mapOverlay?: ReactNode;
   /** `isApproximate` is true for a device position that is too uncertain to use unchecked. */
   onChange(value: Coordinates, isApproximate: boolean): void;
 }
@@ -42,6 +43,7 @@ export default function LocationPicker({
   errorText,
   isFullBleed = false,
   isRemoteLocation = false,
+  mapOverlay,
   onChange,
 }: LocationPickerProps): ReactNode {
   const { t } = useLocale();
@@ -104,6 +106,7 @@ export default function LocationPicker({
         isInteractive
         onPinChange={movePin}
       />
+      {mapOverlay}
       <LocateButton isLocating={isLocating} onPress={movePinToDevice} />
     </>
   );

@@ -23,7 +23,10 @@ import {
   seedNotice,
 } from '../../fixtures/serviceNotices';
 import { setUpTestApp } from '../../fixtures/testApp';
-import { advanceToLocationStep } from '../../fixtures/wizard';
+import {
+  advanceToAttachmentsStep,
+  advanceToLocationStep,
+} from '../../fixtures/wizard';
 
 const { server, launchApp, restartApp } = setUpTestApp();
 
@@ -150,6 +153,16 @@ describe('the wizard', () => {
     await pressControls(NOTICE_TITLE, 'Go back');
 
     expect(await screen.findByText('Where is it?')).toBeOnTheScreen();
+  });
+
+  test('repeats the notice in the review step', async () => {
+    await launchApp('citizen-a');
+    await advanceToAttachmentsStep(WATER_LEAK);
+
+    await pressControls('Next', 'Next');
+
+    await findControl('Submit');
+    expect(await findControl(NOTICE_TITLE)).toBeOnTheScreen();
   });
 
   test('follows the pin to another district', async () => {

@@ -43,6 +43,7 @@ export default function LocationStep({
   const [approximatePin, setApproximatePin] = useState<Coordinates | null>(
     null,
   );
+  const pin = draft.location ?? approximatePin;
 
   function movePin(location: Coordinates, isApproximate: boolean): void {
     setPinIssue(null);
@@ -51,7 +52,6 @@ export default function LocationStep({
   }
 
   function validatePin(): void {
-    const pin = draft.location ?? approximatePin;
     const serviceArea = parseStoredServiceArea(settings.serviceArea);
     if (pin && !isInsideServiceArea(pin, serviceArea)) {
       setPinIssue('outside');
@@ -75,7 +75,8 @@ export default function LocationStep({
         isFullBleed
         isRemoteLocation={draft.caller !== null}
         settings={settings}
-        value={draft.location ?? approximatePin}
+        value={pin}
+        mapOverlay={<PinDistrict pin={pin} isMapOverlay />}
         onChange={movePin}
       />
       <Column gap="md">
@@ -83,10 +84,9 @@ export default function LocationStep({
         {draft.departmentId && (
           <MatchingNotices
             departmentId={draft.departmentId}
-            pin={draft.location ?? approximatePin ?? settings.center}
+            pin={pin ?? settings.center}
           />
         )}
-        <PinDistrict pin={draft.location ?? approximatePin} />
         <TextField
           control={form.control}
           name="addressNote"

@@ -46,8 +46,9 @@ function buildHeaders(functionsUrl: string): Record<string, string> {
 
 export function createShareFunction(
   dependencies: ServerDependencies,
+  maxRequestsPerMinute = MAX_SHARE_REQUESTS_PER_MINUTE,
 ): HttpsFunction {
-  const countRequest = createRequestLimiter(MAX_SHARE_REQUESTS_PER_MINUTE);
+  const countRequest = createRequestLimiter(maxRequestsPerMinute);
   return onRequest(FUNCTION_OPTIONS, async (request, response) => {
     response.set(buildHeaders(dependencies.getFunctionsUrl()));
     if (request.method !== 'GET' && request.method !== 'HEAD') {

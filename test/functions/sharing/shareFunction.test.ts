@@ -5,6 +5,8 @@ import { setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
 
+const MAX_REQUESTS_PER_MINUTE = 2;
+
 let httpServer;
 
 async function sendRequest(method, sourceAddress = '192.0.2.1') {
@@ -21,7 +23,7 @@ async function sendRequest(method, sourceAddress = '192.0.2.1') {
 
 beforeEach(async () => {
   httpServer = express()
-    .use(createShareFunction(server.dependencies))
+    .use(createShareFunction(server.dependencies, MAX_REQUESTS_PER_MINUTE))
     .listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
 });
@@ -32,8 +34,8 @@ test('refuses a POST', async () => {
   expect((await sendRequest('POST')).status).toBe(405);
 });
 
-test('limits only the source address that has sent 600 requests in a minute', async () => {
-  for (let index = 0; index < 600; index += 1) {
+test('refuses only the source address that has reached the limit', async () => {
+  for (let index = 0; index < MAX_REQUESTS_PER_MINUTE; index += 1) {
     await sendRequest('HEAD');
   }
 

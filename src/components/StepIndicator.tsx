@@ -5,7 +5,6 @@ import { useLocale } from '../i18n/useLocale';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/metrics';
 import AppText from './AppText';
-import Column from './Column';
 import Row from './Row';
 
 interface StepIndicatorProps {
@@ -21,8 +20,8 @@ export default function StepIndicator({
   const stepText = t('common.stepOf', { stepNumber: stepIndex + 1, stepCount });
   useScreenReaderMessage(stepText);
   return (
-    <Column gap="sm">
-      <Row gap="xs">
+    <Row gap="md">
+      <Row gap="xs" style={styles.track}>
         {Array.from({ length: stepCount }, (_, index) => (
           <Fragment key={index}>
             {index > 0 && (
@@ -35,11 +34,12 @@ export default function StepIndicator({
         ))}
       </Row>
       <AppText variant="caption">{stepText}</AppText>
-    </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  track: { flex: 1 },
   dot: {
     width: 14,
     height: 14,

@@ -121,6 +121,7 @@ function listCitizenSources(firebase) {
     complaints.createLatestComplaintSource(firebase, CITIZEN),
     threads.createUserBlockListSource(firebase, CITIZEN),
     posts.createOwnPostListSource(firebase, CITIZEN),
+    posts.createLatestPostSource(firebase, CITIZEN),
     posts.createOwnOpenPostsSource(firebase, CITIZEN),
     posts.createOwnPostSource(firebase, CITIZEN, 'post'),
     publicComplaints.createComplaintSupportSource(

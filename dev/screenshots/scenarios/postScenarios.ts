@@ -26,6 +26,8 @@ export const POST_SCENARIOS: Scenario[] = [
     async run({ t, press, waitForText, capture }) {
       await press(t('tabs.more'));
       await press(t('threads.title'));
+      await waitForText(t('threads.postOutcome.resolved'));
+      await capture('post-thread-list');
       await press('Grey cat with a red collar');
       await waitForText(t('threads.postOutcome.resolved'));
       await capture('post-resolved-thread');

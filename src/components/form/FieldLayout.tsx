@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import AppText from '../AppText';
 import Column from '../Column';
+import { FieldRevealContext } from '../layout/useFocusedFieldReveal';
 import Row from '../Row';
 
 export interface FieldProps {
@@ -25,6 +26,8 @@ export default function FieldLayout({
   children,
 }: FieldLayoutProps): ReactNode {
   useScreenReaderMessage(errorText);
+  // A form focuses its first invalid field, which can leave `errorText` below the viewport.
+  const revealFocusedField = useContext(FieldRevealContext);
   return (
     <Column gap="xs">
       <Row>
@@ -35,7 +38,12 @@ export default function FieldLayout({
       </Row>
       {children}
       {errorText ? (
-        <AppText variant="secondary" color="danger" role="alert">
+        <AppText
+          variant="secondary"
+          color="danger"
+          role="alert"
+          onLayout={revealFocusedField}
+        >
           {errorText}
         </AppText>
       ) : null}

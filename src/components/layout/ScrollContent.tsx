@@ -7,7 +7,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { spacing } from '../../theme/metrics';
-import { useFocusedFieldReveal } from './useFocusedFieldReveal';
+import {
+  FieldRevealContext,
+  useFocusedFieldReveal,
+} from './useFocusedFieldReveal';
 
 interface ScrollContentProps {
   style?: StyleProp<ViewStyle>;
@@ -21,7 +24,8 @@ export default function ScrollContent({
   isIgnoringTouches = false,
   children,
 }: ScrollContentProps): ReactNode {
-  const { scrollViewProps, contentProps } = useFocusedFieldReveal();
+  const { scrollViewProps, contentProps, revealFocusedField } =
+    useFocusedFieldReveal();
   return (
     <ScrollView
       {...scrollViewProps}
@@ -36,7 +40,9 @@ export default function ScrollContent({
           style,
         ]}
       >
-        {children}
+        <FieldRevealContext value={revealFocusedField}>
+          {children}
+        </FieldRevealContext>
       </View>
     </ScrollView>
   );

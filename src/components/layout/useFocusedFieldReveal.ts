@@ -1,4 +1,4 @@
-import { useRef, type RefObject } from 'react';
+import { createContext, useCallback, useRef, type RefObject } from 'react';
 import type {
   HostInstance,
   ScrollView,
@@ -11,7 +11,13 @@ import { spacing } from '../../theme/metrics';
 interface FocusedFieldReveal {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   contentProps: ViewProps & { ref: RefObject<View | null> };
+  revealFocusedField(): void;
 }
+
+/** The `revealFocusedField` of the nearest `ScrollContent`. */
+export const FieldRevealContext = createContext<(() => void) | undefined>(
+  undefined,
+);
 
 /** Scrolls to the focused field when the keyboard shrinks the viewport over it, which iOS does not do. */
 export function useFocusedFieldReveal(): FocusedFieldReveal {
@@ -19,26 +25,32 @@ export function useFocusedFieldReveal(): FocusedFieldReveal {
   const contentRef = useRef<View>(null);
   const focusedField = useRef<HostInstance>(null);
   const scrollOffset = useRef(0);
+  const viewportHeight = useRef(0);
 
-  function revealFocusedField(viewportHeight: number): void {
+  const revealFocusedField = useCallback(() => {
     if (!contentRef.current) {
       return;
     }
     focusedField.current?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
-        const minOffset = top + height + spacing.section - viewportHeight;
+        const minOffset =
+          top + height + spacing.section - viewportHeight.current;
         if (minOffset > scrollOffset.current) {
           scrollViewRef.current?.scrollTo({ y: minOffset, animated: false });
         }
       },
     );
-  }
+  }, []);
 
   return {
+    revealFocusedField,
     scrollViewProps: {
       ref: scrollViewRef,
-      onLayout: event => revealFocusedField(event.nativeEvent.layout.height),
+      onLayout(event) {
+        viewportHeight.current = event.nativeEvent.layout.height;
+        revealFocusedField();
+      },
       onScroll(event) {
         scrollOffset.current = event.nativeEvent.contentOffset.y;
       },

@@ -6,7 +6,7 @@ export const wizard: ArabicTranslation<typeof english> = {
   draftSaved: 'حُفظت المسودة في «شكاواي»',
   storageFailure:
     'تعذّر حفظ المسودة على الهاتف. يرجى تفريغ مساحة وإبقاء التطبيق مفتوحًا حتى تُرسل.',
-  searchLabel: 'البحث بكلمة، مثل «حفرة»',
+  searchLabel: 'البحث بكلمة، مثل: حفرة',
   noMatches:
     'لا توجد نتائج. يمكن تجربة كلمة أخرى، أو مسح البحث لعرض كل الجهات.',
   notSure: 'لا أعرف',

@@ -81,6 +81,7 @@ export default function ProgressTracker({
               variant="caption"
               color={isReached ? 'textPrimary' : 'textMuted'}
               isCentered
+              style={styles.name}
             >
               {name}
             </AppText>
@@ -99,6 +100,8 @@ export default function ProgressTracker({
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row' },
   step: { flex: 1 },
+  // Keeps the dates aligned when one name wraps.
+  name: { flexGrow: 1, paddingHorizontal: spacing.xs / 2 },
   track: {
     flexDirection: 'row',
     alignItems: 'center',

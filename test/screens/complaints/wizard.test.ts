@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 import { captureBackButton } from '../../fixtures/captureBackButton';
 import { seedComplaint } from '../../fixtures/complaints';
 import {
@@ -116,6 +117,16 @@ test('"Support this instead" supports the nearby complaint and removes the draft
   await pressControls('Go back', 'Complaints');
   await screen.findByText('No complaints yet');
   expect(screen.queryByText(DRAFT_TITLE)).toBeNull();
+});
+
+test('a search for similar complaints without a response is shown as pending', async () => {
+  const { firebase } = await launchApp('citizen-a');
+  await advanceToLocationStep();
+  await act(() => disableNetwork(firebase.firestore));
+
+  await dropPin({ lat: 23.57, lng: 58.39 });
+
+  expect(screen.getByText('Looking for similar complaints…')).toBeOnTheScreen();
 });
 
 test("the user's own nearby complaint is suggested without a support button", async () => {

@@ -120,6 +120,8 @@ export default function CategoryStep({
 
   return (
     <WizardStepLayout
+      // Resets the scroll offset, which can be past a department's first categories.
+      key={openDepartment?.id}
       wizard={wizard}
       heading={t('wizard.categoryHeading')}
       isNextDisabled={!selectedCategory}

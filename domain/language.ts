@@ -21,3 +21,6 @@ export function getLocalisedName(
 ): string {
   return language === 'ar' ? entity.nameAr : entity.nameEn;
 }
+
+/** Hermes has no `Intl.ListFormat`. */
+export const LIST_SEPARATORS: Record<Language, string> = { ar: '، ', en: ', ' };

@@ -1,5 +1,5 @@
 import { COMPLAINT_STATUS_NAMES } from '../complaints/complaintStatusNames';
-import type { Language } from '../language';
+import { LIST_SEPARATORS, type Language } from '../language';
 import { SMS_BUDGET_NAMES } from '../sms/smsBudgetKind';
 import { isolateLeftToRight } from '../text/bidi';
 import type { NotificationKind, NotificationParameters } from './notification';
@@ -317,7 +317,7 @@ export function formatNotificationText(
   } = parameters;
   const visitNames = [serviceName?.[language], officeName?.[language]]
     .filter(Boolean)
-    .join(language === 'ar' ? '، ' : ', ');
+    .join(LIST_SEPARATORS[language]);
   const values = {
     refNo: isolateLeftToRight(refNo),
     status: status ? COMPLAINT_STATUS_NAMES[language][status] : '',

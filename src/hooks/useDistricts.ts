@@ -10,7 +10,7 @@ import {
   type DistrictBoundary,
 } from '../../domain/districts/districtBoundary';
 import type { Coordinates } from '../../domain/geography/coordinates';
-import { getLocalisedName } from '../../domain/language';
+import { getLocalisedName, LIST_SEPARATORS } from '../../domain/language';
 import { getDistrictTerm } from '../../domain/settings/settings';
 import { useLocale } from '../i18n/useLocale';
 import { useGovernorate } from './useGovernorate';
@@ -33,7 +33,7 @@ export function useDistricts(): Districts {
   function formatDistrictNames(districtIds: string[]): string {
     return selectDistricts(districts, districtIds)
       .map(district => getLocalisedName(district, language))
-      .join(language === 'ar' ? '، ' : ', ');
+      .join(LIST_SEPARATORS[language]);
   }
 
   return {

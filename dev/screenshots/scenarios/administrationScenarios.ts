@@ -1,15 +1,17 @@
 import type { Scenario } from '../scenario';
 
+const SUPERVISOR_NAME = 'ناصر الهنائي';
 const ROADS_NAMES = { ar: 'دائرة الطرق', en: 'Roads' };
 
 export const ADMINISTRATION_SCENARIOS: Scenario[] = [
   {
     name: 'administration-audit',
     uid: 'admin',
-    async run({ t, press, capture }) {
+    async run({ t, press, waitForText, capture }) {
       await press(t('audit.title'));
       await capture('administration-audit-1-log');
       await press(t('audit.filter.actor'));
+      await waitForText(SUPERVISOR_NAME);
       await capture('administration-audit-2-people');
       await press(t('common.all'));
       await press(t('audit.filter.targetType'));

@@ -13,7 +13,6 @@ export const audit: ArabicTranslation<typeof english> = {
   no: 'لا',
   noValue: 'لا شيء',
   formerDistrict: 'منطقة سابقة',
-  listSeparator: '، ',
   noMatchTitle: 'لا توجد سجلات مطابقة',
   noMatchMessage: 'يمكن تغيير التصفية أو إزالتها لعرض المزيد.',
   emptyTitle: 'السجل فارغ',
@@ -67,7 +66,7 @@ export const audit: ArabicTranslation<typeof english> = {
     abuseReport: 'البلاغات عن «{{name}}»',
     announcement: 'الإعلان «{{name}}»',
     apiKey: 'مفتاح الربط «{{name}}»',
-    unknown: '«{{name}}»',
+    unknown: 'العنصر «{{name}}»',
   },
   unnamedTarget: {
     appointment: 'موعد',

@@ -10,7 +10,6 @@ export const audit = {
   no: 'no',
   noValue: 'none',
   formerDistrict: 'Former district',
-  listSeparator: ', ',
   noMatchTitle: 'No entries match',
   noMatchMessage: 'Change or remove a filter to see more.',
   emptyTitle: 'No entries yet',
@@ -64,7 +63,7 @@ export const audit = {
     abuseReport: 'the reports about “{{name}}”',
     announcement: 'the announcement “{{name}}”',
     apiKey: 'the API key “{{name}}”',
-    unknown: '“{{name}}”',
+    unknown: 'the item “{{name}}”',
   },
   unnamedTarget: {
     appointment: 'an appointment',

@@ -6,7 +6,7 @@ import { setUpTestApp } from '../../fixtures/testApp';
 const { server, launchApp } = setUpTestApp();
 
 /** The last card of the list, whose buttons `pressControls` presses. */
-const ROADS_OFFICER_NAME = 'خالد الرواحي';
+const ROADS_OFFICER_NAME = 'ناصر الهنائي';
 
 beforeEach(async () => {
   await launchApp('admin');
@@ -41,7 +41,7 @@ test('an officer is moved to another department', async () => {
 
   await screen.findByText('Saved');
   expect(await screen.findByText('Public Health')).toBeOnTheScreen();
-  expect(await server.readDocument('users/officer-roads')).toMatchObject({
+  expect(await server.readDocument('users/supervisor-roads')).toMatchObject({
     departmentId: 'health',
   });
 });
@@ -54,7 +54,7 @@ test('a revoked officer leaves the list', async () => {
       screen.queryByText(ROADS_OFFICER_NAME, { includeHiddenElements: true }),
     ).not.toBeOnTheScreen(),
   );
-  expect(await server.readDocument('users/officer-roads')).toMatchObject({
+  expect(await server.readDocument('users/supervisor-roads')).toMatchObject({
     role: 'citizen',
   });
 });

@@ -1,11 +1,12 @@
+import { announcementTypeSchema } from '../../../../domain/announcements/announcement';
 import type {
   AuditEntry,
   AuditValue,
   FieldChange,
 } from '../../../../domain/audit/auditEntry';
-import { announcementTypeSchema } from '../../../../domain/announcements/announcement';
 import { departmentSchema } from '../../../../domain/catalogue/catalogue';
 import { complaintStatusSchema } from '../../../../domain/complaints/complaintStatus';
+import { LIST_SEPARATORS } from '../../../../domain/language';
 import { localDateSchema } from '../../../../domain/localDate';
 import { isolateUserText } from '../../../../domain/text/bidi';
 import { roleSchema } from '../../../../domain/users/user';
@@ -46,7 +47,7 @@ export function useAuditDetails({
         return text
           .split(',')
           .map(index => formatWeekday(Number(index), language))
-          .join(t('audit.listSeparator'));
+          .join(LIST_SEPARATORS[language]);
       case 'toStatus':
         return t(`complaints.status.${complaintStatusSchema.parse(text)}`);
       case 'role':
@@ -71,7 +72,7 @@ export function useAuditDetails({
     const text = [value ?? []]
       .flat()
       .map(element => formatElement(field, element))
-      .join(t('audit.listSeparator'));
+      .join(LIST_SEPARATORS[language]);
     return text ? isolateUserText(text) : t('audit.noValue');
   }
 

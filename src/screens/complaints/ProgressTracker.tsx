@@ -98,7 +98,8 @@ export default function ProgressTracker({
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row' },
+  // Extends into the panel's padding, so that "Submitted" fits one line at 320 dp.
+  steps: { flexDirection: 'row', marginHorizontal: -spacing.md },
   step: { flex: 1 },
   // Keeps the dates aligned when one name wraps.
   name: { flexGrow: 1, paddingHorizontal: spacing.xs / 2 },

@@ -119,6 +119,7 @@ function buildFinishedComplaint(index: number, now: Date): Complaint {
     resolutionPhoto: null,
     ...deadline,
     originalDueAt: deadline.dueAt,
+    queueDueDate: deadline,
     resolvedAt: null,
     resolutionDays: null,
     isResolvedOnTime: null,

@@ -6,6 +6,17 @@ import { revisionSchema } from '../revision';
 import { complaintStatusSchema } from './complaintStatus';
 import { deadlineBasisSchema } from './deadlineBasis';
 
+export const dueDateSchema = z.object({
+  /** The expected date in the governorate's time zone, as `YYYY-MM-DD`. */
+  dueLocalDate: z.string(),
+  /** `HH:mm` on that date, for a target in hours. */
+  dueLocalTime: z.string().nullable().default(null),
+  /** `dueLocalTime`, or else the end of `dueLocalDate`. */
+  dueAt: dateTimeSchema,
+});
+
+export type DueDate = z.infer<typeof dueDateSchema>;
+
 /** `complaints/{id}`. */
 export const complaintSchema = z.object({
   id: z.string(),
@@ -61,12 +72,9 @@ export const complaintSchema = z.object({
   lastInternalNoteAt: dateTimeSchema.nullable().default(null),
   resolutionNote: z.string().nullable(),
   resolutionPhoto: attachmentSchema.nullable(),
-  /** The expected date in the governorate's time zone, as `YYYY-MM-DD`. */
-  dueLocalDate: z.string(),
-  /** `HH:mm` on that date, for a target in hours. */
-  dueLocalTime: z.string().nullable().default(null),
-  /** `dueLocalTime`, or else the end of `dueLocalDate`. */
-  dueAt: dateTimeSchema,
+  ...dueDateSchema.shape,
+  /** The earliest due date of this complaint and its duplicates, which staff work to. Null before its migration. */
+  queueDueDate: dueDateSchema.nullable().default(null),
   /** Null for a due date that version 0.1.0 computed. */
   deadlineBasis: deadlineBasisSchema.nullable().default(null),
   /** The due date that statistics use, which a revision or reopening leaves unchanged. Null before its migration. */

@@ -10,6 +10,13 @@ export function isOverdue(
   return isOpenComplaintStatus(status) && dueAt <= now;
 }
 
+/** Returns `complaint` with the earliest due date of its group. */
+export function applyQueueDueDate<
+  Value extends Pick<Complaint, 'queueDueDate'>,
+>(complaint: Value): Value {
+  return { ...complaint, ...complaint.queueDueDate };
+}
+
 export function getOriginalDueAt({
   originalDueAt,
   dueAt,

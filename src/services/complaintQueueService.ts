@@ -18,7 +18,7 @@ import {
   isOpenComplaintStatus,
   OPEN_COMPLAINT_STATUSES,
 } from '../../domain/complaints/complaintStatus';
-import { isOverdue } from '../../domain/complaints/dueDate';
+import { applyQueueDueDate, isOverdue } from '../../domain/complaints/dueDate';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { getServerTime } from '../utils/serverClock';
 import { createCallableClient } from './createCallableClient';
@@ -72,8 +72,12 @@ const SORT_ORDERS: Record<QueueSort, SortOrder> = {
     compareItems: compareByTime('createdAt', 'desc'),
   },
   dueDate: {
-    constraints: [orderBy('dueAt')],
-    compareItems: compareByTime('dueAt'),
+    constraints: [orderBy('queueDueDate.dueAt')],
+    compareItems: (first, second) =>
+      compareByTime('dueAt')(
+        applyQueueDueDate(first),
+        applyQueueDueDate(second),
+      ),
   },
   lastUpdate: {
     constraints: [orderBy('updatedAt')],
@@ -109,7 +113,8 @@ function matchesQueueQuery(
     ) &&
     (!requiresAnyOpenStatus(queueQuery) ||
       isOpenComplaintStatus(complaint.status)) &&
-    (queueQuery.view !== 'overdue' || isOverdue(complaint, getServerTime()))
+    (queueQuery.view !== 'overdue' ||
+      isOverdue(applyQueueDueDate(complaint), getServerTime()))
   );
 }
 

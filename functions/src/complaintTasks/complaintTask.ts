@@ -5,9 +5,13 @@ import type { ServerContext } from '../runtime/context';
 const operationSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('release_assignments'), userId: z.string() }),
   z.object({ kind: z.literal('recount_due_dates'), fromLocalDate: z.string() }),
+  z.object({
+    kind: z.literal('refresh_queue_due_date'),
+    complaintId: z.string(),
+  }),
 ]);
 
-/** `complaintTasks/{id}`: a change to an unbounded number of complaints. It exists until it is complete. */
+/** `complaintTasks/{id}`: a change to, or derived from, an unbounded number of complaints. It exists until it is complete. */
 export const complaintTaskSchema = z.object({
   id: z.string(),
   operation: operationSchema,
@@ -24,4 +28,16 @@ export function addComplaintTask(
   const reference = firestore.collection('complaintTasks').doc();
   const task: ComplaintTask = { id: reference.id, operation };
   writer.create(reference, task);
+}
+
+/** Required whenever the group of `complaintId` gains or loses a member, or a member's due date changes. */
+export function addQueueDueDateTask(
+  context: Pick<ServerContext, 'firestore'>,
+  writer: AtomicWriter,
+  complaintId: string,
+): void {
+  addComplaintTask(context, writer, {
+    kind: 'refresh_queue_due_date',
+    complaintId,
+  });
 }

@@ -1,5 +1,6 @@
 import { releaseAssignments } from '../assignments/releaseAssignments';
 import { recountDueDates } from '../deadlines/recountDueDates';
+import { refreshQueueDueDate } from '../duplicates/refreshQueueDueDate';
 import type { ServerContext } from '../runtime/context';
 import type { ComplaintTask } from './complaintTask';
 
@@ -8,10 +9,16 @@ export async function runComplaintTask(
   context: ServerContext,
   { id, operation }: ComplaintTask,
 ): Promise<void> {
-  if (operation.kind === 'release_assignments') {
-    await releaseAssignments(context, operation.userId);
-  } else {
-    await recountDueDates(context, operation.fromLocalDate);
+  switch (operation.kind) {
+    case 'release_assignments':
+      await releaseAssignments(context, operation.userId);
+      break;
+    case 'recount_due_dates':
+      await recountDueDates(context, operation.fromLocalDate);
+      break;
+    case 'refresh_queue_due_date':
+      await refreshQueueDueDate(context, operation.complaintId);
+      break;
   }
   await context.firestore.doc(`complaintTasks/${id}`).delete();
 }

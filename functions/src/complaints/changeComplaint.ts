@@ -1,8 +1,12 @@
-import type { Complaint } from '../../../domain/complaints/complaint';
+import {
+  dueDateSchema,
+  type Complaint,
+} from '../../../domain/complaints/complaint';
 import type { NotificationKind } from '../../../domain/notifications/notification';
 import type { User } from '../../../domain/users/user';
 import { deriveAssigneeId } from '../assignments/deriveAssigneeId';
 import { addStaffEvents } from '../assignments/staffHistory';
+import { addQueueDueDateTask } from '../complaintTasks/complaintTask';
 import { updateChangedFields } from '../database/changedFields';
 import type { AtomicWriter } from '../database/documents';
 import { addNotification } from '../notifications/addNotification';
@@ -38,6 +42,10 @@ function applyChange(
     ...complaint,
     ...fields,
     assigneeId: deriveAssigneeId(complaint, fields, author),
+    ...(fields.dueAt &&
+      complaint.duplicateCount === 0 && {
+        queueDueDate: dueDateSchema.parse(fields),
+      }),
     ...(event && { updatedAt: now }),
     ...(status && {
       statusHistory: [...complaint.statusHistory, { status, changedAt: now }],
@@ -133,6 +141,10 @@ export async function changeComplaint(
   );
   writePublicProjection(context, writer, changedComplaint);
   addStaffEvents(context, writer, complaint, changedComplaint, author);
+  const { id, primaryComplaintId, duplicateCount } = complaint;
+  if (fields.dueAt && (primaryComplaintId !== null || duplicateCount > 0)) {
+    addQueueDueDateTask(context, writer, primaryComplaintId ?? id);
+  }
   if (event) {
     addComplaintEvent(context, writer, complaint, {
       ...event,

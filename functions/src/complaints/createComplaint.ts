@@ -4,7 +4,10 @@ import type {
   WriteBatch,
 } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import type { Complaint } from '../../../domain/complaints/complaint';
+import {
+  dueDateSchema,
+  type Complaint,
+} from '../../../domain/complaints/complaint';
 import { buildComplaintSearchTokens } from '../../../domain/complaints/complaintSearch';
 import { formatRefNo } from '../../../domain/complaints/referenceNumber';
 import { findDistrictId } from '../../../domain/districts/districtBoundary';
@@ -211,6 +214,7 @@ export async function createComplaint(
     ...fields,
     ...deadline,
     originalDueAt: deadline.dueAt,
+    queueDueDate: dueDateSchema.parse(deadline),
     districtId: findDistrictId(boundaries, fields),
     isUrgent: category.isUrgent,
     attachments: await loadAttachments(),

@@ -1,5 +1,5 @@
 import type { Category } from '../../../domain/catalogue/catalogue';
-import type { Complaint } from '../../../domain/complaints/complaint';
+import type { Complaint, DueDate } from '../../../domain/complaints/complaint';
 import type { DeadlineBasis } from '../../../domain/complaints/deadlineBasis';
 import {
   computeDueLocalDate,
@@ -13,11 +13,6 @@ import {
   getLocalDayStart,
 } from '../settings/localTime';
 import type { OfficeCalendar } from './officeCalendar';
-
-export type DueDate = Pick<
-  Complaint,
-  'dueLocalDate' | 'dueLocalTime' | 'dueAt'
->;
 
 export interface Deadline extends DueDate {
   deadlineBasis: DeadlineBasis;

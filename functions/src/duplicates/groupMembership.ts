@@ -6,6 +6,7 @@ import {
 } from '../../../domain/complaints/complaint';
 import { RefusalError } from '../../../domain/refusal';
 import { getComplaintReference } from '../complaints/complaintAccess';
+import { addQueueDueDateTask } from '../complaintTasks/complaintTask';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
@@ -50,12 +51,16 @@ export function addDuplicates(
       assigneeId: null,
       appliedGroupUpdateCount: primary.groupUpdateCount,
     });
+    if (duplicate.duplicateCount > 0) {
+      addQueueDueDateTask(context, writer, duplicate.id);
+    }
   }
   const fields = {
     primaryComplaintId: null,
     duplicateCount: primary.duplicateCount + duplicates.length,
   };
   writer.update(getComplaintReference(context, primary.id), fields);
+  addQueueDueDateTask(context, writer, primary.id);
   return { ...primary, ...fields };
 }
 
@@ -68,6 +73,7 @@ export function decrementDuplicateCount(
   writer.update(getComplaintReference(context, primaryComplaintId), {
     duplicateCount: FieldValue.increment(-removedCount),
   });
+  addQueueDueDateTask(context, writer, primaryComplaintId);
 }
 
 /** Resolves to the first escalation by an owner in the group, except `excludedId`'s, or to null. */

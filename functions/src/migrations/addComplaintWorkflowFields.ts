@@ -14,5 +14,10 @@ export const addComplaintWorkflowFields: Migration = {
     duplicateCount: snapshot.get('duplicateCount') ?? 0,
     escalatedAt: snapshot.get('escalatedAt') ?? null,
     originalDueAt: snapshot.get('originalDueAt') ?? snapshot.get('dueAt'),
+    queueDueDate: snapshot.get('queueDueDate') ?? {
+      dueLocalDate: snapshot.get('dueLocalDate'),
+      dueLocalTime: null,
+      dueAt: snapshot.get('dueAt'),
+    },
   }),
 };

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
+import { applyQueueDueDate } from '../../../../domain/complaints/dueDate';
 import {
   isolateLeftToRight,
   isolateUserText,
@@ -65,7 +66,7 @@ export default function StaffComplaintHeading({
         {complaint.title}
       </UserText>
       <Column gap="xs">
-        <ComplaintFacts complaint={complaint} />
+        <ComplaintFacts complaint={applyQueueDueDate(complaint)} />
         <MetadataItem
           icon="pricetag-outline"
           text={`${getDepartmentName(complaint.departmentId)} · ${getCategoryName(complaint.categoryId)}`}

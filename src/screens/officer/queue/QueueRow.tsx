@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Complaint } from '../../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
-import { isOverdue } from '../../../../domain/complaints/dueDate';
+import {
+  applyQueueDueDate,
+  isOverdue,
+} from '../../../../domain/complaints/dueDate';
 import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import AppText from '../../../components/AppText';
 import ListThumbnail from '../../../components/attachments/ListThumbnail';
@@ -44,11 +47,12 @@ export default function QueueRow({
   const { id: complaintId, assigneeId, status } = complaint;
   const isOpen = isOpenComplaintStatus(status);
   const isUrgent = isOpen && complaint.isUrgent;
-  const isPastDue = isOverdue(complaint, useServerTime());
+  const { dueAt, dueLocalDate, dueLocalTime } = applyQueueDueDate(complaint);
+  const isPastDue = isOverdue({ status, dueAt }, useServerTime());
   const photo = complaint.attachments.find(({ kind }) => kind === 'photo');
   const date = [
-    formatCalendarDate(complaint.dueLocalDate, 'dayAndMonth', language),
-    complaint.dueLocalTime,
+    formatCalendarDate(dueLocalDate, 'dayAndMonth', language),
+    dueLocalTime,
   ]
     .filter(Boolean)
     .join(' ');

@@ -2,7 +2,11 @@ import type * as z from 'zod';
 import { appointmentSchema } from '../appointments/appointment';
 import { complaintSchema } from '../complaints/complaint';
 import { isOpenComplaintStatus } from '../complaints/complaintStatus';
-import { getOriginalDueAt, isOverdue } from '../complaints/dueDate';
+import {
+  applyQueueDueDate,
+  getOriginalDueAt,
+  isOverdue,
+} from '../complaints/dueDate';
 import { DAY_MS } from '../dateTime';
 
 export const AGE_FIGURES = [
@@ -46,6 +50,7 @@ export const countedComplaintSchema = complaintSchema.pick({
   status: true,
   statusHistory: true,
   dueAt: true,
+  queueDueDate: true,
   originalDueAt: true,
   resolvedAt: true,
   resolutionDays: true,
@@ -115,7 +120,11 @@ export function listComplaintFigures(
   }
 
   const originalDueAt = getOriginalDueAt(complaint);
-  if (originalDueAt <= now) {
+  // A timely rejection is no delay, but as a success it would reward rejecting.
+  const isRejectedBeforeDueDate = statusHistory.some(
+    change => change.status === 'rejected' && change.changedAt < originalDueAt,
+  );
+  if (originalDueAt <= now && !isRejectedBeforeDueDate) {
     // `originalDueAt` is exclusive: for a month's last day it is the next month's first instant.
     const lastOnTimeInstant = new Date(originalDueAt.getTime() - 1);
     addFigure('due', lastOnTimeInstant);
@@ -147,7 +156,7 @@ export function listComplaintFigures(
     addFigure('open', null);
     addFigure(getAgeFigure(createdAt, now), null);
   }
-  if (isOverdue(complaint, now)) {
+  if (isOverdue(applyQueueDueDate(complaint), now)) {
     addFigure('overdue', null);
   }
   return memberships;

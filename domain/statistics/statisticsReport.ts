@@ -17,7 +17,7 @@ const summarySchema = z.object({
   rejectedShare: z.number().nullable(),
   reopenedShare: z.number().nullable(),
   meanResolutionDays: z.number().nullable(),
-  /** A multiple of 0.5. */
+  /** A multiple of 0.5, over `counts.rated` ratings. */
   meanRating: z.number().nullable(),
 });
 export type Summary = z.infer<typeof summarySchema>;

@@ -85,14 +85,14 @@ test('a month with ignored, late, reopened, rejected and linked complaints and a
     expect.arrayContaining([
       'Received: 8 (+8)',
       'Resolved: 5 (+5)',
-      'On time: 38% of 8 due',
+      'On time: 43% of 7 due',
       'Rejected: 13% of 8 received',
       'Reopened: 20% of 5 first resolved',
       'Days to resolve: 9.6 mean of 5 resolved',
       'Rating out of 5: Too few cases',
       'Open: 2',
       'Overdue: 2',
-      'March 2027: 38% of 8 due',
+      'March 2027: 43% of 7 due',
       'Roads: 2',
     ]),
   );

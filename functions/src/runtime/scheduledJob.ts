@@ -9,16 +9,18 @@ export const BACKGROUND_TIMEOUT_SECONDS = 540;
 
 export interface ScheduledJob {
   schedule: string;
+  /** How often Cloud Scheduler repeats a failed run. */
+  retryCount?: number;
   /** Must be safe to run twice, because the scheduler delivers at least once. */
   runJob(context: ServerContext): Promise<void>;
 }
 
 export function createJobFunction(
   dependencies: ServerDependencies,
-  { schedule, runJob }: ScheduledJob,
+  { runJob, ...options }: ScheduledJob,
 ): ScheduleFunction {
   return onSchedule(
-    { schedule, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },
+    { ...options, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },
     () => runJob(createServerContext(dependencies)),
   );
 }

@@ -8,7 +8,7 @@ import {
 } from '../../../domain/statistics/figures';
 import { parseDocuments } from '../database/documents';
 
-/** Dates a group from its oldest complaint, so that linking an ignored one to a newer primary does not excuse it. */
+/** Gives a group its members' earliest dates, so that linking an ignored complaint to a newer primary does not excuse it. */
 export async function applyGroupDates(
   firestore: Firestore,
   primary: CountedComplaint,
@@ -18,10 +18,8 @@ export async function applyGroupDates(
   }
   const snapshot = await firestore
     .collection('complaints')
-    .where('departmentId', '==', primary.departmentId)
     .where('primaryComplaintId', '==', primary.id)
-    .orderBy('createdAt')
-    .limit(1)
+    .select(...Object.keys(countedComplaintSchema.shape))
     .get();
   const members = [
     primary,

@@ -6,7 +6,7 @@ import {
   type StatisticsReport,
   type Summary,
 } from '../../../domain/statistics/statisticsReport';
-import type { MonthTally, Tally } from './tally';
+import type { MonthTally, Rating, Tally } from './tally';
 
 export type Audience = 'public' | 'staff';
 
@@ -21,17 +21,29 @@ const PUBLIC_FIGURES: string[] = [
   'overdue',
 ] satisfies Figure[];
 
-/** Two exact means and their sample sizes would reveal the rating that was added between them. */
-function roundToHalf(value: number | null): number | null {
-  return value === null ? null : Math.round(value * 2) / 2;
+/** Two exact means and their sample sizes would reveal the value that was added between them. */
+function roundMean(mean: number | null, stepsPerUnit: number): number | null {
+  return mean === null ? null : Math.round(mean * stepsPerUnit) / stepsPerUnit;
 }
 
-export function summariseTally(tally: Tally, audience: Audience): Summary {
-  const { counts, sums } = tally;
+/**
+ * Returns the oldest complete batches of `MIN_SAMPLE_SIZE` ratings. Rounding is not sufficient:
+ * a single rating that moves the rounded mean from 4 to 4.5 must be a 5.
+ */
+function selectPublicRatings(ratings: Rating[]): Rating[] {
+  return [...ratings]
+    .sort((first, second) => first.ratedAt.getTime() - second.ratedAt.getTime())
+    .slice(0, ratings.length - (ratings.length % MIN_SAMPLE_SIZE));
+}
+
+function summariseTally(tally: Tally, audience: Audience): Summary {
   const isPublic = audience === 'public';
+  const ratings = isPublic ? selectPublicRatings(tally.ratings) : tally.ratings;
+  const ratingSum = ratings.reduce((sum, { value }) => sum + value, 0);
+  const counts: Summary['counts'] = { ...tally.counts, rated: ratings.length };
 
   function computeMean(sum: number | undefined, sample: Figure): number | null {
-    const sampleSize = getFigureCount(tally, sample);
+    const sampleSize = getFigureCount({ counts }, sample);
     return sampleSize >= (isPublic ? MIN_SAMPLE_SIZE : 1)
       ? (sum ?? 0) / sampleSize
       : null;
@@ -40,14 +52,18 @@ export function summariseTally(tally: Tally, audience: Audience): Summary {
   return {
     counts: Object.fromEntries(
       Object.entries(counts).filter(
-        ([figure]) => !isPublic || PUBLIC_FIGURES.includes(figure),
+        ([figure, count]) =>
+          count > 0 && (!isPublic || PUBLIC_FIGURES.includes(figure)),
       ),
     ),
     onTimeShare: computeMean(counts.onTime, 'due'),
     rejectedShare: computeMean(counts.rejected, 'received'),
     reopenedShare: computeMean(counts.reopened, 'firstResolved'),
-    meanResolutionDays: computeMean(sums.resolved, 'resolved'),
-    meanRating: roundToHalf(computeMean(sums.rated, 'rated')),
+    meanResolutionDays: roundMean(
+      computeMean(tally.resolutionDaysSum, 'resolved'),
+      10,
+    ),
+    meanRating: roundMean(computeMean(ratingSum, 'rated'), 2),
   };
 }
 

@@ -1,5 +1,8 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { listStatisticsMonths } from '../../../domain/statistics/statisticsReport';
+import {
+  listStatisticsMonths,
+  type StatisticsEntry,
+} from '../../../domain/statistics/statisticsReport';
 import { upsertFields } from '../database/changedFields';
 import { processQueryInPages } from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
@@ -11,7 +14,7 @@ import {
   describeComplaints,
   type CountedCollection,
 } from './countedCollections';
-import { saveEntries } from './saveEntries';
+import { listChangedStatisticsEntries, saveEntries } from './saveEntries';
 import {
   addToMonthTally,
   createMonthTally,
@@ -25,6 +28,12 @@ const PAGE_SIZE = 500;
 /** By `departmentId`. The null key is the governorate. */
 type TalliesByScope = Map<string | null, MonthTally[]>;
 
+interface CountResult {
+  changedEntries: StatisticsEntry[];
+  /** One for each document that could not be counted. */
+  errors: Error[];
+}
+
 function addToScopes(talliesByScope: TalliesByScope, item: CountedItem): void {
   for (const departmentId of [null, item.departmentId]) {
     talliesByScope
@@ -33,13 +42,14 @@ function addToScopes(talliesByScope: TalliesByScope, item: CountedItem): void {
   }
 }
 
-/** Counts each document once and saves its entry. Resolves to an error for each document that failed. */
+/** Counts each document once, and writes nothing. */
 async function countCollection(
   { firestore }: ServerContext,
   { collectionId, queries, loadItem }: CountedCollection,
   talliesByScope: TalliesByScope,
-): Promise<Error[]> {
+): Promise<CountResult> {
   const visitedIds = new Set<string>();
+  const changedEntries: StatisticsEntry[] = [];
   const errors: Error[] = [];
 
   async function countPage(snapshots: DocumentSnapshot[]): Promise<void> {
@@ -56,13 +66,15 @@ async function countCollection(
       }),
     );
     items.forEach(item => addToScopes(talliesByScope, item));
-    await saveEntries(firestore, collectionId, items);
+    changedEntries.push(
+      ...(await listChangedStatisticsEntries(firestore, collectionId, items)),
+    );
   }
 
   for (const query of queries) {
     await processQueryInPages(query, countPage, PAGE_SIZE);
   }
-  return errors;
+  return { changedEntries, errors };
 }
 
 async function saveReports(
@@ -104,18 +116,22 @@ export async function computeStatistics(context: ServerContext): Promise<void> {
     ]),
   );
 
-  const errors = (
-    await Promise.all(
-      [
-        describeComplaints(context, months, timeZone),
-        describeAppointments(context, months),
-      ].map(collection => countCollection(context, collection, talliesByScope)),
-    )
-  ).flat();
+  const results = await Promise.all(
+    [
+      describeComplaints(context, months, timeZone),
+      describeAppointments(context, months),
+    ].map(collection => countCollection(context, collection, talliesByScope)),
+  );
+  // Writing starts after the last read, so that an interrupted count leaves the lists equal to the reports.
+  await saveEntries(
+    context.firestore,
+    results.flatMap(result => result.changedEntries),
+  );
   for (const [departmentId, monthTallies] of talliesByScope) {
     await saveReports(context, departmentId, monthTallies);
   }
 
+  const errors = results.flatMap(result => result.errors);
   if (errors.length > 0) {
     throw new AggregateError(
       errors,

@@ -1,5 +1,6 @@
 import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
 import { OPEN_COMPLAINT_STATUSES } from '../../../domain/complaints/complaintStatus';
+import { getStatusChangeTime } from '../../../domain/complaints/publicComplaint';
 import {
   countedAppointmentSchema,
   countedComplaintSchema,
@@ -60,10 +61,15 @@ export function describeComplaints(
         categoryId: complaint.categoryId,
         occurredAt: complaint.createdAt,
         memberships: listComplaintFigures(complaint, now, findMonth),
-        valueByFigure: {
-          resolved: complaint.resolutionDays,
-          rated: complaint.rating,
-        },
+        resolutionDays: complaint.resolutionDays,
+        // The owner rates with the final transition.
+        rating:
+          complaint.rating === null
+            ? null
+            : {
+                value: complaint.rating,
+                ratedAt: getStatusChangeTime(complaint),
+              },
       };
     },
   };
@@ -92,7 +98,8 @@ export function describeAppointments(
         categoryId: null,
         occurredAt: appointment.start,
         memberships: listAppointmentFigures(appointment, now),
-        valueByFigure: {},
+        resolutionDays: null,
+        rating: null,
       };
     },
   };

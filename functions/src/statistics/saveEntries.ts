@@ -1,12 +1,15 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 import { getFigureKey } from '../../../domain/statistics/figures';
 import {
   statisticsEntrySchema,
   type StatisticsEntry,
 } from '../../../domain/statistics/statisticsReport';
-import { updateChangedFields, upsertFields } from '../database/changedFields';
+import { upsertFields } from '../database/changedFields';
 import { parseOptionalDocument } from '../database/documents';
 import type { CountedItem } from './tally';
+
+const BATCH_SIZE = 500;
 
 function buildEntry(id: string, item: CountedItem): StatisticsEntry {
   const { targetId, departmentId, districtId, categoryId, occurredAt } = item;
@@ -21,29 +24,44 @@ function buildEntry(id: string, item: CountedItem): StatisticsEntry {
   };
 }
 
-/** Records what was counted, so that a figure's list has exactly its members. Writes only the entries that changed. */
-export async function saveEntries(
+/** Resolves to the entries of `items` that differ from the stored ones. */
+export async function listChangedStatisticsEntries(
   firestore: Firestore,
   collectionId: string,
   items: CountedItem[],
-): Promise<void> {
+): Promise<StatisticsEntry[]> {
   if (items.length === 0) {
-    return;
+    return [];
   }
   const snapshots = await firestore.getAll(
     ...items.map(({ targetId }) =>
       firestore.doc(`statisticsEntries/${collectionId}_${targetId}`),
     ),
   );
-  const batch = firestore.batch();
-  for (const [index, snapshot] of snapshots.entries()) {
+  return snapshots.flatMap((snapshot, index) => {
     const entry = buildEntry(snapshot.id, items[index]);
     const storedEntry = parseOptionalDocument(statisticsEntrySchema, snapshot);
-    if (storedEntry) {
-      updateChangedFields(batch, snapshot.ref, storedEntry, entry);
-    } else if (entry.figureKeys.length > 0) {
-      upsertFields(batch, snapshot.ref, entry);
+    const isChanged = storedEntry
+      ? !isDeepStrictEqual(storedEntry, entry)
+      : entry.figureKeys.length > 0;
+    return isChanged ? [entry] : [];
+  });
+}
+
+/** Records what was counted, so that a figure's list has exactly its members. */
+export async function saveEntries(
+  firestore: Firestore,
+  entries: StatisticsEntry[],
+): Promise<void> {
+  for (let index = 0; index < entries.length; index += BATCH_SIZE) {
+    const batch = firestore.batch();
+    for (const entry of entries.slice(index, index + BATCH_SIZE)) {
+      upsertFields(
+        batch,
+        firestore.doc(`statisticsEntries/${entry.id}`),
+        entry,
+      );
     }
+    await batch.commit();
   }
-  await batch.commit();
 }

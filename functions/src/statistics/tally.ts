@@ -1,12 +1,14 @@
-import type {
-  Figure,
-  FigureMembership,
-} from '../../../domain/statistics/figures';
+import type { FigureMembership } from '../../../domain/statistics/figures';
 import {
   DIMENSIONS,
   type Dimension,
   type StatisticsEntry,
 } from '../../../domain/statistics/statisticsReport';
+
+export interface Rating {
+  value: number;
+  ratedAt: Date;
+}
 
 /** A complaint or an appointment, reduced to what the reports need. */
 export interface CountedItem extends Omit<
@@ -14,14 +16,15 @@ export interface CountedItem extends Omit<
   'id' | 'figureKeys'
 > {
   memberships: FigureMembership[];
-  /** The item's term in the mean of a figure. */
-  valueByFigure: Partial<Record<Figure, number | null>>;
+  resolutionDays: number | null;
+  rating: Rating | null;
 }
 
-/** Both records are keyed by `Figure`. */
 export interface Tally {
+  /** By `Figure`. */
   counts: Record<string, number>;
-  sums: Record<string, number>;
+  resolutionDaysSum: number;
+  ratings: Rating[];
 }
 
 export interface MonthTally {
@@ -31,7 +34,7 @@ export interface MonthTally {
 }
 
 function createTally(): Tally {
-  return { counts: {}, sums: {} };
+  return { counts: {}, resolutionDaysSum: 0, ratings: [] };
 }
 
 export function createMonthTally(month: string): MonthTally {
@@ -47,15 +50,17 @@ export function createMonthTally(month: string): MonthTally {
 }
 
 function incrementTally(
-  { counts, sums }: Tally,
-  { valueByFigure }: CountedItem,
+  tally: Tally,
+  { resolutionDays, rating }: CountedItem,
   memberships: FigureMembership[],
 ): void {
   for (const { figure } of memberships) {
-    counts[figure] = (counts[figure] ?? 0) + 1;
-    const value = valueByFigure[figure];
-    if (value) {
-      sums[figure] = (sums[figure] ?? 0) + value;
+    tally.counts[figure] = (tally.counts[figure] ?? 0) + 1;
+    if (figure === 'resolved') {
+      tally.resolutionDaysSum += resolutionDays ?? 0;
+    }
+    if (figure === 'rated' && rating) {
+      tally.ratings.push(rating);
     }
   }
 }

@@ -57,7 +57,7 @@ export const statistics = {
     received: 'Complaints submitted in the month.',
     resolved: 'Complaints resolved in the month and not reopened since.',
     onTimeShare:
-      'Of the complaints whose first due date passed in the month, the share resolved by that date. One that is still open, was resolved late or was rejected lowers it. A reopened one counts by its last resolution. Holidays move the due date; a date that the department revised does not.',
+      'Of the complaints whose first due date passed in the month, the share resolved by that date. One that is still open, or was resolved or rejected after that date, lowers it. One rejected before that date is left out, and counts under Rejected. A reopened one counts by its last resolution. Holidays move the due date; a date that the department revised does not.',
     rejectedShare:
       'Of the complaints submitted in the month, the share that the department rejected.',
     reopenedShare:
@@ -65,10 +65,10 @@ export const statistics = {
     meanResolutionDays:
       'The mean number of calendar days from submission to resolution, for complaints resolved in the month.',
     meanRating:
-      'The mean of the owners’ ratings of complaints resolved in the month, to the nearest half star.',
+      'The mean of the owners’ ratings of complaints resolved in the month, to the nearest half star. Ratings are published in sets of five, so that a change shows nobody’s own rating.',
     open: 'Complaints from any month that were submitted, received or in progress at the last count.',
     overdue:
-      'Open complaints whose current due date had passed at the last count.',
+      'Open complaints whose current due date had passed at the last count. Linked complaints count by their earliest date.',
   },
   listNote: 'As counted on {{date}}. Each row shows its current state.',
   emptyListTitle: 'Nothing in this figure',

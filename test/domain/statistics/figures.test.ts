@@ -32,6 +32,25 @@ test('an early resolution is not on time until its due date passes', () => {
   ]);
 });
 
+test.each([
+  [8, []],
+  [9, ['due:2027-03', 'notOnTime:2027-03']],
+])(
+  'a complaint due on 8 March and rejected on %i March is also in %j',
+  (day, expected) => {
+    const complaint = buildOpenFields({
+      status: 'rejected',
+      statusHistory: [{ status: 'rejected', changedAt: getMarchInstant(day) }],
+    });
+
+    expect(listKeys(complaint)).toEqual([
+      'received:2027-03',
+      'rejected:2027-03',
+      ...expected,
+    ]);
+  },
+);
+
 test('a revised due date ends the overdue state and keeps the missed original', () => {
   const keys = listKeys(buildOpenFields({ dueAt: new Date('2027-05-01') }));
 

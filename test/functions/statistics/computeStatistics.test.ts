@@ -50,6 +50,36 @@ test.each([
   expect(total.meanRating).toBe(expected);
 });
 
+test.each([
+  ['publicStatistics', { meanRating: 4, counts: { rated: 5 } }],
+  ['staffStatistics', { meanRating: 4.5, counts: { rated: 6 } }],
+])('after a sixth rating, %s has %j', async (collectionId, expected) => {
+  const newestFields = buildClosedFields({
+    rating: 5,
+    statusHistory: [{ status: 'closed', changedAt: getMarchInstant(9) }],
+  });
+
+  const { total } = await computeReport(
+    [
+      newestFields,
+      ...[5, 4, 4, 4, 4].map(rating => buildClosedFields({ rating })),
+    ],
+    `${collectionId}/roads_0`,
+  );
+
+  expect(total).toMatchObject(expected);
+});
+
+test('meanResolutionDays is published to a tenth of a day', async () => {
+  const { total } = await computeReport(
+    [2, 2, 2, 2, 3.4321].map(resolutionDays =>
+      buildClosedFields({ resolutionDays }),
+    ),
+  );
+
+  expect(total.meanResolutionDays).toBe(2.3);
+});
+
 test('4 cases publish no share, mean or numerator', async () => {
   const { total } = await computeReport([
     ...Array(3).fill(buildClosedFields()),
@@ -129,6 +159,44 @@ test('linking an ignored complaint to a newer primary keeps its missed date', as
   );
 
   expect(total.counts).toEqual({ received: 1, due: 1, notOnTime: 1 });
+});
+
+test('a group is late if a member other than the oldest missed its date', async () => {
+  const duplicateFields = buildClosedFields({
+    primaryComplaintId: 'complaint-1',
+  });
+
+  const { total } = await computeReport(
+    [
+      buildClosedFields({ duplicateCount: 2 }),
+      duplicateFields,
+      {
+        ...duplicateFields,
+        createdAt: getMarchInstant(2),
+        originalDueAt: new Date('2027-03-02T12:00:00Z'),
+      },
+    ],
+    'staffStatistics/roads_0',
+  );
+
+  expect(total.onTimeShare).toBe(0);
+});
+
+test('a run that fails while counting changes no list', async () => {
+  await writeComplaints(server, [
+    buildOpenFields(OLD_DATES),
+    buildOpenFields(),
+  ]);
+  const invalidEntry = { figureKeys: 'invalid' };
+  await server.firestore
+    .doc('statisticsEntries/complaints_complaint-2')
+    .set(invalidEntry);
+
+  await expect(runStatisticsJob(server)).rejects.toThrow('figureKeys');
+
+  expect(await server.readCollection('statisticsEntries')).toEqual([
+    invalidEntry,
+  ]);
 });
 
 test('after a second run, every count equals the size of its list', async () => {

@@ -21,5 +21,6 @@ export const ADMINISTRATION_REFUSAL_REASONS = [
   'last-admin',
   'cannot-suspend-admin',
   'own-content',
+  'unseen-reports',
   'report-quota-exceeded',
 ] as const;

@@ -1,8 +1,9 @@
 import type { AbuseReport } from './abuseReport';
-import type {
-  CaseAction,
-  ContentVersion,
-  ModerationCase,
+import {
+  countReports,
+  type CaseAction,
+  type ContentVersion,
+  type ModerationCase,
 } from './moderationCase';
 import { isSameContent } from './reportedContent';
 
@@ -86,13 +87,23 @@ export function openCase(
       };
 }
 
+export function hasUnseenReports(
+  moderationCase: ModerationCase,
+  seenReportCount?: number | null,
+): boolean {
+  return countReports(moderationCase) > (seenReportCount ?? Infinity);
+}
+
 export function applyCaseAction(
   moderationCase: ModerationCase,
   action: CaseAction,
+  seenReportCount?: number | null,
 ): ModerationCase {
   const { status, authorId, versions, actions } = moderationCase;
   const isClosing =
-    status === 'open' && CLOSING_ACTION_KINDS.includes(action.kind);
+    status === 'open' &&
+    CLOSING_ACTION_KINDS.includes(action.kind) &&
+    !hasUnseenReports(moderationCase, seenReportCount);
   return {
     ...moderationCase,
     actions: [...actions, action],

@@ -10,6 +10,9 @@ import { ABUSE_CATEGORIES } from './abuseReport';
 
 export const MODERATION_REASON_LENGTH: LengthRange = { min: 1, max: 300 };
 
+/** The case's report count as the admin last saw it. If the case has more, it stays open. */
+const seenReportCountSchema = z.int().nonnegative().nullish();
+
 export const setComplaintHiddenContract = {
   name: 'setComplaintHidden',
   allowedRoles: ['admin'],
@@ -28,6 +31,7 @@ export const setComplaintPhotoHiddenContract = {
     complaintId: documentIdSchema,
     attachmentId: documentIdSchema,
     hidden: z.boolean(),
+    seenReportCount: seenReportCountSchema,
   }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
@@ -59,7 +63,10 @@ export const reportAbuseContract = {
 export const dismissAbuseReportsContract = {
   name: 'dismissAbuseReports',
   allowedRoles: ['admin'],
-  inputSchema: z.object({ targetId: documentIdSchema }),
+  inputSchema: z.object({
+    targetId: documentIdSchema,
+    seenReportCount: seenReportCountSchema,
+  }),
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 
@@ -73,6 +80,7 @@ export const setUserSuspendedContract = {
       moderationReason: createOptionalTextSchema(MODERATION_REASON_LENGTH.max),
       /** Ignored unless that case exists and `userId` is its author. */
       caseId: documentIdSchema.nullish(),
+      seenReportCount: seenReportCountSchema,
     })
     .refine(
       ({ suspended, moderationReason }) =>

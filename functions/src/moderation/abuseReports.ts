@@ -7,6 +7,7 @@ import {
 import {
   addReport,
   buildEmptyCase,
+  hasUnseenReports,
   isOpenSince,
   openCase,
 } from '../../../domain/moderation/caseTransitions';
@@ -151,12 +152,21 @@ async function describeCase(
 /** Closes the case of `targetId` and changes neither the content nor its author. */
 export async function dismissAbuseReports(
   context: CallerContext,
-  { targetId }: CallableInput<typeof dismissAbuseReportsContract>,
+  {
+    targetId,
+    seenReportCount,
+  }: CallableInput<typeof dismissAbuseReportsContract>,
 ): Promise<void> {
   await context.firestore.runTransaction(async transaction => {
     const moderationCase = await findCase(context, transaction, targetId);
     if (moderationCase?.status !== 'open') {
       return;
+    }
+    if (hasUnseenReports(moderationCase, seenReportCount)) {
+      throw new RefusalError(
+        'unseen-reports',
+        `targetId=${targetId} has reportCount=${countReports(moderationCase)}, above seenReportCount=${seenReportCount}`,
+      );
     }
     addCaseAction(context, transaction, moderationCase, {
       kind: 'dismissed',

@@ -33,17 +33,22 @@ export function addCaseAction(
   transaction: Transaction,
   moderationCase: ModerationCase | null,
   action: Pick<CaseAction, 'kind' | 'reason'>,
+  seenReportCount?: number | null,
 ): void {
   if (moderationCase) {
     updateChangedFields(
       transaction,
       getCaseReference(context, moderationCase.id),
       moderationCase,
-      applyCaseAction(moderationCase, {
-        ...action,
-        actorId: context.caller.id,
-        createdAt: context.now,
-      }),
+      applyCaseAction(
+        moderationCase,
+        {
+          ...action,
+          actorId: context.caller.id,
+          createdAt: context.now,
+        },
+        seenReportCount,
+      ),
     );
   }
 }

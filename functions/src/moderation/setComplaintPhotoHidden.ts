@@ -66,6 +66,7 @@ export async function setComplaintPhotoHidden(
     complaintId,
     attachmentId,
     hidden,
+    seenReportCount,
   }: CallableInput<typeof setComplaintPhotoHiddenContract>,
 ): Promise<void> {
   await context.firestore.runTransaction(async transaction => {
@@ -107,10 +108,13 @@ export async function setComplaintPhotoHidden(
     }
     writeMediaVisibility(context, transaction, urls, hidden);
     const action = hidden ? 'photo_hidden' : 'photo_restored';
-    addCaseAction(context, transaction, moderationCase, {
-      kind: action,
-      reason: null,
-    });
+    addCaseAction(
+      context,
+      transaction,
+      moderationCase,
+      { kind: action, reason: null },
+      seenReportCount,
+    );
     addAuditEntry(context, transaction, {
       action,
       targetType: 'complaint',

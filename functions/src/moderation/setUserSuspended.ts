@@ -16,6 +16,7 @@ export async function setUserSuspended(
     suspended,
     moderationReason,
     caseId,
+    seenReportCount,
   }: CallableInput<typeof setUserSuspendedContract>,
 ): Promise<void> {
   const userReference = context.firestore.doc(`users/${userId}`);
@@ -55,10 +56,16 @@ export async function setUserSuspended(
         suspensionEndsAt: null,
       });
       if (moderationCase?.authorId === userId) {
-        addCaseAction(context, transaction, moderationCase, {
-          kind: suspended ? 'suspended' : 'unsuspended',
-          reason: suspensionReason,
-        });
+        addCaseAction(
+          context,
+          transaction,
+          moderationCase,
+          {
+            kind: suspended ? 'suspended' : 'unsuspended',
+            reason: suspensionReason,
+          },
+          seenReportCount,
+        );
       }
       addAuditEntry(context, transaction, {
         action: suspended ? 'suspended' : 'unsuspended',

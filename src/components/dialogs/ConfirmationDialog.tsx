@@ -13,6 +13,7 @@ export interface ConfirmationDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isPending?: boolean;
+  isConfirmDisabled?: boolean;
   errorText?: string | null;
   children?: ReactNode;
   onConfirm(): void;
@@ -27,6 +28,7 @@ export default function ConfirmationDialog({
   cancelLabel,
   isDestructive = false,
   isPending,
+  isConfirmDisabled,
   errorText,
   children,
   onConfirm,
@@ -56,6 +58,7 @@ export default function ConfirmationDialog({
           variant={isDestructive ? 'destructive' : 'primary'}
           isCompact
           isPending={isPending}
+          isDisabled={isConfirmDisabled}
           label={confirmLabel}
           onPress={onConfirm}
         />

@@ -30,6 +30,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
   photoUploads,
   quota,
   conflict = null,
+  isSubmitDisabled = false,
   unavailableText = null,
   storedDraft = null,
   children,
@@ -89,7 +90,10 @@ export default function FormSheet<Values extends FieldValues, Output>({
         label={submitLabel}
         isPending={isPending}
         isDisabled={
-          isUnavailable || conflict !== null || restrictionText !== null
+          isSubmitDisabled ||
+          isUnavailable ||
+          conflict !== null ||
+          restrictionText !== null
         }
         onPress={submitForm}
       />

@@ -14,6 +14,7 @@ interface ReasonSheetProps {
   hint: string;
   length: LengthRange;
   submitLabel?: string;
+  isSubmitDisabled?: boolean;
   /** Shown above the field. */
   children?: ReactNode;
   onSubmit(text: string): Promise<unknown>;
@@ -25,6 +26,7 @@ export default function ReasonSheet({
   hint,
   length,
   submitLabel,
+  isSubmitDisabled,
   children,
   onSubmit,
   onClose,
@@ -38,6 +40,7 @@ export default function ReasonSheet({
     <FormSheet
       title={title}
       submitLabel={submitLabel ?? t('common.confirm')}
+      isSubmitDisabled={isSubmitDisabled}
       form={form}
       onSubmit={({ text }) => onSubmit(text)}
       onClose={onClose}

@@ -1,43 +1,23 @@
 import { useState, type ReactNode } from 'react';
-import { MODERATION_REASON_LENGTH } from '../../../domain/moderation/contracts';
-import { useAccountDescription } from '../../hooks/useAccountDescription';
-import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import { setUserSuspended } from '../../services/moderationService';
 import { createUserSource } from '../../services/userService';
 import AppButton from '../AppButton';
-import AppText from '../AppText';
-import ReasonSheet from '../form/ReasonSheet';
-import Panel from '../Panel';
+import SuspensionSheet, { type SuspensionCaseProps } from './SuspensionSheet';
 
-interface SuspendAuthorButtonProps {
+interface SuspendAuthorButtonProps extends SuspensionCaseProps {
   userId: string;
-  /** The complaint, post or message, whose case the suspension closes. */
-  contentId: string;
 }
 
 export default function SuspendAuthorButton({
   userId,
-  contentId,
+  ...caseProps
 }: SuspendAuthorButtonProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const showMessage = useFlashMessage();
-  const { formatAccountWithRole } = useAccountDescription();
   const account = useRemoteValue(createUserSource(firebase, userId)).value;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  async function suspendAuthor(moderationReason: string): Promise<void> {
-    await setUserSuspended(firebase, {
-      userId,
-      suspended: true,
-      moderationReason,
-      caseId: contentId,
-    });
-    showMessage('success', t('moderation.wasSuspended'));
-  }
 
   if (!account) {
     return null;
@@ -60,21 +40,11 @@ export default function SuspendAuthorButton({
         />
       )}
       {isSheetOpen && (
-        <ReasonSheet
-          title={t('moderation.suspendTitle')}
-          hint={t('moderation.suspendHint')}
-          submitLabel={t('moderation.suspend')}
-          length={MODERATION_REASON_LENGTH}
-          onSubmit={suspendAuthor}
+        <SuspensionSheet
+          account={account}
+          {...caseProps}
           onClose={() => setIsSheetOpen(false)}
-        >
-          <Panel color="surfaceMuted">
-            <AppText variant="label">{formatAccountWithRole(account)}</AppText>
-          </Panel>
-          <AppText variant="secondary">
-            {t('moderation.suspendMessage')}
-          </AppText>
-        </ReasonSheet>
+        />
       )}
     </>
   );

@@ -120,6 +120,7 @@ export const moderation: ArabicTranslation<typeof english> = {
   refusals: {
     'cannot-suspend-admin': 'لا يمكن إيقاف مسؤول نظام. يلزم سحب صلاحيته أولًا.',
     'own-content': 'لا يمكنك الإبلاغ عن محتواك.',
+    'unseen-reports': 'وصل بلاغ جديد. يرجى مراجعته قبل الإغلاق.',
     'report-quota-exceeded':
       'الحد الأقصى 20 بلاغًا في اليوم. يمكن إعادة المحاولة بعد {{retryAt}}.',
     'moderation-reason-required': 'يرجى كتابة السبب',

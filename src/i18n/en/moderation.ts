@@ -110,6 +110,8 @@ export const moderation = {
     'cannot-suspend-admin':
       'An administrator cannot be suspended. Revoke the role first.',
     'own-content': 'You cannot report your own content.',
+    'unseen-reports':
+      'A new report has arrived. Review it before you close the case.',
     'report-quota-exceeded':
       'You can send up to 20 reports a day. Try again after {{retryAt}}.',
     'moderation-reason-required': 'Enter the reason',

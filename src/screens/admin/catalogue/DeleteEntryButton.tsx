@@ -10,6 +10,7 @@ import ConfirmationDialog from '../../../components/dialogs/ConfirmationDialog';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useCloseForm } from '../../../hooks/useCloseForm';
+import type { OpenComplaintsWarning } from '../../../hooks/useOpenComplaintsWarning';
 import { useLocale } from '../../../i18n/useLocale';
 
 const IN_USE_REASONS: RefusalReason[] = [
@@ -24,7 +25,7 @@ const IN_USE_REASONS: RefusalReason[] = [
 
 interface DeleteEntryButtonProps {
   entry: BilingualName;
-  deactivationWarning?: ReactNode;
+  deactivationWarning?: OpenComplaintsWarning;
   onDelete(): Promise<unknown>;
   onDeactivate(): Promise<unknown>;
 }
@@ -85,11 +86,12 @@ export default function DeleteEntryButton({
           )}
           confirmLabel={t(isInUse ? 'catalogue.deactivate' : 'common.delete')}
           isPending={confirmAction.isPending}
+          isConfirmDisabled={isInUse && deactivationWarning?.isLoading}
           onConfirm={confirmAction.execute}
           onClose={closeDialog}
         >
           {failure && <InlineNotice tone="danger" text={failure.text} />}
-          {isInUse && deactivationWarning}
+          {isInUse && deactivationWarning?.notice}
         </ConfirmationDialog>
       )}
     </>

@@ -9,6 +9,7 @@ import SelectField from '../../../components/form/SelectField';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useGovernorate } from '../../../hooks/useGovernorate';
+import { useOpenComplaintsWarning } from '../../../hooks/useOpenComplaintsWarning';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -16,7 +17,6 @@ import {
   deleteDepartment,
   saveDepartment,
 } from '../../../services/catalogueService';
-import OpenComplaintsWarning from '../OpenComplaintsWarning';
 import ActiveField from './ActiveField';
 import BilingualNameFields from './BilingualNameFields';
 import DeleteEntryButton from './DeleteEntryButton';
@@ -49,9 +49,10 @@ export default function DepartmentFormScreen({
       document => document ?? NEW_DEPARTMENT,
     );
   const departmentId = baseDocument?.id ?? newDocumentId;
-  const deactivationWarning = department?.active && (
-    <OpenComplaintsWarning departmentId={departmentId} />
+  const deactivationWarning = useOpenComplaintsWarning(
+    department?.active ? departmentId : null,
   );
+  const isInactive = !form.watch('active');
 
   async function saveValues(
     values: z.output<typeof departmentFormSchema>,
@@ -72,6 +73,7 @@ export default function DepartmentFormScreen({
       submitLabel={t('common.save')}
       form={form}
       conflict={conflict}
+      isSubmitDisabled={isInactive && deactivationWarning.isLoading}
       onSubmit={saveValues}
     >
       <BilingualNameFields control={form.control} />
@@ -86,7 +88,7 @@ export default function DepartmentFormScreen({
         }))}
       />
       <ActiveField control={form.control} />
-      {!form.watch('active') && deactivationWarning}
+      {isInactive && deactivationWarning.notice}
       {department && (
         <DeleteEntryButton
           entry={department}

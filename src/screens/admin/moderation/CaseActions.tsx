@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import type { ModerationCase } from '../../../../domain/moderation/moderationCase';
+import {
+  countReports,
+  type ModerationCase,
+} from '../../../../domain/moderation/moderationCase';
 import AppButton from '../../../components/AppButton';
 import ButtonRow from '../../../components/ButtonRow';
 import HideOrRestoreButton from '../../../components/moderation/HideOrRestoreButton';
@@ -19,14 +22,19 @@ interface CaseActionsProps {
 }
 
 export default function CaseActions({
-  moderationCase: { id, targetType, authorId, status },
+  moderationCase,
   item,
 }: CaseActionsProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const showMessage = useFlashMessage();
+  const { id, targetType, authorId, status } = moderationCase;
+  const reportCount = countReports(moderationCase);
   const dismissAction = useServerAction(async () => {
-    await dismissAbuseReports(firebase, { targetId: id });
+    await dismissAbuseReports(firebase, {
+      targetId: id,
+      seenReportCount: reportCount,
+    });
     showMessage('success', t('moderation.case.wasClosed'));
   });
   const isPrivate = item && 'isPublic' in item && !item.isPublic;
@@ -36,7 +44,11 @@ export default function CaseActions({
         <HideOrRestoreButton contentType={targetType} content={item} />
       )}
       {authorId !== null && (
-        <SuspendAuthorButton userId={authorId} contentId={id} />
+        <SuspendAuthorButton
+          userId={authorId}
+          contentId={id}
+          reportCount={reportCount}
+        />
       )}
       {status === 'open' && (
         <AppButton

@@ -28,8 +28,7 @@ export default function CaseDetails({
 }: CaseDetailsProps): ReactNode {
   const { t } = useLocale();
   const openTarget = useOpenTarget();
-  const { id, targetType, status, authorId, versions, actions } =
-    moderationCase;
+  const { id, targetType, status, authorId, actions } = moderationCase;
   const counts = moderationCase.reportCountByCategory;
   const item = remoteItem.value;
   const openItemAction =
@@ -73,7 +72,7 @@ export default function CaseDetails({
           <ReportedVersions moderationCase={moderationCase} />
           <CurrentVersion
             remoteItem={remoteItem}
-            reportedVersion={versions.at(-1)}
+            moderationCase={moderationCase}
           />
         </TwoColumnGrid>
       )}

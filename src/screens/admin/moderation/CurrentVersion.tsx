@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { isPubliclyVisible } from '../../../../domain/complaints/publicComplaint';
-import type { ContentVersion } from '../../../../domain/moderation/moderationCase';
+import {
+  countReports,
+  type ContentVersion,
+  type ModerationCase,
+} from '../../../../domain/moderation/moderationCase';
 import {
   extractContent,
   isSameContent,
@@ -36,12 +40,12 @@ function getItemState(item: CaseItem, version?: ContentVersion): ItemState {
 
 interface CurrentVersionProps {
   remoteItem: RemoteValue<CaseItem | null>;
-  reportedVersion?: ContentVersion;
+  moderationCase: ModerationCase;
 }
 
 export default function CurrentVersion({
   remoteItem,
-  reportedVersion,
+  moderationCase,
 }: CurrentVersionProps): ReactNode {
   const { t } = useLocale();
 
@@ -52,7 +56,7 @@ export default function CurrentVersion({
       <Panel color="surfaceMuted">
         <AppText variant="caption" color="textSecondary">
           {t(
-            `moderation.case.itemState.${getItemState(item, reportedVersion)}`,
+            `moderation.case.itemState.${getItemState(item, moderationCase.versions.at(-1))}`,
           )}
         </AppText>
         <ContentPreview
@@ -67,6 +71,7 @@ export default function CurrentVersion({
               complaint={complaint}
               photo={photo}
               photoNumber={index + 1}
+              reportCount={countReports(moderationCase)}
             />
           ))}
       </Panel>

@@ -13,12 +13,15 @@ interface ModeratedPhotoProps {
   complaint: Complaint;
   photo: Attachment;
   photoNumber: number;
+  /** Set on a screen that shows the complaint's case. */
+  reportCount?: number;
 }
 
 export default function ModeratedPhoto({
   complaint,
   photo,
   photoNumber,
+  reportCount,
 }: ModeratedPhotoProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
@@ -28,6 +31,7 @@ export default function ModeratedPhoto({
       complaintId: complaint.id,
       attachmentId: photo.id,
       hidden: !isHidden,
+      seenReportCount: reportCount,
     }),
   );
   return (

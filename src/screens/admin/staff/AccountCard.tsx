@@ -8,22 +8,18 @@ import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
 import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
 import ModalButton from '../../../components/dialogs/ModalButton';
-import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import UserText from '../../../components/UserText';
-import { useAccountDescription } from '../../../hooks/useAccountDescription';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { formatSuspensionReason } from '../../../i18n/formatSuspensionReason';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import { setStaffRole } from '../../../services/administrationService';
 import { setUserSuspended } from '../../../services/moderationService';
-import OpenComplaintsWarning from '../OpenComplaintsWarning';
-import { formatAccountName } from './formatAccountName';
+import RevokeRoleDialog from './RevokeRoleDialog';
 import RevokeSessionsDialog from './RevokeSessionsDialog';
 
 export default function AccountCard({
@@ -32,14 +28,12 @@ export default function AccountCard({
   const { t } = useLocale();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
-  const { formatAccountWithRole } = useAccountDescription();
   const unsuspendAction = useServerAction(() =>
     setUserSuspended(firebase, { userId: account.id, suspended: false }),
   );
   const isStaff = account.role !== 'citizen';
   const isOwnAccount = useSignedInUser().id === account.id;
   const phoneText = isolateLeftToRight(account.phone);
-  const name = formatAccountName(account);
   const districtNames = useDistricts().formatDistrictNames(account.districtIds);
 
   const actions = (
@@ -66,27 +60,7 @@ export default function AccountCard({
       {isStaff && (
         <ModalButton variant="dangerTint" label={t('staff.revoke')}>
           {closeModal => (
-            <ServerActionDialog
-              isDestructive
-              title={t('staff.revokeTitle', { name })}
-              subject={formatAccountWithRole(account)}
-              message={t('staff.revokeMessage')}
-              confirmLabel={t('staff.revoke')}
-              onConfirm={() =>
-                setStaffRole(firebase, {
-                  phone: account.phone,
-                  role: 'citizen',
-                })
-              }
-              onClose={closeModal}
-            >
-              {account.departmentId !== null && (
-                <OpenComplaintsWarning
-                  departmentId={account.departmentId}
-                  leavingOfficerId={account.id}
-                />
-              )}
-            </ServerActionDialog>
+            <RevokeRoleDialog account={account} onClose={closeModal} />
           )}
         </ModalButton>
       )}

@@ -5,8 +5,8 @@ import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import { useAccountDescription } from '../../../hooks/useAccountDescription';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import { useOpenComplaintsWarning } from '../../../hooks/useOpenComplaintsWarning';
 import { useLocale } from '../../../i18n/useLocale';
-import OpenComplaintsWarning from '../OpenComplaintsWarning';
 
 export interface RoleChange extends RoleAssignment {
   /** E.164. */
@@ -29,6 +29,12 @@ export default function RoleChangeDialog({
   const { formatAccountWithRole } = useAccountDescription();
   const { getDepartmentName } = useCatalogueNames();
   const isDemotion = account?.role === 'admin' && role !== 'admin';
+  const warning = useOpenComplaintsWarning(
+    account && account.departmentId !== departmentId
+      ? account.departmentId
+      : null,
+    account?.id,
+  );
   return (
     <ServerActionDialog
       isDestructive={isDemotion}
@@ -47,16 +53,12 @@ export default function RoleChangeDialog({
       }
       confirmLabel={t('staff.confirmRole')}
       cancelLabel={t('common.keepEditing')}
+      isConfirmDisabled={warning.isLoading}
       onConfirm={saveChange}
       onClose={onClose}
     >
       {isDemotion && <InlineNotice tone="danger" text={t('staff.demotion')} />}
-      {account?.departmentId && account.departmentId !== departmentId ? (
-        <OpenComplaintsWarning
-          departmentId={account.departmentId}
-          leavingOfficerId={account.id}
-        />
-      ) : null}
+      {warning.notice}
     </ServerActionDialog>
   );
 }

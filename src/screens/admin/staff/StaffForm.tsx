@@ -23,6 +23,7 @@ import {
   useCatalogueNames,
   useGovernorate,
 } from '../../../hooks/useGovernorate';
+import { useOpenComplaintsWarning } from '../../../hooks/useOpenComplaintsWarning';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -30,7 +31,6 @@ import {
   findAccountByPhone,
   setStaffRole,
 } from '../../../services/administrationService';
-import OpenComplaintsWarning from '../OpenComplaintsWarning';
 import RevokeSessionsDialog from './RevokeSessionsDialog';
 import RoleChangeDialog, { type RoleChange } from './RoleChangeDialog';
 
@@ -73,6 +73,11 @@ export default function StaffForm({
   const isNewMember = baseDocument === null;
   const isOfficer = form.watch('role') === 'officer';
   const nextDepartmentId = isOfficer ? form.watch('departmentId') : null;
+  const formerDepartmentId =
+    member && member.departmentId !== nextDepartmentId
+      ? member.departmentId
+      : null;
+  const warning = useOpenComplaintsWarning(formerDepartmentId, member?.id);
 
   async function saveAssignment(assignment: Assignment): Promise<void> {
     await setStaffRole(firebase, { ...precondition, ...assignment });
@@ -114,6 +119,7 @@ export default function StaffForm({
       submitLabel={t('common.save')}
       form={form}
       conflict={conflict}
+      isSubmitDisabled={warning.isLoading}
       onSubmit={submitAssignment}
     >
       {member && (
@@ -149,18 +155,15 @@ export default function StaffForm({
       {isOfficer && (
         <DepartmentField control={form.control} name="departmentId" />
       )}
-      {member?.departmentId && member.departmentId !== nextDepartmentId ? (
+      {formerDepartmentId ? (
         <>
           <InlineNotice
             tone="primary"
             text={t('assignment.releaseNotice', {
-              department: getDepartmentName(member.departmentId),
+              department: getDepartmentName(formerDepartmentId),
             })}
           />
-          <OpenComplaintsWarning
-            departmentId={member.departmentId}
-            leavingOfficerId={member.id}
-          />
+          {warning.notice}
         </>
       ) : null}
       {isOfficer && (

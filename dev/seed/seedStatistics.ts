@@ -77,6 +77,7 @@ function buildOutcome(
     isResolvedOnTime: changedAt < dueAt,
     rating: selectItem([5, 4, 4, 3, 2], getFraction(index, 'rating')),
     updatedAt: changedAt,
+    modifiedAt: changedAt,
   };
 }
 
@@ -125,6 +126,7 @@ function buildFinishedComplaint(index: number, now: Date): Complaint {
     isResolvedOnTime: null,
     createdAt,
     updatedAt: createdAt,
+    modifiedAt: createdAt,
     ...buildOutcome(index, createdAt, deadline.dueAt, now),
   });
 }

@@ -87,6 +87,10 @@ export const complaintSchema = z.object({
   ...revisionSchema.shape,
   createdAt: dateTimeSchema,
   updatedAt: dateTimeSchema,
+  /** Unlike `updatedAt`, it also follows urgency, due dates, moderation and links. Null before its migration. */
+  modifiedAt: dateTimeSchema.nullable().default(null),
+  /** The last change of the public projection, except its count and a redrawn district. Null before the first. */
+  publicModifiedAt: dateTimeSchema.nullable().default(null),
 });
 
 export type Complaint = z.infer<typeof complaintSchema>;

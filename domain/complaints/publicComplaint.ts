@@ -22,11 +22,10 @@ export const publicComplaintSchema = complaintSchema
     resolutionNote: true,
     resolutionPhoto: true,
     createdAt: true,
+    publicModifiedAt: true,
   })
   .extend({
     geohash: z.string(),
-    /** The last time in `statusHistory`, as a field that a query can use. Null before its migration. */
-    statusChangedAt: dateTimeSchema.nullable().default(null),
     photos: z.array(attachmentSchema),
   });
 
@@ -61,13 +60,19 @@ export function getStatusChangeTime({
   return statusHistory.at(-1)?.changedAt ?? createdAt;
 }
 
+export function getPublicModificationTime(
+  complaint: Complaint | PublicComplaint,
+): Date {
+  return complaint.publicModifiedAt ?? getStatusChangeTime(complaint);
+}
+
 export function buildPublicComplaint(complaint: Complaint): PublicComplaint {
   const { attachments, hiddenAttachmentIds, resolutionPhoto } = complaint;
   // Parsing removes every key that is not in the allowlist.
   return publicComplaintSchema.parse({
     ...complaint,
     geohash: geohashForLocation([complaint.lat, complaint.lng]),
-    statusChangedAt: getStatusChangeTime(complaint),
+    publicModifiedAt: getPublicModificationTime(complaint),
     photos: attachments.filter(
       ({ id, kind }) => kind === 'photo' && !hiddenAttachmentIds.includes(id),
     ),

@@ -19,6 +19,7 @@ import {
   type NewComplaintEvent,
 } from './complaintWrites';
 import { notifyStaff, type StaffNotification } from './notifyStaff';
+import { stampModificationTimes } from './stampModificationTimes';
 
 export interface ComplaintChange extends StaffNotification {
   fields: Partial<Complaint>;
@@ -38,7 +39,7 @@ function applyChange(
   now: Date,
 ): Complaint {
   const { status } = fields;
-  return {
+  const changedComplaint = {
     ...complaint,
     ...fields,
     assigneeId: deriveAssigneeId(complaint, fields, author),
@@ -51,6 +52,7 @@ function applyChange(
       statusHistory: [...complaint.statusHistory, { status, changedAt: now }],
     }),
   };
+  return stampModificationTimes(complaint, changedComplaint, now);
 }
 
 async function notifyOwner(

@@ -98,6 +98,7 @@ const INITIAL_FIELDS = {
   resolvedAt: null,
   resolutionDays: null,
   isResolvedOnTime: null,
+  publicModifiedAt: null,
 } satisfies Partial<Complaint>;
 
 /** An operator edits the counter after a restore, and a string would be concatenated. */
@@ -222,6 +223,7 @@ export async function createComplaint(
     statusHistory: [{ status: 'submitted', changedAt: now }],
     createdAt: now,
     updatedAt: now,
+    modifiedAt: now,
   };
   const urgentRecipients = complaint.isUrgent
     ? await listUrgentRecipients(context, complaint, author?.id)

@@ -50,6 +50,7 @@ export function addDuplicates(
       duplicateCount: 0,
       assigneeId: null,
       appliedGroupUpdateCount: primary.groupUpdateCount,
+      modifiedAt: context.now,
     });
     if (duplicate.duplicateCount > 0) {
       addQueueDueDateTask(context, writer, duplicate.id);
@@ -58,6 +59,7 @@ export function addDuplicates(
   const fields = {
     primaryComplaintId: null,
     duplicateCount: primary.duplicateCount + duplicates.length,
+    modifiedAt: context.now,
   };
   writer.update(getComplaintReference(context, primary.id), fields);
   addQueueDueDateTask(context, writer, primary.id);
@@ -108,6 +110,7 @@ export async function removeFromGroup(
   writer.update(getComplaintReference(context, id), {
     primaryComplaintId: null,
     escalatedAt: ownerEscalatedAt,
+    modifiedAt: context.now,
   });
   decrementDuplicateCount(context, writer, primaryComplaintId, 1);
   if (ownerEscalatedAt !== null) {

@@ -5,11 +5,14 @@ import { addComplaintSearchTokens } from './addComplaintSearchTokens';
 import { addComplaintWorkflowFields } from './addComplaintWorkflowFields';
 import { addInternalNoteTimes } from './addInternalNoteTimes';
 import {
+  addModificationTimes,
+  addPublicModificationTimes,
+} from './addModificationTimes';
+import {
   addOpeningHoursAuditNames,
   addOpeningHoursSummaries,
 } from './addOpeningHoursFields';
 import { addStaffNames } from './addStaffNames';
-import { addStatusChangeTimes } from './addStatusChangeTimes';
 import { completeAuditNames } from './completeAuditNames';
 import { copyPublicFieldsToSupports } from './copyPublicFieldsToSupports';
 import { copyResolutionsToEvents } from './copyResolutionsToEvents';
@@ -44,10 +47,11 @@ export const MIGRATIONS: Migration[] = [
   addOpeningHoursSummaries,
   addOpeningHoursAuditNames,
   completeAuditNames,
-  addStatusChangeTimes,
+  addPublicModificationTimes,
   createModerationCases,
   removeHiddenPostTitles,
   hideMatchingPhotos,
   addCatalogueRevision,
   addInternalNoteTimes,
+  addModificationTimes,
 ];

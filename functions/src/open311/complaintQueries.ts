@@ -90,7 +90,7 @@ function getSortField(
   if (!updatedAfter) {
     return 'createdAt';
   }
-  return apiKey ? 'updatedAt' : 'statusChangedAt';
+  return apiKey ? 'modifiedAt' : 'publicModifiedAt';
 }
 
 function buildQuery(context: Open311Context, filter: RequestFilter): Query {

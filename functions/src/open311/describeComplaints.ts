@@ -2,7 +2,7 @@ import type { Complaint } from '../../../domain/complaints/complaint';
 import { COMPLAINT_STATUS_NAMES } from '../../../domain/complaints/complaintStatusNames';
 import {
   buildPublicComplaint,
-  getStatusChangeTime,
+  getPublicModificationTime,
   isPubliclyVisible,
 } from '../../../domain/complaints/publicComplaint';
 import type { District } from '../../../domain/districts/district';
@@ -61,7 +61,9 @@ function describeComplaint(
   const privateFields = hasPrivateFields(complaint) ? complaint : null;
   const district = findName(districts, complaint.districtId, language);
   const statusName = COMPLAINT_STATUS_NAMES[language][complaint.status];
-  const updatedAt = privateFields?.updatedAt ?? getStatusChangeTime(complaint);
+  const modifiedAt = privateFields
+    ? (privateFields.modifiedAt ?? privateFields.updatedAt)
+    : getPublicModificationTime(complaint);
   const addressParts = [privateFields?.addressNote, district].filter(Boolean);
   return {
     standardFields: {
@@ -80,7 +82,7 @@ function describeComplaint(
       ),
       service_notice: null,
       requested_datetime: complaint.createdAt.toISOString(),
-      updated_datetime: updatedAt.toISOString(),
+      updated_datetime: modifiedAt.toISOString(),
       expected_datetime: privateFields?.dueAt.toISOString() ?? null,
       address: addressParts.join(', ') || null,
       address_id: null,

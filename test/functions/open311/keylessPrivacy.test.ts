@@ -42,6 +42,7 @@ const COMPLAINTS = [
     dueLocalDate: `${PRIVATE_YEAR}-06-01`,
     dueAt: PRIVATE_TIME,
     updatedAt: PRIVATE_TIME,
+    modifiedAt: PRIVATE_TIME,
   },
   { ...PRIVATE_CONTENT, isPublic: false },
   { ...PRIVATE_CONTENT, hidden: true },

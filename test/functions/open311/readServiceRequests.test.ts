@@ -28,7 +28,7 @@ function buildHistory(
   return {
     status,
     createdAt: new Date(createdDate),
-    updatedAt: changedAt,
+    modifiedAt: changedAt,
     statusHistory: [{ status, changedAt }],
   };
 }

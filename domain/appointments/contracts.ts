@@ -9,6 +9,7 @@ import { documentIdSchema, requestIdSchema } from '../identifiers';
 import { bilingualTextSchema } from '../language';
 import { ROLES } from '../users/user';
 import { appointmentStatusSchema, hijriDateSchema } from './appointment';
+import { officeTodaySchema } from './officeToday';
 import { serviceIdSchema } from './service';
 
 const availableSlotSchema = z.object({
@@ -21,14 +22,9 @@ const availableSlotSchema = z.object({
 
 export type AvailableSlot = z.infer<typeof availableSlotSchema>;
 
-const calendarDaySchema = z.object({
+const bookingDaySchema = z.object({
   localDate: z.string(),
   hijriDate: hijriDateSchema,
-});
-
-export type CalendarDay = z.infer<typeof calendarDaySchema>;
-
-const bookingDaySchema = calendarDaySchema.extend({
   /** `ended` means that the last slot of today has started. */
   status: z.enum(['available', 'full', 'closed', 'ended']),
   /** Null unless an office closure covers the day. */
@@ -61,7 +57,7 @@ export const getOfficeTodayContract = {
   name: 'getOfficeToday',
   allowedRoles: 'everyone',
   inputSchema: emptyInputSchema,
-  resultSchema: calendarDaySchema,
+  resultSchema: officeTodaySchema,
 } satisfies PublicCallableContract;
 
 export const bookAppointmentContract = {

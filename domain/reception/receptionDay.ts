@@ -18,6 +18,7 @@ export const receptionBookingSchema = appointmentSchema.pick({
   code: true,
   status: true,
   cancellationReason: true,
+  cancellationReasonByLanguage: true,
 });
 
 export type ReceptionBooking = z.infer<typeof receptionBookingSchema>;

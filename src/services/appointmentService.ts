@@ -20,8 +20,8 @@ import {
   listAvailableSlotsContract,
   markAttendanceContract,
   rescheduleAppointmentContract,
-  type CalendarDay,
 } from '../../domain/appointments/contracts';
+import type { OfficeToday } from '../../domain/appointments/officeToday';
 import type { CallableResult } from '../../domain/callableContract';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { getServerTime } from '../utils/serverClock';
@@ -84,7 +84,7 @@ export function createAvailabilitySource(
 
 export function createOfficeTodaySource(
   firebase: FirebaseClients,
-): ValueSource<CalendarDay> {
+): ValueSource<OfficeToday> {
   return createRequestSource(
     'officeToday',
     getOfficeTodayContract.resultSchema,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Appointment } from '../../../domain/appointments/appointment';
+import { getLocalisedCancellationReason } from '../../../domain/appointments/getLocalisedCancellationReason';
 import { isolateUserText } from '../../../domain/text/bidi';
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
@@ -14,10 +15,10 @@ interface CancellationPanelProps {
 }
 
 export default function CancellationPanel({
-  appointment: { cancellationReason, cancellationReasonByLanguage },
+  appointment,
 }: CancellationPanelProps): ReactNode {
   const { t, language } = useLocale();
-  const reason = cancellationReasonByLanguage?.[language] ?? cancellationReason;
+  const reason = getLocalisedCancellationReason(appointment, language);
   return (
     <Panel color="dangerSurface">
       <Row>

@@ -4,6 +4,7 @@ import {
   canMarkAttendance,
   isAppointmentActive,
 } from '../../../domain/appointments/appointmentRules';
+import { getLocalisedCancellationReason } from '../../../domain/appointments/getLocalisedCancellationReason';
 import { getLocalisedName } from '../../../domain/language';
 import {
   canMarkNoShow,
@@ -49,6 +50,7 @@ export default function BookingRow({
   const now = useLiveServerTime();
   const { today, openCancellation } = useContext(BookingRowContext);
   const name = booking.displayName ?? t('common.deletedUser');
+  const cancellationReason = getLocalisedCancellationReason(booking, language);
   const isBooked = booking.status === 'booked';
   const isMarkable = canMarkAttendance(booking, today);
   const { execute: setStatus, isPending } = useServerAction(
@@ -124,8 +126,8 @@ export default function BookingRow({
       <UserText variant="secondary" numberOfLines={1}>
         {getLocalisedName(booking.serviceName, language)}
       </UserText>
-      {booking.cancellationReason !== null && (
-        <UserText variant="secondary">{booking.cancellationReason}</UserText>
+      {cancellationReason !== null && (
+        <UserText variant="secondary">{cancellationReason}</UserText>
       )}
     </CompactRow>
   );

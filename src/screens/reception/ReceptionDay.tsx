@@ -144,7 +144,8 @@ export default function ReceptionDay({
         />
       </ListHeader>
       <PagedList
-        key={localDate}
+        // Resets the scroll offset, so that the first matches are in view.
+        key={`${localDate}/${searchText}`}
         isCompact
         list={getSinglePageList(remoteBookings, () =>
           sortBySection(listedBookings),

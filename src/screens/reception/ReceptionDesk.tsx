@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { getOfficeDate } from '../../../domain/appointments/officeToday';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import RemoteContent from '../../components/feedback/RemoteContent';
 import IconButton from '../../components/IconButton';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ListHeader from '../../components/list/ListHeader';
 import { useFocusedRemoteValue } from '../../hooks/useFocusedRemoteValue';
+import { useLiveServerTime } from '../../hooks/useLiveServerTime';
 import { useSuspensionText } from '../../hooks/useRestrictionText';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -24,7 +26,8 @@ export default function ReceptionDesk({
   const { t } = useLocale();
   const navigation = useNavigation();
   const suspensionText = useSuspensionText();
-  const today = useFocusedRemoteValue(
+  const now = useLiveServerTime();
+  const remoteToday = useFocusedRemoteValue(
     createOfficeTodaySource(useDependencies().firebase),
   );
   return (
@@ -45,9 +48,12 @@ export default function ReceptionDesk({
           <InlineNotice tone="danger" text={suspensionText} />
         </ListHeader>
       )}
-      <RemoteContent remoteValue={today}>
-        {({ localDate }) => (
-          <ReceptionDay departmentId={departmentId} today={localDate} />
+      <RemoteContent remoteValue={remoteToday}>
+        {officeToday => (
+          <ReceptionDay
+            departmentId={departmentId}
+            today={getOfficeDate(officeToday, now)}
+          />
         )}
       </RemoteContent>
     </ScreenLayout>

@@ -133,5 +133,6 @@ test("getOfficeToday returns the office's date when UTC is a day behind", async 
 
   expect(await getOfficeToday(context)).toMatchObject({
     localDate: '2027-03-09',
+    nextDayStart: '2027-03-09T20:00:00.000Z',
   });
 });

@@ -1,6 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
+import { DAY_MS } from '../../../domain/dateTime';
 import { addDaysToLocalDate } from '../../../domain/localDate';
+import { serverClockStore } from '../../../src/utils/serverClock';
 import { seedService, seedSlotTemplate } from '../../fixtures/appointments';
 import { pickDate } from '../../fixtures/datePicker';
 import {
@@ -79,10 +81,10 @@ async function seedEveningBooking() {
   });
 }
 
-function cancelBooking() {
+function cancelBooking(fields = {}) {
   return server.firestore
     .doc(`appointments/${booking.appointmentId}`)
-    .update({ status: 'cancelled' });
+    .update({ status: 'cancelled', ...fields });
 }
 
 beforeEach(async () => {
@@ -205,6 +207,18 @@ test('a search that matches only a cancelled booking offers to show it', async (
   await waitForNames([NAME_A]);
 });
 
+test("a closure's reason is in the officer's language", async () => {
+  await cancelBooking({
+    cancellationReason: 'أنواء مناخية',
+    cancellationReasonByLanguage: { ar: 'أنواء مناخية', en: 'Storm warning' },
+  });
+  await openDayList();
+
+  await pressControls('Cancelled (1)');
+
+  expect(await screen.findByText('Storm warning')).toBeOnTheScreen();
+});
+
 test('marks an appointment attended', async () => {
   await openDayList();
 
@@ -271,4 +285,26 @@ test('the calendar opens a chosen day', async () => {
   await pickDate(/^Today/, localDate);
 
   await waitForNames([NAME_B]);
+});
+
+describe("after the office's midnight", () => {
+  afterEach(() => act(async () => serverClockStore.setState({ offsetMs: 0 })));
+
+  test('an offline desk lists the new day', async () => {
+    await office.seedBooking({
+      owner: 'citizen-b',
+      localDate: addDaysToLocalDate(office.today, 1),
+    });
+    const device = await openDayList();
+    await pressControls('Next day');
+    await waitForNames([NAME_B]);
+    await pressControls('Previous day');
+    await waitForNames([NAME_A]);
+    await setOnline(device, false);
+
+    await act(async () => serverClockStore.setState({ offsetMs: DAY_MS }));
+
+    await waitForNames([NAME_B]);
+    expect(await findControl(/^Today/)).toBeOnTheScreen();
+  });
 });

@@ -18,6 +18,7 @@ export const MAX_LISTED_AFFECTED_APPOINTMENTS = 100;
 
 export const affectedAppointmentSchema = appointmentSchema.pick({
   id: true,
+  userId: true,
   displayName: true,
   serviceName: true,
   localDate: true,
@@ -28,6 +29,8 @@ const scheduleChangeResultSchema = z.object({
   /** False when the change affects bookings and `isConfirmed` was not sent. Nothing was written. */
   isApplied: z.boolean(),
   affectedCount: z.number(),
+  /** The affected bookings with `userId` null, whose visitors cannot be notified. */
+  ownerlessCount: z.number(),
   /** The earliest `MAX_LISTED_AFFECTED_APPOINTMENTS` bookings that the change cancels. */
   affectedAppointments: z.array(affectedAppointmentSchema),
 });

@@ -78,6 +78,8 @@ export function applyScheduleChange(
     return {
       isApplied,
       affectedCount,
+      ownerlessCount: appointments.filter(({ userId }) => userId === null)
+        .length,
       affectedAppointments: appointments
         .slice(0, MAX_LISTED_AFFECTED_APPOINTMENTS)
         .map(appointment => affectedAppointmentSchema.parse(appointment)),

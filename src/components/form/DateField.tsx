@@ -15,6 +15,8 @@ interface DateFieldProps<
 > extends ControlledFieldProps<Values, Output> {
   minimumDate?: Date;
   maximumDate?: Date;
+  /** The date on which the picker of an empty field opens. Defaults to today. */
+  defaultLocalDate?: string;
   isOptional?: boolean;
 }
 
@@ -24,6 +26,7 @@ export default function DateField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  defaultLocalDate,
   isOptional = false,
   ...dateRange
 }: DateFieldProps<Values, Output>): ReactNode {
@@ -33,6 +36,7 @@ export default function DateField<Values extends FieldValues, Output>({
   );
   const [isOpen, setIsOpen] = useState(false);
   const localDate: string | null = field.value || null;
+  const initialDate = localDate ?? defaultLocalDate;
   return (
     <>
       <PickerButton
@@ -48,7 +52,7 @@ export default function DateField<Values extends FieldValues, Output>({
           {...dateRange}
           title={label}
           mode="date"
-          initialValue={localDate ? parseISO(localDate) : getServerTime()}
+          initialValue={initialDate ? parseISO(initialDate) : getServerTime()}
           onConfirm={date => field.onChange(getDeviceLocalDate(date))}
           onClear={isOptional ? () => field.onChange(null) : undefined}
           onClose={() => setIsOpen(false)}

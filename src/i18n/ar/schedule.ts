@@ -20,6 +20,7 @@ export const schedule: ArabicTranslation<typeof english> = {
   addClosure: 'إضافة إغلاق',
   editClosure: 'تعديل الإغلاق',
   closureReasonHint: 'يظهر للجميع في أيام الإغلاق، ويُرسل إلى كل من يُلغى حجزه.',
+  closureReasonAr: 'السبب بالعربية',
   closureReasonEn: 'السبب بالإنجليزية (اختياري)',
   noClosuresTitle: 'لا توجد أيام إغلاق',
   noClosuresMessage:
@@ -33,6 +34,8 @@ export const schedule: ArabicTranslation<typeof english> = {
   affectedTitle_many: 'سيُلغى {{count}} حجزًا',
   affectedTitle_other: 'سيُلغى {{count}} حجز',
   affectedMessage: 'يصل السبب إلى كل صاحب حجز في الإشعارات وبرسالة نصية.',
+  affectedOwnerlessMessage:
+    'عدد من لن يصلهم إشعار لعدم وجود رقم هاتف: {{ownerlessCount}}. يصل السبب إلى غيرهم في الإشعارات وبرسالة نصية.',
   affectedTruncated: 'تُعرض أول {{listedCount}} منها فقط.',
   cancelBookings: 'الحفظ وإلغاء الحجوزات',
   cancellations: 'الحجوزات الملغاة',

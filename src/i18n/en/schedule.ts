@@ -18,6 +18,7 @@ export const schedule = {
   editClosure: 'Edit closure',
   closureReasonHint:
     'Residents see it on the closed days, and it is sent to everyone whose booking it cancels.',
+  closureReasonAr: 'Reason in Arabic',
   closureReasonEn: 'Reason in English (optional)',
   noClosuresTitle: 'No closures',
   noClosuresMessage:
@@ -27,6 +28,8 @@ export const schedule = {
   affectedTitle_one: 'This cancels {{count}} booking',
   affectedTitle_other: 'This cancels {{count}} bookings',
   affectedMessage: 'Each person gets the reason in their inbox and by SMS.',
+  affectedOwnerlessMessage:
+    'Visitors with no mobile number, who will not be told: {{ownerlessCount}}. Anyone else gets the reason in their inbox and by SMS.',
   affectedTruncated: 'Only the first {{listedCount}} are listed.',
   cancelBookings: 'Save and cancel them',
   cancellations: 'Cancelled bookings',

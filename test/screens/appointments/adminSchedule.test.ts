@@ -50,14 +50,17 @@ describe('services', () => {
 });
 
 describe('closures', () => {
-  async function requestClosureOverBooking() {
+  async function requestClosureOverBooking({ userId = 'citizen-a' } = {}) {
     const office = await seedOffice(server);
-    await office.seedBooking();
+    const { appointmentId } = await office.seedBooking();
+    await server.firestore
+      .doc(`appointments/${appointmentId}`)
+      .update({ userId });
     await launchApp('admin');
     await pressControls('Office closures', 'Add closure');
     await pickDate('From date', office.firstDate);
     await pickDate('To date', office.firstDate);
-    await fillFields({ Reason: 'Storm warning' });
+    await fillFields({ 'Reason in Arabic': 'Storm warning' });
     await pressControls('Save');
     await screen.findByText('This cancels 1 booking');
   }
@@ -67,6 +70,23 @@ describe('closures', () => {
     await pressControls('Save and cancel them');
     await screen.findByText('1 booking cancelled');
   }
+
+  test('the dialog counts and labels a visitor who cannot be notified', async () => {
+    await requestClosureOverBooking({ userId: null });
+
+    expect(screen.getByText(/will not be told: .?1/)).toBeOnTheScreen();
+    expect(screen.getByText(/09:00.* No mobile number/)).toBeOnTheScreen();
+  });
+
+  test("the end date's picker opens on the start date", async () => {
+    await launchApp('admin');
+    await pressControls('Office closures', 'Add closure');
+    await pickDate('From date', '2031-11-20');
+
+    await pressControls('To date', 'Done');
+
+    expect(screen.getAllByText(/2031/)).toHaveLength(2);
+  });
 
   test('nothing is saved when the admin declines the cancellations', async () => {
     await requestClosureOverBooking();
@@ -124,7 +144,7 @@ describe('closures', () => {
     await pickDate('From date', '2025-01-05');
     await pickDate('To date', '2025-01-06');
     await fillFields({
-      Reason: 'إجازة رسمية',
+      'Reason in Arabic': 'إجازة رسمية',
       'Reason in English (optional)': 'Public holiday',
     });
 

@@ -20,12 +20,16 @@ export default function AffectedBookingsDialog({
     return null;
   }
   const { preview, confirmChange } = pendingChange;
-  const { affectedCount, affectedAppointments } = preview;
+  const { affectedCount, ownerlessCount, affectedAppointments } = preview;
   return (
     <ServerActionDialog
       isDestructive
       title={t('schedule.affectedTitle', { count: affectedCount })}
-      message={t('schedule.affectedMessage')}
+      message={
+        ownerlessCount === 0
+          ? t('schedule.affectedMessage')
+          : t('schedule.affectedOwnerlessMessage', { ownerlessCount })
+      }
       confirmLabel={t('schedule.cancelBookings')}
       cancelLabel={t('common.keepEditing')}
       onConfirm={confirmChange}
@@ -33,13 +37,14 @@ export default function AffectedBookingsDialog({
     >
       <Panel color="background">
         {affectedAppointments.map(
-          ({ id, localDate, localTime, serviceName, displayName }) => (
+          ({ id, userId, localDate, localTime, serviceName, displayName }) => (
             <LabelledValue
               key={id}
               label={[
                 getLocalisedName(serviceName, language),
                 formatCalendarDate(localDate, 'dayAndMonth', language),
                 localTime,
+                ...(userId === null ? [t('reception.noNumber')] : []),
               ].join(' · ')}
               value={displayName ?? t('common.deletedUser')}
             />

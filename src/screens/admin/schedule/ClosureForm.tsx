@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   CLOSURE_REASON_LENGTH,
   getClosureReason,
@@ -42,6 +43,7 @@ export default function ClosureForm({ closure }: ClosureFormProps): ReactNode {
         },
     );
   const closureId = baseDocument?.id ?? newDocumentId;
+  const startDate = useWatch({ control: form.control, name: 'startDate' });
   return (
     <FormScreenLayout
       title={t(baseDocument ? 'schedule.editClosure' : 'schedule.addClosure')}
@@ -73,11 +75,12 @@ export default function ClosureForm({ closure }: ClosureFormProps): ReactNode {
         control={form.control}
         name="endDate"
         label={t('common.toDate')}
+        defaultLocalDate={startDate}
       />
       <TextField
         control={form.control}
         name="reason"
-        label={t('common.reason')}
+        label={t('schedule.closureReasonAr')}
         hint={t('schedule.closureReasonHint')}
         maxCodePoints={CLOSURE_REASON_LENGTH.max}
         returnKeyType="done"

@@ -10,17 +10,24 @@ interface MetadataItemProps {
   icon: IconName;
   text: string;
   color?: ColorName;
+  numberOfLines?: number;
 }
 
 export default function MetadataItem({
   icon,
   text,
   color,
+  numberOfLines,
 }: MetadataItemProps): ReactNode {
   return (
     <Row gap="xs" style={styles.shrinkable}>
       <AppIcon name={icon} size={iconSizes.metadata} color={color} />
-      <AppText variant="secondary" color={color} style={styles.shrinkable}>
+      <AppText
+        variant="secondary"
+        color={color}
+        numberOfLines={numberOfLines}
+        style={styles.shrinkable}
+      >
         {text}
       </AppText>
     </Row>

@@ -74,6 +74,16 @@ test('a rescheduled appointment keeps its uid and has a higher sequence', () => 
   expect(rescheduled.sequence).toBeGreaterThan(original.sequence);
 });
 
+test('changed visit details have a higher sequence', () => {
+  const [originalEvent, changedEvent] = [1, 2].map(version =>
+    parseEvent(
+      buildText({ visitDetails: { ...buildVisitDetails(), version } }),
+    ),
+  );
+
+  expect(changedEvent.sequence).toBeGreaterThan(originalEvent.sequence);
+});
+
 test('an appointment without visit details has no location', () => {
   expect(
     parseEvent(buildText({ visitDetails: undefined })).location,

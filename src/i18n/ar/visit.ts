@@ -13,6 +13,8 @@ export const visit: ArabicTranslation<typeof english> = {
     'بقي على هذا الموعد أقل من ساعتين، فلن يمكن تغييره أو إلغاؤه.',
   overlapWarning:
     'يتعارض هذا الوقت مع موعدك لخدمة «{{serviceName}}» الساعة {{time}}.',
+  rescheduledMessage:
+    'يُرجى ذكر هذا الرمز عند الوصول. إن كان الموعد في تقويمك، يُرجى إضافته من جديد لتحديثه.',
   cancelledTitle: 'أُلغي هذا الموعد',
   bookAgain: 'الحجز من جديد',
   dayStatus: { full: 'ممتلئ', closed: 'مغلق', ended: 'انتهى' },

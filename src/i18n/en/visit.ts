@@ -10,6 +10,8 @@ export const visit = {
     "This time is less than 2 hours away, so you won't be able to change or cancel it.",
   overlapWarning:
     'This time clashes with your {{time}} appointment for {{serviceName}}.',
+  rescheduledMessage:
+    'Give this code when you arrive. If the appointment is in your calendar, add it again to update it.',
   cancelledTitle: 'This appointment was cancelled',
   bookAgain: 'Book again',
   dayStatus: { full: 'Full', closed: 'Closed', ended: 'Ended' },

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 // Version 9 and later call `crypto.randomUUID`, which Hermes lacks.
 import createCalendar from 'ical-generator';
 import type { Appointment } from '../../../domain/appointments/appointment';
+import { SECOND_MS } from '../../../domain/dateTime';
 import { getLocalisedName, type Language } from '../../../domain/language';
 import type { TextFile } from '../../platform/files';
 
@@ -21,13 +22,23 @@ function formatDescription(
     .join('\n\n');
 }
 
+/** Increases with a reschedule, and with a change of `visitDetails`, which does not set `updatedAt`. */
+function getSequenceNumber({
+  createdAt,
+  updatedAt,
+  visitDetails,
+}: Appointment): number {
+  const elapsedMs = updatedAt.getTime() - createdAt.getTime();
+  return Math.ceil(elapsedMs / SECOND_MS) + (visitDetails?.version ?? 0);
+}
+
 /** Returns an iCalendar file with one event, whose times are in UTC. */
 export function buildCalendarFile(
   appointment: Appointment,
   language: Language,
   t: TFunction,
 ): TextFile {
-  const { id, start, end, visitDetails, createdAt, updatedAt } = appointment;
+  const { id, start, end, visitDetails, updatedAt } = appointment;
   const locationTitle = [
     visitDetails?.officeName[language],
     visitDetails?.address[language],
@@ -42,7 +53,7 @@ export function buildCalendarFile(
   calendar.createEvent({
     // A calendar app can replace an imported event with one that has the same id and a higher sequence.
     id: `${id}@jiwar`,
-    sequence: Math.ceil((updatedAt.getTime() - createdAt.getTime()) / 1000),
+    sequence: getSequenceNumber(appointment),
     stamp: updatedAt,
     start,
     end,

@@ -35,8 +35,14 @@ async function expectVisitDetails() {
     '• Site plan',
     'OMR 25',
   ]) {
-    expect(await screen.findByText(text)).toBeOnTheScreen();
+    expect((await screen.findAllByText(text)).at(-1)).toBeOnTheScreen();
   }
+}
+
+function parseEvent(text) {
+  return new ICAL.Event(
+    ICAL.Component.fromString(text).getFirstSubcomponent('vevent'),
+  );
 }
 
 async function openAppointment({ appointmentId }) {
@@ -52,6 +58,49 @@ test('the office, documents and fee show before confirming', async () => {
   await openSlotPicker();
 
   await expectVisitDetails();
+});
+
+test('a summary precedes the times, and the address follows them', async () => {
+  await launchApp('citizen-a');
+
+  await openSlotPicker();
+
+  await findControl('09:00');
+  expect(
+    screen
+      .getAllByText(/ID card · Site plan|Time at the office|Ministries Street/)
+      .map(text => text.props.children),
+  ).toEqual([
+    'ID card · Site plan',
+    'Time at the office',
+    expect.stringContaining('Ministries Street'),
+  ]);
+});
+
+test('the calendar file after a reschedule is a revision of the earlier event', async () => {
+  await office.seedBooking();
+  const { fileSharing } = await launchApp('citizen-a');
+  await screen.findByText(SERVICE_NAME);
+  await pressControls(
+    'Next appointment',
+    'Add to calendar',
+    'Reschedule',
+    '10:00',
+    'Confirm new time',
+    'View appointment',
+  );
+  await screen.findByText('\u206610:00\u2069');
+
+  await pressControls('Add to calendar');
+
+  const [originalEvent, rescheduledEvent] = fileSharing.sharedFiles.map(
+    ({ text }) => parseEvent(text),
+  );
+  expect(rescheduledEvent.uid).toBe(originalEvent.uid);
+  expect(rescheduledEvent.sequence).toBeGreaterThan(originalEvent.sequence);
+  expect(rescheduledEvent.startDate.toJSDate()).toEqual(
+    office.getInstant('10:00'),
+  );
 });
 
 describe('after an offline restart', () => {
@@ -88,10 +137,8 @@ describe('after an offline restart', () => {
     await pressControls('Add to calendar');
 
     const [{ text, mimeType }] = device.fileSharing.sharedFiles;
-    const event =
-      ICAL.Component.fromString(text).getFirstSubcomponent('vevent');
     expect(mimeType).toBe('text/calendar');
-    expect(event.getFirstPropertyValue('dtstart').toJSDate()).toEqual(
+    expect(parseEvent(text).startDate.toJSDate()).toEqual(
       office.getInstant('09:00'),
     );
   });
@@ -180,6 +227,21 @@ describe('a cancelled appointment', () => {
     expect(await findControl(SERVICE_NAME)).not.toHaveTextContent(
       new RegExp(booking.code),
     );
+  });
+
+  test('Book again reports a service that no longer has hours', async () => {
+    await cancelAsStaff();
+    await server.callFunction('admin', 'saveOpeningHours', {
+      serviceId: 'roads-permit',
+      periods: [],
+    });
+    await openAppointment(booking);
+
+    await pressControls('Book again');
+
+    expect(
+      await screen.findByText(/cannot be booked at the moment/),
+    ).toBeOnTheScreen();
   });
 
   test('can be booked again', async () => {

@@ -8,7 +8,6 @@ import DatePickerSheet from '../../../components/dialogs/DatePickerSheet';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
-import SectionHeading from '../../../components/SectionHeading';
 import {
   formatCalendarDate,
   getDeviceLocalDate,
@@ -80,8 +79,8 @@ export default function SlotChooser({
         onSelect={selectDate}
       />
       {status === 'available' ? (
-        <>
-          <SectionHeading title={t('appointments.officeTime')} />
+        <Column gap="sm">
+          <AppText variant="label">{t('appointments.officeTime')}</AppText>
           <Row role="radiogroup" isWrapping>
             <ChoiceChips
               options={slotOptions}
@@ -89,7 +88,7 @@ export default function SlotChooser({
               onChange={selectSlot}
             />
           </Row>
-        </>
+        </Column>
       ) : (
         <InlineNotice
           text={

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { hasOpeningHours } from '../../../../domain/appointments/service';
 import { BOOKING_QUOTA } from '../../../../domain/quotas';
 import AppButton from '../../../components/AppButton';
 import SuccessDialog from '../../../components/dialogs/SuccessDialog';
@@ -15,8 +16,8 @@ import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createServiceSource } from '../../../services/scheduleService';
-import OfficeButtons from '../OfficeButtons';
 import BookingStepIndicator from './BookingStepIndicator';
+import ServiceDetails from './ServiceDetails';
 import ServiceSummary from './ServiceSummary';
 import SlotChooser from './SlotChooser';
 import SlotWarnings from './SlotWarnings';
@@ -139,7 +140,12 @@ export default function SlotPickerScreen({
               {availability.slots.length === 0 && (
                 <InlineNotice
                   tone="primary"
-                  text={t('appointments.noSlotsMessage')}
+                  text={t(
+                    service &&
+                      !hasOpeningHours(service, availability.days[0].localDate)
+                      ? 'refusals.service-unavailable'
+                      : 'appointments.noSlotsMessage',
+                  )}
                 />
               )}
               <SlotChooser
@@ -153,9 +159,7 @@ export default function SlotPickerScreen({
             </>
           )}
         </RemoteContent>
-        {service?.visitDetails && (
-          <OfficeButtons visitDetails={service.visitDetails} />
-        )}
+        {service && <ServiceDetails service={service} />}
       </ScrollContent>
       {result && (
         <SuccessDialog
@@ -165,7 +169,11 @@ export default function SlotPickerScreen({
               : 'appointments.bookedTitle',
           )}
           subject={slotText}
-          message={t('appointments.bookedMessage')}
+          message={t(
+            isRescheduling
+              ? 'visit.rescheduledMessage'
+              : 'appointments.bookedMessage',
+          )}
           codeLabel={t('appointments.code')}
           code={result.code}
           action={{

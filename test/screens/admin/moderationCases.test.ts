@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildStoredPhoto,
   writeComplaint,
@@ -6,6 +6,7 @@ import {
 import { openComplaint } from '../../fixtures/complaintScreens';
 import {
   fillFields,
+  findControl,
   openLink,
   pressControls,
 } from '../../fixtures/interactions';
@@ -14,6 +15,7 @@ import {
   deletePost,
   editPost,
   reportComplaint,
+  reportPost,
   seedReportedPost,
   setFirstPhotoHidden,
   suspendUser,
@@ -109,6 +111,50 @@ describe('a case', () => {
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByText('Close without action')).toBeNull();
+  });
+
+  test('stays open for a report that arrives during a suspension', async () => {
+    const postId = await seedReportedPost(server, { title: TITLE });
+    const [reporter] = await server.seedCitizens(1);
+    await openCase();
+    await pressControls('Suspend author');
+    await fillFields({ Reason: 'It is an advertisement.' });
+    await reportPost(server, postId, reporter.id, 'fraud');
+    await screen.findByText('Fraud (1)', { includeHiddenElements: true });
+
+    await pressControls('Suspend');
+
+    await screen.findByText("Author's account suspended");
+    expect(screen.getByText('Close without action')).toBeOnTheScreen();
+  });
+});
+
+describe("the suspension of a department's last officer", () => {
+  beforeEach(async () => {
+    await writeComplaint(server, {
+      departmentId: 'health',
+      categoryId: 'health-food',
+    });
+    await seedReportedPost(server, { title: TITLE });
+    await server.firestore
+      .doc('users/citizen-a')
+      .update({ role: 'officer', departmentId: 'health' });
+    await openCase();
+  });
+
+  test('warns about its open complaints', async () => {
+    await pressControls('Suspend author');
+
+    await waitForContent(
+      'modal',
+      /has 1 open complaint\. This is its last officer/,
+    );
+  });
+
+  test('is disabled while the warning loads', async () => {
+    fireEvent.press(await findControl('Suspend author'));
+
+    expect(screen.getByRole('button', { name: 'Suspend' })).toBeDisabled();
   });
 });
 

@@ -10,6 +10,8 @@ import {
   reportListLayout,
   waitForComplaints,
 } from '../../fixtures/complaintScreens';
+import { runComplaintTasks } from '../../fixtures/complaintTasks';
+import { linkComplaints } from '../../fixtures/duplicates';
 import { findControl, pressControls } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
@@ -270,4 +272,15 @@ test('the Overdue view adds a complaint that becomes overdue while it is open', 
   await writeComplaint(server, { dueAt: new Date() });
 
   await waitForComplaints([1]);
+});
+
+test('the Overdue view lists the primary of an overdue duplicate', async () => {
+  await writeComplaints(server, [{ dueAt: YESTERDAY }, {}, {}]);
+  await linkComplaints(server, 2, [1]);
+  await runComplaintTasks(server.createContext());
+  await launchApp('officer-roads');
+
+  await pressControls('Overdue (1)');
+
+  await waitForComplaints([2]);
 });

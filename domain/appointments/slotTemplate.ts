@@ -30,10 +30,15 @@ export const slotTemplateSchema = z.object({
 export type SlotTemplate = z.infer<typeof slotTemplateSchema>;
 
 /** The hours that a template holds. */
-export type WeeklyPeriod = Pick<
-  SlotTemplate,
-  'weekdays' | 'startTime' | 'endTime' | 'validFrom' | 'validTo'
->;
+export const weeklyPeriodSchema = slotTemplateSchema.pick({
+  weekdays: true,
+  startTime: true,
+  endTime: true,
+  validFrom: true,
+  validTo: true,
+});
+
+export type WeeklyPeriod = z.infer<typeof weeklyPeriodSchema>;
 
 export function getPeriodMinutes({
   startTime,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { weeklyPeriodSchema } from '../appointments/slotTemplate';
 import { dateTimeSchema } from '../dateTime';
 import { bilingualNameSchema } from '../language';
 import { createOpenEnumSchema } from '../openEnum';
@@ -84,6 +85,13 @@ export const auditEntrySchema = z.object({
   /** The account whose deletion erases `targetName`. */
   targetOwnerId: z.string().nullable().default(null),
   changes: z.array(fieldChangeSchema).default([]),
+  /** Present for a change of opening hours. */
+  periodChanges: z
+    .object({
+      removed: z.array(weeklyPeriodSchema),
+      added: z.array(weeklyPeriodSchema),
+    })
+    .optional(),
   details: z.record(
     z.string(),
     z.union([z.string(), z.number(), z.boolean(), z.null()]).catch(null),

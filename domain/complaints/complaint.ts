@@ -39,6 +39,8 @@ export const complaintSchema = z.object({
   districtId: z.string().nullable().default(null),
   attachments: z.array(attachmentSchema),
   isPublic: z.boolean(),
+  /** Present once retention has erased all that was not public. A private complaint's pin is then approximate. */
+  isAnonymised: z.boolean().optional(),
   /** Whether the owner lets the department fetch their phone number. */
   isCallAllowed: z.boolean().default(false),
   isUrgent: z.boolean().default(false),

@@ -16,7 +16,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'البيانات التي نحفظها',
         paragraphs: [
           'حسابك: رقم هاتفك النقال واسمك ولغتك والمناطق التي تتابعها وإعدادات التنبيهات وإشعاراتك، ومعرّف لهاتفك إذا استُخدمت خدمة لإيصال التنبيهات. يمكنك تصفح المحتوى العام دون حساب.',
-          'الشكاوى: النص والموقع على الخريطة وملاحظة العنوان والصور والفيديو والتسجيل الصوتي والردود والتقييم، والشكاوى التي أيّدتها.',
+          'الشكاوى: النص والموقع على الخريطة وملاحظة العنوان والصور والفيديو والتسجيل الصوتي والردود والتقييم، والملاحظات الداخلية للجهة المختصة، والشكاوى التي أيّدتها.',
           'عبر الهاتف أو بالحضور: إذا سجّل لك موظف شكوى أو حجز لك موعدًا، نحفظ مع ذلك الاسم الذي ذكرته. وإذا ذكرت رقم هاتفك، ننشئ له حسابًا إن لم يكن له حساب.',
           'الخدمات الأخرى: مواعيدك، وإعلاناتك في المفقودات بمواقعها وصورها، ورسائلك، وتذاكر الدعم الفني، وبلاغاتك عن المحتوى المخالف، ومن حظرتهم مع الاسم وموضوع الإعلان كما ظهرا في المحادثة.',
           'تسجيل الدخول: نسخة مرمّزة من معرّف عشوائي يُنشئه التطبيق على هاتفك، حتى لا يستطيع غيرك تعطيل دخولك من هاتف سبق أن استخدمته. وعند دخول موظف من هاتف جديد يُسجَّل ذلك ويُبلَّغ مسؤولو النظام.',
@@ -52,7 +52,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'مدة الحفظ',
         paragraphs: [
           'تنتهي صلاحية رمز التحقق بعد 5 دقائق. ويُحذف سجل الهاتف بعد سنة من آخر دخول منه. ويُحذف رقمك ونص الرسالة النصية من قائمة الإرسال فور إرسالها أو تعذّره. وتُحذف الإشعارات بعد 180 يومًا، والملفات التي رفعتها ولم ترسلها بعد نحو 7 أيام.',
-          'تحدّد المحافظة مدة لحفظ البيانات. وبعد انقضائها من آخر نشاط، تُفصل الشكاوى المنتهية والمواعيد السابقة عن حسابك، وتُحذف من الشكوى ملاحظة العنوان والملاحظات الداخلية وقائمة المؤيدين وكل مرفق غير عام. ويبقى نصها وردودها وموقعها، بما في ذلك ما كتبته عن نفسك. وتُحذف المحادثات، وتذاكر الدعم الفني المُجاب عنها أو المغلقة، ونسخ المحتوى في البلاغات التي تمت مراجعتها، مع صورها.',
+          'تحدّد المحافظة مدة لحفظ البيانات. وبعد انقضائها من آخر نشاط، تُفصل الشكاوى المنتهية والمواعيد السابقة عن حسابك، وتُحذف من الشكوى الردود وملاحظة العنوان والملاحظات الداخلية وقائمة المؤيدين وكل مرفق غير عام. وإن لم تكن عامة حُذف نصها أيضًا وقُرّب موقعها إلى نحو كيلومتر. أما الشكوى العامة فتبقى ظاهرة للجميع، بما في ذلك ما كتبته فيها عن نفسك، ولا يمكنك بعد ذلك جعلها خاصة. وتُحذف المحادثات، وتذاكر الدعم الفني المُجاب عنها أو المغلقة، ونسخ المحتوى في البلاغات التي تمت مراجعتها، مع صورها.',
           'تبقى البيانات الأخرى إلى أن تحذفها أو تحذف حسابك، باستثناء ما هو مبيّن أدناه.',
         ],
         describeRetention: monthCount =>
@@ -64,7 +64,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
       {
         heading: 'خياراتك',
         paragraphs: [
-          'يمكنك من «المزيد» تغيير اسمك ولغتك وتنبيهاتك أو تصدير بياناتك أو حذف حسابك، ويمكنك جعل شكواك خاصة في أي وقت. للاستفسار عن بياناتك، تواصل مع الدعم الفني في التطبيق أو مع المحافظة.',
+          'يمكنك من «المزيد» تغيير اسمك ولغتك وتنبيهاتك أو تصدير بياناتك أو حذف حسابك، ويمكنك جعل شكواك خاصة ما دامت مرتبطة بحسابك. للاستفسار عن بياناتك، تواصل مع الدعم الفني في التطبيق أو مع المحافظة.',
         ],
       },
     ],
@@ -82,7 +82,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'What we store',
         paragraphs: [
           'Your account: your mobile number, name, language, followed areas, alert settings and notifications, and an identifier for your phone if an alert delivery service is used. You can browse public content without an account.',
-          'Complaints: the text, map location, address note, photos, video, voice recording, replies and rating, and the complaints that you support.',
+          'Complaints: the text, map location, address note, photos, video, voice recording, replies and rating, the department’s internal notes, and the complaints that you support.',
           'By telephone or in person: if a staff member files a complaint or books an appointment for you, we store the name that you gave with it. If you gave your number, we create an account for it if it has none.',
           'Other services: your appointments, lost and found posts with their locations and photos, messages, technical support tickets, reports of abusive content, and the people you block, with the name and post title that the conversation showed.',
           'Sign-in: a one-way hash of a random identifier that the app creates on your phone, so that nobody else can block your sign-in on a phone you have used before. When a staff member signs in on a new phone, this is recorded and administrators are told.',
@@ -118,7 +118,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'How long we keep it',
         paragraphs: [
           'A verification code expires after 5 minutes. The record of a phone is deleted a year after you last signed in on it. Your number and a text message’s content leave the sending queue as soon as it is sent or has failed. Notifications are deleted after 180 days, and files that you uploaded but never submitted after about 7 days.',
-          'The governorate chooses a retention period. When it has passed since their last activity, finished complaints and past appointments are no longer linked to you. Such a complaint loses its address note, internal notes, list of supporters and every attachment that is not public. Its text, replies and location stay, including anything you wrote about yourself. Conversations, answered or closed technical support tickets, and the copies of content in reviewed reports are deleted with their photos.',
+          'The governorate chooses a retention period. When it has passed since their last activity, finished complaints and past appointments are no longer linked to you. Such a complaint loses its replies, address note, internal notes, list of supporters and every attachment that is not public. If it is not public, it also loses its text, and its location is rounded to about a kilometre. A public complaint stays public, including anything you wrote about yourself in it, and you can no longer make it private. Conversations, answered or closed technical support tickets, and the copies of content in reviewed reports are deleted with their photos.',
           'Other data stays until you delete it or your account, except as described below.',
         ],
         describeRetention: monthCount =>
@@ -130,7 +130,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
       {
         heading: 'Your choices',
         paragraphs: [
-          'In More, you can change your name, language and alerts, export your data, or delete your account. You can make a complaint private at any time. For questions about your data, contact technical support in the app, or the governorate.',
+          'In More, you can change your name, language and alerts, export your data, or delete your account. You can make a complaint private for as long as it is linked to you. For questions about your data, contact technical support in the app, or the governorate.',
         ],
       },
     ],

@@ -86,7 +86,7 @@ export type AppRouteParams = {
   Account: { userId: string };
   AccountList: undefined;
   AdminReception: { departmentId: string };
-  AuditLog: undefined;
+  AuditLog: { personId: string } | undefined;
   CategoryForm: { categoryId?: string; departmentId?: string };
   CategoryList: undefined;
   ClosureForm: { closureId?: string };

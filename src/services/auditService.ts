@@ -1,8 +1,10 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import {
+  and,
   collection,
   endAt,
+  or,
   orderBy,
   query,
   startAt,
@@ -22,7 +24,8 @@ import { createQuerySource, type ValueSource } from './sources/valueSource';
 export interface AuditFilters {
   action: AuditEntry['action'] | null;
   targetType: AuditEntry['targetType'] | null;
-  actorId: string | null;
+  /** Matches what the person did, and what was done to their account. */
+  personId: string | null;
   /** This and the next are inclusive dates on the device's calendar, which the list also shows. */
   fromDate: string | null;
   toDate: string | null;
@@ -31,22 +34,32 @@ export interface AuditFilters {
 export const EMPTY_AUDIT_FILTERS: AuditFilters = {
   action: null,
   targetType: null,
-  actorId: null,
+  personId: null,
   fromDate: null,
   toDate: null,
 };
 
 export function createAuditListSource(
   { firestore }: FirebaseClients,
-  { action, targetType, actorId, fromDate, toDate }: AuditFilters,
+  { action, targetType, personId, fromDate, toDate }: AuditFilters,
 ): ListSource<AuditEntry> {
-  const values = [action, targetType, actorId, fromDate, toDate];
+  const values = [action, targetType, personId, fromDate, toDate];
   return createListSource(
     values.some(Boolean) ? `auditLog/${values.join()}` : 'auditLog',
     auditEntrySchema,
     query(
       collection(firestore, 'auditLog'),
-      ...getEqualityConstraints({ action, targetType, actorId }),
+      and(
+        ...getEqualityConstraints({ action, targetType }),
+        ...(personId
+          ? [
+              or(
+                where('actorId', '==', personId),
+                where('targetId', '==', personId),
+              ),
+            ]
+          : []),
+      ),
       orderBy('createdAt', 'desc'),
       // Cursors and not range filters, because index merging is documented only for equality filters.
       ...(toDate ? [startAt(endOfDay(parseISO(toDate)))] : []),

@@ -229,7 +229,7 @@ function listAdminSources(firebase) {
       {},
       { action: 'updated' },
       { targetType: 'settings' },
-      { actorId: 'admin', fromDate: '2027-01-01', toDate: '2027-01-31' },
+      { personId: 'admin', fromDate: '2027-01-01', toDate: '2027-01-31' },
     ].map(filters =>
       audit.createAuditListSource(firebase, {
         ...audit.EMPTY_AUDIT_FILTERS,

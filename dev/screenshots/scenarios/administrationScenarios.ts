@@ -10,7 +10,7 @@ export const ADMINISTRATION_SCENARIOS: Scenario[] = [
     async run({ t, press, waitForText, capture }) {
       await press(t('audit.title'));
       await capture('administration-audit-1-log');
-      await press(t('audit.filter.actor'));
+      await press(t('audit.filter.person'));
       await waitForText(SUPERVISOR_NAME);
       await capture('administration-audit-2-people');
       await press(t('common.all'));

@@ -60,7 +60,11 @@ function replaceTemplates(
     targetType: 'slotTemplate',
     targetId: service.id,
     targetName: bilingualNameSchema.parse(service),
-    details: { serviceId: service.id, periodCount: periods.length },
+    periodChanges: {
+      removed: removedTemplates.map(normalisePeriod),
+      added: addedPeriods,
+    },
+    details: { serviceId: service.id },
   });
   return true;
 }

@@ -13,7 +13,12 @@ type NewAuditEntry = Pick<AuditEntry, 'action' | 'targetType' | 'targetId'> &
   Partial<
     Pick<
       AuditEntry,
-      'id' | 'targetName' | 'targetOwnerId' | 'changes' | 'details'
+      | 'id'
+      | 'targetName'
+      | 'targetOwnerId'
+      | 'changes'
+      | 'periodChanges'
+      | 'details'
     >
   >;
 

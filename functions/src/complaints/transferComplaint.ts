@@ -2,6 +2,7 @@ import type { CallableInput } from '../../../domain/callableContract';
 import type { transferComplaintContract } from '../../../domain/complaints/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
+import { listFieldChanges } from '../audit/listFieldChanges';
 import { propagateTransfer } from '../duplicates/propagation';
 import type { CallerContext } from '../runtime/context';
 import { buildUrgencyFields } from '../urgency/buildUrgencyFields';
@@ -72,7 +73,8 @@ export async function transferComplaint(
       action: 'transferred',
       targetType: 'complaint',
       targetId: complaintId,
-      details: { refNo: complaint.refNo, departmentId },
+      changes: listFieldChanges(complaint, { departmentId }),
+      details: { refNo: complaint.refNo, departmentId, reason: text },
     });
   });
 }

@@ -70,7 +70,14 @@ export function replaceBackfill(
 function queryPins({ firestore }: ServerContext, collectionId: string): Query {
   return firestore
     .collection(collectionId)
-    .select('lat', 'lng', 'districtId', 'updatedAt');
+    .select(
+      'lat',
+      'lng',
+      'districtId',
+      'updatedAt',
+      'isAnonymised',
+      'isPublic',
+    );
 }
 
 /** Returns null for a document that is correct or deleted, or has no valid pin. */
@@ -82,8 +89,17 @@ function findUpdate(
   if (!pin) {
     return null;
   }
+  const storedDistrictId = snapshot.get('districtId');
+  // Retention rounded this pin, possibly across a boundary.
+  if (
+    snapshot.get('isAnonymised') &&
+    !snapshot.get('isPublic') &&
+    boundaries.some(({ districtId }) => districtId === storedDistrictId)
+  ) {
+    return null;
+  }
   const districtId = findDistrictId(boundaries, pin);
-  return districtId === snapshot.get('districtId') ? null : { districtId };
+  return districtId === storedDistrictId ? null : { districtId };
 }
 
 /** Commits a page with the backfill's `progress`. Resolves to false if a later change stopped the backfill. */

@@ -22,6 +22,14 @@ import { formatMediaUrl, uploadRecordSchema } from '../storage/uploadRecord';
 
 const attachmentsSchema = z.array(attachmentSchema.loose()).default([]);
 
+/** `draftId` identifies the owner too, because a complaint's id is a hash of it and their uid. */
+export const ERASED_OWNER_FIELDS = {
+  displayName: null,
+  draftId: null,
+  addressNote: null,
+  isCallAllowed: false,
+};
+
 export async function deleteDocument(
   snapshot: QueryDocumentSnapshot,
 ): Promise<void> {
@@ -57,7 +65,7 @@ export async function anonymiseComplaint(
   snapshot: QueryDocumentSnapshot,
   context: ServerContext,
 ): Promise<void> {
-  await snapshot.ref.update({ displayName: null, addressNote: null });
+  await snapshot.ref.update(ERASED_OWNER_FIELDS);
   const attachments = attachmentsSchema.parse(snapshot.get('attachments'));
   await deleteAttachmentObjects(
     context,

@@ -49,9 +49,11 @@ export function cancelAppointmentAsStaff(
     }
     const owner = await findActiveUser(context, appointment.userId);
     addOfficeCancellation(context, transaction, { snapshot, owner, reason });
+    const target = buildAuditTarget(appointment);
     addAuditEntry(context, transaction, {
       action: 'cancelled_by_staff',
-      ...buildAuditTarget(appointment),
+      ...target,
+      details: { ...target.details, reason },
     });
   });
 }

@@ -81,7 +81,13 @@ const DEPENDENT_RULES: Record<PersonalDataKey, DependentRule | string> = {
     buildQuery: (cases, { id }) => cases.where('id', '==', id),
     expireDocument: anonymiseModerationCase,
   },
-  'auditLog.targetOwnerId': ACCOUNT_STATE,
+  // A transfer's reason is a copy of its event's text.
+  'auditLog.targetOwnerId': {
+    recordTypes: ['complaints'],
+    buildQuery: (entries, { id }) =>
+      entries.where('targetId', '==', id).where('action', '==', 'transferred'),
+    expireDocument: ({ ref }) => ref.update({ 'details.reason': null }),
+  },
   'notifications.userId': {
     recordTypes: ['complaints', 'appointments', 'threads', 'supportTickets'],
     buildQuery: (notifications, { id }) =>

@@ -3,11 +3,16 @@ import type { ArabicTranslation } from '../translationTypes';
 
 export const audit: ArabicTranslation<typeof english> = {
   title: 'سجل التدقيق',
+  personEntries: 'سجل التدقيق لهذا الحساب',
   operator: 'المشغّل',
   staffMember: 'أحد الموظفين',
   reason: 'السبب: {{reason}}',
   change: '{{label}}: من {{previous}} إلى {{next}}',
   changeWithoutValues: '{{label}}: تم التغيير',
+  period: {
+    removed: 'فترة محذوفة: {{period}}',
+    added: 'فترة مضافة: {{period}}',
+  },
   otherChange: 'تغيّرت تفاصيل أخرى',
   yes: 'نعم',
   no: 'لا',
@@ -21,7 +26,7 @@ export const audit: ArabicTranslation<typeof english> = {
   filter: {
     targetType: 'النوع',
     action: 'الإجراء',
-    actor: 'الموظف',
+    person: 'الشخص',
   },
   sentence: {
     booked_by_staff: 'تم حجز {{target}} لمراجع بواسطة {{actor}}',

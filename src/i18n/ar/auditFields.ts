@@ -25,7 +25,6 @@ export const auditFields: ArabicTranslation<typeof english> = {
   slotMinutes: 'مدة الموعد بالدقائق',
   capacityPerSlot: 'عدد الحجوزات لكل موعد',
   visitDetails: 'تفاصيل الزيارة',
-  periodCount: 'عدد فترات العمل',
   weekdays: 'الأيام',
   startTime: 'وقت البدء',
   endTime: 'وقت الانتهاء',

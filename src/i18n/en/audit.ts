@@ -1,10 +1,12 @@
 export const audit = {
   title: 'Audit log',
+  personEntries: 'Audit log of this account',
   operator: 'Operator',
   staffMember: 'A staff member',
   reason: 'Reason: {{reason}}',
   change: '{{label}}: from {{previous}} to {{next}}',
   changeWithoutValues: '{{label}}: changed',
+  period: { removed: 'Removed: {{period}}', added: 'Added: {{period}}' },
   otherChange: 'Other details changed',
   yes: 'yes',
   no: 'no',
@@ -18,7 +20,7 @@ export const audit = {
   filter: {
     targetType: 'Kind',
     action: 'Action',
-    actor: 'Person',
+    person: 'Person',
   },
   sentence: {
     booked_by_staff: '{{actor}} booked {{target}} for a visitor',

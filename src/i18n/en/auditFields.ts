@@ -23,7 +23,6 @@ export const auditFields = {
   slotMinutes: 'Appointment length in minutes',
   capacityPerSlot: 'Bookings for each time',
   visitDetails: 'Visit details',
-  periodCount: 'Opening periods',
   weekdays: 'Days',
   startTime: 'Opens',
   endTime: 'Closes',

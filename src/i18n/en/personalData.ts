@@ -10,10 +10,14 @@ export const personalData = {
   yearCount_other: '{{count}} years',
   effectsHeading: 'After this period',
   anonymised:
-    'Finished complaints and past appointments are no longer linked to anyone. Address notes, internal notes and private media are deleted.',
+    'Finished complaints and past appointments are no longer linked to anyone. Replies, notes and private media are deleted. A complaint that is not public also loses its text and exact pin.',
   deleted:
     'Conversations, answered or closed tickets, and the content of closed moderation cases are deleted, counting from their last activity.',
-  kept: 'Complaint texts, pins, public photos and the statistics stay as they are.',
+  kept: 'The statistics, and the text, pin and photos of a public complaint, stay as they are.',
+  anonymisedPublicComplaint:
+    'The retention period has passed, so the complainant’s details, replies, notes and private media were erased.',
+  anonymisedPrivateComplaint:
+    'The retention period has passed, so the complainant’s details, text, replies, notes and media were erased. The pin is approximate.',
   confirmTitle: 'Save this retention period?',
   confirmMessage:
     'Erasure starts within a day and cannot be undone. These are already older:',

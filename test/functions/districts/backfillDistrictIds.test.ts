@@ -64,6 +64,19 @@ test('sets the district of an existing post and its projection', async () => {
   expect(await readDistrictIds('publicPosts')).toEqual(['east']);
 });
 
+test('a complaint with a rounded pin keeps its district while that exists', async () => {
+  const fields = { ...EAST_PIN, isPublic: false, isAnonymised: true };
+  await writeComplaints(server, [
+    { ...fields, districtId: 'west' },
+    { ...fields, districtId: 'deleted' },
+  ]);
+  await importDistricts();
+
+  await runBackfill();
+
+  expect(await readDistrictIds('complaints')).toEqual(['west', 'east']);
+});
+
 test('changes no other field', async () => {
   await writeComplaints(server, [{}]);
   const complaint = await server.readDocument('complaints/complaint-1');

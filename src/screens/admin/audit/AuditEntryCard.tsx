@@ -22,7 +22,7 @@ export default function AuditEntryCard({
   const sentence = useAuditSentence(entry);
   const detailLines = useAuditDetails(entry);
   const openTarget = useOpenAuditTarget(entry);
-  const { moderationReason } = entry.details;
+  const reason = entry.details.moderationReason ?? entry.details.reason;
   return (
     <Card onPress={openTarget}>
       <Row isJustified isWrapping>
@@ -43,9 +43,9 @@ export default function AuditEntryCard({
               {line}
             </AppText>
           ))}
-          {typeof moderationReason === 'string' && (
+          {typeof reason === 'string' && (
             <AppText>
-              {t('audit.reason', { reason: isolateUserText(moderationReason) })}
+              {t('audit.reason', { reason: isolateUserText(reason) })}
             </AppText>
           )}
         </Column>

@@ -7,9 +7,10 @@ import {
 import ChoiceChip from '../../../components/ChoiceChip';
 import FilterBar from '../../../components/FilterBar';
 import PickerChip from '../../../components/PickerChip';
+import { useAccountName } from '../../../hooks/useAccountName';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AuditFilters } from '../../../services/auditService';
-import AuditActorSheet from './AuditActorSheet';
+import AuditPersonSheet from './AuditPersonSheet';
 import DateFilterChip from './DateFilterChip';
 
 interface AuditFilterBarProps {
@@ -24,8 +25,10 @@ export default function AuditFilterBar({
   onChange,
 }: AuditFilterBarProps): ReactNode {
   const { t } = useLocale();
-  const [isPickingActor, setIsPickingActor] = useState(false);
-  const [actorName, setActorName] = useState<string>();
+  const [isPickingPerson, setIsPickingPerson] = useState(false);
+  // A deleted account's name comes only from the sheet.
+  const [pickedName, setPickedName] = useState<string>();
+  const accountName = useAccountName(pickedName ? null : filters.personId);
 
   /** A date beyond the other end of the range moves that end too. */
   function changeDate(
@@ -63,9 +66,9 @@ export default function AuditFilterBar({
       />
       <ChoiceChip
         role="button"
-        label={actorName ?? t('audit.filter.actor')}
-        isSelected={filters.actorId !== null}
-        onPress={() => setIsPickingActor(true)}
+        label={pickedName || accountName || t('audit.filter.person')}
+        isSelected={filters.personId !== null}
+        onPress={() => setIsPickingPerson(true)}
       />
       {(['fromDate', 'toDate'] as const).map(name => (
         <DateFilterChip
@@ -75,15 +78,15 @@ export default function AuditFilterBar({
           onChange={localDate => changeDate(name, localDate)}
         />
       ))}
-      {isPickingActor && (
-        <AuditActorSheet
-          actorId={filters.actorId}
+      {isPickingPerson && (
+        <AuditPersonSheet
+          personId={filters.personId}
           loadedEntries={loadedEntries}
-          onChange={(actorId, name) => {
-            setActorName(name);
-            onChange({ ...filters, actorId });
+          onChange={(personId, name) => {
+            setPickedName(name);
+            onChange({ ...filters, personId });
           }}
-          onClose={() => setIsPickingActor(false)}
+          onClose={() => setIsPickingPerson(false)}
         />
       )}
     </FilterBar>

@@ -4,6 +4,7 @@ import PagedList from '../../../components/list/PagedList';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { formatInstant } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
+import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import {
   createAuditListSource,
@@ -12,10 +13,15 @@ import {
 import AuditEntryCard from './AuditEntryCard';
 import AuditFilterBar from './AuditFilterBar';
 
-export default function AuditLogScreen(): ReactNode {
+export default function AuditLogScreen({
+  route,
+}: AppScreenProps<'AuditLog'>): ReactNode {
   const { t, language } = useLocale();
   const { firebase } = useDependencies();
-  const [filters, setFilters] = useState(EMPTY_AUDIT_FILTERS);
+  const [filters, setFilters] = useState({
+    ...EMPTY_AUDIT_FILTERS,
+    personId: route.params?.personId ?? null,
+  });
   const list = usePagedList(createAuditListSource(firebase, filters));
   const isFiltered = Object.values(filters).some(Boolean);
   return (

@@ -1,4 +1,5 @@
 import { announcementTypeSchema } from '../../../../domain/announcements/announcement';
+import type { WeeklyPeriod } from '../../../../domain/appointments/slotTemplate';
 import type {
   AuditEntry,
   AuditValue,
@@ -8,7 +9,10 @@ import { departmentSchema } from '../../../../domain/catalogue/catalogue';
 import { complaintStatusSchema } from '../../../../domain/complaints/complaintStatus';
 import { LIST_SEPARATORS } from '../../../../domain/language';
 import { localDateSchema } from '../../../../domain/localDate';
-import { isolateUserText } from '../../../../domain/text/bidi';
+import {
+  isolateLeftToRight,
+  isolateUserText,
+} from '../../../../domain/text/bidi';
 import { roleSchema } from '../../../../domain/users/user';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
@@ -23,9 +27,10 @@ function isLabelledField(field: string): field is LabelledField {
   return field in auditFields;
 }
 
-/** Returns a line for each changed field, or for each detail if the entry records no change. */
+/** Returns a line for each changed field or period, or else for each detail except the reason. */
 export function useAuditDetails({
   changes,
+  periodChanges,
   details,
   createdAt,
 }: AuditEntry): string[] {
@@ -90,12 +95,32 @@ export function useAuditDetails({
       : t('audit.changeWithoutValues', { label });
   }
 
+  function formatPeriod(period: WeeklyPeriod): string {
+    return [
+      formatValue('weekdays', period.weekdays),
+      isolateLeftToRight(`${period.startTime}–${period.endTime}`),
+      ...(['validFrom', 'validTo'] as const)
+        .filter(field => period[field] !== null)
+        .map(
+          field =>
+            `${t(`auditFields.${field}`)} ${formatValue(field, period[field])}`,
+        ),
+    ].join(' · ');
+  }
+
+  if (periodChanges) {
+    return (['removed', 'added'] as const).flatMap(kind =>
+      periodChanges[kind].map(period =>
+        t(`audit.period.${kind}`, { period: formatPeriod(period) }),
+      ),
+    );
+  }
   if (changes.length > 0) {
     return [...new Set(changes.map(formatChange))];
   }
   return Object.keys(auditFields)
     .filter(isLabelledField)
-    .filter(field => (details[field] ?? null) !== null)
+    .filter(field => field !== 'reason' && (details[field] ?? null) !== null)
     .map(
       field =>
         `${t(`auditFields.${field}`)}: ${formatValue(field, details[field])}`,

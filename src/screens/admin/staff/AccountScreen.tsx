@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import AppButton from '../../../components/AppButton';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import RemoteScreen from '../../../components/layout/RemoteScreen';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
@@ -11,6 +12,7 @@ import { createUserSource } from '../../../services/userService';
 import AccountCard from './AccountCard';
 
 export default function AccountScreen({
+  navigation,
   route,
 }: AppScreenProps<'Account'>): ReactNode {
   const { t } = useLocale();
@@ -35,6 +37,14 @@ export default function AccountScreen({
                 <AccountCard item={account} />
               </>
             )}
+            <AppButton
+              variant="secondary"
+              icon="receipt-outline"
+              label={t('audit.personEntries')}
+              onPress={() =>
+                navigation.push('AuditLog', { personId: route.params.userId })
+              }
+            />
           </ScrollContent>
         </ScreenLayout>
       )}

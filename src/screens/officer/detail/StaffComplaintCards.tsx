@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
 import AttachmentGallery from '../../../components/attachments/AttachmentGallery';
 import DistrictMetadataItem from '../../../components/districts/DistrictMetadataItem';
+import InlineNotice from '../../../components/feedback/InlineNotice';
 import LabelledValue from '../../../components/LabelledValue';
 import MapThumbnail from '../../../components/map/MapThumbnail';
 import OpenInMapsButton from '../../../components/map/OpenInMapsButton';
@@ -22,6 +23,16 @@ export default function StaffComplaintCards({
   const { attachments, lat, lng, addressNote } = complaint;
   return (
     <>
+      {complaint.isAnonymised && (
+        <InlineNotice
+          tone="neutral"
+          text={t(
+            complaint.isPublic
+              ? 'personalData.anonymisedPublicComplaint'
+              : 'personalData.anonymisedPrivateComplaint',
+          )}
+        />
+      )}
       {attachments.length > 0 && (
         <SectionCard icon="images-outline" title={t('media.attachments')}>
           <AttachmentGallery attachments={attachments} />

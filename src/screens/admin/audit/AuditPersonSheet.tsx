@@ -6,20 +6,20 @@ import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createStaffNamesSource } from '../../../services/auditService';
 
-interface AuditActorSheetProps {
-  actorId: string | null;
+interface AuditPersonSheetProps {
+  personId: string | null;
   /** They supply the names of staff whose accounts are deleted. */
   loadedEntries: AuditEntry[];
-  onChange(actorId: string | null, actorName: string | undefined): void;
+  onChange(personId: string | null, personName: string | undefined): void;
   onClose(): void;
 }
 
-export default function AuditActorSheet({
-  actorId,
+export default function AuditPersonSheet({
+  personId,
   loadedEntries,
   onChange,
   onClose,
-}: AuditActorSheetProps): ReactNode {
+}: AuditPersonSheetProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const staff = [
@@ -42,9 +42,9 @@ export default function AuditActorSheet({
     .sort((first, second) => first.label.localeCompare(second.label));
   return (
     <PickerSheet
-      title={t('audit.filter.actor')}
+      title={t('audit.filter.person')}
       options={[{ value: null, label: t('common.all') }, ...options]}
-      value={actorId}
+      value={personId}
       onChange={id => onChange(id, nameById.get(id))}
       onClose={onClose}
     />

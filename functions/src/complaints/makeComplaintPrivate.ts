@@ -19,7 +19,8 @@ export async function makeComplaintPrivate(
       );
     }
     await changeComplaint(context, transaction, complaint, {
-      author: context.caller,
+      // With `role=officer`, the timeline would attribute the owner's action to the department.
+      author: { ...context.caller, role: 'citizen' },
       fields: { isPublic: false, updatedAt: context.now },
       event: buildUnpublishingEvent(complaint),
     });

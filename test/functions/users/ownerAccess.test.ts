@@ -45,6 +45,21 @@ describe.each([
   );
 });
 
+test('makeComplaintPrivate records an owner who is now an officer as a citizen', async () => {
+  const { complaintId } = await seedComplaint(server, { isPublic: true });
+  await updateOwner(OFFICER_ROLE);
+
+  await server.callFunction('citizen-a', 'makeComplaintPrivate', {
+    complaintId,
+  });
+
+  expect(
+    await server.readCollection(`complaints/${complaintId}/events`),
+  ).toContainEqual(
+    expect.objectContaining({ kind: 'unpublished', authorRole: 'citizen' }),
+  );
+});
+
 test.each([
   ['changeComplaintStatus', { fromStatus: 'submitted', toStatus: 'received' }],
   ['transferComplaint', { departmentId: 'water', categoryId: 'water-leak' }],

@@ -1,4 +1,12 @@
-import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  where,
+  type Query,
+} from 'firebase/firestore';
 import {
   addSupportTicketReplyContract,
   closeSupportTicketContract,
@@ -17,7 +25,13 @@ import {
   createListSource,
   type ListSource,
 } from './sources/listSource';
-import { createDocumentSource, type ValueSource } from './sources/valueSource';
+import {
+  createDocumentSource,
+  createQuerySource,
+  type ValueSource,
+} from './sources/valueSource';
+
+const RECENT_TICKET_COUNT = 5;
 
 export const createSupportTicket = createCallableClient(
   createSupportTicketContract,
@@ -32,18 +46,36 @@ export const closeSupportTicket = createCallableClient(
   closeSupportTicketContract,
 );
 
-export function createOwnTicketListSource(
+function queryOwnTickets(
   { firestore }: FirebaseClients,
+  userId: string,
+): Query {
+  return query(
+    collection(firestore, 'supportTickets'),
+    where('userId', '==', userId),
+    orderBy('updatedAt', 'desc'),
+  );
+}
+
+export function createRecentTicketsSource(
+  firebase: FirebaseClients,
+  userId: string,
+): ValueSource<SupportTicket[]> {
+  return createQuerySource(
+    'recentTickets',
+    supportTicketSchema,
+    query(queryOwnTickets(firebase, userId), limit(RECENT_TICKET_COUNT)),
+  );
+}
+
+export function createOwnTicketListSource(
+  firebase: FirebaseClients,
   userId: string,
 ): ListSource<SupportTicket> {
   return createListSource(
     'ownTickets',
     supportTicketSchema,
-    query(
-      collection(firestore, 'supportTickets'),
-      where('userId', '==', userId),
-      orderBy('updatedAt', 'desc'),
-    ),
+    queryOwnTickets(firebase, userId),
   );
 }
 

@@ -49,3 +49,20 @@ test('a ticket that was never opened shows its messages offline', async () => {
 
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
+
+test("a ticket's unread reply opens offline from the inbox", async () => {
+  const replyText = 'Please update the app.';
+  const { ticketId } = await seedTicket(server);
+  const device = await launchApp('citizen-a');
+  await server.callFunction('admin', 'addSupportTicketReply', {
+    requestId: randomUUID(),
+    ticketId,
+    text: replyText,
+  });
+  await waitForCachedText(device, `messages/${ticketId}`, replyText);
+  await setOnline(device, false);
+
+  await pressControls(/^Notifications/, new RegExp(buildTicketInput().subject));
+
+  expect(await screen.findByText(replyText)).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { doc, getDocFromServer } from 'firebase/firestore';
+import { createMemoryBucket } from '../../dev/functions/memoryBucket';
 import { computeStatistics } from '../../functions/src/statistics/computeStatistics';
 import { seedAnnouncement } from '../fixtures/announcements';
 import {
@@ -15,7 +16,6 @@ import {
 } from '../fixtures/media';
 import { seedMigratedDatabase } from '../fixtures/releasedData';
 import { seedValidCalls } from '../functions/callables/validCalls';
-import { createMemoryBucket } from '../functions/storage/memoryBucket';
 import { DENIED, setUpRulesTest } from './setUpRulesTest';
 
 const { server, getClient } = setUpRulesTest();

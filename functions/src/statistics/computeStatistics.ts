@@ -23,7 +23,7 @@ import {
 } from './tally';
 
 /** The queries select few fields, so a page can be larger than other jobs'. */
-const PAGE_SIZE = 500;
+export const STATISTICS_PAGE_SIZE = 500;
 
 /** By `departmentId`. The null key is the governorate. */
 type TalliesByScope = Map<string | null, MonthTally[]>;
@@ -72,7 +72,7 @@ async function countCollection(
   }
 
   for (const query of queries) {
-    await processQueryInPages(query, countPage, PAGE_SIZE);
+    await processQueryInPages(query, countPage, STATISTICS_PAGE_SIZE);
   }
   return { changedEntries, errors };
 }

@@ -1,8 +1,8 @@
+import { createMemoryBucket } from '../../../dev/functions/memoryBucket';
 import { MINUTE_MS } from '../../../domain/dateTime';
 import { MEGABYTE } from '../../../domain/media/attachment';
 import { NetworkError } from '../../../src/services/errors';
 import { uploadMedia } from '../../../src/services/media/uploadMedia';
-import { createMemoryBucket } from '../../functions/storage/memoryBucket';
 import { setUpS3MediaStore } from '../../storage/setUpS3MediaStore';
 
 const s3 = setUpS3MediaStore({ bucket: createMemoryBucket() });

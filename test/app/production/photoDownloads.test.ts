@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
+import { createMemoryBucket } from '../../../dev/functions/memoryBucket';
 import { PHOTO_RETRY_DELAY_MS } from '../../../src/hooks/usePhotoUri';
 import { seedComplaint } from '../../fixtures/complaints';
 import { pressControls, setOnline } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
-import { createMemoryBucket } from '../../functions/storage/memoryBucket';
 import { JPEG_CONTENT } from '../../functions/storage/sampleContent';
 import { setUpS3MediaStore } from '../../storage/setUpS3MediaStore';
 

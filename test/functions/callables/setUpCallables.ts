@@ -1,6 +1,6 @@
+import { createMemoryBucket } from '../../../dev/functions/memoryBucket';
 import { callables } from '../../../functions/src/features';
 import { setUpTestServer } from '../../fixtures/testServer';
-import { createMemoryBucket } from '../storage/memoryBucket';
 
 /** The test server with a bucket, so that the storage callables work too. */
 export function setUpCallables() {

@@ -1,7 +1,7 @@
+import { createMemoryBucket } from '../../../dev/functions/memoryBucket';
 import { createUpload } from '../../../functions/src/storage/createUpload';
 import { verifyUpload } from '../../../functions/src/storage/verifyUpload';
 import { setUpTestServer } from '../../fixtures/testServer';
-import { createMemoryBucket } from './memoryBucket';
 import { JPEG_CONTENT } from './sampleContent';
 
 /** The test server with an empty in-memory bucket. By default, citizen-a uploads a photo for `complaints/first`. */

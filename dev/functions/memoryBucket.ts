@@ -1,8 +1,17 @@
 import { createHash } from 'node:crypto';
+import type {
+  Bucket,
+  InspectedObject,
+} from '../../functions/src/storage/bucket';
+
+interface MemoryBucket extends Bucket {
+  objects: Map<string, InspectedObject>;
+  putObject(key: string, content: Buffer, contentType: string): void;
+}
 
 /** A `Bucket` whose signed URLs are its keys. test/storage/ covers the S3 implementation. */
-export function createMemoryBucket() {
-  const objects = new Map();
+export function createMemoryBucket(): MemoryBucket {
+  const objects = new Map<string, InspectedObject>();
   return {
     objects,
     putObject(key, content, contentType) {
@@ -19,12 +28,15 @@ export function createMemoryBucket() {
     inspectObject: async key => objects.get(key) ?? null,
     readObject: async key => objects.get(key)?.leadingBytes ?? null,
     async copyObject({ sourceKey, sourceEtag, targetKey }) {
-      const isUnchanged = objects.get(sourceKey)?.etag === sourceEtag;
-      if (isUnchanged) {
-        objects.set(targetKey, objects.get(sourceKey));
+      const source = objects.get(sourceKey);
+      if (!source || source.etag !== sourceEtag) {
+        return false;
       }
-      return isUnchanged;
+      objects.set(targetKey, source);
+      return true;
     },
-    deleteObject: async key => objects.delete(key),
+    async deleteObject(key) {
+      objects.delete(key);
+    },
   };
 }

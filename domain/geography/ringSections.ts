@@ -35,10 +35,15 @@ function listEvenlySpacedPositions(ring: Position[]): Position[] {
   );
 }
 
-/** A junction is a position whose neighbours differ between two rings: an end of their shared border. */
+/** A junction is an end of a shared border: the rings through it have some of their `neighbours` in common, but not all. */
+function isJunction(neighbours: string[]): boolean {
+  const distinctCount = new Set(neighbours).size;
+  return distinctCount > 2 && distinctCount < neighbours.length;
+}
+
 async function findJunctionKeys(rings: Position[][]): Promise<string[]> {
   const neighboursByKey = new Map<string, string[]>();
-  const junctionKeys: string[] = [];
+  const sharedNeighboursByKey = new Map<string, string[]>();
   for (const ring of rings) {
     let previousKey = getPositionKey(ring[ring.length - 2]);
     let key = getPositionKey(ring[0]);
@@ -47,16 +52,19 @@ async function findJunctionKeys(rings: Position[][]): Promise<string[]> {
         await yieldToEventLoop();
       }
       const nextKey = getPositionKey(ring[index + 1]);
-      const neighbours = neighboursByKey.get(key) ?? [previousKey, nextKey];
+      const neighbours = neighboursByKey.get(key) ?? [];
+      neighbours.push(previousKey, nextKey);
       neighboursByKey.set(key, neighbours);
-      if (!neighbours.includes(previousKey) || !neighbours.includes(nextKey)) {
-        junctionKeys.push(key);
+      if (neighbours.length > 2) {
+        sharedNeighboursByKey.set(key, neighbours);
       }
       previousKey = key;
       key = nextKey;
     }
   }
-  return junctionKeys;
+  return [...sharedNeighboursByKey]
+    .filter(([, neighbours]) => isJunction(neighbours))
+    .map(([key]) => key);
 }
 
 /** The order of the points depends on the endpoints and not on the ring's direction, because Douglas-Peucker breaks ties by order. */

@@ -26,6 +26,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { createServicesSource } from '../../services/scheduleService';
 import SlotChooser from '../appointments/booking/SlotChooser';
+import VisitDetailList from '../appointments/VisitDetailList';
 import { useStaffBooking, type Visitor } from './useStaffBooking';
 
 interface StaffSlotStepProps {
@@ -53,7 +54,10 @@ export default function StaffSlotStep({
   const serviceId =
     chosenServiceId ?? (services.length === 1 ? services[0].id : null);
   const booking = useStaffBooking(visitor, serviceId);
-  const { slot, deliveryState, errorText, code } = booking;
+  const { selectedSlot: slot, deliveryState, errorText, result } = booking;
+  const visitDetails = services.find(
+    ({ id }) => id === serviceId,
+  )?.visitDetails;
   const phone = visitor.phone && formatPhoneNumber(visitor.phone);
   const slotText = slot && {
     date: formatCalendarDate(slot.localDate, 'date', language),
@@ -82,8 +86,8 @@ export default function StaffSlotStep({
           deliveryState === 'unconfirmed' ? t('common.retry') : confirmLabel
         }
         isDisabled={!slot || !isOnline}
-        isPending={deliveryState === 'sending' && code === null}
-        onPress={() => slot && booking.bookSlot(slot)}
+        isPending={booking.isPending}
+        onPress={booking.confirmSlot}
       />
     </>
   );
@@ -129,12 +133,13 @@ export default function StaffSlotStep({
             }
           </RemoteContent>
         )}
+        {visitDetails && <VisitDetailList visitDetails={visitDetails} />}
       </ScrollContent>
       <UnsavedChangesGuard
-        hasUnsavedChanges={code === null}
+        hasUnsavedChanges={result === null}
         deliveryState={deliveryState}
       />
-      {code !== null && slotText && (
+      {result && slotText && (
         <SuccessDialog
           title={t('appointments.bookedTitle')}
           message={t(
@@ -142,7 +147,7 @@ export default function StaffSlotStep({
             { ...slotText, name: isolateUserText(visitor.displayName), phone },
           )}
           codeLabel={t('appointments.code')}
-          code={code}
+          code={result.code}
           action={{
             label: t('reception.finishBooking'),
             onPress: () => navigation.goBack(),

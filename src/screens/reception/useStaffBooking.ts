@@ -1,16 +1,12 @@
-import { useState } from 'react';
 import { isRefusal, RefusalError } from '../../../domain/refusal';
-import { useServerAction } from '../../hooks/useAsyncAction';
-import { useRemoteValue, type RemoteValue } from '../../hooks/useRemoteValue';
-import { useRequestId } from '../../hooks/useRequestId';
 import type { DeliveryState } from '../../hooks/useSubmission';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import {
-  createAvailabilitySource,
-  type SlotAvailability,
-} from '../../services/appointmentService';
 import { bookAppointmentForCitizen } from '../../services/receptionService';
+import {
+  useSlotBooking,
+  type SlotBooking,
+} from '../appointments/booking/useSlotBooking';
 
 export interface Visitor {
   displayName: string;
@@ -18,17 +14,22 @@ export interface Visitor {
   phone: string | null;
 }
 
-type AvailableSlot = SlotAvailability['slots'][number];
-
-interface StaffBooking {
-  remoteAvailability: RemoteValue<SlotAvailability>;
-  slot: AvailableSlot | undefined;
-  selectSlot(slotId: string | null): void;
-  bookSlot(slot: AvailableSlot): void;
+interface StaffBooking extends SlotBooking {
   deliveryState: DeliveryState;
   errorText: string | null;
-  /** Null until the server confirms the booking. */
-  code: string | null;
+}
+
+function getDeliveryState({
+  isPending,
+  result,
+  failure,
+}: SlotBooking): DeliveryState {
+  if (isPending || result) {
+    return 'sending';
+  }
+  return failure && !(failure.error instanceof RefusalError)
+    ? 'unconfirmed'
+    : 'unsent';
 }
 
 export function useStaffBooking(
@@ -37,61 +38,23 @@ export function useStaffBooking(
 ): StaffBooking {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const { getRequestId, resetRequestId } = useRequestId();
-  const remoteAvailability = useRemoteValue(
-    serviceId === null ? null : createAvailabilitySource(firebase, serviceId),
+  const booking = useSlotBooking(serviceId, request =>
+    bookAppointmentForCitizen(firebase, { ...visitor, ...request }),
   );
-  const [slot, setSlot] = useState<AvailableSlot>();
-  const [deliveryState, setDeliveryState] = useState<DeliveryState>('unsent');
-  const [errorText, setErrorText] = useState<string | null>(null);
-  const [code, setCode] = useState<string | null>(null);
+  const deliveryState = getDeliveryState(booking);
 
-  function selectSlot(selectedId: string | null): void {
-    setSlot(
-      remoteAvailability.value?.slots.find(
-        ({ slotId }) => slotId === selectedId,
-      ),
-    );
-    setErrorText(null);
-  }
-
-  function showFailure(text: string, error: unknown): void {
-    if (!(error instanceof RefusalError)) {
-      setDeliveryState('unconfirmed');
-      setErrorText(t('reception.unconfirmed'));
-      return;
+  function getErrorText(): string | null {
+    if (!booking.failure) {
+      return null;
     }
-    setDeliveryState('unsent');
+    if (deliveryState === 'unconfirmed') {
+      return t('reception.unconfirmed');
+    }
     // The standard text of this refusal addresses the resident.
-    setErrorText(
-      isRefusal(error, 'already-booked') ? t('reception.alreadyBooked') : text,
-    );
-    setSlot(undefined);
-    resetRequestId();
-    remoteAvailability.refresh();
+    return isRefusal(booking.failure.error, 'already-booked')
+      ? t('reception.alreadyBooked')
+      : booking.failure.text;
   }
 
-  const { execute: bookSlot } = useServerAction(
-    async ({ slotId }: AvailableSlot) => {
-      setErrorText(null);
-      setDeliveryState('sending');
-      const result = await bookAppointmentForCitizen(firebase, {
-        ...visitor,
-        requestId: getRequestId(slotId),
-        slotId,
-      });
-      setCode(result.code);
-    },
-    showFailure,
-  );
-
-  return {
-    remoteAvailability,
-    slot,
-    selectSlot,
-    bookSlot,
-    deliveryState,
-    errorText,
-    code,
-  };
+  return { ...booking, deliveryState, errorText: getErrorText() };
 }

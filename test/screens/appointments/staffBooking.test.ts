@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { saveVisitDetails } from '../../fixtures/appointments';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import { fillFields, pressControls } from '../../fixtures/interactions';
 import { seedOffice } from '../../fixtures/office';
@@ -33,6 +34,15 @@ test('an officer books for a caller and sees the code', async () => {
   await screen.findByText(/at 09:00. The code will be texted to .*3456/);
   const [{ code }] = await server.readCollection('appointments');
   expect(screen.getByText(new RegExp(code))).toBeOnTheScreen();
+});
+
+test("shows the service's documents and fee, which the SMS omits", async () => {
+  await saveVisitDetails(server);
+
+  await selectSlotForCaller();
+
+  expect(screen.getByText('• Site plan')).toBeOnTheScreen();
+  expect(screen.getByText('OMR 25')).toBeOnTheScreen();
 });
 
 test("an admin books a walk-in without a number at a department's desk", async () => {

@@ -15,6 +15,10 @@ import { formatCalendarDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
+import {
+  bookAppointment,
+  rescheduleAppointment,
+} from '../../../services/appointmentService';
 import { createServiceSource } from '../../../services/scheduleService';
 import BookingStepIndicator from './BookingStepIndicator';
 import ServiceDetails from './ServiceDetails';
@@ -31,10 +35,14 @@ export default function SlotPickerScreen({
   const isOnline = useIsOnline();
   const { serviceId, appointmentId } = route.params;
   const isRescheduling = appointmentId !== undefined;
-  const booking = useSlotBooking(serviceId, appointmentId);
-  const { result, isPending, errorText, selectedSlot } = booking;
-  const slotMinutes = booking.remoteAvailability.value?.slotMinutes;
   const { firebase } = useDependencies();
+  const booking = useSlotBooking(serviceId, ({ requestId, slotId }) =>
+    isRescheduling
+      ? rescheduleAppointment(firebase, { appointmentId, slotId })
+      : bookAppointment(firebase, { requestId, slotId }),
+  );
+  const { result, isPending, failure, selectedSlot } = booking;
+  const slotMinutes = booking.remoteAvailability.value?.slotMinutes;
   const service = useRemoteValue(
     createServiceSource(firebase, serviceId),
   ).value;
@@ -50,7 +58,7 @@ export default function SlotPickerScreen({
   );
   const restrictionText = useRestrictionText(BOOKING_QUOTA);
   // This screen's own booking, whose response can be lost, must not block its retry.
-  const hasAttempted = isPending || Boolean(result) || errorText !== null;
+  const hasAttempted = isPending || Boolean(result) || failure !== null;
   const isRestricted = restrictionText !== null && !hasAttempted;
   const isAlreadyBooked =
     activeAppointment !== undefined && !isRescheduling && !hasAttempted;
@@ -73,8 +81,8 @@ export default function SlotPickerScreen({
           text={t('appointments.needsConnection')}
         />
       )}
-      {isOnline && errorText !== null && (
-        <InlineNotice tone="danger" text={errorText} />
+      {isOnline && failure !== null && (
+        <InlineNotice tone="danger" text={failure.text} />
       )}
       {isRestricted && <InlineNotice tone="danger" text={restrictionText} />}
       {selectedSlot && slotMinutes !== undefined && (

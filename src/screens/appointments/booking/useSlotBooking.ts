@@ -12,35 +12,43 @@ import {
 import { useRequestId } from '../../../hooks/useRequestId';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import {
-  bookAppointment,
   createAvailabilitySource,
-  rescheduleAppointment,
   type SlotAvailability,
 } from '../../../services/appointmentService';
 
-interface SlotBooking {
+interface SlotRequest {
+  requestId: string;
+  slotId: string;
+}
+
+interface BookingFailure {
+  text: string;
+  error: unknown;
+}
+
+export interface SlotBooking {
   remoteAvailability: RemoteValue<SlotAvailability>;
   selectedSlot: AvailableSlot | null;
   selectSlot(slotId: string | null): void;
   confirmSlot(): void;
   isPending: boolean;
-  errorText: string | null;
+  failure: BookingFailure | null;
   /** Null until the server confirms the slot. */
   result: BookingResult | null;
 }
 
-/** Books a slot of `serviceId`, or with an `appointmentId` moves that appointment to it. */
+/** Holds the selected slot of `serviceId`, and passes it to `sendRequest` on confirmation. */
 export function useSlotBooking(
-  serviceId: string,
-  appointmentId: string | undefined,
+  serviceId: string | null,
+  sendRequest: (request: SlotRequest) => Promise<BookingResult>,
 ): SlotBooking {
   const { firebase } = useDependencies();
   const { getRequestId, resetRequestId } = useRequestId();
   const remoteAvailability = useRemoteValue(
-    createAvailabilitySource(firebase, serviceId),
+    serviceId === null ? null : createAvailabilitySource(firebase, serviceId),
   );
   const [selectedSlot, setSelectedSlot] = useState<AvailableSlot | null>(null);
-  const [errorText, setErrorText] = useState<string | null>(null);
+  const [failure, setFailure] = useState<BookingFailure | null>(null);
   const [result, setResult] = useState<BookingResult | null>(null);
 
   function selectSlot(slotId: string | null): void {
@@ -48,11 +56,11 @@ export function useSlotBooking(
       remoteAvailability.value?.slots.find(slot => slot.slotId === slotId) ??
         null,
     );
-    setErrorText(null);
+    setFailure(null);
   }
 
   function showFailure(text: string, error: unknown): void {
-    setErrorText(text);
+    setFailure({ text, error });
     // After a network error the selection stays, so that a retry repeats the same request.
     if (error instanceof RefusalError) {
       resetRequestId();
@@ -62,15 +70,8 @@ export function useSlotBooking(
   }
 
   const { execute, isPending } = useServerAction(async (slotId: string) => {
-    setErrorText(null);
-    setResult(
-      await (appointmentId
-        ? rescheduleAppointment(firebase, { appointmentId, slotId })
-        : bookAppointment(firebase, {
-            requestId: getRequestId(slotId),
-            slotId,
-          })),
-    );
+    setFailure(null);
+    setResult(await sendRequest({ requestId: getRequestId(slotId), slotId }));
   }, showFailure);
 
   function confirmSlot(): void {
@@ -85,7 +86,7 @@ export function useSlotBooking(
     selectSlot,
     confirmSlot,
     isPending,
-    errorText,
+    failure,
     result,
   };
 }

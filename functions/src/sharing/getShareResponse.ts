@@ -37,11 +37,10 @@ export function buildRateLimitResponse(language: Language): ShareResponse {
   );
 }
 
-/** Resolves to the page or photo at `path`. */
-export async function getShareResponse(
+async function loadItemResponse(
   context: ServerContext,
   path: string,
-  language = DEFAULT_LANGUAGE,
+  language: Language,
 ): Promise<ShareResponse> {
   const target = parseSharePath(path);
   const item = target && (await findSharedItem(context, target));
@@ -58,4 +57,22 @@ export async function getShareResponse(
   // A redirect to a signed URL would keep working after the photo is hidden.
   const file = photo && (await context.mediaStorage.readPhoto(photo.url));
   return file ? { status: 200, ...file } : buildNotFoundResponse(language);
+}
+
+/** Resolves to the page or photo at `path`, or to an error page. */
+export async function getShareResponse(
+  context: ServerContext,
+  path: string,
+  language = DEFAULT_LANGUAGE,
+): Promise<ShareResponse> {
+  try {
+    return await loadItemResponse(context, path, language);
+  } catch (error) {
+    context.logger.logError(error, { outcome: 'server-error' });
+    return buildPageResponse(
+      500,
+      SHARE_PAGE_TEXT[language].serverError,
+      language,
+    );
+  }
 }

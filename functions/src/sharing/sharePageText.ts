@@ -35,6 +35,10 @@ const ENGLISH_TEXT = {
     title: 'Too many requests',
     body: 'Please try again in a minute.',
   },
+  serverError: {
+    title: 'This page could not be loaded',
+    body: 'Please try again in a minute.',
+  },
 };
 
 const ARABIC_TEXT: typeof ENGLISH_TEXT = {
@@ -66,6 +70,10 @@ const ARABIC_TEXT: typeof ENGLISH_TEXT = {
   },
   rateLimited: {
     title: 'الطلبات كثيرة',
+    body: 'يرجى إعادة المحاولة بعد دقيقة.',
+  },
+  serverError: {
+    title: 'تعذّر تحميل هذه الصفحة',
     body: 'يرجى إعادة المحاولة بعد دقيقة.',
   },
 };

@@ -266,3 +266,13 @@ test.each([
     });
   },
 );
+
+test('an unexpected error is logged, and returns an error page', async () => {
+  await server.firestore.doc('publicPosts/malformed').set({});
+
+  expect(await requestPath('/posts/malformed')).toMatchObject({
+    status: 500,
+    content: expect.stringContaining('This page could not be loaded'),
+  });
+  expect(server.logEntries).toMatchObject([{ outcome: 'server-error' }]);
+});

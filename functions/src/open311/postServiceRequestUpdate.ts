@@ -13,7 +13,10 @@ import {
   writeAdvancement,
   writeStatusChange,
 } from '../complaints/changeComplaintStatus';
-import { readComplaint } from '../complaints/complaintAccess';
+import {
+  getComplaintReference,
+  readComplaint,
+} from '../complaints/complaintAccess';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import type { CallerContext, ServerContext } from '../runtime/context';
 import { createRequestNotFoundError } from './complaintQueries';
@@ -62,26 +65,28 @@ async function requireComplaintId(
 async function writeUpdate(
   context: CallerContext,
   transaction: Transaction,
-  { id: complaintId, status: fromStatus }: Complaint,
+  { id: complaintId, status: fromStatus, hasUnansweredReply }: Complaint,
   { requestId, toStatus, text }: ComplaintUpdate,
 ): Promise<void> {
-  const change = { requestId, complaintId, fromStatus, toStatus, text };
-  if (toStatus === fromStatus) {
-    if (text !== null) {
-      await writeReply(context, transaction, { requestId, complaintId, text });
-    }
-  } else if (toStatus === 'rejected') {
-    await writeStatusChange(context, transaction, {
-      ...change,
+  if (toStatus !== fromStatus) {
+    const writeChange =
+      toStatus === 'rejected' ? writeStatusChange : writeAdvancement;
+    // `text` can identify the owner, so it reaches neither the public nor the duplicates.
+    await writeChange(context, transaction, {
+      requestId,
+      complaintId,
+      fromStatus,
+      toStatus,
+      text,
       resolutionNote: null,
-      // Duplicates follow a rejection only together with its reason.
-      isSharedWithGroup: true,
     });
-  } else {
-    // A resolution note would be public, so `text` goes only to the owner.
-    await writeAdvancement(context, transaction, {
-      ...change,
-      resolutionNote: null,
+  } else if (text !== null) {
+    await writeReply(context, transaction, { requestId, complaintId, text });
+  }
+  // A key cannot read the owner's reply, so it still awaits an officer's answer.
+  if (hasUnansweredReply) {
+    transaction.update(getComplaintReference(context, complaintId), {
+      hasUnansweredReply,
     });
   }
 }

@@ -15,8 +15,6 @@ import type { ServerContext } from '../runtime/context';
 export interface Catalogue {
   departments: Department[];
   categories: Category[];
-  /** The latest write of one of these documents. */
-  changedAt: Date;
 }
 
 export async function loadCatalogue({
@@ -26,13 +24,9 @@ export async function loadCatalogue({
     firestore.collection('departments').get(),
     firestore.collection('categories').get(),
   ]);
-  const updateTimesMs = [...departments.docs, ...categories.docs].map(
-    ({ updateTime }) => updateTime.toMillis(),
-  );
   return {
     departments: parseDocuments(departmentSchema, departments),
     categories: parseDocuments(categorySchema, categories),
-    changedAt: new Date(Math.max(0, ...updateTimesMs)),
   };
 }
 

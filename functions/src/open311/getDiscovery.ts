@@ -1,6 +1,6 @@
+import { CATALOGUE_REVISION_PATH } from '../../../domain/catalogue/catalogueRevision';
 import { getLocalisedName, type Language } from '../../../domain/language';
 import { loadPublicSettings } from '../settings/loadSettings';
-import { loadCatalogue } from './catalogue';
 import { getEndpointUrl } from './getEndpointUrl';
 import type { Open311Context, Open311Result } from './open311Context';
 import { MEDIA_TYPES } from './serialisePayload';
@@ -10,15 +10,27 @@ const KEY_SERVICE_LABEL: Record<Language, string> = {
   en: 'To request an API key',
 };
 
+/** Resolves to the time of the last change of the services or the contact details. */
+async function loadChangeset({ firestore }: Open311Context): Promise<string> {
+  const snapshots = await firestore.getAll(
+    firestore.doc(CATALOGUE_REVISION_PATH),
+    firestore.doc('settings/public'),
+    { fieldMask: [] },
+  );
+  const timesMs = snapshots.map(
+    ({ updateTime }) => updateTime?.toMillis() ?? 0,
+  );
+  return new Date(Math.max(...timesMs)).toISOString();
+}
+
 export async function getDiscovery(
   context: Open311Context,
 ): Promise<Open311Result> {
   const { language } = context;
-  const [settings, { changedAt }] = await Promise.all([
+  const [settings, changeset] = await Promise.all([
     loadPublicSettings(context),
-    loadCatalogue(context),
+    loadChangeset(context),
   ]);
-  const changeset = changedAt.toISOString();
   const contact = [
     getLocalisedName(settings, language),
     settings.contactPhone,

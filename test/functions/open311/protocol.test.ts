@@ -58,6 +58,19 @@ test('discovery names the endpoint and both formats', async () => {
   });
 });
 
+test("deleting a category advances discovery's changeset", async () => {
+  const previous = (await sendRequest('discovery.json')).json;
+
+  await server.callFunction('admin', 'deleteCategory', {
+    categoryId: 'roads-sign',
+  });
+
+  const { json } = await sendRequest('discovery.json');
+  expect(Date.parse(json.changeset)).toBeGreaterThan(
+    Date.parse(previous.changeset),
+  );
+});
+
 test.each([
   ['', 'nameAr'],
   ['lang=en', 'nameEn'],

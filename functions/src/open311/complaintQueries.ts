@@ -8,6 +8,7 @@ import {
   complaintSchema,
   type Complaint,
 } from '../../../domain/complaints/complaint';
+import { MAX_EXPORT_ROW_COUNT } from '../../../domain/complaints/complaintLimits';
 import {
   publicComplaintSchema,
   type PublicComplaint,
@@ -17,8 +18,8 @@ import { RefusalError } from '../../../domain/refusal';
 import { parseDocument } from '../database/documents';
 import type { Open311Context } from './open311Context';
 import {
-  formatCursor,
   MAX_DISJUNCTION_COUNT,
+  type Cursor,
   type RequestFilter,
 } from './requestFilter';
 
@@ -27,7 +28,7 @@ export type ReadableComplaint = Complaint | PublicComplaint;
 
 export interface ComplaintPage {
   complaints: ReadableComplaint[];
-  nextCursor?: string;
+  nextCursor?: Cursor;
   readCount: number;
 }
 
@@ -144,12 +145,36 @@ export async function loadComplaintPage(
     complaints: parseComplaints(context, docs.slice(0, pageSize)).filter(
       complaint => matchesResidualFilter(complaint, filter),
     ),
-    nextCursor:
-      lastSnapshot &&
-      formatCursor([
-        lastSnapshot.get(getSortField(context, filter)).toDate(),
-        lastSnapshot.id,
-      ]),
+    nextCursor: lastSnapshot && [
+      lastSnapshot.get(getSortField(context, filter)).toDate(),
+      lastSnapshot.id,
+    ],
     readCount: offset + docs.length,
   };
+}
+
+/** Joins every page, or refuses before it reads one. */
+export async function loadAllComplaintPages(
+  context: Open311Context,
+  filter: RequestFilter,
+): Promise<ComplaintPage> {
+  const countSnapshot = await buildQuery(context, filter)
+    .limit(MAX_EXPORT_ROW_COUNT + 1)
+    .count()
+    .get();
+  const { count } = countSnapshot.data();
+  if (count > MAX_EXPORT_ROW_COUNT) {
+    throw new RefusalError(
+      'export-too-large',
+      `the query reads more than ${MAX_EXPORT_ROW_COUNT} requests. Narrow its filters, or set page_size and follow the Link header`,
+    );
+  }
+  const complaints: ReadableComplaint[] = [];
+  let cursor: Cursor | undefined;
+  do {
+    const page = await loadComplaintPage(context, { ...filter, cursor });
+    complaints.push(...page.complaints);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return { complaints, readCount: count };
 }

@@ -18,6 +18,7 @@ import {
 } from './httpResponse';
 import type { Open311Context } from './open311Context';
 import { mergeParameters, parseParameters } from './parameters';
+import { formatCursor, type Cursor } from './requestFilter';
 import { requireRoute } from './routes';
 
 export const KEYLESS_REQUESTS_PER_MINUTE = 120;
@@ -54,11 +55,11 @@ async function createOpen311Context(
 function buildNextPageLink(
   context: ServerContext,
   { path, query }: HttpRequest,
-  cursor: string,
+  cursor: Cursor,
 ): string {
   const nextQuery = new URLSearchParams(query);
   nextQuery.delete('page');
-  nextQuery.set('cursor', cursor);
+  nextQuery.set('cursor', formatCursor(cursor));
   return `<${context.getFunctionsUrl()}/open311${path}?${nextQuery}>; rel="next"`;
 }
 

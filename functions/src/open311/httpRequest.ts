@@ -4,6 +4,8 @@ import { RefusalError } from '../../../domain/refusal';
 import type { ResponseFormat } from './serialisePayload';
 
 const FORM_MEDIA_TYPE = 'application/x-www-form-urlencoded';
+/** The decoder's substitute for bytes that are not UTF-8. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 export interface HttpRequest {
   method: string;
@@ -45,5 +47,13 @@ export function validateHttpRequest(request: HttpRequest): void {
       'invalid-input',
       `Content-Type must be ${FORM_MEDIA_TYPE}`,
     );
+  }
+  for (const [name, value] of [...request.query, ...request.form]) {
+    if (value.includes(REPLACEMENT_CHARACTER)) {
+      throw new RefusalError(
+        'invalid-input',
+        `${name} is invalid. Expected UTF-8 text`,
+      );
+    }
   }
 }

@@ -32,6 +32,12 @@ const STATUS_BY_REASON: Partial<Record<RefusalReason, number>> = {
   'server-error': 500,
 };
 
+/** The shared handlers' messages name the callables' parameters instead of GeoReport's. */
+const DESCRIPTION_BY_REASON: Partial<Record<RefusalReason, string>> = {
+  'reply-required': 'description is missing. A rejection requires a reason',
+  'outside-service-area': 'lat and long are outside the governorate',
+};
+
 const CACHEABLE_STATUSES = [200, 400, 404];
 
 function isCacheable(request: HttpRequest, status: number): boolean {
@@ -72,11 +78,7 @@ export function buildErrorResponse(
   headers?: Record<string, string>,
 ): HttpResponse {
   const status = STATUS_BY_REASON[details.reason] ?? 400;
-  // The shared handler's message names the callable's parameter, `text`.
-  const description =
-    details.reason === 'reply-required'
-      ? 'description is missing. A rejection requires a reason'
-      : message;
+  const description = DESCRIPTION_BY_REASON[details.reason] ?? message;
   return buildResponse(request, {
     status,
     rootName: 'errors',

@@ -3,6 +3,7 @@ import type { Language } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
 import type { ServerContext } from '../runtime/context';
 import type { RequestParameters } from './parameters';
+import type { Cursor } from './requestFilter';
 import type { Payload } from './serialisePayload';
 
 export interface Open311Context extends ServerContext {
@@ -14,8 +15,8 @@ export interface Open311Context extends ServerContext {
 
 export interface Open311Result {
   payload: Payload;
-  /** The `cursor` parameter of the next page. */
-  nextCursor?: string;
+  /** Absent on the last page. */
+  nextCursor?: Cursor;
   /** The number of complaints that a list read or skipped. The rate limit counts it. */
   readCount?: number;
 }

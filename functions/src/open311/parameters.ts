@@ -26,7 +26,9 @@ export function parseParameters<Value>(
   schema: z.ZodType<Value>,
   parameters: RequestParameters,
 ): Value {
-  const result = schema.safeParse(parameters);
+  const result = schema.safeParse(parameters, {
+    error: ({ input }) => (input === undefined ? 'It is required' : undefined),
+  });
   if (!result.success) {
     const [{ path, message }] = result.error.issues;
     const name = String(path[0]);
@@ -51,10 +53,12 @@ export function createListSchema<Item>(
     .pipe(z.array(itemSchema).max(maxItemCount));
 }
 
-/** A query string decodes the unescaped `+` of an offset as a space. */
 export const w3cDateTimeSchema = z
   .string()
+  // A query string decodes the unescaped `+` of an offset as a space.
   .transform(text => text.replace(/ (?=\d\d:\d\d$)/, '+'))
+  // The W3C format can omit the seconds.
+  .transform(text => text.replace(/T\d\d:\d\d(?!:)/, '$&:00'))
   .pipe(
     z.iso.datetime({
       offset: true,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   createRequestNotFoundError,
+  loadAllComplaintPages,
   loadComplaintPage,
   loadComplaintsByRefNo,
   type ComplaintPage,
@@ -11,6 +12,7 @@ import { createListSchema, parseParameters } from './parameters';
 import { parseRequestFilter } from './requestFilter';
 
 const MAX_REQUEST_ID_COUNT = 100;
+const PAGING_PARAMETERS = ['page_size', 'page', 'cursor'];
 
 const idListSchema = z.object({
   service_request_id: createListSchema(z.string(), MAX_REQUEST_ID_COUNT),
@@ -20,14 +22,17 @@ const extensionsSchema = z.object({
 });
 
 /** `service_request_id` overrides every other filter. */
-function loadRequestedPage(context: Open311Context): Promise<ComplaintPage> {
+function loadRequestedPage(
+  context: Open311Context,
+  loadFilteredPage: typeof loadComplaintPage,
+): Promise<ComplaintPage> {
   const { service_request_id: serviceRequestIds } = parseParameters(
     idListSchema,
     context.parameters,
   );
   return serviceRequestIds.length > 0
     ? loadComplaintsByRefNo(context, serviceRequestIds)
-    : loadComplaintPage(context, parseRequestFilter(context));
+    : loadFilteredPage(context, parseRequestFilter(context));
 }
 
 async function buildListResult(
@@ -49,7 +54,10 @@ async function buildListResult(
 export async function listServiceRequests(
   context: Open311Context,
 ): Promise<Open311Result> {
-  return buildListResult(context, await loadRequestedPage(context));
+  return buildListResult(
+    context,
+    await loadRequestedPage(context, loadComplaintPage),
+  );
 }
 
 export async function getServiceRequest(
@@ -67,7 +75,12 @@ export async function getServiceRequest(
 export async function getFeatureCollection(
   context: Open311Context,
 ): Promise<Open311Result> {
-  const { complaints, ...paging } = await loadRequestedPage(context);
+  // A GIS ignores the Link header, so it would show one page as the whole layer.
+  const isPaged = PAGING_PARAMETERS.some(name => name in context.parameters);
+  const { complaints, ...paging } = await loadRequestedPage(
+    context,
+    isPaged ? loadComplaintPage : loadAllComplaintPages,
+  );
   const requests = await describeComplaints(context, complaints);
   return {
     ...paging,

@@ -24,7 +24,7 @@ const MAX_OFFSET = 1000;
 export const MAX_DISJUNCTION_COUNT = 30;
 
 /** The sort time and id of the previous page's last document. */
-type Cursor = [Date, string];
+export type Cursor = [Date, string];
 
 export interface RequestFilter {
   /** This list and the next are empty when they do not filter. */

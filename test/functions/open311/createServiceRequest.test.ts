@@ -80,6 +80,15 @@ test('keeps a description of 4,000 characters and its media_url', async () => {
   );
 });
 
+test('refuses a description in Windows-1256', async () => {
+  const { lat, lng } = INSIDE_SERVICE_AREA;
+  const form = `service_code=roads-pothole&lat=${lat}&long=${lng}&description=%CD%DD%D1%C9`;
+
+  const response = await sendRequest('requests.json', { apiKey, form });
+
+  expect(response).toMatchObject(buildErrorResponse(400, 'UTF-8'));
+});
+
 test('the audit log names the key', async () => {
   await postRequest();
 
@@ -141,13 +150,13 @@ test("refuses another department's service", async () => {
 });
 
 test.each([
-  [400, 'service_code is missing', { service_code: '' }],
+  [400, 'service_code is missing. It is required', { service_code: '' }],
   [404, 'service_code was not found', { service_code: 'absent' }],
   [400, 'not geocoded', { lat: '', long: '', address_string: 'Way 3021' }],
   [400, 'lat is invalid', { lat: '91' }],
   [
     400,
-    'outside',
+    'lat and long are outside',
     { lat: OUTSIDE_SERVICE_AREA.lat, long: OUTSIDE_SERVICE_AREA.lng },
   ],
   [400, 'description is invalid', { description: 'a'.repeat(4001) }],

@@ -30,7 +30,7 @@ function pollChanges(key, since = startTime) {
 
 test.each([
   ['updateComplaintDetails', { categoryId: 'roads-sign' }, [1]],
-  ['updateComplaintDetails', { lat: 23.599, lng: 58.431 }, [1]],
+  ['updateComplaintDetails', { lat: 23.571, lng: 58.395 }, [1]],
   ['updateComplaintDetails', { isUrgent: true }, []],
   ['addComplaintReply', { requestId: 'reply-request-1', text: 'Soon.' }, []],
 ])(

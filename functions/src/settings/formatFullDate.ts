@@ -1,13 +1,15 @@
 import type { Language } from '../../../domain/language';
 
-const OPTIONS = { dateStyle: 'full', timeZone: 'UTC' } as const;
-
-const FORMATS: Record<Language, Intl.DateTimeFormat> = {
-  ar: new Intl.DateTimeFormat('ar-u-ca-gregory-nu-latn', OPTIONS),
-  en: new Intl.DateTimeFormat('en-GB', OPTIONS),
+const LOCALE_BY_LANGUAGE: Record<Language, string> = {
+  ar: 'ar-u-ca-gregory-nu-latn',
+  en: 'en-GB',
 };
 
 /** Returns `localDate`, which is `YYYY-MM-DD`, with its weekday and month in words. */
 export function formatFullDate(localDate: string, language: Language): string {
-  return FORMATS[language].format(new Date(localDate));
+  // An `Intl.DateTimeFormat` at module scope would load the locale data during every cold start.
+  return new Date(localDate).toLocaleDateString(LOCALE_BY_LANGUAGE[language], {
+    dateStyle: 'full',
+    timeZone: 'UTC',
+  });
 }

@@ -4,6 +4,7 @@ import {
   type Category,
   type Department,
 } from '../../../domain/catalogue/catalogue';
+import { CATALOGUE_REVISION_PATH } from '../../../domain/catalogue/catalogueRevision';
 import {
   getLocalisedName,
   type BilingualName,
@@ -17,7 +18,10 @@ export interface Catalogue {
   categories: Category[];
 }
 
-export async function loadCatalogue({
+/** Most requests need the catalogue, so an instance keeps it until its revision changes. */
+let cachedCatalogue: { revision: string; catalogue: Catalogue } | undefined;
+
+async function fetchCatalogue({
   firestore,
 }: ServerContext): Promise<Catalogue> {
   const [departments, categories] = await Promise.all([
@@ -28,6 +32,20 @@ export async function loadCatalogue({
     departments: parseDocuments(departmentSchema, departments),
     categories: parseDocuments(categorySchema, categories),
   };
+}
+
+export async function loadCatalogue(
+  context: ServerContext,
+): Promise<Catalogue> {
+  const snapshot = await context.firestore.doc(CATALOGUE_REVISION_PATH).get();
+  const revision: string | undefined = snapshot.get('revision');
+  if (revision === undefined) {
+    return fetchCatalogue(context);
+  }
+  if (cachedCatalogue?.revision !== revision) {
+    cachedCatalogue = { revision, catalogue: await fetchCatalogue(context) };
+  }
+  return cachedCatalogue.catalogue;
 }
 
 export function findName(

@@ -8,7 +8,7 @@ import { BOOKING_QUOTA } from '../../../domain/quotas';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
-import { loadPublicSettings } from '../settings/loadSettings';
+import { requirePublicSettings } from '../settings/loadSettings';
 import {
   getBookingVersionReference,
   requireNoOtherActiveAppointment,
@@ -31,27 +31,23 @@ async function createAppointment(
   const { firestore, caller, now } = context;
   const { serviceId } = parseSlotId(slotId);
   const [
-    { timeZone },
-    [
-      serviceSnapshot,
-      slotSnapshot,
-      versionSnapshot,
-      usageSnapshot,
-      appointmentSnapshot,
-    ],
-  ] = await Promise.all([
-    loadPublicSettings(context),
-    firestore.getAll(
-      ...getSlotReferences(context, slotId),
-      getBookingVersionReference(context, caller.id, serviceId),
-      getUsageReference(context, BOOKING_QUOTA),
-      getIdempotentReference(
-        firestore.collection('appointments'),
-        caller.id,
-        requestId,
-      ),
+    settingsSnapshot,
+    serviceSnapshot,
+    slotSnapshot,
+    versionSnapshot,
+    usageSnapshot,
+    appointmentSnapshot,
+  ] = await firestore.getAll(
+    ...getSlotReferences(context, slotId),
+    getBookingVersionReference(context, caller.id, serviceId),
+    getUsageReference(context, BOOKING_QUOTA),
+    getIdempotentReference(
+      firestore.collection('appointments'),
+      caller.id,
+      requestId,
     ),
-  ]);
+  );
+  const { timeZone } = requirePublicSettings(settingsSnapshot);
   const appointmentId = appointmentSnapshot.id;
   // Precedes validation, because the first attempt has used the slot and the quota.
   if (appointmentSnapshot.exists) {

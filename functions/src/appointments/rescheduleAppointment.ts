@@ -11,7 +11,7 @@ import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import { runSerially } from '../database/runSerially';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
-import { loadPublicSettings } from '../settings/loadSettings';
+import { requirePublicSettings } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
 import {
   buildSlotFields,
@@ -56,16 +56,17 @@ async function moveAppointment(
   { appointmentId, slotId }: Input,
 ): Promise<BookingResult> {
   const [
-    { timeZone },
-    [serviceSnapshot, slotSnapshot, usageSnapshot, appointmentSnapshot],
-  ] = await Promise.all([
-    loadPublicSettings(context),
-    context.firestore.getAll(
-      ...getSlotReferences(context, slotId),
-      getUsageReference(context, BOOKING_QUOTA),
-      getAppointmentReference(context, appointmentId),
-    ),
-  ]);
+    settingsSnapshot,
+    serviceSnapshot,
+    slotSnapshot,
+    usageSnapshot,
+    appointmentSnapshot,
+  ] = await context.firestore.getAll(
+    ...getSlotReferences(context, slotId),
+    getUsageReference(context, BOOKING_QUOTA),
+    getAppointmentReference(context, appointmentId),
+  );
+  const { timeZone } = requirePublicSettings(settingsSnapshot);
   const appointment = requireOwnAppointment(context, appointmentSnapshot);
   // Return before validating, so that a repeated call is never refused.
   if (appointment.status === 'booked' && appointment.slotId === slotId) {

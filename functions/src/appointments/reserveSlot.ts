@@ -15,8 +15,8 @@ import { RefusalError } from '../../../domain/refusal';
 import { parseDocuments, type AtomicWriter } from '../database/documents';
 import { requireUnchanged } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
+import { getPublicSettingsReference } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
-import { requireCurrentTimeZone } from '../settings/timeZones';
 import { incrementBookedCount } from './bookingCounts';
 import {
   computeSlots,
@@ -30,19 +30,28 @@ import {
 import { buildClosuresQuery, buildTemplatesQuery } from './scheduleQueries';
 import { parseSlotId } from './slotId';
 
-/** The snapshots are those of `getSlotReferences`. */
+/** From the documents of `getSlotReferences`. */
 interface SlotRequest {
   serviceSnapshot: DocumentSnapshot;
   slotSnapshot: DocumentSnapshot;
   timeZone: string;
 }
 
-/** Handlers include these in their first read, which saves a round trip. */
+/**
+ * Handlers read these in one request, which is one consistent snapshot. A change of the time zone
+ * updates every service, so the precondition on the service then also covers the time zone.
+ */
 export function getSlotReferences(
-  { firestore }: ServerContext,
+  context: ServerContext,
   slotId: string,
-): [service: DocumentReference, slot: DocumentReference] {
+): [
+  settings: DocumentReference,
+  service: DocumentReference,
+  slot: DocumentReference,
+] {
+  const { firestore } = context;
   return [
+    getPublicSettingsReference(context),
     firestore.doc(`services/${parseSlotId(slotId).serviceId}`),
     firestore.doc(`slots/${slotId}`),
   ];
@@ -121,7 +130,6 @@ export async function reserveSlot(
         .where('end', '>', start)
         .where('start', '<', end)
         .get(),
-      requireCurrentTimeZone(context, timeZone),
     ]);
   requireActiveServiceDepartment(departmentSnapshot);
 

@@ -11,7 +11,11 @@ import { RefusalError } from '../../../domain/refusal';
 import type { AtomicWriter } from '../database/documents';
 import { buildReopenedDeadline } from '../deadlines/buildReopenedDeadline';
 import type { CallerContext } from '../runtime/context';
-import { buildStatusChange, changeComplaint } from './changeComplaint';
+import {
+  buildStatusChange,
+  changeComplaint,
+  findOwner,
+} from './changeComplaint';
 
 export interface TransitionContent {
   /** A fixed id, by which a replay is recognised. */
@@ -73,6 +77,7 @@ export async function applyTransitions(
   transitions: ComplaintTransition[],
   content: TransitionContent,
 ): Promise<Complaint> {
+  const owner = await findOwner(context, complaint.userId, context.caller);
   let changedComplaint = complaint;
   for (const [index, transition] of transitions.entries()) {
     const isLast = index === transitions.length - 1;
@@ -99,6 +104,7 @@ export async function applyTransitions(
       {
         ...buildStatusChange(context.caller, fields, text),
         event: { ...(eventId && { id: eventId }), kind: 'status_change', text },
+        owner,
         isOwnerNotificationSilent: !isLast,
         officerNotificationKind:
           transition.name === 'reopen' ? 'complaint_reopened' : undefined,

@@ -29,6 +29,8 @@ export interface ComplaintChange extends StaffNotification {
     'id' | 'kind' | 'text' | 'photos' | 'correction' | 'dueLocalDate'
   >;
   ownerNotificationKind?: NotificationKind;
+  /** The result of `findOwner`, if the caller has it. Otherwise the owner's notification reads it. */
+  owner?: User | null;
   /** The owner gets the inbox item without an alert. */
   isOwnerNotificationSilent?: boolean;
 }
@@ -55,6 +57,14 @@ function applyChange(
   return stampModificationTimes(complaint, changedComplaint, now);
 }
 
+export async function findOwner(
+  context: ServerContext,
+  ownerId: string | null,
+  author: User | null,
+): Promise<User | null> {
+  return author?.id === ownerId ? author : findActiveUser(context, ownerId);
+}
+
 async function notifyOwner(
   context: ServerContext,
   writer: AtomicWriter,
@@ -63,6 +73,7 @@ async function notifyOwner(
     author,
     event,
     fields: { status },
+    owner,
     ownerNotificationKind: kind,
     isOwnerNotificationSilent = false,
   }: ComplaintChange,
@@ -71,8 +82,9 @@ async function notifyOwner(
     return;
   }
   const isOwnAction = author?.id === userId;
-  const owner = isOwnAction ? author : await findActiveUser(context, userId);
-  addNotification(context, writer, owner, {
+  const recipient =
+    owner === undefined ? await findOwner(context, userId, author) : owner;
+  addNotification(context, writer, recipient, {
     kind,
     targetId: id,
     targetTitle: title,

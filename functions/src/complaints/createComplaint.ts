@@ -10,8 +10,10 @@ import {
 } from '../../../domain/complaints/complaint';
 import { buildComplaintSearchTokens } from '../../../domain/complaints/complaintSearch';
 import { formatRefNo } from '../../../domain/complaints/referenceNumber';
+import { DISTRICT_INDEX_PATH } from '../../../domain/districts/district';
 import { findDistrictId } from '../../../domain/districts/districtBoundary';
 import type { Attachment } from '../../../domain/media/attachment';
+import type { PublicSettings } from '../../../domain/settings/settings';
 import type { User } from '../../../domain/users/user';
 import {
   requireUnchanged,
@@ -21,9 +23,12 @@ import {
 import { runSerially } from '../database/runSerially';
 import { computeDeadline } from '../deadlines/computeDeadline';
 import { loadClosedPeriods } from '../deadlines/officeCalendar';
-import { loadDistrictBoundaries } from '../districts/districtDocuments';
+import { loadIndexedBoundaries } from '../districts/districtDocuments';
 import type { ServerContext } from '../runtime/context';
-import { loadPublicSettings } from '../settings/loadSettings';
+import {
+  getPublicSettingsReference,
+  requirePublicSettings,
+} from '../settings/loadSettings';
 import { getLocalYear } from '../settings/localTime';
 import { requireInsideServiceArea } from '../settings/requireInsideServiceArea';
 import { listUrgentRecipients } from '../urgency/urgentAlerts';
@@ -58,7 +63,7 @@ export interface NewComplaint {
   /** Called after validation, and not for a replay. */
   loadAttachments(): Promise<Attachment[]>;
   /** Replaces `fields.userId`, for an owner whose account may have to be created. Called after `loadAttachments`. */
-  loadOwnerId?(): Promise<string | null>;
+  loadOwnerId?(settings: PublicSettings): Promise<string | null>;
   /** The caller's own part of the commit, such as a quota. `addWrites` can refuse. */
   relatedWrites?: {
     references: DocumentReference[];
@@ -185,16 +190,20 @@ export async function createComplaint(
   const { firestore, now } = context;
   const { author, fields, loadAttachments, loadOwnerId } = newComplaint;
   const [
-    settings,
-    boundaries,
     closedPeriods,
-    [complaintSnapshot, departmentSnapshot, categorySnapshot],
+    [
+      complaintSnapshot,
+      settingsSnapshot,
+      districtIndexSnapshot,
+      departmentSnapshot,
+      categorySnapshot,
+    ],
   ] = await Promise.all([
-    loadPublicSettings(context),
-    loadDistrictBoundaries(context),
     loadClosedPeriods(context, fields.departmentId, now),
     firestore.getAll(
       getComplaintReference(context, fields.id),
+      getPublicSettingsReference(context),
+      firestore.doc(DISTRICT_INDEX_PATH),
       firestore.doc(`departments/${fields.departmentId}`),
       firestore.doc(`categories/${fields.categoryId}`),
     ),
@@ -204,8 +213,13 @@ export async function createComplaint(
     return buildReplayResult(complaintSnapshot);
   }
 
+  const settings = requirePublicSettings(settingsSnapshot);
   const category = requireActiveCategory(departmentSnapshot, categorySnapshot);
   requireInsideServiceArea(fields, settings);
+  const boundaries = await loadIndexedBoundaries(
+    context,
+    districtIndexSnapshot,
+  );
   const deadline = computeDeadline(now, category, {
     ...settings,
     closedPeriods,
@@ -219,7 +233,7 @@ export async function createComplaint(
     districtId: findDistrictId(boundaries, fields),
     isUrgent: category.isUrgent,
     attachments: await loadAttachments(),
-    userId: loadOwnerId ? await loadOwnerId() : fields.userId,
+    userId: loadOwnerId ? await loadOwnerId(settings) : fields.userId,
     statusHistory: [{ status: 'submitted', changedAt: now }],
     createdAt: now,
     updatedAt: now,

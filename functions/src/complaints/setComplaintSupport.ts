@@ -6,7 +6,10 @@ import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
 import { COMPLAINT_SUPPORT_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
 import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
-import { hasGrpcStatus } from '../database/optimisticWrites';
+import {
+  hasGrpcStatus,
+  retryOnWriteConflict,
+} from '../database/optimisticWrites';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import {
@@ -15,13 +18,11 @@ import {
   requireOpenComplaint,
 } from './complaintAccess';
 
-/** Counts additions only. Each removal needs one, so removals are bounded without being refused. */
-export async function setComplaintSupport(
+type Input = CallableInput<typeof setComplaintSupportContract>;
+
+async function commitComplaintSupport(
   context: CallerContext,
-  {
-    complaintId,
-    hasComplaintSupport,
-  }: CallableInput<typeof setComplaintSupportContract>,
+  { complaintId, hasComplaintSupport }: Input,
 ): Promise<void> {
   const { firestore, caller, now } = context;
   const complaintReference = getComplaintReference(context, complaintId);
@@ -31,11 +32,15 @@ export async function setComplaintSupport(
     `complaintId=${complaintId} is not public`,
   );
 
-  // Read outside the transaction: a lock on the complaint would serialise all its supporters.
-  const complaint = parseOptionalDocument(
-    complaintSchema,
-    await complaintReference.get(),
-  );
+  const [complaintSnapshot, supportSnapshot, usageSnapshot] =
+    await firestore.getAll(
+      complaintReference,
+      firestore.doc(
+        `complaintSupports/${deriveDocumentId(complaintId, caller.id)}`,
+      ),
+      getUsageReference(context, COMPLAINT_SUPPORT_QUOTA),
+    );
+  const complaint = parseOptionalDocument(complaintSchema, complaintSnapshot);
   if (!complaint || !isPubliclyVisible(complaint)) {
     throw notPublicError;
   }
@@ -46,47 +51,45 @@ export async function setComplaintSupport(
     );
   }
   requireOpenComplaint(complaint);
+  if (supportSnapshot.exists === hasComplaintSupport) {
+    return;
+  }
 
-  const supportReference = firestore.doc(
-    `complaintSupports/${deriveDocumentId(complaintId, caller.id)}`,
-  );
-  try {
-    await firestore.runTransaction(async transaction => {
-      const [supportSnapshot, usageSnapshot] = await transaction.getAll(
-        supportReference,
-        getUsageReference(context, COMPLAINT_SUPPORT_QUOTA),
-      );
-      if (supportSnapshot.exists === hasComplaintSupport) {
-        return;
-      }
-      if (hasComplaintSupport) {
-        consumeRateLimit(
-          context,
-          transaction,
-          COMPLAINT_SUPPORT_QUOTA,
-          usageSnapshot,
-        );
-        transaction.create(supportReference, {
-          complaintId,
-          userId: caller.id,
-          refNo: complaint.refNo,
-          categoryId: complaint.categoryId,
-          createdAt: now,
-        });
-      } else {
-        transaction.delete(supportReference);
-      }
-      const countChange = {
-        supportCount: FieldValue.increment(hasComplaintSupport ? 1 : -1),
-      };
-      transaction.update(complaintReference, countChange);
-      // `update` fails, and so cannot recreate the projection, if the complaint has just been hidden.
-      transaction.update(
-        getPublicComplaintReference(context, complaintId),
-        countChange,
-      );
+  const batch = firestore.batch();
+  if (hasComplaintSupport) {
+    consumeRateLimit(context, batch, COMPLAINT_SUPPORT_QUOTA, usageSnapshot);
+    batch.create(supportSnapshot.ref, {
+      complaintId,
+      userId: caller.id,
+      refNo: complaint.refNo,
+      categoryId: complaint.categoryId,
+      createdAt: now,
     });
+  } else {
+    batch.delete(supportSnapshot.ref, {
+      lastUpdateTime: supportSnapshot.updateTime,
+    });
+  }
+  const countChange = {
+    supportCount: FieldValue.increment(hasComplaintSupport ? 1 : -1),
+  };
+  batch.update(complaintReference, countChange);
+  // `update` fails, and so cannot recreate the projection, if the complaint has just been hidden.
+  batch.update(getPublicComplaintReference(context, complaintId), countChange);
+  try {
+    await batch.commit();
   } catch (error) {
     throw hasGrpcStatus(error, GrpcStatus.NOT_FOUND) ? notPublicError : error;
   }
+}
+
+/**
+ * The quota counts additions only. Each removal needs one, so removals are bounded without being
+ * refused. A transaction would lock the complaint, and so serialise all its supporters.
+ */
+export function setComplaintSupport(
+  context: CallerContext,
+  input: Input,
+): Promise<void> {
+  return retryOnWriteConflict(() => commitComplaintSupport(context, input));
 }

@@ -1,15 +1,17 @@
 import type { CallableInput } from '../../../domain/callableContract';
+import { complaintSchema } from '../../../domain/complaints/complaint';
 import type { transferComplaintContract } from '../../../domain/complaints/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { listFieldChanges } from '../audit/listFieldChanges';
+import { parseDocument } from '../database/documents';
 import { propagateTransfer } from '../duplicates/propagation';
 import type { CallerContext } from '../runtime/context';
 import { buildUrgencyFields } from '../urgency/buildUrgencyFields';
 import { changeComplaint } from './changeComplaint';
 import { getChangeEventReference, requireUneditedReplay } from './changeReplay';
 import {
-  readComplaint,
+  getComplaintReference,
   requireComplaintStaff,
   requireOpenComplaint,
 } from './complaintAccess';
@@ -23,15 +25,18 @@ export async function transferComplaint(
   const { firestore, caller } = context;
   const { complaintId, departmentId, categoryId, text } = input;
   await firestore.runTransaction(async transaction => {
-    const [complaint, [eventSnapshot, departmentSnapshot, categorySnapshot]] =
-      await Promise.all([
-        readComplaint(context, transaction, complaintId),
-        transaction.getAll(
-          getChangeEventReference(context, input),
-          firestore.doc(`departments/${departmentId}`),
-          firestore.doc(`categories/${categoryId}`),
-        ),
-      ]);
+    const [
+      complaintSnapshot,
+      eventSnapshot,
+      departmentSnapshot,
+      categorySnapshot,
+    ] = await transaction.getAll(
+      getComplaintReference(context, complaintId),
+      getChangeEventReference(context, input),
+      firestore.doc(`departments/${departmentId}`),
+      firestore.doc(`categories/${categoryId}`),
+    );
+    const complaint = parseDocument(complaintSchema, complaintSnapshot);
     // Precedes the access check, because the first attempt ended an officer's access.
     if (eventSnapshot.exists) {
       requireUneditedReplay(

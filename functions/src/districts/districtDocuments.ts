@@ -1,10 +1,10 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import {
   DISTRICT_BOUNDARIES_PATH,
   DISTRICT_INDEX_PATH,
   districtIndexSchema,
   storedBoundariesSchema,
   type District,
-  type DistrictIndex,
   type StoredBoundaries,
 } from '../../../domain/districts/district';
 import {
@@ -31,15 +31,6 @@ export function serialiseBoundaries(
   return { version: deriveDocumentId(boundariesJson), boundariesJson };
 }
 
-async function fetchIndex({
-  firestore,
-}: DatabaseContext): Promise<DistrictIndex | null> {
-  return parseOptionalDocument(
-    districtIndexSchema,
-    await firestore.doc(DISTRICT_INDEX_PATH).get(),
-  );
-}
-
 async function fetchBoundaries({
   firestore,
 }: DatabaseContext): Promise<VersionedBoundaries> {
@@ -53,23 +44,32 @@ async function fetchBoundaries({
   };
 }
 
-export async function loadDistricts(
-  context: DatabaseContext,
-): Promise<District[]> {
-  return (await fetchIndex(context))?.districts ?? [];
+export async function loadDistricts({
+  firestore,
+}: DatabaseContext): Promise<District[]> {
+  const snapshot = await firestore.doc(DISTRICT_INDEX_PATH).get();
+  return parseOptionalDocument(districtIndexSchema, snapshot)?.districts ?? [];
 }
 
-/** Takes one round trip, except for an instance's first call after the boundaries change. */
+/** `indexSnapshot` is the document at `DISTRICT_INDEX_PATH`. Only an instance's first call for a version reads. */
+export async function loadIndexedBoundaries(
+  context: DatabaseContext,
+  indexSnapshot: DocumentSnapshot,
+): Promise<DistrictBoundary[]> {
+  if (
+    !cachedBoundaries ||
+    cachedBoundaries.version !== indexSnapshot.get('boundariesVersion')
+  ) {
+    cachedBoundaries = await fetchBoundaries(context);
+  }
+  return cachedBoundaries.boundaries;
+}
+
 export async function loadDistrictBoundaries(
   context: DatabaseContext,
 ): Promise<DistrictBoundary[]> {
-  const [index, candidate] = await Promise.all([
-    fetchIndex(context),
-    cachedBoundaries ?? fetchBoundaries(context),
-  ]);
-  cachedBoundaries =
-    candidate.version === index?.boundariesVersion
-      ? candidate
-      : await fetchBoundaries(context);
-  return cachedBoundaries.boundaries;
+  return loadIndexedBoundaries(
+    context,
+    await context.firestore.doc(DISTRICT_INDEX_PATH).get(),
+  );
 }

@@ -38,22 +38,24 @@ export async function reviseComplaintDueDate(
   const { complaintId, revisedDueLocalDate: dueLocalDate, text } = input;
   const reference = getComplaintReference(context, complaintId);
   await firestore.runTransaction(async transaction => {
-    const [snapshot, revisionEvents, { timeZone }] = await Promise.all([
+    const [snapshot, { timeZone }] = await Promise.all([
       transaction.get(reference),
-      transaction.get(
-        reference
-          .collection('events')
-          .where('dueLocalDate', '==', dueLocalDate),
-      ),
       loadPublicSettings(context),
     ]);
     const complaint = parseDocument(complaintSchema, snapshot);
     requireComplaintStaff(complaint, caller);
     const deadline = buildRevisedDeadline(complaint, dueLocalDate, timeZone);
     const isSameDate = deadline.dueAt?.getTime() === complaint.dueAt.getTime();
-    const isReplay =
-      isSameDate &&
-      revisionEvents.docs.some(event => event.get('text') === text);
+    const sameDateEvents = isSameDate
+      ? (
+          await transaction.get(
+            reference
+              .collection('events')
+              .where('dueLocalDate', '==', dueLocalDate),
+          )
+        ).docs
+      : [];
+    const isReplay = sameDateEvents.some(event => event.get('text') === text);
     if (isReplay) {
       return;
     }
@@ -61,9 +63,7 @@ export async function reviseComplaintDueDate(
     requireOpenComplaint(complaint);
     requireDateInRange(dueLocalDate, formatLocalDate(now, timeZone));
     // A date that is already revised can be repeated, to correct its reason.
-    const isRevised = revisionEvents.docs.some(
-      event => !event.get('dueDateCause'),
-    );
+    const isRevised = sameDateEvents.some(event => !event.get('dueDateCause'));
     if (isSameDate && !isRevised) {
       throw new RefusalError(
         'same-due-date',

@@ -18,7 +18,7 @@ import { addAuditEntry } from '../audit/addAuditEntry';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
-import { loadPublicSettings } from '../settings/loadSettings';
+import { requirePublicSettings } from '../settings/loadSettings';
 import { addQueuedSms } from '../sms/addQueuedSms';
 import { findOrCreateCallerAccount } from '../telephone/findOrCreateCallerAccount';
 import { buildAuditTarget } from './buildAuditTarget';
@@ -34,20 +34,21 @@ async function createStaffBooking(
 ): Promise<BookingResult> {
   const { firestore, caller } = context;
   const [
-    { timeZone },
-    [serviceSnapshot, slotSnapshot, usageSnapshot, appointmentSnapshot],
-  ] = await Promise.all([
-    loadPublicSettings(context),
-    firestore.getAll(
-      ...getSlotReferences(context, slotId),
-      getUsageReference(context, STAFF_BOOKING_QUOTA),
-      getIdempotentReference(
-        firestore.collection('appointments'),
-        caller.id,
-        requestId,
-      ),
+    settingsSnapshot,
+    serviceSnapshot,
+    slotSnapshot,
+    usageSnapshot,
+    appointmentSnapshot,
+  ] = await firestore.getAll(
+    ...getSlotReferences(context, slotId),
+    getUsageReference(context, STAFF_BOOKING_QUOTA),
+    getIdempotentReference(
+      firestore.collection('appointments'),
+      caller.id,
+      requestId,
     ),
-  ]);
+  );
+  const settings = requirePublicSettings(settingsSnapshot);
   if (appointmentSnapshot.exists) {
     return buildReplayResult(appointmentSnapshot);
   }
@@ -59,10 +60,12 @@ async function createStaffBooking(
   const reservation = await reserveSlot(context, transaction, {
     serviceSnapshot,
     slotSnapshot,
-    timeZone,
+    timeZone: settings.timeZone,
   });
   // Follows the checks, so that a refused call does not store the number.
-  const owner = phone ? await findOrCreateCallerAccount(context, phone) : null;
+  const owner = phone
+    ? await findOrCreateCallerAccount(context, phone, settings)
+    : null;
   if (owner) {
     await requireNoOtherActiveAppointment(
       context,

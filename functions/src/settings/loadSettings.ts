@@ -1,3 +1,7 @@
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+} from 'firebase-admin/firestore';
 import { RefusalError } from '../../../domain/refusal';
 import {
   completeSettingsSchema,
@@ -8,20 +12,27 @@ import {
 import { parseOptionalDocument } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
-/** Resolves to null until an admin saves the settings. */
-export async function findPublicSettings({
+export function getPublicSettingsReference({
   firestore,
-}: ServerContext): Promise<PublicSettings | null> {
+}: ServerContext): DocumentReference {
+  return firestore.doc('settings/public');
+}
+
+/** Resolves to null until an admin saves the settings. */
+export async function findPublicSettings(
+  context: ServerContext,
+): Promise<PublicSettings | null> {
   return parseOptionalDocument(
     completeSettingsSchema,
-    await firestore.doc('settings/public').get(),
+    await getPublicSettingsReference(context).get(),
   );
 }
 
-export async function loadPublicSettings(
-  context: ServerContext,
-): Promise<PublicSettings> {
-  const settings = await findPublicSettings(context);
+/** For a handler that includes `getPublicSettingsReference` in its own read, which saves a request. */
+export function requirePublicSettings(
+  snapshot: DocumentSnapshot,
+): PublicSettings {
+  const settings = parseOptionalDocument(completeSettingsSchema, snapshot);
   if (!settings) {
     throw new RefusalError(
       'service-not-open',
@@ -29,6 +40,12 @@ export async function loadPublicSettings(
     );
   }
   return settings;
+}
+
+export async function loadPublicSettings(
+  context: ServerContext,
+): Promise<PublicSettings> {
+  return requirePublicSettings(await getPublicSettingsReference(context).get());
 }
 
 export async function loadPrivateSettings({

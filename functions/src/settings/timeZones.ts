@@ -93,23 +93,3 @@ export async function guardTimeZoneChange(
     transaction.update(ref, { scheduleVersion: FieldValue.increment(1) });
   }
 }
-
-/**
- * A booking reads the settings and its service concurrently, so a change can commit between
- * the two. Call this after both: the precondition on the service covers any later change.
- */
-export async function requireCurrentTimeZone(
-  { firestore }: ServerContext,
-  timeZone: string,
-): Promise<void> {
-  const [settings] = await firestore.getAll(firestore.doc('settings/public'), {
-    fieldMask: ['timeZone'],
-  });
-  if (settings.get('timeZone') !== timeZone) {
-    throw new RefusalError(
-      'slot-unavailable',
-      `timeZone=${timeZone} changed during the booking`,
-      { field: 'slotId' },
-    );
-  }
-}

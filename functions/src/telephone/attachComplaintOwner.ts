@@ -15,6 +15,7 @@ import { parseDocument } from '../database/documents';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
+import { loadPublicSettings } from '../settings/loadSettings';
 import { findOrCreateCallerAccount } from './findOrCreateCallerAccount';
 import { addReferenceSms } from './referenceSms';
 import { requireOwnerChangeAccess } from './requireOwnerChangeAccess';
@@ -78,7 +79,10 @@ export async function attachComplaintOwner(
     }
     const complaint = parseDocument(complaintSchema, complaintSnapshot);
     requireOwnerChangeAccess(complaint, submissionSnapshot, caller);
-    await requireAttachable(context, transaction, complaint);
+    const [settings] = await Promise.all([
+      loadPublicSettings(context),
+      requireAttachable(context, transaction, complaint),
+    ]);
     consumeRateLimit(
       context,
       transaction,
@@ -87,7 +91,7 @@ export async function attachComplaintOwner(
     );
 
     // After every refusal, so that a refused call does not store the number.
-    const owner = await findOrCreateCallerAccount(context, phone);
+    const owner = await findOrCreateCallerAccount(context, phone, settings);
     await changeComplaint(context, transaction, complaint, {
       author: caller,
       fields: {

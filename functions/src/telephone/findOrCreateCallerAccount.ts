@@ -1,8 +1,8 @@
 import { DEFAULT_LANGUAGE } from '../../../domain/language';
+import type { PublicSettings } from '../../../domain/settings/settings';
 import type { User } from '../../../domain/users/user';
 import { requireMobileNumber } from '../auth/requireMobileNumber';
 import type { ServerContext } from '../runtime/context';
-import { findPublicSettings } from '../settings/loadSettings';
 import { findOrCreateUser } from '../users/accounts';
 
 /** Enough to own a document and receive an SMS. Staff must learn nothing else about the account. */
@@ -12,10 +12,8 @@ export type CallerAccount = Pick<User, 'id' | 'phone' | 'language'>;
 export async function findOrCreateCallerAccount(
   context: ServerContext,
   typedPhone: string,
+  settings: PublicSettings,
 ): Promise<CallerAccount> {
-  const { e164 } = requireMobileNumber(
-    typedPhone,
-    await findPublicSettings(context),
-  );
+  const { e164 } = requireMobileNumber(typedPhone, settings);
   return findOrCreateUser(context, e164, DEFAULT_LANGUAGE);
 }

@@ -3,6 +3,7 @@ import type {
   CallableResult,
 } from '../../../domain/callableContract';
 import { STAFF_COMPLAINT_QUOTA } from '../../../domain/quotas';
+import type { PublicSettings } from '../../../domain/settings/settings';
 import type { submitComplaintForCitizenContract } from '../../../domain/telephone/contracts';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { createComplaint } from '../complaints/createComplaint';
@@ -36,11 +37,11 @@ export function submitComplaintForCitizen(
   );
   let owner: CallerAccount | null = null;
 
-  async function loadOwnerId(): Promise<string | null> {
+  async function loadOwnerId(settings: PublicSettings): Promise<string | null> {
     if (phone) {
       // A refused call must not store the number.
       await requireRemainingQuota(context, STAFF_COMPLAINT_QUOTA);
-      owner = await findOrCreateCallerAccount(context, phone);
+      owner = await findOrCreateCallerAccount(context, phone, settings);
     }
     return owner?.id ?? null;
   }

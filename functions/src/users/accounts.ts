@@ -1,27 +1,36 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Language } from '../../../domain/language';
 import { userSchema, type User } from '../../../domain/users/user';
 import { deleteAuthUser } from '../accountDeletion/deleteAuthUser';
 import { inheritPhoneRestrictions } from '../accountDeletion/phoneRestrictions';
-import { parseOptionalDocument } from '../database/documents';
+import { parseDocument, parseOptionalDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import type { AccountContext } from './accountContext';
 
 /** A deleted account that still holds `phoneNumber` releases it, and counts as absent. */
-export async function findAuthUid(
+async function findAccountSnapshot(
   context: AccountContext,
   phoneNumber: string,
-): Promise<string | null> {
+): Promise<DocumentSnapshot | null> {
   const { users } = await context.auth.getUsers([{ phoneNumber }]);
   if (users.length === 0) {
     return null;
   }
   const [{ uid }] = users;
-  if ((await context.firestore.doc(`users/${uid}`).get()).get('deleted')) {
+  const snapshot = await context.firestore.doc(`users/${uid}`).get();
+  if (snapshot.get('deleted')) {
     await deleteAuthUser(context, uid);
     return null;
   }
-  return uid;
+  return snapshot;
+}
+
+export async function findAuthUid(
+  context: AccountContext,
+  phoneNumber: string,
+): Promise<string | null> {
+  return (await findAccountSnapshot(context, phoneNumber))?.id ?? null;
 }
 
 async function createAuthUid(
@@ -49,9 +58,11 @@ export async function findOrCreateUser(
   language: Language,
 ): Promise<User> {
   const { firestore, now } = context;
-  const uid =
-    (await findAuthUid(context, phone)) ??
-    (await createAuthUid(context, phone));
+  const accountSnapshot = await findAccountSnapshot(context, phone);
+  if (accountSnapshot?.exists) {
+    return parseDocument(userSchema, accountSnapshot);
+  }
+  const uid = accountSnapshot?.id ?? (await createAuthUid(context, phone));
   return retryOnWriteConflict(async () => {
     const snapshot = await firestore.doc(`users/${uid}`).get();
     const existingUser = parseOptionalDocument(userSchema, snapshot);

@@ -1,11 +1,6 @@
 import { Query } from 'firebase-admin/firestore';
 import {
-  getSlotReferences,
-  reserveSlot,
-} from '../../../functions/src/appointments/reserveSlot';
-import {
   BOOKING_TIME,
-  buildSlotId,
   seedAppointment,
   seedSchedule,
 } from '../../fixtures/appointments';
@@ -95,18 +90,15 @@ test("a change between a booking's reads and its commit refuses the booking", as
   );
 });
 
-test("a change between a booking's reads of the settings and the service refuses the booking", async () => {
-  await setTimeZone('Europe/London');
-  const context = server.createContext('citizen-a', { now: BOOKING_TIME });
-  const [serviceSnapshot, slotSnapshot] = await server.firestore.getAll(
-    ...getSlotReferences(context, buildSlotId()),
+test("a change between a booking's reads of the settings and the schedule refuses the booking", async () => {
+  runAfterNextCall(
+    server.firestore,
+    'getAll',
+    () => setTimeZone('Europe/London'),
+    ([snapshot]) => snapshot.ref.path === 'settings/public',
   );
 
-  const result = reserveSlot(context, server.firestore.batch(), {
-    serviceSnapshot,
-    slotSnapshot,
-    timeZone: 'Asia/Muscat',
-  });
-
-  await expect(result).rejects.toMatchObject(buildRefusal('slot-unavailable'));
+  await expect(seedAppointment(server)).rejects.toMatchObject(
+    buildRefusal('slot-unavailable'),
+  );
 });

@@ -1,4 +1,4 @@
-import { createDefectError } from './boundaryDefect';
+import { RefusalError } from '../refusal';
 import type { Coordinates } from './coordinates';
 import { normalisePolygons } from './normalisePolygons';
 import { parseGeoJson } from './parseGeoJson';
@@ -28,6 +28,11 @@ export function requireCenterInside(
   serviceArea: ServiceArea,
 ): void {
   if (!isInsideServiceArea(center, serviceArea)) {
-    throw createDefectError('center-outside');
+    // Either value can be the wrong one. Without a `field`, the form shows this beside its Save button.
+    throw new RefusalError(
+      'invalid-service-area',
+      'center is not in serviceArea: defect=center-outside',
+      { defect: 'center-outside' },
+    );
   }
 }

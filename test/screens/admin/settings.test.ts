@@ -114,15 +114,15 @@ test('saves the word for a district', async () => {
   });
 });
 
-test('saving a centre outside the area names the cause', async () => {
+test('saving a centre outside the area names the cause in the footer', async () => {
   await fillFields({ 'Centre latitude': '20' });
 
   await pressControls('Save');
 
-  await screen.findByText('Check the fields marked in red');
   expect(
-    screen.getByText(/^The centre is outside the boundary/),
+    await screen.findByText(/^The centre is outside the boundary/),
   ).toBeOnTheScreen();
+  expect(screen.queryByText('Check the fields marked in red')).toBeNull();
 });
 
 test('the time zone is picked from a searchable list', async () => {

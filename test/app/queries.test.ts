@@ -133,6 +133,7 @@ function listCitizenSources(firebase) {
     quotas.createQuotaUsageSource(firebase, CITIZEN, POST_QUOTA),
     threads.createUserBlockSource(firebase, CITIZEN, 'citizen-b'),
     tickets.createOwnTicketListSource(firebase, CITIZEN),
+    tickets.createRecentTicketsSource(firebase, CITIZEN),
   ];
 }
 

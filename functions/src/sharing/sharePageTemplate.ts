@@ -12,6 +12,7 @@ header, main, footer { padding-inline: max(1rem, 50% - 20rem); }
 header { display: flex; align-items: center; gap: 0.75rem; min-height: 3.5rem; border-bottom: 1px solid #E2E8F0; }
 header svg { flex: none; width: 2.25rem; padding: 0.25rem; border-radius: 8px; background: #FFB800; fill: #0F172A; }
 header strong { flex: 1; color: #0F172A; line-height: 1.3; }
+header small { display: block; color: #475569; font-weight: 400; }
 header a { padding-block: 0.75rem; color: #B45309; font-weight: 600; }
 main { flex: 1; padding-block: 1.25rem; }
 h1 { margin: 0.75rem 0; color: #0F172A; font-size: 1.375rem; line-height: 1.5; }
@@ -58,7 +59,7 @@ export const PAGE_TEMPLATE = `<!doctype html>
 <body>
 <header>
 <svg viewBox="0 0 ${EMBLEM_VIEW_BOX_SIZE} ${EMBLEM_VIEW_BOX_SIZE}" aria-hidden="true"><path d="${EMBLEM_WALL_PATH}"/><path fill-rule="evenodd" d="${EMBLEM_PIN_PATH}"/></svg>
-<strong>{{siteName}}</strong>
+<strong>{{text.appName}} <small>{{governorateName}}</small></strong>
 <a href="?lang={{otherLanguage}}" lang="{{otherLanguage}}">{{otherLanguageName}}</a>
 </header>
 <main>

@@ -81,6 +81,24 @@ test('a revoked key stays in the list', async () => {
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
 });
 
+test('a key names its deleted department', async () => {
+  const departmentId = 'ports';
+  const roads = await server.readDocument('departments/roads');
+  await server.firestore
+    .doc(`departments/${departmentId}`)
+    .set({ ...roads, id: departmentId, nameEn: 'Ports' });
+  await server.callFunction('admin', 'createApiKey', {
+    name: KEY_NAME,
+    departmentId,
+  });
+  await server.callFunction('admin', 'deleteDepartment', { departmentId });
+  await launchApp('admin');
+
+  await pressControls('API keys');
+
+  expect(await screen.findByText('Ports')).toBeOnTheScreen();
+});
+
 test("an officer sees the key's name on a complaint that it filed", async () => {
   const { apiKey } = await seedApiKey();
   const { lat, lng } = INSIDE_SERVICE_AREA;

@@ -17,7 +17,7 @@ export default function ApiKeyRow({
 }: ListItemProps<ApiKey>): ReactNode {
   const { t, language } = useLocale();
   const { firebase } = useDependencies();
-  const { getDepartmentName } = useCatalogueNames();
+  const { getDepartmentName, getDepartmentNameAt } = useCatalogueNames();
   const [isRevoking, setIsRevoking] = useState(false);
   return (
     <>
@@ -44,7 +44,8 @@ export default function ApiKeyRow({
       >
         <AppText variant="secondary" numberOfLines={1}>
           {departmentId
-            ? getDepartmentName(departmentId)
+            ? getDepartmentName(departmentId) ||
+              getDepartmentNameAt(departmentId, createdAt)
             : t('common.wholeGovernorate')}
         </AppText>
         <AppText variant="secondary">

@@ -78,6 +78,7 @@ test('a month with ignored, late, reopened, rejected and linked complaints and a
   await pressControls('More', 'Department statistics');
 
   await screen.findByText('March 2027 so far');
+  await screen.findByText('Comparison');
   const descriptions = screen
     .getAllByRole('figure')
     .map(({ props }) => props['aria-label'].replace(/\p{Cf}/gu, ''));

@@ -7,6 +7,8 @@ export const duplicates: ArabicTranslation<typeof english> = {
     'شكاوى مفتوحة من التصنيف نفسه ضمن {{radius}} م. يمكن ربط ما يخص المشكلة نفسها.',
   distance: '{{metres}} م',
   open: 'فتح الشكوى {{refNo}}',
+  ownDueDate:
+    'الموعد أعلاه لشكوى مرتبطة. الموعد الظاهر لصاحب هذه الشكوى {{date}}.',
   moreNearby: 'قد توجد شكاوى قريبة أخرى، وتظهر بعد ربط هذه الشكاوى.',
   selectAll: 'تحديد الكل',
   clearSelection: 'إلغاء التحديد',

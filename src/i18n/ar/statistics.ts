@@ -5,7 +5,7 @@ export const statistics: ArabicTranslation<typeof english> = {
   title: 'أداء الجهات',
   allDepartments: 'جميع الجهات',
   monthSoFar: '{{month}} حتى الآن',
-  changeSince: 'التغيّر مقارنة بشهر {{month}}.',
+  comparedWith: 'التغيّر مقارنة بشهر {{month}} كاملًا.',
   countedAt: 'آخر احتساب في {{date}}.',
   noChange: 'دون تغيّر',
   pointChange_zero: '{{change}} نقطة',

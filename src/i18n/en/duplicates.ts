@@ -4,6 +4,8 @@ export const duplicates = {
     'Open, in the same category and within {{radius}}\u00A0m. Link those that report the same problem.',
   distance: '{{metres}} m',
   open: 'Open {{refNo}}',
+  ownDueDate:
+    'The due date is a linked complaint’s. This one’s owner sees {{date}}.',
   moreNearby: 'More may be nearby. They appear after you link these.',
   selectAll: 'Select all',
   clearSelection: 'Clear selection',

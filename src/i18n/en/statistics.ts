@@ -2,7 +2,7 @@ export const statistics = {
   title: 'Department statistics',
   allDepartments: 'All departments',
   monthSoFar: '{{month}} so far',
-  changeSince: 'Changes are since {{month}}.',
+  comparedWith: 'Compared with all of {{month}}.',
   countedAt: 'Counted on {{date}}.',
   noChange: 'No change',
   pointChange_one: '{{change}} point',

@@ -8,6 +8,7 @@ import BarChart from '../../components/charts/BarChart';
 import type { ChartDatum } from '../../components/charts/chartDatum';
 import SectionCard from '../../components/SectionCard';
 import TopTabs from '../../components/TopTabs';
+import { useRemoteGovernorate } from '../../hooks/useGovernorate';
 import { useLocale } from '../../i18n/useLocale';
 import MetricChips from './MetricChips';
 import {
@@ -30,6 +31,7 @@ export default function ComparisonCard({
   const { t } = useLocale();
   const buildDatum = useMetricDatum(report);
   const namesByDimension = useDimensionNames();
+  const hasLoadedNames = useRemoteGovernorate().value !== undefined;
   const [metric, setMetric] = useState<Metric>('open');
   const [selectedDimension, setSelectedDimension] = useState<Dimension>();
   const dimensions = DIMENSIONS.filter(
@@ -37,7 +39,7 @@ export default function ComparisonCard({
       report.breakdowns[candidate].length > 0 &&
       (hasCategories || candidate !== 'categoryId'),
   );
-  if (dimensions.length === 0) {
+  if (dimensions.length === 0 || !hasLoadedNames) {
     return null;
   }
 

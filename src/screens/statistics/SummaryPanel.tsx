@@ -72,7 +72,7 @@ export default function SummaryPanel({ report }: ReportProps): ReactNode {
 
   const notes = [
     previousTotal &&
-      t('statistics.changeSince', {
+      t('statistics.comparedWith', {
         month: formatMonth(previousTotal.month, language),
       }),
     t('statistics.countedAt', {

@@ -274,13 +274,27 @@ test('the Overdue view adds a complaint that becomes overdue while it is open', 
   await waitForComplaints([1]);
 });
 
-test('the Overdue view lists the primary of an overdue duplicate', async () => {
+async function openQueueWithOverdueDuplicate() {
   await writeComplaints(server, [{ dueAt: YESTERDAY }, {}, {}]);
   await linkComplaints(server, 2, [1]);
   await runComplaintTasks(server.createContext());
   await launchApp('officer-roads');
+}
+
+test('the Overdue view lists the primary of an overdue duplicate', async () => {
+  await openQueueWithOverdueDuplicate();
 
   await pressControls('Overdue (1)');
 
   await waitForComplaints([2]);
+});
+
+test("a primary's details explain its duplicate's earlier due date", async () => {
+  await openQueueWithOverdueDuplicate();
+
+  await pressControls(/^Complaint 2/);
+
+  expect(
+    await screen.findByText(/^The due date is a linked complaint/),
+  ).toBeOnTheScreen();
 });

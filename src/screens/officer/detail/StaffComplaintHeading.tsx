@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
+import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
 import { applyQueueDueDate } from '../../../../domain/complaints/dueDate';
 import {
   isolateLeftToRight,
@@ -15,6 +16,7 @@ import Row from '../../../components/Row';
 import StatusChip from '../../../components/StatusChip';
 import UserText from '../../../components/UserText';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import { formatDueDate } from '../../../i18n/formatDueDate';
 import { useLocale } from '../../../i18n/useLocale';
 import AssigneeRow from '../assignment/AssigneeRow';
 
@@ -43,8 +45,12 @@ function describeOwner(
 export default function StaffComplaintHeading({
   complaint,
 }: StaffComplaintHeadingProps): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { getDepartmentName, getCategoryName } = useCatalogueNames();
+  const queuedComplaint = applyQueueDueDate(complaint);
+  const hasEarlierDuplicate =
+    isOpenComplaintStatus(complaint.status) &&
+    queuedComplaint.dueAt < complaint.dueAt;
   return (
     <Column gap="sm">
       <Row isJustified isWrapping>
@@ -66,7 +72,15 @@ export default function StaffComplaintHeading({
         {complaint.title}
       </UserText>
       <Column gap="xs">
-        <ComplaintFacts complaint={applyQueueDueDate(complaint)} />
+        <ComplaintFacts complaint={queuedComplaint} />
+        {hasEarlierDuplicate && (
+          <MetadataItem
+            icon="copy-outline"
+            text={t('duplicates.ownDueDate', {
+              date: formatDueDate(complaint, 'date', language),
+            })}
+          />
+        )}
         <MetadataItem
           icon="pricetag-outline"
           text={`${getDepartmentName(complaint.departmentId)} · ${getCategoryName(complaint.categoryId)}`}

@@ -1,4 +1,5 @@
 import type { Complaint } from '../../../../domain/complaints/complaint';
+import { applyQueueDueDate } from '../../../../domain/complaints/dueDate';
 import { isPubliclyVisible } from '../../../../domain/complaints/publicComplaint';
 import { buildMapsWebUrl } from '../../../components/map/mapsUrls';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -16,7 +17,7 @@ export function useShareJobSummary(complaint: Complaint): () => void {
   const { getDistrictName } = useDistricts();
 
   function buildSummary(): string {
-    const date = formatDueDate(complaint, 'date', language);
+    const date = formatDueDate(applyQueueDueDate(complaint), 'date', language);
     return [
       complaint.refNo,
       complaint.isUrgent && t('fieldWork.urgentJob'),

@@ -86,6 +86,8 @@ export async function getFeatureCollection(
     ...paging,
     payload: {
       type: 'FeatureCollection',
+      // GDAL's layer name, which otherwise depends on the URL.
+      name: 'requests',
       features: requests.map(({ standardFields, extendedFields }) => ({
         type: 'Feature',
         geometry: {

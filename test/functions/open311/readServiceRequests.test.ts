@@ -134,6 +134,7 @@ describe('a list', () => {
 
     expect(json).toMatchObject({
       type: 'FeatureCollection',
+      name: 'requests',
       features: [
         {
           type: 'Feature',

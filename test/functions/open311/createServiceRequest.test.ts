@@ -129,6 +129,9 @@ test('a retry succeeds after the category is deactivated', async () => {
   await server.firestore
     .doc('categories/roads-pothole')
     .update({ active: false });
+  await server.firestore
+    .doc('settings/catalogue')
+    .set({ revision: 'deactivated' });
 
   const { json } = await postRequest(EXTERNAL_ID);
 

@@ -4,7 +4,7 @@ import {
   type AttachmentInput,
   type AttachmentOwnerType,
 } from '../../../domain/media/attachment';
-import type { MediaStore } from '../../platform/media';
+import type { LocalFile, MediaStore, UploadResult } from '../../platform/media';
 import { NetworkError } from '../errors';
 import type { PreparedMedia } from './prepareMedia';
 
@@ -17,7 +17,7 @@ interface MediaUpload {
   cancelUpload(): void;
 }
 
-/** Uploads a file and its thumbnail. A slow upload continues; one without progress times out. */
+/** Uploads a file and its thumbnail concurrently. A slow upload continues; one without progress times out. */
 export function uploadMedia(
   mediaStore: MediaStore,
   media: PreparedMedia,
@@ -26,41 +26,46 @@ export function uploadMedia(
 ): MediaUpload {
   const controller = new AbortController();
   const cancelUpload = (): void => controller.abort();
+  const unreportedBytesByFile = new Map<LocalFile, number>();
   let stallTimer = setTimeout(cancelUpload, UPLOAD_STALL_TIMEOUT_MS);
 
-  function restartStallTimer(maxUnreportedBytes = 0): void {
+  function restartStallTimer(): void {
+    const unreportedBytes = [...unreportedBytesByFile.values()].reduce(
+      (sum, byteCount) => sum + byteCount,
+    );
     clearTimeout(stallTimer);
     stallTimer = setTimeout(
       cancelUpload,
-      UPLOAD_STALL_TIMEOUT_MS + maxUnreportedBytes / MIN_UPLOAD_BYTES_PER_MS,
+      UPLOAD_STALL_TIMEOUT_MS + unreportedBytes / MIN_UPLOAD_BYTES_PER_MS,
     );
   }
 
-  function handleProgress(fraction: number, maxUnreportedBytes?: number): void {
-    // On Android, a write that was blocked at the abort still reports its progress.
-    if (!controller.signal.aborted) {
-      restartStallTimer(maxUnreportedBytes);
-      onProgress(fraction);
+  function uploadFile(
+    file: LocalFile,
+    onFileProgress?: (fraction: number) => void,
+  ): Promise<UploadResult> {
+    function handleProgress(fraction: number, maxUnreportedBytes = 0): void {
+      // On Android, a write that was blocked at the abort still reports its progress.
+      if (!controller.signal.aborted) {
+        unreportedBytesByFile.set(file, maxUnreportedBytes);
+        restartStallTimer();
+        onFileProgress?.(fraction);
+      }
     }
+    return mediaStore.upload(
+      file,
+      ownerType,
+      handleProgress,
+      controller.signal,
+    );
   }
 
   async function uploadFiles(): Promise<AttachmentInput> {
     try {
-      const file = await mediaStore.upload(
-        media.file,
-        ownerType,
-        handleProgress,
-        controller.signal,
-      );
-      const thumbnail =
-        media.thumbnail &&
-        (await mediaStore.upload(
-          media.thumbnail,
-          ownerType,
-          (_fraction, maxUnreportedBytes) =>
-            handleProgress(1, maxUnreportedBytes),
-          controller.signal,
-        ));
+      const [file, thumbnail] = await Promise.all([
+        uploadFile(media.file, onProgress),
+        media.thumbnail && uploadFile(media.thumbnail),
+      ]);
       return attachmentInputSchema.parse({
         ...file,
         kind: media.kind,
@@ -75,6 +80,8 @@ export function uploadMedia(
         : error;
     } finally {
       clearTimeout(stallTimer);
+      // After a failure, the other file can still be in progress.
+      cancelUpload();
     }
   }
 

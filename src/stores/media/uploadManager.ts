@@ -138,7 +138,7 @@ export function createUploadManager({
     return attempt;
   }
 
-  /** One file at a time, so that a weak connection finishes some files instead of none. */
+  /** One attachment at a time, so that a weak connection finishes some instead of none. */
   async function uploadAttachments(owner: UploadOwner): Promise<void> {
     const errors: unknown[] = [];
     for (const { id } of owner.listAttachments()) {

@@ -79,7 +79,12 @@ test('an upload that stalls at 40% times out, offers a retry and keeps the draft
 test('a restart after 1 of 2 photos uploads only the second', async () => {
   const device = await createDeviceWithDraft({ photoCount: 2, isQueued: true });
   // Each photo is two uploads: the file and its thumbnail.
-  device.mediaStore.enqueueUploadModes(['succeed', 'succeed', 'stall']);
+  device.mediaStore.enqueueUploadModes([
+    'succeed',
+    'succeed',
+    'stall',
+    'stall',
+  ]);
   await launchApp('citizen-a', device);
   await pressControls('Complaints', 'Open draft');
   await screen.findByText('Uploading 40%');

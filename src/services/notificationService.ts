@@ -39,6 +39,7 @@ import { createQuerySource, type ValueSource } from './sources/valueSource';
 
 /** A live count reads each document, so the badge shows a larger count as "9+". */
 export const MAX_UNREAD_BADGE_COUNT = 9;
+export const NEWEST_UNREAD_COUNT = MAX_UNREAD_BADGE_COUNT + 1;
 const MARK_READ_BATCH_SIZE = 100;
 
 export type UnreadNotification = ListItem & Partial<InboxNotification>;
@@ -67,6 +68,17 @@ function queryUnreadNotifications(
     queryNotifications(firebase, userId),
     where('read', '==', false),
     limit(maxCount),
+  );
+}
+
+/** The badge and the alerts listen to this same query, so the SDK reads its result once. */
+export function queryNewestUnread(
+  firebase: FirebaseClients,
+  userId: string,
+): Query {
+  return query(
+    queryUnreadNotifications(firebase, userId, NEWEST_UNREAD_COUNT),
+    orderBy('createdAt', 'desc'),
   );
 }
 
@@ -123,7 +135,7 @@ export function createUnreadNotificationsSource(
       'unreadNotifications',
       // An invalid notification counts too, and version 0.1.0 cached only ids.
       z.union([inboxNotificationSchema, z.object({ id: z.string() })]),
-      queryUnreadNotifications(firebase, userId, MAX_UNREAD_BADGE_COUNT + 1),
+      queryNewestUnread(firebase, userId),
     ),
     origin: findDocumentOrigin(inboxNotificationSchema),
   };

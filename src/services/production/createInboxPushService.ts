@@ -21,7 +21,7 @@ export function createInboxPushService(
   let subscription: { userId: string; unsubscribe: Unsubscribe } | null = null;
 
   function emitMessage(notification: InboxNotification): void {
-    if (!notification.read && !notification.isSilent) {
+    if (!notification.isSilent) {
       messageListeners.forEach(listener =>
         listener(buildPushMessage(notification)),
       );

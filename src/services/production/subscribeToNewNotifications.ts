@@ -1,32 +1,24 @@
-import {
-  collection,
-  limit,
-  orderBy,
-  query,
-  where,
-  type QuerySnapshot,
-} from 'firebase/firestore';
+import type { QuerySnapshot } from 'firebase/firestore';
 import {
   inboxNotificationSchema,
   type InboxNotification,
 } from '../../../domain/notifications/notification';
 import type { FirebaseClients } from '../../platform/AppDependencies';
 import type { Unsubscribe } from '../../platform/device';
+import { NEWEST_UNREAD_COUNT, queryNewestUnread } from '../notificationService';
 import type { ParseErrorHandler } from '../parseError';
 import { subscribeToQuery } from '../sources/subscribeToQuery';
 
-export const NOTIFICATION_QUERY_LIMIT = 10;
-
-/** Emits each notification that arrives after the first server snapshot, once. It does not use the phone's clock. */
+/** Emits each unread notification that arrives after the first server snapshot, once. It does not use the phone's clock. */
 export function subscribeToNewNotifications(
-  { firestore }: FirebaseClients,
+  firebase: FirebaseClients,
   userId: string,
   onNotification: (notification: InboxNotification) => void,
   onError: (error: unknown) => void,
   onParseError: ParseErrorHandler,
 ): Unsubscribe {
   const knownIds = new Set<string>();
-  // A deletion moves an older notification into the limited result, so an unknown id is not always new.
+  // A deletion or a read mark moves an older notification into the limited result, so an unknown id is not always new.
   let cutoffTime: Date | null = null;
 
   function handleNotifications(
@@ -43,18 +35,13 @@ export function subscribeToNewNotifications(
       }
       knownIds.add(notification.id);
     }
-    const isFullPage = snapshot.size === NOTIFICATION_QUERY_LIMIT;
+    const isFullPage = snapshot.size === NEWEST_UNREAD_COUNT;
     const oldestTime = notifications[notifications.length - 1]?.createdAt;
     cutoffTime ??= isFullPage && oldestTime ? oldestTime : new Date(0);
   }
 
   return subscribeToQuery(
-    query(
-      collection(firestore, 'notifications'),
-      where('userId', '==', userId),
-      orderBy('createdAt', 'desc'),
-      limit(NOTIFICATION_QUERY_LIMIT),
-    ),
+    queryNewestUnread(firebase, userId),
     inboxNotificationSchema,
     handleNotifications,
     onError,

@@ -4,8 +4,8 @@ import { signInAsTestAccount } from '../../../dev/emulators/signInAsTestAccount'
 import { getTestUser } from '../../../dev/seed/seedGovernorate';
 import { buildPushMessage } from '../../../domain/notifications/notification';
 import { addNotification } from '../../../functions/src/notifications/addNotification';
+import { NEWEST_UNREAD_COUNT } from '../../../src/services/notificationService';
 import { createInboxPushService } from '../../../src/services/production/createInboxPushService';
-import { NOTIFICATION_QUERY_LIMIT } from '../../../src/services/production/subscribeToNewNotifications';
 import { takeReportedCodes } from '../../fixtures/crashReports';
 import { setUpTestApp } from '../../fixtures/testApp';
 
@@ -115,7 +115,7 @@ test('emits once after a repeated register', async () => {
 });
 
 test('does not emit an old notification that a deletion moves into the result', async () => {
-  for (let index = 0; index <= NOTIFICATION_QUERY_LIMIT; index += 1) {
+  for (let index = 0; index <= NEWEST_UNREAD_COUNT; index += 1) {
     await seedNotification(`old-${index}`);
   }
   await startDelivery();

@@ -69,6 +69,7 @@ export const ADMIN_SCENARIOS: Scenario[] = [
       await press(t('staff.changeRole'));
       await capture('admin-staff-member');
       await press(t('common.goBack'));
+      await press(t('common.moreActionsFor', { name: '' }));
       await press(t('staff.signOutDevices'));
       await capture('admin-staff-sign-out');
       await press(t('common.dismiss'));

@@ -20,7 +20,11 @@ function findCanonicalTimeZone(timeZone: string): string | null {
 export function requireCanonicalTimeZone(timeZone: string): string {
   const canonicalTimeZone =
     AREA_AND_LOCATION.test(timeZone) && findCanonicalTimeZone(timeZone);
-  if (!canonicalTimeZone) {
+  // The list omits `Etc/GMT+4`, which is 4 hours behind UTC.
+  if (
+    !canonicalTimeZone ||
+    !Intl.supportedValuesOf('timeZone').includes(canonicalTimeZone)
+  ) {
     throw new RefusalError(
       'invalid-time-zone',
       'timeZone is not an IANA name of the form Area/Location',

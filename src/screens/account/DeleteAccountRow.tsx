@@ -44,14 +44,7 @@ export default function DeleteAccountRow(): ReactNode {
           onConfirm={confirmDeletion}
           onClose={() => setIsConfirming(false)}
         >
-          <InlineNotice
-            tone="primary"
-            text={t(
-              shouldMakeComplaintsPrivate
-                ? 'personalData.becomesPrivate'
-                : 'personalData.staysPublic',
-            )}
-          />
+          {/* First, so that a small phone shows it without scrolling. */}
           <ListRow
             role="checkbox"
             title={t('personalData.makePrivate')}
@@ -59,6 +52,14 @@ export default function DeleteAccountRow(): ReactNode {
             onPress={() =>
               setShouldMakeComplaintsPrivate(isChecked => !isChecked)
             }
+          />
+          <InlineNotice
+            tone="primary"
+            text={t(
+              shouldMakeComplaintsPrivate
+                ? 'personalData.becomesPrivate'
+                : 'personalData.staysPublic',
+            )}
           />
           <InlineNotice text={t('account.keptData')} />
         </ServerActionDialog>

@@ -21,3 +21,14 @@ test.each([
     expect(publicComplaints.map(({ id }) => id)).toEqual(expectedIds);
   },
 );
+
+test("erases the draftId, which links a complaint's id to the uid", async () => {
+  await writeComplaints(server, [{ draftId: 'first' }]);
+  await server.callFunction('citizen-a', 'deleteAccount');
+
+  await eraseAccountData(server.createContext(), { id: 'citizen-a' });
+
+  expect(await server.readCollection('complaints')).toMatchObject([
+    { draftId: null },
+  ]);
+});

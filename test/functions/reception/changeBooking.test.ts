@@ -87,6 +87,14 @@ describe('cancelAppointmentAsStaff', () => {
     },
   );
 
+  test('records the reason in the audit log', async () => {
+    await cancelBooking();
+
+    expect(await server.readCollection('auditLog')).toMatchObject([
+      { details: { reason: REASON } },
+    ]);
+  });
+
   test('notifies the owner of the reason once, also after a replay', async () => {
     await cancelBooking();
 

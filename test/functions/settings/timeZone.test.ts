@@ -33,14 +33,19 @@ test('the list has names in both languages and the offset', async () => {
   });
 });
 
-test.each(['AST', 'est', 'EST5EDT', '+04:00', 'Asia/Nowhere'])(
-  'refuses timeZone=%s',
-  async timeZone => {
-    await expect(setTimeZone(timeZone)).rejects.toMatchObject(
-      buildRefusal('invalid-time-zone', { field: 'timeZone' }),
-    );
-  },
-);
+test.each([
+  'AST',
+  'est',
+  'EST5EDT',
+  '+04:00',
+  'Etc/GMT+4',
+  'SystemV/AST4',
+  'Asia/Nowhere',
+])('refuses timeZone=%s', async timeZone => {
+  await expect(setTimeZone(timeZone)).rejects.toMatchObject(
+    buildRefusal('invalid-time-zone', { field: 'timeZone' }),
+  );
+});
 
 test('refuses a change while a future booking exists', async () => {
   await seedAppointment(server);

@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subYears } from 'date-fns/subYears';
+import { DATA_EXPORT_QUOTA } from '../../../domain/quotas';
 import { writeComplaint } from '../../fixtures/complaintDocuments';
-import { pressControls } from '../../fixtures/interactions';
+import {
+  findControl,
+  openLink,
+  pressControls,
+} from '../../fixtures/interactions';
+import { seedQuotaUsage } from '../../fixtures/seedQuotaUsage';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -49,6 +55,44 @@ test('a user shares a file of their data from More', async () => {
   expect(JSON.parse(fileSharing.sharedFiles[0].text)).toMatchObject({
     complaints: [{ title: 'Complaint 1' }],
   });
+});
+
+test('a spent export quota disables the confirmation', async () => {
+  await seedQuotaUsage(
+    server.createContext('citizen-a'),
+    DATA_EXPORT_QUOTA,
+    DATA_EXPORT_QUOTA.maxCount,
+  );
+  await launchApp('citizen-a');
+
+  await pressControls('More', 'Export my data');
+
+  expect(
+    await findControl('Create the file', { disabled: true }),
+  ).toBeOnTheScreen();
+});
+
+test('a failed share sheet shows an error', async () => {
+  const { fileSharing } = await launchApp('citizen-a');
+  fileSharing.shareTextFile = () => Promise.reject(new Error('disk is full'));
+
+  await pressControls('More', 'Export my data', 'Create the file');
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+});
+
+test("an anonymised complaint's screen states what was erased", async () => {
+  await writeComplaint(server, {
+    status: 'closed',
+    userId: null,
+    isPublic: false,
+    isAnonymised: true,
+  });
+  const device = await launchApp('admin');
+
+  await openLink(device, 'jiwar://complaints/complaint-1');
+
+  expect(await screen.findByText(/The pin is approximate/)).toBeOnTheScreen();
 });
 
 test('the deletion dialog offers to make public complaints private', async () => {

@@ -95,7 +95,7 @@ test("an admin signs out an officer's devices", async () => {
   await pressControls('Staff and accounts', 'Suspended');
   await findControl('Lift suspension');
 
-  await pressControls('Sign out devices', 'Sign out devices');
+  await pressControls(/^More actions/, 'Sign out devices', 'Sign out devices');
 
   await screen.findByText('Every device of this account was signed out');
   expect(await canReadOwnProfile(officerDevice)).toBe(false);

@@ -3,6 +3,8 @@ import {
   buildAnnouncementInput,
   seedAnnouncement,
 } from '../../fixtures/announcements';
+import { buildSlotTemplate, seedSchedule } from '../../fixtures/appointments';
+import { seedComplaint } from '../../fixtures/complaints';
 import { pickDate } from '../../fixtures/datePicker';
 import { findControl, pressControls } from '../../fixtures/interactions';
 import { hidePost, seedPost } from '../../fixtures/lostFound';
@@ -75,7 +77,7 @@ test("a suspension's entry opens the citizen's account", async () => {
   await pressControls(/suspended the account of .Maryam/);
 
   expect(await screen.findByText('Current role: Citizen')).toBeOnTheScreen();
-  expect(await findControl('Sign out devices')).toBeOnTheScreen();
+  expect(await findControl(/^More actions.*Maryam/)).toBeOnTheScreen();
 });
 
 test('entries without stored names show no id', async () => {
@@ -129,4 +131,54 @@ test('the filters by kind, person and date combine', async () => {
   await waitFor(() =>
     expect(screen.getByText(/Entry /)).toHaveTextContent(/Entry match/),
   );
+});
+
+test("an account's log has what the person did and what was done to them", async () => {
+  await writeEntry({ actorId: 'officer-water' });
+  await writeEntry({
+    action: 'suspended',
+    targetType: 'user',
+    targetId: 'officer-water',
+  });
+  await writeEntry({ action: 'deleted' });
+  await openLog();
+
+  await pressControls(/suspended the account/, 'Audit log of this account');
+
+  await findControl('أمل السيابية');
+  expect(await screen.findByText(/created a category/)).toBeOnTheScreen();
+  expect(screen.getByText(/suspended the account/)).toBeOnTheScreen();
+  expect(screen.queryByText(/deleted a category/)).toBeNull();
+});
+
+test('an entry of opening hours lists the removed and added periods', async () => {
+  await seedSchedule(server);
+  await server.callFunction('admin', 'saveOpeningHours', {
+    serviceId: 'roads-permit',
+    periods: [buildSlotTemplate({ weekdays: [6], endTime: '10:00' })],
+  });
+
+  await openLog();
+
+  expect(
+    await screen.findByText(/^Removed: .Sun.*08:00–12:00/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/^Added: .Sat.*08:00–10:00/)).toBeOnTheScreen();
+});
+
+test("a transfer's entry has both departments and the reason", async () => {
+  const { complaintId } = await seedComplaint(server);
+  await server.callFunction('officer-roads', 'transferComplaint', {
+    complaintId,
+    departmentId: 'water',
+    categoryId: 'water-leak',
+    text: 'A pipe is leaking.',
+  });
+
+  await openLog();
+
+  expect(
+    await screen.findByText(/^Department: from .Roads. to .Water/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/^Reason: .A pipe is leaking/)).toBeOnTheScreen();
 });

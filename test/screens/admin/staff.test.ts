@@ -21,7 +21,7 @@ test('a role is granted by phone number before the first sign-in', async () => {
   await pressControls('Department', 'Street Lighting', 'Save', 'Give the role');
 
   expect(await screen.findByText('Has not signed in yet')).toBeOnTheScreen();
-  expect(screen.getByText(/\+96892123456/)).toBeOnTheScreen();
+  expect(screen.getByText(/\+968\s9212\s3456/)).toBeOnTheScreen();
   expect(screen.getByText('Street Lighting')).toBeOnTheScreen();
 });
 
@@ -47,7 +47,7 @@ test('an officer is moved to another department', async () => {
 });
 
 test('a revoked officer leaves the list', async () => {
-  await pressControls('Revoke', 'Revoke');
+  await pressControls(/^More actions/, 'Revoke', 'Revoke');
 
   await waitFor(() =>
     expect(
@@ -60,7 +60,12 @@ test('a revoked officer leaves the list', async () => {
 });
 
 test('the last admin cannot be revoked', async () => {
-  await pressControls('Administrators', 'Revoke', 'Revoke');
+  await pressControls(
+    'Administrators',
+    /^More actions.*هدى/,
+    'Revoke',
+    'Revoke',
+  );
 
   expect(
     await screen.findByText(/^This is the only administrator/),
@@ -102,7 +107,7 @@ test('a confirmation is refused after the role that it names has changed', async
 });
 
 test('a revocation names the current role', async () => {
-  await pressControls('Revoke');
+  await pressControls(/^More actions/, 'Revoke');
 
   expect(
     await screen.findByText(/Current role: Officer · Roads/),

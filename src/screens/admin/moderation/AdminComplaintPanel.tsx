@@ -21,13 +21,15 @@ export default function AdminComplaintPanel({
   complaint,
   onTransfer,
 }: AdminComplaintPanelProps): ReactNode {
+  const isOpen = isOpenComplaintStatus(complaint.status);
+  if (!isOpen && !complaint.isPublic && complaint.userId === null) {
+    return null;
+  }
   const publicPhotos = complaint.isPublic ? listComplaintPhotos(complaint) : [];
   return (
     <Panel color="infoSurface">
       <ButtonRow>
-        {isOpenComplaintStatus(complaint.status) && (
-          <TransferButton onPress={onTransfer} />
-        )}
+        {isOpen && <TransferButton onPress={onTransfer} />}
         {complaint.isPublic && (
           <HideOrRestoreButton contentType="complaint" content={complaint} />
         )}

@@ -1,26 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { isolateLeftToRight } from '../../../../domain/text/bidi';
+import { formatPhoneNumber } from '../../../../domain/auth/phoneNumber';
 import type { User } from '../../../../domain/users/user';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
 import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
+import Column from '../../../components/Column';
 import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
-import ModalButton from '../../../components/dialogs/ModalButton';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import UserText from '../../../components/UserText';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useDistricts } from '../../../hooks/useDistricts';
-import { useSignedInUser } from '../../../hooks/useSession';
 import { formatSuspensionReason } from '../../../i18n/formatSuspensionReason';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { setUserSuspended } from '../../../services/moderationService';
-import RevokeRoleDialog from './RevokeRoleDialog';
-import RevokeSessionsDialog from './RevokeSessionsDialog';
+import AccountMenu from './AccountMenu';
 
 export default function AccountCard({
   item: account,
@@ -32,11 +30,10 @@ export default function AccountCard({
     setUserSuspended(firebase, { userId: account.id, suspended: false }),
   );
   const isStaff = account.role !== 'citizen';
-  const isOwnAccount = useSignedInUser().id === account.id;
-  const phoneText = isolateLeftToRight(account.phone);
+  const phoneText = formatPhoneNumber(account.phone);
   const districtNames = useDistricts().formatDistrictNames(account.districtIds);
 
-  const actions = (
+  const actions = (isStaff || account.suspended) && (
     <ButtonRow>
       {account.suspended && (
         <AppButton
@@ -57,27 +54,18 @@ export default function AccountCard({
           }
         />
       )}
-      {isStaff && (
-        <ModalButton variant="dangerTint" label={t('staff.revoke')}>
-          {closeModal => (
-            <RevokeRoleDialog account={account} onClose={closeModal} />
-          )}
-        </ModalButton>
-      )}
-      {!isOwnAccount && (
-        <ModalButton label={t('staff.signOutDevices')}>
-          {closeModal => (
-            <RevokeSessionsDialog account={account} onClose={closeModal} />
-          )}
-        </ModalButton>
-      )}
     </ButtonRow>
   );
   return (
     <Card actions={actions}>
-      <UserText variant="title">
-        {account.displayName || t('staff.notSignedIn')}
-      </UserText>
+      <Row>
+        <Column isFlexible>
+          <UserText variant="title">
+            {account.displayName || t('staff.notSignedIn')}
+          </UserText>
+        </Column>
+        <AccountMenu account={account} />
+      </Row>
       <Row gap="md" isWrapping>
         <MetadataItem icon="call-outline" text={phoneText} />
         {account.departmentId !== null && (

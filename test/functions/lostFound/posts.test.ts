@@ -1,4 +1,4 @@
-import { listQueryTokenGroups } from '../../../domain/lostFound/postSearch';
+import { listQueryTokenGroups } from '../../../domain/text/storedSearch';
 import { OUTSIDE_SERVICE_AREA } from '../../fixtures/complaints';
 import {
   buildPostInput,

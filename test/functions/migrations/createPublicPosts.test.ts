@@ -1,4 +1,4 @@
-import { listQueryTokenGroups } from '../../../domain/lostFound/postSearch';
+import { listQueryTokenGroups } from '../../../domain/text/storedSearch';
 import { seedMigratedDatabase } from '../../fixtures/releasedData';
 import { setUpTestServer } from '../../fixtures/testServer';
 

@@ -9,9 +9,9 @@ import { shallow } from 'zustand/shallow';
 import type { AppRouteParams } from '../navigation/AppRouteParams';
 import { useFlashMessage } from './useFlashMessage';
 
-/** True for the back button and the back gesture, as opposed to a screen that closes itself. */
+/** True for the back button, the back gesture and `navigate` to a screen below, as opposed to a screen that closes itself. */
 export function isBackAction({ type }: NavigationAction): boolean {
-  return type === 'GO_BACK' || type === 'POP';
+  return type === 'GO_BACK' || type === 'POP' || type === 'NAVIGATE';
 }
 
 function buildRemoveAction(

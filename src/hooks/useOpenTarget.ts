@@ -1,10 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type {
   NotificationTarget,
   NotificationTargetType,
 } from '../../domain/notifications/notification';
 import { useLocale } from '../i18n/useLocale';
 import { useFlashMessage } from './useFlashMessage';
-import { useOpenScreen } from './useOpenScreen';
 import { useRequireSignIn, useViewerRole } from './useSession';
 
 const ADMIN_TARGET_TYPES: NotificationTargetType[] = [
@@ -15,7 +15,7 @@ const ADMIN_TARGET_TYPES: NotificationTargetType[] = [
 /** Returns a function that opens the screen of a notification or link. A guest signs in first for a private one. */
 export function useOpenTarget(): (target: NotificationTarget) => void {
   const { t } = useLocale();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const role = useViewerRole();
   const requireSignIn = useRequireSignIn();
   const showMessage = useFlashMessage();
@@ -33,37 +33,39 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
     }
     switch (targetType) {
       case 'publicComplaint':
-        return openScreen('PublicComplaint', {
+        return navigation.navigate('PublicComplaint', {
           complaintId: targetId,
         });
       case 'announcement':
-        return openScreen('Announcement', { announcementId: targetId });
+        return navigation.navigate('Announcement', {
+          announcementId: targetId,
+        });
       case 'lostFoundPost':
-        return openScreen('LostFoundPost', { postId: targetId });
+        return navigation.navigate('LostFoundPost', { postId: targetId });
       case 'complaint':
         return requireSignIn(() =>
-          openScreen(isStaff ? 'StaffComplaint' : 'ComplaintDetail', {
+          navigation.navigate(isStaff ? 'StaffComplaint' : 'ComplaintDetail', {
             complaintId: targetId,
           }),
         );
       case 'appointment':
         return requireSignIn(() =>
-          openScreen('AppointmentDetail', { appointmentId: targetId }),
+          navigation.navigate('AppointmentDetail', { appointmentId: targetId }),
         );
       case 'thread':
         return requireSignIn(() =>
-          openScreen('Thread', { threadId: targetId }),
+          navigation.navigate('Thread', { threadId: targetId }),
         );
       case 'supportTicket':
         return requireSignIn(() =>
-          openScreen('SupportTicket', { ticketId: targetId }),
+          navigation.navigate('SupportTicket', { ticketId: targetId }),
         );
       case 'overdueSummary':
-        return openScreen('OverdueSummary', { summaryId: targetId });
+        return navigation.navigate('OverdueSummary', { summaryId: targetId });
       case 'settings':
-        return openScreen('Settings', undefined);
+        return navigation.navigate('Settings');
       case 'staffAccount':
-        return openScreen('StaffForm', { userId: targetId });
+        return navigation.navigate('StaffForm', { userId: targetId });
       case 'unknown':
         return showMessage('info', t('inbox.unknownTarget'));
     }

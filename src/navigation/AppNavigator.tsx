@@ -8,7 +8,12 @@ import OnboardingScreen from '../screens/auth/OnboardingScreen';
 import SignInPrompt from '../screens/auth/SignInPrompt';
 import { useStores } from '../stores/StoresContext';
 import AdminTabNavigator from './AdminTabNavigator';
-import { AppStack, NAVIGATION_THEME, SCREEN_OPTIONS } from './AppStack';
+import {
+  AppStack,
+  NAVIGATION_THEME,
+  overrideStackRouter,
+  SCREEN_OPTIONS,
+} from './AppStack';
 import CitizenTabNavigator from './CitizenTabNavigator';
 import OfficerTabNavigator from './OfficerTabNavigator';
 import { ADMIN_ROUTES } from './routes/adminRoutes';
@@ -38,14 +43,16 @@ export default function AppNavigator(): ReactNode {
       onReady={() => setIsReady(true)}
     >
       <HideSheetProvider>
-        <AppStack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <AppStack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          UNSTABLE_router={overrideStackRouter}
+        >
           {!user && !hasOnboarded && (
             <AppStack.Screen name="Onboarding" component={OnboardingScreen} />
           )}
           {!isStaff && (
             <AppStack.Screen
               name="CitizenTabs"
-
               component={CitizenTabNavigator}
             />
           )}

@@ -1,4 +1,10 @@
-import { DefaultTheme, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type NavigationAction,
+  type NavigationState,
+  type Router,
+  type Theme,
+} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -22,4 +28,28 @@ export const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 /** Gives each document its own screen, so that a link never inherits another document's typed reply. */
 export function getRouteId({ params = {} }: { params?: object }): string {
   return JSON.stringify(params);
+}
+
+/**
+ * Makes `navigate` go back to a screen with a `getId` that is already in the stack.
+ * The default router moves that screen to the top, which reverses the back order.
+ */
+export function overrideStackRouter<
+  State extends NavigationState,
+  Action extends NavigationAction,
+>(router: Router<State, Action>): Partial<Router<State, Action>> {
+  return {
+    getStateForAction(state, action, options) {
+      const payload: { name?: string } = action.payload ?? {};
+      const shouldPop =
+        action.type === 'NAVIGATE' &&
+        payload.name !== undefined &&
+        options.routeGetIdList[payload.name] !== undefined;
+      return router.getStateForAction(
+        state,
+        shouldPop ? { ...action, payload: { ...payload, pop: true } } : action,
+        options,
+      );
+    },
+  };
 }

@@ -55,8 +55,16 @@ export const ADMIN_ROUTES = (
     <AppStack.Screen name="ServiceList" component={ServiceListScreen} />
     <AppStack.Screen name="ReceptionPicker" component={ReceptionPickerScreen} />
     <AppStack.Screen name="AdminReception" component={AdminReceptionScreen} />
-    <AppStack.Screen name="Settings" component={SettingsScreen} />
-    <AppStack.Screen name="StaffForm" component={StaffFormScreen} />
+    <AppStack.Screen
+      name="Settings"
+      component={SettingsScreen}
+      getId={getRouteId}
+    />
+    <AppStack.Screen
+      name="StaffForm"
+      component={StaffFormScreen}
+      getId={getRouteId}
+    />
     {/* A count opens these instead of their tabs, which keep their last filter. */}
     <AppStack.Screen name="OpenReports" component={ModerationScreen} />
     <AppStack.Screen name="OpenTickets" component={TicketQueueScreen} />

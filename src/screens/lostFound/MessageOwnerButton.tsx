@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { PublicPost } from '../../../domain/lostFound/publicPost';
 import AppButton from '../../components/AppButton';
 import InlineNotice from '../../components/feedback/InlineNotice';
-import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useOptionalUser, useRequireSignIn } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
@@ -19,7 +19,7 @@ export default function MessageOwnerButton({
   onStartEnquiry,
 }: MessageOwnerButtonProps): ReactNode {
   const { t } = useLocale();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const { firebase } = useDependencies();
   const user = useOptionalUser();
   const requireSignIn = useRequireSignIn();
@@ -31,7 +31,7 @@ export default function MessageOwnerButton({
       <AppButton
         icon="chatbubbles-outline"
         label={t('threads.open')}
-        onPress={() => openScreen('Thread', { threadId: thread.id })}
+        onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
       />
     );
   }

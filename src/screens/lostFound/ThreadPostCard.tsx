@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Thread } from '../../../domain/threads/thread';
 import Card from '../../components/Card';
 import UserText from '../../components/UserText';
-import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useLocale } from '../../i18n/useLocale';
 import { formatThreadTitle } from './formatThreadTitle';
 import PostOutcomeChip from './PostOutcomeChip';
@@ -16,7 +16,7 @@ export default function ThreadPostCard({
   thread,
 }: ThreadPostCardProps): ReactNode {
   const { t } = useLocale();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const postId = thread.contextId;
   const post = usePost(postId).remotePost.value;
   return (
@@ -24,7 +24,7 @@ export default function ThreadPostCard({
       onPress={
         post === null
           ? undefined
-          : () => openScreen('LostFoundPost', { postId })
+          : () => navigation.navigate('LostFoundPost', { postId })
       }
     >
       <UserText variant="label" numberOfLines={1}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
   getOtherParticipantName,
@@ -8,7 +9,6 @@ import Column from '../../components/Column';
 import { type ListItemProps } from '../../components/list/PagedList';
 import UnreadRow from '../../components/UnreadRow';
 import UserText from '../../components/UserText';
-import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useSignedInUser } from '../../hooks/useSession';
 import { formatElapsedTime } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
@@ -20,7 +20,7 @@ export default function ThreadRow({
   item: thread,
 }: ListItemProps<Thread>): ReactNode {
   const { t } = useLocale();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const userId = useSignedInUser().id;
   return (
     <UnreadRow
@@ -29,7 +29,7 @@ export default function ThreadRow({
       title={formatParticipantName(getOtherParticipantName(thread, userId), t)}
       timeText={formatElapsedTime(thread.lastMessageAt, t)}
       isUnread={isThreadUnread(thread, userId)}
-      onPress={() => openScreen('Thread', { threadId: thread.id })}
+      onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
     >
       <Column gap="xs">
         <UserText variant="secondary" numberOfLines={2}>

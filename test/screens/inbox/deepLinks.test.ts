@@ -5,6 +5,7 @@ import {
   seedComplaintWithStatus,
 } from '../../fixtures/complaints';
 import {
+  fillFields,
   findControl,
   findField,
   openLink,
@@ -93,7 +94,20 @@ test('a link to the complaint below the wizard returns to it and keeps the draft
   expect(await findControl(/1 unsent draft/)).toBeOnTheScreen();
 });
 
-test('a missing target says so', async () => {
+test('a link to a screen below asks before it discards a typed reply', async () => {
+  const otherComplaint = await seedComplaintWithStatus(server, 'rejected');
+  const otherUrl = `jiwar://complaints/${otherComplaint.complaintId}`;
+  const device = await launchApp('citizen-a');
+  await openLink(device, otherUrl);
+  await openLink(device, `jiwar://complaints/${complaintId}`);
+  await fillFields({ 'Write a reply': 'It is getting worse.' });
+
+  await openLink(device, otherUrl);
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a missing target renders the not-found state', async () => {
   const device = await launchApp('citizen-a');
 
   await openLink(device, 'jiwar://complaints/absent');

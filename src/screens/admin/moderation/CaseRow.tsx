@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
   countReports,
@@ -10,7 +11,6 @@ import CompactRow, {
 } from '../../../components/list/CompactRow';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
-import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { formatElapsedTime } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 
@@ -18,7 +18,7 @@ export default function CaseRow({
   item: moderationCase,
 }: ListItemProps<ModerationCase>): ReactNode {
   const { t } = useLocale();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const { id, targetType, status, versions, photos, actions, openedAt } =
     moderationCase;
   const version = versions.at(-1);
@@ -32,7 +32,7 @@ export default function CaseRow({
       marks={
         photo && <ListThumbnail photo={photo} size={COMPACT_THUMBNAIL_SIZE} />
       }
-      onPress={() => openScreen('ModerationCase', { caseId: id })}
+      onPress={() => navigation.navigate('ModerationCase', { caseId: id })}
     >
       <AppText variant="secondary" numberOfLines={1}>
         {`${t(`moderation.case.targetType.${targetType}`)} · ${formatElapsedTime(openedAt, t)}`}

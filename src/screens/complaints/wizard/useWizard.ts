@@ -84,8 +84,8 @@ export function useWizard(draft: ComplaintDraft): Wizard {
   }
 
   function handleBack(action: NavigationAction): void {
-    // A link to a screen below pops without a `source`; the back gesture has one.
-    if (!isBackAction(action) || (action.type === 'POP' && !action.source)) {
+    // A link to a screen below closes the wizard from any step.
+    if (!isBackAction(action) || action.type === 'NAVIGATE') {
       navigation.dispatch(action);
       return;
     }

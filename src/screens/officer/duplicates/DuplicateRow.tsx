@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
 import { getComplaintVisibility } from '../../../../domain/complaints/publicComplaint';
 import type { ListItemProps } from '../../../components/list/PagedList';
-import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useLocale } from '../../../i18n/useLocale';
 import GroupComplaintRow from './GroupComplaintRow';
 
@@ -10,7 +10,7 @@ export default function DuplicateRow({
   item,
 }: ListItemProps<Complaint>): ReactNode {
   const { t } = useLocale();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   return (
     <GroupComplaintRow
       complaint={item}
@@ -18,7 +18,9 @@ export default function DuplicateRow({
         t(`complaints.status.${item.status}`),
         t(`complaints.${getComplaintVisibility(item)}`),
       ].join(' · ')}
-      onPress={() => openScreen('StaffComplaint', { complaintId: item.id })}
+      onPress={() =>
+        navigation.navigate('StaffComplaint', { complaintId: item.id })
+      }
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
@@ -7,7 +8,6 @@ import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
-import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useLocale } from '../../../i18n/useLocale';
 
 interface GroupNoticeProps {
@@ -19,7 +19,7 @@ export default function GroupNotice({
   complaint: { id, departmentId, status, primaryComplaintId, duplicateCount },
 }: GroupNoticeProps): ReactNode {
   const { t } = useLocale();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   if (primaryComplaintId === null && duplicateCount === 0) {
     return null;
   }
@@ -29,7 +29,7 @@ export default function GroupNotice({
           title: t('duplicates.duplicateCount', { count: duplicateCount }),
           hint: t('duplicates.primaryHint'),
           onPress: () =>
-            openScreen('DuplicateList', {
+            navigation.navigate('DuplicateList', {
               departmentId,
               primaryComplaintId: id,
             }),
@@ -40,7 +40,9 @@ export default function GroupNotice({
             ? t('duplicates.duplicateHint')
             : t('duplicates.endedDuplicateHint'),
           onPress: () =>
-            openScreen('StaffComplaint', { complaintId: primaryComplaintId }),
+            navigation.navigate('StaffComplaint', {
+              complaintId: primaryComplaintId,
+            }),
         };
   return (
     <Card onPress={onPress}>

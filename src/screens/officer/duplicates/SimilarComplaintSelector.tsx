@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Complaint } from '../../../../domain/complaints/complaint';
@@ -10,7 +11,6 @@ import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
-import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useSuspensionText } from '../../../hooks/useRestrictionText';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -32,7 +32,7 @@ export default function SimilarComplaintSelector({
 }: SimilarComplaintSelectorProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const openScreen = useOpenScreen();
+  const navigation = useNavigation();
   const showMessage = useFlashMessage();
   const suspensionText = useSuspensionText();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -79,7 +79,9 @@ export default function SimilarComplaintSelector({
                 color="textMuted"
                 label={t('duplicates.open', { refNo: candidate.refNo })}
                 onPress={() =>
-                  openScreen('StaffComplaint', { complaintId: candidate.id })
+                  navigation.navigate('StaffComplaint', {
+                    complaintId: candidate.id,
+                  })
                 }
               />
             }

@@ -7,6 +7,9 @@ import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Row from './Row';
 
+/** With its gap. The padding shrinks by this much, so that a selection never moves other chips. */
+const CHECK_MARK_WIDTH = iconSizes.metadata + spacing.xs;
+
 interface ChoiceChipProps {
   label: string;
   isSelected: boolean;
@@ -66,13 +69,17 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: 40,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  selected: {
+    paddingHorizontal: spacing.lg - CHECK_MARK_WIDTH / 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
   label: { flexShrink: 1 },
 });

@@ -78,6 +78,8 @@ test('a summary precedes the times, and the address follows them', async () => {
 });
 
 test('the calendar file after a reschedule is a revision of the earlier event', async () => {
+  // With dayOffset=1, the seeded `createdAt` precedes the reschedule.
+  office = await seedOffice(server, { dayOffset: 1 });
   await office.seedBooking();
   const { fileSharing } = await launchApp('citizen-a');
   await screen.findByText(SERVICE_NAME);

@@ -7,7 +7,7 @@ import { useOptionalUser } from '../hooks/useSession';
 import { useDependencies } from '../platform/DependenciesContext';
 import {
   createUnreadNotificationsSource,
-  keepTargetRead,
+  markTargetReadContinuously,
   MAX_UNREAD_BADGE_COUNT,
 } from '../services/notificationService';
 import { useStores } from '../stores/StoresContext';
@@ -63,7 +63,7 @@ export function useMarkVisibleTargetRead(): void {
   useEffect(
     () =>
       isActive && userId && targetType && targetId
-        ? keepTargetRead(
+        ? markTargetReadContinuously(
             firebase,
             userId,
             { targetType, targetId },

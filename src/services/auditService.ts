@@ -68,7 +68,7 @@ export function createAuditListSource(
   );
 }
 
-export function createStaffNamesSource(
+export function createAuditActorsSource(
   { firestore }: FirebaseClients,
   group: 'current' | 'former',
 ): ValueSource<Pick<User, 'id' | 'displayName'>[]> {

@@ -173,7 +173,7 @@ function markSnapshotsRead(
 }
 
 /** Marks the user's notifications about a target read, now and as they arrive. */
-export function keepTargetRead(
+export function markTargetReadContinuously(
   firebase: FirebaseClients,
   userId: string,
   { targetType, targetId }: NotificationTarget,

@@ -18,7 +18,7 @@ import { spacing } from '../../src/theme/metrics';
 const DURATION_MS = 3000;
 const FOOTER_HEIGHT = 80;
 const Stack = createNativeStackNavigator();
-const navigationRef = createNavigationContainerRef();
+const navigationContainerRef = createNavigationContainerRef();
 
 function ScreenWithFooter() {
   return <FlashMessageInset testID="footer" />;
@@ -29,7 +29,7 @@ function renderMessages(...texts) {
   render(
     <DependenciesContext value={createFakeDependencies({ firebase: {} })}>
       <StoresContext value={{ flashMessageStore }}>
-        <NavigationContainer ref={navigationRef}>
+        <NavigationContainer ref={navigationContainerRef}>
           <Stack.Navigator>
             <Stack.Screen name="Form" component={ScreenWithFooter} />
             <Stack.Screen name="Detail" component={View} />
@@ -105,7 +105,7 @@ test("a message is above the focused screen's footer", () => {
 test('the footer of a covered screen does not move a message', () => {
   renderMessages('Saved');
 
-  act(() => navigationRef.navigate('Detail'));
+  act(() => navigationContainerRef.navigate('Detail'));
 
   expect(screen.getByRole('alert')).toHaveStyle({ marginBottom: spacing.md });
 });

@@ -18,7 +18,7 @@ async function openCache() {
   return cache;
 }
 
-function overfillGroup(cache, group) {
+function exceedGroupCapacity(cache, group) {
   for (let index = 0; index <= MAX_ENTRIES_PER_GROUP; index += 1) {
     cache.writeValue('user-a', `${group}/${index}`, index);
   }
@@ -58,7 +58,7 @@ test('ignores and reports a value that does not match its schema', async () => {
 });
 
 test('bounds the stored entries of a group', async () => {
-  overfillGroup(await openCache(), 'details');
+  exceedGroupCapacity(await openCache(), 'details');
 
   expect(await storage.getAllKeys()).toHaveLength(MAX_ENTRIES_PER_GROUP);
 });
@@ -67,7 +67,7 @@ test('keeps the entries of other groups when one group is full', async () => {
   const cache = await openCache();
   cache.writeValue('user-a', 'count', 1);
 
-  overfillGroup(cache, 'details');
+  exceedGroupCapacity(cache, 'details');
 
   expect(cache.readValue('user-a', 'count', z.number())).toBe(1);
 });

@@ -8,7 +8,7 @@ import {
   seedPostWithThread,
 } from '../fixtures/lostFound';
 import { seedTicket } from '../fixtures/supportTickets';
-import { ACCESS_BY_PATH, DOCUMENT_DATA, EVERYONE } from './accessTable';
+import { ACCESS_BY_PATH, DOCUMENT_DATA, ALL_CALLERS } from './accessTable';
 import { ALLOWED, DENIED, setUpRulesTest } from './setUpRulesTest';
 
 const { server, getClient } = setUpRulesTest();
@@ -20,10 +20,13 @@ const RESTRICTED_PATHS = Object.keys(ACCESS_BY_PATH).filter(
 
 async function expectReaders(sendRequest, expectedUids) {
   const outcomes = await Promise.all(
-    EVERYONE.map(async uid => [uid, await sendRequest(getClient(uid))]),
+    ALL_CALLERS.map(async uid => [uid, await sendRequest(getClient(uid))]),
   );
   expect(outcomes).toEqual(
-    EVERYONE.map(uid => [uid, expectedUids.includes(uid) ? ALLOWED : DENIED]),
+    ALL_CALLERS.map(uid => [
+      uid,
+      expectedUids.includes(uid) ? ALLOWED : DENIED,
+    ]),
   );
 }
 

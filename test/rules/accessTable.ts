@@ -1,7 +1,7 @@
 const OWNER = 'citizen-a';
 const STAFF = ['officer-roads', 'admin'];
 
-export const EVERYONE = [
+export const ALL_CALLERS = [
   'guest',
   OWNER,
   'citizen-b',
@@ -33,22 +33,22 @@ function allowRead(uids) {
 
 /** Who may perform each operation, by document path. An absent operation is denied to everyone. */
 export const ACCESS_BY_PATH = {
-  'settings/public': { get: EVERYONE },
-  'settings/catalogue': { get: EVERYONE },
-  'settings/districts': { get: EVERYONE },
-  'settings/districtBoundaries': { get: EVERYONE },
+  'settings/public': { get: ALL_CALLERS },
+  'settings/catalogue': { get: ALL_CALLERS },
+  'settings/districts': { get: ALL_CALLERS },
+  'settings/districtBoundaries': { get: ALL_CALLERS },
   'districtBackfills/first': { get: ['admin'] },
   'settings/private': { get: ['admin'] },
-  'departments/first': allowRead(EVERYONE),
-  'formerDepartmentNames/first': allowRead(EVERYONE),
-  'categories/first': allowRead(EVERYONE),
-  'services/first': allowRead(EVERYONE),
-  'announcements/first': allowRead(EVERYONE),
-  'publicComplaints/first': allowRead(EVERYONE),
-  'publicStatistics/first': { get: EVERYONE },
+  'departments/first': allowRead(ALL_CALLERS),
+  'formerDepartmentNames/first': allowRead(ALL_CALLERS),
+  'categories/first': allowRead(ALL_CALLERS),
+  'services/first': allowRead(ALL_CALLERS),
+  'announcements/first': allowRead(ALL_CALLERS),
+  'publicComplaints/first': allowRead(ALL_CALLERS),
+  'publicStatistics/first': { get: ALL_CALLERS },
   'staffStatistics/first': { get: STAFF },
   'statisticsEntries/first': allowRead(STAFF),
-  'publicPosts/first': allowRead(EVERYONE),
+  'publicPosts/first': allowRead(ALL_CALLERS),
   'lostFoundPosts/first': allowRead([OWNER, 'admin']),
   'users/citizen-a': {
     get: [OWNER, 'admin'],

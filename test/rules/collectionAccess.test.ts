@@ -10,7 +10,7 @@ import {
   ACCESS_BY_PATH,
   DOCUMENT_DATA,
   DOCUMENT_FILTERS,
-  EVERYONE,
+  ALL_CALLERS,
 } from './accessTable';
 import {
   ALLOWED,
@@ -79,11 +79,11 @@ test.each(Object.entries(ACCESS_BY_PATH))(
     await seedDocumentWithParent(path);
 
     const outcomes = await Promise.all(
-      EVERYONE.map(uid => attemptOperations(uid, path, access.changes)),
+      ALL_CALLERS.map(uid => attemptOperations(uid, path, access.changes)),
     );
 
     expect(outcomes).toEqual(
-      EVERYONE.map(uid => buildExpectedOutcomes(uid, access)),
+      ALL_CALLERS.map(uid => buildExpectedOutcomes(uid, access)),
     );
   },
 );

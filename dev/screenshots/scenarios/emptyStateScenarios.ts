@@ -2,7 +2,10 @@ import type { ParseKeys } from 'i18next';
 import type { Scenario } from '../scenario';
 
 /** Captures the first screen, and the screen after each press. */
-function buildTour(uid: string, labelKeys: ParseKeys[]): Scenario {
+function buildNavigationScenario(
+  uid: string,
+  labelKeys: ParseKeys[],
+): Scenario {
   return {
     name: uid,
     uid,
@@ -19,7 +22,7 @@ function buildTour(uid: string, labelKeys: ParseKeys[]): Scenario {
 }
 
 export const EMPTY_STATE_SCENARIOS: Scenario[] = [
-  buildTour('citizen-a', [
+  buildNavigationScenario('citizen-a', [
     'inbox.title',
     'common.goBack',
     'home.technicalSupport',
@@ -34,13 +37,13 @@ export const EMPTY_STATE_SCENARIOS: Scenario[] = [
     'complaints.section.public',
     'statistics.title',
   ]),
-  buildTour('officer-roads', [
+  buildNavigationScenario('officer-roads', [
     'tabs.appointments',
     'tabs.announcements',
     'tabs.more',
     'officer.templates',
   ]),
-  buildTour('admin', [
+  buildNavigationScenario('admin', [
     'schedule.services',
     'common.goBack',
     'schedule.closures',

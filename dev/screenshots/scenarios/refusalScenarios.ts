@@ -12,7 +12,7 @@ import { buildUser, seedAccount } from '../../seed/seedGovernorate';
 import type { Scenario } from '../scenario';
 
 /** Scenarios run concurrently, so each run restricts an account of its own. */
-async function seedCitizenWithSpentQuotas(): Promise<User> {
+async function seedCitizenWithExhaustedQuotas(): Promise<User> {
   const context = createEmulatorContext(DEMO_PROJECT_ID);
   const suffix = randomInt(100_000, 1_000_000);
   const account = {
@@ -70,7 +70,7 @@ export const REFUSAL_SCENARIOS: Scenario[] = [
     name: 'refusal-restrictions',
     uid: null,
     async run({ page, language, t, press, waitForText, capture }) {
-      const { id } = await seedCitizenWithSpentQuotas();
+      const { id } = await seedCitizenWithExhaustedQuotas();
       const userReference = createEmulatorContext(
         DEMO_PROJECT_ID,
       ).firestore.doc(`users/${id}`);

@@ -31,7 +31,7 @@ export const announcementFeature: ServerFeature = {
       'noticeFanOuts',
       noticeFanOutSchema,
       notifyDistrictFollowers,
-      { isKeptWhenComplete: true },
+      { isRetainedAfterCompletion: true },
     ),
   },
 };

@@ -53,7 +53,7 @@ export const appointmentFeature: ServerFeature = {
       'bulkCancellations',
       bulkCancellationSchema,
       cancelAffectedAppointments,
-      { isKeptWhenComplete: true },
+      { isRetainedAfterCompletion: true },
     ),
   },
   jobs: {

@@ -28,7 +28,7 @@ export const districtFeature: ServerFeature = {
       'districtBackfills',
       districtBackfillSchema,
       backfillDistrictIds,
-      { isKeptWhenComplete: true },
+      { isRetainedAfterCompletion: true },
     ),
   },
   jobs: {

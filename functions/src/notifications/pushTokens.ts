@@ -18,8 +18,8 @@ export async function registerPushToken(
   await retryOnWriteConflict(async () => {
     const { docs } = await users.where('pushToken', '==', token).get();
     const batch = firestore.batch();
-    for (const previousHolder of docs.filter(({ id }) => id !== caller.id)) {
-      writeIfUnchanged(batch, previousHolder, { pushToken: null });
+    for (const previousOwner of docs.filter(({ id }) => id !== caller.id)) {
+      writeIfUnchanged(batch, previousOwner, { pushToken: null });
     }
     await batch.update(users.doc(caller.id), { pushToken: token }).commit();
   });

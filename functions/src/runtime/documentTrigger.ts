@@ -40,19 +40,19 @@ export function defineDocumentTrigger<Value>(
 
 /**
  * Like `defineDocumentTrigger`, for a document that records pending work, which `resumeTasks` runs
- * until it is complete. `runTask` then deletes it, or sets `isComplete` if `isKeptWhenComplete`.
+ * until it is complete. `runTask` then deletes it, or sets `isComplete` if `isRetainedAfterCompletion`.
  */
 export function defineTaskTrigger<Task>(
   collectionId: string,
   schema: ZodType<Task>,
   runTask: (context: ServerContext, task: Task) => Promise<void>,
-  { isKeptWhenComplete = false } = {},
+  { isRetainedAfterCompletion = false } = {},
 ): DocumentTrigger {
   return {
     ...defineDocumentTrigger(`${collectionId}/{taskId}`, schema, runTask),
     buildPendingQuery(firestore) {
       const tasks = firestore.collection(collectionId);
-      return isKeptWhenComplete
+      return isRetainedAfterCompletion
         ? tasks.where('isComplete', '==', false)
         : tasks;
     },

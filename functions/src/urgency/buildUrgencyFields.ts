@@ -26,7 +26,7 @@ async function buildUrgentDeadline(
 }
 
 /** The working days, skipping closures. Never earlier than before. */
-async function buildOrdinaryDeadline(
+async function buildStandardDeadline(
   context: ServerContext,
   complaint: Complaint,
 ): Promise<Partial<Complaint>> {
@@ -45,7 +45,7 @@ export async function buildUrgencyFields(
   if (complaint.isUrgent === isUrgent) {
     return {};
   }
-  const buildDeadline = isUrgent ? buildUrgentDeadline : buildOrdinaryDeadline;
+  const buildDeadline = isUrgent ? buildUrgentDeadline : buildStandardDeadline;
   return {
     ...(await buildDeadline(context, complaint)),
     isUrgent,

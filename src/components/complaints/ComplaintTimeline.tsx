@@ -9,8 +9,8 @@ import { createComplaintEventListSource } from '../../services/complaintService'
 import { mapPagedList, mergeTimelines } from '../list/mergeTimelines';
 import PagedTimeline from '../list/PagedTimeline';
 import type { TimelineEntry } from '../Timeline';
+import ComplaintResolution from './ComplaintResolution';
 import CorrectionDetails from './CorrectionDetails';
-import ProofOfFix from './ProofOfFix';
 import ReplyPhotos from './ReplyPhotos';
 import { useComplaintEventText } from './useComplaintEventText';
 
@@ -39,7 +39,7 @@ export default function ComplaintTimeline({
     const isEarlier =
       lastReopening && event.createdAt <= lastReopening.createdAt;
     return isEarlier && (event.resolutionNote || event.resolutionPhoto) ? (
-      <ProofOfFix resolution={event} attachments={[]} />
+      <ComplaintResolution resolution={event} attachments={[]} />
     ) : null;
   }
 

@@ -11,7 +11,7 @@ interface DepartmentFieldProps<Values extends FieldValues, Output> extends Pick<
   ControlledFieldProps<Values, Output>,
   'control' | 'name'
 > {
-  isFixed?: boolean;
+  isReadOnly?: boolean;
   /** Adds the whole governorate as an option, with the value null. */
   hasGovernorateOption?: boolean;
 }
@@ -19,14 +19,14 @@ interface DepartmentFieldProps<Values extends FieldValues, Output> extends Pick<
 export default function DepartmentField<Values extends FieldValues, Output>({
   control,
   name,
-  isFixed = false,
+  isReadOnly = false,
   hasGovernorateOption = false,
 }: DepartmentFieldProps<Values, Output>): ReactNode {
   const { t, language } = useLocale();
   const { getDepartmentName } = useCatalogueNames();
   const options = getNameOptions(useGovernorate().departments, language);
   const departmentId = useWatch({ control, name });
-  if (isFixed) {
+  if (isReadOnly) {
     return (
       <LabelledValue
         label={t('common.department')}

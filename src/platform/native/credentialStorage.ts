@@ -16,10 +16,10 @@ function getMarkerKey(key: string): string {
 
 /** Deleting an iOS app removes its AsyncStorage, but not its keychain items. */
 async function isOwnedByInstallation(key: string): Promise<boolean> {
-  const proof =
+  const ownershipMarker =
     (await AsyncStorage.getItem(getMarkerKey(key))) ??
     (await AsyncStorage.getItem(PROFILE_STORAGE_KEY));
-  return proof !== null;
+  return ownershipMarker !== null;
 }
 
 /** Stores each key as one keychain service, which no backup transfers to another device. */

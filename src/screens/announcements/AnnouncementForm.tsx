@@ -131,7 +131,7 @@ export default function AnnouncementForm({
       <DepartmentField
         control={control}
         name="departmentId"
-        isFixed={role === 'officer'}
+        isReadOnly={role === 'officer'}
         hasGovernorateOption
       />
       <NoticeFields control={control} isPublished={baseDocument !== null} />

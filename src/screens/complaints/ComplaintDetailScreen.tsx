@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { replyTextSchema } from '../../../domain/complaints/contracts';
 import { OWNER_REPLY_QUOTA } from '../../../domain/quotas';
 import ComplaintEvidence from '../../components/complaints/ComplaintEvidence';
-import ComplaintFacts from '../../components/complaints/ComplaintFacts';
+import ComplaintMetadata from '../../components/complaints/ComplaintMetadata';
+import ComplaintResolution from '../../components/complaints/ComplaintResolution';
 import ComplaintTimeline from '../../components/complaints/ComplaintTimeline';
-import ProofOfFix from '../../components/complaints/ProofOfFix';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import RemoteContent from '../../components/feedback/RemoteContent';
 import MessageComposer from '../../components/form/MessageComposer';
@@ -88,10 +88,10 @@ export default function ComplaintDetailScreen({
             <OwnComplaintHeading complaint={complaint} />
             <Panel color="background">
               <ProgressTracker complaint={complaint} />
-              <ComplaintFacts complaint={complaint} />
+              <ComplaintMetadata complaint={complaint} />
             </Panel>
             <LatestDepartmentMessage complaintId={complaintId} />
-            <ProofOfFix
+            <ComplaintResolution
               isMessage
               resolution={complaint}
               attachments={complaint.attachments}

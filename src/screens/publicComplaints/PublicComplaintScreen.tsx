@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import ComplaintEvidence from '../../components/complaints/ComplaintEvidence';
+import ComplaintResolution from '../../components/complaints/ComplaintResolution';
 import ComplaintSummary from '../../components/complaints/ComplaintSummary';
-import ProofOfFix from '../../components/complaints/ProofOfFix';
 import RemoteContent from '../../components/feedback/RemoteContent';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -91,7 +91,7 @@ export default function PublicComplaintScreen({
             <ScrollContent>
               <ComplaintSummary complaint={complaint} />
               {offer}
-              <ProofOfFix
+              <ComplaintResolution
                 resolution={complaint}
                 attachments={complaint.photos}
               />

@@ -92,14 +92,14 @@ export async function planCircleSearch(
 
   const ranges = allocateReads(innerRanges, maxReadCount);
   ranges.push(...allocateReads(outerRanges, maxReadCount - sumLimits(ranges)));
-  // The spare reads are for complaints that arrive while the listeners are open.
-  const spareCount = Math.floor(
+  // The extra reads are for complaints that arrive while the listeners are open.
+  const extraReadsPerRange = Math.floor(
     (maxReadCount - sumLimits(ranges)) / ranges.length,
   );
   return {
     ranges: ranges.map(range => ({
       ...range,
-      rangeLimit: range.rangeLimit + spareCount,
+      rangeLimit: range.rangeLimit + extraReadsPerRange,
     })),
     isNarrowed: outerRanges.length > 0,
   };

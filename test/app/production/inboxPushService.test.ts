@@ -6,7 +6,7 @@ import { buildPushMessage } from '../../../domain/notifications/notification';
 import { addNotification } from '../../../functions/src/notifications/addNotification';
 import { NEWEST_UNREAD_COUNT } from '../../../src/services/notificationService';
 import { createInboxPushService } from '../../../src/services/production/createInboxPushService';
-import { takeReportedCodes } from '../../fixtures/crashReports';
+import { drainReportedCodes } from '../../fixtures/crashReports';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, createDevice } = setUpTestApp();
@@ -102,7 +102,7 @@ test('reports an invalid notification once and emits the later ones', async () =
   await seedNotification('new');
 
   expect(await listDeliveredTargetIds()).toEqual(['new']);
-  expect(takeReportedCodes(device)).toEqual(['notifications/title']);
+  expect(drainReportedCodes(device)).toEqual(['notifications/title']);
 });
 
 test('emits once after a repeated register', async () => {

@@ -9,16 +9,16 @@ const UID_BY_ROLE = {
   admin: 'admin',
 };
 const SIGNED_IN = ['citizen', 'officer', 'admin'];
-const EVERYONE = ['guest', ...SIGNED_IN];
+const ALL_CALLERS = ['guest', ...SIGNED_IN];
 
 const ROLES_BY_CALLABLE = {
-  requestCode: EVERYONE,
-  verifyCode: EVERYONE,
-  listAvailableSlots: EVERYONE,
-  getServerTime: EVERYONE,
-  getOfficeToday: EVERYONE,
-  resolveMediaUrls: EVERYONE,
-  getMediaAvailability: EVERYONE,
+  requestCode: ALL_CALLERS,
+  verifyCode: ALL_CALLERS,
+  listAvailableSlots: ALL_CALLERS,
+  getServerTime: ALL_CALLERS,
+  getOfficeToday: ALL_CALLERS,
+  resolveMediaUrls: ALL_CALLERS,
+  getMediaAvailability: ALL_CALLERS,
   deleteAccount: SIGNED_IN,
   exportPersonalData: SIGNED_IN,
   revokeSessions: SIGNED_IN,
@@ -163,7 +163,7 @@ test('the table has a row for every callable', () => {
   expect(Object.keys(ROLES_BY_CALLABLE).sort()).toEqual(callableNames);
 });
 
-test.each(EVERYONE)(
+test.each(ALL_CALLERS)(
   'the role %s can use only its own callables',
   async role => {
     expect(await collectCallableOutcomes(role)).toEqual(

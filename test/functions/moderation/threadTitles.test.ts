@@ -41,10 +41,10 @@ test("a hidden post's title stays only in the post, its owner's notification and
 
   await hidePost(server, postId);
 
-  const holders = Object.entries(await readDatabase(server))
+  const matchingPaths = Object.entries(await readDatabase(server))
     .filter(([, data]) => JSON.stringify(data).includes(TITLE))
     .map(([path, data]) => data.kind ?? path.split('/')[0]);
-  expect(holders.sort()).toEqual([
+  expect(matchingPaths.sort()).toEqual([
     'auditLog',
     'lostFoundPosts',
     'lost_found_post_hidden',

@@ -13,7 +13,7 @@ import { DRAFT_TITLE, waitForPersistedCatalogue } from '../../fixtures/wizard';
 
 const { server, launchApp, restartApp } = setUpTestApp();
 
-async function searchProblem(searchText) {
+async function searchCategories(searchText) {
   await pressControls('New complaint');
   await fillFields({ 'Search, such as "pothole"': searchText });
 }
@@ -28,7 +28,7 @@ test.each([
     await waitForPersistedCatalogue(device);
     await setOnline(device, false);
     await restartApp(device);
-    await searchProblem(searchText);
+    await searchCategories(searchText);
 
     await pressControls(expectedName);
 
@@ -40,14 +40,14 @@ test('a search omits the categories of an inactive department', async () => {
   await server.firestore.doc('departments/water').update({ active: false });
   await launchApp('citizen-a');
 
-  await searchProblem('sewage');
+  await searchCategories('sewage');
 
   expect(await screen.findByText(/^Nothing matches/)).toBeOnTheScreen();
 });
 
 test('"Not sure" selects the fallback category', async () => {
   const device = await launchApp('citizen-a');
-  await searchProblem('camels');
+  await searchCategories('camels');
 
   await pressControls('Not sure');
   await fillFields({ Title: 'Stray camels' });
@@ -126,7 +126,7 @@ test.each([
   '%s shows its safety text and a number to call first',
   async (name, safetyText, callLabel, expectedUrl) => {
     await launchApp('citizen-a');
-    await searchProblem(name);
+    await searchCategories(name);
 
     await pressControls(name, callLabel);
 

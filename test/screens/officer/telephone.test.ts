@@ -45,7 +45,7 @@ async function enterCaller(phone = CITIZEN.phone) {
   await pressControls('Next');
 }
 
-async function describeProblem() {
+async function fillComplaintDetails() {
   await pressControls('Roads', 'Pothole');
   await fillFields({ Description: DRAFT_DESCRIPTION });
   await pressControls('Next');
@@ -56,7 +56,7 @@ async function describeProblem() {
 async function fillInComplaint() {
   await enterCaller();
   await pressControls('It is correct');
-  await describeProblem();
+  await fillComplaintDetails();
   await dropPin(INSIDE_SERVICE_AREA);
   await confirmDevicePin();
 }
@@ -100,7 +100,7 @@ test('an officer files for a caller to another department', async () => {
 test('an admin files a complaint without an owner', async () => {
   await launchApp('admin');
   await pressControls('File for a caller', 'File without a number');
-  await describeProblem();
+  await fillComplaintDetails();
   await confirmDevicePin();
 
   await submitFromAttachmentsStep();
@@ -115,7 +115,7 @@ test("the pin of a caller's complaint does not start at the office", async () =>
   await openCallerForm();
   await enterCaller();
   await pressControls('It is correct');
-  await describeProblem();
+  await fillComplaintDetails();
 
   await pressControls('Next');
 

@@ -74,7 +74,7 @@ describe('with a spent quota', () => {
   const QUOTA_TEXT = /^You can add your support up to 50 times a day/;
   let complaintId;
 
-  async function launchWithSpentQuota() {
+  async function launchWithExhaustedQuota() {
     await seedQuotaUsage(
       server.createContext('citizen-a'),
       COMPLAINT_SUPPORT_QUOTA,
@@ -101,7 +101,7 @@ describe('with a spent quota', () => {
   ])(
     'the %s disables adding support, with the reason',
     async (_title, openScreen, label) => {
-      await openScreen(await launchWithSpentQuota());
+      await openScreen(await launchWithExhaustedQuota());
 
       expect(await screen.findByText(QUOTA_TEXT)).toBeOnTheScreen();
       expect(await findControl(label)).toBeDisabled();
@@ -113,7 +113,7 @@ describe('with a spent quota', () => {
       complaintId,
       hasComplaintSupport: true,
     });
-    await openDetail(await launchWithSpentQuota());
+    await openDetail(await launchWithExhaustedQuota());
 
     await pressControls('Remove support');
 

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { takeReportedCodes } from '../../fixtures/crashReports';
+import { drainReportedCodes } from '../../fixtures/crashReports';
 import {
   listStorageKeysContaining,
   resumeDraft,
@@ -45,7 +45,7 @@ test('a truncated draft is reported, and submits with its text and photo after a
       attachments: [{ kind: 'photo' }],
     },
   ]);
-  expect(takeReportedCodes(device)).toEqual(['drafts/root']);
+  expect(drainReportedCodes(device)).toEqual(['drafts/root']);
 });
 
 test.each([
@@ -58,5 +58,5 @@ test.each([
 
   await waitFor(() => expect(device.fileSystem.listDocuments()).toEqual([]));
   expect(await listStorageKeysContaining(device, DRAFT_KEY_PREFIX)).toEqual([]);
-  expect(takeReportedCodes(device)).toEqual(['drafts/root']);
+  expect(drainReportedCodes(device)).toEqual(['drafts/root']);
 });

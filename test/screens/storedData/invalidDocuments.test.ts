@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { seedComplaint } from '../../fixtures/complaints';
-import { takeReportedCodes } from '../../fixtures/crashReports';
+import { drainReportedCodes } from '../../fixtures/crashReports';
 import {
   findControl,
   openLink,
@@ -37,7 +37,7 @@ test('a list omits an invalid document, and reports only its collection and fiel
   expect(device.crashReporter.errors.map(String)).toEqual([
     'ParseError: source=complaints has an invalid field=description',
   ]);
-  expect(takeReportedCodes(device)).toEqual(['complaints/description']);
+  expect(drainReportedCodes(device)).toEqual(['complaints/description']);
 });
 
 test('a later snapshot or subscription does not repeat the report', async () => {
@@ -50,12 +50,12 @@ test('a later snapshot or subscription does not repeat the report', async () => 
   await seedComplaint(server, { title: 'Later row' });
   await screen.findByText('Later row');
 
-  expect(takeReportedCodes(device)).toEqual(['complaints/description']);
+  expect(drainReportedCodes(device)).toEqual(['complaints/description']);
 });
 
 test('a repaired document joins the open list', async () => {
   const reference = await seedInvalidComplaint();
-  takeReportedCodes(await openOwnComplaints());
+  drainReportedCodes(await openOwnComplaints());
 
   await reference.update({ description: 'Repaired' });
 
@@ -69,7 +69,7 @@ test('the detail of an invalid document renders the error state', async () => {
   await openLink(device, `jiwar://complaints/${reference.id}`);
 
   expect(await findControl('Retry')).toBeOnTheScreen();
-  expect(takeReportedCodes(device)).toEqual(['complaints/description']);
+  expect(drainReportedCodes(device)).toEqual(['complaints/description']);
 });
 
 test('a cached list omits and reports an invalid item', async () => {
@@ -84,5 +84,5 @@ test('a cached list omits and reports an invalid item', async () => {
   await pressControls('Complaints');
 
   expect(screen.getByText('Valid row')).toBeOnTheScreen();
-  expect(takeReportedCodes(device)).toEqual(['cache/ownComplaints/status']);
+  expect(drainReportedCodes(device)).toEqual(['cache/ownComplaints/status']);
 });

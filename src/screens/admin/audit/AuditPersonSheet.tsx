@@ -4,7 +4,7 @@ import PickerSheet from '../../../components/dialogs/PickerSheet';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import { createStaffNamesSource } from '../../../services/auditService';
+import { createAuditActorsSource } from '../../../services/auditService';
 
 interface AuditPersonSheetProps {
   personId: string | null;
@@ -23,8 +23,8 @@ export default function AuditPersonSheet({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const staff = [
-    useRemoteValue(createStaffNamesSource(firebase, 'current')),
-    useRemoteValue(createStaffNamesSource(firebase, 'former')),
+    useRemoteValue(createAuditActorsSource(firebase, 'current')),
+    useRemoteValue(createAuditActorsSource(firebase, 'former')),
   ].flatMap(({ value }) => value ?? []);
   const nameById = new Map<string | null, string>(
     [

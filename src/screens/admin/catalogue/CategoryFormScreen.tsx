@@ -62,7 +62,7 @@ export default function CategoryFormScreen({
       <DepartmentField
         control={form.control}
         name="departmentId"
-        isFixed={baseDocument !== null}
+        isReadOnly={baseDocument !== null}
       />
       <BilingualNameFields control={form.control} />
       <NumberField

@@ -64,7 +64,7 @@ export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
       <DepartmentField
         control={form.control}
         name="departmentId"
-        isFixed={baseDocument !== null}
+        isReadOnly={baseDocument !== null}
       />
       <BilingualNameFields control={form.control} />
       <TwoColumnGrid>

@@ -45,7 +45,7 @@ export default function AssigneeRow({
         });
   }
 
-  const takeAction = useServerAction(() =>
+  const selfAssignAction = useServerAction(() =>
     assignComplaint(firebase, {
       complaintId,
       assigneeId: user.id,
@@ -74,8 +74,8 @@ export default function AssigneeRow({
               isCompact
               variant="secondary"
               label={t('assignment.take')}
-              isPending={takeAction.isPending}
-              onPress={takeAction.execute}
+              isPending={selfAssignAction.isPending}
+              onPress={selfAssignAction.execute}
             />
           )}
           <AppButton

@@ -46,9 +46,9 @@ export default function StaffTimeline({
     if (kind === 'unknown') {
       return t('complaints.unknownEvent');
     }
-    const isTaken =
+    const isSelfAssignment =
       kind === 'assigned' && authorId !== null && authorId === assigneeId;
-    return t(`assignment.event.${isTaken ? 'taken' : kind}`, {
+    return t(`assignment.event.${isSelfAssignment ? 'taken' : kind}`, {
       name: formatName(assigneeId),
     });
   }

@@ -9,7 +9,7 @@ import {
 } from '../../../../domain/text/bidi';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
-import ComplaintFacts from '../../../components/complaints/ComplaintFacts';
+import ComplaintMetadata from '../../../components/complaints/ComplaintMetadata';
 import ComplaintStatusChip from '../../../components/complaints/ComplaintStatusChip';
 import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
@@ -72,7 +72,7 @@ export default function StaffComplaintHeading({
         {complaint.title}
       </UserText>
       <Column gap="xs">
-        <ComplaintFacts complaint={queuedComplaint} />
+        <ComplaintMetadata complaint={queuedComplaint} />
         {hasEarlierDuplicate && (
           <MetadataItem
             icon="copy-outline"

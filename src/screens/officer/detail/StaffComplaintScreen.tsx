@@ -3,7 +3,7 @@ import type { Complaint } from '../../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
 import { replyTextSchema } from '../../../../domain/complaints/contracts';
 import { getComplaintActor } from '../../../../domain/complaints/transitions';
-import ProofOfFix from '../../../components/complaints/ProofOfFix';
+import ComplaintResolution from '../../../components/complaints/ComplaintResolution';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import RemoteContent from '../../../components/feedback/RemoteContent';
 import MessageComposer from '../../../components/form/MessageComposer';
@@ -160,7 +160,7 @@ export default function StaffComplaintScreen({
                 }
               />
             )}
-            <ProofOfFix
+            <ComplaintResolution
               resolution={complaint}
               attachments={complaint.attachments}
             />

@@ -9,18 +9,18 @@ import Panel from '../Panel';
 import TwoColumnGrid from '../TwoColumnGrid';
 import UserText from '../UserText';
 
-interface ProofOfFixProps {
+interface ComplaintResolutionProps {
   resolution: Pick<Complaint, 'resolutionNote' | 'resolutionPhoto'>;
   attachments: Attachment[];
   /** Styles it like the department's other messages to the owner. */
   isMessage?: boolean;
 }
 
-export default function ProofOfFix({
+export default function ComplaintResolution({
   resolution: { resolutionNote, resolutionPhoto },
   attachments,
   isMessage = false,
-}: ProofOfFixProps): ReactNode {
+}: ComplaintResolutionProps): ReactNode {
   const { t } = useLocale();
   if (!resolutionNote && !resolutionPhoto) {
     return null;

@@ -16,27 +16,29 @@ const VISIBILITY_ICONS = {
   noLongerPublic: 'eye-off-outline',
 } as const;
 
-interface ComplaintFactsProps {
+interface ComplaintMetadataProps {
   complaint: Complaint;
 }
 
-/** The facts that the owner and staff see, and the public does not. */
-export default function ComplaintFacts({
+/** The fields that the owner and staff see, and the public does not. */
+export default function ComplaintMetadata({
   complaint,
-}: ComplaintFactsProps): ReactNode {
+}: ComplaintMetadataProps): ReactNode {
   const { t, language } = useLocale();
   const { status, supportCount, rating } = complaint;
   const visibility = getComplaintVisibility(complaint);
-  const isLate = isOverdue(complaint, useServerTime());
+  const isComplaintOverdue = isOverdue(complaint, useServerTime());
   const date = formatDueDate(complaint, 'date', language);
   return (
     <Column gap="xs">
       {isOpenComplaintStatus(status) && (
         <MetadataItem
           icon="calendar-outline"
-          color={isLate ? 'danger' : undefined}
+          color={isComplaintOverdue ? 'danger' : undefined}
           text={t(
-            isLate ? 'complaints.overdueSince' : 'complaints.expectedBy',
+            isComplaintOverdue
+              ? 'complaints.overdueSince'
+              : 'complaints.expectedBy',
             { date },
           )}
         />

@@ -132,7 +132,7 @@ service cloud.firestore {
             || isValidPreferences(profile.notificationPreferences));
       }
 
-      // The app signs out when this is false, and learns of a deletion from the document.
+      // The app signs out when this is false, and detects a deletion from the document.
       function canReadOwnProfile() {
         return isUser(userId) && (resource == null || isSessionActive(resource.data));
       }
@@ -194,7 +194,7 @@ service cloud.firestore {
       allow get: if true;
     }
 
-    // A report is absent until the job's first run, which the screen must tell from a denial.
+    // A report is absent until the job's first run, which the screen must distinguish from a denial.
     match /staffStatistics/{reportId} {
       allow get: if isAdmin() || (resource == null ? hasRole('officer') : isOfficerOf(resource.data.departmentId));
     }
@@ -266,7 +266,7 @@ service cloud.firestore {
       allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
     }
 
-    // The app reads a user's usage to show a spent quota before the form.
+    // The app reads a user's usage to show a exhausted quota before the form.
     match /rateLimits/{usageId} {
       allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
     }

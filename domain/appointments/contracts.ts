@@ -73,7 +73,7 @@ export const bookAppointmentContract = {
 export const cancelAppointmentContract = {
   name: 'cancelAppointment',
   allowedRoles: ROLES,
-  // The owner can free the slot in any role or account state.
+  // The owner can release the slot in any role or account state.
   isAllowedWhenSuspended: true,
   inputSchema: z.object({ appointmentId: documentIdSchema }),
   resultSchema: emptyResultSchema,

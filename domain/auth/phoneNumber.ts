@@ -11,7 +11,7 @@ import {
   removeInvisibleCharacters,
 } from '../text/normalisation';
 
-/** Some numbering plans, such as North America's, do not tell mobile numbers from landlines. */
+/** Some numbering plans, such as North America's, do not distinguish mobile numbers from landlines. */
 const MOBILE_NUMBER_TYPES: NumberType[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 
 export interface MobileNumber {

@@ -5,7 +5,7 @@ import {
 } from '../callableContract';
 import { documentIdSchema } from '../identifiers';
 
-/** Bounds the complaints of one call, and separately the duplicates that they bring. A group has no limit. */
+/** Bounds the complaints of one call, and separately the duplicates that are already linked to them. A group has no limit. */
 export const MAX_LINK_COUNT = 100;
 
 export const linkDuplicateComplaintsContract = {

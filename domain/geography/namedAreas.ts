@@ -57,7 +57,7 @@ function listDistinctNames(
 
 /**
  * A file also names each feature's country and governorate, so the key with the most distinct
- * values wins. A key such as `WILAYAT` counts when no key says "name" and its values are not codes.
+ * values is selected. A key such as `WILAYAT` counts when no key contains "name" and its values are not codes.
  */
 function findNameKey(
   features: AreaFeature[],

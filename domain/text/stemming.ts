@@ -1,5 +1,5 @@
 /*
- * Without a dictionary, an affix cannot be told from a word's own letters: «بمطرح» has
+ * Without a dictionary, an affix cannot be distinguished from a word's own letters: «بمطرح» has
  * a particle and «بطاقة» has none. So a word yields every candidate, itself included.
  * The rules expect the output of `splitSearchWords`, in which «ة» is «ه».
  */

@@ -65,7 +65,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     markUnconfirmed,
     errorText,
     clearError: () => setErrorText(null),
-    // An attempt whose response was lost can have spent the quota, and its retry succeeds.
+    // An attempt whose response was lost can have exhausted the quota, and its retry succeeds.
     restrictionText: isPending || errorText !== null ? null : restrictionText,
   };
 }

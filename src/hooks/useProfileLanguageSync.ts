@@ -14,7 +14,7 @@ export function useProfileLanguageSync(): void {
   const userId = useOptionalUser()?.id;
   const isOnline = useIsOnline();
 
-  // The profile's language is not a dependency: two devices would overwrite each other without end.
+  // The profile's language is not a dependency: two devices would overwrite each other in an infinite loop.
   useEffect(() => {
     if (
       userId &&

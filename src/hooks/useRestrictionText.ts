@@ -10,7 +10,7 @@ import { useRemoteValue } from './useRemoteValue';
 import { useServerTime } from './useServerTime';
 import { useOptionalUser } from './useSession';
 
-/** Tells a suspended user the reason and what they can still do. Returns null for any other user. */
+/** Shows a suspended user the reason and what they can still do. Returns null for any other user. */
 export function useSuspensionText(): string | null {
   const { t } = useLocale();
   const user = useOptionalUser();

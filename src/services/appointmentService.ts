@@ -67,7 +67,7 @@ function queryAppointments(
   );
 }
 
-/** Not persisted, because outdated availability would offer slots that are gone. */
+/** Not persisted, because outdated availability would offer slots that are full. */
 export function createAvailabilitySource(
   firebase: FirebaseClients,
   serviceId: string,

@@ -38,7 +38,7 @@ export function createCacheWriter<Value>(
         .flatMap(listCopies)
     : [];
 
-  /** A query does not tell whether a document left it by a change, a deletion or the page limit. */
+  /** A query does not indicate whether a document left it by a change, a deletion or the page limit. */
   async function revalidateDocument(
     collectionId: string,
     removedItem: ListItem,

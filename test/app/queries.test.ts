@@ -11,8 +11,6 @@ import { createComplaintSearchSource } from '../../src/services/complaintSearchS
 import * as complaints from '../../src/services/complaintService';
 import * as duplicates from '../../src/services/duplicateService';
 import * as following from '../../src/services/followingService';
-import { createReceptionDaySource } from '../../src/services/receptionService';
-import * as notices from '../../src/services/serviceNoticeService';
 import * as posts from '../../src/services/lostFoundService';
 import * as moderation from '../../src/services/moderationService';
 import * as nearby from '../../src/services/nearbyComplaintService';
@@ -25,7 +23,9 @@ import {
   SELECTABLE_QUEUE_SORTS,
 } from '../../src/services/queueQuery';
 import * as quotas from '../../src/services/quotaService';
+import { createReceptionDaySource } from '../../src/services/receptionService';
 import * as schedule from '../../src/services/scheduleService';
+import * as notices from '../../src/services/serviceNoticeService';
 import * as statistics from '../../src/services/statisticsService';
 import * as tickets from '../../src/services/supportTicketService';
 import * as threads from '../../src/services/threadService';
@@ -237,8 +237,8 @@ function listAdminSources(firebase) {
         ...filters,
       }),
     ),
-    audit.createStaffNamesSource(firebase, 'current'),
-    audit.createStaffNamesSource(firebase, 'former'),
+    audit.createAuditActorsSource(firebase, 'current'),
+    audit.createAuditActorsSource(firebase, 'former'),
     apiKeys.createApiKeyListSource(firebase),
     overview.createQueueSizesSource(firebase),
     overview.createStaffingSource(firebase, ['roads']),

@@ -32,7 +32,7 @@ function hasRoleAndLabel(control) {
   );
 }
 
-/** Presses each control in turn, and returns the names after which a control lacks a role or a label. */
+/** Presses each control sequentially, and returns the names after which a control lacks a role or a label. */
 async function findInaccessibleScreens(controlNames) {
   const failingNames = [];
   for (const name of controlNames) {

@@ -16,7 +16,7 @@ import {
 
 const { server, launchApp } = setUpTestApp();
 
-/** The second tap lands on the control that the first one brought under the finger. */
+/** The second tap hits the control that the first one rendered at the same position. */
 async function tapTwice(firstName, secondName, secondTap = { delayMs: 150 }) {
   await tapElement(await findControl(firstName, { disabled: false }));
   await tapElement(

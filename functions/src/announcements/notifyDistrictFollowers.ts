@@ -104,7 +104,7 @@ async function notifyNextPage(
 
 /**
  * A page's notifications and the cursor are one conditional commit, so a repeated or concurrent
- * run notifies nobody twice. Each page reads the notice again, so an edit or deletion applies at once.
+ * run notifies no follower twice. Each page reads the notice again, so an edit or deletion applies at once.
  */
 export async function notifyDistrictFollowers(
   context: ServerContext,

@@ -8,7 +8,7 @@ import {
 } from './appointmentDocuments';
 
 /**
- * Cancels an active appointment and frees its slot, with no deadline and no
+ * Cancels an active appointment and releases its slot, with no deadline and no
  * notification. Any other appointment is left unchanged, so a retry is safe.
  */
 export function forceCancelAppointment(

@@ -72,7 +72,7 @@ function requireAssignable(
   }
 }
 
-/** Resolves to false if the complaint already had that assignee, and so nobody was notified. */
+/** Resolves to false if the complaint already had that assignee, and so no notification was added. */
 export function commitAssignment(
   context: CallerContext,
   input: Input,

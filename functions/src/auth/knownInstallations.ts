@@ -57,7 +57,7 @@ function isNewToAccount(
   );
 }
 
-/** Makes the installation known. A staff account's first sign-in on it is audited, and the admins are told. */
+/** Makes the installation known. A staff account's first sign-in on it is audited, and the admins are notified. */
 export function recordSignIn(
   context: ServerContext,
   client: SignInClient,

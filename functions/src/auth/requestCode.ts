@@ -31,7 +31,7 @@ function formatCodeMessage(code: string, language: Language): string {
     : `Your Jiwar code is ${code}. Do not share it with anyone.`;
 }
 
-/** Reads no account, so neither its result nor its duration tells a stranger whether one exists. */
+/** Reads no account, so neither its result nor its duration reveals whether one exists. */
 export async function requestCode(
   context: PublicContext,
   input: CallableInput<typeof requestCodeContract>,

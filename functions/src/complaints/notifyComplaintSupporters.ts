@@ -35,7 +35,7 @@ function getSupporterUpdate(event: ComplaintEvent): SupporterUpdate | null {
   return isReopeningEvent(event) ? 'reopened' : null;
 }
 
-/** Supporters learn nothing that happens to a private or hidden complaint. `complaint` can have changed since `event`. */
+/** Supporters are notified of no change to a private or hidden complaint. `complaint` can have changed since `event`. */
 function isDisclosable(event: ComplaintEvent, complaint: Complaint): boolean {
   return event.kind === 'unpublished'
     ? !isPubliclyVisible(complaint)

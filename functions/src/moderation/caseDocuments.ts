@@ -27,7 +27,7 @@ export async function findCase(
   );
 }
 
-/** `moderationCase` was read in the same transaction. It is null for content that nobody reported. */
+/** `moderationCase` was read in the same transaction. It is null for content that has no report. */
 export function addCaseAction(
   context: CallerContext,
   transaction: Transaction,

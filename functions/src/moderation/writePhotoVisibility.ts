@@ -15,7 +15,7 @@ export function findPhoto(
   return listComplaintPhotos(complaint).find(({ id }) => id === attachmentId);
 }
 
-/** Hides or restores each photo of `complaint` that matches `photo`, and tells a public complaint's owner of a hidden one. */
+/** Hides or restores each photo of `complaint` that matches `photo`, and notifies a public complaint's owner of a hidden one. */
 export async function writePhotoVisibility(
   context: CallerContext,
   writer: AtomicWriter,

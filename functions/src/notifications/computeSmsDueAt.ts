@@ -6,7 +6,7 @@ import type {
 
 const OUTCOME_SMS_DELAY_MS = 30 * MINUTE_MS;
 
-/** Returns null unless the notification tells an owner of a resolution or rejection. */
+/** Returns null unless the notification is for an owner and reports a resolution or rejection. */
 export function computeSmsDueAt(
   kind: NotificationKind,
   { status }: NotificationParameters,

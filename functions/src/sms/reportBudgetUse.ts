@@ -44,7 +44,7 @@ async function reportReachedThreshold(
   });
 }
 
-/** Tells the admins once a day of each threshold. It never rejects, because the caller's message has been sent. */
+/** Notifies the admins once a day of each threshold. It never rejects, because the caller's message has been sent. */
 export async function reportBudgetUse(
   context: ServerContext,
   budget: SmsBudget,

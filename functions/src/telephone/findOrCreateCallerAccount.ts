@@ -5,7 +5,7 @@ import { requireMobileNumber } from '../auth/requireMobileNumber';
 import type { ServerContext } from '../runtime/context';
 import { findOrCreateUser } from '../users/accounts';
 
-/** Enough to own a document and receive an SMS. Staff must learn nothing else about the account. */
+/** Enough to own a document and receive an SMS. No other field of the account may reach staff. */
 export type CallerAccount = Pick<User, 'id' | 'phone' | 'language'>;
 
 /** Resolves to the account of `typedPhone`, which its holder gets at their first sign-in. Refuses with `invalid-phone`. */

@@ -8,7 +8,7 @@ import { parseOptionalDocument } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 import { getUserBlockReference } from './threadReferences';
 
-/** One reason for every cause, so that the caller does not learn that they are blocked. */
+/** One reason for every cause, so that the refusal does not reveal a block. */
 function createUnavailableError(thread: Thread): RefusalError {
   return new RefusalError(
     'recipient-unavailable',

@@ -11,7 +11,7 @@ interface DeleteButtonProps {
   name?: string;
   /** The item's text, if it has no name. */
   subject?: string;
-  /** Says what the deletion removes. */
+  /** Shows what the deletion removes. */
   message: string;
   /** True when the screen shows only the deleted item. */
   isClosingScreen?: boolean;

@@ -15,7 +15,7 @@ interface FormSheetProps<
   Values extends FieldValues,
   Output,
 > extends FormLayoutProps<Values, Output> {
-  /** Says why nothing new can be sent. An unconfirmed submission can still be retried. */
+  /** Shows why nothing new can be sent. An unconfirmed submission can still be retried. */
   unavailableText?: string | null;
   /** Set while the device stores the input. The sheet then closes without a question, and offline its button closes it. */
   storedDraft?: { offlineText: string; saveLabel: string } | null;

@@ -23,7 +23,7 @@ interface MessageComposerProps {
   quota?: RateLimit;
   /** As in the callable's contract. */
   isAllowedWhenSuspended?: boolean;
-  /** Says why nothing can be sent. Unsent text stays below it, where it can be copied. */
+  /** Shows why nothing can be sent. Unsent text stays below it, where it can be copied. */
   closedNotice?: ReactNode;
   /** Adds a camera button before the field. */
   onAttachPhotos?(): void;
@@ -42,7 +42,7 @@ export default function MessageComposer({
   const { control, hasUnsentText, deliveryState, errorText } = composer;
   const { field, fieldState } = useController({ control, name: 'text' });
   const restrictionText = useRestrictionText(quota, { isAllowedWhenSuspended });
-  // An attempt whose response was lost can have spent the quota, and its retry succeeds.
+  // An attempt whose response was lost can have exhausted the quota, and its retry succeeds.
   const isRestricted =
     restrictionText !== null &&
     deliveryState !== 'sending' &&

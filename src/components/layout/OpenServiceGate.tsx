@@ -14,7 +14,7 @@ interface OpenServiceGateProps {
   children(settings: PublicSettings): ReactNode;
 }
 
-/** Renders a screen that needs the settings, or says that they are loading or that the service is not open. */
+/** Renders a screen that needs the settings, or a notice that they are loading or that the service is not open. */
 export default function OpenServiceGate({
   title,
   children: renderScreen,

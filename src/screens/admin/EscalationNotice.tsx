@@ -10,7 +10,7 @@ interface EscalationNoticeProps {
   departmentId: string;
 }
 
-/** Tells an admin, who cannot reply to the owner, how to get an escalation answered. */
+/** Shows an admin, who cannot reply to the owner, how to get an escalation answered. */
 export default function EscalationNotice({
   departmentId,
 }: EscalationNoticeProps): ReactNode {

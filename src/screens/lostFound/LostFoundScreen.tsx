@@ -38,7 +38,7 @@ export default function LostFoundScreen(): ReactNode {
     createOpenPostListSource(firebase, type, searchText, districtId),
   );
   const user = useOptionalUser();
-  // A projection names no owner. This cache entry tells the post screen which listed posts are the user's.
+  // A projection names no owner. This cache entry lets the post screen identify which listed posts are the user's.
   useRemoteValue(user && createOwnOpenPostsSource(firebase, user.id));
   const action = {
     label: t('lostFound.newPost'),

@@ -2,7 +2,7 @@ import { createContext, type ReactNode } from 'react';
 import { COMPLAINT_SUPPORT_QUOTA } from '../../../domain/quotas';
 import { useQuotaText } from '../../hooks/useRestrictionText';
 
-/** Describes the spent quota. Null while the user can add support. */
+/** Describes the exhausted quota. Null while the user can add support. */
 export const ComplaintSupportQuotaContext = createContext<string | null>(null);
 
 interface ComplaintSupportQuotaProviderProps {

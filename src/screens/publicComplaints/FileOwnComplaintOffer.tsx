@@ -7,7 +7,7 @@ import { useSupporterDraft } from './useSupporterDraft';
 interface FileOwnComplaintOfferProps {
   complaintId: string;
   categoryId: string | null;
-  /** `unpublished` fills the screen, and does not say why the complaint is no longer public. */
+  /** `unpublished` fills the screen, and does not reveal why the complaint is no longer public. */
   cause: 'rejected' | 'unpublished';
 }
 

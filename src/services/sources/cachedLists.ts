@@ -70,7 +70,7 @@ export function runLocalQuery<Item extends ListItem>(
     );
   }
 
-  /** Of the copies of one document, the last wins. */
+  /** Of the copies of one document, the last takes precedence. */
   function selectMatches(items: Item[]): Item[] {
     const itemsById = new Map(items.map(item => [item.id, item]));
     return [...itemsById.values()].filter(isMatch).sort(compareItems);

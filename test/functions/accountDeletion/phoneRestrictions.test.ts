@@ -90,7 +90,7 @@ describe.each([
     ).rejects.toMatchObject(buildRefusal('recipient-unavailable'));
   });
 
-  test("inherits the day's spent quota", async () => {
+  test("inherits the day's exhausted quota", async () => {
     await Promise.all(
       Array.from({ length: COMPLAINT_QUOTA.maxCount }, () =>
         seedComplaint(server),

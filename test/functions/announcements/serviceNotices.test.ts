@@ -131,12 +131,10 @@ describe('recipients', () => {
   ])(
     'serviceNotices=%s sends %i pushes',
     async (serviceNotices, expectedCount) => {
-      await server.firestore
-        .doc('users/citizen-a')
-        .update({
-          pushToken: 'token',
-          notificationPreferences: { serviceNotices },
-        });
+      await server.firestore.doc('users/citizen-a').update({
+        pushToken: 'token',
+        notificationPreferences: { serviceNotices },
+      });
       await seedNotice(server);
       await runFanOuts();
       const [notification] = await server.readCollection('notifications');
@@ -147,7 +145,7 @@ describe('recipients', () => {
     },
   );
 
-  test('news notifies nobody', async () => {
+  test('news creates no notification', async () => {
     await seedNotice(server, { type: 'news' });
 
     await runFanOuts();

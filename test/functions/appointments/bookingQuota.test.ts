@@ -47,7 +47,7 @@ describe('after a booking and a reschedule have used the last 2 of 20 units', ()
     await expect(seedAppointment(server)).rejects.toMatchObject(QUOTA_REFUSAL);
   });
 
-  test('a cancellation frees the slot', async () => {
+  test('a cancellation releases the slot', async () => {
     await cancelAppointment(context, { appointmentId });
 
     expect(await readBookedCount(server, { localTime: '10:00' })).toBe(0);

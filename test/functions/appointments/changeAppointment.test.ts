@@ -170,7 +170,7 @@ describe('rescheduleAppointment', () => {
 });
 
 describe('forceCancelAppointment', () => {
-  test('frees the slot once, also after the deadline', async () => {
+  test('releases the slot once, also after the deadline', async () => {
     const context = server.createContext(null, {
       now: subHours(SLOT_START, 1),
     });

@@ -49,7 +49,7 @@ describe.each([
   test.each([
     ['cancelAppointment', {}],
     ['rescheduleAppointment', { slotId: buildSlotId(FREE_SLOT) }],
-  ])('frees its slot through %s', async (name, input) => {
+  ])('releases its slot through %s', async (name, input) => {
     await server.callFunction('citizen-a', name, { appointmentId, ...input });
 
     expect(await readBookedCount(server, BOOKED_SLOT)).toBe(0);

@@ -149,7 +149,7 @@ describe.each([
   });
 });
 
-test('receiving assigns nobody', async () => {
+test('receiving sets no assignee', async () => {
   const { complaintId } = await seedComplaintWithStatus(server, 'received');
 
   expect(await readAssigneeId(server, complaintId)).toBeNull();

@@ -123,7 +123,7 @@ describe('within the cooldown', () => {
     expect(await getCodeAgeMs('second')).toBeUndefined();
   });
 
-  test('gives no age after the attempts are spent', async () => {
+  test('gives no age after the attempts are exhausted', async () => {
     await enterIncorrectCodes(code, 5, { installationId: 'first' });
 
     expect(await getCodeAgeMs('first')).toBeUndefined();

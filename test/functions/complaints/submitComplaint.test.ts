@@ -191,7 +191,7 @@ describe('a replayed draftId', () => {
 });
 
 describe('the quota', () => {
-  test('refuses the 11th complaint and says when it can be sent', async () => {
+  test('refuses the 11th complaint and returns the retry time', async () => {
     await exhaustQuota();
 
     await expect(
@@ -203,7 +203,7 @@ describe('the quota', () => {
     );
   });
 
-  test('frees one submission 24 hours after the oldest', async () => {
+  test('allows one more submission 24 hours after the oldest', async () => {
     await exhaustQuota();
     const now = addHours(NOW, 24);
 

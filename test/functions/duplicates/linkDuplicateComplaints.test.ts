@@ -91,7 +91,7 @@ describe('linkDuplicateComplaints', () => {
     ]);
   });
 
-  test('links 100 complaints that bring 100 duplicates', async () => {
+  test('links 100 complaints that have 100 duplicates', async () => {
     await writeComplaints(server, [
       { duplicateCount: 100 },
       ...Array(100).fill({}),

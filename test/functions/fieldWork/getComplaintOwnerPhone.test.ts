@@ -55,7 +55,7 @@ test("refuses while the owner's account is being deleted", async () => {
   );
 });
 
-test('refuses an officer whose quota is spent', async () => {
+test('refuses an officer whose quota is exhausted', async () => {
   await writeComplaint(server, { isCallAllowed: true });
   await seedQuotaUsage(
     server.createContext('officer-roads'),

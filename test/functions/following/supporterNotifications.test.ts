@@ -86,14 +86,17 @@ test.each([
     ['reject', 'hide'],
     ['rejected', 'unpublished'],
   ],
-])('after %j a supporter is told %j', async (actionNames, expectedUpdates) => {
-  await applyActions(actionNames);
+])(
+  'after %j a supporter is notified of %j',
+  async (actionNames, expectedUpdates) => {
+    await applyActions(actionNames);
 
-  const notifications = await listSupporterNotifications();
-  expect(notifications.map(({ kind }) => kind).sort()).toEqual(
-    expectedUpdates.map(update => `supported_complaint_${update}`),
-  );
-});
+    const notifications = await listSupporterNotifications();
+    expect(notifications.map(({ kind }) => kind).sort()).toEqual(
+      expectedUpdates.map(update => `supported_complaint_${update}`),
+    );
+  },
+);
 
 test.each(['makePrivate', 'hide', 'withdraw', 'reject'])(
   "after %s, a supporter's documents hold no text of the complaint",

@@ -50,7 +50,7 @@ test('refuses a post that its owner resolved', async () => {
   );
 });
 
-test('refuses when the post quota is spent', async () => {
+test('refuses when the post quota is exhausted', async () => {
   for (let postCount = 0; postCount < 5; postCount += 1) {
     await seedPost(server);
   }

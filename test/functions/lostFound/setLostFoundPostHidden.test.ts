@@ -3,7 +3,7 @@ import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
 
-test('hiding tells the owner the reason', async () => {
+test('hiding notifies the owner of the reason', async () => {
   const { postId } = await seedPost(server);
 
   await hidePost(server, postId);

@@ -37,7 +37,7 @@ test.each([
   ['citizen-a', 'second', ['citizen-a']],
   ['citizen-b', 'first', ['citizen-a']],
 ])(
-  'after %s removes the token %s, the holders are %j',
+  'after %s removes the token %s, its owners are %j',
   async (uid, token, expected) => {
     await server.callFunction(uid, 'removePushToken', { token });
 

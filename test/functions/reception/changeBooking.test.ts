@@ -75,7 +75,7 @@ describe('markAttendance', () => {
 
 describe('cancelAppointmentAsStaff', () => {
   test.each(['officer-roads', 'admin'])(
-    "%s cancels after the owner's deadline and frees the slot",
+    "%s cancels after the owner's deadline and releases the slot",
     async uid => {
       await cancelBooking({ uid });
 

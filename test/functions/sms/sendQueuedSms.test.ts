@@ -136,7 +136,7 @@ describe('after a rejection', () => {
     expect(server.smsMessages).toEqual([]);
   });
 
-  test('retries after a minute, with the budget unspent', async () => {
+  test('retries after a minute, with the budget unchanged', async () => {
     await runJob({ now: addMinutes(NOW, 1) });
 
     expect(await readStatuses()).toEqual(['sent']);

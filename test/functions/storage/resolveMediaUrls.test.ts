@@ -78,7 +78,7 @@ test('a deleted account loses access', async () => {
   expect(await listAuthorisedViewers(url)).toEqual(['admin']);
 });
 
-test('nobody reads an upload that its document does not reference', async () => {
+test('no caller reads an upload that its document does not reference', async () => {
   const url = await storage.createVerifiedUpload('announcement');
   await firestore.doc('announcements/first').set({ attachments: [] });
 

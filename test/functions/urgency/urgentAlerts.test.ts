@@ -65,7 +65,7 @@ test.each([
   },
 );
 
-test('an ordinary complaint alerts nobody', async () => {
+test('an ordinary complaint creates no alert', async () => {
   await seedComplaint(server);
 
   expect(await listAlertedIds()).toEqual([]);
@@ -182,7 +182,7 @@ test('a trigger that is delivered again an hour later makes no second SMS', asyn
   expect(await server.readCollection('queuedSms')).toHaveLength(1);
 });
 
-describe("with the day's SMS budget spent", () => {
+describe("with the day's SMS budget exhausted", () => {
   const EXPECTED_PHONES = ['citizen-b', 'supervisor-roads'].map(
     uid => getTestUser(uid).phone,
   );

@@ -96,7 +96,7 @@ describe("an officer's own complaint", () => {
     device = await launchApp('citizen-a');
   });
 
-  test('has no staff actions, and says why', async () => {
+  test('has no staff actions, and shows the reason', async () => {
     await openLink(device, `jiwar://complaints/${complaintId}`);
 
     await screen.findByText(/^You filed this complaint/);

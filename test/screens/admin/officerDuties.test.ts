@@ -29,7 +29,7 @@ test('an admin adds a supervisor who covers two districts', async () => {
   );
 });
 
-test('moving an officer says that their complaints will be unassigned', async () => {
+test('moving an officer warns that their complaints will be unassigned', async () => {
   await pressControls('Change or move', 'Department', 'Public Health');
 
   expect(

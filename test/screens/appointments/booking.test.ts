@@ -145,7 +145,7 @@ test('a retry after a lost response shows the code of the one appointment', asyn
   expect(screen.getByText(new RegExp(appointments[0].code))).toBeOnTheScreen();
 });
 
-test('a user who already has a booking for the service is told before choosing a time', async () => {
+test('a user who already has a booking for the service is warned before choosing a time', async () => {
   await (await seedOffice(server)).seedBooking();
   await launchApp('citizen-a');
 
@@ -156,7 +156,7 @@ test('a user who already has a booking for the service is told before choosing a
   expect(await findControl('Reschedule')).toBeOnTheScreen();
 });
 
-test('offline, Book says that it needs a connection', async () => {
+test('offline, Book shows the connection error', async () => {
   const device = await launchApp('citizen-a');
   await screen.findByText('Muscat Governorate');
   await setOnline(device, false);

@@ -24,7 +24,7 @@ beforeEach(async () => {
   booking = await office.seedBooking();
 });
 
-test('a cancelled appointment moves to Past and frees its slot', async () => {
+test('a cancelled appointment moves to Past and releases its slot', async () => {
   await launchApp('citizen-a');
 
   await pressControls(

@@ -141,7 +141,7 @@ test("a closed day gives its reason in the app's language", async () => {
   ).toBeOnTheScreen();
 });
 
-test('a full day says that it is fully booked', async () => {
+test('a full day renders the fully booked state', async () => {
   await seedSlotTemplate(server, {
     weekdays: EVERY_WEEKDAY,
     startTime: '09:00',

@@ -37,7 +37,7 @@ async function findInTimeline(text) {
   return within(await screen.findByTestId('timeline')).findByText(text);
 }
 
-test('My complaints says when there are none', async () => {
+test('My complaints renders the empty state', async () => {
   await launchApp('citizen-a');
 
   await pressControls('Complaints');

@@ -139,7 +139,7 @@ test("the user's own nearby complaint is suggested without a support button", as
   expect(screen.queryByText('Support this instead')).toBeNull();
 });
 
-test('without media storage, step 4 says so and the complaint is still submitted', async () => {
+test('without media storage, step 4 shows a notice and the complaint is still submitted', async () => {
   const device = await launchApp('citizen-a');
   device.mediaStore.setAvailable(false);
   await advanceToAttachmentsStep();

@@ -86,7 +86,7 @@ test('"passport" finds a post written in Arabic through its category', async () 
   expect(await screen.findByText('جواز أزرق')).toBeOnTheScreen();
 });
 
-test('a search with no match says so', async () => {
+test('a search with no match renders the empty state', async () => {
   await seedPost(server);
 
   await searchPosts('red wallet', POST_TITLE);

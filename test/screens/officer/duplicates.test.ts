@@ -173,7 +173,7 @@ describe('rejecting a primary', () => {
   });
 });
 
-test('the transfer form says that the group moves too', async () => {
+test('the transfer form warns that the group is transferred too', async () => {
   await writeGroup(server);
   await openFirstComplaint();
 

@@ -45,7 +45,7 @@ async function enterCaller(phone = CITIZEN.phone) {
   await pressControls('Next');
 }
 
-async function fillComplaintDetails() {
+async function fillCategoryAndDescription() {
   await pressControls('Roads', 'Pothole');
   await fillFields({ Description: DRAFT_DESCRIPTION });
   await pressControls('Next');
@@ -56,7 +56,7 @@ async function fillComplaintDetails() {
 async function fillInComplaint() {
   await enterCaller();
   await pressControls('It is correct');
-  await fillComplaintDetails();
+  await fillCategoryAndDescription();
   await dropPin(INSIDE_SERVICE_AREA);
   await confirmDevicePin();
 }
@@ -100,7 +100,7 @@ test('an officer files for a caller to another department', async () => {
 test('an admin files a complaint without an owner', async () => {
   await launchApp('admin');
   await pressControls('File for a caller', 'File without a number');
-  await fillComplaintDetails();
+  await fillCategoryAndDescription();
   await confirmDevicePin();
 
   await submitFromAttachmentsStep();
@@ -115,7 +115,7 @@ test("the pin of a caller's complaint does not start at the office", async () =>
   await openCallerForm();
   await enterCaller();
   await pressControls('It is correct');
-  await fillComplaintDetails();
+  await fillCategoryAndDescription();
 
   await pressControls('Next');
 
@@ -235,7 +235,7 @@ test('File another opens an empty caller form', async () => {
   expect(await findField("Caller's mobile number")).toHaveDisplayValue('');
 });
 
-test('a spent quota shows before the form', async () => {
+test('a exhausted quota shows before the form', async () => {
   await seedQuotaUsage(
     server.createContext('officer-roads'),
     STAFF_COMPLAINT_QUOTA,

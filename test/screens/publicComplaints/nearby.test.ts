@@ -50,7 +50,7 @@ test('4.9 km is nearby and 5.1 km is not, on both sides of a geohash cell edge',
   await waitForComplaints([1, 3]);
 });
 
-test('without the location permission, nearby uses the map centre and says so', async () => {
+test('without the location permission, nearby uses the map centre and shows a notice', async () => {
   await writeComplaints(server, [
     offsetPosition(DEMO_SETTINGS.center, { northMetres: -4900 }),
     offsetPosition(DEMO_SETTINGS.center, { northMetres: 5100 }),
@@ -65,7 +65,7 @@ test('without the location permission, nearby uses the map centre and says so', 
   await waitForComplaints([1]);
 });
 
-test('a result that is cut off says so', async () => {
+test('a truncated result shows a notice', async () => {
   await writeComplaints(server, Array(260).fill({}));
   await launchApp();
 
@@ -84,7 +84,7 @@ test('a dense geohash range uses the reads that the empty ranges leave', async (
   expect(screen.queryByText(TRUNCATION_NOTICE)).toBeNull();
 });
 
-test('a result that is cut off still starts with the nearest complaint', async () => {
+test('a truncated result still starts with the nearest complaint', async () => {
   // The south-west has the lower geohashes, so a limited query returns it first.
   const distantPosition = offsetPosition(DEFAULT_POSITION, {
     northMetres: -1500,

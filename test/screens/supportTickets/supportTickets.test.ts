@@ -83,7 +83,7 @@ describe('a user', () => {
     expect(await server.readCollection('supportTickets')).toHaveLength(1);
   });
 
-  test('is told the daily limit', async () => {
+  test('sees the daily limit', async () => {
     await fillTicketForm();
 
     for (let ticketIndex = 0; ticketIndex < 5; ticketIndex += 1) {

@@ -30,7 +30,7 @@ interface DeleteEntryButtonProps {
   onDeactivate(): Promise<unknown>;
 }
 
-/** When the server refuses to delete an entry that is in use, the dialog says why and offers deactivation. */
+/** When the server refuses to delete an entry that is in use, the dialog shows the reason and offers deactivation. */
 export default function DeleteEntryButton({
   entry,
   deactivationWarning,

@@ -11,7 +11,7 @@ interface ExistingDistrictsFieldProps {
   form: DistrictImportForm;
 }
 
-/** Says what an import does to the stored districts. */
+/** Shows what an import does to the stored districts. */
 export default function ExistingDistrictsField({
   form: { control },
 }: ExistingDistrictsFieldProps): ReactNode {

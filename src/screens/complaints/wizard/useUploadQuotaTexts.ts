@@ -2,7 +2,7 @@ import type { AttachmentKind } from '../../../../domain/media/attachment';
 import { getUploadQuota } from '../../../../domain/media/uploadQuotas';
 import { useQuotaText } from '../../../hooks/useRestrictionText';
 
-/** For each kind: the description of its spent upload quota, or null. */
+/** For each kind: the description of its exhausted upload quota, or null. */
 export function useUploadQuotaTexts(): Record<AttachmentKind, string | null> {
   const photo = useQuotaText(getUploadQuota('photo'));
   const video = useQuotaText(getUploadQuota('video'));

@@ -9,7 +9,7 @@ import {
 
 interface StaffingCheck {
   isUnstaffed: boolean;
-  /** Refuses once if the department has no officer and `isUnstaffed` has not said so yet. */
+  /** Refuses once if the department has no officer and `isUnstaffed` is not yet true. */
   requireWarningShown(): Promise<void>;
 }
 

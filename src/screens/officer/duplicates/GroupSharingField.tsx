@@ -12,7 +12,7 @@ interface GroupSharingFieldProps<
   duplicateCount: number;
 }
 
-/** Says which owners will see an officer's text. Renders nothing without duplicates. */
+/** Shows which owners will see an officer's text. Renders nothing without duplicates. */
 export default function GroupSharingField<Values extends FieldValues, Output>({
   control,
   name,

@@ -10,7 +10,7 @@ interface PublicDuplicatesNoticeProps {
   primary: Complaint;
 }
 
-/** Says whether a shared resolution becomes public through a duplicate. */
+/** Shows whether a shared resolution becomes public through a duplicate. */
 export default function PublicDuplicatesNotice({
   primary,
 }: PublicDuplicatesNoticeProps): ReactNode {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
-import RemoteContent from '../../../components/feedback/RemoteContent';
 import EmptyState from '../../../components/feedback/EmptyState';
+import RemoteContent from '../../../components/feedback/RemoteContent';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createQueueMapSource } from '../../../services/complaintQueueService';
@@ -17,7 +17,7 @@ export default function QueueMapScreen({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const { queueQuery } = useQueueQuery(params);
-  // The extra complaint tells whether the view has more than the map shows.
+  // The extra complaint indicates whether the view has more than the map shows.
   const remoteComplaints = useRemoteValue(
     createQueueMapSource(firebase, queueQuery, MAX_MAP_COMPLAINT_COUNT + 1),
   );

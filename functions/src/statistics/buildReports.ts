@@ -6,7 +6,7 @@ import {
   type StatisticsReport,
   type Summary,
 } from '../../../domain/statistics/statisticsReport';
-import type { MonthTally, Rating, Tally } from './tally';
+import type { MonthAggregate, Rating, Aggregate } from './aggregate';
 
 export type Audience = 'public' | 'staff';
 
@@ -36,11 +36,16 @@ function selectPublicRatings(ratings: Rating[]): Rating[] {
     .slice(0, ratings.length - (ratings.length % MIN_SAMPLE_SIZE));
 }
 
-function summariseTally(tally: Tally, audience: Audience): Summary {
+function summariseAggregate(aggregate: Aggregate, audience: Audience): Summary {
   const isPublic = audience === 'public';
-  const ratings = isPublic ? selectPublicRatings(tally.ratings) : tally.ratings;
+  const ratings = isPublic
+    ? selectPublicRatings(aggregate.ratings)
+    : aggregate.ratings;
   const ratingSum = ratings.reduce((sum, { value }) => sum + value, 0);
-  const counts: Summary['counts'] = { ...tally.counts, rated: ratings.length };
+  const counts: Summary['counts'] = {
+    ...aggregate.counts,
+    rated: ratings.length,
+  };
 
   function computeMean(sum: number | undefined, sample: Figure): number | null {
     const sampleSize = getFigureCount({ counts }, sample);
@@ -60,37 +65,40 @@ function summariseTally(tally: Tally, audience: Audience): Summary {
     rejectedShare: computeMean(counts.rejected, 'received'),
     reopenedShare: computeMean(counts.reopened, 'firstResolved'),
     meanResolutionDays: roundMean(
-      computeMean(tally.resolutionDaysSum, 'resolved'),
+      computeMean(aggregate.resolutionDaysSum, 'resolved'),
       10,
     ),
     meanRating: roundMean(computeMean(ratingSum, 'rated'), 2),
   };
 }
 
-/** Returns one report for each of `monthTallies`, which are newest first. */
+/** Returns one report for each of `monthAggregates`, which are newest first. */
 export function buildReports(
   departmentId: string | null,
-  monthTallies: MonthTally[],
+  monthAggregates: MonthAggregate[],
   audience: Audience,
   computedAt: Date,
 ): StatisticsReport[] {
   function listRows(
-    tallyById: Map<string, Tally>,
+    aggregateById: Map<string, Aggregate>,
   ): (Summary & { id: string })[] {
-    return [...tallyById]
-      .map(([id, tally]) => ({ id, ...summariseTally(tally, audience) }))
+    return [...aggregateById]
+      .map(([id, aggregate]) => ({
+        id,
+        ...summariseAggregate(aggregate, audience),
+      }))
       .filter(({ counts }) => Object.keys(counts).length > 0);
   }
 
-  const trend = monthTallies.map(({ month, total }) => ({
+  const trend = monthAggregates.map(({ month, total }) => ({
     month,
-    ...summariseTally(total, audience),
+    ...summariseAggregate(total, audience),
   }));
-  return monthTallies.map(({ month, total, breakdowns }, monthIndex) => ({
+  return monthAggregates.map(({ month, total, breakdowns }, monthIndex) => ({
     id: getReportId(departmentId, monthIndex),
     departmentId,
     month,
-    total: summariseTally(total, audience),
+    total: summariseAggregate(total, audience),
     trend,
     breakdowns: {
       departmentId:

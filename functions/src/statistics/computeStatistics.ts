@@ -8,6 +8,12 @@ import { processQueryInPages } from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
 import { findPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
+import {
+  addToMonthAggregate,
+  createMonthAggregate,
+  type CountedItem,
+  type MonthAggregate,
+} from './aggregate';
 import { buildReports } from './buildReports';
 import {
   describeAppointments,
@@ -15,18 +21,12 @@ import {
   type CountedCollection,
 } from './countedCollections';
 import { listChangedStatisticsEntries, saveEntries } from './saveEntries';
-import {
-  addToMonthTally,
-  createMonthTally,
-  type CountedItem,
-  type MonthTally,
-} from './tally';
 
 /** The queries select few fields, so a page can be larger than other jobs'. */
 export const STATISTICS_PAGE_SIZE = 500;
 
 /** By `departmentId`. The null key is the governorate. */
-type TalliesByScope = Map<string | null, MonthTally[]>;
+type AggregatesByScope = Map<string | null, MonthAggregate[]>;
 
 interface CountResult {
   changedEntries: StatisticsEntry[];
@@ -34,11 +34,14 @@ interface CountResult {
   errors: Error[];
 }
 
-function addToScopes(talliesByScope: TalliesByScope, item: CountedItem): void {
+function addToScopes(
+  aggregatesByScope: AggregatesByScope,
+  item: CountedItem,
+): void {
   for (const departmentId of [null, item.departmentId]) {
-    talliesByScope
+    aggregatesByScope
       .get(departmentId)
-      ?.forEach(monthTally => addToMonthTally(monthTally, item));
+      ?.forEach(monthAggregate => addToMonthAggregate(monthAggregate, item));
   }
 }
 
@@ -46,7 +49,7 @@ function addToScopes(talliesByScope: TalliesByScope, item: CountedItem): void {
 async function countCollection(
   { firestore }: ServerContext,
   { collectionId, queries, loadItem }: CountedCollection,
-  talliesByScope: TalliesByScope,
+  aggregatesByScope: AggregatesByScope,
 ): Promise<CountResult> {
   const visitedIds = new Set<string>();
   const changedEntries: StatisticsEntry[] = [];
@@ -65,7 +68,7 @@ async function countCollection(
         }
       }),
     );
-    items.forEach(item => addToScopes(talliesByScope, item));
+    items.forEach(item => addToScopes(aggregatesByScope, item));
     changedEntries.push(
       ...(await listChangedStatisticsEntries(firestore, collectionId, items)),
     );
@@ -80,18 +83,23 @@ async function countCollection(
 async function saveReports(
   { firestore, now }: ServerContext,
   departmentId: string | null,
-  monthTallies: MonthTally[],
+  monthAggregates: MonthAggregate[],
 ): Promise<void> {
   const batch = firestore.batch();
   for (const report of buildReports(
     departmentId,
-    monthTallies,
+    monthAggregates,
     'public',
     now,
   )) {
     upsertFields(batch, firestore.doc(`publicStatistics/${report.id}`), report);
   }
-  for (const report of buildReports(departmentId, monthTallies, 'staff', now)) {
+  for (const report of buildReports(
+    departmentId,
+    monthAggregates,
+    'staff',
+    now,
+  )) {
     upsertFields(batch, firestore.doc(`staffStatistics/${report.id}`), report);
   }
   await batch.commit();
@@ -109,10 +117,10 @@ export async function computeStatistics(context: ServerContext): Promise<void> {
     .collection('departments')
     .select()
     .get();
-  const talliesByScope: TalliesByScope = new Map(
+  const aggregatesByScope: AggregatesByScope = new Map(
     [null, ...departments.docs.map(({ id }) => id)].map(departmentId => [
       departmentId,
-      months.map(createMonthTally),
+      months.map(createMonthAggregate),
     ]),
   );
 
@@ -120,15 +128,17 @@ export async function computeStatistics(context: ServerContext): Promise<void> {
     [
       describeComplaints(context, months, timeZone),
       describeAppointments(context, months),
-    ].map(collection => countCollection(context, collection, talliesByScope)),
+    ].map(collection =>
+      countCollection(context, collection, aggregatesByScope),
+    ),
   );
   // Writing starts after the last read, so that an interrupted count leaves the lists equal to the reports.
   await saveEntries(
     context.firestore,
     results.flatMap(result => result.changedEntries),
   );
-  for (const [departmentId, monthTallies] of talliesByScope) {
-    await saveReports(context, departmentId, monthTallies);
+  for (const [departmentId, monthAggregates] of aggregatesByScope) {
+    await saveReports(context, departmentId, monthAggregates);
   }
 
   const errors = results.flatMap(result => result.errors);

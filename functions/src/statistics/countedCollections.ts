@@ -10,8 +10,8 @@ import {
 import { parseDocument } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 import { getLocalDayStart } from '../settings/localTime';
+import type { CountedItem } from './aggregate';
 import { applyGroupDates } from './applyGroupDates';
-import type { CountedItem } from './tally';
 
 export interface CountedCollection {
   collectionId: string;

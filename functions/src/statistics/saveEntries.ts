@@ -7,7 +7,7 @@ import {
 } from '../../../domain/statistics/statisticsReport';
 import { upsertFields } from '../database/changedFields';
 import { parseOptionalDocument } from '../database/documents';
-import type { CountedItem } from './tally';
+import type { CountedItem } from './aggregate';
 
 const BATCH_SIZE = 500;
 

@@ -20,27 +20,27 @@ export interface CountedItem extends Omit<
   rating: Rating | null;
 }
 
-export interface Tally {
+export interface Aggregate {
   /** By `Figure`. */
   counts: Record<string, number>;
   resolutionDaysSum: number;
   ratings: Rating[];
 }
 
-export interface MonthTally {
+export interface MonthAggregate {
   month: string;
-  total: Tally;
-  breakdowns: Record<Dimension, Map<string, Tally>>;
+  total: Aggregate;
+  breakdowns: Record<Dimension, Map<string, Aggregate>>;
 }
 
-function createTally(): Tally {
+function createAggregate(): Aggregate {
   return { counts: {}, resolutionDaysSum: 0, ratings: [] };
 }
 
-export function createMonthTally(month: string): MonthTally {
+export function createMonthAggregate(month: string): MonthAggregate {
   return {
     month,
-    total: createTally(),
+    total: createAggregate(),
     breakdowns: {
       departmentId: new Map(),
       districtId: new Map(),
@@ -49,25 +49,25 @@ export function createMonthTally(month: string): MonthTally {
   };
 }
 
-function incrementTally(
-  tally: Tally,
+function incrementAggregate(
+  aggregate: Aggregate,
   { resolutionDays, rating }: CountedItem,
   memberships: FigureMembership[],
 ): void {
   for (const { figure } of memberships) {
-    tally.counts[figure] = (tally.counts[figure] ?? 0) + 1;
+    aggregate.counts[figure] = (aggregate.counts[figure] ?? 0) + 1;
     if (figure === 'resolved') {
-      tally.resolutionDaysSum += resolutionDays ?? 0;
+      aggregate.resolutionDaysSum += resolutionDays ?? 0;
     }
     if (figure === 'rated' && rating) {
-      tally.ratings.push(rating);
+      aggregate.ratings.push(rating);
     }
   }
 }
 
 /** The backlog is added to every month, so that each report is complete. */
-export function addToMonthTally(
-  { month, total, breakdowns }: MonthTally,
+export function addToMonthAggregate(
+  { month, total, breakdowns }: MonthAggregate,
   item: CountedItem,
 ): void {
   const memberships = item.memberships.filter(
@@ -76,13 +76,13 @@ export function addToMonthTally(
   if (memberships.length === 0) {
     return;
   }
-  incrementTally(total, item, memberships);
+  incrementAggregate(total, item, memberships);
   for (const dimension of DIMENSIONS) {
     const id = item[dimension];
     if (id !== null) {
-      const tally = breakdowns[dimension].get(id) ?? createTally();
-      breakdowns[dimension].set(id, tally);
-      incrementTally(tally, item, memberships);
+      const aggregate = breakdowns[dimension].get(id) ?? createAggregate();
+      breakdowns[dimension].set(id, aggregate);
+      incrementAggregate(aggregate, item, memberships);
     }
   }
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const MINUTES_PER_DAY = 24 * 60;
+const MINUTES_PER_DAY = 24 * 60;
 
 /** A wall-clock time as `HH:mm`. Such strings sort chronologically. */
 export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);

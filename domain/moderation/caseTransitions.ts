@@ -8,7 +8,7 @@ import {
 import { isSameContent } from './reportedContent';
 
 /** Bounds the document's size. Beyond it, a new version replaces the newest one. */
-export const MAX_VERSION_COUNT = 20;
+const MAX_VERSION_COUNT = 20;
 
 const CLOSING_ACTION_KINDS: CaseAction['kind'][] = [
   'hidden',

@@ -5,7 +5,7 @@ import { migrateDocument } from './migrateDocument';
 import type { Migration } from './migration';
 
 /** `migrations/{number}`, readable only by the server. */
-export const migrationProgressSchema = z.object({
+const migrationProgressSchema = z.object({
   /** Every document up to this path is migrated. Null before the first page and after the last. */
   checkpointPath: z.string().nullable().default(null),
   isComplete: z.boolean().default(false),

@@ -55,7 +55,6 @@ export const appointments: ArabicTranslation<typeof english> = {
   previousDay: 'اليوم السابق',
   nextDay: 'اليوم التالي',
   searchDay: 'بحث برمز الحجز أو الاسم',
-  markAttended: 'تسجيل الحضور',
   markNoShow: 'تسجيل الغياب',
   undoMark: 'تصحيح التسجيل',
   emptyDay: 'لا مواعيد في هذا اليوم',

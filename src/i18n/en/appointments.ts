@@ -49,7 +49,6 @@ export const appointments = {
   previousDay: 'Previous day',
   nextDay: 'Next day',
   searchDay: 'Search by code or name',
-  markAttended: 'Mark attended',
   markNoShow: 'No-show',
   undoMark: 'Undo',
   emptyDay: 'No appointments on this day',

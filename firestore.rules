@@ -266,7 +266,7 @@ service cloud.firestore {
       allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
     }
 
-    // The app reads a user's usage to show a exhausted quota before the form.
+    // The app reads a user's usage to show an exhausted quota before the form.
     match /rateLimits/{usageId} {
       allow read: if hasNoOffset() && isActiveUser(resource.data.userId);
     }

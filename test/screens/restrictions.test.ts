@@ -96,7 +96,7 @@ describe('before any input', () => {
   );
 
   test.each(FORMS)(
-    'the %s form shows a exhausted quota',
+    'the %s form shows an exhausted quota',
     async (_, quota, route, expectedText) => {
       await seedUsage(quota);
       await launchApp('citizen-a');
@@ -108,7 +108,7 @@ describe('before any input', () => {
   );
 });
 
-test("a exhausted quota replaces a conversation's text field", async () => {
+test("an exhausted quota replaces a conversation's text field", async () => {
   await seedPostWithThread(server, {
     owner: 'citizen-b',
     enquirer: 'citizen-a',
@@ -170,7 +170,7 @@ test('a suspension replaces a confirmation', async () => {
   );
 });
 
-test('a exhausted upload quota replaces the camera and gallery', async () => {
+test('an exhausted upload quota replaces the camera and gallery', async () => {
   await seedUsage(getUploadQuota('photo'));
   await launchApp('citizen-a');
 
@@ -180,7 +180,7 @@ test('a exhausted upload quota replaces the camera and gallery', async () => {
   expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
 });
 
-test("a exhausted recording quota replaces the wizard's Record button", async () => {
+test("an exhausted recording quota replaces the wizard's Record button", async () => {
   await seedUsage(getUploadQuota('audio'));
   await launchApp('citizen-a');
 

@@ -112,7 +112,7 @@ describe('submitComplaintForCitizen', () => {
     ]);
   });
 
-  test('refuses a exhausted quota without creating an account', async () => {
+  test('refuses an exhausted quota without creating an account', async () => {
     await seedQuotaUsage(
       server.createContext('officer-water'),
       STAFF_COMPLAINT_QUOTA,

@@ -57,7 +57,7 @@ test('a user shares a file of their data from More', async () => {
   });
 });
 
-test('a exhausted export quota disables the confirmation', async () => {
+test('an exhausted export quota disables the confirmation', async () => {
   await seedQuotaUsage(
     server.createContext('citizen-a'),
     DATA_EXPORT_QUOTA,

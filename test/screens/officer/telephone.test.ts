@@ -235,7 +235,7 @@ test('File another opens an empty caller form', async () => {
   expect(await findField("Caller's mobile number")).toHaveDisplayValue('');
 });
 
-test('a exhausted quota shows before the form', async () => {
+test('an exhausted quota shows before the form', async () => {
   await seedQuotaUsage(
     server.createContext('officer-roads'),
     STAFF_COMPLAINT_QUOTA,

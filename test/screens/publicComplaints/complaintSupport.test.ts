@@ -70,7 +70,7 @@ test("Support is disabled on the oldest of a user's 25 open complaints", async (
   expect(await findControl('Support')).toBeDisabled();
 });
 
-describe('with a exhausted quota', () => {
+describe('with an exhausted quota', () => {
   const QUOTA_TEXT = /^You can add your support up to 50 times a day/;
   let complaintId;
 

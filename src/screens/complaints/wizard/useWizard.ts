@@ -25,7 +25,7 @@ import { useStores } from '../../../stores/StoresContext';
 export interface Wizard {
   draft: ComplaintDraft;
   hasStorageFailure: boolean;
-  /** Describes a exhausted quota. The draft can still be queued, and is sent when the quota allows. */
+  /** Describes an exhausted quota. The draft can still be queued, and is sent when the quota allows. */
   restrictionText: string | null;
   /** True while a picked or recorded file is not in the draft yet. */
   isAddingFiles: boolean;

@@ -4,9 +4,7 @@ import { useLocale } from '../../i18n/useLocale';
 import type { PreparedMedia } from '../../services/media/prepareMedia';
 import { spacing } from '../../theme/metrics';
 import Column from '../Column';
-import IconButton from '../IconButton';
-import Row from '../Row';
-import AudioPlayerRow from './AudioPlayerRow';
+import AudioPreview from './AudioPreview';
 import MediaViewer from './MediaViewer';
 import RemoveMediaButton from './RemoveMediaButton';
 import ThumbnailButton from './ThumbnailButton';
@@ -36,22 +34,12 @@ export default function LocalMediaPreview({
   if (kind === 'audio') {
     return (
       <Column gap="xs">
-        <Row gap="xs">
-          <Column isFlexible>
-            <AudioPlayerRow
-              durationSec={durationSec ?? 0}
-              loadUri={async () => file.uri}
-            />
-          </Column>
-          {onRemove && (
-            <IconButton
-              icon="trash-outline"
-              color="danger"
-              label={removeLabel}
-              onPress={onRemove}
-            />
-          )}
-        </Row>
+        <AudioPreview
+          durationSec={durationSec ?? 0}
+          loadUri={async () => file.uri}
+          removeLabel={removeLabel}
+          onRemove={onRemove}
+        />
         <UploadStatusMark {...uploadStatus} />
       </Column>
     );

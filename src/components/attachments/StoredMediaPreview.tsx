@@ -3,11 +3,8 @@ import { View } from 'react-native';
 import type { Attachment } from '../../../domain/media/attachment';
 import { useLocale } from '../../i18n/useLocale';
 import { useStores } from '../../stores/StoresContext';
-import Column from '../Column';
-import IconButton from '../IconButton';
-import Row from '../Row';
 import AttachmentThumbnail from './AttachmentThumbnail';
-import AudioPlayerRow from './AudioPlayerRow';
+import AudioPreview from './AudioPreview';
 import RemoveMediaButton from './RemoveMediaButton';
 
 interface StoredMediaPreviewProps {
@@ -28,22 +25,12 @@ export default function StoredMediaPreview({
 
   if (attachment.kind === 'audio') {
     return (
-      <Row gap="xs">
-        <Column isFlexible>
-          <AudioPlayerRow
-            durationSec={attachment.durationSec ?? 0}
-            loadUri={() => mediaUriResolver.resolveUri(attachment.url)}
-          />
-        </Column>
-        {onRemove && (
-          <IconButton
-            icon="trash-outline"
-            color="danger"
-            label={removeLabel}
-            onPress={onRemove}
-          />
-        )}
-      </Row>
+      <AudioPreview
+        durationSec={attachment.durationSec ?? 0}
+        loadUri={() => mediaUriResolver.resolveUri(attachment.url)}
+        removeLabel={removeLabel}
+        onRemove={onRemove}
+      />
     );
   }
   return (

@@ -10,7 +10,7 @@ import { useDependencies } from '../../platform/DependenciesContext';
 import { createNearbyComplaintsSource } from '../../services/nearbyComplaintService';
 import type { PublicComplaintFilter } from '../../services/publicComplaintFilter';
 import PublicComplaintCard from './PublicComplaintCard';
-import { useCacheRevalidation } from './useCacheRevalidation';
+import { useRevalidatingList } from './useCacheRevalidation';
 
 interface NearbyComplaintListProps {
   filter: PublicComplaintFilter;
@@ -26,18 +26,14 @@ export default function NearbyComplaintList({
   const nearbyComplaints = useRemoteValue(
     createNearbyComplaintsSource(firebase, circle, filter),
   );
-  const list = getSinglePageList(nearbyComplaints, ({ items }) => items);
+  const list = useRevalidatingList(
+    getSinglePageList(nearbyComplaints, ({ items }) => items),
+  );
   const isTruncated = nearbyComplaints.value?.isTruncated ?? false;
-  const revalidateCache = useCacheRevalidation();
-
-  function refreshList(): void {
-    list.refresh();
-    revalidateCache();
-  }
 
   return (
     <PagedList
-      list={{ ...list, refresh: refreshList }}
+      list={list}
       ItemComponent={PublicComplaintCard}
       header={
         isTruncated && (

@@ -12,7 +12,7 @@ import { useDependencies } from '../../platform/DependenciesContext';
 import type { PublicComplaintFilter } from '../../services/publicComplaintFilter';
 import { createPublicComplaintListSource } from '../../services/publicComplaintService';
 import PublicComplaintCard from './PublicComplaintCard';
-import { useCacheRevalidation } from './useCacheRevalidation';
+import { useRevalidatingList } from './useCacheRevalidation';
 
 interface PublicComplaintListProps {
   filter: PublicComplaintFilter;
@@ -27,21 +27,17 @@ export default function PublicComplaintList({
   const { t } = useLocale();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
-  const list = usePagedList(createPublicComplaintListSource(firebase, filter));
+  const list = useRevalidatingList(
+    usePagedList(createPublicComplaintListSource(firebase, filter)),
+  );
   const isFiltered =
     filter.departmentId !== null ||
     filter.districtId !== null ||
     (filter.status !== null && filter.status !== 'open');
-  const revalidateCache = useCacheRevalidation();
-
-  function refreshList(): void {
-    list.refresh();
-    revalidateCache();
-  }
 
   return (
     <PagedList
-      list={{ ...list, refresh: refreshList }}
+      list={list}
       ItemComponent={PublicComplaintCard}
       header={
         <>

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import type { PagedListState } from '../../hooks/usePagedList';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { fetchRemovedComplaintIds } from '../../services/publicComplaintService';
 import { listCopies } from '../../services/sources/documentCopies';
@@ -31,4 +32,18 @@ export function useCacheRevalidation(): () => void {
       })
       .catch(reportError);
   }, [firebase, cacheStore, networkStore, reportError]);
+}
+
+/** Returns `list` with a `refresh` that also revalidates the cache. */
+export function useRevalidatingList<Item>(
+  list: PagedListState<Item>,
+): PagedListState<Item> {
+  const revalidateCache = useCacheRevalidation();
+  return {
+    ...list,
+    refresh() {
+      list.refresh();
+      revalidateCache();
+    },
+  };
 }

@@ -30,7 +30,7 @@ export const SECTION_BY_STATUS = {
   cancelled: 'cancelled',
 } as const;
 
-const SECTIONS = ['expected', 'done', 'cancelled'] as const;
+const SECTION_NAMES = ['expected', 'done', 'cancelled'] as const;
 
 export function canMarkNoShow(
   { start }: Pick<ReceptionBooking, 'start'>,
@@ -56,7 +56,7 @@ export function searchBookings(
 export function sortBySection(
   bookings: ReceptionBooking[],
 ): ReceptionBooking[] {
-  return SECTIONS.flatMap(section =>
+  return SECTION_NAMES.flatMap(section =>
     bookings.filter(({ status }) => SECTION_BY_STATUS[status] === section),
   );
 }

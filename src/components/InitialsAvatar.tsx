@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getInitials } from '../../domain/text/getInitials';
+import { extractInitials } from '../../domain/text/extractInitials';
 import { colors, tones, type Tone } from '../theme/colors';
 import { iconSizes, radii } from '../theme/metrics';
 import AppIcon from './AppIcon';
@@ -22,7 +22,7 @@ export default function InitialsAvatar({
   tone,
 }: InitialsAvatarProps): ReactNode {
   const { text, surface } = tones[tone];
-  const initials = getInitials(name);
+  const initials = extractInitials(name);
   return (
     <View
       role="img"

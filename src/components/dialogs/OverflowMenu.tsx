@@ -6,7 +6,7 @@ import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 import BottomSheet from './BottomSheet';
 
-export interface MenuItem {
+export interface OverflowMenuItem {
   label: string;
   icon: IconName;
   isDestructive?: boolean;
@@ -21,7 +21,7 @@ interface OverflowMenuProps {
   subject?: string;
   isDisabled?: boolean;
   /** `false` omits an item. Without items, nothing renders. */
-  items: (MenuItem | false)[];
+  items: (OverflowMenuItem | false)[];
 }
 
 export default function OverflowMenu({
@@ -33,7 +33,7 @@ export default function OverflowMenu({
   const [isOpen, setIsOpen] = useState(false);
   const menuItems = items.filter(item => item !== false);
 
-  function selectItem(item: MenuItem): void {
+  function selectItem(item: OverflowMenuItem): void {
     setIsOpen(false);
     item.onPress();
   }

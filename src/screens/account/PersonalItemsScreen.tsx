@@ -14,7 +14,7 @@ import AppointmentCard from '../appointments/AppointmentCard';
 import OwnComplaintCard from '../complaints/OwnComplaintCard';
 import PostCard from '../lostFound/PostCard';
 
-const SECTIONS = ['complaints', 'appointments', 'posts'] as const;
+const SECTION_NAMES = ['complaints', 'appointments', 'posts'] as const;
 
 /** What a staff member created as a citizen. The staff tabs have no other route to it. */
 export default function PersonalItemsScreen(): ReactNode {
@@ -22,7 +22,7 @@ export default function PersonalItemsScreen(): ReactNode {
   const { firebase } = useDependencies();
   const userId = useSignedInUser().id;
   const [section, setSection] =
-    useState<(typeof SECTIONS)[number]>('complaints');
+    useState<(typeof SECTION_NAMES)[number]>('complaints');
   const complaints = usePagedList(
     createOwnComplaintListSource(firebase, userId, null),
   );
@@ -39,7 +39,7 @@ export default function PersonalItemsScreen(): ReactNode {
   return (
     <ScreenLayout title={t('personalItems.title')} color="background">
       <TopTabs
-        options={SECTIONS.map(value => ({
+        options={SECTION_NAMES.map(value => ({
           value,
           label: t(`personalItems.${value}`),
         }))}

@@ -9,19 +9,20 @@ import { useLocale } from '../../i18n/useLocale';
 import PastAppointmentList from './PastAppointmentList';
 import UpcomingAppointmentList from './UpcomingAppointmentList';
 
-const SECTIONS = ['upcoming', 'past'] as const;
+const SECTION_NAMES = ['upcoming', 'past'] as const;
 
 export default function AppointmentsScreen(): ReactNode {
   const { t } = useLocale();
   const user = useOptionalUser();
   const startBooking = useStartBooking();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('upcoming');
+  const [section, setSection] =
+    useState<(typeof SECTION_NAMES)[number]>('upcoming');
   return (
     <ScreenLayout title={t('appointments.title')} color="background">
       {user ? (
         <>
           <TopTabs
-            options={SECTIONS.map(value => ({
+            options={SECTION_NAMES.map(value => ({
               value,
               label: t(`appointments.${value}`),
             }))}

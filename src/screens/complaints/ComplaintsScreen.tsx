@@ -10,7 +10,7 @@ import type { CitizenTabParams } from '../../navigation/AppRouteParams';
 import PublicComplaints from '../publicComplaints/PublicComplaints';
 import FollowedComplaints from './FollowedComplaints';
 
-const SECTIONS = ['own', 'public'] as const;
+const SECTION_NAMES = ['own', 'public'] as const;
 
 export default function ComplaintsScreen({
   navigation,
@@ -19,7 +19,7 @@ export default function ComplaintsScreen({
   const { t } = useLocale();
   const user = useOptionalUser();
   // Fixed at mount, so that a guest who signs in to support a complaint stays on the public list.
-  const [initialSection] = useState<(typeof SECTIONS)[number]>(
+  const [initialSection] = useState<(typeof SECTION_NAMES)[number]>(
     user ? 'own' : 'public',
   );
   const [isMapVisible, setIsMapVisible] = useState(false);
@@ -41,7 +41,7 @@ export default function ComplaintsScreen({
       action={section === 'public' && viewSwitch}
     >
       <TopTabs
-        options={SECTIONS.map(value => ({
+        options={SECTION_NAMES.map(value => ({
           value,
           label: t(`complaints.section.${value}`),
         }))}

@@ -13,7 +13,7 @@ import {
 import { isolateUserText } from '../../../domain/text/bidi';
 import AppButton from '../../components/AppButton';
 import OverflowMenu, {
-  type MenuItem,
+  type OverflowMenuItem,
 } from '../../components/dialogs/OverflowMenu';
 import CompactRow from '../../components/list/CompactRow';
 import type { ListItemProps } from '../../components/list/PagedList';
@@ -67,7 +67,7 @@ export default function BookingRow({
     },
   );
 
-  const menuItems: (MenuItem | false)[] = [
+  const menuItems: (OverflowMenuItem | false)[] = [
     isMarkable &&
       isBooked && {
         label: t('appointments.markNoShow'),

@@ -5,15 +5,16 @@ import { useLocale } from '../../../i18n/useLocale';
 import CaseList from './CaseList';
 import ModeratedContentList from './ModeratedContentList';
 
-const SECTIONS = ['reported', 'complaints', 'posts'] as const;
+const SECTION_NAMES = ['reported', 'complaints', 'posts'] as const;
 
 export default function ModerationScreen(): ReactNode {
   const { t } = useLocale();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('reported');
+  const [section, setSection] =
+    useState<(typeof SECTION_NAMES)[number]>('reported');
   return (
     <ScreenLayout title={t('tabs.moderation')} color="background">
       <TopTabs
-        options={SECTIONS.map(value => ({
+        options={SECTION_NAMES.map(value => ({
           value,
           label: t(`moderation.section.${value}`),
         }))}

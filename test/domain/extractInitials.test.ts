@@ -1,4 +1,4 @@
-import { getInitials } from '../../domain/text/getInitials';
+import { extractInitials } from '../../domain/text/extractInitials';
 
 test.each([
   ['Maryam Al Harthy', 'MH'],
@@ -7,5 +7,5 @@ test.each([
   ['  عَلِي ', 'ع'],
   ['🚧 42', ''],
 ])('the initials of %j are %j', (name, expectedInitials) => {
-  expect(getInitials(name)).toBe(expectedInitials);
+  expect(extractInitials(name)).toBe(expectedInitials);
 });

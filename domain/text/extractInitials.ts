@@ -3,7 +3,7 @@ const ARABIC_ARTICLE = /^ال(?=..)/;
 const ARABIC_LETTER = /[\u0621-\u06D3]/;
 
 /** Returns the first letters of the first and last words. The family name's article does not count. */
-export function getInitials(name: string): string {
+export function extractInitials(name: string): string {
   const [firstWord = '', ...otherWords] = name.match(WORD) ?? [];
   const familyName = otherWords.pop()?.replace(ARABIC_ARTICLE, '') ?? '';
   const letters = [firstWord, familyName].flatMap(word =>

@@ -91,9 +91,14 @@ test('a rating closes a resolved complaint, which then takes no replies', async 
   expect(screen.queryByLabelText('Write a reply')).toBeNull();
 });
 
+test('a resolved complaint shows its reopening deadline', async () => {
+  await openComplaint('resolved');
+
+  expect(screen.getByText(/^You can reopen it until/)).toBeOnTheScreen();
+});
+
 test('the owner reopens a resolved complaint with a reason', async () => {
   await openComplaint('resolved');
-  expect(screen.getByText(/^You can reopen it until/)).toBeOnTheScreen();
 
   await pressControls('Reopen complaint');
   await fillFields({ Reason: 'The patch has sunk.' });

@@ -103,20 +103,27 @@ test("a late device position does not move the user's pin", async () => {
   expect(screen.getByText(/23\.57000, 58\.39000/)).toBeOnTheScreen();
 });
 
-test('"Support this instead" supports the nearby complaint and removes the draft from the list', async () => {
-  await seedComplaint(server, { owner: 'citizen-b', isPublic: true });
-  await launchApp('citizen-a');
-  await advanceToLocationStep();
+describe('"Support this instead"', () => {
+  beforeEach(async () => {
+    await seedComplaint(server, { owner: 'citizen-b', isPublic: true });
+    await launchApp('citizen-a');
+    await advanceToLocationStep();
+    await pressControls('Support this instead', 'Support');
+  });
 
-  await pressControls('Support this instead', 'Support');
+  test('supports the nearby complaint', async () => {
+    expect(await screen.findByText('Public complaint')).toBeOnTheScreen();
+    expect(await server.readCollection('complaints')).toMatchObject([
+      { supportCount: 1 },
+    ]);
+  });
 
-  expect(await screen.findByText('Public complaint')).toBeOnTheScreen();
-  expect(await server.readCollection('complaints')).toMatchObject([
-    { supportCount: 1 },
-  ]);
-  await pressControls('Go back', 'Complaints');
-  await screen.findByText('No complaints yet');
-  expect(screen.queryByText(DRAFT_TITLE)).toBeNull();
+  test('removes the draft from the list', async () => {
+    await pressControls('Go back', 'Complaints');
+    await screen.findByText('No complaints yet');
+
+    expect(screen.queryByText(DRAFT_TITLE)).toBeNull();
+  });
 });
 
 test('a search for similar complaints without a response is shown as pending', async () => {

@@ -98,25 +98,34 @@ test('a shortcut opens the public complaints', async () => {
   expect(await findControl('Broken kerb')).toBeOnTheScreen();
 });
 
-test('shows the earliest upcoming appointment with its Hijri date, and opens it', async () => {
-  const office = await seedOffice(server);
-  await seedService(server, { id: 'parking', nameEn: 'Parking permit' });
-  await seedSlotTemplate(server, {
-    id: 'parking',
-    serviceId: 'parking',
-    weekdays: EVERY_WEEKDAY,
+describe('the next appointment card', () => {
+  let code;
+
+  beforeEach(async () => {
+    const office = await seedOffice(server);
+    await seedService(server, { id: 'parking', nameEn: 'Parking permit' });
+    await seedSlotTemplate(server, {
+      id: 'parking',
+      serviceId: 'parking',
+      weekdays: EVERY_WEEKDAY,
+    });
+    await office.seedBooking({ localTime: '11:00' });
+    ({ code } = await office.seedBooking({ serviceId: 'parking' }));
+    await launchApp('citizen-a');
   });
-  await office.seedBooking({ localTime: '11:00' });
-  const { code } = await office.seedBooking({ serviceId: 'parking' });
 
-  await launchApp('citizen-a');
+  test('shows the earliest upcoming appointment with its Hijri date', async () => {
+    expect(await findControl('Parking permit')).toHaveTextContent(
+      `09:00${formatHijriDate(office.firstDate).en}`,
+      { exact: false },
+    );
+  });
 
-  expect(await findControl('Parking permit')).toHaveTextContent(
-    `09:00${formatHijriDate(office.firstDate).en}`,
-    { exact: false },
-  );
-  await pressControls('Next appointment');
-  expect(await screen.findByText(new RegExp(code))).toBeOnTheScreen();
+  test('opens that appointment', async () => {
+    await pressControls('Next appointment');
+
+    expect(await screen.findByText(new RegExp(code))).toBeOnTheScreen();
+  });
 });
 
 test('the appointment card starts a booking when there is none', async () => {

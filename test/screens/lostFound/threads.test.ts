@@ -100,22 +100,33 @@ describe('enquiries', () => {
     expect(screen.getByRole('searchbox')).toBeOnTheScreen();
   });
 
-  test("the owner sees each enquirer's thread, and an enquirer only their own", async () => {
-    const [enquirer] = await server.seedCitizens(1);
-    const { postId, threadId } = await seedPostWithThread(server, { enquirer });
-    await server.callFunction(
-      'citizen-b',
-      'startLostFoundThread',
-      buildMessageInput({ postId }),
-    );
+  describe('with two enquirers', () => {
+    let postId;
+    let threadId;
 
-    await launchApp('citizen-a');
-    await pressControls('Lost & found', POST_TITLE, 'Messages');
-    expect(await findControl(ENQUIRER_NAME)).toBeOnTheScreen();
-    expect(await findControl(enquirer.displayName)).toBeOnTheScreen();
+    beforeEach(async () => {
+      const [enquirer] = await server.seedCitizens(1);
+      ({ postId, threadId } = await seedPostWithThread(server, { enquirer }));
+      await server.callFunction(
+        'citizen-b',
+        'startLostFoundThread',
+        buildMessageInput({ postId }),
+      );
+    });
 
-    await openThreadAs('citizen-b', threadId);
-    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+    test("the owner sees each enquirer's thread", async () => {
+      await launchApp('citizen-a');
+      await pressControls('Lost & found', POST_TITLE, 'Messages');
+
+      expect(await findControl(ENQUIRER_NAME)).toBeOnTheScreen();
+      expect(await findControl(enquirer.displayName)).toBeOnTheScreen();
+    });
+
+    test("an enquirer cannot open the other's thread", async () => {
+      await openThreadAs('citizen-b', threadId);
+
+      expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+    });
   });
 });
 
@@ -167,18 +178,25 @@ describe('unread messages', () => {
 });
 
 describe('abuse', () => {
-  test('blocking replaces the composer until the user is unblocked', async () => {
-    await openThreadAs(
-      'citizen-a',
-      (await seedPostWithThread(server)).threadId,
-    );
+  describe('after a block', () => {
+    beforeEach(async () => {
+      await openThreadAs(
+        'citizen-a',
+        (await seedPostWithThread(server)).threadId,
+      );
+      await pressControls('Block user', 'Block user');
+    });
 
-    await pressControls('Block user', 'Block user');
+    test('a notice replaces the composer', async () => {
+      await screen.findByText('You have blocked this person.');
+      expect(screen.queryByLabelText('Write a message')).toBeNull();
+    });
 
-    await screen.findByText('You have blocked this person.');
-    expect(screen.queryByLabelText('Write a message')).toBeNull();
-    await pressControls('Unblock');
-    expect(await findField('Write a message')).toBeOnTheScreen();
+    test('Unblock restores the composer', async () => {
+      await pressControls('Unblock');
+
+      expect(await findField('Write a message')).toBeOnTheScreen();
+    });
   });
 
   test("a blocked user's message is refused", async () => {

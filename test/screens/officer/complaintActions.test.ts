@@ -208,26 +208,33 @@ test("the owner sees the department as the author of an officer's reply", async 
   expect(screen.queryByText(/خالد/)).toBeNull();
 });
 
-test("a transferred complaint moves to the other department's queue", async () => {
-  await writeComplaint(server, { status: 'received', supportCount: 2 });
-  await launchApp('officer-roads');
+describe('a transferred complaint', () => {
+  beforeEach(async () => {
+    await writeComplaint(server, { status: 'received', supportCount: 2 });
+    await launchApp('officer-roads');
+    await pressControls(
+      'Complaint 1',
+      'More actions',
+      'Transfer',
+      'Water and Wastewater',
+      'Water leak',
+    );
+    await fillFields({ Reason: 'A burst pipe caused it.' });
+    await pressControls('Confirm');
+  });
 
-  await pressControls(
-    'Complaint 1',
-    'More actions',
-    'Transfer',
-    'Water and Wastewater',
-    'Water leak',
-  );
-  await fillFields({ Reason: 'A burst pipe caused it.' });
-  await pressControls('Confirm');
+  test("leaves the first department's queue", async () => {
+    expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
-  await launchApp('officer-water');
-  expect(await findControl('Complaint 1')).toHaveTextContent(
-    /Water leak.*Received/,
-  );
-  expect(screen.getByLabelText('2 supporters')).toBeOnTheScreen();
+  test("enters the other department's queue", async () => {
+    await launchApp('officer-water');
+
+    expect(await findControl('Complaint 1')).toHaveTextContent(
+      /Water leak.*Received/,
+    );
+    expect(screen.getByLabelText('2 supporters')).toBeOnTheScreen();
+  });
 });
 
 test('the proof of fix appears on the public detail', async () => {

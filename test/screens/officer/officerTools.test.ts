@@ -11,18 +11,26 @@ import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
 
-test('an internal note is shown to staff and not to the owner', async () => {
-  await writeComplaint(server);
-  await openComplaint(await launchApp('officer-roads'));
+describe('an internal note', () => {
+  beforeEach(async () => {
+    await writeComplaint(server);
+    await openComplaint(await launchApp('officer-roads'));
+    await fillFields({ 'Add a note': 'The contractor is late.' });
+    await pressControls('Send');
+    await screen.findByText(/The contractor is late/);
+  });
 
-  await fillFields({ 'Add a note': 'The contractor is late.' });
-  await pressControls('Send');
+  test('is shown to staff', async () => {
+    expect(await screen.findByTestId('timeline')).toHaveTextContent(
+      /خالد الرواحي.*The contractor is late/,
+    );
+  });
 
-  expect(await screen.findByTestId('timeline')).toHaveTextContent(
-    /خالد الرواحي.*The contractor is late/,
-  );
-  await openComplaint(await launchApp('citizen-a'));
-  expect(screen.queryByText(/Internal notes|The contractor/)).toBeNull();
+  test('is not shown to the owner', async () => {
+    await openComplaint(await launchApp('citizen-a'));
+
+    expect(screen.queryByText(/Internal notes|The contractor/)).toBeNull();
+  });
 });
 
 describe('export', () => {

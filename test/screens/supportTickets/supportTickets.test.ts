@@ -58,17 +58,26 @@ describe('a guest', () => {
 });
 
 describe('a user', () => {
-  test('opens a ticket with a screenshot, and finds it in their list', async () => {
-    await fillTicketForm();
-    await pressControls('Gallery');
-    await findControl('Photo 1');
+  describe('after sending a ticket with a screenshot', () => {
+    beforeEach(async () => {
+      await fillTicketForm();
+      await pressControls('Gallery');
+      await findControl('Photo 1');
+      await pressControls('Send');
+    });
 
-    await pressControls('Send');
+    test('sees the ticket', async () => {
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+      expect(await findControl('Screenshot')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText(text)).toBeOnTheScreen();
-    expect(await findControl('Screenshot')).toBeOnTheScreen();
-    await pressControls('Go back');
-    expect(await findControl(subject)).toHaveTextContent(/Open/);
+    test('finds it in their list', async () => {
+      await findControl('Screenshot');
+
+      await pressControls('Go back');
+
+      expect(await findControl(subject)).toHaveTextContent(/Open/);
+    });
   });
 
   test('opens one ticket when a lost response is retried', async () => {

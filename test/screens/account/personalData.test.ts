@@ -72,13 +72,14 @@ test('an exhausted export quota disables the confirmation', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a failed share sheet shows an error', async () => {
-  const { fileSharing } = await launchApp('citizen-a');
+test('a failed share sheet shows and reports its error', async () => {
+  const { crashReporter, fileSharing } = await launchApp('citizen-a');
   fileSharing.shareTextFile = () => Promise.reject(new Error('disk is full'));
 
   await pressControls('More', 'Export my data', 'Create the file');
 
   expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+  expect(crashReporter.errors.splice(0)).toHaveLength(1);
 });
 
 test("an anonymised complaint's screen states what was erased", async () => {

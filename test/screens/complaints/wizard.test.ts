@@ -119,6 +119,8 @@ describe('"Support this instead"', () => {
   });
 
   test('removes the draft from the list', async () => {
+    await screen.findByText('Public complaint');
+
     await pressControls('Go back', 'Complaints');
     await screen.findByText('No complaints yet');
 

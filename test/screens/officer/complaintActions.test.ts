@@ -228,6 +228,8 @@ describe('a transferred complaint', () => {
   });
 
   test("enters the other department's queue", async () => {
+    await screen.findByText('Nothing here');
+
     await launchApp('officer-water');
 
     expect(await findControl('Complaint 1')).toHaveTextContent(

@@ -65,7 +65,11 @@ test('each audited callable writes one entry, and no other callable writes any',
   }
 
   expect(recordedEntries.sort()).toEqual(
-    Object.entries(ENTRY_BY_CALLABLE).sort(),
+    [
+      ...Object.entries(ENTRY_BY_CALLABLE),
+      // The service's remaining opening hours are deleted with it.
+      ['deleteService', 'admin deleted slotTemplate'],
+    ].sort(),
   );
 });
 

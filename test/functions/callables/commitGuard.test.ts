@@ -47,10 +47,9 @@ test('no callable commits for an account that was deleted during the call', asyn
     await server.callFunction(uid, name, request);
   }
 
-  expect(unguardedNames).toEqual([
-    ...READ_ONLY_CALLABLE_NAMES,
-    ...UNGUARDED_CALLABLE_NAMES,
-  ]);
+  expect(unguardedNames.sort()).toEqual(
+    [...READ_ONLY_CALLABLE_NAMES, ...UNGUARDED_CALLABLE_NAMES].sort(),
+  );
 });
 
 test('the read-only callables write nothing', async () => {

@@ -140,14 +140,17 @@ describe('after a supported complaint is resolved', () => {
     expect(await listRecipientIds(server, KIND)).toHaveLength(101);
   });
 
-  test('no supporter is notified if it has become private', async () => {
+  test('the notification omits the title if it has become private since', async () => {
     await server.callFunction('citizen-a', 'makeComplaintPrivate', {
       complaintId,
     });
 
     await deliverEvents();
 
-    expect(await listRecipientIds(server, KIND)).toEqual([]);
+    const notifications = await server.readCollection('notifications');
+    expect(notifications.filter(({ kind }) => kind === KIND)).toMatchObject([
+      { userId: 'citizen-b', targetTitle: null },
+    ]);
   });
 });
 

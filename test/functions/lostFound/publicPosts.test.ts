@@ -50,6 +50,7 @@ test('the projection has only the allowlisted fields', async () => {
     'category',
     'createdAt',
     'description',
+    'districtId',
     'id',
     'isExpired',
     'itemDate',

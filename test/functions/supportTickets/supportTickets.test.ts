@@ -75,12 +75,14 @@ describe('createSupportTicket', () => {
     );
   });
 
-  test('refuses a suspended user', async () => {
+  test('accepts the appeal of a suspended user', async () => {
     await server.firestore.doc('users/citizen-a').update({ suspended: true });
 
-    await expect(createTicket('citizen-a')).rejects.toMatchObject(
-      buildRefusal('account-suspended'),
-    );
+    await createTicket('citizen-a');
+
+    expect(await server.readCollection('supportTickets')).toMatchObject([
+      { userId: 'citizen-a', status: 'open' },
+    ]);
   });
 
   test('refuses the 6th ticket in 24 hours', async () => {

@@ -81,7 +81,7 @@ export function createScenarioDriver(
     page,
     language,
     t: createI18n(language).t,
-    async press(label) {
+    async pressControl(label) {
       await activateControl(await findControl(page, PRESSABLE_ROLES, label));
     },
     async fill(label, text) {

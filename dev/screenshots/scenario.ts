@@ -12,13 +12,13 @@ export interface Scenario {
   run(driver: ScenarioDriver): Promise<void>;
 }
 
-/** While a modal is open, `press`, `fill` and `scrollToEnd` act only inside it. */
+/** While a modal is open, `pressControl`, `fill` and `scrollToEnd` act only inside it. */
 export interface ScenarioDriver {
   page: Page;
   language: Language;
   t: TFunction;
   /** Presses the topmost control whose accessible name equals, or else contains, `label`. */
-  press(label: string): Promise<void>;
+  pressControl(label: string): Promise<void>;
   fill(label: string, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
   scrollToEnd(): Promise<void>;

@@ -16,16 +16,16 @@ const REPLY_TEXT = 'A crew will repair it on Sunday.';
 const officerAnswersScenario = {
   name: 'officer-answers',
   uid: 'officer-roads',
-  async run({ press, fill, waitForText }) {
-    await press('Filter and sort');
-    await press('Newest first');
-    await press('Show complaints');
-    await press(COMPLAINT_TEXTS.en.title);
-    await press('Mark received');
+  async run({ pressControl, fill, waitForText }) {
+    await pressControl('Filter and sort');
+    await pressControl('Newest first');
+    await pressControl('Show complaints');
+    await pressControl(COMPLAINT_TEXTS.en.title);
+    await pressControl('Mark received');
     await waitForText('Start work');
-    await press('Reply');
+    await pressControl('Reply');
     await fill('Write a reply', REPLY_TEXT);
-    await press('Send');
+    await pressControl('Send');
     await waitForText('Reply sent');
   },
 };
@@ -33,9 +33,9 @@ const officerAnswersScenario = {
 const citizenReadsScenario = {
   name: 'citizen-reads',
   uid: SUBMISSION_SCENARIO.uid,
-  async run({ press, waitForText }) {
-    await press('Complaints');
-    await press(COMPLAINT_TEXTS.en.title);
+  async run({ pressControl, waitForText }) {
+    await pressControl('Complaints');
+    await pressControl(COMPLAINT_TEXTS.en.title);
     await waitForText(REPLY_TEXT);
   },
 };

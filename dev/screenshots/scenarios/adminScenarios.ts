@@ -5,28 +5,28 @@ export const ADMIN_SCENARIOS: Scenario[] = [
   {
     name: 'admin-queues',
     uid: 'admin',
-    async run({ t, press, scrollToEnd, capture }) {
+    async run({ t, pressControl, scrollToEnd, capture }) {
       await capture('admin-overview-1');
       await scrollToEnd();
       await capture('admin-overview-2');
-      await press(t('audit.title'));
+      await pressControl(t('audit.title'));
       await capture('admin-audit-log');
-      await press(t('common.goBack'));
-      await press(t('tabs.tickets'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('tabs.tickets'));
       await capture('admin-tickets');
-      await press(t('tabs.moderation'));
-      await press(t('moderation.section.posts'));
+      await pressControl(t('tabs.moderation'));
+      await pressControl(t('moderation.section.posts'));
       await capture('admin-moderation-posts');
-      await press(t('moderation.section.complaints'));
+      await pressControl(t('moderation.section.complaints'));
       await capture('admin-moderation');
-      await press('مخلفات متراكمة');
+      await pressControl('مخلفات متراكمة');
       await capture('admin-complaint');
     },
   },
   {
     name: 'admin-lists',
     uid: 'admin',
-    async run({ t, press, capture }) {
+    async run({ t, pressControl, capture }) {
       const lists = [
         {
           name: 'departments',
@@ -51,41 +51,41 @@ export const ADMIN_SCENARIOS: Scenario[] = [
         { name: 'staff', title: t('staff.title'), addLabel: t('staff.add') },
       ];
       for (const { name, title, addLabel } of lists) {
-        await press(title);
+        await pressControl(title);
         await capture(`admin-${name}`);
-        await press(addLabel);
+        await pressControl(addLabel);
         await capture(`admin-${name}-form`);
-        await press(t('common.goBack'));
-        await press(t('common.goBack'));
+        await pressControl(t('common.goBack'));
+        await pressControl(t('common.goBack'));
       }
     },
   },
   {
     name: 'admin-sessions',
     uid: 'admin',
-    async run({ t, press, scrollToEnd, capture }) {
-      await press(t('staff.title'));
+    async run({ t, pressControl, scrollToEnd, capture }) {
+      await pressControl(t('staff.title'));
       await capture('admin-staff-actions');
-      await press(t('staff.changeRole'));
+      await pressControl(t('staff.changeRole'));
       await capture('admin-staff-member');
-      await press(t('common.goBack'));
-      await press(t('common.moreActionsFor', { name: '' }));
-      await press(t('staff.signOutDevices'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('common.moreActionsFor', { name: '' }));
+      await pressControl(t('staff.signOutDevices'));
       await capture('admin-staff-sign-out');
-      await press(t('common.dismiss'));
-      await press(t('common.goBack'));
-      await press(t('tabs.more'));
+      await pressControl(t('common.dismiss'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('tabs.more'));
       await scrollToEnd();
       await capture('admin-more');
-      await press(t('account.signOutOtherDevices'));
+      await pressControl(t('account.signOutOtherDevices'));
       await capture('more-sign-out-other-devices');
     },
   },
   {
     name: 'admin-cancellations',
     uid: 'admin',
-    async run({ t, press, waitForText, capture }) {
-      await press(t('schedule.cancellations'));
+    async run({ t, pressControl, waitForText, capture }) {
+      await pressControl(t('schedule.cancellations'));
       await waitForText(t('schedule.cancelledCount', { count: 3 }));
       await waitForText(t('schedule.noFailedSms'));
       await capture('admin-cancellations');
@@ -97,8 +97,8 @@ export const ADMIN_SCENARIOS: Scenario[] = [
   {
     name: 'admin-settings',
     uid: 'admin',
-    async run({ t, page, press, capture }) {
-      await press(t('settings.title'));
+    async run({ t, page, pressControl, capture }) {
+      await pressControl(t('settings.title'));
       await capture('admin-settings-1');
       await page.getByLabel(t('settings.latitude')).scrollIntoViewIfNeeded();
       await capture('admin-settings-2');

@@ -6,24 +6,24 @@ export const API_KEY_SCENARIOS: Scenario[] = [
   {
     name: 'api-keys',
     uid: 'admin',
-    async run({ t, language, press, fill, waitForText, capture }) {
+    async run({ t, language, pressControl, fill, waitForText, capture }) {
       const name = SYSTEM_NAMES[language];
-      await press(t('apiKeys.title'));
+      await pressControl(t('apiKeys.title'));
       await waitForText(t('apiKeys.introduction'));
       await capture('api-keys-1-list');
-      await press(t('apiKeys.add'));
+      await pressControl(t('apiKeys.add'));
       await fill(t('apiKeys.name'), name);
-      await press(t('common.department'));
-      await press(t('common.wholeGovernorate'));
+      await pressControl(t('common.department'));
+      await pressControl(t('common.wholeGovernorate'));
       await capture('api-keys-2-form');
-      await press(t('apiKeys.create'));
-      await press(t('apiKeys.copyKey'));
+      await pressControl(t('apiKeys.create'));
+      await pressControl(t('apiKeys.copyKey'));
       await capture('api-keys-3-issued');
-      await press(t('apiKeys.done'));
-      await press(t('common.moreActionsFor', { name }));
-      await press(t('apiKeys.revoke'));
+      await pressControl(t('apiKeys.done'));
+      await pressControl(t('common.moreActionsFor', { name }));
+      await pressControl(t('apiKeys.revoke'));
       await capture('api-keys-4-revoke');
-      await press(t('apiKeys.revoke'));
+      await pressControl(t('apiKeys.revoke'));
     },
   },
 ];

@@ -5,68 +5,70 @@ export const CITIZEN_SCENARIOS: Scenario[] = [
   {
     name: 'home',
     uid: 'citizen-a',
-    async run({ t, language, press, scrollToEnd, capture }) {
+    async run({ t, language, pressControl, scrollToEnd, capture }) {
       await capture('home');
-      await press(t('inbox.title'));
+      await pressControl(t('inbox.title'));
       await capture('home-inbox');
-      await press(t('common.goBack'));
-      await press(t('common.seeAll'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('common.seeAll'));
       await capture('news-list');
-      await press(language === 'ar' ? 'كورنيش مطرح' : 'Muttrah Corniche');
+      await pressControl(
+        language === 'ar' ? 'كورنيش مطرح' : 'Muttrah Corniche',
+      );
       await capture('news-detail');
-      await press(t('common.goBack'));
-      await press(t('common.goBack'));
-      await press(t('tabs.more'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('tabs.more'));
       await capture('more-1');
       await scrollToEnd();
       await capture('more-2');
-      await press(t('account.delete'));
+      await pressControl(t('account.delete'));
       await capture('more-delete-account');
-      await press(t('common.dismiss'));
-      await press(t('account.privacy'));
+      await pressControl(t('common.dismiss'));
+      await pressControl(t('account.privacy'));
       await capture('more-privacy');
     },
   },
   {
     name: 'complaints',
     uid: 'citizen-a',
-    async run({ t, press, scrollToEnd, capture }) {
-      await press(t('tabs.complaints'));
+    async run({ t, pressControl, scrollToEnd, capture }) {
+      await pressControl(t('tabs.complaints'));
       await capture('complaints-list');
-      await press('حفرة عميقة أمام مدرسة الخوير');
+      await pressControl('حفرة عميقة أمام مدرسة الخوير');
       await capture('complaints-detail-1');
       await scrollToEnd();
       await capture('complaints-detail-2');
-      await press(t('media.photoNumber', { photoNumber: 1 }));
+      await pressControl(t('media.photoNumber', { photoNumber: 1 }));
       await capture('complaints-gallery');
-      await press(t('common.close'));
-      await press(t('common.goBack'));
-      await press('هبوط في الإسفلت');
-      await press(t('complaints.ratingOf', { rating: 4 }));
+      await pressControl(t('common.close'));
+      await pressControl(t('common.goBack'));
+      await pressControl('هبوط في الإسفلت');
+      await pressControl(t('complaints.ratingOf', { rating: 4 }));
       await capture('complaints-resolved');
     },
   },
   {
     name: 'public',
     uid: 'citizen-b',
-    async run({ t, press, capture }) {
-      await press(t('tabs.complaints'));
-      await press(t('complaints.section.public'));
+    async run({ t, pressControl, capture }) {
+      await pressControl(t('tabs.complaints'));
+      await pressControl(t('complaints.section.public'));
       await capture('public-list');
-      await press(t('statistics.title'));
+      await pressControl(t('statistics.title'));
       await capture('public-statistics');
-      await press(t('common.goBack'));
-      await press(t('publicComplaints.open'));
-      await press(t('complaints.status.resolved'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('publicComplaints.open'));
+      await pressControl(t('complaints.status.resolved'));
       await capture('public-resolved');
-      await press('هبوط في الإسفلت');
+      await pressControl('هبوط في الإسفلت');
       await capture('public-detail');
-      await press(t('moderation.report'));
+      await pressControl(t('moderation.report'));
       await capture('public-report');
-      await press(t('common.close'));
-      await press(t('common.goBack'));
-      await press(t('publicComplaints.showMap'));
-      await press('هبوط في الإسفلت');
+      await pressControl(t('common.close'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('publicComplaints.showMap'));
+      await pressControl('هبوط في الإسفلت');
       await capture('public-map');
     },
   },
@@ -76,7 +78,7 @@ export const CITIZEN_SCENARIOS: Scenario[] = [
     async run({
       t,
       language,
-      press,
+      pressControl,
       fill,
       waitForText,
       capture,
@@ -86,69 +88,69 @@ export const CITIZEN_SCENARIOS: Scenario[] = [
       await evaluateFakes(fakes =>
         fakes.geolocation.setPosition({ lat: 23.57, lng: 58.39 }, 2000),
       );
-      await press(t('complaints.newComplaint'));
-      await press(texts.department);
-      await press(texts.category);
+      await pressControl(t('complaints.newComplaint'));
+      await pressControl(texts.department);
+      await pressControl(texts.category);
       await fill(t('complaints.titleLabel'), texts.title);
       await fill(t('common.description'), texts.description);
-      await press(t('common.next'));
+      await pressControl(t('common.next'));
       await waitForText(t('location.approximate'));
       await capture('approximate-position');
-      await press(t('common.next'));
+      await pressControl(t('common.next'));
       await capture('approximate-position-dialog');
     },
   },
   {
     name: 'appointments',
     uid: 'citizen-b',
-    async run({ t, language, press, waitForText, capture }) {
-      await press(t('tabs.appointments'));
+    async run({ t, language, pressControl, waitForText, capture }) {
+      await pressControl(t('tabs.appointments'));
       await capture('appointments-list');
-      await press(t('appointments.book'));
+      await pressControl(t('appointments.book'));
       await capture('appointments-1-department');
-      await press(language === 'ar' ? 'دائرة الطرق' : 'Roads');
+      await pressControl(language === 'ar' ? 'دائرة الطرق' : 'Roads');
       await capture('appointments-2-service');
-      await press(language === 'ar' ? 'حفر' : 'xcavation');
-      await press(':30');
+      await pressControl(language === 'ar' ? 'حفر' : 'xcavation');
+      await pressControl(':30');
       await capture('appointments-3-slot');
-      await press(t('appointments.confirmBooking'));
+      await pressControl(t('appointments.confirmBooking'));
       await waitForText(t('appointments.bookedTitle'));
       await capture('appointments-4-booked');
-      await press(t('appointments.view'));
+      await pressControl(t('appointments.view'));
       await capture('appointments-detail');
     },
   },
   {
     name: 'lost-found',
     uid: 'citizen-a',
-    async run({ t, press, scrollToEnd, capture }) {
-      await press(t('tabs.lostFound'));
+    async run({ t, pressControl, scrollToEnd, capture }) {
+      await pressControl(t('tabs.lostFound'));
       await capture('posts-list');
-      await press('محفظة جلدية');
+      await pressControl('محفظة جلدية');
       await capture('posts-detail');
-      await press(t('threads.title'));
+      await pressControl(t('threads.title'));
       await capture('posts-threads');
-      await press('يوسف المعمري');
+      await pressControl('يوسف المعمري');
       await capture('posts-thread');
-      await press(t('common.goBack'));
-      await press(t('common.goBack'));
-      await press(t('common.edit'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('common.edit'));
       await capture('posts-form-1');
       await scrollToEnd();
       await capture('posts-form-2');
-      await press(t('common.goBack'));
-      await press(t('common.goBack'));
-      await press(t('tabs.more'));
-      await press(t('lostFound.myPosts'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('tabs.more'));
+      await pressControl(t('lostFound.myPosts'));
       await capture('posts-own');
     },
   },
   {
     name: 'reopened-complaint',
     uid: 'citizen-b',
-    async run({ t, page, press, capture }) {
-      await press(t('tabs.complaints'));
-      await press('حفرة عند مدخل سوق السيب');
+    async run({ t, page, pressControl, capture }) {
+      await pressControl(t('tabs.complaints'));
+      await pressControl('حفرة عند مدخل سوق السيب');
       await page
         .getByText(t('complaints.reopened'))
         .last()
@@ -159,25 +161,25 @@ export const CITIZEN_SCENARIOS: Scenario[] = [
   {
     name: 'post-enquiry',
     uid: 'citizen-b',
-    async run({ t, press, capture }) {
-      await press(t('tabs.lostFound'));
-      await press('محفظة جلدية');
+    async run({ t, pressControl, capture }) {
+      await pressControl(t('tabs.lostFound'));
+      await pressControl('محفظة جلدية');
       await capture('posts-detail-enquirer');
-      await press(t('common.goBack'));
-      await press(t('threads.title'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('threads.title'));
       await capture('posts-threads-enquirer');
     },
   },
   {
     name: 'tickets',
     uid: 'citizen-a',
-    async run({ t, press, capture }) {
-      await press(t('home.technicalSupport'));
+    async run({ t, pressControl, capture }) {
+      await pressControl(t('home.technicalSupport'));
       await capture('tickets-list');
-      await press('التسجيل الصوتي لا يعمل');
+      await pressControl('التسجيل الصوتي لا يعمل');
       await capture('tickets-thread');
-      await press(t('common.goBack'));
-      await press(t('supportTickets.newTicket'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('supportTickets.newTicket'));
       await capture('tickets-form');
     },
   },

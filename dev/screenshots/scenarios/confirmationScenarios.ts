@@ -4,9 +4,9 @@ export const CONFIRMATION_SCENARIOS: Scenario[] = [
   {
     name: 'confirmation-appointment',
     uid: 'citizen-a',
-    async run({ t, press, capture }) {
-      await press(t('tabs.appointments'));
-      await press(t('appointments.cancel'));
+    async run({ t, pressControl, capture }) {
+      await pressControl(t('tabs.appointments'));
+      await pressControl(t('appointments.cancel'));
       await capture('confirmation-appointment');
     },
   },

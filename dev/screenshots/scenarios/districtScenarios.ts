@@ -31,7 +31,7 @@ function buildSampleFile(): string {
 }
 
 async function chooseFile(
-  { t, page, press }: ScenarioDriver,
+  { t, page, pressControl }: ScenarioDriver,
   name: string,
   content: string,
 ): Promise<void> {
@@ -39,7 +39,7 @@ async function chooseFile(
     file => window.jiwarFakes?.documentPicker.enqueueFile(file),
     { name, content },
   );
-  await press(t('boundaries.chooseFile'));
+  await pressControl(t('boundaries.chooseFile'));
 }
 
 export const DISTRICT_SCENARIOS: Scenario[] = [
@@ -47,19 +47,19 @@ export const DISTRICT_SCENARIOS: Scenario[] = [
     name: 'districts',
     uid: 'admin',
     async run(driver) {
-      const { t, press, waitForText, scrollToEnd, capture } = driver;
-      await press(t('districts.title'));
+      const { t, pressControl, waitForText, scrollToEnd, capture } = driver;
+      await pressControl(t('districts.title'));
       await capture('districts-list');
-      await press('Muttrah');
+      await pressControl('Muttrah');
       await capture('districts-form');
-      await press(t('common.goBack'));
-      await press(t('districts.importFile'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('districts.importFile'));
       await chooseFile(driver, 'wilayats.kml', '<kml></kml>');
       await capture('districts-import-refused');
       await chooseFile(driver, 'wilayats.geojson', buildSampleFile());
       await waitForText(t('boundaries.areas'));
       await capture('districts-import-1');
-      await press(t('districts.import'));
+      await pressControl(t('districts.import'));
       await scrollToEnd();
       await capture('districts-import-2');
     },
@@ -68,12 +68,12 @@ export const DISTRICT_SCENARIOS: Scenario[] = [
     name: 'districts-service-area',
     uid: 'admin',
     async run(driver) {
-      const { t, page, language, press, waitForText, capture } = driver;
-      await press(t('settings.title'));
+      const { t, page, language, pressControl, waitForText, capture } = driver;
+      await pressControl(t('settings.title'));
       await chooseFile(driver, 'wilayats.geojson', buildSampleFile());
-      await press(language === 'ar' ? 'ولاية بوشر' : 'Bawshar');
+      await pressControl(language === 'ar' ? 'ولاية بوشر' : 'Bawshar');
       await capture('districts-area-picker');
-      await press(t('common.done'));
+      await pressControl(t('common.done'));
       await waitForText('wilayats.geojson');
       await page.getByLabel(t('settings.latitude')).scrollIntoViewIfNeeded();
       await capture('districts-service-area');

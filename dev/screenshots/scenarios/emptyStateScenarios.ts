@@ -9,10 +9,10 @@ function buildNavigationScenario(
   return {
     name: uid,
     uid,
-    async run({ t, press, capture }) {
+    async run({ t, pressControl, capture }) {
       await capture(uid);
       for (const labelKey of labelKeys) {
-        await press(t(labelKey));
+        await pressControl(t(labelKey));
         if (labelKey !== 'common.goBack' && labelKey !== 'tabs.more') {
           await capture(`${uid}-${labelKey}`);
         }

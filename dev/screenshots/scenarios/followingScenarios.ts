@@ -5,45 +5,45 @@ export const FOLLOWING_SCENARIOS: Scenario[] = [
   {
     name: 'following-overdue',
     uid: 'citizen-a',
-    async run({ t, press, capture, scrollToEnd, waitForText }) {
-      await press(t('tabs.complaints'));
+    async run({ t, pressControl, capture, scrollToEnd, waitForText }) {
+      await pressControl(t('tabs.complaints'));
       await capture('following-1-list');
-      await press('حفرة عميقة أمام مدرسة الخوير');
+      await pressControl('حفرة عميقة أمام مدرسة الخوير');
       await waitForText(t('following.escalation.offer'));
       await capture('following-2-overdue');
-      await press(t('following.escalation.action'));
+      await pressControl(t('following.escalation.action'));
       await capture('following-4-escalation');
-      await press(t('common.close'));
+      await pressControl(t('common.close'));
       await scrollToEnd();
       await capture('following-3-overdue-end');
-      await press(t('common.moreActions'));
+      await pressControl(t('common.moreActions'));
       await capture('following-5-menu');
     },
   },
   {
     name: 'following-outcomes',
     uid: 'citizen-a',
-    async run({ t, page, press, capture }) {
-      await press(t('tabs.complaints'));
+    async run({ t, page, pressControl, capture }) {
+      await pressControl(t('tabs.complaints'));
       for (const status of ['resolved', 'rejected'] as const) {
         const statusName = t(`complaints.status.${status}`);
-        await press(statusName);
+        await pressControl(statusName);
         await capture(`following-6-${status}-list`);
         await page.getByRole('button', { name: statusName }).last().click();
         await capture(`following-6-${status}`);
-        await press(t('common.goBack'));
+        await pressControl(t('common.goBack'));
       }
     },
   },
   {
     name: 'following-supported',
     uid: 'citizen-a',
-    async run({ t, press, capture, waitForText }) {
-      await press(t('tabs.complaints'));
-      await press(t('following.supported.filter'));
+    async run({ t, pressControl, capture, waitForText }) {
+      await pressControl(t('tabs.complaints'));
+      await pressControl(t('following.supported.filter'));
       await waitForText(t('following.supported.unpublishedMessage'));
       await capture('following-7-supported');
-      await press(t('following.supported.unpublishedMessage'));
+      await pressControl(t('following.supported.unpublishedMessage'));
       await waitForText(t('following.supported.unpublishedTitle'));
       await capture('following-8-unpublished');
     },
@@ -51,16 +51,16 @@ export const FOLLOWING_SCENARIOS: Scenario[] = [
   {
     name: 'following-summary',
     uid: 'supervisor-roads',
-    async run({ t, language, press, capture, waitForText }) {
+    async run({ t, language, pressControl, capture, waitForText }) {
       const { title } = formatNotificationText(
         'supervised_complaints_overdue',
         {},
         language,
       );
-      await press(t('inbox.title'));
+      await pressControl(t('inbox.title'));
       await waitForText(title);
       await capture('following-9-inbox');
-      await press(title);
+      await pressControl(title);
       await capture('following-9-summary');
     },
   },

@@ -16,35 +16,35 @@ export const MODERATION_SCENARIOS: Scenario[] = [
   {
     name: 'moderation-cases',
     uid: 'admin',
-    async run({ t, press, scrollToEnd, capture }) {
-      await press(t('tabs.moderation'));
+    async run({ t, pressControl, scrollToEnd, capture }) {
+      await pressControl(t('tabs.moderation'));
       await capture('moderation-cases');
-      await press('مخلفات متراكمة');
+      await pressControl('مخلفات متراكمة');
       await capture('moderation-case-complaint');
-      await press(t('common.goBack'));
-      await press(EDITED_POST_TITLE);
+      await pressControl(t('common.goBack'));
+      await pressControl(EDITED_POST_TITLE);
       await capture('moderation-case-edited-1');
       await scrollToEnd();
       await capture('moderation-case-edited-2');
-      await press(HIDDEN_POST_TITLE);
+      await pressControl(HIDDEN_POST_TITLE);
       await capture('moderation-case-closed');
-      await press(t('moderation.suspendAuthor'));
+      await pressControl(t('moderation.suspendAuthor'));
       await capture('moderation-suspend');
     },
   },
   {
     name: 'moderation-appeal-review',
     uid: 'admin',
-    async run({ t, press, capture }) {
-      await press(t('tabs.tickets'));
-      await press(APPEAL_SUBJECT);
+    async run({ t, pressControl, capture }) {
+      await pressControl(t('tabs.tickets'));
+      await pressControl(APPEAL_SUBJECT);
       await capture('moderation-appeal-ticket');
     },
   },
   {
     name: 'moderation-suspended',
     uid: 'citizen-b',
-    async run({ t, language, press, waitForText, capture }) {
+    async run({ t, language, pressControl, waitForText, capture }) {
       const userReference =
         createEmulatorContext(DEMO_PROJECT_ID).firestore.doc('users/citizen-b');
       await userReference.update({
@@ -54,7 +54,7 @@ export const MODERATION_SCENARIOS: Scenario[] = [
       try {
         await waitForText(t('moderation.appeal'));
         await capture('moderation-suspended-home');
-        await press(t('moderation.appeal'));
+        await pressControl(t('moderation.appeal'));
         await capture('moderation-appeal-form');
       } finally {
         await userReference.update({

@@ -14,25 +14,33 @@ export const NOTICE_SCENARIOS: Scenario[] = [
   {
     name: 'notice-follower',
     uid: 'citizen-a',
-    async run({ t, language, press, fill, waitForText, capture, scrollToEnd }) {
+    async run({
+      t,
+      language,
+      pressControl,
+      fill,
+      waitForText,
+      capture,
+      scrollToEnd,
+    }) {
       await waitForText(t('announcements.phase.active'));
       await capture('notice-home');
       await scrollToEnd();
       await capture('notice-home-end');
-      await press(t('announcements.phase.active'));
+      await pressControl(t('announcements.phase.active'));
       await capture('notice-detail');
-      await press(t('common.goBack'));
-      await press(t('inbox.title'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('inbox.title'));
       await capture('notice-inbox');
-      await press(t('common.goBack'));
-      await press(t('complaints.newComplaint'));
-      await press(TEXTS[language].department);
-      await press(TEXTS[language].category);
+      await pressControl(t('common.goBack'));
+      await pressControl(t('complaints.newComplaint'));
+      await pressControl(TEXTS[language].department);
+      await pressControl(TEXTS[language].category);
       await fill(
         t('common.description'),
         COMPLAINT_TEXTS[language].description,
       );
-      await press(t('common.next'));
+      await pressControl(t('common.next'));
       await waitForText(t('announcements.knownProblem'));
       await capture('notice-wizard');
     },
@@ -40,36 +48,43 @@ export const NOTICE_SCENARIOS: Scenario[] = [
   {
     name: 'notice-slide',
     uid: 'officer-roads',
-    async run({ t, press, capture }) {
-      await press(t('tabs.announcements'));
-      await press(t('announcements.type.service'));
+    async run({ t, pressControl, capture }) {
+      await pressControl(t('tabs.announcements'));
+      await pressControl(t('announcements.type.service'));
       await capture('notice-slide-without-image');
     },
   },
   {
     name: 'notice-offer',
     uid: 'citizen-b',
-    async run({ t, language, press, waitForText, capture, scrollToEnd }) {
+    async run({
+      t,
+      language,
+      pressControl,
+      waitForText,
+      capture,
+      scrollToEnd,
+    }) {
       await waitForText(t('announcements.followHint'));
       await scrollToEnd();
       await capture('notice-offer');
-      await press(t('announcements.followHint'));
-      await press(TEXTS[language].district);
+      await pressControl(t('announcements.followHint'));
+      await pressControl(TEXTS[language].district);
       await capture('notice-offer-sheet');
     },
   },
   {
     name: 'notice-composer',
     uid: 'officer-water',
-    async run({ t, language, press, waitForText, capture }) {
-      await press(t('tabs.announcements'));
+    async run({ t, language, pressControl, waitForText, capture }) {
+      await pressControl(t('tabs.announcements'));
       await capture('notice-list');
-      await press(TEXTS[language].district);
-      await press(t('common.edit'));
-      await press(t('announcements.notifyAgain'));
+      await pressControl(TEXTS[language].district);
+      await pressControl(t('common.edit'));
+      await pressControl(t('announcements.notifyAgain'));
       await waitForText(t('announcements.followerCount', { count: 1 }));
       await capture('notice-composer');
-      await press(t('announcements.preview'));
+      await pressControl(t('announcements.preview'));
       await capture('notice-composer-preview');
     },
   },

@@ -4,18 +4,18 @@ export const POST_SCENARIOS: Scenario[] = [
   {
     name: 'post-owner',
     uid: 'citizen-a',
-    async run({ t, press, waitForText, capture }) {
-      await press(t('tabs.lostFound'));
+    async run({ t, pressControl, waitForText, capture }) {
+      await pressControl(t('tabs.lostFound'));
       await capture('post-list');
-      await press(t('tabs.more'));
-      await press(t('threads.blockedUsers'));
+      await pressControl(t('tabs.more'));
+      await pressControl(t('threads.blockedUsers'));
       await capture('post-blocked-users');
-      await press(t('common.goBack'));
-      await press(t('lostFound.myPosts'));
-      await press(t('lostFound.status.expired'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('lostFound.myPosts'));
+      await pressControl(t('lostFound.status.expired'));
       await capture('post-expired');
-      await press(t('common.goBack'));
-      await press(t('lostFound.category.wallet'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('lostFound.category.wallet'));
       await waitForText(t('lostFound.matchesTitle.lost'));
       await capture('post-matches');
     },
@@ -23,12 +23,12 @@ export const POST_SCENARIOS: Scenario[] = [
   {
     name: 'post-resolved-thread',
     uid: 'citizen-b',
-    async run({ t, press, waitForText, capture }) {
-      await press(t('tabs.more'));
-      await press(t('threads.title'));
+    async run({ t, pressControl, waitForText, capture }) {
+      await pressControl(t('tabs.more'));
+      await pressControl(t('threads.title'));
       await waitForText(t('threads.postOutcome.resolved'));
       await capture('post-thread-list');
-      await press('Grey cat with a red collar');
+      await pressControl('Grey cat with a red collar');
       await waitForText(t('threads.postOutcome.resolved'));
       await capture('post-resolved-thread');
     },

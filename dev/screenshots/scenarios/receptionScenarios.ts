@@ -19,16 +19,18 @@ export const RECEPTION_SCENARIOS: Scenario[] = [
   {
     name: 'reception-desk',
     uid: 'officer-roads',
-    async run({ t, press, fill, waitForText, scrollToEnd, capture }) {
-      await press(t('tabs.appointments'));
+    async run({ t, pressControl, fill, waitForText, scrollToEnd, capture }) {
+      await pressControl(t('tabs.appointments'));
       await capture('reception-1-day');
-      await press(t('common.moreActionsFor', { name: 'Mohammed Rafiq' }));
+      await pressControl(
+        t('common.moreActionsFor', { name: 'Mohammed Rafiq' }),
+      );
       await capture('reception-2-menu');
-      await press(t('common.close'));
+      await pressControl(t('common.close'));
       await fill(t('appointments.searchDay'), 'زينب العجمي');
       await waitForText(t('reception.showFilteredOut'));
       await capture('reception-3-hidden-match');
-      await press(t('reception.showFilteredOut'));
+      await pressControl(t('reception.showFilteredOut'));
       await fill(t('appointments.searchDay'), '');
       await waitForText('Mohammed Rafiq');
       await scrollToEnd();
@@ -38,33 +40,33 @@ export const RECEPTION_SCENARIOS: Scenario[] = [
   {
     name: 'reception-booking',
     uid: 'admin',
-    async run({ t, language, page, press, fill, waitForText, capture }) {
+    async run({ t, language, page, pressControl, fill, waitForText, capture }) {
       const texts = TEXTS[language];
-      await press(t('reception.title'));
+      await pressControl(t('reception.title'));
       await capture('reception-5-departments');
-      await press(texts.department);
-      await press(t('reception.book'));
+      await pressControl(texts.department);
+      await pressControl(t('reception.book'));
       await fill(t('telephone.phone'), '92123456');
       await fill(t('telephone.displayName'), texts.name);
       await capture('reception-6-visitor');
-      await press(t('common.next'));
-      await press(t('telephone.confirmNumber'));
-      await press(texts.service);
+      await pressControl(t('common.next'));
+      await pressControl(t('telephone.confirmNumber'));
+      await pressControl(texts.service);
       await waitForText(t('appointments.officeTime'));
       // Tomorrow, because today's slots depend on the time of day.
       await page.getByRole('radio', { name: /\d{4}/ }).nth(1).click();
-      await press('10:00');
+      await pressControl('10:00');
       await capture('reception-7-slot');
       await page.getByRole('button', { name: /10:00/ }).click();
       await waitForText(t('appointments.bookedTitle'));
       await capture('reception-8-booked');
-      await press(t('reception.finishBooking'));
-      await press(t('appointments.nextDay'));
-      await press(t('common.moreActionsFor', { name: texts.name }));
-      await press(t('appointments.cancel'));
+      await pressControl(t('reception.finishBooking'));
+      await pressControl(t('appointments.nextDay'));
+      await pressControl(t('common.moreActionsFor', { name: texts.name }));
+      await pressControl(t('appointments.cancel'));
       await fill(t('common.reason'), texts.reason);
       await capture('reception-9-cancellation');
-      await press(t('appointments.cancel'));
+      await pressControl(t('appointments.cancel'));
       await waitForText(t('appointments.wasCancelled'));
     },
   },

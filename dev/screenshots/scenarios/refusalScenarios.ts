@@ -43,7 +43,7 @@ export const REFUSAL_SCENARIOS: Scenario[] = [
   {
     name: 'refusal-edit-conflict',
     uid: 'admin',
-    async run({ t, press, fill, waitForText, capture }) {
+    async run({ t, pressControl, fill, waitForText, capture }) {
       const { firestore } = createEmulatorContext(DEMO_PROJECT_ID);
       const reference = firestore.collection('departments').doc();
       const suffix = String(randomInt(1000, 10_000));
@@ -52,14 +52,14 @@ export const REFUSAL_SCENARIOS: Scenario[] = [
         nameEn: `Markets ${suffix}`,
         active: false,
       });
-      await press(t('catalogue.departments'));
+      await pressControl(t('catalogue.departments'));
       await fill(t('common.search'), suffix);
-      await press(suffix);
+      await pressControl(suffix);
       await fill(t('common.nameEn'), 'Souqs');
       await reference.update({ nameEn: 'Public markets', revision: 1 });
       await waitForText(t('editConflict.changed.message'));
       await capture('refusal-edit-changed');
-      await press(t('editConflict.changed.action'));
+      await pressControl(t('editConflict.changed.action'));
       await capture('refusal-edit-merged');
       await reference.delete();
       await waitForText(t('editConflict.deleted.message'));
@@ -69,7 +69,7 @@ export const REFUSAL_SCENARIOS: Scenario[] = [
   {
     name: 'refusal-restrictions',
     uid: null,
-    async run({ page, language, t, press, waitForText, capture }) {
+    async run({ page, language, t, pressControl, waitForText, capture }) {
       const { id } = await seedCitizenWithExhaustedQuotas();
       const userReference = createEmulatorContext(
         DEMO_PROJECT_ID,
@@ -77,7 +77,7 @@ export const REFUSAL_SCENARIOS: Scenario[] = [
       await userReference.update({ language });
       await page.goto(new URL(`?uid=${id}`, page.url()).href);
       await waitForText('خالد');
-      await press(t('complaints.newComplaint'));
+      await pressControl(t('complaints.newComplaint'));
       await waitForText(/24/);
       await capture('refusal-complaint-quota');
       await page
@@ -85,29 +85,29 @@ export const REFUSAL_SCENARIOS: Scenario[] = [
         .dblclick({ delay: 60 });
       await waitForText(t('wizard.categoryHeading'));
       await capture('refusal-double-tap');
-      await press(t('common.goBack'));
-      await press(t('tabs.complaints'));
-      await press(t('complaints.section.public'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('tabs.complaints'));
+      await pressControl(t('complaints.section.public'));
       await waitForText(/50 (times|تأييدًا)/);
       await capture('refusal-complaint-support-quota');
-      await press(t('tabs.more'));
-      await press(t('supportTickets.title'));
-      await press(t('supportTickets.newTicket'));
+      await pressControl(t('tabs.more'));
+      await pressControl(t('supportTickets.title'));
+      await pressControl(t('supportTickets.newTicket'));
       await waitForText(t('validation.restrictedTitle'));
       await capture('refusal-ticket-quota');
       await userReference.update({ suspended: true });
-      await press(t('common.goBack'));
-      await press(t('common.goBack'));
-      await press(t('auth.displayName'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('auth.displayName'));
       await capture('refusal-suspended-sheet');
     },
   },
   {
     name: 'refusal-personal-items',
     uid: 'officer-roads',
-    async run({ t, press, capture }) {
-      await press(t('tabs.more'));
-      await press(t('personalItems.title'));
+    async run({ t, pressControl, capture }) {
+      await pressControl(t('tabs.more'));
+      await pressControl(t('personalItems.title'));
       await capture('personal-items');
     },
   },

@@ -19,14 +19,14 @@ function buildSharingScenario(
   return {
     name: `sharing-${itemType}`,
     uid: null,
-    async run({ t, page, press, openLink, evaluateFakes, capture }) {
+    async run({ t, page, pressControl, openLink, evaluateFakes, capture }) {
       const { firestore } = createEmulatorContext(DEMO_PROJECT_ID);
       const { docs } = await firestore.collection(collectionId).get();
       const [{ id: itemId }] = docs.filter(
         snapshot => [snapshot.get(photoField) ?? []].flat().length > 0,
       );
       await openLink(buildAppUrl({ itemType, itemId }));
-      await press(t('common.share'));
+      await pressControl(t('common.share'));
       await capture(`sharing-${itemType}-screen`);
       const [sharedText] = await evaluateFakes(
         fakes => fakes.fileSharing.sharedTexts,

@@ -33,14 +33,14 @@ export const SIGN_IN_SCENARIOS: Scenario[] = [
     name: 'sign-in',
     uid: null,
     hasOnboarded: false,
-    async run({ t, press, fill, waitForText, capture }) {
+    async run({ t, pressControl, fill, waitForText, capture }) {
       await capture('sign-in-1-onboarding');
-      await press(t('auth.signIn'));
+      await pressControl(t('auth.signIn'));
       await fill(t('auth.phone'), '24123456');
-      await press(t('auth.sendCode'));
+      await pressControl(t('auth.sendCode'));
       await capture('sign-in-2-phone');
       await fill(t('auth.phone'), NEW_PHONE);
-      await press(t('auth.sendCode'));
+      await pressControl(t('auth.sendCode'));
       await fill(t('auth.code'), '123');
       await capture('sign-in-3-code');
       await fill(t('auth.code'), (await readSmsCode(NEW_PHONE)) ?? '');
@@ -52,10 +52,10 @@ export const SIGN_IN_SCENARIOS: Scenario[] = [
     name: 'sign-in-errors',
     uid: null,
     hasOnboarded: false,
-    async run({ t, press, fill, waitForText, capture }) {
-      await press(t('auth.signIn'));
+    async run({ t, pressControl, fill, waitForText, capture }) {
+      await pressControl(t('auth.signIn'));
       await fill(t('auth.phone'), '+96892123457');
-      await press(t('auth.sendCode'));
+      await pressControl(t('auth.sendCode'));
       for (const code of ['000001', '000002', '000003', '000004']) {
         await fill(t('auth.code'), code);
         await waitForText(t('refusals.invalid-code'));
@@ -69,11 +69,11 @@ export const SIGN_IN_SCENARIOS: Scenario[] = [
   {
     name: 'sign-in-admin-alerts',
     uid: 'admin',
-    async run({ t, page, language, press, capture }) {
+    async run({ t, page, language, pressControl, capture }) {
       await seedAdminAlerts();
-      await press(t('inbox.title'));
+      await pressControl(t('inbox.title'));
       await capture('sign-in-admin-alerts');
-      await press(
+      await pressControl(
         formatNotificationText('sms_budget_exhausted', {}, language).title,
       );
       await page
@@ -85,11 +85,11 @@ export const SIGN_IN_SCENARIOS: Scenario[] = [
   {
     name: 'guest',
     uid: null,
-    async run({ t, press, capture }) {
-      await press(t('complaints.newComplaint'));
+    async run({ t, pressControl, capture }) {
+      await pressControl(t('complaints.newComplaint'));
       await capture('guest-prompt');
-      await press(t('common.notNow'));
-      await press(t('tabs.more'));
+      await pressControl(t('common.notNow'));
+      await pressControl(t('tabs.more'));
       await capture('guest-more');
     },
   },

@@ -21,11 +21,11 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
     name: 'statistics-guest',
     uid: null,
     async run(driver) {
-      const { t, press, scrollToEnd, capture } = driver;
-      await press(t('tabs.more'));
-      await press(t('statistics.title'));
+      const { t, pressControl, scrollToEnd, capture } = driver;
+      await pressControl(t('tabs.more'));
+      await pressControl(t('statistics.title'));
       await capture('statistics-summary');
-      await press(t('statistics.metric.onTimeShare'));
+      await pressControl(t('statistics.metric.onTimeShare'));
       await scrollToHeading(driver, t('statistics.trend'));
       await capture('statistics-charts');
       await scrollToEnd();
@@ -36,21 +36,21 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
     name: 'statistics-supervisor',
     uid: 'supervisor-roads',
     async run(driver) {
-      const { t, press, capture } = driver;
-      await press(t('common.moreActions'));
-      await press(t('statistics.title'));
+      const { t, pressControl, capture } = driver;
+      await pressControl(t('common.moreActions'));
+      await pressControl(t('statistics.title'));
       await capture('statistics-supervisor');
-      await press(`${t('statistics.metric.onTimeShare')}:`);
+      await pressControl(`${t('statistics.metric.onTimeShare')}:`);
       await driver.waitForText(t('complaints.status.closed'));
       await waitForRows(driver);
       await capture('statistics-list');
-      await press(t('common.goBack'));
+      await pressControl(t('common.goBack'));
       await scrollToHeading(driver, t('statistics.age'));
       await capture('statistics-age');
-      await press(t('common.category'));
+      await pressControl(t('common.category'));
       await scrollToHeading(driver, t('statistics.comparison'));
       await capture('statistics-categories');
-      await press(`${t('statistics.metric.unmarked')}:`);
+      await pressControl(`${t('statistics.metric.unmarked')}:`);
       await driver.waitForText(t('appointments.status.booked'));
       await waitForRows(driver);
       await capture('statistics-attendance-list');
@@ -59,15 +59,15 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
   {
     name: 'statistics-admin',
     uid: 'admin',
-    async run({ t, language, press, waitForText, capture }) {
+    async run({ t, language, pressControl, waitForText, capture }) {
       await waitForText(t('oversight.unstaffedQueues'));
       await capture('overview-unstaffed');
-      await press(`${t('admin.openTickets')}:`);
+      await pressControl(`${t('admin.openTickets')}:`);
       await capture('overview-tickets');
-      await press(t('common.goBack'));
-      await press(t('catalogue.departments'));
-      await press(language === 'ar' ? 'الطرق' : 'Roads');
-      await press(t('common.active'));
+      await pressControl(t('common.goBack'));
+      await pressControl(t('catalogue.departments'));
+      await pressControl(language === 'ar' ? 'الطرق' : 'Roads');
+      await pressControl(t('common.active'));
       await waitForText(t('oversight.deactivation'));
       await capture('overview-deactivation-warning');
     },

@@ -42,8 +42,8 @@ export const STORED_DATA_SCENARIOS: Scenario[] = [
   {
     name: 'update-required',
     uid: 'citizen-a',
-    async run({ t, page, press, waitForText, capture }) {
-      await press(t('complaints.newComplaint'));
+    async run({ t, page, pressControl, waitForText, capture }) {
+      await pressControl(t('complaints.newComplaint'));
       await waitForText(t('wizard.departmentHeading'));
       await reloadAsOutdatedApp(page);
       await waitForText(t('appUpdate.title'));
@@ -62,10 +62,10 @@ export const STORED_DATA_SCENARIOS: Scenario[] = [
   {
     name: 'update-settings',
     uid: 'admin',
-    async run({ t, press, fill, waitForText, scrollToEnd, capture }) {
-      await press(t('settings.title'));
+    async run({ t, pressControl, fill, waitForText, scrollToEnd, capture }) {
+      await pressControl(t('settings.title'));
       await fill(t('appUpdate.minimumVersion'), '99');
-      await press(t('common.save'));
+      await pressControl(t('common.save'));
       await waitForText(t('refusals.app-version-too-new'));
       await scrollToEnd();
       await capture('update-settings');

@@ -26,47 +26,47 @@ export const COMPLAINT_TEXTS = {
 async function advanceToAttachmentsStep({
   t,
   language,
-  press,
+  pressControl,
   fill,
   waitForText,
   capture,
 }: ScenarioDriver): Promise<void> {
   const texts = COMPLAINT_TEXTS[language];
-  await press(t('complaints.newComplaint'));
+  await pressControl(t('complaints.newComplaint'));
   await capture('wizard-1-problem');
-  await press(texts.department);
+  await pressControl(texts.department);
   await capture('wizard-1-department');
-  await press(texts.category);
+  await pressControl(texts.category);
   await capture('wizard-2-details');
   await fill(t('complaints.titleLabel'), texts.title);
-  await press(t('common.next'));
+  await pressControl(t('common.next'));
   await capture('wizard-2-error');
   await fill(t('common.description'), texts.description);
-  await press(t('common.next'));
+  await pressControl(t('common.next'));
   await waitForText('23.59900, 58.43100');
   await capture('wizard-3-location');
-  await press(t('common.next'));
+  await pressControl(t('common.next'));
 }
 
 /** Starts on Home and ends by pressing Submit. */
 async function completeWizard(driver: ScenarioDriver): Promise<void> {
-  const { t, press, waitForText, capture, evaluateFakes } = driver;
+  const { t, pressControl, waitForText, capture, evaluateFakes } = driver;
   await advanceToAttachmentsStep(driver);
-  await press(t('media.camera'));
-  await press(t('media.video'));
-  await press(t('media.chooseVideo'));
-  await press(t('media.voice'));
+  await pressControl(t('media.camera'));
+  await pressControl(t('media.video'));
+  await pressControl(t('media.chooseVideo'));
+  await pressControl(t('media.voice'));
   await waitForText(t('media.stopRecording'));
   await evaluateFakes(fakes => fakes.audioRecorder.advanceTime(14_000));
-  await press(t('media.stopRecording'));
+  await pressControl(t('media.stopRecording'));
   await capture('wizard-4-attachments');
-  await press(t('common.next'));
+  await pressControl(t('common.next'));
   await capture('wizard-5-visibility');
-  await press(t('common.next'));
+  await pressControl(t('common.next'));
   await capture('wizard-6-review');
   await driver.scrollToEnd();
   await capture('wizard-6-review-end');
-  await press(t('wizard.submit'));
+  await pressControl(t('wizard.submit'));
 }
 
 export const SUBMISSION_SCENARIO: Scenario = {
@@ -83,14 +83,14 @@ const UNSENT_DRAFT_SCENARIO: Scenario = {
   name: 'draft',
   uid: 'citizen-a',
   async run(driver) {
-    const { t, press, waitForText, capture, evaluateFakes } = driver;
-    await press(t('tabs.complaints'));
+    const { t, pressControl, waitForText, capture, evaluateFakes } = driver;
+    await pressControl(t('tabs.complaints'));
     await evaluateFakes(fakes => fakes.mediaStore.setUploadMode('fail'));
     await completeWizard({ ...driver, capture: async () => {} });
     await waitForText(t('common.retry'));
     await capture('draft-upload-failed');
     await evaluateFakes(fakes => fakes.networkMonitor.setOnline(false));
-    await press(t('common.goBack'));
+    await pressControl(t('common.goBack'));
     await capture('draft-offline');
   },
 };
@@ -99,19 +99,19 @@ const CAPTURE_SCENARIO: Scenario = {
   name: 'capture',
   uid: 'citizen-a',
   async run(driver) {
-    const { t, press, waitForText, capture, evaluateFakes } = driver;
+    const { t, pressControl, waitForText, capture, evaluateFakes } = driver;
     await advanceToAttachmentsStep({ ...driver, capture: async () => {} });
-    await press(t('media.camera'));
+    await pressControl(t('media.camera'));
     await evaluateFakes(fakes =>
       fakes.mediaProcessor.setTranscodingMode('stall'),
     );
-    await press(t('media.video'));
-    await press(t('media.chooseVideo'));
+    await pressControl(t('media.video'));
+    await pressControl(t('media.chooseVideo'));
     await waitForText(t('media.keepAppOpen'));
     await capture('capture-video-progress', { waitForIdle: false });
-    await press(t('media.cancelVideo'));
+    await pressControl(t('media.cancelVideo'));
     await evaluateFakes(fakes => fakes.mediaPicker.enqueuePending());
-    await press(t('media.camera'));
+    await pressControl(t('media.camera'));
     await driver.page.reload();
     await waitForText(t('media.captureInterrupted.photo'));
     await capture('capture-interrupted');
@@ -121,18 +121,26 @@ const CAPTURE_SCENARIO: Scenario = {
 const VOICE_SCENARIO: Scenario = {
   name: 'voice',
   uid: 'citizen-a',
-  async run({ t, language, press, fill, waitForText, capture, evaluateFakes }) {
+  async run({
+    t,
+    language,
+    pressControl,
+    fill,
+    waitForText,
+    capture,
+    evaluateFakes,
+  }) {
     const texts = COMPLAINT_TEXTS[language];
-    await press(t('complaints.newComplaint'));
+    await pressControl(t('complaints.newComplaint'));
     await fill(t('wizard.searchLabel'), texts.urgentSearchText);
     await capture('voice-1-search');
-    await press(texts.urgentCategory);
+    await pressControl(texts.urgentCategory);
     await capture('voice-2-urgent');
-    await press(t('wizard.record'));
+    await pressControl(t('wizard.record'));
     await waitForText(t('media.stopRecording'));
     await evaluateFakes(fakes => fakes.audioRecorder.advanceTime(14_000));
     await capture('voice-3-recording');
-    await press(t('media.stopRecording'));
+    await pressControl(t('media.stopRecording'));
     await capture('voice-4-recorded');
   },
 };
@@ -140,16 +148,16 @@ const VOICE_SCENARIO: Scenario = {
 const SIMILAR_COMPLAINT_SCENARIO: Scenario = {
   name: 'wizard-similar',
   uid: 'citizen-b',
-  async run({ t, language, press, fill, waitForText, capture, page }) {
+  async run({ t, language, pressControl, fill, waitForText, capture, page }) {
     const texts = COMPLAINT_TEXTS[language];
     await page.evaluate(
       pin => window.jiwarFakes.geolocation.setPosition(pin),
       OPEN_POTHOLE_PIN,
     );
-    await press(t('complaints.newComplaint'));
-    await press(texts.category);
+    await pressControl(t('complaints.newComplaint'));
+    await pressControl(texts.category);
     await fill(t('common.description'), texts.description);
-    await press(t('common.next'));
+    await pressControl(t('common.next'));
     await waitForText(t('wizard.duplicatesHeading'));
     await capture('wizard-3-similar');
   },

@@ -8,25 +8,17 @@ import type {
   CallableResult,
 } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
-import { userSchema, type User } from '../../../domain/users/user';
-import { parseDocuments } from '../database/documents';
+import type { User } from '../../../domain/users/user';
 import type { CallerContext, ServerContext } from '../runtime/context';
-import { listAdmins } from '../users/listStaff';
-
-const MAX_DEPARTMENT_OFFICER_COUNT = 200;
+import { listAdmins, listOfficers } from '../users/listStaff';
 
 /** The department's officers who are not suspended. */
 export async function listActiveOfficers(
-  { firestore }: ServerContext,
+  context: ServerContext,
   departmentId: string,
 ): Promise<User[]> {
-  const snapshot = await firestore
-    .collection('users')
-    .where('role', '==', 'officer')
-    .where('departmentId', '==', departmentId)
-    .limit(MAX_DEPARTMENT_OFFICER_COUNT)
-    .get();
-  return parseDocuments(userSchema, snapshot).filter(user => !user.suspended);
+  const officers = await listOfficers(context, departmentId);
+  return officers.filter(user => !user.suspended);
 }
 
 /** The supervisors among `officers`, or the admins if there is none. */

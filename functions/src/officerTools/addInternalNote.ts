@@ -47,7 +47,11 @@ export async function addInternalNote(
       createdAt: now,
     };
     transaction.create(noteReference, note);
-    transaction.update(complaintReference, { lastInternalNoteAt: now });
+    transaction.update(complaintReference, {
+      lastInternalNoteAt: now,
+      // Retention visits a complaint again only after its `updatedAt` changes.
+      ...(complaint.isAnonymised && { updatedAt: now }),
+    });
     if (caller.role === 'admin') {
       await notifyOfAdminNote(context, transaction, complaint);
     }

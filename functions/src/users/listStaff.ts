@@ -4,7 +4,7 @@ import { parseDocuments } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
 /** Bounds the notifications that one action writes. */
-const MAX_STAFF_RECIPIENT_COUNT = 50;
+const MAX_STAFF_RECIPIENT_COUNT = 200;
 
 async function listUsers(query: Query): Promise<User[]> {
   return parseDocuments(

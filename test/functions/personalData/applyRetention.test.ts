@@ -2,6 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { Query } from 'firebase-admin/firestore';
 import { JOB_PAGE_SIZE } from '../../../functions/src/database/processQueryInPages';
 import { jobs } from '../../../functions/src/features';
+import { addInternalNote } from '../../../functions/src/officerTools/addInternalNote';
 import { countExpiredRecords } from '../../../functions/src/retention/countExpiredRecords';
 import {
   seedAppointment,
@@ -195,11 +196,9 @@ test.each([{ isPublic: false }, { hidden: true }, { status: 'withdrawn' }])(
       resolutionNote: 'Visited villa zahra',
       ...fields,
     });
-    await server.firestore
-      .doc(`${path}/events/submission`)
-      .update({
-        correction: { previousPin: { lat: 23.58812, lng: 58.38291 } },
-      });
+    await server.firestore.doc(`${path}/events/submission`).update({
+      correction: { previousPin: { lat: 23.58812, lng: 58.38291 } },
+    });
 
     await applyRetention();
 
@@ -226,6 +225,24 @@ test("erases the audit log's copy of a transfer's reason", async () => {
   await applyRetention();
 
   expect(await findPathsContaining(server, 'zahra')).toEqual([]);
+});
+
+test('deletes a note that was added after the anonymisation', async () => {
+  await setPeriod(6);
+  await writeComplaint(server, { status: 'closed' });
+  await applyRetention();
+  await addInternalNote(
+    server.createContext('officer-roads', { now: AFTER_PERIOD }),
+    {
+      requestId: 'late-note',
+      complaintId: 'complaint-1',
+      text: 'The owner called again.',
+    },
+  );
+
+  await applyRetention({ now: addMonths(AFTER_PERIOD, 7) });
+
+  expect(await findPathsContaining(server, 'called again')).toEqual([]);
 });
 
 test('leaves the public projection unchanged', async () => {

@@ -62,6 +62,18 @@ test('50 concurrent supporters give a count of 50', async () => {
   await expectSupportCount(50);
 });
 
+test('overlapping removals count once', async () => {
+  const { complaintId } = await seedComplaint(server, { isPublic: true });
+  await setComplaintSupportAs('citizen-b', complaintId);
+
+  await Promise.all([
+    setComplaintSupportAs('citizen-b', complaintId, false),
+    setComplaintSupportAs('citizen-b', complaintId, false),
+  ]);
+
+  await expectSupportCount(0);
+});
+
 test('a retry that overlaps the first call counts once', async () => {
   const { complaintId } = await seedComplaint(server, { isPublic: true });
 

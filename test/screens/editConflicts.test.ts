@@ -137,10 +137,10 @@ test("a change of the settings keeps another admin's budget", async () => {
   await pressControls('Load their changes', 'Save');
 
   await screen.findByText('Saved');
-  expect(await server.readCollection('settings')).toMatchObject([
-    { foreignSmsDailyBudget: 7 },
-    { nameEn: 'Capital' },
-  ]);
+  expect([
+    await server.readDocument('settings/private'),
+    await server.readDocument('settings/public'),
+  ]).toMatchObject([{ foreignSmsDailyBudget: 7 }, { nameEn: 'Capital' }]);
 });
 
 test("a map centre that both admins changed shows the other's coordinates", async () => {

@@ -101,11 +101,12 @@ describe('enquiries', () => {
   });
 
   describe('with two enquirers', () => {
+    let enquirer;
     let postId;
     let threadId;
 
     beforeEach(async () => {
-      const [enquirer] = await server.seedCitizens(1);
+      [enquirer] = await server.seedCitizens(1);
       ({ postId, threadId } = await seedPostWithThread(server, { enquirer }));
       await server.callFunction(
         'citizen-b',

@@ -1,6 +1,5 @@
 import { geohashForLocation } from 'geofire-common';
 import * as z from 'zod';
-import { dateTimeSchema } from '../dateTime';
 import { attachmentSchema } from '../media/attachment';
 import { complaintSchema, type Complaint } from './complaint';
 

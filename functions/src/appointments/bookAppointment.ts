@@ -28,7 +28,7 @@ async function createAppointment(
   transaction: Transaction,
   { requestId, slotId }: Input,
 ): Promise<BookingResult> {
-  const { firestore, caller, now } = context;
+  const { firestore, caller } = context;
   const { serviceId } = parseSlotId(slotId);
   const [
     settingsSnapshot,

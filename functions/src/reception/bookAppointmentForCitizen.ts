@@ -4,14 +4,14 @@ import type { CallableInput } from '../../../domain/callableContract';
 import { STAFF_BOOKING_QUOTA } from '../../../domain/quotas';
 import type { bookAppointmentForCitizenContract } from '../../../domain/reception/contracts';
 import {
+  getBookingVersionReference,
+  requireNoOtherActiveAppointment,
+} from '../appointments/bookingVersions';
+import {
   addAppointment,
   buildReplayResult,
   runBookingTransaction,
 } from '../appointments/bookingWrites';
-import {
-  getBookingVersionReference,
-  requireNoOtherActiveAppointment,
-} from '../appointments/bookingVersions';
 import { requireActiveService } from '../appointments/requireActiveService';
 import { getSlotReferences, reserveSlot } from '../appointments/reserveSlot';
 import { addAuditEntry } from '../audit/addAuditEntry';

@@ -4,7 +4,6 @@ import {
   requireCenterInside,
 } from '../../../domain/geography/importServiceArea';
 import { parseStoredServiceArea } from '../../../domain/geography/serviceArea';
-import { RefusalError } from '../../../domain/refusal';
 import type { updateSettingsContract } from '../../../domain/settings/contracts';
 import {
   privateSettingsSchema,

@@ -3,7 +3,6 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTrackUnsavedForm } from '../../hooks/useTrackUnsavedForm';
-import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
 import BottomSheet from '../dialogs/BottomSheet';
 import InlineNotice from '../feedback/InlineNotice';
@@ -37,7 +36,6 @@ export default function FormSheet<Values extends FieldValues, Output>({
   onSubmit,
   onClose,
 }: FormSheetProps<Values, Output>): ReactNode {
-  const { t } = useLocale();
   const isOnline = useIsOnline();
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);

@@ -20,9 +20,9 @@ import SettingsScreen from '../../screens/admin/settings/SettingsScreen';
 import AccountListScreen from '../../screens/admin/staff/AccountListScreen';
 import AccountScreen from '../../screens/admin/staff/AccountScreen';
 import StaffFormScreen from '../../screens/admin/staff/StaffFormScreen';
+import TicketQueueScreen from '../../screens/admin/TicketQueueScreen';
 import AdminReceptionScreen from '../../screens/reception/AdminReceptionScreen';
 import ReceptionPickerScreen from '../../screens/reception/ReceptionPickerScreen';
-import TicketQueueScreen from '../../screens/admin/TicketQueueScreen';
 import { AppStack, getRouteId } from '../AppStack';
 
 export const ADMIN_ROUTES = (

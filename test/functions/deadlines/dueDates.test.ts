@@ -4,8 +4,8 @@ import {
   buildSubmission,
   seedComplaintWithStatus,
 } from '../../fixtures/complaints';
-import { readTimeline } from '../../fixtures/duplicates';
 import { runComplaintTasks } from '../../fixtures/complaintTasks';
+import { readTimeline } from '../../fixtures/duplicates';
 import { setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();

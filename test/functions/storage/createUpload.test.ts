@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../../domain/dateTime';
 import { MAX_SIZE_BYTES } from '../../../domain/media/attachment';
-import { getUsageReference } from '../../../functions/src/rateLimits/rateLimit';
 import { MAX_DAILY_UPLOAD_COUNT } from '../../../domain/media/uploadQuotas';
+import { getUsageReference } from '../../../functions/src/rateLimits/rateLimit';
 import { findConfiguredBucket } from '../../../functions/src/storage/storageParameters';
 import { buildRefusal, countOutcomes } from '../../fixtures/testServer';
 import { setUpTestStorage } from './setUpTestStorage';

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { dropNextResponse as dropMatchingResponse } from '../../../dev/emulators/dropNextResponse';
-import { buildRefNo, writeComplaints } from '../../fixtures/complaintDocuments';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import { captureBackButton } from '../../fixtures/captureBackButton';
+import { buildRefNo, writeComplaints } from '../../fixtures/complaintDocuments';
 import {
   fillFields,
   findControl,

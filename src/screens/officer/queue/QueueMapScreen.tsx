@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import ScreenLayout from '../../../components/layout/ScreenLayout';
-import { useLocale } from '../../../i18n/useLocale';
-import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import EmptyState from '../../../components/feedback/EmptyState';
 import RemoteContent from '../../../components/feedback/RemoteContent';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
+import { useLocale } from '../../../i18n/useLocale';
+import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createQueueMapSource } from '../../../services/complaintQueueService';
 import ColleaguesProvider from './ColleaguesProvider';

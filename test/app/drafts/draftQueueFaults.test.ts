@@ -118,8 +118,12 @@ async function checkScenario({
 
   for (const [index, photoCount] of photoCounts.entries()) {
     const title = `Complaint ${index}`;
-    await runAction(async ({ createDraft, draftQueue }) => {
+    await runAction(async ({ createDraft, draftQueue, isKilled }) => {
       const draftId = await createDraft({ title, photoCount });
+      // A concurrent upload's interruption can kill the process before the user submits.
+      if (isKilled()) {
+        return;
+      }
       expectedSummaries.push(`${title}: photoCount=${photoCount}`);
       await draftQueue.enqueueDraft(draftId);
     });

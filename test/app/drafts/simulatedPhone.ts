@@ -139,6 +139,7 @@ export async function startProcess(phone, onOperation = () => {}) {
     draftQueue,
     sessionStore,
     exit,
+    isKilled: () => isKilled,
     addPhoto,
     createDraft,
     killProcess,

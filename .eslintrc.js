@@ -179,6 +179,11 @@ module.exports = {
       excludedFiles: ['src/platform/native/views/Modal.tsx'],
       rules: { 'no-restricted-syntax': ['error', ...RESTRICTED_VIEW_SYNTAX] },
     },
-    { files: ['test/**'], env: { jest: true, node: true } },
+    {
+      files: ['test/**'],
+      env: { es2021: true, jest: true, node: true },
+      // tsc does not check the tests.
+      rules: { 'no-undef': 'error' },
+    },
   ],
 };

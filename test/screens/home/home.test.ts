@@ -100,9 +100,10 @@ test('a shortcut opens the public complaints', async () => {
 
 describe('the next appointment card', () => {
   let code;
+  let office;
 
   beforeEach(async () => {
-    const office = await seedOffice(server);
+    office = await seedOffice(server);
     await seedService(server, { id: 'parking', nameEn: 'Parking permit' });
     await seedSlotTemplate(server, {
       id: 'parking',
@@ -122,7 +123,7 @@ describe('the next appointment card', () => {
   });
 
   test('opens that appointment', async () => {
-    await pressControls('Next appointment');
+    await pressControls('Parking permit');
 
     expect(await screen.findByText(new RegExp(code))).toBeOnTheScreen();
   });

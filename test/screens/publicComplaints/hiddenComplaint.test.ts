@@ -49,7 +49,9 @@ describe('a hidden complaint that is cached in two lists and a detail', () => {
     await writeComplaints(server, [{}, {}, { status: 'received' }]);
     device = await launchApp();
     await pressControls('Complaints', 'Complaint 1');
-    await screen.findByText('Status history');
+    await waitFor(async () =>
+      expect(await findStorageKeys(device, 'Complaint 1')).toHaveLength(2),
+    );
     await pressControls('Go back', 'Open', 'Submitted');
     await waitFor(async () =>
       expect(await findStorageKeys(device, 'Complaint 1')).toHaveLength(3),

@@ -163,7 +163,7 @@ test('a suspension replaces a confirmation', async () => {
     `jiwar://complaints/${complaintId}`,
   );
 
-  await pressControls(/^Withdraw/);
+  await pressControls('More actions', /^Withdraw/);
 
   expect(screen.getByTestId('modal')).toHaveTextContent(
     /Your account is suspended.*Close$/,

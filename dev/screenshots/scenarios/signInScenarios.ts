@@ -71,7 +71,8 @@ export const SIGN_IN_SCENARIOS: Scenario[] = [
     uid: 'admin',
     async run({ t, page, language, pressControl, capture }) {
       await seedAdminAlerts();
-      await pressControl(t('inbox.title'));
+      // The button's name gains the unread count meanwhile.
+      await page.getByRole('button', { name: t('inbox.title') }).click();
       await capture('sign-in-admin-alerts');
       await pressControl(
         formatNotificationText('sms_budget_exhausted', {}, language).title,

@@ -25,7 +25,8 @@ export default function ChoiceField<Values extends FieldValues, Output>({
 }: ChoiceFieldProps<Values, Output>): ReactNode {
   const { field, errorText } = useFormField(
     { control, name },
-    value => options.find(option => option.value === value)?.label,
+    (value: string | number) =>
+      options.find(option => option.value === value)?.label,
   );
   return (
     <FieldLayout label={label} hint={hint} errorText={errorText}>

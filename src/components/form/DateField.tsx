@@ -31,8 +31,9 @@ export default function DateField<Values extends FieldValues, Output>({
   ...dateRange
 }: DateFieldProps<Values, Output>): ReactNode {
   const { language } = useLocale();
-  const { field, errorText } = useFormField({ control, name }, value =>
-    formatCalendarDate(value, 'date', language),
+  const { field, errorText } = useFormField(
+    { control, name },
+    (value: string) => formatCalendarDate(value, 'date', language),
   );
   const [isOpen, setIsOpen] = useState(false);
   const localDate: string | null = field.value || null;

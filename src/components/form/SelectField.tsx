@@ -22,7 +22,8 @@ export default function SelectField<Values extends FieldValues, Output>({
 }: SelectFieldProps<Values, Output>): ReactNode {
   const { field, errorText } = useFormField(
     { control, name },
-    value => options.find(option => option.value === value)?.label,
+    (value: string | null) =>
+      options.find(option => option.value === value)?.label,
   );
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === field.value);

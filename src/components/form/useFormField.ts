@@ -5,7 +5,6 @@ import {
   type ControllerRenderProps,
   type FieldError,
   type FieldPath,
-  type FieldPathValue,
   type FieldValues,
   type FormState,
   type UseControllerProps,
@@ -14,24 +13,18 @@ import { isolateUserText } from '../../../domain/text/bidi';
 import { EDIT_CONFLICT_ERROR_TYPE } from '../../hooks/useEditForm';
 import { useLocale } from '../../i18n/useLocale';
 
-interface FormField<Values extends FieldValues> {
-  field: ControllerRenderProps<Values>;
+interface FormField<Value> {
+  field: Omit<ControllerRenderProps, 'value'> & { value: Value };
   errorText: string | undefined;
 }
 
-type ValueFormatter<
-  Values extends FieldValues,
-  Name extends FieldPath<Values>,
-> = (value: FieldPathValue<Values, Name>) => string | undefined;
+type ValueFormatter<Value> = (value: Value) => string | undefined;
 
 /** `formatValue` describes another person's value in an edit conflict. */
-export function getFieldErrorText<
-  Values extends FieldValues,
-  Name extends FieldPath<Values>,
->(
+export function getFieldErrorText<Values extends FieldValues, Value>(
   { errors, defaultValues }: FormState<Values>,
-  name: Name,
-  formatValue: ValueFormatter<Values, Name>,
+  name: FieldPath<Values>,
+  formatValue: ValueFormatter<Value>,
   t: TFunction,
 ): string | undefined {
   const error = get(errors, name) as FieldError | undefined;
@@ -39,22 +32,26 @@ export function getFieldErrorText<
     return error?.message;
   }
   // Loading the other person's changes made them the form's defaults.
-  const otherValue = get(defaultValues, name) as FieldPathValue<Values, Name>;
+  const otherValue = get(defaultValues, name) as Value;
   const valueText = (otherValue ?? '') === '' ? '' : formatValue(otherValue);
   return valueText
     ? t('editConflict.fieldChangedTo', { value: isolateUserText(valueText) })
     : t('editConflict.fieldCleared');
 }
 
-/** Binds a field to its form. */
-export function useFormField<Values extends FieldValues, Output>(
+/** Binds a field to its form. `Value` is the type that the field's component edits. */
+export function useFormField<
+  Values extends FieldValues,
+  Output,
+  Value = string,
+>(
   controllerProps: UseControllerProps<Values, FieldPath<Values>, Output>,
-  formatValue: ValueFormatter<Values, FieldPath<Values>> = String,
-): FormField<Values> {
+  formatValue: ValueFormatter<Value> = String,
+): FormField<Value> {
   const { t } = useLocale();
   const { field, formState } = useController(controllerProps);
   return {
-    field,
+    field: { ...field, value: field.value as Value },
     errorText: getFieldErrorText(formState, field.name, formatValue, t),
   };
 }

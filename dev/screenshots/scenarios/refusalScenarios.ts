@@ -85,7 +85,7 @@ export const REFUSAL_SCENARIOS: Scenario[] = [
         .dblclick({ delay: 60 });
       await waitForText(t('wizard.categoryHeading'));
       await capture('refusal-double-tap');
-      await pressControl(t('common.close'));
+      await pressControl(t('wizard.saveAndClose'));
       await pressControl(t('tabs.complaints'));
       await pressControl(t('complaints.section.public'));
       await waitForText(/50 (times|تأييدًا)/);

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import * as z from 'zod';
 import type { CatalogueRevision } from '../../domain/catalogue/catalogueRevision';
 import type { ValueSource } from '../services/sources/valueSource';
@@ -28,11 +28,14 @@ export function useCatalogueList<Item>(
       readValue(SHARED_CACHE_SCOPE, tagCacheKey, z.string(), reportError)
     );
   });
-  // The listener starts after this tag is read, so its values are at least as new.
-  const listenerTag = useRef<string | null | undefined>(undefined);
-  const isListening = serverTag !== undefined && serverTag !== cachedTag;
-  if (isListening && listenerTag.current === undefined) {
-    listenerTag.current = serverTag;
+  const isListening =
+    cachedTag === undefined ||
+    (serverTag !== undefined && serverTag !== cachedTag);
+  const [hasServerItems, setHasServerItems] = useState(false);
+  // The revision's listener starts first, so the list is at least as new as this first tag.
+  const [listenerTag, setListenerTag] = useState<string | null>(null);
+  if (isListening && serverTag && listenerTag === null) {
+    setListenerTag(serverTag);
   }
 
   const list = useRemoteValue<Item[]>(
@@ -42,17 +45,20 @@ export function useCatalogueList<Item>(
         source.subscribe(
           items => {
             onItems(items);
-            writeValue(
-              SHARED_CACHE_SCOPE,
-              tagCacheKey,
-              listenerTag.current ?? '',
-            );
+            setHasServerItems(true);
           },
           ...errorHandlers,
         ),
     },
     isListening,
   );
+
+  useEffect(() => {
+    if (hasServerItems) {
+      writeValue(SHARED_CACHE_SCOPE, tagCacheKey, listenerTag ?? '');
+    }
+  }, [hasServerItems, listenerTag, tagCacheKey, writeValue]);
+
   return isListening
     ? list
     : {

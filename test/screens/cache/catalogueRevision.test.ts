@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { APP_VERSION } from '../../../src/utils/appVersion';
 import { pressControls } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
@@ -31,7 +32,7 @@ beforeEach(async () => {
       await device.storage.getItem(
         'jiwar/v1/cache/shared/catalogueTag/departments',
       ),
-    ).not.toBeNull(),
+    ).toContain(APP_VERSION),
   );
   stopApp(device);
 });

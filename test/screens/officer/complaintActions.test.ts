@@ -232,8 +232,8 @@ describe('a transferred complaint', () => {
 
     await launchApp('officer-water');
 
-    expect(await findControl('Complaint 1')).toHaveTextContent(
-      /Water leak.*Received/,
+    expect(await findControl(/Water leak/)).toHaveTextContent(
+      /Complaint 1.*Received/,
     );
     expect(screen.getByLabelText('2 supporters')).toBeOnTheScreen();
   });

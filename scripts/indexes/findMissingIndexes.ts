@@ -13,9 +13,9 @@ export interface IndexDefinition {
 
 /**
  * The emulator does not report which fields are equality filters. No query sorts
- * by an id, a type, a boolean or a status, or takes a range of one.
+ * by an id, a type, a boolean, an action or a status, or takes a range of one.
  */
-const EQUALITY_FIELD_PATH = /^(\w+(Id|Type)|(is|has)[A-Z]\w*|status)$/;
+const EQUALITY_FIELD_PATH = /^(\w+(Id|Type)|(is|has)[A-Z]\w*|action|status)$/;
 
 /** Firestore appends `__name__` in the direction of the last field unless the index overrides it. */
 function omitImplicitNameField(index: IndexDefinition): IndexDefinition {

@@ -10,7 +10,7 @@ export interface RestString {
   stringValue: string;
 }
 
-export interface RestDocument<Fields> {
+interface RestDocument<Fields> {
   /** The resource name, which ends with the document id. */
   name: string;
   fields: Fields;

@@ -9,7 +9,7 @@ interface PushOutboxFields {
   };
 }
 
-export interface PushOutboxEntry {
+interface PushOutboxEntry {
   id: string;
   message: PushMessage;
 }

@@ -7,7 +7,7 @@ import {
 
 const DOWNLOAD_SIZE_BYTES = 200_000;
 
-export interface FakeFile {
+interface FakeFile {
   sampleName: SampleName;
   sizeBytes: number;
   /** Set for recordings. */

@@ -37,7 +37,7 @@ export const announcementSchema = z.object({
 
 export type Announcement = z.infer<typeof announcementSchema>;
 
-export interface LocalisedAnnouncementText {
+interface LocalisedAnnouncementText {
   title: string;
   body: string;
   /** The language of `title` and `body`, which can differ from the reader's. */

@@ -6,7 +6,7 @@ import {
   type WeeklyPeriod,
 } from './slotTemplate';
 
-export interface PeriodDefect {
+interface PeriodDefect {
   reason: 'period-too-short' | 'template-overlap';
   field: keyof WeeklyPeriod;
 }

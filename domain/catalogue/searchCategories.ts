@@ -12,7 +12,7 @@ interface TextTokens {
   wordsAndPrefixes: Set<string>;
 }
 
-export interface CategoryIndexEntry {
+interface CategoryIndexEntry {
   category: Category;
   nameTokens: TextTokens;
   keywordTokens: TextTokens;

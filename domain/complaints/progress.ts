@@ -9,7 +9,7 @@ const PROGRESS_STATUSES: ComplaintStatus[] = [
   'resolved',
 ];
 
-export interface ProgressStep {
+interface ProgressStep {
   status: ComplaintStatus;
   /** Null for a step that is still ahead. */
   reachedAt: Date | null;

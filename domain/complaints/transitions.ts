@@ -5,7 +5,7 @@ import type { ComplaintStatus } from './complaintStatus';
 
 export const REOPEN_WINDOW_MS = 14 * DAY_MS;
 
-export type ComplaintActor = 'owner' | 'officer' | 'system';
+type ComplaintActor = 'owner' | 'officer' | 'system';
 
 export interface ComplaintTransition {
   name:

@@ -37,7 +37,7 @@ export const lostFoundPostSchema = z.object({
 });
 
 export type LostFoundPost = z.infer<typeof lostFoundPostSchema>;
-export type PostDisplayStatus = LostFoundPost['status'] | 'expired';
+type PostDisplayStatus = LostFoundPost['status'] | 'expired';
 
 export function getPostDisplayStatus({
   status,

@@ -6,7 +6,7 @@ import { buildArabicTexts } from './buildArabicTexts';
 import { buildEnglishTexts } from './buildEnglishTexts';
 import type { NotificationKind, NotificationParameters } from './notification';
 
-export interface NotificationText {
+interface NotificationText {
   title: string;
   body: string;
 }

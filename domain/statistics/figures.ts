@@ -68,7 +68,7 @@ export const countedAppointmentSchema = appointmentSchema.pick({
   start: true,
   end: true,
 });
-export type CountedAppointment = z.infer<typeof countedAppointmentSchema>;
+type CountedAppointment = z.infer<typeof countedAppointmentSchema>;
 
 export function isBacklogFigure(figure: Figure): boolean {
   return BACKLOG_FIGURES.some(candidate => candidate === figure);

@@ -20,7 +20,7 @@ const NUMERIC_DATE = /^\d{1,2}[-.]\d{1,2}[-.]20\d{2}$/;
 /** Takes a date, an amount or a reference whole. */
 const ALPHANUMERIC_TOKEN = /\w+(?:[-.,:/]\w+)*/g;
 
-export type PhoneSettings = Pick<
+type PhoneSettings = Pick<
   PublicSettings,
   'defaultPhoneRegion' | 'contactPhone' | 'emergencyPhone'
 >;

@@ -11,7 +11,7 @@ export interface TestSelection {
   maxWorkerCount: number;
 }
 
-export interface TestRunPlan {
+interface TestRunPlan {
   workerCount: number;
   suiteCount: number;
   emulatorNames: EmulatorName[];

@@ -5,7 +5,7 @@ import { useDependencies } from '../platform/DependenciesContext';
 import { createColleaguesSource } from '../services/assignmentService';
 import { useRemoteValue, type RemoteValue } from './useRemoteValue';
 
-export interface ColleagueDirectory {
+interface ColleagueDirectory {
   /** The department's officers who are not suspended, including the viewer. */
   colleagues: RemoteValue<Colleague[]>;
   /** Returns a general label for an officer who is not in `colleagues`, and while they load. */

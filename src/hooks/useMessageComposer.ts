@@ -6,7 +6,7 @@ import { createUniqueId } from '../utils/createUniqueId';
 import { useSubmission, type DeliveryState } from './useSubmission';
 import { useValidatedForm } from './useValidatedForm';
 
-export interface ComposedMessage {
+interface ComposedMessage {
   requestId: string;
   text: string;
 }

@@ -4,7 +4,7 @@ import type { Role, User } from '../../domain/users/user';
 import type { SignedInAction } from '../stores/signInPromptStore';
 import { useStores } from '../stores/StoresContext';
 
-export type ViewerRole = Role | 'guest';
+type ViewerRole = Role | 'guest';
 
 /** Null for a guest. A new account counts as a guest until it has a display name. */
 export function useOptionalUser(): User | null {

@@ -29,7 +29,7 @@ export interface FirebaseClients {
 }
 
 /** Features that need a phone. `platform/native/` implements them. */
-export interface DeviceDependencies {
+interface DeviceDependencies {
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
   clipboard: Clipboard;

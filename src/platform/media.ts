@@ -49,7 +49,7 @@ export interface UploadResult {
  * `fraction` is from 0 to 1. `maxUnreportedBytes` is how much the network may have to carry before
  * the next call or the result.
  */
-export type UploadProgressListener = (
+type UploadProgressListener = (
   fraction: number,
   maxUnreportedBytes?: number,
 ) => void;

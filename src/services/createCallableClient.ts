@@ -8,7 +8,7 @@ import {
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { awaitResponse, REQUEST_TIMEOUT_MS } from './errors';
 
-export type CallableClient<Contract extends CallableContract> = (
+type CallableClient<Contract extends CallableContract> = (
   firebase: FirebaseClients,
   request: CallableRequest<Contract>,
 ) => Promise<CallableResult<Contract>>;

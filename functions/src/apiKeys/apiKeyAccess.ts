@@ -11,7 +11,7 @@ import { parseOptionalDocument } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 import { guardCommits } from '../runtime/guardCommits';
 
-export interface ApiKeyContext extends ServerContext {
+interface ApiKeyContext extends ServerContext {
   apiKey: ApiKey;
 }
 

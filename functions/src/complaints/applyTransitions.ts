@@ -17,7 +17,7 @@ import {
   findOwner,
 } from './changeComplaint';
 
-export interface TransitionContent {
+interface TransitionContent {
   /** A fixed id, by which a replay is recognised. */
   eventId?: string;
   text?: string | null;

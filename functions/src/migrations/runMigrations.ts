@@ -11,7 +11,7 @@ const migrationProgressSchema = z.object({
   isComplete: z.boolean().default(false),
 });
 
-export interface MigrationFailure {
+interface MigrationFailure {
   migrationNumber: number;
   path: string;
   error: unknown;

@@ -15,7 +15,7 @@ import type { Open311Context } from './open311Context';
 import { getOpen311Status } from './requestFilter';
 import type { Payload } from './serialisePayload';
 
-export interface ServiceRequest {
+interface ServiceRequest {
   standardFields: Record<string, Payload>;
   /** The fields that GeoReport does not define. */
   extendedFields: Record<string, Payload>;

@@ -1,7 +1,7 @@
 import type { User } from '../../../domain/users/user';
 import type { PersonalDataKey } from './personalDataInventory';
 
-export interface ExportRule {
+interface ExportRule {
   /** An allowlist, so that a new field stays out until it is known to be the user's own. */
   fields: string[];
   /** For a subcollection: only the documents under this entry's documents are exported. */

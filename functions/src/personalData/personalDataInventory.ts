@@ -18,7 +18,7 @@ import {
 import { eraseOwnComplaint } from './eraseOwnComplaint';
 
 /** The documents of one collection that hold data of one user. */
-export interface PersonalDataEntry {
+interface PersonalDataEntry {
   collectionId: string;
   /** A subcollection needs a collection group index on `userField`. */
   isSubcollection?: true;

@@ -6,7 +6,7 @@ import { MINUTE_MS, SECOND_MS } from '../../../domain/dateTime';
  * Resolves to null if they are allowed, and otherwise to the seconds for `Retry-After`.
  * Requests with a null `key` share one count.
  */
-export type CountRequest = (
+type CountRequest = (
   key: string | null,
   requestCount?: number,
 ) => Promise<number | null>;

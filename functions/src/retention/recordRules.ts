@@ -59,7 +59,7 @@ const progressSchema = z.object({
   failedIds: z.array(z.string()).default([]),
 });
 
-export type RetentionProgress = z.infer<typeof progressSchema>;
+type RetentionProgress = z.infer<typeof progressSchema>;
 
 export function getProgressReference(
   { firestore }: ServerContext,

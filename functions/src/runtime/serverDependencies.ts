@@ -11,7 +11,7 @@ export interface SmsGateway {
   sendSms(phone: string, text: string): Promise<void>;
 }
 
-export interface PushSender {
+interface PushSender {
   sendPush(token: string, message: PushMessage): Promise<void>;
 }
 

@@ -8,13 +8,13 @@ const DEFAULT_SEND_WINDOW_MS = 2 * DAY_MS;
 export const QUEUED_SMS_LIFETIME_MS = 30 * DAY_MS;
 
 /** A `User`, or a number without an account. */
-export interface SmsRecipient {
+interface SmsRecipient {
   id: string | null;
   /** E.164. */
   phone: string;
 }
 
-export interface NewQueuedSms {
+interface NewQueuedSms {
   text: string;
   /** With a fixed id, a second write of the same message fails its commit. */
   id?: string;

@@ -3,7 +3,7 @@ import type { ServerContext } from '../runtime/context';
 /** The gateway certainly did not accept the message. After any other error, it may have. */
 export class SmsRejectedError extends Error {}
 
-export type SmsOutcome = 'accepted' | 'rejected' | 'unknown';
+type SmsOutcome = 'accepted' | 'rejected' | 'unknown';
 
 export async function attemptSms(
   { smsGateway }: Pick<ServerContext, 'smsGateway'>,

@@ -8,7 +8,7 @@ import {
 } from '../../../domain/statistics/statisticsReport';
 import type { MonthAggregate, Rating, Aggregate } from './aggregate';
 
-export type Audience = 'public' | 'staff';
+type Audience = 'public' | 'staff';
 
 /** No numerator of a share is among them, because it would reveal the share of a small sample. */
 const PUBLIC_FIGURES: string[] = [

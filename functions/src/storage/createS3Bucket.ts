@@ -27,7 +27,7 @@ const DOWNLOAD_PARAMETERS = {
 const NOT_FOUND = 404;
 const PRECONDITION_FAILED = 412;
 
-export interface S3Configuration {
+interface S3Configuration {
   bucketUrl: string;
   region: string;
   accessKeyId: string;

@@ -10,7 +10,7 @@ import IconButton from '../IconButton';
 import LeftToRightView from '../LeftToRightView';
 import Row from '../Row';
 
-export type ViewedMedia =
+type ViewedMedia =
   | { kind: 'photo'; uris: string[]; initialIndex: number }
   | { kind: 'video'; uri: string };
 

@@ -7,7 +7,7 @@ import { createStore, type StoreApi } from 'zustand';
 export const MODAL_DISMISSAL_MS = 150;
 
 /** The ids of one presenter's modals, in mounting order. Only the first is presented. */
-export type ModalQueue = StoreApi<string[]>;
+type ModalQueue = StoreApi<string[]>;
 
 export function createModalQueue(): ModalQueue {
   return createStore<string[]>(() => []);

@@ -16,7 +16,7 @@ import {
 } from './metrics';
 import { isStaffOfScope } from './useStatisticsReport';
 
-export interface MetricDatum extends ChartDatum {
+interface MetricDatum extends ChartDatum {
   /** Null for a count. */
   sampleText: string | null;
 }

@@ -21,7 +21,7 @@ export interface DraftSubmission extends CallableResult<
   staffDraft?: ComplaintDraft;
 }
 
-export interface DraftState {
+interface DraftState {
   /** The drafts of every account on the device, oldest first. Only this field is persisted. */
   drafts: ComplaintDraft[];
   /** By draft id: the number of picks and recordings whose files are not in the draft yet. */

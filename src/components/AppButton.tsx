@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

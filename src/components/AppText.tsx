@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { preventRefNoLineBreaks } from '../../domain/text/lineBreaks';
 import { useLocale } from '../i18n/useLocale';
 import { colors, type ColorName } from '../theme/colors';
 import {
-  MAX_FONT_SCALE,
+  MAX_SCALED_FONT_SIZE,
   typography,
   type TextVariant,
 } from '../theme/typography';
+import { MaxFontScaleContext } from './FontScaleLimit';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -30,10 +31,14 @@ export default function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { direction } = useLocale();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_SCALED_FONT_SIZE / typography[variant].fontSize,
+  );
   const colorName = color ?? COLOR_BY_VARIANT[variant] ?? 'textPrimary';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         typography[variant],

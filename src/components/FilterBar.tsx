@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../theme/metrics';
+import FontScaleLimit from './FontScaleLimit';
 
 interface FilterBarProps {
   children: ReactNode;
@@ -15,7 +16,7 @@ export default function FilterBar({ children }: FilterBarProps): ReactNode {
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </ScrollView>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, type Tone } from '../theme/colors';
 import { sizes, spacing } from '../theme/metrics';
 import AppIcon, { type IconName } from './AppIcon';
@@ -32,6 +33,7 @@ export default function ListRow({
   isDisabled = false,
   onPress,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const titleColor = isDestructive ? 'danger' : 'textPrimary';
   return (
     <AppPressable
@@ -43,7 +45,9 @@ export default function ListRow({
       onPress={onPress}
       style={styles.row}
     >
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
+      {icon && !isLargeText && (
+        <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />
+      )}
       <Column isFlexible>
         <AppText variant="title" color={isDisabled ? 'textMuted' : titleColor}>
           {title}

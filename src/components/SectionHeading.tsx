@@ -16,11 +16,18 @@ export default function SectionHeading({
   action,
 }: SectionHeadingProps): ReactNode {
   return (
-    <Row gap="md" style={!action && styles.withoutAction}>
-      <View style={styles.bar} />
-      <AppText role="heading" variant="title" style={styles.title}>
-        {title}
-      </AppText>
+    <Row
+      gap="xs"
+      isWrapping
+      isJustified
+      style={!action && styles.withoutAction}
+    >
+      <Row gap="md" style={styles.shrinkable}>
+        <View style={styles.bar} />
+        <AppText role="heading" variant="title" style={styles.shrinkable}>
+          {title}
+        </AppText>
+      </Row>
       {action && <AppButton variant="link" {...action} />}
     </Row>
   );
@@ -29,5 +36,5 @@ export default function SectionHeading({
 const styles = StyleSheet.create({
   withoutAction: { marginTop: spacing.sm },
   bar: { width: 3, height: 16, backgroundColor: colors.primary },
-  title: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { useLocale } from '../i18n/useLocale';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/metrics';
 import AppText from './AppText';
+import FontScaleLimit from './FontScaleLimit';
 import Row from './Row';
 
 interface StepIndicatorProps {
@@ -33,7 +34,9 @@ export default function StepIndicator({
           </Fragment>
         ))}
       </Row>
-      <AppText variant="caption">{stepText}</AppText>
+      <FontScaleLimit>
+        <AppText variant="caption">{stepText}</AppText>
+      </FontScaleLimit>
     </Row>
   );
 }

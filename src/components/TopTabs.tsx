@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
 import { sizes, spacing } from '../theme/metrics';
+import { maxFontScales } from '../theme/typography';
 import AppPressable from './AppPressable';
 import AppText from './AppText';
 import type { SingleChoiceProps } from './ChoiceChips';
@@ -28,6 +29,7 @@ export default function TopTabs<Value extends string>({
               variant="label"
               color={isSelected ? 'primaryText' : 'textMuted'}
               isCentered
+              maxFontSizeMultiplier={maxFontScales.barTitle}
             >
               {option.label}
             </AppText>

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useLocale } from '../i18n/useLocale';
 import { colors } from '../theme/colors';
-import { radii, sizes, spacing } from '../theme/metrics';
+import { iconSizes, radii, sizes, spacing } from '../theme/metrics';
+import AdaptiveRow from './AdaptiveRow';
 import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Column from './Column';
 import IconTile from './IconTile';
-import Row from './Row';
 import type { ChipAppearance } from './StatusChip';
 import UnreadDot from './UnreadDot';
 import UserText from './UserText';
@@ -31,24 +32,29 @@ export default function UnreadRow({
   onPress,
 }: UnreadRowProps): ReactNode {
   const { t } = useLocale();
+  const isLargeText = useIsLargeText();
   return (
     <AppPressable
       onPress={onPress}
       style={[styles.row, isUnread && styles.unread]}
     >
       <View>
-        <IconTile icon={icon} tone={tone} size={sizes.touchTarget} />
+        <IconTile
+          icon={icon}
+          tone={tone}
+          size={isLargeText ? iconSizes.shortcut : sizes.touchTarget}
+        />
         {isUnread && <UnreadDot aria-label={t('inbox.unread')} />}
       </View>
       <Column isFlexible>
-        <Row>
+        <AdaptiveRow>
           <Column isFlexible>
-            <UserText variant="label" numberOfLines={2}>
+            <UserText variant="label" numberOfLines={isLargeText ? 4 : 2}>
               {title}
             </UserText>
           </Column>
           <AppText variant="secondary">{timeText}</AppText>
-        </Row>
+        </AdaptiveRow>
         {children}
       </Column>
     </AppPressable>

@@ -7,7 +7,11 @@ export const fontFamilies = {
   bold: 'IBMPlexSansArabic-Bold',
 } as const;
 
-export const MAX_FONT_SCALE = 2;
+/** Upper limits of the system's font scale. */
+export const maxFontScales = { content: 2, bar: 1.4, barTitle: 1.2 } as const;
+
+/** As on both platforms, a heading grows less than body text, so that its words still fit a line. */
+export const MAX_SCALED_FONT_SIZE = 34;
 
 export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 48 },

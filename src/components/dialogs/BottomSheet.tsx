@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import AppText from '../AppText';
+import FontScaleLimit from '../FontScaleLimit';
 import IconButton from '../IconButton';
 import ScrollContent from '../layout/ScrollContent';
 import Row from '../Row';
@@ -30,7 +32,12 @@ export default function BottomSheet({
     <ModalOverlay alignment="flex-end" onClose={onClose}>
       <SlideInView style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <Row style={styles.header}>
-          <AppText role="heading" variant="screenTitle" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="screenTitle"
+            maxFontSizeMultiplier={maxFontScales.barTitle}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton
@@ -40,7 +47,11 @@ export default function BottomSheet({
           />
         </Row>
         <ScrollContent>{children}</ScrollContent>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <FontScaleLimit>{footer}</FontScaleLimit>
+          </View>
+        ) : null}
       </SlideInView>
     </ModalOverlay>
   );

@@ -4,6 +4,7 @@ import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
+import FontScaleLimit from '../FontScaleLimit';
 import UserText from '../UserText';
 import ModalOverlay from './ModalOverlay';
 
@@ -58,7 +59,11 @@ export default function Dialog({
           <AppText isCentered>{message}</AppText>
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <FontScaleLimit>{footer}</FontScaleLimit>
+          </View>
+        ) : null}
       </View>
     </ModalOverlay>
   );

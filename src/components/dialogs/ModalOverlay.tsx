@@ -3,7 +3,9 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { colors } from '../../theme/colors';
+import { maxFontScales } from '../../theme/typography';
 import DirectionalView from '../DirectionalView';
+import { MaxFontScaleContext } from '../FontScaleLimit';
 import { ignoreSecondTap } from '../ignoreSecondTap';
 import KeyboardPaddedView from '../layout/KeyboardPaddedView';
 
@@ -40,7 +42,10 @@ export default function ModalOverlay({
             { justifyContent: alignment, paddingTop: insets.top },
           ]}
         >
-          {children}
+          {/* A modal that a bar opens must not inherit the bar's limit. */}
+          <MaxFontScaleContext value={maxFontScales.content}>
+            {children}
+          </MaxFontScaleContext>
         </DirectionalView>
       </KeyboardPaddedView>
     </Modal>

@@ -8,6 +8,7 @@ import { iconSizes, radii, shadows, sizes, spacing } from '../../theme/metrics';
 import AppIcon from '../AppIcon';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
+import FontScaleLimit from '../FontScaleLimit';
 import KeyboardPaddedView from '../layout/KeyboardPaddedView';
 
 const MIN_DURATION_MS = 3000;
@@ -59,9 +60,11 @@ export default function FlashMessage(): ReactNode {
           size={iconSizes.header}
           color="textInverse"
         />
-        <AppText variant="label" color="textInverse" style={styles.text}>
-          {message.text}
-        </AppText>
+        <FontScaleLimit>
+          <AppText variant="label" color="textInverse" style={styles.text}>
+            {message.text}
+          </AppText>
+        </FontScaleLimit>
       </AppPressable>
     </KeyboardPaddedView>
   );

@@ -4,6 +4,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import FontScaleLimit from '../FontScaleLimit';
 import MetadataItem from '../MetadataItem';
 
 export default function OfflineBanner(): ReactNode {
@@ -13,11 +14,13 @@ export default function OfflineBanner(): ReactNode {
   }
   return (
     <View accessible aria-live="polite" style={styles.banner}>
-      <MetadataItem
-        icon="cloud-offline-outline"
-        text={t('common.offlineBanner')}
-        color="textInverse"
-      />
+      <FontScaleLimit>
+        <MetadataItem
+          icon="cloud-offline-outline"
+          text={t('common.offlineBanner')}
+          color="textInverse"
+        />
+      </FontScaleLimit>
     </View>
   );
 }

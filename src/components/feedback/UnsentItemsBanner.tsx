@@ -6,6 +6,7 @@ import type { ButtonAction } from '../AppButton';
 import AppIcon from '../AppIcon';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
+import FontScaleLimit from '../FontScaleLimit';
 
 export default function UnsentItemsBanner({
   label,
@@ -14,9 +15,11 @@ export default function UnsentItemsBanner({
   return (
     <AppPressable onPress={onPress} style={styles.banner}>
       <AppIcon name="cloud-upload-outline" color="primaryText" />
-      <AppText variant="label" color="primaryText" style={styles.text}>
-        {label}
-      </AppText>
+      <FontScaleLimit>
+        <AppText variant="label" color="primaryText" style={styles.text}>
+          {label}
+        </AppText>
+      </FontScaleLimit>
       <AppIcon name="chevron-forward" color="primaryText" />
     </AppPressable>
   );

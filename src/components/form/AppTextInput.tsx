@@ -1,11 +1,12 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { convertToLatinDigits } from '../../../domain/text/normalisation';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
-import { MAX_FONT_SCALE, typography } from '../../theme/typography';
+import { typography } from '../../theme/typography';
 import AppIcon, { type IconName } from '../AppIcon';
+import { MaxFontScaleContext } from '../FontScaleLimit';
 import { inputStyles } from './inputStyles';
 
 /** Android ignores `writingDirection`, and orders text without letters by the view's direction. */
@@ -33,6 +34,7 @@ export default function AppTextInput({
   ...inputProps
 }: AppTextInputProps): ReactNode {
   const { direction } = useLocale();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const isPhoneNumber = inputProps.keyboardType === 'phone-pad';
 
@@ -52,7 +54,7 @@ export default function AppTextInput({
       {icon && <AppIcon name={icon} color="textMuted" />}
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primaryText}
         {...inputProps}

@@ -30,7 +30,7 @@ export default function FieldLayout({
   const revealFocusedField = useContext(FieldRevealContext);
   return (
     <Column gap="xs">
-      <Row>
+      <Row gap="xs" isWrapping isJustified>
         <AppText variant="label" style={styles.label}>
           {label}
         </AppText>
@@ -52,4 +52,4 @@ export default function FieldLayout({
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/useLocale';
 import { spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import IconButton from '../IconButton';
 import AppTextInput from './AppTextInput';
 
@@ -34,6 +35,7 @@ export default function SearchField({
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      maxFontSizeMultiplier={maxFontScales.bar}
       trailing={
         value !== '' && (
           <IconButton

@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import AppText from '../AppText';
+import FontScaleLimit from '../FontScaleLimit';
 import IconButton from '../IconButton';
 
 interface AppBarProps {
@@ -43,12 +45,15 @@ export default function AppBar({
         variant="screenTitle"
         isCentered
         numberOfLines={2}
+        maxFontSizeMultiplier={maxFontScales.barTitle}
         style={styles.title}
       >
         {title}
       </AppText>
       <View style={[styles.side, styles.endSide]}>
-        <View style={styles.controls}>{action}</View>
+        <View style={styles.controls}>
+          <FontScaleLimit>{action}</FontScaleLimit>
+        </View>
       </View>
     </View>
   );

@@ -7,6 +7,7 @@ import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import FlashMessageInset from '../feedback/FlashMessageInset';
 import OfflineBanner from '../feedback/OfflineBanner';
+import FontScaleLimit from '../FontScaleLimit';
 import AppBar from './AppBar';
 import KeyboardPaddedView from './KeyboardPaddedView';
 
@@ -55,7 +56,9 @@ export default function ScreenLayout({
           {children}
         </View>
         {footer ? (
-          <FlashMessageInset style={styles.footer}>{footer}</FlashMessageInset>
+          <FlashMessageInset style={styles.footer}>
+            <FontScaleLimit>{footer}</FontScaleLimit>
+          </FlashMessageInset>
         ) : null}
       </KeyboardPaddedView>
     </View>

@@ -5,9 +5,11 @@ import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import AppText from '../AppText';
 import Column from '../Column';
 import OfflineBanner from '../feedback/OfflineBanner';
+import FontScaleLimit from '../FontScaleLimit';
 import IconTile from '../IconTile';
 import InboxButton from '../InboxButton';
 import Row from '../Row';
@@ -34,17 +36,24 @@ export default function StaffHomeLayout({
         style={[styles.header, { paddingTop: insets.top + spacing.md }]}
       >
         <IconTile icon="person" size={sizes.button} isRound />
-        <Column isFlexible>
-          <UserText role="heading" variant="screenTitle" numberOfLines={1}>
-            {user.displayName}
-          </UserText>
-          <Row isWrapping>
-            <StatusChip tone="primary" label={t(`staff.role.${user.role}`)} />
-            <AppText variant="secondary" numberOfLines={1}>
-              {scopeName}
-            </AppText>
-          </Row>
-        </Column>
+        <FontScaleLimit>
+          <Column isFlexible>
+            <UserText
+              role="heading"
+              variant="screenTitle"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScales.barTitle}
+            >
+              {user.displayName}
+            </UserText>
+            <Row isWrapping>
+              <StatusChip tone="primary" label={t(`staff.role.${user.role}`)} />
+              <AppText variant="secondary" numberOfLines={1}>
+                {scopeName}
+              </AppText>
+            </Row>
+          </Column>
+        </FontScaleLimit>
         <InboxButton />
       </Row>
       <OfflineBanner />

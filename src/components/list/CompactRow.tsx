@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors } from '../../theme/colors';
 import { iconSizes, spacing } from '../../theme/metrics';
 import AppIcon from '../AppIcon';
 import AppPressable from '../AppPressable';
 import Column from '../Column';
+import Row from '../Row';
 import UserText from '../UserText';
 
 export const COMPACT_THUMBNAIL_SIZE = 56;
@@ -24,7 +26,7 @@ interface CompactRowProps {
   onLongPress?(): void;
 }
 
-/** A divided row of a staff list. */
+/** A divided row of a staff list. With large text, `leading` and `marks` are above the title. */
 export default function CompactRow({
   title,
   leading,
@@ -35,6 +37,7 @@ export default function CompactRow({
   onPress,
   onLongPress,
 }: CompactRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const isCheckbox = isSelected !== undefined;
   const content = (
     <>
@@ -45,14 +48,20 @@ export default function CompactRow({
           color={isSelected ? 'primaryText' : 'inputBorder'}
         />
       )}
-      {leading}
+      {!isLargeText && leading}
       <Column isFlexible>
-        <UserText variant="label" numberOfLines={1}>
+        {isLargeText && Boolean(leading || marks) && (
+          <Row isJustified>
+            {leading}
+            {marks}
+          </Row>
+        )}
+        <UserText variant="label" numberOfLines={isLargeText ? 3 : 1}>
           {title}
         </UserText>
         {children}
       </Column>
-      {marks}
+      {!isLargeText && marks}
     </>
   );
   return (

@@ -3,13 +3,10 @@ import { userSchema, type User } from '../../../domain/users/user';
 import { parseDocuments } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
-/** Bounds the notifications that one action writes. */
-const MAX_STAFF_RECIPIENT_COUNT = 200;
-
 async function listUsers(query: Query): Promise<User[]> {
   return parseDocuments(
     userSchema,
-    await query.limit(MAX_STAFF_RECIPIENT_COUNT).get(),
+    await query.get(),
   );
 }
 

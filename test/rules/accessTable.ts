@@ -84,6 +84,7 @@ export const ACCESS_BY_PATH = {
   'bookingCounts/first': {},
   'bookingVersions/first': {},
   'complaintTasks/first': {},
+  'contentRemovals/first': {},
   'counters/first': {},
   'groupUpdates/first': {},
   'knownInstallations/first': {},

@@ -10,6 +10,7 @@ import { addQueueDueDateTask } from '../complaintTasks/complaintTask';
 import { updateChangedFields } from '../database/changedFields';
 import type { AtomicWriter } from '../database/documents';
 import { addNotification } from '../notifications/addNotification';
+import { recordVisibilityChange } from '../restore/contentRemoval';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
 import { getComplaintReference } from './complaintAccess';
@@ -154,6 +155,7 @@ export async function changeComplaint(
     changedComplaint,
   );
   writePublicProjection(context, writer, changedComplaint);
+  recordVisibilityChange(context, writer, complaint, changedComplaint);
   addStaffEvents(context, writer, complaint, changedComplaint, author);
   const { id, primaryComplaintId, duplicateCount } = complaint;
   if (fields.dueAt && (primaryComplaintId !== null || duplicateCount > 0)) {

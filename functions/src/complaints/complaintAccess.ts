@@ -11,14 +11,14 @@ import { parseDocument } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
 export function getComplaintReference(
-  { firestore }: ServerContext,
+  { firestore }: Pick<ServerContext, 'firestore'>,
   complaintId: string,
 ): DocumentReference {
   return firestore.doc(`complaints/${complaintId}`);
 }
 
 export function getPublicComplaintReference(
-  { firestore }: ServerContext,
+  { firestore }: Pick<ServerContext, 'firestore'>,
   complaintId: string,
 ): DocumentReference {
   return firestore.doc(`publicComplaints/${complaintId}`);

@@ -215,6 +215,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   bookingCounts: NO_PERSONAL_DATA,
   bulkCancellations: NO_PERSONAL_DATA,
   categories: NO_PERSONAL_DATA,
+  contentRemovals: NO_PERSONAL_DATA,
   counters: NO_PERSONAL_DATA,
   departments: NO_PERSONAL_DATA,
   districtBackfills: NO_PERSONAL_DATA,

@@ -51,8 +51,6 @@ export const complaintEventSchema = z.object({
   dueLocalDate: z.string().optional(),
   /** Absent when an officer chose `dueLocalDate`. */
   dueDateCause: createOpenEnumSchema(['closure', 'urgency']).optional(),
-  /** Whether the complaint was publicly visible directly before the event. */
-  wasPublic: z.boolean().optional(),
   createdAt: dateTimeSchema,
 });
 

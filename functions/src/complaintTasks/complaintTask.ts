@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { supporterUpdateSchema } from '../complaints/supporterUpdate';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
@@ -9,9 +10,13 @@ const operationSchema = z.discriminatedUnion('kind', [
     kind: z.literal('refresh_queue_due_date'),
     complaintId: z.string(),
   }),
+  z.object({
+    kind: z.literal('notify_supporters'),
+    update: supporterUpdateSchema,
+  }),
 ]);
 
-/** `complaintTasks/{id}`: a change to, or derived from, an unbounded number of complaints. It exists until it is complete. */
+/** `complaintTasks/{id}`: work on an unbounded number of complaints or supporters. It exists until it is complete. */
 export const complaintTaskSchema = z.object({
   id: z.string(),
   operation: operationSchema,

@@ -1,4 +1,5 @@
 import { releaseAssignments } from '../assignments/releaseAssignments';
+import { notifyComplaintSupporters } from '../complaints/notifyComplaintSupporters';
 import { recountDueDates } from '../deadlines/recountDueDates';
 import { refreshQueueDueDate } from '../duplicates/refreshQueueDueDate';
 import type { ServerContext } from '../runtime/context';
@@ -18,6 +19,9 @@ export async function runComplaintTask(
       break;
     case 'refresh_queue_due_date':
       await refreshQueueDueDate(context, operation.complaintId);
+      break;
+    case 'notify_supporters':
+      await notifyComplaintSupporters(context, operation.update);
       break;
   }
   await context.firestore.doc(`complaintTasks/${id}`).delete();

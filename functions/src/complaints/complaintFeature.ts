@@ -1,5 +1,4 @@
 import { applyBulkActionContract } from '../../../domain/complaints/bulkActions';
-import { complaintEventSchema } from '../../../domain/complaints/complaintEvent';
 import {
   addComplaintReplyContract,
   advanceComplaintStatusContract,
@@ -10,7 +9,6 @@ import {
   transferComplaintContract,
 } from '../../../domain/complaints/contracts';
 import { defineCallable } from '../runtime/callable';
-import { defineDocumentTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { addComplaintReply } from './addComplaintReply';
 import { applyBulkAction } from './applyBulkAction';
@@ -20,7 +18,6 @@ import {
 } from './changeComplaintStatus';
 import { closeResolvedComplaints } from './closeResolvedComplaints';
 import { makeComplaintPrivate } from './makeComplaintPrivate';
-import { notifyComplaintSupporters } from './notifyComplaintSupporters';
 import { setComplaintSupport } from './setComplaintSupport';
 import { submitComplaint } from './submitComplaint';
 import { transferComplaint } from './transferComplaint';
@@ -36,13 +33,6 @@ export const complaintFeature: ServerFeature = {
     defineCallable(transferComplaintContract, transferComplaint),
     defineCallable(setComplaintSupportContract, setComplaintSupport),
   ],
-  triggers: {
-    notifyComplaintSupporters: defineDocumentTrigger(
-      'complaints/{complaintId}/events/{eventId}',
-      complaintEventSchema,
-      notifyComplaintSupporters,
-    ),
-  },
   jobs: {
     closeResolvedComplaints: {
       schedule: 'every 1 hours',

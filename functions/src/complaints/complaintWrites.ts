@@ -7,6 +7,7 @@ import {
 import { listAttachmentUrls } from '../../../domain/media/attachment';
 import type { User } from '../../../domain/users/user';
 import { writeStaffName } from '../assignments/staffHistory';
+import { addComplaintTask } from '../complaintTasks/complaintTask';
 import { upsertFields } from '../database/changedFields';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
@@ -14,6 +15,7 @@ import {
   getComplaintReference,
   getPublicComplaintReference,
 } from './complaintAccess';
+import { findSupporterUpdate } from './supporterUpdate';
 
 export interface NewComplaintEvent extends Partial<
   Pick<
@@ -37,7 +39,7 @@ export interface NewComplaintEvent extends Partial<
 }
 
 export function writePublicProjection(
-  context: ServerContext,
+  context: Pick<ServerContext, 'firestore'>,
   writer: AtomicWriter,
   complaint: Complaint,
 ): void {
@@ -49,6 +51,7 @@ export function writePublicProjection(
   }
 }
 
+/** `complaint` is the state before the event. */
 export function addComplaintEvent(
   context: ServerContext,
   writer: AtomicWriter,
@@ -70,7 +73,6 @@ export function addComplaintEvent(
     photos: [],
     resolutionNote: null,
     resolutionPhoto: null,
-    wasPublic: isPubliclyVisible(complaint),
     createdAt: context.now,
     ...newEvent,
   };
@@ -81,5 +83,9 @@ export function addComplaintEvent(
   });
   if (author && author.role !== 'citizen') {
     writeStaffName(writer, complaintReference, author);
+  }
+  const update = findSupporterUpdate(event);
+  if (update && complaint.supportCount > 0 && isPubliclyVisible(complaint)) {
+    addComplaintTask(context, writer, { kind: 'notify_supporters', update });
   }
 }

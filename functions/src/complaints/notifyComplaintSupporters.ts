@@ -1,11 +1,4 @@
-import {
-  complaintSchema,
-  type Complaint,
-} from '../../../domain/complaints/complaint';
-import {
-  isReopeningEvent,
-  type ComplaintEvent,
-} from '../../../domain/complaints/complaintEvent';
+import { complaintSchema } from '../../../domain/complaints/complaint';
 import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
 import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
 import { processEachDocument } from '../database/processQueryInPages';
@@ -16,52 +9,27 @@ import {
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
 import { getComplaintReference } from './complaintAccess';
+import type { SupporterUpdate } from './supporterUpdate';
 
-type SupporterUpdate =
-  'resolved' | 'rejected' | 'reopened' | 'withdrawn' | 'unpublished';
-
-function getSupporterUpdate(event: ComplaintEvent): SupporterUpdate | null {
-  const { kind, toStatus } = event;
-  if (kind === 'unpublished') {
-    return kind;
-  }
-  if (
-    toStatus === 'resolved' ||
-    toStatus === 'rejected' ||
-    toStatus === 'withdrawn'
-  ) {
-    return toStatus;
-  }
-  return isReopeningEvent(event) ? 'reopened' : null;
-}
-
-/** Supporters are notified of no change to a private or hidden complaint. `complaint` can have changed since `event`. */
-function isDisclosable(event: ComplaintEvent, complaint: Complaint): boolean {
-  return event.kind === 'unpublished'
-    ? !isPubliclyVisible(complaint)
-    : event.wasPublic || isPubliclyVisible(complaint);
-}
-
-/** Runs after the event's commit, because the number of supporters has no bound. Safe to run twice. */
+/** Runs as a task, because the number of supporters has no bound. Safe to run twice. */
 export async function notifyComplaintSupporters(
   context: ServerContext,
-  event: ComplaintEvent,
+  { complaintId, eventId, change }: SupporterUpdate,
 ): Promise<void> {
   const { firestore } = context;
-  const { id: eventId, complaintId } = event;
-  const update = getSupporterUpdate(event);
-  if (update === null) {
-    return;
-  }
   const complaint = parseOptionalDocument(
     complaintSchema,
     await getComplaintReference(context, complaintId).get(),
   );
-  if (!complaint || !isDisclosable(event, complaint)) {
+  // An admin can have restored a hidden complaint since the event.
+  if (
+    !complaint ||
+    (change === 'unpublished' && isPubliclyVisible(complaint))
+  ) {
     return;
   }
   const notification: NewNotification = {
-    kind: `supported_complaint_${update}`,
+    kind: `supported_complaint_${change}`,
     targetId: complaintId,
     parameters: { refNo: complaint.refNo },
   };

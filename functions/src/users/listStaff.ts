@@ -4,10 +4,7 @@ import { parseDocuments } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
 async function listUsers(query: Query): Promise<User[]> {
-  return parseDocuments(
-    userSchema,
-    await query.get(),
-  );
+  return parseDocuments(userSchema, await query.get());
 }
 
 export function listOfficers(

@@ -1,7 +1,7 @@
-import { notifyComplaintSupporters } from '../../../functions/src/complaints/notifyComplaintSupporters';
 import { copyPublicFieldsToSupports } from '../../../functions/src/migrations/copyPublicFieldsToSupports';
 import { buildRefNo, writeComplaint } from '../../fixtures/complaintDocuments';
 import { changeStatusAs } from '../../fixtures/complaints';
+import { runComplaintTasks } from '../../fixtures/complaintTasks';
 import { addComplaintSupport } from '../../fixtures/following';
 import { setUpTestServer } from '../../fixtures/testServer';
 
@@ -40,16 +40,12 @@ const ACTIONS = {
   restore: () => setHidden(false),
 };
 
-/** Applies the actions, and then runs the trigger for every event. */
+/** Applies the actions, and then runs their tasks. */
 async function applyActions(actionNames) {
   for (const name of actionNames) {
     await ACTIONS[name]();
   }
-  for (const event of await server.readCollection(
-    `complaints/${complaintId}/events`,
-  )) {
-    await notifyComplaintSupporters(server.createContext(), event);
-  }
+  await runComplaintTasks(server.createContext());
 }
 
 async function listSupporterNotifications() {

@@ -2,8 +2,12 @@ import { addHours } from 'date-fns';
 import { seedDistricts } from '../../../dev/seed/seedDistricts';
 import { buildNoticePeriod } from '../../../dev/seed/seedServiceNotices';
 import { jobs, triggers } from '../../../functions/src/features';
+import { writeComplaint } from '../../fixtures/complaintDocuments';
+import { changeStatusAs } from '../../fixtures/complaints';
 import { readComplaints, writeGroup } from '../../fixtures/duplicates';
+import { addComplaintSupport } from '../../fixtures/following';
 import { seedPost } from '../../fixtures/lostFound';
+import { listRecipientIds } from '../../fixtures/notificationRecipients';
 import { seedFollower, seedNotice } from '../../fixtures/serviceNotices';
 import { setUpTestServer } from '../../fixtures/testServer';
 
@@ -80,6 +84,22 @@ test.each([
     ]);
   },
 );
+
+test('notifies the supporters of a resolved complaint', async () => {
+  await writeComplaint(server, { status: 'in_progress' });
+  await addComplaintSupport(server, 'citizen-b', 'complaint-1');
+  await changeStatusAs(server, 'officer-roads', {
+    complaintId: 'complaint-1',
+    fromStatus: 'in_progress',
+    toStatus: 'resolved',
+  });
+
+  await runJobAfter(25);
+
+  expect(
+    await listRecipientIds(server, 'supported_complaint_resolved'),
+  ).toEqual(['citizen-b']);
+});
 
 test('completes the erasure of a deleted account', async () => {
   await seedPost(server, { owner: 'citizen-a' });

@@ -7,6 +7,7 @@ export interface TestAccount {
   role: Role;
   departmentId: string | null;
   isSupervisor?: boolean;
+  districtIds?: string[];
 }
 
 export const TEST_ACCOUNTS: TestAccount[] = [

@@ -2,11 +2,9 @@ import type { ComplaintStatus } from '../../domain/complaints/complaintStatus';
 import { DAY_MS } from '../../domain/dateTime';
 import type { AttachmentInput } from '../../domain/media/attachment';
 import type { User } from '../../domain/users/user';
-import { releaseAssignments } from '../../functions/src/assignments/releaseAssignments';
 import { addComplaintReply } from '../../functions/src/complaints/addComplaintReply';
 import { changeComplaintStatus } from '../../functions/src/complaints/changeComplaintStatus';
 import { setComplaintSupport } from '../../functions/src/complaints/setComplaintSupport';
-import { submitComplaint } from '../../functions/src/complaints/submitComplaint';
 import { reportAbuse } from '../../functions/src/moderation/abuseReports';
 import { addInternalNote } from '../../functions/src/officerTools/addInternalNote';
 import { saveReplyTemplate } from '../../functions/src/officerTools/replyTemplates';
@@ -14,13 +12,12 @@ import type {
   CallerContext,
   ServerContext,
 } from '../../functions/src/runtime/context';
+import { DEMO_DEPARTMENTS } from './governorate';
 import { RESIDENTS } from './residents';
-import {
-  CLOSED_SAMPLE_COMPLAINTS,
-  SAMPLE_COMPLAINTS,
-  type SampleComplaint,
-} from './sampleComplaints';
+import { SAMPLE_COMPLAINTS, type SampleComplaint } from './sampleComplaints';
 import { getTestUser } from './seedGovernorate';
+import { getComplaintId, type PastSubmission } from './seedSubmissions';
+import { getDepartmentOfficer } from './staff';
 
 /** The statuses that a complaint passes through to reach each status. */
 export const STATUS_PATHS: Record<ComplaintStatus, ComplaintStatus[]> = {
@@ -87,30 +84,23 @@ function getDepartmentId({ categoryId }: SampleComplaint): string {
   return categoryId.split('-')[0];
 }
 
-async function submitSample(
-  context: ServerContext,
-  sample: SampleComplaint,
-  index: number,
-): Promise<string> {
-  const { complaintId } = await submitComplaint(
-    createContextAt(context, sample, getOwner(sample), 0),
-    {
+export const SAMPLE_SUBMISSIONS: PastSubmission[] = SAMPLE_COMPLAINTS.map(
+  (sample, index) => ({
+    owner: getOwner(sample),
+    ageMs: sample.ageDays * DAY_MS,
+    input: {
       draftId: `sample-${index}`,
       departmentId: getDepartmentId(sample),
       categoryId: sample.categoryId,
       title: sample.title,
       description: sample.description,
-      lat: 23.58 + 0.03 * Math.sin(index * 2.4),
-      lng: 58.41 + 0.04 * Math.cos(index * 1.7),
       ...sample.pin,
-      addressNote: null,
       isCallAllowed: true,
       isPublic: sample.supportCount !== undefined,
       attachments: (sample.sampleNames ?? []).map(buildSampleAttachment),
     },
-  );
-  return complaintId;
-}
+  }),
+);
 
 async function advanceSample(
   context: ServerContext,
@@ -118,10 +108,7 @@ async function advanceSample(
   complaintId: string,
 ): Promise<void> {
   const owner = getOwner(sample);
-  const officer = {
-    ...getTestUser('officer-roads'),
-    departmentId: getDepartmentId(sample),
-  };
+  const officer = getDepartmentOfficer(getDepartmentId(sample));
   const texts = OFFICER_TEXTS[/^[A-Z]/.test(sample.title) ? 'en' : 'ar'];
   for (const supporter of RESIDENTS.slice(0, sample.supportCount ?? 0)) {
     await setComplaintSupport(
@@ -181,35 +168,30 @@ async function advanceSample(
   }
 }
 
+/** Moves `SAMPLE_SUBMISSIONS` to their statuses, and adds reply templates and a report. */
 export async function seedComplaints(context: ServerContext): Promise<void> {
-  const samples = [...CLOSED_SAMPLE_COMPLAINTS, ...SAMPLE_COMPLAINTS].sort(
-    (first, second) => second.ageDays - first.ageDays,
-  );
-  const complaintIds: string[] = [];
-  // One at a time, so that the reference numbers follow the dates.
-  for (const [index, sample] of samples.entries()) {
-    complaintIds.push(await submitSample(context, sample, index));
-  }
+  const complaintIds = SAMPLE_SUBMISSIONS.map(getComplaintId);
   await Promise.all(
-    samples.map((sample, index) =>
+    SAMPLE_COMPLAINTS.map((sample, index) =>
       advanceSample(context, sample, complaintIds[index]),
     ),
   );
-  // That account started the work in every department, and belongs to only one.
-  await releaseAssignments(context, 'officer-roads');
 
-  for (const text of [
-    OFFICER_TEXTS.ar.in_progress,
-    OFFICER_TEXTS.en.in_progress,
-  ]) {
-    await saveReplyTemplate(
-      { ...context, caller: getTestUser('officer-roads') },
-      { text },
+  for (const texts of Object.values(OFFICER_TEXTS)) {
+    await Promise.all(
+      DEMO_DEPARTMENTS.map(({ id }) =>
+        saveReplyTemplate(
+          { ...context, caller: getDepartmentOfficer(id) },
+          { text: texts.in_progress },
+        ),
+      ),
     );
   }
   const reportedId =
     complaintIds[
-      samples.findIndex(sample => sample.categoryId === 'waste-dumping')
+      SAMPLE_COMPLAINTS.findIndex(
+        sample => sample.categoryId === 'waste-dumping',
+      )
     ];
   await reportAbuse(
     { ...context, caller: RESIDENTS[0] },

@@ -6,21 +6,23 @@ import { seedAdministration } from './seedAdministration';
 import { seedAnnouncements } from './seedAnnouncements';
 import { seedApiKeys } from './seedApiKeys';
 import { seedAppointments } from './seedAppointments';
-import { seedAssignments } from './seedAssignments';
-import { seedComplaints } from './seedComplaints';
+import { ASSIGNMENT_SUBMISSIONS, seedAssignments } from './seedAssignments';
+import { SAMPLE_SUBMISSIONS, seedComplaints } from './seedComplaints';
 import { seedDistricts } from './seedDistricts';
 import { seedDuplicates } from './seedDuplicates';
-import { seedFieldWork } from './seedFieldWork';
-import { seedFollowing } from './seedFollowing';
+import { FIELD_WORK_SUBMISSION, seedFieldWork } from './seedFieldWork';
+import { seedFollowing, SUPPORTED_SUBMISSIONS } from './seedFollowing';
 import { seedGovernorate } from './seedGovernorate';
 import { seedLostFound } from './seedLostFound';
 import { seedModeration } from './seedModeration';
-import { seedQueue } from './seedQueue';
+import { QUEUE_SUBMISSIONS, seedQueue } from './seedQueue';
 import { seedReception } from './seedReception';
 import { seedServiceNotices } from './seedServiceNotices';
 import { seedStaffComplaints } from './seedStaffComplaints';
 import { seedStatistics } from './seedStatistics';
+import { seedSubmissions } from './seedSubmissions';
 import { seedSupportTickets } from './seedSupportTickets';
+import { seedStaff } from './staff';
 
 /** Replaces the contents of the running emulators with the demo governorate. */
 export async function seedDemoData(): Promise<void> {
@@ -28,7 +30,14 @@ export async function seedDemoData(): Promise<void> {
   await clearEmulators(DEMO_PROJECT_ID);
   await seedGovernorate(context);
   await seedDistricts(context);
-  await seedResidents(context);
+  await Promise.all([seedResidents(context), seedStaff(context)]);
+  await seedSubmissions(context, [
+    ...SAMPLE_SUBMISSIONS,
+    ...QUEUE_SUBMISSIONS,
+    ...ASSIGNMENT_SUBMISSIONS,
+    ...SUPPORTED_SUBMISSIONS,
+    FIELD_WORK_SUBMISSION,
+  ]);
   await seedComplaints(context);
   await seedQueue(context);
   await seedAssignments(context);

@@ -6,7 +6,7 @@ import { getTestUser } from './seedGovernorate';
 const SUBMISSIONS = [
   {
     draftId: 'caller',
-    phone: '+96892000201',
+    phone: '+96892000301',
     displayName: 'أم سعيد',
     isCallAllowed: true,
     categoryId: 'roads-pavement',

@@ -1,3 +1,4 @@
+import { runWithoutStaff } from '../runWithoutStaff';
 import type { Scenario } from '../scenario';
 
 export const ASSIGNMENT_SCENARIOS: Scenario[] = [
@@ -30,11 +31,13 @@ export const ASSIGNMENT_SCENARIOS: Scenario[] = [
       await capture('assignment-timeline');
       await pressControl(t('common.moreActions'));
       await pressControl(t('officer.transfer'));
-      await pressControl(
-        language === 'ar' ? 'إنارة الشوارع' : 'Street Lighting',
-      );
-      await waitForText(t('assignment.transferAnyway'));
-      await capture('assignment-transfer-warning');
+      await runWithoutStaff('lighting', async () => {
+        await pressControl(
+          language === 'ar' ? 'إنارة الشوارع' : 'Street Lighting',
+        );
+        await waitForText(t('assignment.transferAnyway'));
+        await capture('assignment-transfer-warning');
+      });
     },
   },
   {

@@ -1,3 +1,4 @@
+import { runWithoutStaff } from '../runWithoutStaff';
 import type { Scenario, ScenarioDriver } from '../scenario';
 
 function scrollToHeading(
@@ -59,9 +60,12 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
   {
     name: 'statistics-admin',
     uid: 'admin',
-    async run({ t, language, pressControl, waitForText, capture }) {
-      await waitForText(t('oversight.unstaffedQueues'));
-      await capture('overview-unstaffed');
+    async run({ t, page, language, pressControl, waitForText, capture }) {
+      await runWithoutStaff('parks', async () => {
+        await page.reload();
+        await waitForText(t('oversight.unstaffedQueues'));
+        await capture('overview-unstaffed');
+      });
       await pressControl(`${t('admin.openTickets')}:`);
       await capture('overview-tickets');
       await pressControl(t('common.goBack'));

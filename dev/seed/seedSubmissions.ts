@@ -1,0 +1,80 @@
+import type * as z from 'zod';
+import { buildComplaintSearchTokens } from '../../domain/complaints/complaintSearch';
+import { submitComplaintContract } from '../../domain/complaints/contracts';
+import { formatRefNo } from '../../domain/complaints/referenceNumber';
+import type { User } from '../../domain/users/user';
+import { writeStaffName } from '../../functions/src/assignments/staffHistory';
+import { getComplaintReference } from '../../functions/src/complaints/complaintAccess';
+import { submitComplaint } from '../../functions/src/complaints/submitComplaint';
+import { deriveDocumentId } from '../../functions/src/database/documents';
+import type { ServerContext } from '../../functions/src/runtime/context';
+import { getLocalYear } from '../../functions/src/settings/localTime';
+import { buildFinishedComplaints } from './finishedComplaints';
+import { DEMO_SETTINGS } from './governorate';
+import { getDepartmentOfficer } from './staff';
+
+export interface PastSubmission {
+  owner: User;
+  ageMs: number;
+  input: z.input<typeof submitComplaintContract.inputSchema>;
+}
+
+export function getComplaintId({ owner, input }: PastSubmission): string {
+  return deriveDocumentId(owner.id, input.draftId);
+}
+
+/**
+ * Files `submissions` among six months of finished complaints, oldest first, so that the
+ * references follow the dates. The finished ones have no events, so that no trigger fires.
+ */
+export async function seedSubmissions(
+  context: ServerContext,
+  submissions: PastSubmission[],
+): Promise<void> {
+  const { firestore, now } = context;
+  const entries = [
+    ...buildFinishedComplaints(now),
+    ...submissions.map(submission => ({
+      ...submission,
+      createdAt: new Date(now.getTime() - submission.ageMs),
+    })),
+  ].sort(
+    (first, second) => first.createdAt.getTime() - second.createdAt.getTime(),
+  );
+
+  const batch = firestore.batch();
+  const countByYear = new Map<number, number>();
+  for (const entry of entries) {
+    const year = getLocalYear(entry.createdAt, DEMO_SETTINGS.timeZone);
+    const lastSequenceNumber = countByYear.get(year) ?? 0;
+    countByYear.set(year, lastSequenceNumber + 1);
+    if ('input' in entry) {
+      await firestore
+        .doc(`counters/complaints-${year}`)
+        .set({ lastSequenceNumber });
+      await submitComplaint(
+        { ...context, caller: entry.owner, now: entry.createdAt },
+        submitComplaintContract.inputSchema.parse(entry.input),
+      );
+    } else {
+      const reference = getComplaintReference(context, entry.id);
+      const refNo = formatRefNo(year, lastSequenceNumber + 1);
+      batch.create(reference, {
+        ...entry,
+        refNo,
+        searchTokens: buildComplaintSearchTokens({ ...entry, refNo }),
+      });
+      writeStaffName(
+        batch,
+        reference,
+        getDepartmentOfficer(entry.departmentId),
+      );
+    }
+  }
+  for (const [year, lastSequenceNumber] of countByYear) {
+    batch.set(firestore.doc(`counters/complaints-${year}`), {
+      lastSequenceNumber,
+    });
+  }
+  await batch.commit();
+}

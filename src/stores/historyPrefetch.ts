@@ -44,6 +44,7 @@ const ownedCopySchema = z.object({
 });
 const annotatedCopySchema = z.object({
   id: z.string(),
+  userId: z.string().nullable(),
   assigneeId: z.string(),
   lastInternalNoteAt: dateTimeSchema,
 });
@@ -109,7 +110,8 @@ export function startHistoryPrefetch(
     return [
       listOwnHistories('complaints', createComplaintEventListSource),
       listCachedCopies('complaints', annotatedCopySchema)
-        .filter(({ assigneeId }) => assigneeId === userId)
+        // The rules deny an owner the internal notes.
+        .filter(copy => copy.assigneeId === userId && copy.userId !== userId)
         .map(({ id, lastInternalNoteAt }) => ({
           source: createInternalNoteListSource(firebase, id),
           changedAt: lastInternalNoteAt,

@@ -40,9 +40,10 @@ export async function requireNoOtherActiveAppointment(
     .get();
   // A concurrent replay can create the appointment itself. The commit then conflicts, and its retry finds it.
   if (docs.some(snapshot => snapshot.id !== id)) {
+    // The message omits `userId`, because staff who typed a number receive it.
     throw new RefusalError(
       'already-booked',
-      `uid=${userId} has an active appointment for serviceId=${serviceId}`,
+      `the owner has an active appointment for serviceId=${serviceId}`,
     );
   }
   writeIfUnchanged(writer, versionSnapshot, {

@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { assignComplaintContract } from '../../../domain/assignments/contracts';
+import { isEligibleAssignee } from '../../../domain/assignments/isEligibleAssignee';
 import type { CallableInput } from '../../../domain/callableContract';
 import type { Complaint } from '../../../domain/complaints/complaint';
-import { getComplaintActor } from '../../../domain/complaints/transitions';
 import { RefusalError } from '../../../domain/refusal';
 import type { User } from '../../../domain/users/user';
 import { changeComplaint } from '../complaints/changeComplaint';
@@ -21,17 +21,6 @@ type Input = CallableInput<typeof assignComplaintContract>;
 interface AssignmentOptions {
   /** Writes the assignee's inbox item without an alert, so that a bulk action raises only one. */
   isSilent?: boolean;
-}
-
-export function isEligibleAssignee(
-  complaint: Complaint,
-  user: User | null,
-): boolean {
-  return (
-    user !== null &&
-    !user.suspended &&
-    getComplaintActor(complaint, user) === 'officer'
-  );
 }
 
 /** Reads inside `transaction`, so that a concurrent move releases this complaint too. The commit guard covers the caller. */
@@ -85,7 +74,10 @@ export function commitAssignment(
       readComplaint(context, transaction, complaintId),
       readAssignee(context, transaction, assigneeId),
     ]);
-    requireComplaintStaff(complaint, caller);
+    // An undisclosed owner is not its staff, but must be able to reassign it.
+    if (!isEligibleAssignee(complaint, caller)) {
+      requireComplaintStaff(complaint, caller);
+    }
     if (complaint.assigneeId === assigneeId) {
       return false;
     }

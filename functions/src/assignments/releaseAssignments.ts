@@ -1,10 +1,10 @@
+import { isEligibleAssignee } from '../../../domain/assignments/isEligibleAssignee';
 import { OPEN_COMPLAINT_STATUSES } from '../../../domain/complaints/complaintStatus';
 import { changeComplaint } from '../complaints/changeComplaint';
 import { readComplaint } from '../complaints/complaintAccess';
 import { processEachDocument } from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
-import { isEligibleAssignee } from './assignComplaint';
 
 function releaseAssignment(
   context: ServerContext,

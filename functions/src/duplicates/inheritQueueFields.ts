@@ -1,7 +1,7 @@
+import { isEligibleAssignee } from '../../../domain/assignments/isEligibleAssignee';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
 import type { User } from '../../../domain/users/user';
-import { isEligibleAssignee } from '../assignments/assignComplaint';
 import { notifyAssignee } from '../assignments/notifyAssignee';
 import { changeComplaint } from '../complaints/changeComplaint';
 import type { AtomicWriter } from '../database/documents';
@@ -14,7 +14,7 @@ export type QueueFields = Pick<
   'isUrgent' | 'escalatedAt' | 'assigneeId'
 >;
 
-/** Resolves to the first assignee of `sources` who can act on `primary`, or to null. */
+/** Resolves to the first assignee of `sources` who is eligible for `primary`, or to null. */
 async function findInheritedAssignee(
   context: ServerContext,
   primary: Complaint,

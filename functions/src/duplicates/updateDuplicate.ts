@@ -9,6 +9,7 @@ import {
   type ComplaintTransition,
 } from '../../../domain/complaints/transitions';
 import type { AttachmentOwner } from '../../../domain/media/attachment';
+import { getDisclosedOwnerId } from '../../../domain/telephone/getDisclosedOwnerId';
 import { applyTransitions } from '../complaints/applyTransitions';
 import { changeComplaint } from '../complaints/changeComplaint';
 import {
@@ -48,7 +49,7 @@ function canFollow(
     return true;
   }
   // An officer must not decide a complaint that they filed as a citizen.
-  if (duplicate.userId === authorId) {
+  if (getDisclosedOwnerId(duplicate) === authorId) {
     return false;
   }
   return (

@@ -1,5 +1,4 @@
 import type { Complaint } from '../../../domain/complaints/complaint';
-import { isEligibleAssignee } from '../assignments/assignComplaint';
 import { listActiveOfficers } from '../assignments/departmentStaff';
 import { addStaffNotifications } from '../complaints/notifyStaff';
 import type { AtomicWriter } from '../database/documents';
@@ -11,15 +10,15 @@ export async function notifyOfAdminNote(
   writer: AtomicWriter,
   complaint: Complaint,
 ): Promise<void> {
-  const officers = (
-    await listActiveOfficers(context, complaint.departmentId)
-  ).filter(officer => isEligibleAssignee(complaint, officer));
+  const officers = await listActiveOfficers(context, complaint.departmentId);
   const assignee = officers.find(({ id }) => id === complaint.assigneeId);
   addStaffNotifications(
     context,
     writer,
     complaint,
     'complaint_admin_note',
-    assignee ? [assignee] : officers,
+    assignee
+      ? [assignee]
+      : officers.filter(({ id }) => id !== complaint.userId),
   );
 }

@@ -94,13 +94,7 @@ export async function attachComplaintOwner(
     const owner = await findOrCreateCallerAccount(context, phone, settings);
     await changeComplaint(context, transaction, complaint, {
       author: caller,
-      fields: {
-        userId: owner.id,
-        displayName,
-        updatedAt: now,
-        // An officer cannot work on their own complaint.
-        ...(complaint.assigneeId === owner.id && { assigneeId: null }),
-      },
+      fields: { userId: owner.id, displayName, updatedAt: now },
     });
     addReferenceSms(context, transaction, owner, complaint);
     addAuditEntry(context, transaction, {

@@ -181,6 +181,17 @@ describe('resolving the primary', () => {
       { status: 'submitted', primaryComplaintId: null },
     ]);
   });
+
+  test("resolves a duplicate that staff filed for the officer's number", async () => {
+    await writeGroup(server, [{ userId: OFFICER, channel: 'staff' }]);
+
+    await resolveComplaint(1);
+
+    expect(await readSettledComplaints()).toMatchObject([
+      { duplicateCount: 1 },
+      { status: 'resolved', ...LINKED },
+    ]);
+  });
 });
 
 describe('the trigger', () => {

@@ -110,6 +110,20 @@ test('refuses a second active appointment of one number', async () => {
   ).rejects.toMatchObject(buildRefusal('already-booked'));
 });
 
+test("omits the account's uid from the refusal of a second appointment", async () => {
+  await bookForVisitor({ phone: ACCOUNT_PHONE });
+
+  const result = bookForVisitor({
+    phone: ACCOUNT_PHONE,
+    slotId: buildSlotId({ localTime: '10:00' }),
+  });
+
+  await expect(result).rejects.toMatchObject({
+    ...buildRefusal('already-booked'),
+    message: expect.not.stringContaining('citizen-a'),
+  });
+});
+
 test.each([
   [
     "another department's officer",

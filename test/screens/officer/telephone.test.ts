@@ -262,3 +262,14 @@ test('a caller finds the complaint after their first sign-in', async () => {
 
   expect(await screen.findByText(submission.title)).toBeOnTheScreen();
 });
+
+test('the assignee list includes the colleague whose number was typed', async () => {
+  const { phone, displayName } = getTestUser('supervisor-roads');
+  const submission = buildSubmission({ phone });
+  await server.callFunction('admin', 'submitComplaintForCitizen', submission);
+  await launchApp('officer-roads');
+
+  await pressControls(new RegExp(submission.title), 'Assign');
+
+  expect(await findControl(displayName)).toBeOnTheScreen();
+});

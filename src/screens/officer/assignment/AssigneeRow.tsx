@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { isEligibleAssignee } from '../../../../domain/assignments/isEligibleAssignee';
 import type { Complaint } from '../../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
 import { getComplaintActor } from '../../../../domain/complaints/transitions';
+import { getDisclosedOwnerId } from '../../../../domain/telephone/getDisclosedOwnerId';
 import { isolateUserText } from '../../../../domain/text/bidi';
 import AppButton from '../../../components/AppButton';
 import MetadataItem from '../../../components/MetadataItem';
@@ -32,7 +34,7 @@ export default function AssigneeRow({
   const isOpen = isOpenComplaintStatus(complaint.status);
   const isOfficer = getComplaintActor(complaint, user) === 'officer';
   const canAssign =
-    isOpen && !user.suspended && (isOfficer || user.role === 'admin');
+    isOpen && (user.role === 'admin' || isEligibleAssignee(complaint, user));
 
   function describeAssignee(userId: string | null): string {
     if (userId === null) {
@@ -91,7 +93,7 @@ export default function AssigneeRow({
         <AssigneePickerSheet
           departmentId={departmentId}
           assigneeId={assigneeId}
-          ownerId={complaint.userId}
+          ownerId={getDisclosedOwnerId(complaint)}
           onSelect={assignAction.execute}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -11,8 +11,8 @@ const STOP_WORDS = new Set([
   ...['a', 'an', 'the', 'and', 'or', 'of', 'in', 'at', 'my', 's'],
 ]);
 
-/** Of the first word in a compound, such as «عبد» or "power". It limits the token count. */
-const MAX_COMPOUND_HEAD_LENGTH = 5;
+/** The first word of a compound, such as «عبد» or "street". The lengths limit the token count, which is higher for Arabic. */
+const COMPOUND_HEAD = /^(?:.{1,5}|[a-z]{6,8})$/;
 /** A word that can match inside another. Short and Arabic words occur inside too many, as "ali" does in "Khalid". */
 const INFIX_WORD = /^[a-z\d]{4,}$/;
 
@@ -29,7 +29,7 @@ function listCompoundsAt(words: string[], index: number): string[] {
   const isJoinable =
     head !== undefined &&
     tail !== undefined &&
-    head.length <= MAX_COMPOUND_HEAD_LENGTH &&
+    COMPOUND_HEAD.test(head) &&
     !STOP_WORDS.has(head) &&
     !STOP_WORDS.has(tail);
   return isJoinable ? [head + tail] : [];

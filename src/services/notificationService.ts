@@ -37,8 +37,8 @@ import {
 } from './sources/listSource';
 import { createQuerySource, type ValueSource } from './sources/valueSource';
 
-/** A live count reads each document, so the badge shows a larger count as "9+". */
-export const MAX_UNREAD_BADGE_COUNT = 9;
+/** A live count reads each document, so the badge shows a larger count as "5+". */
+export const MAX_UNREAD_BADGE_COUNT = 5;
 export const NEWEST_UNREAD_COUNT = MAX_UNREAD_BADGE_COUNT + 1;
 const MARK_READ_BATCH_SIZE = 100;
 

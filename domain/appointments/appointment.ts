@@ -37,6 +37,8 @@ export const appointmentSchema = z.object({
   localDate: z.string(),
   localTime: z.string(),
   hijriDate: hijriDateSchema,
+  /** The dates that it was rescheduled from, by which a desk's query for changes finds it. */
+  previousLocalDates: z.array(z.string()).optional(),
   code: z.string(),
   status: appointmentStatusSchema,
   /** Null unless the office cancelled the appointment. */

@@ -3,7 +3,7 @@ import { appointmentSchema } from '../appointments/appointment';
 import { normaliseBookingCode } from '../appointments/bookingCode';
 import { includesSearchText } from '../text/searchText';
 
-/** The fields that the desk shows. The phone stores whole days, so it omits the others. */
+/** The fields that the desk uses. The phone stores whole days, so it omits the others. */
 export const receptionBookingSchema = appointmentSchema.pick({
   id: true,
   userId: true,
@@ -19,6 +19,7 @@ export const receptionBookingSchema = appointmentSchema.pick({
   status: true,
   cancellationReason: true,
   cancellationReasonByLanguage: true,
+  updatedAt: true,
 });
 
 export type ReceptionBooking = z.infer<typeof receptionBookingSchema>;

@@ -98,7 +98,14 @@ async function moveAppointment(
     localDate,
     codeReservation.exists,
   );
-  const changes = { ...buildSlotFields(slot, context.now), code };
+  const { previousLocalDates = [] } = appointment;
+  const changes = {
+    ...buildSlotFields(slot, context.now),
+    code,
+    previousLocalDates: [
+      ...new Set([...previousLocalDates, appointment.localDate]),
+    ],
+  };
   releaseSlot(context, transaction, appointment);
   updateAppointment(context, transaction, appointmentSnapshot, changes);
   return { appointmentId, code };

@@ -104,9 +104,9 @@ export async function anonymiseAppointment(
   snapshot: DocumentSnapshot,
   context: ServerContext,
 ): Promise<void> {
-  await snapshot.ref.update({ displayName: null });
+  await snapshot.ref.update({ displayName: null, updatedAt: context.now });
   await forceCancelAppointment(context, snapshot.id);
-  await snapshot.ref.update({ userId: null });
+  await snapshot.ref.update({ userId: null, updatedAt: context.now });
 }
 
 /** A ticket's thread is the user's alone. A post's thread stays readable for the other person. */

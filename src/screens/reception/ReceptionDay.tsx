@@ -21,11 +21,11 @@ import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import { createReceptionDaySource } from '../../services/receptionService';
 import { createServicesSource } from '../../services/scheduleService';
 import BookingRow, { BookingRowContext } from './BookingRow';
 import CancellationSheet from './CancellationSheet';
 import DayNavigation from './DayNavigation';
+import { useReceptionDay } from './useReceptionDay';
 
 interface ReceptionDayProps {
   departmentId: string;
@@ -50,9 +50,7 @@ export default function ReceptionDay({
     [today],
   );
   const localDate = chosenDate ?? today;
-  const remoteBookings = useRemoteValue(
-    createReceptionDaySource(firebase, departmentId, localDate),
-  );
+  const remoteBookings = useReceptionDay(departmentId, localDate);
   const services = (
     useRemoteValue(createServicesSource(firebase)).value ?? []
   ).filter(service => service.departmentId === departmentId);

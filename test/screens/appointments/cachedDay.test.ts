@@ -1,0 +1,113 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
+import { addDaysToLocalDate } from '../../../domain/localDate';
+import { rescheduleAppointment } from '../../../functions/src/appointments/rescheduleAppointment';
+import { formatSlotId } from '../../../functions/src/appointments/slotId';
+import { anonymiseAppointment } from '../../../functions/src/personalData/documentErasure';
+import { refreshList } from '../../fixtures/complaintScreens';
+import { pressControls, setOnline } from '../../fixtures/interactions';
+import { seedOffice } from '../../fixtures/office';
+import { setUpTestApp } from '../../fixtures/testApp';
+
+const { server, launchApp } = setUpTestApp();
+
+const NAME_A = /سالم البلوشي/;
+const NAME_B = /Maryam Al Harthy/;
+
+let device;
+let office;
+/** That of `citizen-a`, which is too old to be among the changes. */
+let reference;
+let latestUpdateAt;
+
+async function seedBooking(owner, localTime, updatedAt) {
+  const { appointmentId } = await office.seedBooking({ owner, localTime });
+  const bookingReference = server.firestore.doc(
+    `appointments/${appointmentId}`,
+  );
+  await bookingReference.update({ updatedAt });
+  return bookingReference;
+}
+
+function waitForRemoval(name) {
+  return waitFor(() => expect(screen.queryByText(name)).not.toBeOnTheScreen());
+}
+
+beforeEach(async () => {
+  office = await seedOffice(server, { dayOffset: 0 });
+  latestUpdateAt = office.getInstant('02:00');
+  reference = await seedBooking(
+    'citizen-a',
+    '09:00',
+    subHours(latestUpdateAt, 1),
+  );
+  await seedBooking('citizen-b', '10:00', latestUpdateAt);
+  device = await launchApp('officer-roads');
+  await pressControls('Appointments');
+  await screen.findByText(NAME_A);
+  await setOnline(device, false);
+});
+
+test('a booking that was rescheduled to another day leaves the cached day', async () => {
+  const start = office.getInstant('09:00', addDaysToLocalDate(office.today, 1));
+  await rescheduleAppointment(
+    server.createContext('citizen-a', { now: office.getInstant('03:00') }),
+    {
+      appointmentId: reference.id,
+      slotId: formatSlotId('roads-permit', start, 30),
+    },
+  );
+
+  await setOnline(device, true);
+
+  await waitForRemoval(NAME_A);
+  expect(screen.getByText(NAME_B)).toBeOnTheScreen();
+});
+
+test("a deleted account's name leaves the cached day", async () => {
+  await anonymiseAppointment(
+    await reference.get(),
+    server.createContext('admin', { now: new Date() }),
+  );
+
+  await setOnline(device, true);
+
+  await waitForRemoval(NAME_A);
+  expect(screen.getByText(/^Expected 2 /)).toBeOnTheScreen();
+});
+
+test('a commit that started before the latest cached change is read', async () => {
+  await reference.update({
+    displayName: 'Changed Name',
+    updatedAt: subMinutes(latestUpdateAt, 9),
+  });
+
+  await setOnline(device, true);
+
+  expect(await screen.findByText(/Changed Name/)).toBeOnTheScreen();
+});
+
+describe('after an edit that did not set updatedAt, and a new booking', () => {
+  beforeEach(async () => {
+    await reference.update({ displayName: 'Changed Name' });
+    await server.firestore.doc('appointments/new').set({
+      ...(await reference.get()).data(),
+      id: 'new',
+      displayName: 'New Visitor',
+      updatedAt: new Date(),
+    });
+    await setOnline(device, true);
+    await screen.findByText('New Visitor');
+  });
+
+  test('a reconnection does not read the edited booking', () => {
+    expect(screen.getByText(NAME_A)).toBeOnTheScreen();
+  });
+
+  test('a pull to refresh reads the whole day', async () => {
+    await refreshList('New Visitor');
+
+    expect(await screen.findByText(/Changed Name/)).toBeOnTheScreen();
+  });
+});

@@ -91,3 +91,11 @@ export const DATA_EXPORT_QUOTA: RateLimit = {
   windowMs: DAY_MS,
   reason: 'rate-limited',
 };
+
+/** Counts the pages after an export's first, so that calls with a cursor are limited too. */
+export const DATA_EXPORT_PAGE_QUOTA: RateLimit = {
+  name: 'dataExportPages',
+  maxCount: 500,
+  windowMs: DAY_MS,
+  reason: 'rate-limited',
+};

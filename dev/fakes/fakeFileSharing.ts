@@ -8,9 +8,18 @@ export interface FakeFileSharing extends FileSharing {
 export function createFakeFileSharing(): FakeFileSharing {
   const sharedFiles: TextFile[] = [];
   const sharedTexts: string[] = [];
-  return {
+  const fileSharing: FakeFileSharing = {
     sharedFiles,
     sharedTexts,
+    async createTextFile(initialFile) {
+      const file = { ...initialFile };
+      return {
+        async appendText(text) {
+          file.text += text;
+        },
+        openShareSheet: () => fileSharing.shareTextFile(file),
+      };
+    },
     async shareText(text) {
       sharedTexts.push(text);
     },
@@ -18,4 +27,5 @@ export function createFakeFileSharing(): FakeFileSharing {
       sharedFiles.push(file);
     },
   };
+  return fileSharing;
 }

@@ -1,17 +1,35 @@
 import * as z from 'zod';
-import {
-  emptyInputSchema,
-  type AuthenticatedCallableContract,
-} from '../callableContract';
+import type { AuthenticatedCallableContract } from '../callableContract';
+import { opaqueStringSchema } from '../identifiers';
 import { ROLES } from '../users/user';
 import { RECORD_TYPES, retentionMonthsSchema } from './retention';
+
+/** Wider than `documentIdSchema`, because the server composes some ids from others. */
+const storedIdSchema = opaqueStringSchema
+  .max(1500)
+  .regex(/^(?!\.\.?$|__.*__$)[^/]+$/);
+
+/** The last exported document, and the last one of its subcollection. */
+const personalDataCursorSchema = z.object({
+  collectionId: storedIdSchema,
+  documentId: storedIdSchema,
+  childDocumentId: storedIdSchema.nullable(),
+});
+
+export type PersonalDataCursor = z.infer<typeof personalDataCursorSchema>;
 
 export const exportPersonalDataContract = {
   name: 'exportPersonalData',
   allowedRoles: ROLES,
   isAllowedWhenSuspended: true,
-  inputSchema: emptyInputSchema,
-  resultSchema: z.object({ json: z.string() }),
+  inputSchema: z
+    .object({ cursor: personalDataCursorSchema.nullish() })
+    .nullish(),
+  resultSchema: z.object({
+    /** The pages concatenate to the file. */
+    json: z.string(),
+    nextCursor: personalDataCursorSchema.nullable(),
+  }),
 } satisfies AuthenticatedCallableContract;
 
 /** Counts what the next run of `applyRetention` would erase with this period. */

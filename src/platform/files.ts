@@ -32,7 +32,15 @@ export interface TextFile {
   text: string;
 }
 
+export interface ShareableFile {
+  appendText(text: string): Promise<void>;
+  /** Dismissing the sheet is not an error. */
+  openShareSheet(): Promise<void>;
+}
+
 export interface FileSharing {
+  /** Starts a file that is written in parts. */
+  createTextFile(file: TextFile): Promise<ShareableFile>;
   /** Opens the system share sheet. Dismissing the sheet is not an error. */
   shareTextFile(file: TextFile): Promise<void>;
   /** Like `shareTextFile`, for a message. */

@@ -1,4 +1,4 @@
-import { writeFile } from '@dr.pogodin/react-native-fs';
+import { appendFile, writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { fileSharing } from '../../src/platform/native/fileSharing';
 import {
@@ -8,6 +8,8 @@ import {
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  appendFile: jest.fn(),
+  mkdir: jest.fn(),
   writeFile: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
@@ -17,14 +19,38 @@ const FILE = { fileName: 'a b.csv', mimeType: 'text/csv', text: 'شكوى' };
 test('writes the text to the cache as UTF-8', async () => {
   await fileSharing.shareTextFile(FILE);
 
-  expect(writeFile).toHaveBeenLastCalledWith('/cache/a b.csv', 'شكوى', 'utf8');
+  expect(writeFile).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^\/cache\/jiwar_shared_\d+\/a b\.csv$/),
+    'شكوى',
+    'utf8',
+  );
+});
+
+test('appends to the file that it created', async () => {
+  const file = await fileSharing.createTextFile(FILE);
+  const [path] = jest.mocked(writeFile).mock.lastCall;
+
+  await file.appendText('ثانية');
+
+  expect(appendFile).toHaveBeenLastCalledWith(path, 'ثانية', 'utf8');
+});
+
+test('two files with the same name have different paths', async () => {
+  await Promise.all([FILE, FILE].map(fileSharing.createTextFile));
+
+  const [[firstPath], [secondPath]] = jest
+    .mocked(writeFile)
+    .mock.calls.slice(-2);
+  expect(firstPath).not.toBe(secondPath);
 });
 
 test('opens a share sheet that does not reject on dismissal', async () => {
   await fileSharing.shareTextFile(FILE);
 
   expect(Share.open).toHaveBeenLastCalledWith({
-    url: 'file:///cache/a%20b.csv',
+    url: expect.stringMatching(
+      /^file:\/\/\/cache\/jiwar_shared_\d+\/a%20b\.csv$/,
+    ),
     type: 'text/csv',
     failOnCancel: false,
   });

@@ -135,6 +135,7 @@ describe('temporary files', () => {
       '/var/app/Caches/0f8f.download',
       '/var/app/Caches/recording-1.m4a',
       '/var/app/Caches/complaints.csv',
+      '/var/app/Caches/jiwar_shared_1',
       '/var/app/Caches/thumbnails',
       '/var/app/tmp/IMG_0001.MOV',
       '/var/app/tmp/0f8f.mp4',

@@ -1,4 +1,9 @@
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  Timestamp,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 import Papa from 'papaparse';
 import type {
   CallableInput,
@@ -16,12 +21,15 @@ import {
   type Language,
 } from '../../../domain/language';
 import { addDaysToLocalDate } from '../../../domain/localDate';
-import type { exportComplaintsContract } from '../../../domain/officerTools/contracts';
+import type {
+  ComplaintExportCursor,
+  exportComplaintsContract,
+} from '../../../domain/officerTools/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import { getDistrictTerm } from '../../../domain/settings/settings';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { parseDocument } from '../database/documents';
-import { processQueryInPages } from '../database/processQueryInPages';
+import { iteratePages, JOB_PAGE_SIZE } from '../database/processQueryInPages';
 import { loadDistricts } from '../districts/districtDocuments';
 import { loadPrimaryRefNos } from '../duplicates/loadPrimaryRefNos';
 import type { CallerContext } from '../runtime/context';
@@ -31,6 +39,10 @@ import { formatLocalDate, getLocalDayStart } from '../settings/localTime';
 type Input = CallableInput<typeof exportComplaintsContract>;
 type CsvRow = (string | number | null | undefined)[];
 type RefNosById = Map<string | null, string>;
+
+export const COMPLAINT_EXPORT_PAGE_SIZE = 5 * JOB_PAGE_SIZE;
+
+const ROW_SEPARATOR = '\r\n';
 
 /** Without it, Excel reads the file in a legacy code page and garbles Arabic. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -108,6 +120,46 @@ function queryComplaintsInScope(
     : complaints.where('departmentId', '==', caller.departmentId);
 }
 
+async function requireAllowedRowCount(
+  query: Query,
+  { fromDate, toDate }: Input,
+): Promise<void> {
+  const snapshot = await query
+    .limit(MAX_EXPORT_ROW_COUNT + 1)
+    .count()
+    .get();
+  if (snapshot.data().count > MAX_EXPORT_ROW_COUNT) {
+    throw new RefusalError(
+      'export-too-large',
+      `fromDate=${fromDate} to toDate=${toDate} exceeds maxRowCount=${MAX_EXPORT_ROW_COUNT}`,
+    );
+  }
+}
+
+function applyCursor(
+  query: Query,
+  cursor: ComplaintExportCursor | null,
+): Query {
+  const orderedQuery = query
+    .orderBy('createdAt')
+    .orderBy(FieldPath.documentId());
+  return cursor
+    ? orderedQuery.startAfter(
+        new Timestamp(cursor.seconds, cursor.nanoseconds),
+        cursor.complaintId,
+      )
+    : orderedQuery;
+}
+
+function buildCursor(snapshot: QueryDocumentSnapshot): ComplaintExportCursor {
+  const { seconds, nanoseconds }: Timestamp = snapshot.get('createdAt');
+  return { complaintId: snapshot.id, seconds, nanoseconds };
+}
+
+function formatRow(row: CsvRow): string {
+  return Papa.unparse([row], { quotes: true, escapeFormulae: FORMULA_START });
+}
+
 async function loadNames(
   { firestore, caller }: CallerContext,
   collectionId: string,
@@ -126,6 +178,8 @@ export async function exportComplaints(
   input: Input,
 ): Promise<CallableResult<typeof exportComplaintsContract>> {
   const { firestore, caller } = context;
+  const { fromDate, toDate, page } = input;
+  const cursor = page?.cursor ?? null;
   const [settings, districts, departmentNames, categoryNames] =
     await Promise.all([
       loadPublicSettings(context),
@@ -144,15 +198,8 @@ export async function exportComplaints(
     districts.length > 0 ? [getDistrictTerm(settings, caller.language)] : [];
   const columnTitles = [...COLUMN_TITLES[caller.language], ...districtTitles];
   const query = queryComplaintsInScope(context, input, timeZone);
-  const countSnapshot = await query
-    .limit(MAX_EXPORT_ROW_COUNT + 1)
-    .count()
-    .get();
-  if (countSnapshot.data().count > MAX_EXPORT_ROW_COUNT) {
-    throw new RefusalError(
-      'export-too-large',
-      `fromDate=${input.fromDate} to toDate=${input.toDate} exceeds maxRowCount=${MAX_EXPORT_ROW_COUNT}`,
-    );
+  if (cursor === null) {
+    await requireAllowedRowCount(query, input);
   }
 
   function buildRow(complaint: Complaint, primaryRefNos: RefNosById): CsvRow {
@@ -198,26 +245,35 @@ export async function exportComplaints(
   }
 
   const rows: CsvRow[] = [];
-  await processQueryInPages(query, async snapshots => {
+  let nextCursor: ComplaintExportCursor | null = null;
+  for await (const snapshots of iteratePages(applyCursor(query, cursor))) {
     const primaryRefNos = await loadPrimaryRefNos(
       context,
       snapshots.map(snapshot => snapshot.get('primaryComplaintId')),
     );
     rows.push(...snapshots.map(snapshot => readRow(snapshot, primaryRefNos)));
-  });
+    if (page && rows.length >= COMPLAINT_EXPORT_PAGE_SIZE) {
+      nextCursor = buildCursor(snapshots[snapshots.length - 1]);
+      break;
+    }
+  }
 
-  const batch = firestore.batch();
-  addAuditEntry(context, batch, {
-    action: 'exported',
-    targetType: 'complaintExport',
-    targetId: caller.departmentId ?? 'all',
-    details: { ...input, rowCount: rows.length },
-  });
-  await batch.commit();
+  // The caller chooses `cursor`, so a later page with rows is audited too.
+  if (cursor === null || rows.length > 0) {
+    const batch = firestore.batch();
+    addAuditEntry(context, batch, {
+      action: 'exported',
+      targetType: 'complaintExport',
+      targetId: caller.departmentId ?? 'all',
+      details: { fromDate, toDate, rowCount: rows.length },
+    });
+    await batch.commit();
+  }
 
-  const csv = Papa.unparse([columnTitles, ...rows], {
-    quotes: true,
-    escapeFormulae: FORMULA_START,
-  });
-  return { csv: BYTE_ORDER_MARK + csv, rowCount: rows.length };
+  const header = cursor ? '' : BYTE_ORDER_MARK + formatRow(columnTitles);
+  return {
+    csv: [header, ...rows.map(formatRow)].join(ROW_SEPARATOR),
+    rowCount: rows.length,
+    nextCursor,
+  };
 }

@@ -1,82 +1,41 @@
-import {
-  Timestamp,
-  type DocumentData,
-  type DocumentReference,
-} from 'firebase-admin/firestore';
-import pMap from 'p-map';
-import type { CallableResult } from '../../../domain/callableContract';
+import type {
+  CallableInput,
+  CallableResult,
+} from '../../../domain/callableContract';
 import type { exportPersonalDataContract } from '../../../domain/personalData/contracts';
-import { DATA_EXPORT_QUOTA } from '../../../domain/quotas';
+import {
+  DATA_EXPORT_PAGE_QUOTA,
+  DATA_EXPORT_QUOTA,
+} from '../../../domain/quotas';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
-import { EXPORT_RULES, EXPORTED_PROFILE_FIELDS } from './exportRules';
-import {
-  buildPersonalDataQuery,
-  getPersonalDataKey,
-  PERSONAL_DATA_INVENTORY,
-  type PersonalDataKey,
-} from './personalDataInventory';
+import { iterateExportChunks } from './iterateExportChunks';
 
-const MAX_CONCURRENT_QUERY_COUNT = 20;
-
-/** Resolves to the caller's documents by collection: the top-level ones, or those under `parent`. */
-async function readCollections(
-  context: CallerContext,
-  parent?: { key: PersonalDataKey; reference: DocumentReference },
-): Promise<Record<string, DocumentData[]>> {
-  const { firestore, caller } = context;
-  const collections = await pMap(PERSONAL_DATA_INVENTORY, async entry => {
-    const key = getPersonalDataKey(entry);
-    const rule = EXPORT_RULES[key];
-    if (typeof rule === 'string' || rule.parentKey !== parent?.key) {
-      return [];
-    }
-    const query = parent
-      ? parent.reference
-          .collection(entry.collectionId)
-          .where(entry.userField, '==', caller.id)
-      : buildPersonalDataQuery(firestore, entry, caller.id);
-    const { docs } = await query.select(...rule.fields).get();
-    const documents = await pMap(
-      docs.sort(
-        (first, second) =>
-          first.createTime.toMillis() - second.createTime.toMillis(),
-      ),
-      async snapshot => ({
-        ...snapshot.data(),
-        ...(await readCollections(context, { key, reference: snapshot.ref })),
-      }),
-      { concurrency: MAX_CONCURRENT_QUERY_COUNT },
-    );
-    return [[entry.collectionId, documents] as const];
-  });
-  return Object.fromEntries(collections.flat());
-}
+/** A page ends with the chunk that reaches this number of documents. */
+export const PERSONAL_DATA_PAGE_SIZE = 300;
 
 export async function exportPersonalData(
   context: CallerContext,
+  input: CallableInput<typeof exportPersonalDataContract>,
 ): Promise<CallableResult<typeof exportPersonalDataContract>> {
-  const { firestore, caller, now } = context;
+  const cursor = input?.cursor ?? null;
+  const quota = cursor ? DATA_EXPORT_PAGE_QUOTA : DATA_EXPORT_QUOTA;
   await retryOnWriteConflict(async () => {
-    const usage = await getUsageReference(context, DATA_EXPORT_QUOTA).get();
-    const batch = firestore.batch();
-    consumeRateLimit(context, batch, DATA_EXPORT_QUOTA, usage);
+    const usage = await getUsageReference(context, quota).get();
+    const batch = context.firestore.batch();
+    consumeRateLimit(context, batch, quota, usage);
     await batch.commit();
   });
-  const data = {
-    exportedAt: now,
-    profile: Object.fromEntries(
-      EXPORTED_PROFILE_FIELDS.map(field => [field, caller[field]]),
-    ),
-    ...(await readCollections(context)),
-  };
-  return {
-    json: JSON.stringify(
-      data,
-      (_key, value) =>
-        value instanceof Timestamp ? value.toDate().toISOString() : value,
-      2,
-    ),
-  };
+
+  let json = '';
+  let documentCount = 0;
+  for await (const chunk of iterateExportChunks(context, cursor)) {
+    json += chunk.text;
+    documentCount += chunk.documentCount ?? 0;
+    if (chunk.cursor && documentCount >= PERSONAL_DATA_PAGE_SIZE) {
+      return { json, nextCursor: chunk.cursor };
+    }
+  }
+  return { json, nextCursor: null };
 }

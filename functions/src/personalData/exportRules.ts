@@ -1,10 +1,10 @@
 import type { User } from '../../../domain/users/user';
 import type { PersonalDataKey } from './personalDataInventory';
 
-interface ExportRule {
+export interface ExportRule {
   /** An allowlist, so that a new field stays out until it is known to be the user's own. */
   fields: string[];
-  /** For a subcollection: only the documents under this entry's documents are exported. */
+  /** For a subcollection: only the documents under this entry's documents are exported. An entry has at most one. */
   parentKey?: PersonalDataKey;
 }
 

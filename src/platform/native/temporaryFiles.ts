@@ -1,6 +1,7 @@
 import {
   CachesDirectoryPath,
   exists,
+  mkdir,
   readDir,
   TemporaryDirectoryPath,
   unlink,
@@ -12,7 +13,7 @@ import { convertUriToPath } from './fileUri';
  * keep state in the same directories, such as Sentry's unsent reports.
  */
 const TEMPORARY_NAME_PATTERN =
-  /^rn_image_picker|^thumbnails$|\.(csv|download|gif|heic|jpe?g|m4a|m4v|mov|mp4|png|webp)$/i;
+  /^jiwar_shared_|^rn_image_picker|^thumbnails$|\.(csv|download|gif|heic|jpe?g|m4a|m4v|mov|mp4|png|webp)$/i;
 
 /** On iOS, `/var` is a link to `/private/var`, and libraries return either form. */
 function normalisePath(path: string): string {
@@ -26,6 +27,16 @@ function listTemporaryDirectories(): string[] {
       [CachesDirectoryPath, TemporaryDirectoryPath].map(normalisePath),
     ),
   ];
+}
+
+let sharedFileCount = 0;
+
+/** Resolves to a directory for one file, so that concurrent exports with the same name never append to each other. */
+export async function createSharedFileDirectory(): Promise<string> {
+  sharedFileCount += 1;
+  const path = `${CachesDirectoryPath}/jiwar_shared_${sharedFileCount}`;
+  await mkdir(path);
+  return path;
 }
 
 /** `unlink` rejects for an absent path, which a concurrent deletion can also cause. */

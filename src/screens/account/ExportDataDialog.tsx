@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { PersonalDataCursor } from '../../../domain/personalData/contracts';
 import { DATA_EXPORT_QUOTA } from '../../../domain/quotas';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import InlineNotice from '../../components/feedback/InlineNotice';
@@ -7,6 +8,8 @@ import { useQuotaText } from '../../hooks/useRestrictionText';
 import { getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
+import type { ShareableFile } from '../../platform/files';
+import { downloadPagedFile } from '../../services/downloadPagedFile';
 import { exportPersonalData } from '../../services/personalDataService';
 import { getServerTime } from '../../utils/serverClock';
 
@@ -21,19 +24,25 @@ export default function ExportDataDialog({
   const { fileSharing, firebase } = useDependencies();
   const quotaText = useQuotaText(DATA_EXPORT_QUOTA);
   // A separate action, because its failure follows the dialog's dismissal and is not the server's.
-  const shareAction = useAsyncAction((json: string) =>
-    fileSharing.shareTextFile({
-      fileName: `jiwar_my_data_${getDeviceLocalDate(getServerTime())}.json`,
-      mimeType: 'application/json',
-      text: json,
-    }),
+  const shareAction = useAsyncAction((file: ShareableFile) =>
+    file.openShareSheet(),
   );
 
   async function shareExport(): Promise<void> {
-    const { json } = await exportPersonalData(firebase, null);
+    const file = await downloadPagedFile<PersonalDataCursor>(
+      fileSharing,
+      {
+        fileName: `jiwar_my_data_${getDeviceLocalDate(getServerTime())}.json`,
+        mimeType: 'application/json',
+      },
+      async cursor => {
+        const page = await exportPersonalData(firebase, { cursor });
+        return { text: page.json, nextCursor: page.nextCursor };
+      },
+    );
     // The share sheet waits for the dialog's dismissal.
     onClose();
-    shareAction.execute(json);
+    shareAction.execute(file);
   }
 
   return (

@@ -1,7 +1,10 @@
 import { startOfMonth } from 'date-fns/startOfMonth';
 import type { ReactNode } from 'react';
 import type { CallableRequest } from '../../../domain/callableContract';
-import { exportComplaintsContract } from '../../../domain/officerTools/contracts';
+import {
+  exportComplaintsContract,
+  type ComplaintExportCursor,
+} from '../../../domain/officerTools/contracts';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import DateField from '../../components/form/DateField';
 import FormScreenLayout from '../../components/form/FormScreenLayout';
@@ -10,6 +13,7 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
+import { downloadPagedFile } from '../../services/downloadPagedFile';
 import { exportComplaints } from '../../services/officerToolService';
 import { getServerTime } from '../../utils/serverClock';
 
@@ -25,16 +29,27 @@ export default function ComplaintExportScreen(): ReactNode {
   async function shareExport(
     dateRange: CallableRequest<typeof exportComplaintsContract>,
   ): Promise<void> {
-    const { csv, rowCount } = await exportComplaints(firebase, dateRange);
+    let rowCount = 0;
+    const file = await downloadPagedFile<ComplaintExportCursor>(
+      fileSharing,
+      {
+        fileName: `complaints_${dateRange.fromDate}_${dateRange.toDate}.csv`,
+        mimeType: 'text/csv',
+      },
+      async cursor => {
+        const page = await exportComplaints(firebase, {
+          ...dateRange,
+          page: { cursor },
+        });
+        rowCount += page.rowCount;
+        return { text: page.csv, nextCursor: page.nextCursor };
+      },
+    );
     form.reset(dateRange);
     if (rowCount === 0) {
       showMessage('info', t('officer.exportEmpty'));
     } else {
-      await fileSharing.shareTextFile({
-        fileName: `complaints_${dateRange.fromDate}_${dateRange.toDate}.csv`,
-        mimeType: 'text/csv',
-        text: csv,
-      });
+      await file.openShareSheet();
     }
   }
 

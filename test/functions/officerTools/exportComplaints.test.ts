@@ -1,6 +1,11 @@
 import Papa from 'papaparse';
 import { MAX_EXPORT_ROW_COUNT } from '../../../domain/complaints/complaintLimits';
-import { buildRefNo, writeComplaint } from '../../fixtures/complaintDocuments';
+import { COMPLAINT_EXPORT_PAGE_SIZE } from '../../../functions/src/officerTools/exportComplaints';
+import {
+  buildRefNo,
+  writeComplaint,
+  writeComplaints,
+} from '../../fixtures/complaintDocuments';
 import { seedComplaint } from '../../fixtures/complaints';
 import { writeGroup } from '../../fixtures/duplicates';
 import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
@@ -9,10 +14,11 @@ const server = setUpTestServer();
 
 const SUBMITTED_AT = new Date('2027-03-10T08:00:00Z');
 
-function exportMarch(uid = 'admin') {
+function exportMarch(uid = 'admin', input = {}) {
   return server.callFunction(uid, 'exportComplaints', {
     fromDate: '2027-03-01',
     toDate: '2027-03-31',
+    ...input,
   });
 }
 
@@ -109,6 +115,41 @@ test('the range includes both of its dates in local time', async () => {
     { Submitted: '2027-03-01' },
     { Submitted: '2027-03-31' },
   ]);
+});
+
+describe('more than a page of complaints with the same time', () => {
+  beforeEach(() =>
+    writeComplaints(
+      server,
+      Array(COMPLAINT_EXPORT_PAGE_SIZE + 1).fill({
+        createdAt: SUBMITTED_AT,
+        isPublic: false,
+      }),
+    ),
+  );
+
+  async function exportPages() {
+    const firstPage = await exportMarch('admin', { page: { cursor: null } });
+    const page = { cursor: firstPage.nextCursor };
+    return [firstPage, await exportMarch('admin', { page })];
+  }
+
+  test('the pages concatenate to the file of a call without pages', async () => {
+    const [firstPage, lastPage] = await exportPages();
+
+    expect(lastPage).toMatchObject({ rowCount: 1, nextCursor: null });
+    expect(firstPage.csv + lastPage.csv).toBe((await exportMarch()).csv);
+  });
+
+  test('each page is audited', async () => {
+    await exportPages();
+
+    const { docs } = await server.firestore.collection('auditLog').get();
+    expect(docs.map(entry => entry.get('details.rowCount')).sort()).toEqual([
+      1,
+      COMPLAINT_EXPORT_PAGE_SIZE,
+    ]);
+  });
 });
 
 test('refuses a range beyond the row limit', async () => {

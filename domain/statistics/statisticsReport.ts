@@ -4,6 +4,9 @@ import type { Figure } from './figures';
 
 /** A public mean or share of fewer cases could reveal one person's complaint or rating. */
 export const MIN_SAMPLE_SIZE = 5;
+export const MIN_DISTRICT_SAMPLE_SIZE = 10;
+/** A district's public count is one of the ranges 0–4, 5–9 and so on. */
+export const COUNT_RANGE_SIZE = 5;
 const STATISTICS_MONTH_COUNT = 6;
 
 export const DIMENSIONS = ['departmentId', 'districtId', 'categoryId'] as const;
@@ -13,6 +16,8 @@ export type Dimension = (typeof DIMENSIONS)[number];
 const summarySchema = z.object({
   /** By `Figure`, without zeros. The keys are open, so that a later version can add a figure. */
   counts: z.record(z.string(), z.number()),
+  /** Present if each count is the lower bound of a range of `COUNT_RANGE_SIZE`, and each share and mean is approximate. */
+  isRounded: z.boolean().optional(),
   onTimeShare: z.number().nullable(),
   rejectedShare: z.number().nullable(),
   reopenedShare: z.number().nullable(),
@@ -22,7 +27,7 @@ const summarySchema = z.object({
 });
 export type Summary = z.infer<typeof summarySchema>;
 
-export type Ratio = Exclude<keyof Summary, 'counts'>;
+export type Ratio = Exclude<keyof Summary, 'counts' | 'isRounded'>;
 
 /** A number on the screen: the size of a figure, or a share or mean. */
 export type Metric = Figure | Ratio;

@@ -1,7 +1,9 @@
 import type { Figure } from '../../../domain/statistics/figures';
 import {
+  COUNT_RANGE_SIZE,
   getFigureCount,
   getReportId,
+  MIN_DISTRICT_SAMPLE_SIZE,
   MIN_SAMPLE_SIZE,
   type StatisticsReport,
   type Summary,
@@ -72,6 +74,47 @@ function summariseAggregate(aggregate: Aggregate, audience: Audience): Summary {
   };
 }
 
+/**
+ * An exact count would locate a private complaint in its district, by itself or as the difference
+ * from a total. An exact share or mean would reveal that count.
+ */
+function roundDistrictSummary(summary: Summary): Summary {
+  function roundRatio(
+    ratio: number | null,
+    sample: Figure,
+    stepsPerUnit: number,
+  ): number | null {
+    return getFigureCount(summary, sample) >= MIN_DISTRICT_SAMPLE_SIZE
+      ? roundMean(ratio, stepsPerUnit)
+      : null;
+  }
+
+  return {
+    counts: Object.fromEntries(
+      Object.entries(summary.counts)
+        .filter(([, count]) => count >= COUNT_RANGE_SIZE)
+        .map(([figure, count]) => [figure, count - (count % COUNT_RANGE_SIZE)]),
+    ),
+    isRounded: true,
+    onTimeShare: roundRatio(summary.onTimeShare, 'due', 10),
+    rejectedShare: roundRatio(summary.rejectedShare, 'received', 10),
+    reopenedShare: roundRatio(summary.reopenedShare, 'firstResolved', 10),
+    meanResolutionDays: roundRatio(summary.meanResolutionDays, 'resolved', 1),
+    meanRating: roundRatio(summary.meanRating, 'rated', 2),
+  };
+}
+
+/** Sorted by id, because the order of counting follows the complaints' last changes. */
+function listRows(
+  aggregateById: Map<string, Aggregate>,
+  summariseRow: (aggregate: Aggregate) => Summary,
+): (Summary & { id: string })[] {
+  return [...aggregateById]
+    .map(([id, aggregate]) => ({ id, ...summariseRow(aggregate) }))
+    .filter(({ counts }) => Object.keys(counts).length > 0)
+    .sort((first, second) => first.id.localeCompare(second.id));
+}
+
 /** Returns one report for each of `monthAggregates`, which are newest first. */
 export function buildReports(
   departmentId: string | null,
@@ -79,32 +122,30 @@ export function buildReports(
   audience: Audience,
   computedAt: Date,
 ): StatisticsReport[] {
-  function listRows(
-    aggregateById: Map<string, Aggregate>,
-  ): (Summary & { id: string })[] {
-    return [...aggregateById]
-      .map(([id, aggregate]) => ({
-        id,
-        ...summariseAggregate(aggregate, audience),
-      }))
-      .filter(({ counts }) => Object.keys(counts).length > 0);
+  function summariseRow(aggregate: Aggregate): Summary {
+    return summariseAggregate(aggregate, audience);
+  }
+
+  function summariseDistrict(aggregate: Aggregate): Summary {
+    const summary = summariseRow(aggregate);
+    return audience === 'public' ? roundDistrictSummary(summary) : summary;
   }
 
   const trend = monthAggregates.map(({ month, total }) => ({
     month,
-    ...summariseAggregate(total, audience),
+    ...summariseRow(total),
   }));
   return monthAggregates.map(({ month, total, breakdowns }, monthIndex) => ({
     id: getReportId(departmentId, monthIndex),
     departmentId,
     month,
-    total: summariseAggregate(total, audience),
+    total: summariseRow(total),
     trend,
     breakdowns: {
       departmentId:
-        departmentId === null ? listRows(breakdowns.departmentId) : [],
-      districtId: listRows(breakdowns.districtId),
-      categoryId: audience === 'staff' ? listRows(breakdowns.categoryId) : [],
+        departmentId === null ? listRows(breakdowns.departmentId, summariseRow) : [],
+      districtId: listRows(breakdowns.districtId, summariseDistrict),
+      categoryId: audience === 'staff' ? listRows(breakdowns.categoryId, summariseRow) : [],
     },
     computedAt,
   }));

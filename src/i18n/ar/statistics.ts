@@ -21,6 +21,8 @@ export const statistics: ArabicTranslation<typeof english> = {
   ageDefinition: 'الشكاوى المفتوحة، حسب عدد الأيام الكاملة منذ تقديمها.',
   trend: 'آخر ستة أشهر',
   comparison: 'المقارنة',
+  approximateValue: 'نحو {{value}}',
+  roundingNote: 'هذه الأرقام مقرّبة حمايةً للشكاوى الخاصة. المناطق غير المدرجة فيها أقل من {{rangeSize}} حالات، ولا تُنشر النسبة أو المتوسط لأقل من {{sampleSize}} حالات.',
   attendance: 'حضور المواعيد',
   attendanceShare: 'نسبة الحضور {{share}} من المواعيد التي سُجّلت حالتها.',
   attendanceDefinition:

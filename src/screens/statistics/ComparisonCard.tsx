@@ -1,9 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import {
+  COUNT_RANGE_SIZE,
   DIMENSIONS,
+  MIN_DISTRICT_SAMPLE_SIZE,
   type Dimension,
   type Metric,
 } from '../../../domain/statistics/statisticsReport';
+import AppText from '../../components/AppText';
 import BarChart from '../../components/charts/BarChart';
 import type { ChartDatum } from '../../components/charts/chartDatum';
 import SectionCard from '../../components/SectionCard';
@@ -77,6 +80,11 @@ export default function ComparisonCard({
         onChange={setMetric}
       />
       <BarChart key={dimension} data={data} {...getChartAppearance(metric)} />
+      {report.breakdowns[dimension].some(({ isRounded }) => isRounded) && (
+        <AppText variant="secondary">
+          {t('statistics.roundingNote', { rangeSize: COUNT_RANGE_SIZE, sampleSize: MIN_DISTRICT_SAMPLE_SIZE })}
+        </AppText>
+      )}
     </SectionCard>
   );
 }

@@ -1,6 +1,7 @@
 import { MAX_RATING } from '../../../domain/complaints/complaintLimits';
 import type { Figure } from '../../../domain/statistics/figures';
 import {
+  COUNT_RANGE_SIZE,
   getFigureCount,
   type Metric,
   type Ratio,
@@ -97,14 +98,16 @@ export function getSampleSize(summary: Summary, ratio: Ratio): number {
   return getFigureCount(summary, RATIOS[ratio].sample);
 }
 
-export function formatMetricValue(
-  metric: Metric,
-  value: number | null,
-): string {
+export function formatCount({ isRounded }: Summary, count: number): string {
+  return isRounded ? `${count}–${count + COUNT_RANGE_SIZE - 1}` : String(count);
+}
+
+export function formatMetricValue(summary: Summary, metric: Metric): string {
+  const value = getMetricValue(summary, metric);
   if (value === null) {
     return '–';
   }
-  return isRatio(metric) ? RATIOS[metric].formatValue(value) : String(value);
+  return isRatio(metric) ? RATIOS[metric].formatValue(value) : formatCount(summary, value);
 }
 
 export function listMetricFigures(metric: Metric): Figure[] {

@@ -9,6 +9,7 @@ import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppRouteParams } from '../../navigation/AppRouteParams';
 import {
+  formatCount,
   formatMetricValue,
   getMetricValue,
   getSampleSize,
@@ -51,10 +52,14 @@ export function useMetricDatum(report: StatisticsReport): BuildMetricDatum {
       ...part?.listParams,
     };
     const value = getMetricValue(summary, metric);
-    const valueText = formatMetricValue(metric, value);
+    const numberText = formatMetricValue(summary, metric);
+    const valueText =
+      summary.isRounded && isRatio(metric) && value !== null
+        ? t('statistics.approximateValue', { value: numberText })
+        : numberText;
     const sampleText = isRatio(metric)
       ? t(`statistics.sample.${metric}`, {
-          sampleSize: getSampleSize(summary, metric),
+          sampleSize: formatCount(summary, getSampleSize(summary, metric)),
         })
       : null;
     const valueDescription =

@@ -28,6 +28,7 @@ const COMMON_REFUSAL_REASONS = [
   'department-unavailable',
   'category-unavailable',
   'invalid-attachment',
+  'hidden-photo',
   'upload-expired',
   'upload-failed',
   'upload-quota-exceeded',

@@ -33,7 +33,7 @@ export const hideMatchingPhotos: Migration = {
   number: 19,
   description: 'Hide each photo that uses a file of a hidden photo',
   collectionId: 'complaints',
-  computeFields(snapshot, transaction) {
+  async computeFields(snapshot, transaction) {
     if (!snapshot.get('hiddenAttachmentIds')?.length) {
       return {};
     }
@@ -48,7 +48,7 @@ export const hideMatchingPhotos: Migration = {
         ...photos.map(({ id }) => id),
       ]),
     ];
-    writeMediaVisibility(
+    await writeMediaVisibility(
       context,
       transaction,
       listAttachmentUrls(photos),

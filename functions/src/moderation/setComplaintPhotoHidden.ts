@@ -106,7 +106,7 @@ export async function setComplaintPhotoHidden(
         });
       }
     }
-    writeMediaVisibility(context, transaction, urls, hidden);
+    await writeMediaVisibility(context, transaction, urls, hidden);
     const action = hidden ? 'photo_hidden' : 'photo_restored';
     addCaseAction(
       context,

@@ -45,7 +45,7 @@ export function formatMediaUrl(uploadId: string): string {
 
 /** Returns null when `url` does not have the form that `formatMediaUrl` returns. */
 export function findUploadReference(
-  { firestore }: StorageContext,
+  { firestore }: Pick<StorageContext, 'firestore'>,
   url: string,
 ): DocumentReference | null {
   const uploadId = url.slice(URL_SCHEME.length);

@@ -5,6 +5,7 @@ import type {
 import { RefusalError } from '../../../domain/refusal';
 import { parseOptionalDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
+import { requireVisibleContent } from '../media/hiddenMedia';
 import type { UploadClaim } from '../runtime/serverDependencies';
 import { requireBucket, type Bucket } from './bucket';
 import { hasFileSignature } from './mediaFormats';
@@ -130,8 +131,12 @@ export async function verifyUpload(
   const upload = await retryOnWriteConflict(() =>
     assignOwner(context, bucket, reference, claim),
   );
+  const [isCopied] = await Promise.all([
+    bucket.hasObject(getVerifiedKey(upload)),
+    upload.kind === 'photo' && requireVisibleContent(context, upload.verifiedEtag),
+  ]);
   const isStored =
-    (await bucket.hasObject(getVerifiedKey(upload))) ||
+    isCopied ||
     (await bucket.copyObject({
       sourceKey: getIncomingKey(upload),
       sourceEtag: upload.verifiedEtag,

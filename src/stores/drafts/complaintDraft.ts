@@ -101,6 +101,7 @@ const STEP_BY_REFUSAL_REASON: Partial<Record<RefusalReason, WizardStep>> = {
   'invalid-input': 'details',
   'outside-service-area': 'location',
   'invalid-attachment': 'attachments',
+  'hidden-photo': 'attachments',
   'media-unavailable': 'attachments',
   'invalid-phone': 'visibility',
 };

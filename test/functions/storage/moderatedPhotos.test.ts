@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '../../../domain/dateTime';
 import { erasePersonalData } from '../../../functions/src/personalData/erasePersonalData';
 import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
@@ -28,11 +29,20 @@ const URL_FIELD_PAIRS = [
   ['thumbnailUrl', 'url'],
 ];
 
-async function uploadPhoto(ownerType = 'complaint') {
+function buildUniqueContent() {
+  return Buffer.concat([JPEG_CONTENT, randomBytes(16)]);
+}
+
+async function uploadPhoto(ownerType = 'complaint', contentByField = {}) {
+  const contents = {
+    url: buildUniqueContent(),
+    thumbnailUrl: buildUniqueContent(),
+    ...contentByField,
+  };
   return buildPhotoInput({
-    url: await storage.uploadFile({ ownerType }),
-    thumbnailUrl: await storage.uploadFile({ ownerType }),
-    sizeBytes: JPEG_CONTENT.length,
+    url: await storage.uploadFile({ ownerType, content: contents.url }),
+    thumbnailUrl: await storage.uploadFile({ ownerType, content: contents.thumbnailUrl }),
+    sizeBytes: contents.url.length,
   });
 }
 
@@ -101,6 +111,32 @@ describe('a hidden photo', () => {
         ),
       ).rejects.toMatchObject(buildRefusal('invalid-attachment'));
     });
+
+    test.each([['url', 'url'], ...URL_FIELD_PAIRS])(
+      'the bytes of its %s are refused in a new upload as %s',
+      async (sourceField, targetField) => {
+        const content = buildUniqueContent();
+        const photo = await uploadPhoto('complaint', { [sourceField]: content });
+        await setFirstPhotoHidden(server, await seedPublicComplaint([photo]));
+        const attachments = [await uploadPhoto(ownerType, { [targetField]: content })];
+
+        await expect(
+          server.callFunction('citizen-a', callableName, buildInput({ attachments })),
+        ).rejects.toMatchObject(buildRefusal('hidden-photo'));
+      },
+    );
+  });
+
+  test('can be uploaded again after it is restored', async () => {
+    const contentByField = { url: buildUniqueContent() };
+    const complaintId = await seedPublicComplaint([await uploadPhoto('complaint', contentByField)]);
+    await setFirstPhotoHidden(server, complaintId);
+    await setFirstPhotoHidden(server, complaintId, false);
+    const photo = await uploadPhoto('complaint', contentByField);
+
+    await seedPublicComplaint([photo]);
+
+    expect(await canDownload(null, photo.url)).toBe(true);
   });
 
   test('is not public through a complaint that claimed it concurrently', async () => {

@@ -8,14 +8,14 @@ export const DELETION_EFFECT_SECTIONS: Record<Language, LegalSection[]> = {
       heading: 'ما يُحذف مع حسابك',
       paragraphs: [
         'يُحذف اسمك ورقم هاتفك وإشعاراتك، وإعلاناتك في المفقودات ورسائلك وتذاكر الدعم الفني مع صورها، وقائمة من حظرتهم.',
-        'تُحذف من شكاواك التسجيلات الصوتية ومقاطع الفيديو وملاحظات العنوان. وتُلغى مواعيدك القادمة، ويُزال تأييدك لشكاوى الآخرين.',
+        'تُحذف من شكاواك التسجيلات الصوتية ومقاطع الفيديو وملاحظات العنوان. وتُلغى مواعيدك القادمة، ويُزال تأييدك لشكاوى الآخرين. وتُحذف الأسباب التي كتبها الموظفون لإلغاء مواعيدك أو إخفاء محتوى لك أو إيقاف حسابك.',
       ],
     },
     {
       heading: 'ما يبقى بعد حذف حسابك',
       paragraphs: [
         'تبقى شكاواك بنصها وموقعها وصورها وردودها وملاحظاتها الداخلية ضمن سجلات المحافظة دون ربطها بك، لتتمكن الجهة المختصة من إكمال معالجتها. وتبقى الشكوى العامة وموقعها على الخريطة ظاهرين للجميع، ما لم تختر جعل شكاواك خاصة عند حذف الحساب. لا يزيل حذف الحساب ما كتبته فيها عن نفسك أو كتبه الموظفون عنك. وتسري عليها مدة الحفظ إن حدّدتها المحافظة.',
-        'تبقى مواعيدك السابقة وبلاغاتك عن المحتوى المخالف دون اسمك أو رقم هاتفك. ويبقى معرّف داخلي لحسابك، دون اسم أو رقم هاتف، في سجلات مثل سجل إجراءات الموظفين ومحادثات الآخرين. ويبقى في سجل الإجراءات سبب إخفاء أي محتوى لك أو إيقاف حسابك. وإن كنت موظفًا بقي فيه اسمك مع إجراءاتك. لا تُحذف هذه السجلات تلقائيًا.',
+        'تبقى مواعيدك السابقة وبلاغاتك عن المحتوى المخالف دون اسمك أو رقم هاتفك. ويبقى معرّف داخلي لحسابك، دون اسم أو رقم هاتف، في سجلات مثل سجل إجراءات الموظفين ومحادثات الآخرين. وإن كنت موظفًا بقي اسمك مع إجراءاتك في سجل الإجراءات. لا تُحذف هذه السجلات تلقائيًا.',
         'لمنع إساءة الاستخدام، نحتفظ بنسخة مرمّزة من رقم هاتفك مع ما على حسابك من قيود: إيقافه إن كان موقوفًا، وحظر الآخرين لك، وما استهلكته من حدود الاستخدام اليومية. تسري هذه القيود على أي حساب جديد بالرقم نفسه مدة لا تتجاوز 90 يومًا من الحذف، ثم تُحذف.',
         'إذا كان هناك بلاغ لم يُراجَع بعد عن محتوى كتبته، يبقى فيه النص المُبلَّغ عنه، دون اسمك أو رقم هاتفك، إلى أن يراجعه مسؤول النظام.',
         'قد تبقى البيانات المحذوفة في النسخ الاحتياطية إلى أن تنتهي مدة حفظها.',
@@ -27,14 +27,14 @@ export const DELETION_EFFECT_SECTIONS: Record<Language, LegalSection[]> = {
       heading: 'What is deleted with your account',
       paragraphs: [
         'Your name, mobile number and notifications are deleted, as are your lost and found posts, messages and technical support tickets with their photos, and the list of people you blocked.',
-        'Voice recordings, videos and address notes are deleted from your complaints. Your upcoming appointments are cancelled, and your support for other people’s complaints is removed.',
+        'Voice recordings, videos and address notes are deleted from your complaints. Your upcoming appointments are cancelled, and your support for other people’s complaints is removed. The reasons that staff gave for cancelling your appointments, hiding your content or suspending your account are deleted.',
       ],
     },
     {
       heading: 'What is kept after you delete your account',
       paragraphs: [
         'Your complaints stay in the governorate’s records with their text, location, photos, replies and the department’s internal notes, no longer linked to you, so that the department can finish its work. A public complaint and its pin stay public, unless you choose to make your complaints private when you delete the account. Deleting the account does not remove anything that you or staff wrote about you in them. The retention period, if the governorate has chosen one, still applies to them.',
-        'Your past appointments and your reports of abusive content are kept without your name or number. An internal identifier of your account, with no name or number, stays in records such as the log of staff actions and other people’s conversations. That log also keeps an administrator’s reason for hiding your content or suspending your account. If you were a staff member, it keeps your name with your actions. These records are not deleted automatically.',
+        'Your past appointments and your reports of abusive content are kept without your name or number. An internal identifier of your account, with no name or number, stays in records such as the log of staff actions and other people’s conversations. If you were a staff member, that log keeps your name with your actions. These records are not deleted automatically.',
         'To prevent misuse, we keep a one-way hash of your number with any restrictions on your account: an active suspension, other people’s blocks against you, and what you have used of the daily limits. They apply to a new account with the same number for at most 90 days after the deletion, and are then deleted.',
         'If a report about something you wrote is still open, it keeps the reported text, without your name or number, until an administrator has reviewed it.',
         'Deleted data can remain in backups until those backups expire.',

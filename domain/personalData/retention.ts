@@ -12,6 +12,7 @@ export const RECORD_TYPES = [
   'threads',
   'supportTickets',
   'moderationCases',
+  'auditLog',
 ] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];
 

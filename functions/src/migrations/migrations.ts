@@ -24,6 +24,7 @@ import {
 } from './hideContentCopies';
 import type { Migration } from './migration';
 import { removeAnnouncementAuthors } from './removeAnnouncementAuthors';
+import { removeOwnerlessModerationReasons } from './removeOwnerlessModerationReasons';
 import { removeUnrepliedOwnerNames } from './removeUnrepliedOwnerNames';
 import {
   resumeClosureCancellations,
@@ -54,4 +55,5 @@ export const MIGRATIONS: Migration[] = [
   addCatalogueRevision,
   addInternalNoteTimes,
   addModificationTimes,
+  removeOwnerlessModerationReasons,
 ];

@@ -7,6 +7,7 @@ import {
 import * as z from 'zod';
 import { attachmentSchema } from '../../../domain/media/attachment';
 import { forceCancelAppointment } from '../appointments/forceCancelAppointment';
+import { eraseAuditReasons } from '../audit/auditErasure';
 import {
   getComplaintReference,
   getPublicComplaintReference,
@@ -21,12 +22,14 @@ import { listReferencingOwnerIds } from '../storage/ownerDocuments';
 import { formatMediaUrl, uploadRecordSchema } from '../storage/uploadRecord';
 
 const attachmentsSchema = z.array(attachmentSchema.loose()).default([]);
+const caseActionsSchema = z.array(z.looseObject({})).catch([]);
 
 /** `draftId` identifies the owner too, because a complaint's id is a hash of it and their uid. */
 export const ERASED_OWNER_FIELDS = {
   displayName: null,
   draftId: null,
   addressNote: null,
+  moderationReason: null,
   isCallAllowed: false,
 };
 
@@ -66,6 +69,7 @@ export async function anonymiseComplaint(
   context: ServerContext,
 ): Promise<void> {
   await snapshot.ref.update(ERASED_OWNER_FIELDS);
+  await eraseAuditReasons(context, snapshot.id);
   const attachments = attachmentsSchema.parse(snapshot.get('attachments'));
   await deleteAttachmentObjects(
     context,
@@ -104,7 +108,8 @@ export async function anonymiseAppointment(
   snapshot: DocumentSnapshot,
   context: ServerContext,
 ): Promise<void> {
-  await snapshot.ref.update({ displayName: null, updatedAt: context.now });
+  await snapshot.ref.update({ displayName: null, cancellationReason: null, updatedAt: context.now });
+  await eraseAuditReasons(context, snapshot.id);
   await forceCancelAppointment(context, snapshot.id);
   await snapshot.ref.update({ userId: null, updatedAt: context.now });
 }
@@ -148,6 +153,7 @@ export async function anonymiseModerationCase(
     transaction.update(snapshot.ref, {
       authorId: null,
       photos: [],
+      actions: caseActionsSchema.parse(moderationCase.get('actions')).map(action => ({ ...action, reason: null })),
       ...(moderationCase.get('status') !== 'open' && { versions: [] }),
     });
   });

@@ -4,6 +4,7 @@ import {
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
+import { anonymiseAuditEntry } from '../audit/auditErasure';
 import type { ServerContext } from '../runtime/context';
 import {
   anonymiseAppointment,
@@ -151,8 +152,7 @@ const ENTRIES = [
   {
     collectionId: 'auditLog',
     userField: 'targetOwnerId',
-    eraseDocument: ({ ref }) =>
-      ref.update({ targetName: null, targetOwnerId: null }),
+    eraseDocument: anonymiseAuditEntry,
   },
   {
     collectionId: 'notifications',
@@ -205,6 +205,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   users: 'The commit that deletes an account removes its personal fields.',
   accountDeletions: 'A completed erasure deletes its own document.',
   complaintTasks: 'A completed task deletes its own document.',
+  noticeCorrections: 'A completed task deletes its own document.',
   groupUpdates: "It holds an officer's uid, and its trigger deletes it.",
   publicComplaints: 'It copies only fields that a complaint keeps.',
   publicPosts: 'It is deleted in the same commit as its post.',
@@ -219,6 +220,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   counters: NO_PERSONAL_DATA,
   departments: NO_PERSONAL_DATA,
   districtBackfills: NO_PERSONAL_DATA,
+  failedRecords: NO_PERSONAL_DATA,
   publicStatistics: NO_PERSONAL_DATA,
   staffStatistics: NO_PERSONAL_DATA,
   statisticsEntries: NO_PERSONAL_DATA,

@@ -8,7 +8,7 @@ import {
   RECORD_TYPES,
 } from '../../../domain/personalData/retention';
 import type { ServerContext } from '../runtime/context';
-import { buildExpiredRecordsQuery, readProgress } from './recordRules';
+import { buildDueFailuresQuery, buildExpiredRecordsQuery, readCursor } from './recordRules';
 
 export async function countExpiredRecords(
   context: ServerContext,
@@ -18,15 +18,18 @@ export async function countExpiredRecords(
   return Object.fromEntries(
     await Promise.all(
       RECORD_TYPES.map(async recordType => {
-        const { cursor, failedIds } = await readProgress(context, recordType);
+        const cursor = await readCursor(context, recordType);
         const query = buildExpiredRecordsQuery(
           context,
           recordType,
           cutoff,
           cursor,
         );
-        const { count } = (await query.count().get()).data();
-        return [recordType, count + failedIds.length];
+        const [newRecords, failedRecords] = await Promise.all([
+          query.count().get(),
+          buildDueFailuresQuery(context, recordType, cutoff).count().get(),
+        ]);
+        return [recordType, newRecords.data().count + failedRecords.data().count];
       }),
     ),
   );

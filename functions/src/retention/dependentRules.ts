@@ -4,6 +4,7 @@ import type {
   QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 import type { RecordType } from '../../../domain/personalData/retention';
+import { eraseAuditReason } from '../audit/auditErasure';
 import { processEachDocument } from '../database/processQueryInPages';
 import {
   anonymiseModerationCase,
@@ -81,12 +82,12 @@ const DEPENDENT_RULES: Record<PersonalDataKey, DependentRule | string> = {
     buildQuery: (cases, { id }) => cases.where('id', '==', id),
     expireDocument: anonymiseModerationCase,
   },
-  // A transfer's reason is a copy of its event's text.
+  // The reasons for a transfer and for hiding are copies of the complaint's.
   'auditLog.targetOwnerId': {
     recordTypes: ['complaints'],
     buildQuery: (entries, { id }) =>
-      entries.where('targetId', '==', id).where('action', '==', 'transferred'),
-    expireDocument: ({ ref }) => ref.update({ 'details.reason': null }),
+      entries.where('targetId', '==', id),
+    expireDocument: eraseAuditReason,
   },
   'notifications.userId': {
     recordTypes: ['complaints', 'appointments', 'threads', 'supportTickets'],

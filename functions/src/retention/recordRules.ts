@@ -1,5 +1,6 @@
 import {
   FieldPath,
+  type CollectionReference,
   type DocumentReference,
   type DocumentSnapshot,
   type Query,
@@ -7,6 +8,7 @@ import {
 import * as z from 'zod';
 import { dateTimeSchema } from '../../../domain/dateTime';
 import type { RecordType } from '../../../domain/personalData/retention';
+import { eraseAuditReason } from '../audit/auditErasure';
 import {
   anonymiseAppointment,
   anonymiseModerationCase,
@@ -46,6 +48,12 @@ export const RECORD_RULES: Record<RecordType, RecordRule> = {
     timeField: 'closedAt',
     expireRecord: anonymiseModerationCase,
   },
+  // The reason for a transfer or a cancellation expires with its target instead.
+  auditLog: {
+    timeField: 'createdAt',
+    filter: { field: 'action', values: ['hidden', 'restored', 'suspended', 'unsuspended'] },
+    expireRecord: eraseAuditReason,
+  },
 };
 
 /** `retentionProgress/{record type}`. */
@@ -55,11 +63,9 @@ const progressSchema = z.object({
     .object({ time: dateTimeSchema, id: z.string() })
     .nullable()
     .default(null),
-  /** The records before the cursor that each run retries. */
-  failedIds: z.array(z.string()).default([]),
 });
 
-type RetentionProgress = z.infer<typeof progressSchema>;
+type RetentionCursor = z.infer<typeof progressSchema>['cursor'];
 
 export function getProgressReference(
   { firestore }: ServerContext,
@@ -68,19 +74,35 @@ export function getProgressReference(
   return firestore.doc(`retentionProgress/${recordType}`);
 }
 
-export async function readProgress(
+/** Has the id and `time` of each record before the cursor that a run must retry. */
+export function getFailureCollection(
   context: ServerContext,
   recordType: RecordType,
-): Promise<RetentionProgress> {
+): CollectionReference {
+  return getProgressReference(context, recordType).collection('failedRecords');
+}
+
+export function buildDueFailuresQuery(
+  context: ServerContext,
+  recordType: RecordType,
+  cutoff: Date,
+): Query {
+  return getFailureCollection(context, recordType).where('time', '<', cutoff);
+}
+
+export async function readCursor(
+  context: ServerContext,
+  recordType: RecordType,
+): Promise<RetentionCursor> {
   const snapshot = await getProgressReference(context, recordType).get();
-  return progressSchema.parse(snapshot.data() ?? {});
+  return progressSchema.parse(snapshot.data() ?? {}).cursor;
 }
 
 export function buildExpiredRecordsQuery(
   { firestore }: ServerContext,
   recordType: RecordType,
   cutoff: Date,
-  cursor: RetentionProgress['cursor'],
+  cursor: RetentionCursor,
 ): Query {
   const { timeField, filter } = RECORD_RULES[recordType];
   const collection = firestore.collection(recordType);
@@ -92,23 +114,4 @@ export function buildExpiredRecordsQuery(
     .orderBy(timeField)
     .orderBy(FieldPath.documentId());
   return cursor ? query.startAfter(cursor.time, cursor.id) : query;
-}
-
-/** Resolves to those of `ids` that still meet the condition of `buildExpiredRecordsQuery`. */
-export async function readExpiredRecords(
-  { firestore }: ServerContext,
-  recordType: RecordType,
-  ids: string[],
-  cutoff: Date,
-): Promise<DocumentSnapshot[]> {
-  const { timeField, filter } = RECORD_RULES[recordType];
-  const records = await firestore.getAll(
-    ...ids.map(id => firestore.collection(recordType).doc(id)),
-  );
-  return records.filter(
-    record =>
-      record.exists &&
-      dateTimeSchema.parse(record.get(timeField)) < cutoff &&
-      (!filter || filter.values.includes(record.get(filter.field))),
-  );
 }

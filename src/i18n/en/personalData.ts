@@ -12,7 +12,7 @@ export const personalData = {
   anonymised:
     'Finished complaints and past appointments are no longer linked to anyone. Replies, notes and private media are deleted. A complaint that is not public also loses its text and exact pin.',
   deleted:
-    'Conversations, answered or closed tickets, and the content of closed moderation cases are deleted, counting from their last activity.',
+    'Conversations, answered or closed tickets, the content of closed moderation cases and the logged reasons for hiding or suspending are deleted, counting from their last activity.',
   kept: 'The statistics, and the text, pin and photos of a public complaint, stay as they are.',
   anonymisedPublicComplaint:
     'The retention period has passed, so the complainant’s details, replies, notes and private media were erased.',
@@ -28,6 +28,7 @@ export const personalData = {
     threads: 'Conversations to delete',
     supportTickets: 'Tickets to delete',
     moderationCases: 'Moderation cases to anonymise',
+    auditLog: 'Audit entries that lose their reason',
   },
   export: 'Export my data',
   exportMessage:

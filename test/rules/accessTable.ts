@@ -89,6 +89,7 @@ export const ACCESS_BY_PATH = {
   'groupUpdates/first': {},
   'knownInstallations/first': {},
   'mediaUploads/first': {},
+  'noticeCorrections/first': {},
   'noticeFanOuts/first': {},
   'phoneRestrictions/first': {},
   'queuedSms/first': {},

@@ -8,7 +8,7 @@ import type { User } from '../../../domain/users/user';
 import type { ServerContext } from '../runtime/context';
 
 export function getAnnouncementReference(
-  { firestore }: ServerContext,
+  { firestore }: Pick<ServerContext, 'firestore'>,
   announcementId: string,
 ): DocumentReference {
   return firestore.doc(`announcements/${announcementId}`);

@@ -8,6 +8,10 @@ import {
 import { defineCallable } from '../runtime/callable';
 import { defineTaskTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
+import {
+  correctNoticeNotifications,
+  noticeCorrectionSchema,
+} from './correctNoticeNotifications';
 import { deleteAnnouncement } from './deleteAnnouncement';
 import {
   countDistrictFollowers,
@@ -32,6 +36,11 @@ export const announcementFeature: ServerFeature = {
       noticeFanOutSchema,
       notifyDistrictFollowers,
       { isRetainedAfterCompletion: true },
+    ),
+    correctNoticeNotifications: defineTaskTrigger(
+      'noticeCorrections',
+      noticeCorrectionSchema,
+      correctNoticeNotifications,
     ),
   },
 };

@@ -3,13 +3,32 @@ import type { deleteAnnouncementContract } from '../../../domain/announcements/c
 import type { CallableInput } from '../../../domain/callableContract';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { describeAnnouncementTarget } from '../audit/auditTargets';
-import { parseOptionalDocument } from '../database/documents';
+import {
+  parseOptionalDocument,
+  type AtomicWriter,
+} from '../database/documents';
 import { deleteAttachmentObjects } from '../media/attachments';
-import type { CallerContext } from '../runtime/context';
+import { recordContentRemoval } from '../restore/contentRemoval';
+import type { CallerContext, ServerContext } from '../runtime/context';
 import {
   getAnnouncementReference,
   requireAnnouncementAccess,
 } from './announcementAccess';
+import { addNoticeCorrection } from './correctNoticeNotifications';
+
+export function addAnnouncementDeletion(
+  context: Pick<ServerContext, 'firestore'>,
+  writer: AtomicWriter,
+  announcementId: string,
+): void {
+  writer.delete(getAnnouncementReference(context, announcementId));
+  // Any announcement can have been a service notice before an edit.
+  addNoticeCorrection(context, writer, announcementId);
+  recordContentRemoval(context, writer, {
+    kind: 'announcement_deleted',
+    targetId: announcementId,
+  });
+}
 
 export async function deleteAnnouncement(
   context: CallerContext,
@@ -27,7 +46,7 @@ export async function deleteAnnouncement(
       return [];
     }
     requireAnnouncementAccess(caller, announcement);
-    transaction.delete(reference);
+    addAnnouncementDeletion(context, transaction, announcementId);
     addAuditEntry(context, transaction, {
       action: 'deleted',
       ...describeAnnouncementTarget(announcement),

@@ -7,9 +7,11 @@ import {
   getAnnouncementText,
   type Announcement,
 } from '../../../domain/announcements/announcement';
+import type { BilingualName } from '../../../domain/language';
 import { userSchema, type User } from '../../../domain/users/user';
 import { parseOptionalDocument } from '../database/documents';
 import {
+  requireUnchanged,
   retryOnWriteConflict,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
@@ -24,6 +26,13 @@ import {
 } from './noticeFanOut';
 
 export const FAN_OUT_PAGE_SIZE = 200;
+
+export function getNoticeTitle(notice: Announcement): BilingualName {
+  return {
+    nameAr: notice.titleAr,
+    nameEn: getAnnouncementText(notice, 'en').title,
+  };
+}
 
 async function fetchFollowerPage(
   context: ServerContext,
@@ -86,12 +95,11 @@ async function notifyNextPage(
     addNotification(context, batch, follower, {
       kind,
       targetId: announcementId,
-      targetTitle: {
-        nameAr: notice.titleAr,
-        nameEn: getAnnouncementText(notice, 'en').title,
-      },
+      targetTitle: getNoticeTitle(notice),
     });
   }
+  // Otherwise this page could commit after `correctNoticeNotifications` has run.
+  requireUnchanged(batch, noticeSnapshot);
   const isComplete = snapshots.length < FAN_OUT_PAGE_SIZE;
   writeIfUnchanged(batch, fanOutSnapshot, {
     lastUserId: snapshots.at(-1)?.id ?? fanOut.lastUserId,

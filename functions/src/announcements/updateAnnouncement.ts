@@ -24,8 +24,10 @@ import {
   requireActivePublisher,
   resolveDepartmentId,
 } from './announcementDepartment';
+import { addNoticeCorrection } from './correctNoticeNotifications';
 import { addNoticeFanOut, getFanOutReference } from './noticeFanOut';
 import { computeNoticeInterval, resolveNoticeScope } from './noticeFields';
+import { getNoticeTitle } from './notifyDistrictFollowers';
 
 type Input = CallableInput<typeof updateAnnouncementContract>;
 
@@ -95,6 +97,14 @@ async function writeAnnouncementUpdate(
     ...nextRevision,
     updatedAt,
   });
+  if (
+    !isDeepStrictEqual(
+      getNoticeTitle({ ...announcement, ...fields }),
+      getNoticeTitle(announcement),
+    )
+  ) {
+    addNoticeCorrection(context, transaction, announcementId);
+  }
   addAuditEntry(context, transaction, {
     action: 'updated',
     ...describeAnnouncementTarget({ ...announcement, ...fields }),

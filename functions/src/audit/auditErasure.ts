@@ -24,7 +24,9 @@ export function eraseAuditReasons(
 }
 
 /** Clears `targetOwnerId` last, so that a retry finds the entry. */
-export async function anonymiseAuditEntry(entry: DocumentSnapshot): Promise<void> {
+export async function anonymiseAuditEntry(
+  entry: DocumentSnapshot,
+): Promise<void> {
   await eraseAuditReason(entry);
   await entry.ref.update({ targetName: null, targetOwnerId: null });
 }

@@ -3,7 +3,7 @@ import type { deleteLostFoundPostContract } from '../../../domain/lostFound/cont
 import { deleteAttachmentObjects } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
 import {
-  buildPostThreadsQuery,
+  closePostThreads,
   deletePost,
   getPostReference,
   requireOwnPost,
@@ -24,12 +24,7 @@ export async function deleteLostFoundPost(
         return [];
       }
       const post = requireOwnPost(context, postSnapshot);
-      const threads = await transaction.get(
-        buildPostThreadsQuery(context, postId),
-      );
-      for (const threadSnapshot of threads.docs) {
-        transaction.update(threadSnapshot.ref, { isClosed: true });
-      }
+      await closePostThreads(context, transaction, postId);
       deletePost(context, transaction, postId);
       return post.attachments;
     },

@@ -2,6 +2,7 @@ import type {
   DocumentReference,
   DocumentSnapshot,
   Query,
+  Transaction,
 } from 'firebase-admin/firestore';
 import {
   lostFoundPostSchema,
@@ -12,10 +13,11 @@ import { publicPostSchema } from '../../../domain/lostFound/publicPost';
 import { RefusalError } from '../../../domain/refusal';
 import { updateChangedFields, upsertFields } from '../database/changedFields';
 import { parseDocument, type AtomicWriter } from '../database/documents';
+import { recordContentRemoval } from '../restore/contentRemoval';
 import type { CallerContext, ServerContext } from '../runtime/context';
 
 export function getPostReference(
-  { firestore }: ServerContext,
+  { firestore }: Pick<ServerContext, 'firestore'>,
   postId: string,
 ): DocumentReference {
   return firestore.doc(`lostFoundPosts/${postId}`);
@@ -66,22 +68,45 @@ export function addPost(
 
 /** Keeps the projection current. `post` was read in the same transaction. */
 export function updatePost(
-  context: ServerContext,
+  context: Pick<ServerContext, 'firestore' | 'now'>,
   writer: AtomicWriter,
   post: LostFoundPost,
   fields: Partial<LostFoundPost>,
 ): void {
   updateChangedFields(writer, getPostReference(context, post.id), post, fields);
   writePostProjection(context, writer, { ...post, ...fields });
+  if (fields.hidden) {
+    recordContentRemoval(context, writer, {
+      kind: 'post_hidden',
+      targetId: post.id,
+      hiddenAt: context.now,
+    });
+  }
 }
 
 export function deletePost(
-  context: ServerContext,
+  context: Pick<ServerContext, 'firestore'>,
   writer: AtomicWriter,
   postId: string,
 ): void {
   writer.delete(getPostReference(context, postId));
   writer.delete(getPublicPostReference(context, postId));
+  recordContentRemoval(context, writer, {
+    kind: 'post_deleted',
+    targetId: postId,
+  });
+}
+
+/** It reads, so it must precede the transaction's writes. */
+export async function closePostThreads(
+  context: Pick<ServerContext, 'firestore'>,
+  transaction: Transaction,
+  postId: string,
+): Promise<void> {
+  const threads = await transaction.get(buildPostThreadsQuery(context, postId));
+  for (const { ref } of threads.docs) {
+    transaction.update(ref, { isClosed: true });
+  }
 }
 
 export function requireOwnPost(

@@ -81,7 +81,7 @@ export async function copyAttachment(
 }
 
 export async function deleteAttachmentObjects(
-  { mediaStorage }: ServerContext,
+  { mediaStorage }: Pick<ServerContext, 'mediaStorage'>,
   attachments: Attachment[],
 ): Promise<void> {
   const urls = listAttachmentUrls(attachments);

@@ -23,7 +23,10 @@ export async function writeMediaVisibility(
     const reference = getHiddenMediaReference(context, url);
     if (hidden) {
       const upload = await findUploadReference(context, url)?.get();
-      upsertFields(writer, reference, { id: reference.id, etag: upload?.get('verifiedEtag') || null });
+      upsertFields(writer, reference, {
+        id: reference.id,
+        etag: upload?.get('verifiedEtag') || null,
+      });
     } else {
       writer.delete(reference);
     }
@@ -56,6 +59,9 @@ export async function requireVisibleContent(
     .limit(1)
     .get();
   if (!matches.empty) {
-    throw new RefusalError('hidden-photo', `etag=${etag} belongs to a hidden photo`);
+    throw new RefusalError(
+      'hidden-photo',
+      `etag=${etag} belongs to a hidden photo`,
+    );
   }
 }

@@ -108,7 +108,11 @@ export async function anonymiseAppointment(
   snapshot: DocumentSnapshot,
   context: ServerContext,
 ): Promise<void> {
-  await snapshot.ref.update({ displayName: null, cancellationReason: null, updatedAt: context.now });
+  await snapshot.ref.update({
+    displayName: null,
+    cancellationReason: null,
+    updatedAt: context.now,
+  });
   await eraseAuditReasons(context, snapshot.id);
   await forceCancelAppointment(context, snapshot.id);
   await snapshot.ref.update({ userId: null, updatedAt: context.now });
@@ -153,7 +157,9 @@ export async function anonymiseModerationCase(
     transaction.update(snapshot.ref, {
       authorId: null,
       photos: [],
-      actions: caseActionsSchema.parse(moderationCase.get('actions')).map(action => ({ ...action, reason: null })),
+      actions: caseActionsSchema
+        .parse(moderationCase.get('actions'))
+        .map(action => ({ ...action, reason: null })),
       ...(moderationCase.get('status') !== 'open' && { versions: [] }),
     });
   });

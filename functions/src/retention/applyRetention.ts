@@ -53,7 +53,9 @@ async function expireNewRecords(
       await expireRecord(context, recordType, record);
     } catch (error) {
       context.logger.logError(error, { path: record.ref.path });
-      await getFailureCollection(context, recordType).doc(record.id).set({ time: record.get(timeField) });
+      await getFailureCollection(context, recordType)
+        .doc(record.id)
+        .set({ time: record.get(timeField) });
     }
   }
 
@@ -77,9 +79,7 @@ async function expireNewRecords(
     });
     cursor = {
       id: lastRecord.id,
-      time: dateTimeSchema.parse(
-        lastRecord.get(timeField),
-      ),
+      time: dateTimeSchema.parse(lastRecord.get(timeField)),
     };
     await getProgressReference(context, recordType).set({ cursor });
     // An admin can correct the period during a long run.

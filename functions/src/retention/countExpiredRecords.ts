@@ -8,7 +8,11 @@ import {
   RECORD_TYPES,
 } from '../../../domain/personalData/retention';
 import type { ServerContext } from '../runtime/context';
-import { buildDueFailuresQuery, buildExpiredRecordsQuery, readCursor } from './recordRules';
+import {
+  buildDueFailuresQuery,
+  buildExpiredRecordsQuery,
+  readCursor,
+} from './recordRules';
 
 export async function countExpiredRecords(
   context: ServerContext,
@@ -29,7 +33,10 @@ export async function countExpiredRecords(
           query.count().get(),
           buildDueFailuresQuery(context, recordType, cutoff).count().get(),
         ]);
-        return [recordType, newRecords.data().count + failedRecords.data().count];
+        return [
+          recordType,
+          newRecords.data().count + failedRecords.data().count,
+        ];
       }),
     ),
   );

@@ -85,8 +85,7 @@ const DEPENDENT_RULES: Record<PersonalDataKey, DependentRule | string> = {
   // The reasons for a transfer and for hiding are copies of the complaint's.
   'auditLog.targetOwnerId': {
     recordTypes: ['complaints'],
-    buildQuery: (entries, { id }) =>
-      entries.where('targetId', '==', id),
+    buildQuery: (entries, { id }) => entries.where('targetId', '==', id),
     expireDocument: eraseAuditReason,
   },
   'notifications.userId': {

@@ -51,7 +51,10 @@ export const RECORD_RULES: Record<RecordType, RecordRule> = {
   // The reason for a transfer or a cancellation expires with its target instead.
   auditLog: {
     timeField: 'createdAt',
-    filter: { field: 'action', values: ['hidden', 'restored', 'suspended', 'unsuspended'] },
+    filter: {
+      field: 'action',
+      values: ['hidden', 'restored', 'suspended', 'unsuspended'],
+    },
     expireRecord: eraseAuditReason,
   },
 };

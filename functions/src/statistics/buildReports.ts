@@ -143,9 +143,14 @@ export function buildReports(
     trend,
     breakdowns: {
       departmentId:
-        departmentId === null ? listRows(breakdowns.departmentId, summariseRow) : [],
+        departmentId === null
+          ? listRows(breakdowns.departmentId, summariseRow)
+          : [],
       districtId: listRows(breakdowns.districtId, summariseDistrict),
-      categoryId: audience === 'staff' ? listRows(breakdowns.categoryId, summariseRow) : [],
+      categoryId:
+        audience === 'staff'
+          ? listRows(breakdowns.categoryId, summariseRow)
+          : [],
     },
     computedAt,
   }));

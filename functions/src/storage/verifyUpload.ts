@@ -133,7 +133,8 @@ export async function verifyUpload(
   );
   const [isCopied] = await Promise.all([
     bucket.hasObject(getVerifiedKey(upload)),
-    upload.kind === 'photo' && requireVisibleContent(context, upload.verifiedEtag),
+    upload.kind === 'photo' &&
+      requireVisibleContent(context, upload.verifiedEtag),
   ]);
   const isStored =
     isCopied ||

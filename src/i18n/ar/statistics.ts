@@ -22,7 +22,8 @@ export const statistics: ArabicTranslation<typeof english> = {
   trend: 'آخر ستة أشهر',
   comparison: 'المقارنة',
   approximateValue: 'نحو {{value}}',
-  roundingNote: 'هذه الأرقام مقرّبة حمايةً للشكاوى الخاصة. المناطق غير المدرجة فيها أقل من {{rangeSize}} حالات، ولا تُنشر النسبة أو المتوسط لأقل من {{sampleSize}} حالات.',
+  roundingNote:
+    'هذه الأرقام مقرّبة حمايةً للشكاوى الخاصة. المناطق غير المدرجة فيها أقل من {{rangeSize}} حالات، ولا تُنشر النسبة أو المتوسط لأقل من {{sampleSize}} حالات.',
   attendance: 'حضور المواعيد',
   attendanceShare: 'نسبة الحضور {{share}} من المواعيد التي سُجّلت حالتها.',
   attendanceDefinition:

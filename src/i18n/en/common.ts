@@ -117,7 +117,8 @@ export const common = {
       'This category is no longer available. Choose another.',
     'invalid-attachment':
       'An attachment was not accepted. Remove it and add it again.',
-    'hidden-photo': 'An administrator has hidden one of these photos, so it cannot be attached again. Remove it to continue.',
+    'hidden-photo':
+      'An administrator has hidden one of these photos, so it cannot be attached again. Remove it to continue.',
     'upload-expired': 'An attachment has expired. Remove it and add it again.',
     'upload-failed':
       'A photo did not upload. Retry it, or remove it to send without it.',

@@ -15,7 +15,8 @@ export const statistics = {
   trend: 'Last six months',
   comparison: 'Comparison',
   approximateValue: 'About {{value}}',
-  roundingNote: 'These figures are rounded to protect private complaints. An area that is not listed has fewer than {{rangeSize}} cases, and a share or mean needs {{sampleSize}}.',
+  roundingNote:
+    'These figures are rounded to protect private complaints. An area that is not listed has fewer than {{rangeSize}} cases, and a share or mean needs {{sampleSize}}.',
   attendance: 'Attendance at appointments',
   attendanceShare: '{{share}} of the marked appointments were attended.',
   attendanceDefinition:

@@ -82,7 +82,10 @@ export default function ComparisonCard({
       <BarChart key={dimension} data={data} {...getChartAppearance(metric)} />
       {report.breakdowns[dimension].some(({ isRounded }) => isRounded) && (
         <AppText variant="secondary">
-          {t('statistics.roundingNote', { rangeSize: COUNT_RANGE_SIZE, sampleSize: MIN_DISTRICT_SAMPLE_SIZE })}
+          {t('statistics.roundingNote', {
+            rangeSize: COUNT_RANGE_SIZE,
+            sampleSize: MIN_DISTRICT_SAMPLE_SIZE,
+          })}
         </AppText>
       )}
     </SectionCard>

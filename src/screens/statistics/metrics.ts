@@ -107,7 +107,9 @@ export function formatMetricValue(summary: Summary, metric: Metric): string {
   if (value === null) {
     return '–';
   }
-  return isRatio(metric) ? RATIOS[metric].formatValue(value) : formatCount(summary, value);
+  return isRatio(metric)
+    ? RATIOS[metric].formatValue(value)
+    : formatCount(summary, value);
 }
 
 export function listMetricFigures(metric: Metric): Figure[] {

@@ -1,6 +1,7 @@
-import { WriteBatch } from 'firebase-admin/firestore';
+import { Query, WriteBatch } from 'firebase-admin/firestore';
 import { seedDistricts } from '../../../dev/seed/seedDistricts';
 import { buildNoticePeriod } from '../../../dev/seed/seedServiceNotices';
+import { correctNoticeNotifications } from '../../../functions/src/announcements/correctNoticeNotifications';
 import {
   FAN_OUT_PAGE_SIZE,
   notifyDistrictFollowers,
@@ -279,6 +280,68 @@ describe('editing', () => {
 
     expect(await server.readCollection('announcements')).toMatchObject([
       { period: null, startsAt: null, endsAt: null },
+    ]);
+  });
+});
+
+describe("a follower's inbox item", () => {
+  let announcementId;
+
+  async function runCorrections() {
+    for (const correction of await server.readCollection('noticeCorrections')) {
+      await correctNoticeNotifications(server.createContext(), correction);
+    }
+  }
+
+  async function editTitle() {
+    await callWithNotice('updateAnnouncement', {
+      announcementId,
+      titleEn: 'Extended',
+    });
+    await runCorrections();
+  }
+
+  beforeEach(async () => {
+    await seedFollower(server, 'citizen-a', ['bawshar']);
+    ({ announcementId } = await seedNotice(server));
+  });
+
+  test('gets the edited title', async () => {
+    await runFanOuts();
+
+    await editTitle();
+
+    expect(await server.readCollection('notifications')).toMatchObject([
+      { targetTitle: { nameEn: 'Extended' } },
+    ]);
+  });
+
+  test('gets a title that is edited during the fan-out', async () => {
+    runAfterNextCall(
+      Query.prototype,
+      'get',
+      editTitle,
+      ({ docs }) => docs[0]?.ref.parent.id === 'users',
+    );
+
+    await runFanOuts();
+
+    expect(await server.readCollection('notifications')).toMatchObject([
+      { targetTitle: { nameEn: 'Extended' } },
+    ]);
+  });
+
+  test('is deleted only with its own notice', async () => {
+    const otherNotice = await seedNotice(server);
+    await runFanOuts();
+    await server.callFunction('officer-water', 'deleteAnnouncement', {
+      announcementId,
+    });
+
+    await runCorrections();
+
+    expect(await server.readCollection('notifications')).toMatchObject([
+      { targetId: otherNotice.announcementId },
     ]);
   });
 });

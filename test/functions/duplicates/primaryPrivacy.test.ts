@@ -16,7 +16,10 @@ const INPUT_BY_CALLABLE_NAME = {
   },
   escalateComplaint: { complaintId },
   makeComplaintPrivate: { complaintId },
-  reportAbuse: { target: { type: 'complaint', id: complaintId }, category: 'spam' },
+  reportAbuse: {
+    target: { type: 'complaint', id: complaintId },
+    category: 'spam',
+  },
   setComplaintSupport: { complaintId, hasComplaintSupport: true },
 };
 

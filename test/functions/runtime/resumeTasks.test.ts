@@ -42,6 +42,7 @@ test('covers every task collection', () => {
       'complaintTasks/{taskId}',
       'districtBackfills/{taskId}',
       'groupUpdates/{taskId}',
+      'noticeCorrections/{taskId}',
       'noticeFanOuts/{taskId}',
     ]),
   );

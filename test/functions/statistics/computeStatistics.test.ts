@@ -108,12 +108,20 @@ describe('a district', () => {
         ...buildOpenComplaints('muttrah', 2),
         ...buildOpenComplaints('seeb', 6),
       ];
-      await computeReport([...buildOpenComplaints('amerat', 1), ...otherComplaints]);
+      await computeReport([
+        ...buildOpenComplaints('amerat', 1),
+        ...otherComplaints,
+      ]);
       const expectedReports = await server.readCollection('publicStatistics');
 
-      await computeReport([...buildOpenComplaints(districtId, 1), ...otherComplaints]);
+      await computeReport([
+        ...buildOpenComplaints(districtId, 1),
+        ...otherComplaints,
+      ]);
 
-      expect(await server.readCollection('publicStatistics')).toEqual(expectedReports);
+      expect(await server.readCollection('publicStatistics')).toEqual(
+        expectedReports,
+      );
     },
   );
 
@@ -121,26 +129,34 @@ describe('a district', () => {
     ['publicStatistics/roads_0', 5],
     ['publicStatistics/_all_0', 5],
     ['staffStatistics/roads_0', 9],
-  ])('with 9 complaints, %s has an exact total and a row of %i', async (path, expectedCount) => {
-    const report = await computeReport(buildOpenComplaints('seeb', 9), path);
+  ])(
+    'with 9 complaints, %s has an exact total and a row of %i',
+    async (path, expectedCount) => {
+      const report = await computeReport(buildOpenComplaints('seeb', 9), path);
 
-    expect(report).toMatchObject({
-      total: { counts: { received: 9 } },
-      breakdowns: { districtId: [{ counts: { received: expectedCount } }] },
-    });
-  });
+      expect(report).toMatchObject({
+        total: { counts: { received: 9 } },
+        breakdowns: { districtId: [{ counts: { received: expectedCount } }] },
+      });
+    },
+  );
 
   test.each([
     [9, null],
     [13, 0.3],
-  ])('with 4 of %i on time publishes onTimeShare=%s', async (dueCount, expectedShare) => {
-    const { breakdowns } = await computeReport([
-      ...Array(4).fill(buildClosedFields({ districtId: 'seeb' })),
-      ...buildOpenComplaints('seeb', dueCount - 4),
-    ]);
+  ])(
+    'with 4 of %i on time publishes onTimeShare=%s',
+    async (dueCount, expectedShare) => {
+      const { breakdowns } = await computeReport([
+        ...Array(4).fill(buildClosedFields({ districtId: 'seeb' })),
+        ...buildOpenComplaints('seeb', dueCount - 4),
+      ]);
 
-    expect(breakdowns.districtId).toMatchObject([{ isRounded: true, onTimeShare: expectedShare }]);
-  });
+      expect(breakdowns.districtId).toMatchObject([
+        { isRounded: true, onTimeShare: expectedShare },
+      ]);
+    },
+  );
 });
 
 test('the public report has no categories or ages', async () => {

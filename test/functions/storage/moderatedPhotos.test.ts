@@ -41,7 +41,10 @@ async function uploadPhoto(ownerType = 'complaint', contentByField = {}) {
   };
   return buildPhotoInput({
     url: await storage.uploadFile({ ownerType, content: contents.url }),
-    thumbnailUrl: await storage.uploadFile({ ownerType, content: contents.thumbnailUrl }),
+    thumbnailUrl: await storage.uploadFile({
+      ownerType,
+      content: contents.thumbnailUrl,
+    }),
     sizeBytes: contents.url.length,
   });
 }
@@ -116,12 +119,20 @@ describe('a hidden photo', () => {
       'the bytes of its %s are refused in a new upload as %s',
       async (sourceField, targetField) => {
         const content = buildUniqueContent();
-        const photo = await uploadPhoto('complaint', { [sourceField]: content });
+        const photo = await uploadPhoto('complaint', {
+          [sourceField]: content,
+        });
         await setFirstPhotoHidden(server, await seedPublicComplaint([photo]));
-        const attachments = [await uploadPhoto(ownerType, { [targetField]: content })];
+        const attachments = [
+          await uploadPhoto(ownerType, { [targetField]: content }),
+        ];
 
         await expect(
-          server.callFunction('citizen-a', callableName, buildInput({ attachments })),
+          server.callFunction(
+            'citizen-a',
+            callableName,
+            buildInput({ attachments }),
+          ),
         ).rejects.toMatchObject(buildRefusal('hidden-photo'));
       },
     );
@@ -129,7 +140,9 @@ describe('a hidden photo', () => {
 
   test('can be uploaded again after it is restored', async () => {
     const contentByField = { url: buildUniqueContent() };
-    const complaintId = await seedPublicComplaint([await uploadPhoto('complaint', contentByField)]);
+    const complaintId = await seedPublicComplaint([
+      await uploadPhoto('complaint', contentByField),
+    ]);
     await setFirstPhotoHidden(server, complaintId);
     await setFirstPhotoHidden(server, complaintId, false);
     const photo = await uploadPhoto('complaint', contentByField);

@@ -1,0 +1,33 @@
+import { parseDocument } from '../database/documents';
+import { processEachDocument } from '../database/processQueryInPages';
+import { contentRemovalSchema } from './contentRemoval';
+import { reapplyRemoval, type RestoreContext } from './reapplyRemoval';
+
+async function requestErasure(
+  { firestore, now }: RestoreContext,
+  userId: string,
+): Promise<void> {
+  const reference = firestore.doc(`accountDeletions/${userId}`);
+  if (!(await reference.get()).exists) {
+    await reference.create({
+      requestedAt: now,
+      // The restore keeps `phoneRestrictions`, which is newer than the backup's blocks and quotas.
+      areRestrictionsSaved: true,
+    });
+  }
+}
+
+/**
+ * Applies to a restored backup what has left public view since, and adds an erasure task for each
+ * deleted account. Safe to run twice.
+ */
+export async function finishRestore(context: RestoreContext): Promise<void> {
+  const { firestore } = context;
+  await processEachDocument(firestore.collection('contentRemovals'), snapshot =>
+    reapplyRemoval(context, parseDocument(contentRemovalSchema, snapshot)),
+  );
+  await processEachDocument(
+    firestore.collection('users').where('deleted', '==', true),
+    ({ id }) => requestErasure(context, id),
+  );
+}

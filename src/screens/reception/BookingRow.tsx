@@ -22,6 +22,7 @@ import Row from '../../components/Row';
 import UserText from '../../components/UserText';
 import { useServerAction } from '../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLiveServerTime } from '../../hooks/useLiveServerTime';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
@@ -48,6 +49,7 @@ export default function BookingRow({
   const { suspended } = useSignedInUser();
   const showMessage = useFlashMessage();
   const now = useLiveServerTime();
+  const isLargeText = useIsLargeText();
   const { today, openCancellation } = useContext(BookingRowContext);
   const name = booking.displayName ?? t('common.deletedUser');
   const cancellationReason = getLocalisedCancellationReason(booking, language);
@@ -90,18 +92,19 @@ export default function BookingRow({
       onPress: () => openCancellation(booking),
     },
   ];
+  const attendanceButton = !suspended && isMarkable && isBooked && (
+    <AppButton
+      isCompact
+      variant="successTint"
+      label={t('reception.markAttended')}
+      subject={name}
+      isDisabled={isPending}
+      onPress={() => setStatus('attended')}
+    />
+  );
   const actions = (
     <>
-      {isMarkable && isBooked && (
-        <AppButton
-          isCompact
-          variant="successTint"
-          label={t('reception.markAttended')}
-          subject={name}
-          isDisabled={isPending}
-          onPress={() => setStatus('attended')}
-        />
-      )}
+      {!isLargeText && attendanceButton}
       <OverflowMenu subject={name} isDisabled={isPending} items={menuItems} />
     </>
   );
@@ -123,12 +126,13 @@ export default function BookingRow({
           text={booking.code}
         />
       </Row>
-      <UserText variant="secondary" numberOfLines={1}>
+      <UserText variant="secondary" numberOfLines={isLargeText ? 2 : 1}>
         {getLocalisedName(booking.serviceName, language)}
       </UserText>
       {cancellationReason !== null && (
         <UserText variant="secondary">{cancellationReason}</UserText>
       )}
+      {isLargeText && attendanceButton}
     </CompactRow>
   );
 }

@@ -7,6 +7,7 @@ import CompactRow from '../../../components/list/CompactRow';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import Row from '../../../components/Row';
 import { useDistricts } from '../../../hooks/useDistricts';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocale } from '../../../i18n/useLocale';
 import type { ColleagueWorkload } from '../../../services/workloadService';
 import { colors } from '../../../theme/colors';
@@ -17,6 +18,7 @@ export default function ColleagueWorkloadRow({
 }: ListItemProps<ColleagueWorkload>): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { formatDistrictNames } = useDistricts();
   const name = colleague.displayName || t('staff.notSignedIn');
   const duties = [
@@ -59,19 +61,18 @@ export default function ColleagueWorkloadRow({
     );
   }
 
+  const counts = (
+    <Row style={styles.counts}>
+      {renderCount('open', colleague.openCount)}
+      {renderCount('overdue', colleague.overdueCount)}
+    </Row>
+  );
   return (
-    <CompactRow
-      title={name}
-      actions={
-        <Row style={styles.counts}>
-          {renderCount('open', colleague.openCount)}
-          {renderCount('overdue', colleague.overdueCount)}
-        </Row>
-      }
-    >
+    <CompactRow title={name} actions={!isLargeText && counts}>
       <AppText variant="secondary" numberOfLines={2}>
         {duties.join(' · ')}
       </AppText>
+      {isLargeText && counts}
     </CompactRow>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AdaptiveRow from '../../../components/AdaptiveRow';
 import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
 import Panel from '../../../components/Panel';
-import Row from '../../../components/Row';
 import { useLocale } from '../../../i18n/useLocale';
 import type { TeamWorkload } from '../../../services/workloadService';
 import { spacing } from '../../../theme/metrics';
@@ -19,7 +19,7 @@ export default function TeamTotalsPanel({
   return (
     <View style={styles.container}>
       <Panel color="surfaceInverse">
-        <Row style={styles.row}>
+        <AdaptiveRow style={styles.row}>
           {VIEWS.map(view => (
             <AppPressable
               key={view}
@@ -50,7 +50,7 @@ export default function TeamTotalsPanel({
               </AppText>
             </AppPressable>
           ))}
-        </Row>
+        </AdaptiveRow>
       </Panel>
     </View>
   );

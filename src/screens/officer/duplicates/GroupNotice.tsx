@@ -8,6 +8,7 @@ import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocale } from '../../../i18n/useLocale';
 
 interface GroupNoticeProps {
@@ -20,6 +21,7 @@ export default function GroupNotice({
 }: GroupNoticeProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   if (primaryComplaintId === null && duplicateCount === 0) {
     return null;
   }
@@ -47,7 +49,7 @@ export default function GroupNotice({
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <IconTile icon="copy-outline" />
+        {!isLargeText && <IconTile icon="copy-outline" />}
         <Column isFlexible>
           <AppText variant="title">{title}</AppText>
           <AppText variant="secondary">{hint}</AppText>

@@ -9,6 +9,7 @@ import { useSignedInUser } from '../../../hooks/useSession';
 import type { QueueQuery } from '../../../services/queueQuery';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
 import QueueMenu from './QueueMenu';
 import QueueToolButtons from './QueueToolButtons';
 
@@ -43,6 +44,7 @@ export default function QueueHeader({
         role="heading"
         variant="title"
         numberOfLines={2}
+        maxFontSizeMultiplier={maxFontScales.barTitle}
         style={styles.title}
       >
         {getDepartmentName(queueQuery.departmentId)}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Complaint } from '../../../../domain/complaints/complaint';
 import AppText from '../../../components/AppText';
 import InlineNotice from '../../../components/feedback/InlineNotice';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import { getRegionAroundAll } from '../../../components/map/mapRegions';
 import SelectedComplaintsPanel from '../../../components/map/SelectedComplaintsPanel';
 import { useComplaintMarkers } from '../../../components/map/useComplaintMarkers';
@@ -38,7 +39,7 @@ export default function QueueMap({
   const { cameraRegion, markers, selectedComplaints, clearSelection } =
     useComplaintMarkers(mappedComplaints, visibleRegion, setVisibleRegion);
   return (
-    <>
+    <FontScaleLimit>
       <AppText variant="label" style={styles.summary}>
         {[getViewLabel(queueQuery.view), ...filterLabels].join(' · ')}
       </AppText>
@@ -69,7 +70,7 @@ export default function QueueMap({
           />
         </View>
       </View>
-    </>
+    </FontScaleLimit>
   );
 }
 

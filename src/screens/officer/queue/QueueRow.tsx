@@ -10,6 +10,7 @@ import {
 import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import AppText from '../../../components/AppText';
 import ListThumbnail from '../../../components/attachments/ListThumbnail';
+import Column from '../../../components/Column';
 import IconTile from '../../../components/IconTile';
 import CompactRow, {
   COMPACT_THUMBNAIL_SIZE,
@@ -18,6 +19,7 @@ import type { ListItemProps } from '../../../components/list/PagedList';
 import Row from '../../../components/Row';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { formatCalendarDate } from '../../../i18n/formatDates';
@@ -42,6 +44,7 @@ export default function QueueRow({
   const { t, language } = useLocale();
   const navigation = useNavigation();
   const user = useSignedInUser();
+  const isLargeText = useIsLargeText();
   const { getCategoryName, getDepartmentName } = useCatalogueNames();
   const { getDistrictName } = useDistricts();
   const { id: complaintId, assigneeId, status } = complaint;
@@ -80,8 +83,8 @@ export default function QueueRow({
     <CompactRow
       title={complaint.title}
       // The checkbox replaces the thumbnail, so the text keeps its width.
-      leading={isSelected === undefined && thumbnail}
-      marks={avatar}
+      leading={isSelected === undefined && !isLargeText && thumbnail}
+      marks={!isLargeText && avatar}
       isSelected={isSelected}
       onPress={
         isSelected === undefined
@@ -90,8 +93,12 @@ export default function QueueRow({
       }
       onLongPress={onToggle}
     >
-      <Row>
-        <AppText variant="secondary" numberOfLines={1} style={styles.metadata}>
+      <Row isWrapping={isLargeText} style={styles.metadataRow}>
+        <AppText
+          variant="secondary"
+          numberOfLines={isLargeText ? undefined : 1}
+          style={styles.metadata}
+        >
           {metadata.filter(Boolean).join(' · ')}
         </AppText>
         {!hasRefNo && isOpen && (
@@ -104,12 +111,18 @@ export default function QueueRow({
           </AppText>
         )}
       </Row>
-      <QueueRowMarks complaint={complaint} />
+      <Row>
+        <Column isFlexible>
+          <QueueRowMarks complaint={complaint} />
+        </Column>
+        {isLargeText && avatar}
+      </Row>
     </CompactRow>
   );
 }
 
 const styles = StyleSheet.create({
+  metadataRow: { rowGap: 0 },
   metadata: { flexShrink: 1 },
   dueDate: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import AdaptiveRow from '../../../components/AdaptiveRow';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
@@ -35,27 +36,29 @@ export default function QueueSummary({
     t(`queue.sort.${getQueueSort(queueQuery)}`),
   ];
   return (
-    <Row gap="md" style={styles.summary}>
+    <AdaptiveRow style={styles.summary}>
       <AppText variant="secondary" style={styles.text}>
         {labels.join(' · ')}
       </AppText>
-      {queueQuery.view === 'open' && urgentCount > 0 && (
-        <AppButton
-          variant="link"
-          icon="flash"
-          label={t('queue.urgentLink', { urgentCount })}
-          onPress={() => onChange({ view: 'urgent' })}
-        />
-      )}
-      {canSelect && (
-        <AppButton
-          variant="link"
-          icon="checkbox-outline"
-          label={t('queue.select')}
-          onPress={() => selectComplaints([])}
-        />
-      )}
-    </Row>
+      <Row gap="md" isWrapping style={styles.links}>
+        {queueQuery.view === 'open' && urgentCount > 0 && (
+          <AppButton
+            variant="link"
+            icon="flash"
+            label={t('queue.urgentLink', { urgentCount })}
+            onPress={() => onChange({ view: 'urgent' })}
+          />
+        )}
+        {canSelect && (
+          <AppButton
+            variant="link"
+            icon="checkbox-outline"
+            label={t('queue.select')}
+            onPress={() => selectComplaints([])}
+          />
+        )}
+      </Row>
+    </AdaptiveRow>
   );
 }
 
@@ -67,4 +70,5 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   text: { flex: 1 },
+  links: { maxWidth: '100%', rowGap: 0 },
 });

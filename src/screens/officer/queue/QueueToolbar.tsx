@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import { colors } from '../../../theme/colors';
 import { sizes } from '../../../theme/metrics';
 
@@ -11,7 +12,11 @@ interface QueueToolbarProps {
 export default function QueueToolbar({
   children,
 }: QueueToolbarProps): ReactNode {
-  return <View style={styles.toolbar}>{children}</View>;
+  return (
+    <View style={styles.toolbar}>
+      <FontScaleLimit>{children}</FontScaleLimit>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

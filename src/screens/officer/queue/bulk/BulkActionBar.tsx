@@ -10,6 +10,7 @@ import AppIcon, { type IconName } from '../../../../components/AppIcon';
 import AppPressable from '../../../../components/AppPressable';
 import AppText from '../../../../components/AppText';
 import FlashMessageInset from '../../../../components/feedback/FlashMessageInset';
+import FontScaleLimit from '../../../../components/FontScaleLimit';
 import { useLocale } from '../../../../i18n/useLocale';
 import { colors } from '../../../../theme/colors';
 import { iconSizes, sizes, spacing } from '../../../../theme/metrics';
@@ -61,43 +62,45 @@ export default function BulkActionBar({
   const lastDisabledName = disabledNames.at(-1);
   return (
     <FlashMessageInset style={styles.bar}>
-      {complaints.length > 0 && lastDisabledName && (
-        <AppText
-          variant="caption"
-          color="textInverseSecondary"
-          isCentered
-          style={styles.reason}
-        >
-          {t(`queue.unavailable.${lastDisabledName}`)}
-        </AppText>
-      )}
-      <View style={styles.buttons}>
-        {ACTION_BUTTONS.map(({ name, icon }) => {
-          const isDisabled = disabledNames.includes(name);
-          return (
-            <AppPressable
-              key={name}
-              aria-label={t(`queue.action.${name}`)}
-              disabled={isDisabled}
-              onPress={() => onPress(name)}
-              style={styles.button}
-            >
-              <AppIcon
-                name={icon}
-                size={iconSizes.header}
-                color={isDisabled ? 'inputBorder' : 'primary'}
-              />
-              <AppText
-                variant="caption"
-                color={isDisabled ? 'inputBorder' : 'textInverse'}
-                isCentered
+      <FontScaleLimit>
+        {complaints.length > 0 && lastDisabledName && (
+          <AppText
+            variant="caption"
+            color="textInverseSecondary"
+            isCentered
+            style={styles.reason}
+          >
+            {t(`queue.unavailable.${lastDisabledName}`)}
+          </AppText>
+        )}
+        <View style={styles.buttons}>
+          {ACTION_BUTTONS.map(({ name, icon }) => {
+            const isDisabled = disabledNames.includes(name);
+            return (
+              <AppPressable
+                key={name}
+                aria-label={t(`queue.action.${name}`)}
+                disabled={isDisabled}
+                onPress={() => onPress(name)}
+                style={styles.button}
               >
-                {t(`queue.action.${name}`)}
-              </AppText>
-            </AppPressable>
-          );
-        })}
-      </View>
+                <AppIcon
+                  name={icon}
+                  size={iconSizes.header}
+                  color={isDisabled ? 'inputBorder' : 'primary'}
+                />
+                <AppText
+                  variant="caption"
+                  color={isDisabled ? 'inputBorder' : 'textInverse'}
+                  isCentered
+                >
+                  {t(`queue.action.${name}`)}
+                </AppText>
+              </AppPressable>
+            );
+          })}
+        </View>
+      </FontScaleLimit>
     </FlashMessageInset>
   );
 }

@@ -38,7 +38,7 @@ export const duplicates: ArabicTranslation<typeof english> = {
   endedDuplicateHint: 'جرى التعامل معها ضمن الشكوى الرئيسية.',
   awaitingAnswer: 'بانتظار الرد',
   unlink: 'إلغاء الربط',
-  unlinkTitle: 'إلغاء ربط الشكوى {{refNo}}؟',
+  unlinkTitle: 'إلغاء ربط هذه الشكوى؟',
   unlinkMessage: 'تعود إلى قائمة العمل، ولا تتبع الشكوى الرئيسية بعد ذلك.',
   unlinked: 'عادت الشكوى {{refNo}} إلى قائمة العمل',
   share_zero: 'المشاركة مع الشكاوى المرتبطة',

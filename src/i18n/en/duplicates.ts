@@ -28,7 +28,7 @@ export const duplicates = {
   endedDuplicateHint: 'It was handled together with the main complaint.',
   awaitingAnswer: 'Awaiting an answer',
   unlink: 'Unlink',
-  unlinkTitle: 'Unlink {{refNo}}?',
+  unlinkTitle: 'Unlink this complaint?',
   unlinkMessage:
     'It returns to the queue and no longer follows the main complaint.',
   unlinked: '{{refNo}} is back in the queue',

@@ -11,6 +11,7 @@ import ChoiceChip from '../../components/ChoiceChip';
 import Column from '../../components/Column';
 import type { EmptyStateProps } from '../../components/feedback/EmptyState';
 import FilterBar from '../../components/FilterBar';
+import FontScaleLimit from '../../components/FontScaleLimit';
 import SearchField from '../../components/form/SearchField';
 import { getNameOptions } from '../../components/getNameOptions';
 import ListHeader from '../../components/list/ListHeader';
@@ -119,22 +120,24 @@ export default function ReceptionDay({
   return (
     <BookingRowContext value={rowContext}>
       <ListHeader>
-        <Column gap="xs">
-          <DayNavigation
-            localDate={localDate}
-            today={today}
-            onChange={date => setChosenDate(date === today ? null : date)}
-          />
-          {remoteBookings.value && (
-            <AppText variant="secondary" isCentered>
-              {t('reception.totals', {
-                expectedCount: countBookings('booked'),
-                attendedCount: countBookings('attended'),
-                noShowCount: countBookings('no_show'),
-              })}
-            </AppText>
-          )}
-        </Column>
+        <FontScaleLimit>
+          <Column gap="xs">
+            <DayNavigation
+              localDate={localDate}
+              today={today}
+              onChange={date => setChosenDate(date === today ? null : date)}
+            />
+            {remoteBookings.value && (
+              <AppText variant="secondary" isCentered>
+                {t('reception.totals', {
+                  expectedCount: countBookings('booked'),
+                  attendedCount: countBookings('attended'),
+                  noShowCount: countBookings('no_show'),
+                })}
+              </AppText>
+            )}
+          </Column>
+        </FontScaleLimit>
         <SearchField
           label={t('appointments.searchDay')}
           value={typedText}

@@ -50,6 +50,15 @@ export default function StaffFilingScreen({
     <ScreenLayout title={t('telephone.title')}>
       <ScrollContent>
         {quotaText !== null && <InlineNotice tone="primary" text={quotaText} />}
+        {drafts.length > 0 && (
+          <>
+            <SectionHeading title={t('telephone.drafts')} />
+            {drafts.map(draft => (
+              <DraftCard key={draft.id} draft={draft} />
+            ))}
+            <SectionHeading title={t('complaints.newComplaint')} />
+          </>
+        )}
         <AppText>{t('telephone.explanation')}</AppText>
         <CallerForm onConfirm={openWizard} />
         <ListRow
@@ -59,10 +68,6 @@ export default function StaffFilingScreen({
           subtitle={t('telephone.withoutNumberHint')}
           onPress={() => openWizard(null)}
         />
-        {drafts.length > 0 && <SectionHeading title={t('telephone.drafts')} />}
-        {drafts.map(draft => (
-          <DraftCard key={draft.id} draft={draft} />
-        ))}
       </ScrollContent>
     </ScreenLayout>
   );

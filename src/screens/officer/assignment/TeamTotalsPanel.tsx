@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AdaptiveRow from '../../../components/AdaptiveRow';
-import AppPressable from '../../../components/AppPressable';
-import AppText from '../../../components/AppText';
+import PanelFigure from '../../../components/charts/PanelFigure';
 import Panel from '../../../components/Panel';
 import { useLocale } from '../../../i18n/useLocale';
 import type { TeamWorkload } from '../../../services/workloadService';
@@ -19,36 +18,19 @@ export default function TeamTotalsPanel({
   return (
     <View style={styles.container}>
       <Panel color="surfaceInverse">
-        <AdaptiveRow style={styles.row}>
+        <AdaptiveRow>
           {VIEWS.map(view => (
-            <AppPressable
+            <PanelFigure
               key={view}
-              role="button"
-              aria-label={t('assignment.countLabel', {
+              label={t(`assignment.view.${view}`)}
+              valueText={String(countByView[view])}
+              description={t('assignment.countLabel', {
                 name: t('common.department'),
                 view: t(`assignment.view.${view}`),
                 number: countByView[view],
               })}
-              style={styles.figure}
               onPress={() => navigation.navigate('ComplaintQueue', { view })}
-            >
-              <AppText
-                variant="display"
-                color="primary"
-                isCentered
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {countByView[view]}
-              </AppText>
-              <AppText
-                variant="caption"
-                color="textInverseSecondary"
-                isCentered
-              >
-                {t(`assignment.view.${view}`)}
-              </AppText>
-            </AppPressable>
+            />
           ))}
         </AdaptiveRow>
       </Panel>
@@ -58,6 +40,4 @@ export default function TeamTotalsPanel({
 
 const styles = StyleSheet.create({
   container: { padding: spacing.lg },
-  row: { alignItems: 'flex-start' },
-  figure: { flex: 1 },
 });

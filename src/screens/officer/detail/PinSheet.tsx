@@ -6,6 +6,7 @@ import PinDistrict from '../../../components/districts/PinDistrict';
 import FormSheet from '../../../components/form/FormSheet';
 import LocationField from '../../../components/map/LocationField';
 import { useEditForm } from '../../../hooks/useEditForm';
+import { useFlashMessage } from '../../../hooks/useFlashMessage';
 import { useGovernorate } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -22,24 +23,32 @@ export default function PinSheet({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const { settings } = useGovernorate();
+  const showMessage = useFlashMessage();
   const { form, precondition, conflict } = useEditForm(
     pinFormSchema,
     complaint,
     version => ({ pin: { lat: version?.lat, lng: version?.lng } }),
   );
+
+  async function savePin({
+    pin,
+  }: z.output<typeof pinFormSchema>): Promise<void> {
+    await updateComplaintDetails(firebase, {
+      ...pin,
+      ...precondition,
+      complaintId: complaint.id,
+    });
+    // The screen's own map is usually scrolled out of view.
+    showMessage('success', t('common.saved'));
+  }
+
   return (
     <FormSheet
       title={t('fieldWork.correctPin')}
       submitLabel={t('common.save')}
       form={form}
       conflict={conflict}
-      onSubmit={({ pin }) =>
-        updateComplaintDetails(firebase, {
-          ...pin,
-          ...precondition,
-          complaintId: complaint.id,
-        })
-      }
+      onSubmit={savePin}
       unavailableText={unavailableText}
       onClose={onClose}
     >

@@ -59,7 +59,7 @@ export default function StaffComplaintHeading({
           {complaint.isUrgent && (
             <StatusChip
               tone="danger"
-              icon="warning"
+              icon="flash"
               label={t('assignment.urgent')}
             />
           )}

@@ -5,6 +5,7 @@ import AppText from '../../../components/AppText';
 import CompactRow from '../../../components/list/CompactRow';
 import MetadataItem from '../../../components/MetadataItem';
 import { useLocale } from '../../../i18n/useLocale';
+import { maxFontScales } from '../../../theme/typography';
 
 interface GroupComplaintRowProps {
   complaint: Complaint;
@@ -23,7 +24,8 @@ export default function GroupComplaintRow({
   const { t } = useLocale();
   return (
     <CompactRow title={title} {...rowProps}>
-      <AppText variant="secondary">
+      {/* A larger reference would break between the checkbox and the actions. */}
+      <AppText variant="secondary" maxFontSizeMultiplier={maxFontScales.bar}>
         {`${isolateLeftToRight(refNo)} · ${detailText}`}
       </AppText>
       {duplicateCount > 0 && (

@@ -23,7 +23,8 @@ export default function UnlinkDialog({
 
   return (
     <ServerActionDialog
-      title={t('duplicates.unlinkTitle', { refNo })}
+      title={t('duplicates.unlinkTitle')}
+      subject={refNo}
       message={t('duplicates.unlinkMessage')}
       confirmLabel={t('duplicates.unlink')}
       onConfirm={unlinkComplaint}

@@ -103,7 +103,7 @@ export default function QueueRow({
         </AppText>
         {!hasRefNo && isOpen && (
           <AppText
-            variant={isPastDue ? 'caption' : 'secondary'}
+            variant="caption"
             color={isPastDue ? 'danger' : undefined}
             style={styles.dueDate}
           >

@@ -6,6 +6,7 @@ import AppIcon, { type IconName } from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
 import { COMPLAINT_STATUS_APPEARANCE } from '../../../components/complaints/ComplaintStatusChip';
 import Row from '../../../components/Row';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocale } from '../../../i18n/useLocale';
 import { tones, type ColorName } from '../../../theme/colors';
 import { iconSizes } from '../../../theme/metrics';
@@ -26,6 +27,7 @@ export default function QueueRowMarks({
   complaint,
 }: QueueRowMarksProps): ReactNode {
   const { t } = useLocale();
+  const iconSize = useIsLargeText() ? iconSizes.header : iconSizes.metadata;
   const { status, duplicateCount, supportCount } = complaint;
   const isOpen = isOpenComplaintStatus(status);
   const marks: (Mark | false)[] = [
@@ -75,7 +77,7 @@ export default function QueueRowMarks({
         .filter(mark => mark !== false)
         .map(({ icon, label, text, color }) => (
           <Row key={icon} role="img" aria-label={label} style={styles.mark}>
-            <AppIcon name={icon} size={iconSizes.metadata} color={color} />
+            <AppIcon name={icon} size={iconSize} color={color} />
             {text !== undefined && (
               <AppText variant="caption" color={color}>
                 {text}

@@ -5,6 +5,7 @@ import AppPressable from '../../../components/AppPressable';
 import OverflowMenu from '../../../components/dialogs/OverflowMenu';
 import Row from '../../../components/Row';
 import UserText from '../../../components/UserText';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocale } from '../../../i18n/useLocale';
 import { colors } from '../../../theme/colors';
 import { sizes, spacing } from '../../../theme/metrics';
@@ -31,10 +32,11 @@ export default function ReplyTemplateRow({
   onDelete,
 }: ReplyTemplateRowProps): ReactNode {
   const { t } = useLocale();
+  const isLargeText = useIsLargeText();
   return (
     <Row style={styles.row}>
       <AppPressable onPress={onPress} style={styles.text}>
-        <UserText numberOfLines={3}>{template.text}</UserText>
+        <UserText numberOfLines={isLargeText ? 6 : 3}>{template.text}</UserText>
       </AppPressable>
       <OverflowMenu
         subject={buildExcerpt(template.text)}

@@ -11,6 +11,7 @@ import InlineNotice from '../../../../components/feedback/InlineNotice';
 import CompactRow from '../../../../components/list/CompactRow';
 import UserText from '../../../../components/UserText';
 import { useErrorText } from '../../../../hooks/useErrorText';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useLocale } from '../../../../i18n/useLocale';
 import { spacing } from '../../../../theme/metrics';
 import { formatBulkResult } from './formatBulkResult';
@@ -28,6 +29,7 @@ export default function BulkResultSheet({
 }: BulkResultSheetProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { describeRefusal } = useErrorText();
   const { action, appliedCount, refusals } = result;
   const text = 'text' in action ? action.text : null;
@@ -51,7 +53,11 @@ export default function BulkResultSheet({
           <CompactRow
             key={id}
             title={title}
-            marks={<AppIcon name="chevron-forward" color="textMuted" />}
+            marks={
+              !isLargeText && (
+                <AppIcon name="chevron-forward" color="textMuted" />
+              )
+            }
             onPress={() =>
               navigation.navigate('StaffComplaint', { complaintId: id })
             }

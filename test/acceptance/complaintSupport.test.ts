@@ -5,17 +5,28 @@ import { setUpTestApp } from '../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
 
-test('acceptance 6: Support raises the count by 1, and a second tap lowers it', async () => {
-  await writeComplaint(server, { supportCount: 4 });
-  await launchApp('citizen-b');
-  await pressControls('Complaints', 'Public complaints', 'Complaint 1');
-  await screen.findByText('Status history');
+describe('acceptance 6: Support', () => {
+  beforeEach(async () => {
+    await writeComplaint(server, { supportCount: 4 });
+    await launchApp('citizen-b');
+    await pressControls('Complaints', 'Public complaints', 'Complaint 1');
+    await screen.findByText('Status history');
+  });
 
-  await pressControls('Support');
-  expect(await screen.findByText('5 supporters')).toBeOnTheScreen();
+  test('raises the count by 1', async () => {
+    await pressControls('Support');
 
-  await pressControls('Remove support');
-  expect(await screen.findByText('4 supporters')).toBeOnTheScreen();
+    expect(await screen.findByText('5 supporters')).toBeOnTheScreen();
+  });
+
+  test('lowers the count at a second tap', async () => {
+    await pressControls('Support');
+    await screen.findByText('5 supporters');
+
+    await pressControls('Remove support');
+
+    expect(await screen.findByText('4 supporters')).toBeOnTheScreen();
+  });
 });
 
 test("acceptance 7: the Support toggle is disabled on the user's own complaint", async () => {

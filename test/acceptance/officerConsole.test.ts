@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { writeComplaint } from '../fixtures/complaintDocuments';
 import { fillFields, pressControls } from '../fixtures/interactions';
+import { waitForPushToken } from '../fixtures/pushes';
 import { setUpTestApp } from '../fixtures/testApp';
 
 const { server, launchApp, restartApp } = setUpTestApp();
@@ -8,11 +9,7 @@ const { server, launchApp, restartApp } = setUpTestApp();
 test('acceptance 4: the owner gets a push and a timeline entry when an officer starts work', async () => {
   await writeComplaint(server, { status: 'received' });
   const ownerDevice = await launchApp('citizen-a');
-  await waitFor(async () =>
-    expect(await server.readDocument('users/citizen-a')).toMatchObject({
-      pushToken: expect.any(String),
-    }),
-  );
+  await waitForPushToken(server, 'citizen-a');
   const ownerApp = await restartApp(ownerDevice);
   await pressControls('Complaints', 'Complaint 1');
   await launchApp('officer-roads');

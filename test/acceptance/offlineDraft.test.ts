@@ -16,31 +16,42 @@ import {
 
 const { server, launchApp, restartApp } = setUpTestApp();
 
-test('acceptance 10: a complaint submitted offline is saved, and sent when the connection returns', async () => {
-  const device = await launchApp('citizen-a');
-  await waitForPersistedCatalogue(device);
-  await setOnline(device, false);
-  await restartApp(device);
-  await advanceToAttachmentsStep();
-  await attachPhotos(device, 1);
-  await submitFromAttachmentsStep();
-  await pressControls('Done', 'Complaints');
-  expect(await screen.findByText('Draft, waiting to send')).toBeOnTheScreen();
-  expect(await server.readCollection('complaints')).toEqual([]);
+describe('acceptance 10: a complaint submitted offline', () => {
+  let device;
 
-  await setOnline(device, true);
+  beforeEach(async () => {
+    device = await launchApp('citizen-a');
+    await waitForPersistedCatalogue(device);
+    await setOnline(device, false);
+    await restartApp(device);
+    await advanceToAttachmentsStep();
+    await attachPhotos(device, 1);
+    await submitFromAttachmentsStep();
+    await pressControls('Done', 'Complaints');
+  });
 
-  expect(await screen.findByText(/^Your complaint was sent/)).toHaveTextContent(
-    REF_NO_PATTERN,
-  );
-  expect(await findControl(REF_NO_PATTERN)).toHaveTextContent(/Submitted/);
-  expect(await server.readCollection('complaints')).toMatchObject([
-    { title: DRAFT_TITLE, attachments: [{ kind: 'photo' }] },
-  ]);
-  // The draft's files are deleted, and the list has downloaded the complaint's thumbnail.
-  await waitFor(() =>
-    expect(device.fileSystem.listDocuments()).toEqual([
-      expect.stringMatching(/^photos\//),
-    ]),
-  );
+  test('is saved as a draft', async () => {
+    expect(await screen.findByText('Draft, waiting to send')).toBeOnTheScreen();
+    expect(await server.readCollection('complaints')).toEqual([]);
+  });
+
+  test('is sent when the connection returns', async () => {
+    await screen.findByText('Draft, waiting to send');
+
+    await setOnline(device, true);
+
+    expect(
+      await screen.findByText(/^Your complaint was sent/),
+    ).toHaveTextContent(REF_NO_PATTERN);
+    expect(await findControl(REF_NO_PATTERN)).toHaveTextContent(/Submitted/);
+    expect(await server.readCollection('complaints')).toMatchObject([
+      { title: DRAFT_TITLE, attachments: [{ kind: 'photo' }] },
+    ]);
+    // The draft's files are deleted, and the list has downloaded the complaint's thumbnail.
+    await waitFor(() =>
+      expect(device.fileSystem.listDocuments()).toEqual([
+        expect.stringMatching(/^photos\//),
+      ]),
+    );
+  });
 });

@@ -64,22 +64,26 @@ test('does not present a modal while its sibling is open', async () => {
   expect(listPresentedNames()).toEqual(['sheet']);
 });
 
-test.each([
+describe.each([
   ['before', [['sheet', 'result'], ['result']]],
   ['when', [['result']]],
   ['just after', [[], ['result']]],
-])(
-  'a modal that mounts %s its sibling unmounts is presented after the dismissal',
-  async (_timing, renders) => {
+])('a modal that mounts %s its sibling unmounts', (_timing, renders) => {
+  beforeEach(() => {
     render(<SiblingModals names={['sheet']} />);
-
     renders.forEach(names => screen.rerender(<SiblingModals names={names} />));
+  });
 
+  test('is not presented during the dismissal', () => {
     expect(listPresentedNames()).toEqual([]);
+  });
+
+  test('is presented after the dismissal', async () => {
     await advanceTime(MODAL_DISMISSAL_MS);
+
     expect(listPresentedNames()).toEqual(['result']);
-  },
-);
+  });
+});
 
 test('a modal that unmounts while it waits blocks no later one', async () => {
   render(<SiblingModals names={['sheet', 'abandoned', 'result']} />);
@@ -137,16 +141,25 @@ describe('waitForModalDismissal', () => {
     await expect(waitForModalDismissal()).resolves.toBeUndefined();
   });
 
-  test('outlasts the dismissal of a modal that unmounts after the call', async () => {
+  describe('called before a modal unmounts', () => {
     const openPicker = jest.fn();
-    render(<SiblingModals names={['sheet']} />);
 
-    waitForModalDismissal().then(openPicker);
-    screen.rerender(<SiblingModals names={[]} />);
+    beforeEach(async () => {
+      openPicker.mockClear();
+      render(<SiblingModals names={['sheet']} />);
+      waitForModalDismissal().then(openPicker);
+      screen.rerender(<SiblingModals names={[]} />);
+      await advanceTime(MODAL_DISMISSAL_MS);
+    });
 
-    await advanceTime(MODAL_DISMISSAL_MS);
-    expect(openPicker).not.toHaveBeenCalled();
-    await advanceTime(MODAL_DISMISSAL_MS);
-    expect(openPicker).toHaveBeenCalled();
+    test('is pending when the dismissal ends', () => {
+      expect(openPicker).not.toHaveBeenCalled();
+    });
+
+    test('resolves after the dismissal', async () => {
+      await advanceTime(MODAL_DISMISSAL_MS);
+
+      expect(openPicker).toHaveBeenCalled();
+    });
   });
 });

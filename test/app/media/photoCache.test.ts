@@ -66,13 +66,22 @@ test('concurrent loads share one download', async () => {
   expect(fileSystem.downloadToDocuments).toHaveBeenCalledTimes(1);
 });
 
-test('a failed download is a network error, and the next load tries again', async () => {
-  fileSystem.downloadToDocuments.mockRejectedValueOnce(new Error('reset'));
+describe('a failed download', () => {
+  beforeEach(() => {
+    fileSystem.downloadToDocuments.mockRejectedValueOnce(new Error('reset'));
+  });
 
-  await expect(loadPhotos('a')).rejects.toThrow(NetworkError);
-  await loadPhotos('a');
+  test('is a network error', async () => {
+    await expect(loadPhotos('a')).rejects.toThrow(NetworkError);
+  });
 
-  expect(listCachedIds()).toEqual(['a']);
+  test('is retried by the next load', async () => {
+    await Promise.allSettled([loadPhotos('a')]);
+
+    await loadPhotos('a');
+
+    expect(listCachedIds()).toEqual(['a']);
+  });
 });
 
 test('a URL with path segments stays inside the photo directory', async () => {

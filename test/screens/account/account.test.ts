@@ -6,13 +6,15 @@ import {
   seedComplaint,
   seedComplaintWithStatus,
 } from '../../fixtures/complaints';
-import { listStorageKeysContaining, storeDraft } from '../../fixtures/drafts';
+import { findStorageKeys } from '../../fixtures/complaintScreens';
+import { storeDraft } from '../../fixtures/drafts';
 import {
   fillFields,
   findControl,
   pressControls,
   setOnline,
 } from '../../fixtures/interactions';
+import { waitForPushToken } from '../../fixtures/pushes';
 import { setUpTestApp } from '../../fixtures/testApp';
 import { DRAFT_TITLE } from '../../fixtures/wizard';
 
@@ -34,14 +36,14 @@ async function openMoreWithUserData() {
   await launchApp('citizen-a', device);
   await pressControls('Complaints');
   await screen.findByText('Broken kerb');
-  await waitForProfile('citizen-a', { pushToken: expect.any(String) });
+  await waitForPushToken(server, 'citizen-a');
   await pressControls('More');
   return device;
 }
 
 function waitForErasedDevice(device) {
   return waitFor(async () => {
-    expect(await listStorageKeysContaining(device, 'citizen-a')).toEqual([]);
+    expect(await findStorageKeys(device, 'citizen-a')).toEqual([]);
     expect(device.fileSystem.listDocuments()).toEqual([]);
   });
 }
@@ -108,7 +110,7 @@ test("after A signs out offline, B gets none of A's drafts, lists or pushes", as
   await setOnline(device, true);
 
   await signInAsTestAccount(device.firebase.auth, 'citizen-b');
-  await waitForProfile('citizen-b', { pushToken: expect.any(String) });
+  await waitForPushToken(server, 'citizen-b');
   await pressControls('Complaints');
   await screen.findByText('No complaints yet');
   await seedComplaintWithStatus(server, 'received', { owner: 'citizen-a' });

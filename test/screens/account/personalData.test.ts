@@ -14,23 +14,32 @@ const { server, launchApp } = setUpTestApp();
 
 const RETENTION_TASK = 'Choose how long personal data is kept';
 
-test('the checklist asks for a retention period, and its confirmation counts what is due', async () => {
-  await writeComplaint(server, {
-    status: 'closed',
-    updatedAt: subYears(new Date(), 3),
+describe("the confirmation of the checklist's retention period", () => {
+  beforeEach(async () => {
+    await writeComplaint(server, {
+      status: 'closed',
+      updatedAt: subYears(new Date(), 3),
+    });
+    await launchApp('admin');
+    await pressControls(RETENTION_TASK, '2 years', 'Save');
   });
-  await launchApp('admin');
-  await pressControls(RETENTION_TASK, '2 years', 'Save');
-  expect(await screen.findByTestId('expired-complaints')).toHaveTextContent(
-    /1$/,
-  );
 
-  await pressControls('Start erasing');
+  test('counts the expired complaints', async () => {
+    expect(await screen.findByTestId('expired-complaints')).toHaveTextContent(
+      /1$/,
+    );
+  });
 
-  await screen.findByText('Saved');
-  await waitFor(() => expect(screen.queryByText(RETENTION_TASK)).toBeNull());
-  expect(await server.readDocument('settings/public')).toMatchObject({
-    retentionMonths: 24,
+  test('saves the period and completes the task', async () => {
+    await screen.findByTestId('expired-complaints');
+
+    await pressControls('Start erasing');
+
+    await screen.findByText('Saved');
+    await waitFor(() => expect(screen.queryByText(RETENTION_TASK)).toBeNull());
+    expect(await server.readDocument('settings/public')).toMatchObject({
+      retentionMonths: 24,
+    });
   });
 });
 

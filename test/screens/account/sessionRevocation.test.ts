@@ -3,12 +3,14 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { OWNER_NAME, writeComplaints } from '../../fixtures/complaintDocuments';
-import { listStorageKeysContaining, storeDraft } from '../../fixtures/drafts';
+import { findStorageKeys } from '../../fixtures/complaintScreens';
+import { storeDraft } from '../../fixtures/drafts';
 import {
   fillFields,
   findControl,
   pressControls,
 } from '../../fixtures/interactions';
+import { waitForPushToken } from '../../fixtures/pushes';
 import { createSignInCalls } from '../../fixtures/signInCodes';
 import { setUpTestApp } from '../../fixtures/testApp';
 
@@ -43,7 +45,7 @@ async function openPrivateComplaintAsOfficer() {
   await pressControls('Complaint 1');
   await screen.findByText(OWNER_NAME);
   await waitFor(async () =>
-    expect(await listStorageKeysContaining(device, OWNER_NAME)).not.toEqual([]),
+    expect(await findStorageKeys(device, OWNER_NAME)).not.toEqual([]),
   );
   return device;
 }
@@ -51,7 +53,7 @@ async function openPrivateComplaintAsOfficer() {
 async function expectSignedOutWithoutStaffData(device) {
   expect(await screen.findByText(REVOCATION_MESSAGE)).toBeOnTheScreen();
   expect(device.firebase.auth.currentUser).toBeNull();
-  expect(await listStorageKeysContaining(device, OWNER_NAME)).toEqual([]);
+  expect(await findStorageKeys(device, OWNER_NAME)).toEqual([]);
   expect(
     screen.queryByText(OWNER_NAME, { includeHiddenElements: true }),
   ).not.toBeOnTheScreen();
@@ -74,17 +76,11 @@ test('"Sign out other devices" ends the other session and keeps this one', async
 
 test('the device that stays signed in registers its push token again', async () => {
   await launchApp('citizen-a');
-  const waitForPushToken = () =>
-    waitFor(async () =>
-      expect(await server.readDocument('users/citizen-a')).toMatchObject({
-        pushToken: expect.any(String),
-      }),
-    );
-  await waitForPushToken();
+  await waitForPushToken(server, 'citizen-a');
 
   await signOutOtherDevices();
 
-  await waitForPushToken();
+  await waitForPushToken(server, 'citizen-a');
 });
 
 test("an admin signs out an officer's devices", async () => {

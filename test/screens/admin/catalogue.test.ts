@@ -25,16 +25,26 @@ function waitForCard(name: string, expectedText: RegExp): Promise<void> {
 
 beforeEach(() => launchApp('admin'));
 
-test('a new department can be deleted while nothing uses it', async () => {
-  await pressControls('Departments', 'Add department');
-  await fillFields({ 'Name in Arabic': 'الأسواق', 'Name in English': 'Souqs' });
-  await pressControls('Save');
-  expect(await findControl('Souqs')).toHaveTextContent(/الأسواق.*Active/);
+describe('a new department', () => {
+  beforeEach(async () => {
+    await pressControls('Departments', 'Add department');
+    await fillFields({
+      'Name in Arabic': 'الأسواق',
+      'Name in English': 'Souqs',
+    });
+    await pressControls('Save');
+  });
 
-  await pressControls('Souqs', 'Delete', 'Delete');
+  test('is listed as active', async () => {
+    expect(await findControl('Souqs')).toHaveTextContent(/الأسواق.*Active/);
+  });
 
-  await screen.findByText('Deleted');
-  await waitFor(() => expect(screen.queryByText('Souqs')).toBeNull());
+  test('can be deleted while nothing uses it', async () => {
+    await pressControls('Souqs', 'Delete', 'Delete');
+
+    await screen.findByText('Deleted');
+    await waitFor(() => expect(screen.queryByText('Souqs')).toBeNull());
+  });
 });
 
 test('a department without a name is refused at the field', async () => {

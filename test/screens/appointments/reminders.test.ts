@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
-import { getTestUser } from '../../../dev/seed/seedGovernorate';
 import { sendAppointmentReminders } from '../../../functions/src/appointments/sendAppointmentReminders';
-import { addNotification } from '../../../functions/src/notifications/addNotification';
 import { pressControls } from '../../fixtures/interactions';
 import { seedOffice } from '../../fixtures/office';
+import { waitForPushToken, waitForPushTriggers } from '../../fixtures/pushes';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp, restartApp } = setUpTestApp();
@@ -94,11 +93,7 @@ test('the reminder still opens the appointment after a staff role is granted', a
 
 describe("the server's reminder", () => {
   beforeEach(async () => {
-    await waitFor(async () =>
-      expect(await server.readDocument('users/citizen-a')).toMatchObject({
-        pushToken: expect.any(String),
-      }),
-    );
+    await waitForPushToken(server, 'citizen-a');
     const now = subHours(office.getInstant('09:00'), 24);
     await sendAppointmentReminders(server.createContext(null, { now }));
     await pressControls(/^Notifications, /, 'Appointment reminder');
@@ -111,19 +106,11 @@ describe("the server's reminder", () => {
   test('raises no second alert', async () => {
     await screen.findByText(new RegExp(booking.code));
 
-    // A later alert of another kind shows that the reminder's trigger has had time to run.
-    const batch = server.firestore.batch();
-    addNotification(server.createContext(), batch, getTestUser('citizen-a'), {
-      kind: 'support_ticket_replied',
-      targetId: 'ticket',
-    });
-    await batch.commit();
+    await waitForPushTriggers(server, device);
 
-    await waitFor(() =>
-      expect(device.localNotifications.shownAlerts).toMatchObject([
-        { targetType: 'supportTicket' },
-      ]),
-    );
+    expect(device.localNotifications.shownAlerts).toMatchObject([
+      { targetType: 'supportTicket' },
+    ]);
     expect(await server.readCollection('devPushOutbox')).toHaveLength(1);
   });
 });

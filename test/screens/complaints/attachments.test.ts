@@ -108,27 +108,47 @@ test.each([
   },
 );
 
-test('the wizard waits for a photo that is still being resized', async () => {
-  const resumeResizing = suspendNextCall(device.mediaProcessor, 'resizePhoto');
+describe('while a photo is being resized', () => {
+  let resumeResizing;
 
-  await pressWithoutAwaiting('Gallery');
-  expect(await findControl('Next')).toBeDisabled();
-  resumeResizing();
-  await submitFromAttachmentsStep();
+  beforeEach(async () => {
+    resumeResizing = suspendNextCall(device.mediaProcessor, 'resizePhoto');
+    await pressWithoutAwaiting('Gallery');
+  });
 
-  expect(await listSubmittedKinds()).toEqual(['photo']);
+  test('Next is disabled', async () => {
+    expect(await findControl('Next')).toBeDisabled();
+  });
+
+  test('a submission after the resizing includes the photo', async () => {
+    resumeResizing();
+
+    await submitFromAttachmentsStep();
+
+    expect(await listSubmittedKinds()).toEqual(['photo']);
+  });
 });
 
-test('Submit waits for a recording that ended by leaving the step', async () => {
-  const resumeStopping = suspendNextCall(device.audioRecorder, 'stopRecording');
-  await recordVoice(5_000);
+describe('while a recording that ended by leaving the step is being saved', () => {
+  let resumeStopping;
 
-  await pressControls('Next', 'Next');
-  expect(await findControl('Submit')).toBeDisabled();
-  resumeStopping();
-  await pressControls('Submit');
+  beforeEach(async () => {
+    resumeStopping = suspendNextCall(device.audioRecorder, 'stopRecording');
+    await recordVoice(5_000);
+    await pressControls('Next', 'Next');
+  });
 
-  expect(await listSubmittedKinds()).toEqual(['audio']);
+  test('Submit is disabled', async () => {
+    expect(await findControl('Submit')).toBeDisabled();
+  });
+
+  test('a submission after the save includes the recording', async () => {
+    resumeStopping();
+
+    await pressControls('Submit');
+
+    expect(await listSubmittedKinds()).toEqual(['audio']);
+  });
 });
 
 test('a recorder that starts after the step was left is stopped and its file deleted', async () => {

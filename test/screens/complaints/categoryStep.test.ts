@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { listStorageKeysContaining } from '../../fixtures/drafts';
+import { findStorageKeys } from '../../fixtures/complaintScreens';
 import {
   fillFields,
   findControl,
@@ -53,7 +53,7 @@ test('"Not sure" selects the fallback category', async () => {
   await fillFields({ Title: 'Stray camels' });
 
   expect(
-    await listStorageKeysContaining(device, '"categoryId":"roads-other"'),
+    await findStorageKeys(device, '"categoryId":"roads-other"'),
   ).toHaveLength(1);
 });
 
@@ -111,7 +111,7 @@ test('a prefilled title alone stores no draft', async () => {
 
   await pressControls('New complaint', 'Pothole', 'Save draft and close');
 
-  expect(await listStorageKeysContaining(device, '/drafts/')).toEqual([]);
+  expect(await findStorageKeys(device, '/drafts/')).toEqual([]);
 });
 
 test.each([

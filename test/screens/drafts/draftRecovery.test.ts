@@ -46,34 +46,44 @@ describe('when the server commits and the response is lost', () => {
   });
 });
 
-test('an upload that stalls at 40% times out, offers a retry and keeps the draft', async () => {
-  const device = await createDeviceWithDraft({ photoCount: 1 });
-  device.mediaStore.setUploadMode('stall');
-  await launchApp('citizen-a', device);
-  await resumeDraft();
+describe('after the timeout of an upload that stalls at 40%', () => {
+  beforeEach(async () => {
+    const device = await createDeviceWithDraft({ photoCount: 1 });
+    device.mediaStore.setUploadMode('stall');
+    await launchApp('citizen-a', device);
+    await resumeDraft();
 
-  jest.useFakeTimers({
-    doNotFake: [
-      'Date',
-      'hrtime',
-      'nextTick',
-      'performance',
-      'queueMicrotask',
-      'setImmediate',
-      'clearImmediate',
-    ],
+    jest.useFakeTimers({
+      doNotFake: [
+        'Date',
+        'hrtime',
+        'nextTick',
+        'performance',
+        'queueMicrotask',
+        'setImmediate',
+        'clearImmediate',
+      ],
+    });
+    try {
+      await pressWithoutAwaiting('Submit');
+      await screen.findByText('Uploading 40%');
+      await act(() => jest.advanceTimersByTimeAsync(UPLOAD_STALL_TIMEOUT_MS));
+    } finally {
+      jest.useRealTimers();
+    }
   });
-  try {
-    await pressWithoutAwaiting('Submit');
-    await screen.findByText('Uploading 40%');
-    await act(() => jest.advanceTimersByTimeAsync(UPLOAD_STALL_TIMEOUT_MS));
-  } finally {
-    jest.useRealTimers();
-  }
 
-  expect(await findControl('Retry upload')).toBeOnTheScreen();
-  await pressControls('Done');
-  expect(await findControl(DRAFT_TITLE)).toHaveTextContent(/Needs attention/);
+  test('a retry is offered', async () => {
+    expect(await findControl('Retry upload')).toBeOnTheScreen();
+  });
+
+  test('the draft stays in the list', async () => {
+    await findControl('Retry upload');
+
+    await pressControls('Done');
+
+    expect(await findControl(DRAFT_TITLE)).toHaveTextContent(/Needs attention/);
+  });
 });
 
 test('a restart after 1 of 2 photos uploads only the second', async () => {

@@ -1,9 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  listStorageKeysContaining,
-  resumeDraft,
-  storeDraft,
-} from '../../fixtures/drafts';
+import { findStorageKeys } from '../../fixtures/complaintScreens';
+import { resumeDraft, storeDraft } from '../../fixtures/drafts';
 import {
   findControl,
   findField,
@@ -33,9 +30,7 @@ async function restartWithOpenCamera(device, controlName) {
   device.mediaPicker.enqueuePending();
   await pressWithoutAwaiting(controlName);
   await waitFor(async () =>
-    expect(
-      await listStorageKeysContaining(device, '"status":"open"'),
-    ).toHaveLength(1),
+    expect(await findStorageKeys(device, '"status":"open"')).toHaveLength(1),
   );
   await restartApp(device);
 }

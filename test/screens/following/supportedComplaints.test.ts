@@ -7,10 +7,11 @@ import {
 import { changeStatusAs } from '../../fixtures/complaints';
 import {
   findInCard,
+  findStorageKeys,
   openPublicComplaint,
   waitForComplaints,
 } from '../../fixtures/complaintScreens';
-import { listStorageKeysContaining, storeDraft } from '../../fixtures/drafts';
+import { storeDraft } from '../../fixtures/drafts';
 import { addComplaintSupport } from '../../fixtures/following';
 import {
   findControl,
@@ -80,9 +81,7 @@ test('a user who did not support a private complaint gets no offer', async () =>
   await openPublicComplaint(device);
 
   await waitFor(async () =>
-    expect(
-      await listStorageKeysContaining(device, 'complaintSupports/'),
-    ).toHaveLength(1),
+    expect(await findStorageKeys(device, 'complaintSupports/')).toHaveLength(1),
   );
   expect(screen.queryByText(OFFER)).toBeNull();
 });
@@ -103,9 +102,7 @@ describe('for a supported complaint', () => {
     expect(await findInCard('Pothole', 'No longer public')).toBeOnTheScreen();
     expect(await findInCard('Pothole', /000001/)).toBeOnTheScreen();
     await waitFor(async () =>
-      expect(await listStorageKeysContaining(device, 'Complaint 1')).toEqual(
-        [],
-      ),
+      expect(await findStorageKeys(device, 'Complaint 1')).toEqual([]),
     );
   });
 
@@ -144,9 +141,7 @@ describe('for a supported complaint', () => {
 
     await screen.findByText('No complaints yet');
     expect(screen.queryByText(DRAFT_TITLE)).toBeNull();
-    expect(await listStorageKeysContaining(device, DRAFT_TITLE)).toHaveLength(
-      1,
-    );
+    expect(await findStorageKeys(device, DRAFT_TITLE)).toHaveLength(1);
   });
 
   test('a retained draft is deleted after 91 days', async () => {
@@ -155,7 +150,7 @@ describe('for a supported complaint', () => {
     await launchApp('citizen-a', device);
 
     await waitFor(async () =>
-      expect(await listStorageKeysContaining(device, DRAFT_TITLE)).toEqual([]),
+      expect(await findStorageKeys(device, DRAFT_TITLE)).toEqual([]),
     );
   });
 

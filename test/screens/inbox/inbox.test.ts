@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getTestUser } from '../../../dev/seed/seedGovernorate';
-import { addNotification } from '../../../functions/src/notifications/addNotification';
 import { seedComplaintWithStatus } from '../../fixtures/complaints';
 import { findControl, pressControls } from '../../fixtures/interactions';
+import { waitForPushTriggers } from '../../fixtures/pushes';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, createDevice, launchApp } = setUpTestApp();
@@ -66,18 +65,11 @@ test('a muted kind reaches the inbox without an alert', async () => {
   });
 
   await seedComplaintWithStatus(server, 'received');
-  // A later alert of another kind shows that the muted one has had time to arrive.
-  const batch = server.firestore.batch();
-  addNotification(server.createContext(), batch, getTestUser('citizen-a'), {
-    kind: 'support_ticket_replied',
-    targetId: 'ticket',
-  });
-  await batch.commit();
+  await waitForPushTriggers(server, device);
 
   await findControl('Notifications, 2 unread');
-  await waitFor(() =>
-    expect(device.localNotifications.shownAlerts).toMatchObject([
-      { targetType: 'supportTicket' },
-    ]),
-  );
+  expect(device.localNotifications.shownAlerts).toMatchObject([
+    { targetType: 'supportTicket' },
+  ]);
+  expect(await server.readCollection('devPushOutbox')).toHaveLength(1);
 });

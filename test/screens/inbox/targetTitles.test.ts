@@ -19,6 +19,7 @@ import {
 } from '../../fixtures/lostFound';
 import { seedOffice, SERVICE_NAME } from '../../fixtures/office';
 import { POST_TITLE } from '../../fixtures/postForm';
+import { waitForPushToken } from '../../fixtures/pushes';
 import {
   buildTicketInput,
   seedTicket,
@@ -69,11 +70,7 @@ test.each([
   'the row of %s names its target, and the alert does not',
   async (_title, uid, expectedTitle, causeNotification) => {
     const { localNotifications } = await launchApp(uid);
-    await waitFor(async () =>
-      expect((await server.readDocument(`users/${uid}`)).pushToken).toEqual(
-        expect.any(String),
-      ),
-    );
+    await waitForPushToken(server, uid);
     await pressControls('Notifications');
 
     await causeNotification();

@@ -13,6 +13,7 @@ import {
 } from '../../fixtures/lostFound';
 import { seedOffice } from '../../fixtures/office';
 import { POST_TITLE } from '../../fixtures/postForm';
+import { waitForPushToken } from '../../fixtures/pushes';
 import {
   buildTicketInput,
   seedTicket,
@@ -196,11 +197,7 @@ test.each([
   'after "Mark all as read", a further message gives %s an alert, a row and a count',
   async (_title, uid, seedConversation) => {
     const { localNotifications } = await launchApp(uid);
-    await waitFor(async () =>
-      expect((await server.readDocument(`users/${uid}`)).pushToken).toEqual(
-        expect.any(String),
-      ),
-    );
+    await waitForPushToken(server, uid);
     const sendNextMessage = await seedConversation();
     await waitFor(() => expect(localNotifications.shownAlerts).toHaveLength(1));
     await pressControls('Notifications, 1 unread', 'Mark all as read');

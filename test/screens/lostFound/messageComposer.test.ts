@@ -64,16 +64,23 @@ test('a retry after a lost response does not duplicate the message', async () =>
   expect(await countReplies()).toBe(1);
 });
 
-test('the same text is a new message once the failed one has been cleared', async () => {
-  await sendWithLostResponse();
-  await typeMessage('');
-  await typeMessage(REPLY);
-  expect(screen.queryByText('Retry')).toBeNull();
+describe('the text of a failed message, cleared and typed again', () => {
+  beforeEach(async () => {
+    await sendWithLostResponse();
+    await typeMessage('');
+    await typeMessage(REPLY);
+  });
 
-  await pressControls('Send');
+  test('offers no retry', () => {
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
 
-  await waitForDelivery();
-  expect(await countReplies()).toBe(2);
+  test('is sent as a new message', async () => {
+    await pressControls('Send');
+
+    await waitForDelivery();
+    expect(await countReplies()).toBe(2);
+  });
 });
 
 test.each(['عند مسجد النعمان', 'نعم، غدًا'])(

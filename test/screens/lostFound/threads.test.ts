@@ -16,6 +16,7 @@ import {
   sendMessage,
 } from '../../fixtures/lostFound';
 import { POST_TITLE } from '../../fixtures/postForm';
+import { waitForPushToken } from '../../fixtures/pushes';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -27,12 +28,6 @@ async function openThreadAs(uid, threadId) {
   const device = await launchApp(uid);
   await openLink(device, `jiwar://threads/${threadId}`);
   return device;
-}
-
-function waitForPushToken(uid) {
-  return waitFor(async () =>
-    expect((await server.readDocument(`users/${uid}`)).pushToken).toBeTruthy(),
-  );
 }
 
 describe('enquiries', () => {
@@ -153,7 +148,7 @@ describe('unread messages', () => {
     AppState.addEventListener.mockClear();
     const { localNotifications } = await openThreadAs('citizen-b', threadId);
     await screen.findByText(FIRST_MESSAGE);
-    await waitForPushToken('citizen-b');
+    await waitForPushToken(server, 'citizen-b');
     await changeAppState('background');
 
     await sendMessage(server, 'citizen-a', threadId);
@@ -166,7 +161,7 @@ describe('unread messages', () => {
 
   test("a message's alert opens its thread", async () => {
     const { localNotifications } = await launchApp('citizen-a');
-    await waitForPushToken('citizen-a');
+    await waitForPushToken(server, 'citizen-a');
     await seedPostWithThread(server);
     await waitFor(() => expect(localNotifications.shownAlerts).toHaveLength(1));
 

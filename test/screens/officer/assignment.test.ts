@@ -13,6 +13,7 @@ import {
   pressWithoutAwaiting,
 } from '../../fixtures/interactions';
 import { listRecipientIds } from '../../fixtures/notificationRecipients';
+import { waitForPushToken } from '../../fixtures/pushes';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -141,11 +142,7 @@ test('an officer who turned off complaint alerts still gets an urgent one', asyn
     .doc('users/officer-roads')
     .update({ 'notificationPreferences.complaints': false });
   const device = await launchApp('officer-roads');
-  await waitFor(async () =>
-    expect(
-      (await server.readDocument('users/officer-roads')).pushToken,
-    ).not.toBeNull(),
-  );
+  await waitForPushToken(server, 'officer-roads');
 
   await seedComplaint(server, { categoryId: 'roads-flooding' });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { FakeDependencies } from '../../../dev/fakes/createFakeDependencies';
 import { OWNER_NAME, writeComplaints } from '../../fixtures/complaintDocuments';
 import {
@@ -28,11 +28,12 @@ beforeEach(async () => {
   device = await launchApp('officer-roads');
   await pressControls('Complaint 1');
   await screen.findByText(OWNER_NAME);
+  await waitFor(async () =>
+    expect(await findStorageKeys(device, OWNER_NAME)).not.toEqual([]),
+  );
 });
 
 test("a demoted officer's open app shows the citizen tabs and drops the staff data", async () => {
-  expect(await findStorageKeys(device, OWNER_NAME)).not.toEqual([]);
-
   await setOfficerRole('citizen');
 
   expect(await findControl('New complaint')).toBeOnTheScreen();

@@ -19,24 +19,37 @@ import { advanceToLocationStep } from '../../fixtures/wizard';
 
 const { server, launchApp } = setUpTestApp();
 
-test('Support fails offline and is not queued', async () => {
-  await writeComplaint(server);
-  const device = await launchApp('citizen-b');
-  await openPublicComplaint(device);
-  await screen.findByText('0 supporters');
-  await setOnline(device, false);
+describe('offline, Support', () => {
+  let device;
 
-  await pressControls('Support');
+  beforeEach(async () => {
+    await writeComplaint(server);
+    device = await launchApp('citizen-b');
+    await openPublicComplaint(device);
+    await screen.findByText('0 supporters');
+    await setOnline(device, false);
+  });
 
-  expect(
-    await screen.findByText(/^Couldn't reach the server/),
-  ).toBeOnTheScreen();
-  await server.firestore
-    .doc('publicComplaints/complaint-1')
-    .update({ title: 'Changed while offline' });
-  await setOnline(device, true);
-  await screen.findByText('Changed while offline');
-  expect(await server.readCollection('complaintSupports')).toEqual([]);
+  test('shows a connection error', async () => {
+    await pressControls('Support');
+
+    expect(
+      await screen.findByText(/^Couldn't reach the server/),
+    ).toBeOnTheScreen();
+  });
+
+  test('is not queued for the reconnection', async () => {
+    await pressControls('Support');
+    await screen.findByText(/^Couldn't reach the server/);
+    await server.firestore
+      .doc('publicComplaints/complaint-1')
+      .update({ title: 'Changed while offline' });
+
+    await setOnline(device, true);
+
+    await screen.findByText('Changed while offline');
+    expect(await server.readCollection('complaintSupports')).toEqual([]);
+  });
 });
 
 test("a guest's Support is applied after they sign in", async () => {

@@ -1,10 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { findStorageKeys } from '../../fixtures/complaintScreens';
 import { drainReportedCodes } from '../../fixtures/crashReports';
-import {
-  listStorageKeysContaining,
-  resumeDraft,
-  storeDraft,
-} from '../../fixtures/drafts';
+import { resumeDraft, storeDraft } from '../../fixtures/drafts';
 import { pressControls } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 import {
@@ -21,7 +18,7 @@ const { server, createDevice, launchApp } = setUpTestApp();
 async function launchWithCorruptDraft(corruptJson) {
   const device = createDevice();
   await storeDraft(device, { photoCount: 1, isQueued: true });
-  const [key] = await listStorageKeysContaining(device, DRAFT_KEY_PREFIX);
+  const [key] = await findStorageKeys(device, DRAFT_KEY_PREFIX);
   await device.storage.setItem(
     key,
     corruptJson(await device.storage.getItem(key)),
@@ -57,6 +54,6 @@ test.each([
   await pressControls('More', 'Sign out', 'Sign out');
 
   await waitFor(() => expect(device.fileSystem.listDocuments()).toEqual([]));
-  expect(await listStorageKeysContaining(device, DRAFT_KEY_PREFIX)).toEqual([]);
+  expect(await findStorageKeys(device, DRAFT_KEY_PREFIX)).toEqual([]);
   expect(drainReportedCodes(device)).toEqual(['drafts/root']);
 });

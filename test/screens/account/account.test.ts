@@ -68,12 +68,20 @@ test('the user changes their name', async () => {
   await waitForProfile('citizen-a', { displayName: 'Salim' });
 });
 
-test("sign-out warns about unsent drafts, then removes the user's data from the device", async () => {
-  const device = await openMoreWithUserData();
+test('sign-out warns about unsent drafts', async () => {
+  await openMoreWithUserData();
 
   await pressControls('Sign out');
-  await screen.findByText('1 unsent draft will be deleted.');
-  await pressControls('Sign out');
+
+  expect(
+    await screen.findByText('1 unsent draft will be deleted.'),
+  ).toBeOnTheScreen();
+});
+
+test("sign-out removes the user's data from the device", async () => {
+  const device = await openMoreWithUserData();
+
+  await pressControls('Sign out', 'Sign out');
 
   await waitForErasedDevice(device);
 });

@@ -6,6 +6,7 @@ import {
   findControl,
   openLink,
   pressControls,
+  waitForTextContent,
 } from '../../fixtures/interactions';
 import { seedQuotaUsage } from '../../fixtures/seedQuotaUsage';
 import { setUpTestApp } from '../../fixtures/testApp';
@@ -25,9 +26,7 @@ describe("the confirmation of the checklist's retention period", () => {
   });
 
   test('counts the expired complaints', async () => {
-    expect(await screen.findByTestId('expired-complaints')).toHaveTextContent(
-      /1$/,
-    );
+    await waitForTextContent('expired-complaints', /1$/);
   });
 
   test('saves the period and completes the task', async () => {

@@ -9,6 +9,7 @@ import {
   findControl,
   openLink,
   pressControls,
+  waitForTextContent,
 } from '../../fixtures/interactions';
 import { hidePost, seedPostWithThread } from '../../fixtures/lostFound';
 import {
@@ -33,12 +34,6 @@ async function openCase() {
   await pressControls('Moderation', new RegExp(TITLE));
 }
 
-function waitForContent(testId, expectedText) {
-  return waitFor(() =>
-    expect(screen.getByTestId(testId)).toHaveTextContent(expectedText),
-  );
-}
-
 describe('a case', () => {
   test.each([
     [
@@ -54,7 +49,7 @@ describe('a case', () => {
 
       await openCase();
 
-      await waitForContent('currentVersion', expectedText);
+      await waitForTextContent('currentVersion', expectedText);
       expect(screen.getByTestId('reportedVersions')).toHaveTextContent(
         new RegExp(TITLE),
       );
@@ -68,7 +63,7 @@ describe('a case', () => {
 
     await openCase();
 
-    await waitForContent('currentVersion', /Still public.*Cheap phones/);
+    await waitForTextContent('currentVersion', /Still public.*Cheap phones/);
   });
 
   test("opens its author's earlier case with what was done", async () => {
@@ -95,7 +90,7 @@ describe('a case', () => {
 
     await pressControls('Suspend author');
 
-    await waitForContent('modal', /Hamad.*Officer · Roads/s);
+    await waitForTextContent('modal', /Hamad.*Officer · Roads/s);
   });
 
   test.each([
@@ -145,7 +140,7 @@ describe("the suspension of a department's last officer", () => {
   test('warns about its open complaints', async () => {
     await pressControls('Suspend author');
 
-    await waitForContent(
+    await waitForTextContent(
       'modal',
       /has 1 open complaint\. This is its last officer/,
     );

@@ -4,6 +4,7 @@ import {
   fillFields,
   findControl,
   pressControls,
+  waitForTextContent,
 } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
@@ -32,7 +33,5 @@ test('an admin finds a private complaint by its reference and transfers it', asy
   await fillFields({ Reason: 'The pole is the cause.' });
   await pressControls('Transfer anyway');
 
-  expect(await screen.findByTestId('timeline')).toHaveTextContent(
-    /Transferred to Street Lighting/,
-  );
+  await waitForTextContent('timeline', /Transferred to Street Lighting/);
 });

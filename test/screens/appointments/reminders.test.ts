@@ -60,13 +60,20 @@ test('rescheduling replaces the reminder', async () => {
   await waitForReminders(['10:30']);
 });
 
-test('the reminder follows the appointment alerts toggle', async () => {
-  await pressControls('More', 'Appointment alerts');
-  await waitForReminders([]);
+describe('with appointment alerts disabled', () => {
+  beforeEach(() => pressControls('More', 'Appointment alerts'));
 
-  await pressControls('More', 'Appointment alerts');
+  test('the reminder is removed', async () => {
+    await waitForReminders([]);
+  });
 
-  await waitForReminders(['09:00']);
+  test('enabling them restores the reminder', async () => {
+    await waitForReminders([]);
+
+    await pressControls('Appointment alerts');
+
+    await waitForReminders(['09:00']);
+  });
 });
 
 test('signing out removes the reminder', async () => {

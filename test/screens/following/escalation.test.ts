@@ -12,6 +12,7 @@ import {
   findControl,
   findField,
   pressControls,
+  waitForTextContent,
 } from '../../fixtures/interactions';
 import { listRecipientIds } from '../../fixtures/notificationRecipients';
 import { setUpTestApp } from '../../fixtures/testApp';
@@ -50,10 +51,11 @@ test("an overdue complaint goes from the owner's escalation to the supervisor's 
   await findInCard('Complaint 1', 'New update');
   await pressControls('Complaint 1');
 
-  expect(
-    await screen.findByTestId('latest-department-message'),
-  ).toHaveTextContent(ANSWER, { exact: false });
-  expect(await screen.findByTestId('timeline')).toHaveTextContent(
+  await waitForTextContent('latest-department-message', ANSWER, {
+    exact: false,
+  });
+  await waitForTextContent(
+    'timeline',
     /Escalated to a supervisor.*Three weeks.*A crew comes on Monday/,
   );
   expect(screen.queryByText(ACTION)).toBeNull();
@@ -86,9 +88,7 @@ test('staff see an escalation without text as unanswered', async () => {
 
   await openComplaint(await launchApp('supervisor-roads'));
 
-  expect(await screen.findByTestId('unanswered-reply')).toHaveTextContent(
-    /Escalated to a supervisor/,
-  );
+  await waitForTextContent('unanswered-reply', /Escalated to a supervisor/);
 });
 
 test('a complaint that is not overdue offers no escalation', async () => {

@@ -12,7 +12,7 @@ import {
   waitForComplaints,
 } from '../../fixtures/complaintScreens';
 import { OVERDUE_FIELDS } from '../../fixtures/following';
-import { pressControls } from '../../fixtures/interactions';
+import { pressControls, waitForTextContent } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -51,9 +51,7 @@ describe('the detail', () => {
 
     await openComplaint(await launchApp('citizen-a'));
 
-    expect(
-      await screen.findByTestId('latest-department-message'),
-    ).toHaveTextContent(/Second answer/);
+    await waitForTextContent('latest-department-message', /Second answer/);
   });
 
   test('leads with the reason for a rejection', async () => {
@@ -66,9 +64,10 @@ describe('the detail', () => {
       text: 'The road is private.',
     });
 
-    expect(
-      await screen.findByTestId('latest-department-message'),
-    ).toHaveTextContent(/Rejected.*The road is private/);
+    await waitForTextContent(
+      'latest-department-message',
+      /Rejected.*The road is private/,
+    );
   });
 
   test('replaces an earlier reply with the resolution', async () => {

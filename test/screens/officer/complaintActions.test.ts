@@ -16,6 +16,7 @@ import {
   getActiveScope,
   pressControls,
   tapCounter,
+  waitForTextContent,
 } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
@@ -101,9 +102,7 @@ test("the detail quotes only the owner's replies since the last answer", async (
 
   await openComplaint(await launchApp('officer-roads'));
 
-  expect(await screen.findByTestId('unanswered-reply')).toHaveTextContent(
-    /^At what time/,
-  );
+  await waitForTextContent('unanswered-reply', /^At what time/);
 });
 
 test.each([
@@ -202,9 +201,7 @@ test("the owner sees the department as the author of an officer's reply", async 
 
   await openComplaint(await launchApp('citizen-a'));
 
-  expect(await screen.findByTestId('timeline')).toHaveTextContent(
-    /Roads.* · .*A crew comes on Monday/,
-  );
+  await waitForTextContent('timeline', /Roads.* · .*A crew comes on Monday/);
   expect(screen.queryByText(/خالد/)).toBeNull();
 });
 

@@ -18,6 +18,7 @@ import {
   fillFields,
   findControl,
   pressControls,
+  waitForTextContent,
 } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
@@ -31,12 +32,6 @@ async function openAsOfficer(overrides = {}) {
   const device = await launchApp('officer-roads');
   await openComplaint(device);
   return device;
-}
-
-function waitForTimelineText(pattern) {
-  return waitFor(() =>
-    expect(screen.getByTestId('timeline')).toHaveTextContent(pattern),
-  );
 }
 
 async function fillRevisedDate() {
@@ -55,7 +50,8 @@ test('a corrected category appears in the timeline', async () => {
     'Save',
   );
 
-  await waitForTimelineText(
+  await waitForTextContent(
+    'timeline',
     /Category corrected.*New category: .?Signs and markings.*Previous category: .?Pothole/,
   );
 });
@@ -85,7 +81,7 @@ test('a corrected pin is saved', async () => {
 
   await pressControls('Save');
 
-  await waitForTimelineText(/Location corrected/);
+  await waitForTextContent('timeline', /Location corrected/);
   expect(await server.readDocument('complaints/complaint-1')).toMatchObject(
     pin,
   );
@@ -122,13 +118,14 @@ test('the owner sees a revised date and its reason', async () => {
   const officerDevice = await openAsOfficer();
   await fillRevisedDate();
   await pressControls('Save');
-  await waitForTimelineText(/Expected date changed/);
+  await waitForTextContent('timeline', /Expected date changed/);
   stopApp(officerDevice);
 
   await openComplaint(await launchApp('citizen-a'));
 
   const dateText = format(REVISED_DATE, 'd MMM yyyy');
-  await waitForTimelineText(
+  await waitForTextContent(
+    'timeline',
     new RegExp(`Expected date changed to .?${dateText}.*${REVISION_REASON}`),
   );
   expect(

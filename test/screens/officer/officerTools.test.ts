@@ -6,7 +6,11 @@ import {
   writeComplaints,
 } from '../../fixtures/complaintDocuments';
 import { openComplaint } from '../../fixtures/complaintScreens';
-import { fillFields, pressControls } from '../../fixtures/interactions';
+import {
+  fillFields,
+  pressControls,
+  waitForTextContent,
+} from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -21,7 +25,8 @@ describe('an internal note', () => {
   });
 
   test('is shown to staff', async () => {
-    expect(await screen.findByTestId('timeline')).toHaveTextContent(
+    await waitForTextContent(
+      'timeline',
       /خالد الرواحي.*The contractor is late/,
     );
   });

@@ -16,6 +16,7 @@ import {
   findField,
   pressControls,
   setOnline,
+  waitForTextContent,
 } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
@@ -65,9 +66,7 @@ describe('an assigned complaint beyond the first page of the queue', () => {
   test('opens offline with its timeline', async () => {
     await pressControls(/^Mine/, /^Complaint 1\b/);
 
-    expect(await screen.findByTestId('timeline')).toHaveTextContent(
-      new RegExp(REPLY),
-    );
+    await waitForTextContent('timeline', new RegExp(REPLY));
   });
 
   test('opens offline with its photo', async () => {

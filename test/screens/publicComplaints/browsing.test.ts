@@ -5,7 +5,11 @@ import {
   writeComplaints,
 } from '../../fixtures/complaintDocuments';
 import { waitForComplaints } from '../../fixtures/complaintScreens';
-import { findControl, pressControls } from '../../fixtures/interactions';
+import {
+  findControl,
+  pressControls,
+  waitForTextContent,
+} from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -39,26 +43,31 @@ test("a guest reads the photos and status history, without the owner's details",
 
   await pressControls('Complaints', 'Complaint 1');
 
-  expect(await screen.findByTestId('timeline')).toHaveTextContent(
-    /Submitted.*Received/,
-  );
+  await waitForTextContent('timeline', /Submitted.*Received/);
   expect(await findControl('Photo 1')).toBeOnTheScreen();
   expect(screen.queryByText(/Salim|Behind my house/)).toBeNull();
 });
 
-test('the department, status and nearby filters combine', async () => {
-  await writeComplaints(server, [
-    { status: 'received' },
-    { status: 'received', lng: 58.2 },
-    { status: 'submitted' },
-    { status: 'received', departmentId: 'water', categoryId: 'water-leak' },
-  ]);
-  await launchApp();
+test.each([
+  [[], [3, 2, 1]],
+  [
+    ['Open', 'Received'],
+    [2, 1],
+  ],
+  [['Open', 'Received', 'Within 5 km'], [1]],
+])(
+  'the department filter combined with %j lists complaints %j',
+  async (controlNames, expectedNumbers) => {
+    await writeComplaints(server, [
+      { status: 'received' },
+      { status: 'received', lng: 58.2 },
+      { status: 'submitted' },
+      { status: 'received', departmentId: 'water', categoryId: 'water-leak' },
+    ]);
+    await launchApp();
 
-  await pressControls('Complaints', 'Department', 'Roads');
-  await waitForComplaints([3, 2, 1]);
-  await pressControls('Open', 'Received');
-  await waitForComplaints([2, 1]);
-  await pressControls('Within 5 km');
-  await waitForComplaints([1]);
-});
+    await pressControls('Complaints', 'Department', 'Roads', ...controlNames);
+
+    await waitForComplaints(expectedNumbers);
+  },
+);

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { seedDistricts } from '../../../dev/seed/seedDistricts';
 import { seedAppointment, seedSchedule } from '../../fixtures/appointments';
 import { writeComplaints } from '../../fixtures/complaintDocuments';
+import { waitForComplaints } from '../../fixtures/complaintScreens';
 import { findControl, pressControls } from '../../fixtures/interactions';
 import {
   buildClosedFields,
@@ -34,16 +35,6 @@ async function openStatistics(uid) {
   await screen.findByText('March 2027 so far');
 }
 
-function expectListedComplaints(numbers) {
-  return waitFor(() =>
-    expect(
-      screen
-        .queryAllByText(/^Complaint \d$/)
-        .map(({ props }) => String(props.children)),
-    ).toEqual(numbers.map(number => `Complaint ${number}`)),
-  );
-}
-
 test.each([
   [
     'supervisor-roads',
@@ -62,7 +53,7 @@ test.each([
 
     await pressControls(...controls);
 
-    await expectListedComplaints(expected);
+    await waitForComplaints(expected);
   },
 );
 
@@ -74,7 +65,7 @@ test('a list keeps a complaint that changed after the count', async () => {
 
   await pressControls('Overdue: 2');
 
-  await expectListedComplaints([3, 2]);
+  await waitForComplaints([3, 2]);
 });
 
 test('an attendance figure opens its appointments', async () => {

@@ -105,18 +105,27 @@ describe('a user', () => {
     expect(await findControl('Send')).toBeDisabled();
   });
 
-  test('opens an answered ticket from its notification, and a reply sets it to open', async () => {
-    const { ticketId } = await seedTicket(server);
-    await sendTicketReply(server, 'admin', ticketId, {
-      text: 'Please update.',
+  describe('who opens a ticket from the notification of its reply', () => {
+    beforeEach(async () => {
+      const { ticketId } = await seedTicket(server);
+      await sendTicketReply(server, 'admin', ticketId, {
+        text: 'Please update.',
+      });
+      await launchApp('citizen-a');
+      await pressControls(/^Notifications, /, 'The ticket has a new reply');
     });
-    await launchApp('citizen-a');
-    await pressControls(/^Notifications, /, 'The ticket has a new reply');
-    await screen.findByText('Answered');
 
-    await sendReply('It still fails.');
+    test('gets the Answered status', async () => {
+      expect(await screen.findByText('Answered')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText('Open')).toBeOnTheScreen();
+    test('sets it to Open with a reply', async () => {
+      await screen.findByText('Answered');
+
+      await sendReply('It still fails.');
+
+      expect(await screen.findByText('Open')).toBeOnTheScreen();
+    });
   });
 });
 

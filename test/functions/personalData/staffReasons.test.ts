@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { eraseAccountData } from '../../../functions/src/accountDeletion/eraseAccountData';
+import { deleteEachDocument } from '../../../functions/src/database/bulkWrites';
 import { migrateDocument } from '../../../functions/src/migrations/migrateDocument';
 import { removeOwnerlessModerationReasons } from '../../../functions/src/migrations/removeOwnerlessModerationReasons';
 import { cancelAppointmentAsStaff } from '../../../functions/src/reception/cancelAppointmentAsStaff';
@@ -21,6 +22,7 @@ import { setUpTestServer } from '../../fixtures/testServer';
 const server = setUpTestServer();
 
 const REASON = 'Zahra insulted a neighbour';
+const IN_FIVE_YEARS = addMonths(new Date(), 60);
 
 async function cancelAppointment() {
   await seedSchedule(server);
@@ -66,9 +68,18 @@ async function deleteAccount(uid) {
 
 async function applyRetentionAfterFiveYears(retentionMonths) {
   await server.callFunction('admin', 'updateSettings', { retentionMonths });
-  await applyRetention(
-    server.createContext(null, { now: addMonths(new Date(), 60) }),
-  );
+  await applyRetention(server.createContext(null, { now: IN_FIVE_YEARS }));
+}
+
+/** The emulator applies no TTL policy. */
+async function applyTtlPolicies() {
+  for (const collectionId of ['notifications', 'queuedSms']) {
+    await deleteEachDocument(
+      server.firestore
+        .collection(collectionId)
+        .where('expiresAt', '<', IN_FIVE_YEARS),
+    );
+  }
 }
 
 describe.each([
@@ -98,6 +109,8 @@ describe.each([
   });
 
   test('is erased after the retention period', async () => {
+    await applyTtlPolicies();
+
     await applyRetentionAfterFiveYears(6);
 
     expect(await findPathsContaining(server, REASON)).toEqual([]);

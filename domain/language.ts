@@ -22,5 +22,19 @@ export function getLocalisedName(
   return language === 'ar' ? entity.nameAr : entity.nameEn;
 }
 
+export function findLocalisedName(
+  entities: (BilingualName & { id: string })[],
+  entityId: string | null,
+  language: Language,
+): string | null {
+  const entity = entities.find(({ id }) => id === entityId);
+  return entity ? getLocalisedName(entity, language) : null;
+}
+
+export const TEXT_DIRECTIONS: Record<Language, 'ltr' | 'rtl'> = {
+  ar: 'rtl',
+  en: 'ltr',
+};
+
 /** Hermes has no `Intl.ListFormat`. */
 export const LIST_SEPARATORS: Record<Language, string> = { ar: '، ', en: ', ' };

@@ -13,6 +13,13 @@ export function addDaysToLocalDate(
     .slice(0, 10);
 }
 
+/** Returns `dayCount` consecutive dates, starting with `firstDate`. */
+export function listLocalDates(firstDate: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, dayIndex) =>
+    addDaysToLocalDate(firstDate, dayIndex),
+  );
+}
+
 /** 0 is Sunday. */
 export function getWeekdayIndex(localDate: string): number {
   return new Date(localDate).getUTCDay();

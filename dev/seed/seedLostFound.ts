@@ -13,7 +13,7 @@ import type {
   ServerContext,
 } from '../../functions/src/runtime/context';
 import { formatLocalDate } from '../../functions/src/settings/localTime';
-import { setUserBlocked } from '../../functions/src/threads/setUserBlocked';
+import { setUserBlocked } from '../../functions/src/threads/userBlocks';
 import { DEMO_SETTINGS } from './governorate';
 import { RESIDENTS } from './residents';
 import { getTestUser } from './seedGovernorate';

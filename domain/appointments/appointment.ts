@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
-import { bilingualTextSchema } from '../language';
+import { bilingualTextSchema, type Language } from '../language';
 import { visitDetailsSchema } from './visitDetails';
 
 const APPOINTMENT_STATUSES = [
@@ -52,3 +52,17 @@ export const appointmentSchema = z.object({
 });
 
 export type Appointment = z.infer<typeof appointmentSchema>;
+
+/** Returns null unless the office cancelled the appointment. */
+export function getLocalisedCancellationReason(
+  appointment: Pick<
+    Appointment,
+    'cancellationReason' | 'cancellationReasonByLanguage'
+  >,
+  language: Language,
+): string | null {
+  return (
+    appointment.cancellationReasonByLanguage?.[language] ??
+    appointment.cancellationReason
+  );
+}

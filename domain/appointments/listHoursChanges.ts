@@ -1,4 +1,8 @@
-import { addDaysToLocalDate, getWeekdayIndex } from '../localDate';
+import {
+  addDaysToLocalDate,
+  getWeekdayIndex,
+  listLocalDates,
+} from '../localDate';
 import { listOpeningPeriods, type OpeningPeriod } from './openingHours';
 import type { WeeklyPeriod } from './slotTemplate';
 
@@ -72,15 +76,15 @@ function getChangeKind(
   previousHours: OpeningPeriod[],
   nextHours: OpeningPeriod[],
 ): HoursChange['kind'] | null {
-  const hasLoss = !containsHours(nextHours, previousHours);
-  const hasGain = !containsHours(previousHours, nextHours);
-  if (hasLoss && hasGain) {
+  const hasRemovedHours = !containsHours(nextHours, previousHours);
+  const hasAddedHours = !containsHours(previousHours, nextHours);
+  if (hasRemovedHours && hasAddedHours) {
     return 'shifted';
   }
-  if (hasLoss) {
+  if (hasRemovedHours) {
     return nextHours.length === 0 ? 'closed' : 'reduced';
   }
-  if (hasGain) {
+  if (hasAddedHours) {
     return previousHours.length === 0 ? 'opened' : 'extended';
   }
   return null;
@@ -92,9 +96,7 @@ function listRangeChanges(
   range: DateRange,
 ): HoursChange[] {
   // Weekdays repeat, so the first week of the range decides.
-  const localDates = Array.from({ length: 7 }, (_, dayIndex) =>
-    addDaysToLocalDate(range.startDate, dayIndex),
-  )
+  const localDates = listLocalDates(range.startDate, 7)
     .filter(localDate => range.endDate === null || localDate <= range.endDate)
     .sort((first, second) => getWeekdayIndex(first) - getWeekdayIndex(second));
   const changesByHours = new Map<string, HoursChange>();

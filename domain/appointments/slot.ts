@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
-import { addDaysToLocalDate } from '../localDate';
+import { listLocalDates } from '../localDate';
 
 const BOOKING_WINDOW_DAYS = 30;
 
@@ -20,9 +20,7 @@ export type BookedInterval = Pick<Slot, 'start' | 'end' | 'booked'>;
 
 /** Returns `today` and the local dates after it that can be booked. */
 export function listBookableDates(today: string): string[] {
-  return Array.from({ length: BOOKING_WINDOW_DAYS }, (_, dayIndex) =>
-    addDaysToLocalDate(today, dayIndex),
-  );
+  return listLocalDates(today, BOOKING_WINDOW_DAYS);
 }
 
 /**

@@ -1,9 +1,5 @@
 import * as z from 'zod';
-import {
-  addDaysToLocalDate,
-  getWeekdayIndex,
-  localDateSchema,
-} from '../localDate';
+import { getWeekdayIndex, listLocalDates, localDateSchema } from '../localDate';
 import { revisionSchema } from '../revision';
 import { getEndMinute, getMinuteOfDay, localTimeSchema } from './timeOfDay';
 
@@ -94,9 +90,7 @@ function hasCommonOpeningDate(templates: WeeklyPeriod[]): boolean {
     .sort()
     .reverse();
   // Weekdays repeat, so the first week of the common range decides.
-  return Array.from({ length: 7 }, (_, dayIndex) =>
-    addDaysToLocalDate(latestStartDate, dayIndex),
-  ).some(localDate =>
+  return listLocalDates(latestStartDate, 7).some(localDate =>
     templates.every(
       template =>
         isTemplateValidOn(template, localDate) &&

@@ -6,10 +6,7 @@ import {
 } from 'libphonenumber-js/max';
 import * as z from 'zod';
 import { isolateLeftToRight } from '../text/bidi';
-import {
-  convertToLatinDigits,
-  removeInvisibleCharacters,
-} from '../text/normalisation';
+import { normaliseNumericText } from '../text/normalisation';
 
 /** Some numbering plans, such as North America's, do not distinguish mobile numbers from landlines. */
 const MOBILE_NUMBER_TYPES: NumberType[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
@@ -28,7 +25,7 @@ export function parseMobileNumber(
   text: string,
   defaultRegion: string | null,
 ): MobileNumber | null {
-  const normalisedText = convertToLatinDigits(removeInvisibleCharacters(text))
+  const normalisedText = normaliseNumericText(text)
     .replace(/[\s()]/g, '')
     .replace(/^00/, '+')
     // A right-to-left field can put the plus sign after the digits.

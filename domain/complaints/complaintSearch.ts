@@ -1,7 +1,4 @@
-import {
-  convertToLatinDigits,
-  removeInvisibleCharacters,
-} from '../text/normalisation';
+import { normaliseNumericText } from '../text/normalisation';
 import { buildWordAndPrefixTokens, buildWordTokens } from '../text/searchText';
 import { hasEverySearchTerm, listQueryTokenGroups } from '../text/storedSearch';
 import type { Complaint } from './complaint';
@@ -29,9 +26,7 @@ function listSuffixTokens(refNo: string): string[] {
 
 /** Returns null unless `searchText` can be the last digits of a reference. */
 export function parseSuffixToken(searchText: string): string | null {
-  const match = TYPED_SUFFIX.exec(
-    convertToLatinDigits(removeInvisibleCharacters(searchText)),
-  );
+  const match = TYPED_SUFFIX.exec(normaliseNumericText(searchText));
   return match && buildSuffixToken(match[1]);
 }
 

@@ -85,7 +85,7 @@ export const changeComplaintStatusContract = {
   resultSchema: emptyResultSchema,
 } satisfies AuthenticatedCallableContract;
 
-/** `toStatus` can be several forward transitions ahead. */
+/** `toStatus` can require several forward transitions. */
 export const advanceComplaintStatusContract = {
   ...changeComplaintStatusContract,
   name: 'advanceComplaintStatus',

@@ -11,7 +11,7 @@ const PROGRESS_STATUSES: ComplaintStatus[] = [
 
 interface ProgressStep {
   status: ComplaintStatus;
-  /** Null for a step that is still ahead. */
+  /** Null for a step that has not been reached. */
   reachedAt: Date | null;
 }
 

@@ -1,7 +1,4 @@
-import {
-  convertToLatinDigits,
-  removeInvisibleCharacters,
-} from '../text/normalisation';
+import { normaliseNumericText } from '../text/normalisation';
 
 const TYPED_REFERENCE = /^c?[\s\p{Pd}/_.]*(2\d{3})[\s\p{Pd}/_.]*(\d{1,9})$/u;
 
@@ -12,7 +9,7 @@ export function formatRefNo(year: number, sequenceNumber: number): string {
 /** Returns the canonical form of a typed reference number, or null. */
 export function parseRefNo(text: string): string | null {
   const match = TYPED_REFERENCE.exec(
-    convertToLatinDigits(removeInvisibleCharacters(text)).trim().toLowerCase(),
+    normaliseNumericText(text).trim().toLowerCase(),
   );
   return match && formatRefNo(Number(match[1]), Number(match[2]));
 }

@@ -109,7 +109,7 @@ const FORWARD_TRANSITIONS = COMPLAINT_TRANSITIONS.filter(({ name }) =>
   ['receive', 'start', 'resolve'].includes(name),
 );
 
-/** Returns an officer's consecutive transitions between two statuses, or none if `toStatus` is not ahead. */
+/** Returns an officer's consecutive transitions between two statuses, or none if `toStatus` does not follow `fromStatus`. */
 export function listForwardTransitions(
   fromStatus: ComplaintStatus,
   toStatus: ComplaintStatus,
@@ -140,4 +140,12 @@ export function isWithinReopenWindow(
   now: Date,
 ): boolean {
   return resolvedAt !== null && now < getReopenDeadline(resolvedAt);
+}
+
+export function countReopenings(statusHistory: { status: string }[]): number {
+  return statusHistory.filter(
+    ({ status }, index) =>
+      status === 'in_progress' &&
+      statusHistory[index - 1]?.status === 'resolved',
+  ).length;
 }

@@ -30,7 +30,6 @@ export const lostFoundPostSchema = z.object({
   /** Null unless `hidden`. */
   moderationReason: z.string().nullable(),
   /** The latest publication, which orders the lists and starts the lifetime. A renewal sets it again. */
-  /** The latest publication: a renewal resets it. */
   createdAt: dateTimeSchema,
   updatedAt: dateTimeSchema,
   ...revisionSchema.shape,

@@ -10,7 +10,7 @@ import { ABUSE_CATEGORIES } from './abuseReport';
 
 export const MODERATION_REASON_LENGTH: LengthRange = { min: 1, max: 300 };
 
-/** The case's report count as the admin last saw it. If the case has more, it stays open. */
+/** The case's report count as last displayed to the admin. If the case has more, it stays open. */
 const seenReportCountSchema = z.int().nonnegative().nullish();
 
 export const setComplaintHiddenContract = {

@@ -30,7 +30,7 @@ export const cancelAppointmentAsStaffContract = {
   allowedRoles: ['officer', 'admin'],
   inputSchema: z.object({
     appointmentId: documentIdSchema,
-    /** The slot that the staff member saw. The call is refused if the owner has rescheduled since. */
+    /** The slot that was displayed to the staff member. The call is refused if the owner has rescheduled since. */
     slotId: documentIdSchema,
     reason: createSingleLineTextSchema(CANCELLATION_REASON_LENGTH),
   }),

@@ -54,7 +54,7 @@ export const privateSettingsSchema = z.object({
   reservedSmsDailyBudget: z.number().default(500),
   /** Every SMS but a sign-in code. */
   queuedSmsDailyBudget: z.number().default(5000),
-  /** Generous, because a carrier puts many phones behind one address. */
+  /** High, because carrier-grade NAT gives many phones one address. */
   hourlyCodesPerAddress: z.number().default(200),
 });
 

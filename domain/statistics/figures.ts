@@ -120,7 +120,7 @@ export function listComplaintFigures(
   }
 
   const originalDueAt = getOriginalDueAt(complaint);
-  // A timely rejection is no delay, but as a success it would reward rejecting.
+  // A rejection before `originalDueAt` is excluded, so that rejecting cannot raise the on-time share.
   const isRejectedBeforeDueDate = statusHistory.some(
     change => change.status === 'rejected' && change.changedAt < originalDueAt,
   );

@@ -11,7 +11,7 @@ import { ROLES } from '../users/user';
 import {
   MAX_TICKET_SCREENSHOT_COUNT,
   TICKET_SUBJECT_LENGTH,
-} from './supportTicketLimits';
+} from './supportTicket';
 
 /** `text` becomes the first message of the ticket's thread. */
 export const supportTicketTextSchema = z.object({

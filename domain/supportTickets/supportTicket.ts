@@ -1,6 +1,10 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 import { attachmentSchema } from '../media/attachment';
+import type { LengthRange } from '../text/textSchema';
+
+export const TICKET_SUBJECT_LENGTH: LengthRange = { min: 5, max: 80 };
+export const MAX_TICKET_SCREENSHOT_COUNT = 1;
 
 export const SUPPORT_TICKET_STATUSES = ['open', 'answered', 'closed'] as const;
 export type SupportTicketStatus = (typeof SUPPORT_TICKET_STATUSES)[number];

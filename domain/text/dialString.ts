@@ -1,16 +1,11 @@
 import * as z from 'zod';
-import {
-  convertToLatinDigits,
-  removeInvisibleCharacters,
-} from './normalisation';
+import { normaliseNumericText } from './normalisation';
 
 /** A short technical value, with Latin digits and without invisible characters. */
 export const trimmedTextSchema = z
   .string()
   .max(254)
-  .transform(text =>
-    convertToLatinDigits(removeInvisibleCharacters(text)).trim(),
-  );
+  .transform(text => normaliseNumericText(text).trim());
 
 /** A number to dial. It can be a landline or a short code. */
 export const dialStringSchema = trimmedTextSchema

@@ -63,6 +63,11 @@ export function removeInvisibleCharacters(text: string): string {
   return text.replace(FORMAT_CHARACTERS, '');
 }
 
+/** Returns a typed number, code or reference with Latin digits and without invisible characters. */
+export function normaliseNumericText(text: string): string {
+  return convertToLatinDigits(removeInvisibleCharacters(text));
+}
+
 function trimBlankCharacters(text: string): string {
   let startIndex = 0;
   let endIndex = text.length;

@@ -1,7 +1,4 @@
-import {
-  convertToLatinDigits,
-  removeInvisibleCharacters,
-} from './normalisation';
+import { normaliseNumericText } from './normalisation';
 
 const GROUP_SEPARATORS = /[\s,\u066C](?=\d{3}(?:\D|$))/g;
 const DECIMAL_SEPARATORS = /[,\u060C\u066B]/g;
@@ -14,9 +11,7 @@ export function parseTypedNumber(
   text: string,
   format: 'integer' | 'decimal',
 ): number | null {
-  const latinText = convertToLatinDigits(
-    removeInvisibleCharacters(text),
-  ).trim();
+  const latinText = normaliseNumericText(text).trim();
   if (latinText === '') {
     return null;
   }

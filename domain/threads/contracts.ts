@@ -6,7 +6,7 @@ import {
 import { documentIdSchema, requestIdSchema } from '../identifiers';
 import { createMultilineTextSchema } from '../text/textSchema';
 import { ROLES } from '../users/user';
-import { MESSAGE_TEXT_LENGTH } from './messageLimits';
+import { MESSAGE_TEXT_LENGTH } from './message';
 
 export const messageTextSchema = z.object({
   text: createMultilineTextSchema(MESSAGE_TEXT_LENGTH),

@@ -1,5 +1,8 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
+import type { LengthRange } from '../text/textSchema';
+
+export const MESSAGE_TEXT_LENGTH: LengthRange = { min: 1, max: 2000 };
 
 /** `threads/{threadId}/messages/{id}`. */
 export const messageSchema = z.object({

@@ -1,5 +1,5 @@
 import { defineInt, defineSecret, projectID } from 'firebase-functions/params';
-import { buildFunctionsUrl } from '../../domain/functionsUrl';
+import { buildFunctionsUrl } from '../../domain/functionsRegion';
 import { createFunctions } from './createFunctions';
 import { initialiseRuntime } from './runtime/initialiseRuntime';
 import { cloudLogger } from './runtime/logger';

@@ -36,7 +36,7 @@ function sortByName<Entity extends BilingualName>(
   );
 }
 
-/** Listens to the settings, catalogue and districts for the life of the app, which also persists them for offline use. */
+/** Listens to the settings, catalogue and districts for the app's lifetime, which also persists them for offline use. */
 export default function GovernorateProvider({
   children,
 }: GovernorateProviderProps): ReactNode {

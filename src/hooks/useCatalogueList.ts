@@ -9,7 +9,7 @@ import { useRemoteValue, type RemoteValue } from './useRemoteValue';
 
 /**
  * Serves a list of the catalogue from the cache while the server's revision is the cached one.
- * After a difference, or without a revision, it listens for the rest of the app's life.
+ * After a difference, or without a revision, it listens until the app exits.
  */
 export function useCatalogueList<Item>(
   source: ValueSource<Item[]>,
@@ -18,7 +18,7 @@ export function useCatalogueList<Item>(
   const { cacheStore, reportError } = useStores();
   const { readValue, writeValue } = cacheStore.getState();
   const tagCacheKey = `catalogueTag/${source.cacheKey}`;
-  // A cached copy has only the fields that its app version knew.
+  // A cached copy has only the fields in its app version's schema.
   const serverTag =
     serverRevision.value && `${APP_VERSION}/${serverRevision.value.revision}`;
   const [cachedTag] = useState(() => {

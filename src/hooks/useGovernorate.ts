@@ -9,7 +9,7 @@ import {
   type FormerDepartmentName,
 } from '../../domain/catalogue/formerDepartmentName';
 import type { District } from '../../domain/districts/district';
-import { getLocalisedName, type BilingualName } from '../../domain/language';
+import { findLocalisedName, getLocalisedName } from '../../domain/language';
 import type { PublicSettings } from '../../domain/settings/settings';
 import { useLocale } from '../i18n/useLocale';
 import type { RemoteValue } from './useRemoteValue';
@@ -72,14 +72,6 @@ export function useCatalogueNames(): CatalogueNames {
   const isLoaded = useRemoteGovernorate().value !== undefined;
   const { departments, categories, formerDepartmentNames } = useGovernorate();
 
-  function getName(
-    entities: (BilingualName & { id: string })[],
-    id: string | null,
-  ): string {
-    const entity = entities.find(candidate => candidate.id === id);
-    return entity ? getLocalisedName(entity, language) : '';
-  }
-
   function getDepartmentNameAt(id: string | null, time: Date): string {
     const name =
       findFormerName(formerDepartmentNames, id, time) ??
@@ -92,8 +84,8 @@ export function useCatalogueNames(): CatalogueNames {
   }
 
   return {
-    getDepartmentName: id => getName(departments, id),
+    getDepartmentName: id => findLocalisedName(departments, id, language) ?? '',
     getDepartmentNameAt,
-    getCategoryName: id => getName(categories, id),
+    getCategoryName: id => findLocalisedName(categories, id, language) ?? '',
   };
 }

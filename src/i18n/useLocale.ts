@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import type { Language } from '../../domain/language';
+import { TEXT_DIRECTIONS, type Language } from '../../domain/language';
 
 interface Locale {
   t: TFunction;
@@ -11,5 +11,5 @@ interface Locale {
 export function useLocale(): Locale {
   const { t, i18n } = useTranslation();
   const language = i18n.language as Language;
-  return { t, language, direction: language === 'ar' ? 'rtl' : 'ltr' };
+  return { t, language, direction: TEXT_DIRECTIONS[language] };
 }

@@ -34,8 +34,8 @@ import {
 } from './sources/listSource';
 import {
   createDocumentSource,
-  createQuerySource,
   createRequestSource,
+  createTimeDependentSource,
   type ValueSource,
 } from './sources/valueSource';
 
@@ -107,22 +107,17 @@ export function createUpcomingAppointmentsSource(
   firebase: FirebaseClients,
   userId: string,
 ): ValueSource<Appointment[]> {
-  const createSource = (): ValueSource<Appointment[]> =>
-    createQuerySource(
-      'upcomingAppointments',
-      appointmentSchema,
+  return createTimeDependentSource(
+    'upcomingAppointments',
+    appointmentSchema,
+    () =>
       query(
         queryAppointments(firebase, { userId, status: 'booked' }),
         where('end', '>', startOfHour(getServerTime())),
         orderBy('end'),
         limit(MAX_UPCOMING_COUNT),
       ),
-    );
-  return {
-    ...createSource(),
-    // The query contains the current time, so each subscription builds it again.
-    subscribe: (...observers) => createSource().subscribe(...observers),
-  };
+  );
 }
 
 export function createPastAppointmentListSource(

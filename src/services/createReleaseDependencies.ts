@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { buildFunctionsUrl } from '../../domain/functionsUrl';
+import { buildFunctionsUrl } from '../../domain/functionsRegion';
 import type {
   AppDependencies,
   FirebaseClients,

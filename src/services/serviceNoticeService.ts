@@ -28,8 +28,8 @@ import { getServerTime } from '../utils/serverClock';
 import { createCallableClient } from './createCallableClient';
 import { createListSource, type ListSource } from './sources/listSource';
 import {
-  createQuerySource,
   createRequestSource,
+  createTimeDependentSource,
   type ValueSource,
 } from './sources/valueSource';
 
@@ -66,23 +66,10 @@ function buildDistrictFilter(districtIds: string[]): QueryFilterConstraint {
       );
 }
 
-/** Calls `buildQuery` for each subscription, because the query contains the current time. */
-function createNoticesSource(
-  cacheKey: string,
-  buildQuery: () => Query,
-): ValueSource<Announcement[]> {
-  const createSource = (): ValueSource<Announcement[]> =>
-    createQuerySource(cacheKey, announcementSchema, buildQuery());
-  return {
-    ...createSource(),
-    subscribe: (...handlers) => createSource().subscribe(...handlers),
-  };
-}
-
 export function createHomeNoticesSource(
   firebase: FirebaseClients,
 ): ValueSource<Announcement[]> {
-  return createNoticesSource('homeNotices', () =>
+  return createTimeDependentSource('homeNotices', announcementSchema, () =>
     query(queryPinnedNotices(firebase), limit(HOME_NOTICE_COUNT)),
   );
 }
@@ -91,11 +78,14 @@ export function createFollowedNoticesSource(
   firebase: FirebaseClients,
   districtIds: string[],
 ): ValueSource<Announcement[]> {
-  return createNoticesSource(`followedNotices/${districtIds.join()}`, () =>
-    query(
-      queryPinnedNotices(firebase, buildDistrictFilter(districtIds)),
-      limit(HOME_FOLLOWED_NOTICE_COUNT),
-    ),
+  return createTimeDependentSource(
+    `followedNotices/${districtIds.join()}`,
+    announcementSchema,
+    () =>
+      query(
+        queryPinnedNotices(firebase, buildDistrictFilter(districtIds)),
+        limit(HOME_FOLLOWED_NOTICE_COUNT),
+      ),
   );
 }
 

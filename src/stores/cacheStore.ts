@@ -17,7 +17,11 @@ import {
   type DocumentOrigin,
 } from '../services/sources/documentOrigin';
 import { convertReleasedValue } from './convertReleasedValue';
-import { loadPersistedValues, STORAGE_PREFIX } from './persistence';
+import {
+  listStorageKeys,
+  loadPersistedValues,
+  STORAGE_PREFIX,
+} from './persistence';
 import { findReleasedOrigin } from './releasedCacheOrigins';
 
 const KEY_PREFIX = `${STORAGE_PREFIX}/cache/`;
@@ -151,11 +155,11 @@ export function createCacheStore({
 
     /** A corrupt entry is not in `entries`, so `removeScope` would leave it on the device. */
     async function removeCorruptEntries(): Promise<void> {
-      const storedKeys = await storage.getAllKeys();
+      const storedKeys = await listStorageKeys(storage, KEY_PREFIX);
       const validKeys = new Set(get().entries.map(getStorageKey));
       await Promise.all(
         storedKeys
-          .filter(key => key.startsWith(KEY_PREFIX) && !validKeys.has(key))
+          .filter(key => !validKeys.has(key))
           .map(key => storage.removeItem(key)),
       );
     }

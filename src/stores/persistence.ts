@@ -18,6 +18,17 @@ export async function loadPersistedValue<Value>(
   }
 }
 
+/** A null `value` removes the entry. */
+export function savePersistedValue(
+  storage: KeyValueStorage,
+  key: string,
+  value: object | null,
+): Promise<void> {
+  return value === null
+    ? storage.removeItem(key)
+    : storage.setItem(key, JSON.stringify(value));
+}
+
 export async function listStorageKeys(
   storage: KeyValueStorage,
   keyPrefix: string,

@@ -13,7 +13,7 @@ const { server, launchApp, restartApp } = setUpTestApp();
 const KEY_NAME = 'Work orders';
 const CREW_NOTE = 'The crew filled the pothole.';
 
-/** A stand-in work-order system. It knows only a URL and a key. Resolves to the requests that it completed. */
+/** A fake work-order system. It has only a URL and a key. Resolves to the requests that it completed. */
 async function completeOpenRequests({ endpointUrl, apiKey }) {
   const response = await fetch(`${endpointUrl}/requests.json?status=open`, {
     headers: { 'X-API-Key': apiKey },

@@ -1,3 +1,4 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import { listMissingUrgentFields } from '../../../domain/catalogue/catalogue';
 import type {
@@ -11,10 +12,32 @@ import {
   requireExpectedRevision,
 } from '../database/revisions';
 import type { CallerContext } from '../runtime/context';
-import { clearOtherFallbacks } from './clearOtherFallbacks';
 import { deleteUnusedDocument } from './deleteUnusedDocument';
 import { requireExistingDepartment } from './departmentGuards';
 import { renewCatalogueRevision } from './renewCatalogueRevision';
+
+/** Keeps `categoryId` the only fallback. It reads, so call it before the transaction's other writes. */
+async function clearOtherFallbacks(
+  context: CallerContext,
+  transaction: Transaction,
+  categoryId: string,
+): Promise<void> {
+  const { docs } = await transaction.get(
+    context.firestore.collection('categories').where('isFallback', '==', true),
+  );
+  for (const snapshot of docs.filter(({ id }) => id !== categoryId)) {
+    saveAuditedDocument(
+      context,
+      transaction,
+      snapshot,
+      { ...snapshot.data(), isFallback: false },
+      {
+        nextRevision: requireExpectedRevision(snapshot, {}),
+        targetType: 'category',
+      },
+    );
+  }
+}
 
 export async function saveCategory(
   context: CallerContext,

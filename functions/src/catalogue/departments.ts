@@ -9,8 +9,8 @@ import type { FormerDepartmentName } from '../../../domain/catalogue/formerDepar
 import { bilingualNameSchema } from '../../../domain/language';
 import type { RefusalReason } from '../../../domain/refusal';
 import { saveAuditedDocument } from '../audit/auditedWrites';
-import { deleteEachDocument } from '../database/bulkWrites';
 import { hasChangedFields } from '../database/changedFields';
+import { deleteEachDocument } from '../database/processQueryInPages';
 import {
   omitPrecondition,
   requireExpectedRevision,

@@ -65,3 +65,11 @@ export async function processEachDocument(
     );
   }
 }
+
+export function deleteEachDocument(query: Query): Promise<void> {
+  return processQueryInPages(query, snapshots => {
+    const batch = query.firestore.batch();
+    snapshots.forEach(snapshot => batch.delete(snapshot.ref));
+    return batch.commit();
+  });
+}

@@ -75,7 +75,7 @@ function applySave(
       ...current.districts.filter(district => district !== stored),
       { id, nameAr, nameEn, ...nextRevision },
     ],
-    // Where districts overlap, the first one applies, so the latest boundary goes first.
+    // Where districts overlap, the first one applies, so the latest boundary is prepended.
     boundaries: hasNewBoundary
       ? [
           boundary,

@@ -157,10 +157,10 @@ export async function linkDuplicateComplaints(
     for (const complaint of newComplaints) {
       addLinkEvents(context, transaction, complaint);
     }
-    const isAnyBehind = duplicates.some(
+    const hasEarlierStatus = duplicates.some(
       ({ status }) => listForwardTransitions(status, primary.status).length > 0,
     );
-    if (isAnyBehind) {
+    if (hasEarlierStatus) {
       addGroupUpdate(context, transaction, changedPrimary, {
         type: 'transition',
         toStatus: primary.status,

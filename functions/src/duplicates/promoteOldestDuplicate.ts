@@ -31,12 +31,12 @@ async function findSuccessor(
     return null;
   }
   const successor = await readComplaint(context, transaction, successorId);
-  const canLead =
+  const canBePrimary =
     successor.primaryComplaintId === null &&
     successor.departmentId === duplicate.departmentId &&
     isOpenComplaintStatus(successor.status) ===
       isOpenComplaintStatus(duplicate.status);
-  return canLead ? successor : null;
+  return canBePrimary ? successor : null;
 }
 
 /** Omits the escalation mark, which can be that of the former primary's own owner. */

@@ -1,4 +1,8 @@
-import { getLocalisedName, type Language } from '../../../domain/language';
+import {
+  getLocalisedName,
+  TEXT_DIRECTIONS,
+  type Language,
+} from '../../../domain/language';
 import type {
   LegalDocument,
   LegalSection,
@@ -68,7 +72,7 @@ export function renderLegalPage(
 ): string {
   const { appName } = PAGE_TEXT[language];
   return `<!doctype html>
-<html lang="${language}" dir="${language === 'ar' ? 'rtl' : 'ltr'}">
+<html lang="${language}" dir="${TEXT_DIRECTIONS[language]}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">

@@ -7,7 +7,7 @@ import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext } from '../runtime/context';
 import { getPostReference, requireOwnPost, updatePost } from './postDocuments';
 
-/** Counts as a new post: it spends the quota, leads the list and starts a new lifetime. */
+/** Counts as a new post: it consumes the quota, sorts first in the list and starts a new lifetime. */
 export async function renewLostFoundPost(
   context: CallerContext,
   { postId }: CallableInput<typeof renewLostFoundPostContract>,

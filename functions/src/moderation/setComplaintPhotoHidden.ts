@@ -8,15 +8,11 @@ import type { setComplaintPhotoHiddenContract } from '../../../domain/moderation
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { readComplaint } from '../complaints/complaintAccess';
-import { parseOptionalDocument } from '../database/documents';
 import { addGroupUpdate } from '../duplicates/groupUpdate';
 import { writeMediaVisibility } from '../media/hiddenMedia';
 import type { CallerContext } from '../runtime/context';
 import { listReferencingOwnerIds } from '../storage/ownerDocuments';
-import {
-  findUploadReference,
-  uploadRecordSchema,
-} from '../storage/uploadRecord';
+import { findUploadRecord } from '../storage/uploadRecord';
 import { addCaseAction, findCase } from './caseDocuments';
 import { findPhoto, writePhotoVisibility } from './writePhotoVisibility';
 
@@ -26,9 +22,7 @@ async function listUploadOwnerIds(
   url: string,
 ): Promise<string[]> {
   const storageContext = { ...context, bucket: context.findBucket() };
-  const snapshot = await findUploadReference(storageContext, url)?.get();
-  const upload =
-    snapshot && parseOptionalDocument(uploadRecordSchema, snapshot);
+  const upload = await findUploadRecord(storageContext, url);
   return upload ? listReferencingOwnerIds(storageContext, upload) : [];
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../../domain/dateTime';
+import { DAY_MS, MINUTE_MS } from '../../../domain/dateTime';
 import {
   TARGET_TYPE_BY_KIND,
   type InboxNotification,
@@ -9,9 +9,22 @@ import { formatNotificationText } from '../../../domain/notifications/notificati
 import type { User } from '../../../domain/users/user';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
-import { computeSmsDueAt } from './computeSmsDueAt';
 
 export const NOTIFICATION_LIFETIME_MS = 180 * DAY_MS;
+
+const OUTCOME_SMS_DELAY_MS = 30 * MINUTE_MS;
+
+/** Returns null unless the notification is for an owner and reports a resolution or rejection. */
+function computeSmsDueAt(
+  kind: NotificationKind,
+  { status }: NotificationParameters,
+  now: Date,
+): Date | null {
+  return kind === 'complaint_status_changed' &&
+    (status === 'resolved' || status === 'rejected')
+    ? new Date(now.getTime() + OUTCOME_SMS_DELAY_MS)
+    : null;
+}
 
 export interface NewNotification {
   kind: NotificationKind;

@@ -5,11 +5,6 @@ import {
   type Department,
 } from '../../../domain/catalogue/catalogue';
 import { CATALOGUE_REVISION_PATH } from '../../../domain/catalogue/catalogueRevision';
-import {
-  getLocalisedName,
-  type BilingualName,
-  type Language,
-} from '../../../domain/language';
 import { parseDocuments } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
@@ -46,13 +41,4 @@ export async function loadCatalogue(
     cachedCatalogue = { revision, catalogue: await fetchCatalogue(context) };
   }
   return cachedCatalogue.catalogue;
-}
-
-export function findName(
-  entities: (BilingualName & { id: string })[],
-  entityId: string | null,
-  language: Language,
-): string | null {
-  const entity = entities.find(({ id }) => id === entityId);
-  return entity ? getLocalisedName(entity, language) : null;
 }

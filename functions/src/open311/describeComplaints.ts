@@ -6,10 +6,11 @@ import {
   isPubliclyVisible,
 } from '../../../domain/complaints/publicComplaint';
 import type { District } from '../../../domain/districts/district';
+import { findLocalisedName } from '../../../domain/language';
 import { buildPublicPhotoUrl } from '../../../domain/sharing/shareUrls';
 import { loadDistricts } from '../districts/districtDocuments';
 import { loadPrimaryRefNos } from '../duplicates/loadPrimaryRefNos';
-import { findName, loadCatalogue, type Catalogue } from './catalogue';
+import { loadCatalogue, type Catalogue } from './catalogue';
 import type { ReadableComplaint } from './complaintQueries';
 import type { Open311Context } from './open311Context';
 import { getOpen311Status } from './requestFilter';
@@ -59,7 +60,7 @@ function describeComplaint(
 ): ServiceRequest {
   const { language } = context;
   const privateFields = hasPrivateFields(complaint) ? complaint : null;
-  const district = findName(districts, complaint.districtId, language);
+  const district = findLocalisedName(districts, complaint.districtId, language);
   const statusName = COMPLAINT_STATUS_NAMES[language][complaint.status];
   const modifiedAt = privateFields
     ? (privateFields.modifiedAt ?? privateFields.updatedAt)
@@ -72,10 +73,14 @@ function describeComplaint(
       status_notes: complaint.resolutionNote
         ? `${statusName}: ${complaint.resolutionNote}`
         : statusName,
-      service_name: findName(categories, complaint.categoryId, language),
+      service_name: findLocalisedName(
+        categories,
+        complaint.categoryId,
+        language,
+      ),
       service_code: complaint.categoryId,
       description: complaint.description,
-      agency_responsible: findName(
+      agency_responsible: findLocalisedName(
         departments,
         complaint.departmentId,
         language,

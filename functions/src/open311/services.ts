@@ -3,9 +3,13 @@ import {
   listComplaintCategories,
   type Category,
 } from '../../../domain/catalogue/catalogue';
-import { getLocalisedName, type Language } from '../../../domain/language';
+import {
+  findLocalisedName,
+  getLocalisedName,
+  type Language,
+} from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
-import { findName, loadCatalogue, type Catalogue } from './catalogue';
+import { loadCatalogue, type Catalogue } from './catalogue';
 import type { Open311Context, Open311Result } from './open311Context';
 
 const EXTERNAL_ID_DESCRIPTION: Record<Language, string> = {
@@ -38,7 +42,11 @@ export async function listServices(
   return {
     payload: services.map(category => {
       const name = getLocalisedName(category, language);
-      const group = findName(departments, category.departmentId, language);
+      const group = findLocalisedName(
+        departments,
+        category.departmentId,
+        language,
+      );
       return {
         service_code: category.id,
         service_name: name,

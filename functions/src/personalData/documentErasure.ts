@@ -12,9 +12,11 @@ import {
   getComplaintReference,
   getPublicComplaintReference,
 } from '../complaints/complaintAccess';
-import { deleteEachDocument } from '../database/bulkWrites';
 import { parseDocument } from '../database/documents';
-import { processEachDocument } from '../database/processQueryInPages';
+import {
+  deleteEachDocument,
+  processEachDocument,
+} from '../database/processQueryInPages';
 import { deletePost } from '../lostFound/postDocuments';
 import { deleteAttachmentObjects } from '../media/attachments';
 import type { ServerContext } from '../runtime/context';

@@ -36,7 +36,7 @@ async function expireRecord(
   recordType: RecordType,
   record: DocumentSnapshot,
 ): Promise<void> {
-  // The record goes last, because a retry finds its dependents through it.
+  // The record is expired last, because a retry finds its dependents through it.
   await expireDependents(context, recordType, record);
   await RECORD_RULES[recordType].expireRecord(record, context);
 }

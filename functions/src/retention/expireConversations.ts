@@ -1,6 +1,6 @@
 // Each function first closes its document with a precondition, so that a concurrent message is refused or keeps the conversation.
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { deleteEachDocument } from '../database/bulkWrites';
+import { deleteEachDocument } from '../database/processQueryInPages';
 import { deleteWithAttachments } from '../personalData/documentErasure';
 import type { ServerContext } from '../runtime/context';
 

@@ -13,6 +13,7 @@ import {
 import {
   bilingualNameSchema,
   getLocalisedName,
+  LIST_SEPARATORS,
   type Language,
 } from '../../../domain/language';
 import { getPostDisplayStatus } from '../../../domain/lostFound/lostFoundPost';
@@ -64,7 +65,7 @@ function formatDistricts(
     districtIds.filter(id => id !== null),
   )
     .map(district => getLocalisedName(district, language))
-    .join(SHARE_PAGE_TEXT[language].listSeparator);
+    .join(LIST_SEPARATORS[language]);
 }
 
 /** Resolves to empty text for a deleted department or category. */

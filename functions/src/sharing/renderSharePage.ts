@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import Mustache from 'mustache';
-import type { Language } from '../../../domain/language';
+import { TEXT_DIRECTIONS, type Language } from '../../../domain/language';
 import { isolateNumbers } from '../../../domain/text/bidi';
 import { normaliseSingleLineText } from '../../../domain/text/normalisation';
 import { PAGE_TEMPLATE } from './sharePageTemplate';
@@ -47,7 +47,7 @@ export function renderSharePage(page: SharePage, language: Language): string {
     ...page,
     text,
     language,
-    direction: language === 'ar' ? 'rtl' : 'ltr',
+    direction: TEXT_DIRECTIONS[language],
     otherLanguage,
     otherLanguageName: SHARE_PAGE_TEXT[otherLanguage].languageName,
     siteName: [text.appName, governorateName].filter(Boolean).join(' · '),

@@ -26,7 +26,6 @@ const ENGLISH_TEXT = {
   postType: { lost: 'Lost', found: 'Found' },
   postStatus: { resolved: 'Resolved', expired: 'Expired' },
   itemDate: { lost: 'Lost on', found: 'Found on' },
-  listSeparator: ', ',
   notFound: {
     title: 'This page is not available',
     body: 'The item was removed or is no longer public, or the link is incomplete.',
@@ -63,7 +62,6 @@ const ARABIC_TEXT: typeof ENGLISH_TEXT = {
   postType: { lost: 'مفقود', found: 'معثور عليه' },
   postStatus: { resolved: 'تم الاسترداد', expired: 'انتهت مدة النشر' },
   itemDate: { lost: 'تاريخ الفقد', found: 'تاريخ العثور' },
-  listSeparator: '، ',
   notFound: {
     title: 'هذه الصفحة غير متاحة',
     body: 'حُذف المحتوى أو لم يعد عامًا، أو أن الرابط غير مكتمل.',

@@ -8,7 +8,7 @@ import {
 } from '../../../domain/statistics/figures';
 import { parseDocuments } from '../database/documents';
 
-/** Gives a group its members' earliest dates, so that linking an ignored complaint to a newer primary does not excuse it. */
+/** Gives a group its members' earliest dates, so that an overdue complaint still counts as overdue under a newer primary. */
 export async function applyGroupDates(
   firestore: Firestore,
   primary: CountedComplaint,

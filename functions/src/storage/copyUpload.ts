@@ -1,14 +1,13 @@
 import type { AttachmentOwner } from '../../../domain/media/attachment';
-import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
+import { deriveDocumentId } from '../database/documents';
 import { requireBucket } from './bucket';
 import type { StorageContext } from './storageContext';
 import {
   computeCleanupTime,
-  findUploadReference,
+  findUploadRecord,
   formatMediaUrl,
   getVerifiedKey,
   UPLOAD_COLLECTION,
-  uploadRecordSchema,
   type UploadRecord,
 } from './uploadRecord';
 
@@ -19,9 +18,7 @@ export async function copyUpload(
   { ownerType, ownerId }: AttachmentOwner,
 ): Promise<string | null> {
   const bucket = requireBucket(context.bucket);
-  const snapshot = await findUploadReference(context, url)?.get();
-  const source =
-    snapshot && parseOptionalDocument(uploadRecordSchema, snapshot);
+  const source = await findUploadRecord(context, url);
   if (!source || source.isDeleted) {
     return null;
   }

@@ -1,13 +1,17 @@
 import * as logger from 'firebase-functions/logger';
+import type { CallableInput } from '../../../domain/callableContract';
 import { DAY_MS } from '../../../domain/dateTime';
+import type { removeUploadContract } from '../../../domain/storage/contracts';
 import { parseOptionalDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
+import type { CallerContext } from '../runtime/context';
 import { requireBucket, type Bucket } from './bucket';
 import type { StorageContext } from './storageContext';
 import {
   findUploadReference,
   getIncomingKey,
   getVerifiedKey,
+  isUploader,
   uploadRecordSchema,
   type UploadRecord,
 } from './uploadRecord';
@@ -69,4 +73,17 @@ export async function deleteUpload(
       cause: String(error),
     });
   }
+}
+
+/** Leaves a verified upload to the cleanup job, because its owner document may be about to commit. */
+export function removeUpload(
+  context: CallerContext & StorageContext,
+  { url }: CallableInput<typeof removeUploadContract>,
+): Promise<void> {
+  return deleteUpload(
+    context,
+    url,
+    upload =>
+      isUploader(upload, context.caller.id) && upload.ownerIds.length === 0,
+  );
 }

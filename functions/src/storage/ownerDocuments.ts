@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { countReopenings } from '../../../domain/complaints/transitions';
 import {
   attachmentSchema,
   type AttachmentOwner,
@@ -64,21 +65,13 @@ export function listReferencedUrls(document: OwnerDocument | null): string[] {
     .filter(url => typeof url === 'string');
 }
 
-function wasReopened({ statusHistory }: OwnerDocument): boolean {
-  return statusHistory.some(
-    ({ status }, index) =>
-      status === 'in_progress' &&
-      statusHistory[index - 1]?.status === 'resolved',
-  );
-}
-
 /** Includes the photos of a reopened complaint's earlier resolutions, which only its events reference. */
 async function listDocumentUrls(
   { firestore }: StorageContext,
   owner: AttachmentOwner,
   document: OwnerDocument | null,
 ): Promise<string[]> {
-  if (!document || !wasReopened(document)) {
+  if (!document || countReopenings(document.statusHistory) === 0) {
     return listReferencedUrls(document);
   }
   const events = await firestore

@@ -1,20 +1,13 @@
-import { parseOptionalDocument } from '../database/documents';
 import type { PhotoFile } from '../runtime/serverDependencies';
 import type { StorageContext } from './storageContext';
-import {
-  findUploadReference,
-  getVerifiedKey,
-  uploadRecordSchema,
-} from './uploadRecord';
+import { findUploadRecord, getVerifiedKey } from './uploadRecord';
 
 /** Implements `MediaStorage.readPhoto`. */
 export async function readPhoto(
   context: StorageContext,
   url: string,
 ): Promise<PhotoFile | null> {
-  const snapshot = await findUploadReference(context, url)?.get();
-  const upload =
-    snapshot && parseOptionalDocument(uploadRecordSchema, snapshot);
+  const upload = await findUploadRecord(context, url);
   if (!upload || upload.isDeleted || upload.kind !== 'photo') {
     return null;
   }

@@ -8,7 +8,7 @@ import { defineCallable, definePublicCallable } from '../runtime/callable';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { createUpload } from './createUpload';
 import { deleteOrphanedUploads } from './deleteOrphanedUploads';
-import { removeUpload } from './removeUpload';
+import { removeUpload } from './deleteUpload';
 import { resolveMediaUrls } from './resolveMediaUrls';
 
 /** The server side of the production `MediaStore`. */

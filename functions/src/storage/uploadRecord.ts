@@ -6,7 +6,7 @@ import {
   ATTACHMENT_KINDS,
   ATTACHMENT_OWNER_TYPES,
 } from '../../../domain/media/attachment';
-import { deriveDocumentId } from '../database/documents';
+import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
 import type { StorageContext } from './storageContext';
 
 export const UPLOAD_COLLECTION = 'mediaUploads';
@@ -53,6 +53,14 @@ export function findUploadReference(
     documentIdSchema.safeParse(uploadId).success
     ? firestore.collection(UPLOAD_COLLECTION).doc(uploadId)
     : null;
+}
+
+export async function findUploadRecord(
+  context: StorageContext,
+  url: string,
+): Promise<UploadRecord | null> {
+  const snapshot = await findUploadReference(context, url)?.get();
+  return snapshot ? parseOptionalDocument(uploadRecordSchema, snapshot) : null;
 }
 
 export function computeUploaderHash(uploadId: string, userId: string): string {

@@ -12,7 +12,7 @@ import { findUnusedAccount } from './findUnusedAccount';
 import { deleteReferenceSms } from './referenceSms';
 import { requireOwnerChangeAccess } from './requireOwnerChangeAccess';
 
-/** Takes a complaint that staff filed away from the account of a wrong number. */
+/** Removes the owner from a complaint that staff filed with an incorrect number. */
 export async function detachComplaintOwner(
   context: CallerContext,
   { complaintId }: CallableInput<typeof detachComplaintOwnerContract>,

@@ -6,8 +6,7 @@ import {
 import { defineCallable } from '../runtime/callable';
 import type { ServerFeature } from '../runtime/serverFeature';
 import { markThreadRead } from './markThreadRead';
-import { setUserBlocked } from './setUserBlocked';
-import { unblockUser } from './unblockUser';
+import { setUserBlocked, unblockUser } from './userBlocks';
 
 export const threadFeature: ServerFeature = {
   callables: [

@@ -59,7 +59,7 @@ async function writeRoleAssignment(
   if (user.role === 'admin') {
     await requireAnotherAdmin(firestore, transaction, userId);
   }
-  // Before the commit, because an open app refreshes its token as soon as it sees the new role.
+  // Before the commit, because an open app refreshes its token as soon as it receives the new role.
   // The rules require both, so the claims alone grant nothing.
   await setRoleClaims(context, { id: userId, role, departmentId });
   transaction.update(userReference, {

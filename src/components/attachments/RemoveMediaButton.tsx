@@ -6,7 +6,7 @@ import type { ButtonAction } from '../AppButton';
 import AppIcon from '../AppIcon';
 import AppPressable from '../AppPressable';
 
-/** Sits in the top corner of a thumbnail. */
+/** Positioned in the top corner of a thumbnail. */
 export default function RemoveMediaButton({
   label,
   onPress,

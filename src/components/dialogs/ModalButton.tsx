@@ -5,7 +5,7 @@ interface ModalButtonProps extends Omit<AppButtonProps, 'onPress'> {
   children(closeModal: () => void): ReactNode;
 }
 
-/** A button that opens a dialog or sheet. The modal mounts on each press, so its form starts fresh. */
+/** A button that opens a dialog or sheet. The modal mounts on each press, so its form has its initial state. */
 export default function ModalButton({
   children: renderModal,
   ...buttonProps

@@ -5,7 +5,7 @@ import { colors } from '../../theme/colors';
 
 const OVERLAY_OPACITY = 0.7;
 
-/** Fades from transparent to `colors.overlay`, which is the ground of the text below it. */
+/** Fades from transparent to `colors.overlay`, which is the background of the text below it. */
 export default function SlideGradient(): ReactNode {
   const gradientId = useId();
   return (

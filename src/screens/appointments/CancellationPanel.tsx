@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Appointment } from '../../../domain/appointments/appointment';
-import { getLocalisedCancellationReason } from '../../../domain/appointments/getLocalisedCancellationReason';
+import {
+  getLocalisedCancellationReason,
+  type Appointment,
+} from '../../../domain/appointments/appointment';
 import { isolateUserText } from '../../../domain/text/bidi';
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';

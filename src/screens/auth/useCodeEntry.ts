@@ -46,7 +46,7 @@ export function useCodeEntry(
   const [codeStatus, setCodeStatus] =
     useState<CodeEntry['codeStatus']>('unverified');
   const [requestErrorText, setRequestErrorText] = useState<string | null>(null);
-  // Sending one of these again would spend an attempt.
+  // Sending one of these again would consume an attempt.
   const incorrectCodes = useRef(new Set<string>());
   // A retry after a failed sign-in reuses the token, which outlasts the verified code.
   const token = useRef<string | null>(null);

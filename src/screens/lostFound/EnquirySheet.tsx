@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { messageTextSchema } from '../../../domain/threads/contracts';
-import { MESSAGE_TEXT_LENGTH } from '../../../domain/threads/messageLimits';
+import { MESSAGE_TEXT_LENGTH } from '../../../domain/threads/message';
 import FormSheet from '../../components/form/FormSheet';
 import TextField from '../../components/form/TextField';
 import { useRequestId } from '../../hooks/useRequestId';

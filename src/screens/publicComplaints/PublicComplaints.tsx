@@ -76,7 +76,7 @@ export default function PublicComplaints({
   function toggleNearby(): void {
     setIsNearbyOnly(!isNearbyOnly);
     if (!isNearbyOnly) {
-      // An earlier position must not stand in for a request that fails.
+      // A failed request must not fall back to an earlier position.
       setDevicePosition(null);
       locateDevice();
     }

@@ -1,10 +1,12 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import type { AppointmentStatus } from '../../../domain/appointments/appointment';
+import {
+  getLocalisedCancellationReason,
+  type AppointmentStatus,
+} from '../../../domain/appointments/appointment';
 import {
   canMarkAttendance,
   isAppointmentActive,
 } from '../../../domain/appointments/appointmentRules';
-import { getLocalisedCancellationReason } from '../../../domain/appointments/getLocalisedCancellationReason';
 import { getLocalisedName } from '../../../domain/language';
 import {
   canMarkNoShow,

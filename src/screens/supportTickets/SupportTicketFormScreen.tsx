@@ -5,8 +5,8 @@ import { supportTicketTextSchema } from '../../../domain/supportTickets/contract
 import {
   MAX_TICKET_SCREENSHOT_COUNT,
   TICKET_SUBJECT_LENGTH,
-} from '../../../domain/supportTickets/supportTicketLimits';
-import { MESSAGE_TEXT_LENGTH } from '../../../domain/threads/messageLimits';
+} from '../../../domain/supportTickets/supportTicket';
+import { MESSAGE_TEXT_LENGTH } from '../../../domain/threads/message';
 import PhotosField from '../../components/attachments/PhotosField';
 import { usePhotoUploads } from '../../components/attachments/usePhotoUploads';
 import InlineNotice from '../../components/feedback/InlineNotice';

@@ -110,6 +110,20 @@ export function createQuerySource<Item>(
   };
 }
 
+/** Like `createQuerySource`, for a query that contains the current time. Each subscription calls `buildQuery`. */
+export function createTimeDependentSource<Item>(
+  cacheKey: string,
+  itemSchema: z.ZodType<Item>,
+  buildQuery: () => Query,
+): ValueSource<Item[]> {
+  const createSource = (): ValueSource<Item[]> =>
+    createQuerySource(cacheKey, itemSchema, buildQuery());
+  return {
+    ...createSource(),
+    subscribe: (...handlers) => createSource().subscribe(...handlers),
+  };
+}
+
 /** A request that is sent once for each subscription. */
 export function createRequestSource<Value>(
   cacheKey: string,

@@ -24,7 +24,7 @@ function findRecordingSentence(description: string): string | undefined {
   );
 }
 
-/** Keeps a description that already refers to the recording, or has no room for the sentence. */
+/** Keeps a description that already refers to the recording, or would exceed its maximum length. */
 export function addRecordingSentence(
   description: string,
   language: Language,

@@ -3,7 +3,11 @@ import type { CallableResult } from '../../../domain/callableContract';
 import type { submitComplaintContract } from '../../../domain/complaints/contracts';
 import type { AppDependencies } from '../../platform/AppDependencies';
 import { createUniqueId } from '../../utils/createUniqueId';
-import { listStorageKeys, STORAGE_PREFIX } from '../persistence';
+import {
+  listStorageKeys,
+  savePersistedValue,
+  STORAGE_PREFIX,
+} from '../persistence';
 import {
   complaintDraftSchema,
   hasDraftContent,
@@ -65,11 +69,12 @@ export function createDraftStore({
 
     async function persistDraft(draftId: string): Promise<void> {
       const draft = get().findDraft(draftId);
-      const key = KEY_PREFIX + draftId;
       try {
-        await (draft && hasDraftContent(draft)
-          ? storage.setItem(key, JSON.stringify(draft))
-          : storage.removeItem(key));
+        await savePersistedValue(
+          storage,
+          KEY_PREFIX + draftId,
+          draft && hasDraftContent(draft) ? draft : null,
+        );
         set({ hasStorageFailure: false });
       } catch (error) {
         set({ hasStorageFailure: true });

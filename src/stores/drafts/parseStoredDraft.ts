@@ -6,6 +6,7 @@ import {
 } from '../../services/parseError';
 import {
   complaintDraftSchema,
+  draftAttachmentSchema,
   type ComplaintDraft,
   type DraftAttachment,
 } from './complaintDraft';
@@ -14,9 +15,6 @@ import {
 export const UNKNOWN_OWNER_ID = '';
 
 type Fields = Record<string, unknown>;
-
-const draftAttachmentSchema =
-  complaintDraftSchema.shape.attachments.unwrap().element;
 
 /** An attachment with an invalid upload is uploaded again from its file. */
 const recoveredAttachmentSchema = draftAttachmentSchema.extend({

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Complaint } from '../../../domain/complaints/complaint';
+import { countReopenings } from '../../../domain/complaints/transitions';
 import { draftAttachmentSchema } from '../drafts/complaintDraft';
 
 /** An officer's note and photo for one complaint, from the first keystroke until the server accepts them. */
@@ -29,10 +30,5 @@ export function getResolutionRequestId(
   { id }: ResolutionDraft,
   { statusHistory }: Complaint,
 ): string {
-  const reopeningCount = statusHistory.filter(
-    ({ status }, index) =>
-      status === 'in_progress' &&
-      statusHistory[index - 1]?.status === 'resolved',
-  ).length;
-  return `${id}-${reopeningCount}`;
+  return `${id}-${countReopenings(statusHistory)}`;
 }

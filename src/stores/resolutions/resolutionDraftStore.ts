@@ -4,7 +4,11 @@ import type { PreparedMedia } from '../../services/media/prepareMedia';
 import { createUniqueId } from '../../utils/createUniqueId';
 import { moveMediaToDocuments } from '../drafts/draftFiles';
 import type { UploadManager } from '../media/uploadManager';
-import { loadPersistedValues, STORAGE_PREFIX } from '../persistence';
+import {
+  loadPersistedValues,
+  savePersistedValue,
+  STORAGE_PREFIX,
+} from '../persistence';
 import {
   hasResolutionContent,
   resolutionDraftSchema,
@@ -47,11 +51,12 @@ export function createResolutionDraftStore(
   return createStore<ResolutionDraftState>((set, get) => {
     async function persistDraft(draftId: string): Promise<void> {
       const draft = get().findDraft(draftId);
-      const key = KEY_PREFIX + draftId;
       try {
-        await (draft && hasResolutionContent(draft)
-          ? storage.setItem(key, JSON.stringify(draft))
-          : storage.removeItem(key));
+        await savePersistedValue(
+          storage,
+          KEY_PREFIX + draftId,
+          draft && hasResolutionContent(draft) ? draft : null,
+        );
         set({ hasStorageFailure: false });
       } catch (error) {
         set({ hasStorageFailure: true });

@@ -37,7 +37,7 @@ test('the same number starts an empty account before the trigger runs', async ()
   expect(await findAccountForPhone()).toMatchObject(EMPTY_ACCOUNT);
 });
 
-test('a late trigger keeps the new account of the same number', async () => {
+test('a delayed trigger keeps the new account of the same number', async () => {
   await server.callFunction('citizen-a', 'deleteAccount');
   const { id } = await findAccountForPhone();
 

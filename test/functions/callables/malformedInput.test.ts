@@ -20,7 +20,7 @@ const VALUES_BY_TYPE = {
 };
 
 /** Text that some fields accept and others refuse. */
-const UNUSUAL_TEXT = fc.oneof(
+const EDGE_CASE_TEXT = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 40 }),
   fc.constantFrom(
     '',
@@ -149,7 +149,7 @@ test('unusual text in any field gives a result or a typed refusal', async () => 
       await assertWithReplacedFields(
         call,
         textFields,
-        () => UNUSUAL_TEXT,
+        () => EDGE_CASE_TEXT,
         outcome => typeof outcome === 'string',
       );
     }

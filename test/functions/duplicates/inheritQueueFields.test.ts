@@ -22,7 +22,7 @@ async function readStaffEvents(complaintId) {
   return events.sort((first, second) => first.kind.localeCompare(second.kind));
 }
 
-describe('linking an urgent, assigned complaint to an ordinary primary', () => {
+describe('linking an urgent, assigned complaint to a non-urgent primary', () => {
   const now = new Date();
 
   beforeEach(async () => {

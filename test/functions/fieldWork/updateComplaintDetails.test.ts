@@ -87,7 +87,7 @@ test('an urgent category makes the complaint urgent and advances its due date', 
   expect(complaint.dueAt.toMillis()).toBeLessThan(dueAt.toMillis());
 });
 
-test('an ordinary category keeps the urgency that an officer set', async () => {
+test('a non-urgent category keeps the urgency that an officer set', async () => {
   await updateDetails({ isUrgent: true });
 
   await updateDetails({ categoryId: 'roads-sign' });

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../../domain/dateTime';
 import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
 import { deleteOrphanedUploads } from '../../../functions/src/storage/deleteOrphanedUploads';
-import { removeUpload } from '../../../functions/src/storage/removeUpload';
+import { removeUpload } from '../../../functions/src/storage/deleteUpload';
 import { buildRefusal } from '../../fixtures/testServer';
 import { JPEG_CONTENT } from './sampleContent';
 import { setUpTestStorage } from './setUpTestStorage';

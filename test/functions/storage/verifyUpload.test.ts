@@ -13,7 +13,7 @@ describe.each([
   ['video', 'video/mp4', MP4_CONTENT],
   ['video', 'video/webm', Buffer.from('1a45dfa39f428681', 'hex')],
 ])('%s of type %s', (kind, mimeType, content) => {
-  test('returns the real size', async () => {
+  test('returns the stored size', async () => {
     const url = await storage.uploadFile({ mimeType, content });
 
     expect(await storage.claimUpload(url, { kind })).toEqual({

@@ -1,4 +1,4 @@
-import { setUserBlocked } from '../../../functions/src/threads/setUserBlocked';
+import { setUserBlocked } from '../../../functions/src/threads/userBlocks';
 import { seedPostWithThread, sendMessage } from '../../fixtures/lostFound';
 import { seedTicket } from '../../fixtures/supportTickets';
 import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';

@@ -65,7 +65,7 @@ test.each([
   },
 );
 
-test('an ordinary complaint creates no alert', async () => {
+test('a non-urgent complaint creates no alert', async () => {
   await seedComplaint(server);
 
   expect(await listAlertedIds()).toEqual([]);

@@ -59,7 +59,7 @@ test.each([
   ['admin', { role: 'admin' }],
   ['citizen', { role: 'citizen' }],
 ])(
-  'assigning the role %s updates the claims and the document alike',
+  'assigning the role %s updates both the claims and the document',
   async (role, expected) => {
     await setRole('+96892000011', role, 'water');
 

@@ -290,7 +290,7 @@ test('the calendar opens a chosen day', async () => {
 describe("after the office's midnight", () => {
   afterEach(() => act(async () => serverClockStore.setState({ offsetMs: 0 })));
 
-  test('an offline desk lists the new day', async () => {
+  test('the offline reception screen lists the new day', async () => {
     await office.seedBooking({
       owner: 'citizen-b',
       localDate: addDaysToLocalDate(office.today, 1),

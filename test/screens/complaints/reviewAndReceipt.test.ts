@@ -59,7 +59,7 @@ test('the receipt shows the department and the expected date', async () => {
   expect(screen.getByText('Roads')).toBeOnTheScreen();
 });
 
-test('Copy puts the plain reference on the clipboard', async () => {
+test('Copy puts the unformatted reference on the clipboard', async () => {
   const { refNo } = await submitAndReadComplaint();
 
   await pressControls('Copy');

@@ -89,7 +89,7 @@ describe('with location denied', () => {
   });
 });
 
-test("a late device position does not move the user's pin", async () => {
+test("a delayed device position does not move the user's pin", async () => {
   const device = await launchApp('citizen-a');
   const resumeLocating = suspendNextCall(
     device.geolocation,

@@ -99,7 +99,7 @@ test('a complaint that is not overdue offers no escalation', async () => {
   expect(screen.queryByText(ACTION)).toBeNull();
 });
 
-describe('an admin who stands in for a supervisor', () => {
+describe('an admin, for a department without an active supervisor,', () => {
   async function openEscalation(suspendedIds) {
     for (const uid of suspendedIds) {
       await server.firestore.doc(`users/${uid}`).update({ suspended: true });

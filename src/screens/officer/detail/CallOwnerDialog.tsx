@@ -6,7 +6,7 @@ import { useDependencies } from '../../../platform/DependenciesContext';
 import { getComplaintOwnerPhone } from '../../../services/fieldWorkService';
 import type { StaffSheetProps } from './staffAction';
 
-/** The number goes straight to the dialler, so the app neither shows nor stores it. */
+/** The number is passed directly to the dialler, so the app neither shows nor stores it. */
 export default function CallOwnerDialog({
   complaint,
   onClose,

@@ -30,7 +30,7 @@ export default function QueueSummary({
   const selectComplaints = useSelection(state => state.selectComplaints);
   const labels = [
     ...(queueQuery.departmentId === null ? [t('queue.allDepartments')] : []),
-    // The selected view's chip can be scrolled out of sight.
+    // The selected view's chip can be scrolled out of the viewport.
     ...(queueQuery.view === 'open' ? [] : [getViewLabel(queueQuery.view)]),
     ...filterLabels,
     t(`queue.sort.${getQueueSort(queueQuery)}`),

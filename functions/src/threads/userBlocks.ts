@@ -1,6 +1,9 @@
 import type { CallableInput } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
-import type { setUserBlockedContract } from '../../../domain/threads/contracts';
+import {
+  type setUserBlockedContract,
+  type unblockUserContract,
+} from '../../../domain/threads/contracts';
 import {
   getOtherParticipantId,
   threadSchema,
@@ -49,4 +52,14 @@ export async function setUserBlocked(
     batch.delete(blockReference);
   }
   await batch.commit();
+}
+
+export async function unblockUser(
+  context: CallerContext,
+  { blockedUserId }: CallableInput<typeof unblockUserContract>,
+): Promise<void> {
+  await context.firestore
+    .batch()
+    .delete(getUserBlockReference(context, context.caller.id, blockedUserId))
+    .commit();
 }

@@ -1,6 +1,0 @@
-import { FUNCTIONS_REGION } from './functionsRegion';
-
-/** Returns the URL under which a project's HTTPS functions are served, each at `/<name>`. */
-export function buildFunctionsUrl(projectId: string): string {
-  return `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
-}

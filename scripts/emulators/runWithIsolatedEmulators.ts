@@ -23,6 +23,7 @@ const JAVA_OPTIONS = '-Xmx768m -XX:TieredStopAtLevel=1';
 
 interface EmulatorSuite {
   ports: EmulatorPorts;
+  firestoreLogPath: string;
   server: ManagedProcess;
 }
 
@@ -92,7 +93,8 @@ async function startSuite(
     firestore: emulators.firestore.port,
     functions: emulators.functions.port,
   };
-  return { ports, server };
+  const firestoreLogPath = path.join(projectDirectory, 'firestore-debug.log');
+  return { ports, firestoreLogPath, server };
 }
 
 /**
@@ -102,7 +104,7 @@ async function startSuite(
 export async function runWithIsolatedEmulators<Result>(
   suiteCount: number,
   emulatorNames: EmulatorName[],
-  task: (portsBySuite: EmulatorPorts[]) => Promise<Result>,
+  task: (suites: EmulatorSuite[]) => Promise<Result>,
 ): Promise<Result> {
   console.log(
     `Starting the Firebase emulators (${suiteCount} × ${emulatorNames.join(', ')})...`,
@@ -111,8 +113,7 @@ export async function runWithIsolatedEmulators<Result>(
     startSuite(`test-emulators-${index + 1}`, emulatorNames),
   );
   try {
-    const suites = await Promise.all(pendingSuites);
-    return await task(suites.map(suite => suite.ports));
+    return await task(await Promise.all(pendingSuites));
   } finally {
     await Promise.allSettled(
       pendingSuites.map(async suite => (await suite).server.stop()),

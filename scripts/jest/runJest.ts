@@ -58,22 +58,24 @@ export async function runJest(
   if (suiteCount === 0) {
     return startJest(args);
   }
-  return runWithIsolatedEmulators(
-    suiteCount,
-    emulatorNames,
-    async portsBySuite => {
-      const portsByWorker = Array.from(
-        { length: workerCount },
-        (_, workerIndex) => portsBySuite[workerIndex % suiteCount],
-      );
-      const exitCode = await startJest(
-        workerCount < selection.maxWorkerCount
-          ? setMaxWorkers(args, workerCount)
-          : args,
-        { TEST_EMULATOR_PORTS: JSON.stringify(portsByWorker) },
-      );
-      await saveIndexUsage(listProductProjects(portsByWorker));
-      return exitCode;
-    },
-  );
+  return runWithIsolatedEmulators(suiteCount, emulatorNames, async suites => {
+    const suitesByWorker = Array.from(
+      { length: workerCount },
+      (_, workerIndex) => suites[workerIndex % suiteCount],
+    );
+    const portsByWorker = suitesByWorker.map(suite => suite.ports);
+    const exitCode = await startJest(
+      workerCount < selection.maxWorkerCount
+        ? setMaxWorkers(args, workerCount)
+        : args,
+      {
+        TEST_EMULATOR_PORTS: JSON.stringify(portsByWorker),
+        TEST_FIRESTORE_LOG_PATHS: JSON.stringify(
+          suitesByWorker.map(suite => suite.firestoreLogPath),
+        ),
+      },
+    );
+    await saveIndexUsage(listProductProjects(portsByWorker));
+    return exitCode;
+  });
 }

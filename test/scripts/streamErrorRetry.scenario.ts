@@ -8,6 +8,7 @@ import {
 } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { appendFileSync } from 'node:fs';
 import { constants, createServer } from 'node:http2';
 import { setUpStreamErrorRetry } from '../fixtures/streamErrorRetry';
 
@@ -46,6 +47,12 @@ function failAssertion() {
   expect('actual').toBe('expected');
 }
 
+function failWithLogLine(line) {
+  const [logPath] = JSON.parse(process.env.TEST_FIRESTORE_LOG_PATHS);
+  appendFileSync(logPath, `${line}\n`);
+  failAssertion();
+}
+
 /** Each attempt runs the next function. Further attempts pass. */
 function defineAttempts(title, ...attempts) {
   test(title, async () => attempts.shift()?.());
@@ -56,9 +63,15 @@ defineAttempts('a stream error', readCorruptStream);
 defineAttempts('a reset stream', () =>
   readFromServer(stream => stream.close(constants.NGHTTP2_CANCEL)),
 );
-defineAttempts('an emulator exception', () => {
-  throw Object.assign(new Error('2 UNKNOWN: '), { code: 2, details: '' });
-});
+defineAttempts('a write that the emulator failed', () =>
+  failWithLogLine('StreamTransportClosedException: call already cancelled'),
+);
+defineAttempts('an emulator lock timeout', () =>
+  failWithLogLine('WARNING: Operation failed: Transaction lock timeout.'),
+);
+defineAttempts('a denied request', () =>
+  failWithLogLine("WARNING: Operation failed: false for 'list' @ L152"),
+);
 defineAttempts('a failed assertion', failAssertion);
 defineAttempts('a missing assertion', () => expect.hasAssertions());
 defineAttempts('another gRPC error', () =>

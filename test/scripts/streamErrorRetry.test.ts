@@ -1,4 +1,7 @@
 import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import jestConfig from '../../jest.config';
 import { buildJestCommand } from '../../scripts/jest/jestArguments';
 import { PROJECT_ROOT } from '../../scripts/projectPaths';
@@ -12,11 +15,19 @@ beforeAll(() => {
     rootDir: PROJECT_ROOT,
     testMatch: ['<rootDir>/test/scripts/streamErrorRetry.scenario.ts'],
   };
+  const logDirectory = mkdtempSync(path.join(tmpdir(), 'jiwar-log-'));
+  const logPath = path.join(logDirectory, 'firestore-debug.log');
+  writeFileSync(logPath, '');
+  const env = {
+    ...process.env,
+    TEST_FIRESTORE_LOG_PATHS: JSON.stringify([logPath]),
+  };
   const { status, stdout } = spawnSync(
     process.execPath,
     buildJestCommand(JSON.stringify(config), ['--json', '--forceExit']),
-    { encoding: 'utf8' },
+    { encoding: 'utf8', env },
   );
+  rmSync(logDirectory, { recursive: true });
   exitCode = status;
   results = JSON.parse(stdout).testResults[0].assertionResults;
 });
@@ -35,7 +46,9 @@ test.each([
   ['a reset stream', 'passed', 2],
   ['a stream error, then a failed assertion', 'failed', 2],
   ['three stream errors', 'failed', 3],
-  ['an emulator exception', 'passed', 2],
+  ['a write that the emulator failed', 'passed', 2],
+  ['an emulator lock timeout', 'passed', 2],
+  ['a denied request', 'failed', 1],
 ])('a test with %s has %s after %i attempts', (title, status, invocations) => {
   expect(getResult(title)).toMatchObject({ status, invocations });
 });

@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '../theme/colors';
 import { sizes, spacing } from '../theme/metrics';
 import { maxFontScales } from '../theme/typography';
 import AppPressable from './AppPressable';
 import AppText from './AppText';
 import type { SingleChoiceProps } from './ChoiceChips';
+
+/** A third of the bar can be narrower than a word, so three tabs follow their labels, and only a label that can wrap shrinks. */
+function getTabWidthStyle(label: string, tabCount: number): ViewStyle {
+  return tabCount < 3
+    ? { flex: 1 }
+    : { flexGrow: 1, flexShrink: label.includes(' ') ? 1 : 0 };
+}
 
 export default function TopTabs<Value extends string>({
   options,
@@ -23,7 +30,11 @@ export default function TopTabs<Value extends string>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[
+              styles.tab,
+              getTabWidthStyle(option.label, options.length),
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="label"
@@ -48,7 +59,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   tab: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

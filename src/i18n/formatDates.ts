@@ -62,6 +62,7 @@ export function formatDateRange(
   const dates = startDate === endDate ? [startDate] : [startDate, endDate];
   return dates
     .map(date => (date ? formatCalendarDate(date, 'date', language) : '…'))
+    .map(text => text.replace(/ /g, '\u00A0'))
     .join(' – ');
 }
 

@@ -1,4 +1,4 @@
-import { FLOOD_PRIMARY_ID, FLOOD_TITLES } from '../../seed/seedDuplicates';
+import { FLOOD_PRIMARY_ID, FLOOD_SAMPLES } from '../../seed/seedDuplicates';
 import type { Scenario } from '../scenario';
 
 const PRIMARY_URL = `jiwar://complaints/${FLOOD_PRIMARY_ID}`;
@@ -17,7 +17,7 @@ export const DUPLICATE_SCENARIOS: Scenario[] = [
       await capture('duplicates-2-similar');
       await pressControl(t('duplicates.primaryHint'));
       await capture('duplicates-3-list');
-      await pressControl(FLOOD_TITLES[1]);
+      await pressControl(FLOOD_SAMPLES[1].title);
       await capture('duplicates-4-duplicate');
       await pressControl(t('common.moreActions'));
       await pressControl(t('duplicates.unlink'));

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import AppText, { type AppTextProps } from '../AppText';
 import { createScale, type ChartProps } from './chartDatum';
 import FigureView from './FigureView';
@@ -13,7 +14,7 @@ const LABEL_PROPS: AppTextProps = {
   isCentered: true,
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.3,
+  maxFontSizeMultiplier: maxFontScales.barTitle,
 };
 
 interface ColumnChartProps extends ChartProps {

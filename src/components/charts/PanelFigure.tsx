@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/metrics';
 import AppText from '../AppText';
+import Column from '../Column';
 import FigureView from './FigureView';
 
 interface PanelFigureProps {
@@ -13,7 +15,7 @@ interface PanelFigureProps {
   onPress?(): void;
 }
 
-/** One of the amber numbers in a row of the dark summary panel. */
+/** An amber number in an `AdaptiveRow` of the dark summary panel. With large text, it follows its label. */
 export default function PanelFigure({
   label,
   valueText,
@@ -22,11 +24,13 @@ export default function PanelFigure({
   description,
   onPress,
 }: PanelFigureProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const isCentered = !isLargeText;
   return (
     <FigureView
       description={description}
       onPress={onPress}
-      style={styles.figure}
+      style={[styles.figure, isLargeText && styles.horizontal]}
     >
       <AppText
         variant="display"
@@ -37,35 +41,47 @@ export default function PanelFigure({
       >
         {valueText}
       </AppText>
-      <AppText
-        variant="caption"
-        color="textInverseSecondary"
-        isCentered
-        style={onPress && styles.link}
-      >
-        {label}
-      </AppText>
-      {note ? (
-        <AppText variant="caption" color="textInverseSecondary" isCentered>
-          {note}
-        </AppText>
-      ) : null}
-      {changeText ? (
+      <Column style={styles.texts}>
         <AppText
-          variant="label"
-          color="textInverse"
-          isCentered
-          style={styles.change}
+          variant="caption"
+          color="textInverseSecondary"
+          isCentered={isCentered}
+          style={onPress && styles.link}
         >
-          {changeText}
+          {label}
         </AppText>
-      ) : null}
+        {note ? (
+          <AppText
+            variant="caption"
+            color="textInverseSecondary"
+            isCentered={isCentered}
+          >
+            {note}
+          </AppText>
+        ) : null}
+        {changeText ? (
+          <AppText
+            variant={isLargeText ? 'caption' : 'label'}
+            color="textInverse"
+            isCentered={isCentered}
+            style={styles.change}
+          >
+            {changeText}
+          </AppText>
+        ) : null}
+      </Column>
     </FigureView>
   );
 }
 
 const styles = StyleSheet.create({
   figure: { flex: 1, alignSelf: 'stretch' },
+  horizontal: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
   change: { marginTop: 'auto', paddingTop: spacing.xs },
   link: { textDecorationLine: 'underline' },
 });

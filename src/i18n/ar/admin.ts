@@ -3,6 +3,8 @@ import type { ArabicTranslation } from '../translationTypes';
 
 export const admin: ArabicTranslation<typeof english> = {
   tools: 'الأدوات',
+  catalogueTools: 'تنظيم الخدمات',
+  systemTools: 'إدارة النظام',
   openComplaints: 'شكاوى مفتوحة',
   openReports: 'بلاغات للمراجعة',
   openTickets: 'طلبات دعم مفتوحة',

@@ -80,7 +80,7 @@ export const moderation: ArabicTranslation<typeof english> = {
     reportCount_few: '{{count}} بلاغات',
     reportCount_many: '{{count}} بلاغًا',
     reportCount_other: '{{count}} بلاغ',
-    openItem: 'فتح',
+    openItem: 'عرض',
     asReported: 'وقت الإبلاغ',
     current: 'الآن',
     itemState: {

@@ -1,5 +1,7 @@
 export const admin = {
   tools: 'Tools',
+  catalogueTools: 'Organisation',
+  systemTools: 'System',
   openComplaints: 'Open complaints',
   openReports: 'Reports to review',
   openTickets: 'Open tickets',

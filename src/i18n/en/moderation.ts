@@ -68,7 +68,7 @@ export const moderation = {
     },
     reportCount_one: '{{count}} report',
     reportCount_other: '{{count}} reports',
-    openItem: 'Open',
+    openItem: 'View',
     asReported: 'As reported',
     current: 'Now',
     itemState: {

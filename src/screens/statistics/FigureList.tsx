@@ -77,21 +77,28 @@ export default function FigureList({
     ),
     !isBacklogFigure(figure) && formatMonth(report.month, language),
   ];
+
+  function formatFigureLabel(value: Figure): string {
+    return appendCount(
+      t(`statistics.metric.${value}`),
+      getFigureCount(summary, value),
+    );
+  }
+
   return (
     <>
-      <FilterBar>
-        <ChoiceChips<Figure>
-          options={figures.map(value => ({
-            value,
-            label: appendCount(
-              t(`statistics.metric.${value}`),
-              getFigureCount(summary, value),
-            ),
-          }))}
-          value={figure}
-          onChange={setFigure}
-        />
-      </FilterBar>
+      {figures.length > 1 && (
+        <FilterBar>
+          <ChoiceChips<Figure>
+            options={figures.map(value => ({
+              value,
+              label: formatFigureLabel(value),
+            }))}
+            value={figure}
+            onChange={setFigure}
+          />
+        </FilterBar>
+      )}
       <PagedList
         key={source.cacheKey}
         list={list}
@@ -101,6 +108,9 @@ export default function FigureList({
         }
         header={
           <Column style={styles.header}>
+            {figures.length === 1 && (
+              <AppText variant="title">{formatFigureLabel(figure)}</AppText>
+            )}
             <AppText variant="label">
               {scopeNames.filter(Boolean).join(' · ')}
             </AppText>

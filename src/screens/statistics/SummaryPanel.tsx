@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Summary } from '../../../domain/statistics/statisticsReport';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
+import AdaptiveRow from '../../components/AdaptiveRow';
 import AppText from '../../components/AppText';
 import PanelFigure from '../../components/charts/PanelFigure';
 import Panel from '../../components/Panel';
-import Row from '../../components/Row';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { formatMonth } from './formatMonth';
@@ -86,7 +86,7 @@ export default function SummaryPanel({ report }: ReportProps): ReactNode {
           ? t('statistics.monthSoFar', { month: monthName })
           : monthName}
       </AppText>
-      <Row>{PANEL_METRICS.map(renderFigure)}</Row>
+      <AdaptiveRow gap="sm">{PANEL_METRICS.map(renderFigure)}</AdaptiveRow>
       <AppText variant="secondary" color="textInverseSecondary">
         {notes.filter(Boolean).join('\n')}
       </AppText>

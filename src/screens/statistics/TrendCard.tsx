@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Metric } from '../../../domain/statistics/statisticsReport';
+import BarChart from '../../components/charts/BarChart';
 import ColumnChart from '../../components/charts/ColumnChart';
 import SectionCard from '../../components/SectionCard';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocale } from '../../i18n/useLocale';
 import { spacing } from '../../theme/metrics';
 import { formatMonth } from './formatMonth';
@@ -11,10 +13,15 @@ import { getChartAppearance, MONTHLY_METRICS } from './metrics';
 import { useMetricDatum } from './useMetricDatum';
 import type { ReportProps } from './useStatisticsReport';
 
+const INITIAL_METRIC = 'onTimeShare';
+/** The initial metric is first, so that its chip is in view on a narrow screen. */
+const METRICS = [...new Set<Metric>([INITIAL_METRIC, ...MONTHLY_METRICS])];
+
 export default function TrendCard({ report }: ReportProps): ReactNode {
   const { t, language } = useLocale();
+  const isLargeText = useIsLargeText();
   const buildDatum = useMetricDatum(report);
-  const [metric, setMetric] = useState<Metric>('onTimeShare');
+  const [metric, setMetric] = useState<Metric>(INITIAL_METRIC);
   const data = report.trend
     .map((summary, monthIndex) => ({
       ...buildDatum(metric, {
@@ -28,18 +35,18 @@ export default function TrendCard({ report }: ReportProps): ReactNode {
     .reverse();
   return (
     <SectionCard icon="trending-up-outline" title={t('statistics.trend')}>
-      <MetricChips
-        metrics={MONTHLY_METRICS}
-        value={metric}
-        onChange={setMetric}
-      />
-      <View style={styles.chart}>
-        <ColumnChart
-          data={data}
-          highlightedId={report.month}
-          {...getChartAppearance(metric)}
-        />
-      </View>
+      <MetricChips metrics={METRICS} value={metric} onChange={setMetric} />
+      {isLargeText ? (
+        <BarChart data={data} {...getChartAppearance(metric)} />
+      ) : (
+        <View style={styles.chart}>
+          <ColumnChart
+            data={data}
+            highlightedId={report.month}
+            {...getChartAppearance(metric)}
+          />
+        </View>
+      )}
     </SectionCard>
   );
 }

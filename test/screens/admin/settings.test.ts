@@ -129,7 +129,7 @@ test('the time zone is picked from a searchable list', async () => {
   await pressControls('Time zone');
   await fillFields({ Search: 'riyadh' });
 
-  await pressControls('Asia/Riyadh', 'Save');
+  await pressControls('Asia / Riyadh', 'Save');
 
   await screen.findByText('Saved');
   expect(await server.readDocument('settings/public')).toMatchObject({

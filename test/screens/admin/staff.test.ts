@@ -5,7 +5,7 @@ import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
 
-/** The last card of the list, whose buttons `pressControls` presses. */
+/** The last row of the list, whose buttons `pressControls` presses. */
 const ROADS_OFFICER_NAME = 'ناصر الهنائي';
 
 beforeEach(async () => {

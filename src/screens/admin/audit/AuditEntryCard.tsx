@@ -9,6 +9,7 @@ import type { ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import StatusChip from '../../../components/StatusChip';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatInstant } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import { useAuditDetails } from './useAuditDetails';
@@ -19,6 +20,7 @@ export default function AuditEntryCard({
   item: entry,
 }: ListItemProps<AuditEntry>): ReactNode {
   const { t, language } = useLocale();
+  const isLargeText = useIsLargeText();
   const sentence = useAuditSentence(entry);
   const detailLines = useAuditDetails(entry);
   const openTarget = useOpenAuditTarget(entry);
@@ -49,7 +51,9 @@ export default function AuditEntryCard({
             </AppText>
           )}
         </Column>
-        {openTarget && <AppIcon name="chevron-forward" color="textMuted" />}
+        {openTarget && !isLargeText && (
+          <AppIcon name="chevron-forward" color="textMuted" />
+        )}
       </Row>
     </Card>
   );

@@ -3,6 +3,7 @@ import {
   getLocalisedName,
   type BilingualName,
 } from '../../../../domain/language';
+import AdaptiveRow from '../../../components/AdaptiveRow';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
@@ -32,7 +33,7 @@ export default function CatalogueCard({
   const { t, language } = useLocale();
   return (
     <Card actions={actions} onPress={onPress}>
-      <Row>
+      <AdaptiveRow>
         <Column isFlexible>
           <UserText variant="title">
             {getLocalisedName(entry, language)}
@@ -45,7 +46,7 @@ export default function CatalogueCard({
           tone={entry.active ? 'success' : 'neutral'}
           label={t(entry.active ? 'common.active' : 'common.inactive')}
         />
-      </Row>
+      </AdaptiveRow>
       {children ? (
         <Row gap="md" isWrapping>
           {children}

@@ -6,6 +6,7 @@ import AppIcon from '../../../components/AppIcon';
 import CompactRow from '../../../components/list/CompactRow';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import UserText from '../../../components/UserText';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function DistrictRow({
@@ -13,10 +14,13 @@ export default function DistrictRow({
 }: ListItemProps<District>): ReactNode {
   const { language } = useLocale();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <CompactRow
       title={getLocalisedName(district, language)}
-      marks={<AppIcon name="chevron-forward" color="textMuted" />}
+      marks={
+        !isLargeText && <AppIcon name="chevron-forward" color="textMuted" />
+      }
       onPress={() =>
         navigation.navigate('DistrictForm', { districtId: district.id })
       }

@@ -6,7 +6,6 @@ import {
 import AppButton from '../../../components/AppButton';
 import ButtonRow from '../../../components/ButtonRow';
 import HideOrRestoreButton from '../../../components/moderation/HideOrRestoreButton';
-import SuspendAuthorButton from '../../../components/moderation/SuspendAuthorButton';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
 import { useLocale } from '../../../i18n/useLocale';
@@ -28,7 +27,7 @@ export default function CaseActions({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const showMessage = useFlashMessage();
-  const { id, targetType, authorId, status } = moderationCase;
+  const { id, targetType, status } = moderationCase;
   const reportCount = countReports(moderationCase);
   const dismissAction = useServerAction(async () => {
     await dismissAbuseReports(firebase, {
@@ -42,13 +41,6 @@ export default function CaseActions({
     <ButtonRow>
       {item && !isPrivate && targetType !== 'message' && (
         <HideOrRestoreButton contentType={targetType} content={item} />
-      )}
-      {authorId !== null && (
-        <SuspendAuthorButton
-          userId={authorId}
-          contentId={id}
-          reportCount={reportCount}
-        />
       )}
       {status === 'open' && (
         <AppButton

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import RemoteContent from '../../../components/feedback/RemoteContent';
 import AccountSuspensionNotice from '../../../components/moderation/AccountSuspensionNotice';
+import SuspendAuthorButton from '../../../components/moderation/SuspendAuthorButton';
 import SectionHeading from '../../../components/SectionHeading';
 import { useAccountDescription } from '../../../hooks/useAccountDescription';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
@@ -19,11 +20,13 @@ import CaseRow from './CaseRow';
 interface CaseAuthorProps {
   authorId: string;
   caseId: string;
+  reportCount: number;
 }
 
 export default function CaseAuthor({
   authorId,
   caseId,
+  reportCount,
 }: CaseAuthorProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
@@ -44,6 +47,11 @@ export default function CaseAuthor({
         )}
       </RemoteContent>
       <AccountSuspensionNotice userId={authorId} caseId={caseId} />
+      <SuspendAuthorButton
+        userId={authorId}
+        contentId={caseId}
+        reportCount={reportCount}
+      />
       <SectionHeading title={t('moderation.case.otherCases')} />
       <RemoteContent remoteValue={remoteCases}>
         {cases => {

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { ABUSE_CATEGORIES } from '../../../../domain/moderation/abuseReport';
-import type { ModerationCase } from '../../../../domain/moderation/moderationCase';
+import {
+  countReports,
+  type ModerationCase,
+} from '../../../../domain/moderation/moderationCase';
 import AppText from '../../../components/AppText';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import HiddenNotice from '../../../components/moderation/HiddenNotice';
@@ -87,7 +90,11 @@ export default function CaseDetails({
       {authorId === null ? (
         <AppText>{t('moderation.case.noAuthor')}</AppText>
       ) : (
-        <CaseAuthor authorId={authorId} caseId={id} />
+        <CaseAuthor
+          authorId={authorId}
+          caseId={id}
+          reportCount={countReports(moderationCase)}
+        />
       )}
     </ScrollContent>
   );

@@ -34,7 +34,7 @@ export default function CaseRow({
       }
       onPress={() => navigation.navigate('ModerationCase', { caseId: id })}
     >
-      <AppText variant="secondary" numberOfLines={1}>
+      <AppText variant="secondary">
         {`${t(`moderation.case.targetType.${targetType}`)} · ${formatElapsedTime(openedAt, t)}`}
       </AppText>
       {status === 'open' ? (

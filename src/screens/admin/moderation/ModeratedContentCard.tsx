@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
 import type { LostFoundPost } from '../../../../domain/lostFound/lostFoundPost';
+import AdaptiveRow from '../../../components/AdaptiveRow';
 import ListThumbnail from '../../../components/attachments/ListThumbnail';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import HiddenNotice from '../../../components/moderation/HiddenNotice';
 import HideOrRestoreButton from '../../../components/moderation/HideOrRestoreButton';
-import Row from '../../../components/Row';
 import UserText from '../../../components/UserText';
 import { useOpenTarget } from '../../../hooks/useOpenTarget';
 
@@ -28,7 +28,7 @@ export default function ModeratedContentCard({
         openTarget({ targetType: contentType, targetId: content.id })
       }
     >
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <Column isFlexible>
           <UserText variant="title" numberOfLines={2}>
             {content.title}
@@ -38,7 +38,7 @@ export default function ModeratedContentCard({
           </UserText>
         </Column>
         {photo && <ListThumbnail photo={photo} />}
-      </Row>
+      </AdaptiveRow>
       <HiddenNotice content={content} />
     </Card>
   );

@@ -26,8 +26,7 @@ export default function ModerationCaseScreen({
   );
   const item = remoteItem.value;
   const hasActions =
-    moderationCase &&
-    (item || moderationCase.authorId || moderationCase.status === 'open');
+    moderationCase && (item || moderationCase.status === 'open');
   return (
     <ScreenLayout
       title={t('moderation.case.title')}

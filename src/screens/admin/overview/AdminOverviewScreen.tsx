@@ -3,19 +3,18 @@ import { getLocalisedName } from '../../../../domain/language';
 import RemoteContent from '../../../components/feedback/RemoteContent';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import StaffHomeLayout from '../../../components/layout/StaffHomeLayout';
-import SectionHeading from '../../../components/SectionHeading';
 import { useRemoteGovernorate } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
 import ComplaintSearch from '../../officer/queue/ComplaintSearch';
 import StaffDraftsBanner from '../../telephone/StaffDraftsBanner';
-import AdminToolGrid from './AdminToolGrid';
+import AdminTools from './AdminTools';
 import QueueSizesPanel from './QueueSizesPanel';
 import SetupChecklist from './SetupChecklist';
 import UnstaffedQueues from './UnstaffedQueues';
 import { useStaffing } from './useStaffing';
 
 export default function AdminOverviewScreen(): ReactNode {
-  const { t, language } = useLocale();
+  const { language } = useLocale();
   const remoteGovernorate = useRemoteGovernorate();
   const staffing = useStaffing();
   const settings = remoteGovernorate.value?.settings;
@@ -34,8 +33,7 @@ export default function AdminOverviewScreen(): ReactNode {
                 governorate={governorate}
                 staffing={staffing.value ?? {}}
               />
-              <SectionHeading title={t('admin.tools')} />
-              <AdminToolGrid />
+              <AdminTools />
             </ScrollContent>
           )}
         </RemoteContent>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import AdaptiveRow from '../../../components/AdaptiveRow';
 import PanelFigure from '../../../components/charts/PanelFigure';
 import Panel from '../../../components/Panel';
-import Row from '../../../components/Row';
 import { useFocusedRemoteValue } from '../../../hooks/useFocusedRemoteValue';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -23,7 +23,7 @@ export default function QueueSizesPanel(): ReactNode {
   );
   return (
     <Panel color="surfaceInverse">
-      <Row>
+      <AdaptiveRow>
         {QUEUES.map(({ name, route }) => {
           const label = t(`admin.${name}`);
           const valueText = String(queueSizes.value?.[name] ?? '–');
@@ -37,7 +37,7 @@ export default function QueueSizesPanel(): ReactNode {
             />
           );
         })}
-      </Row>
+      </AdaptiveRow>
       <LoadFailureNotice remoteValue={queueSizes} />
     </Panel>
   );

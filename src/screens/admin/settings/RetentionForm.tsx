@@ -9,6 +9,7 @@ import {
   type RetentionMonths,
 } from '../../../../domain/personalData/retention';
 import type { PublicSettings } from '../../../../domain/settings/settings';
+import AdaptiveRow from '../../../components/AdaptiveRow';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
@@ -93,12 +94,12 @@ export default function RetentionForm({
       />
       <SectionHeading title={t('personalData.effectsHeading')} />
       {EFFECTS.map(({ name, icon, tone }) => (
-        <Row key={name} gap="md">
+        <AdaptiveRow key={name} gap="md">
           <IconTile icon={icon} tone={tone} />
           <Column isFlexible>
             <AppText>{t(`personalData.${name}`)}</AppText>
           </Column>
-        </Row>
+        </AdaptiveRow>
       ))}
       {preview && (
         <ServerActionDialog

@@ -57,7 +57,7 @@ export default function TimeZoneSheet({
       options={sortByRelevance(remoteZones.value.timeZones, timeZone).map(
         zone => ({
           value: zone.id,
-          label: zone.id.replace(/_/g, ' '),
+          label: zone.id.replace(/_/g, ' ').replace(/\//g, ' / '),
           description: `${getLocalisedName(zone, language)} · ${isolateLeftToRight(zone.offset)}`,
         }),
       )}

@@ -11,7 +11,7 @@ import {
   createAccountListSource,
   type AccountGroup,
 } from '../../../services/administrationService';
-import AccountCard from './AccountCard';
+import AccountRow from './AccountRow';
 
 const ACCOUNT_GROUPS: AccountGroup[] = ['officer', 'admin', 'suspended'];
 
@@ -34,7 +34,8 @@ export default function AccountListScreen({
       />
       <PagedList
         list={list}
-        ItemComponent={AccountCard}
+        isCompact
+        ItemComponent={AccountRow}
         emptyState={{
           icon: 'people-outline',
           title: t('staff.emptyTitle'),

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import AppButton from '../../../components/AppButton';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import RemoteScreen from '../../../components/layout/RemoteScreen';
@@ -9,7 +10,8 @@ import { useLocale } from '../../../i18n/useLocale';
 import type { AppScreenProps } from '../../../navigation/AppRouteParams';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createUserSource } from '../../../services/userService';
-import AccountCard from './AccountCard';
+import { spacing } from '../../../theme/metrics';
+import AccountRow from './AccountRow';
 
 export default function AccountScreen({
   navigation,
@@ -25,7 +27,7 @@ export default function AccountScreen({
       source={createUserSource(firebase, route.params.userId)}
     >
       {account => (
-        <ScreenLayout title={title} color="background">
+        <ScreenLayout title={title}>
           <ScrollContent>
             {!account || account.deleted ? (
               <InlineNotice text={t('staff.accountDeleted')} />
@@ -34,7 +36,9 @@ export default function AccountScreen({
                 <InlineNotice
                   text={t('staff.currentRole', { role: formatRole(account) })}
                 />
-                <AccountCard item={account} />
+                <View style={styles.row}>
+                  <AccountRow item={account} />
+                </View>
               </>
             )}
             <AppButton
@@ -51,3 +55,5 @@ export default function AccountScreen({
     </RemoteScreen>
   );
 }
+
+const styles = StyleSheet.create({ row: { marginHorizontal: -spacing.lg } });

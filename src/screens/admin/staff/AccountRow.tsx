@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatPhoneNumber } from '../../../../domain/auth/phoneNumber';
 import type { User } from '../../../../domain/users/user';
+import AdaptiveRow from '../../../components/AdaptiveRow';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
-import ButtonRow from '../../../components/ButtonRow';
-import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
+import IconButton from '../../../components/IconButton';
+import CompactRow from '../../../components/list/CompactRow';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
-import UserText from '../../../components/UserText';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { formatSuspensionReason } from '../../../i18n/formatSuspensionReason';
@@ -20,7 +21,7 @@ import { useDependencies } from '../../../platform/DependenciesContext';
 import { setUserSuspended } from '../../../services/moderationService';
 import AccountMenu from './AccountMenu';
 
-export default function AccountCard({
+export default function AccountRow({
   item: account,
 }: ListItemProps<User>): ReactNode {
   const { t } = useLocale();
@@ -33,47 +34,33 @@ export default function AccountCard({
   const phoneText = formatPhoneNumber(account.phone);
   const districtNames = useDistricts().formatDistrictNames(account.districtIds);
 
-  const actions = (isStaff || account.suspended) && (
-    <ButtonRow>
-      {account.suspended && (
-        <AppButton
-          isCompact
-          variant="successTint"
-          label={t('staff.liftSuspension')}
-          isPending={unsuspendAction.isPending}
-          onPress={unsuspendAction.execute}
-        />
-      )}
+  const actions = (
+    <AdaptiveRow gap="xs">
       {isStaff && (
-        <AppButton
-          isCompact
-          variant="secondary"
+        <IconButton
+          icon="create-outline"
           label={t('staff.changeRole')}
           onPress={() =>
             navigation.navigate('StaffForm', { userId: account.id })
           }
         />
       )}
-    </ButtonRow>
+      <AccountMenu account={account} />
+    </AdaptiveRow>
   );
   return (
-    <Card actions={actions}>
-      <Row>
-        <Column isFlexible>
-          <UserText variant="title">
-            {account.displayName || t('staff.notSignedIn')}
-          </UserText>
-        </Column>
-        <AccountMenu account={account} />
-      </Row>
-      <Row gap="md" isWrapping>
-        <MetadataItem icon="call-outline" text={phoneText} />
+    <CompactRow
+      title={account.displayName || t('staff.notSignedIn')}
+      actions={actions}
+    >
+      <Row isWrapping style={styles.metadata}>
         {account.departmentId !== null && (
           <DepartmentMetadataItem departmentId={account.departmentId} />
         )}
         {account.isSupervisor && (
           <MetadataItem
             icon="ribbon-outline"
+            color="primaryText"
             text={t('assignment.supervisor')}
           />
         )}
@@ -81,13 +68,25 @@ export default function AccountCard({
           <MetadataItem icon="location-outline" text={districtNames} />
         )}
       </Row>
+      <MetadataItem icon="call-outline" text={phoneText} />
       {account.suspended && (
-        <AppText variant="secondary">
-          {t('moderation.accountSuspendedNotice', {
-            reason: formatSuspensionReason(account, t),
-          })}
-        </AppText>
+        <Column gap="sm">
+          <AppText variant="secondary" color="danger">
+            {t('moderation.accountSuspendedNotice', {
+              reason: formatSuspensionReason(account, t),
+            })}
+          </AppText>
+          <AppButton
+            isCompact
+            variant="successTint"
+            label={t('staff.liftSuspension')}
+            isPending={unsuspendAction.isPending}
+            onPress={unsuspendAction.execute}
+          />
+        </Column>
       )}
-    </Card>
+    </CompactRow>
   );
 }
+
+const styles = StyleSheet.create({ metadata: { rowGap: 0 } });

@@ -29,7 +29,7 @@ export default function BarChart({
     <Column>
       {data
         .slice(0, rowCount)
-        .map(({ id, label, value, valueText, description, onPress }) => (
+        .map(({ id, label, value, valueText, note, description, onPress }) => (
           <FigureView
             key={id}
             description={description}
@@ -62,6 +62,11 @@ export default function BarChart({
                 fill={colors[color]}
               />
             </Svg>
+            {note ? (
+              <AppText variant="secondary" style={styles.note}>
+                {note}
+              </AppText>
+            ) : null}
           </FigureView>
         ))}
       {data.length > rowCount && (
@@ -82,4 +87,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   label: { flex: 1 },
+  note: { alignSelf: 'flex-end' },
 });

@@ -9,6 +9,8 @@ export interface ChartDatum {
   /** Null draws no bar. */
   value: number | null;
   valueText: string;
+  /** Qualifies `valueText`. Only a `BarChart` shows it. */
+  note?: string | null;
   /** The text alternative of the bar. */
   description: string;
   onPress?(): void;

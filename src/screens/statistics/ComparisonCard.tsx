@@ -61,7 +61,7 @@ export default function ComparisonCard({
       });
       const note =
         datum.value === null ? t('statistics.tooFewCases') : datum.sampleText;
-      return { ...datum, id, label: note ? `${label} · ${note}` : label };
+      return { ...datum, id, note };
     })
     .sort((first, second) => (second.value ?? -1) - (first.value ?? -1));
   return (

@@ -42,6 +42,7 @@ export default function AppText({
       {...textProps}
       style={[
         typography[variant],
+        styles.text,
         { color: colors[colorName], writingDirection: direction },
         isCentered ? styles.centered : styles.startAligned,
         style,
@@ -55,6 +56,7 @@ export default function AppText({
 }
 
 const styles = StyleSheet.create({
+  text: { maxWidth: '100%' },
   // On iOS, `left` means the start of the layout direction.
   startAligned: { textAlign: Platform.OS === 'ios' ? 'left' : undefined },
   centered: { textAlign: 'center' },

@@ -35,6 +35,11 @@ export default function SectionHeading({
 
 const styles = StyleSheet.create({
   withoutAction: { marginTop: spacing.sm },
-  bar: { width: 3, height: 16, backgroundColor: colors.primary },
+  bar: {
+    width: 3,
+    alignSelf: 'stretch',
+    marginVertical: 5,
+    backgroundColor: colors.primary,
+  },
   shrinkable: { flexShrink: 1 },
 });

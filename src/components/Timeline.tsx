@@ -4,9 +4,13 @@ import { formatInstant } from '../i18n/formatDates';
 import { useLocale } from '../i18n/useLocale';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
+import { typography } from '../theme/typography';
 import AppText from './AppText';
 import Column from './Column';
+import { useFontScale } from './useFontScale';
 import UserText from './UserText';
+
+const DOT_SIZE = 16;
 
 export interface TimelineEntry {
   id: string;
@@ -24,6 +28,8 @@ interface TimelineProps {
 
 export default function Timeline({ entries }: TimelineProps): ReactNode {
   const { language } = useLocale();
+  const titleLineHeight = typography.label.lineHeight * useFontScale();
+  const dotOffset = (titleLineHeight - DOT_SIZE) / 2;
   return (
     <View testID="timeline">
       {entries.map((entry, index) => {
@@ -31,7 +37,7 @@ export default function Timeline({ entries }: TimelineProps): ReactNode {
         const dateText = formatInstant(entry.createdAt, 'dateTime', language);
         return (
           <View key={entry.id} accessible={!entry.details} style={styles.entry}>
-            <View style={styles.rail}>
+            <View style={[styles.rail, { paddingTop: dotOffset }]}>
               <View style={styles.dot} />
               {!isLast && <View style={styles.line} />}
             </View>
@@ -54,10 +60,10 @@ export default function Timeline({ entries }: TimelineProps): ReactNode {
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: spacing.sm },
-  rail: { width: 24, alignItems: 'center', paddingTop: 3, gap: 3 },
+  rail: { width: 24, alignItems: 'center', gap: 3 },
   dot: {
-    width: 16,
-    height: 16,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
     borderRadius: radii.circle,
     borderWidth: 3,
     borderColor: colors.primaryBorder,

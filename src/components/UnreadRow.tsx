@@ -49,7 +49,7 @@ export default function UnreadRow({
       <Column isFlexible>
         <AdaptiveRow>
           <Column isFlexible>
-            <UserText variant="label" numberOfLines={isLargeText ? 4 : 2}>
+            <UserText variant="label" numberOfLines={2}>
               {title}
             </UserText>
           </Column>

@@ -3,15 +3,18 @@ import type {
   BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppIcon, { type IconName } from '../components/AppIcon';
 import AppPressable from '../components/AppPressable';
 import AppText from '../components/AppText';
 import FlashMessageInset from '../components/feedback/FlashMessageInset';
 import UnreadDot from '../components/UnreadDot';
-import { colors } from '../theme/colors';
+import { colors, type ColorName } from '../theme/colors';
 import { iconSizes, sizes } from '../theme/metrics';
-import { fontFamilies } from '../theme/typography';
+import { fontFamilies, maxFontScales } from '../theme/typography';
+
+/** The width that five unscaled labels need. */
+const MIN_BAR_WIDTH = 320;
 
 export function getTabOptions(
   title: string,
@@ -29,6 +32,27 @@ export function getTabOptions(
       />
     ),
   };
+}
+
+interface TabLabelProps { title: string | undefined; color: ColorName; }
+
+function TabLabel({ title, color }: TabLabelProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const maxFontScale = Math.min(
+    Math.max(1, width / MIN_BAR_WIDTH),
+    maxFontScales.barTitle,
+  );
+return (<AppText
+                variant="caption"
+                color={color}
+                isCentered
+                maxFontSizeMultiplier={maxFontScale}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
+                {title}
+              </AppText>);
 }
 
 /** Unlike the library's bar, it gives a long label more width instead of truncating it. */
@@ -67,17 +91,7 @@ export default function AppTabBar({
                 })}
                 {tabBarBadge !== undefined && <UnreadDot />}
               </View>
-              <AppText
-                variant="caption"
-                color={color}
-                isCentered
-                maxFontSizeMultiplier={1.2}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.label}
-              >
-                {title}
-              </AppText>
+              <TabLabel title={title} color={color} />
             </AppPressable>
           );
         })}

@@ -4,7 +4,8 @@ export const BOOKING_SCENARIOS: Scenario[] = [
   {
     name: 'booking-visit',
     uid: 'citizen-a',
-    async run({ t, pressControl, scrollToEnd, capture }) {
+    async run({ t, pressControl, waitForText, scrollToEnd, capture }) {
+      await waitForText(/ · \d\d:\d\d/);
       await pressControl(t('home.nextAppointment'));
       await capture('booking-detail');
       await scrollToEnd();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors } from '../../theme/colors';
 import { iconSizes, radii, spacing } from '../../theme/metrics';
 import AppIcon, { type IconName } from '../AppIcon';
@@ -21,13 +22,18 @@ export default function AttachmentSourceTile({
   isPending = false,
   onPress,
 }: AttachmentSourceTileProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <AppPressable
       aria-label={label}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={onPress}
-      style={[styles.tile, isDisabled && styles.disabled]}
+      style={[
+        styles.tile,
+        isLargeText && styles.halfWidth,
+        isDisabled && styles.disabled,
+      ]}
     >
       {isPending ? (
         <ActivityIndicator color={colors.primaryText} />
@@ -61,6 +67,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radii.control,
   },
+  halfWidth: { minWidth: '40%' },
   disabled: {
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,

@@ -7,6 +7,7 @@ import { formatDuration } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import LeftToRightView from '../LeftToRightView';
@@ -43,7 +44,7 @@ export default function AudioPlayerRow({
         thumbTintColor={colors.primaryText}
         style={styles.slider}
       />
-      <AppText variant="caption">
+      <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.barTitle}>
         {isolateLeftToRight(
           `${formatDuration(positionMs / SECOND_MS)} / ${formatDuration(durationSec)}`,
         )}

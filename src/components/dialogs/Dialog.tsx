@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import AppIcon from '../AppIcon';
@@ -31,6 +32,7 @@ export default function Dialog({
   footer,
   onClose,
 }: DialogProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <ModalOverlay alignment="center" onClose={onClose}>
       <View style={styles.dialog}>
@@ -40,9 +42,11 @@ export default function Dialog({
           </View>
         )}
         <ScrollView
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
+            isLargeText && styles.narrowPadding,
             Boolean(footer) && styles.contentAboveFooter,
           ]}
         >
@@ -60,7 +64,7 @@ export default function Dialog({
           {children}
         </ScrollView>
         {footer ? (
-          <View style={styles.footer}>
+          <View style={[styles.footer, isLargeText && styles.narrowPadding]}>
             <FontScaleLimit>{footer}</FontScaleLimit>
           </View>
         ) : null}
@@ -81,6 +85,7 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.xxl },
   contentAboveFooter: { paddingBottom: 0 },
   footer: { gap: spacing.md, padding: spacing.xxl, paddingTop: spacing.md },
+  narrowPadding: { paddingHorizontal: spacing.md },
   subject: {
     padding: spacing.md,
     borderRadius: radii.tile,

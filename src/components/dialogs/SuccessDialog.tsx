@@ -30,6 +30,7 @@ export default function SuccessDialog({
       title={title}
       subject={subject}
       message={message}
+      footer={<AppButton {...action} />}
       onClose={action.onPress}
     >
       <Panel color="primarySurface">
@@ -48,7 +49,6 @@ export default function SuccessDialog({
           </AppText>
         </Column>
       </Panel>
-      <AppButton {...action} />
     </Dialog>
   );
 }

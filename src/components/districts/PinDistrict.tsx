@@ -9,6 +9,7 @@ import { useDistricts, usePinDistrictId } from '../../hooks/useDistricts';
 import { useGovernorate } from '../../hooks/useGovernorate';
 import { colors } from '../../theme/colors';
 import { radii, shadows, spacing } from '../../theme/metrics';
+import FontScaleLimit from '../FontScaleLimit';
 import MetadataItem from '../MetadataItem';
 
 interface PinDistrictProps {
@@ -33,14 +34,20 @@ export default function PinDistrict({
   if (!name) {
     return null;
   }
-  return (
-    <View style={isMapOverlay && styles.overlay}>
-      <MetadataItem
-        icon="map-outline"
-        color="textPrimary"
-        text={`${districtTerm}: ${name}`}
-      />
+  const label = (
+    <MetadataItem
+      icon="map-outline"
+      color="textPrimary"
+      text={`${districtTerm}: ${name}`}
+      numberOfLines={isMapOverlay ? 1 : undefined}
+    />
+  );
+  return isMapOverlay ? (
+    <View style={styles.overlay}>
+      <FontScaleLimit>{label}</FontScaleLimit>
     </View>
+  ) : (
+    label
   );
 }
 

@@ -35,7 +35,10 @@ export default function SearchField({
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
-      maxFontSizeMultiplier={maxFontScales.bar}
+      // A placeholder can neither wrap nor scroll.
+      maxFontSizeMultiplier={
+        value === '' ? maxFontScales.barTitle : maxFontScales.bar
+      }
       trailing={
         value !== '' && (
           <IconButton

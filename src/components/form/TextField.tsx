@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
 import {
   countCodePoints,
   normaliseMultilineText,
 } from '../../../domain/text/normalisation';
+import { maxFontScales } from '../../theme/typography';
 import AppText from '../AppText';
 import AppTextInput, { type AppTextInputProps } from './AppTextInput';
 import FieldLayout from './FieldLayout';
@@ -41,6 +43,8 @@ export default function TextField<Values extends FieldValues, Output>({
     <AppText
       variant="secondary"
       color={length > maxCodePoints ? 'danger' : 'textSecondary'}
+      maxFontSizeMultiplier={maxFontScales.bar}
+      style={styles.counter}
     >
       {isolateLeftToRight(`${length}/${maxCodePoints}`)}
     </AppText>
@@ -67,3 +71,5 @@ export default function TextField<Values extends FieldValues, Output>({
     </FieldLayout>
   );
 }
+
+const styles = StyleSheet.create({ counter: { marginStart: 'auto' } });

@@ -4,12 +4,12 @@ import {
   getAnnouncementText,
   type Announcement,
 } from '../../../domain/announcements/announcement';
+import AdaptiveRow from '../../components/AdaptiveRow';
 import ListThumbnail from '../../components/attachments/ListThumbnail';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import type { ListItemProps } from '../../components/list/PagedList';
 import MetadataItem from '../../components/MetadataItem';
-import Row from '../../components/Row';
 import UserText from '../../components/UserText';
 import { useDistricts } from '../../hooks/useDistricts';
 import { useLocale } from '../../i18n/useLocale';
@@ -31,7 +31,7 @@ export default function AnnouncementListItem({
         navigation.navigate('Announcement', { announcementId: announcement.id })
       }
     >
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <Column isFlexible>
           <UserText variant="title" numberOfLines={2}>
             {title}
@@ -41,7 +41,7 @@ export default function AnnouncementListItem({
           </UserText>
         </Column>
         {image && <ListThumbnail photo={image} />}
-      </Row>
+      </AdaptiveRow>
       <AnnouncementTags announcement={announcement} />
       {districtNames !== '' && (
         <MetadataItem icon="map-outline" text={districtNames} />

@@ -15,6 +15,7 @@ import IconTile from '../../components/IconTile';
 import Row from '../../components/Row';
 import UserText from '../../components/UserText';
 import { useGovernorate } from '../../hooks/useGovernorate';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
@@ -31,6 +32,7 @@ export default function AnnouncementSlide({
   style,
 }: AnnouncementSlideProps): ReactNode {
   const { t, language } = useLocale();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const department = useGovernorate().departments.find(
     ({ id }) => id === announcement.departmentId,
@@ -87,11 +89,13 @@ export default function AnnouncementSlide({
               {body}
             </UserText>
           </Column>
-          <IconTile
-            {...DEPARTMENT_APPEARANCE[department?.icon ?? 'general']}
-            size={52}
-            isRound
-          />
+          {!isLargeText && (
+            <IconTile
+              {...DEPARTMENT_APPEARANCE[department?.icon ?? 'general']}
+              size={52}
+              isRound
+            />
+          )}
         </Row>
       )}
     </AppPressable>

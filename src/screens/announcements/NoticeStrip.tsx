@@ -41,13 +41,13 @@ export default function NoticeStrip({
   ];
   return (
     <TintedStrip {...appearance} onPress={openNotice}>
-      <AppText
+      <UserText
         variant="caption"
         color={tones[appearance.tone].text}
         numberOfLines={1}
       >
         {labels.filter(Boolean).join(' · ')}
-      </AppText>
+      </UserText>
       <UserText variant="label" color="textPrimary" numberOfLines={2}>
         {getAnnouncementText(notice, language).title}
       </UserText>

@@ -5,6 +5,7 @@ import type { Appointment } from '../../../domain/appointments/appointment';
 import { isAppointmentActive } from '../../../domain/appointments/appointmentRules';
 import { getLocalisedName } from '../../../domain/language';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
+import AdaptiveRow from '../../components/AdaptiveRow';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
@@ -12,6 +13,7 @@ import type { ListItemProps } from '../../components/list/PagedList';
 import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
 import { useCatalogueNames } from '../../hooks/useGovernorate';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useSignedInUser } from '../../hooks/useSession';
 import { formatCalendarDate } from '../../i18n/formatDates';
@@ -27,6 +29,7 @@ export default function AppointmentCard({
 }: ListItemProps<Appointment>): ReactNode {
   const { language } = useLocale();
   const now = useServerTime();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { getDepartmentName } = useCatalogueNames();
   const { role } = useSignedInUser();
@@ -53,8 +56,8 @@ export default function AppointmentCard({
         })
       }
     >
-      <Row gap="md">
-        <View style={styles.dateTile}>
+      <AdaptiveRow gap="md">
+        <View style={[styles.dateTile, isLargeText && styles.wideDateTile]}>
           <AppText variant="caption" color="primaryText" isCentered>
             {formatCalendarDate(localDate, 'weekday', language)}
           </AppText>
@@ -77,7 +80,7 @@ export default function AppointmentCard({
             {appointment.hijriDate[language]}
           </AppText>
         </Column>
-      </Row>
+      </AdaptiveRow>
       <Row isJustified isWrapping>
         <MetadataItem
           icon="time-outline"
@@ -105,5 +108,13 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.tile,
     backgroundColor: colors.primarySurface,
+  },
+  wideDateTile: {
+    flex: 1,
+    minHeight: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
   },
 });

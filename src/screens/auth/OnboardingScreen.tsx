@@ -7,9 +7,11 @@ import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import ChoiceChips from '../../components/ChoiceChips';
 import Column from '../../components/Column';
+import FontScaleLimit from '../../components/FontScaleLimit';
 import Row from '../../components/Row';
 import { useChangeLanguage } from '../../hooks/useChangeLanguage';
 import { useGovernorate } from '../../hooks/useGovernorate';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { LANGUAGE_OPTIONS } from '../../i18n/languageOptions';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
@@ -29,6 +31,34 @@ export default function OnboardingScreen({
   const { preferencesStore } = useStores();
   const { settings } = useGovernorate();
   const changeLanguage = useChangeLanguage();
+  const isLargeText = useIsLargeText();
+
+  const actions = (
+    <Column gap="md">
+      <Row role="radiogroup" style={styles.languages}>
+        <ChoiceChips
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={changeLanguage}
+        />
+      </Row>
+      <AppButton
+        icon="log-in-outline"
+        label={t('auth.signIn')}
+        onPress={() => navigation.navigate('PhoneSignIn')}
+      />
+      <AppButton
+        variant="secondary"
+        label={t('auth.continueAsGuest')}
+        onPress={() =>
+          preferencesStore.getState().updatePreferences({ hasOnboarded: true })
+        }
+      />
+      <AppText variant="caption" isCentered>
+        {settings ? getLocalisedName(settings, language) : ' '}
+      </AppText>
+    </Column>
+  );
 
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
@@ -55,33 +85,13 @@ export default function OnboardingScreen({
           <View style={styles.divider} />
           <AppText isCentered>{t('auth.tagline')}</AppText>
         </View>
-        <Column gap="md">
-          <Row role="radiogroup" style={styles.languages}>
-            <ChoiceChips
-              options={LANGUAGE_OPTIONS}
-              value={language}
-              onChange={changeLanguage}
-            />
-          </Row>
-          <AppButton
-            icon="log-in-outline"
-            label={t('auth.signIn')}
-            onPress={() => navigation.navigate('PhoneSignIn')}
-          />
-          <AppButton
-            variant="secondary"
-            label={t('auth.continueAsGuest')}
-            onPress={() =>
-              preferencesStore
-                .getState()
-                .updatePreferences({ hasOnboarded: true })
-            }
-          />
-          <AppText variant="caption" isCentered>
-            {settings ? getLocalisedName(settings, language) : ' '}
-          </AppText>
-        </Column>
+        {!isLargeText && actions}
       </ScrollView>
+      {isLargeText && (
+        <View style={styles.pinnedActions}>
+          <FontScaleLimit>{actions}</FontScaleLimit>
+        </View>
+      )}
       <AmberBar />
     </View>
   );
@@ -126,6 +136,12 @@ const styles = StyleSheet.create({
     marginVertical: spacing.md,
     borderRadius: 2,
     backgroundColor: colors.border,
+  },
+  pinnedActions: {
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
   languages: { justifyContent: 'center' },
 });

@@ -6,9 +6,11 @@ import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import FlashMessageInset from '../../components/feedback/FlashMessageInset';
 import InlineNotice from '../../components/feedback/InlineNotice';
+import FontScaleLimit from '../../components/FontScaleLimit';
 import IconButton from '../../components/IconButton';
 import KeyboardPaddedView from '../../components/layout/KeyboardPaddedView';
 import ScrollContent from '../../components/layout/ScrollContent';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -35,6 +37,7 @@ export default function SignInLayout({
   onBack,
 }: SignInLayoutProps): ReactNode {
   const { t } = useLocale();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   return (
     <Column isFlexible>
@@ -49,9 +52,11 @@ export default function SignInLayout({
           )}
         </View>
         <ScrollContent style={styles.content}>
-          <View style={styles.iconFrame}>
-            <AppIcon name={icon} size={32} color="primaryText" />
-          </View>
+          {!isLargeText && (
+            <View style={styles.iconFrame}>
+              <AppIcon name={icon} size={32} color="primaryText" />
+            </View>
+          )}
           <Column gap="xs">
             <AppText role="heading" variant="display" isCentered>
               {title}
@@ -61,10 +66,12 @@ export default function SignInLayout({
           {children}
         </ScrollContent>
         <FlashMessageInset style={styles.footer}>
-          {errorText !== null && (
-            <InlineNotice tone="danger" text={errorText} />
-          )}
-          {submitButton}
+          <FontScaleLimit>
+            {errorText !== null && (
+              <InlineNotice tone="danger" text={errorText} />
+            )}
+            {submitButton}
+          </FontScaleLimit>
         </FlashMessageInset>
       </KeyboardPaddedView>
       <AmberBar />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import type { Attachment } from '../../../domain/media/attachment';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
+import AdaptiveRow from '../../components/AdaptiveRow';
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
 import ListThumbnail from '../../components/attachments/ListThumbnail';
@@ -51,7 +52,7 @@ export default function FollowedComplaintCard({
         />
         <ComplaintStatusChip status={complaint.status} />
       </Row>
-      <Row gap="md" style={styles.body}>
+      <AdaptiveRow gap="md" style={styles.body}>
         <Column isFlexible gap="xs">
           <UserText variant="title" numberOfLines={2}>
             {complaint.title}
@@ -69,7 +70,7 @@ export default function FollowedComplaintCard({
           </Row>
         </Column>
         {photo && <ListThumbnail photo={photo} />}
-      </Row>
+      </AdaptiveRow>
       <Divider />
       <Row isJustified isWrapping>
         <MetadataItem

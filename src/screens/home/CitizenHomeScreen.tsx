@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AdaptiveRow from '../../components/AdaptiveRow';
 import Column from '../../components/Column';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import OfflineBanner from '../../components/feedback/OfflineBanner';
@@ -11,6 +12,7 @@ import {
   isServiceOpen,
   useRemoteGovernorate,
 } from '../../hooks/useGovernorate';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOptionalUser } from '../../hooks/useSession';
 import { useStartBooking } from '../../hooks/useStartBooking';
 import { useLocale } from '../../i18n/useLocale';
@@ -27,6 +29,7 @@ import PinnedNotices from './PinnedNotices';
 
 export default function CitizenHomeScreen(): ReactNode {
   const { t } = useLocale();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const user = useOptionalUser();
   const governorate = useRemoteGovernorate().value;
@@ -48,7 +51,7 @@ export default function CitizenHomeScreen(): ReactNode {
           <OwnSuspensionNotice />
           <DraftStrips />
           <PinnedNotices />
-          <Row gap="xs">
+          <Row gap={isLargeText ? 'md' : 'xs'} isWrapping={isLargeText}>
             <HomeShortcut
               icon="people"
               color="primaryText"
@@ -82,10 +85,10 @@ export default function CitizenHomeScreen(): ReactNode {
             />
           </Row>
           {user && (
-            <Row gap="md">
+            <AdaptiveRow gap="md">
               <OpenComplaintsCard />
               <NextAppointmentCard />
-            </Row>
+            </AdaptiveRow>
           )}
           {user && <FollowDistrictsOffer />}
           <LatestAnnouncements />

@@ -7,6 +7,7 @@ import AppIcon from '../../components/AppIcon';
 import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
+import FontScaleLimit from '../../components/FontScaleLimit';
 import InboxButton from '../../components/InboxButton';
 import Row from '../../components/Row';
 import { useGovernorate } from '../../hooks/useGovernorate';
@@ -27,18 +28,20 @@ export default function HomeBanner(): ReactNode {
     <View>
       <View style={styles.banner}>
         <Row style={styles.greeting}>
-          <Column isFlexible>
-            <AppText role="heading" variant="headline" numberOfLines={2}>
-              {user
-                ? t('home.greeting', {
-                    name: isolateUserText(user.displayName),
-                  })
-                : t('home.guestGreeting')}
-            </AppText>
-            <AppText variant="label" color="textBody">
-              {settings ? getLocalisedName(settings, language) : ' '}
-            </AppText>
-          </Column>
+          <FontScaleLimit>
+            <Column isFlexible>
+              <AppText role="heading" variant="headline" numberOfLines={2}>
+                {user
+                  ? t('home.greeting', {
+                      name: isolateUserText(user.displayName),
+                    })
+                  : t('home.guestGreeting')}
+              </AppText>
+              <AppText variant="label" color="textBody">
+                {settings ? getLocalisedName(settings, language) : ' '}
+              </AppText>
+            </Column>
+          </FontScaleLimit>
           {user && <InboxButton />}
         </Row>
         <View style={styles.artwork}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppIcon, { type IconName } from '../../components/AppIcon';
 import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, type ColorName } from '../../theme/colors';
 import { iconSizes, radii, spacing } from '../../theme/metrics';
 
@@ -19,17 +20,17 @@ export default function HomeShortcut({
   label,
   onPress,
 }: HomeShortcutProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <AppPressable aria-label={label} onPress={onPress} style={styles.shortcut}>
+    <AppPressable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.shortcut, isLargeText && styles.halfWidth]}
+    >
       <View style={styles.circle}>
         <AppIcon name={icon} size={iconSizes.shortcut} color={color} />
       </View>
-      <AppText
-        variant="caption"
-        color="textBody"
-        isCentered
-        maxFontSizeMultiplier={1.3}
-      >
+      <AppText variant="caption" color="textBody" isCentered>
         {label}
       </AppText>
     </AppPressable>
@@ -43,6 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  halfWidth: { minWidth: '40%' },
   circle: {
     width: 52,
     height: 52,

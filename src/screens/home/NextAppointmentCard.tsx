@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { getLocalisedName } from '../../../domain/language';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import UserText from '../../components/UserText';
 import { useStartBooking } from '../../hooks/useStartBooking';
 import { useUpcomingAppointments } from '../../hooks/useUpcomingAppointments';
 import { formatCalendarDate } from '../../i18n/formatDates';
@@ -14,18 +15,21 @@ export default function NextAppointmentCard(): ReactNode {
   const startBooking = useStartBooking();
   const appointments = useUpcomingAppointments().value;
   const appointment = appointments?.[0];
+  function openCardTarget(): void {
+    if (appointment) {
+      navigation.navigate('AppointmentDetail', {
+        appointmentId: appointment.id,
+      });
+    } else if (appointments) {
+      startBooking();
+    } else {
+      // The list has not loaded, so the user may have an appointment.
+      navigation.navigate('CitizenTabs', { screen: 'Appointments' });
+    }
+  }
+
   return (
-    <Card
-      isFlexible
-      onPress={
-        appointment
-          ? () =>
-              navigation.navigate('AppointmentDetail', {
-                appointmentId: appointment.id,
-              })
-          : startBooking
-      }
-    >
+    <Card isFlexible onPress={openCardTarget}>
       <AppText variant="caption">{t('home.nextAppointment')}</AppText>
       {appointment ? (
         <>
@@ -33,9 +37,9 @@ export default function NextAppointmentCard(): ReactNode {
           <AppText variant="secondary">
             {appointment.hijriDate[language]}
           </AppText>
-          <AppText variant="secondary" numberOfLines={1}>
+          <UserText variant="secondary" numberOfLines={1}>
             {getLocalisedName(appointment.serviceName, language)}
-          </AppText>
+          </UserText>
         </>
       ) : (
         <AppText variant="title">

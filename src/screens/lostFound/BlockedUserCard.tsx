@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import type { UserBlock } from '../../../domain/threads/userBlock';
+import AdaptiveRow from '../../components/AdaptiveRow';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import type { ListItemProps } from '../../components/list/PagedList';
-import Row from '../../components/Row';
 import UserText from '../../components/UserText';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
@@ -25,7 +25,7 @@ export default function BlockedUserCard({
     t(isInherited ? 'common.deletedUser' : 'threads.postOwner');
   return (
     <Card>
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <Column isFlexible>
           <UserText variant="title">{name}</UserText>
           {postTitle !== null && (
@@ -54,7 +54,7 @@ export default function BlockedUserCard({
             />
           )}
         </ModalButton>
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }

@@ -3,7 +3,9 @@ import { isRefusal } from '../../../domain/refusal';
 import AttachmentGallery from '../../components/attachments/AttachmentGallery';
 import AttachmentThumbnail from '../../components/attachments/AttachmentThumbnail';
 import ButtonRow from '../../components/ButtonRow';
+import DeleteButton from '../../components/dialogs/DeleteButton';
 import RemoteContent from '../../components/feedback/RemoteContent';
+import IconButton from '../../components/IconButton';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import MapThumbnail from '../../components/map/MapThumbnail';
@@ -17,6 +19,8 @@ import UserText from '../../components/UserText';
 import { useOptionalUser, useViewerRole } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
+import { useDependencies } from '../../platform/DependenciesContext';
+import { deleteLostFoundPost } from '../../services/lostFoundService';
 import EnquirySheet from './EnquirySheet';
 import MatchingPosts from './MatchingPosts';
 import MessageOwnerButton from './MessageOwnerButton';
@@ -25,13 +29,16 @@ import PostTags from './PostTags';
 import { usePost } from './usePost';
 
 export default function LostFoundPostScreen({
+  navigation,
   route,
 }: AppScreenProps<'LostFoundPost'>): ReactNode {
   const { t } = useLocale();
+  const { firebase } = useDependencies();
   const userId = useOptionalUser()?.id;
   const role = useViewerRole();
   const { postId } = route.params;
   const { remotePost, fullPost } = usePost(postId);
+  const ownPost = fullPost?.userId === userId ? fullPost : null;
   // Held here, because the footer is mounted again when a guest signs in.
   const [isEnquiring, setIsEnquiring] = useState(false);
   const isEnquirer =
@@ -41,8 +48,8 @@ export default function LostFoundPostScreen({
     isRefusal(remotePost.error, 'permission-denied');
 
   function renderFooter(): ReactNode {
-    if (fullPost && fullPost.userId === userId) {
-      return <PostOwnerActions post={fullPost} />;
+    if (ownPost) {
+      return role === 'citizen' && <PostOwnerActions post={ownPost} />;
     }
     if (fullPost && role === 'admin') {
       return (
@@ -75,6 +82,13 @@ export default function LostFoundPostScreen({
               title={remotePost.value.title}
             />
           )}
+          {role === 'citizen' && ownPost?.status === 'open' && (
+            <IconButton
+              icon="create-outline"
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('LostFoundForm', { postId })}
+            />
+          )}
           {isEnquirer && !isMissing && (
             <ReportButton target={{ type: 'lostFoundPost', id: postId }} />
           )}
@@ -105,6 +119,15 @@ export default function LostFoundPostScreen({
             <UserText selectable>{post.description}</UserText>
             <SectionHeading title={t('common.location')} />
             <MapThumbnail lat={post.lat} lng={post.lng} />
+            {ownPost && (
+              <DeleteButton
+                isAllowedWhenSuspended
+                isClosingScreen
+                name={post.title}
+                message={t('lostFound.deleteMessage')}
+                onDelete={() => deleteLostFoundPost(firebase, { postId })}
+              />
+            )}
           </ScrollContent>
         )}
       </RemoteContent>

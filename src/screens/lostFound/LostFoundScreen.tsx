@@ -7,6 +7,7 @@ import {
 } from '../../../domain/lostFound/lostFoundPost';
 import DistrictFilterChip from '../../components/districts/DistrictFilterChip';
 import FloatingAddButton from '../../components/FloatingAddButton';
+import FontScaleLimit from '../../components/FontScaleLimit';
 import SearchField from '../../components/form/SearchField';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ListHeader from '../../components/list/ListHeader';
@@ -60,16 +61,18 @@ export default function LostFoundScreen(): ReactNode {
         onChange={setType}
       />
       <ListHeader>
-        <Row>
-          <View style={styles.search}>
-            <SearchField
-              label={t('lostFound.search')}
-              value={typedText}
-              onChangeText={setTypedText}
-            />
-          </View>
-          <DistrictFilterChip value={districtId} onChange={setDistrictId} />
-        </Row>
+        <FontScaleLimit>
+          <Row>
+            <View style={styles.search}>
+              <SearchField
+                label={t('lostFound.search')}
+                value={typedText}
+                onChangeText={setTypedText}
+              />
+            </View>
+            <DistrictFilterChip value={districtId} onChange={setDistrictId} />
+          </Row>
+        </FontScaleLimit>
       </ListHeader>
       <PagedList
         list={list}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { PublicPost } from '../../../domain/lostFound/publicPost';
+import AdaptiveRow from '../../components/AdaptiveRow';
 import ListThumbnail, {
   LIST_THUMBNAIL_SIZE,
 } from '../../components/attachments/ListThumbnail';
@@ -8,7 +9,6 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import IconTile from '../../components/IconTile';
 import type { ListItemProps } from '../../components/list/PagedList';
-import Row from '../../components/Row';
 import UserText from '../../components/UserText';
 import { ICON_BY_CATEGORY } from './itemCategoryIcons';
 import PostTags from './PostTags';
@@ -22,7 +22,7 @@ export default function PostCard({
     <Card
       onPress={() => navigation.navigate('LostFoundPost', { postId: post.id })}
     >
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         {photo ? (
           <ListThumbnail photo={photo} />
         ) : (
@@ -38,7 +38,7 @@ export default function PostCard({
           </UserText>
           <PostTags post={post} />
         </Column>
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }

@@ -6,16 +6,11 @@ import {
 } from '../../../domain/lostFound/lostFoundPost';
 import AppButton from '../../components/AppButton';
 import ButtonRow from '../../components/ButtonRow';
-import DeleteButton from '../../components/dialogs/DeleteButton';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
-import { useViewerRole } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import {
-  deleteLostFoundPost,
-  resolveLostFoundPost,
-} from '../../services/lostFoundService';
+import { resolveLostFoundPost } from '../../services/lostFoundService';
 import RenewPostButton from './RenewPostButton';
 
 interface PostOwnerActionsProps {
@@ -28,20 +23,7 @@ export default function PostOwnerActions({
   const { t } = useLocale();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
-  const role = useViewerRole();
   const { id: postId, status, title } = post;
-  const deleteButton = (
-    <DeleteButton
-      isAllowedWhenSuspended
-      isClosingScreen
-      name={title}
-      message={t('lostFound.deleteMessage')}
-      onDelete={() => deleteLostFoundPost(firebase, { postId })}
-    />
-  );
-  if (role !== 'citizen') {
-    return deleteButton;
-  }
   return (
     <>
       {isPostRenewable(post) && <RenewPostButton postId={postId} />}
@@ -67,16 +49,6 @@ export default function PostOwnerActions({
           label={t('threads.title')}
           onPress={() => navigation.navigate('ThreadList', { postId })}
         />
-        {status === 'open' && (
-          <AppButton
-            variant="secondary"
-            isCompact
-            icon="create-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('LostFoundForm', { postId })}
-          />
-        )}
-        {deleteButton}
       </ButtonRow>
     </>
   );

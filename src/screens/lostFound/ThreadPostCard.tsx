@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Thread } from '../../../domain/threads/thread';
 import Card from '../../components/Card';
+import FontScaleLimit from '../../components/FontScaleLimit';
 import UserText from '../../components/UserText';
 import { useLocale } from '../../i18n/useLocale';
 import { formatThreadTitle } from './formatThreadTitle';
@@ -27,10 +28,12 @@ export default function ThreadPostCard({
           : () => navigation.navigate('LostFoundPost', { postId })
       }
     >
-      <UserText variant="label" numberOfLines={1}>
-        {formatThreadTitle(thread, t)}
-      </UserText>
-      <PostOutcomeChip thread={thread} />
+      <FontScaleLimit>
+        <UserText variant="label" numberOfLines={1}>
+          {formatThreadTitle(thread, t)}
+        </UserText>
+        <PostOutcomeChip thread={thread} />
+      </FontScaleLimit>
     </Card>
   );
 }

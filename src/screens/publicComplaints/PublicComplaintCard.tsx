@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { PublicComplaint } from '../../../domain/complaints/publicComplaint';
+import AdaptiveRow from '../../components/AdaptiveRow';
 import ListThumbnail from '../../components/attachments/ListThumbnail';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
@@ -38,7 +39,7 @@ export default function PublicComplaintCard({
         />
         <ComplaintStatusChip status={complaint.status} />
       </Row>
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <Column isFlexible gap="xs">
           <UserText variant="title" numberOfLines={2}>
             {complaint.title}
@@ -53,7 +54,7 @@ export default function PublicComplaintCard({
           />
         </Column>
         {photo && <ListThumbnail photo={photo} />}
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }

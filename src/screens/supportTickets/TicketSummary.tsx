@@ -5,6 +5,7 @@ import AttachmentThumbnail from '../../components/attachments/AttachmentThumbnai
 import { LIST_THUMBNAIL_SIZE } from '../../components/attachments/ListThumbnail';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
+import FontScaleLimit from '../../components/FontScaleLimit';
 import MetadataItem from '../../components/MetadataItem';
 import Row from '../../components/Row';
 import UserText from '../../components/UserText';
@@ -22,29 +23,31 @@ export default function TicketSummary({
   const { t } = useLocale();
   const role = useViewerRole();
   return (
-    <Card>
-      <Row gap="md">
-        <Column isFlexible gap="xs">
-          <UserText variant="label" numberOfLines={2}>
-            {ticket.subject}
-          </UserText>
-          <Row isWrapping>
-            <TicketStatusChip status={ticket.status} />
-            {role === 'admin' && (
-              <MetadataItem icon="person-outline" text={ticket.displayName} />
-            )}
-          </Row>
-        </Column>
-        {ticket.attachments.map(screenshot => (
-          <View key={screenshot.id} style={styles.screenshot}>
-            <AttachmentThumbnail
-              attachment={screenshot}
-              label={t('supportTickets.screenshot')}
-            />
-          </View>
-        ))}
-      </Row>
-    </Card>
+    <FontScaleLimit>
+      <Card>
+        <Row gap="md">
+          <Column isFlexible gap="xs">
+            <UserText variant="label" numberOfLines={2}>
+              {ticket.subject}
+            </UserText>
+            <Row isWrapping>
+              <TicketStatusChip status={ticket.status} />
+              {role === 'admin' && (
+                <MetadataItem icon="person-outline" text={ticket.displayName} />
+              )}
+            </Row>
+          </Column>
+          {ticket.attachments.map(screenshot => (
+            <View key={screenshot.id} style={styles.screenshot}>
+              <AttachmentThumbnail
+                attachment={screenshot}
+                label={t('supportTickets.screenshot')}
+              />
+            </View>
+          ))}
+        </Row>
+      </Card>
+    </FontScaleLimit>
   );
 }
 

@@ -4,6 +4,7 @@ import type { BookingDay } from '../../../../domain/appointments/contracts';
 import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
 import HorizontalList from '../../../components/list/HorizontalList';
+import { useFontScale } from '../../../components/useFontScale';
 import { formatCalendarDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import type { SlotAvailability } from '../../../services/appointmentService';
@@ -25,11 +26,11 @@ export default function DayStrip({
   onSelect,
 }: DayStripProps): ReactNode {
   const { t, language } = useLocale();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const listRef = useRef<FlatList<BookingDay>>(null);
   const [contentWidth, setContentWidth] = useState(0);
   const dates = availability.days.map(day => day.localDate);
-  const dayWidth = DAY_WIDTH * fontScale;
+  const dayWidth = DAY_WIDTH * useFontScale();
   const centeredOffset = Math.max(
     0,
     (dates.indexOf(selectedDate) + 0.5) * dayWidth - width / 2,

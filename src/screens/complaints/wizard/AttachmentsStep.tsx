@@ -15,6 +15,7 @@ import ButtonRow from '../../../components/ButtonRow';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import Row from '../../../components/Row';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import type { MediaSource, PickedVideo } from '../../../platform/media';
@@ -33,6 +34,7 @@ export default function AttachmentsStep({
   wizard,
 }: WizardStepProps): ReactNode {
   const { t } = useLocale();
+  const isLargeText = useIsLargeText();
   const { mediaPicker } = useDependencies();
   const { draftFileManager, draftVideoTranscoder } = useStores();
   const isMediaAvailable = useIsMediaAvailable();
@@ -114,7 +116,7 @@ export default function AttachmentsStep({
       )}
       {isMediaAvailable ? (
         <>
-          <Row>
+          <Row isWrapping={isLargeText}>
             <PhotoSourceTiles
               capturePermissions={capturePermissions}
               remainingCount={countRemaining('photo')}

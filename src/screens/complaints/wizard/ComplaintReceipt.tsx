@@ -11,6 +11,7 @@ import ScrollContent from '../../../components/layout/ScrollContent';
 import Panel from '../../../components/Panel';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useScreenReaderMessage } from '../../../hooks/useScreenReaderMessage';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -30,6 +31,7 @@ export default function ComplaintReceipt({
   children,
 }: ComplaintReceiptProps): ReactNode {
   const { t } = useLocale();
+  const isLargeText = useIsLargeText();
   const { clipboard, fileSharing } = useDependencies();
   const showMessage = useFlashMessage();
   const shareAction = useAsyncAction(() =>
@@ -42,6 +44,9 @@ export default function ComplaintReceipt({
     showMessage('success', t('wizard.copied'));
   }
 
+  // With large text it follows the reference, which must be visible without scrolling.
+  const messageText = <AppText isCentered>{message}</AppText>;
+
   return (
     <ScreenLayout title={t('complaints.newComplaint')} footer={footer}>
       <ScrollContent>
@@ -50,7 +55,7 @@ export default function ComplaintReceipt({
           <AppText role="heading" variant="headline" isCentered>
             {t('wizard.submittedTitle')}
           </AppText>
-          <AppText isCentered>{message}</AppText>
+          {!isLargeText && messageText}
         </Column>
         <Panel color="primarySurface">
           <Column>
@@ -84,6 +89,7 @@ export default function ComplaintReceipt({
             />
           </ButtonRow>
         </Panel>
+        {isLargeText && messageText}
         {children}
       </ScrollContent>
     </ScreenLayout>

@@ -4,6 +4,7 @@ import { isolateLeftToRight } from '../../../../domain/text/bidi';
 import AppButton from '../../../components/AppButton';
 import AppIcon from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
 import UserText from '../../../components/UserText';
@@ -31,9 +32,11 @@ export default function SafetyNotice({
     <Panel color="dangerSurface">
       <Row>
         <AppIcon name="warning" color="danger" />
-        <AppText role="heading" variant="title" color="danger">
-          {t('wizard.safetyHeading')}
-        </AppText>
+        <Column isFlexible>
+          <AppText role="heading" variant="title" color="danger">
+            {t('wizard.safetyHeading')}
+          </AppText>
+        </Column>
       </Row>
       {safetyText ? (
         <UserText color="textPrimary">{safetyText}</UserText>

@@ -7,6 +7,7 @@ import Column from '../../../components/Column';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocale } from '../../../i18n/useLocale';
 import { colors } from '../../../theme/colors';
 import { iconSizes, radii, spacing } from '../../../theme/metrics';
@@ -20,6 +21,7 @@ const OPTIONS = [
 
 export default function VisibilityStep({ wizard }: WizardStepProps): ReactNode {
   const { t } = useLocale();
+  const isLargeText = useIsLargeText();
   const { draft, changeDraft, goToNextStep } = wizard;
   return (
     <WizardStepLayout
@@ -39,7 +41,7 @@ export default function VisibilityStep({ wizard }: WizardStepProps): ReactNode {
             onPress={() => changeDraft({ isPublic })}
             style={[styles.option, isSelected && styles.selected]}
           >
-            <IconTile icon={icon} tone="neutral" />
+            {!isLargeText && <IconTile icon={icon} tone="neutral" />}
             <Column isFlexible>
               <AppText variant="title">{t(`complaints.${name}`)}</AppText>
               <AppText variant="secondary">

@@ -34,7 +34,10 @@ export function getTabOptions(
   };
 }
 
-interface TabLabelProps { title: string | undefined; color: ColorName; }
+interface TabLabelProps {
+  title: string | undefined;
+  color: ColorName;
+}
 
 function TabLabel({ title, color }: TabLabelProps): ReactNode {
   const { width } = useWindowDimensions();
@@ -42,17 +45,19 @@ function TabLabel({ title, color }: TabLabelProps): ReactNode {
     Math.max(1, width / MIN_BAR_WIDTH),
     maxFontScales.barTitle,
   );
-return (<AppText
-                variant="caption"
-                color={color}
-                isCentered
-                maxFontSizeMultiplier={maxFontScale}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.label}
-              >
-                {title}
-              </AppText>);
+  return (
+    <AppText
+      variant="caption"
+      color={color}
+      isCentered
+      maxFontSizeMultiplier={maxFontScale}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={styles.label}
+    >
+      {title}
+    </AppText>
+  );
 }
 
 /** Unlike the library's bar, it gives a long label more width instead of truncating it. */

@@ -10,6 +10,8 @@ const MAX_SEARCH_LENGTH = 100;
 
 interface SearchFieldProps {
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   autoFocus?: boolean;
   onChangeText(text: string): void;
@@ -17,6 +19,7 @@ interface SearchFieldProps {
 
 export default function SearchField({
   label,
+  placeholder = label,
   value,
   autoFocus,
   onChangeText,
@@ -27,7 +30,7 @@ export default function SearchField({
       role="searchbox"
       icon="search"
       label={label}
-      placeholder={label}
+      placeholder={placeholder}
       value={value}
       autoFocus={autoFocus}
       onChangeText={onChangeText}

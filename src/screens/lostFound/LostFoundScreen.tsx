@@ -66,6 +66,7 @@ export default function LostFoundScreen(): ReactNode {
             <View style={styles.search}>
               <SearchField
                 label={t('lostFound.search')}
+                placeholder={t('common.search')}
                 value={typedText}
                 onChangeText={setTypedText}
               />

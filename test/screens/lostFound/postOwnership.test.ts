@@ -31,8 +31,8 @@ test.each([
 
     await pressControls('Lost & found', POST_TITLE);
 
-    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
-    expect(screen.queryByText(absentLabel)).toBeNull();
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(absentLabel)).toBeNull();
   },
 );
 

@@ -96,7 +96,7 @@ export default function DuplicateSuggestions({
   );
   return (
     duplicates.length > 0 && (
-      <Column gap="sm" style={styles.panel}>
+      <Column gap="xs" style={styles.panel}>
         <AppText role="heading" variant="label" color="primaryText">
           {t('wizard.duplicatesHeading')}
         </AppText>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import AppButton from '../../../components/AppButton';
 import ButtonRow from '../../../components/ButtonRow';
 import InlineNotice from '../../../components/feedback/InlineNotice';
@@ -11,7 +12,11 @@ import StepIndicator from '../../../components/StepIndicator';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useLocale } from '../../../i18n/useLocale';
 import { WIZARD_STEPS } from '../../../stores/drafts/complaintDraft';
+import { spacing } from '../../../theme/metrics';
 import type { Wizard } from './useWizard';
+
+/** A shorter window needs smaller gaps to show the map and a similar complaint together. */
+const MIN_REGULAR_HEIGHT = 660;
 
 interface WizardStepLayoutProps {
   wizard: Wizard;
@@ -40,6 +45,7 @@ export default function WizardStepLayout({
   onNext,
 }: WizardStepLayoutProps): ReactNode {
   const { t } = useLocale();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const navigation = useNavigation();
   const { describeRefusal } = useErrorText();
   const { draft, hasStorageFailure, restrictionText, closeWizard } = wizard;
@@ -50,11 +56,13 @@ export default function WizardStepLayout({
       {footerNotice}
       <ButtonRow>
         <AppButton
+          isCompact={isCompact}
           variant="secondary"
           label={t('common.back')}
           onPress={navigation.goBack}
         />
         <AppButton
+          isCompact={isCompact}
           label={nextLabel ?? t('common.next')}
           isDisabled={isNextDisabled}
           onPress={onNext}
@@ -74,7 +82,7 @@ export default function WizardStepLayout({
       }
       footer={footer}
     >
-      <ScrollContent>
+      <ScrollContent style={isCompact && styles.compact}>
         <StepIndicator
           stepIndex={WIZARD_STEPS.indexOf(draft.step)}
           stepCount={WIZARD_STEPS.length}
@@ -95,3 +103,7 @@ export default function WizardStepLayout({
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  compact: { gap: spacing.md, paddingTop: spacing.md },
+});

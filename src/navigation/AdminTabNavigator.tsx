@@ -7,7 +7,8 @@ import AdminOverviewScreen from '../screens/admin/overview/AdminOverviewScreen';
 import TicketQueueScreen from '../screens/admin/TicketQueueScreen';
 import AnnouncementListScreen from '../screens/announcements/AnnouncementListScreen';
 import type { AdminTabParams } from './AppRouteParams';
-import AppTabBar, { getTabOptions } from './AppTabBar';
+import AppTabBar from './AppTabBar';
+import { getTabOptions } from './getTabOptions';
 
 const Tabs = createBottomTabNavigator<AdminTabParams>();
 
@@ -18,39 +19,27 @@ export default function AdminTabNavigator(): ReactNode {
       <Tabs.Screen
         name="Overview"
         component={AdminOverviewScreen}
-        options={getTabOptions(
-          t('tabs.overview'),
-          'speedometer',
-          'speedometer-outline',
-        )}
+        options={getTabOptions('overview', t)}
       />
       <Tabs.Screen
         name="Moderation"
         component={ModerationScreen}
-        options={getTabOptions(
-          t('tabs.moderation'),
-          'shield-checkmark',
-          'shield-checkmark-outline',
-        )}
+        options={getTabOptions('moderation', t)}
       />
       <Tabs.Screen
         name="Tickets"
         component={TicketQueueScreen}
-        options={getTabOptions(t('tabs.tickets'), 'headset', 'headset-outline')}
+        options={getTabOptions('tickets', t)}
       />
       <Tabs.Screen
         name="Announcements"
         component={AnnouncementListScreen}
-        options={getTabOptions(
-          t('tabs.announcements'),
-          'newspaper',
-          'newspaper-outline',
-        )}
+        options={getTabOptions('announcements', t)}
       />
       <Tabs.Screen
         name="More"
         component={MoreScreen}
-        options={getTabOptions(t('tabs.more'), 'grid', 'grid-outline')}
+        options={getTabOptions('more', t)}
       />
     </Tabs.Navigator>
   );

@@ -1,10 +1,6 @@
-import type {
-  BottomTabBarProps,
-  BottomTabNavigationOptions,
-} from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import AppIcon, { type IconName } from '../components/AppIcon';
 import AppPressable from '../components/AppPressable';
 import AppText from '../components/AppText';
 import FlashMessageInset from '../components/feedback/FlashMessageInset';
@@ -15,24 +11,6 @@ import { fontFamilies, maxFontScales } from '../theme/typography';
 
 /** The width that five unscaled labels need. */
 const MIN_BAR_WIDTH = 320;
-
-export function getTabOptions(
-  title: string,
-  activeIcon: IconName,
-  inactiveIcon: IconName,
-): BottomTabNavigationOptions {
-  return {
-    title,
-    headerShown: false,
-    tabBarIcon: ({ focused, size }) => (
-      <AppIcon
-        name={focused ? activeIcon : inactiveIcon}
-        size={size}
-        color={focused ? 'primaryText' : 'textMuted'}
-      />
-    ),
-  };
-}
 
 interface TabLabelProps {
   title: string | undefined;

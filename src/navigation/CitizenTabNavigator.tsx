@@ -8,7 +8,8 @@ import ComplaintsScreen from '../screens/complaints/ComplaintsScreen';
 import CitizenHomeScreen from '../screens/home/CitizenHomeScreen';
 import LostFoundScreen from '../screens/lostFound/LostFoundScreen';
 import type { CitizenTabParams } from './AppRouteParams';
-import AppTabBar, { getTabOptions } from './AppTabBar';
+import AppTabBar from './AppTabBar';
+import { getTabOptions } from './getTabOptions';
 import { useSessionKey } from './useSessionKey';
 
 const Tabs = createBottomTabNavigator<CitizenTabParams>();
@@ -23,31 +24,23 @@ export default function CitizenTabNavigator(): ReactNode {
         <Tabs.Screen
           name="CitizenHome"
           component={CitizenHomeScreen}
-          options={getTabOptions(t('tabs.home'), 'home', 'home-outline')}
+          options={getTabOptions('home', t)}
         />
         <Tabs.Screen
           name="Complaints"
           component={ComplaintsScreen}
-          options={getTabOptions(
-            t('tabs.complaints'),
-            'megaphone',
-            'megaphone-outline',
-          )}
+          options={getTabOptions('complaints', t)}
         />
         <Tabs.Screen
           name="Appointments"
           component={AppointmentsScreen}
-          options={getTabOptions(
-            t('tabs.appointments'),
-            'calendar',
-            'calendar-outline',
-          )}
+          options={getTabOptions('appointments', t)}
         />
         <Tabs.Screen
           name="LostFound"
           component={LostFoundScreen}
           options={{
-            ...getTabOptions(t('tabs.lostFound'), 'search', 'search-outline'),
+            ...getTabOptions('lostFound', t),
             ...(hasUnreadThread && {
               tabBarBadge: '',
               tabBarAccessibilityLabel: t('inbox.titleWithUnreadMessages', {
@@ -59,7 +52,7 @@ export default function CitizenTabNavigator(): ReactNode {
         <Tabs.Screen
           name="More"
           component={MoreScreen}
-          options={getTabOptions(t('tabs.more'), 'grid', 'grid-outline')}
+          options={getTabOptions('more', t)}
         />
       </Tabs.Group>
     </Tabs.Navigator>

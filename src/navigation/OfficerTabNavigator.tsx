@@ -6,7 +6,8 @@ import AnnouncementListScreen from '../screens/announcements/AnnouncementListScr
 import OfficerQueueScreen from '../screens/officer/queue/OfficerQueueScreen';
 import OfficerReceptionScreen from '../screens/reception/OfficerReceptionScreen';
 import type { OfficerTabParams } from './AppRouteParams';
-import AppTabBar, { getTabOptions } from './AppTabBar';
+import AppTabBar from './AppTabBar';
+import { getTabOptions } from './getTabOptions';
 
 const Tabs = createBottomTabNavigator<OfficerTabParams>();
 
@@ -17,34 +18,22 @@ export default function OfficerTabNavigator(): ReactNode {
       <Tabs.Screen
         name="Queue"
         component={OfficerQueueScreen}
-        options={getTabOptions(
-          t('tabs.complaints'),
-          'file-tray-full',
-          'file-tray-full-outline',
-        )}
+        options={getTabOptions('queue', t)}
       />
       <Tabs.Screen
         name="Day"
         component={OfficerReceptionScreen}
-        options={getTabOptions(
-          t('tabs.appointments'),
-          'calendar',
-          'calendar-outline',
-        )}
+        options={getTabOptions('appointments', t)}
       />
       <Tabs.Screen
         name="Announcements"
         component={AnnouncementListScreen}
-        options={getTabOptions(
-          t('tabs.announcements'),
-          'newspaper',
-          'newspaper-outline',
-        )}
+        options={getTabOptions('announcements', t)}
       />
       <Tabs.Screen
         name="More"
         component={MoreScreen}
-        options={getTabOptions(t('tabs.more'), 'grid', 'grid-outline')}
+        options={getTabOptions('more', t)}
       />
     </Tabs.Navigator>
   );

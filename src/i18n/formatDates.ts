@@ -4,6 +4,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
 import { setDay } from 'date-fns/setDay';
 import type { TFunction } from 'i18next';
+import type { Complaint } from '../../domain/complaints/complaint';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dateTime';
 import type { Language } from '../../domain/language';
 import { getServerTime } from '../utils/serverClock';
@@ -101,4 +102,19 @@ export function formatElapsedTime(instant: Date, t: TFunction): string {
 export function formatDuration(durationSec: number): string {
   const wholeSeconds = Math.floor(durationSec);
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+/** Adds the time of a target in hours. Both are the governorate's, in every time zone. */
+export function formatDueDate(
+  { dueLocalDate, dueLocalTime }: Complaint,
+  style: 'date' | 'fullDate',
+  language: Language,
+): string {
+  return dueLocalTime === null
+    ? formatCalendarDate(dueLocalDate, style, language)
+    : formatInstant(
+        parseISO(`${dueLocalDate}T${dueLocalTime}`),
+        'dateTime',
+        language,
+      );
 }

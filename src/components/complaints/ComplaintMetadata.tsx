@@ -4,7 +4,7 @@ import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatu
 import { isOverdue } from '../../../domain/complaints/dueDate';
 import { getComplaintVisibility } from '../../../domain/complaints/publicComplaint';
 import { useServerTime } from '../../hooks/useServerTime';
-import { formatDueDate } from '../../i18n/formatDueDate';
+import { formatDueDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import Column from '../Column';
 import MetadataItem from '../MetadataItem';

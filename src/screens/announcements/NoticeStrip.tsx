@@ -11,7 +11,7 @@ import type { ListItemProps } from '../../components/list/PagedList';
 import TintedStrip from '../../components/TintedStrip';
 import UserText from '../../components/UserText';
 import { useDistricts } from '../../hooks/useDistricts';
-import { useLiveServerTime } from '../../hooks/useLiveServerTime';
+import { useLiveServerTime } from '../../hooks/useServerTime';
 import { useLocale } from '../../i18n/useLocale';
 import { tones } from '../../theme/colors';
 import { formatNoticePeriod } from './formatNoticePeriod';

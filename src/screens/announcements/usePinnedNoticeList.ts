@@ -1,7 +1,7 @@
 import type { Announcement } from '../../../domain/announcements/announcement';
 import { isNoticePinned } from '../../../domain/announcements/serviceNotice';
-import { useLiveServerTime } from '../../hooks/useLiveServerTime';
 import { usePagedList, type PagedListState } from '../../hooks/usePagedList';
+import { useLiveServerTime } from '../../hooks/useServerTime';
 import type { ListSource } from '../../services/sources/listSource';
 
 /** Omits the notices that have ended since `source` was queried or cached. */

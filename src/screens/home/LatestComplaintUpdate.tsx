@@ -4,7 +4,7 @@ import { COMPLAINT_STATUS_NAMES } from '../../../domain/complaints/complaintStat
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import UserText from '../../components/UserText';
-import { useLiveServerTime } from '../../hooks/useLiveServerTime';
+import { useLiveServerTime } from '../../hooks/useServerTime';
 import { formatElapsedTime } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 

@@ -4,8 +4,8 @@ import {
   isNoticePinned,
   sortNotices,
 } from '../../../domain/announcements/serviceNotice';
-import { useLiveServerTime } from '../../hooks/useLiveServerTime';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
+import { useLiveServerTime } from '../../hooks/useServerTime';
 import { useOptionalUser } from '../../hooks/useSession';
 import { useDependencies } from '../../platform/DependenciesContext';
 import {

@@ -25,7 +25,7 @@ import UserText from '../../components/UserText';
 import { useServerAction } from '../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useLiveServerTime } from '../../hooks/useLiveServerTime';
+import { useLiveServerTime } from '../../hooks/useServerTime';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';

@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { eraseAccountData } from '../../../functions/src/accountDeletion/eraseAccountData';
-import { deleteEachDocument } from '../../../functions/src/database/bulkWrites';
+import { deleteEachDocument } from '../../../functions/src/database/processQueryInPages';
 import { migrateDocument } from '../../../functions/src/migrations/migrateDocument';
 import { removeOwnerlessModerationReasons } from '../../../functions/src/migrations/removeOwnerlessModerationReasons';
 import { cancelAppointmentAsStaff } from '../../../functions/src/reception/cancelAppointmentAsStaff';

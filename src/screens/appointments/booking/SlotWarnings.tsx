@@ -5,8 +5,8 @@ import { getCancellationDeadline } from '../../../../domain/appointments/appoint
 import type { AvailableSlot } from '../../../../domain/appointments/contracts';
 import { getLocalisedName } from '../../../../domain/language';
 import InlineNotice from '../../../components/feedback/InlineNotice';
-import { useLiveServerTime } from '../../../hooks/useLiveServerTime';
 import { useScreenReaderMessage } from '../../../hooks/useScreenReaderMessage';
+import { useLiveServerTime } from '../../../hooks/useServerTime';
 import { useLocale } from '../../../i18n/useLocale';
 
 interface SlotWarningsProps {

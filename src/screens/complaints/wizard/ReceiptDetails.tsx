@@ -3,7 +3,7 @@ import LabelledValue from '../../../components/LabelledValue';
 import Panel from '../../../components/Panel';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
-import { formatDueDate } from '../../../i18n/formatDueDate';
+import { formatDueDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createComplaintSource } from '../../../services/complaintService';

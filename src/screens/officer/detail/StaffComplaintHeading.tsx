@@ -16,7 +16,7 @@ import Row from '../../../components/Row';
 import StatusChip from '../../../components/StatusChip';
 import UserText from '../../../components/UserText';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
-import { formatDueDate } from '../../../i18n/formatDueDate';
+import { formatDueDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import AssigneeRow from '../assignment/AssigneeRow';
 

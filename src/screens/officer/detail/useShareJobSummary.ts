@@ -5,7 +5,7 @@ import { buildMapsWebUrl } from '../../../components/map/mapsUrls';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
-import { formatDueDate } from '../../../i18n/formatDueDate';
+import { formatDueDate } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 

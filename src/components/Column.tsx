@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../theme/metrics';
 
 interface ColumnProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof spacing;
   /** Takes the remaining space of its parent. */
   isFlexible?: boolean;

@@ -54,12 +54,17 @@ export function useEditForm<
 ): EditForm<Document, Input, Output> {
   const { t } = useLocale();
   const [editId] = useState(createUniqueId);
+  const [initialDocument] = useState(latestDocument);
   const [baseDocument, setBaseDocument] = useState(latestDocument);
   const form = useValidatedForm(schema, getFormValues(baseDocument));
   const expectedRevision = baseDocument && getRevision(baseDocument);
   const latestRevision = latestDocument && getRevision(latestDocument);
+  // A document that is combined from two sources can get its values after its revision.
+  const hasLateValues =
+    baseDocument !== initialDocument &&
+    !isSameValue(getFormValues(baseDocument), getFormValues(latestDocument));
   const hasConflict =
-    latestRevision !== expectedRevision &&
+    (latestRevision !== expectedRevision || hasLateValues) &&
     latestDocument?.lastEditId !== editId;
 
   function mergeLatestValues(): void {
@@ -70,6 +75,10 @@ export function useEditForm<
         !isSameValue(value, baseValues[name]) &&
         !isSameValue(value, latestValues[name]),
     );
+    // An earlier conflict stays marked when a later change leaves its field alone.
+    const conflictingNames = editedEntries
+      .map(([name]) => name as FieldPath<Input>)
+      .filter(name => !isSameValue(baseValues[name], latestValues[name]) || form.getFieldState(name).error?.type === EDIT_CONFLICT_ERROR_TYPE);
     form.reset(getFormValues(latestDocument));
     // Directly after a reset, `setValue` would not update the rows of a field array.
     form.reset(
@@ -79,13 +88,11 @@ export function useEditForm<
       },
       { keepDefaultValues: true },
     );
-    for (const [name] of editedEntries) {
-      if (!isSameValue(baseValues[name], latestValues[name])) {
-        form.setError(name as FieldPath<Input>, {
+    for (const name of conflictingNames) {
+ form.setError(name, {
           type: EDIT_CONFLICT_ERROR_TYPE,
           message: t('editConflict.fieldChanged'),
         });
-      }
     }
   }
 

@@ -6,6 +6,8 @@ import {
 } from '../fixtures/announcements';
 import { setUpCallableFaults } from '../fixtures/callableFaults';
 import { seedComplaint } from '../fixtures/complaints';
+import { chooseBoundaryFile } from '../fixtures/districtFiles';
+import { buildDistrictInput, buildPolygon, buildRing, WEST_POLYGON } from '../fixtures/geoJson';
 import {
   dropPin,
   fillFields,
@@ -288,3 +290,38 @@ test.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+describe('a boundary that both admins replaced', () => {
+  const OTHER_POLYGON = buildPolygon(buildRing(58, 23, 1));
+
+  async function findConflictingGeometry() {
+    await screen.findByText('The boundary that they saved');
+    return screen.UNSAFE_getByProps({ accessibilityLabel: 'The boundary that they saved' }).props.serviceArea;
+  }
+
+  test("the settings show the other's service area", async () => {
+    const device = await launchApp('admin');
+    await pressControls('Settings');
+    await chooseBoundaryFile(device, WEST_POLYGON);
+    await findControl('Areas to use');
+    await callAsAdmin('updateSettings', { serviceArea: JSON.stringify(OTHER_POLYGON) });
+
+    await pressControls('Load their changes');
+
+    expect(await findConflictingGeometry()).toEqual(OTHER_POLYGON);
+  });
+
+  test("a district's form shows the other's boundary", async () => {
+    await seedDistricts(server);
+    const device = await launchApp('admin');
+    await pressControls('Districts', /^Seeb/);
+    await screen.findByLabelText('Boundaries on the map');
+    await chooseBoundaryFile(device, WEST_POLYGON);
+    await findControl('Areas to use');
+    await callAsAdmin('saveDistrict', buildDistrictInput('seeb', OTHER_POLYGON));
+
+    await pressControls('Load their changes');
+
+    expect(await findConflictingGeometry()).toEqual(OTHER_POLYGON);
+  });
+});

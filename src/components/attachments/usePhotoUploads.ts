@@ -48,6 +48,7 @@ export function usePhotoUploads(
   );
   const newPhotos = useStore(photoStore, state => state.photos);
   const latestAddition = useRef<Promise<void> | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -68,7 +69,9 @@ export function usePhotoUploads(
   }
 
   function trackAddition(addition: Promise<void>): Promise<void> {
+    setIsAdding(true);
     latestAddition.current = addition.finally(() => {
+      setIsAdding(false);
       latestAddition.current = null;
     });
     return latestAddition.current;
@@ -142,7 +145,7 @@ export function usePhotoUploads(
   }
 
   const hasChanges =
-    newPhotos.length > 0 || storedPhotos.length < documentPhotos.length;
+    isAdding || newPhotos.length > 0 || storedPhotos.length < documentPhotos.length;
   return {
     storedPhotos,
     newPhotos,

@@ -5,22 +5,23 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { isBackAction } from '../../hooks/useCloseForm';
-import type { DeliveryState } from '../../hooks/useSubmission';
+import { useExitMessage, type UnsavedInput } from '../../hooks/useExitMessage';
 import { useTrackUnsavedForm } from '../../hooks/useTrackUnsavedForm';
 import { useLocale } from '../../i18n/useLocale';
 import ConfirmationDialog from './ConfirmationDialog';
 
-interface UnsavedChangesGuardProps {
+interface UnsavedChangesGuardProps extends UnsavedInput {
   hasUnsavedChanges: boolean;
-  deliveryState?: DeliveryState;
 }
 
 /** Asks before the back button or gesture removes a screen that holds typed input. */
 export default function UnsavedChangesGuard({
   hasUnsavedChanges,
   deliveryState = 'unsent',
+  ...counts
 }: UnsavedChangesGuardProps): ReactNode {
   const { t } = useLocale();
+  const message = useExitMessage({ deliveryState, ...counts });
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -50,7 +51,7 @@ export default function UnsavedChangesGuard({
       <ConfirmationDialog
         isDestructive
         title={t(`common.exitPrompt.${deliveryState}.title`)}
-        message={t(`common.exitPrompt.${deliveryState}.message`)}
+        message={message}
         confirmLabel={t(`common.exitPrompt.${deliveryState}.confirm`)}
         cancelLabel={t(`common.exitPrompt.${deliveryState}.cancel`)}
         onConfirm={() => leaveScreen(blockedAction)}

@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import AppText from '../AppText';
 import Column from '../Column';
-import { FieldRevealContext } from '../layout/useFocusedFieldReveal';
+import { FieldRevealContext, useRevealOnFocus, type FocusRef } from '../layout/useFocusedFieldReveal';
 import Row from '../Row';
 
 export interface FieldProps {
   label: string;
   hint?: string;
   errorText?: string | null;
+  focusRef?: FocusRef;
 }
 
 interface FieldLayoutProps extends FieldProps {
@@ -22,14 +23,16 @@ export default function FieldLayout({
   label,
   hint,
   errorText,
+  focusRef,
   counter,
   children,
 }: FieldLayoutProps): ReactNode {
   useScreenReaderMessage(errorText);
   // A form focuses its first invalid field, which can leave `errorText` below the viewport.
-  const revealFocusedField = useContext(FieldRevealContext);
+  const fieldReveal = useContext(FieldRevealContext);
+  const viewRef = useRevealOnFocus(focusRef);
   return (
-    <Column gap="xs">
+    <Column ref={viewRef} collapsable={false} gap="xs">
       <Row gap="xs" isWrapping isJustified>
         <AppText variant="label" style={styles.label}>
           {label}
@@ -42,7 +45,7 @@ export default function FieldLayout({
           variant="secondary"
           color="danger"
           role="alert"
-          onLayout={revealFocusedField}
+          onLayout={fieldReveal?.revealFocusedField}
         >
           {errorText}
         </AppText>

@@ -113,7 +113,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
         <ScrollContent isIgnoringTouches={isPending}>{children}</ScrollContent>
       </MarkFormUnconfirmedContext>
       <UnsavedChangesGuard
-        hasUnsavedChanges={hasChanges}
+        hasUnsavedChanges={hasChanges} photoCount={photoUploads?.newPhotos.length}
         deliveryState={deliveryState}
       />
     </ScreenLayout>

@@ -1,14 +1,14 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useTrackUnsavedForm } from '../../hooks/useTrackUnsavedForm';
 import AppButton from '../AppButton';
 import BottomSheet from '../dialogs/BottomSheet';
 import InlineNotice from '../feedback/InlineNotice';
 import EditConflictNotice from './EditConflictNotice';
 import type { FormLayoutProps } from './FormScreenLayout';
 import SheetExitPrompt from './SheetExitPrompt';
+import { useSheetExit } from './useSheetExit';
 
 interface FormSheetProps<
   Values extends FieldValues,
@@ -38,7 +38,6 @@ export default function FormSheet<Values extends FieldValues, Output>({
 }: FormSheetProps<Values, Output>): ReactNode {
   const isOnline = useIsOnline();
   const { isDirty } = useFormState({ control: form.control });
-  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
   const {
     submitForm,
     isPending,
@@ -61,7 +60,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
   const isClosed = useRef(false);
   const hasChanges =
     isDirty || photoUploads?.hasChanges || deliveryState !== 'unsent';
-  useTrackUnsavedForm(hasChanges);
+  const { isConfirmingExit, requestExit, cancelExit, confirmExit } = useSheetExit(hasChanges && !storedDraft, closeSheet);
 
   // A response that arrives after the user has left must not close a sheet that they opened since.
   function closeSheet(): void {
@@ -74,8 +73,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
   const footer = isConfirmingExit ? (
     <SheetExitPrompt
       deliveryState={deliveryState}
-      onCancel={() => setIsConfirmingExit(false)}
-      onConfirm={closeSheet}
+      photoCount={photoUploads?.newPhotos.length} onCancel={cancelExit} onConfirm={confirmExit}
     />
   ) : (
     <>
@@ -111,11 +109,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
     <BottomSheet
       title={title}
       footer={offlineFooter || footer}
-      onClose={
-        hasChanges && !storedDraft
-          ? () => setIsConfirmingExit(true)
-          : closeSheet
-      }
+      onClose={requestExit}
     >
       {children}
     </BottomSheet>

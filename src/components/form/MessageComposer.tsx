@@ -126,7 +126,7 @@ export default function MessageComposer({
         </View>
       </Row>
       <UnsavedChangesGuard
-        hasUnsavedChanges={hasUnsentText}
+        hasUnsavedChanges={hasUnsentText} messageCount={composer.queuedMessages.length + (field.value === '' ? 0 : 1)}
         deliveryState={deliveryState}
       />
     </Column>

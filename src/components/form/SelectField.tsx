@@ -33,7 +33,7 @@ export default function SelectField<Values extends FieldValues, Output>({
         icon="chevron-down"
         label={label}
         hint={hint}
-        errorText={errorText}
+        errorText={errorText} focusRef={field.ref}
         valueText={selectedOption?.label ?? null}
         valueAppearance={selectedOption?.appearance}
         onPress={() => setIsOpen(true)}

@@ -37,7 +37,7 @@ export default function WeekdaysField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldLayout label={label} hint={hint} errorText={errorText}>
+    <FieldLayout label={label} hint={hint} errorText={errorText} focusRef={field.ref}>
       <Row isWrapping>
         {WEEKDAY_INDEXES.map(index => (
           <ChoiceChip

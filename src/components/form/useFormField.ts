@@ -5,6 +5,7 @@ import {
   type ControllerRenderProps,
   type FieldError,
   type FieldPath,
+  type FieldPathValue,
   type FieldValues,
   type FormState,
   type UseControllerProps,
@@ -20,19 +21,28 @@ interface FormField<Value> {
 
 type ValueFormatter<Value> = (value: Value) => string | undefined;
 
+/** Returns the other person's value of a field that both changed, and otherwise undefined. */
+export function getConflictingValue<Values extends FieldValues, Name extends FieldPath<Values>>(
+  { errors, defaultValues }: FormState<Values>,
+  name: Name,
+): FieldPathValue<Values, Name> | undefined {
+  const error = get(errors, name) as FieldError | undefined;
+  // Loading the other person's changes made them the form's defaults.
+  return error?.type === EDIT_CONFLICT_ERROR_TYPE ? get(defaultValues, name) : undefined;
+}
+
 /** `formatValue` describes another person's value in an edit conflict. */
 export function getFieldErrorText<Values extends FieldValues, Value>(
-  { errors, defaultValues }: FormState<Values>,
+  formState: FormState<Values>,
   name: FieldPath<Values>,
   formatValue: ValueFormatter<Value>,
   t: TFunction,
 ): string | undefined {
-  const error = get(errors, name) as FieldError | undefined;
+  const error = get(formState.errors, name) as FieldError | undefined;
   if (error?.type !== EDIT_CONFLICT_ERROR_TYPE) {
     return error?.message;
   }
-  // Loading the other person's changes made them the form's defaults.
-  const otherValue = get(defaultValues, name) as Value;
+  const otherValue = getConflictingValue(formState, name) as Value;
   const valueText = (otherValue ?? '') === '' ? '' : formatValue(otherValue);
   return valueText
     ? t('editConflict.fieldChangedTo', { value: isolateUserText(valueText) })

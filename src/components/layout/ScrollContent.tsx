@@ -24,7 +24,7 @@ export default function ScrollContent({
   isIgnoringTouches = false,
   children,
 }: ScrollContentProps): ReactNode {
-  const { scrollViewProps, contentProps, revealFocusedField } =
+  const { scrollViewProps, contentProps, fieldReveal } =
     useFocusedFieldReveal();
   return (
     <ScrollView
@@ -40,7 +40,7 @@ export default function ScrollContent({
           style,
         ]}
       >
-        <FieldRevealContext value={revealFocusedField}>
+        <FieldRevealContext value={fieldReveal}>
           {children}
         </FieldRevealContext>
       </View>

@@ -27,7 +27,7 @@ export default function LocationField<Values extends FieldValues, Output>({
     <LocationPicker
       settings={settings}
       value={field.value}
-      errorText={errorText}
+      errorText={errorText} focusRef={field.ref}
       onChange={pin => field.onChange(pin)}
     />
   );

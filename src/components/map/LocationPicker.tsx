@@ -18,6 +18,7 @@ import { spacing } from '../../theme/metrics';
 import AppText from '../AppText';
 import Column from '../Column';
 import InlineNotice from '../feedback/InlineNotice';
+import { useRevealOnFocus, type FocusRef } from '../layout/useFocusedFieldReveal';
 import Row from '../Row';
 import LocateButton from './LocateButton';
 import MapFrame from './MapFrame';
@@ -28,6 +29,7 @@ interface LocationPickerProps {
   /** When null, the pin is at the governorate's centre and the picker asks for the device's position. */
   value: Coordinates | null;
   errorText?: string | null;
+  focusRef?: FocusRef;
   /** The map spans the screen's width, and the height that the rest of its `ScrollContent` leaves. */
   isFullBleed?: boolean;
   /** The user is not at the location, so the pin does not start at the device's position. */
@@ -41,6 +43,7 @@ export default function LocationPicker({
   settings,
   value,
   errorText,
+  focusRef,
   isFullBleed = false,
   isRemoteLocation = false,
   mapOverlay,
@@ -48,6 +51,7 @@ export default function LocationPicker({
 }: LocationPickerProps): ReactNode {
   const { t } = useLocale();
   const { MapView } = useDependencies().views;
+  const viewRef = useRevealOnFocus(focusRef);
   const pin = value ?? settings.center;
   const [region, setRegion] = useState(() =>
     getRegionAround(pin, value ? 'street' : 'district'),
@@ -111,7 +115,7 @@ export default function LocationPicker({
     </>
   );
   return (
-    <Column gap="sm" style={isFullBleed && styles.growing}>
+    <Column ref={viewRef} collapsable={false} gap="sm" style={isFullBleed && styles.growing}>
       {isFullBleed ? (
         <View style={[styles.growing, styles.fullBleedMap]}>{mapContent}</View>
       ) : (

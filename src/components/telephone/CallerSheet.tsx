@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { CallerDetails } from '../../../domain/telephone/callerDetails';
 import type { DeliveryState } from '../../hooks/useSubmission';
-import { useTrackUnsavedForm } from '../../hooks/useTrackUnsavedForm';
 import BottomSheet from '../dialogs/BottomSheet';
 import SheetExitPrompt from '../form/SheetExitPrompt';
+import { useSheetExit } from '../form/useSheetExit';
 import CallerFields from './CallerFields';
 import { useCallerForm } from './useCallerForm';
 
@@ -27,8 +27,7 @@ export default function CallerSheet({
 }: CallerSheetProps): ReactNode {
   const form = useCallerForm(initialCaller);
   const { isDirty } = form.formState;
-  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
-  useTrackUnsavedForm(isDirty);
+  const { isConfirmingExit, requestExit, cancelExit, confirmExit } = useSheetExit(isDirty, onClose);
   return (
     <BottomSheet
       title={title}
@@ -36,12 +35,12 @@ export default function CallerSheet({
         isConfirmingExit && (
           <SheetExitPrompt
             deliveryState={deliveryState}
-            onCancel={() => setIsConfirmingExit(false)}
-            onConfirm={onClose}
+            onCancel={cancelExit}
+            onConfirm={confirmExit}
           />
         )
       }
-      onClose={isDirty ? () => setIsConfirmingExit(true) : onClose}
+      onClose={requestExit}
     >
       <CallerFields form={form} onSubmit={onSubmit} />
       {children}

@@ -21,6 +21,8 @@ export const editConflict: ArabicTranslation<typeof english> = {
   fieldCleared: 'أفرغ شخص آخر هذا الحقل. الحفظ يستبدل تعديله.',
   fieldChanged:
     'عدّل شخص آخر هذا الحقل أيضًا. عند الحفظ يحل ما أدخلته محل تعديله.',
+  otherHours: 'الساعات التي حفظها الشخص الآخر',
+  otherBoundary: 'الحدود التي حفظها الشخص الآخر',
   refusals: {
     'edit-conflict':
       'عدّل شخص آخر هذا المحتوى أو أزاله للتو، فلم تُحفظ تعديلاتك.',

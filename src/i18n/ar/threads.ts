@@ -4,6 +4,12 @@ import type { ArabicTranslation } from '../translationTypes';
 export const threads: ArabicTranslation<typeof english> = {
   title: 'الرسائل',
   write: 'كتابة رسالة',
+  unsavedMessages_zero: 'لا يشمل ذلك أي رسالة.',
+  unsavedMessages_one: 'ويشمل ذلك رسالة واحدة.',
+  unsavedMessages_two: 'ويشمل ذلك رسالتين.',
+  unsavedMessages_few: 'ويشمل ذلك {{count}} رسائل.',
+  unsavedMessages_many: 'ويشمل ذلك {{count}} رسالة.',
+  unsavedMessages_other: 'ويشمل ذلك {{count}} رسالة.',
   open: 'فتح المحادثة',
   postOwner: 'صاحب الإعلان',
   deletedPost: 'إعلان محذوف',

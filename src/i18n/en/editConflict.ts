@@ -17,6 +17,8 @@ export const editConflict = {
     'Someone else changed this to “{{value}}”. Saving replaces their version.',
   fieldCleared: 'Someone else cleared this. Saving replaces their version.',
   fieldChanged: 'Someone else changed this too. Saving replaces their version.',
+  otherHours: 'The hours that they saved',
+  otherBoundary: 'The boundary that they saved',
   refusals: {
     'edit-conflict':
       'Someone else has just changed or removed this, so your changes were not saved.',

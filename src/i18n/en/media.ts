@@ -26,6 +26,8 @@ export const media = {
   playRecording: 'Play recording',
   pauseRecording: 'Pause recording',
   seekBar: 'Playback position',
+  unsavedPhotos_one: 'That includes {{count}} photo.',
+  unsavedPhotos_other: 'That includes {{count}} photos.',
   replyWithPhotos: 'Reply with photos',
   replyPhotos: 'Photos',
   replyPhotosHint: 'Up to 3. Photos in a reply are never public.',

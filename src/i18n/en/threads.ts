@@ -1,6 +1,8 @@
 export const threads = {
   title: 'Messages',
   write: 'Write a message',
+  unsavedMessages_one: 'That includes {{count}} message.',
+  unsavedMessages_other: 'That includes {{count}} messages.',
   open: 'Open conversation',
   postOwner: 'Post owner',
   deletedPost: 'Deleted post',

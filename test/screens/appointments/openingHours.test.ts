@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { addDaysToLocalDate } from '../../../domain/localDate';
 import {
@@ -7,6 +7,7 @@ import {
   seedSlotTemplate,
 } from '../../fixtures/appointments';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
+import { findStorageKeys } from '../../fixtures/complaintScreens';
 import { pickDate, pickTime } from '../../fixtures/datePicker';
 import {
   findControl,
@@ -27,9 +28,17 @@ beforeEach(async () => {
 });
 
 async function openEditor() {
-  await launchApp('admin');
+  const device = await launchApp('admin');
   await pressControls('Services and hours', 'Opening hours');
   await screen.findByText('Every week');
+  return device;
+}
+
+/** Also waits for the templates, which the emulator can deliver after the service's revision. */
+async function saveOtherHours(device, periods) {
+  await server.callFunction('admin', 'saveOpeningHours', { serviceId: 'roads-permit', periods });
+  const [{ id }] = await server.readCollection('slotTemplates');
+  await waitFor(async () => expect(await findStorageKeys(device, id)).not.toEqual([]));
 }
 
 async function readHours() {
@@ -162,12 +171,9 @@ test('the buttons are outside the scrolling list of 100 affected bookings', asyn
 });
 
 test("another admin's change keeps the edited periods, which then replace it", async () => {
-  await openEditor();
+  const device = await openEditor();
   await pickTime('Closes', '13:00');
-  await server.callFunction('admin', 'saveOpeningHours', {
-    serviceId: 'roads-permit',
-    periods: [buildSlotTemplate(), buildSlotTemplate({ weekdays: [6] })],
-  });
+  await saveOtherHours(device, [buildSlotTemplate(), buildSlotTemplate({ weekdays: [6] })]);
   await pressControls('Load their changes');
   await screen.findByText(/Saving replaces their version/);
 
@@ -175,4 +181,14 @@ test("another admin's change keeps the edited periods, which then replace it", a
 
   await screen.findByText('Saved');
   expect(await readHours()).toEqual(['08:00-13:00']);
+});
+
+test("hours that both admins changed show the other's periods", async () => {
+  const device = await openEditor();
+  await pickTime('Closes', '13:00');
+  await saveOtherHours(device, [buildSlotTemplate({ weekdays: [6], endTime: '10:00' })]);
+
+  await pressControls('Load their changes');
+
+  expect(await screen.findByText(/Sat.*08:00–10:00/)).toBeOnTheScreen();
 });

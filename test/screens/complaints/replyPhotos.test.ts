@@ -111,3 +111,51 @@ test.each([
     );
   },
 );
+
+test('closing the sheet asks first, and counts its photos', async () => {
+  await openComplaint('citizen-a');
+  await pressControls('Reply with photos', 'Camera', 'Camera');
+
+  await pressControls('Close');
+
+  expect(await screen.findByText(/That includes 2 photos/)).toBeOnTheScreen();
+});
+
+describe('a link to a screen below an unsent reply', () => {
+  let device;
+  let otherUrl;
+
+  beforeEach(async () => {
+    const otherComplaint = await seedComplaint(server, { title: 'Cracked kerb' });
+    otherUrl = `jiwar://complaints/${otherComplaint.complaintId}`;
+    device = await launchApp('citizen-a');
+    await openLink(device, otherUrl);
+    await openLink(device, `jiwar://complaints/${complaintId}`);
+  });
+
+  test('asks before it discards the photo', async () => {
+    await pressControls('Reply with photos', 'Camera');
+
+    await openLink(device, otherUrl);
+
+    expect(await screen.findByText(/That includes 1 photo/)).toBeOnTheScreen();
+  });
+
+  test('opens its target once the reply is discarded', async () => {
+    await pressControls('Reply with photos');
+    await fillFields({ 'Write a reply': 'It is bigger now.' });
+    await openLink(device, otherUrl);
+
+    await pressControls('Discard');
+
+    expect(await screen.findByText('Cracked kerb')).toBeOnTheScreen();
+  });
+
+  test("counts the composer's message", async () => {
+    await fillFields({ 'Write a reply': 'It is bigger now.' });
+
+    await openLink(device, otherUrl);
+
+    expect(await screen.findByText(/That includes 1 message/)).toBeOnTheScreen();
+  });
+});

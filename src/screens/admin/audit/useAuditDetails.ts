@@ -1,5 +1,4 @@
 import { announcementTypeSchema } from '../../../../domain/announcements/announcement';
-import type { WeeklyPeriod } from '../../../../domain/appointments/slotTemplate';
 import type {
   AuditEntry,
   AuditValue,
@@ -10,7 +9,6 @@ import { complaintStatusSchema } from '../../../../domain/complaints/complaintSt
 import { LIST_SEPARATORS } from '../../../../domain/language';
 import { localDateSchema } from '../../../../domain/localDate';
 import {
-  isolateLeftToRight,
   isolateUserText,
 } from '../../../../domain/text/bidi';
 import { roleSchema } from '../../../../domain/users/user';
@@ -19,6 +17,7 @@ import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { auditFields } from '../../../i18n/en/auditFields';
 import { formatCalendarDate, formatWeekday } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
+import { formatPeriod } from '../schedule/formatPeriod';
 
 type LabelledField = keyof typeof auditFields;
 
@@ -95,23 +94,10 @@ export function useAuditDetails({
       : t('audit.changeWithoutValues', { label });
   }
 
-  function formatPeriod(period: WeeklyPeriod): string {
-    return [
-      formatValue('weekdays', period.weekdays),
-      isolateLeftToRight(`${period.startTime}–${period.endTime}`),
-      ...(['validFrom', 'validTo'] as const)
-        .filter(field => period[field] !== null)
-        .map(
-          field =>
-            `${t(`auditFields.${field}`)} ${formatValue(field, period[field])}`,
-        ),
-    ].join(' · ');
-  }
-
   if (periodChanges) {
     return (['removed', 'added'] as const).flatMap(kind =>
       periodChanges[kind].map(period =>
-        t(`audit.period.${kind}`, { period: formatPeriod(period) }),
+        t(`audit.period.${kind}`, { period: formatPeriod(period, language, t) }),
       ),
     );
   }

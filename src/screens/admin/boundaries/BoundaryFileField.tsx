@@ -8,8 +8,10 @@ import ModalButton from '../../../components/dialogs/ModalButton';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import FieldLayout from '../../../components/form/FieldLayout';
 import PickerButton from '../../../components/form/PickerButton';
+import type { FocusRef } from '../../../components/layout/useFocusedFieldReveal';
 import { useLocale } from '../../../i18n/useLocale';
 import AreaPickerSheet from './AreaPickerSheet';
+import ConflictingBoundary from './ConflictingBoundary';
 import { formatAreaName } from './formatAreaName';
 import PasteBoundarySheet from './PasteBoundarySheet';
 import type { BoundaryFile } from './useBoundaryFile';
@@ -18,11 +20,16 @@ interface BoundaryFileFieldProps {
   file: BoundaryFile;
   /** The form's error for the value that the file fills. */
   errorText?: string;
+  focusRef?: FocusRef;
+  /** Another admin's boundary, which saving replaces. */
+  conflictingGeoJson?: string;
 }
 
 export default function BoundaryFileField({
   file,
   errorText,
+  focusRef,
+  conflictingGeoJson,
 }: BoundaryFileFieldProps): ReactNode {
   const { t, language } = useLocale();
   // Outlives the sheet, so that refused text can be corrected.
@@ -60,7 +67,7 @@ export default function BoundaryFileField({
       <FieldLayout
         label={t('boundaries.boundary')}
         hint={t(isPending ? 'boundaries.reading' : 'boundaries.fileHint')}
-        errorText={file.errorText ?? errorText}
+        errorText={file.errorText ?? errorText ?? (conflictingGeoJson && t('editConflict.fieldChanged'))} focusRef={focusRef}
       >
         <ButtonRow>
           <AppButton
@@ -87,6 +94,7 @@ export default function BoundaryFileField({
           </ModalButton>
         </ButtonRow>
       </FieldLayout>
+      {conflictingGeoJson ? <ConflictingBoundary geoJson={conflictingGeoJson} /> : null}
       {applied && !isPending && (
         <>
           <PickerButton

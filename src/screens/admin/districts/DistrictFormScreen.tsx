@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import type * as z from 'zod';
 import { saveDistrictContract } from '../../../../domain/districts/contracts';
 import { simplifyDistricts } from '../../../../domain/districts/simplifyDistricts';
@@ -25,6 +25,7 @@ import BoundaryFileField from '../boundaries/BoundaryFileField';
 import { useBoundaryFile } from '../boundaries/useBoundaryFile';
 import BilingualNameFields from '../catalogue/BilingualNameFields';
 import DistrictMap from './DistrictMap';
+import { useChangedBoundary } from './useChangedBoundary';
 
 const districtFormSchema = saveDistrictContract.inputSchema.pick({
   nameAr: true,
@@ -71,10 +72,11 @@ export default function DistrictFormScreen({
       return simplification;
     },
   });
-  const boundaryGeoJson = useWatch({
+  const { value: boundaryGeoJson, ref: focusRef } = useController({
     control: form.control,
     name: 'boundaryGeoJson',
-  });
+  }).field;
+  const changedGeoJson = useChangedBoundary(districtId);
   const displayedBoundaries = useMemo(
     () =>
       boundaryGeoJson
@@ -104,7 +106,7 @@ export default function DistrictFormScreen({
       <BilingualNameFields control={form.control} />
       <BoundaryFileField
         file={file}
-        errorText={form.formState.errors.boundaryGeoJson?.message}
+        errorText={form.formState.errors.boundaryGeoJson?.message} focusRef={focusRef} conflictingGeoJson={boundaryGeoJson && !conflict ? changedGeoJson : undefined}
       />
       <DistrictMap boundaries={displayedBoundaries} />
       {district && (

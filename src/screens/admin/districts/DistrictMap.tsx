@@ -12,10 +12,12 @@ import { useDependencies } from '../../../platform/DependenciesContext';
 interface DistrictMapProps {
   /** Keep the array's identity between renders, because the outlines can have 20,000 points. */
   boundaries: { geometry: ServiceArea }[];
+  label?: string;
 }
 
 export default function DistrictMap({
   boundaries,
+  label,
 }: DistrictMapProps): ReactNode {
   const { t } = useLocale();
   const { MapView } = useDependencies().views;
@@ -30,7 +32,7 @@ export default function DistrictMap({
       <MapFrame height={220}>
         <MapView
           {...mapProps}
-          accessibilityLabel={t('districts.map')}
+          accessibilityLabel={label ?? t('districts.map')}
           isInteractive
         />
       </MapFrame>

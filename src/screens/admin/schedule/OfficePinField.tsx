@@ -49,7 +49,7 @@ export default function OfficePinField({
         isRemoteLocation
         settings={settings}
         value={pin}
-        errorText={errorText}
+        errorText={errorText} focusRef={field.ref}
         onChange={({ lat, lng }) => field.onChange({ lat, lng })}
       />
       {pin === null && <InlineNotice text={t('visit.pinUnset')} />}

@@ -10,11 +10,15 @@ import type {
 } from '../../../../domain/appointments/periodDefects';
 import { MAX_TEMPLATES_PER_SERVICE } from '../../../../domain/appointments/slotTemplate';
 import AppButton from '../../../components/AppButton';
+import AppText from '../../../components/AppText';
 import ButtonRow from '../../../components/ButtonRow';
 import EmptyState from '../../../components/feedback/EmptyState';
 import InlineNotice from '../../../components/feedback/InlineNotice';
+import { getConflictingValue } from '../../../components/form/useFormField';
+import Panel from '../../../components/Panel';
 import { useGovernorate } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
+import { formatPeriod } from './formatPeriod';
 import PeriodCard from './PeriodCard';
 
 interface PeriodListFieldProps {
@@ -27,13 +31,15 @@ export default function PeriodListField({
   form: { control },
   today,
 }: PeriodListFieldProps): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { settings } = useGovernorate();
   const { fields, append, remove } = useFieldArray({
     control,
     name: 'periods',
   });
-  const errorText = useFormState({ control }).errors.periods?.message;
+  const formState = useFormState({ control });
+  const errorText = formState.errors.periods?.message;
+  const conflictingPeriods = getConflictingValue<OpeningHoursInput, 'periods'>(formState, 'periods');
 
   function addPeriod(localDate: string | null): void {
     append({
@@ -48,6 +54,15 @@ export default function PeriodListField({
   return (
     <>
       {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
+      {conflictingPeriods && (
+        <Panel color="dangerSurface">
+          <AppText variant="label" color="danger">{t('editConflict.otherHours')}</AppText>
+          {conflictingPeriods.map((period, index) => (
+            <AppText key={index}>{formatPeriod(period, language, t)}</AppText>
+          ))}
+          {conflictingPeriods.length === 0 && <AppText>{t('schedule.noHoursTitle')}</AppText>}
+        </Panel>
+      )}
       {fields.length === 0 && (
         <EmptyState
           icon="time-outline"

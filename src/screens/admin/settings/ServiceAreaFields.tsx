@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import {
   coordinatesSchema,
   type Coordinates,
@@ -8,7 +8,7 @@ import { parseStoredServiceArea } from '../../../../domain/geography/serviceArea
 import AppText from '../../../components/AppText';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import NumberField from '../../../components/form/NumberField';
-import { getFieldErrorText } from '../../../components/form/useFormField';
+import { getConflictingValue, getFieldErrorText } from '../../../components/form/useFormField';
 import MapFrame from '../../../components/map/MapFrame';
 import {
   formatCoordinates,
@@ -33,7 +33,8 @@ export default function ServiceAreaFields({
   const { t } = useLocale();
   const { MapView } = useDependencies().views;
   const { control, formState, setValue } = form;
-  const [text, center] = useWatch({ control, name: ['serviceArea', 'center'] });
+  const { value: text, ref: focusRef } = useController({ control, name: 'serviceArea' }).field;
+  const center = useWatch({ control, name: 'center' });
   const serviceArea = useMemo(
     () => (text ? parseStoredServiceArea(text) : null),
     [text],
@@ -56,7 +57,7 @@ export default function ServiceAreaFields({
     <>
       <BoundaryFileField
         file={file}
-        errorText={formState.errors.serviceArea?.message}
+        errorText={formState.errors.serviceArea?.message} focusRef={focusRef} conflictingGeoJson={getConflictingValue(formState, 'serviceArea')}
       />
       {serviceArea && (
         <>

@@ -18,7 +18,7 @@ export default function TimeZoneField({
         icon="chevron-down"
         label={t('settings.timeZone')}
         hint={t('settings.timeZoneHint')}
-        errorText={errorText}
+        errorText={errorText} focusRef={field.ref}
         valueText={timeZone || null}
         onPress={() => setIsOpen(true)}
       />

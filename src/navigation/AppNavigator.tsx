@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import HideSheetProvider from '../components/moderation/HideSheetProvider';
 import { useOptionalUser } from '../hooks/useSession';
 import { useLocale } from '../i18n/useLocale';
+import SessionInterruptionDialog from '../screens/account/SessionInterruptionDialog';
 import OnboardingScreen from '../screens/auth/OnboardingScreen';
 import SignInPrompt from '../screens/auth/SignInPrompt';
 import { useStores } from '../stores/StoresContext';
@@ -86,6 +87,7 @@ export default function AppNavigator(): ReactNode {
       </HideSheetProvider>
       {isReady && <SessionEffects />}
       <SignInPrompt />
+      <SessionInterruptionDialog />
     </NavigationContainer>
   );
 }

@@ -13,15 +13,39 @@ import { createUserSource } from '../services/userService';
 import type { AppStores } from './appStores';
 import { GUEST_CACHE_SCOPE } from './cacheStore';
 import { UNKNOWN_OWNER_ID } from './drafts/parseStoredDraft';
-import type { SessionStore } from './sessionStore';
+import type { SessionInterruption, SessionStore } from './sessionStore';
+import { countUnsentWork, selectFormerRoleWork, selectUserWork, type UnsentWork } from './unsentWork';
+
+function getUnsentWork(stores: AppStores): UnsentWork {
+  return {
+    drafts: stores.draftStore.getState().drafts,
+    resolutions: stores.resolutionDraftStore.getState().drafts,
+  };
+}
+
+/** Call it before `setUser`, which unmounts the forms. */
+function recordInterruption(
+  { sessionStore, unsavedFormStore }: AppStores,
+  cause: SessionInterruption['cause'],
+  affectedWork: UnsentWork,
+): void {
+  const draftCount = countUnsentWork(affectedWork);
+  const hasUnsavedForm = unsavedFormStore.getState().unsavedFormCount > 0;
+  sessionStore.setState({
+    interruption: draftCount > 0 || hasUnsavedForm ? { cause, draftCount, hasUnsavedForm } : null,
+  });
+}
 
 /** Removes the user's profile, cached data, temporary files and alerts from the device. Their drafts stay. */
 function closeSession(
   { fileSystem, localNotifications }: AppDependencies,
   stores: AppStores,
 ): void {
-  const { user, setUser } = stores.sessionStore.getState();
+  const { user, setUser, isSigningOut } = stores.sessionStore.getState();
   if (user) {
+    if (!isSigningOut) {
+      recordInterruption(stores, 'sessionEnded', selectUserWork(getUnsentWork(stores), user.id));
+    }
     setUser(null);
     stores.cacheStore.getState().removeScope(user.id);
     // It holds what the same person searched for and opened before signing in.
@@ -40,7 +64,7 @@ export async function eraseSession(
   userId: string,
 ): Promise<void> {
   const { sessionStore, draftFileManager } = stores;
-  sessionStore.setState({ isSigningOut: true });
+  sessionStore.setState({ isSigningOut: true, interruption: null });
   closeSession(dependencies, stores);
   await endAuthSession(dependencies.firebase).finally(() =>
     sessionStore.setState({ isSigningOut: false }),
@@ -84,11 +108,12 @@ export function observeSession(
       return;
     }
     const previousUser = sessionStore.getState().user;
-    if (
-      previousUser &&
-      (previousUser.role !== user.role ||
-        previousUser.departmentId !== user.departmentId)
-    ) {
+    const hasNewAccess = previousUser?.role !== user.role || previousUser.departmentId !== user.departmentId;
+    // Also at a sign-in, because the role can change while the user is signed out.
+    if (hasNewAccess) {
+      recordInterruption(stores, 'roleChanged', selectFormerRoleWork(getUnsentWork(stores), user));
+    }
+    if (previousUser && hasNewAccess) {
       cacheStore.getState().removeScope(user.id);
     }
     sessionStore.getState().setUser(user);

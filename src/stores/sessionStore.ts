@@ -5,6 +5,14 @@ import { loadPersistedValue, STORAGE_PREFIX } from './persistence';
 
 const STORAGE_KEY = `${STORAGE_PREFIX}/session`;
 
+/** A change of the session that the user did not choose, and its effect on their unsent input. */
+export interface SessionInterruption {
+  cause: 'sessionEnded' | 'roleChanged';
+  /** The drafts and resolutions that stay on the phone and cannot be sent for now. */
+  draftCount: number;
+  hasUnsavedForm: boolean;
+}
+
 interface SessionState {
   user: User | null;
   /** The latest token from `PushService`. It is not persisted. */
@@ -13,6 +21,8 @@ interface SessionState {
   isSigningOut: boolean;
   /** The number of sessions that have ended since the app started. */
   closedSessionCount: number;
+  /** Set until the user dismisses it, or the session changes again. */
+  interruption: SessionInterruption | null;
   restoreUser(): Promise<void>;
   setUser(user: User | null): void;
 }
@@ -29,6 +39,7 @@ export function createSessionStore({
     devicePushToken: null,
     isSigningOut: false,
     closedSessionCount: 0,
+    interruption: null,
 
     async restoreUser() {
       set({ user: await loadPersistedValue(storage, STORAGE_KEY, userSchema) });

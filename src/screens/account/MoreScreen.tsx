@@ -13,6 +13,7 @@ import DeleteAccountRow from './DeleteAccountRow';
 import DisplayNameRow from './DisplayNameRow';
 import ExportDataRow from './ExportDataRow';
 import FollowedDistrictsRow from './FollowedDistrictsRow';
+import FormerRoleDraftsRow from './FormerRoleDraftsRow';
 import LanguageRow from './LanguageRow';
 import ProfileSummary from './ProfileSummary';
 import RowGroup from './RowGroup';
@@ -30,6 +31,7 @@ export default function MoreScreen(): ReactNode {
         <RowGroup title={t('account.profile')}>
           {user && <DisplayNameRow />}
           <LanguageRow />
+          {user && <FormerRoleDraftsRow />}
           {user && user.role !== 'citizen' && (
             <ListRow
               icon="document-text-outline"

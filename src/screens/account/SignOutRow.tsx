@@ -3,21 +3,24 @@ import ConfirmationDialog from '../../components/dialogs/ConfirmationDialog';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import ListRow from '../../components/ListRow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useOwnDrafts } from '../../hooks/useOwnDrafts';
 import { useSignedInUser } from '../../hooks/useSession';
-import { useUnsentResolutions } from '../../hooks/useUnsentResolutions';
+import { useUnsentWork } from '../../hooks/useUnsentWork';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
+import { UNKNOWN_OWNER_ID } from '../../stores/drafts/parseStoredDraft';
 import { signOutUser } from '../../stores/sessionLifecycle';
 import { useStores } from '../../stores/StoresContext';
+import { selectUserWork } from '../../stores/unsentWork';
 
 export default function SignOutRow(): ReactNode {
   const { t } = useLocale();
   const dependencies = useDependencies();
   const stores = useStores();
   const user = useSignedInUser();
-  const draftCount = useOwnDrafts().length;
-  const resolutionCount = useUnsentResolutions().length;
+  const work = useUnsentWork();
+  const { drafts, resolutions } = selectUserWork(work, user.id);
+  const draftCount = drafts.length + selectUserWork(work, UNKNOWN_OWNER_ID).drafts.length;
+  const resolutionCount = resolutions.length;
   const [isConfirming, setIsConfirming] = useState(false);
   const signOutAction = useAsyncAction(() =>
     signOutUser(dependencies, stores, user.id),

@@ -16,6 +16,7 @@ export const visit: ArabicTranslation<typeof english> = {
   rescheduledMessage:
     'يُرجى ذكر هذا الرمز عند الوصول. إن كان الموعد في تقويمك، يُرجى إضافته من جديد لتحديثه.',
   cancelledTitle: 'أُلغي هذا الموعد',
+  removeFromCalendar: 'إن كان الموعد في تقويمك، يُرجى حذفه منه.',
   bookAgain: 'الحجز من جديد',
   dayStatus: { full: 'ممتلئ', closed: 'مغلق', ended: 'انتهى' },
   dayMessage: {

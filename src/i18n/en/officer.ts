@@ -33,7 +33,7 @@ export const officer = {
   export: 'Export complaints',
   exportCsv: 'Export as CSV',
   exportExplanation:
-    'Exports the complaints submitted in this period, up to 5,000 rows. The file has no names, phone numbers, descriptions or locations.',
+    'Exports the complaints submitted in this period, up to 5,000 rows. The file has the title and exact location of every complaint, including private ones. It has no names, phone numbers or descriptions.',
   exportEmpty: 'No complaints were submitted in this period.',
   refusals: {
     'too-many-templates':

@@ -13,6 +13,7 @@ export const visit = {
   rescheduledMessage:
     'Give this code when you arrive. If the appointment is in your calendar, add it again to update it.',
   cancelledTitle: 'This appointment was cancelled',
+  removeFromCalendar: 'If you added it to your calendar, remove it there.',
   bookAgain: 'Book again',
   dayStatus: { full: 'Full', closed: 'Closed', ended: 'Ended' },
   dayMessage: {

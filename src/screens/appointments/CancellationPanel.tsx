@@ -38,6 +38,7 @@ export default function CancellationPanel({
           })}
         </AppText>
       )}
+      <AppText variant="secondary">{t('visit.removeFromCalendar')}</AppText>
     </Panel>
   );
 }

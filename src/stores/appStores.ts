@@ -156,6 +156,10 @@ export async function restoreAppStores(stores: AppStores): Promise<void> {
     stores.resolutionDraftStore.getState().restoreDrafts(),
     stores.photoCache.restorePhotos().catch(stores.reportError),
   ]);
+  const { user, isStaffCacheExpired } = stores.sessionStore.getState();
+  if (user && (await isStaffCacheExpired())) {
+    stores.cacheStore.getState().removeScope(user.id);
+  }
   discardExpiredDrafts(stores.draftStore, stores.draftFileManager).catch(
     stores.reportError,
   );

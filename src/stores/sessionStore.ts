@@ -1,9 +1,15 @@
+import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
+import { DAY_MS } from '../../domain/dateTime';
 import { userSchema, type User } from '../../domain/users/user';
 import type { AppDependencies } from '../platform/AppDependencies';
 import { loadPersistedValue, STORAGE_PREFIX } from './persistence';
 
 const STORAGE_KEY = `${STORAGE_PREFIX}/session`;
+const CONFIRMATION_TIME_KEY = `${STORAGE_PREFIX}/accessConfirmedAtMs`;
+
+/** A lost phone that stays offline never learns of its revocation. */
+const STAFF_CACHE_LIFETIME_MS = 7 * DAY_MS;
 
 /** A change of the session that the user did not choose, and its effect on their unsent input. */
 export interface SessionInterruption {
@@ -24,7 +30,9 @@ interface SessionState {
   /** Set until the user dismisses it, or the session changes again. */
   interruption: SessionInterruption | null;
   restoreUser(): Promise<void>;
+  /** `user` comes from the server, which has thereby confirmed its access. */
   setUser(user: User | null): void;
+  isStaffCacheExpired(): Promise<boolean>;
 }
 
 export type SessionStore = StoreApi<SessionState>;
@@ -34,7 +42,7 @@ export function createSessionStore({
   storage,
   crashReporter,
 }: Pick<AppDependencies, 'storage' | 'crashReporter'>): SessionStore {
-  return createStore<SessionState>(set => ({
+  return createStore<SessionState>((set, get) => ({
     user: null,
     devicePushToken: null,
     isSigningOut: false,
@@ -51,10 +59,20 @@ export function createSessionStore({
         closedSessionCount:
           state.closedSessionCount + (state.user && !user ? 1 : 0),
       }));
-      const storageWrite = user
-        ? storage.setItem(STORAGE_KEY, JSON.stringify(user))
-        : storage.removeItem(STORAGE_KEY);
-      storageWrite.catch(crashReporter.captureException);
+      const storageWrites = user
+        ? [storage.setItem(STORAGE_KEY, JSON.stringify(user)), storage.setItem(CONFIRMATION_TIME_KEY, JSON.stringify(Date.now()))]
+        : [storage.removeItem(STORAGE_KEY), storage.removeItem(CONFIRMATION_TIME_KEY)];
+      Promise.all(storageWrites).catch(crashReporter.captureException);
+    },
+
+    async isStaffCacheExpired() {
+      const { user } = get();
+      if (!user || user.role === 'citizen') {
+        return false;
+      }
+      // Version 0.1.0 stored no time.
+      const confirmedAtMs = await loadPersistedValue(storage, CONFIRMATION_TIME_KEY, z.number());
+      return confirmedAtMs !== null && Date.now() - confirmedAtMs > STAFF_CACHE_LIFETIME_MS;
     },
   }));
 }

@@ -78,7 +78,11 @@ export function useEditForm<
     // An earlier conflict stays marked when a later change leaves its field alone.
     const conflictingNames = editedEntries
       .map(([name]) => name as FieldPath<Input>)
-      .filter(name => !isSameValue(baseValues[name], latestValues[name]) || form.getFieldState(name).error?.type === EDIT_CONFLICT_ERROR_TYPE);
+      .filter(
+        name =>
+          !isSameValue(baseValues[name], latestValues[name]) ||
+          form.getFieldState(name).error?.type === EDIT_CONFLICT_ERROR_TYPE,
+      );
     form.reset(getFormValues(latestDocument));
     // Directly after a reset, `setValue` would not update the rows of a field array.
     form.reset(
@@ -89,10 +93,10 @@ export function useEditForm<
       { keepDefaultValues: true },
     );
     for (const name of conflictingNames) {
- form.setError(name, {
-          type: EDIT_CONFLICT_ERROR_TYPE,
-          message: t('editConflict.fieldChanged'),
-        });
+      form.setError(name, {
+        type: EDIT_CONFLICT_ERROR_TYPE,
+        message: t('editConflict.fieldChanged'),
+      });
     }
   }
 

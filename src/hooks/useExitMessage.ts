@@ -8,7 +8,11 @@ export interface UnsavedInput {
 }
 
 /** Returns the consequence of leaving a form, with the number of its photos and messages. */
-export function useExitMessage({ deliveryState = 'unsent', photoCount = 0, messageCount = 0 }: UnsavedInput): string {
+export function useExitMessage({
+  deliveryState = 'unsent',
+  photoCount = 0,
+  messageCount = 0,
+}: UnsavedInput): string {
   const { t } = useLocale();
   return [
     t(`common.exitPrompt.${deliveryState}.message`),

@@ -14,7 +14,12 @@ import type { AppStores } from './appStores';
 import { GUEST_CACHE_SCOPE } from './cacheStore';
 import { UNKNOWN_OWNER_ID } from './drafts/parseStoredDraft';
 import type { SessionInterruption, SessionStore } from './sessionStore';
-import { countUnsentWork, selectFormerRoleWork, selectUserWork, type UnsentWork } from './unsentWork';
+import {
+  countUnsentWork,
+  selectFormerRoleWork,
+  selectUserWork,
+  type UnsentWork,
+} from './unsentWork';
 
 function getUnsentWork(stores: AppStores): UnsentWork {
   return {
@@ -32,7 +37,10 @@ function recordInterruption(
   const draftCount = countUnsentWork(affectedWork);
   const hasUnsavedForm = unsavedFormStore.getState().unsavedFormCount > 0;
   sessionStore.setState({
-    interruption: draftCount > 0 || hasUnsavedForm ? { cause, draftCount, hasUnsavedForm } : null,
+    interruption:
+      draftCount > 0 || hasUnsavedForm
+        ? { cause, draftCount, hasUnsavedForm }
+        : null,
   });
 }
 
@@ -44,7 +52,11 @@ function closeSession(
   const { user, setUser, isSigningOut } = stores.sessionStore.getState();
   if (user) {
     if (!isSigningOut) {
-      recordInterruption(stores, 'sessionEnded', selectUserWork(getUnsentWork(stores), user.id));
+      recordInterruption(
+        stores,
+        'sessionEnded',
+        selectUserWork(getUnsentWork(stores), user.id),
+      );
     }
     setUser(null);
     stores.cacheStore.getState().removeScope(user.id);
@@ -108,10 +120,16 @@ export function observeSession(
       return;
     }
     const previousUser = sessionStore.getState().user;
-    const hasNewAccess = previousUser?.role !== user.role || previousUser.departmentId !== user.departmentId;
+    const hasNewAccess =
+      previousUser?.role !== user.role ||
+      previousUser.departmentId !== user.departmentId;
     // Also at a sign-in, because the role can change while the user is signed out.
     if (hasNewAccess) {
-      recordInterruption(stores, 'roleChanged', selectFormerRoleWork(getUnsentWork(stores), user));
+      recordInterruption(
+        stores,
+        'roleChanged',
+        selectFormerRoleWork(getUnsentWork(stores), user),
+      );
     }
     if (previousUser && hasNewAccess) {
       cacheStore.getState().removeScope(user.id);

@@ -60,8 +60,14 @@ export function createSessionStore({
           state.closedSessionCount + (state.user && !user ? 1 : 0),
       }));
       const storageWrites = user
-        ? [storage.setItem(STORAGE_KEY, JSON.stringify(user)), storage.setItem(CONFIRMATION_TIME_KEY, JSON.stringify(Date.now()))]
-        : [storage.removeItem(STORAGE_KEY), storage.removeItem(CONFIRMATION_TIME_KEY)];
+        ? [
+            storage.setItem(STORAGE_KEY, JSON.stringify(user)),
+            storage.setItem(CONFIRMATION_TIME_KEY, JSON.stringify(Date.now())),
+          ]
+        : [
+            storage.removeItem(STORAGE_KEY),
+            storage.removeItem(CONFIRMATION_TIME_KEY),
+          ];
       Promise.all(storageWrites).catch(crashReporter.captureException);
     },
 
@@ -71,8 +77,15 @@ export function createSessionStore({
         return false;
       }
       // Version 0.1.0 stored no time.
-      const confirmedAtMs = await loadPersistedValue(storage, CONFIRMATION_TIME_KEY, z.number());
-      return confirmedAtMs !== null && Date.now() - confirmedAtMs > STAFF_CACHE_LIFETIME_MS;
+      const confirmedAtMs = await loadPersistedValue(
+        storage,
+        CONFIRMATION_TIME_KEY,
+        z.number(),
+      );
+      return (
+        confirmedAtMs !== null &&
+        Date.now() - confirmedAtMs > STAFF_CACHE_LIFETIME_MS
+      );
     },
   }));
 }

@@ -1,6 +1,13 @@
 import type { User } from '../../domain/users/user';
-import { canSubmitDraft, hasDraftContent, type ComplaintDraft } from './drafts/complaintDraft';
-import { hasResolutionContent, type ResolutionDraft } from './resolutions/resolutionDraft';
+import {
+  canSubmitDraft,
+  hasDraftContent,
+  type ComplaintDraft,
+} from './drafts/complaintDraft';
+import {
+  hasResolutionContent,
+  type ResolutionDraft,
+} from './resolutions/resolutionDraft';
 
 /** Input that exists only on this phone. */
 export interface UnsentWork {
@@ -13,10 +20,17 @@ export function countUnsentWork({ drafts, resolutions }: UnsentWork): number {
 }
 
 /** Includes the drafts that no list shows, and omits empty ones. */
-export function selectUserWork({ drafts, resolutions }: UnsentWork, userId: string): UnsentWork {
+export function selectUserWork(
+  { drafts, resolutions }: UnsentWork,
+  userId: string,
+): UnsentWork {
   return {
-    drafts: drafts.filter(draft => draft.userId === userId && hasDraftContent(draft)),
-    resolutions: resolutions.filter(draft => draft.userId === userId && hasResolutionContent(draft)),
+    drafts: drafts.filter(
+      draft => draft.userId === userId && hasDraftContent(draft),
+    ),
+    resolutions: resolutions.filter(
+      draft => draft.userId === userId && hasResolutionContent(draft),
+    ),
   };
 }
 

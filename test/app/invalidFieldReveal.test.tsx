@@ -21,7 +21,10 @@ let scrollView;
 function InvalidForm({ Field, value }) {
   form = useForm({
     defaultValues: { field: value },
-    resolver: () => ({ values: {}, errors: { field: { type: 'custom', message: 'Invalid' } } }),
+    resolver: () => ({
+      values: {},
+      errors: { field: { type: 'custom', message: 'Invalid' } },
+    }),
   });
   return (
     <ScrollContent>
@@ -34,7 +37,11 @@ function resizeViewport(height) {
   fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height } } });
 }
 
-function renderForm({ Field = DateField, value = null, scrollOffset = 0 } = {}) {
+function renderForm({
+  Field = DateField,
+  value = null,
+  scrollOffset = 0,
+} = {}) {
   render(
     <I18nextProvider i18n={createI18n('en')}>
       <InvalidForm Field={Field} value={value} />
@@ -42,12 +49,16 @@ function renderForm({ Field = DateField, value = null, scrollOffset = 0 } = {}) 
   );
   scrollView = screen.UNSAFE_getByType(ScrollView);
   resizeViewport(VIEWPORT_HEIGHT);
-  fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: scrollOffset } } });
+  fireEvent.scroll(scrollView, {
+    nativeEvent: { contentOffset: { y: scrollOffset } },
+  });
   scrollView.instance.scrollTo.mockClear();
   // React Native's Jest preset gives every view the same `measureLayout` mock.
   screen
     .UNSAFE_getAllByType(View)[0]
-    .instance.measureLayout.mockImplementation((_ancestor, onLayout) => onLayout(0, FIELD_TOP, 300, FIELD_HEIGHT));
+    .instance.measureLayout.mockImplementation((_ancestor, onLayout) =>
+      onLayout(0, FIELD_TOP, 300, FIELD_HEIGHT),
+    );
 }
 
 async function submitForm() {
@@ -64,23 +75,29 @@ test.each([
   ['select', SelectField, null],
   ['choice', ChoiceField, null],
   ['weekdays', WeekdaysField, []],
-])('a submission scrolls down to an invalid %s field', async (_kind, Field, value) => {
-  renderForm({ Field, value });
+])(
+  'a submission scrolls down to an invalid %s field',
+  async (_kind, Field, value) => {
+    renderForm({ Field, value });
 
-  await submitForm();
+    await submitForm();
 
-  expect(scrollView.instance.scrollTo).toHaveBeenLastCalledWith({
-    y: FIELD_TOP + FIELD_HEIGHT + spacing.section - VIEWPORT_HEIGHT,
-    animated: false,
-  });
-});
+    expect(scrollView.instance.scrollTo).toHaveBeenLastCalledWith({
+      y: FIELD_TOP + FIELD_HEIGHT + spacing.section - VIEWPORT_HEIGHT,
+      animated: false,
+    });
+  },
+);
 
 test('a submission scrolls up to an invalid field', async () => {
   renderForm({ scrollOffset: 2000 });
 
   await submitForm();
 
-  expect(scrollView.instance.scrollTo).toHaveBeenLastCalledWith({ y: FIELD_TOP - spacing.lg, animated: false });
+  expect(scrollView.instance.scrollTo).toHaveBeenLastCalledWith({
+    y: FIELD_TOP - spacing.lg,
+    animated: false,
+  });
 });
 
 test('a submission does not scroll to a visible field', async () => {

@@ -1,7 +1,10 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import * as z from 'zod';
-import { EDIT_CONFLICT_ERROR_TYPE, useEditForm } from '../../src/hooks/useEditForm';
+import {
+  EDIT_CONFLICT_ERROR_TYPE,
+  useEditForm,
+} from '../../src/hooks/useEditForm';
 import { createI18n } from '../../src/i18n/createI18n';
 
 const schema = z.object({ name: z.string(), note: z.string() });
@@ -15,10 +18,16 @@ function loadDocument(document) {
 }
 
 beforeEach(() => {
-  hook = renderHook(document => useEditForm(schema, document, ({ name, note }) => ({ name, note })), {
-    initialProps: { revision: 1, name: 'Base', note: '' },
-    wrapper: ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>,
-  });
+  hook = renderHook(
+    document =>
+      useEditForm(schema, document, ({ name, note }) => ({ name, note })),
+    {
+      initialProps: { revision: 1, name: 'Base', note: '' },
+      wrapper: ({ children }) => (
+        <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+      ),
+    },
+  );
   act(() => hook.result.current.form.setValue('name', 'Local'));
 });
 
@@ -35,5 +44,7 @@ test('a conflicting field stays marked after a change of another field is loaded
 
   loadDocument({ revision: 3, name: 'Remote', note: 'Added' });
 
-  expect(hook.result.current.form.getFieldState('name').error).toMatchObject({ type: EDIT_CONFLICT_ERROR_TYPE });
+  expect(hook.result.current.form.getFieldState('name').error).toMatchObject({
+    type: EDIT_CONFLICT_ERROR_TYPE,
+  });
 });

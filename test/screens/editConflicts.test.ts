@@ -7,7 +7,12 @@ import {
 import { setUpCallableFaults } from '../fixtures/callableFaults';
 import { seedComplaint } from '../fixtures/complaints';
 import { chooseBoundaryFile } from '../fixtures/districtFiles';
-import { buildDistrictInput, buildPolygon, buildRing, WEST_POLYGON } from '../fixtures/geoJson';
+import {
+  buildDistrictInput,
+  buildPolygon,
+  buildRing,
+  WEST_POLYGON,
+} from '../fixtures/geoJson';
 import {
   dropPin,
   fillFields,
@@ -296,7 +301,9 @@ describe('a boundary that both admins replaced', () => {
 
   async function findConflictingGeometry() {
     await screen.findByText('The boundary that they saved');
-    return screen.UNSAFE_getByProps({ accessibilityLabel: 'The boundary that they saved' }).props.serviceArea;
+    return screen.UNSAFE_getByProps({
+      accessibilityLabel: 'The boundary that they saved',
+    }).props.serviceArea;
   }
 
   test("the settings show the other's service area", async () => {
@@ -304,7 +311,9 @@ describe('a boundary that both admins replaced', () => {
     await pressControls('Settings');
     await chooseBoundaryFile(device, WEST_POLYGON);
     await findControl('Areas to use');
-    await callAsAdmin('updateSettings', { serviceArea: JSON.stringify(OTHER_POLYGON) });
+    await callAsAdmin('updateSettings', {
+      serviceArea: JSON.stringify(OTHER_POLYGON),
+    });
 
     await pressControls('Load their changes');
 
@@ -318,7 +327,10 @@ describe('a boundary that both admins replaced', () => {
     await screen.findByLabelText('Boundaries on the map');
     await chooseBoundaryFile(device, WEST_POLYGON);
     await findControl('Areas to use');
-    await callAsAdmin('saveDistrict', buildDistrictInput('seeb', OTHER_POLYGON));
+    await callAsAdmin(
+      'saveDistrict',
+      buildDistrictInput('seeb', OTHER_POLYGON),
+    );
 
     await pressControls('Load their changes');
 

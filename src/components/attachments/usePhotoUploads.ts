@@ -145,7 +145,9 @@ export function usePhotoUploads(
   }
 
   const hasChanges =
-    isAdding || newPhotos.length > 0 || storedPhotos.length < documentPhotos.length;
+    isAdding ||
+    newPhotos.length > 0 ||
+    storedPhotos.length < documentPhotos.length;
   return {
     storedPhotos,
     newPhotos,

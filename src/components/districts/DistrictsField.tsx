@@ -49,7 +49,8 @@ export default function DistrictsField<Values extends FieldValues, Output>({
         icon="chevron-down"
         label={label}
         hint={hint}
-        errorText={errorText} focusRef={field.ref}
+        errorText={errorText}
+        focusRef={field.ref}
         valueText={formatSelection(districtIds)}
         onPress={() => setIsOpen(true)}
       />

@@ -29,7 +29,12 @@ export default function ChoiceField<Values extends FieldValues, Output>({
       options.find(option => option.value === value)?.label,
   );
   return (
-    <FieldLayout label={label} hint={hint} errorText={errorText} focusRef={field.ref}>
+    <FieldLayout
+      label={label}
+      hint={hint}
+      errorText={errorText}
+      focusRef={field.ref}
+    >
       <Row role="radiogroup" isWrapping>
         <ChoiceChips
           options={options}

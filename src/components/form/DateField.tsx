@@ -44,7 +44,8 @@ export default function DateField<Values extends FieldValues, Output>({
         icon="calendar-outline"
         label={label}
         hint={hint}
-        errorText={errorText} focusRef={field.ref}
+        errorText={errorText}
+        focusRef={field.ref}
         valueText={localDate && formatCalendarDate(localDate, 'date', language)}
         onPress={() => setIsOpen(true)}
       />

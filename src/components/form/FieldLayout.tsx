@@ -3,7 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import AppText from '../AppText';
 import Column from '../Column';
-import { FieldRevealContext, useRevealOnFocus, type FocusRef } from '../layout/useFocusedFieldReveal';
+import {
+  FieldRevealContext,
+  useRevealOnFocus,
+  type FocusRef,
+} from '../layout/useFocusedFieldReveal';
 import Row from '../Row';
 
 export interface FieldProps {

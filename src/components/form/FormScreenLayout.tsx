@@ -113,7 +113,8 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
         <ScrollContent isIgnoringTouches={isPending}>{children}</ScrollContent>
       </MarkFormUnconfirmedContext>
       <UnsavedChangesGuard
-        hasUnsavedChanges={hasChanges} photoCount={photoUploads?.newPhotos.length}
+        hasUnsavedChanges={hasChanges}
+        photoCount={photoUploads?.newPhotos.length}
         deliveryState={deliveryState}
       />
     </ScreenLayout>

@@ -60,7 +60,8 @@ export default function FormSheet<Values extends FieldValues, Output>({
   const isClosed = useRef(false);
   const hasChanges =
     isDirty || photoUploads?.hasChanges || deliveryState !== 'unsent';
-  const { isConfirmingExit, requestExit, cancelExit, confirmExit } = useSheetExit(hasChanges && !storedDraft, closeSheet);
+  const { isConfirmingExit, requestExit, cancelExit, confirmExit } =
+    useSheetExit(hasChanges && !storedDraft, closeSheet);
 
   // A response that arrives after the user has left must not close a sheet that they opened since.
   function closeSheet(): void {
@@ -73,7 +74,9 @@ export default function FormSheet<Values extends FieldValues, Output>({
   const footer = isConfirmingExit ? (
     <SheetExitPrompt
       deliveryState={deliveryState}
-      photoCount={photoUploads?.newPhotos.length} onCancel={cancelExit} onConfirm={confirmExit}
+      photoCount={photoUploads?.newPhotos.length}
+      onCancel={cancelExit}
+      onConfirm={confirmExit}
     />
   ) : (
     <>

@@ -126,7 +126,10 @@ export default function MessageComposer({
         </View>
       </Row>
       <UnsavedChangesGuard
-        hasUnsavedChanges={hasUnsentText} messageCount={composer.queuedMessages.length + (field.value === '' ? 0 : 1)}
+        hasUnsavedChanges={hasUnsentText}
+        messageCount={
+          composer.queuedMessages.length + (field.value === '' ? 0 : 1)
+        }
         deliveryState={deliveryState}
       />
     </Column>

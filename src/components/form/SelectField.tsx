@@ -33,7 +33,8 @@ export default function SelectField<Values extends FieldValues, Output>({
         icon="chevron-down"
         label={label}
         hint={hint}
-        errorText={errorText} focusRef={field.ref}
+        errorText={errorText}
+        focusRef={field.ref}
         valueText={selectedOption?.label ?? null}
         valueAppearance={selectedOption?.appearance}
         onPress={() => setIsOpen(true)}

@@ -23,7 +23,8 @@ export default function TimeField<Values extends FieldValues, Output>({
       <PickerButton
         icon="time-outline"
         label={label}
-        errorText={errorText} focusRef={field.ref}
+        errorText={errorText}
+        focusRef={field.ref}
         valueText={field.value}
         onPress={() => setIsOpen(true)}
       />

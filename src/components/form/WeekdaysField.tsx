@@ -37,7 +37,12 @@ export default function WeekdaysField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldLayout label={label} hint={hint} errorText={errorText} focusRef={field.ref}>
+    <FieldLayout
+      label={label}
+      hint={hint}
+      errorText={errorText}
+      focusRef={field.ref}
+    >
       <Row isWrapping>
         {WEEKDAY_INDEXES.map(index => (
           <ChoiceChip

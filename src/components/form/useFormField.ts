@@ -22,13 +22,18 @@ interface FormField<Value> {
 type ValueFormatter<Value> = (value: Value) => string | undefined;
 
 /** Returns the other person's value of a field that both changed, and otherwise undefined. */
-export function getConflictingValue<Values extends FieldValues, Name extends FieldPath<Values>>(
+export function getConflictingValue<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+>(
   { errors, defaultValues }: FormState<Values>,
   name: Name,
 ): FieldPathValue<Values, Name> | undefined {
   const error = get(errors, name) as FieldError | undefined;
   // Loading the other person's changes made them the form's defaults.
-  return error?.type === EDIT_CONFLICT_ERROR_TYPE ? get(defaultValues, name) : undefined;
+  return error?.type === EDIT_CONFLICT_ERROR_TYPE
+    ? get(defaultValues, name)
+    : undefined;
 }
 
 /** `formatValue` describes another person's value in an edit conflict. */

@@ -1,9 +1,17 @@
-import { NavigationContext, type EventArg, type NavigationAction } from '@react-navigation/native';
+import {
+  NavigationContext,
+  type EventArg,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { isBackAction } from '../../hooks/useCloseForm';
 import { useTrackUnsavedForm } from '../../hooks/useTrackUnsavedForm';
 
-type BeforeRemoveEvent = EventArg<'beforeRemove', true, { action: NavigationAction }>;
+type BeforeRemoveEvent = EventArg<
+  'beforeRemove',
+  true,
+  { action: NavigationAction }
+>;
 
 interface SheetExit {
   isConfirmingExit: boolean;
@@ -13,16 +21,23 @@ interface SheetExit {
 }
 
 /** Asks before a sheet with unsaved input closes, or an alert or a link removes its screen. */
-export function useSheetExit(hasUnsavedChanges: boolean, onClose: () => void): SheetExit {
+export function useSheetExit(
+  hasUnsavedChanges: boolean,
+  onClose: () => void,
+): SheetExit {
   // Undefined for a sheet outside the navigator, which no navigation removes.
   const navigation = useContext(NavigationContext);
-  const [pendingExit, setPendingExit] = useState<{ blockedAction?: NavigationAction } | null>(null);
+  const [pendingExit, setPendingExit] = useState<{
+    blockedAction?: NavigationAction;
+  } | null>(null);
   useTrackUnsavedForm(hasUnsavedChanges);
 
   const blockRemoval = useEffectEvent((event: BeforeRemoveEvent) => {
     if (hasUnsavedChanges && isBackAction(event.data.action)) {
       // A form below this sheet that has also blocked the action asks next, and resumes it.
-      setPendingExit(event.defaultPrevented ? {} : { blockedAction: event.data.action });
+      setPendingExit(
+        event.defaultPrevented ? {} : { blockedAction: event.data.action },
+      );
       event.preventDefault();
     }
   });

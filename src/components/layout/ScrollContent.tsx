@@ -40,9 +40,7 @@ export default function ScrollContent({
           style,
         ]}
       >
-        <FieldRevealContext value={fieldReveal}>
-          {children}
-        </FieldRevealContext>
+        <FieldRevealContext value={fieldReveal}>{children}</FieldRevealContext>
       </View>
     </ScrollView>
   );

@@ -1,5 +1,20 @@
-import { createContext, useContext, useImperativeHandle, useRef, useState, type Ref, type RefObject } from 'react';
-import { Keyboard, type HostInstance, type ScrollView, type ScrollViewProps, type View, type ViewProps } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+  type RefObject,
+} from 'react';
+import {
+  Keyboard,
+  type HostInstance,
+  type ScrollView,
+  type ScrollViewProps,
+  type View,
+  type ViewProps,
+} from 'react-native';
 import { spacing } from '../../theme/metrics';
 
 /** The `ref` of a form's field. The form calls `focus` on its first invalid field. */
@@ -36,10 +51,15 @@ export function useFocusedFieldReveal(): FocusedFieldReveal {
         return;
       }
       field.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const minOffset = top + height + spacing.section - viewportHeight.current;
+        const minOffset =
+          top + height + spacing.section - viewportHeight.current;
         // The user can scroll past a text input that keeps its focus.
         const maxOffset = invalidField.current ? top - spacing.lg : Infinity;
-        const y = Math.max(0, minOffset, Math.min(scrollOffset.current, maxOffset));
+        const y = Math.max(
+          0,
+          minOffset,
+          Math.min(scrollOffset.current, maxOffset),
+        );
         if (y !== scrollOffset.current) {
           scrollViewRef.current?.scrollTo({ y, animated: false });
         }
@@ -88,9 +108,15 @@ export function useFocusedFieldReveal(): FocusedFieldReveal {
 }
 
 /** Returns the ref for a field without a text input. The form's attempt to focus it scrolls it into view. */
-export function useRevealOnFocus(focusRef: FocusRef | undefined): RefObject<View | null> {
+export function useRevealOnFocus(
+  focusRef: FocusRef | undefined,
+): RefObject<View | null> {
   const fieldReveal = useContext(FieldRevealContext);
   const viewRef = useRef<View>(null);
-  useImperativeHandle(focusRef, () => ({ focus: () => fieldReveal?.focusInvalidField(viewRef.current) }), [fieldReveal]);
+  useImperativeHandle(
+    focusRef,
+    () => ({ focus: () => fieldReveal?.focusInvalidField(viewRef.current) }),
+    [fieldReveal],
+  );
   return viewRef;
 }

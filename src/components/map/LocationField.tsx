@@ -27,7 +27,8 @@ export default function LocationField<Values extends FieldValues, Output>({
     <LocationPicker
       settings={settings}
       value={field.value}
-      errorText={errorText} focusRef={field.ref}
+      errorText={errorText}
+      focusRef={field.ref}
       onChange={pin => field.onChange(pin)}
     />
   );

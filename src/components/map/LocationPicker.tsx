@@ -18,7 +18,10 @@ import { spacing } from '../../theme/metrics';
 import AppText from '../AppText';
 import Column from '../Column';
 import InlineNotice from '../feedback/InlineNotice';
-import { useRevealOnFocus, type FocusRef } from '../layout/useFocusedFieldReveal';
+import {
+  useRevealOnFocus,
+  type FocusRef,
+} from '../layout/useFocusedFieldReveal';
 import Row from '../Row';
 import LocateButton from './LocateButton';
 import MapFrame from './MapFrame';
@@ -115,14 +118,21 @@ export default function LocationPicker({
     </>
   );
   return (
-    <Column ref={viewRef} collapsable={false} gap="sm" style={isFullBleed && styles.growing}>
+    <Column
+      ref={viewRef}
+      collapsable={false}
+      gap="sm"
+      style={isFullBleed && styles.growing}
+    >
       {isFullBleed ? (
         <View style={[styles.growing, styles.fullBleedMap]}>{mapContent}</View>
       ) : (
         <MapFrame height={260}>{mapContent}</MapFrame>
       )}
       <Row isJustified isWrapping style={styles.caption}>
-        <AppText variant="secondary">{t('location.dragHint')}</AppText>
+        <AppText variant="secondary" style={styles.hint}>
+          {t('location.dragHint')}
+        </AppText>
         <AppText variant="caption">{formatCoordinates(pin)}</AppText>
       </Row>
       {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
@@ -142,5 +152,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
+  hint: { flexShrink: 1 },
   caption: { rowGap: 0 },
 });

@@ -27,7 +27,8 @@ export default function CallerSheet({
 }: CallerSheetProps): ReactNode {
   const form = useCallerForm(initialCaller);
   const { isDirty } = form.formState;
-  const { isConfirmingExit, requestExit, cancelExit, confirmExit } = useSheetExit(isDirty, onClose);
+  const { isConfirmingExit, requestExit, cancelExit, confirmExit } =
+    useSheetExit(isDirty, onClose);
   return (
     <BottomSheet
       title={title}

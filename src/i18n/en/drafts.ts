@@ -15,17 +15,21 @@ export const drafts = {
     'The department may already have this complaint. Deleting the draft from this phone will not withdraw it.',
   keptDrafts_one: '{{count}} draft stays on this phone.',
   keptDrafts_other: '{{count}} drafts stay on this phone.',
-  formClosed: 'A form was open. Anything in it that you had not sent must be entered again.',
+  formClosed:
+    'A form was open. Anything in it that you had not sent must be entered again.',
   sessionEnded: {
     title: 'You were signed out',
-    nextStep: 'Nothing more is sent until you sign in again with the same number.',
+    nextStep:
+      'Nothing more is sent until you sign in again with the same number.',
   },
   roleChanged: {
     title: 'Your role has changed',
-    nextStep: 'Drafts from your previous role can no longer be sent. You can find them under More.',
+    nextStep:
+      'Drafts from your previous role can no longer be sent. You can find them under More.',
   },
   formerRole: 'Drafts from your previous role',
-  formerRoleMessage: 'These can be sent only if that role is restored. They stay on this phone until you delete them or sign out.',
+  formerRoleMessage:
+    'These can be sent only if that role is restored. They stay on this phone until you delete them or sign out.',
   staffDraft: 'A complaint that you began as staff',
   resolutionOf: 'Resolution of {{refNo}}',
   notSent:

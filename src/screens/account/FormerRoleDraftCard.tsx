@@ -14,14 +14,24 @@ interface FormerRoleDraftCardProps {
   onDelete(): Promise<void>;
 }
 
-export default function FormerRoleDraftCard({ title, text, hasUnansweredRequest, onDelete }: FormerRoleDraftCardProps): ReactNode {
+export default function FormerRoleDraftCard({
+  title,
+  text,
+  hasUnansweredRequest,
+  onDelete,
+}: FormerRoleDraftCardProps): ReactNode {
   const { t } = useLocale();
   const deleteAction = useAsyncAction(onDelete);
   return (
     <Panel color="background">
       <UserText variant="title">{title}</UserText>
       {text !== '' && <UserText selectable>{text}</UserText>}
-      {hasUnansweredRequest && <MetadataItem icon="help-circle-outline" text={t('common.exitPrompt.unconfirmed.title')} />}
+      {hasUnansweredRequest && (
+        <MetadataItem
+          icon="help-circle-outline"
+          text={t('common.exitPrompt.unconfirmed.title')}
+        />
+      )}
       <ModalButton icon="trash-outline" label={t('drafts.delete')}>
         {closeModal => (
           <ConfirmationDialog

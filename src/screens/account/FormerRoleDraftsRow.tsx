@@ -21,9 +21,16 @@ export default function FormerRoleDraftsRow(): ReactNode {
   }
   return (
     <>
-      <ListRow icon="cloud-offline-outline" title={t('drafts.formerRole')} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon="cloud-offline-outline"
+        title={t('drafts.formerRole')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <BottomSheet title={t('drafts.formerRole')} onClose={() => setIsOpen(false)}>
+        <BottomSheet
+          title={t('drafts.formerRole')}
+          onClose={() => setIsOpen(false)}
+        >
           <AppText>{t('drafts.formerRoleMessage')}</AppText>
           {work.drafts.map(draft => {
             // A former staff member can no longer read a caller's complaint.
@@ -31,7 +38,11 @@ export default function FormerRoleDraftsRow(): ReactNode {
             return (
               <FormerRoleDraftCard
                 key={draft.id}
-                title={isReadable ? draft.title.trim() || t('drafts.untitled') : t('drafts.staffDraft')}
+                title={
+                  isReadable
+                    ? draft.title.trim() || t('drafts.untitled')
+                    : t('drafts.staffDraft')
+                }
                 text={isReadable ? draft.description : ''}
                 hasUnansweredRequest={draft.hasUnansweredRequest}
                 onDelete={() => draftFileManager.discardDraft(draft.id)}
@@ -41,7 +52,9 @@ export default function FormerRoleDraftsRow(): ReactNode {
           {work.resolutions.map(({ id, refNo, note, hasUnansweredRequest }) => (
             <FormerRoleDraftCard
               key={id}
-              title={t('drafts.resolutionOf', { refNo: isolateLeftToRight(refNo) })}
+              title={t('drafts.resolutionOf', {
+                refNo: isolateLeftToRight(refNo),
+              })}
               text={note}
               hasUnansweredRequest={hasUnansweredRequest}
               onDelete={() => resolutionDraftStore.getState().deleteDraft(id)}

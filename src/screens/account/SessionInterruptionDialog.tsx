@@ -27,7 +27,11 @@ export default function SessionInterruptionDialog(): ReactNode {
     .filter(Boolean)
     .join(' ');
   return (
-    <Dialog title={t(`drafts.${cause}.title`)} message={message} onClose={closeDialog}>
+    <Dialog
+      title={t(`drafts.${cause}.title`)}
+      message={message}
+      onClose={closeDialog}
+    >
       <AppButton label={t('common.close')} onPress={closeDialog} />
     </Dialog>
   );

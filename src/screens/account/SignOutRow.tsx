@@ -19,7 +19,8 @@ export default function SignOutRow(): ReactNode {
   const user = useSignedInUser();
   const work = useUnsentWork();
   const { drafts, resolutions } = selectUserWork(work, user.id);
-  const draftCount = drafts.length + selectUserWork(work, UNKNOWN_OWNER_ID).drafts.length;
+  const draftCount =
+    drafts.length + selectUserWork(work, UNKNOWN_OWNER_ID).drafts.length;
   const resolutionCount = resolutions.length;
   const [isConfirming, setIsConfirming] = useState(false);
   const signOutAction = useAsyncAction(() =>

@@ -16,7 +16,11 @@ const LIST_LABEL = 'Drafts from your previous role';
 const NOTE = 'The lane was resurfaced.';
 
 async function changeRole(phone, role, departmentId = null) {
-  await server.callFunction('admin', 'setStaffRole', { phone, role, departmentId });
+  await server.callFunction('admin', 'setStaffRole', {
+    phone,
+    role,
+    departmentId,
+  });
   await screen.findByText('Your role has changed');
 }
 
@@ -31,7 +35,9 @@ test('an expiry counts the drafts that wait for the next sign-in', async () => {
 
   await signOut(device.firebase.auth);
 
-  expect(await screen.findByText(/^1 draft stays on this phone.*sign in again/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^1 draft stays on this phone.*sign in again/),
+  ).toBeOnTheScreen();
 });
 
 test('a revocation reports the input of a form that it closed', async () => {
@@ -40,7 +46,9 @@ test('a revocation reports the input of a form that it closed', async () => {
   await pressControls('Complaint 1', 'Reply');
   await fillFields({ 'Write a reply': 'A team is on its way.' });
 
-  await server.callFunction('admin', 'revokeSessions', { userId: 'officer-roads' });
+  await server.callFunction('admin', 'revokeSessions', {
+    userId: 'officer-roads',
+  });
 
   expect(await screen.findByText(/^A form was open/)).toBeOnTheScreen();
 });
@@ -56,7 +64,8 @@ test('a resident who becomes an officer can read their draft', async () => {
 
 test("a former officer's list omits the text of a caller's complaint", async () => {
   const device = createDevice();
-  const { createDraft, updateDraft } = createAppStores(device).draftStore.getState();
+  const { createDraft, updateDraft } =
+    createAppStores(device).draftStore.getState();
   const { id } = createDraft('officer-roads', { channel: 'staff' });
   await updateDraft(id, buildDraftValues());
   await launchApp('officer-roads', device);
@@ -76,7 +85,9 @@ test.each([
 
   await pressControls('More', 'Sign out');
 
-  expect(await screen.findByText('1 unsent draft will be deleted.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('1 unsent draft will be deleted.'),
+  ).toBeOnTheScreen();
 });
 
 describe("an officer's unsent resolution", () => {
@@ -95,9 +106,13 @@ describe("an officer's unsent resolution", () => {
   }
 
   test('is reported as kept, not lost, after a revocation', async () => {
-    await server.callFunction('admin', 'revokeSessions', { userId: 'officer-roads' });
+    await server.callFunction('admin', 'revokeSessions', {
+      userId: 'officer-roads',
+    });
 
-    expect(await screen.findByText(/^1 draft stays on this phone.*same number\.$/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^1 draft stays on this phone.*same number\.$/),
+    ).toBeOnTheScreen();
   });
 
   test('stays readable after a demotion', async () => {

@@ -1,13 +1,13 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { addDaysToLocalDate } from '../../../domain/localDate';
+import OpeningHoursForm from '../../../src/screens/admin/schedule/OpeningHoursForm';
 import {
   buildSlotTemplate,
   readAppointmentStatuses,
   seedSlotTemplate,
 } from '../../fixtures/appointments';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
-import { findStorageKeys } from '../../fixtures/complaintScreens';
 import { pickDate, pickTime } from '../../fixtures/datePicker';
 import {
   findControl,
@@ -28,17 +28,23 @@ beforeEach(async () => {
 });
 
 async function openEditor() {
-  const device = await launchApp('admin');
+  await launchApp('admin');
   await pressControls('Services and hours', 'Opening hours');
   await screen.findByText('Every week');
-  return device;
 }
 
 /** Also waits for the templates, which the emulator can deliver after the service's revision. */
-async function saveOtherHours(device, periods) {
-  await server.callFunction('admin', 'saveOpeningHours', { serviceId: 'roads-permit', periods });
+async function saveOtherHours(periods) {
+  await server.callFunction('admin', 'saveOpeningHours', {
+    serviceId: 'roads-permit',
+    periods,
+  });
   const [{ id }] = await server.readCollection('slotTemplates');
-  await waitFor(async () => expect(await findStorageKeys(device, id)).not.toEqual([]));
+  await waitFor(() =>
+    expect(
+      screen.UNSAFE_getByType(OpeningHoursForm).props.templates,
+    ).toContainEqual(expect.objectContaining({ id })),
+  );
 }
 
 async function readHours() {
@@ -171,9 +177,12 @@ test('the buttons are outside the scrolling list of 100 affected bookings', asyn
 });
 
 test("another admin's change keeps the edited periods, which then replace it", async () => {
-  const device = await openEditor();
+  await openEditor();
   await pickTime('Closes', '13:00');
-  await saveOtherHours(device, [buildSlotTemplate(), buildSlotTemplate({ weekdays: [6] })]);
+  await saveOtherHours([
+    buildSlotTemplate(),
+    buildSlotTemplate({ weekdays: [6] }),
+  ]);
   await pressControls('Load their changes');
   await screen.findByText(/Saving replaces their version/);
 
@@ -184,9 +193,11 @@ test("another admin's change keeps the edited periods, which then replace it", a
 });
 
 test("hours that both admins changed show the other's periods", async () => {
-  const device = await openEditor();
+  await openEditor();
   await pickTime('Closes', '13:00');
-  await saveOtherHours(device, [buildSlotTemplate({ weekdays: [6], endTime: '10:00' })]);
+  await saveOtherHours([
+    buildSlotTemplate({ weekdays: [6], endTime: '10:00' }),
+  ]);
 
   await pressControls('Load their changes');
 

@@ -126,7 +126,9 @@ describe('a link to a screen below an unsent reply', () => {
   let otherUrl;
 
   beforeEach(async () => {
-    const otherComplaint = await seedComplaint(server, { title: 'Cracked kerb' });
+    const otherComplaint = await seedComplaint(server, {
+      title: 'Cracked kerb',
+    });
     otherUrl = `jiwar://complaints/${otherComplaint.complaintId}`;
     device = await launchApp('citizen-a');
     await openLink(device, otherUrl);
@@ -156,6 +158,8 @@ describe('a link to a screen below an unsent reply', () => {
 
     await openLink(device, otherUrl);
 
-    expect(await screen.findByText(/That includes 1 message/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/That includes 1 message/),
+    ).toBeOnTheScreen();
   });
 });

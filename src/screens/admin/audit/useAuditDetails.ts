@@ -8,9 +8,7 @@ import { departmentSchema } from '../../../../domain/catalogue/catalogue';
 import { complaintStatusSchema } from '../../../../domain/complaints/complaintStatus';
 import { LIST_SEPARATORS } from '../../../../domain/language';
 import { localDateSchema } from '../../../../domain/localDate';
-import {
-  isolateUserText,
-} from '../../../../domain/text/bidi';
+import { isolateUserText } from '../../../../domain/text/bidi';
 import { roleSchema } from '../../../../domain/users/user';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
@@ -97,7 +95,9 @@ export function useAuditDetails({
   if (periodChanges) {
     return (['removed', 'added'] as const).flatMap(kind =>
       periodChanges[kind].map(period =>
-        t(`audit.period.${kind}`, { period: formatPeriod(period, language, t) }),
+        t(`audit.period.${kind}`, {
+          period: formatPeriod(period, language, t),
+        }),
       ),
     );
   }

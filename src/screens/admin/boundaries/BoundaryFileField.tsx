@@ -67,7 +67,12 @@ export default function BoundaryFileField({
       <FieldLayout
         label={t('boundaries.boundary')}
         hint={t(isPending ? 'boundaries.reading' : 'boundaries.fileHint')}
-        errorText={file.errorText ?? errorText ?? (conflictingGeoJson && t('editConflict.fieldChanged'))} focusRef={focusRef}
+        errorText={
+          file.errorText ??
+          errorText ??
+          (conflictingGeoJson && t('editConflict.fieldChanged'))
+        }
+        focusRef={focusRef}
       >
         <ButtonRow>
           <AppButton
@@ -94,7 +99,9 @@ export default function BoundaryFileField({
           </ModalButton>
         </ButtonRow>
       </FieldLayout>
-      {conflictingGeoJson ? <ConflictingBoundary geoJson={conflictingGeoJson} /> : null}
+      {conflictingGeoJson ? (
+        <ConflictingBoundary geoJson={conflictingGeoJson} />
+      ) : null}
       {applied && !isPending && (
         <>
           <PickerButton

@@ -10,13 +10,23 @@ interface ConflictingBoundaryProps {
 }
 
 /** The boundary that another admin saved while the form was open. */
-export default function ConflictingBoundary({ geoJson }: ConflictingBoundaryProps): ReactNode {
+export default function ConflictingBoundary({
+  geoJson,
+}: ConflictingBoundaryProps): ReactNode {
   const { t } = useLocale();
-  const boundaries = useMemo(() => [{ geometry: parseStoredServiceArea(geoJson) }], [geoJson]);
+  const boundaries = useMemo(
+    () => [{ geometry: parseStoredServiceArea(geoJson) }],
+    [geoJson],
+  );
   return (
     <Panel color="dangerSurface">
-      <AppText variant="label" color="danger">{t('editConflict.otherBoundary')}</AppText>
-      <DistrictMap boundaries={boundaries} label={t('editConflict.otherBoundary')} />
+      <AppText variant="label" color="danger">
+        {t('editConflict.otherBoundary')}
+      </AppText>
+      <DistrictMap
+        boundaries={boundaries}
+        label={t('editConflict.otherBoundary')}
+      />
     </Panel>
   );
 }

@@ -106,7 +106,11 @@ export default function DistrictFormScreen({
       <BilingualNameFields control={form.control} />
       <BoundaryFileField
         file={file}
-        errorText={form.formState.errors.boundaryGeoJson?.message} focusRef={focusRef} conflictingGeoJson={boundaryGeoJson && !conflict ? changedGeoJson : undefined}
+        errorText={form.formState.errors.boundaryGeoJson?.message}
+        focusRef={focusRef}
+        conflictingGeoJson={
+          boundaryGeoJson && !conflict ? changedGeoJson : undefined
+        }
       />
       <DistrictMap boundaries={displayedBoundaries} />
       {district && (

@@ -6,7 +6,10 @@ export function useChangedBoundary(districtId: string): string | undefined {
   const geometry = useDistrictBoundaries().find(
     boundary => boundary.districtId === districtId,
   )?.geometry;
-  const geoJson = useMemo(() => geometry && JSON.stringify(geometry), [geometry]);
+  const geoJson = useMemo(
+    () => geometry && JSON.stringify(geometry),
+    [geometry],
+  );
   const [initialGeoJson, setInitialGeoJson] = useState(geoJson);
   if (geoJson && !initialGeoJson) {
     setInitialGeoJson(geoJson);

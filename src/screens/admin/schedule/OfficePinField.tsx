@@ -49,7 +49,8 @@ export default function OfficePinField({
         isRemoteLocation
         settings={settings}
         value={pin}
-        errorText={errorText} focusRef={field.ref}
+        errorText={errorText}
+        focusRef={field.ref}
         onChange={({ lat, lng }) => field.onChange({ lat, lng })}
       />
       {pin === null && <InlineNotice text={t('visit.pinUnset')} />}

@@ -39,7 +39,10 @@ export default function PeriodListField({
   });
   const formState = useFormState({ control });
   const errorText = formState.errors.periods?.message;
-  const conflictingPeriods = getConflictingValue<OpeningHoursInput, 'periods'>(formState, 'periods');
+  const conflictingPeriods = getConflictingValue<OpeningHoursInput, 'periods'>(
+    formState,
+    'periods',
+  );
 
   function addPeriod(localDate: string | null): void {
     append({
@@ -56,11 +59,15 @@ export default function PeriodListField({
       {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
       {conflictingPeriods && (
         <Panel color="dangerSurface">
-          <AppText variant="label" color="danger">{t('editConflict.otherHours')}</AppText>
+          <AppText variant="label" color="danger">
+            {t('editConflict.otherHours')}
+          </AppText>
           {conflictingPeriods.map((period, index) => (
             <AppText key={index}>{formatPeriod(period, language, t)}</AppText>
           ))}
-          {conflictingPeriods.length === 0 && <AppText>{t('schedule.noHoursTitle')}</AppText>}
+          {conflictingPeriods.length === 0 && (
+            <AppText>{t('schedule.noHoursTitle')}</AppText>
+          )}
         </Panel>
       )}
       {fields.length === 0 && (

@@ -1,11 +1,20 @@
 import type { TFunction } from 'i18next';
 import type { OpeningHoursInput } from '../../../../domain/appointments/periodDefects';
 import { LIST_SEPARATORS, type Language } from '../../../../domain/language';
-import { isolateLeftToRight, isolateUserText } from '../../../../domain/text/bidi';
+import {
+  isolateLeftToRight,
+  isolateUserText,
+} from '../../../../domain/text/bidi';
 import { formatCalendarDate, formatWeekday } from '../../../i18n/formatDates';
 
-export function formatPeriod(period: OpeningHoursInput['periods'][number], language: Language, t: TFunction): string {
-  const weekdayNames = period.weekdays.map(index => formatWeekday(index, language));
+export function formatPeriod(
+  period: OpeningHoursInput['periods'][number],
+  language: Language,
+  t: TFunction,
+): string {
+  const weekdayNames = period.weekdays.map(index =>
+    formatWeekday(index, language),
+  );
   const dateTexts = (['validFrom', 'validTo'] as const).flatMap(field =>
     period[field]
       ? `${t(`auditFields.${field}`)} ${isolateUserText(formatCalendarDate(period[field], 'date', language))}`

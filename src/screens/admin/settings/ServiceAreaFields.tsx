@@ -8,7 +8,10 @@ import { parseStoredServiceArea } from '../../../../domain/geography/serviceArea
 import AppText from '../../../components/AppText';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import NumberField from '../../../components/form/NumberField';
-import { getConflictingValue, getFieldErrorText } from '../../../components/form/useFormField';
+import {
+  getConflictingValue,
+  getFieldErrorText,
+} from '../../../components/form/useFormField';
 import MapFrame from '../../../components/map/MapFrame';
 import {
   formatCoordinates,
@@ -33,7 +36,10 @@ export default function ServiceAreaFields({
   const { t } = useLocale();
   const { MapView } = useDependencies().views;
   const { control, formState, setValue } = form;
-  const { value: text, ref: focusRef } = useController({ control, name: 'serviceArea' }).field;
+  const { value: text, ref: focusRef } = useController({
+    control,
+    name: 'serviceArea',
+  }).field;
   const center = useWatch({ control, name: 'center' });
   const serviceArea = useMemo(
     () => (text ? parseStoredServiceArea(text) : null),
@@ -57,7 +63,9 @@ export default function ServiceAreaFields({
     <>
       <BoundaryFileField
         file={file}
-        errorText={formState.errors.serviceArea?.message} focusRef={focusRef} conflictingGeoJson={getConflictingValue(formState, 'serviceArea')}
+        errorText={formState.errors.serviceArea?.message}
+        focusRef={focusRef}
+        conflictingGeoJson={getConflictingValue(formState, 'serviceArea')}
       />
       {serviceArea && (
         <>

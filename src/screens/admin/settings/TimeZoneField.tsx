@@ -18,7 +18,8 @@ export default function TimeZoneField({
         icon="chevron-down"
         label={t('settings.timeZone')}
         hint={t('settings.timeZoneHint')}
-        errorText={errorText} focusRef={field.ref}
+        errorText={errorText}
+        focusRef={field.ref}
         valueText={timeZone || null}
         onPress={() => setIsOpen(true)}
       />

@@ -21,7 +21,7 @@ import { getTicketReference } from './ticketDocuments';
 type Input = CallableInput<typeof createSupportTicketContract>;
 type Result = CallableResult<typeof createSupportTicketContract>;
 
-function buildTicketThread(ticket: SupportTicket): Thread {
+export function buildTicketThread(ticket: SupportTicket): Thread {
   return buildThread(
     {
       id: ticket.threadId,

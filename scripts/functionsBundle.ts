@@ -27,6 +27,10 @@ export async function buildFunctions(
     external: ['firebase-admin', 'firebase-functions'],
     format: 'cjs',
     metafile: true,
+    // Shorter source compiles faster at a cold start. Identifiers stay, for the logs' stack traces.
+    minifySyntax: true,
+    minifyWhitespace: true,
+    lineLimit: 120,
     platform: 'node',
     sourcemap: true,
     target: 'node20',

@@ -1,4 +1,5 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+// The package's index also loads a limiter for every other store.
+import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/dateTime';
 
 /**

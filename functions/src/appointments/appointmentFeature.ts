@@ -19,7 +19,7 @@ import {
 import { defineCallable, definePublicCallable } from '../runtime/callable';
 import { defineTaskTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
-import { bookAppointment } from './bookAppointment';
+import { bookAppointment, listBookingReads } from './bookAppointment';
 import { cancelAffectedAppointments } from './cancelAffectedAppointments';
 import { cancelAppointment } from './cancelAppointment';
 import { getOfficeToday } from './getOfficeToday';
@@ -28,7 +28,10 @@ import { deleteOfficeClosure, saveOfficeClosure } from './manageOfficeClosures';
 import { deleteService, saveService } from './manageServices';
 import { deleteSlotTemplate, saveSlotTemplate } from './manageSlotTemplates';
 import { markAttendance } from './markAttendance';
-import { rescheduleAppointment } from './rescheduleAppointment';
+import {
+  listRescheduleReads,
+  rescheduleAppointment,
+} from './rescheduleAppointment';
 import { saveOpeningHours } from './saveOpeningHours';
 import { sendAppointmentReminders } from './sendAppointmentReminders';
 
@@ -36,9 +39,13 @@ export const appointmentFeature: ServerFeature = {
   callables: [
     definePublicCallable(listAvailableSlotsContract, listAvailableSlots),
     definePublicCallable(getOfficeTodayContract, getOfficeToday),
-    defineCallable(bookAppointmentContract, bookAppointment),
+    defineCallable(bookAppointmentContract, bookAppointment, listBookingReads),
     defineCallable(cancelAppointmentContract, cancelAppointment),
-    defineCallable(rescheduleAppointmentContract, rescheduleAppointment),
+    defineCallable(
+      rescheduleAppointmentContract,
+      rescheduleAppointment,
+      listRescheduleReads,
+    ),
     defineCallable(markAttendanceContract, markAttendance),
     defineCallable(saveServiceContract, saveService),
     defineCallable(deleteServiceContract, deleteService),

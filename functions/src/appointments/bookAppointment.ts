@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import type {
   bookAppointmentContract,
   BookingResult,
@@ -6,8 +6,9 @@ import type {
 import type { CallableInput } from '../../../domain/callableContract';
 import { BOOKING_QUOTA } from '../../../domain/quotas';
 import { getIdempotentReference } from '../database/getIdempotentReference';
+import { readDocuments } from '../database/prefetch';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
-import type { CallerContext } from '../runtime/context';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
 import { requirePublicSettings } from '../settings/loadSettings';
 import {
   getBookingVersionReference,
@@ -16,28 +17,20 @@ import {
 import {
   addAppointment,
   buildReplayResult,
-  runBookingTransaction,
+  commitBooking,
 } from './bookingWrites';
 import { getSlotReferences, reserveSlot } from './reserveSlot';
 import { parseSlotId } from './slotId';
 
 type Input = CallableInput<typeof bookAppointmentContract>;
 
-async function createAppointment(
-  context: CallerContext,
-  transaction: Transaction,
+export function listBookingReads(
+  context: CallerIdContext,
   { requestId, slotId }: Input,
-): Promise<BookingResult> {
+): DocumentReference[] {
   const { firestore, caller } = context;
   const { serviceId } = parseSlotId(slotId);
-  const [
-    settingsSnapshot,
-    serviceSnapshot,
-    slotSnapshot,
-    versionSnapshot,
-    usageSnapshot,
-    appointmentSnapshot,
-  ] = await firestore.getAll(
+  return [
     ...getSlotReferences(context, slotId),
     getBookingVersionReference(context, caller.id, serviceId),
     getUsageReference(context, BOOKING_QUOTA),
@@ -46,7 +39,24 @@ async function createAppointment(
       caller.id,
       requestId,
     ),
-  );
+  ];
+}
+
+async function createAppointment(
+  context: CallerContext,
+  batch: WriteBatch,
+  input: Input,
+): Promise<BookingResult> {
+  const { caller } = context;
+  const { serviceId } = parseSlotId(input.slotId);
+  const [
+    settingsSnapshot,
+    serviceSnapshot,
+    slotSnapshot,
+    versionSnapshot,
+    usageSnapshot,
+    appointmentSnapshot,
+  ] = await readDocuments(context, listBookingReads(context, input));
   const { timeZone } = requirePublicSettings(settingsSnapshot);
   const appointmentId = appointmentSnapshot.id;
   // Precedes validation, because the first attempt has used the slot and the quota.
@@ -54,16 +64,16 @@ async function createAppointment(
     return buildReplayResult(appointmentSnapshot);
   }
 
-  consumeRateLimit(context, transaction, BOOKING_QUOTA, usageSnapshot);
+  consumeRateLimit(context, batch, BOOKING_QUOTA, usageSnapshot);
   const identifiers = { id: appointmentId, userId: caller.id, serviceId };
-  const reservation = reserveSlot(context, transaction, {
+  const reservation = reserveSlot(context, batch, {
     serviceSnapshot,
     slotSnapshot,
     timeZone,
   });
   const uniquenessCheck = requireNoOtherActiveAppointment(
     context,
-    transaction,
+    batch,
     versionSnapshot,
     identifiers,
   );
@@ -72,7 +82,7 @@ async function createAppointment(
   const reservedSlot = await reservation;
   await uniquenessCheck;
 
-  const { code } = addAppointment(context, transaction, reservedSlot, {
+  const { code } = addAppointment(context, batch, reservedSlot, {
     id: appointmentId,
     userId: caller.id,
     displayName: caller.displayName,
@@ -84,7 +94,7 @@ export function bookAppointment(
   context: CallerContext,
   input: Input,
 ): Promise<BookingResult> {
-  return runBookingTransaction(context, input.slotId, transaction =>
-    createAppointment(context, transaction, input),
+  return commitBooking(context, input.slotId, batch =>
+    createAppointment(context, batch, input),
   );
 }

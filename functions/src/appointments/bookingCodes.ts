@@ -1,9 +1,9 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { randomInt } from 'node:crypto';
 import type { Appointment } from '../../../domain/appointments/appointment';
 import { BOOKING_CODE_LENGTH } from '../../../domain/appointments/bookingCode';
 import { addDaysToLocalDate } from '../../../domain/localDate';
-import { deriveDocumentId } from '../database/documents';
+import { deriveDocumentId, type AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
 const CODE_RETENTION_DAYS = 2;
@@ -29,10 +29,10 @@ export function getBookingCodeReference(
 /** A reserved code fails the commit with a write conflict, and the retry generates another. */
 export function reserveBookingCode(
   context: ServerContext,
-  transaction: Transaction,
+  writer: AtomicWriter,
   scopedCode: ScopedCode,
 ): void {
-  transaction.create(getBookingCodeReference(context, scopedCode), {
+  writer.create(getBookingCodeReference(context, scopedCode), {
     expiresAt: new Date(
       addDaysToLocalDate(scopedCode.localDate, CODE_RETENTION_DAYS),
     ),

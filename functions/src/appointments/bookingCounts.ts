@@ -27,12 +27,15 @@ function getWeekStartDate(localDate: string): string {
   return addDaysToLocalDate(localDate, -getWeekdayIndex(localDate));
 }
 
-function getCountsReference(
+/** The document of the week that contains `localDate`. */
+export function getCountsReference(
   { firestore }: ServerContext,
   serviceId: string,
-  weekStartDate: string,
+  localDate: string,
 ): DocumentReference {
-  return firestore.doc(`bookingCounts/${serviceId}_${weekStartDate}`);
+  return firestore.doc(
+    `bookingCounts/${serviceId}_${getWeekStartDate(localDate)}`,
+  );
 }
 
 function changeWeeklyCount(
@@ -46,7 +49,7 @@ function changeWeeklyCount(
   delta: 1 | -1,
 ): void {
   writer.set(
-    getCountsReference(context, serviceId, getWeekStartDate(localDate)),
+    getCountsReference(context, serviceId, localDate),
     {
       bookedBySlotId: { [slotId]: FieldValue.increment(delta) },
       expiresAt: new Date(addDaysToLocalDate(localDate, COUNTS_RETENTION_DAYS)),
@@ -90,6 +93,18 @@ export function decrementBookedCount(
   changeWeeklyCount(context, writer, appointment, -1);
 }
 
+export function parseBookedIntervals(
+  countsSnapshot: DocumentSnapshot,
+): BookedInterval[] {
+  const { bookedBySlotId } = bookingCountsSchema.parse(
+    countsSnapshot.data() ?? {},
+  );
+  return Object.entries(bookedBySlotId).map(([slotId, booked]) => ({
+    ...parseSlotId(slotId),
+    booked,
+  }));
+}
+
 export async function loadBookedIntervals(
   context: ServerContext,
   serviceId: string,
@@ -99,11 +114,5 @@ export async function loadBookedIntervals(
   const snapshots = await context.firestore.getAll(
     ...weekStartDates.map(date => getCountsReference(context, serviceId, date)),
   );
-  return snapshots.flatMap(snapshot => {
-    const { bookedBySlotId } = bookingCountsSchema.parse(snapshot.data() ?? {});
-    return Object.entries(bookedBySlotId).map(([slotId, booked]) => ({
-      ...parseSlotId(slotId),
-      booked,
-    }));
-  });
+  return snapshots.flatMap(parseBookedIntervals);
 }

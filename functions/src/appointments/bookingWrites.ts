@@ -1,9 +1,9 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { Appointment } from '../../../domain/appointments/appointment';
 import type { BookingResult } from '../../../domain/appointments/contracts';
 import type { Service } from '../../../domain/appointments/service';
 import { RefusalError } from '../../../domain/refusal';
-import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
+import { commitOptimisticBatch } from '../database/optimisticWrites';
 import { runSerially } from '../database/runSerially';
 import type { ServerContext } from '../runtime/context';
 import {
@@ -26,7 +26,7 @@ export function buildReplayResult(snapshot: DocumentSnapshot): BookingResult {
 /** Adds the appointment for a result of `reserveSlot` to the commit, with a new code. */
 export function addAppointment(
   context: ServerContext,
-  transaction: Transaction,
+  batch: WriteBatch,
   { service, slot }: { service: Service; slot: ScheduledSlot },
   fields: Pick<
     Appointment,
@@ -47,11 +47,8 @@ export function addAppointment(
     createdAt: now,
     updatedAt: now,
   };
-  transaction.create(
-    getAppointmentReference(context, appointment.id),
-    appointment,
-  );
-  reserveBookingCode(context, transaction, appointment);
+  batch.create(getAppointmentReference(context, appointment.id), appointment);
+  reserveBookingCode(context, batch, appointment);
   return appointment;
 }
 
@@ -59,12 +56,10 @@ export function addAppointment(
  * Concurrent commits on one slot conflict, so each instance runs them one at
  * a time. That only saves retries: the preconditions enforce the capacity.
  */
-export function runBookingTransaction(
+export function commitBooking(
   { firestore }: ServerContext,
   slotId: string,
-  createBooking: (transaction: Transaction) => Promise<BookingResult>,
+  addWrites: (batch: WriteBatch) => Promise<BookingResult>,
 ): Promise<BookingResult> {
-  return runSerially(slotId, () =>
-    runOptimisticTransaction(firestore, createBooking),
-  );
+  return runSerially(slotId, () => commitOptimisticBatch(firestore, addWrites));
 }

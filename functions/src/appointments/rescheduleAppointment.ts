@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import type { Appointment } from '../../../domain/appointments/appointment';
 import type {
   BookingResult,
@@ -7,10 +7,9 @@ import type {
 import type { CallableInput } from '../../../domain/callableContract';
 import { BOOKING_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
-import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
-import { runSerially } from '../database/runSerially';
+import { readDocuments } from '../database/prefetch';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
-import type { CallerContext } from '../runtime/context';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
 import { requirePublicSettings } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
 import {
@@ -28,6 +27,7 @@ import {
   getBookingCodeReference,
   reserveBookingCode,
 } from './bookingCodes';
+import { commitBooking } from './bookingWrites';
 import { getSlotReferences, reserveSlot } from './reserveSlot';
 import { parseSlotId } from './slotId';
 
@@ -36,7 +36,7 @@ type Input = CallableInput<typeof rescheduleAppointmentContract>;
 /** Keeps the appointment's code unless `isCodeReserved` on `localDate`. */
 function moveBookingCode(
   context: CallerContext,
-  transaction: Transaction,
+  batch: WriteBatch,
   appointment: Appointment,
   localDate: string,
   isCodeReserved: boolean,
@@ -45,14 +45,25 @@ function moveBookingCode(
     return appointment.code;
   }
   const code = isCodeReserved ? generateBookingCode() : appointment.code;
-  transaction.delete(getBookingCodeReference(context, appointment));
-  reserveBookingCode(context, transaction, { ...appointment, localDate, code });
+  batch.delete(getBookingCodeReference(context, appointment));
+  reserveBookingCode(context, batch, { ...appointment, localDate, code });
   return code;
+}
+
+export function listRescheduleReads(
+  context: CallerIdContext,
+  { appointmentId, slotId }: Input,
+): DocumentReference[] {
+  return [
+    ...getSlotReferences(context, slotId),
+    getUsageReference(context, BOOKING_QUOTA),
+    getAppointmentReference(context, appointmentId),
+  ];
 }
 
 async function moveAppointment(
   context: CallerContext,
-  transaction: Transaction,
+  batch: WriteBatch,
   { appointmentId, slotId }: Input,
 ): Promise<BookingResult> {
   const [
@@ -61,10 +72,9 @@ async function moveAppointment(
     slotSnapshot,
     usageSnapshot,
     appointmentSnapshot,
-  ] = await context.firestore.getAll(
-    ...getSlotReferences(context, slotId),
-    getUsageReference(context, BOOKING_QUOTA),
-    getAppointmentReference(context, appointmentId),
+  ] = await readDocuments(
+    context,
+    listRescheduleReads(context, { appointmentId, slotId }),
   );
   const { timeZone } = requirePublicSettings(settingsSnapshot);
   const appointment = requireOwnAppointment(context, appointmentSnapshot);
@@ -81,10 +91,10 @@ async function moveAppointment(
       { field: 'slotId' },
     );
   }
-  consumeRateLimit(context, transaction, BOOKING_QUOTA, usageSnapshot);
+  consumeRateLimit(context, batch, BOOKING_QUOTA, usageSnapshot);
   const localDate = formatLocalDate(parseSlotId(slotId).start, timeZone);
   const [{ slot }, codeReservation] = await Promise.all([
-    reserveSlot(context, transaction, {
+    reserveSlot(context, batch, {
       serviceSnapshot,
       slotSnapshot,
       timeZone,
@@ -93,7 +103,7 @@ async function moveAppointment(
   ]);
   const code = moveBookingCode(
     context,
-    transaction,
+    batch,
     appointment,
     localDate,
     codeReservation.exists,
@@ -106,8 +116,8 @@ async function moveAppointment(
       ...new Set([...previousLocalDates, appointment.localDate]),
     ],
   };
-  releaseSlot(context, transaction, appointment);
-  updateAppointment(context, transaction, appointmentSnapshot, changes);
+  releaseSlot(context, batch, appointment);
+  updateAppointment(context, batch, appointmentSnapshot, changes);
   return { appointmentId, code };
 }
 
@@ -115,9 +125,7 @@ export function rescheduleAppointment(
   context: CallerContext,
   input: Input,
 ): Promise<BookingResult> {
-  return runSerially(input.slotId, () =>
-    runOptimisticTransaction(context.firestore, transaction =>
-      moveAppointment(context, transaction, input),
-    ),
+  return commitBooking(context, input.slotId, batch =>
+    moveAppointment(context, batch, input),
   );
 }

@@ -1,3 +1,4 @@
+import { isEqual } from 'date-fns/isEqual';
 import type {
   DocumentReference,
   DocumentSnapshot,
@@ -7,7 +8,6 @@ import type { Service } from '../../../domain/appointments/service';
 import {
   isSlotFull,
   listBookableDates,
-  slotSchema,
   type BookedInterval,
 } from '../../../domain/appointments/slot';
 import { slotTemplateSchema } from '../../../domain/appointments/slotTemplate';
@@ -17,7 +17,11 @@ import { requireUnchanged } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
 import { getPublicSettingsReference } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
-import { incrementBookedCount } from './bookingCounts';
+import {
+  getCountsReference,
+  incrementBookedCount,
+  parseBookedIntervals,
+} from './bookingCounts';
 import {
   computeSlots,
   type Schedule,
@@ -118,18 +122,14 @@ export async function reserveSlot(
   requireCapacity(ownInterval, [ownInterval], service);
 
   const localDate = formatLocalDate(start, timeZone);
-  const [departmentSnapshot, templates, closures, overlappingSlots] =
+  const [[departmentSnapshot, countsSnapshot], templates, closures] =
     await Promise.all([
-      firestore.doc(`departments/${departmentId}`).get(),
+      firestore.getAll(
+        firestore.doc(`departments/${departmentId}`),
+        getCountsReference(context, service.id, localDate),
+      ),
       buildTemplatesQuery(context, service.id).get(),
       buildClosuresQuery(context, departmentId, localDate, localDate).get(),
-      firestore
-        .collection('slots')
-        .where('serviceId', '==', service.id)
-        .where('localDate', '==', localDate)
-        .where('end', '>', start)
-        .where('start', '<', end)
-        .get(),
     ]);
   requireActiveServiceDepartment(departmentSnapshot);
 
@@ -142,8 +142,9 @@ export async function reserveSlot(
   const slot = requireScheduledSlot(schedule, slotSnapshot.id, localDate, now);
   const bookedIntervals = [
     ownInterval,
-    ...parseDocuments(slotSchema, overlappingSlots).filter(
-      ({ id }) => id !== slot.id,
+    ...parseBookedIntervals(countsSnapshot).filter(
+      interval =>
+        !isEqual(interval.start, start) || !isEqual(interval.end, end),
     ),
   ];
   requireCapacity(slot, bookedIntervals, service);

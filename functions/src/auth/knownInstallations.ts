@@ -1,4 +1,4 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { dateTimeSchema, DAY_MS } from '../../../domain/dateTime';
 import type { User } from '../../../domain/users/user';
@@ -6,9 +6,10 @@ import { addAuditEntry } from '../audit/addAuditEntry';
 import { describeUserTarget } from '../audit/auditTargets';
 import { parseOptionalDocument } from '../database/documents';
 import {
-  retryOnWriteConflict,
+  commitOptimisticBatch,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
+import { readDocument } from '../database/prefetch';
 import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
 import { listAdmins } from '../users/listStaff';
@@ -25,13 +26,13 @@ const knownInstallationSchema = z.object({
 
 type KnownInstallation = z.infer<typeof knownInstallationSchema>;
 
-function readInstallation(
+export function getInstallationReference(
   context: ServerContext,
   client: SignInClient,
-): Promise<DocumentSnapshot> {
-  return context.firestore
-    .doc(`knownInstallations/${computeClientKey(context, client)}`)
-    .get();
+): DocumentReference {
+  return context.firestore.doc(
+    `knownInstallations/${computeClientKey(context, client)}`,
+  );
 }
 
 /** Whether the installation has signed in to this number before. */
@@ -39,7 +40,8 @@ export async function isKnownInstallation(
   context: ServerContext,
   client: SignInClient,
 ): Promise<boolean> {
-  return (await readInstallation(context, client)).exists;
+  const reference = getInstallationReference(context, client);
+  return (await readDocument(context, reference)).exists;
 }
 
 /** A revocation makes earlier installations new again, because a lost phone can still receive codes. */
@@ -57,26 +59,28 @@ function isNewToAccount(
   );
 }
 
-/** Makes the installation known. A staff account's first sign-in on it is audited, and the admins are notified. */
-export function recordSignIn(
+function buildInstallation({ id }: User, now: Date): KnownInstallation {
+  return {
+    userId: id,
+    signedInAt: now,
+    expiresAt: new Date(now.getTime() + KNOWN_INSTALLATION_LIFETIME_MS),
+  };
+}
+
+/** The account's first sign-in on the installation is audited, and the admins are notified. */
+function recordStaffSignIn(
   context: ServerContext,
   client: SignInClient,
   user: User,
 ): Promise<void> {
   const { firestore, now } = context;
-  return retryOnWriteConflict(async () => {
-    const snapshot = await readInstallation(context, client);
+  return commitOptimisticBatch(firestore, async batch => {
+    const snapshot = await getInstallationReference(context, client).get();
     const previous = parseOptionalDocument(knownInstallationSchema, snapshot);
-    const batch = firestore.batch();
     if (client.installationId !== null) {
-      const installation: KnownInstallation = {
-        userId: user.id,
-        signedInAt: now,
-        expiresAt: new Date(now.getTime() + KNOWN_INSTALLATION_LIFETIME_MS),
-      };
-      writeIfUnchanged(batch, snapshot, installation);
+      writeIfUnchanged(batch, snapshot, buildInstallation(user, now));
     }
-    if (user.role !== 'citizen' && isNewToAccount(previous, user)) {
+    if (isNewToAccount(previous, user)) {
       addAuditEntry({ ...context, caller: user }, batch, {
         action: 'signed_in',
         ...describeUserTarget(user),
@@ -89,6 +93,21 @@ export function recordSignIn(
         });
       }
     }
-    await batch.commit();
   });
+}
+
+/** Makes the installation known. */
+export async function recordSignIn(
+  context: ServerContext,
+  client: SignInClient,
+  user: User,
+): Promise<void> {
+  if (user.role !== 'citizen') {
+    await recordStaffSignIn(context, client, user);
+  } else if (client.installationId !== null) {
+    await getInstallationReference(context, client).set(
+      buildInstallation(user, context.now),
+      { merge: true },
+    );
+  }
 }

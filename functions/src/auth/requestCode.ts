@@ -4,18 +4,24 @@ import { SIGN_IN_CODE_LENGTH } from '../../../domain/auth/signInCode';
 import type { CallableInput } from '../../../domain/callableContract';
 import { DEFAULT_LANGUAGE, type Language } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
+import { prefetchReads } from '../database/prefetch';
 import type { PublicContext } from '../runtime/context';
-import {
-  findPublicSettings,
-  loadPrivateSettings,
-} from '../settings/loadSettings';
+import { loadAllSettings } from '../settings/loadSettings';
 import { attemptSms } from '../sms/attemptSms';
 import { reportBudgetUse } from '../sms/reportBudgetUse';
 import { readSentCount } from '../sms/sendCounter';
-import { isKnownInstallation } from './knownInstallations';
+import {
+  getInstallationReference,
+  isKnownInstallation,
+} from './knownInstallations';
 import { requireMobileNumber } from './requireMobileNumber';
-import { createExhaustedRefusal, selectSendLimits } from './sendLimits';
+import {
+  createExhaustedRefusal,
+  listLimitReferences,
+  selectSendLimits,
+} from './sendLimits';
 import { reserveSend, revertSend } from './sendReservation';
+import { getSignInCodeReference } from './signInCodeRecord';
 
 function generateCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
@@ -33,24 +39,26 @@ function formatCodeMessage(code: string, language: Language): string {
 
 /** Reads no account, so neither its result nor its duration reveals whether one exists. */
 export async function requestCode(
-  context: PublicContext,
+  requestContext: PublicContext,
   input: CallableInput<typeof requestCodeContract>,
 ): Promise<void> {
-  const [settings, privateSettings] = await Promise.all([
-    findPublicSettings(context),
-    loadPrivateSettings(context),
-  ]);
+  const { settings, privateSettings } = await loadAllSettings(requestContext);
   const mobileNumber = requireMobileNumber(input.phone, settings);
   const client = {
     phone: mobileNumber.e164,
     installationId: input.installationId ?? null,
   };
-  const limits = await selectSendLimits(context, {
-    mobileNumber,
-    isKnown: await isKnownInstallation(context, client),
-    settings,
-    privateSettings,
-  });
+  const request = { mobileNumber, settings, privateSettings };
+  const context = await prefetchReads(requestContext, [
+    getInstallationReference(requestContext, client),
+    getSignInCodeReference(requestContext, client),
+    ...listLimitReferences(requestContext, request),
+  ]);
+  const limits = await selectSendLimits(
+    context,
+    request,
+    await isKnownInstallation(context, client),
+  );
   const code = generateCode();
 
   // Reserve before sending, so that concurrent requests send one message.
@@ -59,7 +67,7 @@ export async function requestCode(
   const { addressCounter } = limits;
   if (
     addressCounter &&
-    (await readSentCount(addressCounter)) > addressCounter.maxCount
+    (await readSentCount(context, addressCounter)) > addressCounter.maxCount
   ) {
     await revertSend(context, reservation);
     throw createExhaustedRefusal('hourlyCodesPerAddress', addressCounter);
@@ -78,5 +86,6 @@ export async function requestCode(
       'smsGateway rejected the message',
     );
   }
-  await reportBudgetUse(context, limits.budget);
+  // If concurrent sends reach a threshold together, the next request reports it.
+  await reportBudgetUse(context, limits.budget, limits.sentCount + 1);
 }

@@ -1,3 +1,4 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { MobileNumber } from '../../../domain/auth/phoneNumber';
 import {
   SIGN_IN_CODE_COOLDOWN_MS,
@@ -11,7 +12,7 @@ import type {
   PublicSettings,
 } from '../../../domain/settings/settings';
 import { checkRateLimit } from '../rateLimits/rateLimit';
-import type { PublicContext } from '../runtime/context';
+import type { PublicContext, ServerContext } from '../runtime/context';
 import { reportBudgetUse } from '../sms/reportBudgetUse';
 import { readSentCount, type SendCounter } from '../sms/sendCounter';
 import { getSmsBudget, type SmsBudget } from '../sms/smsBudget';
@@ -52,12 +53,13 @@ const RESERVED_BUDGET_LIMIT = defineLimit('reservedBudgetCodes', 5, DAY_MS);
 export interface SendLimits {
   numberLimits: RateLimit[];
   budget: SmsBudget;
+  /** The budget's count before this send. */
+  sentCount: number;
   addressCounter: SendCounter | null;
 }
 
 interface CodeRequest {
   mobileNumber: MobileNumber;
-  isKnown: boolean;
   settings: PublicSettings | null;
   privateSettings: PrivateSettings;
 }
@@ -73,19 +75,18 @@ export function createExhaustedRefusal(
   );
 }
 
-async function isExhausted(counter: SendCounter): Promise<boolean> {
-  return (await readSentCount(counter)) >= counter.maxCount;
-}
-
+/** Resolves to the budget's count, or refuses. */
 async function requireBudget(
   context: PublicContext,
   budget: SmsBudget,
-): Promise<void> {
-  if (await isExhausted(budget)) {
+): Promise<number> {
+  const sentCount = await readSentCount(context, budget);
+  if (sentCount >= budget.maxCount) {
     // An admin can lower a budget below its count, and then no send reports it.
-    await reportBudgetUse(context, budget);
+    await reportBudgetUse(context, budget, sentCount);
     throw createExhaustedRefusal(`${budget.kind}SmsDailyBudget`, budget);
   }
+  return sentCount;
 }
 
 function getAddressCounter(
@@ -105,35 +106,76 @@ function getAddressCounter(
   };
 }
 
-/** Refuses when the request's budget or source address has no send left. */
-export async function selectSendLimits(
+function getRegionalBudget(
   context: PublicContext,
-  { mobileNumber, isKnown, settings, privateSettings }: CodeRequest,
-): Promise<SendLimits> {
+  { mobileNumber, settings, privateSettings }: CodeRequest,
+): SmsBudget {
   // Before any settings exist there is no home region, so every number uses the foreign budget.
   const isDomestic = mobileNumber.region === settings?.defaultPhoneRegion;
-  const budget = getSmsBudget(
+  return getSmsBudget(
     context,
     settings,
     privateSettings,
     isDomestic ? 'domestic' : 'foreign',
   );
+}
+
+/** `phone` is in E.164 format. */
+export function getNumberUsageReference(
+  context: ServerContext,
+  { name }: RateLimit,
+  phone: string,
+): DocumentReference {
+  return context.firestore.doc(
+    `rateLimits/${computeHmac(context, name, phone)}`,
+  );
+}
+
+/** The counts that a request reads, except those of the reserved budget. */
+export function listLimitReferences(
+  context: PublicContext,
+  request: CodeRequest,
+): DocumentReference[] {
+  const addressCounter = getAddressCounter(context, request.privateSettings);
+  return [
+    getRegionalBudget(context, request).reference,
+    ...(addressCounter ? [addressCounter.reference] : []),
+    ...[...UNKNOWN_INSTALLATION_LIMITS, KNOWN_INSTALLATION_LIMIT].map(limit =>
+      getNumberUsageReference(context, limit, request.mobileNumber.e164),
+    ),
+  ];
+}
+
+/** Refuses when the request's budget or source address has no send left. */
+export async function selectSendLimits(
+  context: PublicContext,
+  request: CodeRequest,
+  isKnown: boolean,
+): Promise<SendLimits> {
+  const { settings, privateSettings } = request;
+  const budget = getRegionalBudget(context, request);
   if (!isKnown) {
-    await requireBudget(context, budget);
+    const sentCount = await requireBudget(context, budget);
     const addressCounter = getAddressCounter(context, privateSettings);
-    if (addressCounter && (await isExhausted(addressCounter))) {
+    if (
+      addressCounter &&
+      (await readSentCount(context, addressCounter)) >= addressCounter.maxCount
+    ) {
       throw createExhaustedRefusal('hourlyCodesPerAddress', addressCounter);
     }
     return {
       numberLimits: UNKNOWN_INSTALLATION_LIMITS,
       budget,
+      sentCount,
       addressCounter,
     };
   }
-  if (!(await isExhausted(budget))) {
+  const sentCount = await readSentCount(context, budget);
+  if (sentCount < budget.maxCount) {
     return {
       numberLimits: [KNOWN_INSTALLATION_LIMIT],
       budget,
+      sentCount,
       addressCounter: null,
     };
   }
@@ -143,10 +185,10 @@ export async function selectSendLimits(
     privateSettings,
     'reserved',
   );
-  await requireBudget(context, reservedBudget);
   return {
     numberLimits: [RESERVED_BUDGET_LIMIT, KNOWN_INSTALLATION_LIMIT],
     budget: reservedBudget,
+    sentCount: await requireBudget(context, reservedBudget),
     addressCounter: null,
   };
 }

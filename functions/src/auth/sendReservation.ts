@@ -12,11 +12,16 @@ import {
   retryOnWriteConflict,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
+import { readDocuments } from '../database/prefetch';
 import { consumeRateLimit } from '../rateLimits/rateLimit';
 import type { ServerContext } from '../runtime/context';
 import { incrementSentCount, type SendCounter } from '../sms/sendCounter';
 import { computeHmac } from './computeHmac';
-import { checkInstallationLimits, type SendLimits } from './sendLimits';
+import {
+  checkInstallationLimits,
+  getNumberUsageReference,
+  type SendLimits,
+} from './sendLimits';
 import {
   getSignInCodeReference,
   signInCodeRecordSchema,
@@ -40,13 +45,13 @@ export function reserveSend(
 ): Promise<SendReservation> {
   const { firestore, now } = context;
   const counters = addressCounter ? [budget, addressCounter] : [budget];
-  const usageReferences = numberLimits.map(({ name }) =>
-    firestore.doc(`rateLimits/${computeHmac(context, name, client.phone)}`),
+  const usageReferences = numberLimits.map(limit =>
+    getNumberUsageReference(context, limit, client.phone),
   );
   return retryOnWriteConflict(async () => {
-    const [previousCodeSnapshot, ...usageSnapshots] = await firestore.getAll(
-      getSignInCodeReference(context, client),
-      ...usageReferences,
+    const [previousCodeSnapshot, ...usageSnapshots] = await readDocuments(
+      context,
+      [getSignInCodeReference(context, client), ...usageReferences],
     );
     const previousRecord = parseOptionalDocument(
       signInCodeRecordSchema,

@@ -1,5 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { verifyCodeContract } from '../../../domain/auth/contracts';
+import { parseMobileNumber } from '../../../domain/auth/phoneNumber';
 import { normaliseSignInCode } from '../../../domain/auth/signInCode';
 import type {
   CallableInput,
@@ -82,9 +83,12 @@ export async function verifyCode(
   context: ServerContext,
   input: CallableInput<typeof verifyCodeContract>,
 ): Promise<CallableResult<typeof verifyCodeContract>> {
+  // The app sends the international format, which needs no default region.
+  const mobileNumber =
+    parseMobileNumber(input.phone, null) ??
+    requireMobileNumber(input.phone, await findPublicSettings(context));
   const client = {
-    phone: requireMobileNumber(input.phone, await findPublicSettings(context))
-      .e164,
+    phone: mobileNumber.e164,
     installationId: input.installationId ?? null,
   };
   await retryOnWriteConflict(() =>

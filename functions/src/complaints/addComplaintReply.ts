@@ -1,15 +1,20 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import { complaintSchema } from '../../../domain/complaints/complaint';
 import type { addComplaintReplyContract } from '../../../domain/complaints/contracts';
 import { OWNER_REPLY_QUOTA } from '../../../domain/quotas';
 import { RefusalError } from '../../../domain/refusal';
-import { parseDocument } from '../database/documents';
+import { parseDocument, type AtomicWriter } from '../database/documents';
 import { getIdempotentReference } from '../database/getIdempotentReference';
+import {
+  commitOptimisticBatch,
+  createPreconditionWriter,
+} from '../database/optimisticWrites';
+import { readDocuments } from '../database/prefetch';
 import { addGroupUpdate } from '../duplicates/groupUpdate';
 import { verifyAttachments } from '../media/attachments';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
-import type { CallerContext } from '../runtime/context';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
 import { changeComplaint } from './changeComplaint';
 import {
   getComplaintReference,
@@ -18,10 +23,26 @@ import {
 
 type Input = CallableInput<typeof addComplaintReplyContract>;
 
-/** `addComplaintReply` inside the caller's transaction. */
+export function listReplyReads(
+  context: CallerIdContext,
+  { requestId, complaintId }: Pick<Input, 'requestId' | 'complaintId'>,
+): DocumentReference[] {
+  const complaintReference = getComplaintReference(context, complaintId);
+  return [
+    complaintReference,
+    getIdempotentReference(
+      complaintReference.collection('events'),
+      context.caller.id,
+      requestId,
+    ),
+    getUsageReference(context, OWNER_REPLY_QUOTA),
+  ];
+}
+
+/** Adds the writes of `addComplaintReply` to a commit, which fails if the complaint changes first. */
 export async function writeReply(
   context: CallerContext,
-  transaction: Transaction,
+  commitWriter: AtomicWriter,
   {
     requestId,
     complaintId,
@@ -38,19 +59,10 @@ export async function writeReply(
     );
   }
   const { caller } = context;
-  const complaintReference = getComplaintReference(context, complaintId);
-  const eventReference = getIdempotentReference(
-    complaintReference.collection('events'),
-    caller.id,
-    requestId,
+  const [complaintSnapshot, eventSnapshot, usageSnapshot] = await readDocuments(
+    context,
+    listReplyReads(context, { requestId, complaintId }),
   );
-
-  const [complaintSnapshot, eventSnapshot, usageSnapshot] =
-    await transaction.getAll(
-      complaintReference,
-      eventReference,
-      getUsageReference(context, OWNER_REPLY_QUOTA),
-    );
   if (eventSnapshot.exists) {
     return;
   }
@@ -63,24 +75,25 @@ export async function writeReply(
     );
   }
 
+  const writer = createPreconditionWriter(commitWriter, complaintSnapshot);
   const isOwner = actor === 'owner';
   if (isOwner) {
-    consumeRateLimit(context, transaction, OWNER_REPLY_QUOTA, usageSnapshot);
+    consumeRateLimit(context, writer, OWNER_REPLY_QUOTA, usageSnapshot);
   }
   const photos = await verifyAttachments(context, photoInputs ?? [], {
     ownerType: 'complaint',
     ownerId: complaintId,
   });
-  await changeComplaint(context, transaction, complaint, {
+  await changeComplaint(context, writer, complaint, {
     author: caller,
     fields: { hasUnansweredReply: isOwner },
-    event: { id: eventReference.id, kind: 'reply', text, photos },
+    event: { id: eventSnapshot.id, kind: 'reply', text, photos },
     ownerNotificationKind: isOwner ? undefined : 'complaint_replied',
     officerNotificationKind: isOwner ? 'complaint_replied' : undefined,
     isFollowUp: complaint.hasUnansweredReply,
   });
   if (isSharedWithGroup && !isOwner) {
-    addGroupUpdate(context, transaction, complaint, {
+    addGroupUpdate(context, writer, complaint, {
       type: 'reply',
       text,
       photos,
@@ -92,7 +105,7 @@ export async function addComplaintReply(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
-  await context.firestore.runTransaction(transaction =>
-    writeReply(context, transaction, input),
+  await commitOptimisticBatch(context.firestore, batch =>
+    writeReply(context, batch, input),
   );
 }

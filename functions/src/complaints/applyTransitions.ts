@@ -9,8 +9,13 @@ import { DAY_MS } from '../../../domain/dateTime';
 import type { Attachment } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
 import type { AtomicWriter } from '../database/documents';
-import { buildReopenedDeadline } from '../deadlines/buildReopenedDeadline';
+import { prefetchReads } from '../database/prefetch';
+import {
+  buildReopenedDeadline,
+  listReopenedDeadlineReads,
+} from '../deadlines/buildReopenedDeadline';
 import type { CallerContext } from '../runtime/context';
+import { buildOfficersQuery } from '../users/listStaff';
 import {
   buildStatusChange,
   changeComplaint,
@@ -71,12 +76,19 @@ async function buildFieldChanges(
  * it for several complaints. Resolves to the changed complaint.
  */
 export async function applyTransitions(
-  context: CallerContext,
+  callerContext: CallerContext,
   writer: AtomicWriter,
   complaint: Complaint,
   transitions: ComplaintTransition[],
   content: TransitionContent,
 ): Promise<Complaint> {
+  const context =
+    transitions[0]?.name === 'reopen'
+      ? await prefetchReads(callerContext, [
+          ...listReopenedDeadlineReads(callerContext, complaint),
+          buildOfficersQuery(callerContext, complaint.departmentId),
+        ])
+      : callerContext;
   const owner = await findOwner(context, complaint.userId, context.caller);
   let changedComplaint = complaint;
   for (const [index, transition] of transitions.entries()) {

@@ -138,7 +138,7 @@ async function recordRecomputedDueDate(
 
 /**
  * Adds the changed fields, the public projection, the event and the notifications to one
- * commit. `complaint` was read in the same transaction. Resolves to the changed complaint.
+ * commit, which has a lock or a precondition on `complaint`. Resolves to the changed complaint.
  */
 export async function changeComplaint(
   context: ServerContext,

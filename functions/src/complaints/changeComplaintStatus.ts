@@ -1,4 +1,7 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+} from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import {
   complaintSchema,
@@ -12,10 +15,15 @@ import {
 } from '../../../domain/complaints/transitions';
 import { RefusalError } from '../../../domain/refusal';
 import { hasLetterOrDigit } from '../../../domain/text/normalisation';
-import { parseDocument } from '../database/documents';
+import { parseDocument, type AtomicWriter } from '../database/documents';
+import {
+  commitOptimisticBatch,
+  createPreconditionWriter,
+} from '../database/optimisticWrites';
+import { readDocuments } from '../database/prefetch';
 import { propagateTransition } from '../duplicates/propagation';
 import { verifyAttachment } from '../media/attachments';
-import type { CallerContext } from '../runtime/context';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
 import {
   applyTransitions,
   requireForwardTransitions,
@@ -107,18 +115,28 @@ function matchesSavedTransition(
   );
 }
 
+export function listStatusChangeReads(
+  context: CallerIdContext,
+  input: Input,
+): DocumentReference[] {
+  return [
+    getComplaintReference(context, input.complaintId),
+    ...(input.requestId ? [getChangeEventReference(context, input)] : []),
+  ];
+}
+
 async function writeTransitions(
   context: CallerContext,
-  transaction: Transaction,
+  commitWriter: AtomicWriter,
   input: Input,
   requireTransitions: TransitionResolver,
 ): Promise<void> {
-  const [complaintSnapshot, eventSnapshot] = await transaction.getAll(
-    getComplaintReference(context, input.complaintId),
-    getChangeEventReference(context, input),
+  const [complaintSnapshot, eventSnapshot] = await readDocuments(
+    context,
+    listStatusChangeReads(context, input),
   );
   const complaint = parseDocument(complaintSchema, complaintSnapshot);
-  if (eventSnapshot.exists) {
+  if (input.requestId && eventSnapshot.exists) {
     requireUneditedReplay(
       input,
       matchesSavedTransition(complaint, eventSnapshot, input),
@@ -134,60 +152,57 @@ async function writeTransitions(
           ownerId: complaint.id,
         })
       : null;
-  if (transitions[0].name === 'reopen') {
-    // The owner can reopen before `npm run migrate` reaches this complaint.
-    await copyResolutionToEvent(transaction, complaintSnapshot);
-  }
-  const changedComplaint = await applyTransitions(
-    context,
-    transaction,
-    complaint,
-    transitions,
-    {
-      eventId: eventSnapshot.id,
+  const eventReference = getChangeEventReference(context, input);
+  const writer = createPreconditionWriter(commitWriter, complaintSnapshot);
+  const [changedComplaint] = await Promise.all([
+    applyTransitions(context, writer, complaint, transitions, {
+      eventId: eventReference.id,
       text: input.text,
       rating: input.rating,
       resolutionNote: input.resolutionNote,
       resolutionPhoto,
-    },
-  );
+    }),
+    // The owner can reopen before `npm run migrate` reaches this complaint.
+    transitions[0].name === 'reopen' &&
+      copyResolutionToEvent(writer, complaintSnapshot),
+  ]);
   if (input.isSharedWithGroup) {
     // An edited replay is compared with this choice.
-    transaction.update(eventSnapshot.ref, { isSharedWithGroup: true });
+    writer.update(eventReference, { isSharedWithGroup: true });
   }
   await propagateTransition(
     context,
-    transaction,
+    writer,
     changedComplaint,
     transitions[transitions.length - 1],
     input,
   );
 }
 
-/** `changeComplaintStatus` inside the caller's transaction. */
+/** Adds the writes of `changeComplaintStatus` to a commit, which fails if the complaint changes first. */
 export function writeStatusChange(
   context: CallerContext,
-  transaction: Transaction,
+  writer: AtomicWriter,
   input: Input,
 ): Promise<void> {
-  return writeTransitions(context, transaction, input, requireSingleTransition);
+  return writeTransitions(context, writer, input, requireSingleTransition);
 }
 
-/** `advanceComplaintStatus` inside the caller's transaction. */
+/** Like `writeStatusChange`, for `advanceComplaintStatus`. */
 export function writeAdvancement(
   context: CallerContext,
-  transaction: Transaction,
+  writer: AtomicWriter,
   input: Input,
 ): Promise<void> {
-  return writeTransitions(context, transaction, input, requireAdvancement);
+  return writeTransitions(context, writer, input, requireAdvancement);
 }
 
 export async function changeComplaintStatus(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
-  await context.firestore.runTransaction(transaction =>
-    writeStatusChange(context, transaction, input),
+  await commitOptimisticBatch(context.firestore, batch =>
+    writeStatusChange(context, batch, input),
   );
 }
 
@@ -196,7 +211,7 @@ export async function advanceComplaintStatus(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
-  await context.firestore.runTransaction(transaction =>
-    writeAdvancement(context, transaction, input),
+  await commitOptimisticBatch(context.firestore, batch =>
+    writeAdvancement(context, batch, input),
   );
 }

@@ -2,7 +2,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import type { ChangeIdentity } from '../../../domain/complaints/contracts';
 import { RefusalError } from '../../../domain/refusal';
 import { getIdempotentReference } from '../database/getIdempotentReference';
-import type { CallerContext } from '../runtime/context';
+import type { CallerIdContext } from '../runtime/context';
 import { getComplaintReference } from './complaintAccess';
 
 interface ChangeRequest extends ChangeIdentity {
@@ -11,7 +11,7 @@ interface ChangeRequest extends ChangeIdentity {
 
 /** The event exists if the caller has already made the change with this `requestId`. */
 export function getChangeEventReference(
-  context: CallerContext,
+  context: CallerIdContext,
   { complaintId, requestId }: ChangeRequest,
 ): DocumentReference {
   const events = getComplaintReference(context, complaintId).collection(

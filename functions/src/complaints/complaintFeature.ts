@@ -10,28 +10,52 @@ import {
 } from '../../../domain/complaints/contracts';
 import { defineCallable } from '../runtime/callable';
 import type { ServerFeature } from '../runtime/serverFeature';
-import { addComplaintReply } from './addComplaintReply';
+import { addComplaintReply, listReplyReads } from './addComplaintReply';
 import { applyBulkAction } from './applyBulkAction';
 import {
   advanceComplaintStatus,
   changeComplaintStatus,
+  listStatusChangeReads,
 } from './changeComplaintStatus';
 import { closeResolvedComplaints } from './closeResolvedComplaints';
 import { makeComplaintPrivate } from './makeComplaintPrivate';
-import { setComplaintSupport } from './setComplaintSupport';
-import { submitComplaint } from './submitComplaint';
+import {
+  listComplaintSupportReads,
+  setComplaintSupport,
+} from './setComplaintSupport';
+import { listSubmissionReads, submitComplaint } from './submitComplaint';
 import { transferComplaint } from './transferComplaint';
 
 export const complaintFeature: ServerFeature = {
   callables: [
-    defineCallable(submitComplaintContract, submitComplaint),
-    defineCallable(changeComplaintStatusContract, changeComplaintStatus),
-    defineCallable(advanceComplaintStatusContract, advanceComplaintStatus),
-    defineCallable(addComplaintReplyContract, addComplaintReply),
+    defineCallable(
+      submitComplaintContract,
+      submitComplaint,
+      listSubmissionReads,
+    ),
+    defineCallable(
+      changeComplaintStatusContract,
+      changeComplaintStatus,
+      listStatusChangeReads,
+    ),
+    defineCallable(
+      advanceComplaintStatusContract,
+      advanceComplaintStatus,
+      listStatusChangeReads,
+    ),
+    defineCallable(
+      addComplaintReplyContract,
+      addComplaintReply,
+      listReplyReads,
+    ),
     defineCallable(applyBulkActionContract, applyBulkAction),
     defineCallable(makeComplaintPrivateContract, makeComplaintPrivate),
     defineCallable(transferComplaintContract, transferComplaint),
-    defineCallable(setComplaintSupportContract, setComplaintSupport),
+    defineCallable(
+      setComplaintSupportContract,
+      setComplaintSupport,
+      listComplaintSupportReads,
+    ),
   ],
   jobs: {
     closeResolvedComplaints: {

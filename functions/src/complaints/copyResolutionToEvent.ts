@@ -1,8 +1,9 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { AtomicWriter } from '../database/documents';
 
 /** Format version 1 stored a resolution's note and photo only on the complaint. */
 export async function copyResolutionToEvent(
-  transaction: Transaction,
+  writer: AtomicWriter,
   complaintSnapshot: DocumentSnapshot,
 ): Promise<void> {
   const resolutionNote: unknown = complaintSnapshot.get('resolutionNote');
@@ -10,15 +11,14 @@ export async function copyResolutionToEvent(
   if (!resolutionNote && !resolutionPhoto) {
     return;
   }
-  const events = await transaction.get(
-    complaintSnapshot.ref
-      .collection('events')
-      .where('createdAt', '==', complaintSnapshot.get('resolvedAt')),
-  );
+  const events = await complaintSnapshot.ref
+    .collection('events')
+    .where('createdAt', '==', complaintSnapshot.get('resolvedAt'))
+    .get();
   const event = events.docs.find(
     candidate => candidate.get('toStatus') === 'resolved',
   );
   if (event) {
-    transaction.update(event.ref, { resolutionNote, resolutionPhoto });
+    writer.update(event.ref, { resolutionNote, resolutionPhoto });
   }
 }

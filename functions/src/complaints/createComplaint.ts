@@ -20,9 +20,13 @@ import {
   retryOnWriteConflict,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
+import { readDocuments, type Read } from '../database/prefetch';
 import { runSerially } from '../database/runSerially';
 import { computeDeadline } from '../deadlines/computeDeadline';
-import { loadClosedPeriods } from '../deadlines/officeCalendar';
+import {
+  buildClosedPeriodsQuery,
+  loadClosedPeriods,
+} from '../deadlines/officeCalendar';
 import { loadIndexedBoundaries } from '../districts/districtDocuments';
 import type { ServerContext } from '../runtime/context';
 import {
@@ -111,6 +115,43 @@ const counterSchema = z
   .object({ lastSequenceNumber: z.int().nonnegative() })
   .default({ lastSequenceNumber: 0 });
 
+type ComplaintIdentifiers = Pick<
+  Complaint,
+  'id' | 'departmentId' | 'categoryId'
+>;
+
+function listValidationReferences(
+  context: ServerContext,
+  { id, departmentId, categoryId }: ComplaintIdentifiers,
+): DocumentReference[] {
+  const { firestore } = context;
+  return [
+    getComplaintReference(context, id),
+    getPublicSettingsReference(context),
+    firestore.doc(DISTRICT_INDEX_PATH),
+    firestore.doc(`departments/${departmentId}`),
+    firestore.doc(`categories/${categoryId}`),
+  ];
+}
+
+/** The reads of `createComplaint` that precede `loadAttachments`. */
+export function listValidationReads(
+  context: ServerContext,
+  identifiers: ComplaintIdentifiers,
+): Read[] {
+  return [
+    ...listValidationReferences(context, identifiers),
+    buildClosedPeriodsQuery(context, identifiers.departmentId, context.now),
+  ];
+}
+
+export function getCounterReference(
+  { firestore }: ServerContext,
+  year: number,
+): DocumentReference {
+  return firestore.doc(`counters/complaints-${year}`);
+}
+
 function buildReplayResult(snapshot: DocumentSnapshot): CreationResult {
   return { complaintId: snapshot.id, refNo: snapshot.get('refNo') };
 }
@@ -132,12 +173,12 @@ async function commitComplaint(
     categorySnapshot,
     counterSnapshot,
     ...relatedSnapshots
-  ] = await firestore.getAll(
+  ] = await readDocuments(context, [
     getComplaintReference(context, unnumberedComplaint.id),
     firestore.doc(`categories/${unnumberedComplaint.categoryId}`),
-    firestore.doc(`counters/complaints-${year}`),
+    getCounterReference(context, year),
     ...(relatedWrites?.references ?? []),
-  );
+  ]);
   // A concurrent call with the same id can commit first.
   if (complaintSnapshot.exists) {
     return buildReplayResult(complaintSnapshot);
@@ -187,7 +228,7 @@ export async function createComplaint(
   context: ServerContext,
   newComplaint: NewComplaint,
 ): Promise<CreationResult> {
-  const { firestore, now } = context;
+  const { now } = context;
   const { author, fields, loadAttachments, loadOwnerId } = newComplaint;
   const [
     closedPeriods,
@@ -200,13 +241,7 @@ export async function createComplaint(
     ],
   ] = await Promise.all([
     loadClosedPeriods(context, fields.departmentId, now),
-    firestore.getAll(
-      getComplaintReference(context, fields.id),
-      getPublicSettingsReference(context),
-      firestore.doc(DISTRICT_INDEX_PATH),
-      firestore.doc(`departments/${fields.departmentId}`),
-      firestore.doc(`categories/${fields.categoryId}`),
-    ),
+    readDocuments(context, listValidationReferences(context, fields)),
   ]);
   // Return before validating, so that a replay is never refused.
   if (complaintSnapshot.exists) {

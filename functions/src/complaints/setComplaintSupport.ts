@@ -1,4 +1,8 @@
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  GrpcStatus,
+  type DocumentReference,
+} from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import { complaintSchema } from '../../../domain/complaints/complaint';
 import type { setComplaintSupportContract } from '../../../domain/complaints/contracts';
@@ -10,8 +14,9 @@ import {
   hasGrpcStatus,
   retryOnWriteConflict,
 } from '../database/optimisticWrites';
+import { readDocuments } from '../database/prefetch';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
-import type { CallerContext } from '../runtime/context';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
 import {
   getComplaintReference,
   getPublicComplaintReference,
@@ -19,6 +24,20 @@ import {
 } from './complaintAccess';
 
 type Input = CallableInput<typeof setComplaintSupportContract>;
+
+export function listComplaintSupportReads(
+  context: CallerIdContext,
+  { complaintId }: Pick<Input, 'complaintId'>,
+): DocumentReference[] {
+  const { firestore, caller } = context;
+  return [
+    getComplaintReference(context, complaintId),
+    firestore.doc(
+      `complaintSupports/${deriveDocumentId(complaintId, caller.id)}`,
+    ),
+    getUsageReference(context, COMPLAINT_SUPPORT_QUOTA),
+  ];
+}
 
 async function commitComplaintSupport(
   context: CallerContext,
@@ -33,12 +52,9 @@ async function commitComplaintSupport(
   );
 
   const [complaintSnapshot, supportSnapshot, usageSnapshot] =
-    await firestore.getAll(
-      complaintReference,
-      firestore.doc(
-        `complaintSupports/${deriveDocumentId(complaintId, caller.id)}`,
-      ),
-      getUsageReference(context, COMPLAINT_SUPPORT_QUOTA),
+    await readDocuments(
+      context,
+      listComplaintSupportReads(context, { complaintId }),
     );
   const complaint = parseOptionalDocument(complaintSchema, complaintSnapshot);
   if (!complaint || !isPubliclyVisible(complaint)) {

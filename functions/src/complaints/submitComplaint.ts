@@ -5,24 +5,54 @@ import type {
 import type { submitComplaintContract } from '../../../domain/complaints/contracts';
 import { COMPLAINT_QUOTA } from '../../../domain/quotas';
 import { getIdempotentReference } from '../database/getIdempotentReference';
+import type { Read } from '../database/prefetch';
 import { verifyAttachments } from '../media/attachments';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
-import type { CallerContext } from '../runtime/context';
-import { createComplaint } from './createComplaint';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
+import {
+  createComplaint,
+  getCounterReference,
+  listValidationReads,
+} from './createComplaint';
 
 type Input = CallableInput<typeof submitComplaintContract>;
 type Result = CallableResult<typeof submitComplaintContract>;
+
+export function deriveComplaintId(
+  { firestore, caller }: CallerIdContext,
+  draftId: string,
+): string {
+  return getIdempotentReference(
+    firestore.collection('complaints'),
+    caller.id,
+    draftId,
+  ).id;
+}
+
+export function listSubmissionReads(
+  context: CallerIdContext,
+  input: Input,
+): Read[] {
+  const id = deriveComplaintId(context, input.draftId);
+  const validationReads = listValidationReads(context, { ...input, id });
+  // The counter is read just before the commit, and verifying an attachment outlasts a prefetch.
+  if (input.attachments.length > 0) {
+    return validationReads;
+  }
+  return [
+    ...validationReads,
+    // While the local year differs, its counter costs another round trip.
+    getCounterReference(context, context.now.getUTCFullYear()),
+    getUsageReference(context, COMPLAINT_QUOTA),
+  ];
+}
 
 export function submitComplaint(
   context: CallerContext,
   { draftId, attachments, ...content }: Input,
 ): Promise<Result> {
-  const { firestore, caller } = context;
-  const { id } = getIdempotentReference(
-    firestore.collection('complaints'),
-    caller.id,
-    draftId,
-  );
+  const { caller } = context;
+  const id = deriveComplaintId(context, draftId);
   return createComplaint(context, {
     author: caller,
     fields: {

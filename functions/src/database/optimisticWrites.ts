@@ -2,6 +2,8 @@ import {
   GrpcStatus,
   type DocumentData,
   type DocumentSnapshot,
+  type Firestore,
+  type WriteBatch,
 } from 'firebase-admin/firestore';
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 import type { AtomicWriter } from './documents';
@@ -32,6 +34,30 @@ export function requireUnchanged(
   snapshot: DocumentSnapshot,
 ): void {
   writeIfUnchanged(writer, snapshot, { id: snapshot.id });
+}
+
+/**
+ * Like `requireUnchanged` without its additional write, for a document that the commit updates.
+ * The returned writer adds the precondition to its first update of that document.
+ */
+export function createPreconditionWriter(
+  writer: AtomicWriter,
+  snapshot: DocumentSnapshot,
+): AtomicWriter {
+  let hasPrecondition = false;
+  return {
+    create: writer.create.bind(writer),
+    set: writer.set.bind(writer),
+    delete: writer.delete.bind(writer),
+    update(reference, data, ...precondition) {
+      if (hasPrecondition || !reference.isEqual(snapshot.ref)) {
+        writer.update(reference, data, ...precondition);
+      } else {
+        writeIfUnchanged(writer, snapshot, data);
+        hasPrecondition = true;
+      }
+    },
+  };
 }
 
 export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
@@ -81,4 +107,17 @@ export async function retryOnWriteConflict<Result>(
       );
     }
   }
+}
+
+/** `addWrites` reads without locks and writes with preconditions. It runs again after a conflict. */
+export function commitOptimisticBatch<Result>(
+  firestore: Firestore,
+  addWrites: (batch: WriteBatch) => Promise<Result>,
+): Promise<Result> {
+  return retryOnWriteConflict(async () => {
+    const batch = firestore.batch();
+    const result = await addWrites(batch);
+    await batch.commit();
+    return result;
+  });
 }

@@ -1,9 +1,11 @@
+import type { Query } from 'firebase-admin/firestore';
 import { officeClosureSchema } from '../../../domain/appointments/officeClosure';
 import type { ClosedPeriod } from '../../../domain/complaints/deadlineBasis';
 import { addDaysToLocalDate } from '../../../domain/localDate';
 import type { PublicSettings } from '../../../domain/settings/settings';
 import { buildClosuresQuery } from '../appointments/scheduleQueries';
 import { parseDocuments } from '../database/documents';
+import { readQuery } from '../database/prefetch';
 import type { ServerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
@@ -19,18 +21,29 @@ export interface OfficeCalendar extends Pick<
 }
 
 /** Starts a day before the UTC date of `since`, so that it need not wait for the settings' time zone. */
+export function buildClosedPeriodsQuery(
+  context: ServerContext,
+  departmentId: string,
+  since: Date,
+): Query {
+  const utcDate = formatLocalDate(since, 'UTC');
+  return buildClosuresQuery(
+    context,
+    departmentId,
+    addDaysToLocalDate(utcDate, -1),
+    addDaysToLocalDate(utcDate, CLOSURE_HORIZON_DAY_COUNT),
+  );
+}
+
 export async function loadClosedPeriods(
   context: ServerContext,
   departmentId: string,
   since: Date,
 ): Promise<ClosedPeriod[]> {
-  const utcDate = formatLocalDate(since, 'UTC');
-  const snapshot = await buildClosuresQuery(
+  const snapshot = await readQuery(
     context,
-    departmentId,
-    addDaysToLocalDate(utcDate, -1),
-    addDaysToLocalDate(utcDate, CLOSURE_HORIZON_DAY_COUNT),
-  ).get();
+    buildClosedPeriodsQuery(context, departmentId, since),
+  );
   return parseDocuments(officeClosureSchema, snapshot).map(
     ({ startDate, endDate }) => ({ startDate, endDate }),
   );

@@ -12,6 +12,7 @@ import {
   type DistrictBoundary,
 } from '../../../domain/districts/districtBoundary';
 import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
+import { readDocument } from '../database/prefetch';
 import type { ServerContext } from '../runtime/context';
 
 type DatabaseContext = Pick<ServerContext, 'firestore'>;
@@ -70,6 +71,6 @@ export async function loadDistrictBoundaries(
 ): Promise<DistrictBoundary[]> {
   return loadIndexedBoundaries(
     context,
-    await context.firestore.doc(DISTRICT_INDEX_PATH).get(),
+    await readDocument(context, context.firestore.doc(DISTRICT_INDEX_PATH)),
   );
 }

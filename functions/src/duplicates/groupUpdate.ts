@@ -73,7 +73,7 @@ export function getGroupUpdateReference(
   return firestore.doc(`groupUpdates/${id}`);
 }
 
-/** The new document triggers `applyGroupUpdates`. `primary` was read in the same transaction. */
+/** The new document triggers `applyGroupUpdates`. The commit has a lock or a precondition on `primary`. */
 export function addGroupUpdate(
   context: CallerContext,
   writer: AtomicWriter,

@@ -28,16 +28,15 @@ export async function createLostFoundPost(
     requestId,
   );
   const postId = postReference.id;
+  const [settings, boundaries] = await Promise.all([
+    loadPublicSettings(context),
+    loadDistrictBoundaries(context),
+  ]);
   await firestore.runTransaction(async transaction => {
-    const [settings, boundaries, [postSnapshot, usageSnapshot]] =
-      await Promise.all([
-        loadPublicSettings(context),
-        loadDistrictBoundaries(context),
-        transaction.getAll(
-          postReference,
-          getUsageReference(context, POST_QUOTA),
-        ),
-      ]);
+    const [postSnapshot, usageSnapshot] = await transaction.getAll(
+      postReference,
+      getUsageReference(context, POST_QUOTA),
+    );
     // Return before validating, so that a replayed requestId is never refused.
     if (postSnapshot.exists) {
       return;

@@ -19,11 +19,20 @@ import { sendLostFoundMessage } from './sendLostFoundMessage';
 import { setLostFoundPostHidden } from './setLostFoundPostHidden';
 import { startLostFoundThread } from './startLostFoundThread';
 import { updateLostFoundPost } from './updateLostFoundPost';
+import { listPostContentReads } from './validatePostContent';
 
 export const lostFoundFeature: ServerFeature = {
   callables: [
-    defineCallable(createLostFoundPostContract, createLostFoundPost),
-    defineCallable(updateLostFoundPostContract, updateLostFoundPost),
+    defineCallable(
+      createLostFoundPostContract,
+      createLostFoundPost,
+      listPostContentReads,
+    ),
+    defineCallable(
+      updateLostFoundPostContract,
+      updateLostFoundPost,
+      listPostContentReads,
+    ),
     defineCallable(resolveLostFoundPostContract, resolveLostFoundPost),
     defineCallable(renewLostFoundPostContract, renewLostFoundPost),
     defineCallable(deleteLostFoundPostContract, deleteLostFoundPost),

@@ -1,8 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
-import { findDistrictId } from '../../../domain/districts/districtBoundary';
+import {
+  findDistrictId,
+  type DistrictBoundary,
+} from '../../../domain/districts/districtBoundary';
 import type { updateLostFoundPostContract } from '../../../domain/lostFound/contracts';
 import type { Attachment } from '../../../domain/media/attachment';
+import type { PublicSettings } from '../../../domain/settings/settings';
 import {
   omitPrecondition,
   requireExpectedRevision,
@@ -28,13 +32,11 @@ async function writePostUpdate(
   context: CallerContext,
   transaction: Transaction,
   input: Input,
+  settings: PublicSettings,
+  boundaries: DistrictBoundary[],
 ): Promise<Attachment[]> {
   const { postId, ...content } = omitPrecondition(input);
-  const [settings, boundaries, postSnapshot] = await Promise.all([
-    loadPublicSettings(context),
-    loadDistrictBoundaries(context),
-    transaction.get(getPostReference(context, postId)),
-  ]);
+  const postSnapshot = await transaction.get(getPostReference(context, postId));
   const nextRevision = requireExpectedRevision(postSnapshot, input);
   const post = requireOwnPost(context, postSnapshot);
   requireOpenPost(post);
@@ -70,8 +72,13 @@ export async function updateLostFoundPost(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
+  const [settings, boundaries] = await Promise.all([
+    loadPublicSettings(context),
+    loadDistrictBoundaries(context),
+  ]);
   const removedAttachments = await context.firestore.runTransaction(
-    transaction => writePostUpdate(context, transaction, input),
+    transaction =>
+      writePostUpdate(context, transaction, input, settings, boundaries),
   );
   await deleteAttachmentObjects(context, removedAttachments);
 }

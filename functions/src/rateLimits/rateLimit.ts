@@ -17,7 +17,8 @@ import {
   type AtomicWriter,
 } from '../database/documents';
 import { writeIfUnchanged } from '../database/optimisticWrites';
-import type { CallerContext } from '../runtime/context';
+import { readDocument } from '../database/prefetch';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
 
 /** Returns the uses inside the window, oldest first. Refuses when the window is full. */
 export function checkRateLimit(
@@ -37,7 +38,7 @@ export function checkRateLimit(
 }
 
 export function getUsageReference(
-  { firestore, caller }: Pick<CallerContext, 'firestore' | 'caller'>,
+  { firestore, caller }: Pick<CallerIdContext, 'firestore' | 'caller'>,
   limit: Pick<RateLimit, 'name'>,
 ): DocumentReference {
   return firestore.doc(`rateLimits/${deriveDocumentId(limit.name, caller.id)}`);
@@ -52,7 +53,10 @@ export async function requireRemainingQuota(
   context: CallerContext,
   limit: RateLimit,
 ): Promise<void> {
-  const usageSnapshot = await getUsageReference(context, limit).get();
+  const usageSnapshot = await readDocument(
+    context,
+    getUsageReference(context, limit),
+  );
   checkRateLimit(limit, parseUses(usageSnapshot), context.now);
 }
 

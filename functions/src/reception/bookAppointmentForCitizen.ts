@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import type { BookingResult } from '../../../domain/appointments/contracts';
 import type { CallableInput } from '../../../domain/callableContract';
 import { STAFF_BOOKING_QUOTA } from '../../../domain/quotas';
@@ -10,14 +10,15 @@ import {
 import {
   addAppointment,
   buildReplayResult,
-  runBookingTransaction,
+  commitBooking,
 } from '../appointments/bookingWrites';
 import { requireActiveService } from '../appointments/requireActiveService';
 import { getSlotReferences, reserveSlot } from '../appointments/reserveSlot';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { getIdempotentReference } from '../database/getIdempotentReference';
+import { readDocuments } from '../database/prefetch';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
-import type { CallerContext } from '../runtime/context';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
 import { requirePublicSettings } from '../settings/loadSettings';
 import { addQueuedSms } from '../sms/addQueuedSms';
 import { findOrCreateCallerAccount } from '../telephone/findOrCreateCallerAccount';
@@ -27,19 +28,12 @@ import { requireReceptionStaff } from './requireReceptionStaff';
 
 type Input = CallableInput<typeof bookAppointmentForCitizenContract>;
 
-async function createStaffBooking(
-  context: CallerContext,
-  transaction: Transaction,
-  { requestId, slotId, phone, displayName }: Input,
-): Promise<BookingResult> {
+export function listStaffBookingReads(
+  context: CallerIdContext,
+  { requestId, slotId }: Input,
+): DocumentReference[] {
   const { firestore, caller } = context;
-  const [
-    settingsSnapshot,
-    serviceSnapshot,
-    slotSnapshot,
-    usageSnapshot,
-    appointmentSnapshot,
-  ] = await firestore.getAll(
+  return [
     ...getSlotReferences(context, slotId),
     getUsageReference(context, STAFF_BOOKING_QUOTA),
     getIdempotentReference(
@@ -47,7 +41,23 @@ async function createStaffBooking(
       caller.id,
       requestId,
     ),
-  );
+  ];
+}
+
+async function createStaffBooking(
+  context: CallerContext,
+  batch: WriteBatch,
+  input: Input,
+): Promise<BookingResult> {
+  const { caller } = context;
+  const { phone, displayName } = input;
+  const [
+    settingsSnapshot,
+    serviceSnapshot,
+    slotSnapshot,
+    usageSnapshot,
+    appointmentSnapshot,
+  ] = await readDocuments(context, listStaffBookingReads(context, input));
   const settings = requirePublicSettings(settingsSnapshot);
   if (appointmentSnapshot.exists) {
     return buildReplayResult(appointmentSnapshot);
@@ -56,8 +66,8 @@ async function createStaffBooking(
   const { id } = appointmentSnapshot;
   const { id: serviceId, departmentId } = requireActiveService(serviceSnapshot);
   requireReceptionStaff(caller, departmentId);
-  consumeRateLimit(context, transaction, STAFF_BOOKING_QUOTA, usageSnapshot);
-  const reservation = await reserveSlot(context, transaction, {
+  consumeRateLimit(context, batch, STAFF_BOOKING_QUOTA, usageSnapshot);
+  const reservation = await reserveSlot(context, batch, {
     serviceSnapshot,
     slotSnapshot,
     timeZone: settings.timeZone,
@@ -69,25 +79,25 @@ async function createStaffBooking(
   if (owner) {
     await requireNoOtherActiveAppointment(
       context,
-      transaction,
+      batch,
       await getBookingVersionReference(context, owner.id, serviceId).get(),
       { id, userId: owner.id, serviceId },
     );
   }
 
-  const appointment = addAppointment(context, transaction, reservation, {
+  const appointment = addAppointment(context, batch, reservation, {
     id,
     userId: owner?.id ?? null,
     displayName,
     isBookedByStaff: true,
   });
   if (owner) {
-    addQueuedSms(context, transaction, owner, {
+    addQueuedSms(context, batch, owner, {
       text: formatBookingSms(appointment, owner.language),
       sendBefore: appointment.end,
     });
   }
-  addAuditEntry(context, transaction, {
+  addAuditEntry(context, batch, {
     action: 'booked_by_staff',
     ...buildAuditTarget(appointment),
   });
@@ -99,7 +109,7 @@ export function bookAppointmentForCitizen(
   context: CallerContext,
   input: Input,
 ): Promise<BookingResult> {
-  return runBookingTransaction(context, input.slotId, transaction =>
-    createStaffBooking(context, transaction, input),
+  return commitBooking(context, input.slotId, batch =>
+    createStaffBooking(context, batch, input),
   );
 }

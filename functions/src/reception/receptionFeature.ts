@@ -5,7 +5,10 @@ import {
 import { defineCallable } from '../runtime/callable';
 import { defineFieldTrigger } from '../runtime/documentTrigger';
 import type { ServerFeature } from '../runtime/serverFeature';
-import { bookAppointmentForCitizen } from './bookAppointmentForCitizen';
+import {
+  bookAppointmentForCitizen,
+  listStaffBookingReads,
+} from './bookAppointmentForCitizen';
 import { cancelAppointmentAsStaff } from './cancelAppointmentAsStaff';
 import { updateBookingNames } from './updateBookingNames';
 
@@ -14,6 +17,7 @@ export const receptionFeature: ServerFeature = {
     defineCallable(
       bookAppointmentForCitizenContract,
       bookAppointmentForCitizen,
+      listStaffBookingReads,
     ),
     defineCallable(cancelAppointmentAsStaffContract, cancelAppointmentAsStaff),
   ],

@@ -3,6 +3,7 @@ import type { AuthenticatedCallableContract } from '../../../domain/callableCont
 import { RefusalError } from '../../../domain/refusal';
 import type { Session } from '../../../domain/users/session';
 import { hasSameAccess, type User } from '../../../domain/users/user';
+import { prefetchReads, readDocument, type Read } from '../database/prefetch';
 import { parseSessionUser } from '../users/findActiveUser';
 import type { ServerContext, SessionContext } from './context';
 import { guardCommits } from './guardCommits';
@@ -42,19 +43,24 @@ function requireAuthorisedUser(
 
 /**
  * Reads `users/{uid}`, because an ID token outlives a demotion or deletion by up to an hour.
- * Each commit through the returned context checks the caller again.
+ * The same round trip prefetches `handlerReads`. Each commit through the returned context
+ * checks the caller again.
  */
 export async function authoriseCaller(
   context: ServerContext,
   contract: AuthenticatedCallableContract,
   session: Session | null,
+  handlerReads: Read[] = [],
 ): Promise<SessionContext> {
   if (!session) {
     throw createUnauthenticatedError(contract);
   }
-  const callerSnapshot = await context.firestore
-    .doc(`users/${session.uid}`)
-    .get();
+  const callerReference = context.firestore.doc(`users/${session.uid}`);
+  const prefetchContext = await prefetchReads(context, [
+    callerReference,
+    ...handlerReads,
+  ]);
+  const callerSnapshot = await readDocument(prefetchContext, callerReference);
   const caller = requireAuthorisedUser(contract, session, callerSnapshot);
   const firestore = guardCommits(context.firestore, {
     callerSnapshot,
@@ -69,5 +75,5 @@ export async function authoriseCaller(
       }
     },
   });
-  return { ...context, firestore, caller, session };
+  return { ...prefetchContext, firestore, caller, session };
 }

@@ -8,8 +8,14 @@ import type {
 } from '../../../domain/callableContract';
 import { RefusalError } from '../../../domain/refusal';
 import { parseSession, type Session } from '../../../domain/users/session';
+import type { Read } from '../database/prefetch';
 import { authoriseCaller } from './authoriseCaller';
-import type { PublicContext, ServerContext, SessionContext } from './context';
+import type {
+  CallerIdContext,
+  PublicContext,
+  ServerContext,
+  SessionContext,
+} from './context';
 import { getSourceAddress } from './getSourceAddress';
 
 /** A contract with its handler. */
@@ -25,6 +31,12 @@ type Handler<Context, Contract extends CallableContract> = (
   context: Context,
   input: CallableInput<Contract>,
 ) => Promise<CallableResult<Contract>>;
+
+/** Lists the handler's reads that depend only on the input and the caller's uid. */
+type ListFirstReads<Contract extends CallableContract> = (
+  context: CallerIdContext,
+  input: CallableInput<Contract>,
+) => Read[];
 
 function parseInput<Contract extends CallableContract>(
   contract: Contract,
@@ -65,17 +77,42 @@ export function definePublicCallable<Contract extends PublicCallableContract>(
   };
 }
 
+/** Invalid input prefetches nothing. It is refused after the authorisation, whose refusal has precedence. */
+function listReadsIfValid(listReads: () => Read[]): Read[] {
+  try {
+    return listReads();
+  } catch (error) {
+    if (error instanceof RefusalError) {
+      return [];
+    }
+    throw error;
+  }
+}
+
+/** The result of `listFirstReads` is prefetched with the caller's account, which saves a round trip. */
 export function defineCallable<Contract extends AuthenticatedCallableContract>(
   contract: Contract,
   handler: Handler<SessionContext, Contract>,
+  listFirstReads?: ListFirstReads<Contract>,
 ): Callable {
   return {
     name: contract.name,
     async handleRequest(context, { auth, data }) {
+      const session = findSession(auth);
+      const firstReads =
+        session && listFirstReads
+          ? listReadsIfValid(() =>
+              listFirstReads(
+                { ...context, caller: { id: session.uid } },
+                parseInput(contract, data),
+              ),
+            )
+          : [];
       const callerContext = await authoriseCaller(
         context,
         contract,
-        findSession(auth),
+        session,
+        firstReads,
       );
       return handler(callerContext, parseInput(contract, data));
     },

@@ -2,6 +2,7 @@ import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { Session } from '../../../domain/users/session';
 import type { User } from '../../../domain/users/user';
+import type { PrefetchResults } from '../database/prefetch';
 import { addLogFields, type LogFields } from './logger';
 import type { ServerDependencies } from './serverDependencies';
 
@@ -10,6 +11,7 @@ export interface ServerContext extends ServerDependencies {
   firestore: Firestore;
   /** The start of the request, trigger or job. */
   now: Date;
+  prefetchResults?: PrefetchResults;
 }
 
 export interface PublicContext extends ServerContext {
@@ -17,6 +19,11 @@ export interface PublicContext extends ServerContext {
   session: Session | null;
   /** Null in the emulator, which has no front end to report it. */
   sourceAddress: string | null;
+}
+
+/** What is known of a call before its caller's account is read. */
+export interface CallerIdContext extends ServerContext {
+  caller: Pick<User, 'id'>;
 }
 
 export interface CallerContext extends ServerContext {

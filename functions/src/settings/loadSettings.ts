@@ -10,6 +10,7 @@ import {
   type PublicSettings,
 } from '../../../domain/settings/settings';
 import { parseOptionalDocument } from '../database/documents';
+import { readDocument } from '../database/prefetch';
 import type { ServerContext } from '../runtime/context';
 
 export function getPublicSettingsReference({
@@ -24,7 +25,7 @@ export async function findPublicSettings(
 ): Promise<PublicSettings | null> {
   return parseOptionalDocument(
     completeSettingsSchema,
-    await getPublicSettingsReference(context).get(),
+    await readDocument(context, getPublicSettingsReference(context)),
   );
 }
 
@@ -45,12 +46,23 @@ export function requirePublicSettings(
 export async function loadPublicSettings(
   context: ServerContext,
 ): Promise<PublicSettings> {
-  return requirePublicSettings(await getPublicSettingsReference(context).get());
+  return requirePublicSettings(
+    await readDocument(context, getPublicSettingsReference(context)),
+  );
 }
 
-export async function loadPrivateSettings({
-  firestore,
-}: ServerContext): Promise<PrivateSettings> {
-  const snapshot = await firestore.doc('settings/private').get();
-  return privateSettingsSchema.parse(snapshot.data() ?? {});
+/** Reads both documents in one request. `settings` is null until an admin saves them. */
+export async function loadAllSettings(context: ServerContext): Promise<{
+  settings: PublicSettings | null;
+  privateSettings: PrivateSettings;
+}> {
+  const { firestore } = context;
+  const [publicSnapshot, privateSnapshot] = await firestore.getAll(
+    getPublicSettingsReference(context),
+    firestore.doc('settings/private'),
+  );
+  return {
+    settings: parseOptionalDocument(completeSettingsSchema, publicSnapshot),
+    privateSettings: privateSettingsSchema.parse(privateSnapshot.data() ?? {}),
+  };
 }

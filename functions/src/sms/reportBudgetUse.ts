@@ -2,7 +2,6 @@ import { isWriteConflict } from '../database/optimisticWrites';
 import { addNotification } from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
 import { listAdmins } from '../users/listStaff';
-import { readSentCount } from './sendCounter';
 import type { SmsBudget } from './smsBudget';
 
 const THRESHOLD_PERCENTS = [100, 80];
@@ -10,10 +9,10 @@ const THRESHOLD_PERCENTS = [100, 80];
 async function reportReachedThreshold(
   context: ServerContext,
   budget: SmsBudget,
+  sentCount: number,
 ): Promise<void> {
   const { firestore, logger } = context;
   const { kind: budgetKind, maxCount } = budget;
-  const sentCount = await readSentCount(budget);
   const percent = THRESHOLD_PERCENTS.find(
     threshold => sentCount * 100 >= maxCount * threshold,
   );
@@ -48,9 +47,10 @@ async function reportReachedThreshold(
 export async function reportBudgetUse(
   context: ServerContext,
   budget: SmsBudget,
+  sentCount: number,
 ): Promise<void> {
   try {
-    await reportReachedThreshold(context, budget);
+    await reportReachedThreshold(context, budget, sentCount);
   } catch (error) {
     // A conflict means that a concurrent caller created the marker.
     if (!isWriteConflict(error)) {

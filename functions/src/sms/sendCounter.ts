@@ -3,6 +3,8 @@ import {
   type DocumentReference,
   type WriteBatch,
 } from 'firebase-admin/firestore';
+import { readDocument } from '../database/prefetch';
+import type { ServerContext } from '../runtime/context';
 
 /** A limit on the messages of one fixed window, which many callers write at once. */
 export interface SendCounter {
@@ -13,8 +15,11 @@ export interface SendCounter {
 }
 
 /** Takes no lock, so senders that read at the same time can together exceed `maxCount`. */
-export async function readSentCount(counter: SendCounter): Promise<number> {
-  return (await counter.reference.get()).get('sentCount') ?? 0;
+export async function readSentCount(
+  context: ServerContext,
+  counter: SendCounter,
+): Promise<number> {
+  return (await readDocument(context, counter.reference)).get('sentCount') ?? 0;
 }
 
 export function incrementSentCount(

@@ -16,10 +16,7 @@ import {
   processEachDocument,
 } from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
-import {
-  findPublicSettings,
-  loadPrivateSettings,
-} from '../settings/loadSettings';
+import { loadAllSettings } from '../settings/loadSettings';
 import { attemptSms } from './attemptSms';
 import { findQuietHoursEnd } from './quietHours';
 import { reportBudgetUse } from './reportBudgetUse';
@@ -182,10 +179,7 @@ export async function sendQueuedSms(context: ServerContext): Promise<void> {
     .where('nextAttemptAt', '<=', context.now)
     .orderBy('nextAttemptAt')
     .limit(JOB_PAGE_SIZE);
-  const [settings, privateSettings] = await Promise.all([
-    findPublicSettings(context),
-    loadPrivateSettings(context),
-  ]);
+  const { settings, privateSettings } = await loadAllSettings(context);
   const budget = getSmsBudget(context, settings, privateSettings, 'queued');
   const quietHoursEnd = findQuietHoursEnd(context.now, settings);
 
@@ -194,15 +188,20 @@ export async function sendQueuedSms(context: ServerContext): Promise<void> {
     if (docs.length === 0) {
       return;
     }
-    const remainingCount = budget.maxCount - (await readSentCount(budget));
+    const sentCount = await readSentCount(context, budget);
+    const remainingCount = budget.maxCount - sentCount;
     if (remainingCount <= 0) {
-      await reportBudgetUse(context, budget);
+      await reportBudgetUse(context, budget, sentCount);
       return failExpiredMessages(context);
     }
     await sendMessages(context, docs.slice(0, remainingCount), {
       budget,
       quietHoursEnd,
     });
-    await reportBudgetUse(context, budget);
+    await reportBudgetUse(
+      context,
+      budget,
+      await readSentCount(context, budget),
+    );
   }
 }

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import {
   complaintSchema,
@@ -13,17 +13,26 @@ import { changeComplaint } from '../complaints/changeComplaint';
 import { getComplaintReference } from '../complaints/complaintAccess';
 import { parseDocument } from '../database/documents';
 import { getIdempotentReference } from '../database/getIdempotentReference';
+import {
+  commitOptimisticBatch,
+  createPreconditionWriter,
+} from '../database/optimisticWrites';
+import { readDocuments } from '../database/prefetch';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
-import type { CallerContext } from '../runtime/context';
-import { loadPublicSettings } from '../settings/loadSettings';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
+import {
+  getPublicSettingsReference,
+  requirePublicSettings,
+} from '../settings/loadSettings';
 import { findOrCreateCallerAccount } from './findOrCreateCallerAccount';
 import { addReferenceSms } from './referenceSms';
 import { requireOwnerChangeAccess } from './requireOwnerChangeAccess';
 
+type Input = CallableInput<typeof attachComplaintOwnerContract>;
+
 /** The new owner reads the whole timeline, so it must have no event by the previous owner. */
 async function requireAttachable(
   context: CallerContext,
-  transaction: Transaction,
   complaint: Complaint,
 ): Promise<void> {
   if (!hasDetachedOwner(complaint)) {
@@ -32,12 +41,11 @@ async function requireAttachable(
       `complaintId=${complaint.id} has no detached owner`,
     );
   }
-  const ownerEvents = await transaction.get(
-    getComplaintReference(context, complaint.id)
-      .collection('events')
-      .where('authorRole', '==', 'citizen')
-      .limit(1),
-  );
+  const ownerEvents = await getComplaintReference(context, complaint.id)
+    .collection('events')
+    .where('authorRole', '==', 'citizen')
+    .limit(1)
+    .get();
   if (!ownerEvents.empty) {
     throw new RefusalError(
       'previous-owner-has-events',
@@ -46,63 +54,71 @@ async function requireAttachable(
   }
 }
 
-/** Replaces a detached number. Like a filing, it texts the reference, uses the quota and is audited. */
-export async function attachComplaintOwner(
-  context: CallerContext,
-  {
-    requestId,
-    complaintId,
-    phone,
-    displayName,
-  }: CallableInput<typeof attachComplaintOwnerContract>,
-): Promise<void> {
-  const { firestore, caller, now } = context;
+export function listOwnerAttachmentReads(
+  context: CallerIdContext,
+  { requestId, complaintId }: Input,
+): DocumentReference[] {
+  const { firestore, caller } = context;
   const complaintReference = getComplaintReference(context, complaintId);
-  await firestore.runTransaction(async transaction => {
-    const [
-      complaintSnapshot,
-      submissionSnapshot,
-      auditSnapshot,
-      usageSnapshot,
-    ] = await transaction.getAll(
-      complaintReference,
-      complaintReference.collection('events').doc('submission'),
-      getIdempotentReference(
-        firestore.collection('auditLog'),
-        caller.id,
-        requestId,
-      ),
-      getUsageReference(context, STAFF_COMPLAINT_QUOTA),
-    );
-    if (auditSnapshot.exists) {
-      return;
-    }
-    const complaint = parseDocument(complaintSchema, complaintSnapshot);
-    requireOwnerChangeAccess(complaint, submissionSnapshot, caller);
-    const [settings] = await Promise.all([
-      loadPublicSettings(context),
-      requireAttachable(context, transaction, complaint),
-    ]);
-    consumeRateLimit(
-      context,
-      transaction,
-      STAFF_COMPLAINT_QUOTA,
-      usageSnapshot,
-    );
+  return [
+    complaintReference,
+    complaintReference.collection('events').doc('submission'),
+    getIdempotentReference(
+      firestore.collection('auditLog'),
+      caller.id,
+      requestId,
+    ),
+    getUsageReference(context, STAFF_COMPLAINT_QUOTA),
+    getPublicSettingsReference(context),
+  ];
+}
 
-    // After every refusal, so that a refused call does not store the number.
-    const owner = await findOrCreateCallerAccount(context, phone, settings);
-    await changeComplaint(context, transaction, complaint, {
-      author: caller,
-      fields: { userId: owner.id, displayName, updatedAt: now },
-    });
-    addReferenceSms(context, transaction, owner, complaint);
-    addAuditEntry(context, transaction, {
-      id: auditSnapshot.id,
-      action: 'owner_attached',
-      targetType: 'complaint',
-      targetId: complaintId,
-      details: { refNo: complaint.refNo },
-    });
+async function writeOwnerAttachment(
+  context: CallerContext,
+  batch: WriteBatch,
+  input: Input,
+): Promise<void> {
+  const { caller, now } = context;
+  const { complaintId, phone, displayName } = input;
+  const [
+    complaintSnapshot,
+    submissionSnapshot,
+    auditSnapshot,
+    usageSnapshot,
+    settingsSnapshot,
+  ] = await readDocuments(context, listOwnerAttachmentReads(context, input));
+  if (auditSnapshot.exists) {
+    return;
+  }
+  const complaint = parseDocument(complaintSchema, complaintSnapshot);
+  requireOwnerChangeAccess(complaint, submissionSnapshot, caller);
+  const settings = requirePublicSettings(settingsSnapshot);
+  await requireAttachable(context, complaint);
+  const writer = createPreconditionWriter(batch, complaintSnapshot);
+  consumeRateLimit(context, writer, STAFF_COMPLAINT_QUOTA, usageSnapshot);
+
+  // After every refusal, so that a refused call does not store the number.
+  const owner = await findOrCreateCallerAccount(context, phone, settings);
+  await changeComplaint(context, writer, complaint, {
+    author: caller,
+    fields: { userId: owner.id, displayName, updatedAt: now },
   });
+  addReferenceSms(context, writer, owner, complaint);
+  addAuditEntry(context, writer, {
+    id: auditSnapshot.id,
+    action: 'owner_attached',
+    targetType: 'complaint',
+    targetId: complaintId,
+    details: { refNo: complaint.refNo },
+  });
+}
+
+/** Replaces a detached number. Like a filing, it texts the reference, uses the quota and is audited. */
+export function attachComplaintOwner(
+  context: CallerContext,
+  input: Input,
+): Promise<void> {
+  return commitOptimisticBatch(context.firestore, batch =>
+    writeOwnerAttachment(context, batch, input),
+  );
 }

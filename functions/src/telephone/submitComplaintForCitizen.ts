@@ -6,15 +6,19 @@ import { STAFF_COMPLAINT_QUOTA } from '../../../domain/quotas';
 import type { PublicSettings } from '../../../domain/settings/settings';
 import type { submitComplaintForCitizenContract } from '../../../domain/telephone/contracts';
 import { addAuditEntry } from '../audit/addAuditEntry';
-import { createComplaint } from '../complaints/createComplaint';
-import { getIdempotentReference } from '../database/getIdempotentReference';
+import {
+  createComplaint,
+  listValidationReads,
+} from '../complaints/createComplaint';
+import { deriveComplaintId } from '../complaints/submitComplaint';
+import type { Read } from '../database/prefetch';
 import { verifyAttachments } from '../media/attachments';
 import {
   consumeRateLimit,
   getUsageReference,
   requireRemainingQuota,
 } from '../rateLimits/rateLimit';
-import type { CallerContext } from '../runtime/context';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
 import {
   findOrCreateCallerAccount,
   type CallerAccount,
@@ -24,17 +28,24 @@ import { addReferenceSms } from './referenceSms';
 type Input = CallableInput<typeof submitComplaintForCitizenContract>;
 type Result = CallableResult<typeof submitComplaintForCitizenContract>;
 
+export function listStaffSubmissionReads(
+  context: CallerIdContext,
+  input: Input,
+): Read[] {
+  const id = deriveComplaintId(context, input.draftId);
+  return [
+    ...listValidationReads(context, { ...input, id }),
+    getUsageReference(context, STAFF_COMPLAINT_QUOTA),
+  ];
+}
+
 /** The result never depends on the state of the number's account, so it reveals nothing about one. */
 export function submitComplaintForCitizen(
   context: CallerContext,
   { draftId, attachments, phone, displayName, ...content }: Input,
 ): Promise<Result> {
-  const { firestore, caller } = context;
-  const { id } = getIdempotentReference(
-    firestore.collection('complaints'),
-    caller.id,
-    draftId,
-  );
+  const { caller } = context;
+  const id = deriveComplaintId(context, draftId);
   let owner: CallerAccount | null = null;
 
   async function loadOwnerId(settings: PublicSettings): Promise<string | null> {

@@ -5,17 +5,28 @@ import {
 } from '../../../domain/telephone/contracts';
 import { defineCallable } from '../runtime/callable';
 import type { ServerFeature } from '../runtime/serverFeature';
-import { attachComplaintOwner } from './attachComplaintOwner';
+import {
+  attachComplaintOwner,
+  listOwnerAttachmentReads,
+} from './attachComplaintOwner';
 import { detachComplaintOwner } from './detachComplaintOwner';
-import { submitComplaintForCitizen } from './submitComplaintForCitizen';
+import {
+  listStaffSubmissionReads,
+  submitComplaintForCitizen,
+} from './submitComplaintForCitizen';
 
 export const telephoneFeature: ServerFeature = {
   callables: [
     defineCallable(
       submitComplaintForCitizenContract,
       submitComplaintForCitizen,
+      listStaffSubmissionReads,
     ),
     defineCallable(detachComplaintOwnerContract, detachComplaintOwner),
-    defineCallable(attachComplaintOwnerContract, attachComplaintOwner),
+    defineCallable(
+      attachComplaintOwnerContract,
+      attachComplaintOwner,
+      listOwnerAttachmentReads,
+    ),
   ],
 };

@@ -1,24 +1,36 @@
 import type { Query } from 'firebase-admin/firestore';
 import { userSchema, type User } from '../../../domain/users/user';
 import { parseDocuments } from '../database/documents';
+import { readQuery } from '../database/prefetch';
 import type { ServerContext } from '../runtime/context';
 
-async function listUsers(query: Query): Promise<User[]> {
-  return parseDocuments(userSchema, await query.get());
+async function listUsers(
+  context: ServerContext,
+  query: Query,
+): Promise<User[]> {
+  return parseDocuments(userSchema, await readQuery(context, query));
+}
+
+export function buildOfficersQuery(
+  { firestore }: ServerContext,
+  departmentId: string,
+): Query {
+  return firestore
+    .collection('users')
+    .where('role', '==', 'officer')
+    .where('departmentId', '==', departmentId);
 }
 
 export function listOfficers(
-  { firestore }: ServerContext,
+  context: ServerContext,
   departmentId: string,
 ): Promise<User[]> {
-  return listUsers(
-    firestore
-      .collection('users')
-      .where('role', '==', 'officer')
-      .where('departmentId', '==', departmentId),
-  );
+  return listUsers(context, buildOfficersQuery(context, departmentId));
 }
 
-export function listAdmins({ firestore }: ServerContext): Promise<User[]> {
-  return listUsers(firestore.collection('users').where('role', '==', 'admin'));
+export function listAdmins(context: ServerContext): Promise<User[]> {
+  return listUsers(
+    context,
+    context.firestore.collection('users').where('role', '==', 'admin'),
+  );
 }

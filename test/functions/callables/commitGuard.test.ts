@@ -1,6 +1,6 @@
 import { buildSubmission, seedComplaint } from '../../fixtures/complaints';
 import { readDatabase } from '../../fixtures/databaseScan';
-import { runAfterNextRead } from '../../fixtures/interleaving';
+import { runAfterNextCall } from '../../fixtures/interleaving';
 import { countOutcomes } from '../../fixtures/testServer';
 import { setUpCallables } from './setUpCallables';
 import { seedValidCalls } from './validCalls';
@@ -21,7 +21,12 @@ const READ_ONLY_CALLABLE_NAMES = [
 /** Changes the caller's document between the authorisation and the handler. */
 function getOutcomeAfterChange(changes, uid, name, request) {
   const path = `users/${uid}`;
-  runAfterNextRead(path, () => server.firestore.doc(path).update(changes));
+  runAfterNextCall(
+    server.firestore,
+    'getAll',
+    () => server.firestore.doc(path).update(changes),
+    snapshots => snapshots.some(({ ref }) => ref.path === path),
+  );
   return getCallOutcome(uid, name, request);
 }
 

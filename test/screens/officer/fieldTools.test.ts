@@ -40,6 +40,24 @@ async function fillRevisedDate() {
   await fillFields({ Reason: REVISION_REASON });
 }
 
+test("the revised date's picker opens on the current due date", async () => {
+  await openAsOfficer({
+    dueAt: REVISED_DATE,
+    dueLocalDate: format(REVISED_DATE, 'yyyy-MM-dd'),
+  });
+
+  await pressControls(
+    'More actions',
+    'Give a revised date',
+    /New expected date/,
+    'Done',
+  );
+
+  expect(
+    await screen.findByText(format(REVISED_DATE, 'd MMM yyyy')),
+  ).toBeOnTheScreen();
+});
+
 test('a corrected category appears in the timeline', async () => {
   await openAsOfficer();
 

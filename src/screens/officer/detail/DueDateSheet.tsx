@@ -57,6 +57,9 @@ export default function DueDateSheet({
         hint={t('fieldWork.currentDueDate', {
           date: formatCalendarDate(complaint.dueLocalDate, 'date', language),
         })}
+        defaultLocalDate={
+          complaint.dueAt > now ? complaint.dueLocalDate : undefined
+        }
         minimumDate={now}
         maximumDate={addDays(now, MAX_REVISED_DUE_DAY_COUNT)}
       />

@@ -10,4 +10,5 @@ export const personalItems: ArabicTranslation<typeof english> = {
   emptyMessage:
     'تظهر هنا شكاواك ومواعيدك القادمة وإعلاناتك التي سبقت انضمامك إلى الموظفين.',
   ownComplaint: 'هذه الشكوى مقدّمة منك، لذا يتولاها موظف آخر.',
+  ownNumber: 'سُجّلت هذه الشكوى برقم هاتفك، لذا يتولاها موظف آخر.',
 };

@@ -7,4 +7,6 @@ export const personalItems = {
   emptyMessage:
     'Complaints, upcoming appointments and posts from before you joined the staff appear here.',
   ownComplaint: 'You filed this complaint, so a colleague has to handle it.',
+  ownNumber:
+    'This complaint was filed for your number, so a colleague has to handle it.',
 };

@@ -135,7 +135,13 @@ export default function StaffComplaintScreen({
           <ScrollContent>
             <StaffComplaintHeading complaint={complaint} />
             {isOwnedByOfficer && (
-              <InlineNotice text={t('personalItems.ownComplaint')} />
+              <InlineNotice
+                text={t(
+                  complaint.channel === 'staff'
+                    ? 'personalItems.ownNumber'
+                    : 'personalItems.ownComplaint',
+                )}
+              />
             )}
             {!isResolving && (
               <UnsentResolutionNotice

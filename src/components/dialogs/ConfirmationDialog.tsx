@@ -8,7 +8,7 @@ import Dialog from './Dialog';
 export interface ConfirmationDialogProps {
   title: string;
   subject?: string;
-  message: string;
+  message?: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;

@@ -15,7 +15,7 @@ interface DialogProps {
   title: string;
   /** The person or item that the dialog is about. */
   subject?: string;
-  message: string;
+  message?: string;
   hasSuccessBadge?: boolean;
   children: ReactNode;
   /** Stays in view while the content scrolls. */
@@ -60,7 +60,7 @@ export default function Dialog({
               </UserText>
             </View>
           )}
-          <AppText isCentered>{message}</AppText>
+          {Boolean(message) && <AppText isCentered>{message}</AppText>}
           {children}
         </ScrollView>
         {footer ? (

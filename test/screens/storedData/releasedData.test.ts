@@ -74,7 +74,7 @@ const SCENARIOS = [
       },
       { link: PUBLIC_COMPLAINT_LINK, texts: [COMPLAINT_TITLE] },
       { link: POST_LINK, texts: [POST_TITLE] },
-      { link: OWN_POST_LINK, texts: ['Edit'] },
+      { link: OWN_POST_LINK, texts: ['Mark resolved'] },
       { link: TICKET_LINK, texts: ['The map does not load'] },
     ],
   },

@@ -1,11 +1,16 @@
 import { applyGroupUpdates } from '../../../functions/src/duplicates/applyGroupUpdates';
 import { buildRefNo } from '../../fixtures/complaintDocuments';
 import {
+  changeStatus,
   getComplaintId,
   linkComplaints,
   readComplaints,
+  readSettledComplaints,
+  readSettledTimeline,
   readTimeline,
   runGroupTriggers,
+  transferComplaint,
+  UPDATE_TEXT,
   writeGroup,
 } from '../../fixtures/duplicates';
 import { buildPhotoInput } from '../../fixtures/media';
@@ -14,37 +19,17 @@ import { setUpTestServer } from '../../fixtures/testServer';
 const server = setUpTestServer();
 
 const OFFICER = 'officer-roads';
-const TEXT = 'The drain has been cleared.';
 const LINKED = { primaryComplaintId: 'complaint-1' };
 const SHARED = { isSharedWithGroup: true };
-
-function changeStatus(uid, number, fromStatus, toStatus, fields = {}) {
-  return server.callFunction(uid, 'changeComplaintStatus', {
-    complaintId: getComplaintId(number),
-    fromStatus,
-    toStatus,
-    text: TEXT,
-    ...fields,
-  });
-}
 
 function resolveComplaint(number, fields = {}) {
   return server.callFunction(OFFICER, 'advanceComplaintStatus', {
     complaintId: getComplaintId(number),
     fromStatus: 'submitted',
     toStatus: 'resolved',
-    resolutionNote: TEXT,
+    resolutionNote: UPDATE_TEXT,
     resolutionPhoto: buildPhotoInput(),
     ...fields,
-  });
-}
-
-function transferComplaint(number) {
-  return server.callFunction(OFFICER, 'transferComplaint', {
-    complaintId: getComplaintId(number),
-    departmentId: 'water',
-    categoryId: 'water-leak',
-    text: TEXT,
   });
 }
 
@@ -52,19 +37,9 @@ function addReply(uid, fields) {
   return server.callFunction(uid, 'addComplaintReply', {
     requestId: 'first',
     complaintId: 'complaint-1',
-    text: TEXT,
+    text: UPDATE_TEXT,
     ...fields,
   });
-}
-
-async function readSettledComplaints() {
-  await runGroupTriggers(server);
-  return readComplaints(server);
-}
-
-async function readSettledTimeline(number) {
-  await runGroupTriggers(server);
-  return readTimeline(server, getComplaintId(number));
 }
 
 async function listAlerts() {
@@ -78,7 +53,7 @@ describe('resolving the primary', () => {
 
     await resolveComplaint(1);
 
-    expect(await readSettledTimeline(2)).toMatchObject([
+    expect(await readSettledTimeline(server, 2)).toMatchObject([
       { fromStatus: 'received', toStatus: 'in_progress' },
       { fromStatus: 'in_progress', toStatus: 'resolved' },
     ]);
@@ -93,7 +68,7 @@ describe('resolving the primary', () => {
 
     await resolveComplaint(1);
 
-    const complaints = await readSettledComplaints();
+    const complaints = await readSettledComplaints(server);
     expect(
       (await listAlerts())
         .map(({ userId, parameters }) => [
@@ -112,7 +87,7 @@ describe('resolving the primary', () => {
 
     await resolveComplaint(1);
 
-    expect((await readSettledComplaints())[1]).toMatchObject({
+    expect((await readSettledComplaints(server))[1]).toMatchObject({
       status: 'resolved',
       resolutionNote: null,
       resolutionPhoto: null,
@@ -124,8 +99,8 @@ describe('resolving the primary', () => {
 
     await resolveComplaint(1, SHARED);
 
-    expect((await readSettledComplaints())[1]).toMatchObject({
-      resolutionNote: TEXT,
+    expect((await readSettledComplaints(server))[1]).toMatchObject({
+      resolutionNote: UPDATE_TEXT,
       resolutionPhoto: { ownerId: 'complaint-2' },
     });
   });
@@ -135,7 +110,7 @@ describe('resolving the primary', () => {
 
     await resolveComplaint(1, SHARED);
 
-    const [, duplicate] = await readSettledComplaints();
+    const [, duplicate] = await readSettledComplaints(server);
     const readableText = JSON.stringify([
       { ...duplicate, primaryComplaintId: null },
       await readTimeline(server, duplicate.id),
@@ -160,7 +135,9 @@ describe('resolving the primary', () => {
 
     await resolveComplaint(1, SHARED);
 
-    expect((await readSettledComplaints())[1].hasUnansweredReply).toBe(true);
+    expect((await readSettledComplaints(server))[1].hasUnansweredReply).toBe(
+      true,
+    );
   });
 
   test('resolves a duplicate whose owner has deleted their account', async () => {
@@ -168,7 +145,7 @@ describe('resolving the primary', () => {
 
     await resolveComplaint(1);
 
-    expect((await readSettledComplaints())[1].status).toBe('resolved');
+    expect((await readSettledComplaints(server))[1].status).toBe('resolved');
   });
 
   test("unlinks the officer's own complaint instead of resolving it", async () => {
@@ -176,7 +153,7 @@ describe('resolving the primary', () => {
 
     await resolveComplaint(1);
 
-    expect(await readSettledComplaints()).toMatchObject([
+    expect(await readSettledComplaints(server)).toMatchObject([
       { duplicateCount: 0 },
       { status: 'submitted', primaryComplaintId: null },
     ]);
@@ -187,7 +164,7 @@ describe('resolving the primary', () => {
 
     await resolveComplaint(1);
 
-    expect(await readSettledComplaints()).toMatchObject([
+    expect(await readSettledComplaints(server)).toMatchObject([
       { duplicateCount: 1 },
       { status: 'resolved', ...LINKED },
     ]);
@@ -197,7 +174,7 @@ describe('resolving the primary', () => {
 describe('the trigger', () => {
   test('applies an update once when it runs twice at the same time', async () => {
     await writeGroup(server);
-    await changeStatus(OFFICER, 1, 'submitted', 'received');
+    await changeStatus(server, OFFICER, 1, 'submitted', 'received');
 
     await Promise.all([runGroupTriggers(server), runGroupTriggers(server)]);
 
@@ -207,8 +184,8 @@ describe('the trigger', () => {
   test('applies earlier pending updates first', async () => {
     await writeGroup(server);
     await addReply(OFFICER, SHARED);
-    await changeStatus(OFFICER, 1, 'submitted', 'received');
-    await transferComplaint(1);
+    await changeStatus(server, OFFICER, 1, 'submitted', 'received');
+    await transferComplaint(server, 1);
 
     await applyGroupUpdates(
       server.createContext(),
@@ -230,7 +207,7 @@ describe('the trigger', () => {
 
     await linkComplaints(server, 1, [3]);
 
-    expect(await readSettledTimeline(3)).toEqual([]);
+    expect(await readSettledTimeline(server, 3)).toEqual([]);
   });
 
   test('updates the other duplicates and keeps the update when one is malformed', async () => {
@@ -250,7 +227,9 @@ describe('a reply on the primary', () => {
   test("reaches a duplicate's owner when the officer shares it", async () => {
     await addReply(OFFICER, SHARED);
 
-    expect(await readSettledTimeline(2)).toMatchObject([{ text: TEXT }]);
+    expect(await readSettledTimeline(server, 2)).toMatchObject([
+      { text: UPDATE_TEXT },
+    ]);
     expect(await listAlerts()).toContainEqual(
       expect.objectContaining({ userId: 'citizen-b', targetId: 'complaint-2' }),
     );
@@ -262,132 +241,7 @@ describe('a reply on the primary', () => {
   ])('stays on the primary when %s', async (_, uid, fields) => {
     await addReply(uid, fields);
 
-    expect(await readSettledTimeline(2)).toEqual([]);
-  });
-});
-
-describe('a withdrawal', () => {
-  test('of the primary promotes the oldest of 130 duplicates', async () => {
-    await writeGroup(server, Array(130).fill({}), { assigneeId: OFFICER });
-
-    await changeStatus('citizen-a', 1, 'submitted', 'withdrawn');
-
-    expect(await readSettledComplaints()).toMatchObject([
-      { status: 'withdrawn', duplicateCount: 0 },
-      { primaryComplaintId: null, duplicateCount: 129, assigneeId: OFFICER },
-      ...Array(129).fill({
-        status: 'submitted',
-        primaryComplaintId: 'complaint-2',
-      }),
-    ]);
-  });
-
-  test('of a duplicate unlinks only that complaint', async () => {
-    await writeGroup(server);
-
-    await changeStatus('citizen-b', 2, 'submitted', 'withdrawn');
-
-    expect(await readSettledComplaints()).toMatchObject([
-      { status: 'submitted', duplicateCount: 1 },
-      { primaryComplaintId: null },
-      { status: 'submitted', ...LINKED },
-    ]);
-  });
-});
-
-describe('rejecting the primary', () => {
-  beforeEach(() => writeGroup(server, [{}, { status: 'in_progress' }]));
-
-  test('for all unlinks a duplicate that is in progress', async () => {
-    await changeStatus(OFFICER, 1, 'submitted', 'rejected', SHARED);
-
-    expect(await readSettledComplaints()).toMatchObject([
-      { duplicateCount: 1 },
-      { status: 'rejected', ...LINKED },
-      { status: 'in_progress', primaryComplaintId: null },
-    ]);
-  });
-
-  test('for all gives each owner the reason', async () => {
-    await changeStatus(OFFICER, 1, 'submitted', 'rejected', SHARED);
-
-    expect(await readSettledTimeline(2)).toMatchObject([{ text: TEXT }]);
-  });
-
-  test('alone promotes the oldest duplicate', async () => {
-    await changeStatus(OFFICER, 1, 'submitted', 'rejected');
-
-    expect(await readSettledComplaints()).toMatchObject([
-      { duplicateCount: 0 },
-      { status: 'submitted', primaryComplaintId: null, duplicateCount: 1 },
-      { primaryComplaintId: 'complaint-2' },
-    ]);
-  });
-});
-
-describe('a transfer', () => {
-  beforeEach(() => writeGroup(server, [{}]));
-
-  test('of the primary moves its duplicates', async () => {
-    await transferComplaint(1);
-
-    expect((await readSettledComplaints())[1]).toMatchObject({
-      departmentId: 'water',
-      categoryId: 'water-leak',
-      ...LINKED,
-    });
-  });
-
-  test('of the primary does not share the reason', async () => {
-    await transferComplaint(1);
-
-    expect(await readSettledTimeline(2)).toMatchObject([
-      { kind: 'transfer', toDepartmentId: 'water', text: null },
-    ]);
-  });
-
-  test('of a duplicate unlinks it', async () => {
-    await transferComplaint(2);
-
-    expect(await readSettledComplaints()).toMatchObject([
-      { departmentId: 'roads', duplicateCount: 0 },
-      { departmentId: 'water', primaryComplaintId: null },
-    ]);
-  });
-});
-
-describe('in a resolved group', () => {
-  const RESOLVED = { status: 'resolved', resolvedAt: new Date() };
-
-  beforeEach(() => writeGroup(server, [RESOLVED, RESOLVED], RESOLVED));
-
-  test('reopening a duplicate unlinks it', async () => {
-    await changeStatus('citizen-b', 2, 'resolved', 'in_progress');
-
-    expect(await readSettledComplaints()).toMatchObject([
-      { status: 'resolved', duplicateCount: 1 },
-      { status: 'in_progress', primaryComplaintId: null },
-      { status: 'resolved', ...LINKED },
-    ]);
-  });
-
-  test('reopening the primary leaves the others resolved', async () => {
-    await changeStatus('citizen-a', 1, 'resolved', 'in_progress', SHARED);
-
-    expect(await readSettledComplaints()).toMatchObject([
-      { status: 'in_progress', duplicateCount: 0 },
-      { status: 'resolved', duplicateCount: 1 },
-      { status: 'resolved', primaryComplaintId: 'complaint-2' },
-    ]);
-  });
-
-  test('rating and closing the primary changes no duplicate', async () => {
-    await changeStatus('citizen-a', 1, 'resolved', 'closed', { rating: 5 });
-
-    expect((await readSettledComplaints())[1]).toMatchObject({
-      status: 'resolved',
-      rating: null,
-    });
+    expect(await readSettledTimeline(server, 2)).toEqual([]);
   });
 });
 
@@ -400,7 +254,7 @@ test("a shared reply's photo is copied to each duplicate", async () => {
     photos: [buildPhotoInput()],
   });
 
-  expect(await readSettledTimeline(2)).toMatchObject([
+  expect(await readSettledTimeline(server, 2)).toMatchObject([
     { kind: 'reply', text: null, photos: [{ ownerId: getComplaintId(2) }] },
   ]);
 });

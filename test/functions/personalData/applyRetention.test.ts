@@ -1,16 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
-import { Query } from 'firebase-admin/firestore';
-import { JOB_PAGE_SIZE } from '../../../functions/src/database/processQueryInPages';
-import { jobs } from '../../../functions/src/features';
 import { addInternalNote } from '../../../functions/src/officerTools/addInternalNote';
-import { countExpiredRecords } from '../../../functions/src/retention/countExpiredRecords';
 import {
   seedAppointment,
   seedSchedule,
   SLOT_START,
 } from '../../fixtures/appointments';
 import {
-  buildStoredPhoto,
   writeComplaint,
   writeComplaints,
 } from '../../fixtures/complaintDocuments';
@@ -20,45 +15,19 @@ import {
   seedComplaintWithStatus,
 } from '../../fixtures/complaints';
 import { findPathsContaining, readDatabase } from '../../fixtures/databaseScan';
-import { runAfterNextCall } from '../../fixtures/interleaving';
 import { seedPostWithThread, sendMessage } from '../../fixtures/lostFound';
 import { buildAudioInput, buildPhotoInput } from '../../fixtures/media';
 import { seedTicket, sendTicketReply } from '../../fixtures/supportTickets';
-import { setUpTestServer } from '../../fixtures/testServer';
+import {
+  AFTER_PERIOD,
+  runAfterNextQuery,
+  setUpRetention,
+} from './setUpRetention';
 
-const server = setUpTestServer();
+const { server, runJob, applyRetention, setPeriod, listOwnerIds } =
+  setUpRetention();
 
-const AFTER_PERIOD = addMonths(new Date(), 7);
 const ACCOUNT_PATH = /^(users|rateLimits)\//;
-
-function runJob(name, overrides = {}) {
-  return jobs[name].runJob(
-    server.createContext(null, { now: AFTER_PERIOD, ...overrides }),
-  );
-}
-
-function applyRetention(overrides) {
-  return runJob('applyRetention', overrides);
-}
-
-function setPeriod(retentionMonths) {
-  return server.callFunction('admin', 'updateSettings', { retentionMonths });
-}
-
-async function listOwnerIds() {
-  return (await server.readCollection('complaints')).map(
-    ({ userId }) => userId,
-  );
-}
-
-function runAfterNextQuery(collectionId, runAction) {
-  runAfterNextCall(
-    Query.prototype,
-    'get',
-    runAction,
-    ({ docs }) => docs[0]?.ref.parent.id === collectionId,
-  );
-}
 
 async function seedRejectedComplaint({ isPublic }) {
   const { complaintId } = await seedComplaint(server, {
@@ -94,9 +63,6 @@ async function seedRejectedComplaint({ isPublic }) {
   });
   return complaintId;
 }
-
-beforeEach(() => setPeriod(6));
-afterEach(() => jest.restoreAllMocks());
 
 test('changes nothing without a retention period', async () => {
   await setPeriod(null);
@@ -355,88 +321,4 @@ test('deletes an answered ticket with its thread and screenshot, and keeps an op
   expect(await server.readCollection('supportTickets')).toMatchObject([
     { status: 'open' },
   ]);
-});
-
-test('a second run reads no record', async () => {
-  await writeComplaints(server, [{ status: 'closed' }, { status: 'received' }]);
-  await applyRetention();
-  const querySpy = jest.spyOn(Query.prototype, 'get');
-
-  await applyRetention();
-
-  const pages = await Promise.all(
-    querySpy.mock.results.map(({ value }) => value),
-  );
-  expect(new Set(pages.map(({ size }) => size))).toEqual(new Set([0]));
-});
-
-test('a longer period stops a run after its page, and the rest stays due', async () => {
-  await writeComplaints(
-    server,
-    Array(JOB_PAGE_SIZE + 1).fill({ status: 'closed', isPublic: false }),
-  );
-  runAfterNextQuery('complaints', () => setPeriod(120));
-
-  await applyRetention();
-
-  const context = server.createContext('admin', { now: AFTER_PERIOD });
-  expect((await listOwnerIds()).filter(Boolean)).toHaveLength(1);
-  expect(
-    await countExpiredRecords(context, { retentionMonths: 6 }),
-  ).toMatchObject({ complaints: 1 });
-});
-
-describe('after a record has failed', () => {
-  beforeEach(async () => {
-    await writeComplaints(server, [
-      {
-        status: 'closed',
-        isPublic: false,
-        attachments: [buildStoredPhoto('first')],
-      },
-      { status: 'closed' },
-    ]);
-    const mediaStorage = {
-      deleteObject: () => Promise.reject(new Error('storage is unavailable')),
-    };
-    await Promise.allSettled([applyRetention({ mediaStorage })]);
-  });
-
-  test('the later record is anonymised', async () => {
-    expect(await listOwnerIds()).toEqual(['citizen-a', null]);
-  });
-
-  test('the next run retries it', async () => {
-    await applyRetention();
-
-    expect(await listOwnerIds()).toEqual([null, null]);
-  });
-
-  test('it stays pending while a longer period applies', async () => {
-    await setPeriod(120);
-    await applyRetention();
-
-    await applyRetention({ now: addMonths(AFTER_PERIOD, 120) });
-
-    expect(await listOwnerIds()).toEqual([null, null]);
-  });
-});
-
-test('600 failed records do not block a later one, and the run fails', async () => {
-  const batch = server.firestore.batch();
-  for (let index = 0; index <= 600; index += 1) {
-    batch.set(server.firestore.doc(`moderationCases/${index}`), {
-      authorId: 'citizen-a',
-      photos: index < 600 ? 'malformed' : [],
-      actions: [],
-      closedAt: new Date(index),
-    });
-  }
-  await batch.commit();
-
-  await expect(applyRetention()).rejects.toThrow('failureCount=600');
-
-  expect(await server.readDocument('moderationCases/600')).toMatchObject({
-    authorId: null,
-  });
 });

@@ -13,27 +13,27 @@ const VISITORS = [
   { displayName: 'زينب العجمي', reason: 'أُلغي بطلب من المراجعة عبر الهاتف' },
 ];
 
-/** Adds what the roads desk booked and cancelled yesterday for today. */
+/** Adds today's bookings that `officer-roads` created or cancelled yesterday. */
 export async function seedReception(context: ServerContext): Promise<void> {
   const today = formatLocalDate(context.now, DEMO_SETTINGS.timeZone);
-  const deskContext = {
+  const officerContext = {
     ...context,
     caller: getTestUser('officer-roads'),
     now: new Date(context.now.getTime() - DAY_MS),
   };
-  const { slots } = await listAvailableSlots(deskContext, {
+  const { slots } = await listAvailableSlots(officerContext, {
     serviceId: 'roads-parking',
   });
   const todaySlots = slots.filter(({ localDate }) => localDate === today);
   for (const [index, { reason, ...visitor }] of VISITORS.entries()) {
     const { slotId } = todaySlots[4 * (index + 1)];
-    const { appointmentId } = await bookAppointmentForCitizen(deskContext, {
+    const { appointmentId } = await bookAppointmentForCitizen(officerContext, {
       ...visitor,
       requestId: slotId,
       slotId,
     });
     if (reason) {
-      await cancelAppointmentAsStaff(deskContext, {
+      await cancelAppointmentAsStaff(officerContext, {
         appointmentId,
         slotId,
         reason,

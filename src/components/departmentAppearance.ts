@@ -1,4 +1,5 @@
 import type { DepartmentIcon } from '../../domain/catalogue/catalogue';
+import { useGovernorate } from '../hooks/useGovernorate';
 import type { ChipAppearance } from './StatusChip';
 
 export const DEPARTMENT_APPEARANCE: Record<DepartmentIcon, ChipAppearance> = {
@@ -13,3 +14,14 @@ export const DEPARTMENT_APPEARANCE: Record<DepartmentIcon, ChipAppearance> = {
   transport: { icon: 'bus-outline', tone: 'info' },
   markets: { icon: 'storefront-outline', tone: 'accent' },
 };
+
+/** Returns a function that gives a department's icon and tone, which its categories share. */
+export function useDepartmentAppearance(): (
+  departmentId: string | null,
+) => ChipAppearance {
+  const { departments } = useGovernorate();
+  return departmentId =>
+    DEPARTMENT_APPEARANCE[
+      departments.find(({ id }) => id === departmentId)?.icon ?? 'general'
+    ];
+}

@@ -22,3 +22,8 @@ export function useOwnDrafts(): ComplaintDraft[] {
     ),
   );
 }
+
+/** Omits the drafts that a staff member began as a citizen. */
+export function useStaffDrafts(): ComplaintDraft[] {
+  return useOwnDrafts().filter(({ channel }) => channel === 'staff');
+}

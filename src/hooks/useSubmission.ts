@@ -1,8 +1,9 @@
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { RefusalError } from '../../domain/refusal';
 import { useLocale } from '../i18n/useLocale';
 import { useServerAction, type AsyncAction } from './useAsyncAction';
 import { useFlashMessage } from './useFlashMessage';
+import { useIsMountedRef } from './useIsMountedRef';
 
 /** Only `unsent` input can be discarded. `unconfirmed` input got no result, so it may have been committed. */
 export type DeliveryState = 'unsent' | 'sending' | 'unconfirmed';
@@ -31,14 +32,7 @@ export function useSubmission<Arguments extends unknown[]>(
   const showMessage = useFlashMessage();
   const [settledState, setSettledState] = useState<DeliveryState>('unsent');
   const markFormUnconfirmed = useContext(MarkFormUnconfirmedContext);
-  const isMounted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMountedRef();
 
   async function sendAndRecordState(...args: Arguments): Promise<void> {
     try {

@@ -118,3 +118,12 @@ export function formatDueDate(
         language,
       );
 }
+
+/** `month` is `YYYY-MM`. */
+export function formatMonth(
+  month: string,
+  language: Language,
+  style: 'month' | 'monthAndYear' = 'monthAndYear',
+): string {
+  return formatCalendarDate(`${month}-01`, style, language);
+}

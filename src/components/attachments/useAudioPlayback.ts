@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
+import { useIsMountedRef } from '../../hooks/useIsMountedRef';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { useStores } from '../../stores/StoresContext';
@@ -23,12 +24,10 @@ export function useAudioPlayback(
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
   const isLoaded = useRef(false);
-  const isMounted = useRef(false);
+  const isMounted = useIsMountedRef();
 
   useEffect(() => {
-    isMounted.current = true;
     return () => {
-      isMounted.current = false;
       if (isLoaded.current) {
         audioPlayer.stopPlayback().catch(reportError);
       }

@@ -7,6 +7,7 @@ import {
   type PhotoInput,
 } from '../../../domain/media/attachment';
 import { RefusalError } from '../../../domain/refusal';
+import { useIsMountedRef } from '../../hooks/useIsMountedRef';
 import { useDependencies } from '../../platform/DependenciesContext';
 import {
   deleteTemporaryMedia,
@@ -49,12 +50,10 @@ export function usePhotoUploads(
   const newPhotos = useStore(photoStore, state => state.photos);
   const latestAddition = useRef<Promise<void> | null>(null);
   const [isAdding, setIsAdding] = useState(false);
-  const isMounted = useRef(false);
+  const isMounted = useIsMountedRef();
 
   useEffect(() => {
-    isMounted.current = true;
     return () => {
-      isMounted.current = false;
       const { photos } = photoStore.getState();
       photoStore.setState({ photos: [] });
       for (const { id, media } of photos) {

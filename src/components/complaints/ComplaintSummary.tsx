@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
-import { useCatalogueNames, useGovernorate } from '../../hooks/useGovernorate';
+import { useCatalogueNames } from '../../hooks/useGovernorate';
 import AppText from '../AppText';
 import Column from '../Column';
-import { DEPARTMENT_APPEARANCE } from '../departmentAppearance';
+import { useDepartmentAppearance } from '../departmentAppearance';
 import IconTile from '../IconTile';
 import Panel from '../Panel';
 import Row from '../Row';
@@ -24,9 +24,7 @@ export default function ComplaintSummary({
   complaint,
 }: ComplaintSummaryProps): ReactNode {
   const { getDepartmentName, getCategoryName } = useCatalogueNames();
-  const department = useGovernorate().departments.find(
-    ({ id }) => id === complaint.departmentId,
-  );
+  const getAppearance = useDepartmentAppearance();
   return (
     <>
       <Column gap="xs" style={styles.heading}>
@@ -40,10 +38,7 @@ export default function ComplaintSummary({
       </Column>
       <Panel color="background">
         <Row gap="md">
-          <IconTile
-            {...DEPARTMENT_APPEARANCE[department?.icon ?? 'general']}
-            isRound
-          />
+          <IconTile {...getAppearance(complaint.departmentId)} isRound />
           <Column isFlexible>
             <AppText variant="label">
               {getDepartmentName(complaint.departmentId)}

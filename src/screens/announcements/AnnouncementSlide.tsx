@@ -10,11 +10,10 @@ import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import MediaImage from '../../components/attachments/MediaImage';
 import Column from '../../components/Column';
-import { DEPARTMENT_APPEARANCE } from '../../components/departmentAppearance';
+import { useDepartmentAppearance } from '../../components/departmentAppearance';
 import IconTile from '../../components/IconTile';
 import Row from '../../components/Row';
 import UserText from '../../components/UserText';
-import { useGovernorate } from '../../hooks/useGovernorate';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
@@ -34,9 +33,7 @@ export default function AnnouncementSlide({
   const { t, language } = useLocale();
   const isLargeText = useIsLargeText();
   const navigation = useNavigation();
-  const department = useGovernorate().departments.find(
-    ({ id }) => id === announcement.departmentId,
-  );
+  const getAppearance = useDepartmentAppearance();
   const { title, body } = getAnnouncementText(announcement, language);
   const [image] = announcement.attachments;
   const date = formatInstant(announcement.updatedAt, 'date', language);
@@ -91,7 +88,7 @@ export default function AnnouncementSlide({
           </Column>
           {!isLargeText && (
             <IconTile
-              {...DEPARTMENT_APPEARANCE[department?.icon ?? 'general']}
+              {...getAppearance(announcement.departmentId)}
               size={52}
               isRound
             />

@@ -19,7 +19,7 @@ import Column from '../../components/Column';
 import FilterBar from '../../components/FilterBar';
 import PagedList from '../../components/list/PagedList';
 import { usePagedList } from '../../hooks/usePagedList';
-import { formatInstant } from '../../i18n/formatDates';
+import { formatInstant, formatMonth } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import {
@@ -30,7 +30,6 @@ import { spacing } from '../../theme/metrics';
 import { appendCount } from '../officer/queue/appendCount';
 import AppointmentEntryRow from './AppointmentEntryRow';
 import ComplaintEntryRow from './ComplaintEntryRow';
-import { formatMonth } from './formatMonth';
 import { listMetricFigures } from './metrics';
 import { useDimensionNames } from './useDimensionNames';
 import type { ReportProps } from './useStatisticsReport';

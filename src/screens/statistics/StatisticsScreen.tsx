@@ -6,8 +6,8 @@ import RemoteContent from '../../components/feedback/RemoteContent';
 import FilterBar from '../../components/FilterBar';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import { useOptionalUser } from '../../hooks/useSession';
+import { formatMonth } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
-import { formatMonth } from './formatMonth';
 import ReportContent from './ReportContent';
 import { useStatisticsReport } from './useStatisticsReport';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import UnsentItemsBanner from '../../components/feedback/UnsentItemsBanner';
+import { useStaffDrafts } from '../../hooks/useOwnDrafts';
 import { useLocale } from '../../i18n/useLocale';
-import { useStaffDrafts } from './useStaffDrafts';
 
 export default function StaffDraftsBanner(): ReactNode {
   const { t } = useLocale();

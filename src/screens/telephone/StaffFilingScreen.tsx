@@ -9,6 +9,7 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import ListRow from '../../components/ListRow';
 import SectionHeading from '../../components/SectionHeading';
 import CallerForm from '../../components/telephone/CallerForm';
+import { useStaffDrafts } from '../../hooks/useOwnDrafts';
 import {
   useQuotaText,
   useSuspensionText,
@@ -18,7 +19,6 @@ import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useStores } from '../../stores/StoresContext';
 import DraftCard from '../complaints/DraftCard';
-import { useStaffDrafts } from './useStaffDrafts';
 
 /** Precedes the wizard when a staff member files, and lists their drafts. */
 export default function StaffFilingScreen({

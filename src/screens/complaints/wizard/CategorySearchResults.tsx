@@ -5,11 +5,11 @@ import {
   searchCategories,
 } from '../../../../domain/catalogue/searchCategories';
 import { getLocalisedName } from '../../../../domain/language';
+import { useDepartmentAppearance } from '../../../components/departmentAppearance';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import ListRow from '../../../components/ListRow';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
-import { useDepartmentAppearance } from './useDepartmentAppearance';
 
 interface CategorySearchResultsProps {
   categories: Category[];

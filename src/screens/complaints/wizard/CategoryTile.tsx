@@ -4,11 +4,11 @@ import type { Category } from '../../../../domain/catalogue/catalogue';
 import { getLocalisedName } from '../../../../domain/language';
 import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
+import { useDepartmentAppearance } from '../../../components/departmentAppearance';
 import IconTile from '../../../components/IconTile';
 import { useLocale } from '../../../i18n/useLocale';
 import { colors } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
-import { useDepartmentAppearance } from './useDepartmentAppearance';
 
 interface CategoryTileProps {
   category: Category;

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import {
   photoInputSchema,
   type AttachmentInput,
@@ -6,6 +6,7 @@ import {
 } from '../../../../domain/media/attachment';
 import { RefusalError } from '../../../../domain/refusal';
 import type { PhotoUploads } from '../../../components/attachments/usePhotoUploads';
+import { useIsMountedRef } from '../../../hooks/useIsMountedRef';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import type { PreparedMedia } from '../../../services/media/prepareMedia';
 import { locateDraftMedia } from '../../../stores/drafts/draftFileManager';
@@ -25,14 +26,7 @@ export function useResolutionPhoto(draft: ResolutionDraft): ResolutionPhoto {
     useStores();
   const drafts = resolutionDraftStore.getState();
   const latestAddition = useRef<Promise<void> | null>(null);
-  const isMounted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMountedRef();
 
   function listPhotos(): LocalAttachment[] {
     const photo = drafts.findDraft(draft.id)?.photo;

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppButton from '../../../../components/AppButton';
 import AppText from '../../../../components/AppText';
@@ -6,6 +6,7 @@ import IconButton from '../../../../components/IconButton';
 import { useAndroidBackButton } from '../../../../hooks/useAndroidBackButton';
 import { useServerAction } from '../../../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../../../hooks/useFlashMessage';
+import { useIsMountedRef } from '../../../../hooks/useIsMountedRef';
 import { useLocale } from '../../../../i18n/useLocale';
 import { useDependencies } from '../../../../platform/DependenciesContext';
 import { fetchQueueComplaints } from '../../../../services/complaintQueueService';
@@ -32,17 +33,10 @@ export default function SelectionBar({
   const selectedCount = useSelection(state => state.complaintsById.size);
   const selectComplaints = useSelection(state => state.selectComplaints);
   const endSelection = useSelection(state => state.endSelection);
-  const isMounted = useRef(false);
+  const isMounted = useIsMountedRef();
   useAndroidBackButton(endSelection);
 
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
-
-  const selectAll = useServerAction(async () => {
+  const selectAllAction = useServerAction(async () => {
     const complaints = await fetchQueueComplaints(
       firebase,
       queueQuery,
@@ -77,8 +71,8 @@ export default function SelectionBar({
         <AppButton
           variant="link"
           label={t('queue.selectAll')}
-          isPending={selectAll.isPending}
-          onPress={selectAll.execute}
+          isPending={selectAllAction.isPending}
+          onPress={selectAllAction.execute}
         />
       </View>
     </QueueToolbar>

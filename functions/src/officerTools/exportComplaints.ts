@@ -15,6 +15,7 @@ import {
 } from '../../../domain/complaints/complaint';
 import { MAX_EXPORT_ROW_COUNT } from '../../../domain/complaints/complaintLimits';
 import { COMPLAINT_STATUS_NAMES } from '../../../domain/complaints/complaintStatusNames';
+import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
 import {
   getLocalisedName,
   type BilingualName,
@@ -67,6 +68,7 @@ const COLUMN_TITLES: Record<Language, string[]> = {
     'قناة التقديم',
     'عاجلة',
     'مرجع الشكوى الرئيسية',
+    'عامة',
   ],
   en: [
     'Reference',
@@ -84,6 +86,7 @@ const COLUMN_TITLES: Record<Language, string[]> = {
     'Channel',
     'Urgent',
     'Primary reference',
+    'Public',
   ],
 };
 
@@ -219,6 +222,7 @@ export async function exportComplaints(
       CHANNEL_NAMES[caller.language][complaint.channel],
       BOOLEAN_NAMES[caller.language][`${complaint.isUrgent}`],
       primaryRefNos.get(complaint.primaryComplaintId),
+      BOOLEAN_NAMES[caller.language][`${isPubliclyVisible(complaint)}`],
       ...districtTitles.map(
         () => complaint.districtId && districtNames.get(complaint.districtId),
       ),

@@ -50,6 +50,7 @@ test('a row has no personal field', async () => {
       Channel: 'App',
       Urgent: 'No',
       'Primary reference': '',
+      Public: 'No',
     },
   ]);
 });
@@ -67,6 +68,8 @@ test("a duplicate's row has the reference of a primary outside the period", asyn
 test.each([
   [{ channel: 'open311' }, { Channel: 'Open311' }],
   [{ isUrgent: true }, { Urgent: 'Yes' }],
+  [{ isPublic: true }, { Public: 'Yes' }],
+  [{ isPublic: true, hidden: true }, { Public: 'No' }],
   [{ lng: -6.84 }, { Longitude: '-6.84' }],
 ])('%j is exported as %j', async (fields, expected) => {
   await writeComplaint(server, { ...fields, createdAt: SUBMITTED_AT });

@@ -1,4 +1,4 @@
-export interface SampleSite {
+interface SampleSite {
   districtId: string;
   /** Completes a problem's `subject` to a title. */
   phrase: string;
@@ -6,7 +6,7 @@ export interface SampleSite {
   lng: number;
 }
 
-export interface SampleProblem {
+interface SampleProblem {
   subject: string;
   description: string;
   resolutionNote: string;

@@ -25,7 +25,7 @@ const DISABLED_COLORS = {
 } as const;
 const DISABLED_LINK_COLORS = { ...VARIANTS.link, text: 'textMuted' } as const;
 
-export type ButtonVariant = keyof typeof VARIANTS;
+type ButtonVariant = keyof typeof VARIANTS;
 
 export interface ButtonAction {
   label: string;

@@ -22,7 +22,7 @@ export const SELECTABLE_QUEUE_SORTS = [
 export type QueueSort = (typeof SELECTABLE_QUEUE_SORTS)[number] | 'lastUpdate';
 
 /** A null value means that the filter is off. */
-export interface QueueFilters {
+interface QueueFilters {
   /** Only an admin can read without it. */
   departmentId: string | null;
   districtId: string | null;

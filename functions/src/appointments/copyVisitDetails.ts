@@ -1,6 +1,6 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import {
-  isWriteConflict,
+  ignoreWriteConflict,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
 import {
@@ -26,14 +26,8 @@ async function copyToFutureBookings(
   );
   const batch = firestore.batch();
   writeIfUnchanged(batch, serviceSnapshot, { hasUncopiedVisitDetails: false });
-  try {
-    await batch.commit();
-  } catch (error) {
-    // The service changed after the query, so the flag stays set for the next run.
-    if (!isWriteConflict(error)) {
-      throw error;
-    }
-  }
+  // If the service changed after the query, the flag stays set for the next run.
+  await batch.commit().catch(ignoreWriteConflict);
 }
 
 /** Copies each service's changed `visitDetails` to its future bookings. */

@@ -7,9 +7,9 @@ import type { markAttendanceContract } from '../../../domain/appointments/contra
 import type { CallableInput } from '../../../domain/callableContract';
 import { canMarkNoShow } from '../../../domain/reception/receptionDay';
 import { RefusalError } from '../../../domain/refusal';
+import { requireDepartmentStaff } from '../assignments/departmentStaff';
 import { parseDocument } from '../database/documents';
 import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
-import { requireReceptionStaff } from '../reception/requireReceptionStaff';
 import type { CallerContext } from '../runtime/context';
 import { loadPublicSettings } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
@@ -36,7 +36,7 @@ export async function markAttendance(
     ).get();
     const appointment = parseDocument(appointmentSchema, snapshot);
     const { departmentId, userId, serviceId, localDate, end } = appointment;
-    requireReceptionStaff(caller, departmentId);
+    requireDepartmentStaff(caller, departmentId);
     if (!canMarkAttendance(appointment, today)) {
       throw new RefusalError(
         appointment.status === 'cancelled'

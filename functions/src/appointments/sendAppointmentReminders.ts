@@ -4,7 +4,7 @@ import { getReminderNotificationId } from '../../../domain/appointments/appointm
 import { getNotificationParameters } from '../../../domain/appointments/getNotificationParameters';
 import { parseDocument } from '../database/documents';
 import {
-  isWriteConflict,
+  ignoreWriteConflict,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
 import { processEachDocument } from '../database/processQueryInPages';
@@ -51,14 +51,8 @@ async function sendReminder(
       isSilent: true,
     });
   }
-  try {
-    await batch.commit();
-  } catch (error) {
-    // The appointment changed after the query. The next run finds it if a reminder is still due.
-    if (!isWriteConflict(error)) {
-      throw error;
-    }
-  }
+  // If the appointment changed after the query, the next run finds a reminder that is still due.
+  await batch.commit().catch(ignoreWriteConflict);
 }
 
 async function sendDueReminders(context: ServerContext): Promise<void> {

@@ -12,6 +12,19 @@ import type { User } from '../../../domain/users/user';
 import type { CallerContext, ServerContext } from '../runtime/context';
 import { listAdmins, listOfficers } from '../users/listStaff';
 
+/** Refuses unless `caller` is an admin or an officer of `departmentId`. */
+export function requireDepartmentStaff(
+  caller: User,
+  departmentId: string,
+): void {
+  if (caller.role !== 'admin' && caller.departmentId !== departmentId) {
+    throw new RefusalError(
+      'permission-denied',
+      `uid=${caller.id} is not staff of departmentId=${departmentId}`,
+    );
+  }
+}
+
 /** The department's officers who are not suspended. */
 export async function listActiveOfficers(
   context: ServerContext,
@@ -45,13 +58,7 @@ export async function listColleagues(
   context: CallerContext,
   { departmentId }: CallableInput<typeof listColleaguesContract>,
 ): Promise<CallableResult<typeof listColleaguesContract>> {
-  const { caller } = context;
-  if (caller.role !== 'admin' && caller.departmentId !== departmentId) {
-    throw new RefusalError(
-      'permission-denied',
-      `uid=${caller.id} is not staff for departmentId=${departmentId}`,
-    );
-  }
+  requireDepartmentStaff(context.caller, departmentId);
   const officers = await listActiveOfficers(context, departmentId);
   // Parsing removes the phone number and every other field that a colleague must not see.
   return {

@@ -36,7 +36,7 @@ const INSTALLATION_LIMIT = defineLimit(
   HOUR_MS,
 );
 
-// The rest apply to a number. Known installations have their own, so that a stranger cannot exhaust them.
+// The rest apply to a number. Known installations have their own, so that an unknown installation cannot exhaust them.
 const UNKNOWN_INSTALLATION_LIMITS = [
   defineLimit('unknownInstallationCodes', 10, HOUR_MS),
   defineLimit('unknownInstallationCooldown', 1, SIGN_IN_CODE_COOLDOWN_MS),

@@ -8,7 +8,7 @@ import { SIGN_IN_CODE_LIFETIME_MS } from '../../../domain/auth/signInCode';
 import { HOUR_MS } from '../../../domain/dateTime';
 import { parseOptionalDocument } from '../database/documents';
 import {
-  isWriteConflict,
+  ignoreWriteConflict,
   retryOnWriteConflict,
   writeIfUnchanged,
 } from '../database/optimisticWrites';
@@ -105,11 +105,5 @@ export async function revertSend(
     batch.update(reference, { usedAt: FieldValue.arrayRemove(now) }),
   );
   counters.forEach(counter => incrementSentCount(batch, counter, -1));
-  try {
-    await batch.commit();
-  } catch (error) {
-    if (!isWriteConflict(error)) {
-      throw error;
-    }
-  }
+  await batch.commit().catch(ignoreWriteConflict);
 }

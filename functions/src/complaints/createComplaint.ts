@@ -44,7 +44,7 @@ import {
   requireCategoryOfDepartment,
 } from './requireActiveCategory';
 
-export interface NewComplaint {
+interface NewComplaint {
   /** The submission event's author, who need not be the owner. Null for the system. */
   author: User | null;
   /** A complaint that already has this `id` makes the call a replay. */

@@ -90,6 +90,13 @@ export function isWriteConflict(error: unknown): boolean {
   );
 }
 
+/** A `catch` handler that rethrows every other error. */
+export function ignoreWriteConflict(error: unknown): void {
+  if (!isWriteConflict(error)) {
+    throw error;
+  }
+}
+
 /** Repeats `attemptWrite` after each write conflict, with exponential backoff and full jitter. */
 export async function retryOnWriteConflict<Result>(
   attemptWrite: () => Promise<Result>,

@@ -14,6 +14,7 @@ import {
 } from '../appointments/bookingWrites';
 import { requireActiveService } from '../appointments/requireActiveService';
 import { getSlotReferences, reserveSlot } from '../appointments/reserveSlot';
+import { requireDepartmentStaff } from '../assignments/departmentStaff';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import { readDocuments } from '../database/prefetch';
@@ -24,7 +25,6 @@ import { addQueuedSms } from '../sms/addQueuedSms';
 import { findOrCreateCallerAccount } from '../telephone/findOrCreateCallerAccount';
 import { buildAuditTarget } from './buildAuditTarget';
 import { formatBookingSms } from './formatBookingSms';
-import { requireReceptionStaff } from './requireReceptionStaff';
 
 type Input = CallableInput<typeof bookAppointmentForCitizenContract>;
 
@@ -65,7 +65,7 @@ async function createStaffBooking(
 
   const { id } = appointmentSnapshot;
   const { id: serviceId, departmentId } = requireActiveService(serviceSnapshot);
-  requireReceptionStaff(caller, departmentId);
+  requireDepartmentStaff(caller, departmentId);
   consumeRateLimit(context, batch, STAFF_BOOKING_QUOTA, usageSnapshot);
   const reservation = await reserveSlot(context, batch, {
     serviceSnapshot,
@@ -104,7 +104,7 @@ async function createStaffBooking(
   return { appointmentId: id, code: appointment.code };
 }
 
-/** Stores the typed name, never the account's, so the desk cannot look a number up. */
+/** Stores the typed name, never the account's, so staff cannot look up a number. */
 export function bookAppointmentForCitizen(
   context: CallerContext,
   input: Input,

@@ -5,13 +5,13 @@ import type { cancelAppointmentAsStaffContract } from '../../../domain/reception
 import { RefusalError } from '../../../domain/refusal';
 import { addOfficeCancellation } from '../appointments/addOfficeCancellation';
 import { getAppointmentReference } from '../appointments/appointmentDocuments';
+import { requireDepartmentStaff } from '../assignments/departmentStaff';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { parseDocument } from '../database/documents';
 import { runOptimisticTransaction } from '../database/runOptimisticTransaction';
 import type { CallerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
 import { buildAuditTarget } from './buildAuditTarget';
-import { requireReceptionStaff } from './requireReceptionStaff';
 
 /** Unlike the owner, staff can cancel until the appointment ends. */
 export function cancelAppointmentAsStaff(
@@ -30,7 +30,7 @@ export function cancelAppointmentAsStaff(
     ).get();
     const appointment = parseDocument(appointmentSchema, snapshot);
     const { status, end } = appointment;
-    requireReceptionStaff(caller, appointment.departmentId);
+    requireDepartmentStaff(caller, appointment.departmentId);
     // A replay finds its own reason.
     if (status === 'cancelled' && appointment.cancellationReason === reason) {
       return;

@@ -9,7 +9,7 @@ import {
 } from 'firebase-admin/firestore';
 import { hasGrpcStatus, requireUnchanged } from '../database/optimisticWrites';
 
-export interface CommitGuard {
+interface CommitGuard {
   /** The caller's `users` document, as it was when the call was authorised. */
   callerSnapshot: DocumentSnapshot;
   canChangeCaller: boolean;

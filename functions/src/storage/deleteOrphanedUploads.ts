@@ -1,6 +1,6 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { parseDocument } from '../database/documents';
-import { isWriteConflict } from '../database/optimisticWrites';
+import { ignoreWriteConflict } from '../database/optimisticWrites';
 import { processEachDocument } from '../database/processQueryInPages';
 import type { Bucket } from './bucket';
 import { deleteUploadObjects } from './deleteUpload';
@@ -47,10 +47,6 @@ export async function deleteOrphanedUploads(
       .where('cleanupAt', '<=', now)
       .orderBy('cleanupAt'),
     snapshot =>
-      cleanUpUpload(context, bucket, snapshot).catch((error: unknown) => {
-        if (!isWriteConflict(error)) {
-          throw error;
-        }
-      }),
+      cleanUpUpload(context, bucket, snapshot).catch(ignoreWriteConflict),
   );
 }

@@ -53,6 +53,11 @@ export default function BarChart({
                 />
               )}
             </Row>
+            {note ? (
+              <AppText variant="secondary" style={styles.note}>
+                {note}
+              </AppText>
+            ) : null}
             <Svg width="100%" height={BAR_PROPS.height}>
               <Rect {...BAR_PROPS} width="100%" fill={colors.surfaceMuted} />
               <Rect
@@ -62,11 +67,6 @@ export default function BarChart({
                 fill={colors[color]}
               />
             </Svg>
-            {note ? (
-              <AppText variant="secondary" style={styles.note}>
-                {note}
-              </AppText>
-            ) : null}
           </FigureView>
         ))}
       {data.length > rowCount && (
@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  label: { flex: 1 },
+  label: { flex: 1, marginEnd: spacing.sm },
   note: { alignSelf: 'flex-end' },
 });

@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
   figure: { flex: 1, alignSelf: 'stretch' },
   horizontal: {
     flexDirection: 'row-reverse',
-    alignItems: 'center',
+    alignItems: 'baseline',
+    paddingVertical: spacing.xs,
     gap: spacing.md,
   },
   texts: { flexGrow: 1, flexShrink: 1 },

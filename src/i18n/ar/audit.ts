@@ -16,7 +16,7 @@ export const audit: ArabicTranslation<typeof english> = {
   otherChange: 'تغيّرت تفاصيل أخرى',
   yes: 'نعم',
   no: 'لا',
-  noValue: 'لا شيء',
+  noValue: '«غير محدد»',
   formerDistrict: 'منطقة سابقة',
   noMatchTitle: 'لا توجد سجلات مطابقة',
   noMatchMessage: 'يمكن تغيير التصفية أو إزالتها لعرض المزيد.',

@@ -37,7 +37,7 @@ export const moderation: ArabicTranslation<typeof english> = {
   suspend: 'إيقاف',
   suspendTitle: 'إيقاف هذا الحساب؟',
   suspendMessage:
-    'يبقى بإمكانه التصفح وحظر الآخرين والتظلّم بتذكرة دعم، دون نشر أو حجز أو مراسلة.',
+    'يبقى بإمكانه التصفح وحظر الآخرين والتظلّم بطلب دعم، دون نشر أو حجز أو مراسلة.',
   suspendHint: 'يظهر السبب لصاحب الحساب، ويُحفظ في السجل.',
   authorSuspended: 'الحساب موقوف',
   ownSuspensionNotice:

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { messageTextSchema } from '../../../domain/threads/contracts';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import RemoteContent from '../../components/feedback/RemoteContent';
+import FontScaleLimit from '../../components/FontScaleLimit';
 import MessageComposer from '../../components/form/MessageComposer';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ListHeader from '../../components/list/ListHeader';
@@ -80,12 +81,16 @@ export default function SupportTicketScreen({
       color="background"
     >
       {ticket && (
-        <ListHeader>
-          <TicketSummary ticket={ticket} />
-          {role === 'admin' && (
-            <AccountSuspensionNotice userId={ticket.userId} />
-          )}
-        </ListHeader>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.header}>
+          <FontScaleLimit>
+            <ListHeader>
+              <TicketSummary ticket={ticket} />
+              {role === 'admin' && (
+                <AccountSuspensionNotice userId={ticket.userId} />
+              )}
+            </ListHeader>
+          </FontScaleLimit>
+        </ScrollView>
       )}
       <RemoteContent remoteValue={remoteTicket}>
         {({ threadId, userId }) => (
@@ -99,5 +104,12 @@ export default function SupportTicketScreen({
 }
 
 const styles = StyleSheet.create({
+  // A long subject or suspension reason must leave room for the messages.
+  header: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '55%',
+    marginBottom: spacing.sm,
+  },
   closeButton: { flexShrink: 1, marginEnd: spacing.md },
 });

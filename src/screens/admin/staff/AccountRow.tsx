@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatPhoneNumber } from '../../../../domain/auth/phoneNumber';
 import type { User } from '../../../../domain/users/user';
 import AdaptiveRow from '../../../components/AdaptiveRow';
@@ -12,13 +12,13 @@ import IconButton from '../../../components/IconButton';
 import CompactRow from '../../../components/list/CompactRow';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
-import Row from '../../../components/Row';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { formatSuspensionReason } from '../../../i18n/formatSuspensionReason';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { setUserSuspended } from '../../../services/moderationService';
+import { spacing } from '../../../theme/metrics';
 import AccountMenu from './AccountMenu';
 
 export default function AccountRow({
@@ -53,7 +53,7 @@ export default function AccountRow({
       title={account.displayName || t('staff.notSignedIn')}
       actions={actions}
     >
-      <Row isWrapping style={styles.metadata}>
+      <View style={styles.metadata}>
         {account.departmentId !== null && (
           <DepartmentMetadataItem departmentId={account.departmentId} />
         )}
@@ -67,7 +67,7 @@ export default function AccountRow({
         {districtNames !== '' && (
           <MetadataItem icon="location-outline" text={districtNames} />
         )}
-      </Row>
+      </View>
       <MetadataItem icon="call-outline" text={phoneText} />
       {account.suspended && (
         <Column gap="sm">
@@ -89,4 +89,6 @@ export default function AccountRow({
   );
 }
 
-const styles = StyleSheet.create({ metadata: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  metadata: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

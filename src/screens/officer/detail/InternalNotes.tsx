@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { isolateUserText } from '../../../../domain/text/bidi';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import MessageComposer from '../../../components/form/MessageComposer';
 import PagedTimeline from '../../../components/list/PagedTimeline';
 import MetadataItem from '../../../components/MetadataItem';
@@ -37,7 +38,9 @@ export default function InternalNotes({
           title: isolateUserText(note.authorName ?? t('common.deletedUser')),
         })}
       />
-      <MessageComposer label={t('officer.addNote')} composer={composer} />
+      <FontScaleLimit>
+        <MessageComposer label={t('officer.addNote')} composer={composer} />
+      </FontScaleLimit>
     </SectionCard>
   );
 }

@@ -7,12 +7,14 @@ import { useRestrictionText } from '../../hooks/useRestrictionText';
 import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { typography } from '../../theme/typography';
 import AppIcon from '../AppIcon';
 import Column from '../Column';
 import UnsavedChangesGuard from '../dialogs/UnsavedChangesGuard';
 import InlineNotice from '../feedback/InlineNotice';
 import IconButton from '../IconButton';
 import Row from '../Row';
+import { useFontScale } from '../useFontScale';
 import UserText from '../UserText';
 import AppTextInput from './AppTextInput';
 
@@ -39,6 +41,9 @@ export default function MessageComposer({
   onAttachPhotos,
 }: MessageComposerProps): ReactNode {
   const { t } = useLocale();
+  const emptyInputStyle = {
+    maxHeight: sizes.input + typography.body.lineHeight * (useFontScale() - 1),
+  };
   const { control, hasUnsentText, deliveryState, errorText } = composer;
   const { field, fieldState } = useController({ control, name: 'text' });
   const restrictionText = useRestrictionText(quota, { isAllowedWhenSuspended });
@@ -104,7 +109,7 @@ export default function MessageComposer({
             placeholder={label}
             value={field.value}
             onChangeText={changeText}
-            style={[styles.input, field.value === '' && styles.emptyInput]}
+            style={[styles.input, field.value === '' && emptyInputStyle]}
           />
         </Column>
         <View style={[styles.sendButton, isClosed && styles.disabledButton]}>
@@ -145,7 +150,7 @@ const styles = StyleSheet.create({
   },
   row: { alignItems: 'flex-end' },
   input: { minHeight: sizes.touchTarget, maxHeight: sizes.multilineInput },
-  emptyInput: { maxHeight: sizes.input },
+
   sendButton: {
     width: sizes.input,
     height: sizes.input,

@@ -15,6 +15,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import { maxFontScales } from '../../theme/typography';
 import AppText from '../AppText';
 import Column from '../Column';
 import InlineNotice from '../feedback/InlineNotice';
@@ -23,9 +24,13 @@ import {
   type FocusRef,
 } from '../layout/useFocusedFieldReveal';
 import Row from '../Row';
+import { useFontScale } from '../useFontScale';
 import LocateButton from './LocateButton';
 import MapFrame from './MapFrame';
 import { formatCoordinates, getRegionAround } from './mapRegions';
+
+/** It grows with the text of `mapOverlay`, which must not cover the pin. */
+const MIN_FULL_BLEED_HEIGHT = 160;
 
 interface LocationPickerProps {
   settings: PublicSettings;
@@ -53,6 +58,8 @@ export default function LocationPicker({
   onChange,
 }: LocationPickerProps): ReactNode {
   const { t } = useLocale();
+  const minHeight =
+    MIN_FULL_BLEED_HEIGHT * Math.min(useFontScale(), maxFontScales.bar);
   const { MapView } = useDependencies().views;
   const viewRef = useRevealOnFocus(focusRef);
   const pin = value ?? settings.center;
@@ -125,7 +132,9 @@ export default function LocationPicker({
       style={isFullBleed && styles.growing}
     >
       {isFullBleed ? (
-        <View style={[styles.growing, styles.fullBleedMap]}>{mapContent}</View>
+        <View style={[styles.growing, styles.fullBleedMap, { minHeight }]}>
+          {mapContent}
+        </View>
       ) : (
         <MapFrame height={260}>{mapContent}</MapFrame>
       )}
@@ -147,7 +156,6 @@ export default function LocationPicker({
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   fullBleedMap: {
-    minHeight: 160,
     marginHorizontal: -spacing.lg,
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,

@@ -17,7 +17,7 @@ interface DialogProps {
   subject?: string;
   message?: string;
   hasSuccessBadge?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
   onClose(): void;

@@ -24,15 +24,8 @@ export default function SuccessDialog({
   code,
   action,
 }: SuccessDialogProps): ReactNode {
-  return (
-    <Dialog
-      hasSuccessBadge
-      title={title}
-      subject={subject}
-      message={message}
-      footer={<AppButton {...action} />}
-      onClose={action.onPress}
-    >
+  const footer = (
+    <>
       <Panel color="primarySurface">
         <Column>
           <AppText variant="secondary" isCentered>
@@ -49,6 +42,18 @@ export default function SuccessDialog({
           </AppText>
         </Column>
       </Panel>
-    </Dialog>
+      <AppButton {...action} />
+    </>
+  );
+
+  return (
+    <Dialog
+      hasSuccessBadge
+      title={title}
+      subject={subject}
+      message={message}
+      footer={footer}
+      onClose={action.onPress}
+    />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import AppButton from '../../components/AppButton';
 import InlineNotice from '../../components/feedback/InlineNotice';
+import FontScaleLimit from '../../components/FontScaleLimit';
 import PagedList from '../../components/list/PagedList';
 import Row from '../../components/Row';
 import type { DevicePosition } from '../../hooks/useDevicePosition';
@@ -41,25 +42,27 @@ export default function PublicComplaintList({
       ItemComponent={PublicComplaintCard}
       header={
         <>
-          <Row isWrapping style={styles.links}>
-            {distanceRequest && (
+          <FontScaleLimit>
+            <Row isWrapping style={styles.links}>
+              {distanceRequest && (
+                <AppButton
+                  variant="link"
+                  isCompact
+                  icon="locate"
+                  label={t('publicComplaints.showDistances')}
+                  isPending={distanceRequest.isLocating}
+                  onPress={distanceRequest.locateDevice}
+                />
+              )}
               <AppButton
-                variant="link"
                 isCompact
-                icon="locate"
-                label={t('publicComplaints.showDistances')}
-                isPending={distanceRequest.isLocating}
-                onPress={distanceRequest.locateDevice}
+                variant="link"
+                icon="stats-chart"
+                label={t('statistics.title')}
+                onPress={() => navigation.navigate('Statistics')}
               />
-            )}
-            <AppButton
-              isCompact
-              variant="link"
-              icon="stats-chart"
-              label={t('statistics.title')}
-              onPress={() => navigation.navigate('Statistics')}
-            />
-          </Row>
+            </Row>
+          </FontScaleLimit>
           {distanceRequest?.failure && (
             <InlineNotice text={t('publicComplaints.distancesUnavailable')} />
           )}

@@ -148,12 +148,11 @@ export async function changeComplaint(
 ): Promise<Complaint> {
   const { author, event, fields } = change;
   const changedComplaint = applyChange(complaint, change, context.now);
-  updateChangedFields(
-    writer,
-    getComplaintReference(context, complaint.id),
-    complaint,
-    changedComplaint,
-  );
+  const reference = getComplaintReference(context, complaint.id);
+  if (!updateChangedFields(writer, reference, complaint, changedComplaint)) {
+    // `createPreconditionWriter` needs an update, and a reply at `updatedAt` can change no field.
+    writer.update(reference, { id: complaint.id });
+  }
   writePublicProjection(context, writer, changedComplaint);
   recordVisibilityChange(context, writer, complaint, changedComplaint);
   addStaffEvents(context, writer, complaint, changedComplaint, author);

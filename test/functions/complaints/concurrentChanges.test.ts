@@ -1,3 +1,4 @@
+import { addComplaintReply } from '../../../functions/src/complaints/addComplaintReply';
 import { seedComplaint } from '../../fixtures/complaints';
 import { runBeforeNextCommit } from '../../fixtures/interleaving';
 import {
@@ -58,6 +59,24 @@ describe.each([
       { supportCount: 1 },
     ]);
   });
+});
+
+test('a reply that changes no field does not publish a complaint that became private', async () => {
+  const { complaintId } = await seedComplaint(server, { isPublic: true });
+  // Both replies have one `context.now`, so the second leaves `updatedAt` unchanged.
+  const context = server.createContext('officer-roads');
+  await addComplaintReply(context, { ...MESSAGE, complaintId });
+  runBeforeNextCommit(() =>
+    server.callFunction('citizen-a', 'makeComplaintPrivate', { complaintId }),
+  );
+
+  await addComplaintReply(context, {
+    ...MESSAGE,
+    requestId: 'second',
+    complaintId,
+  });
+
+  expect(await server.readCollection('publicComplaints')).toEqual([]);
 });
 
 test('concurrent replies and supports of one complaint all succeed', async () => {

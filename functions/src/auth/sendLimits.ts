@@ -75,15 +75,28 @@ export function createExhaustedRefusal(
   );
 }
 
-/** Resolves to the budget's count, or refuses. */
-async function requireBudget(
+/**
+ * Resolves to the budget's count, and reports the budget if it is exhausted. No send has reported
+ * one that concurrent sends exhausted together, or that an admin lowered below its count.
+ */
+async function checkBudgetUse(
   context: PublicContext,
   budget: SmsBudget,
 ): Promise<number> {
   const sentCount = await readSentCount(context, budget);
   if (sentCount >= budget.maxCount) {
-    // An admin can lower a budget below its count, and then no send reports it.
     await reportBudgetUse(context, budget, sentCount);
+  }
+  return sentCount;
+}
+
+/** Resolves to the budget's count, or refuses. */
+async function requireBudget(
+  context: PublicContext,
+  budget: SmsBudget,
+): Promise<number> {
+  const sentCount = await checkBudgetUse(context, budget);
+  if (sentCount >= budget.maxCount) {
     throw createExhaustedRefusal(`${budget.kind}SmsDailyBudget`, budget);
   }
   return sentCount;
@@ -170,7 +183,7 @@ export async function selectSendLimits(
       addressCounter,
     };
   }
-  const sentCount = await readSentCount(context, budget);
+  const sentCount = await checkBudgetUse(context, budget);
   if (sentCount < budget.maxCount) {
     return {
       numberLimits: [KNOWN_INSTALLATION_LIMIT],

@@ -2,7 +2,7 @@ import { buildPhone, createSignInCalls } from '../../fixtures/signInCodes';
 import { countOutcomes, setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
-const { sendCode } = createSignInCalls(server);
+const { sendCode, signIn } = createSignInCalls(server);
 
 function setBudget(domesticSmsDailyBudget) {
   return server.firestore
@@ -57,6 +57,17 @@ test('concurrent requests report a lowered budget once', async () => {
   );
 
   expect(await listNotifications()).toEqual(['admin sms_budget_exhausted']);
+});
+
+test('a request from the reserved budget reports the exhausted one', async () => {
+  await signIn({ installationId: 'known' });
+  await setBudget(1);
+
+  await sendCode({ installationId: 'known', second: 60 });
+
+  expect(await server.readCollection('notifications')).toMatchObject([
+    { kind: 'sms_budget_exhausted', parameters: { budgetKind: 'domestic' } },
+  ]);
 });
 
 test('reports a raised budget again', async () => {

@@ -124,12 +124,14 @@ describe.each([
 });
 
 test.each([
-  [null, null],
-  ['citizen-a', REASON],
+  [null, 'app', null],
+  ['citizen-a', 'app', REASON],
+  [null, 'staff', REASON],
+  [null, 'open311', REASON],
 ])(
-  'the migration leaves a complaint of userId=%s with moderationReason=%s',
-  async (userId, expectedReason) => {
-    await writeComplaint(server, { userId, moderationReason: REASON });
+  'the migration leaves a complaint of userId=%s and channel=%s with moderationReason=%s',
+  async (userId, channel, expectedReason) => {
+    await writeComplaint(server, { userId, channel, moderationReason: REASON });
 
     await migrateDocument(
       removeOwnerlessModerationReasons,

@@ -27,6 +27,7 @@ export type RestoreContext = Pick<
   'firestore' | 'mediaStorage' | 'now'
 >;
 
+/** Never publishes anything, because the backup can predate the correction that let an admin restore it. */
 async function restrictComplaint(
   context: RestoreContext,
   transaction: Transaction,
@@ -43,9 +44,14 @@ async function restrictComplaint(
   }
   const restrictedComplaint = {
     ...complaint,
-    ...fields,
-    // Retention makes a complaint private without a record.
     isPublic: complaint.isPublic && fields.isPublic,
+    hidden: complaint.hidden || fields.hidden,
+    hiddenAttachmentIds: [
+      ...new Set([
+        ...complaint.hiddenAttachmentIds,
+        ...fields.hiddenAttachmentIds,
+      ]),
+    ],
   };
   updateChangedFields(transaction, reference, complaint, restrictedComplaint);
   writePublicProjection(context, transaction, restrictedComplaint);

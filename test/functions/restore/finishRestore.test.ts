@@ -145,6 +145,24 @@ test.each([
   },
 );
 
+test.each([
+  ['complaint', setComplaintHidden],
+  ['photo', hidden => setFirstPhotoHidden(server, complaintId, hidden)],
+  ['post', setPostHidden],
+])(
+  'a %s that is hidden in the backup stays hidden after a later restoration by an admin',
+  async (_, setHidden) => {
+    await setHidden(true);
+    const backup = await readDatabase(server);
+    const expectedPhotosByPath = await readPublicPhotosByPath();
+    await setHidden(false);
+
+    await restoreBackup(backup);
+
+    expect(await readPublicPhotosByPath()).toEqual(expectedPhotosByPath);
+  },
+);
+
 test("erases a deleted account's data again", async () => {
   const backup = await readDatabase(server);
   await deleteOwnerAccount();

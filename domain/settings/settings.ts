@@ -26,6 +26,8 @@ export const publicSettingsSchema = z.object({
   emergencyPhone: z.string(),
   /** Null until an admin chooses one. It is public, because the privacy policy states it. */
   retentionMonths: z.number().nullable().default(null),
+  /** The time of the last `finish-restore`, if there was one. */
+  restoredAtMs: z.number().optional(),
   ...updatePolicySchema.shape,
   ...revisionSchema.shape,
 });

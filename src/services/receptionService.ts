@@ -1,4 +1,12 @@
-import { and, collection, or, orderBy, query, where } from 'firebase/firestore';
+import {
+  and,
+  collection,
+  or,
+  orderBy,
+  query,
+  where,
+  type QuerySnapshot,
+} from 'firebase/firestore';
 import { MINUTE_MS } from '../../domain/dateTime';
 import {
   bookAppointmentForCitizenContract,
@@ -29,20 +37,34 @@ export const cancelAppointmentAsStaff = createCallableClient(
   cancelAppointmentAsStaffContract,
 );
 
-/** Earliest first. It is not paged, so that the search and the totals cover the whole day, also offline. */
+/**
+ * Earliest first. It is not paged, so that the search and the totals cover the whole day, also
+ * offline. A restore reverts bookings without advancing `updatedAt`, so it changes the cache key.
+ */
 export function createReceptionDaySource(
   { firestore }: FirebaseClients,
   departmentId: string,
   localDate: string,
+  restoredAtMs = 0,
 ): ValueSource<ReceptionBooking[]> {
   return createQuerySource(
-    `receptionDay/${departmentId}/${localDate}`,
+    `receptionDay/${departmentId}/${localDate}/${restoredAtMs}`,
     receptionBookingSchema,
     query(
       collection(firestore, 'appointments'),
       ...getEqualityConstraints({ departmentId, localDate }),
       orderBy('start'),
     ),
+  );
+}
+
+/** Firestore orders the bookings of one `start` by id. */
+function compareBookings(
+  first: ReceptionBooking,
+  second: ReceptionBooking,
+): number {
+  return (
+    compareByTime('start')(first, second) || (first.id < second.id ? -1 : 1)
   );
 }
 
@@ -69,25 +91,24 @@ export function createIncrementalDaySubscription(
     orderBy('updatedAt'),
   );
 
+  /** `snapshot` also has the invalid documents, whose cached versions are outdated. */
   function applyChanges(
     changedBookings: ReceptionBooking[],
+    snapshot: QuerySnapshot,
   ): ReceptionBooking[] {
-    const bookingsById = new Map(
-      [...cachedBookings, ...changedBookings].map(booking => [
-        booking.id,
-        booking,
-      ]),
-    );
-    return [...bookingsById.values()]
-      .filter(booking => booking.localDate === localDate)
-      .sort(compareByTime('start'));
+    const changedIds = new Set(snapshot.docs.map(({ id }) => id));
+    return [
+      ...cachedBookings.filter(({ id }) => !changedIds.has(id)),
+      ...changedBookings.filter(booking => booking.localDate === localDate),
+    ].sort(compareBookings);
   }
 
   return (onBookings, ...errorHandlers) =>
     subscribeToQuery(
       changeQuery,
       receptionBookingSchema,
-      changedBookings => onBookings(applyChanges(changedBookings)),
+      (changedBookings, snapshot) =>
+        onBookings(applyChanges(changedBookings, snapshot)),
       ...errorHandlers,
     );
 }

@@ -1,5 +1,6 @@
 import { parseDocument } from '../database/documents';
 import { processEachDocument } from '../database/processQueryInPages';
+import { getPublicSettingsReference } from '../settings/loadSettings';
 import { contentRemovalSchema } from './contentRemoval';
 import { reapplyRemoval, type RestoreContext } from './reapplyRemoval';
 
@@ -18,16 +19,20 @@ async function requestErasure(
 }
 
 /**
- * Applies to a restored backup what has left public view since, and adds an erasure task for each
- * deleted account. Safe to run twice.
+ * Applies to a restored backup what has left public view since, adds an erasure task for each
+ * deleted account, and invalidates the reception days that phones have cached. Safe to run twice.
  */
 export async function finishRestore(context: RestoreContext): Promise<void> {
-  const { firestore } = context;
+  const { firestore, now } = context;
   await processEachDocument(firestore.collection('contentRemovals'), snapshot =>
     reapplyRemoval(context, parseDocument(contentRemovalSchema, snapshot)),
   );
   await processEachDocument(
     firestore.collection('users').where('deleted', '==', true),
     ({ id }) => requestErasure(context, id),
+  );
+  await getPublicSettingsReference(context).set(
+    { restoredAtMs: now.getTime() },
+    { merge: true },
   );
 }

@@ -15,7 +15,7 @@ import type { ServerContext } from '../runtime/context';
 
 export function getPublicSettingsReference({
   firestore,
-}: ServerContext): DocumentReference {
+}: Pick<ServerContext, 'firestore'>): DocumentReference {
   return firestore.doc('settings/public');
 }
 

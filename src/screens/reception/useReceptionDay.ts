@@ -4,6 +4,7 @@ import {
   receptionBookingSchema,
   type ReceptionBooking,
 } from '../../../domain/reception/receptionDay';
+import { useGovernorate } from '../../hooks/useGovernorate';
 import { useRemoteValue, type RemoteValue } from '../../hooks/useRemoteValue';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -25,16 +26,24 @@ export function useReceptionDay(
   const { firebase } = useDependencies();
   const { cacheStore, reportError } = useStores();
   const user = useSignedInUser();
+  const { settings } = useGovernorate();
   const isRefreshRequestedRef = useRef(false);
-  const source = createReceptionDaySource(firebase, departmentId, localDate);
+  const source = createReceptionDaySource(
+    firebase,
+    departmentId,
+    localDate,
+    settings?.restoredAtMs,
+  );
 
-  const subscribe: Subscribe<ReceptionBooking[]> = (...handlers) => {
+  const subscribe: Subscribe<ReceptionBooking[]> = (
+    onBookings,
+    ...errorHandlers
+  ) => {
     const cachedBookings = isRefreshRequestedRef.current
       ? undefined
       : cacheStore
           .getState()
           .readValue(user.id, source.cacheKey, cachedDaySchema, reportError);
-    isRefreshRequestedRef.current = false;
     const subscribeToDay = cachedBookings?.length
       ? createIncrementalDaySubscription(
           firebase,
@@ -43,7 +52,14 @@ export function useReceptionDay(
           cachedBookings,
         )
       : source.subscribe;
-    return subscribeToDay(...handlers);
+    return subscribeToDay(
+      bookings => {
+        // Reset only now, because a reconnection can replace a subscription before its response.
+        isRefreshRequestedRef.current = false;
+        onBookings(bookings);
+      },
+      ...errorHandlers,
+    );
   };
 
   const remoteBookings = useRemoteValue({ ...source, subscribe });

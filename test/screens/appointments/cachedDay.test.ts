@@ -1,11 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
-import { subMinutes } from 'date-fns/subMinutes';
+import { subSeconds } from 'date-fns/subSeconds';
 import { addDaysToLocalDate } from '../../../domain/localDate';
 import { rescheduleAppointment } from '../../../functions/src/appointments/rescheduleAppointment';
 import { formatSlotId } from '../../../functions/src/appointments/slotId';
 import { anonymiseAppointment } from '../../../functions/src/personalData/documentErasure';
+import { finishRestore } from '../../../functions/src/restore/finishRestore';
+import { BACKGROUND_TIMEOUT_SECONDS } from '../../../functions/src/runtime/scheduledJob';
 import { refreshList } from '../../fixtures/complaintScreens';
+import { drainReportedCodes } from '../../fixtures/crashReports';
 import { pressControls, setOnline } from '../../fixtures/interactions';
 import { seedOffice } from '../../fixtures/office';
 import { setUpTestApp } from '../../fixtures/testApp';
@@ -80,12 +83,47 @@ test("a deleted account's name leaves the cached day", async () => {
 test('a commit that started before the latest cached change is read', async () => {
   await reference.update({
     displayName: 'Changed Name',
-    updatedAt: subMinutes(latestUpdateAt, 9),
+    updatedAt: subSeconds(latestUpdateAt, BACKGROUND_TIMEOUT_SECONDS),
   });
 
   await setOnline(device, true);
 
   expect(await screen.findByText(/Changed Name/)).toBeOnTheScreen();
+});
+
+test('a booking that a restored backup lacks leaves the cached day', async () => {
+  await reference.delete();
+  await finishRestore(server.createContext());
+
+  await setOnline(device, true);
+
+  expect(await screen.findByText(/^Expected 1 /)).toBeOnTheScreen();
+  expect(screen.queryByText(NAME_A)).not.toBeOnTheScreen();
+});
+
+test('bookings of one slot are in the order of their ids, as in a whole day', async () => {
+  // '-' sorts before every character of a derived id.
+  await server.firestore.doc('appointments/-').set({
+    ...(await reference.get()).data(),
+    id: '-',
+    displayName: 'New Visitor',
+    updatedAt: new Date(),
+  });
+
+  await setOnline(device, true);
+
+  await screen.findByText(/New Visitor/);
+  const [firstRow] = screen.getAllByText(/New Visitor|سالم البلوشي/);
+  expect(firstRow).toHaveTextContent(/New Visitor/);
+});
+
+test('a booking that became invalid leaves the cached day', async () => {
+  await reference.update({ status: 'postponed', updatedAt: new Date() });
+
+  await setOnline(device, true);
+
+  await waitForRemoval(NAME_A);
+  expect(drainReportedCodes(device)).toEqual(['appointments/status']);
 });
 
 describe('after an edit that did not set updatedAt, and a new booking', () => {
@@ -107,6 +145,15 @@ describe('after an edit that did not set updatedAt, and a new booking', () => {
 
   test('a pull to refresh reads the whole day', async () => {
     await refreshList('New Visitor');
+
+    expect(await screen.findByText(/Changed Name/)).toBeOnTheScreen();
+  });
+
+  test('a pull to refresh that a disconnection interrupts reads the whole day', async () => {
+    await refreshList('New Visitor');
+    await setOnline(device, false);
+
+    await setOnline(device, true);
 
     expect(await screen.findByText(/Changed Name/)).toBeOnTheScreen();
   });

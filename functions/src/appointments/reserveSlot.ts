@@ -140,6 +140,7 @@ export async function reserveSlot(
     closures: parseDocuments(officeClosureSchema, closures),
   };
   const slot = requireScheduledSlot(schedule, slotSnapshot.id, localDate, now);
+  // The weekly counts include the slot itself, which `ownInterval` replaces.
   const bookedIntervals = [
     ownInterval,
     ...parseBookedIntervals(countsSnapshot).filter(

@@ -48,7 +48,8 @@ function canFollow(
   if (change.type !== 'transition') {
     return true;
   }
-  // An officer must not decide a complaint that they filed as a citizen.
+  // An officer must not decide a complaint that they filed as a citizen. One that staff filed
+  // for their number follows, because unlinking it would reveal its owner.
   if (getDisclosedOwnerId(duplicate) === authorId) {
     return false;
   }

@@ -87,6 +87,7 @@ async function* iterateDocuments(
 ): AsyncGenerator<ExportChunk> {
   let separator = lastId ? ',' : '';
   for await (const snapshots of iteratePages(queryAfterId(query, lastId))) {
+    // Most collections fit one page, and so are in chronological order.
     const elements = [...snapshots]
       .sort(
         (first, second) =>

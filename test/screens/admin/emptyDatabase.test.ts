@@ -64,7 +64,9 @@ async function signInOnNewDevice(
 }
 
 async function completeChecklist(): Promise<void> {
-  const timeZoneLabel = getEarlyMorningTimeZone().replace(/_/g, ' ');
+  const timeZoneLabel = getEarlyMorningTimeZone()
+    .replaceAll('_', ' ')
+    .replaceAll('/', ' / ');
   await pressControls("Enter the governorate's settings", 'Time zone');
   await fillFields({ Search: timeZoneLabel });
   await pressControls(timeZoneLabel);

@@ -33,14 +33,21 @@ export async function writeMediaVisibility(
   }
 }
 
+export async function hasHiddenMedia(
+  context: Pick<ServerContext, 'firestore'>,
+  urls: string[],
+): Promise<boolean> {
+  const snapshots = await context.firestore.getAll(
+    ...urls.map(url => getHiddenMediaReference(context, url)),
+  );
+  return snapshots.some(({ exists }) => exists);
+}
+
 export async function requireVisibleMedia(
   context: ServerContext,
   urls: string[],
 ): Promise<void> {
-  const snapshots = await context.firestore.getAll(
-    ...urls.map(url => getHiddenMediaReference(context, url)),
-  );
-  if (snapshots.some(({ exists }) => exists)) {
+  if (await hasHiddenMedia(context, urls)) {
     throw new RefusalError(
       'invalid-attachment',
       'url or thumbnailUrl belongs to a hidden photo',

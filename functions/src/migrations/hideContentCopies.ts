@@ -1,18 +1,14 @@
-import { complaintSchema } from '../../../domain/complaints/complaint';
 import {
-  buildPublicComplaint,
-  isPubliclyVisible,
-} from '../../../domain/complaints/publicComplaint';
+  complaintSchema,
+  listComplaintPhotos,
+} from '../../../domain/complaints/complaint';
 import { lostFoundPostSchema } from '../../../domain/lostFound/lostFoundPost';
 import { listAttachmentUrls } from '../../../domain/media/attachment';
-import {
-  listHiddenPhotos,
-  listMatchingPhotos,
-} from '../../../domain/moderation/matchingPhotos';
-import { upsertFields } from '../database/changedFields';
+import { listHiddenPhotos } from '../../../domain/moderation/matchingPhotos';
+import { writePublicProjection } from '../complaints/complaintWrites';
 import { parseDocument } from '../database/documents';
 import { writeThreadTitles } from '../lostFound/writeThreadTitles';
-import { writeMediaVisibility } from '../media/hiddenMedia';
+import { hasHiddenMedia, writeMediaVisibility } from '../media/hiddenMedia';
 import type { Migration } from './migration';
 
 export const removeHiddenPostTitles: Migration = {
@@ -29,38 +25,45 @@ export const removeHiddenPostTitles: Migration = {
   },
 };
 
-export const hideMatchingPhotos: Migration = {
+export const recordHiddenMedia: Migration = {
   number: 19,
+  description: 'Record the files of each hidden photo in hiddenMedia',
+  collectionId: 'complaints',
+  async computeFields(snapshot, transaction) {
+    if (snapshot.get('hiddenAttachmentIds')?.length) {
+      const { firestore } = snapshot.ref;
+      const complaint = parseDocument(complaintSchema, snapshot);
+      const urls = listAttachmentUrls(listHiddenPhotos(complaint));
+      await writeMediaVisibility({ firestore }, transaction, urls, true);
+    }
+    return {};
+  },
+};
+
+/** Follows `recordHiddenMedia` as a separate pass, because version 0.1.0 let several complaints share an upload. */
+export const hideMatchingPhotos: Migration = {
+  number: 24,
   description: 'Hide each photo that uses a file of a hidden photo',
   collectionId: 'complaints',
   async computeFields(snapshot, transaction) {
-    if (!snapshot.get('hiddenAttachmentIds')?.length) {
-      return {};
-    }
     const context = { firestore: snapshot.ref.firestore };
     const complaint = parseDocument(complaintSchema, snapshot);
-    const photos = listHiddenPhotos(complaint).flatMap(photo =>
-      listMatchingPhotos(complaint, photo),
-    );
-    const hiddenAttachmentIds = [
-      ...new Set([
-        ...complaint.hiddenAttachmentIds,
-        ...photos.map(({ id }) => id),
-      ]),
-    ];
-    await writeMediaVisibility(
-      context,
-      transaction,
-      listAttachmentUrls(photos),
-      true,
-    );
-    if (isPubliclyVisible(complaint)) {
-      upsertFields(
-        transaction,
-        context.firestore.doc(`publicComplaints/${complaint.id}`),
-        buildPublicComplaint({ ...complaint, hiddenAttachmentIds }),
-      );
+    const matchingIds: string[] = [];
+    for (const photo of listComplaintPhotos(complaint)) {
+      if (
+        !complaint.hiddenAttachmentIds.includes(photo.id) &&
+        (await hasHiddenMedia(context, listAttachmentUrls([photo])))
+      ) {
+        matchingIds.push(photo.id);
+      }
     }
-    return { hiddenAttachmentIds };
+    if (matchingIds.length === 0) {
+      return {};
+    }
+    const fields = {
+      hiddenAttachmentIds: [...complaint.hiddenAttachmentIds, ...matchingIds],
+    };
+    writePublicProjection(context, transaction, { ...complaint, ...fields });
+    return fields;
   },
 };

@@ -20,6 +20,7 @@ import { createModerationCases } from './createModerationCases';
 import { createPublicPosts } from './createPublicPosts';
 import {
   hideMatchingPhotos,
+  recordHiddenMedia,
   removeHiddenPostTitles,
 } from './hideContentCopies';
 import type { Migration } from './migration';
@@ -51,9 +52,10 @@ export const MIGRATIONS: Migration[] = [
   addPublicModificationTimes,
   createModerationCases,
   removeHiddenPostTitles,
-  hideMatchingPhotos,
+  recordHiddenMedia,
   addCatalogueRevision,
   addInternalNoteTimes,
   addModificationTimes,
   removeOwnerlessModerationReasons,
+  hideMatchingPhotos,
 ];

@@ -1,13 +1,13 @@
 import { moderationCaseSchema } from '../../../domain/moderation/moderationCase';
 import { createModerationCases } from '../../../functions/src/migrations/createModerationCases';
-import {
-  hideMatchingPhotos,
-  removeHiddenPostTitles,
-} from '../../../functions/src/migrations/hideContentCopies';
+import { removeHiddenPostTitles } from '../../../functions/src/migrations/hideContentCopies';
 import { migrateDocument } from '../../../functions/src/migrations/migrateDocument';
+import { MIGRATIONS } from '../../../functions/src/migrations/migrations';
+import { runMigrations } from '../../../functions/src/migrations/runMigrations';
 import {
   buildStoredPhoto,
   writeComplaint,
+  writeComplaints,
 } from '../../fixtures/complaintDocuments';
 import { seedPostWithThread } from '../../fixtures/lostFound';
 import { seedMigratedDatabase } from '../../fixtures/releasedData';
@@ -131,12 +131,37 @@ test('a photo whose thumbnail is a hidden photo leaves the projection', async ()
     hiddenAttachmentIds: [hiddenPhoto.id],
   });
 
-  await migrateDocument(
-    hideMatchingPhotos,
-    server.firestore.doc('complaints/complaint-1'),
-  );
+  await runMigrations(server.firestore, MIGRATIONS);
 
   expect(await server.readCollection('publicComplaints')).toMatchObject([
     { photos: [{ id: otherPhoto.id }] },
   ]);
 });
+
+test.each(['url', 'thumbnailUrl'])(
+  "a photo whose %s is another complaint's hidden photo is hidden",
+  async fieldName => {
+    const [hiddenPhoto, matchingPhoto, otherPhoto] = ['a', 'b', 'c'].map(
+      buildStoredPhoto,
+    );
+    await writeComplaints(server, [
+      {
+        attachments: [
+          { ...matchingPhoto, [fieldName]: hiddenPhoto.url },
+          otherPhoto,
+        ],
+      },
+      { attachments: [hiddenPhoto], hiddenAttachmentIds: [hiddenPhoto.id] },
+    ]);
+
+    await runMigrations(server.firestore, MIGRATIONS);
+
+    expect(await server.readDocument('complaints/complaint-1')).toMatchObject({
+      hiddenAttachmentIds: [matchingPhoto.id],
+    });
+    expect(await server.readCollection('publicComplaints')).toMatchObject([
+      { photos: [{ id: otherPhoto.id }] },
+      { photos: [] },
+    ]);
+  },
+);

@@ -4,21 +4,24 @@ import { addStaffNotifications } from '../complaints/notifyStaff';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 
-/** Notifies the assignee, or every officer who can act on `complaint` if it has none. */
+/**
+ * Notifies the assignee, or every officer who can read the note if there is none. With
+ * `channel=staff` it notifies all of them: the assignee can be the owner, who cannot read
+ * the note, and recipients that depended on that would reveal the owner.
+ */
 export async function notifyOfAdminNote(
   context: ServerContext,
   writer: AtomicWriter,
   complaint: Complaint,
 ): Promise<void> {
   const officers = await listActiveOfficers(context, complaint.departmentId);
-  const assignee = officers.find(({ id }) => id === complaint.assigneeId);
+  const readers = officers.filter(({ id }) => id !== complaint.userId);
+  const assignee = readers.find(({ id }) => id === complaint.assigneeId);
   addStaffNotifications(
     context,
     writer,
     complaint,
     'complaint_admin_note',
-    assignee
-      ? [assignee]
-      : officers.filter(({ id }) => id !== complaint.userId),
+    assignee && complaint.channel !== 'staff' ? [assignee] : readers,
   );
 }

@@ -7,7 +7,7 @@ import { RefusalError } from '../../../domain/refusal';
 import { parseDocument, type AtomicWriter } from '../database/documents';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import {
-  commitOptimisticBatch,
+  commitWithLockFallback,
   createPreconditionWriter,
 } from '../database/optimisticWrites';
 import { readDocuments } from '../database/prefetch';
@@ -105,7 +105,9 @@ export async function addComplaintReply(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
-  await commitOptimisticBatch(context.firestore, batch =>
-    writeReply(context, batch, input),
+  await commitWithLockFallback(
+    context.firestore,
+    getComplaintReference(context, input.complaintId),
+    writer => writeReply(context, writer, input),
   );
 }

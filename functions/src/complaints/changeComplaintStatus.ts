@@ -17,7 +17,7 @@ import { RefusalError } from '../../../domain/refusal';
 import { hasLetterOrDigit } from '../../../domain/text/normalisation';
 import { parseDocument, type AtomicWriter } from '../database/documents';
 import {
-  commitOptimisticBatch,
+  commitWithLockFallback,
   createPreconditionWriter,
 } from '../database/optimisticWrites';
 import { readDocuments } from '../database/prefetch';
@@ -201,8 +201,10 @@ export async function changeComplaintStatus(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
-  await commitOptimisticBatch(context.firestore, batch =>
-    writeStatusChange(context, batch, input),
+  await commitWithLockFallback(
+    context.firestore,
+    getComplaintReference(context, input.complaintId),
+    writer => writeStatusChange(context, writer, input),
   );
 }
 
@@ -211,7 +213,9 @@ export async function advanceComplaintStatus(
   context: CallerContext,
   input: Input,
 ): Promise<void> {
-  await commitOptimisticBatch(context.firestore, batch =>
-    writeAdvancement(context, batch, input),
+  await commitWithLockFallback(
+    context.firestore,
+    getComplaintReference(context, input.complaintId),
+    writer => writeAdvancement(context, writer, input),
   );
 }

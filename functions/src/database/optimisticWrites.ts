@@ -1,6 +1,7 @@
 import {
   GrpcStatus,
   type DocumentData,
+  type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
   type WriteBatch,
@@ -116,15 +117,45 @@ export async function retryOnWriteConflict<Result>(
   }
 }
 
+async function commitBatch<Result>(
+  firestore: Firestore,
+  addWrites: (batch: WriteBatch) => Promise<Result>,
+): Promise<Result> {
+  const batch = firestore.batch();
+  const result = await addWrites(batch);
+  await batch.commit();
+  return result;
+}
+
 /** `addWrites` reads without locks and writes with preconditions. It runs again after a conflict. */
 export function commitOptimisticBatch<Result>(
   firestore: Firestore,
   addWrites: (batch: WriteBatch) => Promise<Result>,
 ): Promise<Result> {
-  return retryOnWriteConflict(async () => {
-    const batch = firestore.batch();
-    const result = await addWrites(batch);
-    await batch.commit();
-    return result;
-  });
+  return retryOnWriteConflict(() => commitBatch(firestore, addWrites));
+}
+
+/**
+ * Like `commitOptimisticBatch`, but each attempt after the first locks `contendedReference`.
+ * Continuous writes of that document without a precondition would otherwise fail every attempt.
+ */
+export async function commitWithLockFallback<Result>(
+  firestore: Firestore,
+  contendedReference: DocumentReference,
+  addWrites: (writer: AtomicWriter) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await commitBatch(firestore, addWrites);
+  } catch (error) {
+    ignoreWriteConflict(error);
+  }
+  return retryOnWriteConflict(() =>
+    firestore.runTransaction(
+      async transaction => {
+        await transaction.get(contendedReference);
+        return addWrites(transaction);
+      },
+      { maxAttempts: 1 },
+    ),
+  );
 }

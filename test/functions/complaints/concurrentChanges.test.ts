@@ -1,3 +1,4 @@
+import { Transaction } from 'firebase-admin/firestore';
 import { addComplaintReply } from '../../../functions/src/complaints/addComplaintReply';
 import { seedComplaint } from '../../fixtures/complaints';
 import { runBeforeNextCommit } from '../../fixtures/interleaving';
@@ -57,6 +58,19 @@ describe.each([
 
     expect(await server.readCollection('publicComplaints')).toMatchObject([
       { supportCount: 1 },
+    ]);
+  });
+
+  test('locks the complaint when it retries after a new supporter', async () => {
+    const lockingRead = jest.spyOn(Transaction.prototype, 'get');
+
+    await callDuring('citizen-b', 'setComplaintSupport', {
+      hasComplaintSupport: true,
+    });
+
+    const [{ id }] = await server.readCollection('complaints');
+    expect(lockingRead.mock.calls).toMatchObject([
+      [{ path: `complaints/${id}` }],
     ]);
   });
 });

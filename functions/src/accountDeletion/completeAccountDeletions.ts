@@ -2,6 +2,7 @@ import pMap from 'p-map';
 import { DAY_MS } from '../../../domain/dateTime';
 import { processEachDocument } from '../database/processQueryInPages';
 import type { ServerContext } from '../runtime/context';
+import { deleteUnusedAccounts } from './deleteUnusedAccounts';
 import { eraseAccountData } from './eraseAccountData';
 
 /** Covers two daily runs, so that one failed run misses no account. */
@@ -36,7 +37,7 @@ export async function completeAccountDeletions(
   context: ServerContext,
 ): Promise<void> {
   await pMap(
-    [repeatRecentErasures, endInheritedSuspensions],
+    [repeatRecentErasures, endInheritedSuspensions, deleteUnusedAccounts],
     runStep => runStep(context),
     { concurrency: 1, stopOnError: false },
   );

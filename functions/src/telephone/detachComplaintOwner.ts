@@ -40,6 +40,7 @@ export async function detachComplaintOwner(
       context,
       transaction,
       complaint.userId,
+      complaintId,
     );
     if (unusedAccount) {
       addAccountDeletion(context, transaction, unusedAccount);

@@ -10,11 +10,12 @@ const OWNED_COLLECTION_IDS = [
   'knownInstallations',
 ];
 
-/** Resolves to the account if it exists only because staff filed one complaint for its number. */
+/** Resolves to the account if only staff have used its number, and it owns nothing except `ignoredComplaintId`. */
 export async function findUnusedAccount(
   { firestore }: ServerContext,
   transaction: Transaction,
   userId: string,
+  ignoredComplaintId?: string,
 ): Promise<User | null> {
   const user = parseActiveUser(
     await transaction.get(firestore.doc(`users/${userId}`)),
@@ -32,5 +33,8 @@ export async function findUnusedAccount(
       ),
     ),
   );
-  return results.flatMap(({ docs }) => docs).length === 1 ? user : null;
+  const ownedSnapshots = results.flatMap(({ docs }) => docs);
+  return ownedSnapshots.every(({ id }) => id === ignoredComplaintId)
+    ? user
+    : null;
 }

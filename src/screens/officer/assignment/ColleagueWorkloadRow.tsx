@@ -37,7 +37,7 @@ export default function ColleagueWorkloadRow({
           view: viewName,
           number: count,
         })}
-        style={[styles.count, isHighlighted && styles.highlighted]}
+        style={[styles.count, isLargeText && styles.wideCount, isHighlighted && styles.highlighted]}
         onPress={() =>
           navigation.navigate('ComplaintQueue', {
             view,
@@ -62,7 +62,7 @@ export default function ColleagueWorkloadRow({
   }
 
   const counts = (
-    <Row style={styles.counts}>
+    <Row style={[styles.counts, !isLargeText && styles.endGutter]}>
       {renderCount('open', colleague.openCount)}
       {renderCount('overdue', colleague.overdueCount)}
     </Row>
@@ -78,7 +78,8 @@ export default function ColleagueWorkloadRow({
 }
 
 const styles = StyleSheet.create({
-  counts: { paddingEnd: spacing.lg, paddingVertical: spacing.sm },
+  counts: { paddingVertical: spacing.sm },
+  endGutter: { paddingEnd: spacing.lg },
   count: {
     minWidth: sizes.button,
     alignItems: 'center',
@@ -86,5 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
   },
+  wideCount: { flex: 1 },
   highlighted: { backgroundColor: colors.dangerSurface },
 });

@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
   links: { maxWidth: '100%', rowGap: 0 },
 });

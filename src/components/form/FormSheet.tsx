@@ -18,6 +18,8 @@ interface FormSheetProps<
   unavailableText?: string | null;
   /** Set while the device stores the input. The sheet then closes without a question, and offline its button closes it. */
   storedDraft?: { offlineText: string; saveLabel: string } | null;
+  /** Stays above the submit button, where scrolling cannot hide it. */
+  progressBar?: ReactNode;
   onClose(): void;
 }
 
@@ -32,6 +34,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
   isSubmitDisabled = false,
   unavailableText = null,
   storedDraft = null,
+  progressBar,
   children,
   onSubmit,
   onClose,
@@ -80,6 +83,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
     />
   ) : (
     <>
+      {progressBar}
       {conflict ? (
         <EditConflictNotice conflict={conflict} onResolve={clearError} />
       ) : (

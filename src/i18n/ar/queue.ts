@@ -100,6 +100,7 @@ export const queue: ArabicTranslation<typeof english> = {
   noteIsPublic:
     'يصل إشعار إلى مقدّم كل شكوى، وتظهر الملاحظة للجميع في {{complaints}}.',
   progress: 'تم {{processedCount}} من {{totalCount}}',
+  unconfirmedBatch: 'ربما تم بعضها، ولن يتكرر عند إعادة المحاولة.',
   refusedTitle: 'لم يُنفَّذ الإجراء على {{complaints}}',
   refusedText: 'نصّك، لنسخه',
 };

@@ -41,7 +41,7 @@ export const queue = {
   overdueSince: 'Overdue · {{date}}',
   duplicate: 'Duplicate',
   search: 'Search complaints',
-  searchLabel: 'Words or a reference number',
+  searchLabel: 'Words or a reference',
   searchHint:
     'Type words from the title or description, or the last digits of a reference number.',
   searchEmpty:
@@ -92,6 +92,7 @@ export const queue = {
   noteIsPublic:
     'Each complainant is notified. The note is public on {{complaints}}.',
   progress: '{{processedCount}} of {{totalCount}} done',
+  unconfirmedBatch: 'Some may already be done. A retry skips them.',
   refusedTitle: 'Not applied to {{complaints}}',
   refusedText: 'Your text, to copy',
 };

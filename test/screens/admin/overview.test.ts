@@ -23,7 +23,7 @@ test('an admin finds a private complaint by its reference and transfers it', asy
   await writeComplaint(server, { isPublic: false });
   await launchApp('admin');
 
-  await fillFields({ 'Words or a reference number': buildRefNo(1) });
+  await fillFields({ 'Words or a reference': buildRefNo(1) });
   await pressControls(
     'Complaint 1',
     'Transfer',

@@ -63,11 +63,33 @@ test('Select all covers the unloaded pages, and the assignee gets one alert', as
   expect(notifications.filter(({ isSilent }) => !isSilent)).toHaveLength(1);
 });
 
+test('the assignee picker states how many complaints it assigns', async () => {
+  await launchQueue([{}, {}]);
+
+  await pressControls('Select', 'Complaint 1', 'Complaint 2', 'Assign');
+
+  await findControl(COLLEAGUE_NAME);
+  expect(screen.getByText('Assign 2 complaints')).toBeOnTheScreen();
+});
+
 test('the counts refresh after an action', async () => {
   await launchQueue([{}, {}]);
   await findControl('Mine (0)');
 
   await pressControls('Select', 'Complaint 2', 'Assign', /\(you\)/);
+
+  expect(await findControl('Mine (1)')).toBeOnTheScreen();
+});
+
+test('the counts include an unloaded complaint that was assigned during a selection', async () => {
+  await launchQueue(Array(30).fill({}));
+  await findControl('Mine (0)');
+  await pressControls('Select');
+  await server.firestore
+    .doc('complaints/complaint-29')
+    .update({ assigneeId: 'officer-roads' });
+
+  await pressControls('Cancel selection');
 
   expect(await findControl('Mine (1)')).toBeOnTheScreen();
 });
@@ -255,6 +277,10 @@ describe("after the second request's response is lost", () => {
 
   test('the dialog shows the confirmed progress', () => {
     expect(screen.getByText('10 of 12 done')).toBeOnTheScreen();
+  });
+
+  test('the dialog says that the unconfirmed complaints may have changed', () => {
+    expect(screen.getByText(/^Some may already be done/)).toBeOnTheScreen();
   });
 
   test('a retry completes the selection without a refusal', async () => {

@@ -14,7 +14,7 @@ const FLOOD = 'تجمعت مياه الأمطار أمام المدرسة.';
 
 async function searchComplaints(searchText) {
   await pressControls('Search complaints');
-  await fillFields({ 'Words or a reference number': searchText });
+  await fillFields({ 'Words or a reference': searchText });
 }
 
 beforeEach(() =>

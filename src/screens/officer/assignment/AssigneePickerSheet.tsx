@@ -9,6 +9,8 @@ import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 
 interface AssigneePickerSheetProps {
+  /** Defaults to `assignment.assignTo`. */
+  title?: string;
   departmentId: string;
   /** The checked row. Omit it for a selection of several complaints. */
   assigneeId?: string | null;
@@ -20,6 +22,7 @@ interface AssigneePickerSheetProps {
 }
 
 export default function AssigneePickerSheet({
+  title: customTitle,
   departmentId,
   assigneeId,
   ownerId,
@@ -29,7 +32,7 @@ export default function AssigneePickerSheet({
   const { t } = useLocale();
   const user = useSignedInUser();
   const { colleagues } = useColleagues(departmentId);
-  const title = t('assignment.assignTo');
+  const title = customTitle ?? t('assignment.assignTo');
 
   /** An officer without a name has never signed in. */
   function isSelectable({ id, displayName }: Colleague): boolean {

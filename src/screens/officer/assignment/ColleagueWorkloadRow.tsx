@@ -37,7 +37,11 @@ export default function ColleagueWorkloadRow({
           view: viewName,
           number: count,
         })}
-        style={[styles.count, isLargeText && styles.wideCount, isHighlighted && styles.highlighted]}
+        style={[
+          styles.count,
+          isLargeText && styles.wideCount,
+          isHighlighted && styles.highlighted,
+        ]}
         onPress={() =>
           navigation.navigate('ComplaintQueue', {
             view,

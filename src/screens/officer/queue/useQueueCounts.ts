@@ -18,6 +18,7 @@ const MAX_REFRESH_DELAY_MS = 5000;
 export function useQueueCounts(
   queueQuery: QueueQuery,
   loadedComplaints: Complaint[] | undefined,
+  isSelecting: boolean,
 ): QueueCounts {
   const { firebase } = useDependencies();
   const counts = useFocusedRemoteValue(
@@ -32,11 +33,12 @@ export function useQueueCounts(
     { maxWait: MAX_REFRESH_DELAY_MS },
   );
 
+  // A selection hides the counts. Its end refreshes them, because an assignment does not advance `updatedAt`.
   useEffect(() => {
-    if (loadedComplaints) {
+    if (loadedComplaints && !isSelecting) {
       refreshCounts();
     }
-  }, [loadedComplaints, latestUpdate, refreshCounts]);
+  }, [loadedComplaints, latestUpdate, isSelecting, refreshCounts]);
 
   return counts.value ?? {};
 }

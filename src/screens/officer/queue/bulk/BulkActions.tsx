@@ -67,6 +67,9 @@ export default function BulkActions({
     }
     return assigneeId === undefined ? (
       <AssigneePickerSheet
+        title={t('queue.actionTitle.assign', {
+          complaints: t('queue.complaintCount', { count: complaints.length }),
+        })}
         departmentId={departmentId}
         onSelect={id => setOpenAction({ ...action, assigneeId: id })}
         onClose={onClose}

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import ConfirmationDialog from '../../../../components/dialogs/ConfirmationDialog';
-import InlineNotice from '../../../../components/feedback/InlineNotice';
 import { useSubmission } from '../../../../hooks/useSubmission';
 import { useLocale } from '../../../../i18n/useLocale';
 import { useColleagueName } from '../ColleaguesProvider';
@@ -23,7 +22,7 @@ export default function BulkAssignDialog({
   const assigneeName =
     useColleagueName(assigneeId) ?? t('assignment.unnamedOfficer');
   const [errorText, setErrorText] = useState<string | null>(null);
-  const { processedCount, sendAction } = useBulkAction({
+  const { progress, sendAction } = useBulkAction({
     complaints,
     onResult,
   });
@@ -47,11 +46,11 @@ export default function BulkAssignDialog({
       confirmLabel={t(errorText === null ? 'common.sending' : 'common.retry')}
       cancelLabel={t('common.close')}
       isPending={errorText === null}
+      errorText={errorText}
       onConfirm={execute}
       onClose={onClose}
     >
-      <BulkProgressBar processedCount={processedCount} totalCount={count} />
-      {errorText !== null && <InlineNotice tone="danger" text={errorText} />}
+      <BulkProgressBar {...progress} />
     </ConfirmationDialog>
   );
 }

@@ -14,7 +14,7 @@ export default function BulkReceiveDialog({
     ({ status }) => status === 'submitted',
   );
   const count = complaints.length;
-  const { processedCount, sendAction } = useBulkAction({
+  const { progress, sendAction } = useBulkAction({
     complaints,
     onResult,
   });
@@ -32,7 +32,7 @@ export default function BulkReceiveDialog({
       onConfirm={() => sendAction({ name: 'receive' })}
       onClose={onClose}
     >
-      <BulkProgressBar processedCount={processedCount} totalCount={count} />
+      <BulkProgressBar {...progress} />
     </ServerActionDialog>
   );
 }

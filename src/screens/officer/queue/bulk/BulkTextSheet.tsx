@@ -38,7 +38,7 @@ export default function BulkTextSheet({
     text: '',
     isSharedWithGroup: false,
   });
-  const { processedCount, sendAction } = useBulkAction({
+  const { progress, sendAction } = useBulkAction({
     complaints,
     onResult,
   });
@@ -66,10 +66,10 @@ export default function BulkTextSheet({
       })}
       submitLabel={t(isReply ? 'common.send' : 'common.confirm')}
       form={form}
+      progressBar={<BulkProgressBar {...progress} />}
       onSubmit={sendAction}
       onClose={onClose}
     >
-      <BulkProgressBar processedCount={processedCount} totalCount={count} />
       <TextField
         control={form.control}
         name="text"

@@ -4,12 +4,16 @@ import {
   type BulkAction,
 } from '../../../../../domain/complaints/bulkActions';
 import type { Complaint } from '../../../../../domain/complaints/complaint';
-import type { RefusalDetails } from '../../../../../domain/refusal';
+import {
+  RefusalError,
+  type RefusalDetails,
+} from '../../../../../domain/refusal';
 import { useRequestId } from '../../../../hooks/useRequestId';
 import { useRequestIdentity } from '../../../../hooks/useRequestIdentity';
 import { useDependencies } from '../../../../platform/DependenciesContext';
 import { applyBulkAction } from '../../../../services/complaintQueueService';
 import { splitIntoBatches } from '../../../../utils/splitIntoBatches';
+import type { BulkProgressBarProps } from './BulkProgressBar';
 import { useSelection } from './selectionStore';
 
 interface BulkRefusal {
@@ -37,7 +41,7 @@ export interface BulkActionProps {
 }
 
 interface BulkActionSender {
-  processedCount: number;
+  progress: BulkProgressBarProps;
   /** After a failure, another call resumes at the batch that got no response. */
   sendAction(action: BulkAction): Promise<void>;
 }
@@ -55,6 +59,7 @@ export function useBulkAction({
     refusals: [],
     isAssigneeAlerted: false,
   });
+  const [hasUnconfirmedBatch, setHasUnconfirmedBatch] = useState(false);
 
   async function sendBatch(
     action: BulkAction,
@@ -92,7 +97,7 @@ export function useBulkAction({
     };
   }
 
-  async function sendAction(action: BulkAction): Promise<void> {
+  async function sendRemainingBatches(action: BulkAction): Promise<void> {
     let latestProgress = progress;
     for (const batch of splitIntoBatches(
       complaints.slice(progress.processedCount),
@@ -106,5 +111,22 @@ export function useBulkAction({
     onResult({ action, appliedCount, refusals });
   }
 
-  return { processedCount: progress.processedCount, sendAction };
+  async function sendAction(action: BulkAction): Promise<void> {
+    setHasUnconfirmedBatch(false);
+    try {
+      await sendRemainingBatches(action);
+    } catch (error) {
+      setHasUnconfirmedBatch(!(error instanceof RefusalError));
+      throw error;
+    }
+  }
+
+  return {
+    progress: {
+      processedCount: progress.processedCount,
+      totalCount: complaints.length,
+      hasUnconfirmedBatch,
+    },
+    sendAction,
+  };
 }

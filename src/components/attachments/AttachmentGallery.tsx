@@ -9,11 +9,14 @@ import AudioPlayerRow from './AudioPlayerRow';
 
 interface AttachmentGalleryProps {
   attachments: Attachment[];
+  /** Renders a control below each photo. */
+  renderPhotoAction?(photo: Attachment): ReactNode;
 }
 
 /** The stored photos, video and voice recording of a document. */
 export default function AttachmentGallery({
   attachments,
+  renderPhotoAction,
 }: AttachmentGalleryProps): ReactNode {
   const { t } = useLocale();
   const { mediaUriResolver } = useStores();
@@ -24,12 +27,14 @@ export default function AttachmentGallery({
     <Column gap="md">
       <TwoColumnGrid>
         {photos.map((photo, index) => (
-          <AttachmentThumbnail
-            key={photo.id}
-            attachment={photo}
-            album={photos}
-            label={t('media.photoNumber', { photoNumber: index + 1 })}
-          />
+          <Column key={photo.id} gap="xs">
+            <AttachmentThumbnail
+              attachment={photo}
+              album={photos}
+              label={t('media.photoNumber', { photoNumber: index + 1 })}
+            />
+            {renderPhotoAction?.(photo)}
+          </Column>
         ))}
         {video && (
           <AttachmentThumbnail

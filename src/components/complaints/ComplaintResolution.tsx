@@ -14,12 +14,15 @@ interface ComplaintResolutionProps {
   attachments: Attachment[];
   /** Styles it like the department's other messages to the owner. */
   isMessage?: boolean;
+  /** Renders a control below `resolutionPhoto`. */
+  renderPhotoAction?(photo: Attachment): ReactNode;
 }
 
 export default function ComplaintResolution({
   resolution: { resolutionNote, resolutionPhoto },
   attachments,
   isMessage = false,
+  renderPhotoAction,
 }: ComplaintResolutionProps): ReactNode {
   const { t } = useLocale();
   if (!resolutionNote && !resolutionPhoto) {
@@ -51,6 +54,7 @@ export default function ComplaintResolution({
                   <AppText variant="caption" isCentered>
                     {label}
                   </AppText>
+                  {photo === resolutionPhoto && renderPhotoAction?.(photo)}
                 </Column>
               ),
           )}

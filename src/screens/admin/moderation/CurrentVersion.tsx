@@ -10,6 +10,7 @@ import {
   isSameContent,
 } from '../../../../domain/moderation/reportedContent';
 import AppText from '../../../components/AppText';
+import AttachmentThumbnail from '../../../components/attachments/AttachmentThumbnail';
 import Column from '../../../components/Column';
 import RemoteContent from '../../../components/feedback/RemoteContent';
 import Panel from '../../../components/Panel';
@@ -17,7 +18,7 @@ import type { RemoteValue } from '../../../hooks/useRemoteValue';
 import { useLocale } from '../../../i18n/useLocale';
 import type { CaseItem } from '../../../services/moderationService';
 import ContentPreview from './ContentPreview';
-import ModeratedPhoto from './ModeratedPhoto';
+import HidePhotoButton from './HidePhotoButton';
 
 type ItemState = 'hidden' | 'notPublic' | 'changed' | 'public';
 
@@ -66,13 +67,17 @@ export default function CurrentVersion({
         />
         {complaint &&
           photos.map((photo, index) => (
-            <ModeratedPhoto
-              key={photo.id}
-              complaint={complaint}
-              photo={photo}
-              photoNumber={index + 1}
-              reportCount={countReports(moderationCase)}
-            />
+            <Column key={photo.id} gap="xs">
+              <AttachmentThumbnail
+                attachment={photo}
+                label={t('media.photoNumber', { photoNumber: index + 1 })}
+              />
+              <HidePhotoButton
+                complaint={complaint}
+                photo={photo}
+                reportCount={countReports(moderationCase)}
+              />
+            </Column>
           ))}
       </Panel>
     );

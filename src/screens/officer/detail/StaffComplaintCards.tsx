@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
+import type { Attachment } from '../../../../domain/media/attachment';
 import AttachmentGallery from '../../../components/attachments/AttachmentGallery';
 import DistrictMetadataItem from '../../../components/districts/DistrictMetadataItem';
 import InlineNotice from '../../../components/feedback/InlineNotice';
@@ -14,10 +15,12 @@ import SimilarComplaintsCard from '../duplicates/SimilarComplaintsCard';
 
 interface StaffComplaintCardsProps {
   complaint: Complaint;
+  renderPhotoAction(photo: Attachment): ReactNode;
 }
 
 export default function StaffComplaintCards({
   complaint,
+  renderPhotoAction,
 }: StaffComplaintCardsProps): ReactNode {
   const { t } = useLocale();
   const { attachments, lat, lng, addressNote } = complaint;
@@ -35,7 +38,10 @@ export default function StaffComplaintCards({
       )}
       {attachments.length > 0 && (
         <SectionCard icon="images-outline" title={t('media.attachments')}>
-          <AttachmentGallery attachments={attachments} />
+          <AttachmentGallery
+            attachments={attachments}
+            renderPhotoAction={renderPhotoAction}
+          />
         </SectionCard>
       )}
       {complaint.description !== '' && (

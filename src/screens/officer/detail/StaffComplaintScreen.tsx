@@ -3,6 +3,7 @@ import type { Complaint } from '../../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../../domain/complaints/complaintStatus';
 import { replyTextSchema } from '../../../../domain/complaints/contracts';
 import { getComplaintActor } from '../../../../domain/complaints/transitions';
+import type { Attachment } from '../../../../domain/media/attachment';
 import ComplaintResolution from '../../../components/complaints/ComplaintResolution';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import RemoteContent from '../../../components/feedback/RemoteContent';
@@ -21,6 +22,7 @@ import { createComplaintSource } from '../../../services/complaintService';
 import { addInternalNote } from '../../../services/officerToolService';
 import EscalationNotice from '../../admin/EscalationNotice';
 import AdminComplaintPanel from '../../admin/moderation/AdminComplaintPanel';
+import HidePhotoButton from '../../admin/moderation/HidePhotoButton';
 import OwnerMenu from '../../complaints/OwnerMenu';
 import GroupNotice from '../duplicates/GroupNotice';
 import UnsentResolutionNotice from '../resolution/UnsentResolutionNotice';
@@ -77,6 +79,16 @@ export default function StaffComplaintScreen({
       complaint,
       onSelectAction: action => setOpenSheet({ action, complaint }),
     };
+  }
+
+  function renderPhotoAction(photo: Attachment): ReactNode {
+    const complaint = remoteComplaint.value;
+    return (
+      user.role === 'admin' &&
+      complaint?.isPublic && (
+        <HidePhotoButton complaint={complaint} photo={photo} />
+      )
+    );
   }
 
   function renderFooter(): ReactNode {
@@ -169,8 +181,12 @@ export default function StaffComplaintScreen({
             <ComplaintResolution
               resolution={complaint}
               attachments={complaint.attachments}
+              renderPhotoAction={renderPhotoAction}
             />
-            <StaffComplaintCards complaint={complaint} />
+            <StaffComplaintCards
+              complaint={complaint}
+              renderPhotoAction={renderPhotoAction}
+            />
             {!isOwnedByOfficer && (
               <InternalNotes
                 complaintId={complaintId}

@@ -1,3 +1,4 @@
+import type { BilingualName } from '../language';
 import { splitSearchWords } from './searchWords';
 import { listStems, listWordForms } from './stemming';
 
@@ -109,4 +110,12 @@ export function includesSearchText(text: string, searchText: string): boolean {
       hasSearchTerm(textTokens, term) ||
       (INFIX_WORD.test(term.word) && normalisedText.includes(term.word)),
   );
+}
+
+/** Searches both names, regardless of the app's language. */
+export function matchesBilingualName(
+  { nameAr, nameEn }: BilingualName,
+  searchText: string,
+): boolean {
+  return includesSearchText(`${nameAr} ${nameEn}`, searchText);
 }

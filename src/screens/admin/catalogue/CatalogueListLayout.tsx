@@ -1,5 +1,5 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { includesSearchText } from '../../../../domain/text/searchText';
+import { matchesBilingualName } from '../../../../domain/text/searchText';
 import type { ButtonAction } from '../../../components/AppButton';
 import FloatingAddButton from '../../../components/FloatingAddButton';
 import SearchField from '../../../components/form/SearchField';
@@ -29,9 +29,7 @@ export default function CatalogueListLayout<Entry extends CatalogueEntry>({
   const { t } = useLocale();
   const [searchText, setSearchText] = useState('');
   const list = getSinglePageList(entries, items =>
-    items.filter(({ nameAr, nameEn }) =>
-      includesSearchText(`${nameAr} ${nameEn}`, searchText),
-    ),
+    items.filter(entry => matchesBilingualName(entry, searchText)),
   );
   return (
     <ScreenLayout title={title} color="background">

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { includesSearchText } from '../../../../domain/text/searchText';
+import { matchesBilingualName } from '../../../../domain/text/searchText';
 import AppButton from '../../../components/AppButton';
 import { MIN_SEARCHABLE_OPTION_COUNT } from '../../../components/dialogs/PickerSheet';
 import SearchField from '../../../components/form/SearchField';
@@ -33,9 +33,7 @@ export default function DistrictListScreen({
   const list = getSinglePageList(
     { ...index, value: index.value === undefined ? undefined : districts },
     items =>
-      items.filter(({ nameAr, nameEn }) =>
-        includesSearchText(`${nameAr} ${nameEn}`, searchText),
-      ),
+      items.filter(district => matchesBilingualName(district, searchText)),
   );
   return (
     <ScreenLayout

@@ -10,7 +10,7 @@ import {
   type BilingualName,
 } from '../../../../domain/language';
 import { BOOKING_QUOTA } from '../../../../domain/quotas';
-import { includesSearchText } from '../../../../domain/text/searchText';
+import { matchesBilingualName } from '../../../../domain/text/searchText';
 import Column from '../../../components/Column';
 import { DEPARTMENT_APPEARANCE } from '../../../components/departmentAppearance';
 import EmptyState from '../../../components/feedback/EmptyState';
@@ -49,8 +49,8 @@ export default function ServicePickerScreen({
   const [searchText, setSearchText] = useState('');
   const { departmentId } = route.params;
   const step = departmentId ? 'service' : 'department';
-  const isMatch = ({ nameAr, nameEn }: BilingualName): boolean =>
-    includesSearchText(`${nameAr} ${nameEn}`, searchText);
+  const isMatch = (name: BilingualName): boolean =>
+    matchesBilingualName(name, searchText);
 
   function renderRows(services: Service[]): ReactNode[] {
     if (!departmentId) {

@@ -4,6 +4,7 @@ import {
 } from '../../domain/complaints/complaint';
 import type { ComplaintStatus } from '../../domain/complaints/complaintStatus';
 import { DAY_MS, HOUR_MS } from '../../domain/dateTime';
+import type { NewComplaintEvent } from '../../functions/src/complaints/complaintWrites';
 import { deriveDocumentId } from '../../functions/src/database/documents';
 import { computeDeadline } from '../../functions/src/deadlines/computeDeadline';
 import { DEMO_CATEGORIES } from './demoCategories';
@@ -17,6 +18,8 @@ const SELECTED_SHARE = 0.32;
 const MIN_AGE_DAYS = 2;
 const HISTORY_DAY_COUNT = 185;
 const CLOSING_DELAY_MS = 5 * HOUR_MS;
+const REJECTION_REASON =
+  'تبيّن بعد المعاينة أن الموقع داخل ملكية خاصة، وصيانته على مالكها.';
 const RATINGS = [5, 5, 5, 4, 4, 4, 4, 3, 2];
 
 const unnumberedComplaintSchema = complaintSchema.omit({ refNo: true });
@@ -157,4 +160,28 @@ export function buildFinishedComplaints(now: Date): Omit<Complaint, 'refNo'>[] {
   return SAMPLES.filter(
     sample => getFraction(sample, 'selection') < SELECTED_SHARE,
   ).map((sample, index) => buildFinishedComplaint(sample, index, now));
+}
+
+/** Returns one event for each entry of `statusHistory`. */
+export function buildStatusEvents({
+  userId,
+  departmentId,
+  statusHistory,
+  resolutionNote,
+}: Complaint): (NewComplaintEvent & { createdAt: Date })[] {
+  const owner = RESIDENTS.find(({ id }) => id === userId) ?? null;
+  return statusHistory.map(({ status, changedAt }, index) => {
+    const fromStatus = index === 0 ? null : statusHistory[index - 1].status;
+    const isOwnerAction = fromStatus === null || fromStatus === 'resolved';
+    return {
+      id: fromStatus === null ? 'submission' : `status-${index}`,
+      kind: 'status_change',
+      author: isOwnerAction ? owner : getDepartmentOfficer(departmentId),
+      fromStatus,
+      toStatus: status,
+      text: status === 'rejected' ? REJECTION_REASON : null,
+      resolutionNote: status === 'resolved' ? resolutionNote : null,
+      createdAt: changedAt,
+    };
+  });
 }

@@ -3,15 +3,17 @@ import { buildComplaintSearchTokens } from '../../domain/complaints/complaintSea
 import { submitComplaintContract } from '../../domain/complaints/contracts';
 import { formatRefNo } from '../../domain/complaints/referenceNumber';
 import type { User } from '../../domain/users/user';
-import { writeStaffName } from '../../functions/src/assignments/staffHistory';
 import { getComplaintReference } from '../../functions/src/complaints/complaintAccess';
+import { addComplaintEvent } from '../../functions/src/complaints/complaintWrites';
 import { submitComplaint } from '../../functions/src/complaints/submitComplaint';
 import { deriveDocumentId } from '../../functions/src/database/documents';
 import type { ServerContext } from '../../functions/src/runtime/context';
 import { getLocalYear } from '../../functions/src/settings/localTime';
-import { buildFinishedComplaints } from './finishedComplaints';
+import {
+  buildFinishedComplaints,
+  buildStatusEvents,
+} from './finishedComplaints';
 import { DEMO_SETTINGS } from './governorate';
-import { getDepartmentOfficer } from './staff';
 
 export interface PastSubmission {
   owner: User;
@@ -25,7 +27,7 @@ export function getComplaintId({ owner, input }: PastSubmission): string {
 
 /**
  * Files `submissions` among six months of finished complaints, oldest first, so that the
- * references follow the dates. The finished ones have no events, so that no trigger fires.
+ * references follow the dates. The finished ones are written directly, without notifications.
  */
 export async function seedSubmissions(
   context: ServerContext,
@@ -57,18 +59,22 @@ export async function seedSubmissions(
         submitComplaintContract.inputSchema.parse(entry.input),
       );
     } else {
-      const reference = getComplaintReference(context, entry.id);
-      const refNo = formatRefNo(year, lastSequenceNumber + 1);
-      batch.create(reference, {
+      const complaint = {
         ...entry,
-        refNo,
-        searchTokens: buildComplaintSearchTokens({ ...entry, refNo }),
+        refNo: formatRefNo(year, lastSequenceNumber + 1),
+      };
+      batch.create(getComplaintReference(context, complaint.id), {
+        ...complaint,
+        searchTokens: buildComplaintSearchTokens(complaint),
       });
-      writeStaffName(
-        batch,
-        reference,
-        getDepartmentOfficer(entry.departmentId),
-      );
+      for (const { createdAt, ...event } of buildStatusEvents(complaint)) {
+        addComplaintEvent(
+          { ...context, now: createdAt },
+          batch,
+          complaint,
+          event,
+        );
+      }
     }
   }
   for (const [year, lastSequenceNumber] of countByYear) {

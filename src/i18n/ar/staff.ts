@@ -38,6 +38,8 @@ export const staff: ArabicTranslation<typeof english> = {
   liftSuspension: 'رفع الإيقاف',
   notSignedIn: 'لم يسجّل الدخول بعد',
   phoneHint: 'يُضاف الموظف برقم هاتفه النقال، ولو لم يسجّل الدخول من قبل.',
+  searchPlaceholder: 'الاسم أو الهاتف أو الجهة',
+  noMatchesMessage: 'يمكن البحث بكلمات أقل أو في تبويب آخر.',
   emptyTitle: 'لا توجد حسابات',
   noSuspendedMessage: 'تظهر هنا الحسابات الموقوفة.',
   refusals: {

@@ -36,6 +36,8 @@ export const staff = {
   notSignedIn: 'Has not signed in yet',
   phoneHint:
     'Staff are added by mobile number, even before their first sign-in.',
+  searchPlaceholder: 'Name, number, department',
+  noMatchesMessage: 'Try fewer words or another tab.',
   emptyTitle: 'Nobody here',
   noSuspendedMessage: 'Accounts that you suspend appear here.',
   refusals: {

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import FloatingAddButton from '../../../components/FloatingAddButton';
+import SearchField from '../../../components/form/SearchField';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
+import ListHeader from '../../../components/list/ListHeader';
 import PagedList from '../../../components/list/PagedList';
 import TopTabs from '../../../components/TopTabs';
 import { usePagedList } from '../../../hooks/usePagedList';
@@ -12,6 +14,7 @@ import {
   type AccountGroup,
 } from '../../../services/administrationService';
 import AccountRow from './AccountRow';
+import { useAccountSearch } from './useAccountSearch';
 
 const ACCOUNT_GROUPS: AccountGroup[] = ['officer', 'admin', 'suspended'];
 
@@ -21,9 +24,14 @@ export default function AccountListScreen({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const [group, setGroup] = useState<AccountGroup>('officer');
-  const list = usePagedList(createAccountListSource(firebase, group));
+  const [searchText, setSearchText] = useState('');
+  const accounts = usePagedList(createAccountListSource(firebase, group));
+  const list = useAccountSearch(accounts, searchText);
+  const emptyMessage = t(
+    group === 'suspended' ? 'staff.noSuspendedMessage' : 'staff.phoneHint',
+  );
   return (
-    <ScreenLayout title={t('staff.title')} color="background">
+    <ScreenLayout title={t('staff.title')}>
       <TopTabs
         options={ACCOUNT_GROUPS.map(value => ({
           value,
@@ -36,14 +44,20 @@ export default function AccountListScreen({
         list={list}
         isCompact
         ItemComponent={AccountRow}
+        header={
+          <ListHeader>
+            <SearchField
+              label={t('common.search')}
+              placeholder={t('staff.searchPlaceholder')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </ListHeader>
+        }
         emptyState={{
           icon: 'people-outline',
-          title: t('staff.emptyTitle'),
-          message: t(
-            group === 'suspended'
-              ? 'staff.noSuspendedMessage'
-              : 'staff.phoneHint',
-          ),
+          title: t(searchText ? 'common.noMatches' : 'staff.emptyTitle'),
+          message: searchText ? t('staff.noMatchesMessage') : emptyMessage,
         }}
       />
       <FloatingAddButton

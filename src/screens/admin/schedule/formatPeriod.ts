@@ -7,6 +7,7 @@ import {
 } from '../../../../domain/text/bidi';
 import { formatCalendarDate, formatWeekday } from '../../../i18n/formatDates';
 
+/** Returns one line for each part, so that the time range does not wrap. */
 export function formatPeriod(
   period: OpeningHoursInput['periods'][number],
   language: Language,
@@ -24,5 +25,5 @@ export function formatPeriod(
     isolateUserText(weekdayNames.join(LIST_SEPARATORS[language])),
     isolateLeftToRight(`${period.startTime}–${period.endTime}`),
     ...dateTexts,
-  ].join(' · ');
+  ].join('\n');
 }

@@ -33,7 +33,8 @@ export default function ListRow({
   isDisabled = false,
   onPress,
 }: ListRowProps): ReactNode {
-  const isLargeText = useIsLargeText();
+  // Large text needs the width of a decorative icon, but an option's icon is part of the choice.
+  const isIconVisible = !useIsLargeText() || role === 'radio';
   const titleColor = isDestructive ? 'danger' : 'textPrimary';
   return (
     <AppPressable
@@ -45,7 +46,7 @@ export default function ListRow({
       onPress={onPress}
       style={styles.row}
     >
-      {icon && !isLargeText && (
+      {icon && isIconVisible && (
         <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />
       )}
       <Column isFlexible>

@@ -60,7 +60,6 @@ export default function ComplaintExportScreen(): ReactNode {
       form={form}
       onSubmit={shareExport}
     >
-      <InlineNotice text={t('officer.exportExplanation')} />
       <DateField
         control={form.control}
         name="fromDate"
@@ -71,6 +70,7 @@ export default function ComplaintExportScreen(): ReactNode {
         name="toDate"
         label={t('common.toDate')}
       />
+      <InlineNotice text={t('officer.exportExplanation')} />
     </FormScreenLayout>
   );
 }

@@ -99,7 +99,9 @@ export function getSampleSize(summary: Summary, ratio: Ratio): number {
 }
 
 export function formatCount({ isRounded }: Summary, count: number): string {
-  return isRounded ? isolateLeftToRight(`${count}–${count + COUNT_RANGE_SIZE - 1}`) : String(count);
+  return isRounded
+    ? isolateLeftToRight(`${count}–${count + COUNT_RANGE_SIZE - 1}`)
+    : String(count);
 }
 
 export function formatMetricValue(summary: Summary, metric: Metric): string {

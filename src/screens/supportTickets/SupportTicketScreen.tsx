@@ -24,6 +24,7 @@ import {
   closeSupportTicket,
   createTicketSource,
 } from '../../services/supportTicketService';
+import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import TicketSummary from './TicketSummary';
 
@@ -81,13 +82,18 @@ export default function SupportTicketScreen({
       color="background"
     >
       {ticket && (
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.header}>
+        <ScrollView
+          persistentScrollbar
+          keyboardShouldPersistTaps="handled"
+          style={styles.header}
+          contentContainerStyle={styles.headerContent}
+        >
           <FontScaleLimit>
             <ListHeader>
-              <TicketSummary ticket={ticket} />
               {role === 'admin' && (
                 <AccountSuspensionNotice userId={ticket.userId} />
               )}
+              <TicketSummary ticket={ticket} />
             </ListHeader>
           </FontScaleLimit>
         </ScrollView>
@@ -109,7 +115,9 @@ const styles = StyleSheet.create({
     flexGrow: 0,
     flexShrink: 0,
     maxHeight: '55%',
-    marginBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
+  headerContent: { paddingBottom: spacing.sm },
   closeButton: { flexShrink: 1, marginEnd: spacing.md },
 });

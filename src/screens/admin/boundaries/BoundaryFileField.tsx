@@ -8,6 +8,7 @@ import ModalButton from '../../../components/dialogs/ModalButton';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import FieldLayout from '../../../components/form/FieldLayout';
 import PickerButton from '../../../components/form/PickerButton';
+import ScrollIntoView from '../../../components/layout/ScrollIntoView';
 import type { FocusRef } from '../../../components/layout/useFocusedFieldReveal';
 import { useLocale } from '../../../i18n/useLocale';
 import AreaPickerSheet from './AreaPickerSheet';
@@ -64,41 +65,43 @@ export default function BoundaryFileField({
 
   return (
     <>
-      <FieldLayout
-        label={t('boundaries.boundary')}
-        hint={t(isPending ? 'boundaries.reading' : 'boundaries.fileHint')}
-        errorText={
-          file.errorText ??
-          errorText ??
-          (conflictingGeoJson && t('editConflict.fieldChanged'))
-        }
-        focusRef={focusRef}
-      >
-        <ButtonRow>
-          <AppButton
-            variant="secondary"
-            isCompact
-            icon="document-outline"
-            label={t('boundaries.chooseFile')}
-            isPending={isPending}
-            onPress={file.pickFile}
-          />
-          <ModalButton
-            icon="clipboard-outline"
-            label={t('boundaries.paste')}
-            isDisabled={isPending}
-          >
-            {closeModal => (
-              <PasteBoundarySheet
-                text={pastedText}
-                onChangeText={setPastedText}
-                onConfirm={file.readPastedText}
-                onClose={closeModal}
-              />
-            )}
-          </ModalButton>
-        </ButtonRow>
-      </FieldLayout>
+      <ScrollIntoView isActive={file.errorText !== null}>
+        <FieldLayout
+          label={t('boundaries.boundary')}
+          hint={t(isPending ? 'boundaries.reading' : 'boundaries.fileHint')}
+          errorText={
+            file.errorText ??
+            errorText ??
+            (conflictingGeoJson && t('editConflict.fieldChanged'))
+          }
+          focusRef={focusRef}
+        >
+          <ButtonRow>
+            <AppButton
+              variant="secondary"
+              isCompact
+              icon="document-outline"
+              label={t('boundaries.chooseFile')}
+              isPending={isPending}
+              onPress={file.pickFile}
+            />
+            <ModalButton
+              icon="clipboard-outline"
+              label={t('boundaries.paste')}
+              isDisabled={isPending}
+            >
+              {closeModal => (
+                <PasteBoundarySheet
+                  text={pastedText}
+                  onChangeText={setPastedText}
+                  onConfirm={file.readPastedText}
+                  onClose={closeModal}
+                />
+              )}
+            </ModalButton>
+          </ButtonRow>
+        </FieldLayout>
+      </ScrollIntoView>
       {conflictingGeoJson ? (
         <ConflictingBoundary geoJson={conflictingGeoJson} />
       ) : null}

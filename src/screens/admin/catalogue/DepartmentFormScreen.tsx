@@ -6,6 +6,7 @@ import { getRevision } from '../../../../domain/revision';
 import { DEPARTMENT_APPEARANCE } from '../../../components/departmentAppearance';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import SelectField from '../../../components/form/SelectField';
+import ScrollIntoView from '../../../components/layout/ScrollIntoView';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useGovernorate } from '../../../hooks/useGovernorate';
@@ -88,7 +89,11 @@ export default function DepartmentFormScreen({
         }))}
       />
       <ActiveField control={form.control} />
-      {isInactive && deactivationWarning.notice}
+      {isInactive && deactivationWarning.notice !== null && (
+        <ScrollIntoView isActive={!deactivationWarning.isLoading}>
+          {deactivationWarning.notice}
+        </ScrollIntoView>
+      )}
       {department && (
         <DeleteEntryButton
           entry={department}

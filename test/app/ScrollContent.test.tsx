@@ -1,7 +1,8 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
 import ScrollContent from '../../src/components/layout/ScrollContent';
 import { spacing } from '../../src/theme/metrics';
+import { setFontScale } from '../fixtures/fontScale';
 
 const FIELD_TOP = 400;
 const FIELD_HEIGHT = 120;
@@ -13,6 +14,7 @@ function resizeViewport(height) {
 }
 
 beforeEach(() => {
+  setFontScale(1);
   render(
     <ScrollContent>
       <TextInput aria-label="Description" />
@@ -34,6 +36,17 @@ test('scrolls to the focused field when the viewport shrinks over it', () => {
 
   expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({
     y: FIELD_TOP + FIELD_HEIGHT + spacing.section - 300,
+    animated: false,
+  });
+});
+
+test('doubles the margin below the focused field with fontScale=2', () => {
+  act(() => setFontScale(2));
+
+  resizeViewport(300);
+
+  expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({
+    y: FIELD_TOP + FIELD_HEIGHT + 2 * spacing.section - 300,
     animated: false,
   });
 });

@@ -10,6 +10,7 @@ import WeekdaysField from '../../src/components/form/WeekdaysField';
 import ScrollContent from '../../src/components/layout/ScrollContent';
 import { createI18n } from '../../src/i18n/createI18n';
 import { spacing } from '../../src/theme/metrics';
+import { setFontScale } from '../fixtures/fontScale';
 
 const FIELD_TOP = 900;
 const FIELD_HEIGHT = 100;
@@ -66,6 +67,7 @@ async function submitForm() {
   act(() => jest.runOnlyPendingTimers());
 }
 
+beforeAll(() => setFontScale(1));
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

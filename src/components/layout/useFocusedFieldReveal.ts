@@ -2,8 +2,8 @@ import {
   createContext,
   useContext,
   useImperativeHandle,
+  useMemo,
   useRef,
-  useState,
   type Ref,
   type RefObject,
 } from 'react';
@@ -16,6 +16,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { useFontScale } from '../useFontScale';
 
 /** The `ref` of a form's field. The form calls `focus` on its first invalid field. */
 export type FocusRef = Ref<{ focus(): void }>;
@@ -43,16 +44,17 @@ export function useFocusedFieldReveal(): FocusedFieldReveal {
   const invalidField = useRef<View>(null);
   const scrollOffset = useRef(0);
   const viewportHeight = useRef(0);
+  // The margin holds the field's error, which grows with the text.
+  const bottomMargin = spacing.section * useFontScale();
 
-  const [fieldReveal] = useState<FieldReveal>(() => {
+  const fieldReveal = useMemo<FieldReveal>(() => {
     function revealFocusedField(): void {
       const field = invalidField.current ?? focusedField.current;
       if (!field || !contentRef.current) {
         return;
       }
       field.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const minOffset =
-          top + height + spacing.section - viewportHeight.current;
+        const minOffset = top + height + bottomMargin - viewportHeight.current;
         // The user can scroll past a text input that keeps its focus.
         const maxOffset = invalidField.current ? top - spacing.lg : Infinity;
         const y = Math.max(
@@ -73,7 +75,7 @@ export function useFocusedFieldReveal(): FocusedFieldReveal {
     }
 
     return { revealFocusedField, focusInvalidField };
-  });
+  }, [bottomMargin]);
 
   return {
     fieldReveal,

@@ -65,6 +65,8 @@ export const complaints: ArabicTranslation<typeof english> = {
   before: 'قبل',
   after: 'بعد',
   writeReply: 'كتابة رد',
+  wasRated: 'شكرًا على تقييمك',
+  wasReopened: 'أُعيد فتح الشكوى',
   replySent: 'تم إرسال الرد',
   submitAgain: 'إعادة التقديم',
   reopenHint: 'ما الذي لم يُعالج بعد؟',

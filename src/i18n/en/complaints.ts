@@ -61,6 +61,8 @@ export const complaints = {
   before: 'Before',
   after: 'After',
   writeReply: 'Write a reply',
+  wasRated: 'Thank you for your rating',
+  wasReopened: 'Complaint reopened',
   replySent: 'Reply sent',
   submitAgain: 'Submit again',
   reopenHint: 'Tell the department what is still wrong.',

@@ -9,6 +9,7 @@ import AppText from '../../components/AppText';
 import RatingStars from '../../components/complaints/RatingStars';
 import Panel from '../../components/Panel';
 import { useServerAction } from '../../hooks/useAsyncAction';
+import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useSignedInUser } from '../../hooks/useSession';
@@ -33,15 +34,17 @@ export default function RatingPanel({
   const { suspended } = useSignedInUser();
   const [rating, setRating] = useState<number | null>(null);
   const identifyRequest = useRequestIdentity();
-  const closeComplaintAction = useServerAction(() =>
-    changeComplaintStatus(firebase, {
+  const showMessage = useFlashMessage();
+  const closeComplaintAction = useServerAction(async () => {
+    await changeComplaintStatus(firebase, {
       ...identifyRequest({ rating }),
       complaintId: complaint.id,
       fromStatus: 'resolved',
       toStatus: 'closed',
       rating,
-    }),
-  );
+    });
+    showMessage('success', t('complaints.wasRated'));
+  });
   const reopenDeadline =
     complaint.resolvedAt && isWithinReopenWindow(complaint, now)
       ? getReopenDeadline(complaint.resolvedAt)

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
 import ReasonSheet from '../../components/form/ReasonSheet';
+import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -18,15 +19,17 @@ export default function ReopenSheet({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const identifyRequest = useRequestIdentity();
+  const showMessage = useFlashMessage();
 
-  function reopenComplaint(text: string): Promise<void> {
-    return changeComplaintStatus(firebase, {
+  async function reopenComplaint(text: string): Promise<void> {
+    await changeComplaintStatus(firebase, {
       ...identifyRequest({ text }),
       complaintId,
       fromStatus: 'resolved',
       toStatus: 'in_progress',
       text,
     });
+    showMessage('success', t('complaints.wasReopened'));
   }
 
   return (

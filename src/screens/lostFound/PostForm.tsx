@@ -34,6 +34,7 @@ import LocationField from '../../components/map/LocationField';
 import SectionHeading from '../../components/SectionHeading';
 import { useCloseDetailScreen, useCloseForm } from '../../hooks/useCloseForm';
 import { useEditForm } from '../../hooks/useEditForm';
+import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useRequestIdentity } from '../../hooks/useRequestIdentity';
 import { getDeviceLocalDate } from '../../i18n/formatDates';
@@ -61,6 +62,7 @@ export default function PostForm({
   const replaceScreen = useReplaceScreen();
   const { firebase } = useDependencies();
   const identifyRequest = useRequestIdentity();
+  const showMessage = useFlashMessage();
   const closeForm = useCloseForm();
   const closeDetailScreen = useCloseDetailScreen('LostFoundPost');
   const today = getDeviceLocalDate(getServerTime());
@@ -133,6 +135,7 @@ export default function PostForm({
       }
       closeDetailScreen();
       replaceScreen('LostFoundPost', { postId });
+      showMessage('success', t('common.published'));
     }
   }
 

@@ -86,6 +86,9 @@ test('a rating closes a resolved complaint, which then takes no replies', async 
 
   await pressControls('4 out of 5', 'Rate and close');
 
+  expect(
+    await screen.findByText('Thank you for your rating'),
+  ).toBeOnTheScreen();
   expect(await screen.findByText('4 out of 5')).toBeOnTheScreen();
   expect(await findInTimeline('Closed')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Write a reply')).toBeNull();
@@ -104,6 +107,7 @@ test('the owner reopens a resolved complaint with a reason', async () => {
   await fillFields({ Reason: 'The patch has sunk.' });
   await pressControls('Confirm');
 
+  expect(await screen.findByText('Complaint reopened')).toBeOnTheScreen();
   expect(await findInTimeline('Reopened')).toBeOnTheScreen();
   expect(await findInTimeline('The patch has sunk.')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ export const wizard: ArabicTranslation<typeof english> = {
   callHotline: 'الاتصال بالخط الساخن {{phone}}',
   detailsHeading: 'تفاصيل المشكلة',
   titleHint: '5 أحرف على الأقل.',
-  titlePlaceholder: 'حفرة عميقة قرب المدرسة',
+  titlePlaceholder: 'حفرة قرب المدرسة',
   descriptionPlaceholder: 'ماذا لاحظت؟ ومنذ متى؟ ومن المتضرر؟',
   descriptionHint: '20 حرفًا على الأقل.',
   phrasesLabel: 'إضافة جملة بنقرة',
@@ -29,7 +29,7 @@ export const wizard: ArabicTranslation<typeof english> = {
   recordHint: 'وصف المشكلة بصوتك، في دقيقتين أو أقل.',
   locationHeading: 'أين الموقع؟',
   addressNote: 'وصف العنوان (اختياري)',
-  addressNotePlaceholder: 'الشارع أو المبنى أو أقرب معلم',
+  addressNoteHint: 'الشارع أو المبنى أو أقرب معلم.',
   defaultPinTitle: 'هل الدبوس في المكان الصحيح؟',
   defaultPinMessage:
     'ما زال الدبوس في مركز المحافظة، وسيتوجه الفريق إلى موضعه.',

@@ -45,7 +45,7 @@ export const announcements = {
   allPinned: 'All current notices',
   pinnedEmptyTitle: 'No current notices',
   pinnedEmptyMessage: 'Outages and closures appear here until they end.',
-  knownProblem: 'The department may already know about this',
+  knownProblem: 'The department may already know',
   followTitle: 'Follow your {{term}}',
   followHint: 'Hear about outages and closures',
   followMessage:

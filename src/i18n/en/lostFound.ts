@@ -22,7 +22,7 @@ export const lostFound = {
     expired: 'Expired',
   },
   postTitle: 'Title',
-  titlePlaceholder: 'Brown leather wallet',
+  titlePlaceholder: 'Brown wallet',
   descriptionHint: 'Leave out one detail that only the owner would know.',
   itemCategory: 'Kind of item (optional)',
   itemCategoryHint: 'Helps people find it in both Arabic and English.',

@@ -18,7 +18,7 @@ export const wizard = {
   callHotline: 'Call the hotline {{phone}}',
   detailsHeading: 'Describe the problem',
   titleHint: 'At least 5 characters.',
-  titlePlaceholder: 'Deep pothole near the school',
+  titlePlaceholder: 'Deep pothole',
   descriptionPlaceholder: 'Say what you saw, since when, and who it affects.',
   descriptionHint: 'At least 20 characters.',
   phrasesLabel: 'Tap to add a sentence',
@@ -26,7 +26,7 @@ export const wizard = {
   recordHint: 'Say it in your own words, in up to 2 minutes.',
   locationHeading: 'Where is it?',
   addressNote: 'Address note (optional)',
-  addressNotePlaceholder: 'Street, building or landmark',
+  addressNoteHint: 'Street, building or landmark.',
   defaultPinTitle: 'Is the pin in the right place?',
   defaultPinMessage:
     'It is still at the centre of the governorate. The crew will go where the pin is.',

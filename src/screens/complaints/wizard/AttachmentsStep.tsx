@@ -139,7 +139,6 @@ export default function AttachmentsStep({
               onPress={recorder.startRecording}
             />
           </Row>
-          <AppText variant="secondary">{t('wizard.attachmentLimits')}</AppText>
           {quotaText ? <InlineNotice text={quotaText} /> : null}
         </>
       ) : (
@@ -163,6 +162,9 @@ export default function AttachmentsStep({
       )}
       <TranscodingProgress draftId={draft.id} />
       <DraftAttachmentList draft={draft} />
+      {isMediaAvailable && (
+        <AppText variant="secondary">{t('wizard.attachmentLimits')}</AppText>
+      )}
       <PermissionDeniedDialog capturePermissions={capturePermissions} />
     </WizardStepLayout>
   );

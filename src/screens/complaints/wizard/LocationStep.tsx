@@ -91,7 +91,7 @@ export default function LocationStep({
           control={form.control}
           name="addressNote"
           label={t('wizard.addressNote')}
-          placeholder={t('wizard.addressNotePlaceholder')}
+          hint={t('wizard.addressNoteHint')}
           icon="location-outline"
           maxCodePoints={ADDRESS_NOTE_MAX_LENGTH}
           returnKeyType="done"

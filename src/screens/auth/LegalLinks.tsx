@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import AppButton from '../../components/AppButton';
-import { ignoreSecondTap } from '../../components/ignoreSecondTap';
 import Row from '../../components/Row';
 import { useLocale } from '../../i18n/useLocale';
 
@@ -16,9 +15,7 @@ export default function LegalLinks(): ReactNode {
           key={name}
           variant="link"
           label={t(`account.${name}`)}
-          onPress={ignoreSecondTap(() =>
-            navigation.navigate('LegalDocument', { name }),
-          )}
+          onPress={() => navigation.navigate('LegalDocument', { name })}
         />
       ))}
     </Row>

@@ -114,6 +114,17 @@ test('emits once after a repeated register', async () => {
   expect(await listDeliveredTargetIds()).toEqual(['new']);
 });
 
+test("emits a new notification while the unread count exceeds the badge's limit", async () => {
+  for (let index = 0; index <= NEWEST_UNREAD_COUNT; index += 1) {
+    await seedNotification(`old-${index}`);
+  }
+  await startDelivery();
+
+  await seedNotification('new');
+
+  expect(await listDeliveredTargetIds()).toEqual(['new']);
+});
+
 test('does not emit an old notification that a deletion moves into the result', async () => {
   for (let index = 0; index <= NEWEST_UNREAD_COUNT; index += 1) {
     await seedNotification(`old-${index}`);

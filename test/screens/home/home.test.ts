@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
 import { formatHijriDate } from '../../../functions/src/appointments/formatHijriDate';
+import * as appointmentService from '../../../src/services/appointmentService';
 import { seedAnnouncement } from '../../fixtures/announcements';
 import { seedService, seedSlotTemplate } from '../../fixtures/appointments';
 import {
@@ -136,4 +137,28 @@ test('the appointment card starts a booking when there is none', async () => {
   await pressControls('None booked');
 
   expect(await screen.findByText('Choose a department')).toBeOnTheScreen();
+});
+
+describe('before the appointments have loaded', () => {
+  const { createUpcomingAppointmentsSource } = appointmentService;
+  let sourceSpy;
+
+  beforeEach(() => {
+    sourceSpy = jest
+      .spyOn(appointmentService, 'createUpcomingAppointmentsSource')
+      .mockImplementation((...args) => ({
+        ...createUpcomingAppointmentsSource(...args),
+        subscribe: () => jest.fn(),
+      }));
+  });
+
+  afterEach(() => sourceSpy.mockRestore());
+
+  test('the appointment card opens their list', async () => {
+    await launchApp('citizen-a');
+
+    await pressControls('Next appointment');
+
+    expect(await findControl('Upcoming')).toBeOnTheScreen();
+  });
 });

@@ -121,14 +121,14 @@ test('opening a ticket from the queue marks its notification read', async () => 
 test("a notification beyond the badge's limit is marked read", async () => {
   const kind = 'complaint_replied';
   const otherIds = Array(MAX_UNREAD_BADGE_COUNT + 1).fill('other');
-  // The badge's query is ordered by id.
+  // The badge's query is in descending order of time, then of id.
   await seedNotifications('citizen-a', [
+    { id: 'a', kind, targetId: await seedComplaintId() },
     ...otherIds.map((targetId, index) => ({
-      id: `a-${index}`,
+      id: `b-${index}`,
       kind,
       targetId,
     })),
-    { id: 'z', kind, targetId: await seedComplaintId() },
   ]);
 
   await openComplaint(await launchApp('citizen-a'));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors } from '../../theme/colors';
@@ -17,6 +17,8 @@ interface DialogProps {
   subject?: string;
   message?: string;
   hasSuccessBadge?: boolean;
+  /** Limits the content like the footer, for a footer that takes much of the height. */
+  hasFontScaleLimit?: boolean;
   children?: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
@@ -28,11 +30,13 @@ export default function Dialog({
   subject,
   message,
   hasSuccessBadge = false,
+  hasFontScaleLimit = false,
   children,
   footer,
   onClose,
 }: DialogProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const ContentWrapper = hasFontScaleLimit ? FontScaleLimit : Fragment;
   return (
     <ModalOverlay alignment="center" onClose={onClose}>
       <View style={styles.dialog}>
@@ -50,18 +54,20 @@ export default function Dialog({
             Boolean(footer) && styles.contentAboveFooter,
           ]}
         >
-          <AppText role="heading" variant="screenTitle" isCentered>
-            {title}
-          </AppText>
-          {Boolean(subject) && (
-            <View style={styles.subject}>
-              <UserText variant="label" isCentered numberOfLines={6}>
-                {subject}
-              </UserText>
-            </View>
-          )}
-          {Boolean(message) && <AppText isCentered>{message}</AppText>}
-          {children}
+          <ContentWrapper>
+            <AppText role="heading" variant="screenTitle" isCentered>
+              {title}
+            </AppText>
+            {Boolean(subject) && (
+              <View style={styles.subject}>
+                <UserText variant="label" isCentered numberOfLines={6}>
+                  {subject}
+                </UserText>
+              </View>
+            )}
+            {Boolean(message) && <AppText isCentered>{message}</AppText>}
+            {children}
+          </ContentWrapper>
         </ScrollView>
         {footer ? (
           <View style={[styles.footer, isLargeText && styles.narrowPadding]}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import AppButton, { type ButtonAction } from '../AppButton';
 import AppText from '../AppText';
 import Column from '../Column';
@@ -24,6 +25,7 @@ export default function SuccessDialog({
   code,
   action,
 }: SuccessDialogProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const footer = (
     <>
       <Panel color="primarySurface">
@@ -48,7 +50,8 @@ export default function SuccessDialog({
 
   return (
     <Dialog
-      hasSuccessBadge
+      hasSuccessBadge={!isLargeText}
+      hasFontScaleLimit
       title={title}
       subject={subject}
       message={message}

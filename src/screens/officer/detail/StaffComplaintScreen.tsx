@@ -145,6 +145,13 @@ export default function StaffComplaintScreen({
       <RemoteContent remoteValue={remoteComplaint}>
         {complaint => (
           <ScrollContent>
+            {!isResolving && (
+              <UnsentResolutionNotice
+                complaintId={complaintId}
+                complaint={complaint}
+                onReview={() => setOpenSheet({ action: 'resolve', complaint })}
+              />
+            )}
             <StaffComplaintHeading complaint={complaint} />
             {isOwnedByOfficer && (
               <InlineNotice
@@ -153,13 +160,6 @@ export default function StaffComplaintScreen({
                     ? 'personalItems.ownNumber'
                     : 'personalItems.ownComplaint',
                 )}
-              />
-            )}
-            {!isResolving && (
-              <UnsentResolutionNotice
-                complaintId={complaintId}
-                complaint={complaint}
-                onReview={() => setOpenSheet({ action: 'resolve', complaint })}
               />
             )}
             <HiddenNotice content={complaint} />

@@ -21,11 +21,13 @@ export function repeatOnChange<Value>(
         onParseError,
       );
       let isRequestPending = true;
+      let hasValue = false;
       let hasChanged = false;
       let skippedCheckCount = 0;
 
       function handleValue(value: Value): void {
         isRequestPending = false;
+        hasValue = true;
         onValue(value);
       }
 
@@ -56,7 +58,8 @@ export function repeatOnChange<Value>(
         return onSnapshot(
           changeQuery,
           () => {
-            hasChanged ||= hasInitialResult;
+            // An initial result that arrives after the value can include a later change.
+            hasChanged ||= hasInitialResult || hasValue;
             hasInitialResult = true;
           },
           error => onError(classifyFirebaseError(error)),

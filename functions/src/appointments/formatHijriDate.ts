@@ -1,6 +1,10 @@
 import type { HijriDate } from '../../../domain/appointments/appointment';
 import type { Language } from '../../../domain/language';
 
+/** ICU's transliteration of ayn. IBM Plex Sans Arabic renders it like a backtick. */
+const TURNED_COMMA = '\u02BB';
+const APOSTROPHE = '\u2019';
+
 /** Filled on first use, because loading calendar data would slow the cold start of every function. */
 const formatters: Partial<Record<Language, Intl.DateTimeFormat>> = {};
 
@@ -27,6 +31,6 @@ function formatInLanguage(localDate: string, language: Language): string {
 export function formatHijriDate(localDate: string): HijriDate {
   return {
     ar: formatInLanguage(localDate, 'ar'),
-    en: formatInLanguage(localDate, 'en'),
+    en: formatInLanguage(localDate, 'en').replaceAll(TURNED_COMMA, APOSTROPHE),
   };
 }

@@ -12,9 +12,14 @@ import MessageBubble from './MessageBubble';
 
 interface MessageListProps {
   thread: Pick<Thread, 'id' | 'ownerId' | 'contextType'>;
+  /** Scrolls with the messages, above the oldest one. */
+  header?: ReactElement | null;
 }
 
-export default function MessageList({ thread }: MessageListProps): ReactNode {
+export default function MessageList({
+  thread,
+  header,
+}: MessageListProps): ReactNode {
   const { firebase } = useDependencies();
   const isOwnerViewing = useSignedInUser().id === thread.ownerId;
   const list = usePagedList(createMessageListSource(firebase, thread.id));
@@ -39,6 +44,7 @@ export default function MessageList({ thread }: MessageListProps): ReactNode {
           data={items}
           removeClippedSubviews={false}
           renderItem={renderMessage}
+          ListFooterComponent={header}
           onEndReached={list.loadNextPage}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.messages}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { messageTextSchema } from '../../../domain/threads/contracts';
+import Column from '../../components/Column';
 import ModalButton from '../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
 import InlineNotice from '../../components/feedback/InlineNotice';
@@ -13,6 +14,7 @@ import ListHeader from '../../components/list/ListHeader';
 import AccountSuspensionNotice from '../../components/moderation/AccountSuspensionNotice';
 import MessageList from '../../components/threads/MessageList';
 import { useThread } from '../../components/threads/useThread';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useViewerRole } from '../../hooks/useSession';
@@ -34,6 +36,8 @@ export default function SupportTicketScreen({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const role = useViewerRole();
+  // With large text, a pinned header leaves room for only two lines of a message.
+  const isHeaderPinned = !useIsLargeText();
   const { ticketId } = route.params;
   const remoteTicket = useRemoteValue(createTicketSource(firebase, ticketId));
   const ticket = remoteTicket.value;
@@ -61,6 +65,14 @@ export default function SupportTicketScreen({
       </ModalButton>
     </View>
   );
+  const header = ticket && (
+    <FontScaleLimit>
+      <Column gap="md">
+        {role === 'admin' && <AccountSuspensionNotice userId={ticket.userId} />}
+        <TicketSummary ticket={ticket} />
+      </Column>
+    </FontScaleLimit>
+  );
   const footer = (
     <MessageComposer
       label={t('threads.write')}
@@ -81,27 +93,21 @@ export default function SupportTicketScreen({
       footer={(ticket || composer.hasUnsentText) && footer}
       color="background"
     >
-      {ticket && (
+      {header && isHeaderPinned && (
         <ScrollView
           persistentScrollbar
           keyboardShouldPersistTaps="handled"
           style={styles.header}
           contentContainerStyle={styles.headerContent}
         >
-          <FontScaleLimit>
-            <ListHeader>
-              {role === 'admin' && (
-                <AccountSuspensionNotice userId={ticket.userId} />
-              )}
-              <TicketSummary ticket={ticket} />
-            </ListHeader>
-          </FontScaleLimit>
+          <ListHeader>{header}</ListHeader>
         </ScrollView>
       )}
       <RemoteContent remoteValue={remoteTicket}>
         {({ threadId, userId }) => (
           <MessageList
             thread={{ id: threadId, ownerId: userId, contextType: 'ticket' }}
+            header={isHeaderPinned ? null : header}
           />
         )}
       </RemoteContent>

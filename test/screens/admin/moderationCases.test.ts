@@ -1,9 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { Dimensions, FlatList } from 'react-native';
 import {
   buildStoredPhoto,
   writeComplaint,
 } from '../../fixtures/complaintDocuments';
 import { openComplaint } from '../../fixtures/complaintScreens';
+import { setFontScale } from '../../fixtures/fontScale';
 import {
   fillFields,
   findControl,
@@ -229,4 +236,24 @@ test("an enquirer's thread omits a hidden post's title", async () => {
 
   expect(await screen.findByText('Title hidden')).toBeOnTheScreen();
   expect(screen.queryByText(TITLE)).toBeNull();
+});
+
+describe('with large text', () => {
+  const { fontScale: defaultFontScale } = Dimensions.get('window');
+
+  beforeAll(() => setFontScale(3));
+  afterAll(() => setFontScale(defaultFontScale));
+
+  test("an appeal's suspension notice scrolls with its messages", async () => {
+    const { ticketId } = await seedTicket(server);
+    await suspendUser(server, 'citizen-a');
+
+    await openLink(await launchApp('admin'), `jiwar://tickets/${ticketId}`);
+
+    await findControl('Lift suspension');
+    const messageList = screen
+      .UNSAFE_getAllByType(FlatList)
+      .find(({ props }) => props.inverted);
+    expect(within(messageList).getByText('Lift suspension')).toBeOnTheScreen();
+  });
 });

@@ -37,11 +37,10 @@ export const applyBulkActionContract = {
   name: 'applyBulkAction',
   allowedRoles: ['officer'],
   inputSchema: z.object({
+    /** The same for every request of one selection, so that its assignee gets one alert. */
     requestId: requestIdSchema,
     /** True if an earlier attempt with this `requestId` had different content. */
     isEdited: z.boolean().nullish(),
-    /** From the previous request's result, so that one selection raises one alert. */
-    isAssigneeAlerted: z.boolean().nullish(),
     action: bulkActionSchema,
     targets: z
       .array(
@@ -57,6 +56,5 @@ export const applyBulkActionContract = {
     refusals: z.array(
       z.object({ complaintId: z.string(), details: refusalDetailsSchema }),
     ),
-    isAssigneeAlerted: z.boolean(),
   }),
 } satisfies AuthenticatedCallableContract;

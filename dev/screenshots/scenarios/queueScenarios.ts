@@ -8,7 +8,7 @@ function refuseFirstTargets(route: Route): Promise<void> {
     .slice(0, 2)
     .map(target => ({ ...target, details: { reason: 'stale-status' } }));
   return route.fulfill({
-    json: { result: { refusals, isAssigneeAlerted: false } },
+    json: { result: { refusals } },
   });
 }
 

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { assignComplaintContract } from '../../../domain/assignments/contracts';
 import { isEligibleAssignee } from '../../../domain/assignments/isEligibleAssignee';
 import type { CallableInput } from '../../../domain/callableContract';
@@ -19,8 +19,8 @@ import { notifyAssignee } from './notifyAssignee';
 type Input = CallableInput<typeof assignComplaintContract>;
 
 interface AssignmentOptions {
-  /** Writes the assignee's inbox item without an alert, so that a bulk action raises only one. */
-  isSilent?: boolean;
+  /** The one notification of a bulk action that raises an alert. Once it exists, each further one is silent. */
+  alertReference?: DocumentReference;
 }
 
 /** Reads inside `transaction`, so that a concurrent move releases this complaint too. The commit guard covers the caller. */
@@ -61,25 +61,25 @@ function requireAssignable(
   }
 }
 
-/** Resolves to false if the complaint already had that assignee, and so no notification was added. */
-export function commitAssignment(
+export function assignComplaint(
   context: CallerContext,
   input: Input,
-  { isSilent = false }: AssignmentOptions = {},
-): Promise<boolean> {
+  { alertReference }: AssignmentOptions = {},
+): Promise<void> {
   const { firestore, caller } = context;
   const { complaintId, assigneeId } = input;
   return firestore.runTransaction(async transaction => {
-    const [complaint, assignee] = await Promise.all([
+    const [complaint, assignee, alertSnapshot] = await Promise.all([
       readComplaint(context, transaction, complaintId),
       readAssignee(context, transaction, assigneeId),
+      alertReference && transaction.get(alertReference),
     ]);
     // An undisclosed owner is not its staff, but must be able to reassign it.
     if (!isEligibleAssignee(complaint, caller)) {
       requireComplaintStaff(complaint, caller);
     }
     if (complaint.assigneeId === assigneeId) {
-      return false;
+      return;
     }
     requireAssignable(complaint, assignee, input);
 
@@ -88,15 +88,16 @@ export function commitAssignment(
       fields: { assigneeId },
     });
     if (assignee && assignee.id !== caller.id) {
-      notifyAssignee(context, transaction, complaint, assignee, { isSilent });
+      notifyAssignee(
+        context,
+        transaction,
+        complaint,
+        assignee,
+        alertSnapshot &&
+          (alertSnapshot.exists
+            ? { isSilent: true }
+            : { id: alertSnapshot.id }),
+      );
     }
-    return true;
   });
-}
-
-export async function assignComplaint(
-  context: CallerContext,
-  input: Input,
-): Promise<void> {
-  await commitAssignment(context, input);
 }

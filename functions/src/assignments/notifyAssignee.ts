@@ -3,7 +3,10 @@ import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatu
 import type { User } from '../../../domain/users/user';
 import { getComplaintReference } from '../complaints/complaintAccess';
 import type { AtomicWriter } from '../database/documents';
-import { addNotification } from '../notifications/addNotification';
+import {
+  addNotification,
+  type NewNotification,
+} from '../notifications/addNotification';
 import type { ServerContext } from '../runtime/context';
 import { writeStaffName } from './staffHistory';
 
@@ -13,7 +16,7 @@ export function notifyAssignee(
   writer: AtomicWriter,
   { id, title, refNo, status }: Complaint,
   assignee: User,
-  { isSilent = false }: { isSilent?: boolean } = {},
+  notificationFields: Pick<NewNotification, 'id' | 'isSilent'> = {},
 ): void {
   writeStaffName(writer, getComplaintReference(context, id), assignee);
   if (isOpenComplaintStatus(status)) {
@@ -22,7 +25,7 @@ export function notifyAssignee(
       targetId: id,
       targetTitle: title,
       parameters: { refNo },
-      isSilent,
+      ...notificationFields,
     });
   }
 }

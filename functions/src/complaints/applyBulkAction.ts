@@ -1,3 +1,4 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type {
   CallableInput,
   CallableResult,
@@ -8,7 +9,8 @@ import {
   RefusalError,
   type RefusalDetails,
 } from '../../../domain/refusal';
-import { commitAssignment } from '../assignments/assignComplaint';
+import { assignComplaint } from '../assignments/assignComplaint';
+import { deriveDocumentId } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
 import { addComplaintReply } from './addComplaintReply';
 import { advanceComplaintStatus } from './changeComplaintStatus';
@@ -17,24 +19,42 @@ type Input = CallableInput<typeof applyBulkActionContract>;
 type Result = CallableResult<typeof applyBulkActionContract>;
 type Target = Input['targets'][number];
 
-/** Resolves to true if it changed the complaint's assignee. */
+/** Every request and retry of one selection has the same `requestId`. */
+function getAlertReference(
+  { firestore, caller }: CallerContext,
+  requestId: string,
+  assigneeId: string | null,
+): DocumentReference | undefined {
+  return assigneeId === null
+    ? undefined
+    : firestore.doc(
+        `notifications/${deriveDocumentId(caller.id, requestId, assigneeId)}`,
+      );
+}
+
 async function applyAction(
   context: CallerContext,
   { requestId, isEdited, action }: Input,
   target: Target,
-  isAssigneeAlerted: boolean,
-): Promise<boolean> {
+): Promise<void> {
   const request = { ...target, requestId, isEdited };
   switch (action.name) {
     case 'assign':
-      return commitAssignment(
+      await assignComplaint(
         context,
         { ...request, ...action },
-        { isSilent: isAssigneeAlerted },
+        {
+          alertReference: getAlertReference(
+            context,
+            requestId,
+            action.assigneeId,
+          ),
+        },
       );
+      return;
     case 'reply':
       await addComplaintReply(context, { ...request, ...action });
-      return false;
+      return;
     case 'receive':
       await advanceComplaintStatus(context, {
         ...request,
@@ -42,7 +62,7 @@ async function applyAction(
         text: null,
         resolutionNote: null,
       });
-      return false;
+      return;
     case 'resolve':
       await advanceComplaintStatus(context, {
         ...request,
@@ -51,7 +71,7 @@ async function applyAction(
         resolutionNote: action.text,
         isSharedWithGroup: action.isSharedWithGroup,
       });
-      return false;
+      return;
   }
 }
 
@@ -83,21 +103,14 @@ export async function applyBulkAction(
   input: Input,
 ): Promise<Result> {
   const refusals: Result['refusals'] = [];
-  let isAssigneeAlerted = input.isAssigneeAlerted ?? false;
   for (const target of input.targets) {
     const { complaintId } = target;
     try {
-      const isAssigned = await applyAction(
-        context,
-        input,
-        target,
-        isAssigneeAlerted,
-      );
-      isAssigneeAlerted ||= isAssigned;
+      await applyAction(context, input, target);
     } catch (error) {
       const details = convertToRefusal(context, complaintId, error);
       refusals.push({ complaintId, details });
     }
   }
-  return { refusals, isAssigneeAlerted };
+  return { refusals };
 }

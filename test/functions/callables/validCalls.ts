@@ -98,7 +98,6 @@ async function seedComplaintCalls(server) {
       {
         requestId: 'bulk-action',
         isEdited: true,
-        isAssigneeAlerted: true,
         action: { name: 'reply', text, isSharedWithGroup: true },
         targets: [{ complaintId, fromStatus: 'in_progress' }],
       },

@@ -103,14 +103,37 @@ test('alerts the assignee only for the first complaint that changes', async () =
   expect(await listAlertedIds()).toEqual(['complaint-3']);
 });
 
-test('writes inbox items without an alert when isAssigneeAlerted is set', async () => {
-  await writeComplaints(server, [{}, {}]);
+test('a later request with the same requestId writes inbox items without an alert', async () => {
+  await writeComplaints(server, [{}, {}, {}]);
+  await applyAction(ASSIGNMENT, 1);
 
-  await applyAction(ASSIGNMENT, 2, { isAssigneeAlerted: true });
+  await applyAction(ASSIGNMENT, 3);
 
+  expect(await listAlertedIds()).toEqual(['complaint-1']);
   expect(await server.readCollection('notifications')).toMatchObject(
-    Array(2).fill({ userId: 'supervisor-roads', isSilent: true }),
+    Array(3).fill({ userId: 'supervisor-roads' }),
   );
+});
+
+test('an assignment that resumes after a lost response alerts the assignee once', async () => {
+  await writeComplaints(server, [{}, {}]);
+  await applyAction(ASSIGNMENT, 1);
+
+  await applyAction(ASSIGNMENT, 1);
+  await applyAction(ASSIGNMENT, 1, {
+    targets: [{ complaintId: 'complaint-2', fromStatus: 'submitted' }],
+  });
+
+  expect(await listAlertedIds()).toEqual(['complaint-1']);
+});
+
+test('an assignment with another requestId alerts the assignee again', async () => {
+  await writeComplaints(server, [{}, {}]);
+  await applyAction(ASSIGNMENT, 1);
+
+  await applyAction(ASSIGNMENT, 2, { requestId: 'second' });
+
+  expect(await listAlertedIds()).toEqual(['complaint-1', 'complaint-2']);
 });
 
 test('refuses more targets than the limit', async () => {

@@ -25,7 +25,6 @@ interface BulkProgress {
   /** Includes the refused complaints. */
   processedCount: number;
   refusals: BulkRefusal[];
-  isAssigneeAlerted: boolean;
 }
 
 export interface BulkResult {
@@ -57,21 +56,19 @@ export function useBulkAction({
   const [progress, setProgress] = useState<BulkProgress>({
     processedCount: 0,
     refusals: [],
-    isAssigneeAlerted: false,
   });
   const [hasUnconfirmedBatch, setHasUnconfirmedBatch] = useState(false);
 
   async function sendBatch(
     action: BulkAction,
     batch: Complaint[],
-    { processedCount, refusals, isAssigneeAlerted }: BulkProgress,
+    { processedCount, refusals }: BulkProgress,
   ): Promise<BulkProgress> {
     const result = await applyBulkAction(firebase, {
       // An edited reply is a new message. Any other action commits once.
       ...(action.name === 'reply'
         ? { requestId: getRequestId(JSON.stringify(action)) }
         : identifyRequest(action)),
-      isAssigneeAlerted,
       action,
       targets: batch.map(({ id, status }) => ({
         complaintId: id,
@@ -93,7 +90,6 @@ export function useBulkAction({
     return {
       processedCount: processedCount + batch.length,
       refusals: [...refusals, ...batchRefusals],
-      isAssigneeAlerted: result.isAssigneeAlerted,
     };
   }
 

@@ -91,6 +91,7 @@ export const ACCESS_BY_PATH = {
   'mediaUploads/first': {},
   'noticeCorrections/first': {},
   'noticeFanOuts/first': {},
+  'outcomeMarkers/first': {},
   'phoneRestrictions/first': {},
   'queuedSms/first': {},
   'migrations/1': {},

@@ -20,6 +20,7 @@ import {
   type NewComplaintEvent,
 } from './complaintWrites';
 import { notifyStaff, type StaffNotification } from './notifyStaff';
+import { writeOutcomeMarker } from './outcomeMarker';
 import { stampModificationTimes } from './stampModificationTimes';
 
 export interface ComplaintChange extends StaffNotification {
@@ -155,6 +156,7 @@ export async function changeComplaint(
   }
   writePublicProjection(context, writer, changedComplaint);
   recordVisibilityChange(context, writer, complaint, changedComplaint);
+  writeOutcomeMarker(context, writer, complaint, changedComplaint);
   addStaffEvents(context, writer, complaint, changedComplaint, author);
   const { id, primaryComplaintId, duplicateCount } = complaint;
   if (fields.dueAt && (primaryComplaintId !== null || duplicateCount > 0)) {

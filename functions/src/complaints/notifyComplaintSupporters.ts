@@ -1,5 +1,6 @@
 import { complaintSchema } from '../../../domain/complaints/complaint';
 import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
+import { dateTimeSchema } from '../../../domain/dateTime';
 import { deriveDocumentId, parseOptionalDocument } from '../database/documents';
 import { processEachDocument } from '../database/processQueryInPages';
 import {
@@ -17,17 +18,25 @@ export async function notifyComplaintSupporters(
   { complaintId, eventId, change }: SupporterUpdate,
 ): Promise<void> {
   const { firestore } = context;
-  const complaint = parseOptionalDocument(
-    complaintSchema,
-    await getComplaintReference(context, complaintId).get(),
+  const complaintReference = getComplaintReference(context, complaintId);
+  const [complaintSnapshot, eventSnapshot] = await firestore.getAll(
+    complaintReference,
+    complaintReference.collection('events').doc(eventId),
   );
-  // An admin can have restored a hidden complaint since the event.
-  if (
-    !complaint ||
-    (change === 'unpublished' && isPubliclyVisible(complaint))
-  ) {
+  const complaint = parseOptionalDocument(complaintSchema, complaintSnapshot);
+  const eventCommitTime = eventSnapshot.createTime;
+  if (!complaint || !eventCommitTime) {
     return;
   }
+  // An admin can have restored a hidden complaint since the event.
+  if (change === 'unpublished' && isPubliclyVisible(complaint)) {
+    return;
+  }
+  // Tasks can run in any order, and the inbox sorts by `createdAt`.
+  const eventContext = {
+    ...context,
+    now: dateTimeSchema.parse(eventSnapshot.get('createdAt')),
+  };
   const notification: NewNotification = {
     kind: `supported_complaint_${change}`,
     targetId: complaintId,
@@ -42,7 +51,7 @@ export async function notifyComplaintSupporters(
     ]);
     if (!existingNotification.exists) {
       const batch = firestore.batch();
-      addNotification(context, batch, supporter, { ...notification, id });
+      addNotification(eventContext, batch, supporter, { ...notification, id });
       await batch.commit();
     }
   }
@@ -51,6 +60,10 @@ export async function notifyComplaintSupporters(
     firestore
       .collection('complaintSupports')
       .where('complaintId', '==', complaintId),
-    snapshot => notifySupporter(snapshot.get('userId')),
+    async support => {
+      if (support.createTime < eventCommitTime) {
+        await notifySupporter(support.get('userId'));
+      }
+    },
   );
 }

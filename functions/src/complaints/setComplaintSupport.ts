@@ -22,6 +22,7 @@ import {
   getPublicComplaintReference,
   requireOpenComplaint,
 } from './complaintAccess';
+import { requireNoOutcome } from './outcomeMarker';
 
 type Input = CallableInput<typeof setComplaintSupportContract>;
 
@@ -92,6 +93,7 @@ async function commitComplaintSupport(
   batch.update(complaintReference, countChange);
   // `update` fails, and so cannot recreate the projection, if the complaint has just been hidden.
   batch.update(getPublicComplaintReference(context, complaintId), countChange);
+  requireNoOutcome(context, batch, complaintId);
   try {
     await batch.commit();
   } catch (error) {

@@ -229,6 +229,7 @@ export const EXEMPTION_BY_COLLECTION_ID: Record<string, string> = {
   migrations: NO_PERSONAL_DATA,
   noticeFanOuts: 'Its cursor is a uid alone, and a TTL policy deletes it.',
   officeClosures: NO_PERSONAL_DATA,
+  outcomeMarkers: NO_PERSONAL_DATA,
   replyTemplates: NO_PERSONAL_DATA,
   retentionProgress: NO_PERSONAL_DATA,
   services: NO_PERSONAL_DATA,

@@ -1,8 +1,10 @@
+import { runComplaintTask } from '../../../functions/src/complaintTasks/runComplaintTask';
 import { copyPublicFieldsToSupports } from '../../../functions/src/migrations/copyPublicFieldsToSupports';
 import { buildRefNo, writeComplaint } from '../../fixtures/complaintDocuments';
 import { changeStatusAs } from '../../fixtures/complaints';
 import { runComplaintTasks } from '../../fixtures/complaintTasks';
 import { addComplaintSupport } from '../../fixtures/following';
+import { listRecipientIds } from '../../fixtures/notificationRecipients';
 import { setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
@@ -93,6 +95,39 @@ test.each([
     );
   },
 );
+
+describe("a resolution's task that runs after the reopening", () => {
+  let resolutionTask;
+
+  beforeEach(async () => {
+    await applyActions(['receive', 'start']);
+    await ACTIONS.resolve();
+    [resolutionTask] = await server.readCollection('complaintTasks');
+    await server.firestore.doc(`complaintTasks/${resolutionTask.id}`).delete();
+    await applyActions(['reopen']);
+  });
+
+  test('leaves the reopening as the newest inbox item', async () => {
+    await runComplaintTask(server.createContext(), resolutionTask);
+
+    const [newestNotification] = (await listSupporterNotifications()).sort(
+      (first, second) =>
+        second.createdAt.toMillis() - first.createdAt.toMillis(),
+    );
+    expect(newestNotification.kind).toBe('supported_complaint_reopened');
+  });
+
+  test('does not notify a later supporter', async () => {
+    const [laterSupporter] = await server.seedCitizens(1);
+    await addComplaintSupport(server, laterSupporter.id, complaintId);
+
+    await runComplaintTask(server.createContext(), resolutionTask);
+
+    expect(
+      await listRecipientIds(server, 'supported_complaint_resolved'),
+    ).toEqual(['citizen-b']);
+  });
+});
 
 test.each(['makePrivate', 'hide', 'withdraw', 'reject'])(
   "after %s, a supporter's documents hold no text of the complaint",

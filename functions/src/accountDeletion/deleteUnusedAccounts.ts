@@ -14,8 +14,8 @@ async function deleteAccountIfUnused(
   userId: string,
 ): Promise<void> {
   const { users } = await context.auth.getUsers([{ uid: userId }]);
-  // Every sign-in sets the claim, also one from version 0.1.0, which records no installation.
-  if (users.some(({ customClaims }) => customClaims?.role)) {
+  // Every sign-in sets this time, also one from version 0.1.0, which records no installation.
+  if (users.some(({ metadata }) => metadata.lastRefreshTime)) {
     return;
   }
   await context.firestore.runTransaction(async transaction => {

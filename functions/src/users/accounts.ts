@@ -77,7 +77,8 @@ export async function findOrCreateUser(
       language,
       createdAt: now,
     });
-    const batch = firestore.batch();
+    // Bypasses `guardCommits`, because `deleteUnusedAccounts` finds the auth user only by this document.
+    const batch = snapshot.ref.firestore.batch();
     const user = await inheritPhoneRestrictions(context, batch, newUser);
     await batch.create(snapshot.ref, user).commit();
     return user;

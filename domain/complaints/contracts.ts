@@ -51,6 +51,8 @@ export const submitComplaintContract = {
     addressNote: createOptionalTextSchema(ADDRESS_NOTE_MAX_LENGTH),
     isPublic: z.boolean(),
     isCallAllowed: z.boolean().default(false),
+    /** The caller's complaint that is submitted again. `attachments` can include its own. */
+    sourceComplaintId: documentIdSchema.nullish(),
     attachments: z
       .array(attachmentInputSchema)
       .refine(isWithinAttachmentLimits),

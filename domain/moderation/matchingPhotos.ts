@@ -1,12 +1,12 @@
 import { listComplaintPhotos, type Complaint } from '../complaints/complaint';
 import { listAttachmentUrls, type Attachment } from '../media/attachment';
 
-/** Returns the photos of `complaint` that are `photo`, are a copy of it, or use one of its files. */
+/** Returns the photos of `complaint` that are `photo`, are a copy of it, or use one of `urls`. */
 export function listMatchingPhotos(
   complaint: Complaint,
   photo: Attachment,
+  urls: string[],
 ): Attachment[] {
-  const urls = listAttachmentUrls([photo]);
   return listComplaintPhotos(complaint).filter(
     candidate =>
       candidate.id === photo.id ||

@@ -12,7 +12,7 @@ export const submitComplaintForCitizenContract = {
   name: 'submitComplaintForCitizen',
   allowedRoles: ['officer', 'admin'],
   inputSchema: submitComplaintContract.inputSchema
-    .omit({ isPublic: true })
+    .omit({ isPublic: true, sourceComplaintId: true })
     .extend({
       /** Without it, the complaint has no owner. */
       phone: typedDigitsSchema.nullish(),

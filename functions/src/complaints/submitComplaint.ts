@@ -3,17 +3,20 @@ import type {
   CallableResult,
 } from '../../../domain/callableContract';
 import type { submitComplaintContract } from '../../../domain/complaints/contracts';
+import type { AttachmentOwner } from '../../../domain/media/attachment';
 import { COMPLAINT_QUOTA } from '../../../domain/quotas';
 import { getIdempotentReference } from '../database/getIdempotentReference';
 import type { Read } from '../database/prefetch';
 import { verifyAttachments } from '../media/attachments';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext, CallerIdContext } from '../runtime/context';
+import { getComplaintReference } from './complaintAccess';
 import {
   createComplaint,
   getCounterReference,
   listValidationReads,
 } from './createComplaint';
+import { findSourceComplaint, loadResubmittedAttachments } from './resubmission';
 
 type Input = CallableInput<typeof submitComplaintContract>;
 type Result = CallableResult<typeof submitComplaintContract>;
@@ -35,6 +38,9 @@ export function listSubmissionReads(
 ): Read[] {
   const id = deriveComplaintId(context, input.draftId);
   const validationReads = listValidationReads(context, { ...input, id });
+  if (input.sourceComplaintId) {
+    validationReads.push(getComplaintReference(context, input.sourceComplaintId));
+  }
   // The counter is read just before the commit, and verifying an attachment outlasts a prefetch.
   if (input.attachments.length > 0) {
     return validationReads;
@@ -47,12 +53,16 @@ export function listSubmissionReads(
   ];
 }
 
-export function submitComplaint(
+export async function submitComplaint(
   context: CallerContext,
-  { draftId, attachments, ...content }: Input,
+  { draftId, sourceComplaintId, attachments, ...content }: Input,
 ): Promise<Result> {
   const { caller } = context;
   const id = deriveComplaintId(context, draftId);
+  const owner: AttachmentOwner = { ownerType: 'complaint', ownerId: id };
+  const source = sourceComplaintId
+    ? await findSourceComplaint(context, sourceComplaintId)
+    : null;
   return createComplaint(context, {
     author: caller,
     fields: {
@@ -61,12 +71,15 @@ export function submitComplaint(
       draftId,
       userId: caller.id,
       displayName: caller.displayName,
+      ...(source?.hidden && {
+        hidden: true,
+        moderationReason: source.moderationReason,
+      }),
     },
     loadAttachments: () =>
-      verifyAttachments(context, attachments, {
-        ownerType: 'complaint',
-        ownerId: id,
-      }),
+      source
+        ? loadResubmittedAttachments(context, source, attachments, owner)
+        : verifyAttachments(context, attachments, owner),
     relatedWrites: {
       references: [getUsageReference(context, COMPLAINT_QUOTA)],
       addWrites: (batch, [usageSnapshot]) =>

@@ -71,11 +71,12 @@ export async function copyAttachment(
   { mediaStorage }: ServerContext,
   attachment: Attachment,
   owner: AttachmentOwner,
+  uploaderId: string | null = null,
 ): Promise<Attachment | null> {
   const [url, thumbnailUrl] = await Promise.all([
-    mediaStorage.copyUpload(attachment.url, owner),
+    mediaStorage.copyUpload(attachment.url, owner, uploaderId),
     attachment.thumbnailUrl &&
-      mediaStorage.copyUpload(attachment.thumbnailUrl, owner),
+      mediaStorage.copyUpload(attachment.thumbnailUrl, owner, uploaderId),
   ]);
   return url === null ? null : { ...attachment, ...owner, url, thumbnailUrl };
 }

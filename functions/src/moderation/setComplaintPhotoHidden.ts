@@ -12,9 +12,33 @@ import { addGroupUpdate } from '../duplicates/groupUpdate';
 import { writeMediaVisibility } from '../media/hiddenMedia';
 import type { CallerContext } from '../runtime/context';
 import { listReferencingOwnerIds } from '../storage/ownerDocuments';
-import { findUploadRecord } from '../storage/uploadRecord';
+import { findUploadRecord, formatMediaUrl, UPLOAD_COLLECTION } from '../storage/uploadRecord';
 import { addCaseAction, findCase } from './caseDocuments';
 import { findPhoto, writePhotoVisibility } from './writePhotoVisibility';
+
+/** Omits other users' uploads, so that nobody can have a photo hidden by attaching its bytes to their own. */
+async function listIdenticalUploadUrls(
+  context: CallerContext,
+  url: string,
+): Promise<string[]> {
+  const storageContext = { ...context, bucket: context.findBucket() };
+  const upload = await findUploadRecord(storageContext, url);
+  if (!upload?.uploaderId || !upload.verifiedEtag) {
+    return [url];
+  }
+  const { docs } = await context.firestore
+    .collection(UPLOAD_COLLECTION)
+    .where('verifiedEtag', '==', upload.verifiedEtag)
+    .select('uploaderId', 'ownerType')
+    .get();
+  return docs
+    .filter(
+      snapshot =>
+        snapshot.get('uploaderId') === upload.uploaderId &&
+        snapshot.get('ownerType') === upload.ownerType,
+    )
+    .map(({ id }) => formatMediaUrl(id));
+}
 
 /** Concurrent submissions can attach one upload to several complaints. */
 async function listUploadOwnerIds(
@@ -53,7 +77,7 @@ function findSharingPrimaryId(
     : null;
 }
 
-/** Applies to every complaint that has the photo, a copy of it or one of its files. */
+/** Applies to every complaint that has the photo, a copy of it, one of its files or an identical upload. */
 export async function setComplaintPhotoHidden(
   context: CallerContext,
   {
@@ -78,7 +102,10 @@ export async function setComplaintPhotoHidden(
     if (complaint.hiddenAttachmentIds.includes(attachmentId) === hidden) {
       return;
     }
-    const urls = listAttachmentUrls([photo]);
+    const urlLists = await Promise.all(
+      listAttachmentUrls([photo]).map(url => listIdenticalUploadUrls(context, url)),
+    );
+    const urls = urlLists.flat();
     const primaryId = findSharingPrimaryId(complaint, photo);
     const ownerIdLists = await Promise.all([
       ...urls.map(url => listUploadOwnerIds(context, url)),
@@ -91,7 +118,7 @@ export async function setComplaintPhotoHidden(
     );
 
     for (const owner of [complaint, ...otherComplaints]) {
-      await writePhotoVisibility(context, transaction, owner, photo, hidden);
+      await writePhotoVisibility(context, transaction, owner, photo, hidden, urls);
       if (owner.id === primaryId) {
         addGroupUpdate(context, transaction, owner, {
           type: 'photoVisibility',

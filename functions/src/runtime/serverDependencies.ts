@@ -12,6 +12,7 @@ export interface SmsGateway {
 }
 
 interface PushSender {
+  /** Rejects only for a failure that a retry can fix, so it resolves for an expired `token`. */
   sendPush(token: string, message: PushMessage): Promise<void>;
 }
 
@@ -35,8 +36,11 @@ export interface MediaStorage {
    * owner document and returns its real size. Throws a `RefusalError` otherwise.
    */
   verifyUpload(claim: UploadClaim): Promise<{ sizeBytes: number }>;
-  /** Resolves to the URL of a copy that belongs only to `owner`, or to null if the upload was deleted. */
-  copyUpload(url: string, owner: AttachmentOwner): Promise<string | null>;
+  /**
+   * Resolves to the URL of a copy that belongs only to `owner`, or to null if the upload
+   * was deleted. `uploaderId` is null unless the copy is that user's own attachment.
+   */
+  copyUpload(url: string, owner: AttachmentOwner, uploaderId: string | null): Promise<string | null>;
   /** Checks no access. Resolves to null for a deleted upload, or one that is not a photo. */
   readPhoto(url: string): Promise<PhotoFile | null>;
   /** An absent object is not an error. */

@@ -16,6 +16,7 @@ export async function copyUpload(
   context: StorageContext,
   url: string,
   { ownerType, ownerId }: AttachmentOwner,
+  uploaderId: string | null,
 ): Promise<string | null> {
   const bucket = requireBucket(context.bucket);
   const source = await findUploadRecord(context, url);
@@ -25,7 +26,7 @@ export async function copyUpload(
   const copy: UploadRecord = {
     ...source,
     id: deriveDocumentId(source.id, ownerId),
-    uploaderId: null,
+    uploaderId,
     ownerType,
     ownerIds: [ownerId],
     cleanupAt: computeCleanupTime(context.now),

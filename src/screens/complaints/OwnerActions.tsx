@@ -45,7 +45,7 @@ export default function OwnerActions({
     }
     startComplaint({
       sourceComplaintId: id,
-      storedAttachments: complaint.attachments,
+      storedAttachments: complaint.attachments.filter(attachment => !complaint.hiddenAttachmentIds.includes(attachment.id)),
       departmentId,
       categoryId,
       title,

@@ -150,6 +150,7 @@ export function buildSubmissionRequest(
     addressNote,
     isPublic,
     isCallAllowed,
+    sourceComplaintId,
   } = draft;
   const attachments = draft.attachments.map(attachment => attachment.upload);
   if (
@@ -173,6 +174,7 @@ export function buildSubmissionRequest(
     addressNote,
     isPublic,
     isCallAllowed,
+    sourceComplaintId,
     attachments: [
       ...draft.storedAttachments.map(attachment =>
         attachmentInputSchema.parse(attachment),

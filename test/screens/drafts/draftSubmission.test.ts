@@ -11,6 +11,7 @@ import {
   buildPhotoInput,
   buildVideoInput,
 } from '../../fixtures/media';
+import { setFirstPhotoHidden } from '../../fixtures/moderation';
 import { setUpTestApp } from '../../fixtures/testApp';
 import {
   advanceToAttachmentsStep,
@@ -105,5 +106,30 @@ describe('"Submit again" on a withdrawn complaint', () => {
     await pressControls('Save draft and close', 'Go back', 'Complaints');
 
     expect(await screen.findAllByText('Unfinished draft')).toHaveLength(1);
+  });
+});
+
+test('"Submit again" does not publish what an admin has hidden', async () => {
+  const { complaintId } = await seedComplaintWithStatus(server, 'withdrawn', {
+    attachments: [buildPhotoInput(), buildVideoInput()],
+  });
+  await setFirstPhotoHidden(server, complaintId);
+  await server.callFunction('admin', 'setComplaintHidden', {
+    complaintId,
+    hidden: true,
+  });
+  await openLink(
+    await launchApp('citizen-a'),
+    `jiwar://complaints/${complaintId}`,
+  );
+
+  await pressControls('Submit again', 'Next', 'Next', 'Next');
+  await submitFromAttachmentsStep();
+
+  await screen.findByText('Complaint submitted');
+  const complaints = await server.readCollection('complaints');
+  expect(complaints.find(({ id }) => id !== complaintId)).toMatchObject({
+    hidden: true,
+    attachments: [{ kind: 'video' }],
   });
 });

@@ -25,6 +25,8 @@ export function usePushAlerts(): void {
     if (!userId) {
       return undefined;
     }
+    // The server repeats a push whose outcome is unknown.
+    const alertedIds = new Set<string>();
     const subscriptions = [
       pushService.onToken(devicePushToken =>
         sessionStore.setState({ devicePushToken }),
@@ -33,8 +35,10 @@ export function usePushAlerts(): void {
         const { user } = sessionStore.getState();
         if (
           user?.id === message.userId &&
-          isAlertEnabled(message, user.notificationPreferences)
+          isAlertEnabled(message, user.notificationPreferences) &&
+          !alertedIds.has(message.notificationId)
         ) {
+          alertedIds.add(message.notificationId);
           localNotifications.showAlert(message).catch(reportError);
         }
       }),

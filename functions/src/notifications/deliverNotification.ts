@@ -8,10 +8,13 @@ export async function deliverNotification(
   context: ServerContext,
   notification: InboxNotification,
 ): Promise<void> {
-  // Precedes the push, because its failure retries the trigger, and a repeated push alerts twice.
+  // Precedes the push, so that a retry after its failure repeats no push.
   const isSmsQueued = await queueUrgentSms(context, notification);
-  await sendNotificationPush(context, notification);
-  if (isSmsQueued) {
-    await sendPrioritySms(context);
+  try {
+    await sendNotificationPush(context, notification);
+  } finally {
+    if (isSmsQueued) {
+      await sendPrioritySms(context);
+    }
   }
 }

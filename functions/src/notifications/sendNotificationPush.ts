@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import { HOUR_MS } from '../../../domain/dateTime';
 import {
   buildPushMessage,
   isAlertEnabled,
@@ -7,6 +7,10 @@ import {
 import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
 
+/** A later alert would be outdated, and the inbox has the notification. */
+const PUSH_RETRY_PERIOD_MS = HOUR_MS;
+
+/** Rejects after a failure within `PUSH_RETRY_PERIOD_MS` of the notification, so that its trigger is retried. */
 export async function sendNotificationPush(
   context: ServerContext,
   notification: InboxNotification,
@@ -23,8 +27,11 @@ export async function sendNotificationPush(
   }
   try {
     await context.pushSender.sendPush(recipient.pushToken, message);
-  } catch {
-    // Not retried: the inbox has the notification, and a retry could alert twice.
-    logger.warn('push was not sent', { notificationId: notification.id });
+  } catch (error) {
+    const ageMs = context.now.getTime() - notification.createdAt.getTime();
+    if (ageMs < PUSH_RETRY_PERIOD_MS) {
+      throw error;
+    }
+    context.logger.logError(error, { notificationId: notification.id });
   }
 }

@@ -1,8 +1,8 @@
+import { addMinutes } from 'date-fns';
+import { inboxNotificationSchema } from '../../../domain/notifications/notification';
 import { sendNotificationPush } from '../../../functions/src/notifications/sendNotificationPush';
 import { seedComplaintWithStatus } from '../../fixtures/complaints';
 import { setUpTestServer } from '../../fixtures/testServer';
-
-jest.mock('firebase-functions/logger');
 
 const server = setUpTestServer();
 
@@ -15,7 +15,7 @@ async function deliverNotifications(contextOverrides = {}) {
   for (const notification of await server.readCollection('notifications')) {
     await sendNotificationPush(
       server.createContext(null, contextOverrides),
-      notification,
+      inboxNotificationSchema.parse(notification),
     );
   }
 }
@@ -106,11 +106,22 @@ test("the owner's own transition sends no push", async () => {
   expect(server.pushes).toEqual([]);
 });
 
-test('a failed push does not fail the trigger', async () => {
-  await seedComplaintWithStatus(server, 'received');
-  const pushSender = {
-    sendPush: () => Promise.reject(new Error('sender is unavailable')),
-  };
+describe('a failed push', () => {
+  const error = new Error('sender is unavailable');
+  const pushSender = { sendPush: () => Promise.reject(error) };
 
-  await expect(deliverNotifications({ pushSender })).resolves.toBeUndefined();
+  beforeEach(() => seedComplaintWithStatus(server, 'received'));
+
+  test('fails the trigger, so that it is retried', async () => {
+    await expect(deliverNotifications({ pushSender })).rejects.toBe(error);
+  });
+
+  test('is logged and not retried after an hour', async () => {
+    await deliverNotifications({ pushSender, now: addMinutes(new Date(), 61) });
+
+    expect(server.logEntries).toContainEqual({
+      error,
+      notificationId: expect.any(String),
+    });
+  });
 });

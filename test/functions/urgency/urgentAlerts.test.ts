@@ -4,6 +4,7 @@ import {
   seedDistricts,
 } from '../../../dev/seed/seedDistricts';
 import { getTestUser } from '../../../dev/seed/seedGovernorate';
+import { inboxNotificationSchema } from '../../../domain/notifications/notification';
 import { deliverNotification } from '../../../functions/src/notifications/deliverNotification';
 import { addQueuedSms } from '../../../functions/src/sms/addQueuedSms';
 import { SmsRejectedError } from '../../../functions/src/sms/attemptSms';
@@ -192,7 +193,7 @@ describe("with the day's SMS budget exhausted", () => {
     const notifications = await server.readCollection('notifications');
     await deliverNotification(
       server.createContext(),
-      notifications.find(({ userId }) => userId === 'supervisor-roads'),
+      inboxNotificationSchema.parse(notifications.find(({ userId }) => userId === 'supervisor-roads')),
     );
   }
 
@@ -212,6 +213,21 @@ describe("with the day's SMS budget exhausted", () => {
 
   test('the trigger sends the urgent SMS without the job', async () => {
     await deliverUrgentAlert();
+
+    expect(server.smsMessages.map(({ phone }) => phone)).toEqual(
+      EXPECTED_PHONES,
+    );
+  });
+
+  test('the trigger sends the urgent SMS although its push fails', async () => {
+    await server.firestore
+      .doc('users/supervisor-roads')
+      .update({ pushToken: 'first' });
+    jest
+      .spyOn(server.dependencies.pushSender, 'sendPush')
+      .mockRejectedValue(new Error('sender is unavailable'));
+
+    await expect(deliverUrgentAlert()).rejects.toThrow('sender is unavailable');
 
     expect(server.smsMessages.map(({ phone }) => phone)).toEqual(
       EXPECTED_PHONES,

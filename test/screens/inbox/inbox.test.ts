@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { fakeServerDependencies } from '../../../dev/functions/fakeServerDependencies';
 import { seedComplaintWithStatus } from '../../fixtures/complaints';
 import { findControl, pressControls } from '../../fixtures/interactions';
-import { waitForPushTriggers } from '../../fixtures/pushes';
+import { waitForPushToken, waitForPushTriggers } from '../../fixtures/pushes';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, createDevice, launchApp } = setUpTestApp();
@@ -54,6 +55,30 @@ test('the inbox updates live with the notification permission denied', async () 
   await seedComplaintWithStatus(server, 'received');
 
   expect(await screen.findByText(/is now: Received/)).toBeOnTheScreen();
+});
+
+test('a repeated push raises one alert', async () => {
+  const device = await launchApp('citizen-a');
+  await waitForPushToken(server, 'citizen-a');
+  const { pushToken } = await server.readDocument('users/citizen-a');
+  const message = {
+    notificationId: 'first',
+    userId: 'citizen-a',
+    targetType: 'complaint',
+    targetId: 'complaint-1',
+    title: 'Complaint update',
+    body: 'C-2027-000001 is now: Received',
+  };
+  await fakeServerDependencies.pushSender.sendPush(pushToken, message);
+
+  await fakeServerDependencies.pushSender.sendPush(pushToken, message);
+  await waitForPushTriggers(server, device);
+
+  expect(
+    device.localNotifications.shownAlerts.filter(
+      ({ notificationId }) => notificationId === 'first',
+    ),
+  ).toHaveLength(1);
 });
 
 test('a muted kind reaches the inbox without an alert', async () => {

@@ -5,8 +5,16 @@ import type { Figure } from './figures';
 /** A public mean or share of fewer cases could reveal one person's complaint or rating. */
 export const MIN_SAMPLE_SIZE = 5;
 export const MIN_DISTRICT_SAMPLE_SIZE = 10;
-/** A district's public count is one of the ranges 0–4, 5–9 and so on. */
-export const COUNT_RANGE_SIZE = 5;
+/** No numerator of a share is among them, because it would reveal the share of a small sample. */
+export const PUBLIC_FIGURES: Figure[] = [
+  'received',
+  'due',
+  'resolved',
+  'rated',
+  'firstResolved',
+  'open',
+  'overdue',
+];
 const STATISTICS_MONTH_COUNT = 6;
 
 export const DIMENSIONS = ['departmentId', 'districtId', 'categoryId'] as const;
@@ -16,8 +24,8 @@ export type Dimension = (typeof DIMENSIONS)[number];
 const summarySchema = z.object({
   /** By `Figure`, without zeros. The keys are open, so that a later version can add a figure. */
   counts: z.record(z.string(), z.number()),
-  /** Present if each count is the lower bound of a range of `COUNT_RANGE_SIZE`, and each share and mean is approximate. */
-  isRounded: z.boolean().optional(),
+  /** Present if each count is the lower bound of a range that ends at this one, and each share and mean is approximate. */
+  maxCounts: z.record(z.string(), z.number()).optional(),
   onTimeShare: z.number().nullable(),
   rejectedShare: z.number().nullable(),
   reopenedShare: z.number().nullable(),
@@ -27,7 +35,7 @@ const summarySchema = z.object({
 });
 export type Summary = z.infer<typeof summarySchema>;
 
-export type Ratio = Exclude<keyof Summary, 'counts' | 'isRounded'>;
+export type Ratio = Exclude<keyof Summary, 'counts' | 'maxCounts'>;
 
 /** A number on the screen: the size of a figure, or a share or mean. */
 export type Metric = Figure | Ratio;

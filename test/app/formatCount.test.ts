@@ -1,5 +1,7 @@
 import { formatCount } from '../../src/screens/statistics/metrics';
 
 test('a rounded count is a range that stays left-to-right in Arabic', () => {
-  expect(formatCount({ isRounded: true }, 15)).toBe('\u206615–19\u2069');
+  const summary = { counts: { open: 15 }, maxCounts: { open: 20 } };
+
+  expect(formatCount(summary, 'open')).toBe('\u206615–20\u2069');
 });

@@ -1,6 +1,8 @@
 import type { FigureMembership } from '../../../domain/statistics/figures';
 import {
   DIMENSIONS,
+  getFigureCount,
+  PUBLIC_FIGURES,
   type Dimension,
   type StatisticsEntry,
 } from '../../../domain/statistics/statisticsReport';
@@ -31,6 +33,13 @@ export interface MonthAggregate {
   month: string;
   total: Aggregate;
   breakdowns: Record<Dimension, Map<string, Aggregate>>;
+  /**
+   * The first complaint of each public figure. No public value depends on its district,
+   * so no combination of public values determines a district's count.
+   */
+  suppressed: Aggregate;
+  /** `breakdowns.districtId` without the `suppressed` complaints. */
+  publicDistricts: Map<string, Aggregate>;
 }
 
 function createAggregate(): Aggregate {
@@ -46,6 +55,8 @@ export function createMonthAggregate(month: string): MonthAggregate {
       districtId: new Map(),
       categoryId: new Map(),
     },
+    suppressed: createAggregate(),
+    publicDistricts: new Map(),
   };
 }
 
@@ -65,9 +76,22 @@ function incrementAggregate(
   }
 }
 
+function incrementRow(
+  aggregateById: Map<string, Aggregate>,
+  id: string | null,
+  item: CountedItem,
+  memberships: FigureMembership[],
+): void {
+  if (id !== null) {
+    const aggregate = aggregateById.get(id) ?? createAggregate();
+    aggregateById.set(id, aggregate);
+    incrementAggregate(aggregate, item, memberships);
+  }
+}
+
 /** The backlog is added to every month, so that each report is complete. */
 export function addToMonthAggregate(
-  { month, total, breakdowns }: MonthAggregate,
+  { month, total, breakdowns, suppressed, publicDistricts }: MonthAggregate,
   item: CountedItem,
 ): void {
   const memberships = item.memberships.filter(
@@ -76,13 +100,17 @@ export function addToMonthAggregate(
   if (memberships.length === 0) {
     return;
   }
+  const isFirstOfPublicFigure = memberships.some(
+    ({ figure }) =>
+      PUBLIC_FIGURES.includes(figure) && getFigureCount(suppressed, figure) === 0,
+  );
+  if (isFirstOfPublicFigure) {
+    incrementAggregate(suppressed, item, memberships);
+  } else {
+    incrementRow(publicDistricts, item.districtId, item, memberships);
+  }
   incrementAggregate(total, item, memberships);
   for (const dimension of DIMENSIONS) {
-    const id = item[dimension];
-    if (id !== null) {
-      const aggregate = breakdowns[dimension].get(id) ?? createAggregate();
-      breakdowns[dimension].set(id, aggregate);
-      incrementAggregate(aggregate, item, memberships);
-    }
+    incrementRow(breakdowns[dimension], item[dimension], item, memberships);
   }
 }

@@ -1,27 +1,20 @@
-import type { Figure } from '../../../domain/statistics/figures';
+import { FIGURES, type Figure } from '../../../domain/statistics/figures';
 import {
-  COUNT_RANGE_SIZE,
   getFigureCount,
   getReportId,
   MIN_DISTRICT_SAMPLE_SIZE,
   MIN_SAMPLE_SIZE,
+  PUBLIC_FIGURES,
   type StatisticsReport,
   type Summary,
 } from '../../../domain/statistics/statisticsReport';
 import type { MonthAggregate, Rating, Aggregate } from './aggregate';
 
 type Audience = 'public' | 'staff';
+type Row = Summary & { id: string };
 
-/** No numerator of a share is among them, because it would reveal the share of a small sample. */
-const PUBLIC_FIGURES: string[] = [
-  'received',
-  'due',
-  'resolved',
-  'rated',
-  'firstResolved',
-  'open',
-  'overdue',
-] satisfies Figure[];
+/** A district's public count is a range that starts at a multiple of this. */
+const COUNT_ROUNDING_BASE = 5;
 
 /** Two exact means and their sample sizes would reveal the value that was added between them. */
 function roundMean(mean: number | null, stepsPerUnit: number): number | null {
@@ -58,10 +51,9 @@ function summariseAggregate(aggregate: Aggregate, audience: Audience): Summary {
 
   return {
     counts: Object.fromEntries(
-      Object.entries(counts).filter(
-        ([figure, count]) =>
-          count > 0 && (!isPublic || PUBLIC_FIGURES.includes(figure)),
-      ),
+      (isPublic ? PUBLIC_FIGURES : FIGURES)
+        .filter(figure => counts[figure] > 0)
+        .map(figure => [figure, counts[figure]]),
     ),
     onTimeShare: computeMean(counts.onTime, 'due'),
     rejectedShare: computeMean(counts.rejected, 'received'),
@@ -76,9 +68,10 @@ function summariseAggregate(aggregate: Aggregate, audience: Audience): Summary {
 
 /**
  * An exact count would locate a private complaint in its district, by itself or as the difference
- * from a total. An exact share or mean would reveal that count.
+ * from a total. An exact share or mean would reveal that count. Each range also covers
+ * the `suppressed` complaints, which `summary` omits and which can be in any district.
  */
-function roundDistrictSummary(summary: Summary): Summary {
+function roundDistrictSummary(summary: Summary, suppressed: Aggregate): Summary {
   function roundRatio(
     ratio: number | null,
     sample: Figure,
@@ -89,13 +82,24 @@ function roundDistrictSummary(summary: Summary): Summary {
       : null;
   }
 
+  const counts = Object.fromEntries(
+    Object.entries(summary.counts)
+      .filter(([, count]) => count >= COUNT_ROUNDING_BASE)
+      .map(([figure, count]) => [figure, count - (count % COUNT_ROUNDING_BASE)]),
+  );
+
+  function computeMaxCount(figure: Figure): number {
+    const maxRoundingError = COUNT_ROUNDING_BASE - 1;
+    return (
+      getFigureCount({ counts }, figure) + maxRoundingError + getFigureCount(suppressed, figure)
+    );
+  }
+
   return {
-    counts: Object.fromEntries(
-      Object.entries(summary.counts)
-        .filter(([, count]) => count >= COUNT_RANGE_SIZE)
-        .map(([figure, count]) => [figure, count - (count % COUNT_RANGE_SIZE)]),
+    counts,
+    maxCounts: Object.fromEntries(
+      PUBLIC_FIGURES.map(figure => [figure, computeMaxCount(figure)]),
     ),
-    isRounded: true,
     onTimeShare: roundRatio(summary.onTimeShare, 'due', 10),
     rejectedShare: roundRatio(summary.rejectedShare, 'received', 10),
     reopenedShare: roundRatio(summary.reopenedShare, 'firstResolved', 10),
@@ -108,7 +112,7 @@ function roundDistrictSummary(summary: Summary): Summary {
 function listRows(
   aggregateById: Map<string, Aggregate>,
   summariseRow: (aggregate: Aggregate) => Summary,
-): (Summary & { id: string })[] {
+): Row[] {
   return [...aggregateById]
     .map(([id, aggregate]) => ({ id, ...summariseRow(aggregate) }))
     .filter(({ counts }) => Object.keys(counts).length > 0)
@@ -126,9 +130,16 @@ export function buildReports(
     return summariseAggregate(aggregate, audience);
   }
 
-  function summariseDistrict(aggregate: Aggregate): Summary {
-    const summary = summariseRow(aggregate);
-    return audience === 'public' ? roundDistrictSummary(summary) : summary;
+  function listDistrictRows({
+    breakdowns,
+    publicDistricts,
+    suppressed,
+  }: MonthAggregate): Row[] {
+    return audience === 'public'
+      ? listRows(publicDistricts, aggregate =>
+          roundDistrictSummary(summariseRow(aggregate), suppressed),
+        )
+      : listRows(breakdowns.districtId, summariseRow);
   }
 
   const trend = monthAggregates.map(({ month, total }) => ({
@@ -146,7 +157,7 @@ export function buildReports(
         departmentId === null
           ? listRows(breakdowns.departmentId, summariseRow)
           : [],
-      districtId: listRows(breakdowns.districtId, summariseDistrict),
+      districtId: listDistrictRows(monthAggregates[monthIndex]),
       categoryId:
         audience === 'staff'
           ? listRows(breakdowns.categoryId, summariseRow)

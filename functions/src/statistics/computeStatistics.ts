@@ -56,18 +56,20 @@ async function countCollection(
   const errors: Error[] = [];
 
   async function countPage(snapshots: DocumentSnapshot[]): Promise<void> {
-    const items: CountedItem[] = [];
     const newSnapshots = snapshots.filter(({ id }) => !visitedIds.has(id));
-    await Promise.all(
+    // Keeps the query's order, so that each run suppresses the same complaints.
+    const results = await Promise.all(
       newSnapshots.map(async snapshot => {
         visitedIds.add(snapshot.id);
         try {
-          items.push(await loadItem(snapshot));
+          return await loadItem(snapshot);
         } catch (error) {
           errors.push(new Error(`path=${snapshot.ref.path}: ${error}`));
+          return null;
         }
       }),
     );
+    const items = results.filter(item => item !== null);
     items.forEach(item => addToScopes(aggregatesByScope, item));
     changedEntries.push(
       ...(await listChangedStatisticsEntries(firestore, collectionId, items)),

@@ -23,7 +23,7 @@ export const statistics: ArabicTranslation<typeof english> = {
   comparison: 'المقارنة',
   approximateValue: 'نحو {{value}}',
   roundingNote:
-    'هذه الأرقام مقرّبة حمايةً للشكاوى الخاصة. المناطق غير المدرجة فيها أقل من {{rangeSize}} حالات، ولا تُنشر النسبة أو المتوسط لأقل من {{sampleSize}} حالات.',
+    'حمايةً للشكاوى الخاصة، تُعرض الأعداد كنطاقات ولا تُدرج المناطق قليلة الحالات. النسب والمتوسطات مقرّبة وتُستثنى منها حالات قليلة، ولا تُنشر لأقل من {{sampleSize}} حالات.',
   attendance: 'حضور المواعيد',
   attendanceShare: 'نسبة الحضور {{share}} من المواعيد التي سُجّلت حالتها.',
   attendanceDefinition:

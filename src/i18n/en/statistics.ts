@@ -16,7 +16,7 @@ export const statistics = {
   comparison: 'Comparison',
   approximateValue: 'About {{value}}',
   roundingNote:
-    'These figures are rounded to protect private complaints. An area that is not listed has fewer than {{rangeSize}} cases, and a share or mean needs {{sampleSize}}.',
+    'To protect private complaints, counts are ranges, and an area with very few cases is not listed. A share or mean is rounded, leaves out a few cases and needs at least {{sampleSize}}.',
   attendance: 'Attendance at appointments',
   attendanceShare: '{{share}} of the marked appointments were attended.',
   attendanceDefinition:

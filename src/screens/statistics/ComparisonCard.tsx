@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import {
-  COUNT_RANGE_SIZE,
   DIMENSIONS,
   MIN_DISTRICT_SAMPLE_SIZE,
   type Dimension,
@@ -80,10 +79,9 @@ export default function ComparisonCard({
         onChange={setMetric}
       />
       <BarChart key={dimension} data={data} {...getChartAppearance(metric)} />
-      {report.breakdowns[dimension].some(({ isRounded }) => isRounded) && (
+      {report.breakdowns[dimension].some(({ maxCounts }) => maxCounts) && (
         <AppText variant="secondary">
           {t('statistics.roundingNote', {
-            rangeSize: COUNT_RANGE_SIZE,
             sampleSize: MIN_DISTRICT_SAMPLE_SIZE,
           })}
         </AppText>

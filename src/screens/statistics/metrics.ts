@@ -1,7 +1,6 @@
 import { MAX_RATING } from '../../../domain/complaints/complaintLimits';
 import type { Figure } from '../../../domain/statistics/figures';
 import {
-  COUNT_RANGE_SIZE,
   getFigureCount,
   type Metric,
   type Ratio,
@@ -94,14 +93,15 @@ export function getMetricValue(
   return isRatio(metric) ? summary[metric] : getFigureCount(summary, metric);
 }
 
-export function getSampleSize(summary: Summary, ratio: Ratio): number {
-  return getFigureCount(summary, RATIOS[ratio].sample);
+export function formatCount(summary: Summary, figure: Figure): string {
+  const count = getFigureCount(summary, figure);
+  return summary.maxCounts
+    ? isolateLeftToRight(`${count}–${summary.maxCounts[figure]}`)
+    : String(count);
 }
 
-export function formatCount({ isRounded }: Summary, count: number): string {
-  return isRounded
-    ? isolateLeftToRight(`${count}–${count + COUNT_RANGE_SIZE - 1}`)
-    : String(count);
+export function formatSampleSize(summary: Summary, ratio: Ratio): string {
+  return formatCount(summary, RATIOS[ratio].sample);
 }
 
 export function formatMetricValue(summary: Summary, metric: Metric): string {
@@ -111,7 +111,7 @@ export function formatMetricValue(summary: Summary, metric: Metric): string {
   }
   return isRatio(metric)
     ? RATIOS[metric].formatValue(value)
-    : formatCount(summary, value);
+    : formatCount(summary, metric);
 }
 
 export function listMetricFigures(metric: Metric): Figure[] {

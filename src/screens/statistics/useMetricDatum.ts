@@ -9,10 +9,9 @@ import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppRouteParams } from '../../navigation/AppRouteParams';
 import {
-  formatCount,
   formatMetricValue,
+  formatSampleSize,
   getMetricValue,
-  getSampleSize,
   isRatio,
 } from './metrics';
 import { isStaffOfScope } from './useStatisticsReport';
@@ -54,12 +53,12 @@ export function useMetricDatum(report: StatisticsReport): BuildMetricDatum {
     const value = getMetricValue(summary, metric);
     const numberText = formatMetricValue(summary, metric);
     const valueText =
-      summary.isRounded && isRatio(metric) && value !== null
+      summary.maxCounts && isRatio(metric) && value !== null
         ? t('statistics.approximateValue', { value: numberText })
         : numberText;
     const sampleText = isRatio(metric)
       ? t(`statistics.sample.${metric}`, {
-          sampleSize: formatCount(summary, getSampleSize(summary, metric)),
+          sampleSize: formatSampleSize(summary, metric),
         })
       : null;
     const valueDescription =

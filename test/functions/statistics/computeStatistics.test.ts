@@ -153,7 +153,7 @@ describe('a district', () => {
       ]);
 
       expect(breakdowns.districtId).toMatchObject([
-        { isRounded: true, onTimeShare: expectedShare },
+        { maxCounts: expect.any(Object), onTimeShare: expectedShare },
       ]);
     },
   );

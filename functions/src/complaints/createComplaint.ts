@@ -63,7 +63,12 @@ interface NewComplaint {
     | 'addressNote'
     | 'isPublic'
   > &
-    Partial<Pick<Complaint, 'channel' | 'isCallAllowed' | 'hidden' | 'moderationReason'>>;
+    Partial<
+      Pick<
+        Complaint,
+        'channel' | 'isCallAllowed' | 'hidden' | 'moderationReason'
+      >
+    >;
   /** Called after validation, and not for a replay. */
   loadAttachments(): Promise<Attachment[]>;
   /** Replaces `fields.userId`, for an owner whose account may have to be created. Called after `loadAttachments`. */

@@ -16,7 +16,10 @@ import {
   getCounterReference,
   listValidationReads,
 } from './createComplaint';
-import { findSourceComplaint, loadResubmittedAttachments } from './resubmission';
+import {
+  findSourceComplaint,
+  loadResubmittedAttachments,
+} from './resubmission';
 
 type Input = CallableInput<typeof submitComplaintContract>;
 type Result = CallableResult<typeof submitComplaintContract>;
@@ -39,7 +42,9 @@ export function listSubmissionReads(
   const id = deriveComplaintId(context, input.draftId);
   const validationReads = listValidationReads(context, { ...input, id });
   if (input.sourceComplaintId) {
-    validationReads.push(getComplaintReference(context, input.sourceComplaintId));
+    validationReads.push(
+      getComplaintReference(context, input.sourceComplaintId),
+    );
   }
   // The counter is read just before the commit, and verifying an attachment outlasts a prefetch.
   if (input.attachments.length > 0) {

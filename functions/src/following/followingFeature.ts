@@ -12,6 +12,8 @@ export const followingFeature: ServerFeature = {
     // UTC, which is the start of the working day in the Gulf.
     sendOverdueSummaries: {
       schedule: 'every day 04:00',
+      // The next scheduled run sends only its own day's summaries.
+      retryCount: 3,
       runJob: sendOverdueSummaries,
     },
   },

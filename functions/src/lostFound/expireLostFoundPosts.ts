@@ -8,18 +8,25 @@ import type { ServerContext } from '../runtime/context';
 import { findActiveUser } from '../users/findActiveUser';
 import { updatePost } from './postDocuments';
 
+function computeExpiryCutoff(now: Date): Date {
+  return new Date(now.getTime() - POST_LIFETIME_MS);
+}
+
 async function expirePost(
   context: ServerContext,
   postSnapshot: QueryDocumentSnapshot,
 ): Promise<void> {
   const owner = await findActiveUser(context, postSnapshot.get('userId'));
   await context.firestore.runTransaction(async transaction => {
-    // The owner or a concurrent run can resolve or delete the post after the query.
+    // The owner or a concurrent run can resolve, renew or delete the post after the query.
     const post = parseOptionalDocument(
       lostFoundPostSchema,
       await transaction.get(postSnapshot.ref),
     );
-    if (post?.status !== 'open') {
+    if (
+      post?.status !== 'open' ||
+      post.createdAt > computeExpiryCutoff(context.now)
+    ) {
       return;
     }
     updatePost(context, transaction, post, {
@@ -43,7 +50,7 @@ export async function expireLostFoundPosts(
     firestore
       .collection('lostFoundPosts')
       .where('status', '==', 'open')
-      .where('createdAt', '<=', new Date(now.getTime() - POST_LIFETIME_MS))
+      .where('createdAt', '<=', computeExpiryCutoff(now))
       .orderBy('createdAt'),
     snapshot => expirePost(context, snapshot),
   );

@@ -12,7 +12,11 @@ import { addGroupUpdate } from '../duplicates/groupUpdate';
 import { writeMediaVisibility } from '../media/hiddenMedia';
 import type { CallerContext } from '../runtime/context';
 import { listReferencingOwnerIds } from '../storage/ownerDocuments';
-import { findUploadRecord, formatMediaUrl, UPLOAD_COLLECTION } from '../storage/uploadRecord';
+import {
+  findUploadRecord,
+  formatMediaUrl,
+  UPLOAD_COLLECTION,
+} from '../storage/uploadRecord';
 import { addCaseAction, findCase } from './caseDocuments';
 import { findPhoto, writePhotoVisibility } from './writePhotoVisibility';
 
@@ -103,7 +107,9 @@ export async function setComplaintPhotoHidden(
       return;
     }
     const urlLists = await Promise.all(
-      listAttachmentUrls([photo]).map(url => listIdenticalUploadUrls(context, url)),
+      listAttachmentUrls([photo]).map(url =>
+        listIdenticalUploadUrls(context, url),
+      ),
     );
     const urls = urlLists.flat();
     const primaryId = findSharingPrimaryId(complaint, photo);
@@ -118,7 +124,14 @@ export async function setComplaintPhotoHidden(
     );
 
     for (const owner of [complaint, ...otherComplaints]) {
-      await writePhotoVisibility(context, transaction, owner, photo, hidden, urls);
+      await writePhotoVisibility(
+        context,
+        transaction,
+        owner,
+        photo,
+        hidden,
+        urls,
+      );
       if (owner.id === primaryId) {
         addGroupUpdate(context, transaction, owner, {
           type: 'photoVisibility',

@@ -2,7 +2,10 @@ import {
   listComplaintPhotos,
   type Complaint,
 } from '../../../domain/complaints/complaint';
-import { listAttachmentUrls, type Attachment } from '../../../domain/media/attachment';
+import {
+  listAttachmentUrls,
+  type Attachment,
+} from '../../../domain/media/attachment';
 import { listMatchingPhotos } from '../../../domain/moderation/matchingPhotos';
 import { changeComplaint } from '../complaints/changeComplaint';
 import type { AtomicWriter } from '../database/documents';

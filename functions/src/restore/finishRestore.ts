@@ -1,5 +1,8 @@
 import { parseDocument } from '../database/documents';
-import { processEachDocument } from '../database/processQueryInPages';
+import {
+  deleteEachDocument,
+  processEachDocument,
+} from '../database/processQueryInPages';
 import { getPublicSettingsReference } from '../settings/loadSettings';
 import { contentRemovalSchema } from './contentRemoval';
 import { reapplyRemoval, type RestoreContext } from './reapplyRemoval';
@@ -31,6 +34,8 @@ export async function finishRestore(context: RestoreContext): Promise<void> {
     firestore.collection('users').where('deleted', '==', true),
     ({ id }) => requestErasure(context, id),
   );
+  // A record that was copied from the backup can be behind its retention cursor.
+  await deleteEachDocument(firestore.collection('retentionProgress'));
   await getPublicSettingsReference(context).set(
     { restoredAtMs: now.getTime() },
     { merge: true },

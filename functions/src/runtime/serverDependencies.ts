@@ -40,7 +40,11 @@ export interface MediaStorage {
    * Resolves to the URL of a copy that belongs only to `owner`, or to null if the upload
    * was deleted. `uploaderId` is null unless the copy is that user's own attachment.
    */
-  copyUpload(url: string, owner: AttachmentOwner, uploaderId: string | null): Promise<string | null>;
+  copyUpload(
+    url: string,
+    owner: AttachmentOwner,
+    uploaderId: string | null,
+  ): Promise<string | null>;
   /** Checks no access. Resolves to null for a deleted upload, or one that is not a photo. */
   readPhoto(url: string): Promise<PhotoFile | null>;
   /** An absent object is not an error. */

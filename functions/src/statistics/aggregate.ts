@@ -102,7 +102,8 @@ export function addToMonthAggregate(
   }
   const isFirstOfPublicFigure = memberships.some(
     ({ figure }) =>
-      PUBLIC_FIGURES.includes(figure) && getFigureCount(suppressed, figure) === 0,
+      PUBLIC_FIGURES.includes(figure) &&
+      getFigureCount(suppressed, figure) === 0,
   );
   if (isFirstOfPublicFigure) {
     incrementAggregate(suppressed, item, memberships);

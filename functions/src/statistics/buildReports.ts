@@ -71,7 +71,10 @@ function summariseAggregate(aggregate: Aggregate, audience: Audience): Summary {
  * from a total. An exact share or mean would reveal that count. Each range also covers
  * the `suppressed` complaints, which `summary` omits and which can be in any district.
  */
-function roundDistrictSummary(summary: Summary, suppressed: Aggregate): Summary {
+function roundDistrictSummary(
+  summary: Summary,
+  suppressed: Aggregate,
+): Summary {
   function roundRatio(
     ratio: number | null,
     sample: Figure,
@@ -85,13 +88,18 @@ function roundDistrictSummary(summary: Summary, suppressed: Aggregate): Summary 
   const counts = Object.fromEntries(
     Object.entries(summary.counts)
       .filter(([, count]) => count >= COUNT_ROUNDING_BASE)
-      .map(([figure, count]) => [figure, count - (count % COUNT_ROUNDING_BASE)]),
+      .map(([figure, count]) => [
+        figure,
+        count - (count % COUNT_ROUNDING_BASE),
+      ]),
   );
 
   function computeMaxCount(figure: Figure): number {
     const maxRoundingError = COUNT_ROUNDING_BASE - 1;
     return (
-      getFigureCount({ counts }, figure) + maxRoundingError + getFigureCount(suppressed, figure)
+      getFigureCount({ counts }, figure) +
+      maxRoundingError +
+      getFigureCount(suppressed, figure)
     );
   }
 

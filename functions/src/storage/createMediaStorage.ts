@@ -21,7 +21,8 @@ export function createMediaStorage(
 
   return {
     verifyUpload: claim => verifyUpload(createContext(), claim),
-    copyUpload: (url, owner, uploaderId) => copyUpload(createContext(), url, owner, uploaderId),
+    copyUpload: (url, owner, uploaderId) =>
+      copyUpload(createContext(), url, owner, uploaderId),
     readPhoto: url => readPhoto(createContext(), url),
     deleteObject: url => deleteUpload(createContext(), url),
   };

@@ -45,7 +45,9 @@ export default function OwnerActions({
     }
     startComplaint({
       sourceComplaintId: id,
-      storedAttachments: complaint.attachments.filter(attachment => !complaint.hiddenAttachmentIds.includes(attachment.id)),
+      storedAttachments: complaint.attachments.filter(
+        attachment => !complaint.hiddenAttachmentIds.includes(attachment.id),
+      ),
       departmentId,
       categoryId,
       title,

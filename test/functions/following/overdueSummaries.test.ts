@@ -1,3 +1,4 @@
+import { createFunctions } from '../../../functions/src/createFunctions';
 import { sendOverdueSummaries } from '../../../functions/src/following/sendOverdueSummaries';
 import { buildOfficeClosure } from '../../fixtures/appointments';
 import {
@@ -166,4 +167,12 @@ test('an invalid complaint is logged and stops no summary', async () => {
     'officer-roads assigned': ['complaint-2'],
   });
   expect(server.logEntries).toMatchObject([{ complaintId: 'complaint-1' }]);
+});
+
+test('the scheduler retries a failed run', () => {
+  const { __endpoint } = createFunctions(
+    server.dependencies,
+  ).sendOverdueSummaries;
+
+  expect(__endpoint.scheduleTrigger.retryConfig.retryCount).toBe(3);
 });

@@ -1,5 +1,7 @@
+import { Query } from 'firebase-admin/firestore';
 import { getPostDisplayStatus } from '../../../domain/lostFound/lostFoundPost';
 import { expireLostFoundPosts } from '../../../functions/src/lostFound/expireLostFoundPosts';
+import { runAfterNextCall } from '../../fixtures/interleaving';
 import { seedPost } from '../../fixtures/lostFound';
 import { setUpTestServer } from '../../fixtures/testServer';
 
@@ -48,4 +50,17 @@ test('a post that its owner resolved does not expire', async () => {
   await runJob(EXPIRY_TIME);
 
   expect(await readDisplayStatus(postId)).toBe('resolved');
+});
+
+test('a post that is renewed between two overlapping runs stays open', async () => {
+  const { postId } = await seedPost(server, { now: CREATED_AT });
+  server.dependencies.getCurrentTime = () => new Date(EXPIRY_TIME);
+  runAfterNextCall(Query.prototype, 'get', async () => {
+    await runJob(EXPIRY_TIME);
+    await server.callFunction('citizen-a', 'renewLostFoundPost', { postId });
+  });
+
+  await runJob(EXPIRY_TIME);
+
+  expect(await readDisplayStatus(postId)).toBe('open');
 });

@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { Query } from 'firebase-admin/firestore';
 import { JOB_PAGE_SIZE } from '../../../functions/src/database/processQueryInPages';
+import { finishRestore } from '../../../functions/src/restore/finishRestore';
 import { countExpiredRecords } from '../../../functions/src/retention/countExpiredRecords';
 import {
   buildStoredPhoto,
@@ -41,6 +42,18 @@ test('a longer period stops a run after its page, and the rest stays due', async
   expect(
     await countExpiredRecords(context, { retentionMonths: 6 }),
   ).toMatchObject({ complaints: 1 });
+});
+
+test('a record that was copied from a backup is anonymised again', async () => {
+  const backupComplaints = [{ status: 'closed', updatedAt: new Date() }];
+  await writeComplaints(server, backupComplaints);
+  await applyRetention();
+  await writeComplaints(server, backupComplaints);
+  await finishRestore(server.createContext());
+
+  await applyRetention();
+
+  expect(await listOwnerIds()).toEqual([null]);
 });
 
 describe('after a record has failed', () => {

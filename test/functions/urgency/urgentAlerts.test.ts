@@ -193,7 +193,9 @@ describe("with the day's SMS budget exhausted", () => {
     const notifications = await server.readCollection('notifications');
     await deliverNotification(
       server.createContext(),
-      inboxNotificationSchema.parse(notifications.find(({ userId }) => userId === 'supervisor-roads')),
+      inboxNotificationSchema.parse(
+        notifications.find(({ userId }) => userId === 'supervisor-roads'),
+      ),
     );
   }
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import {
   photoInputSchema,
@@ -6,30 +6,25 @@ import {
   type AttachmentOwnerType,
   type PhotoInput,
 } from '../../../domain/media/attachment';
-import { RefusalError } from '../../../domain/refusal';
 import { useIsMountedRef } from '../../hooks/useIsMountedRef';
 import { useDependencies } from '../../platform/DependenciesContext';
 import {
   deleteTemporaryMedia,
   type PreparedMedia,
 } from '../../services/media/prepareMedia';
-import type { LocalAttachment } from '../../stores/media/uploadManager';
+import type { LocalAttachment, UploadOwner } from '../../stores/media/uploadManager';
 import { useStores } from '../../stores/StoresContext';
 import { createUniqueId } from '../../utils/createUniqueId';
+import { useFormUploads, type FormUploads } from './useFormUploads';
 
-export interface PhotoUploads {
+export interface PhotoUploads extends FormUploads {
   /** The photos that the edited document already has. */
   storedPhotos: Attachment[];
   newPhotos: LocalAttachment[];
   hasChanges: boolean;
-  hasUnfinishedUploads: boolean;
-  /** Makes `finishUploads` wait for a pick whose photos are still being resized. */
-  trackAddition(addition: Promise<void>): Promise<void>;
   addPhoto(media: PreparedMedia): Promise<void> | void;
   retryUploads(): void;
   removePhoto(photoId: string): void;
-  /** Waits for the uploads and retries failed ones. Rejects if a photo still fails. */
-  finishUploads(): Promise<PhotoInput[]>;
 }
 
 /** The photos of a form that, unlike a complaint draft, is sent while its screen is open. */
@@ -48,9 +43,18 @@ export function usePhotoUploads(
     createStore(() => ({ photos: [] as LocalAttachment[] })),
   );
   const newPhotos = useStore(photoStore, state => state.photos);
-  const latestAddition = useRef<Promise<void> | null>(null);
-  const [isAdding, setIsAdding] = useState(false);
   const isMounted = useIsMountedRef();
+  const owner: UploadOwner = {
+    ownerType,
+    listAttachments: listPhotos,
+    saveUpload: (photoId, upload) =>
+      photoStore.setState({
+        photos: listPhotos().map(photo =>
+          photo.id === photoId ? { ...photo, upload } : photo,
+        ),
+      }),
+  };
+  const formUploads = useFormUploads(owner);
 
   useEffect(() => {
     return () => {
@@ -67,30 +71,8 @@ export function usePhotoUploads(
     return photoStore.getState().photos;
   }
 
-  function trackAddition(addition: Promise<void>): Promise<void> {
-    setIsAdding(true);
-    latestAddition.current = addition.finally(() => {
-      setIsAdding(false);
-      latestAddition.current = null;
-    });
-    return latestAddition.current;
-  }
-
-  function uploadPhotos(): Promise<void> {
-    return uploadManager.uploadAttachments({
-      ownerType,
-      listAttachments: listPhotos,
-      saveUpload: (photoId, upload) =>
-        photoStore.setState({
-          photos: listPhotos().map(photo =>
-            photo.id === photoId ? { ...photo, upload } : photo,
-          ),
-        }),
-    });
-  }
-
   function startUploads(): void {
-    uploadPhotos().catch(reportError);
+    uploadManager.uploadAttachments(owner).catch(reportError);
   }
 
   function addPhoto(media: PreparedMedia): void {
@@ -117,42 +99,21 @@ export function usePhotoUploads(
   }
 
   async function finishUploads(): Promise<PhotoInput[]> {
-    try {
-      await latestAddition.current;
-      // The user can add a photo while the others upload.
-      while (listPhotos().some(({ upload }) => upload === null)) {
-        await uploadPhotos();
-      }
-      if (!isMounted.current) {
-        throw new RefusalError(
-          'upload-failed',
-          `the form of ownerType=${ownerType} was discarded during its uploads`,
-        );
-      }
-      const uploads = listPhotos().map(({ upload }) => upload);
-      return [...storedPhotos, ...uploads].map(photo =>
-        photoInputSchema.parse(photo),
-      );
-    } catch (error) {
-      throw error instanceof RefusalError
-        ? error
-        : new RefusalError(
-            'upload-failed',
-            `a photo of ownerType=${ownerType} did not upload`,
-          );
-    }
+    return [
+      ...storedPhotos.map(photo => photoInputSchema.parse(photo)),
+      ...(await formUploads.finishUploads()),
+    ];
   }
 
   const hasChanges =
-    isAdding ||
+    formUploads.hasUnfinishedUploads ||
     newPhotos.length > 0 ||
     storedPhotos.length < documentPhotos.length;
   return {
+    ...formUploads,
     storedPhotos,
     newPhotos,
     hasChanges,
-    hasUnfinishedUploads: newPhotos.some(({ upload }) => upload === null),
-    trackAddition,
     addPhoto,
     retryUploads: startUploads,
     removePhoto,

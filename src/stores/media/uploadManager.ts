@@ -31,7 +31,7 @@ export interface LocalAttachment {
 }
 
 /** A draft or a form. It keeps its attachments, and the manager keeps only their attempts. */
-interface UploadOwner {
+export interface UploadOwner {
   ownerType: AttachmentOwnerType;
   /** Called again after each upload, because the user can remove an attachment at any time. */
   listAttachments(): LocalAttachment[];

@@ -1,16 +1,10 @@
-import { useRef } from 'react';
-import {
-  photoInputSchema,
-  type AttachmentInput,
-  type PhotoInput,
-} from '../../../../domain/media/attachment';
-import { RefusalError } from '../../../../domain/refusal';
+import type { AttachmentInput } from '../../../../domain/media/attachment';
+import { useFormUploads } from '../../../components/attachments/useFormUploads';
 import type { PhotoUploads } from '../../../components/attachments/usePhotoUploads';
-import { useIsMountedRef } from '../../../hooks/useIsMountedRef';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import type { PreparedMedia } from '../../../services/media/prepareMedia';
 import { locateDraftMedia } from '../../../stores/drafts/draftFileManager';
-import type { LocalAttachment } from '../../../stores/media/uploadManager';
+import type { LocalAttachment, UploadOwner } from '../../../stores/media/uploadManager';
 import type { ResolutionDraft } from '../../../stores/resolutions/resolutionDraft';
 import { useStores } from '../../../stores/StoresContext';
 
@@ -25,8 +19,12 @@ export function useResolutionPhoto(draft: ResolutionDraft): ResolutionPhoto {
   const { resolutionDraftStore, networkStore, uploadManager, reportError } =
     useStores();
   const drafts = resolutionDraftStore.getState();
-  const latestAddition = useRef<Promise<void> | null>(null);
-  const isMounted = useIsMountedRef();
+  const owner: UploadOwner = {
+    ownerType: 'complaint',
+    listAttachments: listPhotos,
+    saveUpload,
+  };
+  const formUploads = useFormUploads(owner);
 
   function listPhotos(): LocalAttachment[] {
     const photo = drafts.findDraft(draft.id)?.photo;
@@ -45,17 +43,9 @@ export function useResolutionPhoto(draft: ResolutionDraft): ResolutionPhoto {
     }
   }
 
-  function uploadPhoto(): Promise<void> {
-    return uploadManager.uploadAttachments({
-      ownerType: 'complaint',
-      listAttachments: listPhotos,
-      saveUpload,
-    });
-  }
-
   function startUpload(): void {
     if (networkStore.getState().isOnline) {
-      uploadPhoto().catch(reportError);
+      uploadManager.uploadAttachments(owner).catch(reportError);
     }
   }
 
@@ -64,41 +54,14 @@ export function useResolutionPhoto(draft: ResolutionDraft): ResolutionPhoto {
     startUpload();
   }
 
-  async function finishUploads(): Promise<PhotoInput[]> {
-    const failure = new RefusalError(
-      'upload-failed',
-      `draftId=${draft.id} did not upload while its form was open`,
-    );
-    try {
-      await latestAddition.current;
-      // The officer can replace the photo while it uploads.
-      while (listPhotos().some(({ upload }) => upload === null)) {
-        await uploadPhoto();
-      }
-    } catch (error) {
-      throw error instanceof RefusalError ? error : failure;
-    }
-    if (!isMounted.current) {
-      throw failure;
-    }
-    return listPhotos().map(({ upload }) => photoInputSchema.parse(upload));
-  }
-
   return {
+    ...formUploads,
     storedPhotos: [],
     newPhotos: listPhotos(),
     hasChanges: draft.photo !== null,
-    hasUnfinishedUploads: draft.photo?.upload === null,
-    trackAddition(addition) {
-      latestAddition.current = addition.finally(() => {
-        latestAddition.current = null;
-      });
-      return latestAddition.current;
-    },
     addPhoto,
     retryUploads: startUpload,
     removePhoto: () => drafts.removePhoto(draft.id).catch(reportError),
-    finishUploads,
     resetUpload: () => saveUpload(listPhotos()[0]?.id, null),
   };
 }

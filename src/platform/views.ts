@@ -10,6 +10,11 @@ export interface MapRegion extends Coordinates {
   lngDelta: number;
 }
 
+export interface CameraRegion extends MapRegion {
+  /** A new id moves the camera back to an unchanged region. */
+  moveId?: string;
+}
+
 export interface MapMarker {
   /** It must change with the marker's appearance, because Android keeps the first bitmap. */
   id: string;
@@ -26,7 +31,7 @@ export interface MapMarker {
 export interface MapViewProps {
   accessibilityLabel: string;
   /** The camera moves when these values change; the user can pan in between. */
-  region: MapRegion;
+  region: CameraRegion;
   /** False renders a static thumbnail. */
   isInteractive: boolean;
   serviceArea?: ServiceArea;

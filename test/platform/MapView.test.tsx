@@ -1,7 +1,10 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DEMO_SETTINGS } from '../../dev/seed/governorate';
+import LocationPicker from '../../src/components/map/LocationPicker';
 import MapView from '../../src/platform/native/views/MapView';
 import type { MapViewProps } from '../../src/platform/views';
+import { createAppWrapper } from '../fixtures/createAppWrapper';
 
 jest.mock('react-native-maps', () => ({
   __esModule: true,
@@ -81,6 +84,23 @@ test('does not move the camera for an equal region object', () => {
   screen.rerender(<MapView {...PROPS} region={{ ...REGION }} />);
 
   expect(animateToRegion).not.toHaveBeenCalled();
+});
+
+test('"Use my location" moves the camera although the position is unchanged', async () => {
+  const { device, wrapper } = createAppWrapper();
+  device.views = { ...device.views, MapView };
+  const animateToRegion = jest.fn();
+  render(
+    <LocationPicker settings={DEMO_SETTINGS} value={null} onChange={jest.fn()} />,
+    { wrapper, createNodeMock: () => ({ animateToRegion }) },
+  );
+  const locateButton = await screen.findByLabelText('Use my location');
+  fireEvent(screen.getByLabelText(/^Map\./), 'mapReady');
+  animateToRegion.mockClear();
+
+  await act(async () => fireEvent.press(locateButton));
+
+  expect(animateToRegion).toHaveBeenCalledTimes(1);
 });
 
 test('draws the inner rings of the service area as holes', () => {

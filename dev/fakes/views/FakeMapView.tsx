@@ -23,11 +23,11 @@ export default function FakeMapView({
 }: MapViewProps): ReactElement {
   const [size, setSize] = useState({ width: 360, height: 360 });
   const [camera, setCamera] = useState(region);
-  const { lat, lng, latDelta, lngDelta } = region;
+  const { lat, lng, latDelta, lngDelta, moveId } = region;
 
   useEffect(
     () => setCamera({ lat, lng, latDelta, lngDelta }),
-    [lat, lng, latDelta, lngDelta],
+    [lat, lng, latDelta, lngDelta, moveId],
   );
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {

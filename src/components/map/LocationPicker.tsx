@@ -13,9 +13,11 @@ import type { PublicSettings } from '../../../domain/settings/settings';
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
+import type { CameraRegion } from '../../platform/views';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { maxFontScales } from '../../theme/typography';
+import { createUniqueId } from '../../utils/createUniqueId';
 import AppText from '../AppText';
 import Column from '../Column';
 import InlineNotice from '../feedback/InlineNotice';
@@ -63,7 +65,7 @@ export default function LocationPicker({
   const { MapView } = useDependencies().views;
   const viewRef = useRevealOnFocus(focusRef);
   const pin = value ?? settings.center;
-  const [region, setRegion] = useState(() =>
+  const [region, setRegion] = useState<CameraRegion>(() =>
     getRegionAround(pin, value ? 'street' : 'district'),
   );
   const [isPinApproximate, setIsPinApproximate] = useState(false);
@@ -77,9 +79,8 @@ export default function LocationPicker({
   const { locateDevice, isLocating, failure } = useDevicePosition(
     (position, isApproximate) => {
       if (isAwaitingPosition.current) {
-        setRegion(
-          getRegionAround(position, isApproximate ? 'district' : 'street'),
-        );
+setRegion({
+...getRegionAround(position, isApproximate ? 'district' : 'street'), moveId: createUniqueId() });
         setIsPinApproximate(isApproximate);
         onChange(position, isApproximate);
       }

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useLocale } from '../../i18n/useLocale';
-import type { MapMarker, MapRegion } from '../../platform/views';
+import type { CameraRegion, MapMarker, MapRegion } from '../../platform/views';
 import { colors, tones } from '../../theme/colors';
+import { createUniqueId } from '../../utils/createUniqueId';
 import { COMPLAINT_STATUS_APPEARANCE } from '../complaints/ComplaintStatusChip';
 import {
   clusterComplaints,
@@ -15,7 +16,7 @@ const ZOOM_FACTOR = 3;
 
 interface ComplaintMarkers<Item> {
   markers: MapMarker[];
-  cameraRegion: MapRegion;
+  cameraRegion: CameraRegion;
   /** Those of the pressed marker. */
   selectedComplaints: Item[];
   moveCamera(region: MapRegion): void;
@@ -29,7 +30,7 @@ export function useComplaintMarkers<Item extends MappedComplaint>(
   onRegionChange: (region: MapRegion) => void,
 ): ComplaintMarkers<Item> {
   const { t } = useLocale();
-  const [cameraRegion, setCameraRegion] = useState(visibleRegion);
+  const [cameraRegion, setCameraRegion] = useState<CameraRegion>(visibleRegion);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const clusters = useMemo(
     () => clusterComplaints(complaints, visibleRegion),
@@ -37,7 +38,7 @@ export function useComplaintMarkers<Item extends MappedComplaint>(
   );
 
   function moveCamera(region: MapRegion): void {
-    setCameraRegion(region);
+    setCameraRegion({ ...region, moveId: createUniqueId() });
     onRegionChange(region);
   }
 

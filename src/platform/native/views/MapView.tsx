@@ -33,7 +33,7 @@ export default function MapView({
 }: MapViewProps): ReactElement {
   const mapRef = useRef<NativeMapView>(null);
   const [isMapReady, setIsMapReady] = useState(false);
-  const { lat, lng, latDelta, lngDelta } = region;
+  const { lat, lng, latDelta, lngDelta, moveId } = region;
 
   useEffect(() => {
     // The native map discards camera commands until it is ready.
@@ -42,7 +42,7 @@ export default function MapView({
         convertToNativeRegion({ lat, lng, latDelta, lngDelta }),
       );
     }
-  }, [isMapReady, lat, lng, latDelta, lngDelta]);
+  }, [isMapReady, lat, lng, latDelta, lngDelta, moveId]);
 
   function movePin({ nativeEvent }: CoordinateEvent): void {
     // A marker press also reaches the map's onPress.

@@ -23,6 +23,8 @@ export function usePagedList<Item extends ListItem>(
   source: ListSource<Item>,
 ): PagedListState<Item> {
   const subscriptionRef = useRef<PagesSubscription | null>(null);
+  // A new subscription with this key, as after a reconnection, keeps the loaded pages.
+  const resumableCacheKey = useRef<string | null>(null);
   const { cacheKey, origin, localQuery } = source;
   const content = useRemoteValue<CachedListContent<Item>>({
     cacheKey,
@@ -38,7 +40,11 @@ export function usePagedList<Item extends ListItem>(
         onContent,
         onError,
         onParseError,
+        resumableCacheKey.current === cacheKey
+          ? subscriptionRef.current?.getPageCount()
+          : 1,
       );
+      resumableCacheKey.current = cacheKey;
       return subscriptionRef.current.unsubscribe;
     },
     selectPersistedValue: selectFirstPage,
@@ -47,7 +53,13 @@ export function usePagedList<Item extends ListItem>(
     () => subscriptionRef.current?.loadNextPage(),
     [],
   );
-  return { ...content, loadNextPage };
+
+  function refreshFirstPage(): void {
+    resumableCacheKey.current = null;
+    content.refresh();
+  }
+
+  return { ...content, refresh: refreshFirstPage, loadNextPage };
 }
 
 /** Presents data that is loaded whole as a list with one page. */

@@ -91,7 +91,11 @@ test('"Use my location" moves the camera although the position is unchanged', as
   device.views = { ...device.views, MapView };
   const animateToRegion = jest.fn();
   render(
-    <LocationPicker settings={DEMO_SETTINGS} value={null} onChange={jest.fn()} />,
+    <LocationPicker
+      settings={DEMO_SETTINGS}
+      value={null}
+      onChange={jest.fn()}
+    />,
     { wrapper, createNodeMock: () => ({ animateToRegion }) },
   );
   const locateButton = await screen.findByLabelText('Use my location');

@@ -12,7 +12,10 @@ import {
   deleteTemporaryMedia,
   type PreparedMedia,
 } from '../../services/media/prepareMedia';
-import type { LocalAttachment, UploadOwner } from '../../stores/media/uploadManager';
+import type {
+  LocalAttachment,
+  UploadOwner,
+} from '../../stores/media/uploadManager';
 import { useStores } from '../../stores/StoresContext';
 import { createUniqueId } from '../../utils/createUniqueId';
 import { useFormUploads, type FormUploads } from './useFormUploads';

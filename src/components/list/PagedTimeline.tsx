@@ -37,6 +37,7 @@ export default function PagedTimeline<Item>({
             <AppButton
               variant="link"
               label={t('common.showEarlier')}
+              isDisabled={!isOnline}
               onPress={list.loadNextPage}
             />
           )}

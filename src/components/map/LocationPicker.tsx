@@ -79,8 +79,10 @@ export default function LocationPicker({
   const { locateDevice, isLocating, failure } = useDevicePosition(
     (position, isApproximate) => {
       if (isAwaitingPosition.current) {
-setRegion({
-...getRegionAround(position, isApproximate ? 'district' : 'street'), moveId: createUniqueId() });
+        setRegion({
+          ...getRegionAround(position, isApproximate ? 'district' : 'street'),
+          moveId: createUniqueId(),
+        });
         setIsPinApproximate(isApproximate);
         onChange(position, isApproximate);
       }

@@ -17,6 +17,8 @@ export interface ListContent<Item> {
 
 export interface PagesSubscription {
   loadNextPage(): void;
+  /** The `minPageCount` with which a later subscription restores these pages. */
+  getPageCount(): number;
   unsubscribe: Unsubscribe;
 }
 
@@ -30,14 +32,17 @@ interface PageListener<Item> {
 /**
  * Listens to consecutive pages. When the end of a page moves, the next page is
  * opened again from the new cursor, so that no item falls between two pages.
+ * It emits only when `minPageCount` pages, or all of a shorter list, have loaded.
  */
 export function subscribeToPages<Item extends ListItem>(
   firstCursor: PageCursor<Item>,
   onContent: (content: ListContent<Item>) => void,
   onError: (error: unknown) => void,
   onParseError: ParseErrorHandler,
+  minPageCount = 1,
 ): PagesSubscription {
   const listeners: PageListener<Item>[] = [];
+  let pageCount = minPageCount;
 
   function closePagesFrom(pageIndex: number): void {
     listeners.splice(pageIndex).forEach(listener => listener.unsubscribe());
@@ -56,6 +61,14 @@ export function subscribeToPages<Item extends ListItem>(
     });
   }
 
+  function needsNextPage(lastPage: ListPage<Item>): boolean {
+    return (
+      listeners.length < minPageCount ||
+      (lastPage.items.length === 0 &&
+        listeners.length % MAX_AUTOMATIC_PAGE_COUNT !== 0)
+    );
+  }
+
   function handlePage(pageIndex: number, page: ListPage<Item>): void {
     listeners[pageIndex].page = page;
     const nextListener = listeners[pageIndex + 1];
@@ -66,20 +79,19 @@ export function subscribeToPages<Item extends ListItem>(
       !isSameCursor(nextListener.cursor, page.nextCursor)
     ) {
       openPage(pageIndex + 1, page.nextCursor);
-    } else if (
-      !nextListener &&
-      page.items.length === 0 &&
-      listeners.length % MAX_AUTOMATIC_PAGE_COUNT !== 0
-    ) {
+    } else if (!nextListener && needsNextPage(page)) {
       openPage(pageIndex + 1, page.nextCursor);
     }
-    emitContent();
+    if (listeners.slice(0, minPageCount).every(listener => listener.page)) {
+      emitContent();
+    }
   }
 
   function openPage(pageIndex: number, cursor: PageCursor<Item>): void {
     const replacedListener: PageListener<Item> | undefined =
       listeners[pageIndex];
     replacedListener?.unsubscribe();
+    pageCount = Math.max(pageCount, pageIndex + 1);
     listeners[pageIndex] = {
       cursor,
       page: replacedListener?.page ?? null,
@@ -99,6 +111,7 @@ export function subscribeToPages<Item extends ListItem>(
         openPage(listeners.length, nextCursor);
       }
     },
+    getPageCount: () => pageCount,
     unsubscribe: () => closePagesFrom(0),
   };
 }

@@ -4,7 +4,10 @@ import type { PhotoUploads } from '../../../components/attachments/usePhotoUploa
 import { useDependencies } from '../../../platform/DependenciesContext';
 import type { PreparedMedia } from '../../../services/media/prepareMedia';
 import { locateDraftMedia } from '../../../stores/drafts/draftFileManager';
-import type { LocalAttachment, UploadOwner } from '../../../stores/media/uploadManager';
+import type {
+  LocalAttachment,
+  UploadOwner,
+} from '../../../stores/media/uploadManager';
 import type { ResolutionDraft } from '../../../stores/resolutions/resolutionDraft';
 import { useStores } from '../../../stores/StoresContext';
 

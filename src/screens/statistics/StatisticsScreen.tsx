@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { getInitialMonthIndex } from '../../../domain/statistics/getInitialMonthIndex';
 import ChoiceChips from '../../components/ChoiceChips';
 import DepartmentFilterChip from '../../components/DepartmentFilterChip';
 import EmptyState from '../../components/feedback/EmptyState';
@@ -15,11 +16,14 @@ export default function StatisticsScreen(): ReactNode {
   const { t, language } = useLocale();
   const user = useOptionalUser();
   const [departmentId, setDepartmentId] = useState(user?.departmentId ?? null);
-  const [monthIndex, setMonthIndex] = useState(0);
+  const [selectedMonthIndex, setSelectedMonthIndex] = useState<number>();
+  // The latest report names the months, so that their chips stay while another one loads.
+  const latestReport = useStatisticsReport(user?.departmentId ?? null, 0).value;
+  const trend = latestReport?.trend ?? [];
+  const monthIndex =
+    selectedMonthIndex ??
+    (latestReport ? getInitialMonthIndex(latestReport) : 0);
   const remoteReport = useStatisticsReport(departmentId, monthIndex);
-  // The first report names the months, so that their chips stay while another one loads.
-  const trend =
-    useStatisticsReport(user?.departmentId ?? null, 0).value?.trend ?? [];
   return (
     <ScreenLayout title={t('statistics.title')} color="background">
       <FilterBar>
@@ -30,7 +34,7 @@ export default function StatisticsScreen(): ReactNode {
             label: formatMonth(month, language),
           }))}
           value={monthIndex}
-          onChange={setMonthIndex}
+          onChange={setSelectedMonthIndex}
         />
       </FilterBar>
       {remoteReport.value === null ? (

@@ -274,11 +274,15 @@ const SAMPLE_CATEGORIES: SampleCategory[] = [
   },
 ];
 
-export const DEMO_CATEGORIES: Category[] = SAMPLE_CATEGORIES.map(
-  ({ keywordLists = [], ...fields }) =>
-    categorySchema.parse({
-      ...fields,
-      departmentId: fields.id.split('-')[0],
-      keywords: keywordLists.flatMap(list => list.split(/[,،] /)),
-    }),
-);
+export function buildCategory({
+  keywordLists = [],
+  ...fields
+}: SampleCategory): Category {
+  return categorySchema.parse({
+    ...fields,
+    departmentId: fields.id.split('-')[0],
+    keywords: keywordLists.flatMap(list => list.split(/[,،] /)),
+  });
+}
+
+export const DEMO_CATEGORIES: Category[] = SAMPLE_CATEGORIES.map(buildCategory);

@@ -7,14 +7,16 @@ import { DAY_MS, HOUR_MS } from '../../domain/dateTime';
 import type { NewComplaintEvent } from '../../functions/src/complaints/complaintWrites';
 import { deriveDocumentId } from '../../functions/src/database/documents';
 import { computeDeadline } from '../../functions/src/deadlines/computeDeadline';
-import { DEMO_CATEGORIES } from './demoCategories';
+import { FULL_CATALOGUE } from './fullCatalogue';
 import { DEMO_SETTINGS } from './governorate';
 import { PROBLEMS_BY_CATEGORY_ID, SAMPLE_SITES } from './historySamples';
+import { getOfficeInstant } from './officeHours';
 import { RESIDENTS } from './residents';
 import { getDepartmentOfficer } from './staff';
 
-/** The share of `SAMPLES` that become complaints: about 240. */
-const SELECTED_SHARE = 0.32;
+/** About 8 a month, because a public share or mean needs 5 cases. */
+const COMPLAINTS_PER_DEPARTMENT = 48;
+const ROADS_COMPLAINT_COUNT = 72;
 const MIN_AGE_DAYS = 2;
 const HISTORY_DAY_COUNT = 185;
 const CLOSING_DELAY_MS = 5 * HOUR_MS;
@@ -25,7 +27,7 @@ const RATINGS = [5, 5, 5, 4, 4, 4, 4, 3, 2];
 const unnumberedComplaintSchema = complaintSchema.omit({ refNo: true });
 
 /** Each problem at each site, so that no two complaints share a title. */
-const SAMPLES = DEMO_CATEGORIES.flatMap(category =>
+const SAMPLES = FULL_CATALOGUE.categories.flatMap(category =>
   PROBLEMS_BY_CATEGORY_ID[category.id].flatMap(({ subject, ...texts }) =>
     SAMPLE_SITES.map(({ phrase, ...location }) => ({
       ...texts,
@@ -37,6 +39,7 @@ const SAMPLES = DEMO_CATEGORIES.flatMap(category =>
 );
 
 type Sample = (typeof SAMPLES)[number];
+type DatedSample = Sample & { ageMs: number };
 
 /** Returns a number in [0, 1) that is the same in every run. */
 function getFraction({ title }: Sample, purpose: string): number {
@@ -47,40 +50,42 @@ function selectItem<Item>(items: Item[], fraction: number): Item {
   return items[Math.floor(fraction * items.length)];
 }
 
-/** Spaces `statuses` evenly from `start` to `end`. */
+/** Spaces `statuses` evenly over the office hours from `startAgeMs` to `endAgeMs`. */
 function buildStatusHistory(
   statuses: ComplaintStatus[],
-  start: Date,
-  end: Date,
+  startAgeMs: number,
+  endAgeMs: number,
+  now: Date,
 ): Complaint['statusHistory'] {
-  const durationMs = end.getTime() - start.getTime();
+  const intervalMs = (startAgeMs - endAgeMs) / (statuses.length - 1);
   return statuses.map((status, index) => ({
     status,
-    changedAt: new Date(
-      start.getTime() + (durationMs * index) / (statuses.length - 1),
-    ),
+    changedAt: getOfficeInstant(now, startAgeMs - intervalMs * index),
   }));
 }
 
 function buildOutcome(
   sample: Sample,
-  createdAt: Date,
+  ageMs: number,
   dueAt: Date,
   now: Date,
 ): Partial<Complaint> {
+  const createdAt = getOfficeInstant(now, ageMs);
   const targetMs = dueAt.getTime() - createdAt.getTime();
   const durationMs = Math.min(
     targetMs * (0.2 + getFraction(sample, 'duration')),
-    now.getTime() - CLOSING_DELAY_MS - createdAt.getTime(),
+    ageMs - CLOSING_DELAY_MS,
   );
-  const decidedAt = new Date(createdAt.getTime() + durationMs);
+  const decisionAgeMs = ageMs - durationMs;
+  const decidedAt = getOfficeInstant(now, decisionAgeMs);
   if (getFraction(sample, 'rejection') < 0.07) {
     return {
       status: 'rejected',
       statusHistory: buildStatusHistory(
         ['submitted', 'rejected'],
-        createdAt,
-        decidedAt,
+        ageMs,
+        decisionAgeMs,
+        now,
       ),
       updatedAt: decidedAt,
       modifiedAt: decidedAt,
@@ -88,21 +93,22 @@ function buildOutcome(
   }
   const reopening: ComplaintStatus[] =
     getFraction(sample, 'reopening') < 0.09 ? ['resolved', 'in_progress'] : [];
-  const closedAt = new Date(decidedAt.getTime() + CLOSING_DELAY_MS);
+  const closedAt = getOfficeInstant(now, decisionAgeMs - CLOSING_DELAY_MS);
   return {
     status: 'closed',
     statusHistory: [
       ...buildStatusHistory(
         ['submitted', 'received', 'in_progress', ...reopening, 'resolved'],
-        createdAt,
-        decidedAt,
+        ageMs,
+        decisionAgeMs,
+        now,
       ),
       { status: 'closed', changedAt: closedAt },
     ],
     assigneeId: getDepartmentOfficer(sample.category.departmentId).id,
     resolutionNote: sample.resolutionNote,
     resolvedAt: decidedAt,
-    resolutionDays: durationMs / DAY_MS,
+    resolutionDays: (decidedAt.getTime() - createdAt.getTime()) / DAY_MS,
     isResolvedOnTime: decidedAt < dueAt,
     rating: selectItem(RATINGS, getFraction(sample, 'rating')),
     updatedAt: closedAt,
@@ -111,14 +117,13 @@ function buildOutcome(
 }
 
 function buildFinishedComplaint(
-  sample: Sample,
+  sample: DatedSample,
   index: number,
   now: Date,
 ): Omit<Complaint, 'refNo'> {
-  const { category, location, title, description } = sample;
+  const { category, location, title, description, ageMs } = sample;
   const owner = selectItem(RESIDENTS, getFraction(sample, 'owner'));
-  const ageDays = MIN_AGE_DAYS + getFraction(sample, 'age') * HISTORY_DAY_COUNT;
-  const createdAt = new Date(now.getTime() - ageDays * DAY_MS);
+  const createdAt = getOfficeInstant(now, ageMs);
   const deadline = computeDeadline(createdAt, category, {
     ...DEMO_SETTINGS,
     closedPeriods: [],
@@ -151,15 +156,37 @@ function buildFinishedComplaint(
     resolutionDays: null,
     isResolvedOnTime: null,
     createdAt,
-    ...buildOutcome(sample, createdAt, deadline.dueAt, now),
+    ...buildOutcome(sample, ageMs, deadline.dueAt, now),
   });
+}
+
+/** Puts one sample in each of equal intervals, so that no month has too few. */
+function selectSamples(departmentId: string): DatedSample[] {
+  const sampleCount =
+    departmentId === 'roads'
+      ? ROADS_COMPLAINT_COUNT
+      : COMPLAINTS_PER_DEPARTMENT;
+  const intervalDays = HISTORY_DAY_COUNT / sampleCount;
+  return SAMPLES.filter(
+    ({ category }) => category.departmentId === departmentId,
+  )
+    .sort(
+      (first, second) =>
+        getFraction(first, 'selection') - getFraction(second, 'selection'),
+    )
+    .slice(0, sampleCount)
+    .map((sample, index) => {
+      const ageDays =
+        MIN_AGE_DAYS + (index + getFraction(sample, 'age')) * intervalDays;
+      return { ...sample, ageMs: ageDays * DAY_MS };
+    });
 }
 
 /** Six months of closed and rejected complaints, for the statistics. */
 export function buildFinishedComplaints(now: Date): Omit<Complaint, 'refNo'>[] {
-  return SAMPLES.filter(
-    sample => getFraction(sample, 'selection') < SELECTED_SHARE,
-  ).map((sample, index) => buildFinishedComplaint(sample, index, now));
+  return FULL_CATALOGUE.departments
+    .flatMap(({ id }) => selectSamples(id))
+    .map((sample, index) => buildFinishedComplaint(sample, index, now));
 }
 
 /** Returns one event for each entry of `statusHistory`. */

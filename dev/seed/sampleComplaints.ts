@@ -254,4 +254,24 @@ export const SAMPLE_COMPLAINTS: SampleComplaint[] = [
     pin: { lat: 23.5921, lng: 58.5437 },
     description: 'Cooked food stands uncovered in the sun all afternoon.',
   },
+  {
+    ownerId: 'resident-6',
+    categoryId: 'inspection-vehicle',
+    status: 'received',
+    ageDays: 4.5,
+    title: 'سيارة مهملة أمام مدرسة الموالح',
+    pin: { lat: 23.6043, lng: 58.2391 },
+    description: 'تشغل السيارة موقف الحافلة منذ أشهر، وزجاجها مكسور.',
+    supportCount: 1,
+  },
+  {
+    ownerId: 'resident-2',
+    categoryId: 'inspection-noise',
+    status: 'submitted',
+    ageDays: 0.9,
+    title: 'Generator running all night in Ghala',
+    pin: { lat: 23.5743, lng: 58.3652 },
+    description:
+      'The building site next door leaves its generator on until morning.',
+  },
 ];

@@ -1,8 +1,9 @@
-import { subDays } from 'date-fns/subDays';
+import { DAY_MS } from '../../domain/dateTime';
 import { saveDepartment } from '../../functions/src/catalogue/departments';
 import type { ServerContext } from '../../functions/src/runtime/context';
 import { updateSettings } from '../../functions/src/settings/updateSettings';
 import { DEMO_DEPARTMENTS } from './governorate';
+import { createOfficeContext } from './officeHours';
 import { getTestUser } from './seedGovernorate';
 
 /** Chooses a retention period, and adds audit entries with changed fields. */
@@ -11,10 +12,12 @@ export async function seedAdministration(
 ): Promise<void> {
   const caller = getTestUser('admin');
   const [{ id: departmentId, ...department }] = DEMO_DEPARTMENTS.slice(-1);
-  await saveDepartment(
-    { ...context, caller, now: subDays(context.now, 1) },
-    { ...department, departmentId, active: false },
-  );
-  await saveDepartment({ ...context, caller }, { ...department, departmentId });
-  await updateSettings({ ...context, caller }, { retentionMonths: 36 });
+  await saveDepartment(createOfficeContext(context, caller, DAY_MS), {
+    ...department,
+    departmentId,
+    active: false,
+  });
+  const adminContext = createOfficeContext(context, caller);
+  await saveDepartment(adminContext, { ...department, departmentId });
+  await updateSettings(adminContext, { retentionMonths: 36 });
 }

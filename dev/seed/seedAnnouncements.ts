@@ -1,7 +1,8 @@
-import { subHours } from 'date-fns/subHours';
 import type { Announcement } from '../../domain/announcements/announcement';
+import { HOUR_MS } from '../../domain/dateTime';
 import { publishAnnouncement } from '../../functions/src/announcements/publishAnnouncement';
 import type { ServerContext } from '../../functions/src/runtime/context';
+import { createOfficeContext } from './officeHours';
 import { getTestUser } from './seedGovernorate';
 
 interface DemoAnnouncement extends Pick<
@@ -101,11 +102,7 @@ export async function seedAnnouncements(context: ServerContext): Promise<void> {
   await Promise.all(
     DEMO_ANNOUNCEMENTS.map(({ authorId, ageHours, photoUrls, ...content }) =>
       publishAnnouncement(
-        {
-          ...context,
-          caller: getTestUser(authorId),
-          now: subHours(context.now, ageHours),
-        },
+        createOfficeContext(context, getTestUser(authorId), ageHours * HOUR_MS),
         {
           ...content,
           requestId: content.titleAr,

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { DAY_MS } from '../../domain/dateTime';
 import {
   authoriseApiKey,
   getApiKeyReference,
@@ -10,6 +10,7 @@ import {
 } from '../../functions/src/apiKeys/manageApiKeys';
 import { createServiceRequest } from '../../functions/src/open311/createServiceRequest';
 import type { ServerContext } from '../../functions/src/runtime/context';
+import { createOfficeContext } from './officeHours';
 import { getTestUser } from './seedGovernorate';
 
 /** Valid for the department `roads`, in the emulators only. */
@@ -17,16 +18,14 @@ const SAMPLE_API_KEY = 'jiwar_sample_roads';
 
 /** An active key with a complaint that it filed, and a revoked key. */
 export async function seedApiKeys(context: ServerContext): Promise<void> {
-  const adminContext = { ...context, caller: getTestUser('admin') };
+  const admin = getTestUser('admin');
+  const adminContext = createOfficeContext(context, admin);
   await revokeApiKey(
     adminContext,
-    await createApiKey(
-      { ...adminContext, now: subDays(context.now, 30) },
-      {
-        name: 'نظام المعلومات الجغرافية',
-        departmentId: null,
-      },
-    ),
+    await createApiKey(createOfficeContext(context, admin, 30 * DAY_MS), {
+      name: 'نظام المعلومات الجغرافية',
+      departmentId: null,
+    }),
   );
 
   const { apiKeyId } = await createApiKey(adminContext, {

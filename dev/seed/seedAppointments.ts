@@ -19,6 +19,7 @@ import { markAttendance } from '../../functions/src/appointments/markAttendance'
 import type { ServerContext } from '../../functions/src/runtime/context';
 import { formatLocalDate } from '../../functions/src/settings/localTime';
 import { DEMO_SETTINGS } from './governorate';
+import { createOfficeContext, getOfficeInstant } from './officeHours';
 import { RESIDENTS } from './residents';
 import { getTestUser } from './seedGovernorate';
 import { VISIT_DETAILS_BY_SERVICE_ID } from './visitDetails';
@@ -206,7 +207,8 @@ async function seedBooking(
   const { owner, service, status = 'booked' } = booking;
   const slot = selectSlot(booking, context.now);
   const bookedAtMs =
-    Math.min(context.now.getTime(), slot.start.getTime()) - DAY_MS / 2;
+    Math.min(getOfficeInstant(context.now).getTime(), slot.start.getTime()) -
+    DAY_MS;
   const ownerContext = { ...context, caller: owner, now: new Date(bookedAtMs) };
   const { appointmentId } = await bookAppointment(ownerContext, {
     requestId: slot.id,
@@ -239,7 +241,7 @@ export async function seedServices({
 /** Seeds the services and bookings, then a dated template and a closure that each cancel some. */
 export async function seedAppointments(context: ServerContext): Promise<void> {
   const { now } = context;
-  const adminContext = { ...context, caller: getTestUser('admin') };
+  const adminContext = createOfficeContext(context, getTestUser('admin'));
   await seedServices(context);
   for (const booking of listDemoBookings()) {
     await seedBooking(context, booking);

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../domain/dateTime';
 import { assignComplaint } from '../../functions/src/assignments/assignComplaint';
 import type { ServerContext } from '../../functions/src/runtime/context';
+import { createOfficeContext } from './officeHours';
 import { RESIDENTS } from './residents';
 import { DEMO_DISTRICT_PINS } from './seedDistricts';
 import { getTestUser } from './seedGovernorate';
@@ -29,6 +30,8 @@ const SAMPLES = [
   },
   {
     ageMs: HOUR_MS,
+    // Its target is in hours, and it must not be overdue yet.
+    isAgeExact: true,
     assigneeId: null,
     fields: {
       ...DEMO_DISTRICT_PINS.amerat,
@@ -40,9 +43,10 @@ const SAMPLES = [
 ];
 
 export const ASSIGNMENT_SUBMISSIONS: PastSubmission[] = SAMPLES.map(
-  ({ ageMs, fields }, index) => ({
+  ({ ageMs, isAgeExact, fields }, index) => ({
     owner: RESIDENTS[index],
     ageMs,
+    isAgeExact,
     input: {
       ...fields,
       draftId: `assignment-${index}`,
@@ -54,13 +58,12 @@ export const ASSIGNMENT_SUBMISSIONS: PastSubmission[] = SAMPLES.map(
 );
 
 export async function seedAssignments(context: ServerContext): Promise<void> {
-  for (const [index, { ageMs, assigneeId }] of SAMPLES.entries()) {
+  const caller = getTestUser('supervisor-roads');
+  for (const [index, { ageMs, isAgeExact, assigneeId }] of SAMPLES.entries()) {
     await assignComplaint(
-      {
-        ...context,
-        caller: getTestUser('supervisor-roads'),
-        now: new Date(context.now.getTime() - ageMs + HOUR_MS),
-      },
+      isAgeExact
+        ? { ...context, caller }
+        : createOfficeContext(context, caller, ageMs - HOUR_MS),
       {
         complaintId: getComplaintId(ASSIGNMENT_SUBMISSIONS[index]),
         assigneeId,

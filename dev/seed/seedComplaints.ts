@@ -12,7 +12,8 @@ import type {
   CallerContext,
   ServerContext,
 } from '../../functions/src/runtime/context';
-import { DEMO_DEPARTMENTS } from './governorate';
+import { FULL_CATALOGUE } from './fullCatalogue';
+import { createOfficeContext } from './officeHours';
 import { RESIDENTS } from './residents';
 import { SAMPLE_COMPLAINTS, type SampleComplaint } from './sampleComplaints';
 import { getTestUser } from './seedGovernorate';
@@ -65,13 +66,8 @@ function createContextAt(
   caller: User,
   progress: number,
 ): CallerContext {
-  return {
-    ...context,
-    caller,
-    now: new Date(
-      context.now.getTime() - sample.ageDays * (1 - progress) * DAY_MS,
-    ),
-  };
+  const ageMs = sample.ageDays * (1 - progress) * DAY_MS;
+  return createOfficeContext(context, caller, ageMs);
 }
 
 function getOwner({ ownerId }: SampleComplaint): User {
@@ -171,21 +167,18 @@ async function advanceSample(
 /** Moves `SAMPLE_SUBMISSIONS` to their statuses, and adds reply templates and a report. */
 export async function seedComplaints(context: ServerContext): Promise<void> {
   const complaintIds = SAMPLE_SUBMISSIONS.map(getComplaintId);
-  await Promise.all(
-    SAMPLE_COMPLAINTS.map((sample, index) =>
-      advanceSample(context, sample, complaintIds[index]),
-    ),
-  );
+  // The calls are sequential, because concurrent transactions wait seconds for the emulator's locks.
+  for (const [index, sample] of SAMPLE_COMPLAINTS.entries()) {
+    await advanceSample(context, sample, complaintIds[index]);
+  }
 
   for (const texts of Object.values(OFFICER_TEXTS)) {
-    await Promise.all(
-      DEMO_DEPARTMENTS.map(({ id }) =>
-        saveReplyTemplate(
-          { ...context, caller: getDepartmentOfficer(id) },
-          { text: texts.in_progress },
-        ),
-      ),
-    );
+    for (const { id } of FULL_CATALOGUE.departments) {
+      await saveReplyTemplate(
+        createOfficeContext(context, getDepartmentOfficer(id)),
+        { text: texts.in_progress },
+      );
+    }
   }
   const reportedId =
     complaintIds[

@@ -1,6 +1,7 @@
 import { DEMO_PROJECT_ID } from '../emulators/emulatorConfig';
 import { clearEmulators } from './clearEmulators';
 import { createEmulatorContext } from './createEmulatorContext';
+import { FULL_CATALOGUE } from './fullCatalogue';
 import { seedResidents } from './residents';
 import { seedAdministration } from './seedAdministration';
 import { seedAnnouncements } from './seedAnnouncements';
@@ -18,17 +19,17 @@ import { seedModeration } from './seedModeration';
 import { QUEUE_SUBMISSIONS, seedQueue } from './seedQueue';
 import { seedReception } from './seedReception';
 import { seedServiceNotices } from './seedServiceNotices';
-import { seedStaffComplaints } from './seedStaffComplaints';
 import { seedStatistics } from './seedStatistics';
 import { seedSubmissions } from './seedSubmissions';
 import { seedSupportTickets } from './seedSupportTickets';
 import { seedStaff } from './staff';
+import { STAFF_SUBMISSIONS } from './staffSubmissions';
 
 /** Replaces the contents of the running emulators with the demo governorate. */
 export async function seedDemoData(): Promise<void> {
   const context = createEmulatorContext(DEMO_PROJECT_ID);
   await clearEmulators(DEMO_PROJECT_ID);
-  await seedGovernorate(context);
+  await seedGovernorate(context, FULL_CATALOGUE);
   await seedDistricts(context);
   await Promise.all([seedResidents(context), seedStaff(context)]);
   await seedSubmissions(context, [
@@ -36,6 +37,7 @@ export async function seedDemoData(): Promise<void> {
     ...QUEUE_SUBMISSIONS,
     ...ASSIGNMENT_SUBMISSIONS,
     ...SUPPORTED_SUBMISSIONS,
+    ...STAFF_SUBMISSIONS,
     FIELD_WORK_SUBMISSION,
   ]);
   await seedComplaints(context);
@@ -43,7 +45,6 @@ export async function seedDemoData(): Promise<void> {
   await seedAssignments(context);
   await seedFieldWork(context);
   await seedDuplicates(context);
-  await seedStaffComplaints(context);
   await seedAppointments(context);
   await seedReception(context);
   await seedAnnouncements(context);

@@ -3,10 +3,8 @@ import { addDaysToLocalDate } from '../../domain/localDate';
 import { advanceComplaintStatus } from '../../functions/src/complaints/changeComplaintStatus';
 import { reviseComplaintDueDate } from '../../functions/src/fieldWork/reviseComplaintDueDate';
 import { updateComplaintDetails } from '../../functions/src/fieldWork/updateComplaintDetails';
-import type {
-  CallerContext,
-  ServerContext,
-} from '../../functions/src/runtime/context';
+import type { ServerContext } from '../../functions/src/runtime/context';
+import { createOfficeContext } from './officeHours';
 import { getTestUser } from './seedGovernorate';
 import { getComplaintId, type PastSubmission } from './seedSubmissions';
 
@@ -30,26 +28,28 @@ export const FIELD_WORK_SUBMISSION: PastSubmission = {
 
 /** Corrects the category and pin of `FIELD_WORK_SUBMISSION`, and revises its due date. */
 export async function seedFieldWork(context: ServerContext): Promise<void> {
-  function createPastContext(uid: string, ageDays: number): CallerContext {
-    const now = new Date(context.now.getTime() - ageDays * DAY_MS);
-    return { ...context, caller: getTestUser(uid), now };
-  }
-
+  const officer = getTestUser('officer-roads');
   const complaintId = getComplaintId(FIELD_WORK_SUBMISSION);
-  await advanceComplaintStatus(createPastContext('officer-roads', 5), {
-    complaintId,
-    fromStatus: 'submitted',
-    toStatus: 'in_progress',
-    text: null,
-    resolutionNote: null,
-  });
-  await updateComplaintDetails(createPastContext('officer-roads', 4), {
-    complaintId,
-    categoryId: 'roads-pavement',
-    lat: 23.6036,
-    lng: 58.4027,
-  });
-  await reviseComplaintDueDate(createPastContext('officer-roads', 1), {
+  await advanceComplaintStatus(
+    createOfficeContext(context, officer, 5 * DAY_MS),
+    {
+      complaintId,
+      fromStatus: 'submitted',
+      toStatus: 'in_progress',
+      text: null,
+      resolutionNote: null,
+    },
+  );
+  await updateComplaintDetails(
+    createOfficeContext(context, officer, 4 * DAY_MS),
+    {
+      complaintId,
+      categoryId: 'roads-pavement',
+      lat: 23.6036,
+      lng: 58.4027,
+    },
+  );
+  await reviseComplaintDueDate(createOfficeContext(context, officer, DAY_MS), {
     complaintId,
     revisedDueLocalDate: addDaysToLocalDate(
       context.now.toISOString().slice(0, 10),

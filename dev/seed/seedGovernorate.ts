@@ -39,14 +39,17 @@ export async function seedAccount(
 }
 
 /** Writes the settings, departments, categories and test accounts. */
-export async function seedGovernorate(context: AccountContext): Promise<void> {
+export async function seedGovernorate(
+  context: AccountContext,
+  { departments = DEMO_DEPARTMENTS, categories = DEMO_CATEGORIES } = {},
+): Promise<void> {
   const { firestore } = context;
   const batch = firestore.batch();
   batch.set(firestore.doc('settings/public'), DEMO_SETTINGS);
-  for (const department of DEMO_DEPARTMENTS) {
+  for (const department of departments) {
     batch.set(firestore.doc(`departments/${department.id}`), department);
   }
-  for (const category of DEMO_CATEGORIES) {
+  for (const category of categories) {
     batch.set(firestore.doc(`categories/${category.id}`), category);
   }
   renewCatalogueRevision(context, batch);

@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
+import { HOUR_MS } from '../../domain/dateTime';
 import type { LostFoundPost } from '../../domain/lostFound/lostFoundPost';
 import type { User } from '../../domain/users/user';
 import { createLostFoundPost } from '../../functions/src/lostFound/createLostFoundPost';
@@ -15,6 +16,7 @@ import type {
 import { formatLocalDate } from '../../functions/src/settings/localTime';
 import { setUserBlocked } from '../../functions/src/threads/userBlocks';
 import { DEMO_SETTINGS } from './governorate';
+import { createOfficeContext } from './officeHours';
 import { RESIDENTS } from './residents';
 import { getTestUser } from './seedGovernorate';
 
@@ -254,7 +256,11 @@ async function seedPost(
   }
   if (moderationReason) {
     await setLostFoundPostHidden(
-      { ...ownerContext, caller: getTestUser('admin') },
+      createOfficeContext(
+        context,
+        getTestUser('admin'),
+        (ageHours / 2) * HOUR_MS,
+      ),
       { postId, hidden: true, moderationReason },
     );
   }

@@ -1,4 +1,5 @@
-import { subHours } from 'date-fns/subHours';
+import { subDays } from 'date-fns/subDays';
+import { HOUR_MS } from '../../domain/dateTime';
 import type { LostFoundPost } from '../../domain/lostFound/lostFoundPost';
 import type { AbuseReport } from '../../domain/moderation/abuseReport';
 import type { ReportTarget } from '../../domain/moderation/contracts';
@@ -18,6 +19,7 @@ import { formatLocalDate } from '../../functions/src/settings/localTime';
 import { createSupportTicket } from '../../functions/src/supportTickets/createSupportTicket';
 import { getMessageReference } from '../../functions/src/threads/threadReferences';
 import { DEMO_SETTINGS } from './governorate';
+import { createOfficeContext } from './officeHours';
 import { RESIDENTS } from './residents';
 import { buildUser, getTestUser, seedAccount } from './seedGovernorate';
 
@@ -42,7 +44,7 @@ function buildPostFields({
   LostFoundPost,
   'type' | 'category' | 'itemDate' | 'lat' | 'lng'
 > {
-  const itemDate = formatLocalDate(subHours(now, 120), DEMO_SETTINGS.timeZone);
+  const itemDate = formatLocalDate(subDays(now, 7), DEMO_SETTINGS.timeZone);
   return {
     type: 'found',
     category: null,
@@ -57,7 +59,7 @@ function buildContext(
   caller: User,
   ageHours: number,
 ): CallerContext {
-  return { ...context, caller, now: subHours(context.now, ageHours) };
+  return createOfficeContext(context, caller, ageHours * HOUR_MS);
 }
 
 async function seedReports(

@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../domain/dateTime';
 import { applyBulkAction } from '../../functions/src/complaints/applyBulkAction';
 import type { ServerContext } from '../../functions/src/runtime/context';
+import { createOfficeContext } from './officeHours';
 import { RESIDENTS } from './residents';
 import { DEMO_DISTRICT_PINS } from './seedDistricts';
 import { getTestUser } from './seedGovernorate';
@@ -57,15 +58,12 @@ export async function seedQueue(context: ServerContext): Promise<void> {
     { name: 'receive' },
     { name: 'assign', assigneeId: officer.id },
   ] as const) {
-    await applyBulkAction(
-      { ...context, caller: officer },
-      {
-        requestId: `queue-${action.name}`,
-        action,
-        targets: complaintIds
-          .slice(0, ASSIGNED_SAMPLE_COUNT)
-          .map(complaintId => ({ complaintId, fromStatus: 'submitted' })),
-      },
-    );
+    await applyBulkAction(createOfficeContext(context, officer), {
+      requestId: `queue-${action.name}`,
+      action,
+      targets: complaintIds
+        .slice(0, ASSIGNED_SAMPLE_COUNT)
+        .map(complaintId => ({ complaintId, fromStatus: 'submitted' })),
+    });
   }
 }

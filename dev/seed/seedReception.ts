@@ -5,6 +5,7 @@ import { cancelAppointmentAsStaff } from '../../functions/src/reception/cancelAp
 import type { ServerContext } from '../../functions/src/runtime/context';
 import { formatLocalDate } from '../../functions/src/settings/localTime';
 import { DEMO_SETTINGS } from './governorate';
+import { getOfficeInstant } from './officeHours';
 import { getTestUser } from './seedGovernorate';
 
 const VISITORS = [
@@ -13,13 +14,13 @@ const VISITORS = [
   { displayName: 'زينب العجمي', reason: 'أُلغي بطلب من المراجعة عبر الهاتف' },
 ];
 
-/** Adds today's bookings that `officer-roads` created or cancelled yesterday. */
+/** Adds today's bookings that `officer-roads` created or cancelled on an earlier day. */
 export async function seedReception(context: ServerContext): Promise<void> {
   const today = formatLocalDate(context.now, DEMO_SETTINGS.timeZone);
   const officerContext = {
     ...context,
     caller: getTestUser('officer-roads'),
-    now: new Date(context.now.getTime() - DAY_MS),
+    now: getOfficeInstant(new Date(context.now.getTime() - DAY_MS)),
   };
   const { slots } = await listAvailableSlots(officerContext, {
     serviceId: 'roads-parking',

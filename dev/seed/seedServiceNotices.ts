@@ -1,11 +1,12 @@
 import { addDays } from 'date-fns/addDays';
-import { subHours } from 'date-fns/subHours';
 import type { NoticePeriod } from '../../domain/announcements/serviceNotice';
+import { DAY_MS } from '../../domain/dateTime';
 import { setFollowedDistricts } from '../../functions/src/announcements/districtFollowers';
 import { publishAnnouncement } from '../../functions/src/announcements/publishAnnouncement';
 import type { ServerContext } from '../../functions/src/runtime/context';
 import { formatLocalDate } from '../../functions/src/settings/localTime';
 import { DEMO_SETTINGS } from './governorate';
+import { createOfficeContext } from './officeHours';
 import { getTestUser } from './seedGovernorate';
 
 /** From 09:00 to 15:00, on the days that are the given offsets from today. */
@@ -28,11 +29,7 @@ export async function seedServiceNotices(
     { districtIds: ['bawshar'] },
   );
   await publishAnnouncement(
-    {
-      ...context,
-      caller: getTestUser('officer-water'),
-      now: subHours(context.now, 48),
-    },
+    createOfficeContext(context, getTestUser('officer-water'), 2 * DAY_MS),
     {
       requestId: 'active-notice',
       type: 'service',

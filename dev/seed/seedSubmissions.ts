@@ -2,6 +2,7 @@ import type * as z from 'zod';
 import { buildComplaintSearchTokens } from '../../domain/complaints/complaintSearch';
 import { submitComplaintContract } from '../../domain/complaints/contracts';
 import { formatRefNo } from '../../domain/complaints/referenceNumber';
+import { submitComplaintForCitizenContract } from '../../domain/telephone/contracts';
 import type { User } from '../../domain/users/user';
 import { getComplaintReference } from '../../functions/src/complaints/complaintAccess';
 import { addComplaintEvent } from '../../functions/src/complaints/complaintWrites';
@@ -9,20 +10,55 @@ import { submitComplaint } from '../../functions/src/complaints/submitComplaint'
 import { deriveDocumentId } from '../../functions/src/database/documents';
 import type { ServerContext } from '../../functions/src/runtime/context';
 import { getLocalYear } from '../../functions/src/settings/localTime';
+import { submitComplaintForCitizen } from '../../functions/src/telephone/submitComplaintForCitizen';
 import {
   buildFinishedComplaints,
   buildStatusEvents,
 } from './finishedComplaints';
 import { DEMO_SETTINGS } from './governorate';
+import { getOfficeInstant } from './officeHours';
 
 export interface PastSubmission {
   owner: User;
   ageMs: number;
+  /** Keeps the submission at exactly `ageMs`, instead of moving it into office hours. */
+  isAgeExact?: boolean;
   input: z.input<typeof submitComplaintContract.inputSchema>;
 }
 
+export interface StaffSubmission {
+  officer: User;
+  ageMs: number;
+  input: z.input<typeof submitComplaintForCitizenContract.inputSchema>;
+}
+
+type Submission = PastSubmission | StaffSubmission;
+
 export function getComplaintId({ owner, input }: PastSubmission): string {
   return deriveDocumentId(owner.id, input.draftId);
+}
+
+function getSubmissionTime(submission: Submission, now: Date): Date {
+  return 'owner' in submission && submission.isAgeExact
+    ? new Date(now.getTime() - submission.ageMs)
+    : getOfficeInstant(now, submission.ageMs);
+}
+
+async function fileSubmission(
+  context: ServerContext,
+  submission: Submission,
+): Promise<void> {
+  if ('owner' in submission) {
+    await submitComplaint(
+      { ...context, caller: submission.owner },
+      submitComplaintContract.inputSchema.parse(submission.input),
+    );
+  } else {
+    await submitComplaintForCitizen(
+      { ...context, caller: submission.officer },
+      submitComplaintForCitizenContract.inputSchema.parse(submission.input),
+    );
+  }
 }
 
 /**
@@ -31,14 +67,14 @@ export function getComplaintId({ owner, input }: PastSubmission): string {
  */
 export async function seedSubmissions(
   context: ServerContext,
-  submissions: PastSubmission[],
+  submissions: Submission[],
 ): Promise<void> {
   const { firestore, now } = context;
   const entries = [
     ...buildFinishedComplaints(now),
     ...submissions.map(submission => ({
       ...submission,
-      createdAt: new Date(now.getTime() - submission.ageMs),
+      createdAt: getSubmissionTime(submission, now),
     })),
   ].sort(
     (first, second) => first.createdAt.getTime() - second.createdAt.getTime(),
@@ -54,10 +90,7 @@ export async function seedSubmissions(
       await firestore
         .doc(`counters/complaints-${year}`)
         .set({ lastSequenceNumber });
-      await submitComplaint(
-        { ...context, caller: entry.owner, now: entry.createdAt },
-        submitComplaintContract.inputSchema.parse(entry.input),
-      );
+      await fileSubmission({ ...context, now: entry.createdAt }, entry);
     } else {
       const complaint = {
         ...entry,

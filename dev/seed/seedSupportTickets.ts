@@ -1,10 +1,10 @@
-import { addHours } from 'date-fns/addHours';
-import { subHours } from 'date-fns/subHours';
+import { HOUR_MS } from '../../domain/dateTime';
 import type { ServerContext } from '../../functions/src/runtime/context';
 import { addSupportTicketReply } from '../../functions/src/supportTickets/addSupportTicketReply';
 import { closeSupportTicket } from '../../functions/src/supportTickets/closeSupportTicket';
 import { createSupportTicket } from '../../functions/src/supportTickets/createSupportTicket';
 import { markThreadRead } from '../../functions/src/threads/markThreadRead';
+import { createOfficeContext } from './officeHours';
 import { getTestUser } from './seedGovernorate';
 
 interface DemoTicket {
@@ -60,20 +60,24 @@ async function seedTicket(
   ownerId: string,
   { ageHours, subject, text, adminReply, isClosed }: DemoTicket,
 ): Promise<void> {
-  const createdAt = subHours(context.now, ageHours);
-  const ownerContext = { ...context, caller: getTestUser(ownerId) };
+  const ageMs = ageHours * HOUR_MS;
+  const owner = getTestUser(ownerId);
   const { ticketId } = await createSupportTicket(
-    { ...ownerContext, now: createdAt },
+    createOfficeContext(context, owner, ageMs),
     { requestId: subject, subject, text, attachments: [] },
   );
   if (adminReply) {
     await addSupportTicketReply(
-      { ...context, caller: getTestUser('admin'), now: addHours(createdAt, 2) },
+      createOfficeContext(context, getTestUser('admin'), ageMs - 2 * HOUR_MS),
       { requestId: 'reply', ticketId, text: adminReply },
     );
   }
   if (isClosed) {
-    const closingContext = { ...ownerContext, now: addHours(createdAt, 3) };
+    const closingContext = createOfficeContext(
+      context,
+      owner,
+      ageMs - 3 * HOUR_MS,
+    );
     await markThreadRead(closingContext, { threadId: ticketId });
     await closeSupportTicket(closingContext, { ticketId });
   }

@@ -34,6 +34,8 @@ const STAFF_MEMBERS = [
   { uid: 'supervisor-parks', displayName: 'يعقوب النبهاني' },
   { uid: 'officer-health', displayName: 'مازن الرحبي' },
   { uid: 'supervisor-health', displayName: 'أسماء العبرية' },
+  { uid: 'officer-inspection', displayName: 'قيس السيابي' },
+  { uid: 'supervisor-inspection', displayName: 'بثينة الرواحية' },
 ];
 
 const STAFF_ACCOUNTS: TestAccount[] = STAFF_MEMBERS.map((member, index) => ({

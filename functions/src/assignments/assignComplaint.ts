@@ -1,18 +1,28 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { assignComplaintContract } from '../../../domain/assignments/contracts';
 import { isEligibleAssignee } from '../../../domain/assignments/isEligibleAssignee';
 import type { CallableInput } from '../../../domain/callableContract';
-import type { Complaint } from '../../../domain/complaints/complaint';
+import {
+  complaintSchema,
+  type Complaint,
+} from '../../../domain/complaints/complaint';
 import { RefusalError } from '../../../domain/refusal';
 import type { User } from '../../../domain/users/user';
 import { changeComplaint } from '../complaints/changeComplaint';
 import {
-  readComplaint,
+  getComplaintReference,
   requireComplaintStaff,
   requireOpenComplaint,
 } from '../complaints/complaintAccess';
+import { parseDocument, type AtomicWriter } from '../database/documents';
+import {
+  commitWithLockFallback,
+  createPreconditionWriter,
+  requireUnchanged,
+} from '../database/optimisticWrites';
+import { readDocuments } from '../database/prefetch';
 import { requireUnlinked } from '../duplicates/groupMembership';
-import type { CallerContext } from '../runtime/context';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
 import { parseActiveUser } from '../users/findActiveUser';
 import { notifyAssignee } from './notifyAssignee';
 
@@ -23,20 +33,16 @@ interface AssignmentOptions {
   alertReference?: DocumentReference;
 }
 
-/** Reads inside `transaction`, so that a concurrent move releases this complaint too. The commit guard covers the caller. */
-async function readAssignee(
-  { firestore, caller }: CallerContext,
-  transaction: Transaction,
-  assigneeId: string | null,
-): Promise<User | null> {
-  if (assigneeId === null) {
-    return null;
-  }
-  return assigneeId === caller.id
-    ? caller
-    : parseActiveUser(
-        await transaction.get(firestore.doc(`users/${assigneeId}`)),
-      );
+/** The complaint, and the assignee's account unless it is the caller's, which the commit guard covers. */
+export function listAssignmentReads(
+  context: CallerIdContext,
+  { complaintId, assigneeId }: Input,
+): DocumentReference[] {
+  const isColleague = assigneeId !== null && assigneeId !== context.caller.id;
+  return [
+    getComplaintReference(context, complaintId),
+    ...(isColleague ? [context.firestore.doc(`users/${assigneeId}`)] : []),
+  ];
 }
 
 function requireAssignable(
@@ -61,43 +67,64 @@ function requireAssignable(
   }
 }
 
+async function writeAssignment(
+  context: CallerContext,
+  commitWriter: AtomicWriter,
+  input: Input,
+  { alertReference }: AssignmentOptions,
+): Promise<void> {
+  const { caller } = context;
+  const { assigneeId } = input;
+  const [[complaintSnapshot, colleagueSnapshot], alertSnapshot] =
+    await Promise.all([
+      readDocuments(context, listAssignmentReads(context, input)),
+      alertReference?.get(),
+    ]);
+  const complaint = parseDocument(complaintSchema, complaintSnapshot);
+  const colleague = colleagueSnapshot
+    ? parseActiveUser(colleagueSnapshot)
+    : null;
+  // An undisclosed owner is not its staff, but must be able to reassign it.
+  if (!isEligibleAssignee(complaint, caller)) {
+    requireComplaintStaff(complaint, caller);
+  }
+  if (complaint.assigneeId === assigneeId) {
+    return;
+  }
+  requireAssignable(
+    complaint,
+    assigneeId === caller.id ? caller : colleague,
+    input,
+  );
+
+  const writer = createPreconditionWriter(commitWriter, complaintSnapshot);
+  await changeComplaint(context, writer, complaint, {
+    author: caller,
+    fields: { assigneeId },
+  });
+  if (colleague) {
+    // A concurrent move of `colleague` either fails this commit or releases the complaint.
+    requireUnchanged(writer, colleagueSnapshot);
+    notifyAssignee(
+      context,
+      writer,
+      complaint,
+      colleague,
+      alertSnapshot &&
+        (alertSnapshot.exists ? { isSilent: true } : { id: alertSnapshot.id }),
+    );
+  }
+}
+
+/** Holds no lock on the assignee's account, which would deadlock two officers who assign to each other. */
 export function assignComplaint(
   context: CallerContext,
   input: Input,
-  { alertReference }: AssignmentOptions = {},
+  options: AssignmentOptions = {},
 ): Promise<void> {
-  const { firestore, caller } = context;
-  const { complaintId, assigneeId } = input;
-  return firestore.runTransaction(async transaction => {
-    const [complaint, assignee, alertSnapshot] = await Promise.all([
-      readComplaint(context, transaction, complaintId),
-      readAssignee(context, transaction, assigneeId),
-      alertReference && transaction.get(alertReference),
-    ]);
-    // An undisclosed owner is not its staff, but must be able to reassign it.
-    if (!isEligibleAssignee(complaint, caller)) {
-      requireComplaintStaff(complaint, caller);
-    }
-    if (complaint.assigneeId === assigneeId) {
-      return;
-    }
-    requireAssignable(complaint, assignee, input);
-
-    await changeComplaint(context, transaction, complaint, {
-      author: caller,
-      fields: { assigneeId },
-    });
-    if (assignee && assignee.id !== caller.id) {
-      notifyAssignee(
-        context,
-        transaction,
-        complaint,
-        assignee,
-        alertSnapshot &&
-          (alertSnapshot.exists
-            ? { isSilent: true }
-            : { id: alertSnapshot.id }),
-      );
-    }
-  });
+  return commitWithLockFallback(
+    context.firestore,
+    getComplaintReference(context, input.complaintId),
+    writer => writeAssignment(context, writer, input, options),
+  );
 }

@@ -5,12 +5,16 @@ import {
 } from '../../../domain/assignments/contracts';
 import { defineCallable } from '../runtime/callable';
 import type { ServerFeature } from '../runtime/serverFeature';
-import { assignComplaint } from './assignComplaint';
+import { assignComplaint, listAssignmentReads } from './assignComplaint';
 import { getDepartmentStaffing, listColleagues } from './departmentStaff';
 
 export const assignmentFeature: ServerFeature = {
   callables: [
-    defineCallable(assignComplaintContract, assignComplaint),
+    defineCallable(
+      assignComplaintContract,
+      assignComplaint,
+      listAssignmentReads,
+    ),
     defineCallable(listColleaguesContract, listColleagues),
     defineCallable(getDepartmentStaffingContract, getDepartmentStaffing),
   ],

@@ -6,14 +6,18 @@ const server = setUpTestServer();
 const TEXT = 'A crew is on its way.';
 const ASSIGNMENT = { name: 'assign', assigneeId: 'supervisor-roads' };
 
+function buildTargets(targetCount) {
+  return Array.from({ length: targetCount }, (_, index) => ({
+    complaintId: `complaint-${index + 1}`,
+    fromStatus: 'submitted',
+  }));
+}
+
 function applyAction(action, targetCount, overrides = {}) {
   return server.callFunction('officer-roads', 'applyBulkAction', {
     requestId: 'first',
     action,
-    targets: Array.from({ length: targetCount }, (_, index) => ({
-      complaintId: `complaint-${index + 1}`,
-      fromStatus: 'submitted',
-    })),
+    targets: buildTargets(targetCount),
     ...overrides,
   });
 }
@@ -134,6 +138,39 @@ test('an assignment with another requestId alerts the assignee again', async () 
   await applyAction(ASSIGNMENT, 2, { requestId: 'second' });
 
   expect(await listAlertedIds()).toEqual(['complaint-1', 'complaint-2']);
+});
+
+test('a retry that overlaps its first attempt notifies the assignee of each complaint once', async () => {
+  await writeComplaints(server, Array(MAX_BULK_TARGET_COUNT).fill({}));
+
+  const results = await Promise.all([
+    applyAction(ASSIGNMENT, MAX_BULK_TARGET_COUNT),
+    applyAction(ASSIGNMENT, MAX_BULK_TARGET_COUNT),
+  ]);
+
+  expect(results).toEqual([{ refusals: [] }, { refusals: [] }]);
+  expect(await listAlertedIds()).toEqual(['complaint-1']);
+  expect(await server.readCollection('notifications')).toHaveLength(
+    MAX_BULK_TARGET_COUNT,
+  );
+});
+
+test('two officers assign complaints to each other concurrently', async () => {
+  await writeComplaints(server, Array(2 * MAX_BULK_TARGET_COUNT).fill({}));
+
+  const results = await Promise.all([
+    applyAction(ASSIGNMENT, MAX_BULK_TARGET_COUNT),
+    server.callFunction('supervisor-roads', 'applyBulkAction', {
+      requestId: 'first',
+      action: { name: 'assign', assigneeId: 'officer-roads' },
+      targets: buildTargets(2 * MAX_BULK_TARGET_COUNT).slice(
+        MAX_BULK_TARGET_COUNT,
+      ),
+    }),
+  ]);
+
+  expect(results).toEqual([{ refusals: [] }, { refusals: [] }]);
+  expect(await listAlertedIds()).toEqual(['complaint-1', 'complaint-11']);
 });
 
 test('refuses more targets than the limit', async () => {

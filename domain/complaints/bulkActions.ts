@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { assignComplaintContract } from '../assignments/contracts';
 import type { AuthenticatedCallableContract } from '../callableContract';
 import { documentIdSchema, requestIdSchema } from '../identifiers';
 import { refusalDetailsSchema } from '../refusal';
@@ -44,10 +45,9 @@ export const applyBulkActionContract = {
     action: bulkActionSchema,
     targets: z
       .array(
-        z.object({
-          complaintId: documentIdSchema,
-          fromStatus: complaintStatusSchema,
-        }),
+        assignComplaintContract.inputSchema
+          .pick({ complaintId: true, requiresUnassigned: true })
+          .extend({ fromStatus: complaintStatusSchema }),
       )
       .min(1)
       .max(MAX_BULK_TARGET_COUNT),

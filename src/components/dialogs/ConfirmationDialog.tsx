@@ -3,6 +3,7 @@ import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
 import ButtonRow from '../ButtonRow';
 import InlineNotice from '../feedback/InlineNotice';
+import StopButton, { type StopAction } from '../StopButton';
 import Dialog from './Dialog';
 
 export interface ConfirmationDialogProps {
@@ -13,6 +14,8 @@ export interface ConfirmationDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isPending?: boolean;
+  /** While `isPending`, replaces the buttons, and closing the dialog calls it. */
+  stopAction?: StopAction | null;
   isConfirmDisabled?: boolean;
   errorText?: string | null;
   children?: ReactNode;
@@ -28,6 +31,7 @@ export default function ConfirmationDialog({
   cancelLabel,
   isDestructive = false,
   isPending,
+  stopAction,
   isConfirmDisabled,
   errorText,
   children,
@@ -37,8 +41,10 @@ export default function ConfirmationDialog({
   const { t } = useLocale();
 
   // A pending request cannot be stopped, and closing would suggest that it was.
-  function closeUnlessPending(): void {
-    if (!isPending) {
+  function requestClose(): void {
+    if (isPending) {
+      stopAction?.onStop();
+    } else {
       onClose();
     }
   }
@@ -70,8 +76,8 @@ export default function ConfirmationDialog({
       title={title}
       subject={subject}
       message={message}
-      footer={footer}
-      onClose={closeUnlessPending}
+      footer={isPending && stopAction ? <StopButton {...stopAction} /> : footer}
+      onClose={requestClose}
     >
       {children}
     </Dialog>

@@ -5,6 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import AppButton from '../AppButton';
 import BottomSheet from '../dialogs/BottomSheet';
 import InlineNotice from '../feedback/InlineNotice';
+import StopButton, { type StopAction } from '../StopButton';
 import EditConflictNotice from './EditConflictNotice';
 import type { FormLayoutProps } from './FormScreenLayout';
 import SheetExitPrompt from './SheetExitPrompt';
@@ -20,6 +21,8 @@ interface FormSheetProps<
   storedDraft?: { offlineText: string; saveLabel: string } | null;
   /** Stays above the submit button, where scrolling cannot hide it. */
   progressBar?: ReactNode;
+  /** During a submission, replaces the submit button, and closing the sheet calls it. */
+  stopAction?: StopAction | null;
   onClose(): void;
 }
 
@@ -35,6 +38,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
   unavailableText = null,
   storedDraft = null,
   progressBar,
+  stopAction = null,
   children,
   onSubmit,
   onClose,
@@ -60,6 +64,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
   const noticeText = isUnavailable
     ? unavailableText
     : (errorText ?? restrictionText);
+  const isStoppable = isPending && stopAction !== null;
   const isClosed = useRef(false);
   const hasChanges =
     isDirty || photoUploads?.hasChanges || deliveryState !== 'unsent';
@@ -89,17 +94,21 @@ export default function FormSheet<Values extends FieldValues, Output>({
       ) : (
         noticeText !== null && <InlineNotice tone="danger" text={noticeText} />
       )}
-      <AppButton
-        label={submitLabel}
-        isPending={isPending}
-        isDisabled={
-          isSubmitDisabled ||
-          isUnavailable ||
-          conflict !== null ||
-          restrictionText !== null
-        }
-        onPress={submitForm}
-      />
+      {isStoppable ? (
+        <StopButton {...stopAction} />
+      ) : (
+        <AppButton
+          label={submitLabel}
+          isPending={isPending}
+          isDisabled={
+            isSubmitDisabled ||
+            isUnavailable ||
+            conflict !== null ||
+            restrictionText !== null
+          }
+          onPress={submitForm}
+        />
+      )}
     </>
   );
   const offlineFooter = storedDraft && !isOnline && (
@@ -116,7 +125,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
     <BottomSheet
       title={title}
       footer={offlineFooter || footer}
-      onClose={requestExit}
+      onClose={isStoppable ? stopAction.onStop : requestExit}
     >
       {children}
     </BottomSheet>

@@ -22,6 +22,8 @@ export const common: ArabicTranslation<typeof english> = {
   choose: 'اختيار',
   send: 'إرسال',
   sending: 'جارٍ الإرسال',
+  stop: 'إيقاف',
+  stopping: 'جارٍ الإيقاف',
   search: 'بحث',
   clearSearch: 'مسح البحث',
   seeAll: 'عرض الكل',

@@ -64,7 +64,7 @@ export const queue: ArabicTranslation<typeof english> = {
     receive: 'استلام',
     assign: 'إسناد',
     reply: 'رد',
-    resolve: 'معالجة',
+    resolve: 'إنهاء المعالجة',
   },
   unavailable: {
     receive: 'ليس بينها شكوى جديدة.',
@@ -82,8 +82,9 @@ export const queue: ArabicTranslation<typeof english> = {
   actionTitle: {
     receive: 'استلام {{complaints}}',
     assign: 'إسناد {{complaints}}',
+    unassign: 'إلغاء إسناد {{complaints}}',
     reply: 'الرد على {{complaints}}',
-    resolve: 'إتمام معالجة {{complaints}}',
+    resolve: 'إنهاء معالجة {{complaints}}',
   },
   actionResult: {
     receive: 'تم استلام {{complaints}}',
@@ -99,8 +100,11 @@ export const queue: ArabicTranslation<typeof english> = {
     'يصل إشعار إلى مقدّم كل شكوى، ولا تظهر الملاحظة إلا له وللموظفين.',
   noteIsPublic:
     'يصل إشعار إلى مقدّم كل شكوى، وتظهر الملاحظة للجميع في {{complaints}}.',
-  progress: 'تم {{processedCount}} من {{totalCount}}',
+  toAssignee: 'إلى {{name}}',
+  progress: 'أُنجز {{appliedCount}} من {{totalCount}}',
   unconfirmedBatch: 'ربما تم بعضها، ولن يتكرر عند إعادة المحاولة.',
+  stoppedTitle: 'تم إيقاف الإجراء',
+  unsent: 'توقّف قبل تنفيذه على {{complaints}}، وما زال المتبقي محدّدًا',
   refusedTitle: 'لم يُنفَّذ الإجراء على {{complaints}}',
-  refusedText: 'نصّك، لنسخه',
+  refusedText: 'النص الذي كتبته (يمكن نسخه)',
 };

@@ -19,6 +19,8 @@ export const common = {
   choose: 'Choose',
   send: 'Send',
   sending: 'Sending',
+  stop: 'Stop',
+  stopping: 'Stopping',
   search: 'Search',
   clearSearch: 'Clear search',
   seeAll: 'See all',

@@ -74,6 +74,7 @@ export const queue = {
   actionTitle: {
     receive: 'Receive {{complaints}}',
     assign: 'Assign {{complaints}}',
+    unassign: 'Unassign {{complaints}}',
     reply: 'Reply to {{complaints}}',
     resolve: 'Resolve {{complaints}}',
   },
@@ -91,8 +92,11 @@ export const queue = {
     'Each complainant is notified. Only they and staff see the note.',
   noteIsPublic:
     'Each complainant is notified. The note is public on {{complaints}}.',
-  progress: '{{processedCount}} of {{totalCount}} done',
+  toAssignee: 'To {{name}}',
+  progress: '{{appliedCount}} of {{totalCount}} done',
   unconfirmedBatch: 'Some may already be done. A retry skips them.',
+  stoppedTitle: 'Stopped',
+  unsent: 'Not changed, and still selected: {{complaints}}',
   refusedTitle: 'Not applied to {{complaints}}',
   refusedText: 'Your text, to copy',
 };

@@ -9,13 +9,14 @@ import {
   findControl,
   getActiveScope,
   pressControls,
+  pressWithoutAwaiting,
   setOnline,
   tapCounter,
 } from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
-const { dropNextResponse } = setUpCallableFaults();
+const { dropNextResponse, holdRequests } = setUpCallableFaults();
 
 const COLLEAGUE_NAME = 'ناصر الهنائي';
 const TEXT = 'The drain has been cleared.';
@@ -262,6 +263,81 @@ test('a reply to a duplicate and its primary cannot also be shared', async () =>
 
   expect(screen.getByText('Reply to 2 complaints')).toBeOnTheScreen();
   expect(getActiveScope().queryByRole('switch')).toBeNull();
+});
+
+test('an assignment skips a complaint that a colleague took meanwhile', async () => {
+  await launchQueue([{}, {}]);
+  await pressControls('Select', 'Complaint 1', 'Complaint 2', 'Assign');
+  await server.firestore
+    .doc('complaints/complaint-2')
+    .update({ assigneeId: 'supervisor-roads' });
+
+  await pressControls(/\(you\)/);
+
+  expect(await screen.findByText(/has just taken this/)).toBeOnTheScreen();
+  expect(await readField('assigneeId')).toEqual([
+    'officer-roads',
+    'supervisor-roads',
+  ]);
+});
+
+describe('stopping an action on 12 complaints during its first request', () => {
+  let releaseRequests;
+
+  beforeEach(async () => {
+    await launchQueue(Array(12).fill({}));
+    await pressControls('Select', 'Select all');
+    await screen.findByText('12 selected');
+    releaseRequests = holdRequests('applyBulkAction');
+  });
+
+  async function waitForResult() {
+    await releaseRequests();
+    await screen.findByText('Stopped');
+  }
+
+  test('sends no further request', async () => {
+    await pressControls('Assign', /\(you\)/, 'Stop');
+
+    await waitForResult();
+    expect((await readField('assigneeId')).filter(Boolean)).toHaveLength(10);
+  });
+
+  test('counts the changed, refused and unsent complaints', async () => {
+    await pressControls('Receive');
+    await server.firestore
+      .doc('complaints/complaint-2')
+      .update({ status: 'withdrawn' });
+    await pressWithoutAwaiting('Receive');
+
+    await pressControls('Stop');
+
+    await waitForResult();
+    expect(screen.getByText('Received 9 complaints')).toBeOnTheScreen();
+    expect(screen.getByText('Not applied to 1 complaint')).toBeOnTheScreen();
+    expect(screen.getByText(/still selected: 2 complaints/)).toBeOnTheScreen();
+  });
+
+  test('leaves the unsent complaints selected', async () => {
+    await pressControls('Assign', /\(you\)/, 'Stop');
+    await waitForResult();
+
+    await pressControls('Done');
+
+    expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+  });
+
+  test('by closing its form keeps the text', async () => {
+    await pressControls('Reply');
+    await fillFields({ 'Write a reply': TEXT });
+    await pressControls('Send');
+    await findControl('Stop');
+
+    await pressControls('Close');
+
+    await waitForResult();
+    expect(await screen.findByText(TEXT)).toBeOnTheScreen();
+  });
 });
 
 describe("after the second request's response is lost", () => {

@@ -34,9 +34,8 @@ export default function BulkActions({
 }: BulkActionsProps): ReactNode {
   const { t } = useLocale();
   const showMessage = useFlashMessage();
-  const { isSelecting, complaintsById, endSelection } = useSelection(
-    state => state,
-  );
+  const { isSelecting, complaintsById, selectComplaints, endSelection } =
+    useSelection(state => state);
   const [openAction, setOpenAction] = useState<OpenAction | null>(null);
   const [result, setResult] = useState<BulkResult | null>(null);
   const loadedById = new Map(
@@ -47,8 +46,14 @@ export default function BulkActions({
   );
 
   function showResult(newResult: BulkResult): void {
-    endSelection();
-    if (newResult.refusals.length > 0) {
+    const { refusals, unsentComplaints } = newResult;
+    const isStopped = unsentComplaints.length > 0;
+    if (isStopped) {
+      selectComplaints(unsentComplaints);
+    } else {
+      endSelection();
+    }
+    if (isStopped || refusals.length > 0) {
       setResult(newResult);
     } else {
       showMessage('success', formatBulkResult(newResult, t));

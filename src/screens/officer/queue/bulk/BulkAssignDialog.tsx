@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { isolateUserText } from '../../../../../domain/text/bidi';
 import ConfirmationDialog from '../../../../components/dialogs/ConfirmationDialog';
 import { useSubmission } from '../../../../hooks/useSubmission';
 import { useLocale } from '../../../../i18n/useLocale';
@@ -22,7 +23,7 @@ export default function BulkAssignDialog({
   const assigneeName =
     useColleagueName(assigneeId) ?? t('assignment.unnamedOfficer');
   const [errorText, setErrorText] = useState<string | null>(null);
-  const { progress, sendAction } = useBulkAction({
+  const { progress, stopAction, sendAction } = useBulkAction({
     complaints,
     onResult,
   });
@@ -39,14 +40,24 @@ export default function BulkAssignDialog({
 
   return (
     <ConfirmationDialog
-      title={t('queue.actionTitle.assign', {
-        complaints: t('queue.complaintCount', { count }),
-      })}
-      message={assigneeId === null ? t('assignment.nobody') : assigneeName}
+      title={t(
+        assigneeId === null
+          ? 'queue.actionTitle.unassign'
+          : 'queue.actionTitle.assign',
+        {
+          complaints: t('queue.complaintCount', { count }),
+        },
+      )}
+      message={
+        assigneeId === null
+          ? undefined
+          : t('queue.toAssignee', { name: isolateUserText(assigneeName) })
+      }
       confirmLabel={t(errorText === null ? 'common.sending' : 'common.retry')}
       cancelLabel={t('common.close')}
       isPending={errorText === null}
       errorText={errorText}
+      stopAction={stopAction}
       onConfirm={execute}
       onClose={onClose}
     >

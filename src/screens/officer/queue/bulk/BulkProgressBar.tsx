@@ -5,23 +5,27 @@ import ProgressBar from '../../../../components/ProgressBar';
 import { useLocale } from '../../../../i18n/useLocale';
 
 export interface BulkProgressBarProps {
+  isBarVisible: boolean;
+  /** Includes the refused complaints. */
   processedCount: number;
+  appliedCount: number;
   totalCount: number;
-  /** A request got no result, so the server may have changed more than `processedCount` complaints. */
+  /** A request got no result, so the server may have changed more than `appliedCount` complaints. */
   hasUnconfirmedBatch: boolean;
 }
 
-/** Renders nothing before the first request ends. */
 export default function BulkProgressBar({
+  isBarVisible,
   processedCount,
+  appliedCount,
   totalCount,
   hasUnconfirmedBatch,
 }: BulkProgressBarProps): ReactNode {
   const { t } = useLocale();
-  const label = t('queue.progress', { processedCount, totalCount });
+  const label = t('queue.progress', { appliedCount, totalCount });
   return (
     <>
-      {processedCount > 0 && (
+      {isBarVisible && (
         <Column gap="xs">
           <ProgressBar label={label} fraction={processedCount / totalCount} />
           <AppText variant="secondary" isCentered>

@@ -14,7 +14,7 @@ export default function BulkReceiveDialog({
     ({ status }) => status === 'submitted',
   );
   const count = complaints.length;
-  const { progress, sendAction } = useBulkAction({
+  const { progress, stopAction, sendAction } = useBulkAction({
     complaints,
     onResult,
   });
@@ -29,6 +29,7 @@ export default function BulkReceiveDialog({
           : 'queue.ownersNotified',
       )}
       confirmLabel={t('queue.action.receive')}
+      stopAction={stopAction}
       onConfirm={() => sendAction({ name: 'receive' })}
       onClose={onClose}
     >

@@ -22,7 +22,7 @@ interface BulkResultSheetProps {
   onClose(): void;
 }
 
-/** Lists each refused complaint with its reason. */
+/** Counts the changed and the unsent complaints, and lists each refused one with its reason. */
 export default function BulkResultSheet({
   result,
   onClose,
@@ -31,13 +31,15 @@ export default function BulkResultSheet({
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { describeRefusal } = useErrorText();
-  const { action, appliedCount, refusals } = result;
+  const { action, appliedCount, refusals, unsentComplaints } = result;
+  const isStopped = unsentComplaints.length > 0;
+  const refusedTitle = t('queue.refusedTitle', {
+    complaints: t('queue.complaintCount', { count: refusals.length }),
+  });
   const text = 'text' in action ? action.text : null;
   return (
     <BottomSheet
-      title={t('queue.refusedTitle', {
-        complaints: t('queue.complaintCount', { count: refusals.length }),
-      })}
+      title={isStopped ? t('queue.stoppedTitle') : refusedTitle}
       footer={<AppButton label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
@@ -48,27 +50,45 @@ export default function BulkResultSheet({
           text={formatBulkResult(result, t)}
         />
       )}
-      <Column style={styles.rows}>
-        {refusals.map(({ complaint: { id, title, refNo }, details }) => (
-          <CompactRow
-            key={id}
-            title={title}
-            marks={
-              !isLargeText && (
-                <AppIcon name="chevron-forward" color="textMuted" />
-              )
-            }
-            onPress={() =>
-              navigation.navigate('StaffComplaint', { complaintId: id })
-            }
-          >
-            <AppText variant="caption">{isolateLeftToRight(refNo)}</AppText>
-            <AppText variant="secondary" color="danger">
-              {describeRefusal(details)}
-            </AppText>
-          </CompactRow>
-        ))}
-      </Column>
+      {isStopped && (
+        <InlineNotice
+          tone="neutral"
+          icon="checkbox-outline"
+          text={t('queue.unsent', {
+            complaints: t('queue.complaintCount', {
+              count: unsentComplaints.length,
+            }),
+          })}
+        />
+      )}
+      {isStopped && refusals.length > 0 && (
+        <AppText role="heading" variant="label">
+          {refusedTitle}
+        </AppText>
+      )}
+      {refusals.length > 0 && (
+        <Column style={styles.rows}>
+          {refusals.map(({ complaint: { id, title, refNo }, details }) => (
+            <CompactRow
+              key={id}
+              title={title}
+              marks={
+                !isLargeText && (
+                  <AppIcon name="chevron-forward" color="textMuted" />
+                )
+              }
+              onPress={() =>
+                navigation.navigate('StaffComplaint', { complaintId: id })
+              }
+            >
+              <AppText variant="caption">{isolateLeftToRight(refNo)}</AppText>
+              <AppText variant="secondary" color="danger">
+                {describeRefusal(details)}
+              </AppText>
+            </CompactRow>
+          ))}
+        </Column>
+      )}
       {text !== null && (
         <Column>
           <AppText variant="caption">{t('queue.refusedText')}</AppText>

@@ -38,7 +38,7 @@ export default function BulkTextSheet({
     text: '',
     isSharedWithGroup: false,
   });
-  const { progress, sendAction } = useBulkAction({
+  const { progress, stopAction, sendAction } = useBulkAction({
     complaints,
     onResult,
   });
@@ -67,6 +67,7 @@ export default function BulkTextSheet({
       submitLabel={t(isReply ? 'common.send' : 'common.confirm')}
       form={form}
       progressBar={<BulkProgressBar {...progress} />}
+      stopAction={stopAction}
       onSubmit={sendAction}
       onClose={onClose}
     >

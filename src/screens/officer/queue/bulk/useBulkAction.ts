@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   MAX_BULK_TARGET_COUNT,
   type BulkAction,
@@ -8,6 +8,7 @@ import {
   RefusalError,
   type RefusalDetails,
 } from '../../../../../domain/refusal';
+import type { StopAction } from '../../../../components/StopButton';
 import { useRequestId } from '../../../../hooks/useRequestId';
 import { useRequestIdentity } from '../../../../hooks/useRequestIdentity';
 import { useDependencies } from '../../../../platform/DependenciesContext';
@@ -15,6 +16,8 @@ import { applyBulkAction } from '../../../../services/complaintQueueService';
 import { splitIntoBatches } from '../../../../utils/splitIntoBatches';
 import type { BulkProgressBarProps } from './BulkProgressBar';
 import { useSelection } from './selectionStore';
+
+type RunState = 'idle' | 'running' | 'stopping';
 
 interface BulkRefusal {
   complaint: Complaint;
@@ -31,6 +34,8 @@ export interface BulkResult {
   action: BulkAction;
   appliedCount: number;
   refusals: BulkRefusal[];
+  /** Empty unless the user stopped the action. */
+  unsentComplaints: Complaint[];
 }
 
 export interface BulkActionProps {
@@ -41,8 +46,14 @@ export interface BulkActionProps {
 
 interface BulkActionSender {
   progress: BulkProgressBarProps;
+  /** Null if one request covers every complaint. */
+  stopAction: StopAction | null;
   /** After a failure, another call resumes at the batch that got no response. */
   sendAction(action: BulkAction): Promise<void>;
+}
+
+function countApplied({ processedCount, refusals }: BulkProgress): number {
+  return processedCount - refusals.length;
 }
 
 export function useBulkAction({
@@ -58,6 +69,9 @@ export function useBulkAction({
     refusals: [],
   });
   const [hasUnconfirmedBatch, setHasUnconfirmedBatch] = useState(false);
+  const [runState, setRunState] = useState<RunState>('idle');
+  // The running loop cannot read a later render's `runState`.
+  const isStopRequested = useRef(false);
 
   async function sendBatch(
     action: BulkAction,
@@ -70,9 +84,10 @@ export function useBulkAction({
         ? { requestId: getRequestId(JSON.stringify(action)) }
         : identifyRequest(action)),
       action,
-      targets: batch.map(({ id, status }) => ({
+      targets: batch.map(({ id, status, assigneeId }) => ({
         complaintId: id,
         fromStatus: status,
+        requiresUnassigned: assigneeId === null,
       })),
     });
     const batchRefusals = batch.flatMap(complaint =>
@@ -101,28 +116,51 @@ export function useBulkAction({
     )) {
       latestProgress = await sendBatch(action, batch, latestProgress);
       setProgress(latestProgress);
+      if (isStopRequested.current) {
+        break;
+      }
     }
-    const { refusals } = latestProgress;
-    const appliedCount = complaints.length - refusals.length;
-    onResult({ action, appliedCount, refusals });
+    onResult({
+      action,
+      appliedCount: countApplied(latestProgress),
+      refusals: latestProgress.refusals,
+      unsentComplaints: complaints.slice(latestProgress.processedCount),
+    });
   }
 
   async function sendAction(action: BulkAction): Promise<void> {
+    isStopRequested.current = false;
+    setRunState('running');
     setHasUnconfirmedBatch(false);
     try {
       await sendRemainingBatches(action);
     } catch (error) {
       setHasUnconfirmedBatch(!(error instanceof RefusalError));
       throw error;
+    } finally {
+      setRunState('idle');
     }
   }
 
+  function requestStop(): void {
+    isStopRequested.current = true;
+    setRunState('stopping');
+  }
+
+  const hasSeveralBatches = complaints.length > MAX_BULK_TARGET_COUNT;
   return {
     progress: {
+      isBarVisible:
+        hasSeveralBatches &&
+        (runState !== 'idle' || progress.processedCount > 0),
       processedCount: progress.processedCount,
+      appliedCount: countApplied(progress),
       totalCount: complaints.length,
       hasUnconfirmedBatch,
     },
+    stopAction: hasSeveralBatches
+      ? { isStopping: runState === 'stopping', onStop: requestStop }
+      : null,
     sendAction,
   };
 }

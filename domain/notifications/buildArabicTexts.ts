@@ -97,7 +97,7 @@ export function buildArabicTexts({
     },
     supervised_complaints_overdue: {
       title: 'شكاوى متأخرة تحتاج إلى مشرف',
-      body: `عدد الشكاوى المتأخرة دون إسناد أو أكثر من 3 أيام عمل:\u00A0${overdueCount}`,
+      body: `غير مسندة، أو تجاوز تأخرها 3 أيام عمل:\u00A0${overdueCount}`,
     },
     appointment_reminder: {
       title: 'تذكير بموعدك',

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
 import { isOverdue } from '../../../domain/complaints/dueDate';
@@ -6,8 +7,10 @@ import { getComplaintVisibility } from '../../../domain/complaints/publicComplai
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDueDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
+import { spacing } from '../../theme/metrics';
 import Column from '../Column';
 import MetadataItem from '../MetadataItem';
+import Row from '../Row';
 
 const VISIBILITY_ICONS = {
   public: 'people-outline',
@@ -43,23 +46,27 @@ export default function ComplaintMetadata({
           )}
         />
       )}
-      <MetadataItem
-        icon={VISIBILITY_ICONS[visibility]}
-        text={t(`complaints.${visibility}`)}
-      />
-      {supportCount > 0 && (
+      <Row gap="xs" isWrapping style={styles.shortItems}>
         <MetadataItem
-          icon="thumbs-up-outline"
-          text={t('complaints.supporterCount', { count: supportCount })}
+          icon={VISIBILITY_ICONS[visibility]}
+          text={t(`complaints.${visibility}`)}
         />
-      )}
-      {rating !== null && (
-        <MetadataItem
-          icon="star"
-          color="primaryText"
-          text={t('complaints.ratingOf', { rating })}
-        />
-      )}
+        {supportCount > 0 && (
+          <MetadataItem
+            icon="thumbs-up-outline"
+            text={t('complaints.supporterCount', { count: supportCount })}
+          />
+        )}
+        {rating !== null && (
+          <MetadataItem
+            icon="star"
+            color="primaryText"
+            text={t('complaints.ratingOf', { rating })}
+          />
+        )}
+      </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ shortItems: { columnGap: spacing.lg } });

@@ -15,7 +15,7 @@ export const assignment: ArabicTranslation<typeof english> = {
   urgent: 'عاجلة',
   event: {
     assigned: 'أُسندت إلى {{name}}',
-    taken: 'إسناد ذاتي إلى {{name}}',
+    taken: 'أصبحت في عهدة {{name}}',
     unassigned: 'أُلغي إسنادها إلى {{name}}',
     urgency_set: 'صُنّفت عاجلة',
     urgency_cleared: 'لم تعد عاجلة',

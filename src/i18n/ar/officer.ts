@@ -2,7 +2,7 @@ import type { officer as english } from '../en/officer';
 import type { ArabicTranslation } from '../translationTypes';
 
 export const officer: ArabicTranslation<typeof english> = {
-  unansweredReply: 'رد بانتظار الإجابة',
+  unansweredReply: 'رسالة بانتظار الرد',
   reply: 'رد',
   replyHint: 'لا يراه إلا مقدّم الشكوى والموظفون، ويظهر باسم الجهة.',
   rejectionReason: 'سبب الرفض',
@@ -30,8 +30,9 @@ export const officer: ArabicTranslation<typeof english> = {
   deleteTemplateMessage: 'سيُحذف القالب لدى جميع موظفي جهتك.',
   export: 'تصدير الشكاوى',
   exportCsv: 'تصدير ملف CSV',
+  exportWarning: 'يشمل الملف الشكاوى الخاصة، بموضوعاتها ومواقعها الدقيقة.',
   exportExplanation:
-    'تُصدَّر الشكاوى المقدّمة خلال هذه الفترة بحد أقصى 5000 صف. يحتوي الملف على موضوع كل شكوى وموقعها الدقيق، بما فيها الشكاوى الخاصة، ولا يحتوي على أسماء أو أرقام هواتف أو أوصاف.',
+    'تُصدَّر الشكاوى المقدّمة خلال هذه الفترة بحد أقصى 5000 شكوى، دون أسماء أو أرقام هواتف أو أوصاف.',
   exportEmpty: 'لم تُقدَّم أي شكوى خلال هذه الفترة.',
   refusals: {
     'too-many-templates': 'الحد الأقصى 30 قالبًا لكل جهة. يرجى حذف أحدها أولًا.',

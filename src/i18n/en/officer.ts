@@ -32,8 +32,10 @@ export const officer = {
     'The template is removed for everyone in your department.',
   export: 'Export complaints',
   exportCsv: 'Export as CSV',
+  exportWarning:
+    'The file includes private complaints, with their titles and exact locations.',
   exportExplanation:
-    'Exports the complaints submitted in this period, up to 5,000 rows. The file has the title and exact location of every complaint, including private ones. It has no names, phone numbers or descriptions.',
+    'Exports up to 5,000 complaints submitted in this period, without names, phone numbers or descriptions.',
   exportEmpty: 'No complaints were submitted in this period.',
   refusals: {
     'too-many-templates':

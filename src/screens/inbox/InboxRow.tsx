@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   isNotificationKind,
   type InboxNotification,
+  type NotificationKind,
   type NotificationTargetType,
 } from '../../../domain/notifications/notification';
 import { formatNotificationText } from '../../../domain/notifications/notificationText';
@@ -36,6 +37,12 @@ const APPEARANCE_BY_TARGET_TYPE: Record<
   unknown: { icon: 'notifications-outline', tone: 'neutral' },
 };
 
+/** These need action before the other notifications of their target type. */
+const APPEARANCE_BY_KIND: Partial<Record<NotificationKind, ChipAppearance>> = {
+  complaint_urgent: { icon: 'flash-outline', tone: 'danger' },
+  complaint_escalated: { icon: 'arrow-up-circle-outline', tone: 'danger' },
+};
+
 export default function InboxRow({
   item: notification,
 }: ListItemProps<InboxNotification>): ReactNode {
@@ -68,6 +75,7 @@ export default function InboxRow({
   return (
     <UnreadRow
       {...APPEARANCE_BY_TARGET_TYPE[targetType]}
+      {...(isNotificationKind(kind) && APPEARANCE_BY_KIND[kind])}
       title={title}
       timeText={formatInstant(notification.createdAt, 'time', language)}
       isUnread={!read}

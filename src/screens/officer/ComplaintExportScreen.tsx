@@ -5,6 +5,7 @@ import {
   exportComplaintsContract,
   type ComplaintExportCursor,
 } from '../../../domain/officerTools/contracts';
+import AppText from '../../components/AppText';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import DateField from '../../components/form/DateField';
 import FormScreenLayout from '../../components/form/FormScreenLayout';
@@ -60,6 +61,11 @@ export default function ComplaintExportScreen(): ReactNode {
       form={form}
       onSubmit={shareExport}
     >
+      <InlineNotice
+        tone="primary"
+        icon="warning"
+        text={t('officer.exportWarning')}
+      />
       <DateField
         control={form.control}
         name="fromDate"
@@ -70,7 +76,7 @@ export default function ComplaintExportScreen(): ReactNode {
         name="toDate"
         label={t('common.toDate')}
       />
-      <InlineNotice text={t('officer.exportExplanation')} />
+      <AppText variant="secondary">{t('officer.exportExplanation')}</AppText>
     </FormScreenLayout>
   );
 }

@@ -54,7 +54,7 @@ export default function OwnerActions({
       description,
       location: { lat, lng },
       addressNote: addressNote ?? '',
-      isPublic,
+      isPublic: isPublic && !complaint.hidden,
     });
   }
 

@@ -9,6 +9,7 @@ import DirectionalView from './src/components/DirectionalView';
 import CrashRecovery from './src/components/feedback/CrashRecovery';
 import FlashMessage from './src/components/feedback/FlashMessage';
 import GovernorateProvider from './src/components/GovernorateProvider';
+import UnreadCountProvider from './src/components/UnreadCountProvider';
 import AppNavigator from './src/navigation/AppNavigator';
 import AppVersionGate from './src/navigation/AppVersionGate';
 import type { AppDependencies } from './src/platform/AppDependencies';
@@ -37,7 +38,7 @@ export default function App({ dependencies }: AppProps): ReactNode {
               >
                 <GovernorateProvider>
                   <AppVersionGate>
-                    <AppNavigator />
+                    <UnreadCountProvider><AppNavigator /></UnreadCountProvider>
                   </AppVersionGate>
                 </GovernorateProvider>
               </ErrorBoundary>

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useDependencies } from '../platform/DependenciesContext';
 import {
   createUnreadTargetSource,
-  MAX_UNREAD_BADGE_COUNT,
+  NEWEST_UNREAD_COUNT,
   type UnreadNotification,
 } from '../services/notificationService';
 import { useRemoteValue } from './useRemoteValue';
@@ -21,7 +21,7 @@ export function useHasUnreadNotification(targetId: string): boolean {
   const isListed = unreadNotifications.some(
     notification => notification.targetId === targetId,
   );
-  const isTruncated = unreadNotifications.length > MAX_UNREAD_BADGE_COUNT;
+  const isTruncated = unreadNotifications.length >= NEWEST_UNREAD_COUNT;
   const targetNotifications = useRemoteValue(
     isTruncated && !isListed
       ? createUnreadTargetSource(firebase, user.id, targetId)

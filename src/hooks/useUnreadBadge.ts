@@ -1,18 +1,11 @@
-import { useDependencies } from '../platform/DependenciesContext';
-import {
-  createUnreadNotificationsSource,
-  MAX_UNREAD_BADGE_COUNT,
-} from '../services/notificationService';
-import { useRemoteValue } from './useRemoteValue';
-import { useSignedInUser } from './useSession';
+import { createContext, useContext } from 'react';
+import { MAX_UNREAD_BADGE_COUNT } from '../services/unreadCountService';
+
+export const UnreadCountContext = createContext(0);
 
 /** Returns the number of unread notifications as text, or null when there is none. */
 export function useUnreadBadge(): string | null {
-  const { firebase } = useDependencies();
-  const user = useSignedInUser();
-  const unreadCount =
-    useRemoteValue(createUnreadNotificationsSource(firebase, user.id)).value
-      ?.length ?? 0;
+  const unreadCount = useContext(UnreadCountContext);
   if (unreadCount === 0) {
     return null;
   }

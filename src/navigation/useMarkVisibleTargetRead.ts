@@ -8,7 +8,7 @@ import { useDependencies } from '../platform/DependenciesContext';
 import {
   createUnreadNotificationsSource,
   markTargetReadContinuously,
-  MAX_UNREAD_BADGE_COUNT,
+  NEWEST_UNREAD_COUNT,
 } from '../services/notificationService';
 import { useStores } from '../stores/StoresContext';
 import { getRouteTarget, type AppRoute } from './getRouteTarget';
@@ -42,7 +42,7 @@ export function useMarkVisibleTargetRead(): void {
     ).value ?? [];
   // The badge's listener is open anyway, so a target with nothing unread costs no read.
   const canHaveUnread =
-    unreadNotifications.length > MAX_UNREAD_BADGE_COUNT ||
+    unreadNotifications.length >= NEWEST_UNREAD_COUNT ||
     unreadNotifications.some(
       notification => notification.targetId === targetId,
     );

@@ -37,12 +37,13 @@ import {
 } from './sources/listSource';
 import { createQuerySource, type ValueSource } from './sources/valueSource';
 
-/** A live count reads each document, so the badge shows a larger count as "5+". */
-export const MAX_UNREAD_BADGE_COUNT = 5;
-export const NEWEST_UNREAD_COUNT = MAX_UNREAD_BADGE_COUNT + 1;
+/** Each launch reads this many unread notifications. */
+export const NEWEST_UNREAD_COUNT = 6;
 const MARK_READ_BATCH_SIZE = 100;
 
 export type UnreadNotification = ListItem & Partial<InboxNotification>;
+
+const readMarkListeners = new Set<() => void>();
 
 export const registerPushToken = createCallableClient(
   registerPushTokenContract,
@@ -154,11 +155,26 @@ export function createUnreadTargetSource(
   );
 }
 
+/** Calls `listener` each time that the server has committed a read mark of this device. */
+export function subscribeToReadMarks(listener: () => void): Unsubscribe {
+  readMarkListeners.add(listener);
+  return () => {
+    readMarkListeners.delete(listener);
+  };
+}
+
+function awaitReadMark(commit: Promise<void>): Promise<void> {
+  // A write can still commit after `awaitResponse` has timed out.
+  return awaitResponse(
+    commit.then(() => readMarkListeners.forEach(listener => listener())),
+  );
+}
+
 export function markNotificationRead(
   { firestore }: FirebaseClients,
   notificationId: string,
 ): Promise<void> {
-  return awaitResponse(
+  return awaitReadMark(
     updateDoc(doc(firestore, 'notifications', notificationId), { read: true }),
   );
 }
@@ -169,7 +185,7 @@ function markSnapshotsRead(
 ): Promise<void> {
   const batch = writeBatch(firestore);
   snapshots.forEach(({ ref }) => batch.update(ref, { read: true }));
-  return awaitResponse(batch.commit());
+  return awaitReadMark(batch.commit());
 }
 
 /** Marks the user's notifications about a target read, now and as they arrive. */

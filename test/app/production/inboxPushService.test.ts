@@ -114,7 +114,7 @@ test('emits once after a repeated register', async () => {
   expect(await listDeliveredTargetIds()).toEqual(['new']);
 });
 
-test("emits a new notification while the unread count exceeds the badge's limit", async () => {
+test("emits a new notification while the unread count exceeds the listener's limit", async () => {
   for (let index = 0; index <= NEWEST_UNREAD_COUNT; index += 1) {
     await seedNotification(`old-${index}`);
   }

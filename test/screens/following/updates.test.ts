@@ -136,7 +136,7 @@ describe('My complaints', () => {
     expect(screen.queryByText('New update')).toBeNull();
   });
 
-  test("marks every unread complaint beyond the badge's limit", async () => {
+  test("marks every unread complaint beyond the listener's limit", async () => {
     await writeComplaints(server, Array(13).fill({}));
     for (let number = 1; number <= 12; number += 1) {
       await addReplyAs('officer-roads', 'An answer', `complaint-${number}`);

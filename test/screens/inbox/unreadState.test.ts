@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { getTestUser } from '../../../dev/seed/seedGovernorate';
 import { addNotification } from '../../../functions/src/notifications/addNotification';
-import { MAX_UNREAD_BADGE_COUNT } from '../../../src/services/notificationService';
+import { NEWEST_UNREAD_COUNT } from '../../../src/services/notificationService';
 import { writeComplaint } from '../../fixtures/complaintDocuments';
 import { openComplaint } from '../../fixtures/complaintScreens';
 import { findControl, pressControls } from '../../fixtures/interactions';
@@ -118,9 +118,9 @@ test('opening a ticket from the queue marks its notification read', async () => 
   await waitForUnreadTargetIds('admin', []);
 });
 
-test("a notification beyond the badge's limit is marked read", async () => {
+test("a notification beyond the listener's limit is marked read", async () => {
   const kind = 'complaint_replied';
-  const otherIds = Array(MAX_UNREAD_BADGE_COUNT + 1).fill('other');
+  const otherIds = Array(NEWEST_UNREAD_COUNT).fill('other');
   // The badge's query is in descending order of time, then of id.
   await seedNotifications('citizen-a', [
     { id: 'a', kind, targetId: await seedComplaintId() },

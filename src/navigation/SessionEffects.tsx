@@ -6,6 +6,7 @@ import { useHistoryPrefetch } from './useHistoryPrefetch';
 import { useIncomingTargets } from './useIncomingTargets';
 import { useInterruptedCapture } from './useInterruptedCapture';
 import { useMarkVisibleTargetRead } from './useMarkVisibleTargetRead';
+import { useRepliedTicketPrefetch } from './useRepliedTicketPrefetch';
 import { useSignInCompletion } from './useSignInCompletion';
 import { useSubmissionMessages } from './useSubmissionMessages';
 
@@ -16,6 +17,7 @@ export default function SessionEffects(): null {
   useIncomingTargets();
   useMarkVisibleTargetRead();
   useHistoryPrefetch();
+  useRepliedTicketPrefetch();
   useAssignedComplaintPrefetch();
   useProfileLanguageSync();
   usePushAlerts();

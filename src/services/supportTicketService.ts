@@ -1,11 +1,9 @@
 import {
   collection,
   doc,
-  limit,
   orderBy,
   query,
   where,
-  type Query,
 } from 'firebase/firestore';
 import {
   addSupportTicketReplyContract,
@@ -27,11 +25,8 @@ import {
 } from './sources/listSource';
 import {
   createDocumentSource,
-  createQuerySource,
   type ValueSource,
 } from './sources/valueSource';
-
-const RECENT_TICKET_COUNT = 5;
 
 export const createSupportTicket = createCallableClient(
   createSupportTicketContract,
@@ -46,36 +41,18 @@ export const closeSupportTicket = createCallableClient(
   closeSupportTicketContract,
 );
 
-function queryOwnTickets(
-  { firestore }: FirebaseClients,
-  userId: string,
-): Query {
-  return query(
-    collection(firestore, 'supportTickets'),
-    where('userId', '==', userId),
-    orderBy('updatedAt', 'desc'),
-  );
-}
-
-export function createRecentTicketsSource(
-  firebase: FirebaseClients,
-  userId: string,
-): ValueSource<SupportTicket[]> {
-  return createQuerySource(
-    'recentTickets',
-    supportTicketSchema,
-    query(queryOwnTickets(firebase, userId), limit(RECENT_TICKET_COUNT)),
-  );
-}
-
 export function createOwnTicketListSource(
-  firebase: FirebaseClients,
+  { firestore }: FirebaseClients,
   userId: string,
 ): ListSource<SupportTicket> {
   return createListSource(
     'ownTickets',
     supportTicketSchema,
-    queryOwnTickets(firebase, userId),
+    query(
+      collection(firestore, 'supportTickets'),
+      where('userId', '==', userId),
+      orderBy('updatedAt', 'desc'),
+    ),
   );
 }
 

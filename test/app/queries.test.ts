@@ -133,7 +133,6 @@ function listCitizenSources(firebase) {
     quotas.createQuotaUsageSource(firebase, CITIZEN, POST_QUOTA),
     threads.createUserBlockSource(firebase, CITIZEN, 'citizen-b'),
     tickets.createOwnTicketListSource(firebase, CITIZEN),
-    tickets.createRecentTicketsSource(firebase, CITIZEN),
   ];
 }
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { buildSubmission, seedComplaint } from '../../fixtures/complaints';
 import { pressControls, setOnline } from '../../fixtures/interactions';
-import { buildTicketInput, seedTicket } from '../../fixtures/supportTickets';
+import { buildTicketInput, seedTicket, sendTicketReply } from '../../fixtures/supportTickets';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -65,4 +65,18 @@ test("a ticket's unread reply opens offline from the inbox", async () => {
   await pressControls(/^Notifications/, new RegExp(buildTicketInput().subject));
 
   expect(await screen.findByText(replyText)).toBeOnTheScreen();
+});
+
+test('the unread replies to several tickets are cached, also a later reply', async () => {
+  const sendReply = ({ ticketId }, text) => sendTicketReply(server, 'admin', ticketId, { text });
+  const tickets = [await seedTicket(server), await seedTicket(server)];
+  await Promise.all(tickets.map(ticket => sendReply(ticket, 'First reply')));
+  const device = await launchApp('citizen-a');
+  for (const { ticketId } of tickets) {
+    await waitForCachedText(device, `messages/${ticketId}`, 'First reply');
+  }
+
+  await sendReply(tickets[0], 'Second reply');
+
+  await waitForCachedText(device, `messages/${tickets[0].ticketId}`, 'Second reply');
 });

@@ -87,6 +87,7 @@ export default function GovernorateProvider({
   const governorate = {
     value,
     error: settings.error ?? departments.error ?? categories.error,
+    hasResponse: parts.every(part => part.hasResponse),
     isRefreshing: parts.some(part => part.isRefreshing),
     refresh: () => parts.forEach(part => part.refresh()),
   };

@@ -21,6 +21,8 @@ export interface RemoteValue<Value> {
   value: Value | undefined;
   /** Null unless the latest attempt failed, or the device is offline with no value. */
   error: unknown;
+  /** True once the current subscription has delivered a value or an error. */
+  hasResponse: boolean;
   isRefreshing: boolean;
   refresh(): void;
 }
@@ -45,7 +47,7 @@ function getCacheScope(
 
 /**
  * Returns the persisted value on the first render, then the server's. It subscribes while
- * `isActive` and online, and again when `source.cacheKey` changes. A null source loads nothing.
+ * `isActive` and online, and again when the source changes. A null source loads nothing.
  */
 export function useRemoteValue<Value>(
   latestSource: ValueSource<Value> | null,
@@ -62,6 +64,7 @@ export function useRemoteValue<Value>(
   );
   const sourceId = `${scope}/${source?.cacheKey}`;
   const [response, setResponse] = useState<Response<Value> | null>(null);
+  const [isSettled, setIsSettled] = useState(false);
   const [refreshCount, setRefreshCount] = useState(0);
   const [settledRefreshCount, setSettledRefreshCount] = useState(0);
 
@@ -100,9 +103,14 @@ export function useRemoteValue<Value>(
       REQUEST_TIMEOUT_MS,
     );
 
-    function handleValue(value: Value): void {
+    function markSettled(): void {
       clearTimeout(timeoutTimer);
+      setIsSettled(true);
       setSettledRefreshCount(refreshCount);
+    }
+
+    function handleValue(value: Value): void {
+      markSettled();
       setResponse({ sourceId, value, error: null });
       // A value can arrive between a sign-out and this effect's cleanup.
       if (scope === getCacheScope(source, sessionStore.getState().user)) {
@@ -111,8 +119,7 @@ export function useRemoteValue<Value>(
     }
 
     function handleError(error: unknown): void {
-      clearTimeout(timeoutTimer);
-      setSettledRefreshCount(refreshCount);
+      markSettled();
       reportError(error);
       if (isRefusal(error, 'permission-denied')) {
         cacheWriter.removeDeniedValue();
@@ -130,6 +137,7 @@ export function useRemoteValue<Value>(
     return () => {
       clearTimeout(timeoutTimer);
       unsubscribe();
+      setIsSettled(false);
     };
   }, [
     source,
@@ -150,18 +158,19 @@ export function useRemoteValue<Value>(
   return {
     value,
     error: isOnline ? serverError : offlineError,
+    hasResponse: isSettled && response?.sourceId === sourceId,
     isRefreshing:
       source !== null && isOnline && settledRefreshCount < refreshCount,
     refresh: () => setRefreshCount(count => count + 1),
   };
 }
 
-/** Keeps the first source object of each `cacheKey`, so that callers need not memoise theirs. */
+/** Keeps the first source object of each `cacheKey` and `revision`, so that callers need not memoise theirs. */
 function useStableSource<Value>(
   latestSource: ValueSource<Value> | null,
 ): ValueSource<Value> | null {
   const [source, setSource] = useState(latestSource);
-  if (source?.cacheKey !== latestSource?.cacheKey) {
+  if (source?.cacheKey !== latestSource?.cacheKey || source?.revision !== latestSource?.revision) {
     setSource(latestSource);
     return latestSource;
   }

@@ -5,7 +5,8 @@ import { MINUTE_MS } from '../../domain/dateTime';
 import { useDependencies } from '../platform/DependenciesContext';
 import { createUpcomingAppointmentsSource } from '../services/appointmentService';
 import { useCurrentTime } from './useCurrentTime';
-import { useRemoteValue, type RemoteValue } from './useRemoteValue';
+import { useIncrementalList } from './useIncrementalList';
+import type { RemoteValue } from './useRemoteValue';
 import { useClockOffsetMs } from './useServerTime';
 import { useOptionalUser } from './useSession';
 
@@ -13,7 +14,7 @@ import { useOptionalUser } from './useSession';
 export function useBookedAppointments(): RemoteValue<Appointment[]> {
   const { firebase } = useDependencies();
   const user = useOptionalUser();
-  return useRemoteValue(
+  return useIncrementalList(
     user && createUpcomingAppointmentsSource(firebase, user.id),
   );
 }

@@ -2,7 +2,6 @@ import { startOfHour } from 'date-fns/startOfHour';
 import {
   collection,
   doc,
-  limit,
   orderBy,
   query,
   where,
@@ -27,6 +26,7 @@ import type { FirebaseClients } from '../platform/AppDependencies';
 import { getServerTime } from '../utils/serverClock';
 import { createCallableClient } from './createCallableClient';
 import { getEqualityConstraints } from './sources/getEqualityConstraints';
+import type { IncrementalSource } from './sources/incrementalSource';
 import {
   compareByTime,
   createListSource,
@@ -38,9 +38,6 @@ import {
   createTimeDependentSource,
   type ValueSource,
 } from './sources/valueSource';
-
-/** A user holds at most one booking for each service. */
-const MAX_UPCOMING_COUNT = 50;
 
 export type SlotAvailability = CallableResult<
   typeof listAvailableSlotsContract
@@ -106,18 +103,28 @@ export function createAppointmentSource(
 export function createUpcomingAppointmentsSource(
   firebase: FirebaseClients,
   userId: string,
-): ValueSource<Appointment[]> {
-  return createTimeDependentSource(
-    'upcomingAppointments',
-    appointmentSchema,
-    () =>
+): IncrementalSource<Appointment> {
+  const getCutoffTime = (): Date => startOfHour(getServerTime());
+  return {
+    ...createTimeDependentSource('upcomingAppointments', appointmentSchema, () =>
       query(
         queryAppointments(firebase, { userId, status: 'booked' }),
-        where('end', '>', startOfHour(getServerTime())),
+        where('end', '>', getCutoffTime()),
         orderBy('end'),
-        limit(MAX_UPCOMING_COUNT),
       ),
-  );
+    ),
+    itemSchema: appointmentSchema,
+    queryChanges: updatedAfter =>
+      query(
+        queryAppointments(firebase, { userId }),
+        where('updatedAt', '>', updatedAfter),
+        orderBy('updatedAt'),
+      ),
+    localQuery: {
+      isMatch: appointment => isAppointmentActive(appointment, getCutoffTime()),
+      compareItems: compareByTime('end'),
+    },
+  };
 }
 
 export function createPastAppointmentListSource(

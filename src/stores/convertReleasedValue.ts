@@ -9,12 +9,17 @@ const releasedReportListSchema = z.object({
   hasMore: z.boolean(),
 });
 
-/** Converts the reports that version 0.1.0 cached into cases. Returns any other `value` unchanged. */
+/** Converts a value that version 0.1.0 cached in another format. Returns any other `value` unchanged. */
 export function convertReleasedValue(
   cacheKey: string,
   value: unknown,
 ): unknown {
-  return cacheKey === 'abuseReports'
-    ? (releasedReportListSchema.safeParse(value).data ?? value)
-    : value;
+  switch (cacheKey) {
+    case 'abuseReports':
+      return releasedReportListSchema.safeParse(value).data ?? value;
+    case 'upcomingAppointments':
+      return Array.isArray(value) ? { items: value } : value;
+    default:
+      return value;
+  }
 }

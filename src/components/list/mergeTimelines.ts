@@ -42,6 +42,7 @@ export function mergeTimelines(
       hasMore: limitingList.value?.hasMore ?? false,
     },
     error: primary.error ?? (secondary.value ? secondary.error : null),
+    hasResponse: primary.hasResponse && secondary.hasResponse,
     isRefreshing: primary.isRefreshing || secondary.isRefreshing,
     refresh() {
       primary.refresh();

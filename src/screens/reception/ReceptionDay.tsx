@@ -17,16 +17,17 @@ import { getNameOptions } from '../../components/getNameOptions';
 import ListHeader from '../../components/list/ListHeader';
 import PagedList from '../../components/list/PagedList';
 import PickerChip from '../../components/PickerChip';
+import { useIncrementalList } from '../../hooks/useIncrementalList';
 import { getSinglePageList } from '../../hooks/usePagedList';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
+import { createReceptionDaySource } from '../../services/receptionService';
 import { createServicesSource } from '../../services/scheduleService';
 import BookingRow, { BookingRowContext } from './BookingRow';
 import CancellationSheet from './CancellationSheet';
 import DayNavigation from './DayNavigation';
-import { useReceptionDay } from './useReceptionDay';
 
 interface ReceptionDayProps {
   departmentId: string;
@@ -51,7 +52,7 @@ export default function ReceptionDay({
     [today],
   );
   const localDate = chosenDate ?? today;
-  const remoteBookings = useReceptionDay(departmentId, localDate);
+  const remoteBookings = useIncrementalList(createReceptionDaySource(firebase, departmentId, localDate));
   const services = (
     useRemoteValue(createServicesSource(firebase)).value ?? []
   ).filter(service => service.departmentId === departmentId);

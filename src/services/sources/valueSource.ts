@@ -19,9 +19,11 @@ export type Subscribe<Value> = (
   onParseError: ParseErrorHandler,
 ) => Unsubscribe;
 
-/** Describes server data for `useRemoteValue`. Sources with the same `cacheKey` are the same source. */
+/** Describes server data for `useRemoteValue`. Sources with the same `cacheKey` and `revision` are the same source. */
 export interface ValueSource<Value> {
   cacheKey: string;
+  /** A change replaces the source and subscribes again, but keeps the value. */
+  revision?: string;
   /** Returns the schema of the persisted copy. */
   getSchema(onParseError: ParseErrorHandler): z.ZodType<Value>;
   /** Emits only values that the server confirmed. */

@@ -1,4 +1,5 @@
 import { subHours } from 'date-fns/subHours';
+import { Timestamp } from 'firebase-admin/firestore';
 import { sendAppointmentReminders } from '../../../functions/src/appointments/sendAppointmentReminders';
 import {
   BOOKING_TIME,
@@ -69,6 +70,17 @@ test('the reminder job copies a changed office to future bookings', async () => 
   ]);
   expect(await server.readCollection('services')).toMatchObject([
     { hasUncopiedVisitDetails: false },
+  ]);
+});
+
+test('the copy advances updatedAt, by which a phone finds it', async () => {
+  const now = subHours(SLOT_START, 1);
+  await saveVisitDetails(server, { phone: '24609999' });
+
+  await runReminderJob(now);
+
+  expect(await server.readCollection('appointments')).toMatchObject([
+    { updatedAt: Timestamp.fromDate(now) },
   ]);
 });
 

@@ -22,7 +22,6 @@ let device;
 let office;
 /** That of `citizen-a`, which is too old to be among the changes. */
 let reference;
-let latestUpdateAt;
 
 async function seedBooking(owner, localTime, updatedAt) {
   const { appointmentId } = await office.seedBooking({ owner, localTime });
@@ -39,7 +38,7 @@ function waitForRemoval(name) {
 
 beforeEach(async () => {
   office = await seedOffice(server, { dayOffset: 0 });
-  latestUpdateAt = office.getInstant('02:00');
+  const latestUpdateAt = office.getInstant('02:00');
   reference = await seedBooking(
     'citizen-a',
     '09:00',
@@ -81,6 +80,11 @@ test("a deleted account's name leaves the cached day", async () => {
 });
 
 test('a commit that started before the latest cached change is read', async () => {
+  const latestUpdateAt = new Date();
+  await reference.update({ displayName: 'First Name', updatedAt: latestUpdateAt });
+  await setOnline(device, true);
+  await screen.findByText(/First Name/);
+  await setOnline(device, false);
   await reference.update({
     displayName: 'Changed Name',
     updatedAt: subSeconds(latestUpdateAt, BACKGROUND_TIMEOUT_SECONDS),

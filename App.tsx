@@ -38,7 +38,9 @@ export default function App({ dependencies }: AppProps): ReactNode {
               >
                 <GovernorateProvider>
                   <AppVersionGate>
-                    <UnreadCountProvider><AppNavigator /></UnreadCountProvider>
+                    <UnreadCountProvider>
+                      <AppNavigator />
+                    </UnreadCountProvider>
                   </AppVersionGate>
                 </GovernorateProvider>
               </ErrorBoundary>

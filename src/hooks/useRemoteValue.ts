@@ -170,7 +170,10 @@ function useStableSource<Value>(
   latestSource: ValueSource<Value> | null,
 ): ValueSource<Value> | null {
   const [source, setSource] = useState(latestSource);
-  if (source?.cacheKey !== latestSource?.cacheKey || source?.revision !== latestSource?.revision) {
+  if (
+    source?.cacheKey !== latestSource?.cacheKey ||
+    source?.revision !== latestSource?.revision
+  ) {
     setSource(latestSource);
     return latestSource;
   }

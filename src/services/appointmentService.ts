@@ -106,12 +106,15 @@ export function createUpcomingAppointmentsSource(
 ): IncrementalSource<Appointment> {
   const getCutoffTime = (): Date => startOfHour(getServerTime());
   return {
-    ...createTimeDependentSource('upcomingAppointments', appointmentSchema, () =>
-      query(
-        queryAppointments(firebase, { userId, status: 'booked' }),
-        where('end', '>', getCutoffTime()),
-        orderBy('end'),
-      ),
+    ...createTimeDependentSource(
+      'upcomingAppointments',
+      appointmentSchema,
+      () =>
+        query(
+          queryAppointments(firebase, { userId, status: 'booked' }),
+          where('end', '>', getCutoffTime()),
+          orderBy('end'),
+        ),
     ),
     itemSchema: appointmentSchema,
     queryChanges: updatedAfter =>

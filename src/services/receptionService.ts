@@ -1,11 +1,4 @@
-import {
-  and,
-  collection,
-  or,
-  orderBy,
-  query,
-  where,
-} from 'firebase/firestore';
+import { and, collection, or, orderBy, query, where } from 'firebase/firestore';
 import {
   bookAppointmentForCitizenContract,
   cancelAppointmentAsStaffContract,

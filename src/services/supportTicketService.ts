@@ -1,10 +1,4 @@
-import {
-  collection,
-  doc,
-  orderBy,
-  query,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, orderBy, query, where } from 'firebase/firestore';
 import {
   addSupportTicketReplyContract,
   closeSupportTicketContract,
@@ -23,10 +17,7 @@ import {
   createListSource,
   type ListSource,
 } from './sources/listSource';
-import {
-  createDocumentSource,
-  type ValueSource,
-} from './sources/valueSource';
+import { createDocumentSource, type ValueSource } from './sources/valueSource';
 
 export const createSupportTicket = createCallableClient(
   createSupportTicketContract,

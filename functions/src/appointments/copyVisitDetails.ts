@@ -20,7 +20,9 @@ async function copyToFutureBookings(
     buildFutureBookingsQuery(context, serviceSnapshot.id, now),
     snapshots => {
       const pageBatch = firestore.batch();
-      snapshots.forEach(({ ref }) => pageBatch.update(ref, { visitDetails, updatedAt: now }));
+      snapshots.forEach(({ ref }) =>
+        pageBatch.update(ref, { visitDetails, updatedAt: now }),
+      );
       return pageBatch.commit();
     },
   );

@@ -52,7 +52,9 @@ export default function ReceptionDay({
     [today],
   );
   const localDate = chosenDate ?? today;
-  const remoteBookings = useIncrementalList(createReceptionDaySource(firebase, departmentId, localDate));
+  const remoteBookings = useIncrementalList(
+    createReceptionDaySource(firebase, departmentId, localDate),
+  );
   const services = (
     useRemoteValue(createServicesSource(firebase)).value ?? []
   ).filter(service => service.departmentId === departmentId);

@@ -81,7 +81,10 @@ test("a deleted account's name leaves the cached day", async () => {
 
 test('a commit that started before the latest cached change is read', async () => {
   const latestUpdateAt = new Date();
-  await reference.update({ displayName: 'First Name', updatedAt: latestUpdateAt });
+  await reference.update({
+    displayName: 'First Name',
+    updatedAt: latestUpdateAt,
+  });
   await setOnline(device, true);
   await screen.findByText(/First Name/);
   await setOnline(device, false);

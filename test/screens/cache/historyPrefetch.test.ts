@@ -2,7 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { buildSubmission, seedComplaint } from '../../fixtures/complaints';
 import { pressControls, setOnline } from '../../fixtures/interactions';
-import { buildTicketInput, seedTicket, sendTicketReply } from '../../fixtures/supportTickets';
+import {
+  buildTicketInput,
+  seedTicket,
+  sendTicketReply,
+} from '../../fixtures/supportTickets';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -68,7 +72,8 @@ test("a ticket's unread reply opens offline from the inbox", async () => {
 });
 
 test('the unread replies to several tickets are cached, also a later reply', async () => {
-  const sendReply = ({ ticketId }, text) => sendTicketReply(server, 'admin', ticketId, { text });
+  const sendReply = ({ ticketId }, text) =>
+    sendTicketReply(server, 'admin', ticketId, { text });
   const tickets = [await seedTicket(server), await seedTicket(server)];
   await Promise.all(tickets.map(ticket => sendReply(ticket, 'First reply')));
   const device = await launchApp('citizen-a');
@@ -78,5 +83,9 @@ test('the unread replies to several tickets are cached, also a later reply', asy
 
   await sendReply(tickets[0], 'Second reply');
 
-  await waitForCachedText(device, `messages/${tickets[0].ticketId}`, 'Second reply');
+  await waitForCachedText(
+    device,
+    `messages/${tickets[0].ticketId}`,
+    'Second reply',
+  );
 });

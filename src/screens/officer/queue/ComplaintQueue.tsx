@@ -30,7 +30,7 @@ export default function ComplaintQueue({
   const { filterLabels } = useQueueLabels(queueQuery);
   const source = createQueueListSource(firebase, queueQuery);
   const list = usePagedList(source);
-  const counts = useQueueCounts(queueQuery, list.value?.items, isSelecting);
+  const counts = useQueueCounts(queueQuery, list, isSelecting);
   const complaints = list.value?.items ?? [];
   const { departmentId, officerId } = queueQuery;
   const isOfficer = officerId !== null;

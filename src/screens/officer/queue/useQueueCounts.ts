@@ -1,7 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import type { Complaint } from '../../../../domain/complaints/complaint';
 import { useFocusedRemoteValue } from '../../../hooks/useFocusedRemoteValue';
+import type { PagedListState } from '../../../hooks/usePagedList';
+import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import {
   createLatestUpdateSource,
@@ -14,31 +16,37 @@ import type { QueueQuery } from '../../../services/queueQuery';
 const REFRESH_DEBOUNCE_MS = 400;
 const MAX_REFRESH_DELAY_MS = 5000;
 
-/** Counts are not live, so they are requested again on focus and after a change, which can be beyond `loadedComplaints`. */
+/** Counts are not live, so they are requested again on focus and after a change, which can be beyond the loaded pages of `list`. */
 export function useQueueCounts(
   queueQuery: QueueQuery,
-  loadedComplaints: Complaint[] | undefined,
+  list: PagedListState<Complaint>,
   isSelecting: boolean,
 ): QueueCounts {
   const { firebase } = useDependencies();
-  const counts = useFocusedRemoteValue(
-    createQueueCountsSource(firebase, queueQuery),
-  );
   const latestUpdate = useFocusedRemoteValue(
     createLatestUpdateSource(firebase, queueQuery.departmentId),
-  ).value;
+  );
+  // A count that preceded a listener's first response could miss a change between the two.
+  // A selection hides the counts. Its end requests them, because an assignment does not advance `updatedAt`.
+  const isActive = list.hasResponse && latestUpdate.hasResponse && !isSelecting;
+  const counts = useRemoteValue(
+    createQueueCountsSource(firebase, queueQuery),
+    isActive,
+  );
   const refreshCounts = useDebouncedCallback(
     counts.refresh,
     REFRESH_DEBOUNCE_MS,
     { maxWait: MAX_REFRESH_DELAY_MS },
   );
 
-  // A selection hides the counts. Its end refreshes them, because an assignment does not advance `updatedAt`.
+  const wasActiveRef = useRef(false);
   useEffect(() => {
-    if (loadedComplaints && !isSelecting) {
+    // An activation sends its own request.
+    if (isActive && wasActiveRef.current) {
       refreshCounts();
     }
-  }, [loadedComplaints, latestUpdate, isSelecting, refreshCounts]);
+    wasActiveRef.current = isActive;
+  }, [list.value, latestUpdate.value, isActive, refreshCounts]);
 
   return counts.value ?? {};
 }

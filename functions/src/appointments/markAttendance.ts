@@ -65,7 +65,7 @@ export async function markAttendance(
         context,
         transaction,
         versionSnapshot,
-        appointment,
+        { id: appointmentId, userId, serviceId },
       );
     }
     updateAppointment(context, transaction, snapshot, {

@@ -2,6 +2,7 @@ import { isEqual } from 'date-fns/isEqual';
 import type {
   DocumentReference,
   DocumentSnapshot,
+  Query,
 } from 'firebase-admin/firestore';
 import { officeClosureSchema } from '../../../domain/appointments/officeClosure';
 import type { Service } from '../../../domain/appointments/service';
@@ -14,6 +15,7 @@ import { slotTemplateSchema } from '../../../domain/appointments/slotTemplate';
 import { RefusalError } from '../../../domain/refusal';
 import { parseDocuments, type AtomicWriter } from '../database/documents';
 import { requireUnchanged } from '../database/optimisticWrites';
+import { readDocuments, readQuery } from '../database/prefetch';
 import type { ServerContext } from '../runtime/context';
 import { getPublicSettingsReference } from '../settings/loadSettings';
 import { formatLocalDate } from '../settings/localTime';
@@ -58,6 +60,25 @@ export function getSlotReferences(
     getPublicSettingsReference(context),
     firestore.doc(`services/${parseSlotId(slotId).serviceId}`),
     firestore.doc(`slots/${slotId}`),
+  ];
+}
+
+/** The reads of `reserveSlot`. They must follow the read of `service`, whose precondition covers the schedule. */
+export function listScheduleReads(
+  context: ServerContext,
+  { id: serviceId, departmentId }: Service,
+  localDate: string,
+): [
+  department: DocumentReference,
+  counts: DocumentReference,
+  templates: Query,
+  closures: Query,
+] {
+  return [
+    context.firestore.doc(`departments/${departmentId}`),
+    getCountsReference(context, serviceId, localDate),
+    buildTemplatesQuery(context, serviceId),
+    buildClosuresQuery(context, departmentId, localDate, localDate),
   ];
 }
 
@@ -107,9 +128,8 @@ export async function reserveSlot(
   writer: AtomicWriter,
   { serviceSnapshot, slotSnapshot, timeZone }: SlotRequest,
 ): Promise<{ service: Service; slot: ScheduledSlot }> {
-  const { firestore, now } = context;
+  const { now } = context;
   const service = requireActiveService(serviceSnapshot);
-  const { departmentId } = service;
   const { start, end } = parseSlotId(slotSnapshot.id);
   // The slot's own count comes from the first read, so that a concurrent replay does not fill it.
   const ownInterval = {
@@ -122,14 +142,13 @@ export async function reserveSlot(
   requireCapacity(ownInterval, [ownInterval], service);
 
   const localDate = formatLocalDate(start, timeZone);
+  const [departmentReference, countsReference, templatesQuery, closuresQuery] =
+    listScheduleReads(context, service, localDate);
   const [[departmentSnapshot, countsSnapshot], templates, closures] =
     await Promise.all([
-      firestore.getAll(
-        firestore.doc(`departments/${departmentId}`),
-        getCountsReference(context, service.id, localDate),
-      ),
-      buildTemplatesQuery(context, service.id).get(),
-      buildClosuresQuery(context, departmentId, localDate, localDate).get(),
+      readDocuments(context, [departmentReference, countsReference]),
+      readQuery(context, templatesQuery),
+      readQuery(context, closuresQuery),
     ]);
   requireActiveServiceDepartment(departmentSnapshot);
 

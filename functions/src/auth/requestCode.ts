@@ -6,7 +6,10 @@ import { DEFAULT_LANGUAGE, type Language } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
 import { prefetchReads } from '../database/prefetch';
 import type { PublicContext } from '../runtime/context';
-import { loadAllSettings } from '../settings/loadSettings';
+import {
+  listSettingsReferences,
+  loadAllSettings,
+} from '../settings/loadSettings';
 import { attemptSms } from '../sms/attemptSms';
 import { reportBudgetUse } from '../sms/reportBudgetUse';
 import { readSentCount } from '../sms/sendCounter';
@@ -14,7 +17,7 @@ import {
   getInstallationReference,
   isKnownInstallation,
 } from './knownInstallations';
-import { requireMobileNumber } from './requireMobileNumber';
+import { resolveMobileNumber } from './requireMobileNumber';
 import {
   createExhaustedRefusal,
   listLimitReferences,
@@ -42,21 +45,20 @@ export async function requestCode(
   requestContext: PublicContext,
   input: CallableInput<typeof requestCodeContract>,
 ): Promise<void> {
-  const { settings, privateSettings } = await loadAllSettings(requestContext);
-  const mobileNumber = requireMobileNumber(input.phone, settings);
+  const mobileNumber = await resolveMobileNumber(requestContext, input.phone);
   const client = {
     phone: mobileNumber.e164,
     installationId: input.installationId ?? null,
   };
-  const request = { mobileNumber, settings, privateSettings };
   const context = await prefetchReads(requestContext, [
+    ...listSettingsReferences(requestContext),
     getInstallationReference(requestContext, client),
     getSignInCodeReference(requestContext, client),
-    ...listLimitReferences(requestContext, request),
+    ...listLimitReferences(requestContext, client.phone),
   ]);
   const limits = await selectSendLimits(
     context,
-    request,
+    { mobileNumber, ...(await loadAllSettings(context)) },
     await isKnownInstallation(context, client),
   );
   const code = generateCode();

@@ -4,6 +4,8 @@ import {
 } from '../../../domain/auth/phoneNumber';
 import { RefusalError } from '../../../domain/refusal';
 import type { PublicSettings } from '../../../domain/settings/settings';
+import type { ServerContext } from '../runtime/context';
+import { findPublicSettings } from '../settings/loadSettings';
 
 export function requireMobileNumber(
   phone: string,
@@ -19,4 +21,15 @@ export function requireMobileNumber(
     );
   }
   return mobileNumber;
+}
+
+/** Reads the settings only if `phone` needs their default region. The app sends the international format. */
+export async function resolveMobileNumber(
+  context: ServerContext,
+  phone: string,
+): Promise<MobileNumber> {
+  return (
+    parseMobileNumber(phone, null) ??
+    requireMobileNumber(phone, await findPublicSettings(context))
+  );
 }

@@ -15,7 +15,11 @@ import { checkRateLimit } from '../rateLimits/rateLimit';
 import type { PublicContext, ServerContext } from '../runtime/context';
 import { reportBudgetUse } from '../sms/reportBudgetUse';
 import { readSentCount, type SendCounter } from '../sms/sendCounter';
-import { getSmsBudget, type SmsBudget } from '../sms/smsBudget';
+import {
+  getSmsBudget,
+  listCandidateBudgetReferences,
+  type SmsBudget,
+} from '../sms/smsBudget';
 import { computeHmac } from './computeHmac';
 import {
   getRemainingAttemptCount,
@@ -102,20 +106,31 @@ async function requireBudget(
   return sentCount;
 }
 
+function getHourIndex(now: Date): number {
+  return Math.floor(now.getTime() / HOUR_MS);
+}
+
+function getAddressCountReference(
+  context: ServerContext,
+  sourceAddress: string,
+): DocumentReference {
+  const hourIndex = getHourIndex(context.now);
+  const id = computeHmac(context, 'address', String(hourIndex), sourceAddress);
+  return context.firestore.doc(`rateLimits/${id}`);
+}
+
 function getAddressCounter(
   context: PublicContext,
   { hourlyCodesPerAddress }: PrivateSettings,
 ): SendCounter | null {
-  const { firestore, now, sourceAddress } = context;
+  const { now, sourceAddress } = context;
   if (!sourceAddress) {
     return null;
   }
-  const hourIndex = Math.floor(now.getTime() / HOUR_MS);
-  const id = computeHmac(context, 'address', String(hourIndex), sourceAddress);
   return {
-    reference: firestore.doc(`rateLimits/${id}`),
+    reference: getAddressCountReference(context, sourceAddress),
     maxCount: hourlyCodesPerAddress,
-    resetsAt: new Date((hourIndex + 1) * HOUR_MS),
+    resetsAt: new Date((getHourIndex(now) + 1) * HOUR_MS),
   };
 }
 
@@ -144,17 +159,20 @@ export function getNumberUsageReference(
   );
 }
 
-/** The counts that a request reads, except those of the reserved budget. */
+/** The counts that a request for `phone` can read, whatever the settings, except those of the reserved budget. */
 export function listLimitReferences(
   context: PublicContext,
-  request: CodeRequest,
+  phone: string,
 ): DocumentReference[] {
-  const addressCounter = getAddressCounter(context, request.privateSettings);
+  const { sourceAddress } = context;
   return [
-    getRegionalBudget(context, request).reference,
-    ...(addressCounter ? [addressCounter.reference] : []),
+    ...listCandidateBudgetReferences(context, 'domestic'),
+    ...listCandidateBudgetReferences(context, 'foreign'),
+    ...(sourceAddress
+      ? [getAddressCountReference(context, sourceAddress)]
+      : []),
     ...[...UNKNOWN_INSTALLATION_LIMITS, KNOWN_INSTALLATION_LIMIT].map(limit =>
-      getNumberUsageReference(context, limit, request.mobileNumber.e164),
+      getNumberUsageReference(context, limit, phone),
     ),
   ];
 }

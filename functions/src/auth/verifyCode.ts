@@ -1,6 +1,5 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { verifyCodeContract } from '../../../domain/auth/contracts';
-import { parseMobileNumber } from '../../../domain/auth/phoneNumber';
 import { normaliseSignInCode } from '../../../domain/auth/signInCode';
 import type {
   CallableInput,
@@ -13,11 +12,14 @@ import type { SessionClaims } from '../../../domain/users/session';
 import { parseOptionalDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
-import { findPublicSettings } from '../settings/loadSettings';
-import { findOrCreateUser, setRoleClaims } from '../users/accounts';
+import {
+  areClaimsCurrent,
+  findOrCreateAccount,
+  setRoleClaims,
+} from '../users/accounts';
 import { computeHmac } from './computeHmac';
 import { recordSignIn } from './knownInstallations';
-import { requireMobileNumber } from './requireMobileNumber';
+import { resolveMobileNumber } from './requireMobileNumber';
 import {
   getRemainingAttemptCount,
   getSignInCodeReference,
@@ -83,10 +85,7 @@ export async function verifyCode(
   context: ServerContext,
   input: CallableInput<typeof verifyCodeContract>,
 ): Promise<CallableResult<typeof verifyCodeContract>> {
-  // The app sends the international format, which needs no default region.
-  const mobileNumber =
-    parseMobileNumber(input.phone, null) ??
-    requireMobileNumber(input.phone, await findPublicSettings(context));
+  const mobileNumber = await resolveMobileNumber(context, input.phone);
   const client = {
     phone: mobileNumber.e164,
     installationId: input.installationId ?? null,
@@ -94,13 +93,13 @@ export async function verifyCode(
   await retryOnWriteConflict(() =>
     consumeCode(context, client, normaliseSignInCode(input.code)),
   );
-  const user = await findOrCreateUser(
+  const { user, claims: storedClaims } = await findOrCreateAccount(
     context,
     client.phone,
     input.language ?? DEFAULT_LANGUAGE,
   );
   await Promise.all([
-    setRoleClaims(context, user),
+    !areClaimsCurrent(storedClaims, user) && setRoleClaims(context, user),
     recordSignIn(context, client, user),
   ]);
   const claims: SessionClaims = { sessionStartedAtMs: context.now.getTime() };

@@ -24,7 +24,7 @@ import {
   setComplaintSupport,
 } from './setComplaintSupport';
 import { listSubmissionReads, submitComplaint } from './submitComplaint';
-import { transferComplaint } from './transferComplaint';
+import { listTransferReads, transferComplaint } from './transferComplaint';
 
 export const complaintFeature: ServerFeature = {
   callables: [
@@ -50,7 +50,11 @@ export const complaintFeature: ServerFeature = {
     ),
     defineCallable(applyBulkActionContract, applyBulkAction),
     defineCallable(makeComplaintPrivateContract, makeComplaintPrivate),
-    defineCallable(transferComplaintContract, transferComplaint),
+    defineCallable(
+      transferComplaintContract,
+      transferComplaint,
+      listTransferReads,
+    ),
     defineCallable(
       setComplaintSupportContract,
       setComplaintSupport,

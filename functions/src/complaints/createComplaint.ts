@@ -12,7 +12,10 @@ import { buildComplaintSearchTokens } from '../../../domain/complaints/complaint
 import { formatRefNo } from '../../../domain/complaints/referenceNumber';
 import { DISTRICT_INDEX_PATH } from '../../../domain/districts/district';
 import { findDistrictId } from '../../../domain/districts/districtBoundary';
-import type { Attachment } from '../../../domain/media/attachment';
+import type {
+  Attachment,
+  AttachmentInput,
+} from '../../../domain/media/attachment';
 import type { PublicSettings } from '../../../domain/settings/settings';
 import type { User } from '../../../domain/users/user';
 import {
@@ -139,22 +142,33 @@ function listValidationReferences(
   ];
 }
 
-/** The reads of `createComplaint` that precede `loadAttachments`. */
-export function listValidationReads(
-  context: ServerContext,
-  identifiers: ComplaintIdentifiers,
-): Read[] {
-  return [
-    ...listValidationReferences(context, identifiers),
-    buildClosedPeriodsQuery(context, identifiers.departmentId, context.now),
-  ];
-}
-
-export function getCounterReference(
+function getCounterReference(
   { firestore }: ServerContext,
   year: number,
 ): DocumentReference {
   return firestore.doc(`counters/complaints-${year}`);
+}
+
+/** The reads of `createComplaint` that a prefetch can supply. `relatedReads` are those of `loadOwnerId` and `relatedWrites`. */
+export function listComplaintCreationReads(
+  context: ServerContext,
+  input: ComplaintIdentifiers & { attachments: AttachmentInput[] },
+  relatedReads: Read[],
+): Read[] {
+  const validationReads = [
+    ...listValidationReferences(context, input),
+    buildClosedPeriodsQuery(context, input.departmentId, context.now),
+  ];
+  // The other reads follow the verification of an attachment, which outlasts a prefetch.
+  if (input.attachments.length > 0) {
+    return validationReads;
+  }
+  return [
+    ...validationReads,
+    // While the local year differs, its counter costs another round trip.
+    getCounterReference(context, context.now.getUTCFullYear()),
+    ...relatedReads,
+  ];
 }
 
 function buildReplayResult(snapshot: DocumentSnapshot): CreationResult {

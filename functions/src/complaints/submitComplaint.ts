@@ -11,11 +11,7 @@ import { verifyAttachments } from '../media/attachments';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext, CallerIdContext } from '../runtime/context';
 import { getComplaintReference } from './complaintAccess';
-import {
-  createComplaint,
-  getCounterReference,
-  listValidationReads,
-} from './createComplaint';
+import { createComplaint, listComplaintCreationReads } from './createComplaint';
 import {
   findSourceComplaint,
   loadResubmittedAttachments,
@@ -40,21 +36,13 @@ export function listSubmissionReads(
   input: Input,
 ): Read[] {
   const id = deriveComplaintId(context, input.draftId);
-  const validationReads = listValidationReads(context, { ...input, id });
-  if (input.sourceComplaintId) {
-    validationReads.push(
-      getComplaintReference(context, input.sourceComplaintId),
-    );
-  }
-  // The counter is read just before the commit, and verifying an attachment outlasts a prefetch.
-  if (input.attachments.length > 0) {
-    return validationReads;
-  }
   return [
-    ...validationReads,
-    // While the local year differs, its counter costs another round trip.
-    getCounterReference(context, context.now.getUTCFullYear()),
-    getUsageReference(context, COMPLAINT_QUOTA),
+    ...listComplaintCreationReads(context, { ...input, id }, [
+      getUsageReference(context, COMPLAINT_QUOTA),
+    ]),
+    ...(input.sourceComplaintId
+      ? [getComplaintReference(context, input.sourceComplaintId)]
+      : []),
   ];
 }
 

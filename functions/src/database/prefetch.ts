@@ -71,12 +71,34 @@ export async function readDocuments(
     : context.firestore.getAll(...references);
 }
 
-export async function readQuery(
+function findPrefetchedQuery(
   { prefetchResults }: ReadContext,
   query: Query,
-): Promise<QuerySnapshot> {
-  const snapshot = prefetchResults?.querySnapshots.find(candidate =>
-    candidate.query.isEqual(query),
+): QuerySnapshot | undefined {
+  return prefetchResults?.querySnapshots.find(snapshot =>
+    snapshot.query.isEqual(query),
   );
-  return snapshot ?? query.get();
+}
+
+export async function readQuery(
+  context: ReadContext,
+  query: Query,
+): Promise<QuerySnapshot> {
+  return findPrefetchedQuery(context, query) ?? query.get();
+}
+
+/**
+ * For a query whose result a precondition on `guardSnapshot` keeps valid. The requests of a prefetch
+ * run in any order, so a result that precedes the last write of that document is read again.
+ */
+export async function readGuardedQuery(
+  context: ReadContext,
+  query: Query,
+  guardSnapshot: DocumentSnapshot,
+): Promise<QuerySnapshot> {
+  const snapshot = findPrefetchedQuery(context, query);
+  const { updateTime } = guardSnapshot;
+  return snapshot && (!updateTime || updateTime <= snapshot.readTime)
+    ? snapshot
+    : query.get();
 }

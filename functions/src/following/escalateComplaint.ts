@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import { complaintSchema } from '../../../domain/complaints/complaint';
 import { isOverdue } from '../../../domain/complaints/dueDate';
@@ -8,84 +8,101 @@ import { listSupervisors } from '../assignments/departmentStaff';
 import { changeComplaint } from '../complaints/changeComplaint';
 import {
   getComplaintReference,
-  readComplaint,
   requireComplaintActor,
 } from '../complaints/complaintAccess';
 import { addStaffNotifications } from '../complaints/notifyStaff';
-import { updateChangedFields } from '../database/changedFields';
-import { parseDocument } from '../database/documents';
-import type { CallerContext } from '../runtime/context';
+import { parseDocument, type AtomicWriter } from '../database/documents';
+import {
+  commitWithLockFallback,
+  createPreconditionWriter,
+} from '../database/optimisticWrites';
+import { readDocuments } from '../database/prefetch';
+import type { CallerContext, ServerContext } from '../runtime/context';
+
+type Input = CallableInput<typeof escalateComplaintContract>;
 
 /** A complaint has one escalation, so a fixed id identifies a replay. */
 const ESCALATION_EVENT_ID = 'escalation';
 
-/** The queue lists only the primary. It gets no event, which its own owner would read. */
+/**
+ * The queue lists only the primary. It gets no event, which its own owner would read. The write
+ * needs no precondition, because the mark is correct while the escalated complaint is linked.
+ */
 async function markPrimaryEscalated(
   context: CallerContext,
-  transaction: Transaction,
+  writer: AtomicWriter,
   primaryComplaintId: string,
 ): Promise<void> {
-  const primary = await readComplaint(context, transaction, primaryComplaintId);
-  updateChangedFields(
-    transaction,
-    getComplaintReference(context, primaryComplaintId),
-    primary,
-    { escalatedAt: primary.escalatedAt ?? context.now },
+  const reference = getComplaintReference(context, primaryComplaintId);
+  const primary = parseDocument(complaintSchema, await reference.get());
+  writer.update(reference, { escalatedAt: primary.escalatedAt ?? context.now });
+}
+
+export function listEscalationReads(
+  context: ServerContext,
+  { complaintId }: Pick<Input, 'complaintId'>,
+): DocumentReference[] {
+  const reference = getComplaintReference(context, complaintId);
+  return [reference, reference.collection('events').doc(ESCALATION_EVENT_ID)];
+}
+
+async function writeEscalation(
+  context: CallerContext,
+  commitWriter: AtomicWriter,
+  { complaintId, text }: Input,
+): Promise<void> {
+  const { caller, now } = context;
+  const [complaintSnapshot, eventSnapshot] = await readDocuments(
+    context,
+    listEscalationReads(context, { complaintId }),
+  );
+  const complaint = parseDocument(complaintSchema, complaintSnapshot);
+  requireComplaintActor(complaint, caller);
+  if (eventSnapshot.exists) {
+    if (eventSnapshot.get('text') === text) {
+      return;
+    }
+    throw new RefusalError(
+      'complaint-already-escalated',
+      `complaintId=${complaintId} has an escalation with different text`,
+    );
+  }
+  if (!isOverdue(complaint, now)) {
+    throw new RefusalError(
+      'complaint-not-overdue',
+      `complaintId=${complaintId} has status=${complaint.status} and dueAt=${complaint.dueAt.toISOString()}`,
+    );
+  }
+
+  const writer = createPreconditionWriter(commitWriter, complaintSnapshot);
+  if (complaint.primaryComplaintId !== null) {
+    await markPrimaryEscalated(context, writer, complaint.primaryComplaintId);
+  }
+  await changeComplaint(context, writer, complaint, {
+    author: caller,
+    fields: {
+      escalatedAt: complaint.escalatedAt ?? now,
+      ownerEscalatedAt: now,
+      hasUnansweredReply: true,
+    },
+    event: { id: ESCALATION_EVENT_ID, kind: 'escalation', text },
+  });
+  addStaffNotifications(
+    context,
+    writer,
+    complaint,
+    'complaint_escalated',
+    await listSupervisors(context, complaint.departmentId),
   );
 }
 
-export async function escalateComplaint(
+export function escalateComplaint(
   context: CallerContext,
-  { complaintId, text }: CallableInput<typeof escalateComplaintContract>,
+  input: Input,
 ): Promise<void> {
-  const { firestore, caller, now } = context;
-  const complaintReference = getComplaintReference(context, complaintId);
-
-  await firestore.runTransaction(async transaction => {
-    const [complaintSnapshot, eventSnapshot] = await transaction.getAll(
-      complaintReference,
-      complaintReference.collection('events').doc(ESCALATION_EVENT_ID),
-    );
-    const complaint = parseDocument(complaintSchema, complaintSnapshot);
-    requireComplaintActor(complaint, caller);
-    if (eventSnapshot.exists) {
-      if (eventSnapshot.get('text') === text) {
-        return;
-      }
-      throw new RefusalError(
-        'complaint-already-escalated',
-        `complaintId=${complaintId} has an escalation with different text`,
-      );
-    }
-    if (!isOverdue(complaint, now)) {
-      throw new RefusalError(
-        'complaint-not-overdue',
-        `complaintId=${complaintId} has status=${complaint.status} and dueAt=${complaint.dueAt.toISOString()}`,
-      );
-    }
-
-    if (complaint.primaryComplaintId !== null) {
-      await markPrimaryEscalated(
-        context,
-        transaction,
-        complaint.primaryComplaintId,
-      );
-    }
-    await changeComplaint(context, transaction, complaint, {
-      author: caller,
-      fields: {
-        escalatedAt: complaint.escalatedAt ?? now,
-        ownerEscalatedAt: now,
-        hasUnansweredReply: true,
-      },
-      event: { id: ESCALATION_EVENT_ID, kind: 'escalation', text },
-    });
-    addStaffNotifications(
-      context,
-      transaction,
-      complaint,
-      'complaint_escalated',
-      await listSupervisors(context, complaint.departmentId),
-    );
-  });
+  return commitWithLockFallback(
+    context.firestore,
+    getComplaintReference(context, input.complaintId),
+    writer => writeEscalation(context, writer, input),
+  );
 }

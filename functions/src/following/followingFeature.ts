@@ -1,12 +1,18 @@
 import { escalateComplaintContract } from '../../../domain/following/contracts';
 import { defineCallable } from '../runtime/callable';
 import type { ServerFeature } from '../runtime/serverFeature';
-import { escalateComplaint } from './escalateComplaint';
+import { escalateComplaint, listEscalationReads } from './escalateComplaint';
 import { queueOutcomeSms } from './queueOutcomeSms';
 import { sendOverdueSummaries } from './sendOverdueSummaries';
 
 export const followingFeature: ServerFeature = {
-  callables: [defineCallable(escalateComplaintContract, escalateComplaint)],
+  callables: [
+    defineCallable(
+      escalateComplaintContract,
+      escalateComplaint,
+      listEscalationReads,
+    ),
+  ],
   jobs: {
     queueOutcomeSms: { schedule: 'every 5 minutes', runJob: queueOutcomeSms },
     // UTC, which is the start of the working day in the Gulf.

@@ -5,6 +5,7 @@ import { STAFF_BOOKING_QUOTA } from '../../../domain/quotas';
 import type { bookAppointmentForCitizenContract } from '../../../domain/reception/contracts';
 import {
   getBookingVersionReference,
+  listActiveAppointmentReads,
   requireNoOtherActiveAppointment,
 } from '../appointments/bookingVersions';
 import {
@@ -13,22 +14,37 @@ import {
   commitBooking,
 } from '../appointments/bookingWrites';
 import { requireActiveService } from '../appointments/requireActiveService';
-import { getSlotReferences, reserveSlot } from '../appointments/reserveSlot';
+import {
+  getSlotReferences,
+  listScheduleReads,
+  reserveSlot,
+} from '../appointments/reserveSlot';
+import { parseSlotId } from '../appointments/slotId';
 import { requireDepartmentStaff } from '../assignments/departmentStaff';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { getIdempotentReference } from '../database/getIdempotentReference';
-import { readDocuments } from '../database/prefetch';
+import {
+  prefetchReads,
+  readDocument,
+  readDocuments,
+  type Read,
+} from '../database/prefetch';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext, CallerIdContext } from '../runtime/context';
 import { requirePublicSettings } from '../settings/loadSettings';
+import { formatLocalDate } from '../settings/localTime';
 import { addQueuedSms } from '../sms/addQueuedSms';
-import { findOrCreateCallerAccount } from '../telephone/findOrCreateCallerAccount';
+import {
+  findCallerAccount,
+  findOrCreateCallerAccount,
+  listCallerAccountReads,
+} from '../telephone/findOrCreateCallerAccount';
 import { buildAuditTarget } from './buildAuditTarget';
 import { formatBookingSms } from './formatBookingSms';
 
 type Input = CallableInput<typeof bookAppointmentForCitizenContract>;
 
-export function listStaffBookingReads(
+function listStaffBookingReferences(
   context: CallerIdContext,
   { requestId, slotId }: Input,
 ): DocumentReference[] {
@@ -44,44 +60,68 @@ export function listStaffBookingReads(
   ];
 }
 
+export function listStaffBookingReads(
+  context: CallerIdContext,
+  input: Input,
+): Read[] {
+  return [
+    ...listStaffBookingReferences(context, input),
+    ...listCallerAccountReads(context, input.phone),
+  ];
+}
+
 async function createStaffBooking(
   context: CallerContext,
   batch: WriteBatch,
   input: Input,
 ): Promise<BookingResult> {
   const { caller } = context;
-  const { phone, displayName } = input;
+  const { slotId, phone, displayName } = input;
   const [
     settingsSnapshot,
     serviceSnapshot,
     slotSnapshot,
     usageSnapshot,
     appointmentSnapshot,
-  ] = await readDocuments(context, listStaffBookingReads(context, input));
+  ] = await readDocuments(context, listStaffBookingReferences(context, input));
   const settings = requirePublicSettings(settingsSnapshot);
   if (appointmentSnapshot.exists) {
     return buildReplayResult(appointmentSnapshot);
   }
 
   const { id } = appointmentSnapshot;
-  const { id: serviceId, departmentId } = requireActiveService(serviceSnapshot);
-  requireDepartmentStaff(caller, departmentId);
+  const { timeZone } = settings;
+  const service = requireActiveService(serviceSnapshot);
+  requireDepartmentStaff(caller, service.departmentId);
   consumeRateLimit(context, batch, STAFF_BOOKING_QUOTA, usageSnapshot);
-  const reservation = await reserveSlot(context, batch, {
+  const account = phone
+    ? await findCallerAccount(context, phone, settings)
+    : null;
+  const localDate = formatLocalDate(parseSlotId(slotId).start, timeZone);
+  const prefetchContext = await prefetchReads(context, [
+    ...listScheduleReads(context, service, localDate),
+    ...(account
+      ? listActiveAppointmentReads(context, account.id, service.id)
+      : []),
+  ]);
+  const reservation = await reserveSlot(prefetchContext, batch, {
     serviceSnapshot,
     slotSnapshot,
-    timeZone: settings.timeZone,
+    timeZone,
   });
   // Follows the checks, so that a refused call does not store the number.
   const owner = phone
-    ? await findOrCreateCallerAccount(context, phone, settings)
+    ? (account ?? (await findOrCreateCallerAccount(context, phone, settings)))
     : null;
   if (owner) {
     await requireNoOtherActiveAppointment(
-      context,
+      prefetchContext,
       batch,
-      await getBookingVersionReference(context, owner.id, serviceId).get(),
-      { id, userId: owner.id, serviceId },
+      await readDocument(
+        prefetchContext,
+        getBookingVersionReference(context, owner.id, service.id),
+      ),
+      { id, userId: owner.id, serviceId: service.id },
     );
   }
 

@@ -89,6 +89,15 @@ function listReadsIfValid(listReads: () => Read[]): Read[] {
   }
 }
 
+/** A prefetch precedes the authorisation, so its duration could reveal a result to a role that is refused. */
+function hasRefusedRoleClaim(
+  { allowedRoles }: AuthenticatedCallableContract,
+  auth: HttpsRequest['auth'],
+): boolean {
+  const role = auth?.token.role;
+  return role !== undefined && !allowedRoles.includes(role);
+}
+
 /** The result of `listFirstReads` is prefetched with the caller's account, which saves a round trip. */
 export function defineCallable<Contract extends AuthenticatedCallableContract>(
   contract: Contract,
@@ -100,7 +109,7 @@ export function defineCallable<Contract extends AuthenticatedCallableContract>(
     async handleRequest(context, { auth, data }) {
       const session = findSession(auth);
       const firstReads =
-        session && listFirstReads
+        session && listFirstReads && !hasRefusedRoleClaim(contract, auth)
           ? listReadsIfValid(() =>
               listFirstReads(
                 { ...context, caller: { id: session.uid } },

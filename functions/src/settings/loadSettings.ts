@@ -10,7 +10,7 @@ import {
   type PublicSettings,
 } from '../../../domain/settings/settings';
 import { parseOptionalDocument } from '../database/documents';
-import { readDocument } from '../database/prefetch';
+import { readDocument, readDocuments } from '../database/prefetch';
 import type { ServerContext } from '../runtime/context';
 
 export function getPublicSettingsReference({
@@ -51,15 +51,23 @@ export async function loadPublicSettings(
   );
 }
 
+export function listSettingsReferences(
+  context: ServerContext,
+): [publicSettings: DocumentReference, privateSettings: DocumentReference] {
+  return [
+    getPublicSettingsReference(context),
+    context.firestore.doc('settings/private'),
+  ];
+}
+
 /** Reads both documents in one request. `settings` is null until an admin saves them. */
 export async function loadAllSettings(context: ServerContext): Promise<{
   settings: PublicSettings | null;
   privateSettings: PrivateSettings;
 }> {
-  const { firestore } = context;
-  const [publicSnapshot, privateSnapshot] = await firestore.getAll(
-    getPublicSettingsReference(context),
-    firestore.doc('settings/private'),
+  const [publicSnapshot, privateSnapshot] = await readDocuments(
+    context,
+    listSettingsReferences(context),
   );
   return {
     settings: parseOptionalDocument(completeSettingsSchema, publicSnapshot),

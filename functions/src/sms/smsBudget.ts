@@ -1,3 +1,4 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { addDaysToLocalDate } from '../../../domain/localDate';
 import type {
   PrivateSettings,
@@ -12,6 +13,25 @@ export interface SmsBudget extends SendCounter {
   kind: SmsBudgetKind;
 }
 
+function getBudgetReference(
+  { firestore }: ServerContext,
+  kind: SmsBudgetKind,
+  localDate: string,
+): DocumentReference {
+  return firestore.doc(`rateLimits/sms-${kind}-${localDate}`);
+}
+
+/** Includes today's count in every time zone, so that it can be read with the settings. */
+export function listCandidateBudgetReferences(
+  context: ServerContext,
+  kind: SmsBudgetKind,
+): DocumentReference[] {
+  const utcDate = formatLocalDate(context.now, 'UTC');
+  return [-1, 0, 1].map(dayOffset =>
+    getBudgetReference(context, kind, addDaysToLocalDate(utcDate, dayOffset)),
+  );
+}
+
 export function getSmsBudget(
   context: ServerContext,
   settings: PublicSettings | null,
@@ -22,7 +42,7 @@ export function getSmsBudget(
   const localDate = formatLocalDate(context.now, timeZone);
   return {
     kind,
-    reference: context.firestore.doc(`rateLimits/sms-${kind}-${localDate}`),
+    reference: getBudgetReference(context, kind, localDate),
     maxCount: privateSettings[`${kind}SmsDailyBudget`],
     resetsAt: getLocalDayStart(addDaysToLocalDate(localDate, 1), timeZone),
   };

@@ -1,3 +1,4 @@
+import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import type {
   CallableInput,
   CallableResult,
@@ -9,13 +10,15 @@ import type { MessageInput } from '../../../domain/threads/contracts';
 import type { Thread } from '../../../domain/threads/thread';
 import type { User } from '../../../domain/users/user';
 import { getIdempotentReference } from '../database/getIdempotentReference';
+import { commitOptimisticBatch } from '../database/optimisticWrites';
+import { readDocument, readDocuments, type Read } from '../database/prefetch';
 import { verifyAttachments } from '../media/attachments';
 import { addNotification } from '../notifications/addNotification';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
-import type { CallerContext } from '../runtime/context';
+import type { CallerContext, CallerIdContext } from '../runtime/context';
 import { addMessage } from '../threads/addMessage';
 import { buildThread } from '../threads/buildThread';
-import { listAdmins } from '../users/listStaff';
+import { buildAdminsQuery, listAdmins } from '../users/listStaff';
 import { getTicketReference } from './ticketDocuments';
 
 type Input = CallableInput<typeof createSupportTicketContract>;
@@ -35,40 +38,67 @@ export function buildTicketThread(ticket: SupportTicket): Thread {
   );
 }
 
-async function commitTicket(
+function deriveTicketId(
+  { firestore, caller }: CallerIdContext,
+  requestId: string,
+): string {
+  return getIdempotentReference(
+    firestore.collection('supportTickets'),
+    caller.id,
+    requestId,
+  ).id;
+}
+
+function listCreationReferences(
+  context: CallerIdContext,
+  ticketId: string,
+): DocumentReference[] {
+  return [
+    getTicketReference(context, ticketId),
+    getUsageReference(context, TICKET_QUOTA),
+    getUsageReference(context, MESSAGE_QUOTA),
+  ];
+}
+
+export function listTicketCreationReads(
+  context: CallerIdContext,
+  { requestId }: Input,
+): Read[] {
+  return [
+    ...listCreationReferences(context, deriveTicketId(context, requestId)),
+    buildAdminsQuery(context),
+  ];
+}
+
+async function writeTicket(
   context: CallerContext,
+  batch: WriteBatch,
   ticket: SupportTicket,
   firstMessage: MessageInput,
   admins: User[],
 ): Promise<void> {
-  await context.firestore.runTransaction(async transaction => {
-    const [ticketSnapshot, ticketUsageSnapshot, messageUsageSnapshot] =
-      await transaction.getAll(
-        getTicketReference(context, ticket.id),
-        getUsageReference(context, TICKET_QUOTA),
-        getUsageReference(context, MESSAGE_QUOTA),
-      );
-    // A concurrent call with the same requestId can commit first.
-    if (ticketSnapshot.exists) {
-      return;
-    }
+  const [ticketSnapshot, ticketUsageSnapshot, messageUsageSnapshot] =
+    await readDocuments(context, listCreationReferences(context, ticket.id));
+  // A concurrent call with the same requestId can commit first.
+  if (ticketSnapshot.exists) {
+    return;
+  }
 
-    consumeRateLimit(context, transaction, TICKET_QUOTA, ticketUsageSnapshot);
-    transaction.create(ticketSnapshot.ref, ticket);
-    await addMessage(context, transaction, {
-      ...firstMessage,
-      thread: buildTicketThread(ticket),
-      recipient: null,
-      usageSnapshot: messageUsageSnapshot,
-    });
-    for (const admin of admins) {
-      addNotification(context, transaction, admin, {
-        kind: 'support_ticket_opened',
-        targetId: ticket.id,
-        targetTitle: ticket.subject,
-      });
-    }
+  consumeRateLimit(context, batch, TICKET_QUOTA, ticketUsageSnapshot);
+  batch.create(ticketSnapshot.ref, ticket);
+  await addMessage(context, batch, {
+    ...firstMessage,
+    thread: buildTicketThread(ticket),
+    recipient: null,
+    usageSnapshot: messageUsageSnapshot,
   });
+  for (const admin of admins) {
+    addNotification(context, batch, admin, {
+      kind: 'support_ticket_opened',
+      targetId: ticket.id,
+      targetTitle: ticket.subject,
+    });
+  }
 }
 
 export async function createSupportTicket(
@@ -76,13 +106,9 @@ export async function createSupportTicket(
   { requestId, subject, text, attachments }: Input,
 ): Promise<Result> {
   const { firestore, caller, now } = context;
-  const { id: ticketId } = getIdempotentReference(
-    firestore.collection('supportTickets'),
-    caller.id,
-    requestId,
-  );
+  const ticketId = deriveTicketId(context, requestId);
   const [ticketSnapshot, admins] = await Promise.all([
-    getTicketReference(context, ticketId).get(),
+    readDocument(context, getTicketReference(context, ticketId)),
     listAdmins(context),
   ]);
   // Return before verifying the screenshot, so that a replayed requestId is never refused.
@@ -104,6 +130,8 @@ export async function createSupportTicket(
     createdAt: now,
     updatedAt: now,
   };
-  await commitTicket(context, ticket, { requestId, text }, admins);
+  await commitOptimisticBatch(firestore, batch =>
+    writeTicket(context, batch, ticket, { requestId, text }, admins),
+  );
   return { ticketId };
 }

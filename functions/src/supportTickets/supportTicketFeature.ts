@@ -6,16 +6,30 @@ import {
 } from '../../../domain/supportTickets/contracts';
 import { defineCallable } from '../runtime/callable';
 import type { ServerFeature } from '../runtime/serverFeature';
-import { addSupportTicketReply } from './addSupportTicketReply';
+import {
+  addSupportTicketReply,
+  listTicketReplyReads,
+} from './addSupportTicketReply';
 import { closeSupportTicket } from './closeSupportTicket';
-import { createSupportTicket } from './createSupportTicket';
+import {
+  createSupportTicket,
+  listTicketCreationReads,
+} from './createSupportTicket';
 import { updateSupportTicket } from './updateSupportTicket';
 
 export const supportTicketFeature: ServerFeature = {
   callables: [
-    defineCallable(createSupportTicketContract, createSupportTicket),
+    defineCallable(
+      createSupportTicketContract,
+      createSupportTicket,
+      listTicketCreationReads,
+    ),
     defineCallable(updateSupportTicketContract, updateSupportTicket),
-    defineCallable(addSupportTicketReplyContract, addSupportTicketReply),
+    defineCallable(
+      addSupportTicketReplyContract,
+      addSupportTicketReply,
+      listTicketReplyReads,
+    ),
     defineCallable(closeSupportTicketContract, closeSupportTicket),
   ],
 };

@@ -1,4 +1,9 @@
-import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 import type { CallableInput } from '../../../domain/callableContract';
 import {
   complaintSchema,
@@ -17,23 +22,41 @@ import {
   commitOptimisticBatch,
   createPreconditionWriter,
 } from '../database/optimisticWrites';
-import { readDocuments } from '../database/prefetch';
+import {
+  readDocuments,
+  readGuardedQuery,
+  type Read,
+} from '../database/prefetch';
 import { consumeRateLimit, getUsageReference } from '../rateLimits/rateLimit';
 import type { CallerContext, CallerIdContext } from '../runtime/context';
 import {
   getPublicSettingsReference,
   requirePublicSettings,
 } from '../settings/loadSettings';
-import { findOrCreateCallerAccount } from './findOrCreateCallerAccount';
+import {
+  findOrCreateCallerAccount,
+  listCallerAccountReads,
+} from './findOrCreateCallerAccount';
 import { addReferenceSms } from './referenceSms';
 import { requireOwnerChangeAccess } from './requireOwnerChangeAccess';
 
 type Input = CallableInput<typeof attachComplaintOwnerContract>;
 
+function buildOwnerEventsQuery(
+  context: CallerIdContext,
+  complaintId: string,
+): Query {
+  return getComplaintReference(context, complaintId)
+    .collection('events')
+    .where('authorRole', '==', 'citizen')
+    .limit(1);
+}
+
 /** The new owner reads the whole timeline, so it must have no event by the previous owner. */
 async function requireAttachable(
   context: CallerContext,
   complaint: Complaint,
+  complaintSnapshot: DocumentSnapshot,
 ): Promise<void> {
   if (!hasDetachedOwner(complaint)) {
     throw new RefusalError(
@@ -41,11 +64,11 @@ async function requireAttachable(
       `complaintId=${complaint.id} has no detached owner`,
     );
   }
-  const ownerEvents = await getComplaintReference(context, complaint.id)
-    .collection('events')
-    .where('authorRole', '==', 'citizen')
-    .limit(1)
-    .get();
+  const ownerEvents = await readGuardedQuery(
+    context,
+    buildOwnerEventsQuery(context, complaint.id),
+    complaintSnapshot,
+  );
   if (!ownerEvents.empty) {
     throw new RefusalError(
       'previous-owner-has-events',
@@ -54,7 +77,7 @@ async function requireAttachable(
   }
 }
 
-export function listOwnerAttachmentReads(
+function listOwnerAttachmentReferences(
   context: CallerIdContext,
   { requestId, complaintId }: Input,
 ): DocumentReference[] {
@@ -73,6 +96,17 @@ export function listOwnerAttachmentReads(
   ];
 }
 
+export function listOwnerAttachmentReads(
+  context: CallerIdContext,
+  input: Input,
+): Read[] {
+  return [
+    ...listOwnerAttachmentReferences(context, input),
+    buildOwnerEventsQuery(context, input.complaintId),
+    ...listCallerAccountReads(context, input.phone),
+  ];
+}
+
 async function writeOwnerAttachment(
   context: CallerContext,
   batch: WriteBatch,
@@ -86,14 +120,17 @@ async function writeOwnerAttachment(
     auditSnapshot,
     usageSnapshot,
     settingsSnapshot,
-  ] = await readDocuments(context, listOwnerAttachmentReads(context, input));
+  ] = await readDocuments(
+    context,
+    listOwnerAttachmentReferences(context, input),
+  );
   if (auditSnapshot.exists) {
     return;
   }
   const complaint = parseDocument(complaintSchema, complaintSnapshot);
   requireOwnerChangeAccess(complaint, submissionSnapshot, caller);
   const settings = requirePublicSettings(settingsSnapshot);
-  await requireAttachable(context, complaint);
+  await requireAttachable(context, complaint, complaintSnapshot);
   const writer = createPreconditionWriter(batch, complaintSnapshot);
   consumeRateLimit(context, writer, STAFF_COMPLAINT_QUOTA, usageSnapshot);
 

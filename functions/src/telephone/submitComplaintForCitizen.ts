@@ -8,7 +8,7 @@ import type { submitComplaintForCitizenContract } from '../../../domain/telephon
 import { addAuditEntry } from '../audit/addAuditEntry';
 import {
   createComplaint,
-  listValidationReads,
+  listComplaintCreationReads,
 } from '../complaints/createComplaint';
 import { deriveComplaintId } from '../complaints/submitComplaint';
 import type { Read } from '../database/prefetch';
@@ -21,6 +21,7 @@ import {
 import type { CallerContext, CallerIdContext } from '../runtime/context';
 import {
   findOrCreateCallerAccount,
+  listCallerAccountReads,
   type CallerAccount,
 } from './findOrCreateCallerAccount';
 import { addReferenceSms } from './referenceSms';
@@ -33,10 +34,10 @@ export function listStaffSubmissionReads(
   input: Input,
 ): Read[] {
   const id = deriveComplaintId(context, input.draftId);
-  return [
-    ...listValidationReads(context, { ...input, id }),
+  return listComplaintCreationReads(context, { ...input, id }, [
     getUsageReference(context, STAFF_COMPLAINT_QUOTA),
-  ];
+    ...listCallerAccountReads(context, input.phone),
+  ]);
 }
 
 /** The result never depends on the state of the number's account, so it reveals nothing about one. */

@@ -1,10 +1,11 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import type { MessageInput } from '../../../domain/threads/contracts';
 import type { Message } from '../../../domain/threads/message';
 import { isThreadUnread, type Thread } from '../../../domain/threads/thread';
 import type { User } from '../../../domain/users/user';
 import { upsertFields } from '../database/changedFields';
+import type { AtomicWriter } from '../database/documents';
 import {
   addNotification,
   type NewNotification,
@@ -15,7 +16,7 @@ import type { CallerContext } from '../runtime/context';
 import { getMessageReference, getThreadReference } from './threadReferences';
 
 interface NewMessage extends MessageInput {
-  /** New, or read in the same transaction. */
+  /** New, or covered by a lock or a precondition of the same commit. */
   thread: Thread;
   /** The other participant. Null for a ticket owner's message, and for a deleted account. */
   recipient: User | null;
@@ -53,7 +54,7 @@ async function hasUnreadNotification(
 /** Deletes the thread's previous notification, so that a conversation occupies one inbox row. */
 async function replaceNotification(
   context: CallerContext,
-  transaction: Transaction,
+  writer: AtomicWriter,
   thread: Thread,
   recipient: User,
 ): Promise<Thread['notificationIds']> {
@@ -61,10 +62,10 @@ async function replaceNotification(
   const notifications = context.firestore.collection('notifications');
   const previousId = thread.notificationIds[recipient.id];
   if (previousId) {
-    transaction.delete(notifications.doc(previousId));
+    writer.delete(notifications.doc(previousId));
   }
   const notificationId = notifications.doc().id;
-  addNotification(context, transaction, recipient, {
+  addNotification(context, writer, recipient, {
     ...buildMessageNotification(thread, notificationId),
     isSilent,
   });
@@ -74,13 +75,13 @@ async function replaceNotification(
 /** Writes the caller's message and its thread. It alerts the recipient unless their last notification is unread. */
 export async function addMessage(
   context: CallerContext,
-  transaction: Transaction,
+  writer: AtomicWriter,
   { thread, recipient, usageSnapshot, requestId, text }: NewMessage,
 ): Promise<void> {
   const { caller, now } = context;
   // One admin can have to answer every ticket of the day.
   if (caller.role !== 'admin' || thread.contextType !== 'ticket') {
-    consumeRateLimit(context, transaction, MESSAGE_QUOTA, usageSnapshot);
+    consumeRateLimit(context, writer, MESSAGE_QUOTA, usageSnapshot);
   }
 
   const messageReference = getMessageReference(context, thread.id, requestId);
@@ -92,10 +93,10 @@ export async function addMessage(
     text,
     createdAt: now,
   };
-  transaction.create(messageReference, message);
+  writer.create(messageReference, message);
 
   const notificationIds = recipient
-    ? await replaceNotification(context, transaction, thread, recipient)
+    ? await replaceNotification(context, writer, thread, recipient)
     : thread.notificationIds;
   const updatedThread: Thread = {
     ...thread,
@@ -109,9 +110,5 @@ export async function addMessage(
     notificationIds,
     lastMessageAt: now,
   };
-  upsertFields(
-    transaction,
-    getThreadReference(context, thread.id),
-    updatedThread,
-  );
+  upsertFields(writer, getThreadReference(context, thread.id), updatedThread);
 }

@@ -1,7 +1,7 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { deriveDocumentId } from '../database/documents';
 import { getIdempotentReference } from '../database/getIdempotentReference';
-import type { CallerContext, ServerContext } from '../runtime/context';
+import type { CallerIdContext, ServerContext } from '../runtime/context';
 
 export function getThreadReference(
   { firestore }: ServerContext,
@@ -12,7 +12,7 @@ export function getThreadReference(
 
 /** The document exists if the caller has already sent `requestId` to this thread. */
 export function getMessageReference(
-  context: CallerContext,
+  context: CallerIdContext,
   threadId: string,
   requestId: string,
 ): DocumentReference {

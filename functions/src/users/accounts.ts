@@ -1,36 +1,43 @@
-import { FirebaseAuthError } from 'firebase-admin/auth';
+import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 import type { Language } from '../../../domain/language';
-import { userSchema, type User } from '../../../domain/users/user';
+import {
+  userSchema,
+  type RoleAssignment,
+  type User,
+} from '../../../domain/users/user';
 import { deleteAuthUser } from '../accountDeletion/deleteAuthUser';
 import { inheritPhoneRestrictions } from '../accountDeletion/phoneRestrictions';
 import { parseDocument, parseOptionalDocument } from '../database/documents';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import type { AccountContext } from './accountContext';
 
+type CustomClaims = UserRecord['customClaims'];
+
 /** A deleted account that still holds `phoneNumber` releases it, and counts as absent. */
-async function findAccountSnapshot(
+async function findAccount(
   context: AccountContext,
   phoneNumber: string,
-): Promise<DocumentSnapshot | null> {
+): Promise<{ snapshot: DocumentSnapshot; claims: CustomClaims } | null> {
   const { users } = await context.auth.getUsers([{ phoneNumber }]);
   if (users.length === 0) {
     return null;
   }
-  const [{ uid }] = users;
+  const [{ uid, customClaims: claims }] = users;
   const snapshot = await context.firestore.doc(`users/${uid}`).get();
   if (snapshot.get('deleted')) {
     await deleteAuthUser(context, uid);
     return null;
   }
-  return snapshot;
+  return { snapshot, claims };
 }
 
 export async function findAuthUid(
   context: AccountContext,
   phoneNumber: string,
 ): Promise<string | null> {
-  return (await findAccountSnapshot(context, phoneNumber))?.id ?? null;
+  return (await findAccount(context, phoneNumber))?.snapshot.id ?? null;
 }
 
 async function createAuthUid(
@@ -51,18 +58,14 @@ async function createAuthUid(
   }
 }
 
-/** `phone` is in E.164 format. `language` applies only to a new account. */
-export async function findOrCreateUser(
+/** Resolves to the stored user, which a concurrent call can have created. */
+function createUserDocument(
   context: AccountContext,
+  uid: string,
   phone: string,
   language: Language,
 ): Promise<User> {
   const { firestore, now } = context;
-  const accountSnapshot = await findAccountSnapshot(context, phone);
-  if (accountSnapshot?.exists) {
-    return parseDocument(userSchema, accountSnapshot);
-  }
-  const uid = accountSnapshot?.id ?? (await createAuthUid(context, phone));
   return retryOnWriteConflict(async () => {
     const snapshot = await firestore.doc(`users/${uid}`).get();
     const existingUser = parseOptionalDocument(userSchema, snapshot);
@@ -85,13 +88,47 @@ export async function findOrCreateUser(
   });
 }
 
+/** Like `findOrCreateUser`, and also resolves to the auth user's claims. */
+export async function findOrCreateAccount(
+  context: AccountContext,
+  phone: string,
+  language: Language,
+): Promise<{ user: User; claims: CustomClaims }> {
+  const { snapshot, claims } = (await findAccount(context, phone)) ?? {};
+  if (snapshot?.exists) {
+    return { user: parseDocument(userSchema, snapshot), claims };
+  }
+  const uid = snapshot?.id ?? (await createAuthUid(context, phone));
+  return {
+    user: await createUserDocument(context, uid, phone, language),
+    claims,
+  };
+}
+
+/** `phone` is in E.164 format. `language` applies only to a new account. */
+export async function findOrCreateUser(
+  context: AccountContext,
+  phone: string,
+  language: Language,
+): Promise<User> {
+  return (await findOrCreateAccount(context, phone, language)).user;
+}
+
+function buildRoleClaims({
+  role,
+  departmentId,
+}: RoleAssignment): Partial<RoleAssignment> {
+  return role === 'officer' ? { role, departmentId } : { role };
+}
+
+export function areClaimsCurrent(claims: CustomClaims, user: User): boolean {
+  return isDeepStrictEqual(claims, buildRoleClaims(user));
+}
+
 /** Claims go on the auth user, because claims inside a custom token would survive a demotion. */
 export async function setRoleClaims(
   { auth }: AccountContext,
-  { id, role, departmentId }: Pick<User, 'id' | 'role' | 'departmentId'>,
+  user: Pick<User, 'id' | 'role' | 'departmentId'>,
 ): Promise<void> {
-  await auth.setCustomUserClaims(
-    id,
-    role === 'officer' ? { role, departmentId } : { role },
-  );
+  await auth.setCustomUserClaims(user.id, buildRoleClaims(user));
 }

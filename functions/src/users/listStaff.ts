@@ -28,9 +28,10 @@ export function listOfficers(
   return listUsers(context, buildOfficersQuery(context, departmentId));
 }
 
+export function buildAdminsQuery({ firestore }: ServerContext): Query {
+  return firestore.collection('users').where('role', '==', 'admin');
+}
+
 export function listAdmins(context: ServerContext): Promise<User[]> {
-  return listUsers(
-    context,
-    context.firestore.collection('users').where('role', '==', 'admin'),
-  );
+  return listUsers(context, buildAdminsQuery(context));
 }

@@ -52,6 +52,15 @@ test('sets the claims from the users document', async () => {
   });
 });
 
+test('does not write claims that are current', async () => {
+  const phone = '+96892000011';
+  const claimsSpy = jest.spyOn(server.auth, 'setCustomUserClaims');
+
+  await enterCode(await receiveCode({ phone }), { phone });
+
+  expect(claimsSpy).not.toHaveBeenCalled();
+});
+
 test("puts only the session's start time in the custom token", async () => {
   const { token } = await enterCode(
     await receiveCode({ phone: '+96892000021' }),

@@ -3,6 +3,7 @@ import {
   writeComplaints,
 } from '../../fixtures/complaintDocuments';
 import { OVERDUE_FIELDS } from '../../fixtures/following';
+import { runBeforeNextCommit } from '../../fixtures/interleaving';
 import { listRecipientIds } from '../../fixtures/notificationRecipients';
 import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
 
@@ -65,6 +66,18 @@ describe('an overdue complaint', () => {
     await escalateAs('citizen-a');
 
     expect(await listNotifiedIds()).toEqual(['supervisor-roads']);
+  });
+
+  test('is refused if it is resolved before the commit', async () => {
+    runBeforeNextCommit(() =>
+      server.firestore
+        .doc('complaints/complaint-1')
+        .update({ status: 'resolved' }),
+    );
+
+    await expect(escalateAs('citizen-a')).rejects.toMatchObject(
+      buildRefusal('complaint-not-overdue'),
+    );
   });
 
   test('refuses another citizen', async () => {

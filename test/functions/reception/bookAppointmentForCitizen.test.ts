@@ -8,6 +8,10 @@ import {
   seedAppointment,
   seedSchedule,
 } from '../../fixtures/appointments';
+import {
+  runBeforeNextCommit,
+  runDuringNextPrefetch,
+} from '../../fixtures/interleaving';
 import { seedQuotaUsage } from '../../fixtures/seedQuotaUsage';
 import {
   buildRefusal,
@@ -108,6 +112,35 @@ test('refuses a second active appointment of one number', async () => {
   await expect(
     bookForVisitor({ slotId: buildSlotId({ localTime: '10:00' }) }),
   ).rejects.toMatchObject(buildRefusal('already-booked'));
+});
+
+test.each([
+  [
+    'between its reads',
+    runAction => runDuringNextPrefetch(server, 'bookingVersions', runAction),
+  ],
+  ['before its commit', runBeforeNextCommit],
+])(
+  "refuses a booking if the number's owner books %s",
+  async (_, scheduleAction) => {
+    scheduleAction(() => seedAppointment(server, { localTime: '10:00' }));
+
+    await expect(
+      bookForVisitor({ phone: ACCOUNT_PHONE }),
+    ).rejects.toMatchObject(buildRefusal('already-booked'));
+  },
+);
+
+test('books for the account that the number signs in to, if another has the same number', async () => {
+  await server.firestore
+    .doc('users/abandoned')
+    .set({ ...getTestUser('citizen-a'), id: 'abandoned' });
+
+  await bookForVisitor({ phone: ACCOUNT_PHONE });
+
+  expect(await server.readCollection('appointments')).toMatchObject([
+    { userId: 'citizen-a' },
+  ]);
 });
 
 test("omits the account's uid from the refusal of a second appointment", async () => {

@@ -1,4 +1,5 @@
 import { MESSAGE_QUOTA } from '../../../domain/quotas';
+import { runBeforeNextCommit } from '../../fixtures/interleaving';
 import { buildPhotoInput } from '../../fixtures/media';
 import { listRecipientIds } from '../../fixtures/notificationRecipients';
 import { seedQuotaUsage } from '../../fixtures/seedQuotaUsage';
@@ -7,7 +8,11 @@ import {
   seedTicket,
   sendTicketReply,
 } from '../../fixtures/supportTickets';
-import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
+import {
+  buildRefusal,
+  countOutcomes,
+  setUpTestServer,
+} from '../../fixtures/testServer';
 
 const server = setUpTestServer();
 
@@ -85,6 +90,17 @@ describe('createSupportTicket', () => {
     ]);
   });
 
+  test('accepts 5 of 7 concurrent tickets', async () => {
+    const calls = Array.from({ length: 7 }, (_, index) =>
+      createTicket('citizen-a', { requestId: `request-${index}` }),
+    );
+
+    expect(await countOutcomes(calls)).toEqual({
+      fulfilled: 5,
+      'ticket-quota-exceeded': 2,
+    });
+  });
+
   test('refuses the 6th ticket in 24 hours', async () => {
     for (let index = 0; index < 5; index += 1) {
       await seedTicket(server);
@@ -150,6 +166,15 @@ describe('addSupportTicketReply', () => {
     await expect(sendTicketReply(server, uid, ticketId)).rejects.toMatchObject(
       buildRefusal('permission-denied'),
     );
+  });
+
+  test('refuses a ticket that is closed before its commit', async () => {
+    const { ticketId } = await seedTicket(server);
+    runBeforeNextCommit(() => closeTicket('admin', ticketId));
+
+    await expect(
+      sendTicketReply(server, 'citizen-a', ticketId),
+    ).rejects.toMatchObject(buildRefusal('ticket-closed'));
   });
 
   test('refuses a closed ticket', async () => {

@@ -8,6 +8,7 @@ import {
   OUTSIDE_SERVICE_AREA,
   seedComplaint,
 } from '../../fixtures/complaints';
+import { runDuringNextPrefetch } from '../../fixtures/interleaving';
 import { seedQuotaUsage } from '../../fixtures/seedQuotaUsage';
 import { buildRefusal, setUpTestServer } from '../../fixtures/testServer';
 
@@ -270,6 +271,24 @@ describe('attachComplaintOwner', () => {
       text: 'This is not mine.',
     });
     await detachOwner('admin', id);
+
+    await expect(attachOwner(id)).rejects.toMatchObject(
+      buildRefusal('previous-owner-has-events'),
+    );
+  });
+
+  test('refuses a complaint whose owner replies and is detached between its reads', async () => {
+    const { id } = await fileComplaint({
+      phone: getTestUser('citizen-b').phone,
+    });
+    runDuringNextPrefetch(server, 'complaints', async () => {
+      await server.callFunction('citizen-b', 'addComplaintReply', {
+        requestId: 'first',
+        complaintId: id,
+        text: 'This is not mine.',
+      });
+      await detachOwner('admin', id);
+    });
 
     await expect(attachOwner(id)).rejects.toMatchObject(
       buildRefusal('previous-owner-has-events'),

@@ -103,6 +103,14 @@ const RESTRICTED_VIEW_SYNTAX = [
   },
 ];
 
+const DATE_FNS_INDEXES = ['date-fns', 'date-fns/fp', 'date-fns/locale'].map(
+  name => ({
+    name,
+    message:
+      'Import one function or locale, such as date-fns/addDays: Metro bundles every module that an index exports.',
+  }),
+);
+
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
@@ -156,11 +164,17 @@ module.exports = {
     },
     {
       files: ['App.tsx', 'domain/**', 'src/**'],
+      rules: {
+        'no-restricted-imports': ['error', { paths: DATE_FNS_INDEXES }],
+      },
+    },
+    {
+      files: ['App.tsx', 'domain/**', 'src/**'],
       excludedFiles: ['src/services/**', 'src/platform/**'],
       rules: {
         'no-restricted-imports': [
           'error',
-          { patterns: ['firebase', 'firebase-*'] },
+          { paths: DATE_FNS_INDEXES, patterns: ['firebase', 'firebase-*'] },
         ],
       },
     },

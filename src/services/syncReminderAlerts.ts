@@ -1,4 +1,4 @@
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Appointment } from '../../domain/appointments/appointment';
 import {
   getReminderNotificationId,

@@ -55,6 +55,26 @@ test.each(APIS_MISSING_FROM_HERMES.map(([expression]) => expression))(
   },
 );
 
+describe.each(['src/services/example.ts', 'domain/example.ts'])(
+  'imports in %s',
+  filePath => {
+    function lintImport(moduleName) {
+      return listErrorRules(filePath, `import '${moduleName}';\n`);
+    }
+
+    test.each(['date-fns', 'date-fns/locale'])(
+      'refuses %s',
+      async moduleName => {
+        expect(await lintImport(moduleName)).toEqual(['no-restricted-imports']);
+      },
+    );
+
+    test('accepts one function of date-fns', async () => {
+      expect(await lintImport('date-fns/addDays')).toEqual([]);
+    });
+  },
+);
+
 describe('views', () => {
   function lintElement(element) {
     const [componentName] = element.match(/\w+/);

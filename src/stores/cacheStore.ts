@@ -20,6 +20,7 @@ import { convertReleasedValue } from './convertReleasedValue';
 import {
   listStorageKeys,
   loadPersistedValues,
+  savePersistedValue,
   STORAGE_PREFIX,
 } from './persistence';
 import { findReleasedOrigin } from './releasedCacheOrigins';
@@ -126,8 +127,7 @@ export function createCacheStore({
     }
 
     function persistEntry(entry: CacheEntry): void {
-      storage
-        .setItem(getStorageKey(entry), JSON.stringify(entry))
+      savePersistedValue(storage, getStorageKey(entry), entry)
         .catch(crashReporter.captureException);
     }
 

@@ -22,7 +22,7 @@ export async function loadPersistedValue<Value>(
 export function savePersistedValue(
   storage: KeyValueStorage,
   key: string,
-  value: object | null,
+  value: object | number | null,
 ): Promise<void> {
   return value === null
     ? storage.removeItem(key)

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { DEFAULT_LANGUAGE, languageSchema } from '../../domain/language';
 import type { AppDependencies } from '../platform/AppDependencies';
 import type { SecureRandom } from '../platform/secureRandom';
-import { loadPersistedValue, STORAGE_PREFIX } from './persistence';
+import { loadPersistedValue, savePersistedValue, STORAGE_PREFIX } from './persistence';
 
 export const PREFERENCES_STORAGE_KEY = `${STORAGE_PREFIX}/preferences`;
 
@@ -50,12 +50,7 @@ export function createPreferencesStore({
 
     updatePreferences(changes) {
       set(changes);
-      storage
-        .setItem(
-          PREFERENCES_STORAGE_KEY,
-          JSON.stringify(preferencesSchema.parse(get())),
-        )
-        .catch(crashReporter.captureException);
+      savePersistedValue(storage, PREFERENCES_STORAGE_KEY, preferencesSchema.parse(get()))        .catch(crashReporter.captureException);
     },
 
     getOrCreateInstallationId() {

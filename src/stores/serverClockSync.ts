@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../platform/device';
 import { fetchClockSample } from '../services/clockService';
 import { estimateClockOffset, serverClockStore } from '../utils/serverClock';
 import type { NetworkStore } from './networkStore';
-import { loadPersistedValue, STORAGE_PREFIX } from './persistence';
+import { loadPersistedValue, savePersistedValue, STORAGE_PREFIX } from './persistence';
 
 const STORAGE_KEY = `${STORAGE_PREFIX}/clockOffsetMs`;
 
@@ -32,7 +32,7 @@ export function createServerClockSync(
       serverClockStore.getState().offsetMs,
     );
     serverClockStore.setState({ offsetMs });
-    await storage.setItem(STORAGE_KEY, JSON.stringify(offsetMs));
+    await savePersistedValue(storage, STORAGE_KEY, offsetMs);
   }
 
   function syncOffset(): void {

@@ -1,5 +1,3 @@
-import { useEffect, useReducer } from 'react';
-import { MINUTE_MS } from '../../domain/dateTime';
 import { findRetryTime, type RateLimit } from '../../domain/rateLimit';
 import { formatSuspensionReason } from '../i18n/formatSuspensionReason';
 import { useLocale } from '../i18n/useLocale';
@@ -7,7 +5,7 @@ import { useDependencies } from '../platform/DependenciesContext';
 import { createQuotaUsageSource } from '../services/quotaService';
 import { useErrorText } from './useErrorText';
 import { useRemoteValue } from './useRemoteValue';
-import { useServerTime } from './useServerTime';
+import { useLiveServerTime } from './useServerTime';
 import { useOptionalUser } from './useSession';
 
 /** Shows a suspended user the reason and what they can still do. Returns null for any other user. */
@@ -26,25 +24,12 @@ export function useQuotaText(quota?: RateLimit): string | null {
   const { firebase } = useDependencies();
   const { describeRefusal } = useErrorText();
   const user = useOptionalUser();
-  const now = useServerTime();
-  const [, forceRender] = useReducer(
-    (renderCount: number) => renderCount + 1,
-    0,
-  );
+  // The restriction ends without a change to the usage document.
+  const now = useLiveServerTime();
   const usage = useRemoteValue(
     user && quota ? createQuotaUsageSource(firebase, user.id, quota) : null,
   ).value?.[0];
   const retryAt = quota && usage && findRetryTime(quota, usage.usedAt, now);
-
-  // The restriction ends without a change to the usage document.
-  useEffect(() => {
-    if (!retryAt) {
-      return undefined;
-    }
-    const timer = setInterval(forceRender, MINUTE_MS);
-    return () => clearInterval(timer);
-  }, [retryAt]);
-
   return retryAt ? describeRefusal({ reason: quota.reason, retryAt }) : null;
 }
 

@@ -37,7 +37,7 @@ import {
 /** The complaint itself, and as many others as one call links. */
 export const MAX_SIMILAR_READ_COUNT = MAX_LINK_COUNT + 1;
 
-export type GroupFilter = { departmentId: string; primaryComplaintId: string };
+type GroupFilter = { departmentId: string; primaryComplaintId: string };
 
 export const linkDuplicateComplaints = createCallableClient(
   linkDuplicateComplaintsContract,

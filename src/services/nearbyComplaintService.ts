@@ -25,6 +25,7 @@ import {
 } from './publicComplaintFilter';
 import { findDocumentOrigin } from './sources/documentOrigin';
 import { planCircleSearch, type SearchPlan } from './sources/planCircleSearch';
+import { subscribeAfterRequest } from './sources/subscribeAfterRequest';
 import { subscribeToQuery } from './sources/subscribeToQuery';
 import type { ValueSource } from './sources/valueSource';
 
@@ -38,7 +39,7 @@ const nearbyComplaintsSchema = z.object({
   isTruncated: z.boolean(),
 });
 
-export type NearbyComplaints = z.infer<typeof nearbyComplaintsSchema>;
+type NearbyComplaints = z.infer<typeof nearbyComplaintsSchema>;
 
 /** Listens to each range, and emits once all of them have responded. */
 function subscribeToRanges(
@@ -101,25 +102,7 @@ function createCircleSource(
         ...constraints,
         orderBy('geohash'),
       );
-      let isSubscribed = true;
-      let unsubscribe: Unsubscribe | undefined;
-      planCircleSearch(orderedQuery, circle, maxReadCount)
-        .then(plan => {
-          if (isSubscribed) {
-            unsubscribe = subscribeToRanges(
-              plan,
-              circle,
-              onValue,
-              onError,
-              onParseError,
-            );
-          }
-        })
-        .catch((error: unknown) => isSubscribed && onError(error));
-      return () => {
-        isSubscribed = false;
-        unsubscribe?.();
-      };
+return subscribeAfterRequest(planCircleSearch(orderedQuery, circle, maxReadCount), plan => subscribeToRanges(plan, circle, onValue, onError, onParseError), onError);
     },
   };
 }

@@ -37,7 +37,7 @@ export function getFilterConstraints({
     : getEqualityConstraints({ ...fields, status });
 }
 
-export function matchesFilter(
+export function matchesPublicComplaintFilter(
   complaint: PublicComplaint,
   { status, ...fields }: PublicComplaintFilter,
 ): boolean {

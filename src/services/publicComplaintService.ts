@@ -22,7 +22,7 @@ import type { ParseErrorHandler } from './parseError';
 import {
   getFilterConstraints,
   getFilterKey,
-  matchesFilter,
+  matchesPublicComplaintFilter,
   type PublicComplaintFilter,
 } from './publicComplaintFilter';
 import { fetchCount, fetchItems } from './sources/fetchQuery';
@@ -73,7 +73,7 @@ export function createPublicComplaintListSource(
       ),
     ),
     localQuery: {
-      isMatch: complaint => matchesFilter(complaint, filter),
+      isMatch: complaint => matchesPublicComplaintFilter(complaint, filter),
       compareItems: compareByTime('createdAt', 'desc'),
       unfilteredCacheKey: 'publicComplaintList/null/null',
     },

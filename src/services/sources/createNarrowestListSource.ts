@@ -1,7 +1,7 @@
 import { limit, query, type Query } from 'firebase/firestore';
-import type { Unsubscribe } from '../../platform/device';
 import { fetchCount } from './fetchQuery';
 import type { ListItem, ListSource } from './listSource';
+import { subscribeAfterRequest } from './subscribeAfterRequest';
 
 /** The highest limit that the rules allow. A count up to it is billed as one read. */
 const MAX_COUNTED_DOCUMENTS = 300;
@@ -32,27 +32,7 @@ export function createNarrowestListSource<Item extends ListItem>(
     ...source,
     firstCursor: {
       ...source.firstCursor,
-      subscribe(onPage, onError, onParseError) {
-        let isSubscribed = true;
-        let unsubscribe: Unsubscribe | undefined;
-        selectNarrowestQuery(queries).then(
-          selectedQuery => {
-            if (isSubscribed) {
-              const { firstCursor } = createSource(selectedQuery);
-              unsubscribe = firstCursor.subscribe(
-                onPage,
-                onError,
-                onParseError,
-              );
-            }
-          },
-          (error: unknown) => isSubscribed && onError(error),
-        );
-        return () => {
-          isSubscribed = false;
-          unsubscribe?.();
-        };
-      },
-    },
-  };
+subscribe: (onPage, onError, onParseError) => subscribeAfterRequest(selectNarrowestQuery(queries), selectedQuery => createSource(selectedQuery).firstCursor.subscribe(onPage, onError, onParseError), onError),
+},
+};
 }

@@ -43,7 +43,7 @@ export function useFormUploads(owner: UploadOwner): FormUploads {
       `a photo of ownerType=${owner.ownerType} did not upload while its form was open`,
     );
     try {
-      // The user can pick another photo while the others upload.
+      // Checked again after the uploads, so that a pick that started meanwhile is included.
       while (pendingAddition.current || hasPendingUpload()) {
         await pendingAddition.current;
         await uploadManager.uploadAttachments(owner);

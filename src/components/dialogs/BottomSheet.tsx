@@ -16,6 +16,8 @@ import SlideInView from './SlideInView';
 interface BottomSheetProps {
   title: string;
   footer?: ReactNode;
+  /** Applies only to `children`. */
+  isIgnoringTouches?: boolean;
   children: ReactNode;
   onClose(): void;
 }
@@ -23,6 +25,7 @@ interface BottomSheetProps {
 export default function BottomSheet({
   title,
   footer,
+  isIgnoringTouches,
   children,
   onClose,
 }: BottomSheetProps): ReactNode {
@@ -46,7 +49,7 @@ export default function BottomSheet({
             onPress={onClose}
           />
         </Row>
-        <ScrollContent>{children}</ScrollContent>
+        <ScrollContent isIgnoringTouches={isIgnoringTouches}>{children}</ScrollContent>
         {footer ? (
           <View style={styles.footer}>
             <FontScaleLimit>{footer}</FontScaleLimit>

@@ -125,6 +125,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
     <BottomSheet
       title={title}
       footer={offlineFooter || footer}
+      isIgnoringTouches={isPending}
       onClose={isStoppable ? stopAction.onStop : requestExit}
     >
       {children}

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
+  Keyboard,
   ScrollView,
   StyleSheet,
   View,
@@ -14,7 +15,7 @@ import {
 
 interface ScrollContentProps {
   style?: StyleProp<ViewStyle>;
-  /** Set it during a request, so that no picker opens and delays the response's dialog. */
+  /** Set it during a request, which would omit a later edit, and whose dialog an open picker would delay. */
   isIgnoringTouches?: boolean;
   children: ReactNode;
 }
@@ -26,6 +27,13 @@ export default function ScrollContent({
 }: ScrollContentProps): ReactNode {
   const { scrollViewProps, contentProps, fieldReveal } =
     useFocusedFieldReveal();
+
+  useEffect(() => {
+    if (isIgnoringTouches) {
+      Keyboard.dismiss();
+    }
+  }, [isIgnoringTouches]);
+
   return (
     <ScrollView
       {...scrollViewProps}

@@ -4,11 +4,11 @@ import AppText from '../../components/AppText';
 import BottomSheet from '../../components/dialogs/BottomSheet';
 import ListRow from '../../components/ListRow';
 import { useSignedInUser } from '../../hooks/useSession';
-import { useUnsentWork } from '../../hooks/useUnsentWork';
 import { useLocale } from '../../i18n/useLocale';
 import { useStores } from '../../stores/StoresContext';
 import { countUnsentWork, selectFormerRoleWork } from '../../stores/unsentWork';
 import FormerRoleDraftCard from './FormerRoleDraftCard';
+import { useUnsentWork } from './useUnsentWork';
 
 /** Lists the drafts and resolutions that the user's current role cannot send. */
 export default function FormerRoleDraftsRow(): ReactNode {

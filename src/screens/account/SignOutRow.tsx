@@ -4,13 +4,13 @@ import InlineNotice from '../../components/feedback/InlineNotice';
 import ListRow from '../../components/ListRow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSignedInUser } from '../../hooks/useSession';
-import { useUnsentWork } from '../../hooks/useUnsentWork';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { UNKNOWN_OWNER_ID } from '../../stores/drafts/parseStoredDraft';
 import { signOutUser } from '../../stores/sessionLifecycle';
 import { useStores } from '../../stores/StoresContext';
 import { selectUserWork } from '../../stores/unsentWork';
+import { useUnsentWork } from './useUnsentWork';
 
 export default function SignOutRow(): ReactNode {
   const { t } = useLocale();

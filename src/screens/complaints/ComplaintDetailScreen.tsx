@@ -12,7 +12,6 @@ import MessageComposer from '../../components/form/MessageComposer';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import HiddenNotice from '../../components/moderation/HiddenNotice';
-import HiddenPhotosNotice from '../../components/moderation/HiddenPhotosNotice';
 import Panel from '../../components/Panel';
 import SectionHeading from '../../components/SectionHeading';
 import UserText from '../../components/UserText';
@@ -29,6 +28,7 @@ import {
 } from '../../services/complaintService';
 import { spacing } from '../../theme/metrics';
 import Escalation from './Escalation';
+import HiddenPhotosNotice from './HiddenPhotosNotice';
 import LatestDepartmentMessage from './LatestDepartmentMessage';
 import OwnComplaintHeading from './OwnComplaintHeading';
 import OwnerActions from './OwnerActions';

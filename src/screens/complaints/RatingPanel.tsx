@@ -6,7 +6,6 @@ import {
 } from '../../../domain/complaints/transitions';
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
-import RatingStars from '../../components/complaints/RatingStars';
 import Panel from '../../components/Panel';
 import { useServerAction } from '../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
@@ -17,6 +16,7 @@ import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { changeComplaintStatus } from '../../services/complaintService';
+import RatingStars from './RatingStars';
 
 interface RatingPanelProps {
   complaint: Complaint;

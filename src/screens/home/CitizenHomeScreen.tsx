@@ -6,7 +6,6 @@ import AdaptiveRow from '../../components/AdaptiveRow';
 import Column from '../../components/Column';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import OfflineBanner from '../../components/feedback/OfflineBanner';
-import OwnSuspensionNotice from '../../components/moderation/OwnSuspensionNotice';
 import Row from '../../components/Row';
 import {
   isServiceOpen,
@@ -25,6 +24,7 @@ import HomeShortcut from './HomeShortcut';
 import LatestAnnouncements from './LatestAnnouncements';
 import NextAppointmentCard from './NextAppointmentCard';
 import OpenComplaintsCard from './OpenComplaintsCard';
+import OwnSuspensionNotice from './OwnSuspensionNotice';
 import PinnedNotices from './PinnedNotices';
 
 export default function CitizenHomeScreen(): ReactNode {

@@ -1,7 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import ComplaintEvidence from '../../components/complaints/ComplaintEvidence';
 import ComplaintResolution from '../../components/complaints/ComplaintResolution';
-import ComplaintSummary from '../../components/complaints/ComplaintSummary';
 import RemoteContent from '../../components/feedback/RemoteContent';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -18,6 +17,7 @@ import {
   createComplaintSupportSource,
   createPublicComplaintSource,
 } from '../../services/publicComplaintService';
+import ComplaintSummary from './ComplaintSummary';
 import ComplaintSupportQuotaProvider from './ComplaintSupportQuotaProvider';
 import ComplaintSupportToggle from './ComplaintSupportToggle';
 import FileOwnComplaintOffer from './FileOwnComplaintOffer';

@@ -4,9 +4,9 @@ import { isolateUserText } from '../../../../domain/text/bidi';
 import BottomSheet from '../../../components/dialogs/BottomSheet';
 import PickerSheet from '../../../components/dialogs/PickerSheet';
 import RemoteContent from '../../../components/feedback/RemoteContent';
-import { useColleagues } from '../../../hooks/useColleagues';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
+import { useColleagues } from './useColleagues';
 
 interface AssigneePickerSheetProps {
   /** Defaults to `assignment.assignTo`. */

@@ -9,13 +9,13 @@ import AppButton from '../../../components/AppButton';
 import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import { useServerAction } from '../../../hooks/useAsyncAction';
-import { useColleagues } from '../../../hooks/useColleagues';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { assignComplaint } from '../../../services/assignmentService';
 import AssigneePickerSheet from './AssigneePickerSheet';
+import { useColleagues } from './useColleagues';
 
 interface AssigneeRowProps {
   complaint: Complaint;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import InitialsAvatar from '../../../components/InitialsAvatar';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createStaffNameSource } from '../../../services/assignmentService';
 import { useColleagueName } from './ColleaguesProvider';
+import InitialsAvatar from './InitialsAvatar';
 
 const AVATAR_SIZE = 32;
 

@@ -3,13 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/AppText';
 import InboxButton from '../../../components/InboxButton';
-import InitialsAvatar from '../../../components/InitialsAvatar';
 import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { useSignedInUser } from '../../../hooks/useSession';
 import type { QueueQuery } from '../../../services/queueQuery';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
 import { maxFontScales } from '../../../theme/typography';
+import InitialsAvatar from './InitialsAvatar';
 import QueueMenu from './QueueMenu';
 import QueueToolButtons from './QueueToolButtons';
 

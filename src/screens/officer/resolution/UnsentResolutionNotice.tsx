@@ -11,10 +11,10 @@ import ModalButton from '../../../components/dialogs/ModalButton';
 import MetadataItem from '../../../components/MetadataItem';
 import Panel from '../../../components/Panel';
 import UserText from '../../../components/UserText';
-import { useUnsentResolutions } from '../../../hooks/useUnsentResolutions';
 import { useLocale } from '../../../i18n/useLocale';
 import type { ResolutionDraft } from '../../../stores/resolutions/resolutionDraft';
 import { useStores } from '../../../stores/StoresContext';
+import { useUnsentResolutions } from './useUnsentResolutions';
 
 interface UnsentResolutionNoticeProps {
   complaintId: string;

@@ -5,9 +5,9 @@ import Column from '../../../components/Column';
 import BottomSheet from '../../../components/dialogs/BottomSheet';
 import UnsentItemsBanner from '../../../components/feedback/UnsentItemsBanner';
 import ListRow from '../../../components/ListRow';
-import { useUnsentResolutions } from '../../../hooks/useUnsentResolutions';
 import { useLocale } from '../../../i18n/useLocale';
 import type { ResolutionDraft } from '../../../stores/resolutions/resolutionDraft';
+import { useUnsentResolutions } from './useUnsentResolutions';
 
 export default function UnsentResolutionsBanner(): ReactNode {
   const { t } = useLocale();

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { useStores } from '../stores/StoresContext';
-import type { UnsentWork } from '../stores/unsentWork';
+import { useStores } from '../../stores/StoresContext';
+import type { UnsentWork } from '../../stores/unsentWork';
 
 /** Returns the work of every account that has used this phone. */
 export function useUnsentWork(): UnsentWork {

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
+import AppText from '../../components/AppText';
+import Column from '../../components/Column';
+import ComplaintStatusChip from '../../components/complaints/ComplaintStatusChip';
+import { useDepartmentAppearance } from '../../components/departmentAppearance';
+import IconTile from '../../components/IconTile';
+import Panel from '../../components/Panel';
+import Row from '../../components/Row';
+import UserText from '../../components/UserText';
 import { useCatalogueNames } from '../../hooks/useGovernorate';
-import AppText from '../AppText';
-import Column from '../Column';
-import { useDepartmentAppearance } from '../departmentAppearance';
-import IconTile from '../IconTile';
-import Panel from '../Panel';
-import Row from '../Row';
-import UserText from '../UserText';
-import ComplaintStatusChip from './ComplaintStatusChip';
 
 interface ComplaintSummaryProps {
   complaint: Pick<

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import type { Colleague } from '../../domain/assignments/colleague';
-import { useLocale } from '../i18n/useLocale';
-import { useDependencies } from '../platform/DependenciesContext';
-import { createColleaguesSource } from '../services/assignmentService';
-import { useRemoteValue, type RemoteValue } from './useRemoteValue';
+import type { Colleague } from '../../../../domain/assignments/colleague';
+import { useRemoteValue, type RemoteValue } from '../../../hooks/useRemoteValue';
+import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { createColleaguesSource } from '../../../services/assignmentService';
 
 interface ColleagueDirectory {
   /** The department's officers who are not suspended, including the viewer. */

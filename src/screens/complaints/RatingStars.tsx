@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_RATING } from '../../../domain/complaints/complaintLimits';
+import AppIcon from '../../components/AppIcon';
+import AppPressable from '../../components/AppPressable';
+import Row from '../../components/Row';
 import { useLocale } from '../../i18n/useLocale';
 import { sizes } from '../../theme/metrics';
-import AppIcon from '../AppIcon';
-import AppPressable from '../AppPressable';
-import Row from '../Row';
 
 const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
 import { listHiddenPhotos } from '../../../domain/moderation/matchingPhotos';
+import AppText from '../../components/AppText';
+import ListThumbnail from '../../components/attachments/ListThumbnail';
+import { COMPACT_THUMBNAIL_SIZE } from '../../components/list/CompactRow';
+import Panel from '../../components/Panel';
+import Row from '../../components/Row';
 import { useLocale } from '../../i18n/useLocale';
-import AppText from '../AppText';
-import ListThumbnail from '../attachments/ListThumbnail';
-import { COMPACT_THUMBNAIL_SIZE } from '../list/CompactRow';
-import Panel from '../Panel';
-import Row from '../Row';
 
 interface HiddenPhotosNoticeProps {
   complaint: Complaint;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import InlineNotice from '../../components/feedback/InlineNotice';
 import { useAppealAction } from '../../hooks/useAppealAction';
 import { useSuspensionText } from '../../hooks/useRestrictionText';
-import InlineNotice from '../feedback/InlineNotice';
 
 export default function OwnSuspensionNotice(): ReactNode {
   const suspensionText = useSuspensionText();

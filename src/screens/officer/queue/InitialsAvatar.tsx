@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { extractInitials } from '../../domain/text/extractInitials';
-import { colors, tones, type Tone } from '../theme/colors';
-import { iconSizes, radii } from '../theme/metrics';
-import AppIcon from './AppIcon';
-import AppText from './AppText';
+import { extractInitials } from '../../../../domain/text/extractInitials';
+import AppIcon from '../../../components/AppIcon';
+import AppText from '../../../components/AppText';
+import { colors, tones, type Tone } from '../../../theme/colors';
+import { iconSizes, radii } from '../../../theme/metrics';
 
 interface InitialsAvatarProps {
   /** Without a name, the avatar shows an icon. */

@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { useSignedInUser } from '../../../hooks/useSession';
 import {
   hasResolutionContent,
   type ResolutionDraft,
-} from '../stores/resolutions/resolutionDraft';
-import { useStores } from '../stores/StoresContext';
-import { useSignedInUser } from './useSession';
+} from '../../../stores/resolutions/resolutionDraft';
+import { useStores } from '../../../stores/StoresContext';
 
 export function useUnsentResolutions(): ResolutionDraft[] {
   const userId = useSignedInUser().id;

@@ -102,7 +102,11 @@ function createCircleSource(
         ...constraints,
         orderBy('geohash'),
       );
-return subscribeAfterRequest(planCircleSearch(orderedQuery, circle, maxReadCount), plan => subscribeToRanges(plan, circle, onValue, onError, onParseError), onError);
+      return subscribeAfterRequest(
+        planCircleSearch(orderedQuery, circle, maxReadCount),
+        plan => subscribeToRanges(plan, circle, onValue, onError, onParseError),
+        onError,
+      );
     },
   };
 }

@@ -127,8 +127,9 @@ export function createCacheStore({
     }
 
     function persistEntry(entry: CacheEntry): void {
-      savePersistedValue(storage, getStorageKey(entry), entry)
-        .catch(crashReporter.captureException);
+      savePersistedValue(storage, getStorageKey(entry), entry).catch(
+        crashReporter.captureException,
+      );
     }
 
     /** The entry keeps its position and `savedAtMs`, which are those of its own last response. */

@@ -3,7 +3,11 @@ import { createStore, type StoreApi } from 'zustand';
 import { DEFAULT_LANGUAGE, languageSchema } from '../../domain/language';
 import type { AppDependencies } from '../platform/AppDependencies';
 import type { SecureRandom } from '../platform/secureRandom';
-import { loadPersistedValue, savePersistedValue, STORAGE_PREFIX } from './persistence';
+import {
+  loadPersistedValue,
+  savePersistedValue,
+  STORAGE_PREFIX,
+} from './persistence';
 
 export const PREFERENCES_STORAGE_KEY = `${STORAGE_PREFIX}/preferences`;
 
@@ -50,7 +54,11 @@ export function createPreferencesStore({
 
     updatePreferences(changes) {
       set(changes);
-      savePersistedValue(storage, PREFERENCES_STORAGE_KEY, preferencesSchema.parse(get()))        .catch(crashReporter.captureException);
+      savePersistedValue(
+        storage,
+        PREFERENCES_STORAGE_KEY,
+        preferencesSchema.parse(get()),
+      ).catch(crashReporter.captureException);
     },
 
     getOrCreateInstallationId() {

@@ -5,7 +5,11 @@ import type { Unsubscribe } from '../platform/device';
 import { fetchClockSample } from '../services/clockService';
 import { estimateClockOffset, serverClockStore } from '../utils/serverClock';
 import type { NetworkStore } from './networkStore';
-import { loadPersistedValue, savePersistedValue, STORAGE_PREFIX } from './persistence';
+import {
+  loadPersistedValue,
+  savePersistedValue,
+  STORAGE_PREFIX,
+} from './persistence';
 
 const STORAGE_KEY = `${STORAGE_PREFIX}/clockOffsetMs`;
 

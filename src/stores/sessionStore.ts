@@ -3,7 +3,11 @@ import { createStore, type StoreApi } from 'zustand';
 import { DAY_MS } from '../../domain/dateTime';
 import { userSchema, type User } from '../../domain/users/user';
 import type { AppDependencies } from '../platform/AppDependencies';
-import { loadPersistedValue, savePersistedValue, STORAGE_PREFIX } from './persistence';
+import {
+  loadPersistedValue,
+  savePersistedValue,
+  STORAGE_PREFIX,
+} from './persistence';
 
 const STORAGE_KEY = `${STORAGE_PREFIX}/session`;
 const CONFIRMATION_TIME_KEY = `${STORAGE_PREFIX}/accessConfirmedAtMs`;
@@ -59,7 +63,10 @@ export function createSessionStore({
         closedSessionCount:
           state.closedSessionCount + (state.user && !user ? 1 : 0),
       }));
-Promise.all([savePersistedValue(storage, STORAGE_KEY, user), savePersistedValue(storage, CONFIRMATION_TIME_KEY, user && Date.now())]).catch(crashReporter.captureException);
+      Promise.all([
+        savePersistedValue(storage, STORAGE_KEY, user),
+        savePersistedValue(storage, CONFIRMATION_TIME_KEY, user && Date.now()),
+      ]).catch(crashReporter.captureException);
     },
 
     async isStaffCacheExpired() {

@@ -49,7 +49,9 @@ export default function BottomSheet({
             onPress={onClose}
           />
         </Row>
-        <ScrollContent isIgnoringTouches={isIgnoringTouches}>{children}</ScrollContent>
+        <ScrollContent isIgnoringTouches={isIgnoringTouches}>
+          {children}
+        </ScrollContent>
         {footer ? (
           <View style={styles.footer}>
             <FontScaleLimit>{footer}</FontScaleLimit>

@@ -32,7 +32,17 @@ export function createNarrowestListSource<Item extends ListItem>(
     ...source,
     firstCursor: {
       ...source.firstCursor,
-subscribe: (onPage, onError, onParseError) => subscribeAfterRequest(selectNarrowestQuery(queries), selectedQuery => createSource(selectedQuery).firstCursor.subscribe(onPage, onError, onParseError), onError),
-},
-};
+      subscribe: (onPage, onError, onParseError) =>
+        subscribeAfterRequest(
+          selectNarrowestQuery(queries),
+          selectedQuery =>
+            createSource(selectedQuery).firstCursor.subscribe(
+              onPage,
+              onError,
+              onParseError,
+            ),
+          onError,
+        ),
+    },
+  };
 }

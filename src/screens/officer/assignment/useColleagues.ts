@@ -1,6 +1,9 @@
 import { useCallback } from 'react';
 import type { Colleague } from '../../../../domain/assignments/colleague';
-import { useRemoteValue, type RemoteValue } from '../../../hooks/useRemoteValue';
+import {
+  useRemoteValue,
+  type RemoteValue,
+} from '../../../hooks/useRemoteValue';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createColleaguesSource } from '../../../services/assignmentService';

@@ -21,6 +21,7 @@ import { createUniqueId } from '../../utils/createUniqueId';
 import AppText from '../AppText';
 import Column from '../Column';
 import InlineNotice from '../feedback/InlineNotice';
+import FontScaleLimit from '../FontScaleLimit';
 import {
   useRevealOnFocus,
   type FocusRef,
@@ -141,12 +142,14 @@ export default function LocationPicker({
       ) : (
         <MapFrame height={260}>{mapContent}</MapFrame>
       )}
-      <Row isJustified isWrapping style={styles.caption}>
-        <AppText variant="secondary" style={styles.hint}>
-          {t('location.dragHint')}
-        </AppText>
-        <AppText variant="caption">{formatCoordinates(pin)}</AppText>
-      </Row>
+      <FontScaleLimit>
+        <Row isJustified isWrapping style={styles.caption}>
+          <AppText variant="secondary" style={styles.hint}>
+            {t('location.dragHint')}
+          </AppText>
+          <AppText variant="caption">{formatCoordinates(pin)}</AppText>
+        </Row>
+      </FontScaleLimit>
       {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
       {failure && <InlineNotice text={t(`location.${failure}`)} />}
       {isPinApproximate && (

@@ -13,12 +13,15 @@ import { usePinnedNoticeList } from './usePinnedNoticeList';
 interface MatchingNoticesProps {
   departmentId: string;
   pin: Coordinates;
+  /** Shows only the title of the first notice. */
+  isCompact?: boolean;
 }
 
 /** The department's active and upcoming notices for the district of `pin`. Offline, it shows the cached ones. */
 export default function MatchingNotices({
   departmentId,
   pin,
+  isCompact = false,
 }: MatchingNoticesProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
@@ -29,12 +32,16 @@ export default function MatchingNotices({
   if (!notices?.length) {
     return null;
   }
+  const sortedNotices = sortNotices(notices);
+  if (isCompact) {
+    return <NoticeStrip item={sortedNotices[0]} isTitleOnly />;
+  }
   return (
     <Column gap="xs">
       <AppText role="heading" variant="label">
         {t('announcements.knownProblem')}
       </AppText>
-      {sortNotices(notices).map(notice => (
+      {sortedNotices.map(notice => (
         <NoticeStrip key={notice.id} item={notice} />
       ))}
     </Column>

@@ -17,10 +17,15 @@ import { tones } from '../../theme/colors';
 import { formatNoticePeriod } from './formatNoticePeriod';
 import { NOTICE_APPEARANCE } from './noticeAppearance';
 
+interface NoticeStripProps extends ListItemProps<Announcement> {
+  isTitleOnly?: boolean;
+}
+
 /** Renders nothing for a notice without a period. */
 export default function NoticeStrip({
   item: notice,
-}: ListItemProps<Announcement>): ReactNode {
+  isTitleOnly = false,
+}: NoticeStripProps): ReactNode {
   const { t, language } = useLocale();
   const navigation = useNavigation();
   const { formatDistrictNames } = useDistricts();
@@ -34,6 +39,18 @@ export default function NoticeStrip({
   }
 
   const appearance = NOTICE_APPEARANCE[phase];
+  const title = (
+    <UserText variant="label" color="textPrimary" numberOfLines={2}>
+      {getAnnouncementText(notice, language).title}
+    </UserText>
+  );
+  if (isTitleOnly) {
+    return (
+      <TintedStrip {...appearance} onPress={openNotice}>
+        {title}
+      </TintedStrip>
+    );
+  }
   const labels = [
     t(`announcements.phase.${phase}`),
     isAnnouncementEdited(notice) && t('announcements.updated'),
@@ -48,9 +65,7 @@ export default function NoticeStrip({
       >
         {labels.filter(Boolean).join(' · ')}
       </UserText>
-      <UserText variant="label" color="textPrimary" numberOfLines={2}>
-        {getAnnouncementText(notice, language).title}
-      </UserText>
+      {title}
       <AppText variant="secondary">
         {formatNoticePeriod(notice.period, t, language)}
       </AppText>

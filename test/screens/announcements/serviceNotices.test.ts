@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
+import { Dimensions, ScrollView } from 'react-native';
 import {
   DEMO_DISTRICT_PINS,
   seedDistricts,
@@ -9,6 +10,7 @@ import {
   buildAnnouncementInput,
   seedAnnouncement,
 } from '../../fixtures/announcements';
+import { setFontScale } from '../../fixtures/fontScale';
 import {
   dropPin,
   findControl,
@@ -140,6 +142,25 @@ describe('the wizard', () => {
       expect(screen.queryByText(/Seeb outage|Road works/)).toBeNull();
     },
   );
+
+  describe('with large text', () => {
+    const { fontScale: defaultFontScale } = Dimensions.get('window');
+
+    beforeAll(() => setFontScale(3));
+    afterAll(() => setFontScale(defaultFontScale));
+
+    test('shows the notice outside the scrolling content', async () => {
+      await launchApp('citizen-a');
+
+      await advanceToLocationStep(WATER_LEAK);
+
+      await findControl(NOTICE_TITLE);
+      const stepContent = screen
+        .UNSAFE_getAllByType(ScrollView)
+        .find(view => within(view).queryByText('Where is it?'));
+      expect(within(stepContent).queryByText(NOTICE_TITLE)).toBeNull();
+    });
+  });
 
   test('returns to the same step from a notice', async () => {
     await launchApp('citizen-a');

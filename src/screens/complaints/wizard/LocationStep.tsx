@@ -12,6 +12,7 @@ import ConfirmationDialog from '../../../components/dialogs/ConfirmationDialog';
 import PinDistrict from '../../../components/districts/PinDistrict';
 import TextField from '../../../components/form/TextField';
 import LocationPicker from '../../../components/map/LocationPicker';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import MatchingNotices from '../../announcements/MatchingNotices';
@@ -32,6 +33,7 @@ export default function LocationStep({
   settings,
 }: LocationStepProps): ReactNode {
   const { t } = useLocale();
+  const isLargeText = useIsLargeText();
   const { draft, changeDraft, goToNextStep } = wizard;
   const form = useValidatedForm(addressSchema, {
     addressNote: draft.addressNote,
@@ -62,6 +64,13 @@ export default function LocationStep({
     }
   }
 
+  const notices = draft.departmentId && (
+    <MatchingNotices
+      departmentId={draft.departmentId}
+      pin={pin ?? settings.center}
+      isCompact={isLargeText}
+    />
+  );
   return (
     <WizardStepLayout
       wizard={wizard}
@@ -69,6 +78,8 @@ export default function LocationStep({
       errorText={
         pinIssue === 'outside' ? t('refusals.outside-service-area') : null
       }
+      // With large text, the map fills the viewport and hides what follows it.
+      footerNotice={isLargeText && notices}
       onNext={form.handleSubmit(validatePin)}
     >
       <LocationPicker
@@ -81,12 +92,7 @@ export default function LocationStep({
       />
       <Column gap="md">
         <DuplicateSuggestions wizard={wizard} />
-        {draft.departmentId && (
-          <MatchingNotices
-            departmentId={draft.departmentId}
-            pin={pin ?? settings.center}
-          />
-        )}
+        {!isLargeText && notices}
         <TextField
           control={form.control}
           name="addressNote"

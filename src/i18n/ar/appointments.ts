@@ -17,8 +17,6 @@ export const appointments: ArabicTranslation<typeof english> = {
   minuteCount_few: '{{count}} دقائق',
   minuteCount_many: '{{count}} دقيقة',
   minuteCount_other: '{{count}} دقيقة',
-  date: 'التاريخ',
-  hijriDate: 'التاريخ الهجري',
   officeTime: 'الوقت بتوقيت الجهة',
   chooseDate: 'اختيار يوم',
   code: 'رمز الحجز',
@@ -27,7 +25,8 @@ export const appointments: ArabicTranslation<typeof english> = {
   bookedTitle: 'تم حجز الموعد',
   rescheduledTitle: 'تم تغيير الموعد',
   activeBooking: 'لديك موعد لهذه الخدمة يوم {{date}} الساعة {{time}}.',
-  bookedMessage: 'يُرجى ذكر هذا الرمز عند الوصول.',
+  currentSlot: 'هذا موعدك الحالي. يرجى اختيار وقت آخر.',
+  bookedMessage: 'يرجى ذكر هذا الرمز عند الوصول.',
   view: 'عرض الموعد',
   reschedule: 'تغيير الموعد',
   cancel: 'إلغاء الموعد',
@@ -42,7 +41,7 @@ export const appointments: ArabicTranslation<typeof english> = {
   noSlotsMessage:
     'لا مواعيد متاحة خلال 30 يومًا. يُفتح يوم جديد للحجز كل يوم، فيرجى المحاولة لاحقًا.',
   noUpcoming: 'لا توجد مواعيد قادمة',
-  noUpcomingMessage: 'بحجز موعد مسبق مع الجهة لا حاجة إلى الانتظار.',
+  noUpcomingMessage: 'الحجز المسبق يغنيك عن الانتظار عند زيارة الجهة.',
   noPast: 'لا توجد مواعيد سابقة',
   noPastMessage: 'تظهر هنا المواعيد المنتهية والملغاة.',
   status: {

@@ -10,8 +10,6 @@ export const appointments = {
   },
   minuteCount_one: '{{count}} minute',
   minuteCount_other: '{{count}} minutes',
-  date: 'Date',
-  hijriDate: 'Hijri date',
   officeTime: 'Time at the office',
   chooseDate: 'Choose a date',
   code: 'Booking code',
@@ -21,6 +19,7 @@ export const appointments = {
   rescheduledTitle: 'Appointment rescheduled',
   activeBooking:
     'You have an appointment for this service on {{date}} at {{time}}.',
+  currentSlot: 'This is your current time. Choose another.',
   bookedMessage: 'Give this code when you arrive.',
   view: 'View appointment',
   reschedule: 'Reschedule',

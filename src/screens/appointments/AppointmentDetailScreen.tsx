@@ -8,7 +8,6 @@ import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import InlineNotice from '../../components/feedback/InlineNotice';
 import RemoteContent from '../../components/feedback/RemoteContent';
-import LabelledValue from '../../components/LabelledValue';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import Panel from '../../components/Panel';
@@ -16,7 +15,6 @@ import { useCatalogueNames } from '../../hooks/useGovernorate';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useSignedInUser } from '../../hooks/useSession';
-import { formatCalendarDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -25,6 +23,7 @@ import { createServiceSource } from '../../services/scheduleService';
 import AddToCalendarButton from './AddToCalendarButton';
 import AppointmentActions from './AppointmentActions';
 import AppointmentStatusChip from './AppointmentStatusChip';
+import AppointmentTimePanel from './AppointmentTimePanel';
 import BookAgainButton from './BookAgainButton';
 import CancellationPanel from './CancellationPanel';
 import OfficeButtons from './OfficeButtons';
@@ -82,6 +81,7 @@ export default function AppointmentDetailScreen({
                 {getDepartmentName(appointment.departmentId)}
               </AppText>
             </Column>
+            <AppointmentTimePanel appointment={appointment} />
             {appointment.status !== 'cancelled' && (
               <Panel color="surfaceInverse">
                 <Column>
@@ -103,24 +103,6 @@ export default function AppointmentDetailScreen({
                 </Column>
               </Panel>
             )}
-            <Panel color="background">
-              <LabelledValue
-                label={t('appointments.date')}
-                value={formatCalendarDate(
-                  appointment.localDate,
-                  'fullDate',
-                  language,
-                )}
-              />
-              <LabelledValue
-                label={t('appointments.hijriDate')}
-                value={appointment.hijriDate[language]}
-              />
-              <LabelledValue
-                label={t('appointments.officeTime')}
-                value={appointment.localTime}
-              />
-            </Panel>
             {visitDetails && (
               <>
                 <VisitDetailList visitDetails={visitDetails} />

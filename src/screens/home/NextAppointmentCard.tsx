@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { getLocalisedName } from '../../../domain/language';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import Column from '../../components/Column';
 import UserText from '../../components/UserText';
 import { useStartBooking } from '../../hooks/useStartBooking';
 import { useUpcomingAppointments } from '../../hooks/useUpcomingAppointments';
@@ -34,12 +35,14 @@ export default function NextAppointmentCard(): ReactNode {
       {appointment ? (
         <>
           <AppText variant="title">{`${formatCalendarDate(appointment.localDate, 'dayAndMonth', language)} · ${appointment.localTime}`}</AppText>
-          <AppText variant="secondary">
-            {appointment.hijriDate[language]}
-          </AppText>
-          <UserText variant="secondary" numberOfLines={1}>
-            {getLocalisedName(appointment.serviceName, language)}
-          </UserText>
+          <Column>
+            <UserText variant="secondary" color="textPrimary" numberOfLines={1}>
+              {getLocalisedName(appointment.serviceName, language)}
+            </UserText>
+            <AppText variant="secondary">
+              {appointment.hijriDate[language]}
+            </AppText>
+          </Column>
         </>
       ) : (
         <AppText variant="title">

@@ -72,7 +72,7 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     await screen.findByText('Appointment booked');
     await pressControls('View appointment');
 
-    await screen.findByText('Hijri date');
+    await screen.findByText('Add to calendar');
     expect(screen.getByText('\u206609:00\u2069')).toBeOnTheScreen();
     expect(
       screen.getByText(formatFullDate(office.firstDate)),

@@ -67,13 +67,27 @@ test('rescheduling moves the appointment to the new time', async () => {
 
   await screen.findByText('Appointment rescheduled');
   await pressControls('View appointment');
-  await screen.findByText('Hijri date');
+  await screen.findByText('Add to calendar');
   expect(
     await screen.findByText(isolateLeftToRight('10:30')),
   ).toBeOnTheScreen();
   expect(await server.readCollection('appointments')).toMatchObject([
     { status: 'booked', localTime: '10:30' },
   ]);
+});
+
+test('the current slot cannot be confirmed as the new time', async () => {
+  await server.firestore
+    .doc('services/roads-permit')
+    .update({ capacityPerSlot: 2 });
+  await launchApp('citizen-a');
+
+  await pressControls('Appointments', 'Reschedule', '09:00');
+
+  await screen.findByText('This is your current time. Choose another.');
+  expect(
+    screen.getByRole('button', { name: /^Confirm new time/ }),
+  ).toBeDisabled();
 });
 
 test('the old booking stays when the new slot is lost', async () => {

@@ -49,7 +49,7 @@ async function openAppointment({ appointmentId }) {
   const device = await launchApp('citizen-a');
   await findControl('Next appointment');
   await openLink(device, `jiwar://appointments/${appointmentId}`);
-  await screen.findByText('Hijri date');
+  await screen.findByText('Time at the office');
 }
 
 test('the office, documents and fee show before confirming', async () => {

@@ -13,6 +13,7 @@ import { BOOKING_QUOTA } from '../../../../domain/quotas';
 import { matchesBilingualName } from '../../../../domain/text/searchText';
 import Column from '../../../components/Column';
 import { DEPARTMENT_APPEARANCE } from '../../../components/departmentAppearance';
+import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
 import EmptyState from '../../../components/feedback/EmptyState';
 import RemoteContent from '../../../components/feedback/RemoteContent';
 import SearchField from '../../../components/form/SearchField';
@@ -101,7 +102,12 @@ export default function ServicePickerScreen({
     return (
       <ScrollContent>
         <BookingStepIndicator step={step} />
-        <SectionHeading title={t(`appointments.heading.${step}`)} />
+        <Column gap="xs">
+          <SectionHeading title={t(`appointments.heading.${step}`)} />
+          {departmentId && (
+            <DepartmentMetadataItem departmentId={departmentId} />
+          )}
+        </Column>
         <SearchField
           label={t('common.search')}
           value={searchText}

@@ -62,6 +62,11 @@ export default function SlotPickerScreen({
   const isRestricted = restrictionText !== null && !hasAttempted;
   const isAlreadyBooked =
     activeAppointment !== undefined && !isRescheduling && !hasAttempted;
+  const isCurrentSlot =
+    isRescheduling &&
+    !hasAttempted &&
+    selectedSlot !== null &&
+    selectedSlot.slotId === activeAppointment?.slotId;
 
   function openAppointment(openedId: string): void {
     const params = { appointmentId: openedId };
@@ -85,6 +90,7 @@ export default function SlotPickerScreen({
         <InlineNotice tone="danger" text={failure.text} />
       )}
       {isRestricted && <InlineNotice tone="danger" text={restrictionText} />}
+      {isCurrentSlot && <InlineNotice text={t('appointments.currentSlot')} />}
       {selectedSlot && slotMinutes !== undefined && (
         <SlotWarnings
           slot={selectedSlot}
@@ -102,7 +108,11 @@ export default function SlotPickerScreen({
         )}
         detail={slotText}
         isDisabled={
-          selectedSlot === null || !isOnline || isRestricted || isAlreadyBooked
+          selectedSlot === null ||
+          !isOnline ||
+          isRestricted ||
+          isAlreadyBooked ||
+          isCurrentSlot
         }
         isPending={isPending}
         onPress={booking.confirmSlot}

@@ -16,6 +16,7 @@ import type { ComplaintDraft } from '../../stores/drafts/complaintDraft';
 import {
   getDraftStatus,
   isRequestPending,
+  listFailedAttachments,
   type DraftStatus,
 } from '../../stores/drafts/draftStatus';
 import { useStores } from '../../stores/StoresContext';
@@ -39,6 +40,10 @@ export default function DraftCard({ draft }: DraftCardProps): ReactNode {
   const sendingDraftIds = useStore(draftStore, state => state.sendingDraftIds);
   const status = useStore(uploadManager.stateStore, uploadStates =>
     getDraftStatus(draft, sendingDraftIds, uploadStates),
+  );
+  const failedUploadCount = useStore(
+    uploadManager.stateStore,
+    uploadStates => listFailedAttachments(uploadStates, draft).length,
   );
   const isDeletable = !isRequestPending(draft, sendingDraftIds);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -82,6 +87,11 @@ export default function DraftCard({ draft }: DraftCardProps): ReactNode {
         {draft.refusal && (
           <AppText variant="secondary">
             {describeRefusal(draft.refusal)}
+          </AppText>
+        )}
+        {status === 'needsAttention' && !draft.refusal && (
+          <AppText variant="secondary">
+            {t('wizard.uploadFailed', { count: failedUploadCount })}
           </AppText>
         )}
       </Card>

@@ -80,7 +80,7 @@ describe('after the timeout of an upload that stalls at 40%', () => {
   test('the draft stays in the list', async () => {
     await findControl('Retry upload');
 
-    await pressControls('Done');
+    await pressControls('Not now');
 
     expect(await findControl(DRAFT_TITLE)).toHaveTextContent(/Needs attention/);
   });

@@ -33,6 +33,7 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
   const draftState = useStore(draftStore);
   const uploadStates = useStore(uploadManager.stateStore);
   const failedAttachments = listFailedAttachments(uploadStates, draft);
+  const hasFailedUpload = failedAttachments.length > 0;
   const isSending = draftState.sendingDraftIds.includes(draft.id);
   const retryActions =
     isOnline && !isSending
@@ -49,8 +50,8 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
   });
 
   function renderNotice(): ReactNode {
-    const count = failedAttachments.length;
-    if (count > 0) {
+    if (hasFailedUpload) {
+      const count = failedAttachments.length;
       const omitButtonAction = {
         label: t('wizard.submitWithoutFailedFiles', { count }),
         onPress: omitFailedFilesAction.execute,
@@ -63,7 +64,7 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
               ? describeRefusal(draft.refusal)
               : t('wizard.uploadFailed', { count })
           }
-          actions={[omitButtonAction, ...retryActions]}
+          actions={[...retryActions, omitButtonAction]}
         />
       );
     }
@@ -116,7 +117,12 @@ export default function QueuedDraft({ draft }: QueuedDraftProps): ReactNode {
           }
         />
       )}
-      <AppButton label={t('common.done')} onPress={navigation.goBack} />
+      {/* After a failed upload, "Done" would suggest that nothing is left to do. */}
+      <AppButton
+        variant={hasFailedUpload ? 'secondary' : 'primary'}
+        label={t(hasFailedUpload ? 'common.notNow' : 'common.done')}
+        onPress={navigation.goBack}
+      />
     </ButtonRow>
   );
   return (

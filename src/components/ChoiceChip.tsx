@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     flexShrink: 1,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     minHeight: 40,

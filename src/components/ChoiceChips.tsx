@@ -16,7 +16,7 @@ export interface SingleChoiceProps<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
-/** The chips of a single choice. The parent, a `FilterBar` or a wrapping `Row`, lays them out. */
+/** The chips of a single choice. The parent, a `FilterBar` or a `ChipGroup`, lays them out. */
 export default function ChoiceChips<Value>({
   options,
   value,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import ChipGroup from '../ChipGroup';
 import ChoiceChips, { type ChoiceOption } from '../ChoiceChips';
-import Row from '../Row';
 import FieldLayout from './FieldLayout';
 import type { ControlledFieldProps } from './TextField';
 import { useFormField } from './useFormField';
@@ -35,7 +35,7 @@ export default function ChoiceField<Values extends FieldValues, Output>({
       errorText={errorText}
       focusRef={field.ref}
     >
-      <Row role="radiogroup" isWrapping>
+      <ChipGroup role="radiogroup">
         <ChoiceChips
           options={options}
           value={field.value}
@@ -44,7 +44,7 @@ export default function ChoiceField<Values extends FieldValues, Output>({
             onChange?.();
           }}
         />
-      </Row>
+      </ChipGroup>
     </FieldLayout>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { formatWeekday } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
+import ChipGroup from '../ChipGroup';
 import ChoiceChip from '../ChoiceChip';
-import Row from '../Row';
 import FieldLayout from './FieldLayout';
 import type { ControlledFieldProps } from './TextField';
 import { useFormField } from './useFormField';
@@ -43,7 +43,7 @@ export default function WeekdaysField<Values extends FieldValues, Output>({
       errorText={errorText}
       focusRef={field.ref}
     >
-      <Row isWrapping>
+      <ChipGroup>
         {WEEKDAY_INDEXES.map(index => (
           <ChoiceChip
             key={index}
@@ -53,7 +53,7 @@ export default function WeekdaysField<Values extends FieldValues, Output>({
             onPress={() => toggleWeekday(index)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </FieldLayout>
   );
 }

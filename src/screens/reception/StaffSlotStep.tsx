@@ -7,6 +7,7 @@ import {
 import { formatPhoneNumber } from '../../../domain/auth/phoneNumber';
 import { isolateUserText } from '../../../domain/text/bidi';
 import AppButton from '../../components/AppButton';
+import ChipGroup from '../../components/ChipGroup';
 import ChoiceChips from '../../components/ChoiceChips';
 import SuccessDialog from '../../components/dialogs/SuccessDialog';
 import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard';
@@ -16,7 +17,6 @@ import { getNameOptions } from '../../components/getNameOptions';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import ListRow from '../../components/ListRow';
-import Row from '../../components/Row';
 import SectionHeading from '../../components/SectionHeading';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
@@ -106,13 +106,13 @@ export default function StaffSlotStep({
         <RemoteContent remoteValue={remoteServices}>
           {() =>
             services.length > 0 ? (
-              <Row role="radiogroup" isWrapping>
+              <ChipGroup role="radiogroup">
                 <ChoiceChips
                   options={getNameOptions(services, language)}
                   value={serviceId}
                   onChange={selectService}
                 />
-              </Row>
+              </ChipGroup>
             ) : (
               <InlineNotice text={t('appointments.noServices')} />
             )

@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { isolateUserText } from '../../../../domain/text/bidi';
 import AppText from '../../../components/AppText';
+import ChipGroup from '../../../components/ChipGroup';
 import ChoiceChips from '../../../components/ChoiceChips';
 import Column from '../../../components/Column';
 import DatePickerSheet from '../../../components/dialogs/DatePickerSheet';
@@ -81,13 +82,13 @@ export default function SlotChooser({
       {status === 'available' ? (
         <Column gap="sm">
           <AppText variant="label">{t('appointments.officeTime')}</AppText>
-          <Row role="radiogroup" isWrapping>
+          <ChipGroup role="radiogroup">
             <ChoiceChips
               options={slotOptions}
               value={slotId}
               onChange={selectSlot}
             />
-          </Row>
+          </ChipGroup>
         </Column>
       ) : (
         <InlineNotice

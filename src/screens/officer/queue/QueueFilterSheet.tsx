@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   COMPLAINT_STATUSES,
   OPEN_COMPLAINT_STATUSES,
 } from '../../../../domain/complaints/complaintStatus';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
+import ChipGroup from '../../../components/ChipGroup';
 import ChoiceChips from '../../../components/ChoiceChips';
 import Column from '../../../components/Column';
 import DepartmentFilterChip from '../../../components/DepartmentFilterChip';
@@ -13,7 +13,6 @@ import BottomSheet from '../../../components/dialogs/BottomSheet';
 import DistrictFilterChip from '../../../components/districts/DistrictFilterChip';
 import { getNameOptions } from '../../../components/getNameOptions';
 import PickerChip from '../../../components/PickerChip';
-import Row from '../../../components/Row';
 import { useGovernorate } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
 import {
@@ -38,9 +37,7 @@ function renderSection(title: string, chips: ReactNode): ReactNode {
       <AppText role="heading" variant="label">
         {title}
       </AppText>
-      <Row isWrapping style={styles.chips}>
-        {chips}
-      </Row>
+      <ChipGroup>{chips}</ChipGroup>
     </Column>
   );
 }
@@ -145,5 +142,3 @@ export default function QueueFilterSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

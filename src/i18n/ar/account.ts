@@ -13,7 +13,7 @@ export const account: ArabicTranslation<typeof english> = {
   signOutOtherDevices: 'تسجيل الخروج من الأجهزة الأخرى',
   signOutOtherDevicesTitle: 'تسجيل الخروج من الأجهزة الأخرى؟',
   signOutOtherDevicesMessage:
-    'يبقى دخولك على هذا الهاتف، ويلزم أي هاتف آخر رمز تحقق جديد. إذا فُقد هاتفك فيجب إيقاف شريحته أيضًا.',
+    'يبقى حسابك مفتوحًا على هذا الهاتف، ويحتاج أي جهاز آخر إلى رمز تحقق جديد. وإن فقدت هاتفًا فيرجى إيقاف شريحته أيضًا.',
   signOutOtherDevicesConfirm: 'تسجيل خروج الأجهزة',
   otherDevicesSignedOut: 'تم تسجيل الخروج من أجهزتك الأخرى',
   sessionRevoked:

@@ -6,7 +6,7 @@ export const publicComplaints: ArabicTranslation<typeof english> = {
   support: 'تأييد',
   removeSupport: 'إلغاء التأييد',
   yours: 'هذه شكواك',
-  notOpen: 'انتهى التأييد',
+  notOpen: 'لم تعد تقبل التأييد',
   open: 'المفتوحة',
   noneOpen: 'لا توجد شكاوى عامة مفتوحة',
   metresAway: '{{distance}} م',

@@ -1,7 +1,6 @@
 export const auth = {
   greeting: 'Welcome to',
-  tagline:
-    'Report a problem, book an appointment and follow what happens in your governorate.',
+  tagline: 'Your complaints, appointments and local news in one place.',
   signIn: 'Sign in',
   continueAsGuest: 'Continue as guest',
   phone: 'Mobile number',
@@ -25,7 +24,7 @@ export const auth = {
     'The department that handles your request sees it, and so do people you message. It is never shown publicly.',
   promptTitle: 'Sign in to continue',
   promptMessage:
-    'It takes a minute with your mobile number, and you will carry on from here.',
+    'All you need is your mobile number. You will then continue from here.',
   refusals: {
     'invalid-phone': 'Enter a valid mobile number',
     'invalid-code': 'The code is incorrect or has expired',

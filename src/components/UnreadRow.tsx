@@ -47,7 +47,7 @@ export default function UnreadRow({
         {isUnread && <UnreadDot aria-label={t('inbox.unread')} />}
       </View>
       <Column isFlexible>
-        <AdaptiveRow>
+        <AdaptiveRow style={styles.heading}>
           <Column isFlexible>
             <UserText variant="label" numberOfLines={2}>
               {title}
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  heading: { alignItems: 'flex-start' },
   unread: {
     borderColor: colors.primaryBorder,
     backgroundColor: colors.primarySurface,

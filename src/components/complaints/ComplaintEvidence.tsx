@@ -3,7 +3,6 @@ import type { Coordinates } from '../../../domain/geography/coordinates';
 import type { Attachment } from '../../../domain/media/attachment';
 import { useLocale } from '../../i18n/useLocale';
 import AttachmentGallery from '../attachments/AttachmentGallery';
-import DistrictMetadataItem from '../districts/DistrictMetadataItem';
 import LabelledValue from '../LabelledValue';
 import MapThumbnail from '../map/MapThumbnail';
 import SectionHeading from '../SectionHeading';
@@ -20,7 +19,7 @@ interface ComplaintEvidenceProps {
 export default function ComplaintEvidence({
   location,
   addressNote,
-  districtId = null,
+  districtId,
   attachments,
   children,
 }: ComplaintEvidenceProps): ReactNode {
@@ -35,8 +34,11 @@ export default function ComplaintEvidence({
       )}
       {children}
       <SectionHeading title={t('common.location')} />
-      <MapThumbnail lat={location.lat} lng={location.lng} />
-      <DistrictMetadataItem districtId={districtId} />
+      <MapThumbnail
+        lat={location.lat}
+        lng={location.lng}
+        districtId={districtId}
+      />
       {addressNote ? (
         <LabelledValue
           label={t('complaints.addressNote')}

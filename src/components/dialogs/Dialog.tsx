@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.md, padding: spacing.xxl },
   contentAboveFooter: { paddingBottom: 0 },
-  footer: { gap: spacing.md, padding: spacing.xxl, paddingTop: spacing.md },
+  footer: { gap: spacing.md, padding: spacing.xxl, paddingTop: spacing.lg },
   narrowPadding: { paddingHorizontal: spacing.md },
   subject: {
     padding: spacing.md,

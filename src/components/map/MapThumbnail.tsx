@@ -4,10 +4,20 @@ import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import AppText from '../AppText';
 import Column from '../Column';
+import DistrictMetadataItem from '../districts/DistrictMetadataItem';
+import Row from '../Row';
 import MapFrame from './MapFrame';
 import { formatCoordinates, getRegionAround } from './mapRegions';
 
-export default function MapThumbnail({ lat, lng }: Coordinates): ReactNode {
+interface MapThumbnailProps extends Coordinates {
+  districtId?: string | null;
+}
+
+export default function MapThumbnail({
+  lat,
+  lng,
+  districtId = null,
+}: MapThumbnailProps): ReactNode {
   const { t } = useLocale();
   const { MapView } = useDependencies().views;
   const pin = { lat, lng };
@@ -21,9 +31,12 @@ export default function MapThumbnail({ lat, lng }: Coordinates): ReactNode {
           isInteractive={false}
         />
       </MapFrame>
-      <AppText variant="secondary" selectable>
-        {formatCoordinates(pin)}
-      </AppText>
+      <Row isJustified isWrapping>
+        <DistrictMetadataItem districtId={districtId} />
+        <AppText variant="secondary" selectable>
+          {formatCoordinates(pin)}
+        </AppText>
+      </Row>
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isolateLeftToRight } from '../../../domain/text/bidi';
+import { formatPhoneNumber } from '../../../domain/auth/phoneNumber';
 import AppButton from '../../components/AppButton';
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
@@ -28,7 +28,7 @@ export default function ProfileSummary(): ReactNode {
           <UserText variant="headline" isCentered>
             {user.displayName}
           </UserText>
-          <AppText isCentered>{isolateLeftToRight(user.phone)}</AppText>
+          <AppText isCentered>{formatPhoneNumber(user.phone)}</AppText>
         </View>
       ) : (
         <>

@@ -33,7 +33,7 @@ export default function AnnouncementListItem({
     >
       <AdaptiveRow gap="md">
         <Column isFlexible>
-          <UserText variant="title" numberOfLines={2}>
+          <UserText variant="title" numberOfLines={3}>
             {title}
           </UserText>
           <UserText variant="secondary" numberOfLines={2}>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { formatPhoneNumber } from '../../../domain/auth/phoneNumber';
 import {
   SIGN_IN_CODE_COOLDOWN_MS,
   SIGN_IN_CODE_LENGTH,
 } from '../../../domain/auth/signInCode';
 import { SECOND_MS } from '../../../domain/dateTime';
-import { isolateLeftToRight } from '../../../domain/text/bidi';
 import AppButton from '../../components/AppButton';
 import AppText from '../../components/AppText';
 import InlineNotice from '../../components/feedback/InlineNotice';
@@ -68,7 +68,7 @@ export default function CodeEntryScreen({
       onBack={navigation.goBack}
     >
       <AppText variant="screenTitle" isCentered>
-        {isolateLeftToRight(phone)}
+        {formatPhoneNumber(phone)}
       </AppText>
       {isExhausted ? (
         <InlineNotice tone="danger" text={t('auth.newCodeRequired')} />

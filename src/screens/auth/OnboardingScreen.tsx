@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getLocalisedName } from '../../../domain/language';
 import EmblemArtwork from '../../assets/EmblemArtwork';
@@ -21,7 +26,7 @@ import { radii, spacing } from '../../theme/metrics';
 import AmberBar from './AmberBar';
 
 const RING_DIAMETERS = [280, 440, 600];
-const EMBLEM_TILE_SIZE = 140;
+const MAX_TILE_SIZE = 140;
 
 export default function OnboardingScreen({
   navigation,
@@ -32,6 +37,9 @@ export default function OnboardingScreen({
   const { settings } = useGovernorate();
   const changeLanguage = useChangeLanguage();
   const isLargeText = useIsLargeText();
+  // The emblem shrinks on a short window, so that both buttons stay in view.
+  const tileSize = Math.min(MAX_TILE_SIZE, useWindowDimensions().height / 6.5);
+  const tileStyle = [styles.tile, { width: tileSize, height: tileSize }];
 
   const actions = (
     <Column gap="md">
@@ -71,9 +79,9 @@ export default function OnboardingScreen({
                 style={[styles.ring, { width: diameter, height: diameter }]}
               />
             ))}
-            <View style={[styles.tile, styles.tiltedTile]} />
-            <View style={styles.tile}>
-              <EmblemArtwork size={100} />
+            <View style={[tileStyle, styles.tiltedTile]} />
+            <View style={tileStyle}>
+              <EmblemArtwork size={tileSize * 0.7} />
             </View>
           </View>
           <AppText variant="label" color="primaryText" isCentered>
@@ -118,8 +126,6 @@ const styles = StyleSheet.create({
     borderColor: colors.surfaceMuted,
   },
   tile: {
-    width: EMBLEM_TILE_SIZE,
-    height: EMBLEM_TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tile,

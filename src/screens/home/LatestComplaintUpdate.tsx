@@ -18,13 +18,15 @@ export default function LatestComplaintUpdate({
   const { t, language } = useLocale();
   // Home stays mounted, so the elapsed time must advance without new data.
   useLiveServerTime();
+  // A narrow card wraps before the elapsed time, not inside it.
+  const elapsedTime = formatElapsedTime(updatedAt, t).replace(/ /g, '\u00A0');
   return (
     <Column>
       <UserText variant="secondary" color="textPrimary" numberOfLines={1}>
         {title}
       </UserText>
       <AppText variant="secondary">
-        {`${COMPLAINT_STATUS_NAMES[language][status]} · ${formatElapsedTime(updatedAt, t)}`}
+        {`${COMPLAINT_STATUS_NAMES[language][status]} · ${elapsedTime}`}
       </AppText>
     </Column>
   );

@@ -43,6 +43,14 @@ const APPEARANCE_BY_KIND: Partial<Record<NotificationKind, ChipAppearance>> = {
   complaint_escalated: { icon: 'arrow-up-circle-outline', tone: 'danger' },
 };
 
+/** Their body only restates their title, so a row that names its target omits it. */
+const KINDS_WITH_REDUNDANT_BODY: string[] = [
+  'service_notice_published',
+  'service_notice_updated',
+  'lost_found_message',
+  'support_ticket_opened',
+] satisfies NotificationKind[];
+
 export default function InboxRow({
   item: notification,
 }: ListItemProps<InboxNotification>): ReactNode {
@@ -63,6 +71,7 @@ export default function InboxRow({
           language,
         )
       : notification;
+  const hasBody = !targetTitle || !KINDS_WITH_REDUNDANT_BODY.includes(kind);
 
   function openNotification(): void {
     // Offline, `useOfflineViews` decides, because a queued write would also cover later follow-ups.
@@ -84,7 +93,7 @@ export default function InboxRow({
       {targetTitle ? (
         <UserText numberOfLines={2}>{targetTitle}</UserText>
       ) : null}
-      <AppText variant="secondary">{body}</AppText>
+      {hasBody && <AppText variant="secondary">{body}</AppText>}
       {reason ? <UserText variant="secondary">{reason}</UserText> : null}
     </UnreadRow>
   );

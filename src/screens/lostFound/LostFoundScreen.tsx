@@ -108,4 +108,4 @@ export default function LostFoundScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ search: { flex: 1, minWidth: '55%' } });
+const styles = StyleSheet.create({ search: { flex: 1, minWidth: '45%' } });

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Thread } from '../../../domain/threads/thread';
+import AppIcon from '../../components/AppIcon';
 import Card from '../../components/Card';
+import Column from '../../components/Column';
 import FontScaleLimit from '../../components/FontScaleLimit';
+import Row from '../../components/Row';
 import UserText from '../../components/UserText';
 import { useLocale } from '../../i18n/useLocale';
 import { formatThreadTitle } from './formatThreadTitle';
@@ -29,10 +32,17 @@ export default function ThreadPostCard({
       }
     >
       <FontScaleLimit>
-        <UserText variant="label" numberOfLines={1}>
-          {formatThreadTitle(thread, t)}
-        </UserText>
-        <PostOutcomeChip thread={thread} />
+        <Row>
+          <Column isFlexible gap="xs">
+            <UserText variant="label" numberOfLines={1}>
+              {formatThreadTitle(thread, t)}
+            </UserText>
+            <PostOutcomeChip thread={thread} />
+          </Column>
+          {post !== null && (
+            <AppIcon name="chevron-forward" color="textMuted" />
+          )}
+        </Row>
       </FontScaleLimit>
     </Card>
   );

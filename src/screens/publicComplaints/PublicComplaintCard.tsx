@@ -47,11 +47,11 @@ export default function PublicComplaintCard({
           <Row isWrapping>
             <DistrictMetadataItem districtId={complaint.districtId} />
             <DistanceItem location={complaint} />
+            <MetadataItem
+              icon="time-outline"
+              text={formatElapsedTime(complaint.createdAt, t)}
+            />
           </Row>
-          <MetadataItem
-            icon="time-outline"
-            text={formatElapsedTime(complaint.createdAt, t)}
-          />
         </Column>
         {photo && <ListThumbnail photo={photo} />}
       </AdaptiveRow>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { formatPhoneNumber } from '../../../domain/auth/phoneNumber';
 import { getLocalisedName } from '../../../domain/language';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
 import AppText from '../../components/AppText';
@@ -27,7 +28,7 @@ export default function ContactDetails(): ReactNode {
           icon="call-outline"
           tone="success"
           title={t('supportTickets.call')}
-          subtitle={isolateLeftToRight(contactPhone)}
+          subtitle={formatPhoneNumber(contactPhone)}
           onPress={() => openUrl(`tel:${contactPhone}`)}
         />
         {contactEmail !== null && (

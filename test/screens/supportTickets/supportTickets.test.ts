@@ -41,7 +41,7 @@ describe('a guest', () => {
 
     await pressControls('Support');
 
-    expect(await findControl('Call us')).toHaveTextContent(/\+96824000000/);
+    expect(await findControl('Call us')).toHaveTextContent(/\+968\s24\s000000/);
     expect(await findControl('Email us')).toHaveTextContent(
       /help@governorate\.example/,
     );

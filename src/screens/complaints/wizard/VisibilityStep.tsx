@@ -7,6 +7,7 @@ import Column from '../../../components/Column';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
+import Row from '../../../components/Row';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocale } from '../../../i18n/useLocale';
 import { colors } from '../../../theme/colors';
@@ -41,18 +42,20 @@ export default function VisibilityStep({ wizard }: WizardStepProps): ReactNode {
             onPress={() => changeDraft({ isPublic })}
             style={[styles.option, isSelected && styles.selected]}
           >
-            {!isLargeText && <IconTile icon={icon} tone="neutral" />}
-            <Column isFlexible>
-              <AppText variant="title">{t(`complaints.${name}`)}</AppText>
-              <AppText variant="secondary">
-                {t(`wizard.${name}Explanation`)}
-              </AppText>
-            </Column>
-            <AppIcon
-              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-              size={iconSizes.header}
-              color={isSelected ? 'primaryText' : 'inputBorder'}
-            />
+            <Row gap="md">
+              {!isLargeText && <IconTile icon={icon} tone="neutral" />}
+              <Column isFlexible>
+                <AppText variant="title">{t(`complaints.${name}`)}</AppText>
+              </Column>
+              <AppIcon
+                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                size={iconSizes.header}
+                color={isSelected ? 'primaryText' : 'inputBorder'}
+              />
+            </Row>
+            <AppText variant="secondary">
+              {t(`wizard.${name}Explanation`)}
+            </AppText>
           </AppPressable>
         );
       })}
@@ -72,10 +75,9 @@ export default function VisibilityStep({ wizard }: WizardStepProps): ReactNode {
 
 const styles = StyleSheet.create({
   option: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-    padding: spacing.lg,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     borderWidth: 1.5,
     borderColor: colors.border,
     borderRadius: radii.card,

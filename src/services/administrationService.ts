@@ -1,10 +1,11 @@
-import { collection, orderBy, query, where } from 'firebase/firestore';
+import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import { setStaffRoleContract } from '../../domain/users/contracts';
 import { userSchema, type User } from '../../domain/users/user';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
 import { fetchItems } from './sources/fetchQuery';
 import { createListSource, type ListSource } from './sources/listSource';
+import { createQuerySource, type ValueSource } from './sources/valueSource';
 
 export type AccountGroup = 'officer' | 'admin' | 'suspended';
 
@@ -32,6 +33,23 @@ export function createAccountListSource(
         first.displayName < second.displayName ? -1 : 1,
     },
   };
+}
+
+/** At most two. `displayName` is empty until the first sign-in. */
+export function createSignedInAdminsSource({
+  firestore,
+}: FirebaseClients): ValueSource<User[]> {
+  const source = createQuerySource(
+    'signedInAdmins',
+    userSchema,
+    query(
+      collection(firestore, 'users'),
+      where('role', '==', 'admin'),
+      where('displayName', '>', ''),
+      limit(2),
+    ),
+  );
+  return { ...source, isPersisted: false };
 }
 
 /** `phone` is in E.164 format. */

@@ -1,4 +1,12 @@
-import { collection, doc, orderBy, query } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
+import * as z from 'zod';
 import {
   categorySchema,
   departmentSchema,
@@ -17,14 +25,21 @@ import {
   saveDepartmentContract,
 } from '../../domain/catalogue/contracts';
 import {
+  DEPENDENTS_BY_ENTRY_TYPE,
+  type CatalogueEntryType,
+} from '../../domain/catalogue/dependents';
+import {
   formerDepartmentNameSchema,
   type FormerDepartmentName,
 } from '../../domain/catalogue/formerDepartmentName';
+import type { RefusalReason } from '../../domain/refusal';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
+import { fetchCount } from './sources/fetchQuery';
 import {
   createDocumentSource,
   createQuerySource,
+  createRequestSource,
   type ValueSource,
 } from './sources/valueSource';
 
@@ -86,4 +101,32 @@ export function createCategoriesSource({
     ),
     isSharedAcrossAccounts: true,
   };
+}
+
+/** The reason for which the server would refuse to delete the entry, or null if it is unused. */
+export function createDeletionRefusalSource(
+  { firestore }: FirebaseClients,
+  entryType: CatalogueEntryType,
+  entryId: string,
+): ValueSource<RefusalReason | null> {
+  const dependents = DEPENDENTS_BY_ENTRY_TYPE[entryType];
+  const source = createRequestSource(
+    `deletionRefusal/${entryType}/${entryId}`,
+    z.enum(dependents.map(({ reason }) => reason)).nullable(),
+    async () => {
+      const counts = await Promise.all(
+        dependents.map(({ collectionId }) =>
+          fetchCount(
+            query(
+              collection(firestore, collectionId),
+              where(`${entryType}Id`, '==', entryId),
+              limit(1),
+            ),
+          ),
+        ),
+      );
+      return dependents.find((_, index) => counts[index] > 0)?.reason ?? null;
+    },
+  );
+  return { ...source, isPersisted: false };
 }

@@ -1,4 +1,5 @@
-import { doc } from 'firebase/firestore';
+import { collection, doc, limit, query, where } from 'firebase/firestore';
+import * as z from 'zod';
 import {
   listTimeZonesContract,
   updateSettingsContract,
@@ -11,7 +12,9 @@ import {
   type PublicSettings,
 } from '../../domain/settings/settings';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import { getServerTime } from '../utils/serverClock';
 import { createCallableClient } from './createCallableClient';
+import { fetchCount } from './sources/fetchQuery';
 import {
   createDocumentSource,
   createRequestSource,
@@ -32,6 +35,28 @@ export function createTimeZonesSource(
     ),
     isPersisted: false,
   };
+}
+
+/** The server refuses a change of the time zone while this is true. */
+export function createHasFutureBookingsSource({
+  firestore,
+}: FirebaseClients): ValueSource<boolean> {
+  const source = createRequestSource(
+    'hasFutureBookings',
+    z.boolean(),
+    async () => {
+      const bookingCount = await fetchCount(
+        query(
+          collection(firestore, 'appointments'),
+          where('status', '==', 'booked'),
+          where('end', '>', getServerTime()),
+          limit(1),
+        ),
+      );
+      return bookingCount > 0;
+    },
+  );
+  return { ...source, isPersisted: false };
 }
 
 export function createPublicSettingsSource({

@@ -6,6 +6,7 @@ import * as announcements from '../../src/services/announcementService';
 import * as apiKeys from '../../src/services/apiKeyService';
 import * as appointments from '../../src/services/appointmentService';
 import * as audit from '../../src/services/auditService';
+import { createDeletionRefusalSource } from '../../src/services/catalogueService';
 import * as queue from '../../src/services/complaintQueueService';
 import { createComplaintSearchSource } from '../../src/services/complaintSearchService';
 import * as complaints from '../../src/services/complaintService';
@@ -26,6 +27,7 @@ import * as quotas from '../../src/services/quotaService';
 import { createReceptionDaySource } from '../../src/services/receptionService';
 import * as schedule from '../../src/services/scheduleService';
 import * as notices from '../../src/services/serviceNoticeService';
+import { createHasFutureBookingsSource } from '../../src/services/settingsService';
 import * as statistics from '../../src/services/statisticsService';
 import * as tickets from '../../src/services/supportTicketService';
 import * as threads from '../../src/services/threadService';
@@ -239,6 +241,11 @@ function listAdminSources(firebase) {
     audit.createAuditActorsSource(firebase, 'current'),
     audit.createAuditActorsSource(firebase, 'former'),
     apiKeys.createApiKeyListSource(firebase),
+    administration.createSignedInAdminsSource(firebase),
+    createHasFutureBookingsSource(firebase),
+    ...['department', 'category', 'service'].map(entryType =>
+      createDeletionRefusalSource(firebase, entryType, 'roads'),
+    ),
     overview.createQueueSizesSource(firebase),
     overview.createStaffingSource(firebase, ['roads']),
     overview.createOpenCountsSource(firebase, ['roads']),

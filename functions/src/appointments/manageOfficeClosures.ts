@@ -6,12 +6,12 @@ import type {
   ScheduleChangeResult,
 } from '../../../domain/appointments/scheduleContracts';
 import type { CallableInput } from '../../../domain/callableContract';
+import type { BilingualName } from '../../../domain/language';
 import { RefusalError } from '../../../domain/refusal';
 import {
   deleteAuditedDocument,
   saveAuditedDocument,
 } from '../audit/auditedWrites';
-import { buildUntranslatedName } from '../audit/auditTargets';
 import { requireExistingDepartment } from '../catalogue/departmentGuards';
 import { addComplaintTask } from '../complaintTasks/complaintTask';
 import { hasChangedFields } from '../database/changedFields';
@@ -29,6 +29,13 @@ function buildClosedServicesQuery(
   return departmentId === null
     ? services
     : services.where('departmentId', '==', departmentId);
+}
+
+function buildClosureName(
+  reason: string,
+  reasonEn?: string | null,
+): BilingualName {
+  return { nameAr: reason, nameEn: reasonEn ?? reason };
 }
 
 async function requireUnexpiredClosure(
@@ -87,7 +94,7 @@ export function saveOfficeClosure(
           {
             nextRevision,
             targetType: 'officeClosure',
-            targetName: buildUntranslatedName(reason),
+            targetName: buildClosureName(reason, closure.reasonEn),
             details,
           },
         );
@@ -115,7 +122,10 @@ export function deleteOfficeClosure(
     );
     const isDeleted = deleteAuditedDocument(context, transaction, snapshot, {
       targetType: 'officeClosure',
-      targetName: buildUntranslatedName(snapshot.get('reason')),
+      targetName: buildClosureName(
+        snapshot.get('reason'),
+        snapshot.get('reasonEn'),
+      ),
       details: {
         startDate: snapshot.get('startDate'),
         endDate: snapshot.get('endDate'),

@@ -105,13 +105,5 @@ export function deleteCategory(
     context,
     'category',
     firestore.doc(`categories/${categoryId}`),
-    [
-      {
-        query: firestore
-          .collection('complaints')
-          .where('categoryId', '==', categoryId),
-        reason: 'has-complaints',
-      },
-    ],
   );
 }

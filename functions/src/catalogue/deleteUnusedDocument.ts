@@ -1,26 +1,21 @@
 import type {
   DocumentReference,
   DocumentSnapshot,
-  Query,
   Transaction,
 } from 'firebase-admin/firestore';
-import type { AuditEntry } from '../../../domain/audit/auditEntry';
-import { RefusalError, type RefusalReason } from '../../../domain/refusal';
+import {
+  DEPENDENTS_BY_ENTRY_TYPE,
+  type CatalogueEntryType,
+} from '../../../domain/catalogue/dependents';
+import { RefusalError } from '../../../domain/refusal';
 import { deleteAuditedDocument } from '../audit/auditedWrites';
 import type { CallerContext } from '../runtime/context';
 import { renewCatalogueRevision } from './renewCatalogueRevision';
 
-/** Documents that refer to the one being deleted, and the refusal that they cause. */
-interface DependentQuery {
-  query: Query;
-  reason: RefusalReason;
-}
-
 export async function deleteUnusedDocument(
   context: CallerContext,
-  targetType: AuditEntry['targetType'],
+  targetType: CatalogueEntryType,
   reference: DocumentReference,
-  dependents: DependentQuery[],
   addRelatedWrites?: (
     transaction: Transaction,
     snapshot: DocumentSnapshot,
@@ -28,7 +23,12 @@ export async function deleteUnusedDocument(
 ): Promise<void> {
   await context.firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(reference);
-    for (const { query, reason } of dependents) {
+    for (const { collectionId, reason } of DEPENDENTS_BY_ENTRY_TYPE[
+      targetType
+    ]) {
+      const query = context.firestore
+        .collection(collectionId)
+        .where(`${targetType}Id`, '==', reference.id);
       if (!(await transaction.get(query.limit(1))).empty) {
         throw new RefusalError(reason, `path=${reference.path} is in use`);
       }

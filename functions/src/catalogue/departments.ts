@@ -7,7 +7,6 @@ import type {
 } from '../../../domain/catalogue/contracts';
 import type { FormerDepartmentName } from '../../../domain/catalogue/formerDepartmentName';
 import { bilingualNameSchema } from '../../../domain/language';
-import type { RefusalReason } from '../../../domain/refusal';
 import { saveAuditedDocument } from '../audit/auditedWrites';
 import { hasChangedFields } from '../database/changedFields';
 import { deleteEachDocument } from '../database/processQueryInPages';
@@ -19,15 +18,6 @@ import type { CallerContext } from '../runtime/context';
 import { deleteUnusedDocument } from './deleteUnusedDocument';
 import { renewCatalogueRevision } from './renewCatalogueRevision';
 import { requireUniqueDepartmentNames } from './requireUniqueDepartmentNames';
-
-const REASON_BY_DEPENDENT_COLLECTION: Record<string, RefusalReason> = {
-  complaints: 'has-complaints',
-  categories: 'has-categories',
-  services: 'has-services',
-  users: 'has-officers',
-  announcements: 'has-announcements',
-  officeClosures: 'has-closures',
-};
 
 /** Timelines and the audit log show the name that a department had at the time. */
 function addFormerName(
@@ -85,19 +75,10 @@ export async function deleteDepartment(
   { departmentId }: CallableInput<typeof deleteDepartmentContract>,
 ): Promise<void> {
   const { firestore } = context;
-  const dependents = Object.entries(REASON_BY_DEPENDENT_COLLECTION).map(
-    ([collectionId, reason]) => ({
-      query: firestore
-        .collection(collectionId)
-        .where('departmentId', '==', departmentId),
-      reason,
-    }),
-  );
   await deleteUnusedDocument(
     context,
     'department',
     firestore.doc(`departments/${departmentId}`),
-    dependents,
     (transaction, snapshot) => addFormerName(context, transaction, snapshot),
   );
   for (const collectionId of [

@@ -16,6 +16,7 @@ interface DeleteButtonProps {
   /** True when the screen shows only the deleted item. */
   isClosingScreen?: boolean;
   isAllowedWhenSuspended?: boolean;
+  isDisabled?: boolean;
   onDelete(): Promise<unknown>;
 }
 
@@ -25,6 +26,7 @@ export default function DeleteButton({
   message,
   isClosingScreen = false,
   isAllowedWhenSuspended,
+  isDisabled,
   onDelete,
 }: DeleteButtonProps): ReactNode {
   const { t } = useLocale();
@@ -45,6 +47,7 @@ export default function DeleteButton({
       variant="dangerTint"
       icon="trash-outline"
       label={t('common.delete')}
+      isDisabled={isDisabled}
     >
       {closeModal => (
         <ServerActionDialog

@@ -60,9 +60,12 @@ export default function Dialog({
             </AppText>
             {Boolean(subject) && (
               <View style={styles.subject}>
-                <UserText variant="label" isCentered numberOfLines={6}>
-                  {subject}
-                </UserText>
+                {/* At full scale, it pushes the consequence in `message` out of view. */}
+                <FontScaleLimit>
+                  <UserText variant="label" isCentered numberOfLines={6}>
+                    {subject}
+                  </UserText>
+                </FontScaleLimit>
               </View>
             )}
             {Boolean(message) && <AppText isCentered>{message}</AppText>}

@@ -48,6 +48,7 @@ export default function AppTextInput({
       style={[
         inputStyles.outline,
         isFocused && inputStyles.focused,
+        inputProps.readOnly && inputStyles.disabled,
         isInvalid && inputStyles.invalid,
       ]}
     >

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { parseTypedNumber } from '../../../domain/text/parseTypedNumber';
+import { useLocale } from '../../i18n/useLocale';
 import AppTextInput from './AppTextInput';
 import FieldLayout from './FieldLayout';
 import type { ControlledFieldProps } from './TextField';
@@ -20,6 +21,7 @@ export default function NumberField<Values extends FieldValues, Output>({
   hint,
   format = 'integer',
 }: NumberFieldProps<Values, Output>): ReactNode {
+  const { t } = useLocale();
   const { field, errorText } = useFormField({ control, name });
   const [typedText, setTypedText] = useState('');
   // Show the text as typed while it still describes the form's value.
@@ -33,7 +35,15 @@ export default function NumberField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldLayout label={label} hint={hint} errorText={errorText}>
+    <FieldLayout
+      label={label}
+      hint={hint}
+      errorText={
+        errorText && Number.isNaN(field.value)
+          ? t(`validation.numberFormat.${format}`)
+          : errorText
+      }
+    >
       <AppTextInput
         ref={field.ref}
         label={label}

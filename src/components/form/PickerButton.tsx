@@ -13,6 +13,7 @@ interface PickerButtonProps extends FieldProps {
   icon: IconName;
   valueText: string | null;
   valueAppearance?: ChipAppearance;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
@@ -21,6 +22,7 @@ export default function PickerButton({
   icon,
   valueText,
   valueAppearance,
+  isDisabled = false,
   onPress,
   ...fieldProps
 }: PickerButtonProps): ReactNode {
@@ -31,9 +33,11 @@ export default function PickerButton({
       <AppPressable
         aria-label={fieldProps.label}
         aria-valuetext={displayedText}
+        disabled={isDisabled}
         onPress={onPress}
         style={[
           inputStyles.outline,
+          isDisabled && inputStyles.disabled,
           Boolean(fieldProps.errorText) && inputStyles.invalid,
         ]}
       >

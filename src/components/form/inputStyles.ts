@@ -15,6 +15,7 @@ export const inputStyles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
+  disabled: { borderColor: colors.border, backgroundColor: colors.background },
   focused: { borderColor: colors.primaryText },
   invalid: { borderColor: colors.danger },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
@@ -16,6 +16,9 @@ import Row from '../Row';
 import StatusChip from '../StatusChip';
 import UserText from '../UserText';
 
+/** A narrower header needs the avatar's width for the role and `scopeName`. */
+const MIN_WIDTH_WITH_AVATAR = 360;
+
 interface StaffHomeLayoutProps {
   /** The name of the department or the governorate. */
   scopeName: string;
@@ -28,6 +31,7 @@ export default function StaffHomeLayout({
 }: StaffHomeLayoutProps): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
   const user = useSignedInUser();
   return (
     <View style={styles.page}>
@@ -35,7 +39,9 @@ export default function StaffHomeLayout({
         gap="md"
         style={[styles.header, { paddingTop: insets.top + spacing.md }]}
       >
-        <IconTile icon="person" size={sizes.button} isRound />
+        {width / fontScale >= MIN_WIDTH_WITH_AVATAR && (
+          <IconTile icon="person" size={sizes.touchTarget} isRound />
+        )}
         <FontScaleLimit>
           <Column isFlexible>
             <UserText

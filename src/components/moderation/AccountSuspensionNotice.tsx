@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useAccountDescription } from '../../hooks/useAccountDescription';
 import { useRemoteValue } from '../../hooks/useRemoteValue';
 import { formatSuspensionReason } from '../../i18n/formatSuspensionReason';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
-import { setUserSuspended } from '../../services/moderationService';
 import { createUserSource } from '../../services/userService';
-import ServerActionDialog from '../dialogs/ServerActionDialog';
 import InlineNotice from '../feedback/InlineNotice';
+import LiftSuspensionDialog from './LiftSuspensionDialog';
 
 interface AccountSuspensionNoticeProps {
   userId: string;
@@ -22,7 +20,6 @@ export default function AccountSuspensionNotice({
 }: AccountSuspensionNoticeProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const { formatAccountWithRole } = useAccountDescription();
   const account = useRemoteValue(createUserSource(firebase, userId)).value;
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -43,14 +40,9 @@ export default function AccountSuspensionNotice({
         />
       )}
       {account && isConfirming && (
-        <ServerActionDialog
-          title={t('moderation.liftTitle')}
-          subject={formatAccountWithRole(account)}
-          message={t('moderation.liftMessage')}
-          confirmLabel={t('common.confirm')}
-          onConfirm={() =>
-            setUserSuspended(firebase, { userId, suspended: false, caseId })
-          }
+        <LiftSuspensionDialog
+          account={account}
+          caseId={caseId}
           onClose={() => setIsConfirming(false)}
         />
       )}

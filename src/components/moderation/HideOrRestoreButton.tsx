@@ -10,12 +10,12 @@ import {
 
 interface HideOrRestoreButtonProps {
   contentType: ModeratedContent['contentType'];
-  content: { id: string; hidden: boolean };
+  content: { id: string; title: string; hidden: boolean };
 }
 
 export default function HideOrRestoreButton({
   contentType,
-  content: { id: contentId, hidden },
+  content: { id: contentId, title, hidden },
 }: HideOrRestoreButtonProps): ReactNode {
   const { t } = useLocale();
   const openHideSheet = useOpenHideSheet();
@@ -41,7 +41,7 @@ export default function HideOrRestoreButton({
       isCompact
       icon="eye-off-outline"
       label={t('moderation.hide')}
-      onPress={() => openHideSheet({ contentType, contentId })}
+      onPress={() => openHideSheet({ contentType, contentId, title })}
     />
   );
 }

@@ -3,12 +3,18 @@ import { MODERATION_REASON_LENGTH } from '../../../domain/moderation/contracts';
 import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import ReasonSheet from '../form/ReasonSheet';
+import Panel from '../Panel';
+import UserText from '../UserText';
 import {
   useSetContentHidden,
   type ModeratedContent,
 } from './useSetContentHidden';
 
-type OpenHideSheet = (content: ModeratedContent) => void;
+interface TitledContent extends ModeratedContent {
+  title: string;
+}
+
+type OpenHideSheet = (content: TitledContent) => void;
 
 const HideSheetContext = createContext<OpenHideSheet | null>(null);
 
@@ -31,7 +37,7 @@ export default function HideSheetProvider({
   const { t } = useLocale();
   const setContentHidden = useSetContentHidden();
   const isAdmin = useOptionalUser()?.role === 'admin';
-  const [content, setContent] = useState<ModeratedContent | null>(null);
+  const [content, setContent] = useState<TitledContent | null>(null);
   if (content && !isAdmin) {
     setContent(null);
   }
@@ -47,7 +53,13 @@ export default function HideSheetProvider({
             setContentHidden(content, { hidden: true, moderationReason })
           }
           onClose={() => setContent(null)}
-        />
+        >
+          <Panel color="surfaceMuted">
+            <UserText variant="label" numberOfLines={2}>
+              {content.title}
+            </UserText>
+          </Panel>
+        </ReasonSheet>
       )}
     </HideSheetContext>
   );

@@ -29,7 +29,8 @@ export default function SuspendAuthorButton({
       {!account.deleted && account.role !== 'admin' && (
         <AppButton
           isCompact
-          variant="dangerTint"
+          variant="secondary"
+          icon="ban-outline"
           label={t(
             isSuspended
               ? 'moderation.authorSuspended'

@@ -2,6 +2,7 @@ import type { admin as english } from '../en/admin';
 import type { ArabicTranslation } from '../translationTypes';
 
 export const admin: ArabicTranslation<typeof english> = {
+  searchPlaceholder: 'البحث عن شكوى',
   tools: 'الأدوات',
   catalogueTools: 'تنظيم الخدمات',
   systemTools: 'إدارة النظام',
@@ -10,7 +11,7 @@ export const admin: ArabicTranslation<typeof english> = {
   openTickets: 'طلبات دعم مفتوحة',
   checklist: 'إكمال الإعداد',
   notOpenNotice:
-    'تظهر الخدمة للمواطنين على أنها لم تبدأ حتى تكتمل الإعدادات وتُضاف جهة لها تصنيف.',
+    'لا تتاح الخدمة للسكان حتى تكتمل الإعدادات وتُضاف جهة لها تصنيف.',
   missingSettings: 'إدخال إعدادات المحافظة',
   missingDepartment: 'إضافة أول جهة',
   missingCategory: 'إضافة تصنيف إلى {{department}}',

@@ -8,6 +8,8 @@ export const audit: ArabicTranslation<typeof english> = {
   staffMember: 'أحد الموظفين',
   reason: 'السبب: {{reason}}',
   change: '{{label}}: من {{previous}} إلى {{next}}',
+  turnedOn: 'تم تشغيل خيار «{{label}}»',
+  turnedOff: 'تم إيقاف خيار «{{label}}»',
   changeWithoutValues: '{{label}}: تم التغيير',
   period: {
     removed: 'فترة محذوفة: {{period}}',

@@ -7,14 +7,14 @@ export const boundaries: ArabicTranslation<typeof english> = {
   paste: 'لصق نص',
   text: 'الحدود (GeoJSON)',
   fileHint: 'ملف GeoJSON لا يتجاوز 10 ميجابايت، كما يصدّره برنامج الخرائط.',
-  reading: 'جارٍ قراءة الحدود. قد يستغرق الملف الكبير دقيقة.',
+  reading: 'تجري قراءة الحدود. قد يستغرق الملف الكبير دقيقة.',
   areas: 'المناطق المطلوبة',
   selectedOf: 'المحدَّد {{selectedCount}} من {{areaCount}}',
   selectAll: 'تحديد الكل',
   unnamedArea: 'المنطقة {{number}}',
-  unchanged: 'تُحفظ كل النقاط. أكبر انحراف: 0 م.',
+  unchanged: 'تُحفظ الحدود بكل نقاطها.',
   simplified:
-    'بُسِّط عدد النقاط من {{originalPointCount}} إلى {{pointCount}}. أكبر انحراف: {{deviationMetres}} م.',
+    'خُفِّض عدد النقاط من {{originalPointCount}} إلى {{pointCount}}. أكبر انحراف: {{deviationMetres}}\u00A0م.',
   defect: {
     malformed:
       'المحتوى ليس بصيغة GeoJSON صحيحة. يرجى التأكد من اكتمال الملف أو النص.',

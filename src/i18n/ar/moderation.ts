@@ -17,7 +17,7 @@ export const moderation: ArabicTranslation<typeof english> = {
   wasRestored: 'عاد المحتوى ظاهرًا للعامة',
   hidePhoto: 'إخفاء الصورة',
   restorePhoto: 'إظهار الصورة',
-  hiddenNotice: 'أخفى مسؤول النظام هذا المحتوى عن العامة. السبب: {{reason}}',
+  hiddenNotice: 'أخفى مسؤول النظام هذا المحتوى عن العامة. السبب:\n{{reason}}',
   defaultReason: 'مخالفة شروط الاستخدام',
   report: 'الإبلاغ عن محتوى مخالف',
   sendReport: 'إرسال البلاغ',
@@ -41,8 +41,8 @@ export const moderation: ArabicTranslation<typeof english> = {
   suspendHint: 'يظهر السبب لصاحب الحساب، ويُحفظ في السجل.',
   authorSuspended: 'الحساب موقوف',
   ownSuspensionNotice:
-    'حسابك موقوف. السبب: {{reason}}\nيمكنك التظلّم عبر الدعم الفني. وما زال بإمكانك التصفح وحظر الآخرين وإلغاء موعد وحذف إعلان وجعل شكوى خاصة.',
-  accountSuspendedNotice: 'هذا الحساب موقوف. السبب: {{reason}}',
+    'حسابك موقوف. السبب:\n{{reason}}\nيمكنك التظلّم عبر الدعم الفني. وما زال بإمكانك التصفح وحظر الآخرين وإلغاء موعد وحذف إعلان وجعل شكوى خاصة.',
+  accountSuspendedNotice: 'هذا الحساب موقوف. السبب:\n{{reason}}',
   defaultSuspensionReason: 'مخالفة شروط الاستخدام',
   inheritedSuspensionReason: 'إيقاف حساب سابق بهذا الرقم',
   appeal: 'تقديم تظلّم',
@@ -83,6 +83,7 @@ export const moderation: ArabicTranslation<typeof english> = {
     openItem: 'عرض',
     asReported: 'وقت الإبلاغ',
     current: 'الآن',
+    unchanged: 'لم يتغيّر المحتوى منذ الإبلاغ في {{date}}',
     itemState: {
       public: 'ما زال ظاهرًا للعامة',
       changed: 'عُدِّل وما زال ظاهرًا',

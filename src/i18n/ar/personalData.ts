@@ -2,7 +2,7 @@ import type { personalData as english } from '../en/personalData';
 import type { ArabicTranslation } from '../translationTypes';
 
 export const personalData: ArabicTranslation<typeof english> = {
-  retentionTitle: 'حفظ البيانات',
+  retentionTitle: 'مدة حفظ البيانات',
   retentionTask: 'اختيار مدة حفظ البيانات الشخصية',
   settingsRequired: 'يلزم إدخال إعدادات المحافظة أولًا.',
   notChosen: 'لم تُحدَّد مدة بعد، فلا يُمحى شيء.',
@@ -32,6 +32,8 @@ export const personalData: ArabicTranslation<typeof english> = {
   confirmTitle: 'اعتماد مدة الحفظ؟',
   confirmMessage:
     'يبدأ المحو خلال يوم، ولا يمكن التراجع عنه. هذه السجلات تجاوزت المدة:',
+  noExpiredMessage:
+    'لم يتجاوز أي سجل هذه المدة بعد. يُمحى كل سجل عند بلوغها، ولا يمكن استعادته.',
   confirm: 'بدء المحو',
   expiredCount: {
     complaints: 'شكاوى تُفصل عن أصحابها',

@@ -19,6 +19,8 @@ export const schedule: ArabicTranslation<typeof english> = {
   closures: 'أيام الإغلاق',
   addClosure: 'إضافة إغلاق',
   editClosure: 'تعديل الإغلاق',
+  closureDatesHint:
+    'لا يتاح الحجز في هذه الأيام، ولا تُحسب من مدة معالجة الشكاوى.',
   closureReasonHint: 'يظهر للجميع في أيام الإغلاق، ويُرسل إلى كل من يُلغى حجزه.',
   closureReasonAr: 'السبب بالعربية',
   closureReasonEn: 'السبب بالإنجليزية (اختياري)',
@@ -26,7 +28,7 @@ export const schedule: ArabicTranslation<typeof english> = {
   noClosuresMessage:
     'تُضاف هنا الإجازات الرسمية والأيام التي لا يتاح فيها الحجز.',
   deleteClosureMessage:
-    'يعود الحجز متاحًا في هذه الأيام، ولا تُستعاد الحجوزات الملغاة.',
+    'تعود الأيام القادمة متاحة للحجز وتُحسب من مدة المعالجة، ولا تُستعاد الحجوزات الملغاة.',
   affectedTitle_zero: 'لن يُلغى أي حجز',
   affectedTitle_one: 'سيُلغى حجز واحد',
   affectedTitle_two: 'سيُلغى حجزان',

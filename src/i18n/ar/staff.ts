@@ -27,14 +27,14 @@ export const staff: ArabicTranslation<typeof english> = {
   demotion: 'سيفقد هذا الحساب صلاحية مسؤول النظام.',
   confirmRole: 'منح الصلاحية',
   revoke: 'سحب الصلاحية',
-  revokeTitle: 'سحب صلاحية {{name}}؟',
+  revokeTitle: 'سحب الصلاحية؟',
   revokeMessage:
     'تُسحب صلاحيات الموظف فورًا، ويبقى له حساب عادي، ويُلغى إسناد شكاواه. وإذا مُنح صلاحية لاحقًا فعليه تسجيل الدخول من جديد.',
-  signOutDevices: 'تسجيل خروج الأجهزة',
-  signOutDevicesTitle: 'تسجيل خروج كل أجهزة {{name}}؟',
+  signOutDevices: 'تسجيل الخروج من الأجهزة',
+  signOutDevicesTitle: 'تسجيل الخروج من كل الأجهزة؟',
   signOutDevicesMessage:
     'ينتهي دخول كل الأجهزة فورًا، ويلزم رمز تحقق جديد للدخول. إذا فُقد الهاتف فيجب إيقاف شريحته أيضًا.',
-  devicesSignedOut: 'تم تسجيل خروج كل أجهزة هذا الحساب',
+  devicesSignedOut: 'تم تسجيل الخروج من كل أجهزة هذا الحساب',
   liftSuspension: 'رفع الإيقاف',
   notSignedIn: 'لم يسجّل الدخول بعد',
   phoneHint: 'يُضاف الموظف برقم هاتفه النقال، ولو لم يسجّل الدخول من قبل.',

@@ -17,6 +17,10 @@ export const validation: ArabicTranslation<typeof english> = {
   maxLength_few: 'الحد الأقصى {{count}} أحرف',
   maxLength_many: 'الحد الأقصى {{count}} حرفًا',
   maxLength_other: 'الحد الأقصى {{count}} حرف',
+  numberFormat: {
+    integer: 'يرجى إدخال عدد دون كسور',
+    decimal: 'يرجى إدخال رقم',
+  },
   minValue: 'يجب ألا تقل القيمة عن {{minimum}}',
   maxValue: 'يجب ألا تزيد القيمة على {{maximum}}',
   restrictedTitle: 'غير متاح حاليًا',

@@ -1,4 +1,5 @@
 export const admin = {
+  searchPlaceholder: 'Find a complaint',
   tools: 'Tools',
   catalogueTools: 'Organisation',
   systemTools: 'System',
@@ -7,7 +8,7 @@ export const admin = {
   openTickets: 'Open tickets',
   checklist: 'Finish setting up',
   notOpenNotice:
-    'Citizens see that the service is not open until it has settings and a department with a category.',
+    'Residents see that the service is not open until it has settings and a department with a category.',
   missingSettings: "Enter the governorate's settings",
   missingDepartment: 'Add the first department',
   missingCategory: 'Add a category to {{department}}',

@@ -5,6 +5,8 @@ export const audit = {
   staffMember: 'A staff member',
   reason: 'Reason: {{reason}}',
   change: '{{label}}: from {{previous}} to {{next}}',
+  turnedOn: '{{label}}: turned on',
+  turnedOff: '{{label}}: turned off',
   changeWithoutValues: '{{label}}: changed',
   period: { removed: 'Removed: {{period}}', added: 'Added: {{period}}' },
   otherChange: 'Other details changed',

@@ -9,9 +9,9 @@ export const boundaries = {
   selectedOf: '{{selectedCount}} of {{areaCount}} selected',
   selectAll: 'Select all',
   unnamedArea: 'Area {{number}}',
-  unchanged: 'Every point is kept. Largest deviation: 0 m.',
+  unchanged: 'Every point is kept.',
   simplified:
-    'Simplified from {{originalPointCount}} to {{pointCount}} points. Largest deviation: {{deviationMetres}} m.',
+    'Simplified from {{originalPointCount}} to {{pointCount}} points. Largest deviation: {{deviationMetres}}\u00A0m.',
   defect: {
     malformed:
       'This is not valid GeoJSON. Check that the file or text is complete.',

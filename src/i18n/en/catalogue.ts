@@ -24,13 +24,18 @@ export const catalogue = {
   workingDayCount_one: '{{count}} working day',
   workingDayCount_other: '{{count}} working days',
   activeHint:
-    'While inactive, citizens cannot choose it. Existing records stay as they are.',
-  deleteMessage:
-    'This cannot be undone. Something that is in use can only be deactivated.',
-  deactivateTitle: 'Deactivate it instead?',
-  deactivate: 'Deactivate',
+    'While inactive, residents cannot choose it. Existing records stay as they are.',
+  deleteMessage: {
+    department:
+      'Its reply templates and statistics are deleted too. This cannot be undone.',
+    category:
+      'Its keywords and phrases are deleted too. This cannot be undone.',
+    service: 'Its opening hours are deleted too. This cannot be undone.',
+  },
+  deactivateHint: 'To retire it, turn off “Active” and save.',
   emptyTitle: 'Nothing here yet',
-  emptyMessage: 'What you add is available to citizens at once.',
+  emptyMessage: 'Residents choose from what you add here.',
+  noMatchesMessage: 'Check the spelling, or try fewer words.',
   refusals: {
     'duplicate-department-name': 'Another department has this name',
     'has-complaints': 'It cannot be deleted because it has complaints.',

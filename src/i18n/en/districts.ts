@@ -3,7 +3,7 @@ export const districts = {
   map: 'Boundaries on the map',
   emptyTitle: 'No districts yet',
   emptyMessage:
-    'Import a file of districts, and every complaint and post will name its own.',
+    'Once you import them, every complaint and post names its district.',
   importFile: 'Import from a file',
   importIntroduction:
     'Each area of the file becomes a district, up to 200. You check the names before anything is saved.',

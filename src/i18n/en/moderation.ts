@@ -15,7 +15,7 @@ export const moderation = {
   hidePhoto: 'Hide photo',
   restorePhoto: 'Restore photo',
   hiddenNotice:
-    'An administrator has hidden this from the public. Reason: {{reason}}',
+    'An administrator has hidden this from the public. Reason:\n{{reason}}',
   defaultReason: 'it breaks the terms of use',
   report: 'Report',
   sendReport: 'Send report',
@@ -40,8 +40,8 @@ export const moderation = {
   suspendHint: 'They see this reason, and the audit log keeps it.',
   authorSuspended: 'Author suspended',
   ownSuspensionNotice:
-    'Your account is suspended. Reason: {{reason}}\nYou can appeal through Technical support. You can still read, block people, cancel a booking, delete a post and make a complaint private.',
-  accountSuspendedNotice: 'This account is suspended. Reason: {{reason}}',
+    'Your account is suspended. Reason:\n{{reason}}\nYou can appeal through Technical support. You can still read, block people, cancel a booking, delete a post and make a complaint private.',
+  accountSuspendedNotice: 'This account is suspended. Reason:\n{{reason}}',
   defaultSuspensionReason: 'a breach of the terms of use',
   inheritedSuspensionReason:
     'an earlier account with this number was suspended',
@@ -71,6 +71,7 @@ export const moderation = {
     openItem: 'View',
     asReported: 'As reported',
     current: 'Now',
+    unchanged: 'Unchanged since reported on {{date}}',
     itemState: {
       public: 'Still public',
       changed: 'Changed, still public',

@@ -21,6 +21,8 @@ export const personalData = {
   confirmTitle: 'Save this retention period?',
   confirmMessage:
     'Erasure starts within a day and cannot be undone. These are already older:',
+  noExpiredMessage:
+    'Nothing is this old yet. Records are erased as they reach this age, and cannot be restored.',
   confirm: 'Start erasing',
   expiredCount: {
     complaints: 'Complaints to anonymise',

@@ -12,10 +12,12 @@ export const schedule = {
   startTime: 'Opens',
   endTime: 'Closes',
   noHoursTitle: 'No opening hours',
-  noHoursMessage: 'Citizens can book this service once it has opening hours.',
+  noHoursMessage: 'Residents can book this service once it has opening hours.',
   closures: 'Office closures',
   addClosure: 'Add closure',
   editClosure: 'Edit closure',
+  closureDatesHint:
+    "Nobody can book these days, and complaints' due dates skip them.",
   closureReasonHint:
     'Residents see it on the closed days, and it is sent to everyone whose booking it cancels.',
   closureReasonAr: 'Reason in Arabic',
@@ -24,7 +26,7 @@ export const schedule = {
   noClosuresMessage:
     'Add public holidays and other days on which nobody can book.',
   deleteClosureMessage:
-    'These days can be booked again. Cancelled bookings are not restored.',
+    'Upcoming days can be booked again, and count towards due dates. Cancelled bookings are not restored.',
   affectedTitle_one: 'This cancels {{count}} booking',
   affectedTitle_other: 'This cancels {{count}} bookings',
   affectedMessage: 'Each person gets the reason in their inbox and by SMS.',

@@ -3,10 +3,13 @@ export const settings = {
   governorate: 'Governorate',
   timeZone: 'Time zone',
   timeZoneHint: 'It cannot be changed while appointments are booked.',
+  timeZoneLocked: 'Locked until the booked appointments are over or cancelled.',
   workingDays: 'Working days',
   workingDaysHint: 'Due dates count these days.',
   serviceArea: 'Service area',
   centerHint: 'Tap the map to set the centre, where maps open.',
+  centerOutside:
+    'The centre must be inside the boundary. Tap the map to move it.',
   latitude: 'Centre latitude',
   longitude: 'Centre longitude',
   contact: 'Contact details',

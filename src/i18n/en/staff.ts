@@ -24,11 +24,11 @@ export const staff = {
   demotion: 'They will no longer be an administrator.',
   confirmRole: 'Give the role',
   revoke: 'Revoke',
-  revokeTitle: 'Revoke the role of {{name}}?',
+  revokeTitle: 'Revoke this role?',
   revokeMessage:
     'They lose staff access at once and keep an ordinary account. Their complaints become unassigned. If you grant a role again, they must sign in again.',
   signOutDevices: 'Sign out devices',
-  signOutDevicesTitle: 'Sign out every device of {{name}}?',
+  signOutDevicesTitle: 'Sign out every device?',
   signOutDevicesMessage:
     'Each device loses access at once, and signing in needs a new code. If a phone was lost, its SIM card must be blocked too.',
   devicesSignedOut: 'Every device of this account was signed out',

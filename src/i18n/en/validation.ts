@@ -6,6 +6,7 @@ export const validation = {
   minLength_other: 'Enter at least {{count}} characters',
   maxLength_one: 'Use at most {{count}} character',
   maxLength_other: 'Use at most {{count}} characters',
+  numberFormat: { integer: 'Enter a whole number', decimal: 'Enter a number' },
   minValue: 'Enter {{minimum}} or more',
   maxValue: 'Enter {{maximum}} or less',
   restrictedTitle: 'Not available right now',

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { addDays, format } from 'date-fns';
 import { seedComplaint } from '../../fixtures/complaints';
 import { pressControls } from '../../fixtures/interactions';
 import { seedPost } from '../../fixtures/lostFound';
@@ -104,4 +105,30 @@ test("a closure's reason outlasts its deletion", async () => {
   await callAsAdmin('deleteOfficeClosure', { closureId: 'storm' });
 
   await expectAuditTexts(/Storm warning/, ['Storm warning', 'Storm warning']);
+});
+
+test('a changed switch is shown as turned off', async () => {
+  const department = { ...FIELDS, departmentId: 'markets' };
+  await callAsAdmin('saveDepartment', department);
+
+  await callAsAdmin('saveDepartment', { ...department, active: false });
+
+  await expectAuditTexts(/turned \w+/, ['turned off']);
+});
+
+test('the entries of a closure have its English reason', async () => {
+  const closureId = 'storm';
+  const localDate = format(addDays(new Date(), 7), 'yyyy-MM-dd');
+  await callAsAdmin('saveOfficeClosure', {
+    closureId,
+    startDate: localDate,
+    endDate: localDate,
+    reason: 'أنواء مناخية',
+    reasonEn: 'Storm',
+    isConfirmed: true,
+  });
+
+  await callAsAdmin('deleteOfficeClosure', { closureId });
+
+  await expectAuditTexts(/(?<=closure “.)\w+/, ['Storm', 'Storm']);
 });

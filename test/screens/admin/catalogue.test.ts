@@ -58,14 +58,28 @@ test('a department without a name is refused at the field', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a department in use is not deleted, and can be deactivated instead', async () => {
-  await pressControls('Departments', 'Roads', 'Delete', 'Delete');
-  await screen.findByText('It cannot be deleted because it has categories.');
+test('disables Delete, with the reason, for a department in use', async () => {
+  await pressControls('Departments', 'Roads');
 
-  await pressControls('Deactivate');
+  await screen.findByText('It cannot be deleted because it has categories.');
+  expect(await findControl('Delete')).toBeDisabled();
+});
+
+test('the list shows a deactivated department', async () => {
+  await pressControls('Departments', 'Roads', 'Active');
+
+  await pressControls('Save');
 
   await screen.findByText('Saved');
   await waitForCard('Roads', /Inactive/);
+});
+
+test("a category is found by its department's name", async () => {
+  await pressControls('Categories');
+
+  await fillFields({ Search: 'roads pothole' });
+
+  expect(await findControl('Pothole')).toBeOnTheScreen();
 });
 
 test('the list shows an edited category', async () => {
@@ -96,13 +110,11 @@ test('an unused category is deleted', async () => {
   expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
 });
 
-test('a category with complaints is not deleted', async () => {
+test('disables Delete, with the reason, for a category with complaints', async () => {
   await writeComplaint(server);
+
   await openPotholeCategory();
 
-  await pressControls('Delete', 'Delete');
-
-  expect(
-    await screen.findByText('It cannot be deleted because it has complaints.'),
-  ).toBeOnTheScreen();
+  await screen.findByText('It cannot be deleted because it has complaints.');
+  expect(await findControl('Delete')).toBeDisabled();
 });

@@ -89,7 +89,7 @@ async function completeChecklist(): Promise<void> {
   await pressControls('Save', 'Add an officer to Roads');
   await fillFields({ 'Mobile number': OFFICER_PHONE });
   await pressControls('Save', 'Give the role');
-  await pressControls(/^Choose how long/, '2 years', 'Save', 'Start erasing');
+  await pressControls(/^Choose how long/, '2 years', 'Save', 'Confirm');
   await screen.findByText('Tools');
   await waitFor(() =>
     expect(screen.queryByText('Finish setting up')).not.toBeOnTheScreen(),

@@ -150,7 +150,12 @@ test('a suspension is lifted', async () => {
   await server.firestore.doc('users/citizen-b').update({ suspended: true });
   await launchApp('admin');
 
-  await pressControls('Staff and accounts', 'Suspended', 'Lift suspension');
+  await pressControls(
+    'Staff and accounts',
+    'Suspended',
+    'Lift suspension',
+    'Confirm',
+  );
 
   expect(await screen.findByText('Nobody here')).toBeOnTheScreen();
 });

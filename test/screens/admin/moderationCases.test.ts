@@ -63,6 +63,24 @@ describe('a case', () => {
     },
   );
 
+  test('shows an unchanged post once', async () => {
+    await seedReportedPost(server, { title: TITLE });
+
+    await openCase();
+
+    await screen.findByText(/^Unchanged since reported/);
+    expect(screen.queryByTestId('reportedVersions')).toBeNull();
+  });
+
+  test('names the post before hiding it', async () => {
+    await seedReportedPost(server, { title: TITLE });
+    await openCase();
+
+    await pressControls('Hide');
+
+    await waitForTextContent('modal', new RegExp(TITLE));
+  });
+
   test("shows a complaint that outlasts its author's account", async () => {
     await writeComplaint(server, { title: TITLE });
     await reportComplaint(server, 'complaint-1');

@@ -114,6 +114,22 @@ test('saves the word for a district', async () => {
   });
 });
 
+test('reports a centre outside the area before Save', async () => {
+  await fillFields({ 'Centre latitude': '20' });
+
+  expect(
+    await screen.findByText(/^The centre must be inside/),
+  ).toBeOnTheScreen();
+});
+
+test('a fraction in an integer field asks for a whole number', async () => {
+  await fillFields({ 'Daily SMS limit, foreign numbers': '1.5' });
+
+  await pressControls('Save');
+
+  expect(await screen.findByText('Enter a whole number')).toBeOnTheScreen();
+});
+
 test('saving a centre outside the area names the cause in the footer', async () => {
   await fillFields({ 'Centre latitude': '20' });
 

@@ -1,6 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { editConflict } from '../../../src/i18n/en/editConflict';
-import { fillFields, pressControls } from '../../fixtures/interactions';
+import {
+  fillFields,
+  findControl,
+  pressControls,
+} from '../../fixtures/interactions';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
@@ -59,18 +63,21 @@ test('a revoked officer leaves the list', async () => {
   });
 });
 
-test('the last admin cannot be revoked', async () => {
-  await pressControls(
-    'Administrators',
-    /^More actions.*هدى/,
-    'Revoke',
-    'Revoke',
-  );
+test.each([
+  ['Revoke', [/^More actions.*هدى/]],
+  ['Save', ['Change or move', 'Officer']],
+])(
+  'disables %s, with the reason, for the last admin',
+  async (disabledLabel, controls) => {
+    await pressControls('Administrators');
+    await findControl(/^More actions.*هدى/);
 
-  expect(
-    await screen.findByText(/^This is the only administrator/),
-  ).toBeOnTheScreen();
-});
+    await pressControls(...controls);
+
+    await screen.findByText(/^This is the only administrator/);
+    expect(await findControl(disabledLabel)).toBeDisabled();
+  },
+);
 
 test.each([
   ['92000002', /Maryam Al Harthy.*Current role: Citizen/s],

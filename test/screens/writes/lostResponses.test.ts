@@ -158,3 +158,16 @@ describe('a booking that the office has cancelled since', () => {
     expect(await screen.findByText('Appointment booked')).toBeOnTheScreen();
   });
 });
+
+test('the deletion of a category succeeds when confirmed again', async () => {
+  await launchApp('admin');
+  await pressControls('Categories');
+  await fillFields({ Search: 'pothole' });
+  await pressControls('Pothole', 'Delete');
+  await submitWithLostResponse('deleteCategory', 'Delete');
+  await screen.findByText(/^This was removed/, { includeHiddenElements: true });
+
+  await pressControls('Delete');
+
+  expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+});

@@ -39,14 +39,14 @@ export default function AuditEntryCard({
       </Row>
       <Row>
         <Column gap="xs" isFlexible>
-          <AppText variant="title">{sentence}</AppText>
+          <AppText variant="label">{sentence}</AppText>
           {detailLines.map(line => (
             <AppText key={line} variant="secondary">
               {line}
             </AppText>
           ))}
           {typeof reason === 'string' && (
-            <AppText>
+            <AppText variant="secondary" color="textBody">
               {t('audit.reason', { reason: isolateUserText(reason) })}
             </AppText>
           )}

@@ -83,6 +83,9 @@ export function useAuditDetails({
       return t('audit.otherChange');
     }
     const label = t(`auditFields.${field}`);
+    if (values?.previous === true || values?.next === true) {
+      return t(values.next ? 'audit.turnedOn' : 'audit.turnedOff', { label });
+    }
     return values
       ? t('audit.change', {
           label,

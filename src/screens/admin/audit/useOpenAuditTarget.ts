@@ -11,7 +11,7 @@ export function useOpenAuditTarget({
   details,
 }: AuditEntry): (() => void) | undefined {
   const { navigate } = useNavigation();
-  const { departments, categories } = useGovernorate();
+  const { departments, categories, districts } = useGovernorate();
 
   if (action === 'deleted') {
     return undefined;
@@ -23,9 +23,11 @@ export function useOpenAuditTarget({
         : () => navigate('Settings');
     case 'apiKey':
       return () => navigate('ApiKeyList');
+    // The form of an absent district, department or category would create a new one.
     case 'district':
-      return () => navigate('DistrictForm', { districtId: targetId });
-    // The form of an absent department or category would create a new one.
+      return districts.some(({ id }) => id === targetId)
+        ? () => navigate('DistrictForm', { districtId: targetId })
+        : undefined;
     case 'department':
       return departments.some(({ id }) => id === targetId)
         ? () => navigate('DepartmentForm', { departmentId: targetId })

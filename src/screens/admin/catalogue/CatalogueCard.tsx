@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   getLocalisedName,
   type BilingualName,
@@ -6,14 +7,16 @@ import {
 import AdaptiveRow from '../../../components/AdaptiveRow';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
-import Row from '../../../components/Row';
 import StatusChip from '../../../components/StatusChip';
 import UserText from '../../../components/UserText';
 import { useLocale } from '../../../i18n/useLocale';
+import { spacing } from '../../../theme/metrics';
 
 export interface CatalogueEntry extends BilingualName {
   id: string;
   active: boolean;
+  /** A department has none. */
+  departmentId?: string;
 }
 
 interface CatalogueCardProps {
@@ -47,11 +50,16 @@ export default function CatalogueCard({
           label={t(entry.active ? 'common.active' : 'common.inactive')}
         />
       </AdaptiveRow>
-      {children ? (
-        <Row gap="md" isWrapping>
-          {children}
-        </Row>
-      ) : null}
+      {children ? <View style={styles.metadata}>{children}</View> : null}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  metadata: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+});

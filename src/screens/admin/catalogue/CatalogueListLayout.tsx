@@ -1,5 +1,5 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { matchesBilingualName } from '../../../../domain/text/searchText';
+import { includesSearchText } from '../../../../domain/text/searchText';
 import type { ButtonAction } from '../../../components/AppButton';
 import FloatingAddButton from '../../../components/FloatingAddButton';
 import SearchField from '../../../components/form/SearchField';
@@ -8,6 +8,7 @@ import ListHeader from '../../../components/list/ListHeader';
 import PagedList, {
   type ListItemProps,
 } from '../../../components/list/PagedList';
+import { useCatalogueNames } from '../../../hooks/useGovernorate';
 import { getSinglePageList } from '../../../hooks/usePagedList';
 import type { RemoteValue } from '../../../hooks/useRemoteValue';
 import { useLocale } from '../../../i18n/useLocale';
@@ -27,9 +28,15 @@ export default function CatalogueListLayout<Entry extends CatalogueEntry>({
   addAction,
 }: CatalogueListLayoutProps<Entry>): ReactNode {
   const { t } = useLocale();
+  const { getDepartmentName } = useCatalogueNames();
   const [searchText, setSearchText] = useState('');
   const list = getSinglePageList(entries, items =>
-    items.filter(entry => matchesBilingualName(entry, searchText)),
+    items.filter(({ nameAr, nameEn, departmentId = null }) =>
+      includesSearchText(
+        `${nameAr} ${nameEn} ${getDepartmentName(departmentId)}`,
+        searchText,
+      ),
+    ),
   );
   return (
     <ScreenLayout title={title} color="background">
@@ -46,8 +53,12 @@ export default function CatalogueListLayout<Entry extends CatalogueEntry>({
         emptyState={{
           icon: 'albums-outline',
           title: t(searchText ? 'common.noMatches' : 'catalogue.emptyTitle'),
-          message: t('catalogue.emptyMessage'),
-          action: addAction,
+          message: t(
+            searchText
+              ? 'catalogue.noMatchesMessage'
+              : 'catalogue.emptyMessage',
+          ),
+          action: searchText ? undefined : addAction,
         }}
       />
       <FloatingAddButton {...addAction} />

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { getRevision } from '../../../../domain/revision';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import NumberField from '../../../components/form/NumberField';
@@ -28,7 +27,7 @@ import DeleteEntryButton from './DeleteEntryButton';
 export default function CategoryFormScreen({
   route,
 }: AppScreenProps<'CategoryForm'>): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { firebase } = useDependencies();
   const closeForm = useCloseForm();
   const formSchema = useMemo(() => createCategoryFormSchema(t), [t]);
@@ -40,6 +39,7 @@ export default function CategoryFormScreen({
     useEditForm(formSchema, category, document =>
       getCategoryFormValues(
         document ?? buildBlankCategory(route.params.departmentId ?? ''),
+        language,
       ),
     );
   const categoryId = baseDocument?.id ?? newDocumentId;
@@ -74,18 +74,11 @@ export default function CategoryFormScreen({
       <ActiveField control={form.control} />
       <CategoryUrgencyFields control={form.control} />
       <CategoryFilingFields control={form.control} categoryId={categoryId} />
-      {category && (
+      {baseDocument && (
         <DeleteEntryButton
-          entry={category}
+          entryType="category"
+          entry={baseDocument}
           onDelete={() => deleteCategory(firebase, { categoryId })}
-          onDeactivate={() =>
-            saveCategory(firebase, {
-              ...category,
-              categoryId,
-              active: false,
-              expectedRevision: getRevision(category),
-            })
-          }
         />
       )}
     </FormScreenLayout>

@@ -1,99 +1,47 @@
-import { useState, type ReactNode } from 'react';
-import {
-  getLocalisedName,
-  type BilingualName,
-} from '../../../../domain/language';
-import { isRefusal, type RefusalReason } from '../../../../domain/refusal';
-import { isolateUserText } from '../../../../domain/text/bidi';
-import AppButton from '../../../components/AppButton';
-import ConfirmationDialog from '../../../components/dialogs/ConfirmationDialog';
-import InlineNotice from '../../../components/feedback/InlineNotice';
-import { useServerAction } from '../../../hooks/useAsyncAction';
-import { useCloseForm } from '../../../hooks/useCloseForm';
-import type { OpenComplaintsWarning } from '../../../hooks/useOpenComplaintsWarning';
+import type { ReactNode } from 'react';
+import type { CatalogueEntryType } from '../../../../domain/catalogue/dependents';
+import { getLocalisedName } from '../../../../domain/language';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import DeleteButton from '../../../components/dialogs/DeleteButton';
+import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useLocale } from '../../../i18n/useLocale';
-
-const IN_USE_REASONS: RefusalReason[] = [
-  'has-announcements',
-  'has-categories',
-  'has-closures',
-  'has-complaints',
-  'has-officers',
-  'has-services',
-  'service-in-use',
-];
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { createDeletionRefusalSource } from '../../../services/catalogueService';
+import type { CatalogueEntry } from './CatalogueCard';
 
 interface DeleteEntryButtonProps {
-  entry: BilingualName;
-  deactivationWarning?: OpenComplaintsWarning;
+  entryType: CatalogueEntryType;
+  entry: CatalogueEntry;
   onDelete(): Promise<unknown>;
-  onDeactivate(): Promise<unknown>;
 }
 
-/** When the server refuses to delete an entry that is in use, the dialog shows the reason and offers deactivation. */
+/** Disabled, with the reason, once the entry is known to be in use. */
 export default function DeleteEntryButton({
+  entryType,
   entry,
-  deactivationWarning,
   onDelete,
-  onDeactivate,
 }: DeleteEntryButtonProps): ReactNode {
   const { t, language } = useLocale();
-  const closeForm = useCloseForm();
-  const [isOpen, setIsOpen] = useState(false);
-  const [failure, setFailure] = useState<{
-    text: string;
-    isInUse: boolean;
-  } | null>(null);
-  const isInUse = failure?.isInUse ?? false;
-
-  function closeDialog(): void {
-    setIsOpen(false);
-    setFailure(null);
-  }
-
-  const confirmAction = useServerAction(
-    async () => {
-      await (isInUse ? onDeactivate() : onDelete());
-      closeDialog();
-      closeForm(t(isInUse ? 'common.saved' : 'common.deleted'));
-    },
-    (text, error) =>
-      setFailure({
-        text,
-        isInUse:
-          isInUse || IN_USE_REASONS.some(reason => isRefusal(error, reason)),
-      }),
+  const { firebase } = useDependencies();
+  const { value: refusalReason } = useRemoteValue(
+    createDeletionRefusalSource(firebase, entryType, entry.id),
   );
-
   return (
-    <>
-      <AppButton
-        variant="dangerTint"
-        isCompact
-        icon="trash-outline"
-        label={t('common.delete')}
-        onPress={() => setIsOpen(true)}
+    <Column gap="xs">
+      <DeleteButton
+        isClosingScreen
+        name={getLocalisedName(entry, language)}
+        message={t(`catalogue.deleteMessage.${entryType}`)}
+        isDisabled={Boolean(refusalReason)}
+        onDelete={onDelete}
       />
-      {isOpen && (
-        <ConfirmationDialog
-          isDestructive={!isInUse}
-          title={t(
-            isInUse ? 'catalogue.deactivateTitle' : 'common.deleteNamedTitle',
-            { name: isolateUserText(getLocalisedName(entry, language)) },
-          )}
-          message={t(
-            isInUse ? 'catalogue.activeHint' : 'catalogue.deleteMessage',
-          )}
-          confirmLabel={t(isInUse ? 'catalogue.deactivate' : 'common.delete')}
-          isPending={confirmAction.isPending}
-          isConfirmDisabled={isInUse && deactivationWarning?.isLoading}
-          onConfirm={confirmAction.execute}
-          onClose={closeDialog}
-        >
-          {failure && <InlineNotice tone="danger" text={failure.text} />}
-          {isInUse && deactivationWarning?.notice}
-        </ConfirmationDialog>
+      {refusalReason && (
+        <AppText variant="secondary">{t(`refusals.${refusalReason}`)}</AppText>
       )}
-    </>
+      {refusalReason && entry.active && (
+        <AppText variant="secondary">{t('catalogue.deactivateHint')}</AppText>
+      )}
+    </Column>
   );
 }

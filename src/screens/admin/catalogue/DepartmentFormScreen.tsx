@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import type * as z from 'zod';
 import { DEPARTMENT_ICONS } from '../../../../domain/catalogue/catalogue';
 import { saveDepartmentContract } from '../../../../domain/catalogue/contracts';
-import { getRevision } from '../../../../domain/revision';
 import { DEPARTMENT_APPEARANCE } from '../../../components/departmentAppearance';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import SelectField from '../../../components/form/SelectField';
@@ -94,19 +93,11 @@ export default function DepartmentFormScreen({
           {deactivationWarning.notice}
         </ScrollIntoView>
       )}
-      {department && (
+      {baseDocument && (
         <DeleteEntryButton
-          entry={department}
-          deactivationWarning={deactivationWarning}
+          entryType="department"
+          entry={baseDocument}
           onDelete={() => deleteDepartment(firebase, { departmentId })}
-          onDeactivate={() =>
-            saveDepartment(firebase, {
-              ...department,
-              departmentId,
-              active: false,
-              expectedRevision: getRevision(department),
-            })
-          }
         />
       )}
     </FormScreenLayout>

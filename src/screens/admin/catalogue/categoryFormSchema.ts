@@ -14,6 +14,7 @@ import {
   createTextListSchema,
   saveCategoryContract,
 } from '../../../../domain/catalogue/contracts';
+import { LIST_SEPARATORS, type Language } from '../../../../domain/language';
 import { hasLetterOrDigit } from '../../../../domain/text/normalisation';
 
 /** Latin and Arabic commas and semicolons, and the separators of pasted spreadsheet cells. */
@@ -72,10 +73,13 @@ export function buildBlankCategory(departmentId: string): Category {
   return categorySchema.parse({ id: '', departmentId, nameAr: '', nameEn: '' });
 }
 
-export function getCategoryFormValues(category: Category): CategoryFormValues {
+export function getCategoryFormValues(
+  category: Category,
+  language: Language,
+): CategoryFormValues {
   return {
     ...category,
-    keywords: category.keywords.join(', '),
+    keywords: category.keywords.join(LIST_SEPARATORS[language]),
     phrasesAr: category.phrasesAr.join('\n'),
     phrasesEn: category.phrasesEn.join('\n'),
   };

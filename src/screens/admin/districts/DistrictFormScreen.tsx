@@ -43,7 +43,7 @@ export default function DistrictFormScreen({
   const { districts } = useDistricts();
   const district = districts.find(({ id }) => id === districtId) ?? null;
   const storedBoundaries = useDistrictBoundaries();
-  const { form, precondition, conflict } = useEditForm(
+  const { form, baseDocument, precondition, conflict } = useEditForm(
     districtFormSchema,
     district,
     document => ({
@@ -113,10 +113,10 @@ export default function DistrictFormScreen({
         }
       />
       <DistrictMap boundaries={displayedBoundaries} />
-      {district && (
+      {baseDocument && (
         <DeleteButton
           isClosingScreen
-          name={getLocalisedName(district, language)}
+          name={getLocalisedName(baseDocument, language)}
           message={t(
             districts.length > 1
               ? 'districts.deleteMessage'

@@ -72,7 +72,11 @@ export default function DistrictListScreen({
         emptyState={{
           icon: 'map-outline',
           title: t(searchText ? 'common.noMatches' : 'districts.emptyTitle'),
-          message: t('districts.emptyMessage'),
+          message: t(
+            searchText
+              ? 'catalogue.noMatchesMessage'
+              : 'districts.emptyMessage',
+          ),
         }}
       />
     </ScreenLayout>

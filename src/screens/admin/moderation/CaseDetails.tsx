@@ -4,6 +4,10 @@ import {
   countReports,
   type ModerationCase,
 } from '../../../../domain/moderation/moderationCase';
+import {
+  extractContent,
+  isSameContent,
+} from '../../../../domain/moderation/reportedContent';
 import AppText from '../../../components/AppText';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import HiddenNotice from '../../../components/moderation/HiddenNotice';
@@ -13,6 +17,7 @@ import StatusChip from '../../../components/StatusChip';
 import TwoColumnGrid from '../../../components/TwoColumnGrid';
 import { useOpenTarget } from '../../../hooks/useOpenTarget';
 import type { RemoteValue } from '../../../hooks/useRemoteValue';
+import { formatInstant } from '../../../i18n/formatDates';
 import { useLocale } from '../../../i18n/useLocale';
 import type { CaseItem } from '../../../services/moderationService';
 import CaseAuthor from './CaseAuthor';
@@ -29,9 +34,10 @@ export default function CaseDetails({
   moderationCase,
   remoteItem,
 }: CaseDetailsProps): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const openTarget = useOpenTarget();
-  const { id, targetType, status, authorId, actions } = moderationCase;
+  const { id, targetType, status, authorId, actions, versions } =
+    moderationCase;
   const counts = moderationCase.reportCountByCategory;
   const item = remoteItem.value;
   const openItemAction =
@@ -41,6 +47,44 @@ export default function CaseDetails({
           onPress: () => openTarget({ targetType, targetId: id }),
         }
       : undefined;
+
+  function renderVersions(): ReactNode {
+    const reportedVersions = (
+      <ReportedVersions moderationCase={moderationCase} />
+    );
+    if (targetType === 'message') {
+      return (
+        <>
+          {reportedVersions}
+          <AppText variant="secondary">
+            {t('moderation.case.messageHint')}
+          </AppText>
+        </>
+      );
+    }
+    const currentVersionProps = { remoteItem, moderationCase };
+    const isUnchanged =
+      item &&
+      versions.length === 1 &&
+      isSameContent(versions[0], extractContent(item));
+    return isUnchanged ? (
+      <CurrentVersion
+        {...currentVersionProps}
+        heading={t('moderation.case.unchanged', {
+          date: formatInstant(versions[0].reportedAt, 'date', language),
+        })}
+      />
+    ) : (
+      <TwoColumnGrid>
+        {reportedVersions}
+        <CurrentVersion
+          {...currentVersionProps}
+          heading={t('moderation.case.current')}
+        />
+      </TwoColumnGrid>
+    );
+  }
+
   return (
     <ScrollContent>
       <Row isWrapping>
@@ -63,22 +107,7 @@ export default function CaseDetails({
         title={t(`moderation.case.targetType.${targetType}`)}
         action={openItemAction}
       />
-      {targetType === 'message' ? (
-        <>
-          <ReportedVersions moderationCase={moderationCase} />
-          <AppText variant="secondary">
-            {t('moderation.case.messageHint')}
-          </AppText>
-        </>
-      ) : (
-        <TwoColumnGrid>
-          <ReportedVersions moderationCase={moderationCase} />
-          <CurrentVersion
-            remoteItem={remoteItem}
-            moderationCase={moderationCase}
-          />
-        </TwoColumnGrid>
-      )}
+      {renderVersions()}
       {item && <HiddenNotice content={item} />}
       {actions.length > 0 && (
         <>

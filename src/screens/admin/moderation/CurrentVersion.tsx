@@ -40,11 +40,13 @@ function getItemState(item: CaseItem, version?: ContentVersion): ItemState {
 }
 
 interface CurrentVersionProps {
+  heading: string;
   remoteItem: RemoteValue<CaseItem | null>;
   moderationCase: ModerationCase;
 }
 
 export default function CurrentVersion({
+  heading,
   remoteItem,
   moderationCase,
 }: CurrentVersionProps): ReactNode {
@@ -86,7 +88,7 @@ export default function CurrentVersion({
   return (
     <Column gap="sm" testID="currentVersion">
       <AppText variant="label" role="heading">
-        {t('moderation.case.current')}
+        {heading}
       </AppText>
       {remoteItem.value === null ? (
         <Panel color="surfaceMuted">

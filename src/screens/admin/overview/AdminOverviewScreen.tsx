@@ -14,7 +14,7 @@ import UnstaffedQueues from './UnstaffedQueues';
 import { useStaffing } from './useStaffing';
 
 export default function AdminOverviewScreen(): ReactNode {
-  const { language } = useLocale();
+  const { t, language } = useLocale();
   const remoteGovernorate = useRemoteGovernorate();
   const staffing = useStaffing();
   const settings = remoteGovernorate.value?.settings;
@@ -23,7 +23,7 @@ export default function AdminOverviewScreen(): ReactNode {
       scopeName={settings ? getLocalisedName(settings, language) : ''}
     >
       <StaffDraftsBanner />
-      <ComplaintSearch>
+      <ComplaintSearch placeholder={t('admin.searchPlaceholder')}>
         <RemoteContent remoteValue={remoteGovernorate}>
           {governorate => (
             <ScrollContent>

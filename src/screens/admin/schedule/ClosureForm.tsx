@@ -75,6 +75,7 @@ export default function ClosureForm({ closure }: ClosureFormProps): ReactNode {
         control={form.control}
         name="endDate"
         label={t('common.toDate')}
+        hint={t('schedule.closureDatesHint')}
         defaultLocalDate={startDate}
       />
       <TextField
@@ -93,10 +94,10 @@ export default function ClosureForm({ closure }: ClosureFormProps): ReactNode {
         maxCodePoints={CLOSURE_REASON_LENGTH.max}
         returnKeyType="done"
       />
-      {closure && (
+      {baseDocument && (
         <DeleteButton
           isClosingScreen
-          name={getClosureReason(closure)[language]}
+          name={getClosureReason(baseDocument)[language]}
           message={t('schedule.deleteClosureMessage')}
           onDelete={() => deleteOfficeClosure(firebase, { closureId })}
         />

@@ -4,7 +4,6 @@ import {
   type Service,
 } from '../../../../domain/appointments/service';
 import { visitDetailsFormSchema } from '../../../../domain/appointments/visitDetails';
-import { getRevision } from '../../../../domain/revision';
 import DepartmentField from '../../../components/form/DepartmentField';
 import FormScreenLayout from '../../../components/form/FormScreenLayout';
 import NumberField from '../../../components/form/NumberField';
@@ -81,18 +80,11 @@ export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
       </TwoColumnGrid>
       <ActiveField control={form.control} />
       <VisitDetailsFields control={form.control} />
-      {service && (
+      {baseDocument && (
         <DeleteEntryButton
-          entry={service}
+          entryType="service"
+          entry={baseDocument}
           onDelete={() => deleteService(firebase, { serviceId })}
-          onDeactivate={() =>
-            saveService(firebase, {
-              ...service,
-              serviceId,
-              active: false,
-              expectedRevision: getRevision(service),
-            })
-          }
         />
       )}
     </FormScreenLayout>

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { CallableInput } from '../../../../domain/callableContract';
 import { countExpiredRecordsContract } from '../../../../domain/personalData/contracts';
 import {
@@ -60,6 +61,11 @@ export default function RetentionForm({
     }),
   );
 
+  const expiredTypes = RECORD_TYPES.filter(
+    recordType => preview?.expiredCounts[recordType],
+  );
+  const hasExpiredRecords = expiredTypes.length > 0;
+
   async function previewPeriod(
     values: CallableInput<typeof countExpiredRecordsContract>,
   ): Promise<void> {
@@ -94,7 +100,7 @@ export default function RetentionForm({
       />
       <SectionHeading title={t('personalData.effectsHeading')} />
       {EFFECTS.map(({ name, icon, tone }) => (
-        <AdaptiveRow key={name} gap="md">
+        <AdaptiveRow key={name} gap="md" style={styles.effect}>
           <IconTile icon={icon} tone={tone} />
           <Column isFlexible>
             <AppText>{t(`personalData.${name}`)}</AppText>
@@ -103,31 +109,45 @@ export default function RetentionForm({
       ))}
       {preview && (
         <ServerActionDialog
-          isDestructive
+          isDestructive={hasExpiredRecords}
           title={t('personalData.confirmTitle')}
           subject={formatRetentionPeriod(preview.retentionMonths, t)}
-          message={t('personalData.confirmMessage')}
-          confirmLabel={t('personalData.confirm')}
+          message={t(
+            hasExpiredRecords
+              ? 'personalData.confirmMessage'
+              : 'personalData.noExpiredMessage',
+          )}
+          confirmLabel={t(
+            hasExpiredRecords ? 'personalData.confirm' : 'common.confirm',
+          )}
           cancelLabel={t('common.keepEditing')}
           onConfirm={() => savePeriod(preview.retentionMonths)}
           onClose={() => setPreview(null)}
         >
-          <Panel color="background">
-            {RECORD_TYPES.map(recordType => (
-              <Row key={recordType} accessible testID={`expired-${recordType}`}>
-                <Column isFlexible>
-                  <AppText variant="secondary">
-                    {t(`personalData.expiredCount.${recordType}`)}
+          {hasExpiredRecords && (
+            <Panel color="background">
+              {expiredTypes.map(recordType => (
+                <Row
+                  key={recordType}
+                  accessible
+                  testID={`expired-${recordType}`}
+                >
+                  <Column isFlexible>
+                    <AppText variant="secondary">
+                      {t(`personalData.expiredCount.${recordType}`)}
+                    </AppText>
+                  </Column>
+                  <AppText variant="title">
+                    {preview.expiredCounts[recordType]}
                   </AppText>
-                </Column>
-                <AppText variant="title">
-                  {preview.expiredCounts[recordType]}
-                </AppText>
-              </Row>
-            ))}
-          </Panel>
+                </Row>
+              ))}
+            </Panel>
+          )}
         </ServerActionDialog>
       )}
     </FormScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ effect: { alignItems: 'flex-start' } });

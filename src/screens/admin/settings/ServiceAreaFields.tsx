@@ -4,7 +4,10 @@ import {
   coordinatesSchema,
   type Coordinates,
 } from '../../../../domain/geography/coordinates';
-import { parseStoredServiceArea } from '../../../../domain/geography/serviceArea';
+import {
+  isInsideServiceArea,
+  parseStoredServiceArea,
+} from '../../../../domain/geography/serviceArea';
 import AppText from '../../../components/AppText';
 import InlineNotice from '../../../components/feedback/InlineNotice';
 import NumberField from '../../../components/form/NumberField';
@@ -40,7 +43,9 @@ export default function ServiceAreaFields({
     control,
     name: 'serviceArea',
   }).field;
-  const center = useWatch({ control, name: 'center' });
+  const center = coordinatesSchema.safeParse(
+    useWatch({ control, name: 'center' }),
+  ).data;
   const serviceArea = useMemo(
     () => (text ? parseStoredServiceArea(text) : null),
     [text],
@@ -74,12 +79,16 @@ export default function ServiceAreaFields({
               accessibilityLabel={t('location.map')}
               region={getRegionContaining(serviceArea)}
               serviceArea={serviceArea}
-              pin={coordinatesSchema.safeParse(center).data}
+              pin={center}
               isInteractive
               onPinChange={moveCenter}
             />
           </MapFrame>
-          <AppText variant="secondary">{t('settings.centerHint')}</AppText>
+          {center && !isInsideServiceArea(center, serviceArea) ? (
+            <InlineNotice tone="danger" text={t('settings.centerOutside')} />
+          ) : (
+            <AppText variant="secondary">{t('settings.centerHint')}</AppText>
+          )}
         </>
       )}
       <TwoColumnGrid>

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
+import { formatPhoneNumber } from '../../../../domain/auth/phoneNumber';
+import { isolateUserText } from '../../../../domain/text/bidi';
 import type { User } from '../../../../domain/users/user';
 import OverflowMenu from '../../../components/dialogs/OverflowMenu';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
-import { formatAccountName } from './formatAccountName';
 import RevokeRoleDialog from './RevokeRoleDialog';
 import RevokeSessionsDialog from './RevokeSessionsDialog';
+import { useIsLastAdmin } from './useIsLastAdmin';
 
 interface AccountMenuProps {
   account: User;
@@ -14,6 +16,7 @@ interface AccountMenuProps {
 export default function AccountMenu({ account }: AccountMenuProps): ReactNode {
   const { t } = useLocale();
   const isOwnAccount = useSignedInUser().id === account.id;
+  const isLastAdmin = useIsLastAdmin(account.id);
   const [openDialog, setOpenDialog] = useState<'sessions' | 'role' | null>(
     null,
   );
@@ -21,7 +24,11 @@ export default function AccountMenu({ account }: AccountMenuProps): ReactNode {
   return (
     <>
       <OverflowMenu
-        subject={formatAccountName(account)}
+        subject={
+          account.displayName
+            ? isolateUserText(account.displayName)
+            : formatPhoneNumber(account.phone)
+        }
         items={[
           !isOwnAccount && {
             label: t('staff.signOutDevices'),
@@ -32,6 +39,7 @@ export default function AccountMenu({ account }: AccountMenuProps): ReactNode {
             label: t('staff.revoke'),
             icon: 'person-remove-outline',
             isDestructive: true,
+            disabledReason: isLastAdmin ? t('refusals.last-admin') : undefined,
             onPress: () => setOpenDialog('role'),
           },
         ]}

@@ -4,20 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { formatPhoneNumber } from '../../../../domain/auth/phoneNumber';
 import type { User } from '../../../../domain/users/user';
 import AdaptiveRow from '../../../components/AdaptiveRow';
-import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import DepartmentMetadataItem from '../../../components/DepartmentMetadataItem';
+import ModalButton from '../../../components/dialogs/ModalButton';
 import IconButton from '../../../components/IconButton';
 import CompactRow from '../../../components/list/CompactRow';
 import type { ListItemProps } from '../../../components/list/PagedList';
 import MetadataItem from '../../../components/MetadataItem';
-import { useServerAction } from '../../../hooks/useAsyncAction';
+import LiftSuspensionDialog from '../../../components/moderation/LiftSuspensionDialog';
 import { useDistricts } from '../../../hooks/useDistricts';
 import { formatSuspensionReason } from '../../../i18n/formatSuspensionReason';
 import { useLocale } from '../../../i18n/useLocale';
-import { useDependencies } from '../../../platform/DependenciesContext';
-import { setUserSuspended } from '../../../services/moderationService';
 import { spacing } from '../../../theme/metrics';
 import AccountMenu from './AccountMenu';
 
@@ -26,10 +24,6 @@ export default function AccountRow({
 }: ListItemProps<User>): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { firebase } = useDependencies();
-  const unsuspendAction = useServerAction(() =>
-    setUserSuspended(firebase, { userId: account.id, suspended: false }),
-  );
   const isStaff = account.role !== 'citizen';
   const phoneText = formatPhoneNumber(account.phone);
   const districtNames = useDistricts().formatDistrictNames(account.districtIds);
@@ -76,13 +70,11 @@ export default function AccountRow({
               reason: formatSuspensionReason(account, t),
             })}
           </AppText>
-          <AppButton
-            isCompact
-            variant="successTint"
-            label={t('staff.liftSuspension')}
-            isPending={unsuspendAction.isPending}
-            onPress={unsuspendAction.execute}
-          />
+          <ModalButton variant="successTint" label={t('staff.liftSuspension')}>
+            {closeModal => (
+              <LiftSuspensionDialog account={account} onClose={closeModal} />
+            )}
+          </ModalButton>
         </Column>
       )}
     </CompactRow>

@@ -6,7 +6,6 @@ import { useOpenComplaintsWarning } from '../../../hooks/useOpenComplaintsWarnin
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { setStaffRole } from '../../../services/administrationService';
-import { formatAccountName } from './formatAccountName';
 
 interface RevokeRoleDialogProps {
   account: User;
@@ -24,7 +23,7 @@ export default function RevokeRoleDialog({
   return (
     <ServerActionDialog
       isDestructive
-      title={t('staff.revokeTitle', { name: formatAccountName(account) })}
+      title={t('staff.revokeTitle')}
       subject={formatAccountWithRole(account)}
       message={t('staff.revokeMessage')}
       confirmLabel={t('staff.revoke')}

@@ -7,7 +7,6 @@ import { useRequestId } from '../../../hooks/useRequestId';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { revokeSessions } from '../../../services/userService';
-import { formatAccountName } from './formatAccountName';
 
 interface RevokeSessionsDialogProps {
   account: User;
@@ -24,7 +23,6 @@ export default function RevokeSessionsDialog({
   const showMessage = useFlashMessage();
   const { getRequestId } = useRequestId();
   const userId = account.id;
-  const name = formatAccountName(account);
 
   async function confirmRevocation(): Promise<void> {
     await revokeSessions(firebase, { userId, requestId: getRequestId(userId) });
@@ -34,7 +32,7 @@ export default function RevokeSessionsDialog({
   return (
     <ServerActionDialog
       isDestructive
-      title={t('staff.signOutDevicesTitle', { name })}
+      title={t('staff.signOutDevicesTitle')}
       subject={formatAccountWithRole(account)}
       message={t('staff.signOutDevicesMessage')}
       confirmLabel={t('staff.signOutDevices')}

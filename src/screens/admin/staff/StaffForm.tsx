@@ -33,6 +33,7 @@ import {
 } from '../../../services/administrationService';
 import RevokeSessionsDialog from './RevokeSessionsDialog';
 import RoleChangeDialog, { type RoleChange } from './RoleChangeDialog';
+import { useIsLastAdmin } from './useIsLastAdmin';
 
 type Assignment = CallableRequest<typeof setStaffRoleContract>;
 
@@ -78,6 +79,7 @@ export default function StaffForm({
       ? member.departmentId
       : null;
   const warning = useOpenComplaintsWarning(formerDepartmentId, member?.id);
+  const isDemotingLastAdmin = useIsLastAdmin(member?.id) && isOfficer;
 
   async function saveAssignment(assignment: Assignment): Promise<void> {
     await setStaffRole(firebase, { ...precondition, ...assignment });
@@ -119,7 +121,7 @@ export default function StaffForm({
       submitLabel={t('common.save')}
       form={form}
       conflict={conflict}
-      isSubmitDisabled={warning.isLoading}
+      isSubmitDisabled={warning.isLoading || isDemotingLastAdmin}
       onSubmit={submitAssignment}
     >
       {member && (
@@ -152,6 +154,9 @@ export default function StaffForm({
           label: t(`staff.role.${value}`),
         }))}
       />
+      {isDemotingLastAdmin && (
+        <InlineNotice tone="danger" text={t('refusals.last-admin')} />
+      )}
       {isOfficer && (
         <DepartmentField control={form.control} name="departmentId" />
       )}

@@ -8,12 +8,14 @@ import { useLocale } from '../../../i18n/useLocale';
 import ComplaintSearchResults from './ComplaintSearchResults';
 
 interface ComplaintSearchProps {
+  placeholder?: string;
   autoFocus?: boolean;
   /** Shown while the search has no word. It stays mounted, so it keeps its state. */
   children: ReactNode;
 }
 
 export default function ComplaintSearch({
+  placeholder,
   autoFocus,
   children,
 }: ComplaintSearchProps): ReactNode {
@@ -25,6 +27,7 @@ export default function ComplaintSearch({
       <ListHeader>
         <SearchField
           label={t('queue.searchLabel')}
+          placeholder={placeholder}
           value={typedText}
           autoFocus={autoFocus}
           onChangeText={setTypedText}

@@ -46,7 +46,7 @@ export default function ComplaintMetadata({
           )}
         />
       )}
-      <Row gap="xs" isWrapping style={styles.shortItems}>
+      <Row gap="lg" isWrapping style={styles.shortItems}>
         <MetadataItem
           icon={VISIBILITY_ICONS[visibility]}
           text={t(`complaints.${visibility}`)}
@@ -69,4 +69,4 @@ export default function ComplaintMetadata({
   );
 }
 
-const styles = StyleSheet.create({ shortItems: { columnGap: spacing.lg } });
+const styles = StyleSheet.create({ shortItems: { rowGap: spacing.xs } });

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -14,6 +14,8 @@ export interface ConfirmationDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isPending?: boolean;
+  /** Stays above the buttons, where scrolling cannot hide it. */
+  progressBar?: ReactNode;
   /** While `isPending`, replaces the buttons, and closing the dialog calls it. */
   stopAction?: StopAction | null;
   isConfirmDisabled?: boolean;
@@ -31,6 +33,7 @@ export default function ConfirmationDialog({
   cancelLabel,
   isDestructive = false,
   isPending,
+  progressBar,
   stopAction,
   isConfirmDisabled,
   errorText,
@@ -49,7 +52,7 @@ export default function ConfirmationDialog({
     }
   }
 
-  const footer = (
+  const controls = (
     <>
       {errorText ? <InlineNotice tone="danger" text={errorText} /> : null}
       <ButtonRow>
@@ -76,7 +79,12 @@ export default function ConfirmationDialog({
       title={title}
       subject={subject}
       message={message}
-      footer={isPending && stopAction ? <StopButton {...stopAction} /> : footer}
+      footer={
+        <>
+          {progressBar}
+          {isPending && stopAction ? <StopButton {...stopAction} /> : controls}
+        </>
+      }
       onClose={requestClose}
     >
       {children}

@@ -25,7 +25,7 @@ export const telephone = {
   drafts: 'Not sent yet',
   draftCount_one: '{{count}} complaint is not sent yet',
   draftCount_other: '{{count}} complaints are not sent yet',
-  draftSaved: 'Draft saved in File for a caller',
+  draftSaved: 'Draft saved in “File for a caller”',
   sent: 'The complaint was sent. Reference number {{refNo}}',
   notSent: 'A complaint was not sent. Open its draft in File for a caller.',
   receiptMessage: 'The reference will be texted to {{phone}}.',

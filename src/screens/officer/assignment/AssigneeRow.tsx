@@ -10,6 +10,7 @@ import MetadataItem from '../../../components/MetadataItem';
 import Row from '../../../components/Row';
 import { useServerAction } from '../../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -28,6 +29,7 @@ export default function AssigneeRow({
   const { firebase } = useDependencies();
   const user = useSignedInUser();
   const showMessage = useFlashMessage();
+  const isLargeText = useIsLargeText();
   const { id: complaintId, departmentId, assigneeId } = complaint;
   const { getColleagueName } = useColleagues(departmentId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -63,7 +65,7 @@ export default function AssigneeRow({
     return null;
   }
   return (
-    <Row isJustified isWrapping>
+    <Row isJustified isWrapping={isLargeText}>
       <MetadataItem
         icon="person-circle-outline"
         color={assigneeId === null ? undefined : 'textPrimary'}

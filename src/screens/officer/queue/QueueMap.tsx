@@ -11,6 +11,7 @@ import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import type { QueueQuery } from '../../../services/queueQuery';
 import { radii, shadows, spacing } from '../../../theme/metrics';
+import { appendCount } from './appendCount';
 import QueueRow from './QueueRow';
 import { useQueueLabels } from './useQueueLabels';
 
@@ -38,10 +39,15 @@ export default function QueueMap({
   );
   const { cameraRegion, markers, selectedComplaints, clearSelection } =
     useComplaintMarkers(mappedComplaints, visibleRegion, setVisibleRegion);
+  const isTruncated = complaints.length > MAX_MAP_COMPLAINT_COUNT;
+  const viewLabel = appendCount(
+    getViewLabel(queueQuery.view),
+    isTruncated ? undefined : complaints.length,
+  );
   return (
     <FontScaleLimit>
       <AppText variant="label" style={styles.summary}>
-        {[getViewLabel(queueQuery.view), ...filterLabels].join(' · ')}
+        {[viewLabel, ...filterLabels].join(' · ')}
       </AppText>
       <View style={styles.map}>
         <views.MapView
@@ -52,7 +58,7 @@ export default function QueueMap({
           onRegionChange={setVisibleRegion}
         />
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          {complaints.length > MAX_MAP_COMPLAINT_COUNT && (
+          {isTruncated && (
             <InlineNotice
               text={t('queue.mapTruncated', {
                 maxCount: MAX_MAP_COMPLAINT_COUNT,

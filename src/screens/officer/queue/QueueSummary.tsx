@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import AdaptiveRow from '../../../components/AdaptiveRow';
 import AppButton from '../../../components/AppButton';
 import AppText from '../../../components/AppText';
+import FontScaleLimit from '../../../components/FontScaleLimit';
 import Row from '../../../components/Row';
 import { useLocale } from '../../../i18n/useLocale';
 import { getQueueSort } from '../../../services/queueQuery';
@@ -36,29 +37,31 @@ export default function QueueSummary({
     t(`queue.sort.${getQueueSort(queueQuery)}`),
   ];
   return (
-    <AdaptiveRow style={styles.summary}>
-      <AppText variant="secondary" style={styles.text}>
-        {labels.join(' · ')}
-      </AppText>
-      <Row gap="md" isWrapping style={styles.links}>
-        {queueQuery.view === 'open' && urgentCount > 0 && (
-          <AppButton
-            variant="link"
-            icon="flash"
-            label={t('queue.urgentLink', { urgentCount })}
-            onPress={() => onChange({ view: 'urgent' })}
-          />
-        )}
-        {canSelect && (
-          <AppButton
-            variant="link"
-            icon="checkbox-outline"
-            label={t('queue.select')}
-            onPress={() => selectComplaints([])}
-          />
-        )}
-      </Row>
-    </AdaptiveRow>
+    <FontScaleLimit>
+      <AdaptiveRow style={styles.summary}>
+        <AppText variant="secondary" style={styles.text}>
+          {labels.join(' · ')}
+        </AppText>
+        <Row gap="md" isWrapping style={styles.links}>
+          {queueQuery.view === 'open' && urgentCount > 0 && (
+            <AppButton
+              variant="link"
+              icon="flash"
+              label={t('queue.urgentLink', { urgentCount })}
+              onPress={() => onChange({ view: 'urgent' })}
+            />
+          )}
+          {canSelect && (
+            <AppButton
+              variant="link"
+              icon="checkbox-outline"
+              label={t('queue.select')}
+              onPress={() => selectComplaints([])}
+            />
+          )}
+        </Row>
+      </AdaptiveRow>
+    </FontScaleLimit>
   );
 }
 

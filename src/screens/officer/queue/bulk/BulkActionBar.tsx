@@ -110,7 +110,8 @@ const styles = StyleSheet.create({
   reason: { paddingTop: spacing.xs },
   buttons: { flexDirection: 'row' },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.tabBar,
     alignItems: 'center',
     justifyContent: 'center',

@@ -57,11 +57,10 @@ export default function BulkAssignDialog({
       cancelLabel={t('common.close')}
       isPending={errorText === null}
       errorText={errorText}
+      progressBar={<BulkProgressBar {...progress} />}
       stopAction={stopAction}
       onConfirm={execute}
       onClose={onClose}
-    >
-      <BulkProgressBar {...progress} />
-    </ConfirmationDialog>
+    />
   );
 }

@@ -29,11 +29,10 @@ export default function BulkReceiveDialog({
           : 'queue.ownersNotified',
       )}
       confirmLabel={t('queue.action.receive')}
+      progressBar={<BulkProgressBar {...progress} />}
       stopAction={stopAction}
       onConfirm={() => sendAction({ name: 'receive' })}
       onClose={onClose}
-    >
-      <BulkProgressBar {...progress} />
-    </ServerActionDialog>
+    />
   );
 }

@@ -71,6 +71,8 @@ export default function BulkTextSheet({
       onSubmit={sendAction}
       onClose={onClose}
     >
+      {/* The audience precedes the note, because the keyboard covers what follows it. */}
+      {!isReply && audienceNotice}
       <TextField
         control={form.control}
         name="text"
@@ -87,7 +89,6 @@ export default function BulkTextSheet({
           duplicateCount={countDuplicates(complaints)}
         />
       )}
-      {!isReply && audienceNotice}
       {!isReply && isShared && (
         <InlineNotice
           icon="people"

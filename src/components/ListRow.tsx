@@ -55,7 +55,7 @@ export default function ListRow({
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </Column>
-      {role === 'button' && (
+      {role === 'button' && !isDisabled && (
         <AppIcon name="chevron-forward" color="textMuted" />
       )}
       {role === 'radio' && (

@@ -48,8 +48,7 @@ export const ADMINISTRATION_SCENARIOS: Scenario[] = [
     uid: 'admin',
     async run({ t, pressControl, waitForText, capture }) {
       await pressControl(t('settings.title'));
-      await pressControl(t('settings.timeZone'));
-      await waitForText(/GMT/);
+      await waitForText(t('settings.timeZoneLocked'));
       await capture('administration-time-zone');
     },
   },

@@ -1,25 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import { getInitialMonthIndex } from '../../../domain/statistics/getInitialMonthIndex';
-import ChoiceChips from '../../components/ChoiceChips';
 import DepartmentFilterChip from '../../components/DepartmentFilterChip';
 import EmptyState from '../../components/feedback/EmptyState';
 import RemoteContent from '../../components/feedback/RemoteContent';
 import FilterBar from '../../components/FilterBar';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import { useOptionalUser } from '../../hooks/useSession';
-import { formatMonth } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
+import MonthChip from './MonthChip';
 import ReportContent from './ReportContent';
 import { useStatisticsReport } from './useStatisticsReport';
 
 export default function StatisticsScreen(): ReactNode {
-  const { t, language } = useLocale();
+  const { t } = useLocale();
   const user = useOptionalUser();
   const [departmentId, setDepartmentId] = useState(user?.departmentId ?? null);
   const [selectedMonthIndex, setSelectedMonthIndex] = useState<number>();
-  // The latest report names the months, so that their chips stay while another one loads.
+  // The latest report names the months, so that their chip stays while another one loads.
   const latestReport = useStatisticsReport(user?.departmentId ?? null, 0).value;
-  const trend = latestReport?.trend ?? [];
   const monthIndex =
     selectedMonthIndex ??
     (latestReport ? getInitialMonthIndex(latestReport) : 0);
@@ -27,15 +25,14 @@ export default function StatisticsScreen(): ReactNode {
   return (
     <ScreenLayout title={t('statistics.title')} color="background">
       <FilterBar>
+        {latestReport && (
+          <MonthChip
+            months={latestReport.trend.map(({ month }) => month)}
+            monthIndex={monthIndex}
+            onChange={setSelectedMonthIndex}
+          />
+        )}
         <DepartmentFilterChip value={departmentId} onChange={setDepartmentId} />
-        <ChoiceChips
-          options={trend.map(({ month }, value) => ({
-            value,
-            label: formatMonth(month, language),
-          }))}
-          value={monthIndex}
-          onChange={setSelectedMonthIndex}
-        />
       </FilterBar>
       {remoteReport.value === null ? (
         <EmptyState

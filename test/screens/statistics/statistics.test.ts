@@ -108,13 +108,28 @@ test.each([undefined, 'officer-roads'])(
   },
 );
 
-test("a month's chip shows that month", async () => {
+test('selecting a month shows that month', async () => {
   await openStatistics();
 
-  await pressControls('February 2027');
+  await pressControls('March 2027', 'February 2027');
 
   expect(
     await screen.findByRole('figure', { name: /^Received: 1 / }),
+  ).toBeOnTheScreen();
+});
+
+test('opens on the previous month on the 2nd of a month', async () => {
+  await writeComplaints(
+    server,
+    Array.from({ length: 5 }, () => buildClosedFields()),
+  );
+  await runStatisticsJob(server, new Date('2027-04-02T06:00:00Z'));
+  await launchApp();
+
+  await pressControls('More', 'Department statistics');
+
+  expect(
+    await screen.findByRole('figure', { name: /^Received: 5 / }),
   ).toBeOnTheScreen();
 });
 

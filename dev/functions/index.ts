@@ -7,7 +7,7 @@ import { createRunAllJobsFunction } from './runJobs';
 
 initialiseRuntime([]);
 
-module.exports = {
+export default {
   ...createFunctions({
     ...fakeServerDependencies,
     mediaStorage: {

@@ -15,6 +15,7 @@ export function createFunctions(
 ): Record<string, unknown> {
   const functions: Record<string, unknown> = {
     ...createCallableFunctions(dependencies, callables, apiOptions),
+    // Each of these imports its handler at its first request, so that no other function loads it.
     getLegalPage: createLegalPageFunction(dependencies),
     open311: createOpen311Function(dependencies),
     share: createShareFunction(dependencies),

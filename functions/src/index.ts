@@ -31,7 +31,7 @@ const dependencies: ServerDependencies = {
   getSignInCodeKey: () => SIGN_IN_CODE_KEY.value(),
 };
 
-module.exports = createFunctions(dependencies, {
+export default createFunctions(dependencies, {
   minInstances: API_MIN_INSTANCES,
   maxInstances: 30,
   memory: '512MiB',

@@ -1,7 +1,6 @@
 import { onRequest, type HttpsFunction } from 'firebase-functions/https';
 import { createServerContext } from '../runtime/context';
 import type { ServerDependencies } from '../runtime/serverDependencies';
-import { getLegalPage } from './getLegalPage';
 
 const PAGE_HEADERS = {
   'Cache-Control': 'public, max-age=3600',
@@ -13,6 +12,7 @@ export function createLegalPageFunction(
   dependencies: ServerDependencies,
 ): HttpsFunction {
   return onRequest({ invoker: 'public' }, async (request, response) => {
+    const { getLegalPage } = await import('./getLegalPage');
     const html = await getLegalPage(
       createServerContext(dependencies),
       request.path,

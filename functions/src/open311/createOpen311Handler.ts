@@ -26,7 +26,7 @@ const KEYED_REQUESTS_PER_MINUTE = 600;
 /** A list counts as one more request for each multiple of this that it reads. */
 const READS_PER_REQUEST = 100;
 
-type Open311Handler = (
+export type Open311Handler = (
   context: ServerContext,
   request: HttpRequest,
 ) => Promise<HttpResponse>;

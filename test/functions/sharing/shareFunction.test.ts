@@ -1,6 +1,6 @@
 import express from 'express';
 import { once } from 'node:events';
-import { createShareFunction } from '../../../functions/src/sharing/createShareFunction';
+import { createShareHandler } from '../../../functions/src/sharing/createShareHandler';
 import { setUpTestServer } from '../../fixtures/testServer';
 
 const server = setUpTestServer();
@@ -23,7 +23,7 @@ async function sendRequest(method, sourceAddress = '192.0.2.1') {
 
 beforeEach(async () => {
   httpServer = express()
-    .use(createShareFunction(server.dependencies, MAX_REQUESTS_PER_MINUTE))
+    .use(createShareHandler(server.dependencies, MAX_REQUESTS_PER_MINUTE))
     .listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
 });

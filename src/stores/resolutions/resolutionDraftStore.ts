@@ -5,6 +5,7 @@ import { createUniqueId } from '../../utils/createUniqueId';
 import { moveMediaToDocuments } from '../drafts/draftFiles';
 import type { UploadManager } from '../media/uploadManager';
 import {
+  listStorageKeys,
   loadPersistedValues,
   savePersistedValue,
   STORAGE_PREFIX,
@@ -35,6 +36,7 @@ interface ResolutionDraftState {
   addPhoto(draftId: string, media: PreparedMedia): Promise<void>;
   removePhoto(draftId: string): Promise<void>;
   deleteDraft(draftId: string): Promise<void>;
+  /** Also deletes each corrupt entry, whose owner is unknown. */
   deleteUserDrafts(userId: string): Promise<void>;
 }
 
@@ -141,12 +143,14 @@ export function createResolutionDraftStore(
       },
 
       async deleteUserDrafts(userId) {
-        const { drafts, deleteDraft } = get();
-        await Promise.all(
-          drafts
-            .filter(draft => draft.userId === userId)
-            .map(({ id }) => deleteDraft(id)),
-        );
+        const { findDraft, deleteDraft } = get();
+        const corruptIds = (await listStorageKeys(storage, KEY_PREFIX))
+          .map(key => key.slice(KEY_PREFIX.length))
+          .filter(id => !findDraft(id));
+        const ownIds = get()
+          .drafts.filter(draft => draft.userId === userId)
+          .map(({ id }) => id);
+        await Promise.all([...ownIds, ...corruptIds].map(deleteDraft));
       },
     };
   });

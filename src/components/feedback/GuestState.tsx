@@ -1,14 +1,20 @@
 import type { ReactNode } from 'react';
 import { useStartSignIn } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
+import type { ButtonAction } from '../AppButton';
 import EmptyState from './EmptyState';
 
 interface GuestStateProps {
   message: string;
+  /** Replaces the Sign in button. */
+  action?: ButtonAction;
 }
 
 /** Shown to a guest in place of a list of their own items. */
-export default function GuestState({ message }: GuestStateProps): ReactNode {
+export default function GuestState({
+  message,
+  action,
+}: GuestStateProps): ReactNode {
   const { t } = useLocale();
   const startSignIn = useStartSignIn();
   return (
@@ -16,7 +22,7 @@ export default function GuestState({ message }: GuestStateProps): ReactNode {
       icon="person-circle-outline"
       title={t('auth.guestTitle')}
       message={message}
-      action={{ label: t('auth.signIn'), onPress: startSignIn }}
+      action={action ?? { label: t('auth.signIn'), onPress: startSignIn }}
     />
   );
 }

@@ -32,5 +32,5 @@ export const auth: ArabicTranslation<typeof english> = {
     'sms-unavailable':
       'تسجيل الدخول غير متاح حاليًا لتعذّر إرسال الرسائل النصية. يرجى المحاولة لاحقًا.',
   },
-  guestTitle: 'لم يتم تسجيل الدخول',
+  guestTitle: 'لم يُسجَّل دخولك بعد',
 };

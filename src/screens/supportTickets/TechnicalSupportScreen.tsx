@@ -15,22 +15,27 @@ export default function TechnicalSupportScreen({
   const { t } = useLocale();
   const user = useOptionalUser();
   const requireSignIn = useRequireSignIn();
+  const action = {
+    label: t('supportTickets.newTicket'),
+    onPress: () =>
+      requireSignIn(() => navigation.navigate('SupportTicketForm')),
+  };
   return (
     <ScreenLayout title={t('supportTickets.title')} color="background">
       {user ? (
-        <OwnTicketList />
+        <>
+          <OwnTicketList />
+          <FloatingAddButton {...action} />
+        </>
       ) : (
         <ScrollContent>
           <ContactDetails />
-          <GuestState message={t('supportTickets.guestMessage')} />
+          <GuestState
+            message={t('supportTickets.guestMessage')}
+            action={action}
+          />
         </ScrollContent>
       )}
-      <FloatingAddButton
-        label={t('supportTickets.newTicket')}
-        onPress={() =>
-          requireSignIn(() => navigation.navigate('SupportTicketForm'))
-        }
-      />
     </ScreenLayout>
   );
 }

@@ -1,4 +1,4 @@
-import { createScale } from '../../src/components/charts/chartDatum';
+import { createScale } from '../../src/screens/statistics/charts/chartDatum';
 import { roundToPercent } from '../../src/screens/statistics/metrics';
 
 test('compared values share one scale', () => {

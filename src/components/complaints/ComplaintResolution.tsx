@@ -41,7 +41,7 @@ export default function ComplaintResolution({
       hasAccentEdge={isMessage}
     >
       <AppText role="heading" variant="title" color="success">
-        {t('complaints.proofOfFix')}
+        {t('complaints.resolutionHeading')}
       </AppText>
       {resolutionNote ? <UserText>{resolutionNote}</UserText> : null}
       {resolutionPhoto && (

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/complaints/contracts';
 import { normaliseMultilineText } from '../../../domain/text/normalisation';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
-import { useRequestId } from '../../hooks/useRequestId';
+import { useContentRequestId } from '../../hooks/useContentRequestId';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { addComplaintReply } from '../../services/complaintService';
@@ -36,7 +36,7 @@ const optionalTextSchema = z
 export function usePhotoReply(complaintId: string): PhotoReply {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const { getRequestId } = useRequestId();
+  const { getRequestId } = useContentRequestId();
   const showMessage = useFlashMessage();
   const photoUploads = usePhotoUploads('complaint');
 

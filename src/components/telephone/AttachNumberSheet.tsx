@@ -3,7 +3,7 @@ import type { Complaint } from '../../../domain/complaints/complaint';
 import { STAFF_COMPLAINT_QUOTA } from '../../../domain/quotas';
 import type { CallerDetails } from '../../../domain/telephone/callerDetails';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
-import { useRequestId } from '../../hooks/useRequestId';
+import { useContentRequestId } from '../../hooks/useContentRequestId';
 import { useRestrictionText } from '../../hooks/useRestrictionText';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useLocale } from '../../i18n/useLocale';
@@ -27,7 +27,7 @@ export default function AttachNumberSheet({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const showMessage = useFlashMessage();
-  const { getRequestId } = useRequestId();
+  const { getRequestId } = useContentRequestId();
   const restrictionText = useRestrictionText(STAFF_COMPLAINT_QUOTA);
   const [typedCaller, setTypedCaller] = useState<CallerDetails | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);

@@ -61,7 +61,7 @@ export const complaints: ArabicTranslation<typeof english> = {
   supporterCount_other: '{{count}} مؤيد',
   ratingOf: '{{rating}} من 5',
   ratingPrompt: 'ما تقييمك للمعالجة؟',
-  proofOfFix: 'إثبات المعالجة',
+  resolutionHeading: 'إثبات المعالجة',
   before: 'قبل',
   after: 'بعد',
   writeReply: 'كتابة رد',

@@ -57,7 +57,7 @@ export const complaints = {
   supporterCount_other: '{{count}} supporters',
   ratingOf: '{{rating}} out of 5',
   ratingPrompt: 'How well was it handled?',
-  proofOfFix: 'Proof of fix',
+  resolutionHeading: 'Proof of fix',
   before: 'Before',
   after: 'After',
   writeReply: 'Write a reply',

@@ -18,7 +18,7 @@ import SectionHeading from '../../components/SectionHeading';
 import { useCloseDetailScreen, useCloseForm } from '../../hooks/useCloseForm';
 import { useDistricts } from '../../hooks/useDistricts';
 import { useEditForm } from '../../hooks/useEditForm';
-import { useRequestIdentity } from '../../hooks/useRequestIdentity';
+import { useFormRequestId } from '../../hooks/useFormRequestId';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -45,7 +45,7 @@ export default function AnnouncementForm({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const { role, departmentId } = useSignedInUser();
-  const identifyRequest = useRequestIdentity();
+  const identifyRequest = useFormRequestId();
   const closeForm = useCloseForm();
   const closeDetailScreen = useCloseDetailScreen('Announcement');
   const hasDistricts = useDistricts().districts.length > 0;

@@ -4,7 +4,7 @@ import { isPubliclyVisible } from '../../../domain/complaints/publicComplaint';
 import { listTransitions } from '../../../domain/complaints/transitions';
 import OverflowMenu from '../../components/dialogs/OverflowMenu';
 import ServerActionDialog from '../../components/dialogs/ServerActionDialog';
-import { useRequestIdentity } from '../../hooks/useRequestIdentity';
+import { useFormRequestId } from '../../hooks/useFormRequestId';
 import { useViewerRole } from '../../hooks/useSession';
 import { useShareLink } from '../../hooks/useShareLink';
 import { useLocale } from '../../i18n/useLocale';
@@ -23,7 +23,7 @@ export default function OwnerMenu({ complaint }: OwnerMenuProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const isCitizen = useViewerRole() === 'citizen';
-  const identifyRequest = useRequestIdentity();
+  const identifyRequest = useFormRequestId();
   const shareLink = useShareLink({
     itemType: 'complaints',
     itemId: complaintId,

@@ -9,7 +9,7 @@ import AppText from '../../components/AppText';
 import Panel from '../../components/Panel';
 import { useServerAction } from '../../hooks/useAsyncAction';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
-import { useRequestIdentity } from '../../hooks/useRequestIdentity';
+import { useFormRequestId } from '../../hooks/useFormRequestId';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useSignedInUser } from '../../hooks/useSession';
 import { formatInstant } from '../../i18n/formatDates';
@@ -33,7 +33,7 @@ export default function RatingPanel({
   const { firebase } = useDependencies();
   const { suspended } = useSignedInUser();
   const [rating, setRating] = useState<number | null>(null);
-  const identifyRequest = useRequestIdentity();
+  const identifyRequest = useFormRequestId();
   const showMessage = useFlashMessage();
   const closeComplaintAction = useServerAction(async () => {
     await changeComplaintStatus(firebase, {

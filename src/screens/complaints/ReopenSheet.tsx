@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { REPLY_LENGTH } from '../../../domain/complaints/complaintLimits';
 import ReasonSheet from '../../components/form/ReasonSheet';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
-import { useRequestIdentity } from '../../hooks/useRequestIdentity';
+import { useFormRequestId } from '../../hooks/useFormRequestId';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { changeComplaintStatus } from '../../services/complaintService';
@@ -18,7 +18,7 @@ export default function ReopenSheet({
 }: ReopenSheetProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const identifyRequest = useRequestIdentity();
+  const identifyRequest = useFormRequestId();
   const showMessage = useFlashMessage();
 
   async function reopenComplaint(text: string): Promise<void> {

@@ -5,7 +5,7 @@ import { messageTextSchema } from '../../../domain/threads/contracts';
 import { MESSAGE_TEXT_LENGTH } from '../../../domain/threads/message';
 import FormSheet from '../../components/form/FormSheet';
 import TextField from '../../components/form/TextField';
-import { useRequestId } from '../../hooks/useRequestId';
+import { useContentRequestId } from '../../hooks/useContentRequestId';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -24,7 +24,7 @@ export default function EnquirySheet({
   const { t } = useLocale();
   const navigation = useNavigation();
   const { firebase } = useDependencies();
-  const { getRequestId } = useRequestId();
+  const { getRequestId } = useContentRequestId();
   const form = useValidatedForm(messageTextSchema, { text: '' });
 
   async function sendEnquiry({ text }: { text: string }): Promise<void> {

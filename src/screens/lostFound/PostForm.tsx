@@ -36,7 +36,7 @@ import { useCloseDetailScreen, useCloseForm } from '../../hooks/useCloseForm';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
-import { useRequestIdentity } from '../../hooks/useRequestIdentity';
+import { useFormRequestId } from '../../hooks/useFormRequestId';
 import { getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -61,7 +61,7 @@ export default function PostForm({
   const { t } = useLocale();
   const replaceScreen = useReplaceScreen();
   const { firebase } = useDependencies();
-  const identifyRequest = useRequestIdentity();
+  const identifyRequest = useFormRequestId();
   const showMessage = useFlashMessage();
   const closeForm = useCloseForm();
   const closeDetailScreen = useCloseDetailScreen('LostFoundPost');

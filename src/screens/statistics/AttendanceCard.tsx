@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ATTENDANCE_FIGURES } from '../../../domain/statistics/figures';
 import { getFigureCount } from '../../../domain/statistics/statisticsReport';
 import AppText from '../../components/AppText';
-import BarChart from '../../components/charts/BarChart';
+import BarChart from './charts/BarChart';
 import SectionCard from '../../components/SectionCard';
 import { useLocale } from '../../i18n/useLocale';
 import { formatShare } from './metrics';

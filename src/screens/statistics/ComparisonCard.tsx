@@ -6,8 +6,8 @@ import {
   type Metric,
 } from '../../../domain/statistics/statisticsReport';
 import AppText from '../../components/AppText';
-import BarChart from '../../components/charts/BarChart';
-import type { ChartDatum } from '../../components/charts/chartDatum';
+import BarChart from './charts/BarChart';
+import type { ChartDatum } from './charts/chartDatum';
 import SectionCard from '../../components/SectionCard';
 import TopTabs from '../../components/TopTabs';
 import { useRemoteGovernorate } from '../../hooks/useGovernorate';

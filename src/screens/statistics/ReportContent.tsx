@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { AGE_FIGURES } from '../../../domain/statistics/figures';
 import AppText from '../../components/AppText';
-import BarChart from '../../components/charts/BarChart';
+import BarChart from './charts/BarChart';
 import ScrollContent from '../../components/layout/ScrollContent';
 import SectionCard from '../../components/SectionCard';
 import SectionHeading from '../../components/SectionHeading';

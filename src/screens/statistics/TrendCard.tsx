@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Metric } from '../../../domain/statistics/statisticsReport';
-import BarChart from '../../components/charts/BarChart';
-import ColumnChart from '../../components/charts/ColumnChart';
+import BarChart from './charts/BarChart';
+import ColumnChart from './charts/ColumnChart';
 import SectionCard from '../../components/SectionCard';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatMonth } from '../../i18n/formatDates';

@@ -7,7 +7,7 @@ import {
   type Summary,
 } from '../../../domain/statistics/statisticsReport';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
-import type { ChartProps } from '../../components/charts/chartDatum';
+import type { ChartProps } from './charts/chartDatum';
 import type { ColorName } from '../../theme/colors';
 
 export const MONTHLY_METRICS = [

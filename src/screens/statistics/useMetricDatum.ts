@@ -4,7 +4,7 @@ import type {
   StatisticsReport,
   Summary,
 } from '../../../domain/statistics/statisticsReport';
-import type { ChartDatum } from '../../components/charts/chartDatum';
+import type { ChartDatum } from './charts/chartDatum';
 import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppRouteParams } from '../../navigation/AppRouteParams';

@@ -13,7 +13,7 @@ import InlineNotice from '../../components/feedback/InlineNotice';
 import FormScreenLayout from '../../components/form/FormScreenLayout';
 import TextField from '../../components/form/TextField';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
-import { useRequestIdentity } from '../../hooks/useRequestIdentity';
+import { useFormRequestId } from '../../hooks/useFormRequestId';
 import { useSuspensionText } from '../../hooks/useRestrictionText';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
@@ -26,7 +26,7 @@ import {
 export default function SupportTicketFormScreen(): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const identifyRequest = useRequestIdentity();
+  const identifyRequest = useFormRequestId();
   const replaceScreen = useReplaceScreen();
   const photoUploads = usePhotoUploads('ticket');
   const suspensionText = useSuspensionText();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { getLocalisedName } from '../../../../domain/language';
 import RemoteContent from '../../../components/feedback/RemoteContent';
 import ScrollContent from '../../../components/layout/ScrollContent';
-import StaffHomeLayout from '../../../components/layout/StaffHomeLayout';
+import OverviewLayout from './OverviewLayout';
 import { useRemoteGovernorate } from '../../../hooks/useGovernorate';
 import { useLocale } from '../../../i18n/useLocale';
 import ComplaintSearch from '../../officer/queue/ComplaintSearch';
@@ -19,7 +19,7 @@ export default function AdminOverviewScreen(): ReactNode {
   const staffing = useStaffing();
   const settings = remoteGovernorate.value?.settings;
   return (
-    <StaffHomeLayout
+    <OverviewLayout
       scopeName={settings ? getLocalisedName(settings, language) : ''}
     >
       <StaffDraftsBanner />
@@ -38,6 +38,6 @@ export default function AdminOverviewScreen(): ReactNode {
           )}
         </RemoteContent>
       </ComplaintSearch>
-    </StaffHomeLayout>
+    </OverviewLayout>
   );
 }

@@ -3,7 +3,7 @@ import type { User } from '../../../../domain/users/user';
 import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
 import { useAccountDescription } from '../../../hooks/useAccountDescription';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
-import { useRequestId } from '../../../hooks/useRequestId';
+import { useContentRequestId } from '../../../hooks/useContentRequestId';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { revokeSessions } from '../../../services/userService';
@@ -21,7 +21,7 @@ export default function RevokeSessionsDialog({
   const { firebase } = useDependencies();
   const { formatAccountWithRole } = useAccountDescription();
   const showMessage = useFlashMessage();
-  const { getRequestId } = useRequestId();
+  const { getRequestId } = useContentRequestId();
   const userId = account.id;
 
   async function confirmRevocation(): Promise<void> {

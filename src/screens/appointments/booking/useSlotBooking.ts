@@ -9,7 +9,7 @@ import {
   useRemoteValue,
   type RemoteValue,
 } from '../../../hooks/useRemoteValue';
-import { useRequestId } from '../../../hooks/useRequestId';
+import { useContentRequestId } from '../../../hooks/useContentRequestId';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import {
   createAvailabilitySource,
@@ -43,7 +43,7 @@ export function useSlotBooking(
   sendRequest: (request: SlotRequest) => Promise<BookingResult>,
 ): SlotBooking {
   const { firebase } = useDependencies();
-  const { getRequestId, resetRequestId } = useRequestId();
+  const { getRequestId, resetRequestId } = useContentRequestId();
   const remoteAvailability = useRemoteValue(
     serviceId === null ? null : createAvailabilitySource(firebase, serviceId),
   );

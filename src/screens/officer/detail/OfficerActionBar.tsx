@@ -8,7 +8,7 @@ import {
 import AppButton from '../../../components/AppButton';
 import Row from '../../../components/Row';
 import { useServerAction } from '../../../hooks/useAsyncAction';
-import { useRequestId } from '../../../hooks/useRequestId';
+import { useContentRequestId } from '../../../hooks/useContentRequestId';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { changeComplaintStatus } from '../../../services/complaintService';
@@ -20,7 +20,7 @@ export default function OfficerActionBar({
 }: StaffActionProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const { getRequestId } = useRequestId();
+  const { getRequestId } = useContentRequestId();
   const nextTransition = listTransitions(complaint.status, 'officer').find(
     ({ name }) => name === 'receive' || name === 'start',
   );

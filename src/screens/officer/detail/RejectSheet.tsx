@@ -6,7 +6,7 @@ import { isRejectable } from '../../../../domain/complaints/transitions';
 import ChoiceField from '../../../components/form/ChoiceField';
 import FormSheet from '../../../components/form/FormSheet';
 import TextField from '../../../components/form/TextField';
-import { useRequestIdentity } from '../../../hooks/useRequestIdentity';
+import { useFormRequestId } from '../../../hooks/useFormRequestId';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
@@ -28,7 +28,7 @@ export default function RejectSheet({
 }: StaffSheetProps): ReactNode {
   const { t } = useLocale();
   const { firebase } = useDependencies();
-  const identifyRequest = useRequestIdentity();
+  const identifyRequest = useFormRequestId();
   const changeStatus = useStatusChange(complaint, isRejectable(complaint));
   const hasDuplicates = complaint.duplicateCount > 0;
   const form = useValidatedForm(

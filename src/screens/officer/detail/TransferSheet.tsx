@@ -17,7 +17,7 @@ import {
   useCatalogueNames,
   useGovernorate,
 } from '../../../hooks/useGovernorate';
-import { useRequestIdentity } from '../../../hooks/useRequestIdentity';
+import { useFormRequestId } from '../../../hooks/useFormRequestId';
 import { useViewerRole } from '../../../hooks/useSession';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
@@ -44,7 +44,7 @@ export default function TransferSheet({
   const { getDepartmentName } = useCatalogueNames();
   const role = useViewerRole();
   const showMessage = useFlashMessage();
-  const identifyRequest = useRequestIdentity();
+  const identifyRequest = useFormRequestId();
   const form = useValidatedForm(transferFormSchema, {
     departmentId: '',
     categoryId: '',

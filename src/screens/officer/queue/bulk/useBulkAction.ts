@@ -9,8 +9,8 @@ import {
   type RefusalDetails,
 } from '../../../../../domain/refusal';
 import type { StopAction } from '../../../../components/StopButton';
-import { useRequestId } from '../../../../hooks/useRequestId';
-import { useRequestIdentity } from '../../../../hooks/useRequestIdentity';
+import { useContentRequestId } from '../../../../hooks/useContentRequestId';
+import { useFormRequestId } from '../../../../hooks/useFormRequestId';
 import { useDependencies } from '../../../../platform/DependenciesContext';
 import { applyBulkAction } from '../../../../services/complaintQueueService';
 import { splitIntoBatches } from '../../../../utils/splitIntoBatches';
@@ -62,8 +62,8 @@ export function useBulkAction({
 }: Omit<BulkActionProps, 'onClose'>): BulkActionSender {
   const { firebase } = useDependencies();
   const deselectComplaints = useSelection(state => state.deselectComplaints);
-  const identifyRequest = useRequestIdentity();
-  const { getRequestId } = useRequestId();
+  const identifyRequest = useFormRequestId();
+  const { getRequestId } = useContentRequestId();
   const [progress, setProgress] = useState<BulkProgress>({
     processedCount: 0,
     refusals: [],

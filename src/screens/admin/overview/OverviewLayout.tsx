@@ -1,34 +1,34 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSignedInUser } from '../../hooks/useSession';
-import { useLocale } from '../../i18n/useLocale';
-import { colors } from '../../theme/colors';
-import { sizes, spacing } from '../../theme/metrics';
-import { maxFontScales } from '../../theme/typography';
-import AppText from '../AppText';
-import Column from '../Column';
-import OfflineBanner from '../feedback/OfflineBanner';
-import FontScaleLimit from '../FontScaleLimit';
-import IconTile from '../IconTile';
-import InboxButton from '../InboxButton';
-import Row from '../Row';
-import StatusChip from '../StatusChip';
-import UserText from '../UserText';
+import { useSignedInUser } from '../../../hooks/useSession';
+import { useLocale } from '../../../i18n/useLocale';
+import { colors } from '../../../theme/colors';
+import { sizes, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import OfflineBanner from '../../../components/feedback/OfflineBanner';
+import FontScaleLimit from '../../../components/FontScaleLimit';
+import IconTile from '../../../components/IconTile';
+import InboxButton from '../../../components/InboxButton';
+import Row from '../../../components/Row';
+import StatusChip from '../../../components/StatusChip';
+import UserText from '../../../components/UserText';
 
 /** A narrower header needs the avatar's width for the role and `scopeName`. */
 const MIN_WIDTH_WITH_AVATAR = 360;
 
-interface StaffHomeLayoutProps {
+interface OverviewLayoutProps {
   /** The name of the department or the governorate. */
   scopeName: string;
   children: ReactNode;
 }
 
-export default function StaffHomeLayout({
+export default function OverviewLayout({
   scopeName,
   children,
-}: StaffHomeLayoutProps): ReactNode {
+}: OverviewLayoutProps): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();

@@ -8,7 +8,7 @@ interface RequestIdentity {
 }
 
 /** Returns a function that gives every attempt of one form the same `requestId`, so that it commits once. */
-export function useRequestIdentity(): (content: object) => RequestIdentity {
+export function useFormRequestId(): (content: object) => RequestIdentity {
   const [requestId] = useState(createUniqueId);
   const [attemptedContents] = useState(() => new Set<string>());
   return content => {

@@ -1,4 +1,4 @@
-import type { ColorName } from '../../theme/colors';
+import type { ColorName } from '../../../theme/colors';
 
 /** Keeps a small value distinct from zero. */
 const MIN_VISIBLE_PERCENT = 1;

@@ -1,13 +1,13 @@
 import { useRef } from 'react';
 import { createUniqueId } from '../utils/createUniqueId';
 
-interface RequestId {
+interface ContentRequestId {
   /** Returns the same id while `content` is unchanged, so a retry is not duplicated and an edit is not dropped. */
   getRequestId(content: string): string;
   resetRequestId(): void;
 }
 
-export function useRequestId(): RequestId {
+export function useContentRequestId(): ContentRequestId {
   const latestRequest = useRef<{ content: string; requestId: string } | null>(
     null,
   );

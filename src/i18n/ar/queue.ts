@@ -105,6 +105,6 @@ export const queue: ArabicTranslation<typeof english> = {
   unconfirmedBatch: 'ربما تم بعضها، ولن يتكرر عند إعادة المحاولة.',
   stoppedTitle: 'تم إيقاف الإجراء',
   unsent: 'توقّف قبل تنفيذه على {{complaints}}، وما زال المتبقي محدّدًا',
-  refusedTitle: 'لم يُنفَّذ الإجراء على {{complaints}}',
+  refusedTitle: 'تعذّر تنفيذ الإجراء على {{complaints}}',
   refusedText: 'النص الذي كتبته (يمكن نسخه)',
 };

@@ -93,18 +93,29 @@ describe('in a form', () => {
     await waitForTemporaryFileCount(0);
   });
 
-  test('discarding it while Send waits for an upload sends nothing', async () => {
-    device.mediaStore.setUploadMode('stall');
-    const upload = jest.spyOn(device.mediaStore, 'upload');
-    await attachPhotos(device, 1);
-    await screen.findByText('Uploading 40%');
-    await pressWithoutAwaiting('Send');
+  describe('discarding it while Send waits for an upload', () => {
+    let upload;
 
-    await pressControls('Go back', 'Discard');
+    beforeEach(async () => {
+      device.mediaStore.setUploadMode('stall');
+      upload = jest.spyOn(device.mediaStore, 'upload');
+      await attachPhotos(device, 1);
+      await screen.findByText('Uploading 40%');
+      await pressWithoutAwaiting('Send');
+      await pressControls('Go back', 'Discard');
+    });
 
-    await expect(upload.mock.results[0].value).rejects.toThrow('cancelled');
-    await restartApp(device);
-    expect(await server.readCollection('supportTickets')).toEqual([]);
+    test('cancels the upload', async () => {
+      await expect(upload.mock.results[0].value).rejects.toThrow('cancelled');
+    });
+
+    test('sends nothing', async () => {
+      await Promise.allSettled([upload.mock.results[0].value]);
+
+      await restartApp(device);
+
+      expect(await server.readCollection('supportTickets')).toEqual([]);
+    });
   });
 });
 

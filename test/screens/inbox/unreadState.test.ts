@@ -158,7 +158,7 @@ describe('a reply to a complaint', () => {
 });
 
 // Each seed function leaves one unread notification, and resolves to a function that sends the next message.
-test.each([
+describe.each([
   [
     "a post's owner",
     'citizen-a',
@@ -194,22 +194,46 @@ test.each([
     },
   ],
 ])(
-  'after "Mark all as read", a further message gives %s an alert, a row and a count',
-  async (_title, uid, seedConversation) => {
-    const { localNotifications } = await launchApp(uid);
-    await waitForPushToken(server, uid);
-    const sendNextMessage = await seedConversation();
-    await waitFor(() => expect(localNotifications.shownAlerts).toHaveLength(1));
-    await pressControls('Notifications, 1 unread', 'Mark all as read');
-    await waitForUnreadTargetIds(uid, []);
-    await waitFor(() => expect(localNotifications.shownAlerts).toEqual([]));
+  'after "Mark all as read" by %s',
+  (_title, uid, seedConversation) => {
+    let localNotifications;
+    let sendNextMessage;
 
-    await sendNextMessage();
+    function waitForAlertCount(expectedCount) {
+      return waitFor(() =>
+        expect(localNotifications.shownAlerts).toHaveLength(expectedCount),
+      );
+    }
 
-    await waitFor(() => expect(localNotifications.shownAlerts).toHaveLength(1));
-    expect(await screen.findAllByLabelText('Unread')).toHaveLength(1);
-    await pressControls('Go back');
-    expect(await findControl('Notifications, 1 unread')).toBeOnTheScreen();
+    beforeEach(async () => {
+      ({ localNotifications } = await launchApp(uid));
+      await waitForPushToken(server, uid);
+      sendNextMessage = await seedConversation();
+      await waitForAlertCount(1);
+      await pressControls('Notifications, 1 unread', 'Mark all as read');
+      await waitForUnreadTargetIds(uid, []);
+      await waitForAlertCount(0);
+    });
+
+    test('a further message raises an alert', async () => {
+      await sendNextMessage();
+
+      await waitForAlertCount(1);
+    });
+
+    test('a further message adds an unread row', async () => {
+      await sendNextMessage();
+
+      expect(await screen.findAllByLabelText('Unread')).toHaveLength(1);
+    });
+
+    test('a further message raises the count', async () => {
+      await pressControls('Go back');
+
+      await sendNextMessage();
+
+      expect(await findControl('Notifications, 1 unread')).toBeOnTheScreen();
+    });
   },
 );
 

@@ -31,18 +31,29 @@ describe("an officer's sheet", () => {
     await pressControls('Send');
   }
 
-  test('resolves nothing when it is discarded during the upload of its photo', async () => {
-    device.mediaStore.setUploadMode('stall');
-    const upload = jest.spyOn(device.mediaStore, 'upload');
-    await pressControls('Mark resolved', 'Gallery');
-    await screen.findByText('Uploading 40%');
+  describe('that is discarded during the upload of its photo', () => {
+    let upload;
 
-    await pressControls('Confirm', 'Close', 'Discard', 'Discard');
+    beforeEach(async () => {
+      device.mediaStore.setUploadMode('stall');
+      upload = jest.spyOn(device.mediaStore, 'upload');
+      await pressControls('Mark resolved', 'Gallery');
+      await screen.findByText('Uploading 40%');
+      await pressControls('Confirm', 'Close', 'Discard', 'Discard');
+    });
 
-    await expect(upload.mock.results[0].value).rejects.toThrow('cancelled');
-    await restartApp(device);
-    expect(await server.readDocument('complaints/complaint-1')).toMatchObject({
-      status: 'in_progress',
+    test('cancels the upload', async () => {
+      await expect(upload.mock.results[0].value).rejects.toThrow('cancelled');
+    });
+
+    test('resolves nothing', async () => {
+      await Promise.allSettled([upload.mock.results[0].value]);
+
+      await restartApp(device);
+
+      expect(await server.readDocument('complaints/complaint-1')).toMatchObject({
+        status: 'in_progress',
+      });
     });
   });
 

@@ -6,6 +6,7 @@ import AppButton from '../../components/AppButton';
 import TextField from '../../components/form/TextField';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useRemoteGovernorate } from '../../hooks/useGovernorate';
+import { useNavigateIfMounted } from '../../hooks/useNavigateIfMounted';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppScreenProps } from '../../navigation/AppRouteParams';
@@ -25,6 +26,7 @@ export default function PhoneSignInScreen({
 }: AppScreenProps<'PhoneSignIn'>): ReactNode {
   const { t } = useLocale();
   const sendCode = useSendCode();
+  const navigateIfMounted = useNavigateIfMounted();
   const governorate = useRemoteGovernorate().value;
   const phoneSchema = governorate
     ? createMobileNumberSchema(governorate.settings?.defaultPhoneRegion ?? null)
@@ -36,7 +38,7 @@ export default function PhoneSignInScreen({
   const { submitForm, isPending, errorText } = useFormSubmission(
     form,
     async ({ phone }) =>
-      navigation.navigate('CodeEntry', { phone, ...(await sendCode(phone)) }),
+      navigateIfMounted('CodeEntry', { phone, ...(await sendCode(phone)) }),
   );
 
   // The SMS can arrive although the response did not.

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MESSAGE_QUOTA } from '../../../domain/quotas';
 import { messageTextSchema } from '../../../domain/threads/contracts';
@@ -6,6 +5,7 @@ import { MESSAGE_TEXT_LENGTH } from '../../../domain/threads/message';
 import FormSheet from '../../components/form/FormSheet';
 import TextField from '../../components/form/TextField';
 import { useContentRequestId } from '../../hooks/useContentRequestId';
+import { useNavigateIfMounted } from '../../hooks/useNavigateIfMounted';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -22,13 +22,13 @@ export default function EnquirySheet({
   onClose,
 }: EnquirySheetProps): ReactNode {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const navigateIfMounted = useNavigateIfMounted();
   const { firebase } = useDependencies();
   const { getRequestId } = useContentRequestId();
   const form = useValidatedForm(messageTextSchema, { text: '' });
 
   async function sendEnquiry({ text }: { text: string }): Promise<void> {
-    navigation.navigate(
+    navigateIfMounted(
       'Thread',
       await startLostFoundThread(firebase, {
         requestId: getRequestId(text),

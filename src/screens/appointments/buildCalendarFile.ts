@@ -22,7 +22,7 @@ function formatDescription(
     .join('\n\n');
 }
 
-/** Increases with a reschedule, and with a change of `visitDetails`, which does not set `updatedAt`. */
+/** Increases with a reschedule, and with `visitDetails` that are newer than the appointment's own copy. */
 function getSequenceNumber({
   createdAt,
   updatedAt,

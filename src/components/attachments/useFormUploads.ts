@@ -15,12 +15,15 @@ export interface FormUploads {
   trackAddition(addition: Promise<void>): Promise<void>;
   /** Waits for the uploads and retries failed ones. Rejects if a photo still fails, or the form unmounts. */
   finishUploads(): Promise<PhotoInput[]>;
+  /** Fails the running upload, and makes a pending `finishUploads` reject at once. */
+  stopUpload(): void;
 }
 
 /** Lets a form's submission wait for the photos of `owner`. */
 export function useFormUploads(owner: UploadOwner): FormUploads {
   const { uploadManager } = useStores();
   const pendingAddition = useRef<Promise<void> | null>(null);
+  const rejectWait = useRef<(() => void) | null>(null);
   const [isAdding, setIsAdding] = useState(false);
   const isMounted = useIsMountedRef();
 
@@ -37,17 +40,24 @@ export function useFormUploads(owner: UploadOwner): FormUploads {
     return pendingAddition.current;
   }
 
+  async function uploadPendingPhotos(): Promise<void> {
+    // Checked again after the uploads, so that a pick that started meanwhile is included.
+    while (pendingAddition.current || hasPendingUpload()) {
+      await pendingAddition.current;
+      await uploadManager.uploadAttachments(owner);
+    }
+  }
+
   async function finishUploads(): Promise<PhotoInput[]> {
     const failure = new RefusalError(
       'upload-failed',
       `a photo of ownerType=${owner.ownerType} did not upload while its form was open`,
     );
     try {
-      // Checked again after the uploads, so that a pick that started meanwhile is included.
-      while (pendingAddition.current || hasPendingUpload()) {
-        await pendingAddition.current;
-        await uploadManager.uploadAttachments(owner);
-      }
+      await new Promise((resolve, reject) => {
+        rejectWait.current = () => reject(failure);
+        uploadPendingPhotos().then(resolve, reject);
+      });
     } catch (error) {
       throw error instanceof RefusalError ? error : failure;
     }
@@ -59,9 +69,15 @@ export function useFormUploads(owner: UploadOwner): FormUploads {
       .map(({ upload }) => photoInputSchema.parse(upload));
   }
 
+  function stopUpload(): void {
+    rejectWait.current?.();
+    uploadManager.failRunningUpload(owner);
+  }
+
   return {
     hasUnfinishedUploads: isAdding || hasPendingUpload(),
     trackAddition,
     finishUploads,
+    stopUpload,
   };
 }

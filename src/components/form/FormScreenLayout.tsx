@@ -10,6 +10,7 @@ import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { MarkFormUnconfirmedContext } from '../../hooks/useSubmission';
 import { useLocale } from '../../i18n/useLocale';
 import AppButton from '../AppButton';
+import StopUploadButton from '../attachments/StopUploadButton';
 import type { PhotoUploads } from '../attachments/usePhotoUploads';
 import UnsavedChangesGuard from '../dialogs/UnsavedChangesGuard';
 import InlineNotice from '../feedback/InlineNotice';
@@ -97,6 +98,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
           text={t('validation.checkFields')}
         />
       )}
+      {isPending && <StopUploadButton uploads={photoUploads} />}
       <AppButton
         label={submitLabel}
         isPending={isPending}

@@ -3,6 +3,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import AppButton from '../AppButton';
+import StopUploadButton from '../attachments/StopUploadButton';
 import BottomSheet from '../dialogs/BottomSheet';
 import InlineNotice from '../feedback/InlineNotice';
 import StopButton, { type StopAction } from '../StopButton';
@@ -94,6 +95,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
       ) : (
         noticeText !== null && <InlineNotice tone="danger" text={noticeText} />
       )}
+      {isPending && <StopUploadButton uploads={photoUploads} />}
       {isStoppable ? (
         <StopButton {...stopAction} />
       ) : (

@@ -45,6 +45,7 @@ export const media: ArabicTranslation<typeof english> = {
   uploading: 'جارٍ الرفع {{percent}}%',
   uploaded: 'تم الرفع',
   retryUpload: 'إعادة الرفع',
+  stopUpload: 'إيقاف الرفع',
   loadFailed: 'تعذّر تشغيل الملف. يرجى التحقق من الاتصال وإعادة المحاولة.',
   cameraDeniedTitle: 'إذن الكاميرا غير مفعّل',
   cameraDeniedMessage:

@@ -38,6 +38,7 @@ export const media = {
   uploading: 'Uploading {{percent}}%',
   uploaded: 'Uploaded',
   retryUpload: 'Retry upload',
+  stopUpload: 'Stop uploading',
   loadFailed: "Couldn't play this file. Check your connection and try again.",
   cameraDeniedTitle: 'Camera access is off',
   cameraDeniedMessage:

@@ -46,6 +46,8 @@ export interface UploadManager {
   stateStore: StoreApi<UploadStates>;
   /** Uploads each attachment that has no upload yet. Rejects with the first failure, after trying them all. */
   uploadAttachments(owner: UploadOwner): Promise<void>;
+  /** Has the effect of a stall timeout: the attachment can be retried, and the next one starts. */
+  failRunningUpload(owner: UploadOwner): void;
   /** Stops the attempt of an attachment that its owner no longer lists. */
   cancelUpload(attachmentId: string): void;
   /** Like `cancelUpload`, and also deletes a finished upload from the media store. */
@@ -163,6 +165,12 @@ export function createUploadManager({
     stateStore,
     uploadAttachments,
     cancelUpload,
+
+    failRunningUpload(owner) {
+      owner
+        .listAttachments()
+        .forEach(({ id }) => attempts.get(id)?.cancelUpload());
+    },
 
     abandonUpload({ id, upload }) {
       cancelUpload(id);

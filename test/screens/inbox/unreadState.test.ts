@@ -193,49 +193,46 @@ describe.each([
       return () => sendComplaintReply('citizen-a');
     },
   ],
-])(
-  'after "Mark all as read" by %s',
-  (_title, uid, seedConversation) => {
-    let localNotifications;
-    let sendNextMessage;
+])('after "Mark all as read" by %s', (_title, uid, seedConversation) => {
+  let localNotifications;
+  let sendNextMessage;
 
-    function waitForAlertCount(expectedCount) {
-      return waitFor(() =>
-        expect(localNotifications.shownAlerts).toHaveLength(expectedCount),
-      );
-    }
+  function waitForAlertCount(expectedCount) {
+    return waitFor(() =>
+      expect(localNotifications.shownAlerts).toHaveLength(expectedCount),
+    );
+  }
 
-    beforeEach(async () => {
-      ({ localNotifications } = await launchApp(uid));
-      await waitForPushToken(server, uid);
-      sendNextMessage = await seedConversation();
-      await waitForAlertCount(1);
-      await pressControls('Notifications, 1 unread', 'Mark all as read');
-      await waitForUnreadTargetIds(uid, []);
-      await waitForAlertCount(0);
-    });
+  beforeEach(async () => {
+    ({ localNotifications } = await launchApp(uid));
+    await waitForPushToken(server, uid);
+    sendNextMessage = await seedConversation();
+    await waitForAlertCount(1);
+    await pressControls('Notifications, 1 unread', 'Mark all as read');
+    await waitForUnreadTargetIds(uid, []);
+    await waitForAlertCount(0);
+  });
 
-    test('a further message raises an alert', async () => {
-      await sendNextMessage();
+  test('a further message raises an alert', async () => {
+    await sendNextMessage();
 
-      await waitForAlertCount(1);
-    });
+    await waitForAlertCount(1);
+  });
 
-    test('a further message adds an unread row', async () => {
-      await sendNextMessage();
+  test('a further message adds an unread row', async () => {
+    await sendNextMessage();
 
-      expect(await screen.findAllByLabelText('Unread')).toHaveLength(1);
-    });
+    expect(await screen.findAllByLabelText('Unread')).toHaveLength(1);
+  });
 
-    test('a further message raises the count', async () => {
-      await pressControls('Go back');
+  test('a further message raises the count', async () => {
+    await pressControls('Go back');
 
-      await sendNextMessage();
+    await sendNextMessage();
 
-      expect(await findControl('Notifications, 1 unread')).toBeOnTheScreen();
-    });
-  },
-);
+    expect(await findControl('Notifications, 1 unread')).toBeOnTheScreen();
+  });
+});
 
 describe('an unread lost-and-found message', () => {
   const TAB_LABEL = 'Lost & found, unread messages';

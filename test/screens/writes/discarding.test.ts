@@ -51,9 +51,11 @@ describe("an officer's sheet", () => {
 
       await restartApp(device);
 
-      expect(await server.readDocument('complaints/complaint-1')).toMatchObject({
-        status: 'in_progress',
-      });
+      expect(await server.readDocument('complaints/complaint-1')).toMatchObject(
+        {
+          status: 'in_progress',
+        },
+      );
     });
   });
 

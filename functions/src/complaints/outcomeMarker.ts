@@ -1,12 +1,18 @@
-import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { isOpenComplaintStatus } from '../../../domain/complaints/complaintStatus';
 import { upsertFields } from '../database/changedFields';
 import type { AtomicWriter } from '../database/documents';
+import { requireUnchanged } from '../database/optimisticWrites';
 import type { ServerContext } from '../runtime/context';
 
-/** The commit in which a public complaint stops being open creates this document, and a reopening deletes it. */
-function getOutcomeMarkerReference(
+/** `outcomeMarkers/{complaintId}` changes whenever a public complaint stops being open. It can be absent. */
+export function getOutcomeMarkerReference(
   { firestore }: ServerContext,
   complaintId: string,
 ): DocumentReference {
@@ -19,28 +25,30 @@ export function writeOutcomeMarker(
   previous: Complaint,
   { id, status, isPublic }: Complaint,
 ): void {
-  const isOpen = isOpenComplaintStatus(status);
-  if (!isPublic || isOpen === isOpenComplaintStatus(previous.status)) {
-    return;
-  }
-  const reference = getOutcomeMarkerReference(context, id);
-  if (isOpen) {
-    writer.delete(reference);
-  } else {
-    upsertFields(writer, reference, { id });
+  if (
+    isPublic &&
+    isOpenComplaintStatus(previous.status) &&
+    !isOpenComplaintStatus(status)
+  ) {
+    upsertFields(writer, getOutcomeMarkerReference(context, id), {
+      id,
+      outcomeCount: FieldValue.increment(1),
+    });
   }
 }
 
 /**
- * Fails the commit with a write conflict if the complaint has stopped being open. A precondition
+ * Fails the commit if the complaint stopped being open after `markerSnapshot` was read. A precondition
  * on the complaint itself would also fail after each concurrent change of `supportCount`.
  */
-export function requireNoOutcome(
-  context: ServerContext,
+export function requireNoNewOutcome(
   batch: WriteBatch,
-  complaintId: string,
+  markerSnapshot: DocumentSnapshot,
 ): void {
-  batch.delete(getOutcomeMarkerReference(context, complaintId), {
-    exists: false,
-  });
+  if (markerSnapshot.exists) {
+    requireUnchanged(batch, markerSnapshot);
+  } else {
+    // `requireUnchanged` would create the document, and so fail concurrent supporters.
+    batch.delete(markerSnapshot.ref, { exists: false });
+  }
 }

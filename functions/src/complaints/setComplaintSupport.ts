@@ -22,7 +22,10 @@ import {
   getPublicComplaintReference,
   requireOpenComplaint,
 } from './complaintAccess';
-import { requireNoOutcome } from './outcomeMarker';
+import {
+  getOutcomeMarkerReference,
+  requireNoNewOutcome,
+} from './outcomeMarker';
 
 type Input = CallableInput<typeof setComplaintSupportContract>;
 
@@ -37,6 +40,7 @@ export function listComplaintSupportReads(
       `complaintSupports/${deriveDocumentId(complaintId, caller.id)}`,
     ),
     getUsageReference(context, COMPLAINT_SUPPORT_QUOTA),
+    getOutcomeMarkerReference(context, complaintId),
   ];
 }
 
@@ -52,7 +56,7 @@ async function commitComplaintSupport(
     `complaintId=${complaintId} is not public`,
   );
 
-  const [complaintSnapshot, supportSnapshot, usageSnapshot] =
+  const [complaintSnapshot, supportSnapshot, usageSnapshot, markerSnapshot] =
     await readDocuments(
       context,
       listComplaintSupportReads(context, { complaintId }),
@@ -93,7 +97,7 @@ async function commitComplaintSupport(
   batch.update(complaintReference, countChange);
   // `update` fails, and so cannot recreate the projection, if the complaint has just been hidden.
   batch.update(getPublicComplaintReference(context, complaintId), countChange);
-  requireNoOutcome(context, batch, complaintId);
+  requireNoNewOutcome(batch, markerSnapshot);
   try {
     await batch.commit();
   } catch (error) {

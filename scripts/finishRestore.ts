@@ -13,14 +13,14 @@ runScript(async () => {
       'Usage: npm run finish-restore -- --project <project id>',
     );
   }
-  const { firestore, now } = await connectToProject(project);
+  const { auth, firestore, now } = await connectToProject(project);
   // Without a bucket, a deletion only marks the upload, and `deleteOrphanedUploads` deletes its objects.
   const mediaStorage = createMediaStorage(
     () => null,
     () => now,
   );
 
-  await finishRestore({ firestore, mediaStorage, now });
+  await finishRestore({ auth, firestore, mediaStorage, now });
   console.log(
     'Removed content is out of public view. Deleted accounts are erased when accountDeletions is empty.',
   );

@@ -6,6 +6,7 @@ import {
 import { getPublicSettingsReference } from '../settings/loadSettings';
 import { contentRemovalSchema } from './contentRemoval';
 import { reapplyRemoval, type RestoreContext } from './reapplyRemoval';
+import { recreateAuthUsers } from './recreateAuthUsers';
 
 async function requestErasure(
   { firestore, now }: RestoreContext,
@@ -23,7 +24,8 @@ async function requestErasure(
 
 /**
  * Applies to a restored backup what has left public view since, adds an erasure task for each
- * deleted account, and invalidates the reception days that phones have cached. Safe to run twice.
+ * deleted account, recreates missing auth users, and invalidates the incremental lists that
+ * phones have cached. Safe to run twice.
  */
 export async function finishRestore(context: RestoreContext): Promise<void> {
   const { firestore, now } = context;
@@ -34,6 +36,7 @@ export async function finishRestore(context: RestoreContext): Promise<void> {
     firestore.collection('users').where('deleted', '==', true),
     ({ id }) => requestErasure(context, id),
   );
+  await recreateAuthUsers(context);
   // A record that was copied from the backup can be behind its retention cursor.
   await deleteEachDocument(firestore.collection('retentionProgress'));
   await getPublicSettingsReference(context).set(

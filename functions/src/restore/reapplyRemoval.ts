@@ -24,7 +24,7 @@ import type { ContentRemoval, VisibilityFields } from './contentRemoval';
 
 export type RestoreContext = Pick<
   ServerContext,
-  'firestore' | 'mediaStorage' | 'now'
+  'auth' | 'firestore' | 'mediaStorage' | 'now'
 >;
 
 /** Never publishes anything, because the backup can predate the correction that let an admin restore it. */

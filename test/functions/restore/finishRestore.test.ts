@@ -1,9 +1,15 @@
 import { addHours } from 'date-fns/addHours';
 import { readFileSync } from 'node:fs';
+import { getTestUser } from '../../../dev/seed/seedGovernorate';
 import { jobs } from '../../../functions/src/features';
 import { finishRestore } from '../../../functions/src/restore/finishRestore';
+import { findOrCreateUser } from '../../../functions/src/users/accounts';
 import { seedAnnouncement } from '../../fixtures/announcements';
-import { changeStatusAs, seedComplaint } from '../../fixtures/complaints';
+import {
+  buildSubmission,
+  changeStatusAs,
+  seedComplaint,
+} from '../../fixtures/complaints';
 import { findPathsContaining, readDatabase } from '../../fixtures/databaseScan';
 import { seedPost, seedPostWithThread } from '../../fixtures/lostFound';
 import { buildPhotoInput } from '../../fixtures/media';
@@ -190,4 +196,47 @@ test('ignores the removal of a post that is newer than the backup', async () => 
   expect(await server.readCollection('publicPosts')).toMatchObject([
     { id: postId },
   ]);
+});
+
+describe('an account that is newer than the imported auth users', () => {
+  const { phone } = getTestUser('citizen-a');
+
+  async function findSignInUid() {
+    return (await findOrCreateUser(server.createContext(), phone, 'en')).id;
+  }
+
+  test('gets a complaint that staff file before its next sign-in', async () => {
+    await server.auth.deleteUser('citizen-a');
+    await finishRestore(server.createContext());
+
+    const result = await server.callFunction(
+      'officer-water',
+      'submitComplaintForCitizen',
+      buildSubmission({ phone }),
+    );
+
+    expect(
+      await server.readDocument(`complaints/${result.complaintId}`),
+    ).toMatchObject({ userId: await findSignInUid() });
+  });
+
+  test("takes its number from a deleted account's auth user", async () => {
+    await deleteOwnerAccount();
+    const expectedUid = await findSignInUid();
+    await server.auth.deleteUser(expectedUid);
+    await server.auth.createUser({ uid: 'citizen-a', phoneNumber: phone });
+
+    await finishRestore(server.createContext());
+
+    expect(await findSignInUid()).toBe(expectedUid);
+  });
+
+  test('leaves its number to another active account that has it', async () => {
+    await server.auth.deleteUser('citizen-a');
+    const expectedUid = await findSignInUid();
+
+    await finishRestore(server.createContext());
+
+    expect(await findSignInUid()).toBe(expectedUid);
+  });
 });

@@ -30,7 +30,9 @@ import { complaintStatusSchema } from './complaintStatus';
 
 export const replyTextSchema = createMultilineTextSchema(REPLY_LENGTH);
 
-function isWithinAttachmentLimits(attachments: AttachmentInput[]): boolean {
+export function isWithinAttachmentLimits(
+  attachments: Pick<AttachmentInput, 'kind'>[],
+): boolean {
   return ATTACHMENT_KINDS.every(
     kind =>
       attachments.filter(attachment => attachment.kind === kind).length <=

@@ -2,6 +2,7 @@ import {
   complaintSchema,
   type Complaint,
 } from '../../../domain/complaints/complaint';
+import { isWithinAttachmentLimits } from '../../../domain/complaints/contracts';
 import type {
   Attachment,
   AttachmentInput,
@@ -64,6 +65,13 @@ export async function loadResubmittedAttachments(
     inputs,
     owner,
   );
+  // A source's attachment keeps its stored `kind`, whichever the input declared.
+  if (!isWithinAttachmentLimits(attachments)) {
+    throw new RefusalError(
+      'invalid-attachment',
+      `attachments exceeds a limit with those of sourceComplaintId=${source.id}`,
+    );
+  }
   if (attachments.some(({ id }) => source.hiddenAttachmentIds.includes(id))) {
     throw new RefusalError(
       'hidden-photo',

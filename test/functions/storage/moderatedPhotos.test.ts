@@ -16,7 +16,7 @@ import {
   seedComplaint,
 } from '../../fixtures/complaints';
 import { buildPostInput } from '../../fixtures/lostFound';
-import { buildPhotoInput } from '../../fixtures/media';
+import { buildPhotoInput, buildVideoInput } from '../../fixtures/media';
 import {
   deletePost,
   seedReportedPost,
@@ -298,6 +298,21 @@ describe('a withdrawn complaint that is submitted again', () => {
     await server.dependencies.mediaStorage.deleteObject(photo.url);
 
     await expect(submitAgain()).rejects.toMatchObject(
+      buildRefusal('invalid-attachment'),
+    );
+  });
+
+  test("is refused with a sixth photo that is the source's under another kind", async () => {
+    const newPhotos = await Promise.all(
+      Array.from({ length: 5 }, () => uploadPhoto()),
+    );
+
+    const result = seedComplaint(server, {
+      sourceComplaintId,
+      attachments: [buildVideoInput({ url: photo.url }), ...newPhotos],
+    });
+
+    await expect(result).rejects.toMatchObject(
       buildRefusal('invalid-attachment'),
     );
   });

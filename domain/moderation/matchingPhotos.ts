@@ -1,15 +1,19 @@
 import { listComplaintPhotos, type Complaint } from '../complaints/complaint';
 import { listAttachmentUrls, type Attachment } from '../media/attachment';
 
-/** Returns the photos of `complaint` that are `photo`, are a copy of it, or use one of `urls`. */
+/** A photo matches if it has one of `attachmentIds`, as its copies do, or uses one of `urls`. */
+export interface PhotoFilter {
+  attachmentIds: string[];
+  urls: string[];
+}
+
 export function listMatchingPhotos(
   complaint: Complaint,
-  photo: Attachment,
-  urls: string[],
+  { attachmentIds, urls }: PhotoFilter,
 ): Attachment[] {
   return listComplaintPhotos(complaint).filter(
     candidate =>
-      candidate.id === photo.id ||
+      attachmentIds.includes(candidate.id) ||
       listAttachmentUrls([candidate]).some(url => urls.includes(url)),
   );
 }

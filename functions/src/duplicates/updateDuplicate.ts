@@ -8,7 +8,10 @@ import {
   listTransitions,
   type ComplaintTransition,
 } from '../../../domain/complaints/transitions';
-import type { AttachmentOwner } from '../../../domain/media/attachment';
+import {
+  listAttachmentUrls,
+  type AttachmentOwner,
+} from '../../../domain/media/attachment';
 import { getDisclosedOwnerId } from '../../../domain/telephone/getDisclosedOwnerId';
 import { applyTransitions } from '../complaints/applyTransitions';
 import { changeComplaint } from '../complaints/changeComplaint';
@@ -117,7 +120,7 @@ async function applyChange(
         context,
         writer,
         duplicate,
-        photo,
+        { attachmentIds: [photo.id], urls: listAttachmentUrls([photo]) },
         change.hidden,
       );
     }

@@ -9,6 +9,10 @@ import { deriveDocumentId } from '../database/documents';
 import type { CallerContext, ServerContext } from '../runtime/context';
 import { requireVisibleMedia } from './hiddenMedia';
 
+export function deriveAttachmentId(url: string): string {
+  return deriveDocumentId(url);
+}
+
 export async function verifyAttachment(
   context: CallerContext,
   input: AttachmentInput,
@@ -37,7 +41,7 @@ export async function verifyAttachment(
   ]);
   return {
     ...owner,
-    id: deriveDocumentId(url),
+    id: deriveAttachmentId(url),
     kind,
     url,
     thumbnailUrl,

@@ -1,14 +1,15 @@
 import type { CallableInput } from '../../../domain/callableContract';
-import type { Complaint } from '../../../domain/complaints/complaint';
 import {
   listAttachmentUrls,
   type Attachment,
 } from '../../../domain/media/attachment';
 import type { setComplaintPhotoHiddenContract } from '../../../domain/moderation/contracts';
+import type { PhotoFilter } from '../../../domain/moderation/matchingPhotos';
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { readComplaint } from '../complaints/complaintAccess';
 import { addGroupUpdate } from '../duplicates/groupUpdate';
+import { deriveAttachmentId } from '../media/attachments';
 import { writeMediaVisibility } from '../media/hiddenMedia';
 import type { CallerContext } from '../runtime/context';
 import { listReferencingOwnerIds } from '../storage/ownerDocuments';
@@ -44,6 +45,22 @@ async function listIdenticalUploadUrls(
     .map(({ id }) => formatMediaUrl(id));
 }
 
+async function loadPhotoFilter(
+  context: CallerContext,
+  photo: Attachment,
+): Promise<PhotoFilter> {
+  const urlLists = await Promise.all(
+    listAttachmentUrls([photo]).map(url =>
+      listIdenticalUploadUrls(context, url),
+    ),
+  );
+  const urls = urlLists.flat();
+  return {
+    attachmentIds: [...new Set([photo.id, ...urls.map(deriveAttachmentId)])],
+    urls,
+  };
+}
+
 /** Concurrent submissions can attach one upload to several complaints. */
 async function listUploadOwnerIds(
   context: CallerContext,
@@ -54,31 +71,29 @@ async function listUploadOwnerIds(
   return upload ? listReferencingOwnerIds(storageContext, upload) : [];
 }
 
-/** Includes a group's primary and its former duplicates. A group update reaches the current ones. */
-async function listCopyOwnerIds(
+/**
+ * Resolves to the matching resolution photo's id, by the id of each complaint that has one.
+ * A duplicate's is under its primary's id, because a group update changes the duplicates.
+ */
+async function loadResolutionPhotoIds(
   { firestore }: CallerContext,
-  photo: Attachment,
-  primaryId: string,
-): Promise<string[]> {
-  const { docs } = await firestore
-    .collection('complaints')
-    .where('resolutionPhoto.id', '==', photo.id)
-    .select('primaryComplaintId')
-    .get();
-  const nonMembers = docs.filter(
-    snapshot => snapshot.get('primaryComplaintId') !== primaryId,
-  );
-  return [primaryId, ...nonMembers.map(({ id }) => id)];
-}
-
-/** Returns null unless `photo` is a resolution photo, which a group can share. */
-function findSharingPrimaryId(
-  complaint: Complaint,
-  photo: Attachment,
-): string | null {
-  return photo.id === complaint.resolutionPhoto?.id
-    ? (complaint.primaryComplaintId ?? complaint.id)
-    : null;
+  { attachmentIds }: PhotoFilter,
+): Promise<Map<string, string>> {
+  const photoIdByComplaintId = new Map<string, string>();
+  for (const attachmentId of attachmentIds) {
+    const { docs } = await firestore
+      .collection('complaints')
+      .where('resolutionPhoto.id', '==', attachmentId)
+      .select('primaryComplaintId')
+      .get();
+    for (const snapshot of docs) {
+      photoIdByComplaintId.set(
+        snapshot.get('primaryComplaintId') ?? snapshot.id,
+        attachmentId,
+      );
+    }
+  }
+  return photoIdByComplaintId;
 }
 
 /** Applies to every complaint that has the photo, a copy of it, one of its files or an identical upload. */
@@ -106,41 +121,29 @@ export async function setComplaintPhotoHidden(
     if (complaint.hiddenAttachmentIds.includes(attachmentId) === hidden) {
       return;
     }
-    const urlLists = await Promise.all(
-      listAttachmentUrls([photo]).map(url =>
-        listIdenticalUploadUrls(context, url),
-      ),
-    );
-    const urls = urlLists.flat();
-    const primaryId = findSharingPrimaryId(complaint, photo);
-    const ownerIdLists = await Promise.all([
-      ...urls.map(url => listUploadOwnerIds(context, url)),
-      primaryId === null ? [] : listCopyOwnerIds(context, photo, primaryId),
+    const filter = await loadPhotoFilter(context, photo);
+    const [resolutionPhotoIds, uploadOwnerIdLists] = await Promise.all([
+      loadResolutionPhotoIds(context, filter),
+      Promise.all(filter.urls.map(url => listUploadOwnerIds(context, url))),
     ]);
     const otherComplaints = await Promise.all(
-      [...new Set(ownerIdLists.flat())]
+      [...new Set([...resolutionPhotoIds.keys(), ...uploadOwnerIdLists.flat()])]
         .filter(id => id !== complaintId)
         .map(id => readComplaint(context, transaction, id)),
     );
 
     for (const owner of [complaint, ...otherComplaints]) {
-      await writePhotoVisibility(
-        context,
-        transaction,
-        owner,
-        photo,
-        hidden,
-        urls,
-      );
-      if (owner.id === primaryId) {
+      await writePhotoVisibility(context, transaction, owner, filter, hidden);
+      const resolutionPhotoId = resolutionPhotoIds.get(owner.id);
+      if (resolutionPhotoId) {
         addGroupUpdate(context, transaction, owner, {
           type: 'photoVisibility',
-          attachmentId,
+          attachmentId: resolutionPhotoId,
           hidden,
         });
       }
     }
-    await writeMediaVisibility(context, transaction, urls, hidden);
+    await writeMediaVisibility(context, transaction, filter.urls, hidden);
     const action = hidden ? 'photo_hidden' : 'photo_restored';
     addCaseAction(
       context,

@@ -2,11 +2,11 @@ import {
   listComplaintPhotos,
   type Complaint,
 } from '../../../domain/complaints/complaint';
+import type { Attachment } from '../../../domain/media/attachment';
 import {
-  listAttachmentUrls,
-  type Attachment,
-} from '../../../domain/media/attachment';
-import { listMatchingPhotos } from '../../../domain/moderation/matchingPhotos';
+  listMatchingPhotos,
+  type PhotoFilter,
+} from '../../../domain/moderation/matchingPhotos';
 import { changeComplaint } from '../complaints/changeComplaint';
 import type { AtomicWriter } from '../database/documents';
 import type { CallerContext } from '../runtime/context';
@@ -18,17 +18,16 @@ export function findPhoto(
   return listComplaintPhotos(complaint).find(({ id }) => id === attachmentId);
 }
 
-/** Hides or restores each photo of `complaint` that matches `photo` or `urls`, and notifies a public complaint's owner of a hidden one. */
+/** Hides or restores each photo of `complaint` that matches `filter`, and notifies a public complaint's owner of a hidden one. */
 export async function writePhotoVisibility(
   context: CallerContext,
   writer: AtomicWriter,
   complaint: Complaint,
-  photo: Attachment,
+  filter: PhotoFilter,
   hidden: boolean,
-  urls = listAttachmentUrls([photo]),
 ): Promise<void> {
   const { hiddenAttachmentIds, isPublic } = complaint;
-  const changedIds = listMatchingPhotos(complaint, photo, urls)
+  const changedIds = listMatchingPhotos(complaint, filter)
     .map(({ id }) => id)
     .filter(id => hiddenAttachmentIds.includes(id) !== hidden);
   if (changedIds.length === 0) {

@@ -3,6 +3,7 @@ import { erasePersonalData } from '../../../functions/src/personalData/erasePers
 import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
 import { deleteOrphanedUploads } from '../../../functions/src/storage/deleteOrphanedUploads';
 import { resolveMediaUrls } from '../../../functions/src/storage/resolveMediaUrls';
+import { seedComplaint } from '../../fixtures/complaints';
 import {
   readComplaints,
   runGroupTriggers,
@@ -26,6 +27,22 @@ async function listDownloadableIds(uid) {
     .map(({ id }) => id);
 }
 
+/** Each call makes a new upload of the same bytes. */
+async function resolveWithPhoto(complaintId) {
+  const { url, uploadUrl } = await storage.requestUpload(
+    {},
+    storage.createContext('officer-roads'),
+  );
+  storage.bucket.putObject(uploadUrl, JPEG_CONTENT, 'image/jpeg');
+  await server.callFunction('officer-roads', 'advanceComplaintStatus', {
+    complaintId,
+    fromStatus: 'submitted',
+    toStatus: 'resolved',
+    resolutionPhoto: buildPhotoInput({ url, sizeBytes: JPEG_CONTENT.length }),
+    isSharedWithGroup: true,
+  });
+}
+
 beforeEach(async () => {
   const { bucket } = storage;
   server.dependencies.findBucket = () => bucket;
@@ -33,21 +50,10 @@ beforeEach(async () => {
     () => bucket,
     () => new Date(),
   );
-  const { url, uploadUrl } = await storage.requestUpload(
-    {},
-    storage.createContext('officer-roads'),
-  );
-  bucket.putObject(uploadUrl, JPEG_CONTENT, 'image/jpeg');
   await writeGroup(server, [{ isPublic: false }, { isPublic: true }], {
     isPublic: false,
   });
-  await server.callFunction('officer-roads', 'advanceComplaintStatus', {
-    complaintId: 'complaint-1',
-    fromStatus: 'submitted',
-    toStatus: 'resolved',
-    resolutionPhoto: buildPhotoInput({ url, sizeBytes: JPEG_CONTENT.length }),
-    isSharedWithGroup: true,
-  });
+  await resolveWithPhoto('complaint-1');
   await runGroupTriggers(server);
 });
 
@@ -101,3 +107,29 @@ test('hiding the photo hides the copy of a complaint that has left the group', a
 
   expect(await listDownloadableIds(null)).toEqual([]);
 });
+
+test.each([
+  ['a duplicate', 'complaint-1'],
+  ['a former duplicate', null],
+])(
+  'hiding an identical upload outside the group hides the copy of %s',
+  async (_, primaryComplaintId) => {
+    await server.firestore
+      .doc('complaints/complaint-3')
+      .update({ primaryComplaintId });
+    const { complaintId } = await seedComplaint(server, { isPublic: true });
+    await resolveWithPhoto(complaintId);
+    const { resolutionPhoto } = await server.readDocument(
+      `complaints/${complaintId}`,
+    );
+
+    await server.callFunction('admin', 'setComplaintPhotoHidden', {
+      complaintId,
+      attachmentId: resolutionPhoto.id,
+      hidden: true,
+    });
+    await runGroupTriggers(server);
+
+    expect(await listDownloadableIds(null)).toEqual([]);
+  },
+);

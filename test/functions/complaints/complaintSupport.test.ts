@@ -194,6 +194,15 @@ describe('a resolved complaint that a partial restore made open again', () => {
     await expectSupportCount(1);
   });
 
+  test("keeps its marker's update time at a support, so supporters do not conflict", async () => {
+    const reference = server.firestore.doc(`outcomeMarkers/${complaintId}`);
+    const { updateTime } = await reference.get();
+
+    await setComplaintSupportAs('citizen-b', complaintId);
+
+    expect((await reference.get()).updateTime.isEqual(updateTime)).toBe(true);
+  });
+
   test('refuses a support that commits after its next resolution', async () => {
     runBeforeNextCommit(resolveComplaint);
 

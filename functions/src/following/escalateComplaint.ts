@@ -15,6 +15,7 @@ import { parseDocument, type AtomicWriter } from '../database/documents';
 import {
   commitWithLockFallback,
   createPreconditionWriter,
+  writeIfUnchanged,
 } from '../database/optimisticWrites';
 import { readDocuments } from '../database/prefetch';
 import type { CallerContext, ServerContext } from '../runtime/context';
@@ -24,18 +25,20 @@ type Input = CallableInput<typeof escalateComplaintContract>;
 /** A complaint has one escalation, so a fixed id identifies a replay. */
 const ESCALATION_EVENT_ID = 'escalation';
 
-/**
- * The queue lists only the primary. It gets no event, which its own owner would read. The write
- * needs no precondition, because the mark is correct while the escalated complaint is linked.
- */
+/** The queue lists only the primary. It gets no event, which its own owner would read. */
 async function markPrimaryEscalated(
   context: CallerContext,
   writer: AtomicWriter,
   primaryComplaintId: string,
 ): Promise<void> {
-  const reference = getComplaintReference(context, primaryComplaintId);
-  const primary = parseDocument(complaintSchema, await reference.get());
-  writer.update(reference, { escalatedAt: primary.escalatedAt ?? context.now });
+  const snapshot = await getComplaintReference(
+    context,
+    primaryComplaintId,
+  ).get();
+  const { escalatedAt } = parseDocument(complaintSchema, snapshot);
+  writeIfUnchanged(writer, snapshot, {
+    escalatedAt: escalatedAt ?? context.now,
+  });
 }
 
 export function listEscalationReads(

@@ -142,6 +142,18 @@ describe('in a group', () => {
     ).toEqual([]);
   });
 
+  test("does not restore a primary's mark that is removed before the commit", async () => {
+    await linkComplaints();
+    const primaryReference = server.firestore.doc('complaints/complaint-1');
+    await primaryReference.update({ escalatedAt: new Date(0) });
+    runBeforeNextCommit(() => primaryReference.update({ escalatedAt: null }));
+
+    await escalateAs('citizen-b', 'complaint-2');
+
+    const [primary, duplicate] = await server.readCollection('complaints');
+    expect(primary.escalatedAt).toEqual(duplicate.escalatedAt);
+  });
+
   test("the primary's owner keeps their own escalation", async () => {
     await linkComplaints();
     await escalateAs('citizen-b', 'complaint-2');

@@ -79,6 +79,7 @@ export default function ConfirmationDialog({
       title={title}
       subject={subject}
       message={message}
+      isIgnoringTouches={isPending}
       footer={
         <>
           {progressBar}

@@ -5,6 +5,7 @@ import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
+import Column from '../Column';
 import FontScaleLimit from '../FontScaleLimit';
 import UserText from '../UserText';
 import ModalOverlay from './ModalOverlay';
@@ -19,6 +20,8 @@ interface DialogProps {
   hasSuccessBadge?: boolean;
   /** Limits the content like the footer, for a footer that takes much of the height. */
   hasFontScaleLimit?: boolean;
+  /** Does not apply to `footer`. */
+  isIgnoringTouches?: boolean;
   children?: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
@@ -31,6 +34,7 @@ export default function Dialog({
   message,
   hasSuccessBadge = false,
   hasFontScaleLimit = false,
+  isIgnoringTouches = false,
   children,
   footer,
   onClose,
@@ -55,21 +59,26 @@ export default function Dialog({
           ]}
         >
           <ContentWrapper>
-            <AppText role="heading" variant="screenTitle" isCentered>
-              {title}
-            </AppText>
-            {Boolean(subject) && (
-              <View style={styles.subject}>
-                {/* At full scale, it pushes the consequence in `message` out of view. */}
-                <FontScaleLimit>
-                  <UserText variant="label" isCentered numberOfLines={6}>
-                    {subject}
-                  </UserText>
-                </FontScaleLimit>
-              </View>
-            )}
-            {Boolean(message) && <AppText isCentered>{message}</AppText>}
-            {children}
+            <Column
+              gap="md"
+              style={isIgnoringTouches && styles.ignoringTouches}
+            >
+              <AppText role="heading" variant="screenTitle" isCentered>
+                {title}
+              </AppText>
+              {Boolean(subject) && (
+                <View style={styles.subject}>
+                  {/* At full scale, it pushes the consequence in `message` out of view. */}
+                  <FontScaleLimit>
+                    <UserText variant="label" isCentered numberOfLines={6}>
+                      {subject}
+                    </UserText>
+                  </FontScaleLimit>
+                </View>
+              )}
+              {Boolean(message) && <AppText isCentered>{message}</AppText>}
+              {children}
+            </Column>
           </ContentWrapper>
         </ScrollView>
         {footer ? (
@@ -91,7 +100,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.xxl },
+  content: { padding: spacing.xxl },
+  ignoringTouches: { pointerEvents: 'none' },
   contentAboveFooter: { paddingBottom: 0 },
   footer: { gap: spacing.md, padding: spacing.xxl, paddingTop: spacing.lg },
   narrowPadding: { paddingHorizontal: spacing.md },

@@ -55,7 +55,11 @@ export default function RatingPanel({
       <AppText variant="title" isCentered>
         {t('complaints.ratingPrompt')}
       </AppText>
-      <RatingStars value={rating} onChange={setRating} />
+      <RatingStars
+        value={rating}
+        isDisabled={closeComplaintAction.isPending}
+        onChange={setRating}
+      />
       <AppButton
         label={t('complaints.transition.close')}
         isDisabled={rating === null || suspended}

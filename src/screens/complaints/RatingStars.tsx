@@ -11,11 +11,13 @@ const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 
 interface RatingStarsProps {
   value: number | null;
+  isDisabled: boolean;
   onChange(rating: number): void;
 }
 
 export default function RatingStars({
   value,
+  isDisabled,
   onChange,
 }: RatingStarsProps): ReactNode {
   const { t } = useLocale();
@@ -27,6 +29,7 @@ export default function RatingStars({
           role="radio"
           aria-label={t('complaints.ratingOf', { rating })}
           aria-checked={rating === value}
+          disabled={isDisabled}
           onPress={() => onChange(rating)}
           style={styles.star}
         >

@@ -147,6 +147,19 @@ describe("an owner's request that is being sent", () => {
     await releaseRequests();
   });
 
+  test("disables its rating's stars", async () => {
+    await server.firestore
+      .doc('complaints/complaint-1')
+      .update({ status: 'resolved', resolvedAt: new Date() });
+    const releaseRequests = holdRequests('changeComplaintStatus');
+    await pressControls('5 out of 5');
+
+    await pressWithoutAwaiting('Rate and close');
+
+    expect(await findControl('1 out of 5')).toBeDisabled();
+    await releaseRequests();
+  });
+
   test('delays going back until it is delivered', async () => {
     const releaseRequests = holdRequests('addComplaintReply');
     await fillFields({ 'Write a reply': 'Any news?' });

@@ -5,8 +5,10 @@ import {
   orderBy,
   query,
   where,
+  type DocumentSnapshot,
   type Query,
 } from 'firebase/firestore';
+import type { CallableRequest } from '../../domain/callableContract';
 import {
   complaintSchema,
   type Complaint,
@@ -28,7 +30,9 @@ import {
   moderationCaseSchema,
   type ModerationCase,
 } from '../../domain/moderation/moderationCase';
+import { isModerationChange, type ModerationState } from '../../domain/moderation/moderationState';
 import type { FirebaseClients } from '../platform/AppDependencies';
+import { awaitCommit } from './awaitCommit';
 import { createComplaintSource } from './complaintService';
 import { createCallableClient } from './createCallableClient';
 import { createPostSource } from './lostFoundService';
@@ -49,19 +53,60 @@ export const MAX_AUTHOR_CASE_COUNT = 20;
 export type CaseItem = Complaint | LostFoundPost;
 
 export const reportAbuse = createCallableClient(reportAbuseContract);
-export const dismissAbuseReports = createCallableClient(
-  dismissAbuseReportsContract,
-);
-export const setComplaintHidden = createCallableClient(
-  setComplaintHiddenContract,
-);
-export const setComplaintPhotoHidden = createCallableClient(
-  setComplaintPhotoHiddenContract,
-);
-export const setLostFoundPostHidden = createCallableClient(
-  setLostFoundPostHiddenContract,
-);
 export const setUserSuspended = createCallableClient(setUserSuspendedContract);
+
+export function dismissAbuseReports(
+  firebase: FirebaseClients,
+  request: CallableRequest<typeof dismissAbuseReportsContract>,
+): Promise<void> {
+  return awaitCommit(
+    createCallableClient(dismissAbuseReportsContract)(firebase, request),
+    doc(firebase.firestore, 'moderationCases', request.targetId),
+    snapshot => snapshot.get('status') === 'closed',
+  );
+}
+
+function hasModerationState(
+  snapshot: DocumentSnapshot,
+  expectedState: ModerationState,
+): boolean {
+  return snapshot.exists() && !isModerationChange(snapshot.data() as ModerationState, expectedState);
+}
+
+export function setComplaintHidden(
+  firebase: FirebaseClients,
+  request: CallableRequest<typeof setComplaintHiddenContract> & ModerationState,
+): Promise<void> {
+  return awaitCommit(
+    createCallableClient(setComplaintHiddenContract)(firebase, request),
+    doc(firebase.firestore, 'complaints', request.complaintId),
+    snapshot => hasModerationState(snapshot, request),
+  );
+}
+
+export function setLostFoundPostHidden(
+  firebase: FirebaseClients,
+  request: CallableRequest<typeof setLostFoundPostHiddenContract> & ModerationState,
+): Promise<void> {
+  return awaitCommit(
+    createCallableClient(setLostFoundPostHiddenContract)(firebase, request),
+    doc(firebase.firestore, 'lostFoundPosts', request.postId),
+    snapshot => hasModerationState(snapshot, request),
+  );
+}
+
+export function setComplaintPhotoHidden(
+  firebase: FirebaseClients,
+  request: CallableRequest<typeof setComplaintPhotoHiddenContract>,
+): Promise<void> {
+  return awaitCommit(
+    createCallableClient(setComplaintPhotoHiddenContract)(firebase, request),
+    doc(firebase.firestore, 'complaints', request.complaintId),
+    snapshot =>
+      snapshot.get('hiddenAttachmentIds')?.includes(request.attachmentId) ===
+      request.hidden,
+  );
+}
 
 export function queryCases(
   { firestore }: FirebaseClients,

@@ -8,13 +8,14 @@ import {
   findField,
   pressControls,
 } from '../../fixtures/interactions';
+import { seedReportedPost } from '../../fixtures/moderation';
 import { seedOffice } from '../../fixtures/office';
 import { fillPostForm, matchPhoneTimeZone } from '../../fixtures/postForm';
 import { openSlotPicker } from '../../fixtures/slotPicker';
 import { setUpTestApp } from '../../fixtures/testApp';
 
 const { server, launchApp } = setUpTestApp();
-const { dropNextResponse } = setUpCallableFaults();
+const { dropNextResponse, replaceResponses } = setUpCallableFaults();
 
 async function submitWithLostResponse(functionName, ...controlNames) {
   dropNextResponse(functionName);
@@ -170,4 +171,40 @@ test('the deletion of a category succeeds when confirmed again', async () => {
   await pressControls('Delete');
 
   expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+});
+
+describe('a moderation case', () => {
+  beforeEach(async () => {
+    await seedReportedPost(server, { title: 'Cheap phones' });
+    await launchApp('admin');
+    await pressControls('Moderation', /Cheap phones/);
+  });
+
+  test('reports a committed dismissal as a success', async () => {
+    dropNextResponse('dismissAbuseReports');
+
+    await pressControls('Close without action');
+
+    expect(await screen.findByText('Case closed')).toBeOnTheScreen();
+  });
+
+  test('reports a committed restoration as a success', async () => {
+    await pressControls('Hide');
+    await fillFields({ Reason: 'It shows a number plate.' });
+    await pressControls('Confirm');
+    await screen.findByText('Hidden from the public');
+    dropNextResponse('setLostFoundPostHidden');
+
+    await pressControls('Restore');
+
+    expect(await screen.findByText('Visible to the public again')).toBeOnTheScreen();
+  });
+
+  test('shows the network error for an uncommitted dismissal', async () => {
+    replaceResponses('dismissAbuseReports', 408, JSON.stringify({ error: { status: 'DEADLINE_EXCEEDED' } }));
+
+    await pressControls('Close without action');
+
+    expect(await screen.findByText(/Couldn't reach the server/)).toBeOnTheScreen();
+  });
 });

@@ -59,12 +59,14 @@ export default function QueueRow({
   ]
     .filter(Boolean)
     .join(' ');
+  const hasDepartment = user.role === 'admin';
+  const isWrappingMetadata = isLargeText || hasDepartment;
   const metadata = [
     hasRefNo
       ? isolateLeftToRight(complaint.refNo)
       : getDistrictName(complaint.districtId) ||
         getCategoryName(complaint.categoryId),
-    user.role === 'admin' && getDepartmentName(complaint.departmentId),
+    hasDepartment && getDepartmentName(complaint.departmentId),
   ];
 
   const thumbnail = photo ? (
@@ -93,10 +95,10 @@ export default function QueueRow({
       }
       onLongPress={onToggle}
     >
-      <Row isWrapping={isLargeText} style={styles.metadataRow}>
+      <Row isWrapping={isWrappingMetadata} style={styles.metadataRow}>
         <AppText
           variant="secondary"
-          numberOfLines={isLargeText ? undefined : 1}
+          numberOfLines={isWrappingMetadata ? undefined : 1}
           style={styles.metadata}
         >
           {metadata.filter(Boolean).join(' · ')}

@@ -31,7 +31,7 @@ test('a restart offline shows the persisted list with the offline banner', async
 
   expect(screen.getByText(COMPLAINT_TITLE)).toBeOnTheScreen();
   expect(
-    screen.getByText("You're offline. Showing saved data."),
+    screen.getByText('Offline. Only saved data is available.'),
   ).toBeOnTheScreen();
 });
 

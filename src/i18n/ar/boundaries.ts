@@ -12,7 +12,7 @@ export const boundaries: ArabicTranslation<typeof english> = {
   selectedOf: 'المحدَّد {{selectedCount}} من {{areaCount}}',
   selectAll: 'تحديد الكل',
   unnamedArea: 'المنطقة {{number}}',
-  unchanged: 'تُحفظ الحدود بكل نقاطها.',
+  unchanged: 'تُحفظ الحدود بكل نقاطها. أكبر انحراف: 0\u00A0م.',
   simplified:
     'خُفِّض عدد النقاط من {{originalPointCount}} إلى {{pointCount}}. أكبر انحراف: {{deviationMetres}}\u00A0م.',
   defect: {

@@ -9,7 +9,7 @@ export const boundaries = {
   selectedOf: '{{selectedCount}} of {{areaCount}} selected',
   selectAll: 'Select all',
   unnamedArea: 'Area {{number}}',
-  unchanged: 'Every point is kept.',
+  unchanged: 'Every point is kept. Largest deviation: 0\u00A0m.',
   simplified:
     'Simplified from {{originalPointCount}} to {{pointCount}} points. Largest deviation: {{deviationMetres}}\u00A0m.',
   defect: {

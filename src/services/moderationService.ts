@@ -30,7 +30,10 @@ import {
   moderationCaseSchema,
   type ModerationCase,
 } from '../../domain/moderation/moderationCase';
-import { isModerationChange, type ModerationState } from '../../domain/moderation/moderationState';
+import {
+  isModerationChange,
+  type ModerationState,
+} from '../../domain/moderation/moderationState';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { awaitCommit } from './awaitCommit';
 import { createComplaintSource } from './complaintService';
@@ -70,7 +73,10 @@ function hasModerationState(
   snapshot: DocumentSnapshot,
   expectedState: ModerationState,
 ): boolean {
-  return snapshot.exists() && !isModerationChange(snapshot.data() as ModerationState, expectedState);
+  return (
+    snapshot.exists() &&
+    !isModerationChange(snapshot.data() as ModerationState, expectedState)
+  );
 }
 
 export function setComplaintHidden(
@@ -86,7 +92,8 @@ export function setComplaintHidden(
 
 export function setLostFoundPostHidden(
   firebase: FirebaseClients,
-  request: CallableRequest<typeof setLostFoundPostHiddenContract> & ModerationState,
+  request: CallableRequest<typeof setLostFoundPostHiddenContract> &
+    ModerationState,
 ): Promise<void> {
   return awaitCommit(
     createCallableClient(setLostFoundPostHiddenContract)(firebase, request),

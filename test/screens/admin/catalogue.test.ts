@@ -118,3 +118,15 @@ test('disables Delete, with the reason, for a category with complaints', async (
   await screen.findByText('It cannot be deleted because it has complaints.');
   expect(await findControl('Delete')).toBeDisabled();
 });
+
+test("the offered deactivation is saved with the form's other edits", async () => {
+  await writeComplaint(server);
+  await openPotholeCategory();
+  await fillFields({ 'Name in English': 'Potholes' });
+
+  await pressControls('Deactivate instead');
+  await screen.findByText(/It will be deactivated when you save/);
+  await pressControls('Save');
+
+  await waitForCard('Potholes', /Inactive/);
+});

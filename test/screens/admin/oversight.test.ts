@@ -90,16 +90,19 @@ test.each([
   },
 );
 
-test('a deactivation warns about open complaints', async () => {
-  await writeComplaints(server, [{}, {}, { status: 'closed' }]);
-  await launchApp('admin');
+test.each(['Active', 'Deactivate instead'])(
+  'a deactivation through %s warns about open complaints',
+  async controlName => {
+    await writeComplaints(server, [{}, {}, { status: 'closed' }]);
+    await launchApp('admin');
 
-  await pressControls('Departments', /Roads/, 'Active');
+    await pressControls('Departments', /Roads/, controlName);
 
-  expect(
-    await screen.findByText(/^Roads has 2 open complaints\. Deactivating/),
-  ).toBeOnTheScreen();
-});
+    expect(
+      await screen.findByText(/^Roads has 2 open complaints\. Deactivating/),
+    ).toBeOnTheScreen();
+  },
+);
 
 test("the confirmation of a move of a department's last officer warns about its complaints", async () => {
   await writeComplaint(server, WATER);

@@ -50,6 +50,17 @@ describe('services', () => {
     await screen.findByText('It cannot be deleted because it has been booked.');
     expect(await findControl('Delete')).toBeDisabled();
   });
+
+  test('the offered deactivation of a booked service keeps its booking', async () => {
+    await (await seedOffice(server)).seedBooking();
+    await launchApp('admin');
+    await pressControls('Services and hours', SERVICE_NAME);
+
+    await pressControls('Deactivate instead', 'Save');
+
+    expect(await screen.findByText('Inactive')).toBeOnTheScreen();
+    expect(await readAppointmentStatuses(server)).toEqual(['booked']);
+  });
 });
 
 test('disables the time zone while a future booking exists', async () => {

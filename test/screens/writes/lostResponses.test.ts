@@ -197,14 +197,22 @@ describe('a moderation case', () => {
 
     await pressControls('Restore');
 
-    expect(await screen.findByText('Visible to the public again')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Visible to the public again'),
+    ).toBeOnTheScreen();
   });
 
   test('shows the network error for an uncommitted dismissal', async () => {
-    replaceResponses('dismissAbuseReports', 408, JSON.stringify({ error: { status: 'DEADLINE_EXCEEDED' } }));
+    replaceResponses(
+      'dismissAbuseReports',
+      408,
+      JSON.stringify({ error: { status: 'DEADLINE_EXCEEDED' } }),
+    );
 
     await pressControls('Close without action');
 
-    expect(await screen.findByText(/Couldn't reach the server/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Couldn't reach the server/),
+    ).toBeOnTheScreen();
   });
 });

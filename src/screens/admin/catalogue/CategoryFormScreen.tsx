@@ -76,6 +76,7 @@ export default function CategoryFormScreen({
       <CategoryFilingFields control={form.control} categoryId={categoryId} />
       {baseDocument && (
         <DeleteEntryButton
+          control={form.control}
           entryType="category"
           entry={baseDocument}
           onDelete={() => deleteCategory(firebase, { categoryId })}

@@ -95,6 +95,7 @@ export default function DepartmentFormScreen({
       )}
       {baseDocument && (
         <DeleteEntryButton
+          control={form.control}
           entryType="department"
           entry={baseDocument}
           onDelete={() => deleteDepartment(firebase, { departmentId })}

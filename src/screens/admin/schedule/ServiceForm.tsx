@@ -82,6 +82,7 @@ export default function ServiceForm({ service }: ServiceFormProps): ReactNode {
       <VisitDetailsFields control={form.control} />
       {baseDocument && (
         <DeleteEntryButton
+          control={form.control}
           entryType="service"
           entry={baseDocument}
           onDelete={() => deleteService(firebase, { serviceId })}

@@ -8,6 +8,7 @@ import type { Unsubscribe } from '../../platform/device';
 import { NEWEST_UNREAD_COUNT, queryNewestUnread } from '../notificationService';
 import type { ParseErrorHandler } from '../parseError';
 import { subscribeToQuery } from '../sources/subscribeToQuery';
+import { createArrivalFilter } from './createArrivalFilter';
 
 /** Emits each unread notification that arrives after the first server snapshot, once. It does not use the phone's clock. */
 export function subscribeToNewNotifications(
@@ -17,27 +18,14 @@ export function subscribeToNewNotifications(
   onError: (error: unknown) => void,
   onParseError: ParseErrorHandler,
 ): Unsubscribe {
-  const knownIds = new Set<string>();
-  // A deletion or a read mark moves an older notification into the limited result, so an unknown id is not always new.
-  let cutoffTime: Date | null = null;
+  const selectArrivals = createArrivalFilter();
 
   function handleNotifications(
     notifications: InboxNotification[],
     snapshot: QuerySnapshot,
   ): void {
-    for (const notification of [...notifications].reverse()) {
-      if (
-        cutoffTime &&
-        notification.createdAt > cutoffTime &&
-        !knownIds.has(notification.id)
-      ) {
-        onNotification(notification);
-      }
-      knownIds.add(notification.id);
-    }
     const isFullPage = snapshot.size === NEWEST_UNREAD_COUNT;
-    const oldestTime = notifications[notifications.length - 1]?.createdAt;
-    cutoffTime ??= isFullPage && oldestTime ? oldestTime : new Date(0);
+    selectArrivals(notifications, isFullPage).forEach(notification => onNotification(notification));
   }
 
   return subscribeToQuery(

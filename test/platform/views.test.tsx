@@ -25,6 +25,25 @@ test('DatePicker reports the selected date', () => {
   expect(onChange).toHaveBeenCalledWith(selectedDate);
 });
 
+test('DatePicker accepts any time on the first and last day', () => {
+  render(
+    <DatePicker
+      accessibilityLabel="Date"
+      locale="ar"
+      maximumDate={new Date(2027, 0, 20, 10, 30)}
+      minimumDate={new Date(2027, 0, 8, 10, 30)}
+      mode="date"
+      onChange={jest.fn()}
+      value={new Date(2027, 0, 9)}
+    />,
+  );
+
+  expect(screen.getByLabelText('Date').props).toMatchObject({
+    minimumDate: new Date(2027, 0, 8),
+    maximumDate: new Date(2027, 0, 20, 23, 59, 59, 999),
+  });
+});
+
 test('PhotoGallery takes the size of its parent', () => {
   const uris = ['file:///a.jpg'];
   const layout = { width: 320, height: 500 };

@@ -1,3 +1,5 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeDatePicker from 'react-native-date-picker';
@@ -5,6 +7,8 @@ import type { DatePickerProps } from '../../views';
 
 export default function DatePicker({
   value,
+  minimumDate,
+  maximumDate,
   onChange,
   ...pickerProps
 }: DatePickerProps): ReactElement {
@@ -12,6 +16,9 @@ export default function DatePicker({
     <NativeDatePicker
       {...pickerProps}
       date={value}
+      // Android compares the hidden time of `value` with the limits, and shows a day outside them without reporting it.
+      maximumDate={maximumDate && endOfDay(maximumDate)}
+      minimumDate={minimumDate && startOfDay(minimumDate)}
       onDateChange={onChange}
       style={styles.picker}
       theme="light"

@@ -59,6 +59,8 @@ export const refusalDetailsSchema = z.object({
   field: z.string().optional(),
   /** For a rate limit or quota: when the call can succeed, in ISO 8601. */
   retryAt: z.string().optional(),
+  /** For `upload-expired`: the permanent URL of that file. */
+  url: z.string().optional(),
   /** For `requestCode` within its cooldown: the age of the caller's code, if it is still valid. */
   codeAgeMs: z.number().optional(),
   /** For `invalid-code`. After 0, only a new code can succeed. */

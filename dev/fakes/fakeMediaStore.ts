@@ -4,9 +4,9 @@ import { RefusalError } from '../../domain/refusal';
 import type { FileSystem } from '../../src/platform/files';
 import type { LocalFile, MediaStore } from '../../src/platform/media';
 import { NetworkError } from '../../src/services/errors';
+import { getFilePath, getUploadDirectory, URL_SCHEME } from './fakeMediaUrls';
 import { SAMPLE_NAMES, type GetSampleUri } from './samples/sampleNames';
 
-const URL_SCHEME = 'mem://';
 const PARTIAL_PROGRESS = 0.4;
 
 export const UPLOAD_MODES = ['succeed', 'fail', 'stall'] as const;
@@ -49,11 +49,14 @@ export function createFakeMediaStore({
   let isAvailable = true;
 
   /** Returns a URL that resolves after a restart: it names a sample, or a copy of a phone's file. */
-  async function storeFile({ uri }: LocalFile): Promise<string> {
+  async function storeFile(
+    { uri }: LocalFile,
+    ownerType: AttachmentOwnerType,
+  ): Promise<string> {
     const sampleName = SAMPLE_NAMES.find(name =>
       uri.startsWith(getSampleUri(name)),
     );
-    const path = `uploads/${uuid.v4()}/${sampleName ?? uri.split('/').pop()}`;
+    const path = `${getUploadDirectory(ownerType)}${uuid.v4()}/${sampleName ?? uri.split('/').pop()}`;
     if (!sampleName) {
       await fileSystem.copyToDocuments(uri, path);
     }
@@ -68,7 +71,7 @@ export function createFakeMediaStore({
     if (sampleName) {
       return getSampleUri(sampleName);
     }
-    const uri = fileSystem.getDocumentUri(url.slice(URL_SCHEME.length));
+    const uri = fileSystem.getDocumentUri(getFilePath(url));
     return (await fileSystem.hasFile(uri)) ? uri : null;
   }
 
@@ -93,7 +96,7 @@ export function createFakeMediaStore({
       if (abortSignal?.aborted) {
         throw new Error('Upload cancelled by abortSignal');
       }
-      const url = await storeFile(file);
+      const url = await storeFile(file, ownerType);
       onProgress(1);
       uploads.push({ url, file, ownerType });
       return { url, sizeBytes };

@@ -14,6 +14,7 @@ import type { StorageContext } from './storageContext';
 import {
   computeCleanupTime,
   findUploadReference,
+  formatMediaUrl,
   getIncomingKey,
   getVerifiedKey,
   isUploader,
@@ -30,6 +31,7 @@ function createExpiryError(uploadId: string): RefusalError {
   return new RefusalError(
     'upload-expired',
     `uploadId=${uploadId} is expired, unfinished or deleted`,
+    { url: formatMediaUrl(uploadId) },
   );
 }
 

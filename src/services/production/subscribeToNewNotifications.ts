@@ -25,7 +25,9 @@ export function subscribeToNewNotifications(
     snapshot: QuerySnapshot,
   ): void {
     const isFullPage = snapshot.size === NEWEST_UNREAD_COUNT;
-    selectArrivals(notifications, isFullPage).forEach(notification => onNotification(notification));
+    selectArrivals(notifications, isFullPage).forEach(notification =>
+      onNotification(notification),
+    );
   }
 
   return subscribeToQuery(

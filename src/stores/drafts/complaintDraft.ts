@@ -102,6 +102,7 @@ const STEP_BY_REFUSAL_REASON: Partial<Record<RefusalReason, WizardStep>> = {
   'outside-service-area': 'location',
   'invalid-attachment': 'attachments',
   'hidden-photo': 'attachments',
+  'upload-expired': 'attachments',
   'media-unavailable': 'attachments',
   'invalid-phone': 'visibility',
 };

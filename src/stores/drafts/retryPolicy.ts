@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../../../domain/dateTime';
+import { listAttachmentUrls } from '../../../domain/media/attachment';
 import type { RefusalDetails, RefusalReason } from '../../../domain/refusal';
 import { getCorrectionStep, type ComplaintDraft } from './complaintDraft';
 
@@ -36,7 +37,11 @@ export function getChangesAfterRefusal(
   if (hadUnansweredRequest && AUTHORISATION_REASONS.includes(refusal.reason)) {
     return { refusal };
   }
-  if (refusal.reason === 'upload-expired') {
+  // The phone has no file of a stored attachment, so it cannot upload one again.
+  const isStoredAttachmentRefused = listAttachmentUrls(
+    draft.storedAttachments,
+  ).some(url => url === refusal.url);
+  if (refusal.reason === 'upload-expired' && !isStoredAttachmentRefused) {
     return {
       hasUnansweredRequest: false,
       attachments: draft.attachments.map(attachment => ({

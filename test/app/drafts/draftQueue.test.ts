@@ -3,6 +3,7 @@ import { getTestUser } from '../../../dev/seed/seedGovernorate';
 import { RefusalError } from '../../../domain/refusal';
 import { NetworkError, ServerError } from '../../../src/services/errors';
 import { MAX_FAULT_COUNT } from '../../../src/stores/drafts/retryPolicy';
+import { buildStoredPhoto } from '../../fixtures/complaintDocuments';
 import { createPhone, startProcess } from './simulatedPhone';
 
 const RESULT = { complaintId: 'complaint', refNo: 'C-2027-000001' };
@@ -35,8 +36,8 @@ function listDrafts() {
   return appProcess.draftStore.getState().drafts;
 }
 
-function createRefusal(reason) {
-  return new RefusalError(reason, `reason=${reason}`);
+function createRefusal(reason, details = {}) {
+  return new RefusalError(reason, `reason=${reason}`, details);
 }
 
 test('the delay between retries doubles', async () => {
@@ -91,6 +92,19 @@ test('expired uploads are uploaded again', async () => {
     ([request]) => request.attachments[0].url,
   );
   expect(new Set(urls).size).toBe(2);
+});
+
+test('an expired attachment of the source complaint returns a draft to the user', async () => {
+  const photo = buildStoredPhoto('source');
+  submitComplaint.mockRejectedValue(
+    createRefusal('upload-expired', { url: photo.url }),
+  );
+
+  await submitDraft({ storedAttachments: [photo] });
+
+  expect(listDrafts()).toMatchObject([
+    { isQueued: false, step: 'attachments' },
+  ]);
 });
 
 test('a draft stays queued when the storage refuses an upload', async () => {

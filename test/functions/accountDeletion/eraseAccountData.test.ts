@@ -1,4 +1,5 @@
 import { getTestUser } from '../../../dev/seed/seedGovernorate';
+import { listAttachmentUrls } from '../../../domain/media/attachment';
 import { eraseAccountData } from '../../../functions/src/accountDeletion/eraseAccountData';
 import {
   BOOKING_TIME,
@@ -20,6 +21,7 @@ const server = setUpTestServer();
 const UID_RETAINING_PATH = /^(users|auditLog|moderationCases|threads)\/[^/]+$/;
 let complaintId;
 let threadId;
+let expectedDeletedUrls;
 
 function runTrigger(id, overrides = {}) {
   return eraseAccountData(
@@ -53,6 +55,10 @@ async function findIdentifyingPaths(uid) {
 
 beforeEach(async () => {
   ({ complaintId, threadId } = await seedAccountActivity(server));
+  const evidenceUrls = (await server.readCollection('moderationCases'))
+    .filter(({ authorId }) => authorId === 'citizen-a')
+    .flatMap(({ photos }) => listAttachmentUrls(photos));
+  expectedDeletedUrls = new Set([...PERSONAL_URLS, ...evidenceUrls]);
 });
 
 test.each(['citizen-a', 'officer-roads', 'admin'])(
@@ -85,7 +91,7 @@ test.each(['video', 'ticket'])(
     await runTrigger('citizen-a');
 
     expect(await findIdentifyingPaths('citizen-a')).toEqual([]);
-    expect(new Set(server.deletedUrls)).toEqual(new Set(PERSONAL_URLS));
+    expect(new Set(server.deletedUrls)).toEqual(expectedDeletedUrls);
   },
 );
 
@@ -118,8 +124,7 @@ describe('after a citizen is deleted', () => {
 
   test('their personal text, its derived copies and their media are deleted', async () => {
     expect(await findPathsContaining(server, PERSONAL_TEXT)).toEqual([]);
-    // The fake storage gives a moderation case's copy the URL of its original.
-    expect(new Set(server.deletedUrls)).toEqual(new Set(PERSONAL_URLS));
+    expect(new Set(server.deletedUrls)).toEqual(expectedDeletedUrls);
   });
 
   test('their auth user is deleted', async () => {

@@ -50,7 +50,10 @@ test('lists every collection and subcollection that the callables write', async 
     await getCallOutcome(...call);
   }
 
-  const paths = Object.keys(await readDatabase(server));
+  const paths = Object.keys(await readDatabase(server)).filter(
+    // Only the fake storage writes this collection.
+    path => !path.startsWith('devUploads/'),
+  );
 
   expect(listUnlistedIds(paths.map(path => basename(dirname(path))))).toEqual(
     [],

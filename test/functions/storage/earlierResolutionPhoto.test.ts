@@ -1,5 +1,4 @@
 import { DAY_MS } from '../../../domain/dateTime';
-import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
 import { deleteOrphanedUploads } from '../../../functions/src/storage/deleteOrphanedUploads';
 import { resolveMediaUrls } from '../../../functions/src/storage/resolveMediaUrls';
 import { buildPhotoInput } from '../../fixtures/media';
@@ -18,18 +17,8 @@ async function canDownload(uid) {
 }
 
 beforeEach(async () => {
-  const { server, bucket } = storage;
-  server.dependencies.mediaStorage = createMediaStorage(
-    () => bucket,
-    () => new Date(),
-  );
-  const upload = await storage.requestUpload(
-    {},
-    storage.createContext('officer-roads'),
-  );
-  bucket.putObject(upload.uploadUrl, JPEG_CONTENT, 'image/jpeg');
-  ({ url } = upload);
-  await seedReopenedComplaint(server, {
+  url = await storage.uploadFile({ uid: 'officer-roads' });
+  await seedReopenedComplaint(storage.server, {
     resolutionPhoto: buildPhotoInput({ url, sizeBytes: JPEG_CONTENT.length }),
   });
 });

@@ -1,10 +1,11 @@
 import { createMemoryBucket } from '../../../dev/functions/memoryBucket';
+import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
 import { createUpload } from '../../../functions/src/storage/createUpload';
 import { verifyUpload } from '../../../functions/src/storage/verifyUpload';
 import { setUpTestServer } from '../../fixtures/testServer';
 import { JPEG_CONTENT } from './sampleContent';
 
-/** The test server with an empty in-memory bucket. By default, citizen-a uploads a photo for `complaints/first`. */
+/** The test server with the production storage and an empty in-memory bucket. By default, citizen-a uploads a photo for `complaints/first`. */
 export function setUpTestStorage() {
   const server = setUpTestServer();
 
@@ -33,11 +34,18 @@ export function setUpTestStorage() {
     },
 
     /** Resolves to the permanent URL. */
-    async uploadFile({ content = JPEG_CONTENT, ...input } = {}) {
-      const { url, uploadUrl, uploadHeaders } = await storage.requestUpload({
-        sizeBytes: content.length,
-        ...input,
-      });
+    async uploadFile({
+      content = JPEG_CONTENT,
+      uid = 'citizen-a',
+      ...input
+    } = {}) {
+      const { url, uploadUrl, uploadHeaders } = await storage.requestUpload(
+        {
+          sizeBytes: content.length,
+          ...input,
+        },
+        storage.createContext(uid),
+      );
       storage.bucket.putObject(
         uploadUrl,
         content,
@@ -75,6 +83,12 @@ export function setUpTestStorage() {
 
   beforeEach(() => {
     storage.bucket = createMemoryBucket();
+    const findBucket = () => storage.bucket;
+    server.dependencies.findBucket = findBucket;
+    server.dependencies.mediaStorage = createMediaStorage(
+      findBucket,
+      () => new Date(),
+    );
   });
 
   return storage;

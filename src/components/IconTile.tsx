@@ -9,6 +9,8 @@ interface IconTileProps {
   tone?: Tone;
   size?: number;
   isRound?: boolean;
+  /** For a background that can have the tile's own tint. */
+  isOutlined?: boolean;
 }
 
 export default function IconTile({
@@ -16,6 +18,7 @@ export default function IconTile({
   tone = 'primary',
   size = 40,
   isRound = false,
+  isOutlined = false,
 }: IconTileProps): ReactNode {
   const { text, surface } = tones[tone];
   return (
@@ -23,6 +26,7 @@ export default function IconTile({
       style={[
         styles.tile,
         isRound && styles.round,
+        isOutlined && styles.outlined,
         { width: size, height: size, backgroundColor: colors[surface] },
       ]}
     >
@@ -38,4 +42,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   round: { borderRadius: radii.circle },
+  outlined: { borderWidth: 1, borderColor: colors.border },
 });

@@ -40,6 +40,7 @@ export default function UnreadRow({
     >
       <View>
         <IconTile
+          isOutlined
           icon={icon}
           tone={tone}
           size={isLargeText ? iconSizes.shortcut : sizes.touchTarget}

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Complaint } from '../../../domain/complaints/complaint';
 import { COMPLAINT_STATUS_NAMES } from '../../../domain/complaints/complaintStatusNames';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
+import Row from '../../components/Row';
 import UserText from '../../components/UserText';
 import { useLiveServerTime } from '../../hooks/useServerTime';
 import { formatElapsedTime } from '../../i18n/formatDates';
@@ -18,16 +20,17 @@ export default function LatestComplaintUpdate({
   const { t, language } = useLocale();
   // Home stays mounted, so the elapsed time must advance without new data.
   useLiveServerTime();
-  // A narrow card wraps before the elapsed time, not inside it.
-  const elapsedTime = formatElapsedTime(updatedAt, t).replace(/ /g, '\u00A0');
   return (
     <Column>
       <UserText variant="secondary" color="textPrimary" numberOfLines={1}>
         {title}
       </UserText>
-      <AppText variant="secondary">
-        {`${COMPLAINT_STATUS_NAMES[language][status]} · ${elapsedTime}`}
-      </AppText>
+      <Row isJustified isWrapping style={styles.metadata}>
+        <AppText variant="secondary">{COMPLAINT_STATUS_NAMES[language][status]}</AppText>
+        <AppText variant="secondary">{formatElapsedTime(updatedAt, t)}</AppText>
+      </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ metadata: { rowGap: 0 } });

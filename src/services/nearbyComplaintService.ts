@@ -39,7 +39,7 @@ const nearbyComplaintsSchema = z.object({
   isTruncated: z.boolean(),
 });
 
-type NearbyComplaints = z.infer<typeof nearbyComplaintsSchema>;
+export type NearbyComplaints = z.infer<typeof nearbyComplaintsSchema>;
 
 /** Listens to each range, and emits once all of them have responded. */
 function subscribeToRanges(

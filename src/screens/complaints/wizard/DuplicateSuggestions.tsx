@@ -7,12 +7,12 @@ import Column from '../../../components/Column';
 import ModalButton from '../../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
 import InlineNotice from '../../../components/feedback/InlineNotice';
-import { useRemoteValue } from '../../../hooks/useRemoteValue';
+import { useRemoteValue, type RemoteValue } from '../../../hooks/useRemoteValue';
 import { useReplaceScreen } from '../../../hooks/useReplaceScreen';
 import { useQuotaText } from '../../../hooks/useRestrictionText';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import { createDuplicateComplaintsSource } from '../../../services/nearbyComplaintService';
+import type { NearbyComplaints } from '../../../services/nearbyComplaintService';
 import {
   createOwnPublicComplaintsSource,
   setComplaintSupport,
@@ -26,20 +26,19 @@ import type { WizardStepProps } from './useWizard';
 
 const MAX_SUGGESTION_COUNT = 3;
 
+interface DuplicateSuggestionsProps extends WizardStepProps {
+  search: RemoteValue<NearbyComplaints>;
+}
+
 /** A pending or failed search never blocks the wizard. */
 export default function DuplicateSuggestions({
   wizard: { draft, changeDraft },
-}: WizardStepProps): ReactNode {
+  search,
+}: DuplicateSuggestionsProps): ReactNode {
   const { t } = useLocale();
   const replaceScreen = useReplaceScreen();
   const { firebase } = useDependencies();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { location, categoryId } = draft;
-  const source =
-    location && categoryId
-      ? createDuplicateComplaintsSource(firebase, location, categoryId)
-      : null;
-  const search = useRemoteValue(source);
   const duplicates = search.value?.items ?? [];
   const ownComplaints =
     useRemoteValue(
@@ -87,7 +86,7 @@ export default function DuplicateSuggestions({
     );
   }
 
-  if (source && !search.value) {
+  if (!search.value) {
     return <DuplicateSearchStatus search={search} />;
   }
   const suggestions = duplicates.slice(

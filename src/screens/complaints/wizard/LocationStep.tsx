@@ -13,10 +13,14 @@ import PinDistrict from '../../../components/districts/PinDistrict';
 import TextField from '../../../components/form/TextField';
 import LocationPicker from '../../../components/map/LocationPicker';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';
+import { useDependencies } from '../../../platform/DependenciesContext';
+import { createDuplicateComplaintsSource } from '../../../services/nearbyComplaintService';
 import MatchingNotices from '../../announcements/MatchingNotices';
 import DuplicateSuggestions from './DuplicateSuggestions';
+import SimilarComplaintStrip from './SimilarComplaintStrip';
 import type { WizardStepProps } from './useWizard';
 import WizardStepLayout from './WizardStepLayout';
 
@@ -33,6 +37,7 @@ export default function LocationStep({
   settings,
 }: LocationStepProps): ReactNode {
   const { t } = useLocale();
+  const { firebase } = useDependencies();
   const isLargeText = useIsLargeText();
   const { draft, changeDraft, goToNextStep } = wizard;
   const form = useValidatedForm(addressSchema, {
@@ -46,6 +51,12 @@ export default function LocationStep({
     null,
   );
   const pin = draft.location ?? approximatePin;
+  const duplicateSource =
+    draft.location && draft.categoryId
+      ? createDuplicateComplaintsSource(firebase, draft.location, draft.categoryId)
+      : null;
+  const duplicateSearch = useRemoteValue(duplicateSource);
+  const firstDuplicate = duplicateSearch.value?.items[0];
 
   function movePin(location: Coordinates, isApproximate: boolean): void {
     setPinIssue(null);
@@ -64,12 +75,16 @@ export default function LocationStep({
     }
   }
 
-  const notices = draft.departmentId && (
-    <MatchingNotices
-      departmentId={draft.departmentId}
-      pin={pin ?? settings.center}
-      isCompact={isLargeText}
-    />
+  const noticeFilter = draft.departmentId !== null && {
+    departmentId: draft.departmentId,
+    pin: pin ?? settings.center,
+  };
+  // With large text, the map fills the viewport and hides what follows it.
+  const footerNotice = isLargeText && (
+    <>
+      {firstDuplicate && <SimilarComplaintStrip complaintId={firstDuplicate.id} />}
+      {noticeFilter && <MatchingNotices {...noticeFilter} isCompact />}
+    </>
   );
   return (
     <WizardStepLayout
@@ -78,8 +93,7 @@ export default function LocationStep({
       errorText={
         pinIssue === 'outside' ? t('refusals.outside-service-area') : null
       }
-      // With large text, the map fills the viewport and hides what follows it.
-      footerNotice={isLargeText && notices}
+      footerNotice={footerNotice}
       onNext={form.handleSubmit(validatePin)}
     >
       <LocationPicker
@@ -91,8 +105,8 @@ export default function LocationStep({
         onChange={movePin}
       />
       <Column gap="md">
-        <DuplicateSuggestions wizard={wizard} />
-        {!isLargeText && notices}
+        {duplicateSource && <DuplicateSuggestions wizard={wizard} search={duplicateSearch} />}
+        {noticeFilter && <MatchingNotices {...noticeFilter} />}
         <TextField
           control={form.control}
           name="addressNote"

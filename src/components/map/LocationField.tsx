@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import type { Coordinates } from '../../../domain/geography/coordinates';
 import type { PublicSettings } from '../../../domain/settings/settings';
 import type { ControlledFieldProps } from '../form/TextField';
 import { useFormField } from '../form/useFormField';
@@ -11,6 +12,7 @@ interface LocationFieldProps<Values extends FieldValues, Output> extends Pick<
   'control' | 'name'
 > {
   settings: PublicSettings;
+  onInitialPosition?(value: Coordinates): void;
 }
 
 /** Edits a form value of type `Coordinates | null`. */
@@ -18,6 +20,7 @@ export default function LocationField<Values extends FieldValues, Output>({
   control,
   name,
   settings,
+  onInitialPosition,
 }: LocationFieldProps<Values, Output>): ReactNode {
   const { field, errorText } = useFormField(
     { control, name },
@@ -30,6 +33,7 @@ export default function LocationField<Values extends FieldValues, Output>({
       errorText={errorText}
       focusRef={field.ref}
       onChange={pin => field.onChange(pin)}
+      onInitialPosition={onInitialPosition}
     />
   );
 }

@@ -35,6 +35,8 @@ import { formatCoordinates, getRegionAround } from './mapRegions';
 /** It grows with the text of `mapOverlay`, which must not cover the pin. */
 const MIN_FULL_BLEED_HEIGHT = 160;
 
+type PositionRequest = 'initial' | 'manual';
+
 interface LocationPickerProps {
   settings: PublicSettings;
   /** When null, the pin is at the governorate's centre and the picker asks for the device's position. */
@@ -48,6 +50,8 @@ interface LocationPickerProps {
   mapOverlay?: ReactNode;
   /** `isApproximate` is true for a device position that is too uncertain to use unchecked. */
   onChange(value: Coordinates, isApproximate: boolean): void;
+  /** Follows the `onChange` that sets the device's position without an action of the user. */
+  onInitialPosition?(value: Coordinates): void;
 }
 
 export default function LocationPicker({
@@ -59,6 +63,7 @@ export default function LocationPicker({
   isRemoteLocation = false,
   mapOverlay,
   onChange,
+  onInitialPosition,
 }: LocationPickerProps): ReactNode {
   const { t } = useLocale();
   const minHeight =
@@ -75,11 +80,11 @@ export default function LocationPicker({
     [settings.serviceArea],
   );
   // A position can arrive seconds late. It must not move a pin that the user has since placed or confirmed.
-  const isAwaitingPosition = useRef(false);
+  const pendingRequest = useRef<PositionRequest | null>(null);
 
   const { locateDevice, isLocating, failure } = useDevicePosition(
     (position, isApproximate) => {
-      if (isAwaitingPosition.current) {
+      if (pendingRequest.current) {
         setRegion({
           ...getRegionAround(position, isApproximate ? 'district' : 'street'),
           moveId: createUniqueId(),
@@ -87,29 +92,32 @@ export default function LocationPicker({
         setIsPinApproximate(isApproximate);
         onChange(position, isApproximate);
       }
+      if (pendingRequest.current === 'initial') {
+        onInitialPosition?.(position);
+      }
     },
   );
 
-  function movePinToDevice(): void {
-    isAwaitingPosition.current = true;
+  function movePinToDevice(request: PositionRequest): void {
+    pendingRequest.current = request;
     locateDevice();
   }
 
   function movePin(coordinates: Coordinates): void {
-    isAwaitingPosition.current = false;
+    pendingRequest.current = null;
     setIsPinApproximate(false);
     onChange(coordinates, false);
   }
 
   const placeInitialPin = useEffectEvent(() => {
     if (value === null && !isRemoteLocation) {
-      movePinToDevice();
+      movePinToDevice('initial');
     }
   });
   useEffect(() => {
     placeInitialPin();
     return () => {
-      isAwaitingPosition.current = false;
+      pendingRequest.current = null;
     };
   }, []);
 
@@ -125,7 +133,7 @@ export default function LocationPicker({
         onPinChange={movePin}
       />
       {mapOverlay}
-      <LocateButton isLocating={isLocating} onPress={movePinToDevice} />
+      <LocateButton isLocating={isLocating} onPress={() => movePinToDevice('manual')} />
     </>
   );
   return (

@@ -195,7 +195,13 @@ export default function PostForm({
         maximumDate={getServerTime()}
       />
       <SectionHeading title={t('common.location')} />
-      <LocationField control={control} name="location" settings={settings} />
+      <LocationField
+        control={control}
+        name="location"
+        settings={settings}
+        // The user did not enter this position, so it must not make the form dirty.
+        onInitialPosition={defaultValue => form.resetField('location', { defaultValue })}
+      />
       <PhotosField
         label={t('lostFound.photos')}
         hint={t('lostFound.photoWarning')}

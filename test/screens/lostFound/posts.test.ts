@@ -136,6 +136,30 @@ describe('a new post', () => {
   });
 });
 
+describe("leaving a new post whose pin started at the device's position", () => {
+  beforeEach(async () => {
+    const device = await launchApp('citizen-a');
+    device.geolocation.setPosition({ lat: 23.57, lng: 58.39 });
+    await pressControls('Lost & found', 'New post');
+    await screen.findByText(/23\.57000, 58\.39000/);
+  });
+
+  test('needs no confirmation without an edit', async () => {
+    await pressControls('Go back');
+
+    expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  test('needs a confirmation after the pin is moved', async () => {
+    await dropPin({ lat: 23.58, lng: 58.4 });
+
+    await pressControls('Go back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
 describe('an existing post', () => {
   test('an edit changes the title, and removes the category and a photo', async () => {
     const attachments = [

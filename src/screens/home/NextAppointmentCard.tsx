@@ -36,12 +36,12 @@ export default function NextAppointmentCard(): ReactNode {
         <>
           <AppText variant="title">{`${formatCalendarDate(appointment.localDate, 'dayAndMonth', language)} · ${appointment.localTime}`}</AppText>
           <Column>
-            <UserText variant="secondary" color="textPrimary" numberOfLines={1}>
-              {getLocalisedName(appointment.serviceName, language)}
-            </UserText>
             <AppText variant="secondary">
               {appointment.hijriDate[language]}
             </AppText>
+            <UserText variant="secondary" color="textPrimary" numberOfLines={1}>
+              {getLocalisedName(appointment.serviceName, language)}
+            </UserText>
           </Column>
         </>
       ) : (

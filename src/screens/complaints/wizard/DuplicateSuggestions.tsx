@@ -45,7 +45,7 @@ export default function DuplicateSuggestions({
       duplicates.length > 0
         ? createOwnPublicComplaintsSource(firebase, draft.userId)
         : null,
-    ).value ?? [];
+    );
   const quotaText = useQuotaText(
     duplicates.length > 0 ? COMPLAINT_SUPPORT_QUOTA : undefined,
   );
@@ -63,7 +63,11 @@ export default function DuplicateSuggestions({
   }
 
   function renderAction(complaintId: string, title: string): ReactNode {
-    if (ownComplaints.some(({ id }) => id === complaintId)) {
+    // The server refuses support for the user's own complaint.
+    if (!ownComplaints.value && !ownComplaints.error) {
+      return null;
+    }
+    if (ownComplaints.value?.some(({ id }) => id === complaintId)) {
       return <AppText variant="label">{t('publicComplaints.yours')}</AppText>;
     }
     return (

@@ -1,6 +1,6 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
-import { Dimensions, ScrollView } from 'react-native';
+import { DeviceEventEmitter, Dimensions, ScrollView } from 'react-native';
 import {
   DEMO_DISTRICT_PINS,
   seedDistricts,
@@ -150,6 +150,8 @@ describe('the wizard', () => {
     beforeAll(() => setFontScale(3));
     afterAll(() => setFontScale(defaultFontScale));
 
+    afterEach(() => act(() => DeviceEventEmitter.emit('keyboardDidHide', {})));
+
     function countPinnedTexts(text) {
       const stepContent = screen
         .UNSAFE_getAllByType(ScrollView)
@@ -163,6 +165,16 @@ describe('the wizard', () => {
       await advanceToLocationStep(WATER_LEAK);
 
       await waitFor(() => expect(countPinnedTexts(NOTICE_TITLE)).toBe(1));
+    });
+
+    test('pins no notice while the keyboard is open', async () => {
+      await launchApp('citizen-a');
+      await advanceToLocationStep(WATER_LEAK);
+      await waitFor(() => expect(countPinnedTexts(NOTICE_TITLE)).toBe(1));
+
+      await act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }));
+
+      expect(countPinnedTexts(NOTICE_TITLE)).toBe(0);
     });
 
     test('also lists the notices below the map', async () => {

@@ -21,6 +21,7 @@ import { createDuplicateComplaintsSource } from '../../../services/nearbyComplai
 import MatchingNotices from '../../announcements/MatchingNotices';
 import DuplicateSuggestions from './DuplicateSuggestions';
 import SimilarComplaintStrip from './SimilarComplaintStrip';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import type { WizardStepProps } from './useWizard';
 import WizardStepLayout from './WizardStepLayout';
 
@@ -39,6 +40,7 @@ export default function LocationStep({
   const { t } = useLocale();
   const { firebase } = useDependencies();
   const isLargeText = useIsLargeText();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { draft, changeDraft, goToNextStep } = wizard;
   const form = useValidatedForm(addressSchema, {
     addressNote: draft.addressNote,
@@ -80,7 +82,8 @@ export default function LocationStep({
     pin: pin ?? settings.center,
   };
   // With large text, the map fills the viewport and hides what follows it.
-  const footerNotice = isLargeText && (
+  // Above a keyboard, the strips would leave no height for the address field.
+  const footerNotice = isLargeText && !isKeyboardVisible && (
     <>
       {firstDuplicate && <SimilarComplaintStrip complaintId={firstDuplicate.id} />}
       {noticeFilter && <MatchingNotices {...noticeFilter} isCompact />}

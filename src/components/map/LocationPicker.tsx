@@ -133,7 +133,10 @@ export default function LocationPicker({
         onPinChange={movePin}
       />
       {mapOverlay}
-      <LocateButton isLocating={isLocating} onPress={() => movePinToDevice('manual')} />
+      <LocateButton
+        isLocating={isLocating}
+        onPress={() => movePinToDevice('manual')}
+      />
     </>
   );
   return (

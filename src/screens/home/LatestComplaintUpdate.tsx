@@ -26,7 +26,9 @@ export default function LatestComplaintUpdate({
         {title}
       </UserText>
       <Row isJustified isWrapping style={styles.metadata}>
-        <AppText variant="secondary">{COMPLAINT_STATUS_NAMES[language][status]}</AppText>
+        <AppText variant="secondary">
+          {COMPLAINT_STATUS_NAMES[language][status]}
+        </AppText>
         <AppText variant="secondary">{formatElapsedTime(updatedAt, t)}</AppText>
       </Row>
     </Column>

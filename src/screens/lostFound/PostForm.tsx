@@ -35,8 +35,8 @@ import SectionHeading from '../../components/SectionHeading';
 import { useCloseDetailScreen, useCloseForm } from '../../hooks/useCloseForm';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
-import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useFormRequestId } from '../../hooks/useFormRequestId';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
@@ -200,7 +200,9 @@ export default function PostForm({
         name="location"
         settings={settings}
         // The user did not enter this position, so it must not make the form dirty.
-        onInitialPosition={defaultValue => form.resetField('location', { defaultValue })}
+        onInitialPosition={defaultValue =>
+          form.resetField('location', { defaultValue })
+        }
       />
       <PhotosField
         label={t('lostFound.photos')}

@@ -156,7 +156,10 @@ describe('the wizard', () => {
       const stepContent = screen
         .UNSAFE_getAllByType(ScrollView)
         .find(view => within(view).queryByText('Where is it?'));
-      return screen.queryAllByText(text).length - within(stepContent).queryAllByText(text).length;
+      return (
+        screen.queryAllByText(text).length -
+        within(stepContent).queryAllByText(text).length
+      );
     }
 
     test('shows the notice outside the scrolling content', async () => {
@@ -172,7 +175,11 @@ describe('the wizard', () => {
       await advanceToLocationStep(WATER_LEAK);
       await waitFor(() => expect(countPinnedTexts(NOTICE_TITLE)).toBe(1));
 
-      await act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }));
+      await act(() =>
+        DeviceEventEmitter.emit('keyboardDidShow', {
+          endCoordinates: { height: 260 },
+        }),
+      );
 
       expect(countPinnedTexts(NOTICE_TITLE)).toBe(0);
     });
@@ -182,7 +189,9 @@ describe('the wizard', () => {
 
       await advanceToLocationStep(WATER_LEAK);
 
-      expect(await screen.findByText('The department may already know')).toBeOnTheScreen();
+      expect(
+        await screen.findByText('The department may already know'),
+      ).toBeOnTheScreen();
     });
 
     test('shows a similar complaint outside the scrolling content', async () => {
@@ -191,7 +200,9 @@ describe('the wizard', () => {
 
       await advanceToLocationStep();
 
-      await waitFor(() => expect(countPinnedTexts('Already reported nearby')).toBe(1));
+      await waitFor(() =>
+        expect(countPinnedTexts('Already reported nearby')).toBe(1),
+      );
     });
   });
 

@@ -7,7 +7,10 @@ import Column from '../../../components/Column';
 import ModalButton from '../../../components/dialogs/ModalButton';
 import ServerActionDialog from '../../../components/dialogs/ServerActionDialog';
 import InlineNotice from '../../../components/feedback/InlineNotice';
-import { useRemoteValue, type RemoteValue } from '../../../hooks/useRemoteValue';
+import {
+  useRemoteValue,
+  type RemoteValue,
+} from '../../../hooks/useRemoteValue';
 import { useReplaceScreen } from '../../../hooks/useReplaceScreen';
 import { useQuotaText } from '../../../hooks/useRestrictionText';
 import { useLocale } from '../../../i18n/useLocale';
@@ -40,12 +43,11 @@ export default function DuplicateSuggestions({
   const { firebase } = useDependencies();
   const [isExpanded, setIsExpanded] = useState(false);
   const duplicates = search.value?.items ?? [];
-  const ownComplaints =
-    useRemoteValue(
-      duplicates.length > 0
-        ? createOwnPublicComplaintsSource(firebase, draft.userId)
-        : null,
-    );
+  const ownComplaints = useRemoteValue(
+    duplicates.length > 0
+      ? createOwnPublicComplaintsSource(firebase, draft.userId)
+      : null,
+  );
   const quotaText = useQuotaText(
     duplicates.length > 0 ? COMPLAINT_SUPPORT_QUOTA : undefined,
   );

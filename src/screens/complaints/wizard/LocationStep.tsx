@@ -55,7 +55,11 @@ export default function LocationStep({
   const pin = draft.location ?? approximatePin;
   const duplicateSource =
     draft.location && draft.categoryId
-      ? createDuplicateComplaintsSource(firebase, draft.location, draft.categoryId)
+      ? createDuplicateComplaintsSource(
+          firebase,
+          draft.location,
+          draft.categoryId,
+        )
       : null;
   const duplicateSearch = useRemoteValue(duplicateSource);
   const firstDuplicate = duplicateSearch.value?.items[0];
@@ -85,7 +89,9 @@ export default function LocationStep({
   // Above a keyboard, the strips would leave no height for the address field.
   const footerNotice = isLargeText && !isKeyboardVisible && (
     <>
-      {firstDuplicate && <SimilarComplaintStrip complaintId={firstDuplicate.id} />}
+      {firstDuplicate && (
+        <SimilarComplaintStrip complaintId={firstDuplicate.id} />
+      )}
       {noticeFilter && <MatchingNotices {...noticeFilter} isCompact />}
     </>
   );
@@ -108,7 +114,9 @@ export default function LocationStep({
         onChange={movePin}
       />
       <Column gap="md">
-        {duplicateSource && <DuplicateSuggestions wizard={wizard} search={duplicateSearch} />}
+        {duplicateSource && (
+          <DuplicateSuggestions wizard={wizard} search={duplicateSearch} />
+        )}
         {noticeFilter && <MatchingNotices {...noticeFilter} />}
         <TextField
           control={form.control}

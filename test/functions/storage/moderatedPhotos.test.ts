@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '../../../domain/dateTime';
 import { COMPLAINT_QUOTA } from '../../../domain/quotas';
 import { erasePersonalData } from '../../../functions/src/personalData/erasePersonalData';
-import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
 import { deleteOrphanedUploads } from '../../../functions/src/storage/deleteOrphanedUploads';
 import { resolveMediaUrls } from '../../../functions/src/storage/resolveMediaUrls';
 import { findUploadReference } from '../../../functions/src/storage/uploadRecord';
@@ -67,15 +66,6 @@ async function seedPublicComplaint(attachments) {
   return (await seedComplaint(server, { isPublic: true, attachments }))
     .complaintId;
 }
-
-beforeEach(() => {
-  const { bucket } = storage;
-  server.dependencies.findBucket = () => bucket;
-  server.dependencies.mediaStorage = createMediaStorage(
-    () => bucket,
-    () => new Date(),
-  );
-});
 
 describe('a hidden photo', () => {
   test.each(URL_FIELD_PAIRS)(

@@ -1,6 +1,5 @@
 import { DAY_MS } from '../../../domain/dateTime';
 import { erasePersonalData } from '../../../functions/src/personalData/erasePersonalData';
-import { createMediaStorage } from '../../../functions/src/storage/createMediaStorage';
 import { deleteOrphanedUploads } from '../../../functions/src/storage/deleteOrphanedUploads';
 import { resolveMediaUrls } from '../../../functions/src/storage/resolveMediaUrls';
 import { seedComplaint } from '../../fixtures/complaints';
@@ -44,12 +43,6 @@ async function resolveWithPhoto(complaintId) {
 }
 
 beforeEach(async () => {
-  const { bucket } = storage;
-  server.dependencies.findBucket = () => bucket;
-  server.dependencies.mediaStorage = createMediaStorage(
-    () => bucket,
-    () => new Date(),
-  );
   await writeGroup(server, [{ isPublic: false }, { isPublic: true }], {
     isPublic: false,
   });

@@ -17,6 +17,8 @@ export function createSettingsFormSchema(
     .refine(({ serviceArea }) => serviceArea !== '', {
       path: ['serviceArea'],
       params: { reason: 'boundary-required' },
+      // By default, a missing `center` would skip this check.
+      when: () => true,
     })
     .refine(
       ({ minimumAppVersion }) =>

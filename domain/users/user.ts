@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import { dateTimeSchema } from '../dateTime';
 import { languageSchema } from '../language';
-import { notificationPreferencesSchema } from '../notifications/notificationPreferences';
+import {
+  notificationPreferencesSchema,
+  type NotificationTopic,
+} from '../notifications/notificationPreferences';
 import { revisionSchema } from '../revision';
 import {
   createSingleLineTextSchema,
@@ -59,7 +62,8 @@ export type RoleAssignment = Pick<User, 'role' | 'departmentId'>;
 
 /** The fields that firestore.rules lets a user write in their own document. */
 export type ProfileChanges = Partial<
-  Pick<User, 'displayName' | 'language' | 'notificationPreferences'>
+  Pick<User, 'displayName' | 'language'> &
+    Record<`notificationPreferences.${NotificationTopic}`, boolean>
 >;
 
 export function getOfficerDepartmentId(officer: User): string {

@@ -18,10 +18,7 @@ export default function AlertToggle({ topic }: AlertToggleProps): ReactNode {
   const isEnabled = notificationPreferences[topic];
   const toggleAlertAction = useServerAction(() =>
     updateProfile(firebase, id, {
-      notificationPreferences: {
-        ...notificationPreferences,
-        [topic]: !isEnabled,
-      },
+      [`notificationPreferences.${topic}`]: !isEnabled,
     }),
   );
   return (

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeServerDependencies } from '../../../dev/functions/fakeServerDependencies';
 import { seedComplaintWithStatus } from '../../fixtures/complaints';
 import { findControl, pressControls } from '../../fixtures/interactions';
@@ -79,6 +79,21 @@ test('a repeated push raises one alert', async () => {
       ({ notificationId }) => notificationId === 'first',
     ),
   ).toHaveLength(1);
+});
+
+test('a second toggle keeps a change that the server has not confirmed', async () => {
+  await launchApp('citizen-a');
+  await pressControls('More');
+  const toggles = [
+    await findControl('Complaint updates'),
+    await findControl('Lost & found alerts'),
+  ];
+
+  toggles.forEach(toggle => fireEvent.press(toggle));
+
+  await waitForProfile({
+    notificationPreferences: { complaints: false, lostFound: false },
+  });
 });
 
 test('a muted kind reaches the inbox without an alert', async () => {

@@ -5,8 +5,8 @@ import {
   type addComplaintReplyContract,
 } from '../../../domain/complaints/contracts';
 import { normaliseMultilineText } from '../../../domain/text/normalisation';
-import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useContentRequestId } from '../../hooks/useContentRequestId';
+import { useFlashMessage } from '../../hooks/useFlashMessage';
 import { useLocale } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/DependenciesContext';
 import { addComplaintReply } from '../../services/complaintService';

@@ -5,11 +5,11 @@ import type {
 } from '../../../../domain/appointments/contracts';
 import { RefusalError } from '../../../../domain/refusal';
 import { useServerAction } from '../../../hooks/useAsyncAction';
+import { useContentRequestId } from '../../../hooks/useContentRequestId';
 import {
   useRemoteValue,
   type RemoteValue,
 } from '../../../hooks/useRemoteValue';
-import { useContentRequestId } from '../../../hooks/useContentRequestId';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import {
   createAvailabilitySource,

@@ -13,11 +13,11 @@ import TextField from '../../../components/form/TextField';
 import { getNameOptions } from '../../../components/getNameOptions';
 import { useCloseForm } from '../../../hooks/useCloseForm';
 import { useFlashMessage } from '../../../hooks/useFlashMessage';
+import { useFormRequestId } from '../../../hooks/useFormRequestId';
 import {
   useCatalogueNames,
   useGovernorate,
 } from '../../../hooks/useGovernorate';
-import { useFormRequestId } from '../../../hooks/useFormRequestId';
 import { useViewerRole } from '../../../hooks/useSession';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useLocale } from '../../../i18n/useLocale';

@@ -52,7 +52,7 @@ export const common: ArabicTranslation<typeof english> = {
   noMatches: 'لا توجد نتائج مطابقة',
   changeFilters: 'يمكن تغيير خيارات التصفية أو مسحها لعرض المزيد.',
   clearFilters: 'مسح التصفية',
-  offlineBanner: 'لا يوجد اتصال. تتاح البيانات المحفوظة فقط.',
+  offlineBanner: 'لا يوجد اتصال بالإنترنت. تُعرض آخر بيانات محفوظة.',
   offlineTitle: 'يلزم الاتصال بالإنترنت',
   offlineMessage: 'سيظهر المحتوى فور عودة الاتصال.',
   partialList: 'هذه هي العناصر المحفوظة على الهاتف، وقد يوجد غيرها.',

@@ -49,7 +49,7 @@ export const common = {
   noMatches: 'Nothing matches',
   changeFilters: 'Change or clear the filters to see more.',
   clearFilters: 'Clear filters',
-  offlineBanner: 'Offline. Only saved data is available.',
+  offlineBanner: "You're offline. Showing saved data.",
   offlineTitle: 'This needs a connection',
   offlineMessage: 'It will load as soon as you are back online.',
   partialList: 'These are the items saved on this phone. There may be more.',

@@ -31,7 +31,7 @@ test('a restart offline shows the persisted list with the offline banner', async
 
   expect(screen.getByText(COMPLAINT_TITLE)).toBeOnTheScreen();
   expect(
-    screen.getByText('Offline. Only saved data is available.'),
+    screen.getByText("You're offline. Showing saved data."),
   ).toBeOnTheScreen();
 });
 

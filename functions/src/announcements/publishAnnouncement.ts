@@ -8,11 +8,13 @@ import type {
 import { RefusalError } from '../../../domain/refusal';
 import { addAuditEntry } from '../audit/addAuditEntry';
 import { describeAnnouncementTarget } from '../audit/auditTargets';
-import { getIdempotentReference } from '../database/getIdempotentReference';
 import { retryOnWriteConflict } from '../database/optimisticWrites';
 import { verifyAttachments } from '../media/attachments';
 import type { CallerContext } from '../runtime/context';
-import { getAnnouncementReference } from './announcementAccess';
+import {
+  deriveAnnouncementId,
+  getAnnouncementReference,
+} from './announcementAccess';
 import {
   requireActivePublisher,
   resolveDepartmentId,
@@ -84,11 +86,7 @@ export async function publishAnnouncement(
   context: CallerContext,
   { requestId, ...content }: Input,
 ): Promise<Result> {
-  const { id: announcementId } = getIdempotentReference(
-    context.firestore.collection('announcements'),
-    context.caller.id,
-    requestId,
-  );
+  const announcementId = deriveAnnouncementId(context, requestId);
   await retryOnWriteConflict(() =>
     createAnnouncementIfAbsent(context, announcementId, content),
   );

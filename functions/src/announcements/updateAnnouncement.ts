@@ -17,6 +17,7 @@ import { deleteAttachmentObjects } from '../media/attachments';
 import { reconcileAttachments } from '../media/reconcileAttachments';
 import type { CallerContext } from '../runtime/context';
 import {
+  deriveAnnouncementId,
   getAnnouncementReference,
   requireAnnouncementAccess,
 } from './announcementAccess';
@@ -30,6 +31,14 @@ import { computeNoticeInterval, resolveNoticeScope } from './noticeFields';
 import { getNoticeTitle } from './notifyDistrictFollowers';
 
 type Input = CallableInput<typeof updateAnnouncementContract>;
+
+/** True if `editId` is the `requestId` that published `announcementId`. */
+function isFromPublishingForm(
+  context: CallerContext,
+  { announcementId, editId }: Input,
+): boolean {
+  return deriveAnnouncementId(context, editId ?? '') === announcementId;
+}
 
 /** A retry has the same `editId` and leaves `updatedAt` unchanged, so it adds no second fan-out. */
 async function addFanOutIfAbsent(
@@ -85,7 +94,8 @@ async function writeAnnouncementUpdate(
     announcement,
   );
   const updatedAt = hasChanges ? now : announcement.updatedAt;
-  if (shouldNotifyAgain && content.type === 'service') {
+  const isAlreadyNotified = !hasChanges && isFromPublishingForm(context, input);
+  if (shouldNotifyAgain && content.type === 'service' && !isAlreadyNotified) {
     await addFanOutIfAbsent(context, transaction, input, updatedAt);
   }
   if (!hasChanges) {

@@ -98,9 +98,10 @@ export default function AnnouncementForm({
       if (isEdited) {
         await updateAnnouncement(firebase, {
           ...request,
-          ...precondition,
           announcementId,
           expectedRevision: 0,
+          // With this `editId`, content that the publication already stored notifies nobody again.
+          editId: requestId,
           // The edit can add districts, and the preview has counted their followers.
           shouldNotifyAgain: true,
         });

@@ -284,6 +284,34 @@ describe('editing', () => {
   });
 });
 
+describe("an update whose editId is the publication's requestId", () => {
+  test.each([
+    [{}, []],
+    [{ titleEn: 'Extended' }, ['citizen-a']],
+  ])('with changes=%j notifies %j again', async (changes, expectedIds) => {
+    await seedFollower(server, 'citizen-a', ['bawshar']);
+    const fields = buildNoticeFields();
+    const { announcementId } = await callWithNotice('publishAnnouncement', {
+      ...fields,
+      requestId: 'form',
+    });
+
+    await callWithNotice('updateAnnouncement', {
+      ...fields,
+      ...changes,
+      announcementId,
+      expectedRevision: 0,
+      editId: 'form',
+      shouldNotifyAgain: true,
+    });
+    await runFanOuts();
+
+    expect(await listRecipientIds('service_notice_updated')).toEqual(
+      expectedIds,
+    );
+  });
+});
+
 describe("a follower's inbox item", () => {
   let announcementId;
 

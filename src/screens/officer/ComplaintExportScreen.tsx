@@ -10,6 +10,7 @@ import InlineNotice from '../../components/feedback/InlineNotice';
 import DateField from '../../components/form/DateField';
 import FormScreenLayout from '../../components/form/FormScreenLayout';
 import { useFlashMessage } from '../../hooks/useFlashMessage';
+import { useIsMountedRef } from '../../hooks/useIsMountedRef';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
@@ -22,6 +23,7 @@ export default function ComplaintExportScreen(): ReactNode {
   const { t } = useLocale();
   const { fileSharing, firebase } = useDependencies();
   const showMessage = useFlashMessage();
+  const isMounted = useIsMountedRef();
   const form = useValidatedForm(exportComplaintsContract.inputSchema, {
     fromDate: getDeviceLocalDate(startOfMonth(getServerTime())),
     toDate: getDeviceLocalDate(getServerTime()),
@@ -43,9 +45,15 @@ export default function ComplaintExportScreen(): ReactNode {
           page: { cursor },
         });
         rowCount += page.rowCount;
-        return { text: page.csv, nextCursor: page.nextCursor };
+        // Leaving the screen, as a sign-out does, ends the download and writes no further row.
+        return isMounted.current
+          ? { text: page.csv, nextCursor: page.nextCursor }
+          : { text: '', nextCursor: null };
       },
     );
+    if (!isMounted.current) {
+      return;
+    }
     form.reset(dateRange);
     if (rowCount === 0) {
       showMessage('info', t('officer.exportEmpty'));

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { lightFormat } from 'date-fns';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
+import { writeComplaint } from '../../fixtures/complaintDocuments';
 import {
   fillFields,
   findControl,
@@ -36,4 +38,18 @@ test('a code request opens no code entry after its screen was left', async () =>
   await releaseRequests();
 
   expect(screen.queryByLabelText('Verification code')).not.toBeOnTheScreen();
+});
+
+test('an export opens no share sheet after its screen was left', async () => {
+  const today = lightFormat(new Date(), 'yyyy-MM-dd');
+  await writeComplaint(server, { createdAt: new Date(`${today}T12:00+04:00`) });
+  const { fileSharing } = await launchApp('officer-roads');
+  await pressControls('More', 'Export complaints');
+  const releaseRequests = holdRequests('exportComplaints');
+  await pressControls('Export as CSV', 'Go back');
+
+  await releaseRequests();
+
+  await findControl('Export complaints');
+  expect(fileSharing.sharedFiles).toEqual([]);
 });

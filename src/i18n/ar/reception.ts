@@ -11,7 +11,7 @@ export const reception: ArabicTranslation<typeof english> = {
     cancelled: 'الملغاة',
   },
   totals:
-    'بالانتظار {{expectedCount}} · الحضور {{attendedCount}} · الغياب {{noShowCount}}',
+    'بالانتظار\u00A0{{expectedCount}} · الحضور\u00A0{{attendedCount}} · الغياب\u00A0{{noShowCount}}',
   service: 'الخدمة',
   cancelledFilter: 'الملغاة ({{cancelledCount}})',
   filteredOut: 'عدد الحجوزات التي تخفيها التصفية: {{hiddenCount}}',

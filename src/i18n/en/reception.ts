@@ -4,7 +4,7 @@ export const reception = {
   noDepartmentsMessage: 'Add a department and its services first.',
   section: { expected: 'Expected', done: 'Done', cancelled: 'Cancelled' },
   totals:
-    'Expected {{expectedCount}} · Attended {{attendedCount}} · No-show {{noShowCount}}',
+    'Expected\u00A0{{expectedCount}} · Attended\u00A0{{attendedCount}} · No-show\u00A0{{noShowCount}}',
   service: 'Service',
   cancelledFilter: 'Cancelled ({{cancelledCount}})',
   filteredOut: 'Bookings hidden by the filters: {{hiddenCount}}',

@@ -6,6 +6,7 @@ import DatePickerSheet from '../../components/dialogs/DatePickerSheet';
 import ModalButton from '../../components/dialogs/ModalButton';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatCalendarDate, getDeviceLocalDate } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 
@@ -21,6 +22,7 @@ export default function DayNavigation({
   onChange,
 }: DayNavigationProps): ReactNode {
   const { t, language } = useLocale();
+  const dateStyle = useIsLargeText() ? 'dayAndMonth' : 'date';
   const dayName =
     localDate === today
       ? t('appointments.today')
@@ -34,7 +36,7 @@ export default function DayNavigation({
       />
       <Column isFlexible>
         <ModalButton
-          label={`${dayName} · ${formatCalendarDate(localDate, 'date', language)}`}
+          label={`${dayName} · ${formatCalendarDate(localDate, dateStyle, language)}`}
         >
           {closeModal => (
             <DatePickerSheet

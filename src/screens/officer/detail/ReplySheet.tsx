@@ -37,6 +37,7 @@ export default function ReplySheet({
       unavailableText={unavailableText}
       onClose={onClose}
     >
+      <ReplyPhotosField photoUploads={photoUploads} />
       <GroupSharingField
         control={form.control}
         name="isSharedWithGroup"
@@ -55,7 +56,6 @@ export default function ReplySheet({
         autoFocus
       />
       <ReplyTemplatePicker control={form.control} name="text" />
-      <ReplyPhotosField photoUploads={photoUploads} />
     </FormSheet>
   );
 }

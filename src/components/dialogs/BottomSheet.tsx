@@ -82,5 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
 });

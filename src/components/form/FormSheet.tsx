@@ -21,7 +21,7 @@ interface FormSheetProps<
   /** Set while the device stores the input. The sheet then closes without a question, and offline its button closes it. */
   storedDraft?: { offlineText: string; saveLabel: string } | null;
   /** Stays above the submit button, where scrolling cannot hide it. */
-  progressBar?: ReactNode;
+  pinnedContent?: ReactNode;
   /** During a submission, replaces the submit button, and closing the sheet calls it. */
   stopAction?: StopAction | null;
   onClose(): void;
@@ -38,7 +38,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
   isSubmitDisabled = false,
   unavailableText = null,
   storedDraft = null,
-  progressBar,
+  pinnedContent,
   stopAction = null,
   children,
   onSubmit,
@@ -89,7 +89,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
     />
   ) : (
     <>
-      {progressBar}
+      {pinnedContent}
       {conflict ? (
         <EditConflictNotice conflict={conflict} onResolve={clearError} />
       ) : (
@@ -131,6 +131,8 @@ export default function FormSheet<Values extends FieldValues, Output>({
       onClose={isStoppable ? stopAction.onStop : requestExit}
     >
       {children}
+      {/* `offlineFooter` sends nothing, and has no room for it above the keyboard. */}
+      {offlineFooter && pinnedContent}
     </BottomSheet>
   );
 }

@@ -7,12 +7,11 @@ export const officer = {
   rejectionReasonRequired: 'Enter the reason for rejection',
   resolutionNote: 'Resolution note (optional)',
   resolutionPhoto: 'Photo of the fix (optional)',
-  proofIsPublic:
-    'This complaint is public, so everyone will see the resolution note and the photo.',
+  proofIsPublic: 'Public: everyone will see the resolution note and the photo.',
   proofIsPrivate:
-    'This complaint is private, so only its owner and staff will see the note and the photo.',
+    'Private: only its owner and staff will see the note and the photo.',
   proofIsHidden:
-    'This complaint is hidden. The note and the photo become public only if an administrator restores it.',
+    'Hidden: the note and the photo become public only if an administrator restores it.',
   transfer: 'Transfer',
   transferTitle: 'Transfer to another department',
   transferHint: 'The complainant and the new department see this reason.',

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform, ScrollView } from 'react-native';
 import { dropNextResponse as dropMatchingResponse } from '../../../dev/emulators/dropNextResponse';
 import { setUpCallableFaults } from '../../fixtures/callableFaults';
 import { captureBackButton } from '../../fixtures/captureBackButton';
@@ -158,6 +158,16 @@ test('the Resolve form counts the complaints on which the note is public', async
   await pressControls('Select', 'Select all', 'Resolve');
 
   expect(screen.getByText(/public on 2 complaints/)).toBeOnTheScreen();
+});
+
+test('the Resolve form renders its audience outside the scrollable content', async () => {
+  await launchQueue([{}]);
+
+  await pressControls('Select', 'Select all', 'Resolve');
+
+  await screen.findByText(/public on 1 complaint/);
+  const scrollView = getActiveScope().UNSAFE_getByType(ScrollView);
+  expect(within(scrollView).queryByText(/public on 1 complaint/)).toBeNull();
 });
 
 test('the result lists a refused complaint with its reason, and keeps the text', async () => {
@@ -337,6 +347,17 @@ describe('stopping an action on 12 complaints during its first request', () => {
 
     await waitForResult();
     expect(await screen.findByText(TEXT)).toBeOnTheScreen();
+  });
+
+  test('keeps the note for the unsent complaints', async () => {
+    await pressControls('Resolve');
+    await fillFields({ 'Resolution note (optional)': TEXT });
+    await pressControls('Confirm', 'Stop');
+    await waitForResult();
+
+    await pressControls('Done', 'Resolve');
+
+    expect(await screen.findByDisplayValue(TEXT)).toBeOnTheScreen();
   });
 });
 

@@ -14,6 +14,7 @@ import { hasResolutionContent } from '../../../stores/resolutions/resolutionDraf
 import { useStores } from '../../../stores/StoresContext';
 import GroupSharingField from '../duplicates/GroupSharingField';
 import PublicDuplicatesNotice from '../duplicates/PublicDuplicatesNotice';
+import ResolutionAudience from '../resolution/ResolutionAudience';
 import { useResolutionDraft } from '../resolution/useResolutionDraft';
 import { useResolutionPhoto } from '../resolution/useResolutionPhoto';
 import { useSendResolution } from '../resolution/useSendResolution';
@@ -25,11 +26,11 @@ const resolutionFormSchema = advanceComplaintStatusContract.inputSchema.pick({
   isSharedWithGroup: true,
 });
 
-const RESOLUTION_NOTICES = {
-  public: { icon: 'people', textKey: 'officer.proofIsPublic' },
-  private: { icon: 'lock-closed', textKey: 'officer.proofIsPrivate' },
-  hiddenFromPublic: { icon: 'eye-off', textKey: 'officer.proofIsHidden' },
-  noLongerPublic: { icon: 'eye-off', textKey: 'officer.proofIsPrivate' },
+const AUDIENCE_TEXT_KEYS = {
+  public: 'officer.proofIsPublic',
+  private: 'officer.proofIsPrivate',
+  hiddenFromPublic: 'officer.proofIsHidden',
+  noLongerPublic: 'officer.proofIsPrivate',
 } as const;
 
 export default function ResolveSheet({
@@ -43,7 +44,6 @@ export default function ResolveSheet({
     useStores().resolutionDraftStore,
   );
   const visibility = getComplaintVisibility(complaint);
-  const notice = RESOLUTION_NOTICES[visibility];
   const draft = useResolutionDraft(complaint);
   const photoUploads = useResolutionPhoto(draft);
   const sendResolution = useSendResolution(complaint, draft, photoUploads);
@@ -71,6 +71,15 @@ export default function ResolveSheet({
     onClose();
   }
 
+  const audience =
+    isSharedWithGroup && visibility !== 'public' ? (
+      <PublicDuplicatesNotice primary={complaint} />
+    ) : (
+      <ResolutionAudience
+        isPublic={visibility === 'public'}
+        text={t(AUDIENCE_TEXT_KEYS[visibility])}
+      />
+    );
   return (
     <FormSheet
       title={t('complaints.transition.resolve')}
@@ -85,6 +94,7 @@ export default function ResolveSheet({
             }
           : null
       }
+      pinnedContent={audience}
       onSubmit={sendResolution}
       unavailableText={unavailableText}
       onClose={closeSheet}
@@ -97,18 +107,13 @@ export default function ResolveSheet({
         maxCount={1}
         photoUploads={photoUploads}
       />
-      {/* The audience precedes the note, because the keyboard covers what follows it. */}
+      {/* The switch precedes the note, because the keyboard covers what follows it. */}
       <GroupSharingField
         control={form.control}
         name="isSharedWithGroup"
         contentKind="resolution"
         duplicateCount={complaint.duplicateCount}
       />
-      {isSharedWithGroup && visibility !== 'public' ? (
-        <PublicDuplicatesNotice primary={complaint} />
-      ) : (
-        <InlineNotice icon={notice.icon} text={t(notice.textKey)} />
-      )}
       <TextField
         control={form.control}
         name="resolutionNote"

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Complaint } from '../../../../domain/complaints/complaint';
-import InlineNotice from '../../../components/feedback/InlineNotice';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
 import { createPublicDuplicateCountSource } from '../../../services/duplicateService';
+import ResolutionAudience from '../resolution/ResolutionAudience';
 
 interface PublicDuplicatesNoticeProps {
   primary: Complaint;
@@ -21,15 +21,15 @@ export default function PublicDuplicatesNotice({
   ).value;
   if (count === 0) {
     return (
-      <InlineNotice
-        icon="lock-closed"
+      <ResolutionAudience
+        isPublic={false}
         text={t('duplicates.noPublicDuplicates')}
       />
     );
   }
   return (
-    <InlineNotice
-      icon="people"
+    <ResolutionAudience
+      isPublic
       text={
         count === undefined
           ? t('duplicates.unknownPublicDuplicates')

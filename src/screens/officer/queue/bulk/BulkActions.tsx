@@ -34,7 +34,7 @@ export default function BulkActions({
 }: BulkActionsProps): ReactNode {
   const { t } = useLocale();
   const showMessage = useFlashMessage();
-  const { isSelecting, complaintsById, selectComplaints, endSelection } =
+  const { isSelecting, complaintsById, selectUnsentComplaints, endSelection } =
     useSelection(state => state);
   const [openAction, setOpenAction] = useState<OpenAction | null>(null);
   const [result, setResult] = useState<BulkResult | null>(null);
@@ -46,10 +46,10 @@ export default function BulkActions({
   );
 
   function showResult(newResult: BulkResult): void {
-    const { refusals, unsentComplaints } = newResult;
+    const { action, refusals, unsentComplaints } = newResult;
     const isStopped = unsentComplaints.length > 0;
     if (isStopped) {
-      selectComplaints(unsentComplaints);
+      selectUnsentComplaints(unsentComplaints, action);
     } else {
       endSelection();
     }

@@ -4,14 +4,15 @@ import type { Complaint } from '../../../../../domain/complaints/complaint';
 import { REPLY_LENGTH } from '../../../../../domain/complaints/complaintLimits';
 import { isPubliclyVisible } from '../../../../../domain/complaints/publicComplaint';
 import { countDuplicates } from '../../../../../domain/duplicates/groups';
-import InlineNotice from '../../../../components/feedback/InlineNotice';
 import FormSheet from '../../../../components/form/FormSheet';
 import TextField from '../../../../components/form/TextField';
 import { useValidatedForm } from '../../../../hooks/useValidatedForm';
 import { useLocale } from '../../../../i18n/useLocale';
 import GroupSharingField from '../../duplicates/GroupSharingField';
+import ResolutionAudience from '../../resolution/ResolutionAudience';
 import ReplyTemplatePicker from '../../templates/ReplyTemplatePicker';
 import BulkProgressBar from './BulkProgressBar';
+import { useSelection } from './selectionStore';
 import { useBulkAction, type BulkActionProps } from './useBulkAction';
 
 /** A shared reply would reach such a duplicate twice. */
@@ -33,9 +34,12 @@ export default function BulkTextSheet({
   onClose,
 }: BulkTextSheetProps): ReactNode {
   const { t } = useLocale();
+  const stoppedText = useSelection(({ stoppedAction }) =>
+    stoppedAction?.name === name ? stoppedAction.text : null,
+  );
   const form = useValidatedForm(bulkTextActionSchema, {
     name,
-    text: '',
+    text: stoppedText ?? '',
     isSharedWithGroup: false,
   });
   const { progress, stopAction, sendAction } = useBulkAction({
@@ -46,19 +50,18 @@ export default function BulkTextSheet({
   const count = complaints.length;
   const publicCount = complaints.filter(isPubliclyVisible).length;
   const isShared = form.watch('isSharedWithGroup');
-  const audienceNotice =
-    publicCount > 0 ? (
-      <InlineNotice
-        icon="people"
-        text={t('queue.noteIsPublic', {
-          complaints: t('queue.complaintCount', { count: publicCount }),
-        })}
-      />
-    ) : (
-      !isShared && (
-        <InlineNotice icon="lock-closed" text={t('queue.noteIsPrivate')} />
-      )
+
+  function describeAudience(): string {
+    if (publicCount > 0) {
+      return t('queue.noteIsPublic', {
+        complaints: t('queue.complaintCount', { count: publicCount }),
+      });
+    }
+    return t(
+      isShared ? 'duplicates.unknownPublicDuplicates' : 'queue.noteIsPrivate',
     );
+  }
+
   return (
     <FormSheet
       title={t(`queue.actionTitle.${name}`, {
@@ -66,13 +69,21 @@ export default function BulkTextSheet({
       })}
       submitLabel={t(isReply ? 'common.send' : 'common.confirm')}
       form={form}
-      progressBar={<BulkProgressBar {...progress} />}
+      pinnedContent={
+        <>
+          {!isReply && (
+            <ResolutionAudience
+              isPublic={publicCount > 0 || isShared === true}
+              text={describeAudience()}
+            />
+          )}
+          <BulkProgressBar {...progress} />
+        </>
+      }
       stopAction={stopAction}
       onSubmit={sendAction}
       onClose={onClose}
     >
-      {/* The audience precedes the note, because the keyboard covers what follows it. */}
-      {!isReply && audienceNotice}
       <TextField
         control={form.control}
         name="text"
@@ -87,12 +98,6 @@ export default function BulkTextSheet({
           name="isSharedWithGroup"
           contentKind={isReply ? 'reply' : 'resolution'}
           duplicateCount={countDuplicates(complaints)}
-        />
-      )}
-      {!isReply && isShared && (
-        <InlineNotice
-          icon="people"
-          text={t('duplicates.unknownPublicDuplicates')}
         />
       )}
       <ReplyTemplatePicker control={form.control} name="text" />

@@ -1,13 +1,20 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import type { BulkAction } from '../../../../../domain/complaints/bulkActions';
 import type { Complaint } from '../../../../../domain/complaints/complaint';
 
 interface SelectionState {
   isSelecting: boolean;
   /** Whole complaints, because a selection can extend beyond the loaded pages. */
   complaintsById: ReadonlyMap<string, Complaint>;
+  /** The last action that the user stopped in this selection. Its form opens again with its text. */
+  stoppedAction: BulkAction | null;
   /** Replaces the selection, and starts one if there is none. */
   selectComplaints(complaints: Complaint[]): void;
+  selectUnsentComplaints(
+    complaints: Complaint[],
+    stoppedAction: BulkAction,
+  ): void;
   toggleComplaint(complaint: Complaint): void;
   deselectComplaints(complaints: Complaint[]): void;
   endSelection(): void;
@@ -18,6 +25,7 @@ export function createSelectionStore(): StoreApi<SelectionState> {
   return createStore<SelectionState>((set, get) => ({
     isSelecting: false,
     complaintsById: new Map(),
+    stoppedAction: null,
 
     selectComplaints: complaints =>
       set({
@@ -26,6 +34,11 @@ export function createSelectionStore(): StoreApi<SelectionState> {
           complaints.map(complaint => [complaint.id, complaint]),
         ),
       }),
+
+    selectUnsentComplaints(complaints, stoppedAction) {
+      get().selectComplaints(complaints);
+      set({ stoppedAction });
+    },
 
     toggleComplaint(complaint) {
       const complaintsById = new Map(get().complaintsById);
@@ -41,7 +54,12 @@ export function createSelectionStore(): StoreApi<SelectionState> {
       set({ complaintsById });
     },
 
-    endSelection: () => set({ isSelecting: false, complaintsById: new Map() }),
+    endSelection: () =>
+      set({
+        isSelecting: false,
+        complaintsById: new Map(),
+        stoppedAction: null,
+      }),
   }));
 }
 

@@ -1,4 +1,5 @@
-import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import * as z from 'zod';
 import {
   bulkCancellationSchema,
   type BulkCancellation,
@@ -19,13 +20,15 @@ import {
   slotTemplateSchema,
   type SlotTemplate,
 } from '../../domain/appointments/slotTemplate';
-import { queuedSmsSchema, type QueuedSms } from '../../domain/sms/queuedSms';
 import type { FirebaseClients } from '../platform/AppDependencies';
 import { createCallableClient } from './createCallableClient';
+import { fetchCount } from './sources/fetchQuery';
 import { createListSource, type ListSource } from './sources/listSource';
+import { repeatOnChange } from './sources/repeatOnChange';
 import {
   createDocumentSource,
   createQuerySource,
+  createRequestSource,
   type ValueSource,
 } from './sources/valueSource';
 
@@ -109,19 +112,17 @@ export function createBulkCancellationListSource({
   );
 }
 
-/** Not persisted, because a gateway outage can fail thousands of messages. */
-export function createFailedSmsSource(
+export function createFailedSmsCountSource(
   { firestore }: FirebaseClients,
   causeId: string,
-): ValueSource<QueuedSms[]> {
-  const source = createQuerySource(
-    `failedSms/${causeId}`,
-    queuedSmsSchema,
-    query(
-      collection(firestore, 'queuedSms'),
-      where('causeId', '==', causeId),
-      where('status', '==', 'failed'),
-    ),
+): ValueSource<number> {
+  const failedSms = query(
+    collection(firestore, 'queuedSms'),
+    where('causeId', '==', causeId),
+    where('status', '==', 'failed'),
   );
-  return { ...source, isPersisted: false };
+  return repeatOnChange(
+    createRequestSource(`failedSmsCount/${causeId}`, z.number(), () => fetchCount(failedSms)),
+    [query(failedSms, limit(1))],
+  );
 }

@@ -258,7 +258,7 @@ function listAdminSources(firebase) {
     ...listQueueSources(firebase, { departmentId: null }),
     schedule.createClosureListSource(firebase),
     schedule.createBulkCancellationListSource(firebase),
-    schedule.createFailedSmsSource(firebase, 'first'),
+    schedule.createFailedSmsCountSource(firebase, 'first'),
     schedule.createSlotTemplatesSource(firebase, 'roads-permit'),
   ];
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../domain/dateTime';
-import type { PendingSms } from '../../../domain/sms/queuedSms';
+import type { PendingSms } from './queuedSms';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
 

@@ -8,7 +8,7 @@ import {
   pendingSmsSchema,
   queuedSmsSchema,
   type PendingSms,
-} from '../../../domain/sms/queuedSms';
+} from './queuedSms';
 import { parseDocument } from '../database/documents';
 import { hasGrpcStatus, isWriteConflict } from '../database/optimisticWrites';
 import {

@@ -4,7 +4,7 @@ import MetadataItem from '../../../components/MetadataItem';
 import { useRemoteValue } from '../../../hooks/useRemoteValue';
 import { useLocale } from '../../../i18n/useLocale';
 import { useDependencies } from '../../../platform/DependenciesContext';
-import { createFailedSmsSource } from '../../../services/scheduleService';
+import { createFailedSmsCountSource } from '../../../services/scheduleService';
 
 interface FailedSmsStatusProps {
   causeId: string;
@@ -15,18 +15,18 @@ export default function FailedSmsStatus({
 }: FailedSmsStatusProps): ReactNode {
   const { t } = useLocale();
   const {
-    value: failedMessages,
+    value: failedCount,
     error,
     refresh,
   } = useRemoteValue(
-    createFailedSmsSource(useDependencies().firebase, causeId),
+    createFailedSmsCountSource(useDependencies().firebase, causeId),
   );
-  if (failedMessages?.length) {
+  if (failedCount) {
     return (
       <MetadataItem
         icon="alert-circle"
         color="danger"
-        text={t('schedule.failedSms', { count: failedMessages.length })}
+        text={t('schedule.failedSms', { count: failedCount })}
       />
     );
   }
@@ -43,7 +43,7 @@ export default function FailedSmsStatus({
     <MetadataItem
       icon="chatbox-outline"
       text={t(
-        failedMessages ? 'schedule.noFailedSms' : 'schedule.loadingSmsStatus',
+        failedCount === 0 ? 'schedule.noFailedSms' : 'schedule.loadingSmsStatus',
       )}
     />
   );

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { dateTimeSchema } from '../dateTime';
+import { dateTimeSchema } from '../../../domain/dateTime';
 
 /** `queuedSms/{id}`. Admins can read the failed ones. A TTL policy deletes it after `expiresAt`. */
 export const queuedSmsSchema = z.object({
@@ -12,7 +12,6 @@ export const queuedSmsSchema = z.object({
   expiresAt: dateTimeSchema,
 });
 
-export type QueuedSms = z.infer<typeof queuedSmsSchema>;
 
 /** Only a pending message has these fields, so a settled one holds no personal data. */
 export const pendingSmsSchema = queuedSmsSchema.extend({

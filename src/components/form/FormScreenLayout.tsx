@@ -42,6 +42,8 @@ interface FormScreenLayoutProps<
 > extends FormLayoutProps<Values, Output> {
   /** As in the callable's contract. */
   isAllowedWhenSuspended?: boolean;
+  /** False for a form whose submission saves nothing. */
+  hasExitPrompt?: boolean;
 }
 
 export default function FormScreenLayout<Values extends FieldValues, Output>({
@@ -51,6 +53,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
   photoUploads,
   quota,
   isAllowedWhenSuspended,
+  hasExitPrompt = true,
   conflict = null,
   isSubmitDisabled = false,
   children,
@@ -115,7 +118,7 @@ export default function FormScreenLayout<Values extends FieldValues, Output>({
         <ScrollContent isIgnoringTouches={isPending}>{children}</ScrollContent>
       </MarkFormUnconfirmedContext>
       <UnsavedChangesGuard
-        hasUnsavedChanges={hasChanges}
+        hasUnsavedChanges={hasExitPrompt && hasChanges}
         photoCount={photoUploads?.newPhotos.length}
         deliveryState={deliveryState}
       />

@@ -54,7 +54,6 @@ export default function ComplaintExportScreen(): ReactNode {
     if (!isMounted.current) {
       return;
     }
-    form.reset(dateRange);
     if (rowCount === 0) {
       showMessage('info', t('officer.exportEmpty'));
     } else {
@@ -67,6 +66,7 @@ export default function ComplaintExportScreen(): ReactNode {
       title={t('officer.export')}
       submitLabel={t('officer.exportCsv')}
       form={form}
+      hasExitPrompt={false}
       onSubmit={shareExport}
     >
       <InlineNotice

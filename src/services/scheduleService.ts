@@ -1,4 +1,11 @@
-import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
 import * as z from 'zod';
 import {
   bulkCancellationSchema,
@@ -122,7 +129,9 @@ export function createFailedSmsCountSource(
     where('status', '==', 'failed'),
   );
   return repeatOnChange(
-    createRequestSource(`failedSmsCount/${causeId}`, z.number(), () => fetchCount(failedSms)),
+    createRequestSource(`failedSmsCount/${causeId}`, z.number(), () =>
+      fetchCount(failedSms),
+    ),
     [query(failedSms, limit(1))],
   );
 }

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../../domain/dateTime';
-import type { PendingSms } from './queuedSms';
 import type { AtomicWriter } from '../database/documents';
 import type { ServerContext } from '../runtime/context';
+import type { PendingSms } from './queuedSms';
 
 /** Longer than a day, so that a message outlasts an exhausted budget. */
 const DEFAULT_SEND_WINDOW_MS = 2 * DAY_MS;

@@ -12,7 +12,6 @@ export const queuedSmsSchema = z.object({
   expiresAt: dateTimeSchema,
 });
 
-
 /** Only a pending message has these fields, so a settled one holds no personal data. */
 export const pendingSmsSchema = queuedSmsSchema.extend({
   /** Null for a recipient without an account. */

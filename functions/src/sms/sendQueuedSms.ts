@@ -4,11 +4,6 @@ import {
 } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { MINUTE_MS } from '../../../domain/dateTime';
-import {
-  pendingSmsSchema,
-  queuedSmsSchema,
-  type PendingSms,
-} from './queuedSms';
 import { parseDocument } from '../database/documents';
 import { hasGrpcStatus, isWriteConflict } from '../database/optimisticWrites';
 import {
@@ -18,6 +13,11 @@ import {
 import type { ServerContext } from '../runtime/context';
 import { loadAllSettings } from '../settings/loadSettings';
 import { attemptSms } from './attemptSms';
+import {
+  pendingSmsSchema,
+  queuedSmsSchema,
+  type PendingSms,
+} from './queuedSms';
 import { findQuietHoursEnd } from './quietHours';
 import { reportBudgetUse } from './reportBudgetUse';
 import { incrementSentCount, readSentCount } from './sendCounter';

@@ -43,7 +43,9 @@ export default function FailedSmsStatus({
     <MetadataItem
       icon="chatbox-outline"
       text={t(
-        failedCount === 0 ? 'schedule.noFailedSms' : 'schedule.loadingSmsStatus',
+        failedCount === 0
+          ? 'schedule.noFailedSms'
+          : 'schedule.loadingSmsStatus',
       )}
     />
   );

@@ -14,12 +14,14 @@ import { useLocale } from '../../../i18n/useLocale';
 interface CategorySearchResultsProps {
   categories: Category[];
   searchText: string;
+  selectedCategoryId: string | null;
   onSelect(category: Category): void;
 }
 
 export default function CategorySearchResults({
   categories,
   searchText,
+  selectedCategoryId,
   onSelect,
 }: CategorySearchResultsProps): ReactNode {
   const { t, language } = useLocale();
@@ -33,9 +35,11 @@ export default function CategorySearchResults({
   return results.map(category => (
     <ListRow
       key={category.id}
+      role="radio"
       {...getAppearance(category.departmentId)}
       title={getLocalisedName(category, language)}
       subtitle={getDepartmentName(category.departmentId)}
+      isChecked={category.id === selectedCategoryId}
       onPress={() => onSelect(category)}
     />
   ));

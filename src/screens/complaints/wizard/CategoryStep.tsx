@@ -78,6 +78,7 @@ export default function CategoryStep({
         <CategorySearchResults
           categories={categories}
           searchText={searchText}
+          selectedCategoryId={draft.categoryId}
           onSelect={selectCategory}
         />
       );

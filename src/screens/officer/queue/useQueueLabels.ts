@@ -36,7 +36,9 @@ export function useQueueLabels({
       districtId && getDistrictName(districtId),
       categoryId && getCategoryName(categoryId),
       status && t(`complaints.status.${status}`),
-    ].filter(label => label !== null),
+    ]
+      .filter(label => label !== null)
+      .map(label => label || t('statistics.deletedEntry')),
     getViewLabel: view =>
       view === 'open' && excludesOpenStatuses
         ? t('common.all')

@@ -6,12 +6,12 @@ import {
   type Metric,
 } from '../../../domain/statistics/statisticsReport';
 import AppText from '../../components/AppText';
-import BarChart from './charts/BarChart';
-import type { ChartDatum } from './charts/chartDatum';
 import SectionCard from '../../components/SectionCard';
 import TopTabs from '../../components/TopTabs';
 import { useRemoteGovernorate } from '../../hooks/useGovernorate';
 import { useLocale } from '../../i18n/useLocale';
+import BarChart from './charts/BarChart';
+import type { ChartDatum } from './charts/chartDatum';
 import MetricChips from './MetricChips';
 import {
   BACKLOG_METRICS,

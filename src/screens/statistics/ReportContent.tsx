@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { AGE_FIGURES } from '../../../domain/statistics/figures';
 import AppText from '../../components/AppText';
-import BarChart from './charts/BarChart';
 import ScrollContent from '../../components/layout/ScrollContent';
 import SectionCard from '../../components/SectionCard';
 import SectionHeading from '../../components/SectionHeading';
@@ -9,6 +8,7 @@ import { useOptionalUser } from '../../hooks/useSession';
 import { formatInstant } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import AttendanceCard from './AttendanceCard';
+import BarChart from './charts/BarChart';
 import ComparisonCard from './ComparisonCard';
 import DefinitionsCard from './DefinitionsCard';
 import { BACKLOG_METRICS } from './metrics';

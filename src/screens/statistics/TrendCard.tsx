@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Metric } from '../../../domain/statistics/statisticsReport';
-import BarChart from './charts/BarChart';
-import ColumnChart from './charts/ColumnChart';
 import SectionCard from '../../components/SectionCard';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatMonth } from '../../i18n/formatDates';
 import { useLocale } from '../../i18n/useLocale';
 import { spacing } from '../../theme/metrics';
+import BarChart from './charts/BarChart';
+import ColumnChart from './charts/ColumnChart';
 import MetricChips from './MetricChips';
 import { getChartAppearance, MONTHLY_METRICS } from './metrics';
 import { useMetricDatum } from './useMetricDatum';

@@ -7,8 +7,8 @@ import {
   type Summary,
 } from '../../../domain/statistics/statisticsReport';
 import { isolateLeftToRight } from '../../../domain/text/bidi';
-import type { ChartProps } from './charts/chartDatum';
 import type { ColorName } from '../../theme/colors';
+import type { ChartProps } from './charts/chartDatum';
 
 export const MONTHLY_METRICS = [
   'received',

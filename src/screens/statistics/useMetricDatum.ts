@@ -4,10 +4,10 @@ import type {
   StatisticsReport,
   Summary,
 } from '../../../domain/statistics/statisticsReport';
-import type { ChartDatum } from './charts/chartDatum';
 import { useOptionalUser } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import type { AppRouteParams } from '../../navigation/AppRouteParams';
+import type { ChartDatum } from './charts/chartDatum';
 import {
   formatMetricValue,
   formatSampleSize,

@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSignedInUser } from '../../../hooks/useSession';
-import { useLocale } from '../../../i18n/useLocale';
-import { colors } from '../../../theme/colors';
-import { sizes, spacing } from '../../../theme/metrics';
-import { maxFontScales } from '../../../theme/typography';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import OfflineBanner from '../../../components/feedback/OfflineBanner';
@@ -15,6 +10,11 @@ import InboxButton from '../../../components/InboxButton';
 import Row from '../../../components/Row';
 import StatusChip from '../../../components/StatusChip';
 import UserText from '../../../components/UserText';
+import { useSignedInUser } from '../../../hooks/useSession';
+import { useLocale } from '../../../i18n/useLocale';
+import { colors } from '../../../theme/colors';
+import { sizes, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
 
 /** A narrower header needs the avatar's width for the role and `scopeName`. */
 const MIN_WIDTH_WITH_AVATAR = 360;

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { useLocale } from '../../../i18n/useLocale';
-import { colors } from '../../../theme/colors';
-import { iconSizes, sizes, spacing } from '../../../theme/metrics';
 import AppButton from '../../../components/AppButton';
 import AppIcon from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
+import FigureView from '../../../components/charts/FigureView';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
+import { useLocale } from '../../../i18n/useLocale';
+import { colors } from '../../../theme/colors';
+import { iconSizes, sizes, spacing } from '../../../theme/metrics';
 import { createScale, type ChartProps } from './chartDatum';
-import FigureView from '../../../components/charts/FigureView';
 
 const BAR_PROPS = { height: 8, rx: 2 };
 const INITIAL_ROW_COUNT = 8;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import AppText, { type AppTextProps } from '../../../components/AppText';
+import FigureView from '../../../components/charts/FigureView';
 import { colors } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
 import { maxFontScales } from '../../../theme/typography';
-import AppText, { type AppTextProps } from '../../../components/AppText';
 import { createScale, type ChartProps } from './chartDatum';
-import FigureView from '../../../components/charts/FigureView';
 
 const PLOT_HEIGHT = 112;
 const LABEL_PROPS: AppTextProps = {

@@ -24,7 +24,7 @@ import {
   setComplaintSupport,
 } from './setComplaintSupport';
 import { listSubmissionReads, submitComplaint } from './submitComplaint';
-import { listTransferReads, transferComplaint } from './transferComplaint';
+import { transferComplaint } from './transferComplaint';
 
 export const complaintFeature: ServerFeature = {
   callables: [
@@ -50,11 +50,7 @@ export const complaintFeature: ServerFeature = {
     ),
     defineCallable(applyBulkActionContract, applyBulkAction),
     defineCallable(makeComplaintPrivateContract, makeComplaintPrivate),
-    defineCallable(
-      transferComplaintContract,
-      transferComplaint,
-      listTransferReads,
-    ),
+    defineCallable(transferComplaintContract, transferComplaint),
     defineCallable(
       setComplaintSupportContract,
       setComplaintSupport,

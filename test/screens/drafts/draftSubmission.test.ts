@@ -51,7 +51,7 @@ test('the button that removes failed files states their number', async () => {
   expect(await findControl('Remove 4 files and submit')).toBeOnTheScreen();
 });
 
-describe('a draft with a stalled upload', () => {
+describe('a draft whose stalled upload has timed out', () => {
   beforeEach(() => submitWithPhotos(1, 'stall'));
 
   test('can be edited', async () => {
@@ -61,7 +61,7 @@ describe('a draft with a stalled upload', () => {
   });
 
   test('can be deleted', async () => {
-    await pressControls('Done', 'Complaints', 'Delete draft', 'Delete');
+    await pressControls('Not now', 'Complaints', 'Delete draft', 'Delete');
 
     await waitFor(() => expect(screen.queryByText(DRAFT_TITLE)).toBeNull());
   });

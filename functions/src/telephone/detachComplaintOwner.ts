@@ -36,22 +36,19 @@ export async function detachComplaintOwner(
       return;
     }
 
-    const unusedAccount = await findUnusedAccount(
-      context,
-      transaction,
-      complaint.userId,
-      complaintId,
-    );
+    const [unusedAccount, notifications] = await Promise.all([
+      findUnusedAccount(context, transaction, complaint.userId, complaintId),
+      firestore
+        .collection('notifications')
+        .where('userId', '==', complaint.userId)
+        .where('targetId', '==', complaintId)
+        .select()
+        .get(),
+    ]);
     if (unusedAccount) {
       addAccountDeletion(context, transaction, unusedAccount);
     }
     // These inbox items copy the complaint's title.
-    const notifications = await firestore
-      .collection('notifications')
-      .where('userId', '==', complaint.userId)
-      .where('targetId', '==', complaintId)
-      .select()
-      .get();
     notifications.forEach(({ ref }) => transaction.delete(ref));
     deleteReferenceSms(context, transaction, complaintId);
     await changeComplaint(context, transaction, complaint, {

@@ -51,13 +51,13 @@ export const FOLLOWING_SCENARIOS: Scenario[] = [
   {
     name: 'following-summary',
     uid: 'supervisor-roads',
-    async run({ t, language, pressControl, capture, waitForText }) {
+    async run({ t, language, page, pressControl, capture, waitForText }) {
       const { title } = formatNotificationText(
         'supervised_complaints_overdue',
         {},
         language,
       );
-      await pressControl(t('inbox.title'));
+      await page.getByRole('button', { name: t('inbox.title') }).click();
       await waitForText(title);
       await capture('following-9-inbox');
       await pressControl(title);
